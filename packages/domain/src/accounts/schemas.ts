@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, languageSchema, timeZoneSchema } from '../core/index.ts';
+
+export const ROLES = ['rider', 'provider', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const passwordSchema = z.string().min(8).max(200);
+export const displayNameSchema = z.string().trim().min(1).max(60);
+
+export const userSchema = z.object({
+  id: idSchema,
+  /** The id of the sign-in behind this user. Railside is its own identity service: same as `id`. */
+  authId: z.string(),
+  role: z.enum(ROLES).nullable(),
+  displayName: z.string(),
+  email: z.string(),
+  language: languageSchema,
+  timezone: z.string(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  displayName: displayNameSchema,
+  language: languageSchema.optional(),
+  timezone: timeZoneSchema.optional(),
+});
+export type SignUp = z.infer<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(200) });
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const profileChangeSchema = z
+  .object({ displayName: displayNameSchema, language: languageSchema, timezone: timeZoneSchema })
+  .partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: z.string().min(1).max(200),
+  newPassword: passwordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  code: z.string().trim().min(1).max(40),
+  newPassword: passwordSchema,
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;

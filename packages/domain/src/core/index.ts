@@ -1,0 +1,5 @@
+export * from './refusal.ts';
+export * from './route.ts';
+export * from './schemas.ts';
+export * from './socket.ts';
+export * from './units.ts';

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, pageOf, pageQuery, route } from '../core/index.ts';
+
+/** The screen that a notification opens. `id` names the item, for the kinds that have one. */
+export const notificationTargetSchema = z.object({
+  kind: z.enum([
+    'ride',
+    'horse',
+    'critique',
+    'lesson',
+    'provider_status',
+    'wallet',
+    'earnings',
+    'reviews',
+  ]),
+  id: idSchema.optional(),
+});
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+export const notificationSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  body: z.string(),
+  target: notificationTargetSchema,
+  read: z.boolean(),
+  createdAt: instantSchema,
+});
+export type AppNotification = z.infer<typeof notificationSchema>;
+
+export const notificationsApi = {
+  list: route({
+    method: 'GET',
+    path: '/notifications',
+    summary: 'Notifications, newest first',
+    access: 'user',
+    query: pageQuery,
+    response: pageOf(notificationSchema),
+  }),
+  unread: route({
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: 'How many notifications are unread',
+    access: 'user',
+    response: z.object({ count: z.int() }),
+  }),
+  markRead: route({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark one notification as read, or all of them',
+    access: 'user',
+    body: z.object({ id: idSchema.optional() }),
+  }),
+  registerDevice: route({
+    method: 'POST',
+    path: '/devices',
+    summary: "Register this device's push token",
+    access: 'user',
+    body: z.object({ token: z.string().min(1).max(1000), platform: z.string().min(1).max(20) }),
+  }),
+};

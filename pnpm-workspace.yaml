@@ -1,0 +1,11 @@
+packages:
+  - packages/*
+  - apps/*
+  - e2e
+  - bench
+
+nodeLinker: hoisted
+
+onlyBuiltDependencies:
+  - '@shopify/react-native-skia'
+  - esbuild
