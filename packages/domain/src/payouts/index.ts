@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { DAY, calendarDateSchema, idSchema, instantSchema, later } from '../core/index.ts';
+
+export const PAYOUT_STATUSES = ['pending', 'sent', 'failed'] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+export const MIN_PAYOUT_CREDITS = 50;
+
+export interface Owed {
+  pending: number;
+  /** Earnings from items with an open report. */
+  disputed: number;
+  accountDeleted: boolean;
+}
+
+/** What this week's batch pays a provider. 0 means that the balance rolls over. */
+export function payableCredits({ pending, disputed, accountDeleted }: Owed): number {
+  const credits = pending - disputed;
+  return credits >= (accountDeleted ? 1 : MIN_PAYOUT_CREDITS) ? credits : 0;
+}
+
+/** A batch is named for the Monday, in UTC, that starts its week. */
+export function payoutWeek(now: Date): string {
+  const daysSinceMonday = (now.getUTCDay() + 6) % 7;
+  return later(now, -daysSinceMonday * DAY)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** An amount in a currency's smallest unit as a plain decimal: 1250 is "12.50" USD or "1250" JPY. */
+export function majorUnits(amountMinor: number, currency: string): string {
+  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+  const digits = format.resolvedOptions().maximumFractionDigits ?? 0;
+  return (amountMinor / 10 ** digits).toFixed(digits);
+}
+
+export const payoutSchema = z.object({
+  id: idSchema,
+  providerId: idSchema,
+  week: calendarDateSchema,
+  credits: z.int(),
+  amountMinor: z.int(),
+  currency: z.string(),
+  status: z.enum(PAYOUT_STATUSES),
+  createdAt: instantSchema,
+});
+export type Payout = z.infer<typeof payoutSchema>;
+
+export const payeePayoutSchema = payoutSchema.extend({
+  displayName: z.string(),
+  email: z.string(),
+});
+export type PayeePayout = z.infer<typeof payeePayoutSchema>;
+
+export const payoutBatchSchema = z.object({
+  week: calendarDateSchema,
+  payouts: z.int(),
+  /** How many of them are not yet marked sent or failed. */
+  pending: z.int(),
+  credits: z.int(),
+});
+export type PayoutBatch = z.infer<typeof payoutBatchSchema>;

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { idParams, pageOf, route } from '../core/index.ts';
+import {
+  applicationSchema,
+  listedProviderSchema,
+  pricingSchema,
+  profileEditSchema,
+  providerProfileSchema,
+  providerSearchSchema,
+} from './schemas.ts';
+
+export const providersApi = {
+  search: route({
+    method: 'GET',
+    path: '/providers',
+    summary: 'Approved, priced providers, best rated first',
+    access: 'user',
+    query: providerSearchSchema,
+    response: pageOf(listedProviderSchema),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/providers/:id',
+    summary: "A listed provider's profile",
+    access: 'user',
+    params: idParams,
+    response: listedProviderSchema,
+  }),
+  photo: route({
+    method: 'GET',
+    path: '/providers/:id/photo/:key',
+    summary: "A provider's current photo, for whoever was given its address",
+    access: 'public',
+    params: idParams.extend({ key: applicationSchema.shape.photoKey }),
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/me/provider',
+    summary: 'Your own provider profile, or null before you apply',
+    access: 'provider',
+    response: z.object({ profile: providerProfileSchema.nullable() }),
+  }),
+  apply: route({
+    method: 'PUT',
+    path: '/me/application',
+    summary: 'Apply, correct a pending application, or apply again after a rejection',
+    access: 'provider',
+    body: applicationSchema,
+    response: providerProfileSchema,
+  }),
+  edit: route({
+    method: 'PUT',
+    path: '/me/provider',
+    summary: 'Edit your approved profile',
+    access: 'provider',
+    body: profileEditSchema,
+    response: providerProfileSchema,
+  }),
+  setPrices: route({
+    method: 'PUT',
+    path: '/me/pricing',
+    summary: 'Set your prices for new requests',
+    access: 'provider',
+    body: pricingSchema,
+    response: providerProfileSchema,
+  }),
+};
