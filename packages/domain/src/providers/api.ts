@@ -43,7 +43,7 @@ export const providersApi = {
   apply: route({
     method: 'PUT',
     path: '/me/application',
-    summary: 'Apply, correct a pending application, or apply again after a rejection',
+    summary: 'Apply, or apply again after a rejection',
     access: 'provider',
     body: applicationSchema,
     response: providerProfileSchema,

@@ -15,9 +15,6 @@ export function statusAfter(status: ProviderStatus, decision: ProviderDecision):
   throw new Refusal(409, 'wrong_provider_status', `This provider is ${status}, not ${from}.`);
 }
 
-/** A pending application can be corrected, and a rejected one sent again. */
-export const APPLYING_STATUSES: ProviderStatus[] = ['pending', 'rejected'];
-
 export type ProviderStage = 'apply' | 'pending' | 'rejected' | 'suspended' | 'pricing' | 'ready';
 
 /** Where a provider stands. Only `ready` is listed in search and may take work. */

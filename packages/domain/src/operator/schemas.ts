@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { userSchema } from '../accounts/index.ts';
+import { idSchema, instantSchema } from '../core/index.ts';
+import { providerProfileSchema } from '../providers/index.ts';
+import { reportSchema, type ReportKind, type ReportStatus } from '../safety/index.ts';
+import { LEDGER_REF_KINDS, LEDGER_TYPES } from '../wallet/index.ts';
+
+export const OPERATOR_ACTIONS = [
+  'approve',
+  'reject',
+  'suspend',
+  'reinstate',
+  'refund',
+  'hide_review',
+  'dismiss_report',
+  'run_payouts',
+  'export_payouts',
+  'payout_sent',
+  'payout_failed',
+  'grant_credits',
+  'issue_reset_code',
+] as const;
+export type OperatorActionKind = (typeof OPERATOR_ACTIONS)[number];
+
+export const MAX_NOTE = 1000;
+export const MAX_GRANT = 10_000;
+
+/** Why the operator acted; for an approval, what they checked. */
+export const noteSchema = z.string().trim().min(1).max(MAX_NOTE);
+
+export const REPORT_OUTCOMES = ['refunded', 'hidden', 'dismissed'] as const;
+export type ReportOutcome = Exclude<ReportStatus, 'open'>;
+
+/** The ways in which each kind of report can be closed. */
+export const OUTCOMES_BY_KIND: Record<ReportKind, ReportOutcome[]> = {
+  critique: ['refunded', 'dismissed'],
+  lesson: ['refunded', 'dismissed'],
+  review: ['hidden', 'dismissed'],
+  profile: ['dismissed'],
+};
+
+const personSchema = z.object({ id: idSchema, displayName: z.string() });
+export type Person = z.infer<typeof personSchema>;
+
+export const applicantSchema = providerProfileSchema.extend({
+  email: z.string(),
+  /** What the operator checked before approving. */
+  checks: z.string().nullable(),
+});
+export type Applicant = z.infer<typeof applicantSchema>;
+
+export const reportCaseSchema = reportSchema.extend({
+  reporter: personSchema,
+  /** The provider of the item or profile, or the author of the review. */
+  subject: personSchema,
+  /** The review or profile text as it read when it was reported. */
+  excerpt: z.string().nullable(),
+});
+export type ReportCase = z.infer<typeof reportCaseSchema>;
+
+export const accountSchema = userSchema
+  .pick({ id: true, role: true, displayName: true, email: true, createdAt: true })
+  .extend({ available: z.int(), held: z.int(), pending: z.int() });
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountEntrySchema = z.object({
+  id: z.string(),
+  type: z.enum(LEDGER_TYPES),
+  credits: z.int(),
+  refKind: z.enum(LEDGER_REF_KINDS),
+  refId: z.string(),
+  /** A charge that has not been refunded. */
+  refundable: z.boolean(),
+  createdAt: instantSchema,
+});
+export type AccountEntry = z.infer<typeof accountEntrySchema>;
+
+export const refundSchema = z.object({
+  kind: z.enum(['critique', 'lesson']),
+  itemId: idSchema,
+  note: noteSchema,
+});
+export type Refund = z.infer<typeof refundSchema>;
+
+export const grantSchema = z.object({ credits: z.int().min(1).max(MAX_GRANT), note: noteSchema });
+export type Grant = z.infer<typeof grantSchema>;
+
+export const operatorActionSchema = z.object({
+  id: idSchema,
+  action: z.enum(OPERATOR_ACTIONS),
+  operator: personSchema,
+  subject: personSchema.nullable(),
+  /** The report, item, payout or week that was acted on. */
+  refId: z.string().nullable(),
+  credits: z.int().nullable(),
+  note: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type OperatorAction = z.infer<typeof operatorActionSchema>;
