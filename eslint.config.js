@@ -1,0 +1,137 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import ts from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**'];
+const APP = 'apps/mobile/src';
+
+/** Packages that throw or silently do nothing in the web build. */
+const NATIVE_ONLY = [
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/datetimepicker',
+  'expo-background-task',
+  'expo-file-system',
+  'expo-notifications',
+  'expo-screen-orientation',
+  'expo-secure-store',
+  'expo-task-manager',
+  'react-native-background-actions',
+  'react-native-incall-manager',
+  'react-native-webrtc',
+];
+
+const otherApps = {
+  regex: '^@railside/(?!domain/)|^(\\.\\./)+(apps|packages|server/src|mobile/src|console/src)/',
+  message: 'The server, the app and the console share only @railside/domain/<subject>.',
+};
+const nativeOnly = {
+  regex: `^(${NATIVE_ONLY.join('|')})(/|$)`,
+  message: 'Native-only modules are used in src/device/, behind a file with a web twin.',
+  allowTypeImports: true,
+};
+const framework = {
+  regex: '^(react$|react-|expo|@expo|@react-|@shopify/|@tanstack/react)',
+  message: 'Engines import no React or native code: they are handed their devices.',
+  allowTypeImports: true,
+};
+const outsideDomain = {
+  regex: '^(node:|@railside/|react|expo|fastify|drizzle|pg$)',
+  message: 'The domain is pure: no I/O and no framework.',
+};
+
+function layers(...names) {
+  return {
+    regex: `^(\\.\\./)+(${names.join('|')})(/|$)`,
+    message: 'Imports run one way: screens, then components, api, lib and device, then domain.',
+    allowTypeImports: true,
+  };
+}
+
+function forbidImports(files, ...patterns) {
+  return {
+    files: [files],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/{dist,.cache,.expo,test-results,playwright-report}/',
+    'apps/mobile/{android,ios,public}/',
+  ]),
+  js.configs.recommended,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-warning-comments': ['error', { terms: ['todo', 'fixme'] }],
+      // Playwright reads a fixture's needs from its first parameter, which may be `{}`.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [ts.configs.recommended],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // Metro finds assets through require().
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|wav|m4a)$'] }],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{e2e,bench,scripts}/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['apps/{mobile,console}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    // jest.mock factories are hoisted above imports.
+    files: ['apps/mobile/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+
+  forbidImports('packages/domain/src/**/*.ts', outsideDomain),
+  forbidImports('apps/{server,console}/src/**/*.{ts,tsx}', otherApps),
+  forbidImports(`${APP}/**/*.{ts,tsx}`, otherApps, nativeOnly),
+  forbidImports(`${APP}/{components,api}/**/*.{ts,tsx}`, otherApps, nativeOnly, layers('screens')),
+  forbidImports(`${APP}/device/**/*.{ts,tsx}`, otherApps, layers('screens', 'navigation')),
+  forbidImports(
+    `${APP}/lib/**/*.{ts,tsx}`,
+    otherApps,
+    framework,
+    layers('screens', 'components', 'navigation', 'context', 'api', 'device'),
+  ),
+  {
+    files: [`${APP}/screens/**/*.{ts,tsx}`],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Platform', message: 'Put the difference in src/device/, with a web twin.' },
+      ],
+    },
+  },
+);
