@@ -1,0 +1,79 @@
+import { AppState, Platform } from 'react-native';
+import BackgroundService from 'react-native-background-actions';
+import type { ForegroundJob, ForegroundNotice } from './foregroundService.types';
+
+export type { ForegroundJob, ForegroundNotice };
+
+const SERVICE_TYPES = { lesson: 'microphone', upload: 'dataSync' } as const;
+/** The first job that is held writes the notification. */
+const JOBS: ForegroundJob[] = ['lesson', 'upload'];
+
+const held = new Map<ForegroundJob, ForegroundNotice>();
+let startedFor: ForegroundJob[] = [];
+let lastChange: Promise<unknown> = Promise.resolve();
+
+function notification({ title, body, progress }: ForegroundNotice) {
+  return {
+    taskTitle: title,
+    taskDesc: body,
+    progressBar: progress === undefined ? undefined : { max: 100, value: progress * 100 },
+  };
+}
+
+async function stop(): Promise<void> {
+  if (startedFor.length === 0) return;
+  startedFor = [];
+  await BackgroundService.stop();
+}
+
+async function reconcile(): Promise<void> {
+  const jobs = JOBS.filter((job) => held.has(job));
+  const notice = jobs[0] && held.get(jobs[0]);
+  if (!notice) return stop();
+
+  // Changing the service's types means starting it again, which Android refuses to an app that is
+  // out of sight. The running service then stays, so that a lesson keeps its microphone.
+  const mayStart = Platform.OS === 'ios' || AppState.currentState === 'active';
+  if (mayStart && jobs.join() !== startedFor.join()) {
+    await stop();
+    await BackgroundService.start(() => new Promise(() => undefined), {
+      taskName: 'railside',
+      taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+      foregroundServiceType: jobs.map((job) => SERVICE_TYPES[job]),
+      ...notification(notice),
+    });
+    startedFor = jobs;
+  } else if (startedFor.length > 0) {
+    await BackgroundService.updateNotification(notification(notice));
+  }
+}
+
+function reconcileInTurn(): Promise<void> {
+  const change = lastChange.then(reconcile);
+  lastChange = change.catch(() => undefined);
+  return change;
+}
+
+AppState.addEventListener('change', (state) => {
+  if (state === 'active' && held.size > 0) reconcileInTurn().catch(console.warn);
+});
+
+// iOS has ended the grace period, and the library has ended its task.
+BackgroundService.on('expiration', () => {
+  startedFor = [];
+});
+
+/**
+ * Keeps the app running for `job` until it is released; call it again to change the notice.
+ * Android has one service, which lessons and uploads share. On iOS an upload gets a short grace
+ * period, and a lesson needs nothing: the audio background mode keeps it alive.
+ */
+export async function holdForeground(job: ForegroundJob, notice: ForegroundNotice): Promise<void> {
+  if (Platform.OS === 'ios' && job === 'lesson') return;
+  held.set(job, notice);
+  await reconcileInTurn();
+}
+
+export async function releaseForeground(job: ForegroundJob): Promise<void> {
+  if (held.delete(job)) await reconcileInTurn();
+}
