@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../core/index.ts';
+import { LESSON_STATUSES, outcomeReasonSchema } from './settlement.ts';
+import { LESSON_DURATIONS } from './timing.ts';
+
+export const LESSON_LIMITS = {
+  goal: 500,
+  arenaAddress: 300,
+  emergencyContact: 200,
+  cancelMessage: 300,
+  note: 200,
+  notes: 100,
+  summary: 2000,
+  homeworkItem: 200,
+  homeworkItems: 10,
+} as const;
+
+export const durationSchema = z.literal(LESSON_DURATIONS);
+
+/** Where the rider is and whom to call, should they fall. */
+export const emergencyDetailsSchema = z.object({
+  arenaAddress: z.string().trim().max(LESSON_LIMITS.arenaAddress),
+  emergencyContact: z.string().trim().max(LESSON_LIMITS.emergencyContact),
+});
+export type EmergencyDetails = z.infer<typeof emergencyDetailsSchema>;
+
+export const lessonPlanSchema = emergencyDetailsSchema.extend({
+  horseId: idSchema.nullable(),
+  goal: z.string().trim().max(LESSON_LIMITS.goal),
+});
+export type LessonPlan = z.infer<typeof lessonPlanSchema>;
+
+export const bookingSchema = lessonPlanSchema.partial().extend({
+  providerId: idSchema,
+  startAt: instantSchema,
+  durationMin: durationSchema,
+  /** The price that the rider saw. */
+  priceCredits: z.int().optional(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const cancelSchema = z.object({
+  /** The cost that the rider was warned of. A cancellation that costs more is refused. */
+  costCredits: z.int().min(0).optional(),
+  message: z.string().trim().max(LESSON_LIMITS.cancelMessage).optional(),
+});
+export type CancelRequest = z.infer<typeof cancelSchema>;
+
+export const NOTE_KINDS = ['good', 'fix', 'note'] as const;
+
+/** A note may be a bare mark: one tap, with the words added afterwards or never. */
+export const noteInputSchema = z.object({
+  /** Seconds from the lesson's scheduled start. */
+  atSec: z.int().min(0).max(3600),
+  kind: z.enum(NOTE_KINDS),
+  text: z.string().trim().max(LESSON_LIMITS.note),
+});
+export type NoteInput = z.infer<typeof noteInputSchema>;
+
+export const lessonNoteSchema = noteInputSchema.extend({ id: idSchema });
+export type LessonNote = z.infer<typeof lessonNoteSchema>;
+
+export const wrapUpSchema = z.object({
+  summary: z.string().trim().max(LESSON_LIMITS.summary),
+  homework: z
+    .array(z.string().trim().min(1).max(LESSON_LIMITS.homeworkItem))
+    .max(LESSON_LIMITS.homeworkItems),
+});
+export type WrapUp = z.infer<typeof wrapUpSchema>;
+
+export const lessonSchema = z.object({
+  id: idSchema,
+  riderId: idSchema,
+  riderName: z.string(),
+  riderTimezone: z.string(),
+  providerId: idSchema,
+  providerName: z.string(),
+  providerTimezone: z.string(),
+  startAt: instantSchema,
+  durationMin: durationSchema,
+  priceCredits: z.int(),
+  roomName: z.string(),
+  status: z.enum(LESSON_STATUSES),
+  horseId: idSchema.nullable(),
+  horseName: z.string().nullable(),
+  goal: z.string(),
+  /** Why the lesson ended as it did. Null until it settles. */
+  reason: outcomeReasonSchema.nullable(),
+  cancelMessage: z.string(),
+  givenSec: z.int().nullable(),
+  settledAt: instantSchema.nullable(),
+  refunded: z.boolean(),
+  /** The ride that the lesson became on the horse's record. */
+  rideId: idSchema.nullable(),
+  wrapUp: wrapUpSchema.nullable(),
+});
+export type Lesson = z.infer<typeof lessonSchema>;

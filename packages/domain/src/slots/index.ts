@@ -1,0 +1,83 @@
+import { DateTime } from 'luxon';
+import { DAY, MINUTE } from '../core/index.ts';
+import {
+  BOOKING_HORIZON_MONTHS,
+  mergeSpans,
+  minuteOfDay,
+  SLOT_STEP_MIN,
+  sortWindows,
+  type Availability,
+  type Span,
+} from '../lessons/index.ts';
+import { offsetAt, zoneDays } from './zone.ts';
+
+export interface SlotSearch {
+  availability: Availability;
+  durationMin: number;
+  now: number;
+  /** Starts from `from`, up to but not including `to`. */
+  range: Span;
+  /** The provider's lessons, which also keep the provider's gap clear on either side. */
+  providerBusy: readonly Span[];
+  riderBusy: readonly Span[];
+}
+
+/** The starts that can be booked at all: after the notice, and within 12 months. */
+export function bookableRange(noticeMin: number, now: number): Span {
+  const horizon = DateTime.fromMillis(now, { zone: 'utc' }).plus({
+    months: BOOKING_HORIZON_MONTHS,
+  });
+  return { from: now + noticeMin * MINUTE, to: horizon.toMillis() + 1 };
+}
+
+/** Every start in the provider's weekly hours on the days that `range` touches, in order. */
+function* weeklyStarts(availability: Availability, length: number, range: Span): Generator<number> {
+  const windows = sortWindows(availability.slots);
+  const byWeekday = Map.groupBy(windows, (window) => window.weekday);
+  const daysOff = new Set(availability.daysOff.map((date) => Date.parse(date)));
+  const dayAt = zoneDays(availability.timezone);
+  const wall = (instant: number): number => instant + offsetAt(availability.timezone, instant);
+
+  // Where clocks go back across midnight, the range's end reads earlier than starts before it.
+  const lastDay = wall(range.to) + DAY;
+  for (let day = Math.floor(wall(range.from) / DAY) * DAY; day <= lastDay; day += DAY) {
+    const hours = byWeekday.get(new Date(day).getUTCDay());
+    if (!hours || daysOff.has(day)) continue;
+    const zone = dayAt(day);
+    for (const { startTime, endTime } of hours) {
+      const closes = day + minuteOfDay(endTime) * MINUTE;
+      const opens = day + minuteOfDay(startTime) * MINUTE;
+      for (let time = opens; time + length <= closes; time += SLOT_STEP_MIN * MINUTE) {
+        const start = zone.instantOf(time);
+        // A lesson that spans a jump forward ends later on the clock than its length suggests.
+        if (start !== null && zone.wallAt(start + length - MINUTE) < closes) yield start;
+      }
+    }
+  }
+}
+
+/** The free starts, earliest first, as epoch milliseconds. It stops once it has `limit`. */
+export function freeSlots(search: SlotSearch, limit = Infinity): number[] {
+  const { availability } = search;
+  const bookable = bookableRange(availability.noticeMin, search.now);
+  const from = Math.max(search.range.from, bookable.from);
+  const to = Math.min(search.range.to, bookable.to);
+  if (from >= to) return [];
+
+  const length = search.durationMin * MINUTE;
+  const gap = availability.gapMin * MINUTE;
+  const busy = mergeSpans([
+    ...search.providerBusy.map((span) => ({ from: span.from - gap, to: span.to + gap })),
+    ...search.riderBusy,
+  ]);
+
+  const slots: number[] = [];
+  let next = 0;
+  for (const start of weeklyStarts(availability, length, { from, to })) {
+    if (start >= to || slots.length >= limit) break;
+    if (start < from) continue;
+    while ((busy[next]?.to ?? Infinity) <= start) next += 1;
+    if (start + length <= (busy[next]?.from ?? Infinity)) slots.push(start);
+  }
+  return slots;
+}
