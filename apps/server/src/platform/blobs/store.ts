@@ -1,0 +1,55 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends included, as in an HTTP Range. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** A blob that is arriving in parts. Any server process can carry it on from these two values. */
+export interface PartialBlob {
+  key: string;
+  handle: string;
+}
+
+/** Every part but the last is the same length, of 5 MiB or more. `index` counts from 0. */
+export interface Part {
+  index: number;
+  offset: number;
+  length: number;
+}
+
+/** The blob, or the partial blob, is not in the store. */
+export class BlobMissing extends Error {}
+
+/** The store has no room for a write. */
+export class BlobStoreFull extends Error {}
+
+/** Where files live. A write has reached durable storage by the time it resolves. */
+export interface BlobStore {
+  /** Stores a file from a `withScratch` folder. The file may be gone afterwards. */
+  putFile(key: string, path: string): Promise<void>;
+  /** Rejects with `BlobMissing` before any byte is read. */
+  read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Does nothing if the blob is already gone. */
+  delete(key: string): Promise<void>;
+
+  /** Lends the blob as a read-only local file, for programs that seek. */
+  withLocalFile<T>(key: string, use: (path: string) => Promise<T>): Promise<T>;
+  /** Lends an empty local folder, and removes it afterwards. */
+  withScratch<T>(use: (folder: string) => Promise<T>): Promise<T>;
+  /** `Infinity` where the store has no limit that it can report. */
+  freeBytes(): Promise<number>;
+
+  /** Returns the `handle` of a new partial blob. */
+  beginParts(key: string): Promise<string>;
+  /**
+   * Stores a part and returns its receipt. Parts may come in any order, at once, and again.
+   * `body` yields exactly `part.length` bytes or fails, and its error is passed on.
+   */
+  writePart(blob: PartialBlob, part: Part, body: AsyncIterable<Uint8Array>): Promise<string>;
+  /** Makes the parts into the blob, given every receipt in order. Safe to repeat, even at once. */
+  finishParts(blob: PartialBlob, receipts: string[]): Promise<void>;
+  /** Frees the parts. Does nothing if they are finished or already gone. */
+  abortParts(blob: PartialBlob): Promise<void>;
+}

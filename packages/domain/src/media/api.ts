@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { idParams, idSchema, route } from '../core/index.ts';
+import { CHUNK_BYTES } from './chunks.ts';
+import { MAX_PHOTO_BYTES } from './limits.ts';
+import {
+  audienceSchema,
+  mediaLinkSchema,
+  uploadOutcomeSchema,
+  uploadStatusSchema,
+  uploadTicketSchema,
+} from './schemas.ts';
+
+const keyParams = z.object({ key: idSchema });
+
+/** The `public` routes here take the upload's token or its owner's access token. */
+export const uploadsApi = {
+  open: route({
+    method: 'POST',
+    path: '/rides/:id/uploads',
+    summary: "Start uploading a ride's video, in place of any unfinished upload",
+    access: 'rider',
+    params: idParams,
+    body: z.object({
+      sizeBytes: z.int().min(1),
+      durationSec: z.number().min(0).optional(),
+      /** The caller's name for the file. Repeating it returns the same upload. */
+      fileId: idSchema.optional(),
+    }),
+    response: uploadTicketSchema,
+  }),
+  putChunk: route({
+    method: 'PUT',
+    path: '/uploads/:id/chunks/:n',
+    summary: 'Store one chunk. The last to arrive completes the upload',
+    access: 'public',
+    params: idParams.extend({ n: z.coerce.number<number>().int().min(0) }),
+    fileBytes: CHUNK_BYTES,
+    response: uploadOutcomeSchema,
+  }),
+  status: route({
+    method: 'GET',
+    path: '/uploads/:id',
+    summary: 'The chunks received so far',
+    access: 'public',
+    params: idParams,
+    response: uploadStatusSchema,
+  }),
+  complete: route({
+    method: 'POST',
+    path: '/uploads/:id/complete',
+    summary: 'Finish an upload, or learn why its file was refused. Safe to repeat',
+    access: 'public',
+    params: idParams,
+    response: uploadStatusSchema,
+  }),
+  cancel: route({
+    method: 'DELETE',
+    path: '/uploads/:id',
+    summary: 'Give up an unfinished upload. The ride stays',
+    access: 'public',
+    params: idParams,
+  }),
+};
+
+export const mediaApi = {
+  link: route({
+    method: 'GET',
+    path: '/media/:key/link',
+    summary: "A short-lived link. For a ride's videoKey, to its best playback copy",
+    access: 'user',
+    params: keyParams,
+    /** `original` is the file as it was uploaded, and is its owner's alone. */
+    query: z.object({ copy: z.enum(['playback', 'original']).optional() }),
+    response: mediaLinkSchema,
+  }),
+  file: route({
+    method: 'GET',
+    path: '/media/:key/file',
+    summary: 'The bytes behind a signed link, with Range',
+    access: 'public',
+    params: keyParams,
+    query: z.object({ token: z.string().max(200) }),
+  }),
+  addPhoto: route({
+    method: 'POST',
+    path: '/photos',
+    summary: 'Store a photo, resized and without metadata',
+    access: 'user',
+    /** A phone that is offline picks the `key` itself and sends the photo later. */
+    query: z.object({ audience: audienceSchema.optional(), key: idSchema.optional() }),
+    fileBytes: MAX_PHOTO_BYTES,
+    response: z.object({ key: idSchema }),
+  }),
+};

@@ -1,0 +1,5 @@
+export * from './api.ts';
+export * from './chunks.ts';
+export * from './containers.ts';
+export * from './limits.ts';
+export * from './schemas.ts';

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../core/index.ts';
+import { VIDEO_FAULTS } from './limits.ts';
+
+export const uploadTicketSchema = z.object({
+  id: idSchema,
+  chunkBytes: z.int(),
+  /** Opens this upload's routes and nothing else, so a transfer can outlive the access token. */
+  token: z.string(),
+});
+export type UploadTicket = z.infer<typeof uploadTicketSchema>;
+
+export const uploadOutcomeSchema = z.object({
+  state: z.enum(['uploading', 'uploaded', 'failed']),
+  fault: z.enum(VIDEO_FAULTS).nullable(),
+});
+export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;
+
+export const uploadStatusSchema = uploadOutcomeSchema.extend({
+  id: idSchema,
+  rideId: idSchema,
+  sizeBytes: z.int(),
+  chunkBytes: z.int(),
+  /** The chunks that are safely stored, in order. */
+  chunks: z.array(z.int()),
+});
+export type UploadStatus = z.infer<typeof uploadStatusSchema>;
+
+/** A video as it is shown: upright, with square pixels. */
+export const videoShapeSchema = z.object({
+  width: z.int(),
+  height: z.int(),
+  fps: z.number(),
+  durationSec: z.number(),
+});
+export type VideoShape = z.infer<typeof videoShapeSchema>;
+
+export const mediaLinkSchema = z.object({
+  url: z.string(),
+  expiresAt: instantSchema,
+  /** Null for a photo or a voice track. */
+  video: videoShapeSchema.nullable(),
+});
+export type MediaLink = z.infer<typeof mediaLinkSchema>;
+
+/** `private` is its owner's, and reaches others only by a grant. `everyone` is for profile photos. */
+export const audienceSchema = z.enum(['private', 'everyone']);
+export type Audience = z.infer<typeof audienceSchema>;
