@@ -1,0 +1,189 @@
+import { z } from 'zod';
+import { calendarDateSchema, disciplineSchema, idSchema, instantSchema } from '../core/index.ts';
+import { EXERCISES } from './exercises.ts';
+import { resultSchema } from './results.ts';
+
+export const RECORD_KINDS = ['horse', 'ride', 'care', 'checklist', 'bookmark'] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+export const HORSE_SEXES = ['mare', 'gelding', 'stallion'] as const;
+export const HEIGHT_UNITS = ['hands', 'cm'] as const;
+export const RIDE_TYPES = ['schooling', 'lesson', 'trail', 'groundwork', 'show'] as const;
+export const CARE_TYPES = ['farrier', 'vet', 'vaccination', 'worming', 'dental'] as const;
+export const REPEAT_UNITS = ['week', 'month'] as const;
+export const UPLOAD_STATES = ['queued', 'uploading', 'uploaded', 'failed'] as const;
+export type HeightUnit = (typeof HEIGHT_UNITS)[number];
+export type RideType = (typeof RIDE_TYPES)[number];
+export type CareType = (typeof CARE_TYPES)[number];
+export type UploadState = (typeof UPLOAD_STATES)[number];
+
+export const RECORD_LIMITS = {
+  horseName: 40,
+  label: 80,
+  note: 10_000,
+  cautions: 1000,
+  itemText: 500,
+  minutes: 24 * 60,
+  feel: 5,
+  minHeightCm: 40,
+  maxHeightCm: 230,
+  firstYear: 1900,
+  lastYear: 2200,
+  repeatCount: 104,
+  workedOn: 100,
+  keptTexts: 20,
+} as const;
+
+/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+const storable = z
+  .string()
+  .refine((value) => !UNSTORABLE.test(value), 'Holds a character that is not text');
+
+const text = (max: number): z.ZodString => storable.max(max);
+const requiredText = (max: number): z.ZodString => storable.trim().min(1).max(max);
+
+export const journalDateSchema = calendarDateSchema.refine((date) => {
+  const year = Number(date.slice(0, 4));
+  return year >= RECORD_LIMITS.firstYear && year <= RECORD_LIMITS.lastYear;
+}, `Expected a year from ${RECORD_LIMITS.firstYear} to ${RECORD_LIMITS.lastYear}`);
+
+/** Text that an edit replaced without its sender having seen it. `version` is that edit's. */
+export const keptTextSchema = z.object({ field: z.string(), text: z.string(), version: z.int() });
+export type KeptText = z.infer<typeof keptTextSchema>;
+
+const everyRecord = {
+  createdAt: instantSchema.optional(),
+  /** A phone sends the entries that it wants to stay. Only the server adds any. */
+  keptText: z.array(keptTextSchema).max(RECORD_LIMITS.keptTexts).optional(),
+};
+
+export const horseFieldsSchema = z.strictObject({
+  ...everyRecord,
+  name: requiredText(RECORD_LIMITS.horseName),
+  breed: text(RECORD_LIMITS.label).nullish(),
+  birthYear: z.int().min(RECORD_LIMITS.firstYear).max(RECORD_LIMITS.lastYear).nullish(),
+  discipline: disciplineSchema.nullish(),
+  notes: text(RECORD_LIMITS.note).nullish(),
+  photoKey: text(200).nullish(),
+  sex: z.enum(HORSE_SEXES).nullish(),
+  heightCm: z.number().min(RECORD_LIMITS.minHeightCm).max(RECORD_LIMITS.maxHeightCm).nullish(),
+  heightUnit: z.enum(HEIGHT_UNITS).nullish(),
+  level: text(RECORD_LIMITS.label).nullish(),
+  cautions: text(RECORD_LIMITS.cautions).nullish(),
+  retired: z.boolean().optional(),
+});
+
+export const rideFieldsSchema = z.strictObject({
+  ...everyRecord,
+  rideDate: journalDateSchema,
+  horseId: idSchema.nullish(),
+  type: z.enum(RIDE_TYPES).nullish(),
+  title: text(RECORD_LIMITS.label).nullish(),
+  minutes: z.int().min(1).max(RECORD_LIMITS.minutes).nullish(),
+  feel: z.int().min(1).max(RECORD_LIMITS.feel).nullish(),
+  note: text(RECORD_LIMITS.note).nullish(),
+  exercises: z.array(z.enum(EXERCISES)).max(EXERCISES.length).nullish(),
+  result: resultSchema.nullish(),
+  /** The checklist items practised on this ride. */
+  workedOn: z.array(idSchema).max(RECORD_LIMITS.workedOn).nullish(),
+});
+
+export const repeatSchema = z.strictObject({
+  count: z.int().min(1).max(RECORD_LIMITS.repeatCount),
+  unit: z.enum(REPEAT_UNITS),
+});
+export type Repeat = z.infer<typeof repeatSchema>;
+
+export const careFieldsSchema = z.strictObject({
+  ...everyRecord,
+  horseId: idSchema,
+  type: z.enum(CARE_TYPES),
+  careDate: journalDateSchema,
+  title: text(RECORD_LIMITS.label).nullish(),
+  note: text(RECORD_LIMITS.note).nullish(),
+  repeat: repeatSchema.nullish(),
+});
+
+export const checklistFieldsSchema = z.strictObject({
+  ...everyRecord,
+  horseId: idSchema.nullish(),
+  text: requiredText(RECORD_LIMITS.itemText),
+  done: z.boolean().optional(),
+  /** Shown on the horse's card to whoever is coaching it. */
+  shared: z.boolean().optional(),
+});
+
+export const bookmarkFieldsSchema = z.strictObject({
+  ...everyRecord,
+  rideId: idSchema,
+  atSec: z.number().min(0).max(3600),
+  note: text(RECORD_LIMITS.itemText).nullish(),
+});
+
+/** The fields that a phone may write, by kind. */
+export const RIDER_FIELD_SCHEMAS = {
+  horse: horseFieldsSchema,
+  ride: rideFieldsSchema,
+  care: careFieldsSchema,
+  checklist: checklistFieldsSchema,
+  bookmark: bookmarkFieldsSchema,
+} satisfies Record<RecordKind, z.ZodObject>;
+
+/** The lesson or critique that a record belongs with. */
+const coachingLinks = {
+  lessonId: idSchema.nullish(),
+  critiqueId: idSchema.nullish(),
+  coachName: z.string().nullish(),
+};
+
+export const rideServerFieldsSchema = z.object({
+  ...coachingLinks,
+  /** The status of `critiqueId`, the ride's latest critique, so that it shows with no signal. */
+  critiqueStatus: z.string().nullish(),
+  videoKey: z.string().nullish(),
+  sizeBytes: z.number().nullish(),
+  durationSec: z.number().nullish(),
+  uploadState: z.enum(UPLOAD_STATES).nullish(),
+  uploadedBytes: z.number().nullish(),
+  /** Why `uploadState` is `failed`: a refusal's code. */
+  uploadFailure: z.string().nullish(),
+  playable: z.boolean().optional(),
+  thumbnailKey: z.string().nullish(),
+  videoWidth: z.number().nullish(),
+  videoHeight: z.number().nullish(),
+  videoFps: z.number().nullish(),
+});
+
+export const checklistServerFieldsSchema = z.object({
+  ...coachingLinks,
+  /** The provider who set this item as homework. */
+  providerId: idSchema.nullish(),
+});
+
+export type RiderFields<K extends RecordKind> = z.infer<(typeof RIDER_FIELD_SCHEMAS)[K]>;
+
+export type HorseFields = RiderFields<'horse'>;
+export type RideFields = RiderFields<'ride'> & z.infer<typeof rideServerFieldsSchema>;
+export type CareFields = RiderFields<'care'>;
+export type ChecklistFields = RiderFields<'checklist'> &
+  z.infer<typeof checklistServerFieldsSchema>;
+export type BookmarkFields = RiderFields<'bookmark'>;
+
+/** Everything that a stored record of each kind holds: the rider's fields and the server's. */
+export interface FieldsByKind {
+  horse: HorseFields;
+  ride: RideFields;
+  care: CareFields;
+  checklist: ChecklistFields;
+  bookmark: BookmarkFields;
+}
+
+export type AnyFields = Record<string, unknown>;
+
+/** The horse or ride that a record hangs from. */
+export function parentOf(fields: AnyFields): string | null {
+  const parent = fields.horseId ?? fields.rideId;
+  return typeof parent === 'string' ? parent : null;
+}
