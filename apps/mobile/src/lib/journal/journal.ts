@@ -1,0 +1,214 @@
+import {
+  checkedFields,
+  MAX_CHANGES_SEEN,
+  RIDER_FIELD_SCHEMAS,
+  sameValue,
+  type AnyFields,
+  type Change,
+  type RecordKind,
+  type RiderFields,
+} from '@railside/domain/records';
+import { JournalDisk, NewerFormatError } from './disk.ts';
+import { exchangeChanges } from './exchange.ts';
+import { JournalState, type Update } from './state.ts';
+import { SyncLoop } from './syncLoop.ts';
+import type { Entry, JournalDevices, JournalStatus, Problem } from './types.ts';
+
+function riderFieldsOf(entry: Entry): AnyFields {
+  const { shape } = RIDER_FIELD_SCHEMAS[entry.kind];
+  return Object.fromEntries(
+    Object.entries(entry).filter(([name]) => name in shape && name !== 'keptText'),
+  );
+}
+
+/**
+ * One account's records on one device. Reads come from memory. A write resolves once it is in
+ * storage, and reaches the server whenever there is signal.
+ */
+export class Journal {
+  private readonly state = new JournalState();
+  private readonly listeners = new Set<() => void>();
+  private readonly devices: JournalDevices;
+  private readonly disk: JournalDisk;
+  private readonly loop: SyncLoop;
+  private storageWork: Promise<unknown> = Promise.resolve();
+  private phase: JournalStatus['phase'] = 'opening';
+  private snapshot: JournalStatus;
+  private stopListening: (() => void) | undefined;
+  private closed = false;
+
+  constructor(accountId: string, devices: JournalDevices) {
+    this.devices = devices;
+    this.disk = new JournalDisk(devices.storage, accountId);
+    this.loop = new SyncLoop(
+      () => this.exchange(),
+      devices.setTimer,
+      () => this.publish(),
+    );
+    this.snapshot = this.describe();
+  }
+
+  async open(): Promise<void> {
+    this.stopListening ??= this.devices.peers.listen((keys) => void this.reload(keys));
+    await this.inTurn(async () => {
+      try {
+        this.state.apply(await this.disk.open());
+        this.phase = 'ready';
+      } catch (error) {
+        this.phase = error instanceof NewerFormatError ? 'newer_format' : 'unreadable';
+      }
+    });
+    this.publish();
+  }
+
+  /** After this the journal sends nothing, so it cannot speak with the next account's token. */
+  close(): void {
+    this.closed = true;
+    this.loop.stop();
+    this.stopListening?.();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  get status(): JournalStatus {
+    return this.snapshot;
+  }
+
+  get<K extends RecordKind>(kind: K, id: string): Entry<K> | undefined {
+    return this.state.entry(kind, id);
+  }
+
+  /** In display order; `parentId` narrows to one horse's records, or one ride's bookmarks. */
+  list<K extends RecordKind>(kind: K, parentId?: string): readonly Entry<K>[] {
+    return this.state.lists.get(kind, parentId);
+  }
+
+  /** Returns the new record's id. */
+  async create<K extends RecordKind>(kind: K, fields: RiderFields<K>): Promise<string> {
+    const change = this.creation(kind, fields);
+    await this.enqueue(change, null);
+    return change.recordId;
+  }
+
+  /** `seen` is the entry as the rider saw it when they began; only what differs from it is sent. */
+  async update<E extends Entry>(seen: E, fields: Partial<RiderFields<E['kind']>>): Promise<void> {
+    const before: AnyFields = seen;
+    const changed = Object.entries(checkedFields(seen.kind, fields, false)).filter(
+      ([name, value]) => value !== undefined && !sameValue(value, before[name]),
+    );
+    if (changed.length === 0) return;
+    const change = { ...this.changeTo(seen), fields: Object.fromEntries(changed) };
+    await this.enqueue(change, riderFieldsOf(seen));
+  }
+
+  async remove(seen: Entry): Promise<void> {
+    await this.enqueue({ ...this.changeTo(seen), deleted: true }, riderFieldsOf(seen));
+  }
+
+  /** Sends a rejected change again: a deletion as of now, and an orphaned edit as a new record. */
+  async retry(problem: Problem): Promise<void> {
+    const { change, before } = problem;
+    const current = this.get(change.kind, change.recordId);
+    if (change.deleted) {
+      if (current) await this.remove(current);
+    } else if (current) {
+      await this.enqueue({ ...change, id: this.devices.newId() }, before);
+    } else {
+      await this.enqueue(this.creation(change.kind, { ...before, ...change.fields }), null);
+    }
+    await this.discard(problem);
+  }
+
+  discard(problem: Problem): Promise<void> {
+    return this.commit({ outbox: new Map([[problem.change.id, null]]) });
+  }
+
+  /** Resolves when the attempt ends. `status` says how it went. */
+  sync(): Promise<void> {
+    return this.loop.request();
+  }
+
+  private creation(kind: RecordKind, fields: AnyFields): Change {
+    const { newId, now } = this.devices;
+    const whole = { createdAt: now().toISOString(), ...fields };
+    return { id: newId(), kind, recordId: newId(), fields: checkedFields(kind, whole, true) };
+  }
+
+  private changeTo({ kind, id, version, unsynced }: Entry): Change {
+    const after = unsynced.slice(-MAX_CHANGES_SEEN);
+    return { id: this.devices.newId(), kind, recordId: id, baseVersion: version, after };
+  }
+
+  private async enqueue(change: Change, before: AnyFields | null): Promise<void> {
+    await this.storageWork;
+    const item = { order: this.state.nextOrder(), change, before };
+    await this.commit({ outbox: new Map([[change.id, item]]) });
+    void this.sync();
+  }
+
+  private async exchange(): Promise<void> {
+    await this.storageWork;
+    if (this.phase !== 'ready') return;
+    const { server, peers } = this.devices;
+    await peers.exclusive(() =>
+      exchangeChanges({
+        state: this.state,
+        server: {
+          push: (changes) => this.whileOpen(() => server.push(changes)),
+          pull: (cursor) => this.whileOpen(() => server.pull(cursor)),
+        },
+        commit: (update) => this.commit(update),
+      }),
+    );
+  }
+
+  private commit(update: Update): Promise<void> {
+    return this.inTurn(async () => {
+      const keys = await this.whileOpen(() => this.disk.write(update));
+      this.state.apply(update);
+      this.publish();
+      this.devices.peers.tell(keys);
+    });
+  }
+
+  private reload(keys: string[]): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.phase !== 'ready') return;
+      this.state.apply(await this.disk.read(keys));
+      this.publish();
+      // The tab that made a change may close before it has signal.
+      if (this.state.waiting.length > 0) void this.sync();
+    });
+  }
+
+  private async whileOpen<T>(work: () => Promise<T>): Promise<T> {
+    if (this.closed || this.phase !== 'ready') throw new Error('The journal is not open.');
+    return work();
+  }
+
+  /** Storage is read and written one step at a time, so memory always mirrors it. */
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const done = this.storageWork.then(work);
+    this.storageWork = done.catch(() => undefined);
+    return done;
+  }
+
+  private describe(): JournalStatus {
+    return {
+      phase: this.phase,
+      syncing: this.loop.syncing,
+      stalled: this.loop.failures > 0,
+      caughtUp: this.state.progress.caughtUp,
+      waiting: this.state.waiting.length,
+      problems: this.state.problems,
+    };
+  }
+
+  private publish(): void {
+    this.snapshot = this.describe();
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,63 @@
+import { MINUTE, SECOND } from '@railside/domain/core';
+import type { JournalDevices } from './types.ts';
+
+export function retryDelay(failures: number): number {
+  return Math.min(SECOND * 2 ** failures, MINUTE);
+}
+
+/** Runs one round at a time, once more if asked meanwhile, and again after a failure. */
+export class SyncLoop {
+  syncing = false;
+  failures = 0;
+
+  private readonly round: () => Promise<void>;
+  private readonly setTimer: JournalDevices['setTimer'];
+  private readonly onChange: () => void;
+  private running: Promise<void> = Promise.resolve();
+  private queued: Promise<void> | null = null;
+  private cancelRetry: (() => void) | null = null;
+  private stopped = false;
+
+  constructor(
+    round: () => Promise<void>,
+    setTimer: JournalDevices['setTimer'],
+    onChange: () => void,
+  ) {
+    this.round = round;
+    this.setTimer = setTimer;
+    this.onChange = onChange;
+  }
+
+  /** Resolves when a round that began after this call has ended, well or badly. */
+  request(): Promise<void> {
+    this.queued ??= this.running = this.running.then(() => {
+      this.queued = null;
+      return this.run();
+    });
+    return this.queued;
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelRetry?.();
+  }
+
+  private async run(): Promise<void> {
+    if (this.stopped) return;
+    this.cancelRetry?.();
+    this.syncing = true;
+    this.onChange();
+    try {
+      await this.round();
+      this.failures = 0;
+    } catch {
+      // No signal, a server fault and a full disk have one remedy: keep everything, try later.
+      this.failures += 1;
+      if (!this.stopped) {
+        this.cancelRetry = this.setTimer(() => void this.request(), retryDelay(this.failures));
+      }
+    }
+    this.syncing = false;
+    this.onChange();
+  }
+}

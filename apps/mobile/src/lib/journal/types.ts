@@ -1,0 +1,80 @@
+import type {
+  AnyFields,
+  Change,
+  ChangeOutcome,
+  FieldsByKind,
+  PullAnswer,
+  PushAnswer,
+  RecordKind,
+} from '@railside/domain/records';
+
+/** A record as the rider sees it: the server's copy with this phone's unsent changes on top. */
+export type Entry<K extends RecordKind = RecordKind> = {
+  [Kind in K]: FieldsByKind[Kind] & {
+    kind: Kind;
+    id: string;
+    /** Zero until the server has the record. */
+    version: number;
+    /** The ids of this phone's changes that the server has yet to confirm. */
+    unsynced: readonly string[];
+  };
+}[K];
+
+export type HorseEntry = Entry<'horse'>;
+export type RideEntry = Entry<'ride'>;
+export type CareEntry = Entry<'care'>;
+export type ChecklistEntry = Entry<'checklist'>;
+export type BookmarkEntry = Entry<'bookmark'>;
+
+export type Rejection = NonNullable<ChangeOutcome['error']>;
+
+export interface OutboxItem {
+  order: number;
+  change: Change;
+  /** The rider's fields before the change, so a rejected edit can be saved anew. Null if new. */
+  before: AnyFields | null;
+  rejection?: Rejection;
+}
+
+export type Problem = OutboxItem & { rejection: Rejection };
+
+export interface JournalStorage {
+  keys(prefix: string): Promise<string[]>;
+  getMany(keys: string[]): Promise<(string | null)[]>;
+  setMany(entries: [string, string][]): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export interface JournalServer {
+  /** `refused` is the server's verdict on the changes. Any other failure rejects. */
+  push(changes: Change[]): Promise<PushAnswer | { refused: Rejection }>;
+  pull(cursor: string): Promise<PullAnswer>;
+}
+
+/** The other tabs that have the same journal open. A phone has none. */
+export interface JournalPeers {
+  exclusive(work: () => Promise<void>): Promise<void>;
+  tell(keys: string[]): void;
+  listen(onKeys: (keys: string[]) => void): () => void;
+}
+
+export interface JournalDevices {
+  storage: JournalStorage;
+  server: JournalServer;
+  peers: JournalPeers;
+  newId(): string;
+  now(): Date;
+  /** Returns a function that cancels the timer. */
+  setTimer(run: () => void, milliseconds: number): () => void;
+}
+
+export interface JournalStatus {
+  phase: 'opening' | 'ready' | 'newer_format' | 'unreadable';
+  syncing: boolean;
+  /** The last attempt to sync failed; another is scheduled. */
+  stalled: boolean;
+  /** This phone has caught up with the server at least once, so an empty list is truly empty. */
+  caughtUp: boolean;
+  waiting: number;
+  problems: readonly Problem[];
+}
