@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { KIB, route } from '../core/index.ts';
+
+export const iceSettingsSchema = z.object({
+  iceServers: z.array(
+    z.object({
+      urls: z.array(z.string()),
+      username: z.string().optional(),
+      credential: z.string().optional(),
+    }),
+  ),
+  iceTransportPolicy: z.enum(['all', 'relay']),
+});
+export type IceSettings = z.infer<typeof iceSettingsSchema>;
+
+export const MAX_SPEED_TEST_BYTES = 256 * KIB;
+
+export const roomsApi = {
+  ping: route({
+    method: 'GET',
+    path: '/ping',
+    summary: 'An empty answer, to time the round trip and to notice that a link is back',
+    access: 'public',
+  }),
+  ice: route({
+    method: 'GET',
+    path: '/rooms/:roomName/ice',
+    summary: "An open room's STUN and TURN settings, to prepare a call before joining",
+    access: 'user',
+    params: z.object({ roomName: z.string().min(1).max(100) }),
+    response: iceSettingsSchema,
+  }),
+  testRelay: route({
+    method: 'POST',
+    path: '/arena-check/relay',
+    summary: 'A one-minute TURN credential for a test call, or null where there is no relay',
+    access: 'user',
+    response: z.object({ ice: iceSettingsSchema.nullable() }),
+  }),
+  testSpeed: route({
+    method: 'POST',
+    path: '/arena-check/speed',
+    summary: 'Send filler, which is thrown away, to time the uplink',
+    access: 'user',
+    jsonBytes: MAX_SPEED_TEST_BYTES + KIB,
+    body: z.object({ filler: z.string().max(MAX_SPEED_TEST_BYTES) }),
+  }),
+};

@@ -1,0 +1,3 @@
+export * from './api.ts';
+export * from './arena.ts';
+export * from './signals.ts';
