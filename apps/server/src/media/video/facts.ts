@@ -1,0 +1,140 @@
+import type { VideoContainer, VideoShape } from '@railside/domain/media';
+import { z } from 'zod';
+
+const streamSchema = z.object({
+  index: z.int(),
+  codec_type: z.string().optional(),
+  codec_name: z.string().optional(),
+  width: z.int().default(0),
+  height: z.int().default(0),
+  pix_fmt: z.string().optional(),
+  color_range: z.string().optional(),
+  color_space: z.string().optional(),
+  color_transfer: z.string().optional(),
+  color_primaries: z.string().optional(),
+  field_order: z.string().optional(),
+  sample_aspect_ratio: z.string().optional(),
+  channels: z.int().default(0),
+  duration: z.coerce.number().optional(),
+  disposition: z.object({ attached_pic: z.int() }),
+  side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),
+});
+type Stream = z.infer<typeof streamSchema>;
+
+export const probeSchema = z.object({
+  streams: z.array(streamSchema).default([]),
+  format: z.object({ duration: z.coerce.number().optional() }),
+  packets: z
+    .array(
+      z.object({
+        stream_index: z.int(),
+        pts_time: z.string().optional(),
+        dts_time: z.string().optional(),
+        flags: z.string(),
+      }),
+    )
+    .default([]),
+});
+export type Probe = z.infer<typeof probeSchema>;
+
+/** ffprobe's `-show_entries` for `probeSchema`. */
+export const PROBE_ENTRIES = [
+  `stream=${Object.keys(streamSchema.shape).join(',')}`,
+  'stream_disposition=attached_pic',
+  'stream_side_data=rotation',
+  'format=duration',
+  'packet=stream_index,pts_time,dts_time,flags',
+].join(':');
+
+/** What the recipes need to know about an uploaded video. */
+export interface VideoFacts extends VideoShape {
+  videoStream: number;
+  audioStream: number | null;
+  /** The sound is AAC that every player takes as it is. */
+  plainAudio: boolean;
+  /** The picture is H.264 that every player shows correctly as it is. */
+  plainVideo: boolean;
+  /** Its transfer curve or gamut is not that of an ordinary screen. */
+  wideColour: boolean;
+  interlaced: boolean;
+  /** Of all streams. It bounds the size of an MP4's index. */
+  packets: number;
+}
+
+const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
+const WIDE_PRIMARIES = ['bt2020', 'smpte431', 'smpte432'];
+const INTERLACED_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+/** Cameras also write spatial-audio tracks, which ffmpeg lists and cannot decode. */
+const DECODABLE_AUDIO = /^(aac|opus|vorbis|mp[23]|e?ac3|amr_[nw]b|alac|flac|(ad)?pcm_.+)$/;
+const PLAIN_MAX_PIXELS = 3840 * 2160;
+const PLAIN_MAX_FPS = 61;
+/** A phone drops the odd frame. Longer gaps would make frame stepping stall. */
+const STEADY_GAP_RATIO = 2.5;
+const SINGLE_FRAME_SECONDS = 1 / 30;
+
+export function pictureStream({ streams }: Probe): Stream | undefined {
+  return streams.find(
+    (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,
+  );
+}
+
+/** When each frame is shown, in order. An edit list hides the frames flagged D. */
+function frameTimes({ packets }: Probe, stream: Stream): number[] {
+  return packets
+    .filter((packet) => packet.stream_index === stream.index && !packet.flags.includes('D'))
+    .map((packet) => Number(packet.pts_time ?? packet.dts_time))
+    .filter(Number.isFinite)
+    .sort((a, b) => a - b);
+}
+
+/** Measured from the frames, since a browser's recording states neither length nor rate. */
+function timing(times: number[]): { durationSec: number; fps: number; steady: boolean } {
+  const gaps = times.slice(1).map((time, at) => time - (times[at] ?? time));
+  const span = gaps.reduce((sum, gap) => sum + gap, 0);
+  gaps.sort((a, b) => a - b);
+  const usual = gaps[Math.floor(gaps.length / 2)] || SINGLE_FRAME_SECONDS;
+  const steady = span > 0 && (gaps.at(-1) ?? 0) < usual * STEADY_GAP_RATIO;
+  const fps = steady ? gaps.length / span : 1 / usual;
+  return { durationSec: times.length && span + 1 / fps, fps: Number(fps.toFixed(3)), steady };
+}
+
+function pixelAspect(stream: Stream): number {
+  const [across = 0, down = 0] = (stream.sample_aspect_ratio ?? '').split(':').map(Number);
+  return across > 0 && down > 0 ? across / down : 1;
+}
+
+export function videoFacts(probe: Probe, picture: Stream, container: VideoContainer): VideoFacts {
+  const { durationSec, fps, steady } = timing(frameTimes(probe, picture));
+  const sound = probe.streams.find((stream) => DECODABLE_AUDIO.test(stream.codec_name ?? ''));
+  const rotation = picture.side_data_list.find((data) => data.rotation)?.rotation ?? 0;
+  const sideways = Math.abs(Math.round(rotation / 90)) % 2 === 1;
+  const across = Math.round(picture.width * pixelAspect(picture));
+  const interlaced = INTERLACED_ORDERS.includes(picture.field_order ?? '');
+  const wideColour =
+    HDR_TRANSFERS.includes(picture.color_transfer ?? '') ||
+    WIDE_PRIMARIES.includes(picture.color_primaries ?? '');
+
+  return {
+    width: sideways ? picture.height : across,
+    height: sideways ? across : picture.height,
+    fps,
+    durationSec,
+    videoStream: picture.index,
+    audioStream: sound?.index ?? null,
+    plainAudio: sound?.codec_name === 'aac' && sound.channels <= 2,
+    plainVideo:
+      container === 'mov' &&
+      picture.codec_name === 'h264' &&
+      picture.pix_fmt === 'yuv420p' &&
+      picture.color_range !== 'pc' &&
+      picture.width * picture.height <= PLAIN_MAX_PIXELS &&
+      across === picture.width &&
+      fps <= PLAIN_MAX_FPS &&
+      steady &&
+      !interlaced &&
+      !wideColour,
+    wideColour,
+    interlaced,
+    packets: probe.packets.length,
+  };
+}

@@ -1,0 +1,72 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { MINUTE } from '@railside/domain/core';
+import {
+  brokenVideoLimit,
+  CONTAINER_HEAD_BYTES,
+  containerOf,
+  MAX_VIDEO_SECONDS,
+  type VideoFault,
+} from '@railside/domain/media';
+import {
+  pictureStream,
+  PROBE_ENTRIES,
+  probeSchema,
+  videoFacts,
+  type Probe,
+  type VideoFacts,
+} from './facts.ts';
+import { runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+
+export type Inspection = { facts: VideoFacts } | { fault: VideoFault };
+
+const PROBE_TIMEOUT = 5 * MINUTE;
+/** Far enough past the limit to see that a video breaks it. */
+const SECONDS_READ = MAX_VIDEO_SECONDS + 30;
+/** Covers 8K and 360° cameras, and keeps a decoder's memory bounded. */
+const MAX_PIXELS = 8192 * 8192;
+/** A still scene can hold its last frame for a while, so a small shortfall is not damage. */
+const CUT_SHORT = { seconds: 1, share: 0.1 };
+
+/** Lists every packet without decoding any, which takes about as long as reading the file. */
+async function probe(path: string): Promise<Probe | null> {
+  const args = ['-show_entries', PROBE_ENTRIES, '-read_intervals', `%+${SECONDS_READ}`];
+  try {
+    const printed = await runFfprobe({
+      inputs: [path],
+      args: [...args, '-of', 'json=compact=1'],
+      timeoutMs: PROBE_TIMEOUT,
+    });
+    return probeSchema.parse(JSON.parse(printed));
+  } catch (error) {
+    if (error instanceof UnreadableMedia) return null;
+    throw error;
+  }
+}
+
+function isCutShort(foundSec: number, statedSec: number): boolean {
+  return statedSec - foundSec > Math.max(CUT_SHORT.seconds, statedSec * CUT_SHORT.share);
+}
+
+/** Decides whether a file can be a ride's video, and how it must be converted. */
+export async function inspectVideo(path: string): Promise<Inspection> {
+  const container = containerOf(
+    await buffer(createReadStream(path, { end: CONTAINER_HEAD_BYTES })),
+  );
+  if (!container) return { fault: 'not_a_video' };
+
+  const found = await probe(path);
+  if (!found?.streams.length) return { fault: 'video_damaged' };
+  const picture = pictureStream(found);
+  if (!picture) return { fault: 'not_a_video' };
+
+  const facts = videoFacts(found, picture, container);
+  const fault = brokenVideoLimit(facts);
+  if (fault) return { fault };
+
+  const pixels = picture.width * picture.height;
+  const readable = picture.pix_fmt && facts.durationSec > 0 && pixels > 0 && pixels <= MAX_PIXELS;
+  const statedSec = picture.duration ?? found.format.duration ?? 0;
+  if (!readable || isCutShort(facts.durationSec, statedSec)) return { fault: 'video_damaged' };
+  return { facts };
+}

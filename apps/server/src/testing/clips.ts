@@ -1,0 +1,85 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { tmpdir, userInfo } from 'node:os';
+import { join } from 'node:path';
+import { MINUTE } from '@railside/domain/core';
+import { runFfmpeg } from '../media/video/ffmpeg.ts';
+
+/** A clip's top tenth is this many black or white cells: the frame's number, lowest bit first. */
+export const FRAME_BITS = 16;
+/** How far down the picture to read the cells. */
+export const FRAME_STRIP_Y = 0.05;
+
+export interface ClipOptions {
+  seconds?: number;
+  width?: number;
+  height?: number;
+  fps?: number;
+  silent?: boolean;
+  /** Fills the stream to this rate, for a file of a chosen size. */
+  megabitsPerSecond?: number;
+  /** ffmpeg filters to run over the finished picture. */
+  filters?: string[];
+  /** ffmpeg's output options, in place of plain H.264 and AAC. */
+  encode?: string[];
+  extension?: string;
+}
+
+const CACHE = join(tmpdir(), `railside-clips-${userInfo().uid}`);
+const PLAIN = ['-c:v', 'libx264', '-preset', 'ultrafast', '-g', '30', '-c:a', 'aac'];
+
+/** Sky over sand with a moving block, in dull colours that no drawing can be mistaken for. */
+function picture({ width = 320, height = 180, fps = 30, filters = [] }: ClipOptions): string {
+  const source = (colour: string, across: number, down: number): string =>
+    `color=${colour}:s=${2 * Math.round(across / 2)}x${2 * Math.round(down / 2)}:r=${fps}`;
+  const cells = `geq=lum='255*mod(floor(N/pow(2,X)),2)',scale=${width}:${height / 10}:flags=neighbor`;
+  return [
+    `${source('0xC4A272', width, height)},drawbox=h=ih*0.4:c=0x9DB4C8:t=fill[arena]`,
+    `${source('0x3B2415', width / 8, height / 5)}[horse]`,
+    `${source('black', FRAME_BITS, 2)},format=gray,${cells}[number]`,
+    `[arena][horse]overlay=x='mod(t/8,1)*W':y=H*0.6[ride]`,
+    `[ride][number]${['overlay', 'format=yuv420p', ...filters].join(',')}`,
+  ].join(';');
+}
+
+function clipArgs(options: ClipOptions): string[] {
+  const { seconds = 60, silent, megabitsPerSecond, encode = PLAIN } = options;
+  const rate = `${megabitsPerSecond}M`;
+  return [
+    ...(silent ? [] : ['-f', 'lavfi', '-i', 'sine=220:sample_rate=16000']),
+    ...['-filter_complex', picture(options), '-t', String(seconds), ...encode],
+    ...(megabitsPerSecond
+      ? ['-b:v', rate, '-maxrate', rate, '-bufsize', rate, '-x264-params', 'nal-hrd=cbr']
+      : []),
+  ];
+}
+
+/** The path of a clip, a minute of plain H.264 unless told otherwise. It is cached: don't change it. */
+export async function testClip(options: ClipOptions = {}): Promise<string> {
+  const args = clipArgs(options);
+  const { extension = 'mp4' } = options;
+  const name = createHash('sha256').update(JSON.stringify(args)).digest('hex').slice(0, 16);
+  const path = join(CACHE, `${name}.${extension}`);
+  if (existsSync(path)) return path;
+
+  await mkdir(CACHE, { recursive: true });
+  // Test workers may make the same clip at once, so each renames a whole file into place.
+  const draft = join(CACHE, `${randomUUID()}.${extension}`);
+  try {
+    await runFfmpeg({ inputs: [], args: [...args, draft], timeoutMs: 10 * MINUTE });
+    await rename(draft, path);
+  } finally {
+    await rm(draft, { force: true });
+  }
+  return path;
+}
+
+/** Reads a frame's number, given the brightness (0 to 255) at a point (0 to 1) of the picture. */
+export function frameNumber(brightnessAt: (x: number, y: number) => number): number {
+  let number = 0;
+  for (let bit = 0; bit < FRAME_BITS; bit += 1) {
+    if (brightnessAt((bit + 0.5) / FRAME_BITS, FRAME_STRIP_Y) > 127) number += 2 ** bit;
+  }
+  return number;
+}
