@@ -148,12 +148,9 @@ export const rideServerFieldsSchema = z.object({
   uploadState: z.enum(UPLOAD_STATES).nullish(),
   uploadedBytes: z.number().nullish(),
   /** Why `uploadState` is `failed`: a refusal's code. */
-  uploadFailure: z.string().nullish(),
+  uploadFault: z.string().nullish(),
   playable: z.boolean().optional(),
   thumbnailKey: z.string().nullish(),
-  videoWidth: z.number().nullish(),
-  videoHeight: z.number().nullish(),
-  videoFps: z.number().nullish(),
 });
 
 export const checklistServerFieldsSchema = z.object({

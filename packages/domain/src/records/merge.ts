@@ -103,7 +103,7 @@ export function mergeEdit(record: StampedRecord, change: Change, now: Date): Sta
   const isNew = record.version === 0;
   const fields = checkedFields(record.kind, change.fields, isNew);
   const kept = keptAfter(record, fields, change);
-  return withFields(
+  const merged = withFields(
     record,
     {
       ...(isNew && { createdAt: now.toISOString() }),
@@ -112,6 +112,9 @@ export function mergeEdit(record: StampedRecord, change: Change, now: Date): Sta
     },
     change.id,
   );
+  // Newly kept text is news to everyone, the sender of this change included.
+  if (kept.at(-1)?.version === merged.version) merged.stamps.keptText = [merged.version];
+  return merged;
 }
 
 /** Refuses to delete a ride that holds anything its deleter has not seen. */

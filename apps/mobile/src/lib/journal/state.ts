@@ -1,4 +1,4 @@
-import type { AnyFields, RecordKind, SyncedRecord } from '@railside/domain/records';
+import type { RecordKind, SyncedRecord } from '@railside/domain/records';
 import { SortedLists } from './lists.ts';
 import type { Entry, OutboxItem, Problem } from './types.ts';
 
@@ -16,25 +16,28 @@ export interface PullProgress {
   caughtUp: boolean;
 }
 
-function overlay(
-  id: string,
-  record: SyncedRecord | undefined,
-  pending: OutboxItem[] | undefined,
-): Entry | undefined {
-  let fields: AnyFields | undefined = record?.fields;
-  for (const { change, before } of pending ?? []) {
+function confirmedEntry({ fields, recordId, kind, version }: SyncedRecord): Entry {
+  return { ...fields, id: recordId, kind, version, unsynced: SYNCED } as Entry;
+}
+
+function pendingEntry(record: SyncedRecord | undefined, pending: OutboxItem[]): Entry | undefined {
+  let entry = record && confirmedEntry(record);
+  // Unsent changes can hide newer text from the server, so the rider has seen only what they saw.
+  const version = pending.reduce(
+    (oldest, { change }) => Math.min(oldest, change.baseVersion ?? 0),
+    Infinity,
+  );
+  const unsynced = [
+    ...new Set(pending.flatMap(({ change }) => [...(change.after ?? []), change.id])),
+  ];
+  for (const { change, before } of pending) {
     if (change.deleted) return undefined;
     // An edit alone is not a record: its subject was deleted elsewhere, or never accepted.
-    if (fields || !before) fields = { ...fields, ...change.fields };
+    if (!entry && before) continue;
+    const { kind, recordId: id, fields } = change;
+    entry = { ...entry, ...fields, id, kind, version, unsynced } as Entry;
   }
-  if (!fields) return undefined;
-  return {
-    ...fields,
-    id,
-    kind: record?.kind ?? pending?.[0]?.change.kind,
-    version: record?.version ?? 0,
-    unsynced: pending?.map((item) => item.change.id) ?? SYNCED,
-  } as Entry;
+  return entry;
 }
 
 /** The journal in memory: what the server confirmed, what waits to go, and the two combined. */
@@ -97,7 +100,8 @@ export class JournalState {
     const [removed, added]: [Entry[], Entry[]] = [[], []];
     for (const id of ids) {
       const previous = this.entries.get(id);
-      const next = overlay(id, this.confirmed.get(id), this.waitingByRecord.get(id));
+      const [record, pending] = [this.confirmed.get(id), this.waitingByRecord.get(id)];
+      const next = pending ? pendingEntry(record, pending) : record && confirmedEntry(record);
       if (previous) removed.push(previous);
       if (next) {
         added.push(next);

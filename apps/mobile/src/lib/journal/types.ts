@@ -13,9 +13,9 @@ export type Entry<K extends RecordKind = RecordKind> = {
   [Kind in K]: FieldsByKind[Kind] & {
     kind: Kind;
     id: string;
-    /** Zero until the server has the record. */
+    /** The server's version that the rider has seen: zero until the server has the record. */
     version: number;
-    /** The ids of this phone's changes that the server has yet to confirm. */
+    /** The ids of this phone's changes on top of `version`. Empty when all is synced. */
     unsynced: readonly string[];
   };
 }[K];

@@ -1,0 +1,153 @@
+import { expect, test, vi } from 'vitest';
+import { JOURNAL_FORMAT } from './disk.ts';
+import type { Journal } from './journal.ts';
+import { NO_PEERS } from './peers.ts';
+import format1 from './testing/format-1.json' with { type: 'json' };
+import { MemoryServer, MemoryStorage, openJournal } from './testing/memory.ts';
+import type { JournalPeers, Problem, RideEntry } from './types.ts';
+
+const RIDE = { rideDate: '2027-01-05', note: 'Good stops' };
+
+const onlyRide = (journal: Journal) => journal.list('ride')[0] as RideEntry;
+const onlyProblem = (journal: Journal) => journal.status.problems[0] as Problem;
+
+async function twoPhonesWithOneRide() {
+  const server = new MemoryServer();
+  const [first, second] = [await openJournal({ server }), await openJournal({ server })];
+  const rideId = await first.create('ride', RIDE);
+  await first.sync();
+  await second.sync();
+  return { server, first, second, rideId };
+}
+
+test('a ride logged with no signal survives a cold start and goes when signal returns', async () => {
+  const [server, storage] = [new MemoryServer(), new MemoryStorage()];
+  server.online = false;
+  const id = await (await openJournal({ server, storage })).create('ride', RIDE);
+
+  const timers: [() => void, number][] = [];
+  const setTimer = (run: () => void, delay: number) => (timers.push([run, delay]), () => undefined);
+  const journal = await openJournal({ server, storage, setTimer });
+  for (let attempt = 0; attempt < 7; attempt++) await journal.sync();
+  expect(journal.get('ride', id)).toMatchObject({ ...RIDE, version: 0 });
+  expect(journal.status).toMatchObject({ waiting: 1, stalled: true, caughtUp: false });
+  expect(timers.map(([, delay]) => delay / 1000)).toEqual([2, 4, 8, 16, 32, 60, 60]);
+
+  server.online = true;
+  timers.at(-1)?.[0]();
+  await vi.waitUntil(() => !journal.status.stalled);
+  expect(journal.get('ride', id)).toMatchObject({ version: 1, unsynced: [] });
+});
+
+test('a save that storage refuses fails, and shows nothing', async () => {
+  const storage = new MemoryStorage();
+  const journal = await openJournal({ server: new MemoryServer(), storage });
+  storage.writesLeft = 0;
+  await expect(journal.create('ride', RIDE)).rejects.toThrow('disk');
+  expect(journal.list('ride')).toEqual([]);
+});
+
+test('a refused deletion brings the ride back, blocks nothing, and can be repeated', async () => {
+  const { server, first, rideId } = await twoPhonesWithOneRide();
+  server.inUse.add(rideId);
+  server.online = false;
+  await first.remove(onlyRide(first));
+  const horseId = await first.create('horse', { name: 'Juniper' });
+  server.online = true;
+  await first.sync();
+  expect(onlyRide(first).id).toBe(rideId);
+  expect(onlyProblem(first).rejection.code).toBe('ride_in_use');
+  expect(server.records.has(horseId)).toBe(true);
+
+  server.inUse.clear();
+  await first.retry(onlyProblem(first));
+  await first.sync();
+  expect(server.records.get(rideId)?.deleted).toBe(true);
+  expect(first.status.problems).toEqual([]);
+});
+
+test('an edit to a ride deleted elsewhere is kept, and can be saved as a new ride', async () => {
+  const { first, second } = await twoPhonesWithOneRide();
+  await first.remove(onlyRide(first));
+  await first.sync();
+  await second.update(onlyRide(second), { feel: 5 });
+  await second.sync();
+  expect(second.list('ride')).toEqual([]);
+
+  await second.retry(onlyProblem(second));
+  await second.sync();
+  await first.sync();
+  expect(first.list('ride')).toMatchObject([{ ...RIDE, feel: 5 }]);
+});
+
+test("a form left open keeps the other phone's note and its other fields", async () => {
+  const { first, second } = await twoPhonesWithOneRide();
+  const form = onlyRide(second);
+  await first.update(onlyRide(first), { note: 'Theirs', rideDate: '2027-01-04' });
+  await first.sync();
+  await second.sync();
+  await second.update(form, { ...RIDE, note: 'Mine' });
+  await second.sync();
+  expect(onlyRide(second)).toMatchObject({
+    rideDate: '2027-01-04',
+    note: 'Mine',
+    keptText: [{ text: 'Theirs' }],
+  });
+});
+
+test("accounts on one phone see and send nothing of each other's", async () => {
+  const [server, storage] = [new MemoryServer(), new MemoryStorage()];
+  server.online = false;
+  const first = await openJournal({ server, storage }, 'first');
+  await first.create('ride', RIDE);
+  await first.sync();
+  first.close();
+
+  server.online = true;
+  const second = await openJournal({ server, storage }, 'second');
+  await Promise.all([first.sync(), second.sync()]);
+  expect(second.list('ride')).toEqual([]);
+  expect(server.records.size).toBe(0);
+  expect((await openJournal({ server, storage }, 'first')).status.waiting).toBe(1);
+});
+
+test('a second tab shows what the first saved offline', async () => {
+  const [server, storage] = [new MemoryServer(), new MemoryStorage()];
+  server.online = false;
+  let hear: (keys: string[]) => void = () => undefined;
+  const listen: JournalPeers['listen'] = (onKeys) => ((hear = onKeys), () => undefined);
+  const second = await openJournal({ server, storage, peers: { ...NO_PEERS, listen } });
+  const first = await openJournal({ server, storage, peers: { ...NO_PEERS, tell: hear } });
+  await first.create('ride', RIDE);
+  await vi.waitFor(() => expect(second.list('ride')).toEqual(first.list('ride')));
+});
+
+test('a list keeps its identity until one of its own entries changes', async () => {
+  const { first } = await twoPhonesWithOneRide();
+  const horseId = await first.create('horse', { name: 'Juniper' });
+  await first.create('ride', { ...RIDE, horseId });
+  await first.sync();
+  const junipers = first.list('ride', horseId);
+  await first.create('ride', { rideDate: '2027-01-06' });
+  await first.sync();
+  expect(first.list('ride', horseId)).toBe(junipers);
+  expect(first.list('ride').map((ride) => ride.rideDate.slice(-2))).toEqual(['06', '05', '05']);
+});
+
+test('a journal stored in format 1 opens', async () => {
+  const storage = new MemoryStorage(Object.entries(format1));
+  const journal = await openJournal({ server: new MemoryServer(), storage });
+  expect(journal.list('horse')).toMatchObject([{ name: 'Juniper' }]);
+  expect(journal.list('ride')).toMatchObject([{ minutes: 40, note: 'Not sent yet' }]);
+  expect(journal.status).toMatchObject({ waiting: 1, problems: [{ change: { kind: 'ride' } }] });
+});
+
+test('a newer format is refused and left untouched', async () => {
+  const stored = { ...format1, 'journal/rider/format': String(JOURNAL_FORMAT + 1) };
+  const storage = new MemoryStorage(Object.entries(stored));
+  const journal = await openJournal({ server: new MemoryServer(), storage });
+  await journal.sync();
+  await expect(journal.create('ride', RIDE)).rejects.toThrow('not open');
+  expect(journal.status.phase).toBe('newer_format');
+  expect(Object.fromEntries(storage.values)).toEqual(stored);
+});

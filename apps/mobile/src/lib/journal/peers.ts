@@ -1,0 +1,7 @@
+import type { JournalPeers } from './types.ts';
+
+export const NO_PEERS: JournalPeers = {
+  exclusive: (work) => work(),
+  tell: () => undefined,
+  listen: () => () => undefined,
+};
