@@ -67,6 +67,19 @@ export const lessonsApi = {
     query: slotsQuery,
     response: pageOf(z.string()).extend({ timezone: z.string() }),
   }),
+  nextSlots: route({
+    method: 'GET',
+    path: '/slots/next',
+    summary: 'The next free 30-minute start of up to 100 providers, for those who have one',
+    access: 'user',
+    query: z.object({
+      providerIds: z
+        .string()
+        .transform((ids) => ids.split(','))
+        .pipe(z.array(idSchema).max(100)),
+    }),
+    response: pageOf(z.object({ providerId: idSchema, startAt: instantSchema })),
+  }),
   lastPlan: route({
     method: 'GET',
     path: '/me/lesson-plan',
