@@ -76,10 +76,14 @@ function unseen(record: StampedRecord, field: string, change: Change): boolean {
   return version > (change.baseVersion ?? 0) && !(changeId && change.after?.includes(changeId));
 }
 
+function keptTextOf(record: StampedRecord): KeptText[] {
+  return (record.fields.keptText ?? []) as KeptText[];
+}
+
 /** A phone can dismiss only the kept text that it has seen, and can add none. */
 function keptAfter(record: StampedRecord, fields: AnyFields, change: Change): KeptText[] {
   const wanted = fields.keptText as KeptText[] | undefined;
-  const kept = ((record.fields.keptText ?? []) as KeptText[]).filter(
+  const kept = keptTextOf(record).filter(
     ({ field, version }) =>
       !wanted ||
       version > (change.baseVersion ?? 0) ||
@@ -103,7 +107,7 @@ export function mergeEdit(record: StampedRecord, change: Change, now: Date): Sta
   const isNew = record.version === 0;
   const fields = checkedFields(record.kind, change.fields, isNew);
   const kept = keptAfter(record, fields, change);
-  const merged = withFields(
+  return withFields(
     record,
     {
       ...(isNew && { createdAt: now.toISOString() }),
@@ -112,16 +116,15 @@ export function mergeEdit(record: StampedRecord, change: Change, now: Date): Sta
     },
     change.id,
   );
-  // Newly kept text is news to everyone, the sender of this change included.
-  if (kept.at(-1)?.version === merged.version) merged.stamps.keptText = [merged.version];
-  return merged;
 }
 
 /** Refuses to delete a ride that holds anything its deleter has not seen. */
 export function mergeDelete(record: StampedRecord, change: Change): StampedRecord {
   const isNews = (field: string): boolean =>
     WORTH_SEEING.has(field) && unseen(record, field, change);
-  if (record.kind === 'ride' && Object.keys(record.stamps).some(isNews)) {
+  // Even the deleter's own edit can have set aside text that they never read.
+  const unread = keptTextOf(record).some(({ version }) => version > (change.baseVersion ?? 0));
+  if (record.kind === 'ride' && (unread || Object.keys(record.stamps).some(isNews))) {
     throw new Refusal(409, 'ride_changed', 'This ride has changed since you last saw it.');
   }
   return tombstone(record);

@@ -109,6 +109,14 @@ describe('deleting a ride', () => {
     expect(send({ baseVersion: 3, deleted: true })).toBe('applied');
   });
 
+  test("is refused when the deleter's own edit set aside text that they never read", () => {
+    const { send } = journalWithRide();
+    const id = randomUUID();
+    send({ baseVersion: 1, fields: { note: 'theirs' } });
+    send({ id, baseVersion: 1, fields: { note: 'mine' } });
+    expect(send({ baseVersion: 1, after: [id], deleted: true })).toBe('ride_changed');
+  });
+
   test('is refused while it is under a critique', () => {
     const { send, facts, recordId } = journalWithRide();
     facts.inUse.add(recordId);
