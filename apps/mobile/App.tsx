@@ -1,0 +1,27 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './src/api/queryClient';
+import { ErrorBoundary, ToastHost } from './src/components';
+import { NativeRoot } from './src/device/nativeRoot';
+import { Gate } from './src/navigation/Gate';
+import { ThemeProvider } from './src/theme';
+
+export function App(): ReactElement {
+  return (
+    <NativeRoot>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="light" />
+            <ErrorBoundary>
+              <Gate />
+            </ErrorBoundary>
+            <ToastHost />
+          </QueryClientProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </NativeRoot>
+  );
+}

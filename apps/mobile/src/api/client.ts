@@ -1,0 +1,28 @@
+import { create } from 'axios';
+import { newId } from '../device/ids';
+import { serverAddress } from '../device/serverAddress';
+import { vault } from '../device/vault';
+import { createApiClient } from '../lib/apiClient';
+import { createSessionStore } from '../lib/sessionStore';
+
+export const http = create();
+
+export const sessions = createSessionStore({
+  ...vault,
+  // A background task has no screen to do this for it, and tokens are no use without their server.
+  read: () => serverAddress.restore().then(vault.read),
+});
+
+export const { request, call, renew } = createApiClient({
+  http,
+  sessions,
+  serverUrl: serverAddress.get,
+  newKey: newId,
+});
+
+/** A path on the server as a full URL. A URL that is already full is returned as it is. */
+export function serverUrl(path: string): string {
+  return path.startsWith('/') ? serverAddress.get() + path : path;
+}
+
+export { ApiError, hasCode, isOffline, isRefused } from '../lib/apiError';

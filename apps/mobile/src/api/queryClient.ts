@@ -1,0 +1,35 @@
+import { DAY, SECOND, type Topic } from '@railside/domain/core';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { network } from '../device/network';
+import { isRefused } from '../lib/apiError';
+
+onlineManager.setEventListener((setOnline) =>
+  network.subscribe(() => setOnline(network.isOnline())),
+);
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
+  return () => subscription.remove();
+});
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // 'always' makes a request fail with "You're offline" at once, where the default would hang.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 15 * SECOND,
+      gcTime: DAY,
+      retry: (failures, error) => failures < 1 && !isRefused(error) && network.isOnline(),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Refetches whatever is on screen of these kinds of data, and marks the rest as stale. */
+export async function invalidate(...topics: Topic[]): Promise<void> {
+  await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { invalidate, queryClient } from '../api/queryClient';
+import { appSocket } from '../api/socket';
+import { network } from '../device/network';
+
+/** Keeps the socket up while someone is signed in, and refetches what the server says has changed. */
+export function useLiveUpdates(): void {
+  useEffect(() => {
+    const stopEvents = appSocket.onEvent((event) => {
+      // Whatever changed while the socket was down was never announced.
+      if (event.type === 'ready') void queryClient.invalidateQueries();
+      if (event.type === 'changed') void invalidate(...event.topics);
+      if (event.type === 'push') void invalidate('notifications');
+    });
+    const stopNetwork = network.subscribe(appSocket.wake);
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') appSocket.wake();
+    });
+    appSocket.start();
+    return () => {
+      appSocket.stop();
+      foreground.remove();
+      stopNetwork();
+      stopEvents();
+    };
+  }, []);
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+/** Room under the focused field for its error and counter. */
+const CLEARANCE = 48;
+
+/** Scrolls the focused field clear of the keyboard. */
+export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} {...props} />;
+}
+
+/** Shrinks to the space above the keyboard. */
+export function AboveKeyboard(props: ViewProps): ReactElement {
+  return <KeyboardAvoidingView behavior="padding" {...props} />;
+}

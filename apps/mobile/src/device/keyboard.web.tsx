@@ -1,0 +1,1 @@
+export { ScrollView as KeyboardScrollView, View as AboveKeyboard } from 'react-native';

@@ -1,0 +1,28 @@
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import type { NetworkState } from 'expo-network';
+import { createListeners } from '../lib/listeners';
+
+export interface Network {
+  /** Whether the device has a network at all. The server may still be out of reach. */
+  isOnline: () => boolean;
+  isCellular: () => boolean;
+  /** Fires on any change, a move from Wi-Fi to cellular included. */
+  subscribe: (listener: () => void) => () => void;
+}
+
+const changes = createListeners();
+let state: NetworkState = {};
+
+function update(next: NetworkState): void {
+  state = next;
+  changes.emit();
+}
+
+addNetworkStateListener(update);
+void getNetworkStateAsync().then(update);
+
+export const network: Network = {
+  isOnline: () => state.isConnected !== false,
+  isCellular: () => state.type === NetworkStateType.CELLULAR,
+  subscribe: changes.add,
+};

@@ -1,0 +1,13 @@
+import { createListeners } from '../lib/listeners';
+import type { Network } from './network';
+
+const changes = createListeners();
+
+addEventListener('online', () => changes.emit());
+addEventListener('offline', () => changes.emit());
+
+export const network: Network = {
+  isOnline: () => navigator.onLine,
+  isCellular: () => false,
+  subscribe: changes.add,
+};

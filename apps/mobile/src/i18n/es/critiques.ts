@@ -1,0 +1,3 @@
+import type { critiques as english } from '../en/critiques';
+
+export const critiques: typeof english = { errors: {} };

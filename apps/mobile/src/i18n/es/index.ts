@@ -1,0 +1,31 @@
+import { account } from './account';
+import { call } from './call';
+import { common } from './common';
+import { critiques } from './critiques';
+import { home } from './home';
+import { imports } from './imports';
+import { lessons } from './lessons';
+import { media } from './media';
+import { player } from './player';
+import { providers } from './providers';
+import { records } from './records';
+import { reviews } from './reviews';
+import { safety } from './safety';
+import { wallet } from './wallet';
+
+export const es = {
+  account,
+  call,
+  common,
+  critiques,
+  home,
+  imports,
+  lessons,
+  media,
+  player,
+  providers,
+  records,
+  reviews,
+  safety,
+  wallet,
+};

@@ -1,0 +1,4 @@
+// The package types only its index, which would bundle its circles and pies too.
+declare module 'react-native-progress/Bar' {
+  export { Bar as default } from 'react-native-progress';
+}

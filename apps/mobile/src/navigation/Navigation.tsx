@@ -1,0 +1,44 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from '../i18n';
+import { useTheme } from '../theme';
+import { linkingFrom } from './linking';
+import type { StackParams } from './routes';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+interface Props extends PropsWithChildren {
+  first: keyof StackParams;
+  onReady?: () => void;
+}
+
+/** A stack of `Stack.Screen`s. Screens draw their own headers. */
+export function Navigation({ first, onReady, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const linking = useMemo(() => linkingFrom(first), [first]);
+  const theme = useMemo(
+    () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } }),
+    [colors],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={onReady}
+    >
+      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+        {children}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

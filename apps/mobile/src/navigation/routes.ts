@@ -1,0 +1,91 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export const RIDER_TABS = ['Home', 'Horses', 'Find', 'Coaching', 'Wallet'] as const;
+export const PROVIDER_TABS = ['Queue', 'Lessons', 'Earnings', 'You'] as const;
+
+export type TabName = (typeof RIDER_TABS)[number] | (typeof PROVIDER_TABS)[number];
+export type TabParams = Record<TabName, undefined>;
+
+export type StackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  ServerAddress: undefined;
+  Terms: undefined;
+  ChooseRole: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Notifications: undefined;
+  BuyCredits: undefined;
+
+  Horse: { horseId: string };
+  HorseForm: { horseId?: string } | undefined;
+  Ride: { rideId: string };
+  RideForm: { rideId?: string; horseId?: string; withVideo?: boolean } | undefined;
+  RideSearch: undefined;
+  CareForm: { horseId: string; careId?: string };
+  SyncProblems: undefined;
+  ImportRides: undefined;
+
+  RidePlayer: { rideId: string };
+  CompareRides: { rideId: string };
+  RecordRide: undefined;
+
+  Provider: { providerId: string };
+  Application: undefined;
+  Pricing: undefined;
+  Report: { kind: string; id: string };
+  BlockedPeople: undefined;
+
+  RequestCritique: { providerId?: string; rideId?: string } | undefined;
+  Critique: { critiqueId: string };
+  Studio: { critiqueId: string };
+
+  BookLesson: { providerId: string; lessonId?: string };
+  Lesson: { lessonId: string };
+  Availability: undefined;
+
+  ArenaCheck: { lessonId?: string } | undefined;
+  Room: { lessonId: string; seat?: string };
+};
+
+export type AppNavigation = NativeStackNavigationProp<StackParams>;
+
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+  navigation: NativeStackNavigationProp<StackParams, Name>;
+}
+
+/** The screens that an area adds to the app. `only` keeps one from the other role. */
+export interface Area {
+  tabs?: Partial<Record<TabName, ComponentType>>;
+  screens?: {
+    [Name in keyof StackParams]?: {
+      component: ComponentType<ScreenProps<Name>>;
+      only?: 'rider' | 'provider';
+      options?: NativeStackNavigationOptions;
+    };
+  };
+}
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
+
+/** Closes whatever is open over the tabs, and shows one of them. */
+export function openTab(navigation: Pick<AppNavigation, 'navigate'>, screen: TabName): void {
+  navigation.navigate('Tabs', { screen }, { pop: true });
+}
