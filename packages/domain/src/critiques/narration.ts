@@ -134,23 +134,27 @@ export function retimeNarration(narration: Narration, lengths: SegmentLength[]):
 export interface Moment {
   /** Narration time of the first stroke. */
   t: number;
-  /** Narration time when the last stroke was complete. */
-  drawnAt: number;
+  /** A narration time at which every stroke is complete and still showing. */
+  shownAt: number;
   rideSec: number;
   color: string;
 }
+
+/** A seek lands near its target, not on it, so a moment is shown a little inside its span. */
+const SETTLE_SEC = 0.1;
 
 export function markedMoments({ annotations, playback }: Narration): Moment[] {
   const moments: Moment[] = [];
   let shownUntil = -1;
   for (const drawing of [...annotations].sort((a, b) => a.tStart - b.tStart)) {
     const drawnAt = Math.min(drawing.tEnd, drawing.tStart + (drawing.drawSec ?? 0));
+    const shownAt = Math.min(drawnAt + SETTLE_SEC, (drawnAt + drawing.tEnd) / 2);
     const current = moments.at(-1);
     if (current && drawing.tStart < shownUntil) {
-      current.drawnAt = Math.max(current.drawnAt, drawnAt);
+      current.shownAt = Math.max(current.shownAt, shownAt);
     } else {
       const rideSec = drawing.pausedAtSec ?? rideSecAt(playback, drawing.tStart);
-      moments.push({ t: drawing.tStart, drawnAt, rideSec, color: drawing.color });
+      moments.push({ t: drawing.tStart, shownAt, rideSec, color: drawing.color });
     }
     shownUntil = Math.max(shownUntil, drawing.tEnd);
   }

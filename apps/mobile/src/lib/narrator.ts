@@ -1,0 +1,241 @@
+import { MAX_NARRATION_SEC, MAX_VOICE_SEGMENTS, roundSec } from '@railside/domain/critiques';
+import type { RidePlayer } from '../player/ridePlayer';
+import { Ticker, type Timers } from '../player/ticker';
+import { Store } from '../store';
+import type { Draft } from './draft';
+import type { VoiceRecorder } from './ports';
+import { SilenceDetector } from './silence';
+import type { Stroke } from './strokes';
+import {
+  addDrawing,
+  dropUnvoiced,
+  hasRoomToMove,
+  observe,
+  recordedSec,
+  undoDrawing,
+  type Take,
+} from './take';
+
+/** A segment this long is closed at the next silence, which bounds what a crash can cost. */
+export const SEGMENT_SEC = 20;
+/** A recorder stopped sooner than this leaves no playable file. */
+const SHORTEST_SEGMENT_SEC = 0.3;
+const METER_INTERVAL = 50;
+
+/** Why the voice is not recording, when the provider did not stop it. */
+export type Halt = 'denied' | 'interrupted' | 'failed' | 'full';
+
+export interface NarratorState {
+  phase: 'paused' | 'starting' | 'recording' | 'stopping';
+  halt: Halt | null;
+  take: Take;
+  narrationSec: number;
+  levelDb: number;
+}
+
+export interface NarratorSetup {
+  draft: Draft;
+  player: Pick<RidePlayer, 'state' | 'view' | 'pause' | 'seek'>;
+  recorder: VoiceRecorder;
+  timers: Timers;
+  newId: () => string;
+}
+
+/**
+ * Records a critique: the voice in segments, and what the picture did on the voice's clock. That
+ * clock stands still whenever the voice does.
+ */
+export class Narrator {
+  readonly state: Store<NarratorState>;
+  private readonly setup: NarratorSetup;
+  private readonly ticker: Ticker;
+  private readonly unwatch: () => void;
+  private silence = new SilenceDetector();
+  private take: Take;
+  /** Narration time at which the open segment began. */
+  private openedAt: number;
+  private openSec = 0;
+  private clockRuns = false;
+  private strokeBegan = 0;
+  /** The recorder does one thing at a time. */
+  private turn: Promise<void> = Promise.resolve();
+
+  constructor(setup: NarratorSetup) {
+    this.setup = setup;
+    this.take = setup.draft.state.get().take;
+    this.openedAt = recordedSec(this.take);
+    this.state = new Store<NarratorState>({
+      phase: 'paused',
+      halt: null,
+      take: this.take,
+      narrationSec: this.openedAt,
+      levelDb: -Infinity,
+    });
+    this.ticker = new Ticker(setup.timers, () => this.listen(), METER_INTERVAL);
+    setup.player.seek(this.take.playback.at(-1)?.rideSec ?? 0);
+    this.unwatch = setup.player.state.subscribe(() => this.watchPicture());
+  }
+
+  record(): Promise<void> {
+    if (this.state.get().phase !== 'paused') return this.turn;
+    if (this.isFull()) return this.pause('full');
+    this.state.patch({ phase: 'starting', halt: null });
+    return this.inTurn(async () => {
+      const halt = await this.setup.recorder.start().then(
+        (allowed) => (allowed ? null : 'denied'),
+        () => 'failed' as const,
+      );
+      if (halt) return this.state.patch({ phase: 'paused', halt });
+      this.watchPicture();
+      this.silence = new SilenceDetector();
+      this.clockRuns = true;
+      this.state.patch({ phase: 'recording' });
+      this.ticker.wake();
+    });
+  }
+
+  /** Stops the voice and the picture, and saves. Resolves once the draft is on disk. */
+  pause(halt: Halt | null = null): Promise<void> {
+    this.setup.player.pause();
+    return this.inTurn(() => this.stop(halt));
+  }
+
+  /** The app has left the screen. Recording never starts again without a tap. */
+  interrupt(): void {
+    if (this.state.get().phase === 'recording') void this.pause('interrupted');
+  }
+
+  /** A drawing belongs to one frame, so touching the picture freezes it. */
+  beginStroke(): void {
+    this.setup.player.pause();
+    this.watchPicture();
+    this.strokeBegan = this.now();
+  }
+
+  endStroke(stroke: Stroke): void {
+    this.edit(addDrawing(this.take, stroke, this.strokeBegan, this.now()));
+  }
+
+  undo(): void {
+    this.edit(undoDrawing(this.take));
+  }
+
+  /** Saves the open segment, then lets go of the microphone. */
+  async close(): Promise<void> {
+    this.unwatch();
+    this.ticker.end();
+    await this.inTurn(() => this.stop(null));
+    this.setup.recorder.release();
+  }
+
+  private inTurn(step: () => Promise<void>): Promise<void> {
+    this.turn = this.turn.then(step);
+    return this.turn;
+  }
+
+  private now(): number {
+    if (this.clockRuns) {
+      this.openSec = Math.max(this.openSec, roundSec(this.setup.recorder.status().elapsedSec));
+    }
+    return roundSec(this.openedAt + this.openSec);
+  }
+
+  private show(take: Take): void {
+    this.take = take;
+    this.state.patch({ take });
+  }
+
+  private edit(take: Take): void {
+    this.show(take);
+    if (this.state.get().phase === 'paused') void this.setup.draft.saveTake(take);
+  }
+
+  private watchPicture(): void {
+    this.show(observe(this.take, this.now(), this.setup.player.view()));
+  }
+
+  private isFull(): boolean {
+    return (
+      this.now() >= MAX_NARRATION_SEC ||
+      this.take.segments.length >= MAX_VOICE_SEGMENTS ||
+      !hasRoomToMove(this.take)
+    );
+  }
+
+  private listen(): boolean {
+    if (this.state.get().phase !== 'recording') return false;
+    if (!this.clockRuns) return true;
+    const { recording, levelDb } = this.setup.recorder.status();
+    const narrationSec = this.now();
+    const quiet = this.silence.hear(narrationSec, levelDb);
+    const halt = !recording ? 'interrupted' : this.isFull() ? 'full' : null;
+    this.watchPicture();
+    this.state.patch({ narrationSec, levelDb });
+    if (halt) void this.pause(halt);
+    else if (quiet && this.openSec >= SEGMENT_SEC && this.hasRoomToSplit()) {
+      void this.inTurn(() => this.split());
+    }
+    return true;
+  }
+
+  private hasRoomToSplit(): boolean {
+    return this.take.segments.length < MAX_VOICE_SEGMENTS - 1;
+  }
+
+  private async split(): Promise<void> {
+    if (!this.clockRuns || this.openSec < SEGMENT_SEC) return;
+    if (await this.finishSegment('split')) return;
+    this.setup.player.pause();
+    await this.stop('failed');
+  }
+
+  private async stop(halt: Halt | null): Promise<void> {
+    if (this.state.get().phase !== 'recording') {
+      if (halt === 'full') this.state.patch({ halt });
+      return;
+    }
+    this.state.patch({ phase: 'stopping' });
+    const kept = await this.finishSegment('stop');
+    this.state.patch({
+      phase: 'paused',
+      halt: halt ?? (kept ? null : 'failed'),
+      narrationSec: this.openedAt,
+      levelDb: -Infinity,
+    });
+  }
+
+  /** Saves the open segment with its events. Returns false if voice worth keeping was lost. */
+  private async finishSegment(how: 'split' | 'stop'): Promise<boolean> {
+    const { recorder, draft, newId } = this.setup;
+    // A phone's recorder forgets its length when it stops.
+    const endSec = this.now();
+    const segment = { id: newId(), durationSec: this.openSec };
+    const worthKeeping = segment.durationSec >= SHORTEST_SEGMENT_SEC;
+    this.clockRuns = false;
+    try {
+      const uri = await recorder[how]();
+      if (worthKeeping) await draft.files.keepVoice(segment.id, uri);
+    } catch {
+      await this.loseSegment();
+      return !worthKeeping;
+    }
+    if (!worthKeeping) {
+      await this.loseSegment();
+      return true;
+    }
+    this.openedAt = endSec;
+    this.openSec = 0;
+    this.clockRuns = how === 'split';
+    this.show({ ...this.take, segments: [...this.take.segments, segment] });
+    await draft.saveTake(this.take);
+    return true;
+  }
+
+  private async loseSegment(): Promise<void> {
+    const frame = this.take.playback.at(-1);
+    const kept = dropUnvoiced(this.take);
+    this.openSec = 0;
+    this.show(frame ? observe(kept, this.openedAt, frame) : kept);
+    await this.setup.draft.saveTake(this.take);
+  }
+}

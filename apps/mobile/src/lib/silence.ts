@@ -1,0 +1,23 @@
+import { clamp } from '../player/frames';
+
+/** The gap between two words is shorter than this; the breath between two sentences is not. */
+const SILENCE_SEC = 0.4;
+/** The room's own level is the lowest heard in this long. */
+const ROOM_MEMORY_SEC = 10;
+const ABOVE_ROOM_DB = 8;
+const ALWAYS_QUIET_DB = -45;
+const NEVER_QUIET_DB = -25;
+
+/** Finds pauses in speech, in a quiet office or a noisy barn. */
+export class SilenceDetector {
+  private levels: { sec: number; db: number }[] = [];
+  private loudAt = 0;
+
+  /** Takes the level at a narration time, and says whether the speaker is in a pause. */
+  hear(sec: number, db: number): boolean {
+    this.levels = [...this.levels.filter((level) => sec - level.sec < ROOM_MEMORY_SEC), { sec, db }];
+    const room = Math.min(...this.levels.map((level) => level.db));
+    if (db > clamp(room + ABOVE_ROOM_DB, ALWAYS_QUIET_DB, NEVER_QUIET_DB)) this.loudAt = sec;
+    return sec - this.loudAt >= SILENCE_SEC;
+  }
+}

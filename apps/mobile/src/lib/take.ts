@@ -1,0 +1,119 @@
+import {
+  MAX_DRAWINGS,
+  MAX_PLAYBACK_EVENTS,
+  retimeNarration,
+  rideSecAfter,
+  roundSec,
+  type Annotation,
+  type PlaybackEvent,
+  type VoiceSegment,
+} from '@railside/domain/critiques';
+import type { RideView } from '../player/ridePlayer';
+import { thinPoints, type Stroke } from './strokes';
+
+/** A running picture that strays further than this from its track gets a new event. */
+const STRAY_SEC = 0.1;
+
+/** A drawing that is still on the screen, and so has no end yet. */
+export type OpenDrawing = Omit<Annotation, 'tEnd'>;
+
+/** A narration in the making. Each function here returns a new one, or the same if nothing changed. */
+export interface Take {
+  segments: VoiceSegment[];
+  playback: PlaybackEvent[];
+  annotations: Annotation[];
+  onScreen: OpenDrawing[];
+}
+
+export const EMPTY_TAKE: Take = { segments: [], playback: [], annotations: [], onScreen: [] };
+
+/** Narration time at the end of the last finished segment. */
+export function recordedSec({ segments }: Pick<Take, 'segments'>): number {
+  return roundSec(segments.reduce((sum, { durationSec }) => sum + durationSec, 0));
+}
+
+export function hasRoomToDraw(take: Take): boolean {
+  return take.annotations.length + take.onScreen.length < MAX_DRAWINGS;
+}
+
+export function hasRoomToMove(take: Take): boolean {
+  return take.playback.length < MAX_PLAYBACK_EVENTS;
+}
+
+/** Ends the drawings on screen. One made and cleared while the voice was paused leaves no trace. */
+export function clearDrawings(take: Take, t: number): Take {
+  if (take.onScreen.length === 0) return take;
+  const seen = take.onScreen.filter(({ tStart }) => tStart < t);
+  const ended = seen.map((drawing) => ({ ...drawing, tEnd: t }));
+  return { ...take, annotations: [...take.annotations, ...ended], onScreen: [] };
+}
+
+/** Notes what the picture shows at narration time `t`, if the track does not already say so. */
+export function observe(take: Take, t: number, view: RideView): Take {
+  const event = { t, rideSec: roundSec(view.rideSec), rate: view.rate };
+  const last = take.playback.at(-1);
+  if (last?.rate === event.rate) {
+    const stray = Math.abs(rideSecAfter(last, t) - event.rideSec);
+    if (stray <= STRAY_SEC * event.rate) return take;
+  }
+  const earlier = last?.t === t ? take.playback.slice(0, -1) : take.playback;
+  if (earlier.length >= MAX_PLAYBACK_EVENTS) return take;
+  const moved = take.onScreen.some(
+    ({ pausedAtSec }) => event.rate > 0 || pausedAtSec !== event.rideSec,
+  );
+  return { ...(moved ? clearDrawings(take, t) : take), playback: [...earlier, event] };
+}
+
+/** Adds a stroke, drawn between two narration times on the frame that is frozen. */
+export function addDrawing(take: Take, stroke: Stroke, tStart: number, t: number): Take {
+  const frame = take.playback.at(-1);
+  if (frame?.rate !== 0 || !hasRoomToDraw(take)) return take;
+  const began = Math.min(t, Math.max(tStart, frame.t));
+  const drawing: OpenDrawing = {
+    ...stroke,
+    points: thinPoints(stroke.points),
+    tStart: began,
+    drawSec: roundSec(t - began),
+    pausedAtSec: frame.rideSec,
+  };
+  return { ...take, onScreen: [...take.onScreen, drawing] };
+}
+
+/** The rider never sees a stroke that was undone. */
+export function undoDrawing(take: Take): Take {
+  return { ...take, onScreen: take.onScreen.slice(0, -1) };
+}
+
+/** Forgets what happened after the last finished segment, when the voice for it is lost. */
+export function dropUnvoiced(take: Take): Take {
+  const end = recordedSec(take);
+  return {
+    segments: take.segments,
+    playback: take.playback.filter(({ t }) => t <= end),
+    annotations: take.annotations
+      .filter(({ tStart }) => tStart < end)
+      .map((drawing) => ({ ...drawing, tEnd: Math.min(drawing.tEnd, end) })),
+    onScreen: take.onScreen.map((drawing) =>
+      drawing.tStart < end ? drawing : { ...drawing, tStart: end, drawSec: 0 },
+    ),
+  };
+}
+
+/** Cuts one segment out, and closes the narration up around it. */
+export function dropSegment(take: Take, segmentId: string): Take {
+  const lengths = take.segments.map(({ id, durationSec }) => ({
+    clockSec: durationSec,
+    decodedSec: id === segmentId ? 0 : durationSec,
+  }));
+  return {
+    ...retimeNarration(clearDrawings(take, recordedSec(take)), lengths),
+    segments: take.segments.filter(({ id }) => id !== segmentId),
+    onScreen: [],
+  };
+}
+
+/** The take as the rider will get it. */
+export function finishTake(take: Take): Pick<Take, 'segments' | 'playback' | 'annotations'> {
+  const { segments, playback, annotations } = clearDrawings(take, recordedSec(take));
+  return { segments, playback, annotations };
+}
