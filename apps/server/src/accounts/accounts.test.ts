@@ -1,0 +1,138 @@
+import { accountsApi } from '@railside/domain/accounts';
+import { DAY, MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
+import { describe, expect, it, vi } from 'vitest';
+import { clientFor } from '../testing/client.ts';
+import { startTestServer } from '../testing/server.ts';
+import { openSocket } from '../testing/socket.ts';
+import { limitGuesses, rememberAddress } from './guessing.ts';
+import { issueResetCode } from './passwords.ts';
+
+const server = await startTestServer();
+const { call } = server.anonymous;
+const password = 'correct horse';
+
+const signUp = (email = `${crypto.randomUUID()}@example.com`) =>
+  call(accountsApi.signUp, { body: { email, password, displayName: 'Test rider' } });
+const refresh = (refreshToken) => call(accountsApi.refresh, { body: { refreshToken } });
+const as = (session, url = server.url) => clientFor(url, session.accessToken);
+
+describe('signing up and in', () => {
+  it('trims emails and ignores their case', async () => {
+    const { user } = await signUp('  Mixed@Example.com ');
+    expect(user).toMatchObject({ email: 'mixed@example.com', role: null });
+    await expect(signUp('MIXED@example.com')).rejects.toMatchObject({ code: 'email_taken' });
+    const again = await call(accountsApi.signIn, {
+      body: { email: 'mixed@EXAMPLE.com', password },
+    });
+    expect(again.user).toEqual(user);
+  });
+
+  it('answers a wrong password and an unknown email alike', async () => {
+    const { user } = await signUp();
+    for (const email of [user.email, 'nobody@example.com']) {
+      await expect(
+        call(accountsApi.signIn, { body: { email, password: 'wrong' } }),
+      ).rejects.toMatchObject({ status: 401, code: 'wrong_credentials' });
+    }
+  });
+
+  it('takes a role once, never the operator role, on the same token', async () => {
+    const client = as(await signUp());
+    const choose = (role) => client.call(accountsApi.chooseRole, { body: { role } });
+    await expect(choose('admin')).rejects.toMatchObject({ status: 400 });
+    await choose('rider');
+    await expect(choose('provider')).rejects.toMatchObject({ code: 'role_chosen' });
+    expect(await client.call(accountsApi.me)).toMatchObject({ role: 'rider' });
+  });
+});
+
+describe('sessions', () => {
+  it('repeats a refresh whose answer was lost, until the new token is used', async () => {
+    const first = await signUp();
+    const [second, repeated] = await Promise.all([
+      refresh(first.refreshToken),
+      refresh(first.refreshToken),
+    ]);
+    expect(second.refreshToken).not.toBe(first.refreshToken);
+    expect(repeated.refreshToken).toBe(second.refreshToken);
+    await refresh(second.refreshToken);
+    await expect(refresh(first.refreshToken)).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('ends the token and the socket on every server at sign-out', async () => {
+    const other = await server.another();
+    const session = await signUp();
+    await as(session).call(accountsApi.chooseRole, { body: { role: 'rider' } });
+    const socket = await openSocket(other.url, session.accessToken);
+    await as(session).call(accountsApi.me);
+    await call(accountsApi.signOut, { body: { refreshToken: session.refreshToken } });
+    await expect(as(session).call(accountsApi.me)).rejects.toMatchObject({ status: 401 });
+    expect(await socket.closed).toBe(SOCKET_UNAUTHORIZED);
+    await expect(as(session, other.url).call(accountsApi.me)).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+
+  it('signs other devices out when the password changes', async () => {
+    const here = await signUp();
+    const there = await call(accountsApi.signIn, { body: { email: here.user.email, password } });
+    const change = (currentPassword) =>
+      as(here).call(accountsApi.changePassword, {
+        body: { currentPassword, newPassword: 'a new password' },
+      });
+    await expect(change('wrong')).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
+    await change(password);
+    await expect(refresh(there.refreshToken)).rejects.toMatchObject({ status: 401 });
+    expect((await refresh(here.refreshToken)).user.id).toBe(here.user.id);
+  });
+});
+
+describe('reset codes', () => {
+  const reset = (email, code) =>
+    call(accountsApi.resetPassword, { body: { email, code, newPassword: 'a new password' } });
+
+  it('work once, however they are typed', async () => {
+    const { user } = await signUp();
+    const { code } = await issueResetCode(server.ctx, user.id);
+    await reset(user.email, code.toLowerCase().replace('-', ' '));
+    await expect(reset(user.email, code)).rejects.toMatchObject({ code: 'wrong_reset_code' });
+    const session = await call(accountsApi.signIn, {
+      body: { email: user.email, password: 'a new password' },
+    });
+    expect(session.user.id).toBe(user.id);
+  });
+
+  it('expire after a day', async () => {
+    const { user } = await signUp();
+    const { code } = await issueResetCode(server.ctx, user.id);
+    await server.advance(DAY);
+    await expect(reset(user.email, code)).rejects.toMatchObject({ code: 'wrong_reset_code' });
+  });
+});
+
+describe('guessing', () => {
+  const guess = (email, address, check = () => Promise.reject(new Error('wrong'))) =>
+    limitGuesses(server.ctx, { secret: 'password', email, address }, check).catch(
+      (error) => error.code ?? error.message,
+    );
+  const right = () => Promise.resolve('in');
+
+  it('allows ten failures on an account in 15 minutes, even in parallel and from many places', async () => {
+    const { email } = await server.user('rider');
+    const check = vi.fn(() => Promise.reject(new Error('wrong')));
+    await Promise.all(Array.from({ length: 20 }, (_, n) => guess(email, `place ${n}`, check)));
+    expect(check).toHaveBeenCalledTimes(10);
+    expect(await guess(email, 'elsewhere', right)).toBe('too_many_attempts');
+    await server.advance(15 * MINUTE);
+    expect(await guess(email, 'elsewhere', right)).toBe('in');
+  });
+
+  it('stops an address that sprays accounts, but not the riders who belong there', async () => {
+    const regular = await server.user('rider');
+    await rememberAddress(server.ctx, regular.id, 'barn');
+    for (let n = 0; n < 100; n++) expect(await guess(`${n}@example.com`, 'barn')).toBe('wrong');
+    expect(await guess('next@example.com', 'barn')).toBe('too_many_attempts');
+    for (let n = 0; n < 11; n++) await guess(regular.email, 'a stranger');
+    for (let n = 0; n < 11; n++) expect(await guess(regular.email, 'barn', right)).toBe('in');
+  });
+});

@@ -1,0 +1,48 @@
+import type { Role } from '@railside/domain/accounts';
+import type { Language } from '@railside/domain/core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../platform/columns.ts';
+
+/** A deleted account keeps its row, without personal details, for the ledger to refer to. */
+export const users = pgTable('users', {
+  id: primaryId(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  displayName: text().notNull(),
+  role: text().$type<Role>(),
+  language: text().$type<Language>().notNull().default('en'),
+  timezone: text().notNull().default('UTC'),
+  createdAt: instant().notNull(),
+  deletedAt: instant(),
+});
+
+export const userId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+/** One signed-in device. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    userId: userId(),
+    tokenHash: text().notNull().unique(),
+    previousTokenHash: text().unique(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index().on(t.userId), index().on(t.expiresAt)],
+);
+
+/** Keyed hashes of the network addresses that an account has signed in from. */
+export const knownAddresses = pgTable(
+  'known_addresses',
+  { userId: userId(), addressHash: text().notNull() },
+  (t) => [primaryKey({ columns: [t.userId, t.addressHash] })],
+);
+
+export const resetCodes = pgTable('reset_codes', {
+  userId: userId().primaryKey(),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  RAILSIDE_DATA: z.string().min(1),
+  DATABASE_URL: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  RAILSIDE_DEMO_PASSWORD: z.string().min(8).optional(),
+  RAILSIDE_CONTACT: z.string().optional(),
+});
+
+/** The checked environment. `demo` turns on demo data, demo routes and the billing stand-in. */
+export type Config = z.output<typeof environmentSchema> & { demo: boolean };
+
+export function readConfig(environment: NodeJS.ProcessEnv, mode: { demo: boolean }): Config {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
+  return { ...result.data, ...mode };
+}

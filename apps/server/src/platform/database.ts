@@ -1,0 +1,74 @@
+import { fileURLToPath } from 'node:url';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { PgTransaction, type PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Context } from './context.ts';
+
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATION_LOCK = 1;
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 4;
+
+export function openDatabase(url: string, log: Logger): { db: Database; close(): Promise<void> } {
+  const pool = new pg.Pool({ connectionString: url, max: 20 });
+  // A dropped connection fails its query. Unheard, its error event would also end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (error) => log.warn({ err: error }, 'lost a database connection'));
+  return { db: drizzle({ client: pool, casing: 'snake_case' }), close: () => pool.end() };
+}
+
+/** Brings the database up to date. Servers that start together take turns. */
+export async function migrateDatabase(url: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS });
+  } finally {
+    await client.end();
+  }
+}
+
+/** PostgreSQL's own error behind a failed query, with its `code` and `constraint`. */
+export function databaseError(error: unknown): pg.DatabaseError | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause : undefined;
+}
+
+/**
+ * Runs `work` in a transaction, or in the one that `ctx` already has. The loser of a deadlock runs
+ * again, so `work` must have no effect outside the database that it can't repeat.
+ */
+export async function transact<T>(ctx: Context, work: (tx: Context) => Promise<T>): Promise<T> {
+  if (ctx.db instanceof PgTransaction) return work(ctx);
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await ctx.db.transaction((db) => work({ ...ctx, db }));
+    } catch (error) {
+      if (databaseError(error)?.code !== DEADLOCK || attempt === DEADLOCK_TRIES) throw error;
+    }
+  }
+}
+
+/** The row of a statement that always yields exactly one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row.');
+  return row;
+}
+
+/** Builds a prepared statement once for each pool or transaction that runs it. */
+export function prepared<Statement>(
+  build: (db: Database) => Statement,
+): (ctx: Context) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return ({ db }) => {
+    const statement = statements.get(db) ?? build(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}

@@ -1,0 +1,32 @@
+import { DAY, HOUR, later } from '@railside/domain/core';
+import { eq, lt, sql } from 'drizzle-orm';
+import { defineJob, schedule, type Job } from './jobs.ts';
+import type { Subject } from './subject.ts';
+import { busMessages, idempotencyKeys, throttles } from './tables.ts';
+
+const IDEMPOTENCY_KEY_LIFE = 30 * DAY;
+
+const tidy: Job = defineJob({
+  kind: 'platform.tidy',
+  async run(ctx, key) {
+    const now = ctx.clock.now();
+    await ctx.db.delete(throttles).where(lt(throttles.resetAt, now));
+    await ctx.db
+      .delete(busMessages)
+      .where(lt(busMessages.createdAt, sql`now() - interval '5 minutes'`));
+    await ctx.db
+      .delete(idempotencyKeys)
+      .where(lt(idempotencyKeys.createdAt, later(now, -IDEMPOTENCY_KEY_LIFE)));
+    for (const subject of ctx.subjects) await subject.tidy?.(ctx);
+    await schedule(ctx, tidy, key, later(now, HOUR));
+  },
+});
+
+/** Removes rows that have outlived their use, once an hour. */
+export const housekeeping: Subject = {
+  jobs: [tidy],
+  start: (ctx) => schedule(ctx, tidy, 'all'),
+  async eraseUser(ctx, user) {
+    await ctx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, user.id));
+  },
+};

@@ -1,0 +1,55 @@
+import {
+  bigserial,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns.ts';
+
+/** Values made at first start and shared by every server process. */
+export const installation = pgTable('installation', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});
+
+export const dueWork = pgTable(
+  'due_work',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    kind: text().notNull(),
+    key: text().notNull(),
+    dueAt: instant().notNull(),
+    attempts: integer().notNull().default(0),
+    leasedUntil: instant(),
+  },
+  (t) => [index().on(t.dueAt), index().on(t.kind, t.key)],
+);
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: uuid().notNull(),
+    key: text().notNull(),
+    fingerprint: text().notNull(),
+    answer: json(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.userId, t.key] }), index().on(t.createdAt)],
+);
+
+export const throttles = pgTable('throttles', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  resetAt: instant().notNull(),
+});
+
+/** Bus messages too large for a NOTIFY payload. */
+export const busMessages = pgTable('bus_messages', {
+  id: primaryId(),
+  payload: text().notNull(),
+  createdAt: instant().notNull().defaultNow(),
+});

@@ -1,0 +1,46 @@
+import { MINUTE, Refusal, later } from '@railside/domain/core';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from './context.ts';
+import { only } from './database.ts';
+import { throttles } from './tables.ts';
+
+export interface Allowance {
+  tries: number;
+  windowMs: number;
+}
+
+/** Counts a try against `key`, across all processes, and refuses once the allowance is spent. */
+export async function throttle(
+  ctx: Context,
+  key: string,
+  { tries, windowMs }: Allowance,
+): Promise<void> {
+  const now = ctx.clock.now();
+  const lapsed = sql`${throttles.resetAt} <= ${now}`;
+  const { count, resetAt } = only(
+    await ctx.db
+      .insert(throttles)
+      .values({ key, count: 1, resetAt: later(now, windowMs) })
+      .onConflictDoUpdate({
+        target: throttles.key,
+        set: {
+          count: sql`case when ${lapsed} then 1 else ${throttles.count} + 1 end`,
+          resetAt: sql`case when ${lapsed} then excluded.reset_at else ${throttles.resetAt} end`,
+        },
+      })
+      .returning(),
+  );
+  if (count <= tries) return;
+  const minutes = Math.ceil((resetAt.getTime() - now.getTime()) / MINUTE);
+  throw new Refusal(429, 'too_many_attempts', `Too many attempts. Try again in ${minutes} min.`, {
+    minutes,
+  });
+}
+
+/** Takes back one counted try, for limits that only count failures. */
+export async function forgiveTry(ctx: Context, key: string): Promise<void> {
+  await ctx.db
+    .update(throttles)
+    .set({ count: sql`greatest(${throttles.count} - 1, 0)` })
+    .where(eq(throttles.key, key));
+}

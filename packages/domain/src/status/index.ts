@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { route } from '../core/index.ts';
+
+export const statusApi = {
+  health: route({
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server is up',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
+  info: route({
+    method: 'GET',
+    path: '/info',
+    summary: 'What this installation offers',
+    access: 'public',
+    response: z.object({ demo: z.boolean(), billing: z.boolean(), contact: z.string().nullable() }),
+  }),
+};
