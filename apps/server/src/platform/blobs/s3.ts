@@ -1,0 +1,148 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { S3, S3ServiceException } from '@aws-sdk/client-s3';
+import { MINUTE, SECOND } from '@railside/domain/core';
+import { scratchUnder } from './scratch.ts';
+import { BlobMissing, BlobStoreFull, type BlobStore } from './store.ts';
+
+export interface S3Settings {
+  bucket: string;
+  region: string;
+  /** Absent for Amazon's own service. */
+  endpoint?: string | undefined;
+  /** Absent to use the SDK's usual sources, such as a machine's role. */
+  credentials?: { accessKeyId: string; secretAccessKey: string } | undefined;
+}
+
+const MISSING = ['NoSuchKey', 'NoSuchUpload', 'NotFound'];
+const INSUFFICIENT_STORAGE = 507;
+
+function isMissing(error: unknown): boolean {
+  return error instanceof S3ServiceException && MISSING.includes(error.name);
+}
+
+function asStoreError(error: unknown): never {
+  if (isMissing(error)) throw new BlobMissing('No such blob', { cause: error });
+  if (error instanceof S3ServiceException && error.$metadata.httpStatusCode === INSUFFICIENT_STORAGE) {
+    throw new BlobStoreFull('The bucket is full', { cause: error });
+  }
+  throw error;
+}
+
+/** Holds back the final bytes until `body` ends well, so that a refused part is never stored. */
+async function* onceSound(body: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
+  let held: Uint8Array | undefined;
+  for await (const bytes of body) {
+    if (held) yield held;
+    held = bytes;
+  }
+  if (held) yield held;
+}
+
+/** The SDK does not watch a body for errors, and would wait for the rest of it for ever. */
+async function sendStream<T>(
+  body: Readable,
+  send: (options: { abortSignal: AbortSignal }) => Promise<T>,
+): Promise<T> {
+  const failure = new AbortController();
+  body.once('error', (error) => failure.abort(error));
+  try {
+    return await send({ abortSignal: failure.signal });
+  } catch (error) {
+    failure.signal.throwIfAborted();
+    return asStoreError(error);
+  } finally {
+    body.destroy();
+  }
+}
+
+/** Blobs as objects in one S3-compatible bucket. ffmpeg works on local files under `scratchRoot`. */
+export function s3BlobStore({ bucket, ...connection }: S3Settings, scratchRoot: string): BlobStore {
+  const s3 = new S3({
+    ...connection,
+    forcePathStyle: connection.endpoint !== undefined,
+    // Stores other than Amazon's refuse the SDK's trailing checksums.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: {
+      connectionTimeout: 10 * SECOND,
+      socketTimeout: 5 * MINUTE,
+      // Each viewer holds a socket for as long as they watch, so a cap would queue the next one.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
+  });
+  const object = (key: string): { Bucket: string; Key: string } => ({ Bucket: bucket, Key: key });
+  const withScratch = scratchUnder(scratchRoot);
+
+  const read: BlobStore['read'] = async (key, range) => {
+    const Range = range && `bytes=${range.start}-${range.end}`;
+    const { Body } = await s3.getObject({ ...object(key), Range }).catch(asStoreError);
+    return Body as Readable;
+  };
+
+  return {
+    read,
+    withScratch,
+
+    async putFile(key, path) {
+      const { size } = await stat(path);
+      const Body = createReadStream(path);
+      await sendStream(Body, (options) =>
+        s3.putObject({ ...object(key), Body, ContentLength: size }, options),
+      );
+    },
+
+    async delete(key) {
+      await s3.deleteObject(object(key));
+    },
+
+    withLocalFile: (key, use) =>
+      withScratch(async (folder) => {
+        const path = join(folder, 'blob');
+        await pipeline(await read(key), createWriteStream(path));
+        return use(path);
+      }),
+
+    freeBytes: () => Promise.resolve(Infinity),
+
+    async beginParts(key) {
+      const { UploadId } = await s3.createMultipartUpload(object(key)).catch(asStoreError);
+      if (!UploadId) throw new Error('The store began an upload without naming it');
+      return UploadId;
+    },
+
+    async writePart({ key, handle }, { index, length }, body) {
+      const Body = Readable.from(onceSound(body), { objectMode: false });
+      const part = { UploadId: handle, PartNumber: index + 1, ContentLength: length, Body };
+      const { ETag } = await sendStream(Body, (options) =>
+        s3.uploadPart({ ...object(key), ...part }, options),
+      );
+      if (!ETag) throw new Error('The store took a part without a receipt');
+      return ETag;
+    },
+
+    async finishParts({ key, handle }, receipts) {
+      const Parts = receipts.map((ETag, index) => ({ ETag, PartNumber: index + 1 }));
+      try {
+        await s3.completeMultipartUpload({
+          ...object(key),
+          UploadId: handle,
+          MultipartUpload: { Parts },
+        });
+      } catch (error) {
+        // Stores differ in how they refuse an upload that another process has just finished.
+        await s3.headObject(object(key)).catch(() => asStoreError(error));
+      }
+    },
+
+    async abortParts({ key, handle }) {
+      await s3.abortMultipartUpload({ ...object(key), UploadId: handle }).catch((error) => {
+        if (!isMissing(error)) throw error;
+      });
+    },
+  };
+}
