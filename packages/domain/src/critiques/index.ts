@@ -2,3 +2,4 @@ export * from './api.ts';
 export * from './narration.ts';
 export * from './schemas.ts';
 export * from './status.ts';
+export * from './strokes.ts';

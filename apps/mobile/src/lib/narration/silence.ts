@@ -15,7 +15,10 @@ export class SilenceDetector {
 
   /** Takes the level at a narration time, and says whether the speaker is in a pause. */
   hear(sec: number, db: number): boolean {
-    this.levels = [...this.levels.filter((level) => sec - level.sec < ROOM_MEMORY_SEC), { sec, db }];
+    this.levels = [
+      ...this.levels.filter((level) => sec - level.sec < ROOM_MEMORY_SEC),
+      { sec, db },
+    ];
     const room = Math.min(...this.levels.map((level) => level.db));
     if (db > clamp(room + ABOVE_ROOM_DB, ALWAYS_QUIET_DB, NEVER_QUIET_DB)) this.loudAt = sec;
     return sec - this.loudAt >= SILENCE_SEC;

@@ -4,12 +4,13 @@ import {
   retimeNarration,
   rideSecAfter,
   roundSec,
+  thinPoints,
   type Annotation,
   type PlaybackEvent,
+  type Stroke,
   type VoiceSegment,
 } from '@railside/domain/critiques';
 import type { RideView } from '../player/ridePlayer';
-import { thinPoints, type Stroke } from './strokes';
 
 /** A running picture that strays further than this from its track gets a new event. */
 const STRAY_SEC = 0.1;

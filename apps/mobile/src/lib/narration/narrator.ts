@@ -1,11 +1,15 @@
-import { MAX_NARRATION_SEC, MAX_VOICE_SEGMENTS, roundSec } from '@railside/domain/critiques';
+import {
+  MAX_NARRATION_SEC,
+  MAX_VOICE_SEGMENTS,
+  roundSec,
+  type Stroke,
+} from '@railside/domain/critiques';
 import type { RidePlayer } from '../player/ridePlayer';
 import { Ticker, type Timers } from '../player/ticker';
 import { Store } from '../store';
 import type { Draft } from './draft';
 import type { VoiceRecorder } from './ports';
 import { SilenceDetector } from './silence';
-import type { Stroke } from './strokes';
 import {
   addDrawing,
   dropUnvoiced,

@@ -33,7 +33,10 @@ export class Draft {
   }
 
   static async open(files: DraftFiles): Promise<Draft> {
-    const [take, notes] = await Promise.all([files.readText(TAKE_FILE), files.readText(NOTES_FILE)]);
+    const [take, notes] = await Promise.all([
+      files.readText(TAKE_FILE),
+      files.readText(NOTES_FILE),
+    ]);
     return new Draft(
       files,
       take === null ? EMPTY_TAKE : (JSON.parse(take) as Take),
