@@ -77,6 +77,8 @@ export const ROOM_MESSAGES = {
     /** A provider's seat is `coach`, and a rider's is `camera` unless they ask for `pocket`. */
     seat: seatSchema.optional(),
     session: nameSchema.optional(),
+    /** A reconnect, which must not take the seat back from a device that has sat down since. */
+    resume: z.boolean().default(false),
   }),
   leave: z.object({
     type: z.literal('leave'),

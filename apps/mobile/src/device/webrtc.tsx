@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import {
+  mediaDevices,
+  permissions,
+  RTCPeerConnection,
+  RTCView,
+  type MediaStream,
+} from 'react-native-webrtc';
+import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
+import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
+
+export const rtc: Rtc = {
+  createPeer({ iceServers, iceTransportPolicy }) {
+    // The library rewrites the server list that it is given, so it gets a copy.
+    const servers = iceServers.map((server) => ({ ...server }));
+    const peer = new RTCPeerConnection({
+      iceServers: servers,
+      iceTransportPolicy,
+      bundlePolicy: 'max-bundle',
+    });
+    return peer as Peer;
+  },
+  // Native WebRTC plays every remote audio track by itself.
+  playVoice: () => () => undefined,
+};
+
+/** Opens the microphone, and the camera that faces `facing` unless that is null. */
+export async function openCapture(facing: Facing | null): Promise<Capture> {
+  // Left to itself, getUserMedia quietly goes ahead with whichever one was allowed.
+  for (const name of facing ? ['microphone', 'camera'] : ['microphone']) {
+    if (!(await permissions.request({ name }))) throw new CaptureDenied(name);
+  }
+  const stream = await mediaDevices.getUserMedia({
+    audio: true,
+    video: facing ? cameraConstraints(facing) : false,
+  });
+  const capture = {
+    stream,
+    facing: facing ?? 'user',
+    async flip() {
+      const next = opposite(capture.facing);
+      await stream.getVideoTracks()[0]?.applyConstraints(cameraConstraints(next));
+      capture.facing = next;
+    },
+    release() {
+      for (const track of stream.getTracks()) track.stop();
+      stream.release();
+    },
+  };
+  return capture;
+}
+
+export function LiveVideo({ stream, label, mirror, inset, style }: LiveVideoProps): ReactElement {
+  return (
+    <RTCView
+      accessible
+      role="img"
+      aria-label={label}
+      streamURL={(stream as MediaStream).toURL()}
+      objectFit="contain"
+      mirror={mirror}
+      zOrder={inset ? 1 : 0}
+      style={style}
+    />
+  );
+}

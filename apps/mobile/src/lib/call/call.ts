@@ -1,0 +1,258 @@
+import { SECOND } from '@railside/domain/core';
+import { sideOfSeat } from '@railside/domain/lessons';
+import {
+  BATTERY_LOW,
+  isBatteryBelow,
+  stateSchema,
+  type Battery,
+  type IceSettings,
+  type SeatStatus,
+} from '@railside/domain/rooms';
+import { createListeners } from '../listeners';
+import type { Link, LinkHost } from './link';
+import { Links } from './links';
+import { Membership, type MembershipOptions, type PeerEvent } from './membership';
+import { ADMIT_DROP_AFTER_MS, REJOIN_FOR_MS, TICK_MS } from './policy';
+import { trackOf, type Cancel, type Capture, type Rtc } from './ports';
+import { StatusSender } from './statusSender';
+import { isSameView, LOBBY_VIEW, type CallView, type Ending, type Phase } from './view';
+
+export interface CallOptions extends MembershipOptions {
+  rtc: Rtc;
+  capture: Capture;
+  /** Something failed that the call will get over by itself. */
+  onFault(error: unknown): void;
+}
+
+type Own = Battery & Pick<SeatStatus, 'muted' | 'paused' | 'flips'>;
+
+/**
+ * One stay in a lesson's room, from any of its three seats. Events only record what happened; then
+ * `settle` works out from the whole state what to mend, send, tell and show.
+ */
+export class Call {
+  view: CallView = LOBBY_VIEW;
+  private readonly options: CallOptions;
+  private readonly membership: Membership;
+  private readonly links: Links;
+  private readonly statuses: StatusSender;
+  private readonly changes = createListeners();
+  private own: Own = { muted: false, paused: false, flips: 0, battery: null, charging: false };
+  private ice: IceSettings | null = null;
+  /** What the stand phone tells the pocket phone, which speaks for it. */
+  private standStatus: SeatStatus | null = null;
+  private flipsByCoach = 0;
+  private otherFinished = false;
+  private everLive = false;
+  private inTouchAt = 0;
+  private ending: Ending | null = null;
+  private stopTicking: Cancel = () => undefined;
+
+  constructor(options: CallOptions) {
+    this.options = options;
+    this.membership = new Membership(options, {
+      onJoining: (again) => this.catchUp(again),
+      onJoined: (ice) => this.prepare(ice),
+      onPeer: (event) => this.onPeer(event),
+      onNetworkBack: () => this.links.main.onNetworkBack(),
+      onEnd: (ending) => this.end(ending),
+      isVoiceLost: () => this.links.broken.length > 0,
+    });
+    const host: LinkHost = {
+      ...options,
+      stream: options.capture.stream,
+      canSignal: () => this.membership.inTouch,
+      send: (signal) => this.membership.send(signal),
+      suspectSocket: () => this.membership.reopen(),
+      onText: (from, text) => this.onText(from, text),
+    };
+    this.links = new Links(host);
+    this.statuses = new StatusSender(host);
+    this.membership.reopen();
+    this.tick();
+  }
+
+  readonly subscribe = this.changes.add;
+
+  /** With the settings in hand before Join, the offer and its candidates are ready to go. */
+  prepare(ice: IceSettings): void {
+    this.ice = ice;
+    this.settle();
+  }
+
+  join(): void {
+    if (this.membership.wanted || this.ending) return;
+    this.inTouchAt = this.options.timers.now();
+    this.membership.join();
+    this.settle();
+  }
+
+  /** Takes the mute button, the battery, or whether the camera has been paused. */
+  set(change: Partial<Omit<Own, 'flips'>>): void {
+    this.own = { ...this.own, ...change };
+    this.settle();
+  }
+
+  flipCamera(): void {
+    this.options.capture.flip().then(() => this.settle(), this.options.onFault);
+  }
+
+  flipRiderCamera(): void {
+    this.own.flips += 1;
+    this.settle();
+  }
+
+  /** Hanging up before the two have met is only stepping out: it must not settle the lesson. */
+  hangUp(): void {
+    this.end(this.everLive ? 'finished' : 'left');
+  }
+
+  end(ending: Ending): void {
+    if (this.ending) return;
+    this.ending = ending;
+    this.stopTicking();
+    this.membership.leave(ending === 'finished');
+    for (const link of this.links.all) link.close();
+    this.publish();
+  }
+
+  private tick(): void {
+    const { timers, voiceLog, onFault } = this.options;
+    this.stopTicking = timers.after(TICK_MS, () => this.tick());
+    const { membership, links } = this;
+    for (const link of links.all) link.listen().then(() => this.settle(), onFault);
+    membership.tick();
+    if (!membership.wanted) return;
+
+    const flowing = links.all.some((link) => link.flowing);
+    this.everLive ||= flowing;
+    if (flowing || membership.inTouch) this.inTouchAt = timers.now();
+    const serverNow = membership.serverNow();
+    if (serverNow !== null && flowing && links.hasVoice) voiceLog.hear(serverNow);
+
+    if (serverNow !== null && serverNow >= (membership.clock?.closesAt ?? 0)) this.end('over');
+    else if (links.abandonDead() || timers.now() - this.inTouchAt >= REJOIN_FOR_MS)
+      this.end('lost');
+  }
+
+  private catchUp(networkMayHaveChanged: boolean): void {
+    if (networkMayHaveChanged) this.links.main.onNetworkBack();
+    for (const link of this.links.all) link.catchUp();
+    this.statuses.startOver();
+  }
+
+  private onText(from: Link, text: string): void {
+    const state = stateSchema.safeParse(JSON.parse(text)).data;
+    if (state?.from === from.to && state.session === from.peerSession) this.onPeer(state);
+  }
+
+  private onPeer(event: PeerEvent): void {
+    const link = this.links.to(event.from);
+    if (!link) {
+      this.onOwnOtherPhone(event);
+    } else if (event.type === 'leave') {
+      this.otherFinished = event.ended;
+      link.forgetPeer();
+    } else {
+      this.otherFinished = false;
+      link.notice(event.session);
+      if (event.type === 'join') {
+        this.catchUp(false);
+      } else if (event.type === 'state') {
+        const flipsBefore = link.status?.flips ?? event.status.flips;
+        if (link.takeState(event) && event.status.flips > flipsBefore) this.obeyFlip();
+      } else if (this.ice) {
+        link.receive(event, this.ice);
+      }
+    }
+    this.settle();
+  }
+
+  private onOwnOtherPhone(event: PeerEvent): void {
+    if (event.type === 'join') this.statuses.startOver();
+    if (event.type === 'state' && event.from === 'camera') this.standStatus = event.status;
+    if (event.type !== 'leave') return;
+    this.standStatus = null;
+    if (event.ended) this.end('finished');
+  }
+
+  private obeyFlip(): void {
+    if (this.options.seat === 'coach') return;
+    this.flipsByCoach += 1;
+    if (this.options.seat === 'camera') this.flipCamera();
+  }
+
+  private settle(): void {
+    if (this.ending) return;
+    const { links, ice, own } = this;
+    const { seat, capture } = this.options;
+    links.chooseEar();
+
+    // Only one of the rider's phones is open to the voice at a time, so there is no echo.
+    const microphone = trackOf(capture.stream, 'audio');
+    if (microphone) microphone.enabled = links.hasVoice && !own.muted;
+    const camera = trackOf(capture.stream, 'video');
+    for (const link of links.all) {
+      if (ice) link.mend(ice);
+      if (camera) link.connection?.sendPicture(camera, links.rung);
+      const voice = trackOf(link.connection?.remote ?? null, 'audio');
+      if (voice) voice.enabled = seat === 'coach' ? link.to === links.ear : links.hasVoice;
+      this.statuses.tell(link.to, this.statusFor(link), link);
+    }
+    if (seat === 'camera') this.statuses.tell('pocket', this.statusFor(links.main));
+    this.publish();
+  }
+
+  private statusFor(link: Link): SeatStatus {
+    const { rung, ear } = this.links;
+    const deaf = link.connection !== null && !link.flowing;
+    return { ...this.own, picture: rung.picture, signal: link.governor.signal, deaf, ear };
+  }
+
+  private phase(): Phase {
+    const { links, membership } = this;
+    if (this.ending) return 'ended';
+    if (!membership.wanted) return 'lobby';
+    if (links.all.some((link) => links.isUp(link))) return 'live';
+    const outOfTouch = this.options.timers.now() - this.inTouchAt >= ADMIT_DROP_AFTER_MS;
+    if (!membership.clock) return 'joining';
+    if (outOfTouch || links.broken.some((link) => link.met)) return 'reconnecting';
+    return links.broken.length > 0 ? 'connecting' : 'waiting';
+  }
+
+  private publish(): void {
+    const { links, membership, own } = this;
+    const { seat, capture } = this.options;
+    const statusOf = (link?: Link): SeatStatus | null =>
+      (link && links.isUp(link) && link.status) || null;
+    const { main } = links;
+    const hidden = main.status?.picture === 'off' || main.status?.paused;
+    const { clock } = membership;
+    const secondsUntil = (moment = 0): number =>
+      Math.ceil((moment - (membership.serverNow() ?? 0)) / SECOND);
+
+    const view: CallView = {
+      phase: this.phase(),
+      ending: this.ending,
+      muted: own.muted,
+      facing: capture.facing,
+      picture: links.rung.picture,
+      signal: main.governor.signal,
+      ear: links.ear,
+      hasVoice: links.hasVoice,
+      remote: hidden ? null : (main.connection?.remote ?? null),
+      coach: statusOf(links.to('coach')),
+      camera: sideOfSeat(seat) === 'rider' ? this.standStatus : statusOf(main),
+      pocket: statusOf(links.to('pocket')),
+      otherFinished: this.otherFinished,
+      batteryLow: isBatteryBelow(own, BATTERY_LOW),
+      flipsByCoach: this.flipsByCoach,
+      secondsToStart: Math.max(0, secondsUntil(clock?.startAt)),
+      secondsLeft: clock && secondsUntil(clock.endAt),
+      secondsIn: Math.max(0, -secondsUntil(clock?.startAt)),
+    };
+    if (isSameView(view, this.view)) return;
+    this.view = view;
+    this.changes.emit();
+  }
+}

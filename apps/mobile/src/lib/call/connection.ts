@@ -1,0 +1,135 @@
+import type { IceSettings } from '@railside/domain/rooms';
+import type { Rung } from './ladder';
+import type { Cancel, Candidate, DataChannel, Peer, Rtc, Sender, Stream, Track } from './ports';
+import { protectVoice } from './sdp';
+import { samplePeer, type Sample } from './stats';
+
+export interface ConnectionOptions {
+  rtc: Rtc;
+  ice: IceSettings;
+  stream: Stream;
+  withPicture: boolean;
+  onCandidate(candidate: Candidate): void;
+  onText?(text: string): void;
+  /** A step of negotiation failed. The link notices the silence that follows, and rebuilds. */
+  onFault(error: unknown): void;
+}
+
+/** One peer connection, whose steps run in the order in which they were asked for. */
+export class Connection {
+  remote: Stream | null = null;
+  private readonly options: ConnectionOptions;
+  private readonly peer: Peer;
+  private readonly channel: DataChannel;
+  private readonly pictureSender: Sender | undefined;
+  private lastStep: Promise<void> = Promise.resolve();
+  private sending: { rung: Rung; track: Track } | null = null;
+  private stopVoice: Cancel | undefined;
+  private closed = false;
+
+  constructor(options: ConnectionOptions) {
+    const { rtc, ice, stream, withPicture } = options;
+    this.options = options;
+    this.peer = rtc.createPeer(ice);
+    for (const track of stream.getTracks()) {
+      if (track.kind === 'audio') this.peer.addTrack(track, stream);
+      else if (withPicture) this.pictureSender = this.peer.addTrack(track, stream);
+    }
+
+    // Each message replaces the last, so a lost one is never worth waiting for.
+    this.channel = this.peer.createDataChannel('state', {
+      negotiated: true,
+      id: 0,
+      ordered: false,
+      maxRetransmits: 0,
+    });
+    this.channel.addEventListener('message', ({ data }) => {
+      try {
+        options.onText?.(String(data));
+      } catch (error) {
+        options.onFault(error);
+      }
+    });
+
+    this.peer.addEventListener('icecandidate', ({ candidate: found }) => {
+      if (!found?.candidate || this.closed) return;
+      const { candidate, sdpMid = null, sdpMLineIndex = null } = found;
+      options.onCandidate({ candidate, sdpMid, sdpMLineIndex });
+    });
+    this.peer.addEventListener('track', ({ streams: [remote] }) => {
+      if (!remote || remote === this.remote || this.closed) return;
+      this.stopVoice?.();
+      this.remote = remote;
+      this.stopVoice = rtc.playVoice(remote);
+    });
+  }
+
+  /** `deliver` runs before any candidate is found, so the other end gets the two in order. */
+  offer(iceRestart: boolean, deliver: (sdp: string) => void): void {
+    this.inTurn(async () => {
+      const { sdp = '' } = await this.peer.createOffer({ iceRestart });
+      deliver(sdp);
+      await this.peer.setLocalDescription({ type: 'offer', sdp });
+    });
+  }
+
+  answer(offer: string, deliver: (sdp: string) => void): void {
+    this.inTurn(async () => {
+      await this.peer.setRemoteDescription({ type: 'offer', sdp: protectVoice(offer) });
+      const { sdp = '' } = await this.peer.createAnswer();
+      deliver(sdp);
+      await this.peer.setLocalDescription({ type: 'answer', sdp });
+    });
+  }
+
+  acceptAnswer(sdp: string): void {
+    this.inTurn(() => this.peer.setRemoteDescription({ type: 'answer', sdp: protectVoice(sdp) }));
+  }
+
+  addCandidate(candidate: Candidate): void {
+    this.inTurn(() => this.peer.addIceCandidate(candidate));
+  }
+
+  /** Sends `track` within the rung's limits. It does nothing if that is already so. */
+  sendPicture(track: Track, rung: Rung): void {
+    const sender = this.pictureSender;
+    if (!sender || (this.sending?.rung === rung && this.sending.track === track)) return;
+    this.sending = { rung, track };
+    this.inTurn(async () => {
+      if (sender.track !== track) await sender.replaceTrack(track);
+      const parameters = sender.getParameters();
+      const { width = 0, height = 0 } = track.getSettings();
+      parameters.degradationPreference = 'maintain-framerate';
+      for (const encoding of parameters.encodings) {
+        encoding.active = rung.picture !== 'off';
+        if (!encoding.active) continue;
+        encoding.maxBitrate = rung.maxKbps * 1000;
+        encoding.maxFramerate = rung.framesPerSecond;
+        encoding.scaleResolutionDownBy = Math.max(1, Math.min(width, height) / rung.lines);
+      }
+      await sender.setParameters(parameters);
+    });
+  }
+
+  sendText(text: string): void {
+    if (this.channel.readyState === 'open') this.channel.send(text);
+  }
+
+  sample(): Promise<Sample> {
+    return samplePeer(this.peer);
+  }
+
+  close(): void {
+    this.closed = true;
+    this.stopVoice?.();
+    this.peer.close();
+  }
+
+  private inTurn(step: () => Promise<void>): void {
+    this.lastStep = this.lastStep
+      .then(() => (this.closed ? undefined : step()))
+      .catch((error: unknown) => {
+        if (!this.closed) this.options.onFault(error);
+      });
+  }
+}

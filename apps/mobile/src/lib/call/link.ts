@@ -1,0 +1,187 @@
+import { SECOND } from '@railside/domain/core';
+import type { Seat } from '@railside/domain/lessons';
+import type {
+  IceSettings,
+  IceSignal,
+  SeatStatus,
+  Signal,
+  StateSignal,
+} from '@railside/domain/rooms';
+import { Connection } from './connection';
+import type { Governor } from './ladder';
+import { deadAfterMs } from './policy';
+import type { Rtc, Stream, Timers } from './ports';
+
+/** What a link needs of the call that it belongs to. */
+export interface LinkHost {
+  seat: Seat;
+  session: string;
+  rtc: Rtc;
+  timers: Timers;
+  stream: Stream;
+  /** False while the server is out of reach. */
+  canSignal(): boolean;
+  send(signal: Signal): void;
+  /** The voice has stopped or an offer went unanswered, so the socket may be dead too. */
+  suspectSocket(): void;
+  onText(from: Link, text: string): void;
+  onFault(error: unknown): void;
+}
+
+/** The other end repeats its status, so one that has gone this long without is no longer true. */
+const STATUS_LASTS_MS = 5 * SECOND;
+
+/** This seat's tie to one other seat. It outlives the connections that it makes and discards. */
+export abstract class Link {
+  readonly to: Seat;
+  readonly governor: Governor;
+  connection: Connection | null = null;
+  /** What the other end last said of itself. */
+  status: SeatStatus | null = null;
+  /** The other end's stay in the room, or null while it is not known to be there. */
+  peerSession: string | null = null;
+  /** When the other end last sent anything but media. */
+  signalledAt = -Infinity;
+  /** Voice is arriving. */
+  flowing = false;
+  /** When voice began or ceased to arrive, or else when the other end came. */
+  changedAt = 0;
+  /** Voice has arrived at some time since the other end came. */
+  met = false;
+  negotiation = 0;
+
+  protected readonly host: LinkHost;
+  protected roundTripMs = 0;
+  /** Our half of the current negotiation, kept in case the other end missed it. */
+  private sent: Signal[] = [];
+  private heardAt = 0;
+  private received = 0;
+  private sequence = -1;
+  private statusNegotiation = -1;
+  private sampling = false;
+
+  constructor(host: LinkHost, to: Seat, governor: Governor) {
+    this.host = host;
+    this.to = to;
+    this.governor = governor;
+  }
+
+  /** The other end says that it can't hear us on the current negotiation. */
+  get unheard(): boolean {
+    const fresh = this.host.timers.now() - this.signalledAt < STATUS_LASTS_MS;
+    return fresh && this.statusNegotiation === this.negotiation && this.status?.deaf === true;
+  }
+
+  abstract receive(signal: Signal, ice: IceSettings): void;
+
+  /** Our socket or the other end's has just joined the room, and may have missed something. */
+  abstract catchUp(): void;
+
+  /** Does whatever the link's state calls for. It runs after every look and every signal. */
+  abstract mend(ice: IceSettings): void;
+
+  /** The network is back after an outage, and the socket is about to open. */
+  abstract onNetworkBack(): void;
+
+  /** Notes a sign of life. A session that is not the one we knew is a new start. */
+  notice(session: string): void {
+    const now = this.host.timers.now();
+    this.signalledAt = now;
+    if (session === this.peerSession) return;
+    if (this.peerSession !== null) this.forgetPeer();
+    this.peerSession = session;
+    this.changedAt = now;
+  }
+
+  /** The other end has left, or has been away too long to wait on the same connection. */
+  forgetPeer(): void {
+    this.close();
+    this.peerSession = null;
+    this.status = null;
+    this.sequence = -1;
+    this.met = false;
+  }
+
+  /** Returns whether the state was news. */
+  takeState({ sequence, negotiation, status }: StateSignal): boolean {
+    if (sequence <= this.sequence) return false;
+    this.sequence = sequence;
+    this.statusNegotiation = negotiation;
+    this.status = status;
+    return true;
+  }
+
+  /** Looks for voice. The browser itself takes 15 seconds to call a path dead. */
+  async listen(): Promise<void> {
+    const { connection } = this;
+    if (!connection || this.sampling) return;
+    this.sampling = true;
+    const sample = await connection.sample().finally(() => (this.sampling = false));
+    if (connection !== this.connection) return;
+
+    const now = this.host.timers.now();
+    this.roundTripMs = sample.roundTripMs ?? this.roundTripMs;
+    if (sample.voiceReceived > this.received) {
+      this.heardAt = now;
+      this.met = true;
+      this.setFlowing(true);
+      this.governor.observe(sample, now);
+    } else if (this.flowing && now - this.heardAt >= deadAfterMs(this.roundTripMs)) {
+      this.setFlowing(false);
+      this.host.suspectSocket();
+    }
+    this.received = sample.voiceReceived;
+  }
+
+  close(): void {
+    this.connection?.close();
+    this.connection = null;
+    this.sent = [];
+    this.received = 0;
+    this.setFlowing(false);
+  }
+
+  protected envelope(): Omit<IceSignal, 'type' | 'candidate'> {
+    const { seat, session } = this.host;
+    return { from: seat, to: this.to, session, negotiation: this.negotiation };
+  }
+
+  protected build(ice: IceSettings): Connection {
+    this.close();
+    const { seat, rtc, stream, onText, onFault } = this.host;
+    this.connection = new Connection({
+      rtc,
+      ice,
+      stream,
+      withPicture: seat !== 'pocket' && this.to !== 'pocket',
+      onCandidate: (candidate) => {
+        if (this.sent.length > 0) this.send({ type: 'ice', ...this.envelope(), candidate });
+      },
+      onText: (text) => onText(this, text),
+      onFault,
+    });
+    return this.connection;
+  }
+
+  protected beginNegotiation(negotiation: number): void {
+    this.negotiation = negotiation;
+    this.sent = [];
+  }
+
+  protected send(signal: Signal): void {
+    if (signal.negotiation !== this.negotiation) return;
+    this.sent.push(signal);
+    this.host.send(signal);
+  }
+
+  protected resend(): void {
+    for (const signal of this.sent) this.host.send(signal);
+  }
+
+  private setFlowing(flowing: boolean): void {
+    if (flowing === this.flowing) return;
+    this.flowing = flowing;
+    this.changedAt = this.host.timers.now();
+    this.governor.forget();
+  }
+}

@@ -1,0 +1,91 @@
+import { SECOND } from '@railside/domain/core';
+import type { Seat } from '@railside/domain/lessons';
+import type { SeatStatus } from '@railside/domain/rooms';
+import { CoachLink } from './coachLink';
+import { COACH_LADDER, Governor, NO_PICTURE, RIDER_LADDER, type Rung } from './ladder';
+import type { Link, LinkHost } from './link';
+import { ADMIT_DROP_AFTER_MS, REJOIN_FOR_MS } from './policy';
+import { RiderLink } from './riderLink';
+
+/** The pocket phone must hold its link this long to take the voice, and lose it this long to yield. */
+const EAR_SETTLES_MS = SECOND;
+/** Someone who has signalled this lately is still in the room, whatever the media says. */
+const STILL_THERE_MS = 30 * SECOND;
+
+/** A seat's links, and what they add up to. A rider's phone has one; the coach has one to each. */
+export class Links {
+  readonly all: readonly Link[];
+  /** The link that carries pictures, or the pocket phone's only one. */
+  readonly main: Link;
+  ear: SeatStatus['ear'] = 'camera';
+  private readonly host: LinkHost;
+
+  constructor(host: LinkHost) {
+    this.host = host;
+    if (host.seat === 'coach') {
+      this.main = new CoachLink(host, 'camera', new Governor(COACH_LADDER));
+      this.all = [this.main, new CoachLink(host, 'pocket', new Governor([NO_PICTURE]))];
+    } else {
+      const ladder = host.seat === 'camera' ? RIDER_LADDER : [NO_PICTURE];
+      this.main = new RiderLink(host, 'coach', new Governor(ladder));
+      this.all = [this.main];
+    }
+  }
+
+  to(seat: Seat): Link | undefined {
+    return this.all.find((link) => link.to === seat);
+  }
+
+  /** The picture that this seat should send. The coach's is the first thing to go. */
+  get rung(): Rung {
+    const riderStrained = this.host.seat === 'coach' && this.main.status?.picture !== 'full';
+    return riderStrained && this.main.status ? NO_PICTURE : this.main.governor.rung;
+  }
+
+  get hasVoice(): boolean {
+    return this.host.seat !== 'camera' || this.ear === 'camera';
+  }
+
+  /** The link works, or stopped so lately that it may be mended before anyone notices. */
+  isUp(link: Link): boolean {
+    return link.flowing || (link.met && this.age(link) < ADMIT_DROP_AFTER_MS);
+  }
+
+  /** Links to somebody who should be heard and is not. */
+  get broken(): Link[] {
+    return this.all.filter((link) => link.peerSession !== null && !link.flowing);
+  }
+
+  /** The coach chooses the ear, since only the coach can tell whether both phones are reached. */
+  chooseEar(): void {
+    const pocket = this.to('pocket');
+    if (!pocket) {
+      this.ear = this.main.status?.ear ?? 'camera';
+    } else if (pocket.peerSession === null) {
+      this.ear = 'camera';
+    } else if (pocket.flowing && !pocket.unheard) {
+      if (this.age(pocket) >= EAR_SETTLES_MS || !this.main.flowing) this.ear = 'pocket';
+    } else if (this.age(pocket) >= EAR_SETTLES_MS) {
+      this.ear = 'camera';
+    }
+  }
+
+  /**
+   * Gives up on links that have been down for the whole time allowed, and returns whether the call
+   * goes with them. It does not if the other end is the one who vanished: we wait in the room, so
+   * that their return needs nothing of us.
+   */
+  abandonDead(): boolean {
+    const dead = this.broken.filter((link) => this.age(link) >= REJOIN_FOR_MS);
+    const now = this.host.timers.now();
+    const blocked = dead.some((link) => now - link.signalledAt < STILL_THERE_MS);
+    const anotherWorks = this.all.some((link) => link.flowing);
+    if (dead.length > 0 && !anotherWorks && (blocked || !this.host.canSignal())) return true;
+    for (const link of dead) link.forgetPeer();
+    return false;
+  }
+
+  private age(link: Link): number {
+    return this.host.timers.now() - link.changedAt;
+  }
+}

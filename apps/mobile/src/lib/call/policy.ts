@@ -1,0 +1,36 @@
+import { MINUTE, SECOND } from '@railside/domain/core';
+
+/** How often a call looks at its connections. */
+export const TICK_MS = 200;
+
+/** How long a dropped call keeps rejoining by itself. */
+export const REJOIN_FOR_MS = 2 * MINUTE;
+
+/** A drop is shown and spoken only after this long: most are mended sooner, unnoticed. */
+export const ADMIT_DROP_AFTER_MS = 2 * SECOND;
+
+/**
+ * Voice arrives 50 times a second, muted or not, so a gap this long is a dead path and not loss.
+ * A false alarm costs little: the old path stays in use until a new one works.
+ */
+export function deadAfterMs(roundTripMs: number): number {
+  return Math.min(Math.max(2 * TICK_MS - 20, 3 * roundTripMs), 1500);
+}
+
+/** How long a negotiation gets to bring the voice back, after `failures` that did not. */
+export function negotiationPatienceMs(failures: number, roundTripMs: number): number {
+  return Math.min((3 * SECOND + 8 * roundTripMs) * 1.5 ** failures, 15 * SECOND);
+}
+
+/**
+ * While the server is out of reach it is pinged in lanes, each trying again at its own period.
+ * The quick lane notices a link's return at once, and the slow one gets through a slow link. Lanes
+ * back off as the outage lasts, and only the slow one runs while the voice is unharmed.
+ */
+export const PING_LANES_MS = [250, SECOND, 4 * SECOND] as const;
+
+export function isLaneOpen(periodMs: number, outageMs: number, voiceLost: boolean): boolean {
+  if (periodMs >= 4 * SECOND) return true;
+  if (periodMs >= SECOND) return voiceLost || outageMs < 10 * SECOND;
+  return voiceLost && outageMs < 45 * SECOND;
+}

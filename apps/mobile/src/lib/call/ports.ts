@@ -1,0 +1,110 @@
+import type { IceSettings, IceSignal } from '@railside/domain/rooms';
+import type { Connection as Socket, SocketHandlers } from '../liveSocket';
+
+export type { Socket };
+
+// The part of WebRTC that browsers and react-native-webrtc share, which is all that a call uses.
+
+export interface Track {
+  readonly kind: string;
+  enabled: boolean;
+  getSettings(): { width?: number; height?: number };
+}
+
+export interface Stream {
+  getTracks(): Track[];
+}
+
+export interface SendParameters {
+  encodings: {
+    active?: boolean;
+    maxBitrate?: number | null;
+    maxFramerate?: number | null;
+    scaleResolutionDownBy?: number | null;
+  }[];
+  degradationPreference?: string | null;
+}
+
+export interface Sender {
+  readonly track: Track | null;
+  getParameters(): SendParameters;
+  setParameters(parameters: SendParameters): Promise<void>;
+  replaceTrack(track: Track): Promise<void>;
+}
+
+export interface Description {
+  type: 'offer' | 'answer';
+  sdp: string;
+}
+
+export type Candidate = IceSignal['candidate'];
+export type StatsEntry = Record<string, unknown>;
+
+export interface DataChannel {
+  readonly readyState: string;
+  send(text: string): void;
+  addEventListener(type: 'message', listener: (event: { data: unknown }) => void): void;
+}
+
+export interface Peer {
+  addTrack(track: Track, stream: Stream): Sender;
+  createDataChannel(
+    label: string,
+    options: { negotiated: true; id: number; ordered: false; maxRetransmits: number },
+  ): DataChannel;
+  createOffer(options: { iceRestart: boolean }): Promise<{ sdp?: string }>;
+  createAnswer(): Promise<{ sdp?: string }>;
+  setLocalDescription(description: Description): Promise<void>;
+  setRemoteDescription(description: Description): Promise<void>;
+  addIceCandidate(candidate: Candidate): Promise<void>;
+  getStats(): Promise<{ forEach(visit: (entry: StatsEntry) => void): void }>;
+  addEventListener(
+    type: 'icecandidate',
+    listener: (event: { candidate: Candidate | null }) => void,
+  ): void;
+  addEventListener(type: 'track', listener: (event: { streams: readonly Stream[] }) => void): void;
+  close(): void;
+}
+
+export interface Rtc {
+  createPeer(ice: IceSettings): Peer;
+  /** Plays a remote stream's sound until the returned function is called. */
+  playVoice(stream: Stream): () => void;
+}
+
+export type Facing = 'user' | 'environment';
+
+/** This device's microphone and, unless it is the pocket phone, its camera. */
+export interface Capture {
+  readonly stream: Stream;
+  readonly facing: Facing;
+  /** Turns to the other camera. The stream stays the same, but its video track may not. */
+  flip(): Promise<void>;
+  release(): void;
+}
+
+export type Cancel = () => void;
+
+export interface Timers {
+  /** Milliseconds on a clock that never jumps. */
+  now(): number;
+  after(milliseconds: number, work: () => void): Cancel;
+}
+
+export interface RoomServer {
+  openSocket(handlers: SocketHandlers): Socket;
+  /** Resolves if the server answers in time. */
+  ping(timeoutMs: number): Promise<unknown>;
+  /** The access token as it stands. It is read without waiting, so it never delays a reconnect. */
+  token(): string;
+  /** Trades the token for a new one. */
+  renewToken(): Promise<unknown>;
+}
+
+export function pause(timers: Timers, milliseconds: number): Promise<void> {
+  return new Promise((resolve) => timers.after(milliseconds, resolve));
+}
+
+export function trackOf(stream: Stream | null, kind: 'audio' | 'video'): Track | undefined {
+  return stream?.getTracks().find((track) => track.kind === kind);
+}

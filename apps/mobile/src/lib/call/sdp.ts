@@ -1,0 +1,48 @@
+const VOICE_BITS_PER_SECOND = 20_000;
+
+const OPUS_PARAMETERS = {
+  useinbandfec: 1,
+  // A steady stream of packets, in silence too, is how the other end knows that the link is alive.
+  usedtx: 0,
+  maxaveragebitrate: VOICE_BITS_PER_SECOND,
+};
+
+function payloadType(section: string, codec: string): string | undefined {
+  return new RegExp(`^a=rtpmap:(\\d+) ${codec}/48000`, 'im').exec(section)?.[1];
+}
+
+function tuneOpus(section: string, opus: string): string {
+  return section.replace(new RegExp(`^(a=fmtp:${opus} )([^\\r\\n]*)`, 'm'), (_, line, given) => {
+    const kept = String(given)
+      .split(';')
+      .filter((parameter) => !((parameter.split('=')[0] ?? '') in OPUS_PARAMETERS));
+    const ours = Object.entries(OPUS_PARAMETERS).map(([name, value]) => `${name}=${value}`);
+    return `${line}${[...kept, ...ours].join(';')}`;
+  });
+}
+
+function putFirst(section: string, type: string): string {
+  return section.replace(/^(m=audio \S+ \S+) ([^\r\n]*)/, (_, line, types) => {
+    const others = String(types)
+      .split(' ')
+      .filter((other) => other !== type);
+    return [line, type, ...others].join(' ');
+  });
+}
+
+/**
+ * Rewrites the other end's description, which is what governs our own encoder: Opus at a rate that
+ * fits a thin link, with FEC, and each packet repeating the last (RED) where that end can take it.
+ */
+export function protectVoice(sdp: string): string {
+  return sdp
+    .split(/^(?=m=)/m)
+    .map((section) => {
+      const opus = section.startsWith('m=audio') && payloadType(section, 'opus');
+      if (!opus) return section;
+      const red = payloadType(section, 'red');
+      const tuned = tuneOpus(section, opus);
+      return red ? putFirst(tuned, red) : tuned;
+    })
+    .join('');
+}

@@ -1,0 +1,40 @@
+import type { Peer, StatsEntry } from './ports';
+
+/** One look at a connection. Counts run from the moment that it was made. */
+export interface Sample {
+  voiceReceived: number;
+  voiceLost: number;
+  roundTripMs: number | null;
+  /** What congestion control believes that the uplink can carry. */
+  uplinkKbps: number | null;
+  /** The local microphone, from 0 to 1. */
+  microphoneLevel: number;
+}
+
+function numberOf(entry: StatsEntry | undefined, name: string, scale = 1): number | null {
+  const value = entry?.[name];
+  return value === undefined ? null : Number(value) * scale;
+}
+
+export async function samplePeer(peer: Peer): Promise<Sample> {
+  const entries: StatsEntry[] = [];
+  (await peer.getStats()).forEach((entry) => entries.push(entry));
+  const audio = (type: string): StatsEntry | undefined =>
+    entries.find((entry) => entry.type === type && entry.kind === 'audio');
+
+  const transport = entries.find((entry) => entry.type === 'transport');
+  const path = entries.find((entry) => entry.id === transport?.selectedCandidatePairId);
+  return {
+    voiceReceived: numberOf(audio('inbound-rtp'), 'packetsReceived') ?? 0,
+    voiceLost: numberOf(audio('inbound-rtp'), 'packetsLost') ?? 0,
+    roundTripMs: numberOf(path, 'currentRoundTripTime', 1000),
+    uplinkKbps: numberOf(path, 'availableOutgoingBitrate', 1 / 1000),
+    microphoneLevel: numberOf(audio('media-source'), 'audioLevel') ?? 0,
+  };
+}
+
+/** The share of voice packets lost between two samples. */
+export function lossBetween(before: Sample, after: Sample): number {
+  const lost = Math.max(0, after.voiceLost - before.voiceLost);
+  return lost === 0 ? 0 : lost / (lost + after.voiceReceived - before.voiceReceived);
+}
