@@ -1,0 +1,257 @@
+import { SECOND } from '@railside/domain/core';
+import { Attempt, UNREACHABLE } from './attempt.ts';
+import { codeOf, NO_ANSWER } from './errors.ts';
+import { afterError, type Setback } from './setbacks.ts';
+import { UploadShelf } from './shelf.ts';
+import type {
+  Connection,
+  LocalVideo,
+  StoredUpload,
+  UploadDevices,
+  UploadPhase,
+  UploadsSnapshot,
+} from './types.ts';
+
+/** Progress arrives far more often than a screen needs to hear of it. */
+const PROGRESS_GAP = SECOND / 4;
+
+/** One account's videos on their way to the server, one ride at a time, oldest first. */
+export class UploadQueue {
+  snapshot: UploadsSnapshot = { uploads: [], wifiOnly: false };
+  private readonly devices: UploadDevices;
+  private readonly shelf: UploadShelf;
+  private readonly uploads = new Map<string, StoredUpload>();
+  private readonly setbacks = new Map<string, Setback>();
+  private readonly listeners = new Set<() => void>();
+  private connection: Connection = 'none';
+  private wifiOnly = false;
+  private running = false;
+  private working = false;
+  private attempt: Attempt | undefined;
+  private cancelTimer: (() => void) | undefined;
+  private publishedAt = 0;
+
+  constructor(accountId: string, devices: UploadDevices) {
+    this.devices = devices;
+    this.shelf = new UploadShelf(devices.storage, accountId);
+  }
+
+  async open(): Promise<void> {
+    const { uploads, wifiOnly } = await this.shelf.load();
+    for (const upload of uploads) this.uploads.set(upload.rideId, upload);
+    this.wifiOnly = wifiOnly;
+    this.running = true;
+    this.advance();
+  }
+
+  /** Stops sending. The queue stays in storage for this account's next sign-in. */
+  close(): void {
+    this.running = false;
+    this.attempt?.stop();
+    this.cancelTimer?.();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Resolves once the upload is in storage. It takes the place of the ride's unfinished one. */
+  async add(rideId: string, video: LocalVideo): Promise<void> {
+    const replaced = this.uploads.get(rideId);
+    const addedAt = this.devices.now();
+    const upload = { rideId, video, addedAt, ticket: null, storedBytes: 0 };
+    await this.change({ ...upload, standing: 'active' });
+    if (replaced && replaced.video.fileId !== video.fileId) {
+      await this.devices.removeVideo(replaced.video);
+    }
+  }
+
+  pause(rideId: string): Promise<void> {
+    return this.restand(rideId, 'paused');
+  }
+
+  /** Carries on with a paused upload, or retries a failed one, from the chunks the server has. */
+  async resume(rideId: string): Promise<void> {
+    const upload = this.uploads.get(rideId);
+    if (!upload || upload.standing === 'active' || upload.standing === 'cancelled') return;
+    const replaced = typeof upload.standing === 'object' && upload.standing.failed === 'replaced';
+    await this.change({ ...upload, standing: 'active', ticket: replaced ? null : upload.ticket });
+  }
+
+  async cancel(rideId: string): Promise<void> {
+    const upload = this.uploads.get(rideId);
+    await this.restand(rideId, 'cancelled');
+    if (upload) await this.devices.removeVideo(upload.video);
+  }
+
+  async setWifiOnly(wifiOnly: boolean): Promise<void> {
+    await this.shelf.saveWifiOnly(wifiOnly);
+    this.wifiOnly = wifiOnly;
+    this.wake();
+  }
+
+  setConnection(connection: Connection): void {
+    this.connection = connection;
+    this.wake();
+  }
+
+  /** Looks for the server now, without waiting out a delay that being offline began. */
+  wake(): void {
+    const systemWaits = this.connection === 'none' && this.devices.transport.handsOver;
+    if (this.blocker() && !systemWaits) this.attempt?.stop();
+    for (const setback of this.setbacks.values()) if (setback.unreachable) setback.notBefore = 0;
+    this.advance();
+  }
+
+  /** Says "Your ride is in", once, whichever path hears of it first. */
+  announce(rideId: string): Promise<void> {
+    return this.shelf.once(rideId, () => this.devices.onArrived(rideId));
+  }
+
+  private blocker(): 'signal' | 'wifi' | null {
+    if (this.connection === 'none') return 'signal';
+    return this.wifiOnly && this.connection === 'metered' ? 'wifi' : null;
+  }
+
+  private async restand(rideId: string, standing: StoredUpload['standing']): Promise<void> {
+    const upload = this.uploads.get(rideId);
+    if (upload) await this.change({ ...upload, standing });
+  }
+
+  private async change(upload: StoredUpload): Promise<void> {
+    if (this.attempt?.rideId === upload.rideId) this.attempt.stop();
+    this.setbacks.delete(upload.rideId);
+    this.uploads.set(upload.rideId, upload);
+    try {
+      await this.shelf.save(upload);
+    } finally {
+      this.advance();
+    }
+  }
+
+  private advance(): void {
+    this.cancelTimer?.();
+    if (this.running && !this.working && !this.blocker()) this.startNext();
+    this.publish();
+  }
+
+  private startNext(): void {
+    const wait = ({ rideId }: StoredUpload): number =>
+      (this.setbacks.get(rideId)?.notBefore ?? 0) - this.devices.now();
+    const due = [...this.uploads.values()].filter(
+      ({ standing }) => standing === 'active' || standing === 'cancelled',
+    );
+    const next = due.find((upload) => wait(upload) <= 0);
+    if (next) void this.work(next);
+    else if (due.length > 0) {
+      this.cancelTimer = this.devices.setTimer(() => this.advance(), Math.min(...due.map(wait)));
+    }
+  }
+
+  private async work(upload: StoredUpload): Promise<void> {
+    this.working = true;
+    try {
+      await (upload.standing === 'cancelled' ? this.withdraw(upload) : this.send(upload));
+    } catch (error) {
+      if (!this.attempt?.stopped) this.stumble(upload, codeOf(error));
+    }
+    this.attempt = undefined;
+    this.working = false;
+    this.advance();
+  }
+
+  private async withdraw(upload: StoredUpload): Promise<void> {
+    try {
+      if (upload.ticket) await this.devices.server.cancel(upload.ticket);
+    } catch (error) {
+      // Any answer will do: the server clears what a refused cancellation leaves behind.
+      if (codeOf(error) === NO_ANSWER) return this.stumble(upload, UNREACHABLE);
+    }
+    await this.forget(upload);
+  }
+
+  private async send(upload: StoredUpload): Promise<void> {
+    const { rideId, video } = upload;
+    const announce = (): Promise<void> => this.announce(rideId).catch(console.warn);
+    this.attempt = new Attempt(upload, this.devices, {
+      onTicket: (ticket) => this.note(upload, { ticket }),
+      onStoredBytes: (storedBytes) => {
+        const setback = this.setbacks.get(rideId);
+        if (setback) setback.unreachable = false;
+        if (storedBytes > (this.current(upload)?.storedBytes ?? 0)) this.setbacks.delete(rideId);
+        this.note(upload, { storedBytes }).catch(console.warn);
+        this.publish();
+      },
+      onArrived: () => void announce(),
+      onProgress: () => {
+        if (Math.abs(this.devices.now() - this.publishedAt) >= PROGRESS_GAP) this.publish();
+      },
+      onHandedOver: () => this.publish(),
+    });
+    await this.attempt.run();
+    await announce();
+    await this.forget(upload);
+    await this.devices.removeVideo(video);
+  }
+
+  /** The upload as it stands now, unless another video has taken its place. */
+  private current({ rideId, video }: StoredUpload): StoredUpload | undefined {
+    const upload = this.uploads.get(rideId);
+    return upload?.video.fileId === video.fileId ? upload : undefined;
+  }
+
+  private async note(upload: StoredUpload, news: Partial<StoredUpload>): Promise<void> {
+    const current = this.current(upload);
+    if (!current) return;
+    const changed = { ...current, ...news };
+    this.uploads.set(upload.rideId, changed);
+    await this.shelf.save(changed);
+  }
+
+  private async forget(upload: StoredUpload): Promise<void> {
+    if (!this.current(upload)) return;
+    this.uploads.delete(upload.rideId);
+    this.setbacks.delete(upload.rideId);
+    await this.shelf.remove(upload.rideId);
+  }
+
+  private stumble(upload: StoredUpload, code: string): void {
+    if (!this.current(upload)) return;
+    const { rideId } = upload;
+    const next = afterError(code, this.setbacks.get(rideId)?.retriesUsed ?? 0, this.devices.now());
+    if ('failed' in next) {
+      this.note(upload, { standing: next }).catch(console.warn);
+      this.devices.onFailed(rideId, next.failed);
+    } else {
+      this.setbacks.set(rideId, next);
+    }
+  }
+
+  private phaseOf({ rideId, standing }: StoredUpload): UploadPhase {
+    if (typeof standing === 'object') return { name: 'failed', cause: standing.failed };
+    if (standing === 'paused') return { name: 'paused' };
+    const setback = this.setbacks.get(rideId);
+    const on = this.blocker() ?? (setback?.unreachable ? 'signal' : null);
+    if (on) return { name: 'waiting', on };
+    return this.attemptAt(rideId)?.phase ?? { name: setback ? 'retrying' : 'queued' };
+  }
+
+  private attemptAt(rideId: string): Attempt | undefined {
+    return this.attempt?.rideId === rideId && !this.attempt.stopped ? this.attempt : undefined;
+  }
+
+  private publish(): void {
+    const uploads = [...this.uploads.values()]
+      .filter(({ standing }) => standing !== 'cancelled')
+      .map((upload) => ({
+        rideId: upload.rideId,
+        video: upload.video,
+        sentBytes: this.attemptAt(upload.rideId)?.sentBytes ?? upload.storedBytes,
+        phase: this.phaseOf(upload),
+      }));
+    this.snapshot = { uploads, wifiOnly: this.wifiOnly };
+    this.publishedAt = this.devices.now();
+    for (const listener of this.listeners) listener();
+  }
+}

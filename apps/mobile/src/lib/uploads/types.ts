@@ -1,0 +1,107 @@
+import type {
+  Chunk,
+  UploadOutcome,
+  UploadStatus,
+  UploadTicket,
+  VideoFault,
+} from '@railside/domain/media';
+
+/** A video in the app's own storage, where the system will not purge it. */
+export interface LocalVideo {
+  fileId: string;
+  /** Relative to the app's folder, whose full path changes when iOS updates the app. */
+  fileName: string;
+  sizeBytes: number;
+  durationSec: number | null;
+}
+
+export type FailureCause =
+  | VideoFault
+  | 'phone_full'
+  | 'server_full'
+  | 'file_missing'
+  | 'ride_missing'
+  | 'ride_has_video'
+  | 'too_many_uploads'
+  | 'replaced'
+  | 'retries_spent';
+
+/** What survives a kill. A cancelled upload stays until the server has heard of it. */
+export interface StoredUpload {
+  rideId: string;
+  video: LocalVideo;
+  addedAt: number;
+  ticket: UploadTicket | null;
+  storedBytes: number;
+  standing: 'active' | 'paused' | 'cancelled' | { failed: FailureCause };
+}
+
+export type UploadPhase =
+  | { name: 'queued' | 'preparing' | 'retrying' | 'paused' | 'finishing' }
+  | { name: 'uploading'; secondsLeft: number | null }
+  | { name: 'waiting'; on: 'signal' | 'wifi' }
+  | { name: 'failed'; cause: FailureCause };
+
+/** An upload as the rider sees it. */
+export interface UploadView {
+  rideId: string;
+  video: LocalVideo;
+  sentBytes: number;
+  phase: UploadPhase;
+}
+
+export interface UploadsSnapshot {
+  uploads: readonly UploadView[];
+  wifiOnly: boolean;
+}
+
+/** The missing chunks of one video, and where to report on them. */
+export interface Transfer {
+  video: LocalVideo;
+  ticket: UploadTicket;
+  chunks: Chunk[];
+  signal: AbortSignal;
+  onProgress(chunk: Chunk, sentBytes: number): void;
+  onStored(chunk: Chunk, outcome: UploadOutcome): void;
+  /** The system holds every chunk and needs the app no longer. */
+  onHandedOver(): void;
+}
+
+export interface Transport {
+  /** The system does the sending, and itself waits out a loss of signal. */
+  handsOver: boolean;
+  /** Resolves once every chunk is stored. Nothing of it is still running when it settles. */
+  send(transfer: Transfer): Promise<void>;
+}
+
+/** Each call rejects with an `UploadError`. */
+export interface UploadServer {
+  open(rideId: string, video: LocalVideo, signal: AbortSignal): Promise<UploadTicket>;
+  status(ticket: UploadTicket, signal: AbortSignal): Promise<UploadStatus>;
+  complete(ticket: UploadTicket, signal: AbortSignal): Promise<UploadStatus>;
+  cancel(ticket: UploadTicket): Promise<void>;
+}
+
+export interface UploadStorage {
+  keys(prefix: string): Promise<string[]>;
+  getMany(keys: string[]): Promise<(string | null)[]>;
+  setMany(entries: [string, string][]): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export type Connection = 'none' | 'metered' | 'unmetered';
+
+export interface UploadDevices {
+  storage: UploadStorage;
+  server: UploadServer;
+  transport: Transport;
+  removeVideo(video: LocalVideo): Promise<void>;
+  /** Sends the journal's changes, and says whether this ride is still waiting to be sent. */
+  rideIsUnsent(rideId: string): Promise<boolean>;
+  /** Tells the rider "Your ride is in". */
+  onArrived(rideId: string): Promise<void>;
+  onFailed(rideId: string, cause: FailureCause): void;
+  now(): number;
+  /** Returns a function that cancels the timer. */
+  setTimer(run: () => void, milliseconds: number): () => void;
+}
