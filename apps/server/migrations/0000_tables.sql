@@ -52,6 +52,17 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "operator_actions" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"ref_id" text,
+	"credits" integer,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bus_messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"payload" text NOT NULL,
@@ -87,6 +98,69 @@ CREATE TABLE "throttles" (
 	"reset_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "provider_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"disciplines" text[] NOT NULL,
+	"background" text NOT NULL,
+	"credentials" text NOT NULL,
+	"photo_key" uuid,
+	"status" text NOT NULL,
+	"status_reason" text,
+	"checks" text,
+	"critique_price" integer,
+	"live_price_per_30" integer,
+	"prices_set" boolean GENERATED ALWAYS AS (critique_price is not null and live_price_per_30 is not null) STORED NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rank" integer GENERATED ALWAYS AS ((rating_sum + 12)::bigint * 10000 / (rating_count + 3)) STORED NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"excerpt" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"answer" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "departed_payees" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_batches" (
+	"week" date PRIMARY KEY NOT NULL,
+	"payouts" integer DEFAULT 0 NOT NULL,
+	"credits" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"week" date NOT NULL,
+	"credits" integer NOT NULL,
+	"credit_value_minor" integer NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -112,6 +186,16 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departed_payees" ADD CONSTRAINT "departed_payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_week_payout_batches_week_fk" FOREIGN KEY ("week") REFERENCES "public"."payout_batches"("week") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -121,9 +205,27 @@ CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("s
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
+CREATE INDEX "operator_actions_subject_id_index" ON "operator_actions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "due_work_due_at_index" ON "due_work" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "due_work_kind_key_index" ON "due_work" USING btree ("kind","key");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "provider_profiles_status_applied_at_user_id_index" ON "provider_profiles" USING btree ("status","applied_at","user_id");--> statement-breakpoint
+CREATE INDEX "providers_listed_in_any" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set;--> statement-breakpoint
+CREATE INDEX "providers_listed_in_dressage" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'dressage' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_hunters" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'hunters' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_reining" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'reining' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_cutting" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'cutting' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_barrel_racing" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'barrel_racing' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_ranch" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'ranch' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "report_once" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."status" = 'open' or "reports"."kind" in ('critique', 'lesson');--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint
+CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_week_provider_id_index" ON "payouts" USING btree ("week","provider_id");--> statement-breakpoint
+CREATE INDEX "payouts_provider_id_week_index" ON "payouts" USING btree ("provider_id","week");--> statement-breakpoint
+CREATE INDEX "payouts_pending" ON "payouts" USING btree ("week") WHERE "payouts"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_id_index" ON "ledger_entries" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_once_for_each_ref" ON "ledger_entries" USING btree ("ref_id","type");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_hold_resolves_once" ON "ledger_entries" USING btree ("ref_id") WHERE "ledger_entries"."type" in ('capture', 'release');

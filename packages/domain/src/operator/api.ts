@@ -11,6 +11,7 @@ import { payeePayoutSchema, payoutBatchSchema } from '../payouts/index.ts';
 import { PROVIDER_STATUSES } from '../providers/index.ts';
 import {
   REPORT_OUTCOMES,
+  accountDetailSchema,
   accountEntrySchema,
   accountSchema,
   applicantSchema,
@@ -139,7 +140,7 @@ export const operatorApi = {
     summary: 'A user and their balances',
     access: 'admin',
     params: idParams,
-    response: accountSchema,
+    response: accountDetailSchema,
   }),
   ledger: route({
     method: 'GET',

@@ -60,11 +60,13 @@ export type ReportCase = z.infer<typeof reportCaseSchema>;
 
 export const accountSchema = userSchema
   .pick({ id: true, role: true, displayName: true, email: true, createdAt: true })
-  .extend({ available: z.int(), held: z.int(), pending: z.int() });
-export type Account = z.infer<typeof accountSchema>;
+  ;
+
+export const accountDetailSchema = accountSchema.extend({ available: z.int(), held: z.int(), pending: z.int(), applied: z.boolean(), deleted: z.boolean() });
+export type Account = z.infer<typeof accountDetailSchema>;
 
 export const accountEntrySchema = z.object({
-  id: z.string(),
+  id: z.int(),
   type: z.enum(LEDGER_TYPES),
   credits: z.int(),
   refKind: z.enum(LEDGER_REF_KINDS),
@@ -86,7 +88,7 @@ export const grantSchema = z.object({ credits: z.int().min(1).max(MAX_GRANT), no
 export type Grant = z.infer<typeof grantSchema>;
 
 export const operatorActionSchema = z.object({
-  id: idSchema,
+  id: z.int(),
   action: z.enum(OPERATOR_ACTIONS),
   operator: personSchema,
   subject: personSchema.nullable(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, pageOf, route } from '../core/index.ts';
+import { idParams, idSchema, pageOf, route } from '../core/index.ts';
 import {
   applicationSchema,
   listedProviderSchema,
@@ -31,7 +31,7 @@ export const providersApi = {
     path: '/providers/:id/photo/:key',
     summary: "A provider's current photo, for whoever was given its address",
     access: 'public',
-    params: idParams.extend({ key: applicationSchema.shape.photoKey }),
+    params: idParams.extend({ key: idSchema }),
   }),
   mine: route({
     method: 'GET',

@@ -34,7 +34,7 @@ export const applicationSchema = z.object({
     .overwrite((chosen) => DISCIPLINES.filter((discipline) => chosen.includes(discipline))),
   background: profileTextSchema,
   credentials: profileTextSchema,
-  photoKey: z.string().min(1).max(200),
+  photoKey: idSchema,
 });
 export type Application = z.infer<typeof applicationSchema>;
 

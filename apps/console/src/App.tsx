@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
+import { signOut } from './api/auth.ts';
+import { useSession } from './api/session.ts';
+import { ActionLog } from './pages/ActionLog.tsx';
+import { PayoutBatchPage } from './pages/PayoutBatchPage.tsx';
+import { PayoutBatches } from './pages/PayoutBatches.tsx';
+import { Providers } from './pages/Providers.tsx';
+import { ReportPage } from './pages/ReportPage.tsx';
+import { Reports } from './pages/Reports.tsx';
+import { SignIn } from './pages/SignIn.tsx';
+import { UserPage } from './pages/UserPage.tsx';
+import { Users } from './pages/Users.tsx';
+
+const SECTIONS = [
+  { path: '/providers', label: 'Providers' },
+  { path: '/reports', label: 'Reports' },
+  { path: '/payouts', label: 'Payouts' },
+  { path: '/users', label: 'Users' },
+  { path: '/log', label: 'Log' },
+];
+
+export function App(): ReactElement {
+  const session = useSession();
+  const [location] = useLocation();
+  if (!session) return <SignIn />;
+
+  return (
+    <>
+      <header className="masthead">
+        <span className="brand">
+          Railside <small>Console</small>
+        </span>
+        <nav aria-label="Sections" className="segments">
+          {SECTIONS.map(({ path, label }) => (
+            <Link key={path} href={path} aria-current={location.startsWith(path) && 'page'}>
+              {label}
+            </Link>
+          ))}
+        </nav>
+        <div className="row">
+          <span className="quiet">{session.user.displayName}</span>
+          <button onClick={() => signOut(session)}>Sign out</button>
+        </div>
+      </header>
+      <main>
+        <Switch>
+          <Route path="/providers" component={Providers} />
+          <Route path="/reports" component={Reports} />
+          <Route path="/reports/:id">{({ id }) => <ReportPage id={id} />}</Route>
+          <Route path="/payouts" component={PayoutBatches} />
+          <Route path="/payouts/:week">{({ week }) => <PayoutBatchPage week={week} />}</Route>
+          <Route path="/users" component={Users} />
+          <Route path="/users/:id">{({ id }) => <UserPage key={id} id={id} />}</Route>
+          <Route path="/log" component={ActionLog} />
+          <Redirect to="/providers" replace />
+        </Switch>
+      </main>
+    </>
+  );
+}

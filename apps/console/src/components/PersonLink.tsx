@@ -1,0 +1,7 @@
+import type { Person } from '@railside/domain/operator';
+import type { ReactElement } from 'react';
+import { Link } from 'wouter';
+
+export function PersonLink({ person }: { person: Person }): ReactElement {
+  return <Link href={`/users/${person.id}`}>{person.displayName}</Link>;
+}

@@ -1,0 +1,193 @@
+.masthead,
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--gap);
+}
+
+.masthead {
+  justify-content: space-between;
+  padding: 14px max(20px, 50% - 520px);
+  border-bottom: 1px solid var(--track);
+  background: linear-gradient(var(--header), var(--page));
+}
+
+.brand {
+  font-size: 1.375rem;
+  font-weight: 700;
+}
+
+.brand small {
+  color: var(--accent);
+  font-weight: 600;
+}
+
+.spread {
+  justify-content: space-between;
+}
+
+.end {
+  justify-content: end;
+}
+
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: var(--gap);
+}
+
+.card {
+  padding: 20px;
+  border-radius: var(--radius);
+  background: var(--card);
+}
+
+.quiet,
+.empty {
+  color: var(--quiet);
+}
+
+.empty {
+  padding: 56px 0;
+  text-align: center;
+}
+
+.problem {
+  color: var(--fault);
+}
+
+.clamp {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.search {
+  align-items: end;
+}
+
+.search label {
+  flex: 1 1 180px;
+}
+
+.segments {
+  display: flex;
+  flex-wrap: wrap;
+  padding: 4px;
+  border-radius: 28px;
+  background: var(--panel);
+}
+
+.segments > * {
+  display: grid;
+  place-items: center;
+  min-height: var(--target);
+  padding: 0 18px;
+  border-radius: 28px;
+  background: none;
+  color: var(--quiet);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.segments > [aria-current='page'],
+.segments > [aria-pressed='true'] {
+  background: var(--selected);
+  color: var(--ink);
+}
+
+.pill {
+  padding: 4px 10px;
+  border-radius: 28px;
+  background: color-mix(in srgb, currentcolor 16%, transparent);
+  color: var(--quiet);
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.pill[data-tone='good'] {
+  color: var(--good);
+}
+
+.pill[data-tone='waiting'] {
+  color: var(--waiting);
+}
+
+.pill[data-tone='fault'] {
+  color: var(--fault);
+}
+
+.facts {
+  display: grid;
+  gap: var(--gap);
+}
+
+.facts dt {
+  color: var(--quiet);
+  font-size: 0.8125rem;
+}
+
+.facts dd {
+  white-space: pre-wrap;
+}
+
+.figures .facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--gap) 40px;
+}
+
+.provider {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: 20px;
+}
+
+.provider > .stack {
+  flex: 1 1 260px;
+}
+
+.portrait {
+  display: grid;
+  place-items: center;
+  width: 144px;
+  height: 144px;
+  border-radius: var(--radius);
+  background: var(--field);
+  color: var(--quiet);
+  object-fit: cover;
+}
+
+.table {
+  overflow-x: auto;
+  border-radius: var(--radius);
+  background: var(--card);
+}
+
+table {
+  width: 100%;
+  min-width: 680px;
+  border-collapse: collapse;
+}
+
+th,
+td {
+  min-width: 110px;
+  padding: 12px 16px;
+  text-align: start;
+}
+
+th {
+  color: var(--quiet);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+td {
+  border-top: 1px solid var(--field);
+}

@@ -1,0 +1,2 @@
+export { assertActiveProvider } from './profiles.ts';
+export { bookableProvider, listedProvider } from './search.ts';

@@ -1,0 +1,126 @@
+import { Refusal, notFound, routePath } from '@railside/domain/core';
+import {
+  averageRating,
+  providerStage,
+  providersApi,
+  statusAfter,
+  type Application,
+  type Pricing,
+  type ProfileEdit,
+  type ProviderDecision,
+} from '@railside/domain/providers';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { users } from '../accounts/tables.ts';
+import { notify } from '../notifications/notify.ts';
+import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
+import { announce } from '../platform/events.ts';
+import { decisionNotice } from './notices.ts';
+import { providerProfiles } from './tables.ts';
+
+type ProfileRow = typeof providerProfiles.$inferSelect;
+type Shown = Pick<ProfileRow, 'userId' | 'photoKey' | 'ratingSum' | 'ratingCount'>;
+
+export type Described<Row> = Row & { id: string; photoUrl: string | null; ratingAvg: number };
+export type Profile = Described<ProfileRow & { displayName: string; email: string }>;
+
+/** Adds to a row the fields that are worked out from it. */
+export function described<Row extends Shown>(row: Row): Described<Row> {
+  const { userId: id, photoKey: key } = row;
+  return Object.assign(row, {
+    id,
+    photoUrl: key && routePath(providersApi.photo, { id, key }),
+    ratingAvg: averageRating(row.ratingSum, row.ratingCount),
+  });
+}
+
+export const profileColumns = {
+  ...getTableColumns(providerProfiles),
+  displayName: users.displayName,
+  email: users.email,
+};
+
+export async function findProfile(ctx: Context, userId: string): Promise<Profile | null> {
+  const [row] = await ctx.db
+    .select(profileColumns)
+    .from(providerProfiles)
+    .innerJoin(users, eq(users.id, providerProfiles.userId))
+    .where(eq(providerProfiles.userId, userId));
+  return row ? described(row) : null;
+}
+
+export async function profileOf(ctx: Context, userId: string): Promise<Profile> {
+  const profile = await findProfile(ctx, userId);
+  if (!profile) throw notFound('provider');
+  return profile;
+}
+
+function notActive(): Refusal {
+  return new Refusal(403, 'provider_not_active', 'Only approved, priced providers can do that.');
+}
+
+export async function assertActiveProvider(ctx: Context, userId: string): Promise<void> {
+  if (providerStage(await findProfile(ctx, userId)) !== 'ready') throw notActive();
+}
+
+export async function apply(ctx: Context, userId: string, form: Application): Promise<Profile> {
+  const application = {
+    ...form,
+    status: 'pending' as const,
+    statusReason: null,
+    appliedAt: ctx.clock.now(),
+  };
+  const { rowCount } = await ctx.db
+    .insert(providerProfiles)
+    .values({ userId, ...application })
+    .onConflictDoUpdate({
+      target: providerProfiles.userId,
+      set: application,
+      setWhere: eq(providerProfiles.status, 'rejected'),
+    });
+  if (rowCount === 0) throw new Refusal(409, 'already_applied', 'You have already applied.');
+  await announce(ctx, [userId], 'providers');
+  return profileOf(ctx, userId);
+}
+
+export async function changeApproved(
+  ctx: Context,
+  userId: string,
+  change: ProfileEdit | Pricing,
+): Promise<Profile> {
+  const { rowCount } = await ctx.db
+    .update(providerProfiles)
+    .set(change)
+    .where(and(eq(providerProfiles.userId, userId), eq(providerProfiles.status, 'approved')));
+  if (rowCount === 0) throw new Refusal(403, 'not_approved', 'Only approved providers can do that.');
+  await announce(ctx, [userId], 'providers');
+  return profileOf(ctx, userId);
+}
+
+/** `note` is what was checked, for an approval, and otherwise the reason. */
+export function decide(
+  ctx: Context,
+  userId: string,
+  decision: ProviderDecision,
+  note: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const row = eq(providerProfiles.userId, userId);
+    const [profile] = await tx.db.select().from(providerProfiles).where(row).for('no key update');
+    if (!profile) throw notFound('provider');
+    const status = statusAfter(profile.status, decision);
+    await tx.db
+      .update(providerProfiles)
+      .set({
+        status,
+        statusReason: status === 'approved' ? null : note,
+        checks: decision === 'approve' ? note : undefined,
+      })
+      .where(row);
+    if (decision === 'suspend') {
+      for (const subject of tx.subjects) await subject.suspendProvider?.(tx, userId);
+    }
+    await notify(tx, userId, decisionNotice(decision, note));
+    await announce(tx, [userId], 'providers');
+  });
+}

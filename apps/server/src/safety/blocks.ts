@@ -1,0 +1,51 @@
+import { Refusal, notFound, type Page, type PageQuery } from '@railside/domain/core';
+import type { BlockedPerson } from '@railside/domain/safety';
+import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables.ts';
+import type { Context } from '../platform/context.ts';
+import type { Answer } from '../platform/endpoint.ts';
+import { announce } from '../platform/events.ts';
+import { pageBy } from '../platform/paging.ts';
+import { blocks } from './tables.ts';
+
+/** The condition that neither the viewer nor the person in `column` has blocked the other. */
+export function notBlocked(viewerId: string | Placeholder, column: PgColumn): SQL {
+  return sql`${column} not in (
+    select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+}
+
+export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+  if (blockerId === blockedId) throw new Refusal(422, 'own_account', 'That is your own account.');
+  const exists = await ctx.db.$count(users, and(eq(users.id, blockedId), isNull(users.deletedAt)));
+  if (!exists) throw notFound('person');
+  await ctx.db
+    .insert(blocks)
+    .values({ blockerId, blockedId, createdAt: ctx.clock.now() })
+    .onConflictDoNothing();
+  await announce(ctx, [blockerId], 'providers', 'reviews');
+}
+
+export async function unblock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+  await ctx.db
+    .delete(blocks)
+    .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+  await announce(ctx, [blockerId], 'providers', 'reviews');
+}
+
+export async function blockedBy(
+  ctx: Context,
+  blockerId: string,
+  query: PageQuery,
+): Promise<Page<Answer<BlockedPerson>>> {
+  const pager = pageBy(query, 'desc', blocks.createdAt, blocks.blockedId);
+  const rows = await ctx.db
+    .select({ id: users.id, displayName: users.displayName, createdAt: blocks.createdAt })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(and(eq(blocks.blockerId, blockerId), pager.after))
+    .orderBy(...pager.orderBy)
+    .limit(pager.limit);
+  return pager.page(rows, (row) => [row.createdAt, row.id]);
+}

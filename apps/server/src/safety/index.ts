@@ -1,0 +1,2 @@
+export { notBlocked } from './blocks.ts';
+export { hasOpenReport } from './open.ts';
