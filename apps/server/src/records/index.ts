@@ -1,0 +1,2 @@
+export { findRecord, horseCard, lockRide, ownedRide, recordsOf, type Stored } from './read.ts';
+export { writeRecords, type RecordWrite } from './write.ts';

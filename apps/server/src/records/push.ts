@@ -1,0 +1,78 @@
+import {
+  parentOf,
+  settleChanges,
+  tombstone,
+  type Change,
+  type JournalFacts,
+  type PushAnswer,
+  type StampedRecord,
+} from '@railside/domain/records';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
+import {
+  announceRecords,
+  isAnyOf,
+  loadRecords,
+  lockJournal,
+  saveRecords,
+  stampedColumns,
+} from './store.ts';
+import { appliedChanges, records } from './tables.ts';
+
+const uuid = z.uuid();
+
+async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Promise<JournalFacts> {
+  const parents = changes.flatMap(({ fields = {} }) => uuid.safeParse(parentOf(fields)).data ?? []);
+  const known = await loadRecords(tx, ownerId, [...changes.map((c) => c.recordId), ...parents]);
+  const changeIds = changes.map((change) => change.id);
+  const applied = await tx.db
+    .select({ id: appliedChanges.changeId })
+    .from(appliedChanges)
+    .where(and(eq(appliedChanges.ownerId, ownerId), isAnyOf(appliedChanges.changeId, changeIds)));
+
+  const inUse = new Set<string>();
+  return { ...known, applied: new Set(applied.map(({ id }) => id)), inUse };
+}
+
+/** A horse takes its care and checklist with it, and a ride its bookmarks. Rides always stay. */
+async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[]): Promise<void> {
+  const parentIds = gone.map((record) => record.recordId);
+  const children = await tx.db
+    .select(stampedColumns)
+    .from(records)
+    .where(
+      and(
+        isAnyOf(records.parentId, parentIds),
+        inArray(records.kind, ['care', 'checklist', 'bookmark']),
+        eq(records.ownerId, ownerId),
+      ),
+    );
+  await saveRecords(tx, ownerId, children.map(tombstone));
+}
+
+/** Applies a phone's changes in one transaction. If none can be applied, the first refusal is thrown. */
+export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): Promise<PushAnswer> {
+  return transact(ctx, async (tx) => {
+    await lockJournal(tx, ownerId);
+    const facts = await factsAbout(tx, ownerId, changes);
+    const { results, written, newlyApplied, refusal } = settleChanges(
+      changes,
+      facts,
+      tx.clock.now(),
+    );
+    if (refusal) throw refusal;
+
+    await saveRecords(tx, ownerId, [...written.values()]);
+    await tx.db
+      .insert(appliedChanges)
+      .select(sql`select ${ownerId}::uuid, unnest(${sql.param([...newlyApplied])}::uuid[])`);
+    const gone = [...written.values()].filter((record) => record.deleted);
+    if (gone.length > 0) await deleteChildren(tx, ownerId, gone);
+    if (written.size > 0) await announceRecords(tx, ownerId);
+
+    const named = [...new Set(changes.map((change) => change.recordId))];
+    return { results, records: named.flatMap((id) => written.get(id) ?? facts.records.get(id) ?? []) };
+  });
+}

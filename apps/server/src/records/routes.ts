@@ -1,0 +1,21 @@
+import { recordsApi } from '@railside/domain/records';
+import { eq } from 'drizzle-orm';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import { pullChanges } from './pull.ts';
+import { pushChanges } from './push.ts';
+import { ownedRide } from './read.ts';
+import { appliedChanges, journals, records } from './tables.ts';
+
+export const journal: Subject = {
+  routes: [
+    serve(recordsApi.push, (ctx, { user, body }) => pushChanges(ctx, user.id, body.changes)),
+    serve(recordsApi.pull, (ctx, { user, query }) => pullChanges(ctx, user.id, query)),
+    serve(recordsApi.ride, (ctx, { user, params }) => ownedRide(ctx, user.id, params.id)),
+  ],
+  async eraseUser(ctx, user) {
+    for (const table of [journals, records, appliedChanges]) {
+      await ctx.db.delete(table).where(eq(table.ownerId, user.id));
+    }
+  },
+};

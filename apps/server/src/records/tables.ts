@@ -1,0 +1,45 @@
+import type { AnyFields, RecordKind, Stamp } from '@railside/domain/records';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { userId } from '../accounts/tables.ts';
+
+/** One row a rider. Every writer locks it, so positions are handed out in the order of commits. */
+export const journals = pgTable('journals', {
+  ownerId: userId().primaryKey(),
+  position: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+/** Every kind of record, as it now stands. A deleted one keeps its row, emptied, for phones to pull. */
+export const records = pgTable(
+  'records',
+  {
+    id: uuid().primaryKey(),
+    ownerId: userId(),
+    kind: text().$type<RecordKind>().notNull(),
+    /** The horse, or for a bookmark the ride. No foreign key: a child may arrive first. */
+    parentId: uuid(),
+    version: integer().notNull(),
+    position: bigint({ mode: 'number' }).notNull(),
+    fields: jsonb().$type<AnyFields>().notNull(),
+    stamps: jsonb().$type<Record<string, Stamp>>().notNull(),
+    deleted: boolean().notNull(),
+  },
+  (t) => [uniqueIndex().on(t.ownerId, t.position), index().on(t.parentId, t.kind)],
+);
+
+/** The ids of changes already applied, so that a phone may send any of them again. */
+export const appliedChanges = pgTable(
+  'applied_changes',
+  { ownerId: userId(), changeId: uuid().notNull() },
+  (t) => [primaryKey({ columns: [t.ownerId, t.changeId] })],
+);
