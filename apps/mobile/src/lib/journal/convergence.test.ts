@@ -1,9 +1,9 @@
 import type { Change, KeptText } from '@railside/domain/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Journal } from './journal.ts';
-import { MemoryServer, MemoryStorage, openJournal } from './testing/memory.ts';
-import type { JournalServer, RideEntry } from './types.ts';
+import type { Journal } from './journal';
+import { MemoryServer, MemoryStorage, openJournal } from './testing/memory';
+import type { JournalServer, RideEntry } from './types';
 
 const SIGNALS = ['good', 'none', 'answers lost', 'requests late'] as const;
 

@@ -1,6 +1,6 @@
 import { sameValue, type SyncedRecord } from '@railside/domain/records';
-import type { JournalState, Update } from './state.ts';
-import type { JournalServer, OutboxItem } from './types.ts';
+import type { JournalState, Update } from './state';
+import type { JournalServer, OutboxItem } from './types';
 
 /** Small enough to get through on one bar, and under the 1 MB body limit in any alphabet. */
 const BATCH_CHARACTERS = 100_000;

@@ -1,5 +1,5 @@
 import { typeOfRide, type RideType } from '@railside/domain/records';
-import type { HorseEntry, RideEntry } from './types.ts';
+import type { HorseEntry, RideEntry } from './types';
 
 const RECENT_RIDES = 10;
 const FIRST_RIDE = { type: 'schooling', minutes: 45 } as const;

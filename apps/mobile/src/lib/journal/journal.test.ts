@@ -1,10 +1,11 @@
 import { expect, test, vi } from 'vitest';
-import { JOURNAL_FORMAT } from './disk.ts';
-import type { Journal } from './journal.ts';
-import { NO_PEERS } from './peers.ts';
+import { storeOfAccount } from '../keyValueStore';
+import { JOURNAL_FORMAT } from './disk';
+import type { Journal } from './journal';
+import { NO_PEERS } from './peers';
 import format1 from './testing/format-1.json' with { type: 'json' };
-import { MemoryServer, MemoryStorage, openJournal } from './testing/memory.ts';
-import type { JournalPeers, Problem, RideEntry } from './types.ts';
+import { MemoryServer, MemoryStorage, openJournal } from './testing/memory';
+import type { JournalPeers, Problem, RideEntry } from './types';
 
 const RIDE = { rideDate: '2027-01-05', note: 'Good stops' };
 
@@ -98,17 +99,17 @@ test("a form left open keeps the other phone's note and its other fields", async
 test("accounts on one phone see and send nothing of each other's", async () => {
   const [server, storage] = [new MemoryServer(), new MemoryStorage()];
   server.online = false;
-  const first = await openJournal({ server, storage }, 'first');
+  const first = await openJournal({ server, storage: storeOfAccount(storage, 'first') });
   await first.create('ride', RIDE);
   await first.sync();
   first.close();
 
   server.online = true;
-  const second = await openJournal({ server, storage }, 'second');
+  const second = await openJournal({ server, storage: storeOfAccount(storage, 'second') });
   await Promise.all([first.sync(), second.sync()]);
   expect(second.list('ride')).toEqual([]);
   expect(server.records.size).toBe(0);
-  expect((await openJournal({ server, storage }, 'first')).status.waiting).toBe(1);
+  expect((await openJournal({ server, storage: storeOfAccount(storage, 'first') })).status.waiting).toBe(1);
 });
 
 test('a second tab shows what the first saved offline', async () => {
@@ -143,7 +144,7 @@ test('a journal stored in format 1 opens', async () => {
 });
 
 test('a newer format is refused and left untouched', async () => {
-  const stored = { ...format1, 'journal/rider/format': String(JOURNAL_FORMAT + 1) };
+  const stored = { ...format1, 'journal/format': String(JOURNAL_FORMAT + 1) };
   const storage = new MemoryStorage(Object.entries(stored));
   const journal = await openJournal({ server: new MemoryServer(), storage });
   await journal.sync();

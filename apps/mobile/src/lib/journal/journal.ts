@@ -8,11 +8,12 @@ import {
   type RecordKind,
   type RiderFields,
 } from '@railside/domain/records';
-import { JournalDisk, NewerFormatError } from './disk.ts';
-import { exchangeChanges } from './exchange.ts';
-import { JournalState, type Update } from './state.ts';
-import { SyncLoop } from './syncLoop.ts';
-import type { Entry, JournalDevices, JournalStatus, Problem } from './types.ts';
+import { createListeners } from '../listeners';
+import { NewerFormatError, readJournal, readKeys, writeUpdate } from './disk';
+import { exchangeChanges } from './exchange';
+import { JournalState, type Update } from './state';
+import { SyncLoop } from './syncLoop';
+import type { Entry, JournalDevices, JournalStatus, Problem } from './types';
 
 function riderFieldsOf(entry: Entry): AnyFields {
   const { shape } = RIDER_FIELD_SCHEMAS[entry.kind];
@@ -27,9 +28,8 @@ function riderFieldsOf(entry: Entry): AnyFields {
  */
 export class Journal {
   private readonly state = new JournalState();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private readonly devices: JournalDevices;
-  private readonly disk: JournalDisk;
   private readonly loop: SyncLoop;
   private storageWork: Promise<unknown> = Promise.resolve();
   private phase: JournalStatus['phase'] = 'opening';
@@ -37,9 +37,8 @@ export class Journal {
   private stopListening: (() => void) | undefined;
   private closed = false;
 
-  constructor(accountId: string, devices: JournalDevices) {
+  constructor(devices: JournalDevices) {
     this.devices = devices;
-    this.disk = new JournalDisk(devices.storage, accountId);
     this.loop = new SyncLoop(
       () => this.exchange(),
       devices.setTimer,
@@ -49,10 +48,11 @@ export class Journal {
   }
 
   async open(): Promise<void> {
+    this.closed = false;
     this.stopListening ??= this.devices.peers.listen((keys) => void this.reload(keys));
     await this.inTurn(async () => {
       try {
-        this.state.apply(await this.disk.open());
+        this.state.apply(await readJournal(this.devices.storage));
         this.phase = 'ready';
       } catch (error) {
         this.phase = error instanceof NewerFormatError ? 'newer_format' : 'unreadable';
@@ -64,14 +64,11 @@ export class Journal {
   /** After this the journal sends nothing, so it cannot speak with the next account's token. */
   close(): void {
     this.closed = true;
-    this.loop.stop();
     this.stopListening?.();
+    this.stopListening = undefined;
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.add;
 
   get status(): JournalStatus {
     return this.snapshot;
@@ -151,7 +148,7 @@ export class Journal {
 
   private async exchange(): Promise<void> {
     await this.storageWork;
-    if (this.phase !== 'ready') return;
+    if (this.closed || this.phase !== 'ready') return;
     const { server, peers } = this.devices;
     await peers.exclusive(() =>
       exchangeChanges({
@@ -167,7 +164,7 @@ export class Journal {
 
   private commit(update: Update): Promise<void> {
     return this.inTurn(async () => {
-      const keys = await this.whileOpen(() => this.disk.write(update));
+      const keys = await this.whileOpen(() => writeUpdate(this.devices.storage, update));
       this.state.apply(update);
       this.publish();
       this.devices.peers.tell(keys);
@@ -177,7 +174,7 @@ export class Journal {
   private reload(keys: string[]): Promise<void> {
     return this.inTurn(async () => {
       if (this.phase !== 'ready') return;
-      this.state.apply(await this.disk.read(keys));
+      this.state.apply(await readKeys(this.devices.storage, keys));
       this.publish();
       // The tab that made a change may close before it has signal.
       if (this.state.waiting.length > 0) void this.sync();
@@ -209,6 +206,6 @@ export class Journal {
 
   private publish(): void {
     this.snapshot = this.describe();
-    for (const listener of this.listeners) listener();
+    this.listeners.emit();
   }
 }

@@ -1,5 +1,5 @@
 import { countLeading, parentOf, type RecordKind } from '@railside/domain/records';
-import type { Entry } from './types.ts';
+import type { Entry } from './types';
 
 const NONE: readonly Entry[] = [];
 

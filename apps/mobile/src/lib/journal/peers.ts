@@ -1,4 +1,4 @@
-import type { JournalPeers } from './types.ts';
+import type { JournalPeers } from './types';
 
 export const NO_PEERS: JournalPeers = {
   exclusive: (work) => work(),

@@ -1,5 +1,5 @@
 import { CARE_REMINDER_DAYS, shiftDate, type CareDue } from '@railside/domain/records';
-import type { CareEntry } from './types.ts';
+import type { CareEntry } from './types';
 
 /** iOS holds 64 scheduled notifications for an app; lesson reminders need the rest. */
 const MOST_REMINDERS = 40;

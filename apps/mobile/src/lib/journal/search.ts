@@ -1,5 +1,5 @@
 import { ridesBetween, typeOfRide, type RideType } from '@railside/domain/records';
-import type { RideEntry } from './types.ts';
+import type { RideEntry } from './types';
 
 /** Stands for every horse that has been deleted, where a horse's id is expected. */
 export const REMOVED_HORSES = 'removed';

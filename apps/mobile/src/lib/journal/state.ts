@@ -1,6 +1,6 @@
 import type { RecordKind, SyncedRecord } from '@railside/domain/records';
-import { SortedLists } from './lists.ts';
-import type { Entry, OutboxItem, Problem } from './types.ts';
+import { SortedLists } from './lists';
+import type { Entry, OutboxItem, Problem } from './types';
 
 const SYNCED: readonly string[] = [];
 

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@railside/domain/core';
-import type { JournalDevices } from './types.ts';
+import type { JournalDevices } from './types';
 
-export function retryDelay(failures: number): number {
+function retryDelay(failures: number): number {
   return Math.min(SECOND * 2 ** failures, MINUTE);
 }
 
@@ -16,7 +16,6 @@ export class SyncLoop {
   private running: Promise<void> = Promise.resolve();
   private queued: Promise<void> | null = null;
   private cancelRetry: (() => void) | null = null;
-  private stopped = false;
 
   constructor(
     round: () => Promise<void>,
@@ -37,13 +36,7 @@ export class SyncLoop {
     return this.queued;
   }
 
-  stop(): void {
-    this.stopped = true;
-    this.cancelRetry?.();
-  }
-
   private async run(): Promise<void> {
-    if (this.stopped) return;
     this.cancelRetry?.();
     this.syncing = true;
     this.onChange();
@@ -53,9 +46,7 @@ export class SyncLoop {
     } catch {
       // No signal, a server fault and a full disk have one remedy: keep everything, try later.
       this.failures += 1;
-      if (!this.stopped) {
-        this.cancelRetry = this.setTimer(() => void this.request(), retryDelay(this.failures));
-      }
+      this.cancelRetry = this.setTimer(() => void this.request(), retryDelay(this.failures));
     }
     this.syncing = false;
     this.onChange();

@@ -1,5 +1,5 @@
-import { compareEntries } from './lists.ts';
-import type { CareEntry, RideEntry } from './types.ts';
+import { compareEntries } from './lists';
+import type { CareEntry, RideEntry } from './types';
 
 export type TimelineEntry = RideEntry | CareEntry;
 

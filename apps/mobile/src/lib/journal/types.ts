@@ -7,6 +7,7 @@ import type {
   PushAnswer,
   RecordKind,
 } from '@railside/domain/records';
+import type { KeyValueStore } from '../keyValueStore';
 
 /** A record as the rider sees it: the server's copy with this phone's unsent changes on top. */
 export type Entry<K extends RecordKind = RecordKind> = {
@@ -38,13 +39,6 @@ export interface OutboxItem {
 
 export type Problem = OutboxItem & { rejection: Rejection };
 
-export interface JournalStorage {
-  keys(prefix: string): Promise<string[]>;
-  getMany(keys: string[]): Promise<(string | null)[]>;
-  setMany(entries: [string, string][]): Promise<void>;
-  removeMany(keys: string[]): Promise<void>;
-}
-
 export interface JournalServer {
   /** `refused` is the server's verdict on the changes. Any other failure rejects. */
   push(changes: Change[]): Promise<PushAnswer | { refused: Rejection }>;
@@ -59,13 +53,14 @@ export interface JournalPeers {
 }
 
 export interface JournalDevices {
-  storage: JournalStorage;
+  /** The account's own share of the device's storage. */
+  storage: KeyValueStore;
   server: JournalServer;
   peers: JournalPeers;
-  newId(): string;
-  now(): Date;
+  newId: () => string;
+  now: () => Date;
   /** Returns a function that cancels the timer. */
-  setTimer(run: () => void, milliseconds: number): () => void;
+  setTimer: (run: () => void, milliseconds: number) => () => void;
 }
 
 export interface JournalStatus {

@@ -6,12 +6,13 @@ import {
   type StampedRecord,
   type SyncedRecord,
 } from '@railside/domain/records';
-import { Journal } from '../journal.ts';
-import { NO_PEERS } from '../peers.ts';
-import type { JournalDevices, JournalServer, JournalStorage } from '../types.ts';
+import type { KeyValueStore } from '../../keyValueStore';
+import { Journal } from '../journal';
+import { NO_PEERS } from '../peers';
+import type { JournalDevices, JournalServer } from '../types';
 
 /** Writes one key at a time, as AsyncStorage does on iOS, and can die between any two. */
-export class MemoryStorage implements JournalStorage {
+export class MemoryStorage implements KeyValueStore {
   writesLeft = Infinity;
   readonly values: Map<string, string>;
 
@@ -19,12 +20,20 @@ export class MemoryStorage implements JournalStorage {
     this.values = new Map(values);
   }
 
-  keys(prefix: string): Promise<string[]> {
-    return Promise.resolve([...this.values.keys()].filter((key) => key.startsWith(prefix)));
+  get(key: string): Promise<string | null> {
+    return Promise.resolve(this.values.get(key) ?? null);
   }
 
-  getMany(keys: string[]): Promise<(string | null)[]> {
-    return Promise.resolve(keys.map((key) => this.values.get(key) ?? null));
+  entries(prefix: string): Promise<[string, string][]> {
+    return Promise.resolve([...this.values].filter(([key]) => key.startsWith(prefix)));
+  }
+
+  set(key: string, value: string): Promise<void> {
+    return this.setMany([[key, value]]);
+  }
+
+  remove(key: string): Promise<void> {
+    return this.removeMany([key]);
   }
 
   setMany(entries: [string, string][]): Promise<void> {
@@ -87,9 +96,8 @@ export class MemoryServer implements JournalServer {
 
 export async function openJournal(
   devices: Pick<JournalDevices, 'server'> & Partial<JournalDevices>,
-  accountId = 'rider',
 ): Promise<Journal> {
-  const journal = new Journal(accountId, {
+  const journal = new Journal({
     storage: new MemoryStorage(),
     peers: NO_PEERS,
     newId: randomUUID,

@@ -1,0 +1,71 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { AppState } from 'react-native';
+import { request, sessions } from '../api/client';
+import { appSocket } from '../api/socket';
+import { newId } from '../device/ids';
+import { network } from '../device/network';
+import { otherTabs } from '../device/tabs';
+import type { ApiClient } from '../lib/apiClient';
+import { Journal } from '../lib/journal/journal';
+import { journalServer } from '../lib/journal/server';
+import { accountStorage, useUser } from './session';
+
+export const JournalContext = createContext<Journal | null>(null);
+
+export function useJournal(): Journal {
+  const journal = use(JournalContext);
+  if (!journal) throw new Error('useJournal needs a signed-in rider above it.');
+  return journal;
+}
+
+function journalOf(userId: string): Journal {
+  // The session changes a moment before React closes the journal that it belonged to.
+  const requestAsOwner: ApiClient['request'] = (...call) =>
+    sessions.current()?.user.id === userId
+      ? request(...call)
+      : Promise.reject(new Error('Another account is signed in.'));
+  return new Journal({
+    storage: accountStorage(userId),
+    server: journalServer(requestAsOwner),
+    peers: otherTabs(`journal/${userId}`),
+    newId,
+    now: () => new Date(),
+    setTimer(run, milliseconds) {
+      const timer = setTimeout(run, milliseconds);
+      return () => clearTimeout(timer);
+    },
+  });
+}
+
+/** Opens the rider's journal, and syncs it whenever there may be news or signal. */
+export function JournalProvider({ children }: PropsWithChildren): ReactElement {
+  const { id } = useUser();
+  const [journal] = useState(() => journalOf(id));
+
+  useEffect(() => {
+    const sync = (): void => void journal.sync();
+    void journal.open().then(sync);
+    const stopEvents = appSocket.onEvent((event) => {
+      if (event.type === 'ready') sync();
+      if (event.type === 'changed' && event.topics.includes('records')) sync();
+    });
+    const stopNetwork = network.subscribe(sync);
+    // Leaving the app is the last chance to send a ride before the phone goes in a pocket.
+    const appState = AppState.addEventListener('change', sync);
+    return () => {
+      appState.remove();
+      stopNetwork();
+      stopEvents();
+      journal.close();
+    };
+  }, [journal]);
+
+  return <JournalContext value={journal}>{children}</JournalContext>;
+}
