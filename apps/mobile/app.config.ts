@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     './plugins/withBackgroundWork',
+    './plugins/withJournalStorage',
   ],
 };
 

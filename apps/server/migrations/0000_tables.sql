@@ -117,6 +117,29 @@ CREATE TABLE "provider_profiles" (
 	"applied_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "applied_changes" (
+	"owner_id" uuid NOT NULL,
+	"change_id" uuid NOT NULL,
+	CONSTRAINT "applied_changes_owner_id_change_id_pk" PRIMARY KEY("owner_id","change_id")
+);
+--> statement-breakpoint
+CREATE TABLE "journals" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"parent_id" uuid,
+	"version" integer NOT NULL,
+	"position" bigint NOT NULL,
+	"fields" jsonb NOT NULL,
+	"stamps" jsonb NOT NULL,
+	"deleted" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -189,6 +212,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journals" ADD CONSTRAINT "journals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -217,6 +243,8 @@ CREATE INDEX "providers_listed_in_reining" ON "provider_profiles" USING btree ("
 CREATE INDEX "providers_listed_in_cutting" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'cutting' = any(disciplines);--> statement-breakpoint
 CREATE INDEX "providers_listed_in_barrel_racing" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'barrel_racing' = any(disciplines);--> statement-breakpoint
 CREATE INDEX "providers_listed_in_ranch" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'ranch' = any(disciplines);--> statement-breakpoint
+CREATE UNIQUE INDEX "records_owner_id_position_index" ON "records" USING btree ("owner_id","position");--> statement-breakpoint
+CREATE INDEX "records_parent_id_kind_index" ON "records" USING btree ("parent_id","kind");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "report_once" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."status" = 'open' or "reports"."kind" in ('critique', 'lesson');--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { JournalProvider } from './JournalContext';
 import { useLiveUpdates } from './useLiveUpdates';
 
 /** What runs for as long as one account is signed in. It is mounted afresh for each account. */
@@ -9,5 +10,5 @@ export function AccountProviders({ children }: PropsWithChildren): ReactElement 
 
 /** What runs for a rider only, inside `AccountProviders`. */
 export function RiderProviders({ children }: PropsWithChildren): ReactElement {
-  return <>{children}</>;
+  return <JournalProvider>{children}</JournalProvider>;
 }

@@ -8,7 +8,7 @@ import { journals, records } from './tables.ts';
 const changedSince = prepared((db) => {
   const [ownerId, cursor] = [sql.placeholder('ownerId'), sql.placeholder('cursor')];
   // A cursor past the journal's end was issued before a restore from backup, so it starts over.
-  const after = sql`(select case when ${journals.position} < ${cursor} then 0 else ${cursor} end
+  const after = sql`(select case when ${journals.position} < ${cursor} then 0 else ${cursor}::bigint end
     from ${journals} where ${journals.ownerId} = ${ownerId})`;
   return db
     .select({ ...syncedColumns, position: records.position })
@@ -25,7 +25,15 @@ export async function pullChanges(
   ownerId: string,
   { cursor = '', limit = MAX_RECORDS_PER_PULL }: { cursor?: string; limit?: number },
 ): Promise<PullAnswer> {
-  const rows = await changedSince(ctx).execute({ ownerId, cursor: Number(cursor), limit: limit + 1 });
+  const rows = await changedSince(ctx).execute({
+    ownerId,
+    cursor: Number(cursor),
+    limit: limit + 1,
+  });
   const items = rows.slice(0, limit);
-  return { items, nextCursor: items.at(-1)?.position.toString() ?? null, more: rows.length > limit };
+  return {
+    items,
+    nextCursor: items.at(-1)?.position.toString() ?? null,
+    more: rows.length > limit,
+  };
 }

@@ -73,6 +73,9 @@ export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): P
     if (written.size > 0) await announceRecords(tx, ownerId);
 
     const named = [...new Set(changes.map((change) => change.recordId))];
-    return { results, records: named.flatMap((id) => written.get(id) ?? facts.records.get(id) ?? []) };
+    return {
+      results,
+      records: named.flatMap((id) => written.get(id) ?? facts.records.get(id) ?? []),
+    };
   });
 }

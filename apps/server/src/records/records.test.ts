@@ -57,7 +57,11 @@ test('pulls page through the journal, then bring only what changed', async () =>
   const first = await pull(rider, null, 2);
   const second = await pull(rider, first.nextCursor, 2);
   expect([first.more, second.more, second.items.length]).toEqual([true, false, 1]);
-  expect(await pull(rider, second.nextCursor)).toEqual({ items: [], nextCursor: null, more: false });
+  expect(await pull(rider, second.nextCursor)).toEqual({
+    items: [],
+    nextCursor: null,
+    more: false,
+  });
 
   const recordId = rides[0]?.recordId;
   await push(rider, { recordId, baseVersion: 1, deleted: true });
@@ -155,7 +159,9 @@ test("the server's writes merge, skip what exists if asked, and revive nothing",
     return { kind: 'ride', recordId, fields: { playable: true } };
   });
   const many = Array.from({ length: 2100 }, newRide);
-  expect(await writeRecords(ctx, rider.id, [...writes, ...many], { skipExisting: true })).toBe(2100);
+  expect(await writeRecords(ctx, rider.id, [...writes, ...many], { skipExisting: true })).toBe(
+    2100,
+  );
   expect(await writeRecords(ctx, rider.id, writes)).toBe(1);
   expect(await getRide(rider, kept)).toMatchObject({ note: 'Mine', playable: true, version: 2 });
 

@@ -109,7 +109,9 @@ test("accounts on one phone see and send nothing of each other's", async () => {
   await Promise.all([first.sync(), second.sync()]);
   expect(second.list('ride')).toEqual([]);
   expect(server.records.size).toBe(0);
-  expect((await openJournal({ server, storage: storeOfAccount(storage, 'first') })).status.waiting).toBe(1);
+  expect(
+    (await openJournal({ server, storage: storeOfAccount(storage, 'first') })).status.waiting,
+  ).toBe(1);
 });
 
 test('a second tab shows what the first saved offline', async () => {
