@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { migrateDatabase } from '../platform/database.ts';
+import { startPostgres } from '../platform/postgres.ts';
+
+export interface Cluster extends AsyncDisposable {
+  url: string;
+  folder: string;
+}
+
+const inDatabase = (clusterUrl: string, name: string): string =>
+  clusterUrl.replace(/postgres$/, name);
+
+/** A new folder that goes when `cleanup` does. */
+export async function temporaryFolder(cleanup: AsyncDisposableStack): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'railside-test-'));
+  cleanup.defer(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
+  return folder;
+}
+
+/** A throwaway PostgreSQL whose template, and so each new database, is migrated. */
+export async function startCluster({ durable = false } = {}): Promise<Cluster> {
+  await using starting = new AsyncDisposableStack();
+  const folder = join(await temporaryFolder(starting), 'postgres');
+  const settings = ['max_connections=300', ...(durable ? [] : ['fsync=off'])];
+  const { url } = starting.adopt(await startPostgres(folder, settings), (own) => own.stop());
+  await migrateDatabase(inDatabase(url, 'template1'));
+  const running = starting.move();
+  return { url, folder, [Symbol.asyncDispose]: () => running.disposeAsync() };
+}
+
+/** The address of a new database: migrated, unless it is to be `empty`. */
+export async function newDatabase(clusterUrl: string, { empty = false } = {}): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(clusterUrl);
+  await admin.connect();
+  await admin.query(`create database ${name} template ${empty ? 'template0' : 'template1'}`);
+  await admin.end();
+  return inDatabase(clusterUrl, name);
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { Role, Session } from '@railside/domain/accounts';
+import { openSession } from '../accounts/sessions.ts';
+import { users } from '../accounts/tables.ts';
+import type { Context } from '../platform/context.ts';
+import { only } from '../platform/database.ts';
+import { appendEntry } from '../wallet/ledger.ts';
+import { clientFor, type Client } from './client.ts';
+
+export interface TestUser extends Client {
+  id: string;
+  email: string;
+  token: string;
+  session: Session;
+}
+
+export interface UserOptions {
+  credits?: number;
+  displayName?: string;
+}
+
+/** A new signed-in user, who has no password: hashing one would slow every test. */
+export async function newUser(
+  { ctx, url }: { ctx: Context; url: string },
+  role: Role | null,
+  { credits, displayName = `Test ${role ?? 'user'}` }: UserOptions = {},
+): Promise<TestUser> {
+  const email = `${randomUUID()}@example.com`;
+  const user = only(
+    await ctx.db
+      .insert(users)
+      .values({ email, role, displayName, passwordHash: '', createdAt: ctx.clock.now() })
+      .returning(),
+  );
+  if (credits) {
+    const refId = randomUUID();
+    await appendEntry(ctx, { userId: user.id, type: 'topup', credits, refKind: 'grant', refId });
+  }
+  const session = await openSession(ctx, user);
+  const token = session.accessToken;
+  return { id: user.id, email, token, session, ...clientFor(url, token) };
+}

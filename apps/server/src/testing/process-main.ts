@@ -1,0 +1,28 @@
+// The program behind `launchServer`: the real server, plus a clock that its parent can move.
+import { seedDemo } from '../demo/seed.ts';
+import { readConfig } from '../platform/config.ts';
+import { sweepNow } from '../platform/sweep.ts';
+import { startServer } from '../server.ts';
+
+export interface Launch {
+  demo: boolean;
+  demoData: boolean;
+  clockOffset: number;
+}
+
+const launch = JSON.parse(process.argv[2] ?? '') as Launch;
+const server = await startServer(readConfig(process.env, { demo: launch.demo }), {
+  clock: { now: () => new Date(Date.now() + launch.clockOffset) },
+  prepare: launch.demoData ? seedDemo : undefined,
+});
+
+process.on('message', async (clockOffset: number) => {
+  launch.clockOffset = clockOffset;
+  await sweepNow(server.ctx);
+  process.send?.('swept');
+});
+// Losing the parent stops the server too, so that a killed test run leaves none behind.
+const stop = (): Promise<never> => server.stop().then(() => process.exit());
+process.once('disconnect', stop).once('SIGTERM', stop);
+if (process.connected) process.send?.(server.url);
+else await stop();

@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import type { Session } from '@railside/domain/accounts';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  colorScheme: 'dark',
+  permissions: ['camera', 'microphone', 'notifications'],
+} satisfies BrowserContextOptions;
+
+export const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+
+function chromiumPath(): string {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .map((folder) => join(folder, 'chromium'));
+  const path = process.env.CHROMIUM_PATH ?? onPath.find((candidate) => existsSync(candidate));
+  if (!path) throw new Error('Put chromium on PATH, or name it in CHROMIUM_PATH.');
+  return path;
+}
+
+/** The machine's Chromium, with a fake camera and microphone, talking only to loopback. */
+export function chromiumOptions(moreFlags: string[] = []): LaunchOptions {
+  return {
+    executablePath: chromiumPath(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+      '--autoplay-policy=no-user-gesture-required',
+      '--disable-background-networking',
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ...moreFlags,
+    ],
+  };
+}
+
+/** Signs the tab in before the app first loads. Signing out, and reloading, then work as usual. */
+export async function signInTab(page: Page, session: Session): Promise<void> {
+  await page.addInitScript((stored) => {
+    if (location.protocol !== 'http:' || sessionStorage.getItem('test.signedIn')) return;
+    sessionStorage.setItem('test.signedIn', 'yes');
+    sessionStorage.setItem('railside.session', stored);
+  }, JSON.stringify(session));
+}
