@@ -5,7 +5,7 @@ type Details = Partial<typeof providerProfiles.$inferInsert> & { displayName?: s
 
 /** A signed-in provider: by default an approved reining trainer, at 20 a critique and 40 live. */
 export async function testProvider(
-  server: TestServer,
+  server: Pick<TestServer, 'ctx' | 'user'>,
   { displayName, ...profile }: Details = {},
 ): Promise<TestUser> {
   const user = await server.user('provider', { displayName });
@@ -18,7 +18,7 @@ export async function testProvider(
     status: 'approved',
     critiquePrice: 20,
     livePricePer30: 40,
-    appliedAt: server.clock.now(),
+    appliedAt: server.ctx.clock.now(),
     ...profile,
   });
   return user;
