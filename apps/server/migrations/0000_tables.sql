@@ -33,6 +33,55 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"root_key" uuid NOT NULL,
+	"blob_key" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"audience" text DEFAULT 'private' NOT NULL,
+	"content_type" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"shape" jsonb,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_blobKey_unique" UNIQUE("blob_key")
+);
+--> statement-breakpoint
+CREATE TABLE "media_grants" (
+	"root_key" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"until" timestamp (3) with time zone,
+	CONSTRAINT "media_grants_root_key_user_id_ref_id_pk" PRIMARY KEY("root_key","user_id","ref_id")
+);
+--> statement-breakpoint
+CREATE TABLE "upload_chunks" (
+	"upload_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"checksum" bigint NOT NULL,
+	"receipt" text NOT NULL,
+	CONSTRAINT "upload_chunks_upload_id_index_pk" PRIMARY KEY("upload_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"ride_id" uuid NOT NULL,
+	"file_id" uuid,
+	"video_key" uuid NOT NULL,
+	"handle" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"chunk_bytes" integer NOT NULL,
+	"stored_bytes" bigint DEFAULT 0 NOT NULL,
+	"state" text DEFAULT 'uploading' NOT NULL,
+	"fault" text,
+	"facts" jsonb,
+	"active_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "uploads_rideId_unique" UNIQUE("ride_id"),
+	CONSTRAINT "uploads_videoKey_unique" UNIQUE("video_key")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -206,6 +255,11 @@ CREATE TABLE "wallets" (
 ALTER TABLE "known_addresses" ADD CONSTRAINT "known_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_grants" ADD CONSTRAINT "media_grants_root_key_media_key_fk" FOREIGN KEY ("root_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_grants" ADD CONSTRAINT "media_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_chunks" ADD CONSTRAINT "upload_chunks_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -226,6 +280,12 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk"
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "media_root_key_kind_index" ON "media" USING btree ("root_key","kind");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_grants_ref_id_index" ON "media_grants" USING btree ("ref_id");--> statement-breakpoint
+CREATE INDEX "media_grants_user_id_index" ON "media_grants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "uploads_owner_id_state_index" ON "uploads" USING btree ("owner_id","state");--> statement-breakpoint
+CREATE INDEX "uploads_unfinished" ON "uploads" USING btree ("active_at") WHERE "uploads"."state" = 'uploading';--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { localPushSender } from './notifications/push.ts';
+import { diskBlobStore } from './platform/blobs/disk.ts';
 import { openBus } from './platform/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
@@ -43,7 +44,18 @@ export async function openContext(
   const { db } = cleanup.adopt(openDatabase(databaseUrl, log), (pool) => pool.close());
   const bus = cleanup.adopt(await openBus(databaseUrl, log), (opened) => opened.close());
   const secret = await installationSecret(db, 'secret');
-  return { config, db, clock, bus, log, secret, pushSender: localPushSender, subjects: SUBJECTS };
+  const blobs = diskBlobStore(join(config.RAILSIDE_DATA, 'blobs'));
+  return {
+    config,
+    db,
+    blobs,
+    clock,
+    bus,
+    log,
+    secret,
+    pushSender: localPushSender,
+    subjects: SUBJECTS,
+  };
 }
 
 export async function startServer(

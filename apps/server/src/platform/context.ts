@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { PushSender } from '../notifications/push.ts';
+import type { BlobStore } from './blobs/store.ts';
 import type { Bus } from './bus.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
@@ -10,6 +11,7 @@ import type { Subject } from './subject.ts';
 export interface Context {
   config: Config;
   db: Database;
+  blobs: BlobStore;
   clock: Clock;
   bus: Bus;
   log: Logger;

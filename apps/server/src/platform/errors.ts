@@ -1,5 +1,6 @@
 import { Refusal, type ErrorBody } from '@railside/domain/core';
 import { z } from 'zod';
+import { BlobStoreFull } from './blobs/store.ts';
 import { databaseError } from './database.ts';
 
 const DATA_EXCEPTION = '22';
@@ -28,7 +29,7 @@ export function tooLarge(limitBytes: number): Refusal {
 export function refusalFor(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   const code = databaseError(error)?.code ?? (error as NodeJS.ErrnoException | undefined)?.code;
-  if (code === DISK_FULL || code === 'ENOSPC') {
+  if (code === DISK_FULL || code === 'ENOSPC' || error instanceof BlobStoreFull) {
     return new Refusal(
       507,
       'server_full',

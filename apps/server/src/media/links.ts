@@ -1,0 +1,62 @@
+import { later, notFound, Refusal, routePath } from '@railside/domain/core';
+import { MEDIA_LINK_LIFE, mediaApi, type MediaLink } from '@railside/domain/media';
+import { userById } from '../accounts/users.ts';
+import type { Context } from '../platform/context.ts';
+import { keyedHash } from '../platform/signing.ts';
+import type { Caller } from '../platform/subject.ts';
+import { maySee } from './grants.ts';
+import { bestCopy, findMedia } from './library.ts';
+import type { MediaRow } from './tables.ts';
+import { sameToken } from './tokens.ts';
+
+function linkToken(ctx: Context, key: string, viewerId: string, expiry: string): string {
+  const claims = `${viewerId}.${expiry}`;
+  return `${claims}.${keyedHash(ctx, 'media-link', `${key}.${claims}`)}`;
+}
+
+async function fileToLink(
+  ctx: Context,
+  viewer: Caller,
+  key: string,
+  original: boolean,
+): Promise<MediaRow> {
+  const file = await findMedia(ctx, key);
+  if (!file || !(await maySee(ctx, viewer, file))) throw notFound('file');
+  if (file.kind !== 'original') return file;
+  if (original) {
+    // The original may say where it was filmed.
+    if (file.ownerId === viewer.id) return file;
+    throw new Refusal(403, 'forbidden', 'Only its owner can have the original of a video.');
+  }
+  const copy = await bestCopy(ctx, key);
+  if (!copy) throw new Refusal(409, 'not_playable_yet', 'The video is still being prepared.');
+  return copy;
+}
+
+/** A link names one copy, so the bytes behind it never change while a player reads them. */
+export async function signLink(
+  ctx: Context,
+  viewer: Caller,
+  { key, original, origin }: { key: string; original: boolean; origin: string },
+): Promise<MediaLink> {
+  const file = await fileToLink(ctx, viewer, key, original);
+  const expiresAt = later(ctx.clock.now(), MEDIA_LINK_LIFE);
+  const token = linkToken(ctx, file.key, viewer.id, String(expiresAt.getTime()));
+  return {
+    url: `${origin}${routePath(mediaApi.file, { key: file.key })}?token=${token}`,
+    expiresAt: expiresAt.toISOString(),
+    video: file.shape,
+  };
+}
+
+/** Asks again whether the viewer may see it, so that a link dies with the grant behind it. */
+export async function fileBehindLink(ctx: Context, key: string, token: string): Promise<MediaRow> {
+  const [viewerId = '', expiry = ''] = token.split('.');
+  const signed = sameToken(token, linkToken(ctx, key, viewerId, expiry));
+  if (!signed || Number(expiry) <= ctx.clock.now().getTime()) {
+    throw new Refusal(403, 'link_expired', 'This link is not valid, or has expired.');
+  }
+  const [file, viewer] = await Promise.all([findMedia(ctx, key), userById(ctx, viewerId)]);
+  if (!file || viewer.deletedAt || !(await maySee(ctx, viewer, file))) throw notFound('file');
+  return file;
+}

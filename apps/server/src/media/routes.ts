@@ -1,0 +1,39 @@
+import { HOUR } from '@railside/domain/core';
+import { mediaApi } from '@railside/domain/media';
+import { eq } from 'drizzle-orm';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import { throttle } from '../platform/throttle.ts';
+import { dropGrantsTo } from './grants.ts';
+import { deleteBlob, deleteMediaWhere } from './library.ts';
+import { fileBehindLink, signLink } from './links.ts';
+import { storePhoto } from './photos.ts';
+import { sendFile } from './send.ts';
+import { media } from './tables.ts';
+
+const PHOTO_ALLOWANCE = { tries: 120, windowMs: HOUR };
+
+export const mediaLibrary: Subject = {
+  routes: [
+    serve(mediaApi.link, (ctx, { user, params, query, request }) =>
+      signLink(ctx, user, {
+        key: params.key,
+        original: query.copy === 'original',
+        origin: `${request.protocol}://${request.host}`,
+      }),
+    ),
+    serve(mediaApi.file, async (ctx, { params, query, request, reply }) =>
+      sendFile(ctx, await fileBehindLink(ctx, params.key, query.token), request, reply),
+    ),
+    serve(mediaApi.addPhoto, async (ctx, { user, query, file }) => {
+      await throttle(ctx, `photos:${user.id}`, PHOTO_ALLOWANCE);
+      return { key: await storePhoto(ctx, { ...query, ownerId: user.id, bytes: file }) };
+    }),
+  ],
+  jobs: [deleteBlob],
+  suspendProvider: dropGrantsTo,
+  async eraseUser(ctx, user) {
+    await dropGrantsTo(ctx, user.id);
+    await deleteMediaWhere(ctx, eq(media.ownerId, user.id));
+  },
+};

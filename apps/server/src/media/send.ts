@@ -1,0 +1,61 @@
+import { notFound, SECOND } from '@railside/domain/core';
+import { MEDIA_LINK_LIFE } from '@railside/domain/media';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import parseRange from 'range-parser';
+import { BlobMissing, type ByteRange } from '../platform/blobs/store.ts';
+import type { Context } from '../platform/context.ts';
+import { findMedia } from './library.ts';
+import type { MediaRow } from './tables.ts';
+
+const UNSATISFIABLE = -1;
+
+/** A malformed or many-part Range may be ignored, and is. */
+function wantedRange(request: FastifyRequest, size: number): ByteRange | 'outside' | undefined {
+  const ranges = parseRange(size, request.headers.range ?? '', { combine: true });
+  if (ranges === UNSATISFIABLE) return 'outside';
+  if (typeof ranges === 'number' || ranges.type !== 'bytes' || ranges.length > 1) return undefined;
+  return ranges[0];
+}
+
+/** Answers with a file's bytes, honouring Range. The caller has decided that it may be seen. */
+export async function sendFile(
+  ctx: Context,
+  file: MediaRow,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const { sizeBytes, blobKey } = file;
+  const range = wantedRange(request, sizeBytes);
+  if (range === 'outside') {
+    return reply.code(416).header('content-range', `bytes */${sizeBytes}`).send();
+  }
+  const body = await ctx.blobs.read(blobKey, range).catch((error: unknown) => {
+    throw error instanceof BlobMissing ? notFound('file') : error;
+  });
+  if (range) {
+    void reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
+  }
+  return reply
+    .headers({
+      'accept-ranges': 'bytes',
+      'cache-control':
+        reply.getHeader('cache-control') ?? `private, max-age=${MEDIA_LINK_LIFE / SECOND}`,
+      'content-length': range ? range.end - range.start + 1 : sizeBytes,
+      'content-type': file.contentType,
+      'x-content-type-options': 'nosniff',
+      etag: `"${file.key}"`,
+    })
+    .send(body);
+}
+
+/** Sends a photo with no link. The caller has decided that anyone may see it. */
+export async function sendMedia(
+  ctx: Context,
+  key: string,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const file = await findMedia(ctx, key);
+  if (file?.kind !== 'photo') throw notFound('photo');
+  return sendFile(ctx, file, request, reply);
+}

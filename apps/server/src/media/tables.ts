@@ -1,0 +1,104 @@
+import type { Audience, UploadOutcome, VideoFault, VideoShape } from '@railside/domain/media';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { userId } from '../accounts/tables.ts';
+import { instant, primaryId } from '../platform/columns.ts';
+import type { VideoFacts } from './video/facts.ts';
+
+/** A ride's video is its `original`, and the `quick` and `lean` copies and `thumbnail` made of it. */
+export type MediaKind = 'original' | 'quick' | 'lean' | 'thumbnail' | 'photo' | 'audio';
+
+const byteCount = () => bigint({ mode: 'number' });
+
+export const media = pgTable(
+  'media',
+  {
+    key: primaryId(),
+    /** The original that this was made from, or else its own key. Grants and deletion go by it. */
+    rootKey: uuid().notNull(),
+    /** Apart from `key`, which a phone may choose. */
+    blobKey: uuid().notNull().unique(),
+    ownerId: userId(),
+    kind: text().$type<MediaKind>().notNull(),
+    audience: text().$type<Audience>().notNull().default('private'),
+    contentType: text().notNull(),
+    sizeBytes: byteCount().notNull(),
+    shape: jsonb().$type<VideoShape>(),
+    /** A critique was drawn on this copy, so it outlives a better one. */
+    pinned: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (t) => [uniqueIndex().on(t.rootKey, t.kind), index().on(t.ownerId)],
+);
+export type MediaRow = typeof media.$inferSelect;
+
+export const mediaGrants = pgTable(
+  'media_grants',
+  {
+    rootKey: uuid()
+      .notNull()
+      .references(() => media.key, { onDelete: 'cascade' }),
+    userId: userId(),
+    /** The critique or lesson that the grant is for. */
+    refId: uuid().notNull(),
+    /** Null while that work is open. */
+    until: instant(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.rootKey, t.userId, t.refId] }),
+    index().on(t.refId),
+    index().on(t.userId),
+  ],
+);
+
+/** A ride's latest upload. A finished one stays, so that a phone that missed the end can ask. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    id: primaryId(),
+    ownerId: userId(),
+    rideId: uuid().notNull().unique(),
+    fileId: uuid(),
+    /** Names the partial blob, and then the original. */
+    videoKey: uuid().notNull().unique(),
+    handle: text().notNull(),
+    sizeBytes: byteCount().notNull(),
+    chunkBytes: integer().notNull(),
+    storedBytes: byteCount().notNull().default(0),
+    state: text().$type<UploadOutcome['state']>().notNull().default('uploading'),
+    fault: text().$type<VideoFault>(),
+    facts: jsonb().$type<VideoFacts>(),
+    activeAt: instant().notNull(),
+  },
+  (t) => [
+    index().on(t.ownerId, t.state),
+    index('uploads_unfinished')
+      .on(t.activeAt)
+      .where(sql`${t.state} = 'uploading'`),
+  ],
+);
+export type UploadRow = typeof uploads.$inferSelect;
+
+export const uploadChunks = pgTable(
+  'upload_chunks',
+  {
+    uploadId: uuid()
+      .notNull()
+      .references(() => uploads.id, { onDelete: 'cascade' }),
+    index: integer().notNull(),
+    checksum: byteCount().notNull(),
+    receipt: text().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.uploadId, t.index] })],
+);
