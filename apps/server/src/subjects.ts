@@ -6,10 +6,12 @@ import { housekeeping } from './platform/housekeeping.ts';
 import { status } from './platform/status.ts';
 import type { Subject } from './platform/subject.ts';
 import { journal } from './records/routes.ts';
+import { providers } from './providers/routes.ts';
 
 /** Deleting an account visits these in order: open work, then what it rests on, then the account. */
 export const SUBJECTS: readonly Subject[] = [
   status,
+  providers,
   journal,
   mediaLibrary,
   notificationList,

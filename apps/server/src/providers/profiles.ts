@@ -92,7 +92,8 @@ export async function changeApproved(
     .update(providerProfiles)
     .set(change)
     .where(and(eq(providerProfiles.userId, userId), eq(providerProfiles.status, 'approved')));
-  if (rowCount === 0) throw new Refusal(403, 'not_approved', 'Only approved providers can do that.');
+  if (rowCount === 0)
+    throw new Refusal(403, 'not_approved', 'Only approved providers can do that.');
   await announce(ctx, [userId], 'providers');
   return profileOf(ctx, userId);
 }

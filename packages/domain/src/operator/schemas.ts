@@ -58,11 +58,21 @@ export const reportCaseSchema = reportSchema.extend({
 });
 export type ReportCase = z.infer<typeof reportCaseSchema>;
 
-export const accountSchema = userSchema
-  .pick({ id: true, role: true, displayName: true, email: true, createdAt: true })
-  ;
+export const accountSchema = userSchema.pick({
+  id: true,
+  role: true,
+  displayName: true,
+  email: true,
+  createdAt: true,
+});
 
-export const accountDetailSchema = accountSchema.extend({ available: z.int(), held: z.int(), pending: z.int(), applied: z.boolean(), deleted: z.boolean() });
+export const accountDetailSchema = accountSchema.extend({
+  available: z.int(),
+  held: z.int(),
+  pending: z.int(),
+  applied: z.boolean(),
+  deleted: z.boolean(),
+});
 export type Account = z.infer<typeof accountDetailSchema>;
 
 export const accountEntrySchema = z.object({
