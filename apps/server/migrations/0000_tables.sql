@@ -33,6 +33,45 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "critique_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"ride_id" uuid NOT NULL,
+	"ride_date" date NOT NULL,
+	"horse_id" uuid,
+	"horse_name" text,
+	"video_key" text NOT NULL,
+	"pinned_video" jsonb,
+	"questions" text NOT NULL,
+	"price_credits" integer NOT NULL,
+	"status" text NOT NULL,
+	"decline_reason" text,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"access_ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "critiques" (
+	"request_id" uuid PRIMARY KEY NOT NULL,
+	"audio_key" text,
+	"annotations" jsonb NOT NULL,
+	"playback" jsonb NOT NULL,
+	"summary" text NOT NULL,
+	"homework" text[] NOT NULL,
+	"duration_sec" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "voice_segments" (
+	"request_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"duration_sec" double precision NOT NULL,
+	"aac" "bytea" NOT NULL,
+	CONSTRAINT "voice_segments_request_id_id_pk" PRIMARY KEY("request_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"root_key" uuid NOT NULL,
@@ -255,6 +294,10 @@ CREATE TABLE "wallets" (
 ALTER TABLE "known_addresses" ADD CONSTRAINT "known_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "critique_requests" ADD CONSTRAINT "critique_requests_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "critique_requests" ADD CONSTRAINT "critique_requests_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "critiques" ADD CONSTRAINT "critiques_request_id_critique_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."critique_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_segments" ADD CONSTRAINT "voice_segments_request_id_critique_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."critique_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_grants" ADD CONSTRAINT "media_grants_root_key_media_key_fk" FOREIGN KEY ("root_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_grants" ADD CONSTRAINT "media_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -280,6 +323,10 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk"
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "critique_requests_rider_id_requested_at_id_index" ON "critique_requests" USING btree ("rider_id","requested_at","id");--> statement-breakpoint
+CREATE INDEX "critique_requests_provider_id_requested_at_id_index" ON "critique_requests" USING btree ("provider_id","requested_at","id");--> statement-breakpoint
+CREATE INDEX "critique_requests_queue" ON "critique_requests" USING btree ("provider_id","requested_at","id") WHERE "critique_requests"."status" in ('requested', 'accepted', 'in_review');--> statement-breakpoint
+CREATE INDEX "critique_requests_ride_id_index" ON "critique_requests" USING btree ("ride_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_root_key_kind_index" ON "media" USING btree ("root_key","kind");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_grants_ref_id_index" ON "media_grants" USING btree ("ref_id");--> statement-breakpoint

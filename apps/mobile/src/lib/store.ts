@@ -1,3 +1,5 @@
+import { createListeners } from './listeners';
+
 /** An engine's state, in the shape that `useSyncExternalStore` reads. */
 export interface Readable<State> {
   get(): State;
@@ -5,7 +7,7 @@ export interface Readable<State> {
 }
 
 export class Store<State extends object> implements Readable<State> {
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private state: State;
 
   constructor(initial: State) {
@@ -14,16 +16,13 @@ export class Store<State extends object> implements Readable<State> {
 
   readonly get = (): State => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.add;
 
   /** Listeners hear only of a patch that changes something. */
   patch(change: Partial<State>): void {
     const keys = Object.keys(change) as (keyof State)[];
     if (keys.every((key) => Object.is(change[key], this.state[key]))) return;
     this.state = { ...this.state, ...change };
-    for (const listener of [...this.listeners]) listener();
+    this.listeners.emit();
   }
 }

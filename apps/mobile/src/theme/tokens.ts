@@ -84,6 +84,10 @@ export const theme = {
     avatarLarge: 68,
     thumbnail: 96,
     emblem: 124,
+    /** A mark on a video's timeline. */
+    mark: 14,
+    /** The tools beside a picture, in landscape and on a laptop. */
+    sidePanel: 340,
     /** Below this width the header drops what it can. */
     narrow: 360,
     dialog: 420,

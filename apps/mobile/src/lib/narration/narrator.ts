@@ -8,7 +8,7 @@ import type { RidePlayer } from '../player/ridePlayer';
 import { Ticker, type Timers } from '../player/ticker';
 import { Store } from '../store';
 import type { Draft } from './draft';
-import type { VoiceRecorder } from './ports';
+import { SILENT_DB, type VoiceRecorder } from './ports';
 import { SilenceDetector } from './silence';
 import {
   addDrawing,
@@ -73,7 +73,7 @@ export class Narrator {
       halt: null,
       take: this.take,
       narrationSec: this.openedAt,
-      levelDb: -Infinity,
+      levelDb: SILENT_DB,
     });
     this.ticker = new Ticker(setup.timers, () => this.listen(), METER_INTERVAL);
     setup.player.seek(this.take.playback.at(-1)?.rideSec ?? 0);
@@ -204,7 +204,7 @@ export class Narrator {
       phase: 'paused',
       halt: halt ?? (kept ? null : 'failed'),
       narrationSec: this.openedAt,
-      levelDb: -Infinity,
+      levelDb: SILENT_DB,
     });
   }
 

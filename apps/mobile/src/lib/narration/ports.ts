@@ -1,3 +1,6 @@
+/** The level that a meter reads with no signal at all. */
+export const SILENT_DB = -160;
+
 export interface RecorderStatus {
   /** False once the system has taken the microphone, for a phone call or the like. */
   recording: boolean;

@@ -5,6 +5,14 @@ export interface Timers {
   after(milliseconds: number, run: () => void): () => void;
 }
 
+export const systemTimers: Timers = {
+  now: () => performance.now(),
+  after(milliseconds, run) {
+    const timer = setTimeout(run, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};
+
 /** Calls `tick` steadily for as long as it returns true, and sleeps until woken otherwise. */
 export class Ticker {
   private readonly timers: Timers;

@@ -1,0 +1,95 @@
+import type { Size } from '@railside/domain/critiques';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLandscape } from '../../device/orientation';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { GradientFrame } from '../Card';
+
+/** In a page, a tall video takes no more of the window than this, so that its controls show too. */
+const TALLEST_SHARE = 0.46;
+
+interface Props {
+  /** The video's size as displayed. */
+  video: Size;
+  /** A `VideoSurface`. */
+  picture: ReactNode;
+  timeline: ReactNode;
+  transport: ReactNode;
+  /** Further tools, under the transport. */
+  children?: ReactNode;
+  fullScreen?: boolean;
+  onExitFullScreen?: () => void;
+}
+
+function FullScreen(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const styles = useStyles();
+  const wide = width > height;
+  useLandscape(props.video.width > props.video.height);
+  const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={t('player.fullScreen')}
+      onRequestClose={props.onExitFullScreen}
+    >
+      <View style={[styles.screen, safe]}>
+        <View style={styles.fill}>{props.picture}</View>
+        <View style={[styles.controls, wide && styles.strip]}>
+          <View style={wide && styles.fill}>{props.timeline}</View>
+          {props.transport}
+          {props.children}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+/** One frame that joins a picture and its controls, in a page or over the whole screen. */
+export function PlayerFrame(props: Props): ReactElement {
+  const { video, picture, timeline, transport, children, fullScreen } = props;
+  const { height } = useWindowDimensions();
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const pictureHeight = Math.min((width * video.height) / video.width, height * TALLEST_SHARE);
+  if (fullScreen) return <FullScreen {...props} />;
+  return (
+    <GradientFrame flush>
+      <View
+        style={{ height: pictureHeight }}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        {picture}
+      </View>
+      <View style={styles.controls}>
+        {timeline}
+        {transport}
+        {children}
+      </View>
+    </GradientFrame>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.video },
+  fill: { flex: 1 },
+  controls: {
+    gap: space.xs,
+    paddingHorizontal: space.gap,
+    paddingBottom: space.gap,
+    backgroundColor: colors.panel,
+  },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.card,
+    paddingTop: space.xs,
+    paddingBottom: space.xs,
+  },
+}));

@@ -1,0 +1,104 @@
+import { SECOND } from '@railside/domain/core';
+import type { Size } from '@railside/domain/critiques';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useOnline } from '../../api/hooks';
+import { useTranslation } from '../../i18n';
+import type { Playhead } from '../../lib/player/ports';
+import { makeStyles, useTheme } from '../../theme';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { useEngineState, type Pictured } from './hooks';
+
+/** A seek is usually over sooner than this, and a spinner for each would flicker. */
+const SPINNER_DELAY = 0.4 * SECOND;
+
+function Spinner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), SPINNER_DELAY);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!due) return null;
+  return (
+    <View style={styles.spinner}>
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} size="large" />
+    </View>
+  );
+}
+
+function Trouble({ player }: { player: Playhead }): ReactElement | null {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const styles = useStyles();
+  const status = useEngineState(player.state, (state) => state.status);
+  useEffect(() => {
+    if (online) player.retry();
+  }, [online, player]);
+  if (status === 'ready') return null;
+  if (status === 'loading') return <Spinner />;
+  return (
+    <View role="alert" style={[StyleSheet.absoluteFill, styles.failed]}>
+      <Text variant="row" center>
+        {t(online ? 'player.failed' : 'common.offline')}
+      </Text>
+      <Button small variant="secondary" label={t('common.retry')} onPress={() => player.retry()} />
+    </View>
+  );
+}
+
+interface Props {
+  player: Pictured<Playhead>;
+  /** The video's size as displayed. */
+  video: Size;
+  /** Drawn over the picture itself, and never over its letterbox. */
+  overlay?: (picture: Size) => ReactNode;
+  /** Drawn over the whole surface. */
+  children?: ReactNode;
+}
+
+/** Fills its parent with a letterboxed picture, and says when it is buffering or has failed. */
+export function VideoSurface({ player, video, overlay, children }: Props): ReactElement {
+  const styles = useStyles();
+  const [box, setBox] = useState<Size>({ width: 0, height: 0 });
+  const scale = Math.min(box.width / video.width, box.height / video.height);
+  const picture = {
+    width: Math.round(video.width * scale),
+    height: Math.round(video.height * scale),
+  };
+  return (
+    <View
+      testID="video-surface"
+      style={[StyleSheet.absoluteFill, styles.surface]}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}
+    >
+      <View testID="video-picture" style={picture}>
+        <player.Picture />
+        {scale > 0 && overlay?.(picture)}
+      </View>
+      <Trouble player={player} />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  surface: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.video },
+  spinner: {
+    position: 'absolute',
+    padding: space.gap,
+    borderRadius: radius.round,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+  failed: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gap,
+    padding: space.card,
+    backgroundColor: colors.overlay,
+  },
+}));

@@ -1,0 +1,58 @@
+import { mediaApi } from '@railside/domain/media';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { request, serverUrl } from '../../api/client';
+import { createVideoDevice } from '../../device/media';
+import type { VideoDevice } from '../../device/media.types';
+import type { Footage } from '../../lib/player/frames';
+import type { MediaLink, Playhead } from '../../lib/player/ports';
+import { RidePlayer } from '../../lib/player/ridePlayer';
+import { systemTimers } from '../../lib/player/ticker';
+import type { Readable } from '../../lib/store';
+
+/** One part of an engine's state. `select` must return a primitive, or something that it holds. */
+export function useEngineState<State, Part>(
+  store: Readable<State>,
+  select: (state: State) => Part,
+): Part {
+  return useSyncExternalStore(store.subscribe, () => select(store.get()));
+}
+
+export function linkTo(key: string): MediaLink {
+  return async () => serverUrl((await request(mediaApi.link, { params: { key }, query: {} })).url);
+}
+
+/** Calls `leave` when another screen covers this one, or the app leaves the foreground. */
+export function useOnLeaving(leave: () => void): void {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) leave();
+    const changes = AppState.addEventListener('change', (state) => {
+      if (state === 'background') leave();
+    });
+    return () => changes.remove();
+  }, [focused, leave]);
+}
+
+/** Pauses a player that nobody is looking at, and frees it with its screen. */
+export function usePlayheadLife(playhead: Playhead & { release(): void }): void {
+  useOnLeaving(useMemo(() => () => playhead.pause(), [playhead]));
+  useEffect(() => () => playhead.release(), [playhead]);
+}
+
+/** A player that `VideoSurface` can show. */
+export type Pictured<Player> = Player & Pick<VideoDevice, 'Picture'>;
+
+export function useRidePlayer(
+  { key, fps, durationSec }: Footage & { key: string },
+  { muted = false }: { muted?: boolean } = {},
+): Pictured<RidePlayer> {
+  const player = useMemo(() => {
+    const device = createVideoDevice({ muted });
+    const engine = new RidePlayer(device, linkTo(key), { fps, durationSec }, systemTimers);
+    return Object.assign(engine, { Picture: device.Picture });
+  }, [key, fps, durationSec, muted]);
+  usePlayheadLife(player);
+  return player;
+}

@@ -1,0 +1,5 @@
+export { useEngineState, useRidePlayer, type Pictured } from './hooks';
+export { PlayerFrame } from './PlayerFrame';
+export { Timeline, type TimelineMark } from './Timeline';
+export { FullScreenButton, Transport, TransportBar } from './Transport';
+export { VideoSurface } from './VideoSurface';

@@ -1,0 +1,99 @@
+import { createAudioPlayer } from 'expo-audio';
+import { createVideoPlayer, VideoView } from 'expo-video';
+import { StyleSheet } from 'react-native';
+import type { MediaDevice } from '../lib/player/ports';
+import { setAudioUse } from './audioMode';
+import type { VideoDevice } from './media.types';
+
+export function createVideoDevice({ muted }: { muted: boolean }): VideoDevice {
+  const player = createVideoPlayer(null);
+  player.muted = muted;
+  // In any other mode the ride would take the audio session from the microphone or the voice.
+  if (muted) player.audioMixingMode = 'mixWithOthers';
+  let source: 'opening' | 'open' | 'failed' = 'opening';
+  let ended = false;
+  const ending = player.addListener('playToEnd', () => (ended = true));
+
+  return {
+    load(uri) {
+      source = 'opening';
+      ended = false;
+      player.pause();
+      player.replaceAsync({ uri }).then(
+        () => (source = 'open'),
+        () => (source = 'failed'),
+      );
+    },
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seek(sec) {
+      ended = false;
+      player.currentTime = sec;
+    },
+    setRate: (rate) => (player.playbackRate = rate),
+    // Android plays nothing in this mode, so it lasts only as long as the drag.
+    setScrubbing: (on) => (player.scrubbingModeOptions = { scrubbingModeEnabled: on }),
+    position: () => player.currentTime,
+    state() {
+      if (source === 'opening') return 'loading';
+      if (source === 'failed' || player.status === 'error') return 'failed';
+      if (ended) return 'ended';
+      return player.status === 'readyToPlay' ? 'ready' : 'loading';
+    },
+    release() {
+      ending.remove();
+      player.pause();
+      player.release();
+    },
+    Picture: () => (
+      <VideoView
+        player={player}
+        style={StyleSheet.absoluteFill}
+        contentFit="contain"
+        surfaceType="textureView"
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+      />
+    ),
+  };
+}
+
+export function createVoiceDevice(): MediaDevice {
+  // Left to itself, a voice that pauses gives up the audio session, and the ride stops with it.
+  const player = createAudioPlayer(null, { keepAudioSessionActive: true });
+  let outcome: 'ended' | 'failed' | null = null;
+  let seeks = 0;
+  const updates = player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
+    if (error) outcome = 'failed';
+    else if (didJustFinish) outcome = 'ended';
+  });
+
+  return {
+    load(uri) {
+      outcome = null;
+      setAudioUse('listening').catch(console.warn);
+      player.pause();
+      player.replace({ uri });
+    },
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seek(sec) {
+      if (outcome === 'ended') outcome = null;
+      seeks += 1;
+      void player
+        .seekTo(sec, 0, 0)
+        .catch(() => (outcome = 'failed'))
+        .finally(() => (seeks -= 1));
+    },
+    setRate: (rate) => player.setPlaybackRate(rate),
+    position: () => player.currentTime,
+    state: () =>
+      outcome ?? (player.isLoaded && !player.isBuffering && seeks === 0 ? 'ready' : 'loading'),
+    release() {
+      updates.remove();
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
+}

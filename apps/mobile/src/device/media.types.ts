@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import type { MediaDevice } from '../lib/player/ports';
+
+export interface VideoDevice extends MediaDevice {
+  /** Fills its parent. Only one may be mounted at a time. */
+  Picture(): ReactElement;
+}
