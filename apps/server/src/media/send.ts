@@ -1,20 +1,20 @@
 import { notFound, SECOND } from '@railside/domain/core';
 import { MEDIA_LINK_LIFE } from '@railside/domain/media';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import parseRange from 'range-parser';
+import { parse as parseRange } from 'range-parser';
 import { BlobMissing, type ByteRange } from '../platform/blobs/store.ts';
 import type { Context } from '../platform/context.ts';
 import { findMedia } from './library.ts';
 import type { MediaRow } from './tables.ts';
 
-const UNSATISFIABLE = -1;
+/** The parser's flag for a range that starts past the end. */
+const UNSATISFIABLE = 2;
 
 /** A malformed or many-part Range may be ignored, and is. */
 function wantedRange(request: FastifyRequest, size: number): ByteRange | 'outside' | undefined {
-  const ranges = parseRange(size, request.headers.range ?? '', { combine: true });
-  if (ranges === UNSATISFIABLE) return 'outside';
-  if (typeof ranges === 'number' || ranges.type !== 'bytes' || ranges.length > 1) return undefined;
-  return ranges[0];
+  const { code, type, ranges } = parseRange(size, request.headers.range ?? '');
+  if (type !== 'bytes' || ranges.length > 1) return undefined;
+  return ranges[0] ?? (code === UNSATISFIABLE ? 'outside' : undefined);
 }
 
 /** Answers with a file's bytes, honouring Range. The caller has decided that it may be seen. */
