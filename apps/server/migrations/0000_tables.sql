@@ -72,6 +72,52 @@ CREATE TABLE "voice_segments" (
 	CONSTRAINT "voice_segments_request_id_id_pk" PRIMARY KEY("request_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "availabilities" (
+	"provider_id" uuid PRIMARY KEY NOT NULL,
+	"timezone" text NOT NULL,
+	"slots" jsonb NOT NULL,
+	"notice_min" integer NOT NULL,
+	"gap_min" integer NOT NULL,
+	"days_off" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"price_credits" integer NOT NULL,
+	"room_name" text NOT NULL,
+	"status" text DEFAULT 'booked' NOT NULL,
+	"horse_id" uuid,
+	"horse_name" text,
+	"goal" text DEFAULT '' NOT NULL,
+	"arena_address" text DEFAULT '' NOT NULL,
+	"emergency_contact" text DEFAULT '' NOT NULL,
+	"attendance" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"met_at" timestamp (3) with time zone,
+	"notes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"wrap_up" jsonb,
+	"reason" text,
+	"cancel_message" text DEFAULT '' NOT NULL,
+	"given_sec" integer,
+	"settled_at" timestamp (3) with time zone,
+	"refunded" boolean DEFAULT false NOT NULL,
+	"ride_id" uuid,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "lessons_roomName_unique" UNIQUE("room_name")
+);
+--> statement-breakpoint
+CREATE TABLE "server_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"leased_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"root_key" uuid NOT NULL,
@@ -228,6 +274,21 @@ CREATE TABLE "records" (
 	"deleted" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"item_kind" text NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"edited" boolean DEFAULT false NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_itemId_unique" UNIQUE("item_id"),
+	CONSTRAINT "reviews_stars" CHECK (stars between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -298,6 +359,9 @@ ALTER TABLE "critique_requests" ADD CONSTRAINT "critique_requests_rider_id_users
 ALTER TABLE "critique_requests" ADD CONSTRAINT "critique_requests_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "critiques" ADD CONSTRAINT "critiques_request_id_critique_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."critique_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voice_segments" ADD CONSTRAINT "voice_segments_request_id_critique_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."critique_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_grants" ADD CONSTRAINT "media_grants_root_key_media_key_fk" FOREIGN KEY ("root_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_grants" ADD CONSTRAINT "media_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +376,8 @@ ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_
 ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journals" ADD CONSTRAINT "journals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,6 +393,10 @@ CREATE INDEX "critique_requests_rider_id_requested_at_id_index" ON "critique_req
 CREATE INDEX "critique_requests_provider_id_requested_at_id_index" ON "critique_requests" USING btree ("provider_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "critique_requests_queue" ON "critique_requests" USING btree ("provider_id","requested_at","id") WHERE "critique_requests"."status" in ('requested', 'accepted', 'in_review');--> statement-breakpoint
 CREATE INDEX "critique_requests_ride_id_index" ON "critique_requests" USING btree ("ride_id");--> statement-breakpoint
+CREATE INDEX "lessons_rider_id_start_at_id_index" ON "lessons" USING btree ("rider_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "lessons_provider_id_start_at_id_index" ON "lessons" USING btree ("provider_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "lessons_rider_id_created_at_index" ON "lessons" USING btree ("rider_id","created_at");--> statement-breakpoint
+CREATE INDEX "server_runs_last_seen_at_index" ON "server_runs" USING btree ("last_seen_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_root_key_kind_index" ON "media" USING btree ("root_key","kind");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_grants_ref_id_index" ON "media_grants" USING btree ("ref_id");--> statement-breakpoint
@@ -352,6 +422,8 @@ CREATE INDEX "providers_listed_in_barrel_racing" ON "provider_profiles" USING bt
 CREATE INDEX "providers_listed_in_ranch" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'ranch' = any(disciplines);--> statement-breakpoint
 CREATE UNIQUE INDEX "records_owner_id_position_index" ON "records" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "records_parent_id_kind_index" ON "records" USING btree ("parent_id","kind");--> statement-breakpoint
+CREATE INDEX "reviews_provider_id_created_at_id_index" ON "reviews" USING btree ("provider_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_rider_id_index" ON "reviews" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "report_once" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."status" = 'open' or "reports"."kind" in ('critique', 'lesson');--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, route } from '../core/index.ts';
+import { horseCardSchema } from '../records/index.ts';
 import { attendanceEntrySchema } from './attendance.ts';
 import { availabilityChangeSchema, availabilitySchema } from './availability.ts';
 import {
@@ -17,6 +18,7 @@ import {
 const noteParams = idParams.extend({ noteId: idSchema });
 
 export const lessonBriefSchema = z.object({
+  horse: horseCardSchema.nullable(),
   goal: z.string(),
   /** Null for the provider, except from when the rider joins until the room closes. */
   emergency: emergencyDetailsSchema.nullable(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../core/index.ts';
+import { wallTime } from './availability.ts';
 import { LESSON_STATUSES, outcomeReasonSchema } from './settlement.ts';
 import { LESSON_DURATIONS } from './timing.ts';
 
@@ -8,8 +9,8 @@ export const LESSON_LIMITS = {
   arenaAddress: 300,
   emergencyContact: 200,
   cancelMessage: 300,
-  note: 200,
-  notes: 100,
+  note: 120,
+  notes: 60,
   summary: 2000,
   homeworkItem: 200,
   homeworkItems: 10,
@@ -48,6 +49,16 @@ export type CancelRequest = z.infer<typeof cancelSchema>;
 
 export const NOTE_KINDS = ['good', 'fix', 'note'] as const;
 
+export type NoteKind = (typeof NOTE_KINDS)[number];
+
+/** How each kind of note is marked in plain text, in any language. */
+export const NOTE_MARKS: Record<NoteKind, string> = { good: '✓', fix: '→', note: '•' };
+
+/** A note's time as `mm:ss`. */
+export function noteTime(atSec: number): string {
+  return wallTime(atSec);
+}
+
 /** A note may be a bare mark: one tap, with the words added afterwards or never. */
 export const noteInputSchema = z.object({
   /** Seconds from the lesson's scheduled start. */
@@ -84,6 +95,8 @@ export const lessonSchema = z.object({
   horseId: idSchema.nullable(),
   horseName: z.string().nullable(),
   goal: z.string(),
+  /** When the two were first in the room together. */
+  metAt: instantSchema.nullable(),
   /** Why the lesson ended as it did. Null until it settles. */
   reason: outcomeReasonSchema.nullable(),
   cancelMessage: z.string(),

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { later, MINUTE, notFound, Refusal } from '@railside/domain/core';
+import {
+  canReschedule,
+  lessonPrice,
+  type Booking,
+  type LessonPlan,
+} from '@railside/domain/lessons';
+import { assertPriceUnchanged } from '@railside/domain/wallet';
+import { desc, eq } from 'drizzle-orm';
+import type { Context } from '../platform/context.ts';
+import { databaseError, only, transact } from '../platform/database.ts';
+import { announce } from '../platform/events.ts';
+import { bookableProvider } from '../providers/index.ts';
+import { findRecord } from '../records/index.ts';
+import { holdCredits } from '../wallet/ledger.ts';
+import { tell } from './notices.ts';
+import { changeLesson, lockLesson, viewOf, type LessonView, type Person } from './reading.ts';
+import { scheduleLesson } from './settling.ts';
+import { claimSlot, riderBusy, slotUnavailable } from './slots.ts';
+import { lessons, type LessonRow } from './tables.ts';
+
+/** Turns the database's own refusal of an overlap into the rider's answer. */
+function refuseOverlap(error: unknown): never {
+  const constraint = databaseError(error)?.constraint;
+  if (constraint === 'lessons_rider_overlap') throw riderBusy();
+  if (constraint === 'lessons_provider_overlap') throw slotUnavailable();
+  throw error;
+}
+
+/** A plan as it is stored: with the name of its horse, which must be the rider's own. */
+async function checkedPlan(
+  tx: Context,
+  riderId: string,
+  { horseId, goal, arenaAddress, emergencyContact }: Partial<LessonPlan>,
+): Promise<Partial<LessonRow>> {
+  const horse = horseId ? await findRecord(tx, riderId, 'horse', horseId) : undefined;
+  if (horseId && !horse) throw notFound('horse');
+  const horseName = horse ? horse.name : horseId;
+  return { horseId, horseName, goal, arenaAddress, emergencyContact };
+}
+
+type NewLesson = Partial<LessonPlan> &
+  Pick<LessonRow, 'riderId' | 'providerId' | 'startAt' | 'durationMin' | 'priceCredits'>;
+
+/** Creates a lesson with its hold, whatever the provider's hours say. */
+export async function openLesson(tx: Context, wanted: NewLesson): Promise<LessonRow> {
+  const { riderId, providerId, startAt, durationMin, priceCredits } = wanted;
+  const id = randomUUID();
+  const lesson = only(
+    await tx.db
+      .insert(lessons)
+      .values({
+        ...(await checkedPlan(tx, riderId, wanted)),
+        ...{ id, riderId, providerId, startAt, durationMin, priceCredits },
+        endAt: later(startAt, durationMin * MINUTE),
+        roomName: `lesson-${id}`,
+        createdAt: tx.clock.now(),
+      })
+      .returning()
+      .catch(refuseOverlap),
+  );
+  await holdCredits(tx, { userId: riderId, credits: priceCredits, refKind: 'lesson', refId: id });
+  await scheduleLesson(tx, lesson);
+  await announce(tx, [riderId, providerId], 'lessons');
+  return lesson;
+}
+
+export function book(ctx: Context, riderId: string, booking: Booking): Promise<LessonView> {
+  return transact(ctx, async (tx) => {
+    const provider = await bookableProvider(tx, booking.providerId, riderId);
+    const priceCredits = lessonPrice(provider.livePricePer30, booking.durationMin);
+    assertPriceUnchanged(booking.priceCredits, priceCredits);
+    const wanted = { ...booking, riderId, priceCredits, startAt: new Date(booking.startAt) };
+    await claimSlot(tx, wanted);
+    const lesson = await openLesson(tx, wanted);
+    await tell(tx, lesson, 'provider', 'booked');
+    return viewOf(tx, lesson.id);
+  });
+}
+
+export function reschedule(
+  ctx: Context,
+  rider: Person,
+  id: string,
+  startAt: Date,
+): Promise<LessonView> {
+  return transact(ctx, async (tx) => {
+    const lesson = await lockLesson(tx, id, rider);
+    // A repeat of a move whose answer was lost.
+    if (lesson.reason === null && +lesson.startAt === +startAt) return viewOf(tx, id);
+    if (!canReschedule(lesson, tx.clock.now().getTime())) {
+      throw new Refusal(409, 'too_late_to_move', 'A lesson can be moved until 24 hours before it.');
+    }
+    await bookableProvider(tx, lesson.providerId, rider.id);
+    await claimSlot(tx, { ...lesson, startAt });
+    const moved = await changeLesson(tx, lesson, {
+      startAt,
+      endAt: later(startAt, lesson.durationMin * MINUTE),
+      revision: lesson.revision + 1,
+    }).catch(refuseOverlap);
+    await scheduleLesson(tx, moved);
+    await tell(tx, moved, 'provider', 'moved');
+    return viewOf(tx, id);
+  });
+}
+
+export function lessonOver(): Refusal {
+  return new Refusal(409, 'lesson_over', 'This lesson is over.');
+}
+
+export function changePlan(
+  ctx: Context,
+  rider: Person,
+  id: string,
+  plan: Partial<LessonPlan>,
+): Promise<LessonView> {
+  return transact(ctx, async (tx) => {
+    const lesson = await lockLesson(tx, id, rider);
+    if (lesson.reason !== null) throw lessonOver();
+    if (Object.keys(plan).length > 0) {
+      await changeLesson(tx, lesson, await checkedPlan(tx, rider.id, plan));
+    }
+    return viewOf(tx, id);
+  });
+}
+
+/** What the rider gave with their last booking, to offer again. */
+export async function lastPlan(ctx: Context, riderId: string): Promise<Omit<LessonPlan, 'goal'>> {
+  const { horseId, arenaAddress, emergencyContact } = lessons;
+  const [last] = await ctx.db
+    .select({ horseId, arenaAddress, emergencyContact })
+    .from(lessons)
+    .where(eq(lessons.riderId, riderId))
+    .orderBy(desc(lessons.createdAt))
+    .limit(1);
+  const horse = last?.horseId ? await findRecord(ctx, riderId, 'horse', last.horseId) : undefined;
+  return { arenaAddress: '', emergencyContact: '', ...last, horseId: horse?.id ?? null };
+}

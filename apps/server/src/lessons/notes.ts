@@ -1,0 +1,112 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '@railside/domain/core';
+import {
+  canWrapUp,
+  firstJoin,
+  LESSON_LIMITS,
+  providerHasAccess,
+  roomPhase,
+  type LessonBrief,
+  type LessonNote,
+  type WrapUp,
+} from '@railside/domain/lessons';
+import { userById } from '../accounts/users.ts';
+import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
+import { assertActiveProvider } from '../providers/index.ts';
+import { horseCard } from '../records/index.ts';
+import { tell } from './notices.ts';
+import {
+  changeLesson,
+  lockLesson,
+  readLesson,
+  sideOf,
+  viewOf,
+  type LessonView,
+  type Person,
+} from './reading.ts';
+import { writeHomework, writeRide } from './ride.ts';
+import { closingTime } from './room.ts';
+import type { LessonRow } from './tables.ts';
+
+function accessEnded(): Refusal {
+  return new Refusal(403, 'lesson_access_ended', 'Your access to this lesson has ended.');
+}
+
+async function assertAccess(ctx: Context, lesson: LessonRow): Promise<void> {
+  if (!providerHasAccess(lesson, ctx.clock.now().getTime())) throw accessEnded();
+  if ((await userById(ctx, lesson.riderId)).deletedAt) throw accessEnded();
+  await assertActiveProvider(ctx, lesson.providerId);
+}
+
+export async function briefOf(ctx: Context, person: Person, id: string): Promise<LessonBrief> {
+  const lesson = await readLesson(ctx, person, id);
+  const { horseId, providerId, goal, arenaAddress, emergencyContact, attendance } = lesson;
+  const isRider = sideOf(lesson, person) === 'rider';
+  if (!isRider) await assertAccess(ctx, lesson);
+  const shown =
+    isRider ||
+    (firstJoin(attendance, 'rider') < Infinity &&
+      ctx.clock.now() < (await closingTime(ctx, lesson)));
+  return {
+    horse: await horseCard(ctx, horseId, providerId),
+    goal,
+    emergency: shown ? { arenaAddress, emergencyContact } : null,
+  };
+}
+
+export async function notesOf(ctx: Context, person: Person, id: string): Promise<LessonNote[]> {
+  const { notes, riderId, reason, wrapUp } = await readLesson(ctx, person, id);
+  return person.id === riderId && reason === null && wrapUp === null ? [] : notes;
+}
+
+/** Replaces the note with this id, or removes it if there is no `note`. */
+export function changeNote(
+  ctx: Context,
+  provider: Person,
+  { id, noteId }: { id: string; noteId: string },
+  note?: LessonNote,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const lesson = await lockLesson(tx, id, provider);
+    await assertAccess(tx, lesson);
+    if (roomPhase(lesson, tx.clock.now().getTime()) === 'early') {
+      throw new Refusal(409, 'room_not_open', 'Notes can be taken once the room opens.');
+    }
+    const notes = [...lesson.notes.filter((other) => other.id !== noteId), ...(note ? [note] : [])];
+    if (notes.length > LESSON_LIMITS.notes) {
+      const limit = LESSON_LIMITS.notes;
+      throw new Refusal(409, 'too_many_notes', `A lesson holds ${limit} notes.`, { limit });
+    }
+    notes.sort((a, b) => a.atSec - b.atSec);
+    const changed = await changeLesson(tx, lesson, { notes });
+    if (lesson.rideId) await writeRide(tx, changed, lesson);
+  });
+}
+
+export function sendWrapUp(
+  ctx: Context,
+  provider: Person,
+  id: string,
+  wrapUp: WrapUp,
+): Promise<LessonView> {
+  return transact(ctx, async (tx) => {
+    const lesson = await lockLesson(tx, id, provider);
+    await assertAccess(tx, lesson);
+    if (isDeepStrictEqual(lesson.wrapUp, wrapUp)) return viewOf(tx, id);
+    if (!canWrapUp(lesson, tx.clock.now().getTime())) {
+      throw lesson.wrapUp
+        ? new Refusal(409, 'wrap_up_sent', 'You have already sent this wrap-up.')
+        : new Refusal(
+            409,
+            'lesson_not_held',
+            'A wrap-up follows a lesson that both of you joined.',
+          );
+    }
+    const changed = await changeLesson(tx, lesson, { wrapUp });
+    await writeRide(tx, changed, lesson);
+    await writeHomework(tx, changed, wrapUp.homework);
+    await tell(tx, changed, 'rider', 'wrapUp');
+    return viewOf(tx, id);
+  });
+}

@@ -1,0 +1,76 @@
+import { lessonsApi } from '@railside/domain/lessons';
+import { userById } from '../accounts/users.ts';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import { listedProvider } from '../providers/index.ts';
+import { availabilityOf, setAvailability } from './availability.ts';
+import { book, changePlan, lastPlan, reschedule } from './booking.ts';
+import { calendarFile } from './calendar.ts';
+import { cancel, cancelAll, eraseFromLessons } from './cancelling.ts';
+import { startDemoLesson } from './demo.ts';
+import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
+import { listLessons, readLesson, sideOf, viewOf } from './reading.ts';
+import { lessonJobs } from './settling.ts';
+import { listSlots, nextFreeSlots } from './slots.ts';
+import { forgetOldRuns, recordUptime } from './uptime.ts';
+
+export const liveLessons: Subject = {
+  routes: [
+    serve(lessonsApi.availability, (ctx, { user }) => availabilityOf(ctx, user.id)),
+    serve(lessonsApi.setAvailability, (ctx, { user, body }) => setAvailability(ctx, user.id, body)),
+    serve(lessonsApi.slots, async (ctx, { user, params, query }) => {
+      await listedProvider(ctx, params.id, user.id);
+      return listSlots(ctx, params.id, user.id, query);
+    }),
+    serve(lessonsApi.nextSlots, async (ctx, { user, query }) => ({
+      items: await nextFreeSlots(ctx, query.providerIds, user.id),
+      nextCursor: null,
+    })),
+    serve(lessonsApi.lastPlan, (ctx, { user }) => lastPlan(ctx, user.id)),
+    serve(lessonsApi.book, (ctx, { user, body }) => book(ctx, user.id, body)),
+    serve(lessonsApi.list, (ctx, { user, query }) => listLessons(ctx, user, query)),
+    serve(lessonsApi.get, (ctx, { user, params }) => viewOf(ctx, params.id, user)),
+    serve(lessonsApi.changePlan, (ctx, { user, params, body }) =>
+      changePlan(ctx, user, params.id, body),
+    ),
+    serve(lessonsApi.reschedule, (ctx, { user, params, body }) =>
+      reschedule(ctx, user, params.id, new Date(body.startAt)),
+    ),
+    serve(lessonsApi.cancel, (ctx, { user, params, body }) =>
+      cancel(ctx, user, params.id, body ?? {}),
+    ),
+    serve(lessonsApi.calendar, async (ctx, { user, params, reply }) => {
+      const lesson = await viewOf(ctx, params.id, user);
+      const { language } = await userById(ctx, user.id);
+      const file = calendarFile(lesson, sideOf(lesson, user), language, ctx.clock.now());
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="lesson.ics"')
+        .send(file);
+    }),
+    serve(lessonsApi.attendance, async (ctx, { user, params }) => ({
+      items: (await readLesson(ctx, user, params.id)).attendance,
+      nextCursor: null,
+    })),
+    serve(lessonsApi.brief, (ctx, { user, params }) => briefOf(ctx, user, params.id)),
+    serve(lessonsApi.notes, async (ctx, { user, params }) => ({
+      items: await notesOf(ctx, user, params.id),
+      nextCursor: null,
+    })),
+    serve(lessonsApi.saveNote, async (ctx, { user, params, body }) => {
+      const note = { ...body, id: params.noteId };
+      await changeNote(ctx, user, params, note);
+      return note;
+    }),
+    serve(lessonsApi.deleteNote, (ctx, { user, params }) => changeNote(ctx, user, params)),
+    serve(lessonsApi.wrapUp, (ctx, { user, params, body }) =>
+      sendWrapUp(ctx, user, params.id, body),
+    ),
+  ],
+  demoRoutes: [startDemoLesson],
+  jobs: lessonJobs,
+  start: recordUptime,
+  tidy: forgetOldRuns,
+  eraseUser: eraseFromLessons,
+  suspendProvider: (ctx, id) => cancelAll(ctx, { id, role: 'provider' }),
+};

@@ -1,0 +1,74 @@
+import type {
+  AttendanceEntry,
+  LessonDuration,
+  LessonNote,
+  LessonStatus,
+  OutcomeReason,
+  WeeklyWindow,
+  WrapUp,
+} from '@railside/domain/lessons';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { userId } from '../accounts/tables.ts';
+import { instant, primaryId } from '../platform/columns.ts';
+
+export const availabilities = pgTable('availabilities', {
+  providerId: userId().primaryKey(),
+  timezone: text().notNull(),
+  slots: jsonb().$type<WeeklyWindow[]>().notNull(),
+  noticeMin: integer().notNull(),
+  gapMin: integer().notNull(),
+  daysOff: jsonb().$type<string[]>().notNull(),
+});
+
+/** Two exclusion constraints keep a person's unsettled lessons from overlapping. */
+export const lessons = pgTable(
+  'lessons',
+  {
+    id: primaryId(),
+    riderId: userId(),
+    providerId: userId(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    durationMin: integer().$type<LessonDuration>().notNull(),
+    priceCredits: integer().notNull(),
+    roomName: text().notNull().unique(),
+    status: text().$type<LessonStatus>().notNull().default('booked'),
+    horseId: uuid(),
+    horseName: text(),
+    goal: text().notNull().default(''),
+    arenaAddress: text().notNull().default(''),
+    emergencyContact: text().notNull().default(''),
+    attendance: jsonb().$type<AttendanceEntry[]>().notNull().default([]),
+    metAt: instant(),
+    notes: jsonb().$type<LessonNote[]>().notNull().default([]),
+    wrapUp: jsonb().$type<WrapUp>(),
+    reason: text().$type<OutcomeReason>(),
+    cancelMessage: text().notNull().default(''),
+    givenSec: integer(),
+    settledAt: instant(),
+    refunded: boolean().notNull().default(false),
+    rideId: uuid(),
+    /** Counts moves and the cancellation, so that a calendar replaces its copy of the event. */
+    revision: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index().on(t.riderId, t.startAt, t.id),
+    index().on(t.providerId, t.startAt, t.id),
+    index().on(t.riderId, t.createdAt),
+  ],
+);
+export type LessonRow = typeof lessons.$inferSelect;
+
+/** Each unbroken stretch in which a server process was up and could reach the database. */
+export const serverRuns = pgTable(
+  'server_runs',
+  {
+    id: primaryId(),
+    startedAt: instant().notNull(),
+    lastSeenAt: instant().notNull(),
+    /** By the database's own clock. Until then the run counts as still going. */
+    leasedUntil: instant(),
+  },
+  (t) => [index().on(t.lastSeenAt)],
+);

@@ -1,0 +1,29 @@
+import { notFound, Refusal } from '@railside/domain/core';
+import type { ReviewItemKind } from '@railside/domain/reviews';
+import { and, eq } from 'drizzle-orm';
+import { critiqueRequests } from '../critiques/tables.ts';
+import { lessons } from '../lessons/tables.ts';
+import type { Context } from '../platform/context.ts';
+
+const ITEMS = [
+  { itemKind: 'critique', table: critiqueRequests, done: 'delivered' },
+  { itemKind: 'lesson', table: lessons, done: 'completed' },
+] as const;
+
+/** The rider's own delivered critique or completed lesson. Anything else is refused. */
+export async function reviewableItem(
+  ctx: Context,
+  riderId: string,
+  itemId: string,
+): Promise<{ itemKind: ReviewItemKind; providerId: string }> {
+  for (const { itemKind, table, done } of ITEMS) {
+    const [item] = await ctx.db
+      .select({ providerId: table.providerId, status: table.status })
+      .from(table)
+      .where(and(eq(table.id, itemId), eq(table.riderId, riderId)));
+    if (!item) continue;
+    if (item.status === done) return { itemKind, providerId: item.providerId };
+    throw new Refusal(409, 'not_reviewable', `Only a ${done} ${itemKind} can be reviewed.`);
+  }
+  throw notFound('critique or lesson');
+}

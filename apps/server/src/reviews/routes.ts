@@ -1,0 +1,24 @@
+import { reviewsApi } from '@railside/domain/reviews';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import {
+  editReview,
+  eraseReviews,
+  postReview,
+  reviewsOfItem,
+  reviewsOfProvider,
+} from './service.ts';
+
+export const providerReviews: Subject = {
+  routes: [
+    serve(reviewsApi.post, (ctx, { user, body }) => postReview(ctx, user.id, body)),
+    serve(reviewsApi.edit, (ctx, { user, params, body }) =>
+      editReview(ctx, user.id, params.id, body),
+    ),
+    serve(reviewsApi.ofItem, (ctx, { user, query }) => reviewsOfItem(ctx, user.id, query.itemId)),
+    serve(reviewsApi.ofProvider, (ctx, { user, params, query }) =>
+      reviewsOfProvider(ctx, user.id, params.id, query),
+    ),
+  ],
+  eraseUser: (ctx, user) => eraseReviews(ctx, user.id),
+};
