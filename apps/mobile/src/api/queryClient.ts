@@ -3,6 +3,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native';
 import { network } from '../device/network';
 import { isRefused } from '../lib/apiError';
+import { sessions } from './client';
 
 onlineManager.setEventListener((setOnline) =>
   network.subscribe(() => setOnline(network.isOnline())),
@@ -27,6 +28,14 @@ export const queryClient = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
+});
+
+// One account never sees another's answers on a shared phone.
+let cachedFor: string | undefined;
+sessions.subscribe(() => {
+  const userId = sessions.current()?.user.id;
+  if (cachedFor && cachedFor !== userId) queryClient.clear();
+  cachedFor = userId;
 });
 
 /** Refetches whatever is on screen of these kinds of data, and marks the rest as stale. */

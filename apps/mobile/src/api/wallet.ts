@@ -1,7 +1,15 @@
-import { walletApi, type Wallet } from '@railside/domain/wallet';
+import { walletApi, type Earnings, type LedgerLine, type Wallet } from '@railside/domain/wallet';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRouteQuery } from './hooks';
+import { usePagedQuery, useRouteQuery, type PagedQuery } from './hooks';
 
 export function useWallet(): UseQueryResult<Wallet> {
   return useRouteQuery('wallet', walletApi.wallet);
+}
+
+export function useEarnings(): UseQueryResult<Earnings> {
+  return useRouteQuery('wallet', walletApi.earnings);
+}
+
+export function useLedger(): PagedQuery<LedgerLine> {
+  return usePagedQuery('wallet', walletApi.history, { query: {} });
 }

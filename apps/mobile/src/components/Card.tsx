@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   onPress?: () => void;
+  disabled?: boolean;
   /** No padding, for a picture that runs to the edge. */
   flush?: boolean;
   /** Near-white, for people. Its text takes `inkOnLight` and `secondaryOnLight`. */

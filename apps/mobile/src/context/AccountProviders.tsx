@@ -1,14 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useWaitingReceipts } from '../api/purchases';
 import { JournalProvider } from './JournalContext';
+import { useAccountUpkeep } from './useAccountUpkeep';
 import { useLiveUpdates } from './useLiveUpdates';
 
 /** What runs for as long as one account is signed in. It is mounted afresh for each account. */
 export function AccountProviders({ children }: PropsWithChildren): ReactElement {
   useLiveUpdates();
+  useAccountUpkeep();
   return <>{children}</>;
 }
 
 /** What runs for a rider only, inside `AccountProviders`. */
 export function RiderProviders({ children }: PropsWithChildren): ReactElement {
+  useWaitingReceipts();
   return <JournalProvider>{children}</JournalProvider>;
 }

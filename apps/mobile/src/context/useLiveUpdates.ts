@@ -1,8 +1,16 @@
+import type { ServerEvent } from '@railside/domain/core';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { invalidate, queryClient } from '../api/queryClient';
 import { appSocket } from '../api/socket';
 import { network } from '../device/network';
+import { notifications } from '../device/notifications';
+
+function showPush({ title, body, data }: Extract<ServerEvent, { type: 'push' }>): void {
+  // The upload queue announces a finished ride itself, so that it shows once.
+  if (data.kind === 'ride') return;
+  void notifications.show({ id: data.once ?? data.notificationId ?? title, title, body, data });
+}
 
 /** Keeps the socket up while someone is signed in, and refetches what the server says has changed. */
 export function useLiveUpdates(): void {
@@ -11,7 +19,7 @@ export function useLiveUpdates(): void {
       // Whatever changed while the socket was down was never announced.
       if (event.type === 'ready') void queryClient.invalidateQueries();
       if (event.type === 'changed') void invalidate(...event.topics);
-      if (event.type === 'push') void invalidate('notifications');
+      if (event.type === 'push') showPush(event);
     });
     const stopNetwork = network.subscribe(appSocket.wake);
     const foreground = AppState.addEventListener('change', (state) => {

@@ -1,4 +1,7 @@
+import { homeArea } from '../screens/home';
+import { settingsArea } from '../screens/settings';
+import { walletArea } from '../screens/wallet';
 import type { Area } from './routes';
 
 /** Each folder of `screens/` lists its own screens; this gathers them. */
-export const areas: Area[] = [];
+export const areas: Area[] = [homeArea, settingsArea, walletArea];

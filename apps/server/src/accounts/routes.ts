@@ -2,6 +2,7 @@ import { accountsApi, type Session } from '@railside/domain/accounts';
 import type { Context } from '../platform/context.ts';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { deleteAccount, eraseAccount } from './deletion.ts';
 import { rememberAddress } from './guessing.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
 import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
@@ -42,6 +43,10 @@ export const accounts: Subject = {
     serve(accountsApi.changePassword, (ctx, { user, body, request }) =>
       changePassword(ctx, user, body, request.ip),
     ),
+    serve(accountsApi.deleteAccount, (ctx, { user, body, request }) =>
+      deleteAccount(ctx, user, body.password, request.ip),
+    ),
   ],
+  eraseUser: eraseAccount,
   tidy: endIdleSessions,
 };

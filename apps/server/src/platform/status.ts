@@ -1,4 +1,5 @@
 import { statusApi } from '@railside/domain/status';
+import { receiptVerifier } from '../wallet/billing.ts';
 import { serve } from './endpoint.ts';
 import type { Subject } from './subject.ts';
 
@@ -7,7 +8,7 @@ export const status: Subject = {
     serve(statusApi.health, () => ({ status: 'ok' as const })),
     serve(statusApi.info, ({ config }) => ({
       demo: config.demo,
-      billing: config.demo,
+      billing: receiptVerifier(config) !== null,
       contact: config.RAILSIDE_CONTACT ?? null,
     })),
   ],

@@ -57,3 +57,5 @@ export const passwordResetSchema = z.object({
   newPassword: passwordSchema,
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const accountDeletionSchema = signInSchema.pick({ password: true });

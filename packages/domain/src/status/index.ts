@@ -17,3 +17,5 @@ export const statusApi = {
     response: z.object({ demo: z.boolean(), billing: z.boolean(), contact: z.string().nullable() }),
   }),
 };
+
+export type ServerInfo = z.infer<typeof statusApi.info.response>;

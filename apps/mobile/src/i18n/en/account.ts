@@ -1,1 +1,131 @@
-export const account = { errors: {} };
+export const account = {
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least 8 characters.',
+  name: 'Your name',
+  signOut: 'Sign out',
+  welcome: {
+    intro: 'What Railside does',
+    live: {
+      title: 'Your coach at the rail',
+      text: 'Live lessons in your own arena, with a voice in your ear that holds on one bar of signal.',
+    },
+    critique: {
+      title: 'See what they see',
+      text: 'Send a ride. It comes back narrated and drawn on, with what to work on next.',
+    },
+    journal: {
+      title: 'Every ride, remembered',
+      text: 'Horses, rides and care in one journal that works with no signal at all.',
+    },
+    signUp: 'Create account',
+    signIn: 'Sign in',
+    demo: 'Or look around the demo',
+    demoRider: 'Demo rider',
+    demoTrainer: 'Demo trainer',
+  },
+  signIn: { title: 'Welcome back', submit: 'Sign in', forgot: 'Forgot your password?' },
+  signUp: {
+    title: 'Create your account',
+    submit: 'Create account',
+    accept: 'I accept the terms of use',
+    read: 'Read the terms',
+    mustAccept: 'Accept the terms to continue.',
+  },
+  reset: {
+    title: 'Reset your password',
+    explain: 'Ask the people who run this service for a reset code. It works once.',
+    code: 'Reset code',
+    submit: 'Set password and sign in',
+  },
+  server: {
+    title: 'Server address',
+    explain: 'The address that your Railside service gave you.',
+    connect: 'Connect',
+    invalid: 'Enter an address that starts with https:// or http://.',
+    unreachable: 'No Railside server answered at that address.',
+  },
+  role: {
+    title: 'How will you use Railside?',
+    explain: "An account keeps its role, so pick the one that's yours.",
+    rider: 'Keep your horses and rides, get critiques and take live lessons.',
+    provider: 'Coach or judge from anywhere, at your own prices. We check every application.',
+    operator: 'Operators work in the web console, at {{address}}.',
+  },
+  terms: {
+    title: 'Terms of use',
+    safety: {
+      title: 'Ride safely',
+      text: 'A coach on a screen cannot step in. You decide what is safe for you and your horse. Wear a helmet, and never hold the phone while you ride.',
+    },
+    conduct: {
+      title: 'Be decent',
+      text: 'Abuse and objectionable content are not tolerated, and accounts that post them are suspended. You can report a profile, review, critique or lesson, and block anyone.',
+    },
+    credits: {
+      title: 'Credits',
+      text: 'Credits never expire. They are held when you ask for a critique or book a lesson, and spent when it is done. Cancel a lesson 24 hours ahead and they come back. You can report a problem for 7 days.',
+    },
+    privacy: {
+      title: 'Your videos',
+      text: 'A ride video is seen only by you, the provider you send it to and the operators of this service. Live lessons are not recorded.',
+    },
+    leaving: {
+      title: 'Leaving',
+      text: 'Deleting your account in Settings removes your records and media. The ledger of credits is kept, without your personal details.',
+    },
+  },
+  contact: 'Contact: {{contact}}',
+  settings: {
+    title: 'Settings',
+    account: 'Account',
+    language: 'Language',
+    changePassword: 'Change password',
+    blocked: 'Blocked people',
+    device: 'This device',
+    about: 'About',
+    allowNotifications: 'Turn on notifications',
+    notificationsReason:
+      'They tell you when a ride is in, a critique is ready or a lesson is about to start.',
+    signOutTitle: 'Sign out?',
+    signOutMessage:
+      "Records and drafts that haven't synced stay on this device for your next sign-in.",
+  },
+  changePassword: {
+    current: 'Current password',
+    explain: 'Your other devices will be signed out.',
+    done: 'Password changed',
+  },
+  deletion: {
+    title: 'Delete account',
+    rider:
+      'Your horses, rides, videos and critiques are removed for good. Open critiques are withdrawn and booked lessons cancelled. A lesson less than 24 hours away is still charged.',
+    provider:
+      'Your profile is removed for good. Open critiques and booked lessons are cancelled, and riders get their credits back. They keep the critiques that you delivered.',
+    ledger: 'The ledger of credits is kept, without your personal details.',
+    creditsLost_one: 'You will lose {{count}} credit',
+    creditsLost_other: 'You will lose {{count}} credits',
+    earningsPaid_one: 'Your remaining {{count}} credit will still be paid out',
+    earningsPaid_other: 'Your remaining {{count}} credits will still be paid out',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: "This can't be undone.",
+    confirm: 'Delete for good',
+    done: 'Your account is deleted',
+  },
+  notifications: {
+    markAllRead: 'Mark all as read',
+    unread: 'New',
+    empty: 'Nothing new',
+    emptyHint: 'Finished uploads, critiques and lesson reminders show up here.',
+  },
+  errors: {
+    email_taken: 'That email already has an account.',
+    role_chosen: 'This account already has a role.',
+    wrong_credentials: 'Wrong email or password.',
+    wrong_password: 'That is not your current password.',
+    wrong_reset_code: 'That code is wrong or has expired.',
+    too_many_attempts: 'Too many attempts. Try again in {{minutes}} min.',
+  },
+};

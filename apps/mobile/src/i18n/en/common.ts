@@ -91,6 +91,11 @@ export const common = {
   errors: {
     offline: "You're offline",
     unexpected: 'Something went wrong. Please try again.',
+    invalid: "Something you entered wasn't accepted. Check it and try again.",
+    too_large: 'That is over the limit of {{megabytes}} MB.',
+    server_full: 'The server has no space left. Nothing was saved; try again later.',
+    server_error: 'Something went wrong on our side. Please try again.',
+    already_settled: 'This has already been settled.',
     not_found: "This isn't available any more.",
     forbidden: "Your account can't do this.",
     unauthorized: 'Please sign in again.',

@@ -1,3 +1,133 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = { errors: {} };
+export const account: typeof english = {
+  email: 'Correo',
+  password: 'Contraseña',
+  newPassword: 'Nueva contraseña',
+  passwordHint: 'Al menos 8 caracteres.',
+  name: 'Tu nombre',
+  signOut: 'Cerrar sesión',
+  welcome: {
+    intro: 'Qué hace Railside',
+    live: {
+      title: 'Tu entrenador a pie de pista',
+      text: 'Clases en vivo en tu propia pista, con una voz al oído que aguanta con una raya de señal.',
+    },
+    critique: {
+      title: 'Mira lo que ellos ven',
+      text: 'Envía una monta. Vuelve narrada y con dibujos, y con lo que toca trabajar.',
+    },
+    journal: {
+      title: 'Cada monta, anotada',
+      text: 'Caballos, montas y cuidados en un diario que funciona sin señal.',
+    },
+    signUp: 'Crear cuenta',
+    signIn: 'Iniciar sesión',
+    demo: 'O explora la demo',
+    demoRider: 'Jinete demo',
+    demoTrainer: 'Entrenador demo',
+  },
+  signIn: { title: 'Hola de nuevo', submit: 'Iniciar sesión', forgot: '¿Olvidaste tu contraseña?' },
+  signUp: {
+    title: 'Crea tu cuenta',
+    submit: 'Crear cuenta',
+    accept: 'Acepto las condiciones de uso',
+    read: 'Leer las condiciones',
+    mustAccept: 'Acepta las condiciones para continuar.',
+  },
+  reset: {
+    title: 'Restablece tu contraseña',
+    explain: 'Pide un código a quienes gestionan este servicio. Sirve una sola vez.',
+    code: 'Código',
+    submit: 'Guardar y entrar',
+  },
+  server: {
+    title: 'Dirección del servidor',
+    explain: 'La dirección que te dio tu servicio de Railside.',
+    connect: 'Conectar',
+    invalid: 'Escribe una dirección que empiece por https:// o http://.',
+    unreachable: 'Ningún servidor de Railside respondió en esa dirección.',
+  },
+  role: {
+    title: '¿Cómo usarás Railside?',
+    explain: 'Cada cuenta conserva su rol, así que elige el tuyo.',
+    rider: 'Lleva tus caballos y montas, recibe análisis y toma clases en vivo.',
+    provider: 'Entrena o juzga desde cualquier lugar, con tus precios. Revisamos cada solicitud.',
+    operator: 'Los operadores trabajan en la consola web, en {{address}}.',
+  },
+  terms: {
+    title: 'Condiciones de uso',
+    safety: {
+      title: 'Monta con seguridad',
+      text: 'Un entrenador en pantalla no puede intervenir. Tú decides qué es seguro para ti y tu caballo. Usa casco y nunca sostengas el teléfono mientras montas.',
+    },
+    conduct: {
+      title: 'Respeta a los demás',
+      text: 'No se toleran los abusos ni el contenido ofensivo, y las cuentas que los publican se suspenden. Puedes denunciar un perfil, reseña, análisis o clase, y bloquear a cualquiera.',
+    },
+    credits: {
+      title: 'Créditos',
+      text: 'Los créditos no caducan. Se retienen al pedir un análisis o reservar una clase, y se gastan al completarse. Si cancelas una clase con 24 horas de antelación, los recuperas. Tienes 7 días para informar de un problema.',
+    },
+    privacy: {
+      title: 'Tus videos',
+      text: 'El video de una monta solo lo ves tú, el profesional al que lo envías y los operadores de este servicio. Las clases en vivo no se graban.',
+    },
+    leaving: {
+      title: 'Darte de baja',
+      text: 'Al eliminar tu cuenta en Ajustes se borran tus registros y archivos. El libro de créditos se conserva, sin tus datos personales.',
+    },
+  },
+  contact: 'Contacto: {{contact}}',
+  settings: {
+    title: 'Ajustes',
+    account: 'Cuenta',
+    language: 'Idioma',
+    changePassword: 'Cambiar contraseña',
+    blocked: 'Personas bloqueadas',
+    device: 'Este dispositivo',
+    about: 'Acerca de',
+    allowNotifications: 'Activar notificaciones',
+    notificationsReason:
+      'Te avisan cuando se sube una monta, un análisis está listo o una clase va a empezar.',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutMessage:
+      'Los registros y borradores sin sincronizar se quedan en este dispositivo hasta que vuelvas a entrar.',
+  },
+  changePassword: {
+    current: 'Contraseña actual',
+    explain: 'Se cerrará la sesión en tus otros dispositivos.',
+    done: 'Contraseña cambiada',
+  },
+  deletion: {
+    title: 'Eliminar cuenta',
+    rider:
+      'Tus caballos, montas, videos y análisis se borran para siempre. Los análisis abiertos se retiran y las clases reservadas se cancelan. Una clase a menos de 24 horas se cobra igualmente.',
+    provider:
+      'Tu perfil se borra para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste.',
+    ledger: 'El libro de créditos se conserva, sin tus datos personales.',
+    creditsLost_one: 'Perderás {{count}} crédito',
+    creditsLost_other: 'Perderás {{count}} créditos',
+    earningsPaid_one: 'Se te pagará {{count}} crédito pendiente',
+    earningsPaid_other: 'Se te pagarán los {{count}} créditos pendientes',
+    submit: 'Eliminar mi cuenta',
+    confirmTitle: '¿Eliminar tu cuenta?',
+    confirmMessage: 'Esto no se puede deshacer.',
+    confirm: 'Eliminar para siempre',
+    done: 'Tu cuenta se ha eliminado',
+  },
+  notifications: {
+    markAllRead: 'Marcar todo como leído',
+    unread: 'Nuevo',
+    empty: 'Nada nuevo',
+    emptyHint: 'Aquí aparecen las subidas terminadas, los análisis y los recordatorios de clase.',
+  },
+  errors: {
+    email_taken: 'Ese correo ya tiene una cuenta.',
+    role_chosen: 'Esta cuenta ya tiene un rol.',
+    wrong_credentials: 'Correo o contraseña incorrectos.',
+    wrong_password: 'Esa no es tu contraseña actual.',
+    wrong_reset_code: 'El código es incorrecto o ha caducado.',
+    too_many_attempts: 'Demasiados intentos. Vuelve a probar en {{minutes}} min.',
+  },
+};

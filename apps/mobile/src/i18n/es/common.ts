@@ -93,6 +93,11 @@ export const common: typeof english = {
   errors: {
     offline: 'Sin conexión',
     unexpected: 'Algo salió mal. Vuelve a intentarlo.',
+    invalid: 'Algo de lo que escribiste no se aceptó. Revísalo y vuelve a intentarlo.',
+    too_large: 'Supera el límite de {{megabytes}} MB.',
+    server_full: 'El servidor no tiene espacio. No se guardó nada; inténtalo más tarde.',
+    server_error: 'Algo falló de nuestro lado. Vuelve a intentarlo.',
+    already_settled: 'Esto ya está resuelto.',
     not_found: 'Esto ya no está disponible.',
     forbidden: 'Tu cuenta no puede hacer esto.',
     unauthorized: 'Vuelve a iniciar sesión.',

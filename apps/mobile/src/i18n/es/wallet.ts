@@ -1,3 +1,48 @@
 import type { wallet as english } from '../en/wallet';
 
-export const wallet: typeof english = { errors: {} };
+export const wallet: typeof english = {
+  available: 'Disponible',
+  unit_one: 'crédito',
+  unit_other: 'créditos',
+  held: 'Retenido',
+  balance: 'Saldo',
+  buy: 'Comprar créditos',
+  packs: 'Recargar',
+  buyPack: 'Comprar {{count}} créditos',
+  neverExpire: 'Los créditos no caducan.',
+  demoBilling: 'Esto es una demo: los paquetes no cuestan nada.',
+  added: '{{count}} créditos añadidos',
+  waiting: 'Tu compra está a salvo',
+  waitingHint: 'Los créditos se añadirán en cuanto haya conexión con el servidor.',
+  history: 'Historial',
+  empty: 'Aún no hay movimientos',
+  emptyHint: 'Aquí aparecen las recargas, retenciones y pagos.',
+  types: {
+    topup: 'Compra de créditos',
+    hold: 'Retenido',
+    release: 'Devuelto',
+    capture: 'Pagado con lo retenido',
+    earning: 'Ganado',
+    refund: 'Reembolsado',
+    reversal: 'Reembolsado al jinete',
+    payout: 'Pago',
+    payout_returned: 'Pago fallido y devuelto',
+  },
+  grant: 'Créditos de Railside',
+  items: { critique: 'Análisis', lesson: 'Clase' },
+  earnings: {
+    pending: 'Pendiente',
+    onTheWay: 'En camino',
+    paidOut: 'Pagado',
+    schedule: 'Se paga cada semana, a partir de {{count}} créditos pendientes.',
+    history: 'Trabajos completados y pagos',
+    empty: 'Aún no hay ingresos',
+    emptyHint: 'Aquí aparece cada análisis que entregas y cada clase que das.',
+  },
+  errors: {
+    billing_off:
+      'La compra de créditos no está configurada. Pide créditos a quienes gestionan este servicio.',
+    bad_receipt: 'No se pudo verificar esa compra.',
+    receipt_used: 'Esa compra se abonó a otra cuenta.',
+  },
+};

@@ -1,0 +1,9 @@
+import { sessions } from '../api/client';
+import { accountStorage } from './session';
+
+/** Removes what this device holds of an account that has been deleted. */
+export async function forgetAccount(userId: string): Promise<void> {
+  await sessions.set(null);
+  const store = accountStorage(userId);
+  await store.removeMany((await store.entries('')).map(([key]) => key));
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { serverAddress } from '../device/serverAddress';
+import { ChooseRoleScreen } from '../screens/account/ChooseRoleScreen';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { TermsScreen } from '../screens/account/TermsScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { Navigation, Stack } from './Navigation';
+
+export function SignedOut(): ReactElement {
+  return (
+    <Navigation first="Welcome">
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      {serverAddress.editable && (
+        <Stack.Screen name="ServerAddress" component={ServerAddressScreen} />
+      )}
+    </Navigation>
+  );
+}
+
+export function RoleChoice(): ReactElement {
+  return (
+    <Navigation first="ChooseRole">
+      <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
+    </Navigation>
+  );
+}

@@ -1,0 +1,27 @@
+import type { NotificationTarget } from '@railside/domain/notifications';
+import { openTab, type AppNavigation } from './routes';
+
+/** Opens the item that a notification or a ledger entry is about. */
+export function openTarget(
+  navigation: Pick<AppNavigation, 'navigate'>,
+  { kind, id = '' }: NotificationTarget,
+): void {
+  switch (kind) {
+    case 'ride':
+      return navigation.navigate('Ride', { rideId: id });
+    case 'horse':
+      return navigation.navigate('Horse', { horseId: id });
+    case 'critique':
+      return navigation.navigate('Critique', { critiqueId: id });
+    case 'lesson':
+      return navigation.navigate('Lesson', { lessonId: id });
+    case 'provider_status':
+      return navigation.navigate('Tabs', undefined, { pop: true });
+    case 'wallet':
+      return openTab(navigation, 'Wallet');
+    case 'earnings':
+      return openTab(navigation, 'Earnings');
+    case 'reviews':
+      return openTab(navigation, 'You');
+  }
+}

@@ -1,0 +1,40 @@
+import { accountsApi, signInSchema } from '@railside/domain/accounts';
+import type { ReactElement } from 'react';
+import { useSignInBy } from '../../api/account';
+import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { AccountPage, INPUTS } from './parts';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setFocus } = useZodForm(signInSchema, { email: '', password: '' });
+  const signIn = useSignInBy(accountsApi.signIn);
+  const submit = (): Promise<void> => handleSubmit((body) => signIn.mutate({ body }))();
+  return (
+    <AccountPage title={t('account.signIn.title')}>
+      <TextField
+        control={control}
+        name="email"
+        label={t('account.email')}
+        {...INPUTS.email}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <TextField
+        control={control}
+        name="password"
+        label={t('account.password')}
+        {...INPUTS.password}
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={signIn.error} onRetry={submit} />
+      <Button label={t('account.signIn.submit')} busy={signIn.isPending} onPress={submit} />
+      <Button
+        small
+        variant="plain"
+        label={t('account.signIn.forgot')}
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
+    </AccountPage>
+  );
+}

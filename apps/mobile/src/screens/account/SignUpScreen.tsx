@@ -1,0 +1,73 @@
+import { accountsApi, signUpSchema } from '@railside/domain/accounts';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { useSignInBy } from '../../api/account';
+import { Button, ErrorNotice, Field, SwitchRow, TextField, useZodForm } from '../../components';
+import { currentLanguage, useTranslation } from '../../i18n';
+import { deviceTimeZone } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { AccountPage, INPUTS } from './parts';
+
+const formSchema = signUpSchema.extend({
+  accepted: z.boolean().refine(Boolean, 'account.signUp.mustAccept'),
+});
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setFocus } = useZodForm(formSchema, {
+    displayName: '',
+    email: '',
+    password: '',
+    accepted: false,
+  });
+  const terms = useController({ control, name: 'accepted' });
+  const signUp = useSignInBy(accountsApi.signUp);
+  const submit = (): Promise<void> =>
+    handleSubmit(({ accepted, ...details }) =>
+      signUp.mutate({
+        body: { ...details, language: currentLanguage(), timezone: deviceTimeZone() },
+      }),
+    )();
+  return (
+    <AccountPage title={t('account.signUp.title')}>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('account.name')}
+        {...INPUTS.name}
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <TextField
+        control={control}
+        name="email"
+        label={t('account.email')}
+        {...INPUTS.email}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <TextField
+        control={control}
+        name="password"
+        label={t('account.password')}
+        hint={t('account.passwordHint')}
+        {...INPUTS.newPassword}
+      />
+      <Field hideLabel label={t('account.terms.title')} error={terms.fieldState.error?.message}>
+        <SwitchRow
+          checkbox
+          label={t('account.signUp.accept')}
+          value={terms.field.value}
+          onChange={terms.field.onChange}
+        />
+      </Field>
+      <ErrorNotice error={signUp.error} onRetry={submit} />
+      <Button label={t('account.signUp.submit')} busy={signUp.isPending} onPress={submit} />
+      <Button
+        small
+        variant="plain"
+        label={t('account.signUp.read')}
+        onPress={() => navigation.navigate('Terms')}
+      />
+    </AccountPage>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useHorses } from '../../api/journal';
+import { invalidate } from '../../api/queryClient';
+import { Button, EmptyState, Row, Screen } from '../../components';
+import { useJournal } from '../../context/JournalContext';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const journal = useJournal();
+  const hasHorses = useHorses().length > 0;
+  const refresh = (): Promise<unknown> =>
+    Promise.all([journal.sync(), invalidate('wallet', 'lessons', 'critiques')]);
+  return (
+    <Screen onRefresh={refresh}>
+      {hasHorses ? (
+        <Row gap="sm" align="stretch">
+          <Button
+            grow
+            icon="cloud-upload-outline"
+            label={t('home.uploadRide')}
+            onPress={() => navigation.navigate('RideForm', { withVideo: true })}
+          />
+          <Button
+            grow
+            variant="secondary"
+            label={t('home.logRide')}
+            onPress={() => navigation.navigate('RideForm')}
+          />
+        </Row>
+      ) : (
+        <EmptyState icon="horse" title={t('home.firstHorse')} message={t('home.firstHorseHint')}>
+          <Button label={t('home.addHorse')} onPress={() => navigation.navigate('HorseForm')} />
+          <Button
+            variant="secondary"
+            label={t('home.importRides')}
+            onPress={() => navigation.navigate('ImportRides')}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

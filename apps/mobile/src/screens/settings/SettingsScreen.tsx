@@ -1,0 +1,120 @@
+import { displayNameSchema } from '@railside/domain/accounts';
+import { LANGUAGES } from '@railside/domain/core';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { signOut, useChangeProfile } from '../../api/account';
+import {
+  Avatar,
+  Button,
+  Column,
+  Dialog,
+  ErrorNotice,
+  ListRow,
+  Screen,
+  Section,
+  Segments,
+  Sheet,
+  TextField,
+  useZodForm,
+} from '../../components';
+import { chooseLanguage, LANGUAGE_NAMES } from '../../context/language';
+import { useUser } from '../../context/session';
+import { currentLanguage, useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { Contact, INPUTS } from '../account/parts';
+import { NotificationPermission } from './NotificationPermission';
+
+const nameSchema = z.object({ displayName: displayNameSchema });
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useZodForm(nameSchema, { displayName: useUser().displayName });
+  const change = useChangeProfile();
+  const submit = (): Promise<void> =>
+    handleSubmit((body) => change.mutate({ body }, { onSuccess: onClose }))();
+  return (
+    <Sheet visible title={t('account.settings.account')} onClose={onClose}>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('account.name')}
+        {...INPUTS.name}
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={change.error} />
+      <Button label={t('common.save')} busy={change.isPending} onPress={submit} />
+    </Sheet>
+  );
+}
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [open, setOpen] = useState<'name' | 'signOut'>();
+  const close = (): void => setOpen(undefined);
+  return (
+    <Screen title={t('account.settings.title')}>
+      <ListRow
+        leading={<Avatar name={user.displayName} />}
+        title={user.displayName}
+        subtitle={user.email}
+        onPress={() => setOpen('name')}
+      />
+      <Section title={t('account.settings.language')}>
+        <Segments
+          label={t('account.settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={currentLanguage()}
+          onChange={chooseLanguage}
+        />
+      </Section>
+      <NotificationPermission />
+      <Section title={t('account.settings.account')}>
+        <Column gap="xxs">
+          <ListRow
+            variant="ruled"
+            icon="key-outline"
+            title={t('account.settings.changePassword')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ListRow
+            variant="ruled"
+            icon="ban-outline"
+            title={t('account.settings.blocked')}
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
+          <ListRow
+            variant="ruled"
+            icon="document-text-outline"
+            title={t('account.terms.title')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <ListRow
+            variant="ruled"
+            icon="trash-outline"
+            iconColor="faultInk"
+            title={t('account.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Column>
+      </Section>
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label={t('account.signOut')}
+        onPress={() => setOpen('signOut')}
+      />
+      <Contact />
+      {open === 'name' && <NameSheet onClose={close} />}
+      <Dialog
+        visible={open === 'signOut'}
+        title={t('account.settings.signOutTitle')}
+        message={t('account.settings.signOutMessage')}
+        confirmLabel={t('account.signOut')}
+        onConfirm={signOut}
+        onClose={close}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-network', () => require('./fakes/network'));
+jest.mock('expo-notifications', () => require('./fakes/notifications'));
+jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+
+// Conditions are waited for patiently, so that a busy machine fails nothing.
+configure({ asyncUtilTimeout: 15_000 });

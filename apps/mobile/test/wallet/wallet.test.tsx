@@ -1,0 +1,88 @@
+import { Refusal } from '@railside/domain/core';
+import { statusApi } from '@railside/domain/status';
+import { CREDIT_PACKS, walletApi } from '@railside/domain/wallet';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { EarningsScreen } from '../../src/screens/wallet/EarningsScreen';
+import { WalletScreen } from '../../src/screens/wallet/WalletScreen';
+import { setNetwork } from '../fakes/network';
+import { fakeServer, renderScreen } from '../render';
+
+const LESSON_ID = '00000000-0000-4000-8000-0000000000aa';
+
+function openShop({ billing = true } = {}): void {
+  fakeServer.on(statusApi.info, { demo: true, billing, contact: null });
+  fakeServer.on(walletApi.wallet, { balance: 50, held: 20, available: 30 });
+  fakeServer.on(walletApi.packs, { items: [...CREDIT_PACKS], nextCursor: null });
+  fakeServer.on(walletApi.history, { items: [], nextCursor: null });
+}
+
+const buyFifty = async (): Promise<void> =>
+  fireEvent.press(await screen.findByRole('button', { name: 'Buy 50 credits' }));
+
+test('a purchase whose answer is lost is kept, and handed in again on reconnecting', async () => {
+  openShop();
+  fakeServer.on(walletApi.topUp, () => Promise.reject(new Error('lost')));
+  await renderScreen(WalletScreen, { name: 'Wallet' });
+  await buyFifty();
+  await screen.findByText('Your purchase is safe');
+
+  act(() => setNetwork('NONE'));
+  fakeServer.on(walletApi.topUp, { balance: 100, held: 20, available: 80 });
+  act(() => setNetwork('CELLULAR'));
+
+  await waitFor(() => expect(screen.queryByText('Your purchase is safe')).toBeNull());
+  const receipts = new Set(fakeServer.calls(walletApi.topUp).map(({ body }) => body.receipt));
+  expect([...receipts]).toEqual([expect.stringMatching(/^credits_50:/)]);
+});
+
+test('nothing is bought while offline', async () => {
+  openShop();
+  await renderScreen(WalletScreen, { name: 'Wallet' });
+  await screen.findByRole('button', { name: 'Buy 50 credits' });
+  act(() => setNetwork('NONE'));
+  await buyFifty();
+  await screen.findByText("You're offline");
+  expect(screen.queryByText('Your purchase is safe')).toBeNull();
+});
+
+test('a receipt that proves nothing is reported and dropped', async () => {
+  openShop();
+  fakeServer.on(walletApi.topUp, () => Promise.reject(new Refusal(422, 'bad_receipt', '')));
+  await renderScreen(WalletScreen, { name: 'Wallet' });
+  await buyFifty();
+  await screen.findByText("That purchase couldn't be verified.");
+  expect(screen.queryByText('Your purchase is safe')).toBeNull();
+});
+
+test('no packs are offered where billing is off', async () => {
+  openShop({ billing: false });
+  await renderScreen(WalletScreen, { name: 'Wallet' });
+  await screen.findByText(/Buying credits isn't set up/);
+  expect(screen.queryByRole('button', { name: 'Buy 50 credits' })).toBeNull();
+});
+
+test('earnings show their worth, and a line opens its lesson', async () => {
+  fakeServer.on(walletApi.earnings, {
+    pending: 32,
+    onTheWay: 0,
+    paidOut: 64,
+    creditValueMinor: 100,
+    currency: 'USD',
+  });
+  const line = {
+    id: '1',
+    userId: LESSON_ID,
+    credits: 32,
+    refId: LESSON_ID,
+    withName: 'Test rider',
+    createdAt: '2027-01-05T10:00:00.000Z',
+  };
+  fakeServer.on(walletApi.history, {
+    items: [{ ...line, type: 'earning', refKind: 'lesson' }],
+    nextCursor: null,
+  });
+  const { navigated } = await renderScreen(EarningsScreen, { name: 'Earnings', role: 'provider' });
+  await screen.findByText('credits · $32.00');
+  fireEvent.press(await screen.findByText('Lesson · Test rider'));
+  expect(navigated).toEqual([['Lesson', { lessonId: LESSON_ID }]]);
+});
