@@ -36,6 +36,7 @@ const screens = {
   Ride: 'rides/:rideId',
   RideForm: { path: 'ride-form', parse: { withVideo: (text: string) => text === 'true' } },
   RideSearch: 'ride-search',
+  Checklist: 'checklist',
   CareForm: 'horses/:horseId/care',
   SyncProblems: 'sync-problems',
   ImportRides: 'import',

@@ -34,8 +34,9 @@ export type StackParams = {
   Horse: { horseId: string };
   HorseForm: { horseId?: string } | undefined;
   Ride: { rideId: string };
-  RideForm: { rideId?: string; horseId?: string; withVideo?: boolean } | undefined;
-  RideSearch: undefined;
+  RideForm: { rideId?: string; horseId?: string; date?: string; withVideo?: boolean } | undefined;
+  RideSearch: { horseId?: string } | undefined;
+  Checklist: { horseId?: string } | undefined;
   CareForm: { horseId: string; careId?: string };
   SyncProblems: undefined;
   ImportRides: undefined;

@@ -29,6 +29,8 @@ const colors = {
   faultFill: '#C7004A',
   waiting: '#F5A623',
   starOnLight: '#A86400',
+  /** Lessons, where ride types share a chart. */
+  lesson: '#B18CFF',
   highlight: '#FFDD00',
 } as const;
 
@@ -88,6 +90,9 @@ export const theme = {
     mark: 14,
     /** The tools beside a picture, in landscape and on a laptop. */
     sidePanel: 340,
+    chart: 132,
+    /** The column of figures beside a chart. */
+    axis: 40,
     /** Below this width the header drops what it can. */
     narrow: 360,
     dialog: 420,

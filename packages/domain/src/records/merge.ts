@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { Refusal } from '../core/index.ts';
 import type { Change, SyncedRecord } from './api.ts';
 import {
@@ -42,7 +43,7 @@ export function checkedFields(kind: RecordKind, fields: unknown, isNew: boolean)
 }
 
 export function sameValue(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+  return dequal(a ?? null, b ?? null);
 }
 
 export function blankRecord(kind: RecordKind, recordId: string): StampedRecord {

@@ -15,6 +15,22 @@ import { JournalState, type Update } from './state';
 import { SyncLoop } from './syncLoop';
 import type { Entry, JournalDevices, JournalStatus, Problem } from './types';
 
+/** Forms hand back untouched fields in these shapes. Sent, they would undo another phone's edit. */
+function isBlank(value: unknown): boolean {
+  return Array.isArray(value) ? value.length === 0 : !value && value !== 0;
+}
+
+function changedFields(fields: AnyFields, before: AnyFields): AnyFields {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) =>
+        value !== undefined &&
+        !sameValue(value, before[name]) &&
+        !(isBlank(value) && isBlank(before[name])),
+    ),
+  );
+}
+
 function riderFieldsOf(entry: Entry): AnyFields {
   const { shape } = RIDER_FIELD_SCHEMAS[entry.kind];
   return Object.fromEntries(
@@ -92,13 +108,9 @@ export class Journal {
 
   /** `seen` is the entry as the rider saw it when they began; only what differs from it is sent. */
   async update<E extends Entry>(seen: E, fields: Partial<RiderFields<E['kind']>>): Promise<void> {
-    const before: AnyFields = seen;
-    const changed = Object.entries(checkedFields(seen.kind, fields, false)).filter(
-      ([name, value]) => value !== undefined && !sameValue(value, before[name]),
-    );
-    if (changed.length === 0) return;
-    const change = { ...this.changeTo(seen), fields: Object.fromEntries(changed) };
-    await this.enqueue(change, riderFieldsOf(seen));
+    const changed = changedFields(checkedFields(seen.kind, fields, false), seen);
+    if (Object.keys(changed).length === 0) return;
+    await this.enqueue({ ...this.changeTo(seen), fields: changed }, riderFieldsOf(seen));
   }
 
   async remove(seen: Entry): Promise<void> {
@@ -130,7 +142,7 @@ export class Journal {
 
   private creation(kind: RecordKind, fields: AnyFields): Change {
     const { newId, now } = this.devices;
-    const whole = { createdAt: now().toISOString(), ...fields };
+    const whole = { createdAt: now().toISOString(), ...changedFields(fields, {}) };
     return { id: newId(), kind, recordId: newId(), fields: checkedFields(kind, whole, true) };
   }
 
