@@ -1,23 +1,25 @@
 import { DAY } from '@railside/domain/core';
 import {
-  PersistQueryClientProvider,
-  type PersistedClient,
-  type PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+  dehydrate,
+  hydrate,
+  IsRestoringProvider,
+  type DehydratedState,
+  type Query,
+} from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { queryClient } from '../api/queryClient';
 import type { KeyValueStore } from '../lib/keyValueStore';
 import { useAccountStorage } from './session';
 
-const KEY = 'queries';
-
-/** Change this when a remembered answer changes shape: answers saved under another are dropped. */
-const FORMAT = '1';
+/** The number changes when a remembered answer changes shape. */
+const KEY = 'queries/1';
+const KEEP_MS = 30 * DAY;
 
 /** What is worth seeing with no signal. Signed links and emergency details are never written down. */
-const REMEMBERED: unknown[] = [
+const PATHS: unknown[] = [
   '/wallet',
   '/earnings',
+  '/me/provider',
   '/lessons',
   '/lessons/:id',
   '/critiques',
@@ -25,44 +27,43 @@ const REMEMBERED: unknown[] = [
   '/notifications',
 ];
 
-function optionsFor(store: KeyValueStore): PersistQueryClientProviderProps['persistOptions'] {
-  let written: string | undefined;
-  return {
-    buster: FORMAT,
-    maxAge: 30 * DAY,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        REMEMBERED.includes(queryKey[1]) && state.data !== undefined,
-    },
-    persister: {
-      async persistClient(client) {
-        const { queries } = client.clientState;
-        const contents = queries
-          .map(({ queryHash, state }) => queryHash + state.dataUpdatedAt)
-          .join();
-        if (contents === written) return;
-        written = contents;
-        // An answer is kept through a failed refetch, but the failure is not.
-        for (const query of queries)
-          query.state = { ...query.state, status: 'success', error: null };
-        await (queries.length > 0 ? store.set(KEY, JSON.stringify(client)) : store.remove(KEY));
-      },
-      async restoreClient() {
-        const saved = await store.get(KEY);
-        return saved === null ? undefined : (JSON.parse(saved) as PersistedClient);
-      },
-      removeClient: () => store.remove(KEY),
-    },
-  };
+function isRemembered({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): boolean {
+  return PATHS.includes(queryKey[1]) && state.dataUpdatedAt > Date.now() - KEEP_MS;
 }
 
-/** Lets a cold start with no signal still show the next lesson, critiques and the balance. */
+function save(store: KeyValueStore): Promise<void> {
+  const saved = dehydrate(queryClient, { shouldDehydrateQuery: isRemembered });
+  // An answer outlasts a failed refetch, but the failure is not kept.
+  for (const query of saved.queries)
+    query.state = { ...query.state, status: 'success', error: null };
+  return store.set(KEY, JSON.stringify(saved));
+}
+
+async function restore(store: KeyValueStore, wanted: AbortSignal): Promise<void> {
+  const saved = await store.get(KEY);
+  if (saved !== null && !wanted.aborted) hydrate(queryClient, JSON.parse(saved) as DehydratedState);
+}
+
+/**
+ * Lets a cold start with no signal still show the next lesson, critiques and the balance. These are
+ * only copies, so storage that fails costs nothing but that.
+ */
 export function RememberedQueries({ children }: PropsWithChildren): ReactElement {
   const store = useAccountStorage();
-  const options = useMemo(() => optionsFor(store), [store]);
-  return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={options}>
-      {children}
-    </PersistQueryClientProvider>
-  );
+  const [restoring, setRestoring] = useState(true);
+
+  useEffect(() => {
+    const mounted = new AbortController();
+    void Promise.allSettled([restore(store, mounted.signal)]).then(() => setRestoring(false));
+    const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+      const answered = event.type === 'updated' && event.action.type === 'success';
+      if (answered && isRemembered(event.query)) void Promise.allSettled([save(store)]);
+    });
+    return () => {
+      mounted.abort();
+      unsubscribe();
+    };
+  }, [store]);
+
+  return <IsRestoringProvider value={restoring}>{children}</IsRestoringProvider>;
 }
