@@ -31,7 +31,7 @@ export type StackParams = {
   Notifications: undefined;
   BuyCredits: undefined;
 
-  Horse: { horseId: string };
+  Horse: { horseId: string; tab?: 'timeline' | 'calendar' | 'trends' | 'care' };
   HorseForm: { horseId?: string } | undefined;
   Ride: { rideId: string };
   RideForm: { rideId?: string; horseId?: string; date?: string; withVideo?: boolean } | undefined;

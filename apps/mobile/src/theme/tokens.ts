@@ -91,8 +91,6 @@ export const theme = {
     /** The tools beside a picture, in landscape and on a laptop. */
     sidePanel: 340,
     chart: 132,
-    /** The column of figures beside a chart. */
-    axis: 40,
     /** Below this width the header drops what it can. */
     narrow: 360,
     dialog: 420,

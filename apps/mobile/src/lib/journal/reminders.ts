@@ -5,6 +5,8 @@ import type { CareEntry } from './types';
 const MOST_REMINDERS = 40;
 const REMINDER_TIME = 'T08:00:00';
 
+export const CARE_REMINDER_PREFIX = 'care/';
+
 export interface CareReminder {
   id: string;
   at: Date;
@@ -17,7 +19,7 @@ export function planCareReminders(dues: readonly CareDue<CareEntry>[], now: Date
   return dues
     .flatMap((due) =>
       CARE_REMINDER_DAYS.map((daysAhead) => ({
-        id: `care/${due.entry.id}/${daysAhead}`,
+        id: `${CARE_REMINDER_PREFIX}${due.entry.id}/${daysAhead}`,
         at: new Date(shiftDate(due.dueDate, -daysAhead, 'day') + REMINDER_TIME),
         daysAhead,
         due,

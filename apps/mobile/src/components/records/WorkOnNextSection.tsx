@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useChecklist, useHorses } from '../../api/journal';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { Section } from '../Section';
+import { ChecklistRow } from './ChecklistRow';
+
+const SHOWN = 3;
+
+/** The newest open items of the horses in work. Draws nothing when there are none. */
+export function WorkOnNextSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const inWork = useHorses().filter((horse) => !horse.retired);
+  const items = useChecklist().filter(
+    ({ done, horseId }) => !done && (!horseId || inWork.some((horse) => horse.id === horseId)),
+  );
+  if (items.length === 0) return null;
+  const openAll = (): void => navigation.navigate('Checklist');
+  return (
+    <Section
+      title={t('records.checklist.title')}
+      action={{ label: t('common.seeAll'), onPress: openAll }}
+    >
+      {items.slice(0, SHOWN).map((item) => (
+        <ChecklistRow key={item.id} item={item} showHorse={inWork.length > 1} onPress={openAll} />
+      ))}
+    </Section>
+  );
+}

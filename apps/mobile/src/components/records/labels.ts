@@ -1,0 +1,116 @@
+import { DISCIPLINES, type Discipline } from '@railside/domain/core';
+import {
+  horseAge,
+  RESULT_SCALES,
+  resultTotal,
+  RIDE_TYPES,
+  typeOfRide,
+  type CareDue,
+  type CareFields,
+  type Exercise,
+  type HorseFields,
+  type Repeat,
+  type RideFields,
+  type RideResult,
+  type RideType,
+  type Workload,
+} from '@railside/domain/records';
+import { i18n } from '../../i18n';
+import { formatMinutes, formatNumber, joinDetails } from '../../i18n/format';
+import { heightText } from '../../lib/journal/forms';
+import type { ColorName } from '../../theme';
+import type { Option } from '../Chips';
+import type { IconName } from '../Icon';
+
+const { t } = i18n;
+
+export const RIDE_LOOKS: Record<RideType, { icon: IconName; color: ColorName }> = {
+  schooling: { icon: 'horse', color: 'accent' },
+  lesson: { icon: 'headset-outline', color: 'lesson' },
+  trail: { icon: 'leaf-outline', color: 'good' },
+  groundwork: { icon: 'footsteps-outline', color: 'secondary' },
+  show: { icon: 'trophy-outline', color: 'waiting' },
+};
+
+export const FEELS = [1, 2, 3, 4, 5] as const;
+
+export function feelName(feel: number): string {
+  return t(`records.ride.feels.${feel as (typeof FEELS)[number]}`);
+}
+
+export const exerciseName = (exercise: Exercise): string => t(`records.exercises.${exercise}`);
+export const rideTypeName = (type: RideType): string => t(`records.ride.types.${type}`);
+
+export function rideTypeOptions(): Option<RideType>[] {
+  return RIDE_TYPES.map((value) => ({ value, label: rideTypeName(value) }));
+}
+
+export function disciplineOptions(): Option<Discipline>[] {
+  return DISCIPLINES.map((value) => ({ value, label: t(`common.disciplines.${value}`) }));
+}
+
+/** The most telling thing known about a ride, since most are saved without a title. */
+export function rideTitle(ride: RideFields): string {
+  const type = typeOfRide(ride);
+  if (type === 'show') return joinDetails(rideTypeName(type), ride.title);
+  if (ride.title) return ride.title;
+  if (ride.lessonId && ride.coachName)
+    return t('records.ride.lessonWith', { name: ride.coachName });
+  const exercises = (ride.exercises ?? []).slice(0, 2).map(exerciseName).join(' · ');
+  return (type === 'schooling' && exercises) || rideTypeName(type);
+}
+
+export function horseLabel(horseId: string | null | undefined, horse?: HorseFields): string {
+  return horse?.name ?? t(horseId ? 'records.horseRemoved' : 'records.noHorse');
+}
+
+/** "Quarter Horse · Mare · 9 yrs · 15.1 hh" */
+export function horseDetails({ breed, sex, birthYear, heightCm, heightUnit }: HorseFields): string {
+  const unit = heightUnit ?? 'hands';
+  const height = heightText(heightCm, unit);
+  return joinDetails(
+    breed,
+    sex && t(`records.horse.sexes.${sex}`),
+    !!birthYear && t('records.horse.age', { count: horseAge(birthYear, new Date().getFullYear()) }),
+    height && t(`records.horse.${unit}`, { height }).replace(' ', '\u00a0'),
+  );
+}
+
+export function resultText(result: RideResult): string {
+  const { unit, decimals } = RESULT_SCALES[result.discipline];
+  const value = formatNumber(resultTotal(result), { maximumFractionDigits: decimals });
+  return t(`records.result.${unit}`, { value });
+}
+
+export function resultHeading(discipline: Discipline): string {
+  return t(`records.result.heading.${RESULT_SCALES[discipline].unit}`, {
+    discipline: t(`common.disciplines.${discipline}`),
+  });
+}
+
+/** "3 rides · 2 h 10 min" */
+export function workloadText({ rides, minutes }: Pick<Workload, 'rides' | 'minutes'>): string {
+  return joinDetails(t('records.rides', { count: rides }), minutes > 0 && formatMinutes(minutes));
+}
+
+export const careName = (care: CareFields): string => t(`records.care.types.${care.type}`);
+
+export function repeatText({ count, unit }: Repeat): string {
+  return t(`records.care.every.${unit}`, { count });
+}
+
+/** "Farrier in 3 days" */
+export function dueText({
+  entry,
+  daysLeft,
+}: Omit<CareDue<CareFields>, 'dueDate' | 'booked'>): string {
+  const care = careName(entry);
+  if (daysLeft === 0) return t('records.care.dueToday', { care });
+  const key = daysLeft > 0 ? 'records.care.dueIn' : 'records.care.overdue';
+  return t(key, { care, count: Math.abs(daysLeft) });
+}
+
+/** The label of a record's field, given its name as the server spells it. */
+export function fieldName(field: string): string {
+  return t(`records.fields.${field}`, { defaultValue: field });
+}

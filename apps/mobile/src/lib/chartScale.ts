@@ -1,0 +1,15 @@
+export interface Scale {
+  low: number;
+  high: number;
+}
+
+const ROUND_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10, 15];
+
+/** The tightest range around `values` whose ends and middle are round numbers. */
+export function scaleOver(values: number[]): Scale {
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  const magnitude = 10 ** Math.floor(Math.log10((most - least) / 2 || 1));
+  const low = Math.floor(least / magnitude) * magnitude;
+  const step = ROUND_STEPS.find((each) => low + 2 * each * magnitude >= most) ?? 15;
+  return { low, high: low + 2 * step * magnitude };
+}
