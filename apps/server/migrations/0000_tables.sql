@@ -389,6 +389,8 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk"
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_by_email_start" ON "users" USING btree ("email" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_by_name_start" ON "users" USING btree (lower("display_name") text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "critique_requests_rider_id_requested_at_id_index" ON "critique_requests" USING btree ("rider_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "critique_requests_provider_id_requested_at_id_index" ON "critique_requests" USING btree ("provider_id","requested_at","id");--> statement-breakpoint
 CREATE INDEX "critique_requests_queue" ON "critique_requests" USING btree ("provider_id","requested_at","id") WHERE "critique_requests"."status" in ('requested', 'accepted', 'in_review');--> statement-breakpoint

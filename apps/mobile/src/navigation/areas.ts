@@ -1,7 +1,9 @@
 import { homeArea } from '../screens/home';
+import { providersArea } from '../screens/providers';
+import { safetyArea } from '../screens/safety';
 import { settingsArea } from '../screens/settings';
 import { walletArea } from '../screens/wallet';
 import type { Area } from './routes';
 
 /** Each folder of `screens/` lists its own screens; this gathers them. */
-export const areas: Area[] = [homeArea, settingsArea, walletArea];
+export const areas: Area[] = [homeArea, settingsArea, walletArea, providersArea, safetyArea];

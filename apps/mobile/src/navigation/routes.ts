@@ -1,3 +1,4 @@
+import type { ReportKind } from '@railside/domain/safety';
 import {
   useNavigation,
   type NavigatorScreenParams,
@@ -48,7 +49,7 @@ export type StackParams = {
   Provider: { providerId: string };
   Application: undefined;
   Pricing: undefined;
-  Report: { kind: string; id: string };
+  Report: { kind: ReportKind; id: string };
   BlockedPeople: undefined;
 
   RequestCritique: { providerId?: string; rideId?: string } | undefined;

@@ -1,20 +1,29 @@
 import type { Role } from '@railside/domain/accounts';
 import type { Language } from '@railside/domain/core';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../platform/columns.ts';
 
 /** A deleted account keeps its row, without personal details, for the ledger to refer to. */
-export const users = pgTable('users', {
-  id: primaryId(),
-  email: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  displayName: text().notNull(),
-  role: text().$type<Role>(),
-  language: text().$type<Language>().notNull().default('en'),
-  timezone: text().notNull().default('UTC'),
-  createdAt: instant().notNull(),
-  deletedAt: instant(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    displayName: text().notNull(),
+    role: text().$type<Role>(),
+    language: text().$type<Language>().notNull().default('en'),
+    timezone: text().notNull().default('UTC'),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (t) => [
+    // For the operator's search by the start of an email or a name.
+    index('users_by_email_start').on(t.email.op('text_pattern_ops')),
+    index('users_by_name_start').on(sql`lower(${t.displayName}) text_pattern_ops`),
+  ],
+);
 
 export const userId = () =>
   uuid()

@@ -7,6 +7,12 @@ const environmentSchema = z.object({
   DATABASE_URL: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   RAILSIDE_DEMO_PASSWORD: z.string().min(8).optional(),
+  /** What a payout pays for one credit, in the currency's smallest unit. */
+  RAILSIDE_CREDIT_VALUE: z.coerce.number().int().min(1).max(1_000_000).default(100),
+  RAILSIDE_CURRENCY: z
+    .string()
+    .regex(/^[A-Z]{3}$/, 'Expected a code such as USD')
+    .default('USD'),
   RAILSIDE_CONTACT: z.string().optional(),
 });
 

@@ -21,6 +21,7 @@ export type Topic =
   | 'lessons'
   | 'providers'
   | 'reviews'
+  | 'reports'
   | 'notifications';
 
 /** What any signed-in socket may receive. A lesson's room adds its own signals. */

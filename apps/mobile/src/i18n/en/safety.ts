@@ -1,1 +1,50 @@
-export const safety = { errors: {} };
+const aboutItem =
+  "You can report a problem for {{days}} days after the charge. A person looks into it and can refund you. Until then the provider isn't paid for it.";
+
+export const safety = {
+  report: {
+    titles: {
+      critique: 'Report a problem',
+      lesson: 'Report a problem',
+      review: 'Report review',
+      profile: 'Report profile',
+    },
+    about: {
+      critique: aboutItem,
+      lesson: aboutItem,
+      review:
+        "A person reads your report and can hide the review. Its author isn't told who sent it.",
+      profile: "A person reads your report. The provider isn't told who sent it.",
+    },
+    reason: 'What went wrong?',
+    send: 'Send report',
+    sent: 'Report sent',
+    see: 'See your report',
+    filed: 'Your report of {{date}}',
+    waiting: "You'll get a notification with our answer.",
+    status: { open: 'Open', refunded: 'Refunded', hidden: 'Review hidden', dismissed: 'Closed' },
+  },
+  block: {
+    open: 'Block {{name}}',
+    title: 'Block {{name}}?',
+    message:
+      "You won't find each other, and no new work can be booked between you. Work already booked stays. You can undo this in Settings.",
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+  },
+  blocked: {
+    title: 'Blocked people',
+    since: 'Since {{date}}',
+    unblock: 'Unblock',
+    unblockName: 'Unblock {{name}}',
+    lifted: '{{name}} is no longer blocked',
+    empty: "You haven't blocked anyone",
+    emptyHint:
+      'You can block a provider from their profile, and a rider from their critique or lesson.',
+  },
+  errors: {
+    already_reported: 'We already have your report.',
+    already_refunded: 'This has already been refunded.',
+    report_too_late: 'Problems can be reported for {{days}} days after the charge.',
+  },
+};

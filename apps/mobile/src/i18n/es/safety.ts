@@ -1,3 +1,57 @@
 import type { safety as english } from '../en/safety';
 
-export const safety: typeof english = { errors: {} };
+const aboutItem =
+  'Puedes reportar un problema durante {{days}} días tras el cobro. Una persona lo revisa y puede reembolsarte. Hasta entonces el profesional no lo cobra.';
+
+export const safety: typeof english = {
+  report: {
+    titles: {
+      critique: 'Reportar un problema',
+      lesson: 'Reportar un problema',
+      review: 'Reportar reseña',
+      profile: 'Reportar perfil',
+    },
+    about: {
+      critique: aboutItem,
+      lesson: aboutItem,
+      review:
+        'Una persona lee tu reporte y puede ocultar la reseña. Su autor no sabrá quién lo envió.',
+      profile: 'Una persona lee tu reporte. El profesional no sabrá quién lo envió.',
+    },
+    reason: '¿Qué pasó?',
+    send: 'Enviar reporte',
+    sent: 'Reporte enviado',
+    see: 'Ver tu reporte',
+    filed: 'Tu reporte del {{date}}',
+    waiting: 'Recibirás una notificación con nuestra respuesta.',
+    status: {
+      open: 'Abierto',
+      refunded: 'Reembolsado',
+      hidden: 'Reseña oculta',
+      dismissed: 'Cerrado',
+    },
+  },
+  block: {
+    open: 'Bloquear a {{name}}',
+    title: '¿Bloquear a {{name}}?',
+    message:
+      'No se encontrarán ni podrán reservar nada nuevo entre ustedes. Lo ya reservado se mantiene. Puedes deshacerlo en Ajustes.',
+    confirm: 'Bloquear',
+    done: 'Bloqueaste a {{name}}',
+  },
+  blocked: {
+    title: 'Personas bloqueadas',
+    since: 'Desde el {{date}}',
+    unblock: 'Desbloquear',
+    unblockName: 'Desbloquear a {{name}}',
+    lifted: 'Desbloqueaste a {{name}}',
+    empty: 'No has bloqueado a nadie',
+    emptyHint:
+      'Puedes bloquear a un profesional desde su perfil, y a un jinete desde su crítica o su clase.',
+  },
+  errors: {
+    already_reported: 'Ya tenemos tu reporte.',
+    already_refunded: 'Esto ya fue reembolsado.',
+    report_too_late: 'Los problemas se pueden reportar durante {{days}} días tras el cobro.',
+  },
+};

@@ -1,0 +1,37 @@
+import {
+  providersApi,
+  type ListedProvider,
+  type ProviderFilters,
+  type ProviderProfile,
+} from '@railside/domain/providers';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useAction, usePagedQuery, useRouteQuery, type Action, type PagedQuery } from './hooks';
+import { queryClient } from './queryClient';
+
+export function useProviders(query: ProviderFilters): PagedQuery<ListedProvider> {
+  return usePagedQuery('providers', providersApi.search, { query });
+}
+
+export function useProvider(id: string): UseQueryResult<ListedProvider> {
+  return useRouteQuery('providers', providersApi.get, { params: { id } });
+}
+
+export function useOwnProfile(): UseQueryResult<{ profile: ProviderProfile | null }> {
+  return useRouteQuery('providers', providersApi.mine);
+}
+
+type ProfileRoute = (typeof providersApi)['apply' | 'edit' | 'setPrices'];
+
+/** Saves a part of one's own profile. The gate moves on with the answer, without another request. */
+export function useProfileAction<R extends ProfileRoute>(
+  route: R,
+  onSaved?: () => void,
+): Action<R> {
+  return useAction(route, {
+    invalidates: ['providers'],
+    onSuccess(profile) {
+      queryClient.setQueriesData({ queryKey: ['providers', providersApi.mine.path] }, { profile });
+      onSaved?.();
+    },
+  });
+}

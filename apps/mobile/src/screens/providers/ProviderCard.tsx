@@ -1,0 +1,78 @@
+import type { ListedProvider } from '@railside/domain/providers';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Avatar, Card, Column, Icon, Row, Text } from '../../components';
+import { useTranslation } from '../../i18n';
+import { formatDayTime, joinDetails } from '../../i18n/format';
+import { useAppNavigation } from '../../navigation/routes';
+import { makeStyles, useTheme } from '../../theme';
+import { disciplineName, ratingLabels } from './labels';
+
+interface Props {
+  provider: ListedProvider;
+  nextFreeAt: string | undefined;
+}
+
+export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { size } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const { id, displayName, critiquePrice } = provider;
+  const disciplines = joinDetails(...provider.disciplines.map(disciplineName));
+  const rating = ratingLabels(provider);
+  const nextFree = nextFreeAt && formatDayTime(nextFreeAt);
+  const spoken = joinDetails(
+    displayName,
+    t(`providers.checked.${provider.kind}`),
+    disciplines,
+    rating.spoken,
+    t('providers.find.critiqueFor', { count: critiquePrice }),
+    nextFree && t('providers.find.nextFree', { when: nextFree }),
+  );
+  return (
+    <Card
+      light
+      aria-label={spoken}
+      style={styles.card}
+      onPress={() => navigation.navigate('Provider', { providerId: id })}
+    >
+      <Avatar
+        name={displayName}
+        uri={provider.photoUrl}
+        size={width / fontScale < size.narrow ? 'avatar' : 'avatarLarge'}
+      />
+      <Column grow gap="xxs">
+        <Row gap="xs">
+          <Text variant="row" color="inkOnLight" numberOfLines={2} style={styles.shrink}>
+            {displayName}
+          </Text>
+          <Icon name="shield-checkmark" color="primary" size={size.iconSmall} />
+        </Row>
+        <Text variant="detail" color="secondaryOnLight" numberOfLines={2}>
+          {disciplines}
+        </Text>
+        <Row gap="xs" align="flex-start">
+          <Icon name="star" color="starOnLight" size={size.iconSmall} />
+          <Text variant="detail" color="secondaryOnLight" style={styles.shrink}>
+            {joinDetails(rating.shown, nextFree)}
+          </Text>
+        </Row>
+      </Column>
+      <Column gap="xxs" align="flex-end">
+        <Text variant="headline" color="inkOnLight">
+          {critiquePrice}
+        </Text>
+        <Text variant="caption" color="secondaryOnLight">
+          {t('providers.creditUnit', { count: critiquePrice })}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.gap + space.xxs },
+  shrink: { flexShrink: 1 },
+}));

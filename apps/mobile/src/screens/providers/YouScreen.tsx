@@ -1,0 +1,56 @@
+import type { ProviderProfile } from '@railside/domain/providers';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { OwnProfileScreen } from './OwnProfileScreen';
+import { ProfileHero } from './ProfileHero';
+import { Standing } from './Standing';
+
+function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { critiquePrice: critique, livePricePer30: live } = profile;
+  return (
+    <>
+      <ProfileHero provider={profile} />
+      <ListRow
+        icon="pricetag-outline"
+        title={t('providers.pricing.title')}
+        subtitle={t('providers.you.prices', { critique, live })}
+        onPress={() => navigation.navigate('Pricing')}
+      />
+      <ListRow
+        icon="calendar-outline"
+        title={t('providers.you.availability')}
+        subtitle={t('providers.you.availabilityHint')}
+        onPress={() => navigation.navigate('Availability')}
+      />
+      <ListRow
+        icon="create-outline"
+        title={t('providers.edit.title')}
+        subtitle={t('providers.you.editHint')}
+        onPress={() => navigation.navigate('Application')}
+      />
+      <ListRow
+        icon="eye-outline"
+        title={t('providers.you.preview')}
+        onPress={() => navigation.navigate('Provider', { providerId: profile.id })}
+      />
+    </>
+  );
+}
+
+export function YouScreen(): ReactElement {
+  return (
+    <OwnProfileScreen>
+      {(profile) =>
+        profile.status === 'approved' ? (
+          <Overview profile={profile} />
+        ) : (
+          <Standing profile={profile} />
+        )
+      }
+    </OwnProfileScreen>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Area } from '../../navigation/routes';
+import { FindScreen } from './FindScreen';
+import { PricingScreen } from './PricingScreen';
+import { ProviderScreen } from './ProviderScreen';
+import { YouScreen } from './YouScreen';
+
+export const providersArea: Area = {
+  tabs: { Find: FindScreen, You: YouScreen },
+  screens: {
+    Provider: { component: ProviderScreen },
+    Pricing: { component: PricingScreen, only: 'provider' },
+  },
+};

@@ -1,0 +1,42 @@
+import { DAY, Refusal, SECOND, notFound } from '@railside/domain/core';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { deleteMedia, sendMedia } from '../media/index.ts';
+import { findMedia } from '../media/library.ts';
+import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
+import { findProfile } from './profiles.ts';
+import { providerProfiles } from './tables.ts';
+
+/** A new photo has a new address, so a phone may keep the one that it has. */
+const CACHE_CONTROL = `private, max-age=${(30 * DAY) / SECOND}, immutable`;
+
+/** Saves a profile whose photo may be new: the provider's own, in place of the one before. */
+export function withPortrait<T>(
+  ctx: Context,
+  userId: string,
+  photoKey: string | undefined,
+  save: (tx: Context) => Promise<T>,
+): Promise<T> {
+  if (!photoKey) return save(ctx);
+  return transact(ctx, async (tx) => {
+    const photo = await findMedia(tx, photoKey);
+    if (photo?.ownerId !== userId || photo.kind !== 'photo') {
+      throw new Refusal(422, 'photo_missing', 'photoKey: send the photo to POST /photos first.');
+    }
+    const earlier = (await findProfile(tx, userId))?.photoKey;
+    if (earlier && earlier !== photoKey) await deleteMedia(tx, userId, [earlier]);
+    return save(tx);
+  });
+}
+
+export async function sendPortrait(
+  ctx: Context,
+  { id, key }: { id: string; key: string },
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const current = and(eq(providerProfiles.userId, id), eq(providerProfiles.photoKey, key));
+  if ((await ctx.db.$count(providerProfiles, current)) === 0) throw notFound('photo');
+  return sendMedia(ctx, key, request, reply.header('cache-control', CACHE_CONTROL));
+}

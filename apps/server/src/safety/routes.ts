@@ -1,0 +1,25 @@
+import { safetyApi } from '@railside/domain/safety';
+import { eq, or } from 'drizzle-orm';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import { block, blockedBy, unblock } from './blocks.ts';
+import { fileReport, latestReport } from './reports.ts';
+import { blocks, reports } from './tables.ts';
+
+export const safety: Subject = {
+  routes: [
+    serve(safetyApi.report, (ctx, { user, body }) => fileReport(ctx, user.id, body)),
+    serve(safetyApi.myReport, async (ctx, { user, params }) => ({
+      report: await latestReport(ctx, user.id, params.id),
+    })),
+    serve(safetyApi.blocked, (ctx, { user, query }) => blockedBy(ctx, user.id, query)),
+    serve(safetyApi.block, (ctx, { user, params }) => block(ctx, user.id, params.id)),
+    serve(safetyApi.unblock, (ctx, { user, params }) => unblock(ctx, user.id, params.id)),
+  ],
+  async eraseUser({ db }, { id }) {
+    await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
+    // Their own reports go, which frees any earning that one held back.
+    await db.delete(reports).where(eq(reports.reporterId, id));
+    await db.update(reports).set({ excerpt: null }).where(eq(reports.subjectId, id));
+  },
+};
