@@ -41,7 +41,7 @@ CREATE TABLE "critique_requests" (
 	"ride_date" date NOT NULL,
 	"horse_id" uuid,
 	"horse_name" text,
-	"video_key" text NOT NULL,
+	"video_key" text,
 	"pinned_video" jsonb,
 	"questions" text NOT NULL,
 	"price_credits" integer NOT NULL,

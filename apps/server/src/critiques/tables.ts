@@ -38,7 +38,8 @@ export const critiqueRequests = pgTable(
     rideDate: date().notNull(),
     horseId: uuid(),
     horseName: text(),
-    videoKey: text().notNull(),
+    /** Null once the ride is deleted. */
+    videoKey: text(),
     /** The playback copy that the studio opened on. */
     pinnedVideo: jsonb().$type<CritiqueVideo>(),
     questions: text().notNull(),

@@ -1,5 +1,12 @@
 export { endGrants, grantMedia } from './grants.ts';
-export { deleteMedia, ownsMedia, playbackCopy, storeMedia, type PlaybackCopy } from './library.ts';
+export {
+  bestCopy,
+  deleteMedia,
+  ownsMedia,
+  playbackCopy,
+  storeMedia,
+  type PlaybackCopy,
+} from './library.ts';
 export { storePhoto } from './photos.ts';
 export { sendMedia } from './send.ts';
 export { runFfmpeg, runFfprobe, UnreadableMedia } from './video/ffmpeg.ts';

@@ -69,6 +69,10 @@ export function roundSec(sec: number): number {
   return Math.round(sec * 1000) / 1000;
 }
 
+export function totalSec(parts: readonly { durationSec: number }[]): number {
+  return roundSec(parts.reduce((sum, { durationSec }) => sum + durationSec, 0));
+}
+
 /** The last of `count` rising values that is at most `value`; the first if none is. */
 function lastIndexAtMost(count: number, valueAt: (index: number) => number, value: number): number {
   let low = 0;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema } from '../core/index.ts';
+import { horseCardSchema } from '../records/index.ts';
 import {
   MAX_NARRATION_SEC,
   MAX_VOICE_SEGMENTS,
@@ -99,6 +100,9 @@ export type Critique = z.infer<typeof critiqueSchema>;
 export const critiqueDetailSchema = critiqueSchema.extend({
   /** Null while it is being prepared, once it is deleted, and when the caller's access has ended. */
   video: critiqueVideoSchema.nullable(),
+  rideDeleted: z.boolean(),
+  /** For the provider, while their access lasts. */
+  horse: horseCardSchema.nullable(),
   summary: z.string().nullable(),
   homework: z.array(z.string()),
 });

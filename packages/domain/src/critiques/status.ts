@@ -44,6 +44,11 @@ export function critiqueStatusAfter(status: CritiqueStatus, move: CritiqueMove):
   });
 }
 
+/** Refuses early, where a move has costly work to do before it is made. */
+export function assertCanMove(status: CritiqueStatus, move: CritiqueMove): void {
+  critiqueStatusAfter(status, move);
+}
+
 export interface CritiqueDates {
   status: CritiqueStatus;
   requestedAt: Date;

@@ -5,6 +5,7 @@ import {
   rideSecAfter,
   roundSec,
   thinPoints,
+  totalSec,
   type Annotation,
   type PlaybackEvent,
   type Stroke,
@@ -30,7 +31,7 @@ export const EMPTY_TAKE: Take = { segments: [], playback: [], annotations: [], o
 
 /** Narration time at the end of the last finished segment. */
 export function recordedSec({ segments }: Pick<Take, 'segments'>): number {
-  return roundSec(segments.reduce((sum, { durationSec }) => sum + durationSec, 0));
+  return totalSec(segments);
 }
 
 export function hasRoomToDraw(take: Take): boolean {

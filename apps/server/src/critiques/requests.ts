@@ -1,0 +1,85 @@
+import { Refusal } from '@railside/domain/core';
+import { assertCanMove, type CritiqueRequest } from '@railside/domain/critiques';
+import { assertPriceUnchanged } from '@railside/domain/wallet';
+import { playbackCopy } from '../media/index.ts';
+import type { Context } from '../platform/context.ts';
+import { only, transact } from '../platform/database.ts';
+import { bookableProvider } from '../providers/index.ts';
+import { findRecord, lockRide } from '../records/index.ts';
+import { holdCredits, releaseHold } from '../wallet/ledger.ts';
+import { lockOwnWork, move, settleStatus } from './moves.ts';
+import { tellOf } from './notices.ts';
+import { critiqueRequests } from './tables.ts';
+
+/** Holds the price and puts the ride in the provider's queue. Returns the critique's id. */
+export function requestCritique(
+  ctx: Context,
+  riderId: string,
+  { providerId, rideId, questions, priceCredits: seenPrice }: CritiqueRequest,
+): Promise<string> {
+  return transact(ctx, async (tx) => {
+    const { critiquePrice: priceCredits } = await bookableProvider(tx, providerId, riderId);
+    assertPriceUnchanged(seenPrice, priceCredits);
+    const { videoKey, uploadState, rideDate, horseId } = await lockRide(tx, riderId, rideId);
+    if (!videoKey || uploadState !== 'uploaded') {
+      throw new Refusal(409, 'ride_not_uploaded', "This ride's video has not been uploaded.");
+    }
+    const horse = horseId ? await findRecord(tx, riderId, 'horse', horseId) : undefined;
+    const row = only(
+      await tx.db
+        .insert(critiqueRequests)
+        .values({
+          ...{ riderId, providerId, rideId, rideDate, videoKey, questions, priceCredits },
+          horseId: horse?.id,
+          horseName: horse?.name,
+          status: 'requested',
+          requestedAt: tx.clock.now(),
+        })
+        .returning(),
+    );
+    await holdCredits(tx, {
+      userId: riderId,
+      credits: priceCredits,
+      refKind: 'critique',
+      refId: row.id,
+    });
+    await settleStatus(tx, row);
+    await tellOf(tx, 'requested', row);
+    return row.id;
+  });
+}
+
+export function acceptCritique(ctx: Context, providerId: string, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const row = await lockOwnWork(tx, providerId, id);
+    await tellOf(tx, 'accepted', await move(tx, row, 'accept', { acceptedAt: tx.clock.now() }));
+  });
+}
+
+export function declineCritique(
+  ctx: Context,
+  providerId: string,
+  id: string,
+  declineReason: string,
+): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const row = await lockOwnWork(tx, providerId, id);
+    const declined = await move(tx, row, 'decline', { declineReason, closedAt: tx.clock.now() });
+    await releaseHold(tx, id);
+    await tellOf(tx, 'declined', declined);
+  });
+}
+
+/** The first opening fixes the copy that is drawn on, since another may number its frames apart. */
+export function openStudio(ctx: Context, providerId: string, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const row = await lockOwnWork(tx, providerId, id);
+    if (row.status === 'in_review') return;
+    assertCanMove(row.status, 'open');
+    const pinnedVideo = row.videoKey ? await playbackCopy(tx, row.videoKey) : null;
+    if (!pinnedVideo) {
+      throw new Refusal(409, 'video_not_ready', "The ride's video is still being prepared.");
+    }
+    await move(tx, row, 'open', { pinnedVideo });
+  });
+}

@@ -1,0 +1,48 @@
+import { critiquesApi as api } from '@railside/domain/critiques';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import { deliverCritique } from './delivery.ts';
+import { expiry } from './moves.ts';
+import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
+import { eraseCritiquesOf, withdrawProvider } from './removal.ts';
+import { acceptCritique, declineCritique, openStudio, requestCritique } from './requests.ts';
+import { discardVoice, heldVoice, receiveVoice } from './voice.ts';
+
+export const critiqueFlow: Subject = {
+  routes: [
+    serve(api.request, async (ctx, { user, body }) =>
+      critiqueDetail(ctx, user, await requestCritique(ctx, user.id, body)),
+    ),
+    serve(api.list, (ctx, { user, query }) => listCritiques(ctx, user, query, 'desc')),
+    serve(api.queue, (ctx, { user, query }) =>
+      listCritiques(ctx, user, { ...query, state: 'open' }, 'asc'),
+    ),
+    serve(api.get, (ctx, { user, params }) => critiqueDetail(ctx, user, params.id)),
+    serve(api.narration, (ctx, { user, params }) => deliveredNarration(ctx, user, params.id)),
+    serve(api.accept, async (ctx, { user, params: { id } }) => {
+      await acceptCritique(ctx, user.id, id);
+      return critiqueDetail(ctx, user, id);
+    }),
+    serve(api.decline, async (ctx, { user, params: { id }, body }) => {
+      await declineCritique(ctx, user.id, id, body.reason);
+      return critiqueDetail(ctx, user, id);
+    }),
+    serve(api.open, async (ctx, { user, params: { id } }) => {
+      await openStudio(ctx, user.id, id);
+      return critiqueDetail(ctx, user, id);
+    }),
+    serve(api.voice, async (ctx, { user, params }) => ({
+      items: await heldVoice(ctx, user.id, params.id),
+      nextCursor: null,
+    })),
+    serve(api.putVoice, (ctx, { user, params, file }) => receiveVoice(ctx, user.id, params, file)),
+    serve(api.deleteVoice, (ctx, { user, params }) => discardVoice(ctx, user.id, params)),
+    serve(api.deliver, async (ctx, { user, params: { id }, body }) => {
+      await deliverCritique(ctx, user.id, id, body);
+      return critiqueDetail(ctx, user, id);
+    }),
+  ],
+  jobs: [expiry],
+  eraseUser: eraseCritiquesOf,
+  suspendProvider: withdrawProvider,
+};
