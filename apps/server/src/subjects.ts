@@ -12,6 +12,7 @@ import type { Subject } from './platform/subject.ts';
 import { journal } from './records/routes.ts';
 import { providers } from './providers/routes.ts';
 import { providerReviews } from './reviews/routes.ts';
+import { rooms } from './rooms/routes.ts';
 import { wallet } from './wallet/routes.ts';
 
 /** Deleting an account visits these in order: open work, then what it rests on, then the account. */
@@ -19,6 +20,7 @@ export const SUBJECTS: readonly Subject[] = [
   status,
   providers,
   liveLessons,
+  rooms,
   providerReviews,
   critiqueFlow,
   journal,

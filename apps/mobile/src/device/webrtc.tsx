@@ -9,6 +9,9 @@ import {
 import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
+/** Both systems take the camera from an app that is locked away or out of sight. */
+export const cameraStopsOutOfSight = true;
+
 export const rtc: Rtc = {
   createPeer({ iceServers, iceTransportPolicy }) {
     // The library rewrites the server list that it is given, so it gets a copy.

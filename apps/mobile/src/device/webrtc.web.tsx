@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
+/** A browser goes on filming from a tab that is behind another. */
+export const cameraStopsOutOfSight = false;
+
 export const rtc: Rtc = {
   createPeer: (ice) => new RTCPeerConnection({ ...ice, bundlePolicy: 'max-bundle' }) as Peer,
   playVoice(stream) {

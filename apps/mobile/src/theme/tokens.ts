@@ -10,6 +10,8 @@ const colors = {
   scrim: 'rgba(1, 5, 14, 0.78)',
   /** Behind controls that float over video. */
   overlay: 'rgba(3, 10, 23, 0.82)',
+  /** Dims a live picture under large words, and leaves it visible. */
+  veil: 'rgba(3, 10, 23, 0.66)',
   video: '#000000',
   clear: 'transparent',
 

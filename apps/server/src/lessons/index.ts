@@ -1,3 +1,3 @@
 export { refundLesson } from './refunds.ts';
-export { admitToRoom, recordAttendance, roomClosesAt } from './room.ts';
+export { admitToRoom, recordAttendance, closingTime } from './room.ts';
 export { nextFreeSlots } from './slots.ts';

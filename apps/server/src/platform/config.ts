@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkIceEnvironment, iceEnvironment } from '../rooms/settings.ts';
 
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -14,13 +15,14 @@ const environmentSchema = z.object({
     .regex(/^[A-Z]{3}$/, 'Expected a code such as USD')
     .default('USD'),
   RAILSIDE_CONTACT: z.string().optional(),
+  ...iceEnvironment,
 });
 
 /** The checked environment. `demo` turns on demo data, demo routes and the billing stand-in. */
 export type Config = z.output<typeof environmentSchema> & { demo: boolean };
 
 export function readConfig(environment: NodeJS.ProcessEnv, mode: { demo: boolean }): Config {
-  const result = environmentSchema.safeParse(environment);
+  const result = environmentSchema.superRefine(checkIceEnvironment).safeParse(environment);
   if (!result.success) throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
   return { ...result.data, ...mode };
 }

@@ -99,6 +99,7 @@ export const ROOM_MESSAGES = {
   state: stateSchema,
 };
 
+export type JoinRequest = z.infer<typeof ROOM_MESSAGES.join>;
 export type Offer = z.infer<typeof offerSchema>;
 export type Answer = z.infer<typeof answerSchema>;
 export type IceSignal = z.infer<typeof iceSchema>;

@@ -1,5 +1,5 @@
 import { SECOND } from '@railside/domain/core';
-import { sideOfSeat } from '@railside/domain/lessons';
+import { REJOIN_WINDOW_MS } from '@railside/domain/lessons';
 import {
   BATTERY_LOW,
   isBatteryBelow,
@@ -12,7 +12,7 @@ import { createListeners } from '../listeners';
 import type { Link, LinkHost } from './link';
 import { Links } from './links';
 import { Membership, type MembershipOptions, type PeerEvent } from './membership';
-import { ADMIT_DROP_AFTER_MS, REJOIN_FOR_MS, TICK_MS } from './policy';
+import { ADMIT_DROP_AFTER_MS, TICK_MS } from './policy';
 import { trackOf, type Cancel, type Capture, type Rtc } from './ports';
 import { StatusSender } from './statusSender';
 import { isSameView, LOBBY_VIEW, type CallView, type Ending, type Phase } from './view';
@@ -131,7 +131,7 @@ export class Call {
     if (serverNow !== null && flowing && links.hasVoice) voiceLog.hear(serverNow);
 
     if (serverNow !== null && serverNow >= (membership.clock?.closesAt ?? 0)) this.end('over');
-    else if (links.abandonDead() || timers.now() - this.inTouchAt >= REJOIN_FOR_MS)
+    else if (links.abandonDead() || timers.now() - this.inTouchAt >= REJOIN_WINDOW_MS)
       this.end('lost');
   }
 
@@ -151,6 +151,8 @@ export class Call {
     if (!link) {
       this.onOwnOtherPhone(event);
     } else if (event.type === 'leave') {
+      // A leave that crossed between servers can arrive after the same seat's next join.
+      if (link.peerSession !== null && link.peerSession !== event.session) return;
       this.otherFinished = event.ended;
       link.forgetPeer();
     } else {
@@ -227,6 +229,7 @@ export class Call {
       (link && links.isUp(link) && link.status) || null;
     const { main } = links;
     const hidden = main.status?.picture === 'off' || main.status?.paused;
+    const camera = seat === 'coach' ? statusOf(main) : this.standStatus;
     const { clock } = membership;
     const secondsUntil = (moment = 0): number =>
       Math.ceil((moment - (membership.serverNow() ?? 0)) / SECOND);
@@ -237,12 +240,12 @@ export class Call {
       muted: own.muted,
       facing: capture.facing,
       picture: links.rung.picture,
-      signal: main.governor.signal,
+      voiceOnly: (seat === 'camera' ? links.rung : camera)?.picture === 'off',
       ear: links.ear,
       hasVoice: links.hasVoice,
       remote: hidden ? null : (main.connection?.remote ?? null),
       coach: statusOf(links.to('coach')),
-      camera: sideOfSeat(seat) === 'rider' ? this.standStatus : statusOf(main),
+      camera,
       pocket: statusOf(links.to('pocket')),
       otherFinished: this.otherFinished,
       batteryLow: isBatteryBelow(own, BATTERY_LOW),

@@ -70,9 +70,8 @@ export class Announcer {
   private lessonCues(view: CallView): Cue[] {
     const { before, seat } = this;
     const cues: Cue[] = [];
-    const picture = seat === 'camera' ? view.picture : view.camera?.picture;
-    if (view.phase === 'live' && picture && (picture === 'off') !== this.voiceOnly) {
-      this.voiceOnly = picture === 'off';
+    if (view.phase === 'live' && view.voiceOnly !== this.voiceOnly) {
+      this.voiceOnly = view.voiceOnly;
       cues.push(this.voiceOnly ? 'voiceOnly' : 'pictureBack');
     }
     if (view.phase === 'live' && view.ear !== before.ear && view.ear === seat) {

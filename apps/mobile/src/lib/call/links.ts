@@ -1,10 +1,10 @@
 import { SECOND } from '@railside/domain/core';
-import type { Seat } from '@railside/domain/lessons';
+import { REJOIN_WINDOW_MS, type Seat } from '@railside/domain/lessons';
 import type { SeatStatus } from '@railside/domain/rooms';
 import { CoachLink } from './coachLink';
 import { COACH_LADDER, Governor, NO_PICTURE, RIDER_LADDER, type Rung } from './ladder';
 import type { Link, LinkHost } from './link';
-import { ADMIT_DROP_AFTER_MS, REJOIN_FOR_MS } from './policy';
+import { ADMIT_DROP_AFTER_MS } from './policy';
 import { RiderLink } from './riderLink';
 
 /** The pocket phone must hold its link this long to take the voice, and lose it this long to yield. */
@@ -76,7 +76,7 @@ export class Links {
    * that their return needs nothing of us.
    */
   abandonDead(): boolean {
-    const dead = this.broken.filter((link) => this.age(link) >= REJOIN_FOR_MS);
+    const dead = this.broken.filter((link) => this.age(link) >= REJOIN_WINDOW_MS);
     const now = this.host.timers.now();
     const blocked = dead.some((link) => now - link.signalledAt < STILL_THERE_MS);
     const anotherWorks = this.all.some((link) => link.flowing);

@@ -1,10 +1,7 @@
-import { MINUTE, SECOND } from '@railside/domain/core';
+import { SECOND } from '@railside/domain/core';
 
 /** How often a call looks at its connections. */
 export const TICK_MS = 200;
-
-/** How long a dropped call keeps rejoining by itself. */
-export const REJOIN_FOR_MS = 2 * MINUTE;
 
 /** A drop is shown and spoken only after this long: most are mended sooner, unnoticed. */
 export const ADMIT_DROP_AFTER_MS = 2 * SECOND;

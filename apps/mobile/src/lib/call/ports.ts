@@ -108,3 +108,11 @@ export function pause(timers: Timers, milliseconds: number): Promise<void> {
 export function trackOf(stream: Stream | null, kind: 'audio' | 'video'): Track | undefined {
   return stream?.getTracks().find((track) => track.kind === kind);
 }
+
+export const systemTimers: Timers = {
+  now: () => performance.now(),
+  after(milliseconds, work) {
+    const timer = setTimeout(work, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};

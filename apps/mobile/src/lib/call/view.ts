@@ -31,7 +31,8 @@ export interface CallView {
   facing: Facing;
   /** What this device is sending. */
   picture: Picture;
-  signal: SeatStatus['signal'];
+  /** The link is too thin for the rider's picture. */
+  voiceOnly: boolean;
   /** Which of the rider's phones carries the voice. */
   ear: SeatStatus['ear'];
   /** This device plays the other side's voice. The stand phone doesn't while a pocket phone does. */
@@ -61,7 +62,7 @@ export const LOBBY_VIEW: CallView = {
   muted: false,
   facing: 'user',
   picture: 'full',
-  signal: 'good',
+  voiceOnly: false,
   ear: 'camera',
   hasVoice: true,
   remote: null,

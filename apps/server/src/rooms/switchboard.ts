@@ -1,0 +1,88 @@
+import { SEATS, type LessonTimes, type Seat, type Span } from '@railside/domain/lessons';
+import type { RoomEvent } from '@railside/domain/rooms';
+import { publish, type Bus } from '../platform/bus.ts';
+import type { Context } from '../platform/context.ts';
+import type { Connection } from '../platform/sockets.ts';
+import type { Claim } from './claims.ts';
+
+/** A socket of this process that holds a seat. It is lost with the process, and the phone rejoins. */
+export interface Member extends Claim {
+  connection: Connection;
+  times: LessonTimes;
+  closesAt: number;
+  /** When the attendance log was last written, and the voice reported since. */
+  loggedAt: number;
+  unlogged: Span[];
+  /** How many messages it has sent since `since`. */
+  traffic: { since: number; count: number };
+}
+
+interface Line {
+  member: Member;
+  unsubscribe: (() => void)[];
+}
+
+const seatTopic = (lessonId: string, seat: Seat): string => `seat:${lessonId}:${seat}`;
+const claimsTopic = (userId: string): string => `claims:${userId}`;
+
+/** Carries events to seats: straight to a socket of this process, and over the bus to any other. */
+class Switchboard {
+  private readonly byConnection = new WeakMap<Connection, Line>();
+  private readonly bySeat = new Map<string, Member>();
+  private readonly watched = new WeakSet<Connection>();
+
+  memberOn(connection: Connection): Member | undefined {
+    return this.byConnection.get(connection)?.member;
+  }
+
+  /** `onClaim` hears of each of this person's joins, on any process. */
+  connect(ctx: Context, member: Member, onClaim: (claim: Claim) => void): void {
+    const { connection, lessonId, seat, userId } = member;
+    const topic = seatTopic(lessonId, seat);
+    this.disconnect(connection);
+    if ((this.bySeat.get(topic)?.claim ?? 0) < member.claim) this.bySeat.set(topic, member);
+    this.byConnection.set(connection, {
+      member,
+      unsubscribe: [
+        ctx.bus.subscribe<RoomEvent>(topic, (event) => connection.send(event)),
+        ctx.bus.subscribe(claimsTopic(userId), onClaim),
+      ],
+    });
+    if (!this.watched.has(connection)) connection.onClose(() => this.disconnect(connection));
+    this.watched.add(connection);
+  }
+
+  disconnect(connection: Connection): void {
+    const line = this.byConnection.get(connection);
+    if (!line) return;
+    this.byConnection.delete(connection);
+    for (const unsubscribe of line.unsubscribe) unsubscribe();
+    const topic = seatTopic(line.member.lessonId, line.member.seat);
+    if (this.bySeat.get(topic) === line.member) this.bySeat.delete(topic);
+  }
+
+  /** An event for an empty seat is dropped: whoever joins it is sent everything afresh. */
+  async send(ctx: Context, lessonId: string, to: Seat, event: RoomEvent): Promise<void> {
+    const topic = seatTopic(lessonId, to);
+    const here = this.bySeat.get(topic);
+    if (here) here.connection.send(event);
+    else await publish(ctx, topic, event);
+  }
+
+  async tellOthers(ctx: Context, from: Member, event: RoomEvent): Promise<void> {
+    const others = SEATS.filter((seat) => seat !== from.seat);
+    await Promise.all(others.map((seat) => this.send(ctx, from.lessonId, seat, event)));
+  }
+
+  announceClaim(ctx: Context, claim: Claim): Promise<void> {
+    return publish(ctx, claimsTopic(claim.userId), claim);
+  }
+}
+
+const byProcess = new WeakMap<Bus, Switchboard>();
+
+export function switchboardOf({ bus }: Context): Switchboard {
+  const switchboard = byProcess.get(bus) ?? new Switchboard();
+  byProcess.set(bus, switchboard);
+  return switchboard;
+}
