@@ -15,6 +15,7 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual<object>('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
