@@ -1,0 +1,66 @@
+import { DAY } from '@railside/domain/core';
+import type { DateOrder } from '@railside/domain/imports';
+import { journalDateSchema } from '@railside/domain/records';
+import { fold } from './words.ts';
+
+/** What a cell means if days come first, and if months do. A clear date has the same for both. */
+export type DateReadings = Partial<Record<DateOrder, string>>;
+
+const LOCALES = ['en', 'en-GB', 'es'];
+/** Day 0 of a spreadsheet's date serials. */
+export const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+/** 69 to 99 are last century's, as spreadsheets and POSIX have it. */
+const CENTURY_PIVOT = 69;
+
+function namesOf(part: 'month' | 'weekday', dates: Date[]): [string, number][] {
+  return LOCALES.flatMap((locale) =>
+    (['long', 'short'] as const).flatMap((length) =>
+      dates.map((date, n): [string, number] => [fold(date.toLocaleString(locale, { [part]: length, timeZone: 'UTC' })), n + 1]),
+    ),
+  );
+}
+
+const MONTHS = new Map(namesOf('month', Array.from({ length: 12 }, (_, n) => new Date(Date.UTC(2001, n)))));
+const FILLERS = new Set([
+  ...namesOf('weekday', Array.from({ length: 7 }, (_, n) => new Date(n * DAY))).map(([name]) => name),
+  ...['tues', 'weds', 'thur', 'thurs', 'st', 'nd', 'rd', 'th', 'of', 'the', 'at', 'de', 'del'],
+]);
+
+/** A time of day and all that follows it. The date counts as written, whatever the zone. */
+const TIME_OF_DAY = /[T\s]\s*\d{1,2}(:\d\d|\s*[ap]\.?m\b).*$/i;
+
+function dateOf(year: string, month: string | number, day: string): string | undefined {
+  const fullYear = year.length === 2 ? `${Number(year) < CENTURY_PIVOT ? 20 : 19}${year}` : year;
+  const date = `${fullYear}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return journalDateSchema.safeParse(date).data;
+}
+
+const clear = (date: string | undefined): DateReadings => ({ dmy: date, mdy: date });
+
+export function readDate(cell: string): DateReadings | 'no_year' {
+  if (/^[2-7]\d{4}([.,]\d+)?$/.test(cell)) {
+    return clear(new Date(SERIAL_EPOCH + parseInt(cell, 10) * DAY).toISOString().slice(0, 10));
+  }
+  const written = fold(cell.slice(0, 100).replace(TIME_OF_DAY, '')).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
+  const numbers = written.match(/\d+/g) ?? [];
+  const words = written.match(/\p{L}+/gu) ?? [];
+  if (!words.every((word) => MONTHS.has(word) || FILLERS.has(word))) return {};
+  // The last, since "mar" before a month's name is martes.
+  const month = numbers.length < 3 ? MONTHS.get(words.findLast((word) => MONTHS.has(word)) ?? '') : undefined;
+  const [a = '', b = '', c = ''] = numbers;
+
+  if (numbers.length === (month ? 1 : 2) && numbers.every((number) => number.length <= 2)) return 'no_year';
+  if (numbers.length !== (month ? 2 : 3)) return {};
+  if (month) return clear(a.length === 4 ? dateOf(a, month, b) : dateOf(b, month, a));
+  if (a.length === 4) return clear(dateOf(a, b, c));
+  return { dmy: dateOf(c, b, a), mdy: dateOf(c, a, b) };
+}
+
+/** The order that a file's dates prove, if some can only be read that way and none the other. */
+export function provenOrder(dates: Iterable<DateReadings | 'no_year'>): DateOrder | undefined {
+  const proven = new Set<DateOrder>();
+  for (const date of dates) {
+    if (date !== 'no_year' && !date.dmy !== !date.mdy) proven.add(date.dmy ? 'dmy' : 'mdy');
+  }
+  return proven.size === 1 ? [...proven][0] : undefined;
+}
