@@ -15,10 +15,16 @@ const readers = new Piscina<Task, Outcome>({
 });
 
 export async function readOffThread(task: Task): Promise<RideLog> {
-  const outcome = await readers.run(task, { signal: AbortSignal.timeout(TIME_LIMIT) }).catch((error: NodeJS.ErrnoException) => {
-    if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw new Refusal(413, 'import_too_heavy', 'That file takes too long to read. Save just the ride log as CSV.');
-  });
+  const outcome = await readers
+    .run(task, { signal: AbortSignal.timeout(TIME_LIMIT) })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+      throw new Refusal(
+        413,
+        'import_too_heavy',
+        'That file takes too long to read. Save just the ride log as CSV.',
+      );
+    });
   if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
   return outcome.log;
 }

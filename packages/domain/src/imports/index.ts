@@ -12,18 +12,41 @@ const place = { sheet: z.string().optional(), row: z.int() };
 
 export const loggedRideSchema = z.object({
   ...place,
-  ...rideFieldsSchema.pick({ rideDate: true, type: true, title: true, minutes: true, feel: true, note: true, exercises: true, result: true }).shape,
+  ...rideFieldsSchema.pick({
+    rideDate: true,
+    type: true,
+    title: true,
+    minutes: true,
+    feel: true,
+    note: true,
+    exercises: true,
+    result: true,
+  }).shape,
   horseName: z.string().nullable(),
 });
 export type LoggedRide = z.infer<typeof loggedRideSchema>;
 
 export const PROBLEM_CODES = [
-  'no_date', 'bad_date', 'no_year', 'ambiguous_date', 'bad_duration', 'no_unit', 'long_horse_name', 'long_note', 'extra_cells', 'open_quote',
+  'no_date',
+  'bad_date',
+  'no_year',
+  'ambiguous_date',
+  'bad_duration',
+  'no_unit',
+  'long_horse_name',
+  'long_note',
+  'extra_cells',
+  'open_quote',
 ] as const;
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
 
 /** A row that was left out, and the cell that caused it. */
-export const problemSchema = z.object({ ...place, code: z.enum(PROBLEM_CODES), value: z.string(), message: z.string() });
+export const problemSchema = z.object({
+  ...place,
+  code: z.enum(PROBLEM_CODES),
+  value: z.string(),
+  message: z.string(),
+});
 export type Problem = z.infer<typeof problemSchema>;
 
 /** The first date that reads two ways, in a file where no other date settles the order. */
@@ -58,5 +81,10 @@ export const importsApi = {
     fileBytes: MAX_IMPORT_BYTES,
     response: importReportSchema,
   }),
-  exportRides: route({ method: 'GET', path: '/records/export', summary: 'All your rides as CSV', access: 'rider' }),
+  exportRides: route({
+    method: 'GET',
+    path: '/records/export',
+    summary: 'All your rides as CSV',
+    access: 'rider',
+  }),
 };

@@ -6,9 +6,11 @@ const columnNamed = vocabulary({
   horse: 'horse name,horses name,name of horse,pony,mount,caballo',
   type: 'ride type,type of ride,activity,activity type,session,session type,kind,tipo,actividad',
   title: 'name,ride,ride name,titulo',
-  minutes: 'min,mins,minutes ridden,duration min,duration mins,duration minutes,duration in minutes,minutos',
+  minutes:
+    'min,mins,minutes ridden,duration min,duration mins,duration minutes,duration in minutes,minutos',
   hours: 'hrs,hours ridden,duration h,duration hrs,duration hours,horas',
   duration: 'length,ride time,time ridden,riding time,elapsed time,duracion,tiempo',
+  time: '',
   feel: 'felt,feeling,how it felt,rating,sensacion',
   exercises: 'exercise,ejercicios',
   discipline: 'disciplina',
@@ -35,7 +37,8 @@ export const HEADER_SEARCH_ROWS = 100;
 
 function columnOf(label: string): Column | undefined {
   const unitless = label.replace(/[([].*/s, '');
-  if (fold(unitless) === 'time' && unitless !== label) return columnOf(label.replace(/time/i, 'duration'));
+  if (fold(unitless) === 'time' && unitless !== label)
+    return columnOf(label.replace(/time/i, 'duration'));
   return columnNamed(label) ?? columnNamed(unitless);
 }
 
@@ -48,7 +51,9 @@ function readHeader(labels: string[], index: number): Header {
   const header: Header = { index, labels, places: {}, ignored: [], dateOrder: undefined };
   // "Date" comes before "Day", which beside it is the weekday.
   const weekday = (label: string): boolean => /^(day|dia)$/.test(fold(label));
-  const inTurn = [...labels.entries()].sort(([, a], [, b]) => Number(weekday(a)) - Number(weekday(b)));
+  const inTurn = [...labels.entries()].sort(
+    ([, a], [, b]) => Number(weekday(a)) - Number(weekday(b)),
+  );
   for (const [place, label] of inTurn) {
     const column = columnOf(label);
     if (column && (column === 'note' || !header.places[column])) {

@@ -15,14 +15,25 @@ const CENTURY_PIVOT = 69;
 function namesOf(part: 'month' | 'weekday', dates: Date[]): [string, number][] {
   return LOCALES.flatMap((locale) =>
     (['long', 'short'] as const).flatMap((length) =>
-      dates.map((date, n): [string, number] => [fold(date.toLocaleString(locale, { [part]: length, timeZone: 'UTC' })), n + 1]),
+      dates.map((date, n): [string, number] => [
+        fold(date.toLocaleString(locale, { [part]: length, timeZone: 'UTC' })),
+        n + 1,
+      ]),
     ),
   );
 }
 
-const MONTHS = new Map(namesOf('month', Array.from({ length: 12 }, (_, n) => new Date(Date.UTC(2001, n)))));
+const MONTHS = new Map(
+  namesOf(
+    'month',
+    Array.from({ length: 12 }, (_, n) => new Date(Date.UTC(2001, n))),
+  ),
+);
 const FILLERS = new Set([
-  ...namesOf('weekday', Array.from({ length: 7 }, (_, n) => new Date(n * DAY))).map(([name]) => name),
+  ...namesOf(
+    'weekday',
+    Array.from({ length: 7 }, (_, n) => new Date(n * DAY)),
+  ).map(([name]) => name),
   ...['tues', 'weds', 'thur', 'thurs', 'st', 'nd', 'rd', 'th', 'of', 'the', 'at', 'de', 'del'],
 ]);
 
@@ -41,15 +52,20 @@ export function readDate(cell: string): DateReadings | 'no_year' {
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(cell)) {
     return clear(new Date(SERIAL_EPOCH + parseInt(cell, 10) * DAY).toISOString().slice(0, 10));
   }
-  const written = fold(cell.slice(0, 100).replace(TIME_OF_DAY, '')).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
+  const written = fold(cell.slice(0, 100).replace(TIME_OF_DAY, '')).replace(
+    /^(\d{4})(\d\d)(\d\d)$/,
+    '$1 $2 $3',
+  );
   const numbers = written.match(/\d+/g) ?? [];
   const words = written.match(/\p{L}+/gu) ?? [];
   if (!words.every((word) => MONTHS.has(word) || FILLERS.has(word))) return {};
   // The last, since "mar" before a month's name is martes.
-  const month = numbers.length < 3 ? MONTHS.get(words.findLast((word) => MONTHS.has(word)) ?? '') : undefined;
+  const month =
+    numbers.length < 3 ? MONTHS.get(words.findLast((word) => MONTHS.has(word)) ?? '') : undefined;
   const [a = '', b = '', c = ''] = numbers;
 
-  if (numbers.length === (month ? 1 : 2) && numbers.every((number) => number.length <= 2)) return 'no_year';
+  if (numbers.length === (month ? 1 : 2) && numbers.every((number) => number.length <= 2))
+    return 'no_year';
   if (numbers.length !== (month ? 2 : 3)) return {};
   if (month) return clear(a.length === 4 ? dateOf(a, month, b) : dateOf(b, month, a));
   if (a.length === 4) return clear(dateOf(a, b, c));

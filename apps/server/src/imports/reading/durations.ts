@@ -4,7 +4,11 @@ import { vocabulary } from './words.ts';
 export type DurationColumn = 'minutes' | 'hours' | 'duration';
 
 const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60 };
-const unitNamed = vocabulary({ hours: 'h,hr,hrs,hour,hora,horas', minutes: 'm,mn,min,mins,minute,minuto,minutos', seconds: 's,sec,secs,second,seg,segundos' });
+const unitNamed = vocabulary({
+  hours: 'h,hr,hrs,hour,hora,horas',
+  minutes: 'm,mn,min,mins,minute,minuto,minutos',
+  seconds: 's,sec,secs,second,seg,segundos',
+});
 
 /** Under a header with no unit, a bare number below this may as well be hours as minutes. */
 const SURELY_MINUTES = 5;
@@ -17,10 +21,13 @@ export function readNumber(cell: string): number | undefined {
 }
 
 function readClock(cell: string, column: DurationColumn): number | undefined {
-  const [, first, second, third] = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:\s*(?:h|hrs?|mins?))?$/i.exec(cell) ?? [];
+  const [, first, second, third] =
+    /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:\s*(?:h|hrs?|mins?))?$/i.exec(cell) ?? [];
   if (!first) return undefined;
   const stopwatch = column !== 'hours' && Number(first) >= STOPWATCH_MINUTES && !Number(third ?? 0);
-  return stopwatch ? Number(first) + Number(second) / 60 : Number(first) * 60 + Number(second) + Number(third ?? 0) / 60;
+  return stopwatch
+    ? Number(first) + Number(second) / 60
+    : Number(first) * 60 + Number(second) + Number(third ?? 0) / 60;
 }
 
 /** "45 min", "1.5 hours", "1h 30m", "1h30". */
@@ -40,11 +47,20 @@ function readAmounts(cell: string): number | undefined {
 }
 
 /** Whole minutes. Null for a cell that says there were none. */
-export function readDuration(cell: string, column: DurationColumn): number | null | 'bad_duration' | 'no_unit' {
+export function readDuration(
+  cell: string,
+  column: DurationColumn,
+): number | null | 'bad_duration' | 'no_unit' {
   if (/^([-–—?]|n\/?a|none|null|)$/i.test(cell)) return null;
+  // 1,200 and 1.200 are a thousand apart, depending on who wrote them.
+  if (column !== 'hours' && /^1[.,]\d{3}$/.test(cell) && !cell.endsWith('.000'))
+    return 'bad_duration';
   const bare = readNumber(cell);
   if (bare && bare < SURELY_MINUTES && column === 'duration') return 'no_unit';
-  const minutes = bare === undefined ? (readClock(cell, column) ?? readAmounts(cell)) : bare * (column === 'hours' ? 60 : 1);
+  const minutes =
+    bare === undefined
+      ? (readClock(cell, column) ?? readAmounts(cell))
+      : bare * (column === 'hours' ? 60 : 1);
   if (minutes === undefined || minutes > RECORD_LIMITS.minutes) return 'bad_duration';
   return minutes === 0 ? null : Math.max(1, Math.round(minutes));
 }

@@ -1,6 +1,13 @@
 import type { Discipline } from '@railside/domain/core';
 import type { LoggedRide, Problem } from '@railside/domain/imports';
-import { EXERCISES, RECORD_LIMITS, resultSchema, rideFieldsSchema, type Exercise, type RideType } from '@railside/domain/records';
+import {
+  EXERCISES,
+  RECORD_LIMITS,
+  resultSchema,
+  rideFieldsSchema,
+  type Exercise,
+  type RideType,
+} from '@railside/domain/records';
 import type { Column, Header } from './columns.ts';
 import { readDuration, readNumber } from './durations.ts';
 import { problemAt, type Place } from './problems.ts';
@@ -21,7 +28,9 @@ const disciplineNamed = vocabulary<Discipline>({
   barrel_racing: 'barrels,barriles',
   ranch: 'ranch work,ranch riding',
 });
-const exerciseNamed = vocabulary(Object.fromEntries(EXERCISES.map((name) => [name, ''])) as Record<Exercise, string>);
+const exerciseNamed = vocabulary(
+  Object.fromEntries(EXERCISES.map((name) => [name, ''])) as Record<Exercise, string>,
+);
 
 export interface LogRow extends Place {
   header: Header;
@@ -31,7 +40,10 @@ export interface LogRow extends Place {
 }
 
 export function cellOf({ header, cells }: LogRow, column: Column): string {
-  return (header.places[column] ?? []).map((place) => cells[place]).filter(Boolean).join('\n');
+  return (header.places[column] ?? [])
+    .map((place) => cells[place])
+    .filter(Boolean)
+    .join('\n');
 }
 
 function readExercises(cell: string): Exercise[] | undefined {
@@ -41,7 +53,8 @@ function readExercises(cell: string): Exercise[] | undefined {
 
 function readResult(row: LogRow): LoggedRide['result'] {
   if (!cellOf(row, 'result')) return undefined;
-  const figure = (column: Column): number => readNumber(cellOf(row, column).replace(/\s*(%|s|sec)$/, '')) ?? NaN;
+  const figure = (column: Column): number =>
+    readNumber(cellOf(row, column).replace(/\s*(%|s|sec)$/, '')) ?? NaN;
   return resultSchema.safeParse({
     discipline: disciplineNamed(cellOf(row, 'discipline')),
     value: figure('result'),
@@ -58,26 +71,60 @@ export function readRide(row: LogRow, rideDate: string): LoggedRide | Problem {
     const read = readDuration(cell(column), column);
     if (typeof read === 'string') return problemAt(row, read, cell(column));
     // "1" and "30" under Hours and Minutes add up; "1.5" and "90" say the same thing twice.
-    if (read) minutes = column === 'minutes' && read < 60 && minutes && minutes % 60 === 0 ? minutes + read : read;
+    if (read)
+      minutes =
+        column === 'minutes' && read < 60 && minutes && minutes % 60 === 0 ? minutes + read : read;
   }
-  if (minutes && minutes > RECORD_LIMITS.minutes) return problemAt(row, 'bad_duration', cell('hours'));
+  // Under "Time", 16:30 is when the ride began and 45 is how long it took.
+  const time =
+    minutes || /^[1-9]\d?[:.]\d\d|^0[4-9]:/.test(cell('time'))
+      ? null
+      : readDuration(cell('time'), 'duration');
+  if (typeof time === 'number') minutes = time;
+  if (minutes && minutes > RECORD_LIMITS.minutes)
+    return problemAt(row, 'bad_duration', cell('hours'));
 
   const horseName = (cell('horse') || row.sheetHorse)?.normalize().replace(/\s+/g, ' ') ?? null;
-  if (horseName && horseName.length > RECORD_LIMITS.horseName) return problemAt(row, 'long_horse_name', horseName);
+  if (horseName && horseName.length > RECORD_LIMITS.horseName)
+    return problemAt(row, 'long_horse_name', horseName);
 
   const type = typeNamed(cell('type'));
   const titleColumn = cell('title') || type ? 'title' : 'type';
   const title = cell(titleColumn).length <= RECORD_LIMITS.label ? cell(titleColumn) : '';
-  const feel = cell('feel') ? rideFieldsSchema.shape.feel.safeParse(readNumber(cell('feel').replace(/\s*(\/|of)\s*5$/, ''))).data : undefined;
+  const feel = cell('feel')
+    ? rideFieldsSchema.shape.feel.safeParse(readNumber(cell('feel').replace(/\s*(\/|of)\s*5$/, '')))
+        .data
+    : undefined;
   const exercises = readExercises(cell('exercises'));
   const result = readResult(row);
 
-  const understood = { type: type ?? (titleColumn === 'type' && title), title, feel, exercises, discipline: result, result, penalty: result };
+  const understood = {
+    type: type ?? (titleColumn === 'type' && title),
+    title,
+    time: typeof time === 'number',
+    feel,
+    exercises,
+    discipline: result,
+    result,
+    penalty: result,
+  };
   const kept = (Object.keys(understood) as (keyof typeof understood)[])
     .filter((column) => !understood[column] && cell(column))
     .map((column) => `${row.header.labels[row.header.places[column]?.[0] ?? 0]}: ${cell(column)}`);
   const note = [cell('note'), ...kept].filter(Boolean).join('\n');
   if (note.length > RECORD_LIMITS.note) return problemAt(row, 'long_note', note);
 
-  return { sheet: row.sheet, row: row.row, rideDate, horseName, type: type ?? null, title: title || null, minutes, feel: feel ?? null, note, exercises: exercises ?? null, result: result ?? null };
+  return {
+    sheet: row.sheet,
+    row: row.row,
+    rideDate,
+    horseName,
+    type: type ?? null,
+    title: title || null,
+    minutes,
+    feel: feel ?? null,
+    note,
+    exercises: exercises ?? null,
+    result: result ?? null,
+  };
 }

@@ -29,10 +29,15 @@ export function tooManyRows(): Refusal {
 }
 
 function unreadable(): Refusal {
-  return new Refusal(415, 'import_unreadable', 'That file is damaged, locked or of another kind. Save it as CSV or .xlsx.');
+  return new Refusal(
+    415,
+    'import_unreadable',
+    'That file is damaged, locked or of another kind. Save it as CSV or .xlsx.',
+  );
 }
 
-const tidy = (cell: string): string => cell.toWellFormed().replace(/\r\n?/g, '\n').replaceAll('\0', '').trim();
+const tidy = (cell: string): string =>
+  cell.toWellFormed().replace(/\r\n?/g, '\n').replaceAll('\0', '').trim();
 
 function cellText(cell: unknown): string {
   if (!(cell instanceof Date)) return tidy(`${(cell ?? '') as string}`);
@@ -59,28 +64,48 @@ function boundedWorkbook(bytes: Buffer): Buffer {
 async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   try {
     const sheets = await readWorkbook(boundedWorkbook(bytes));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(cellText)),
+    }));
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();
   }
 }
 
 function splitRows(content: string, delimiter: string, options: Options): string[][] {
-  return parse(content, { delimiter, record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, ltrim: true, ...options });
+  return parse(content, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    ...options,
+  });
 }
 
 /** The separator under which the header names the most columns. Title rows say nothing of it. */
 function separatorOf(content: string): string {
   const opening = content.slice(0, 100_000);
   const scores = SEPARATORS.map((separator) => {
-    const header = findHeader(splitRows(opening, separator, { to: HEADER_SEARCH_ROWS, quote: false }));
+    const header = findHeader(
+      splitRows(opening, separator, { to: HEADER_SEARCH_ROWS, quote: false }),
+    );
     return header ? knownColumns(header) : 0;
   });
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
 async function readCsv(bytes: Buffer): Promise<Sheet> {
-  const content = await text(Readable.from([bytes]).pipe(new Decoder({ defaultEncoding: 'windows-1252', minConfidence: 0.98, consumeSize: bytes.length })));
+  const content = await text(
+    Readable.from([bytes]).pipe(
+      new Decoder({
+        defaultEncoding: 'windows-1252',
+        minConfidence: 0.98,
+        consumeSize: bytes.length,
+      }),
+    ),
+  );
   if (content.slice(0, 1000).includes('\0')) throw unreadable();
   const separator = separatorOf(content);
   const rows: string[][] = [];
@@ -90,19 +115,27 @@ async function readCsv(bytes: Buffer): Promise<Sheet> {
       on_record(cells) {
         const row = cells.map((cell) => unguardFormula(tidy(cell)));
         if (row.some(Boolean)) filled++;
-        if (rows.push(row) > MAX_LINES || filled > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
+        if (rows.push(row) > MAX_LINES || filled > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS)
+          throw tooManyRows();
         return null;
       },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = rows.length + 1;
-    throw new Refusal(422, 'import_open_quote', `Row ${row} opens a quotation mark (") that never closes.`, { row });
+    throw new Refusal(
+      422,
+      'import_open_quote',
+      `Row ${row} opens a quotation mark (") that never closes.`,
+      { row },
+    );
   }
   return { separator, rows };
 }
 
 /** A file's cells as text, whichever kind of file it is. */
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  return bytes.subarray(0, 4).toString('latin1') === 'PK\x03\x04' ? readXlsx(bytes) : [await readCsv(bytes)];
+  return bytes.subarray(0, 4).toString('latin1') === 'PK\x03\x04'
+    ? readXlsx(bytes)
+    : [await readCsv(bytes)];
 }

@@ -9,7 +9,9 @@ export function fold(text: string): string {
 }
 
 /** Finds which key a word is a name of. Each key's other names are separated by commas. */
-export function vocabulary<Key extends string>(names: Record<Key, string>): (word: string) => Key | undefined {
+export function vocabulary<Key extends string>(
+  names: Record<Key, string>,
+): (word: string) => Key | undefined {
   const squeeze = (word: string): string => fold(word).replaceAll(' ', '');
   const keys = new Map(
     (Object.entries(names) as [Key, string][]).flatMap(([key, others]) =>

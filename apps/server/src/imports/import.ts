@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as breathe } from 'node:timers/promises';
+import { Refusal } from '@railside/domain/core';
+import type { ImportReport, LoggedRide } from '@railside/domain/imports';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
+import { recordsOf, writeRecords, type RecordWrite } from '../records/index.ts';
+import { lockJournal } from '../records/store.ts';
+import { records } from '../records/tables.ts';
+import { fingerprint, horseKey, importedRideId } from './identity.ts';
+import type { RideLog } from './reading/log.ts';
+
+/** How many rides are hashed before other requests get a turn. */
+const RIDES_AT_ONCE = 2000;
+
+interface Planned {
+  ride: LoggedRide;
+  print: string;
+  id: string;
+  duplicate: boolean;
+}
+
+async function deletedIds(ctx: Context, ownerId: string): Promise<Set<string>> {
+  const rows = await ctx.db
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.ownerId, ownerId), eq(records.deleted, true)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/**
+ * Finds which of a file's rides the journal has: first those imported before, then those that match
+ * a ride logged some other way. Each journal ride answers for one row, so true repeats all count.
+ */
+async function planRides(
+  ctx: Context,
+  ownerId: string,
+  rides: LoggedRide[],
+  horseNames: Map<string, string>,
+): Promise<Planned[]> {
+  const unmatched = new Map((await recordsOf(ctx, ownerId, 'ride')).map((ride) => [ride.id, ride]));
+  const deleted = await deletedIds(ctx, ownerId);
+  const idsUsed = new Map<string, number>();
+  const plan: Planned[] = [];
+  for (const ride of rides) {
+    const print = fingerprint(ride, ride.horseName);
+    let nth = idsUsed.get(print) ?? 0;
+    let id: string;
+    do id = importedRideId(ownerId, print, nth++);
+    while (deleted.has(id));
+    idsUsed.set(print, nth);
+    if (plan.push({ ride, print, id, duplicate: unmatched.delete(id) }) % RIDES_AT_ONCE === 0)
+      await breathe();
+  }
+
+  const lookalikes = Map.groupBy(unmatched.values(), (ride) =>
+    fingerprint(ride, horseNames.get(ride.horseId ?? '')),
+  );
+  for (const planned of plan)
+    planned.duplicate ||= lookalikes.get(planned.print)?.pop() !== undefined;
+  return plan;
+}
+
+async function planImport(
+  ctx: Context,
+  ownerId: string,
+  log: RideLog,
+): Promise<{ report: ImportReport; writes: RecordWrite[] }> {
+  // A retired namesake comes first, so that the horse in work takes the name.
+  const horses = (await recordsOf(ctx, ownerId, 'horse')).sort(
+    (a, b) => Number(b.retired ?? 0) - Number(a.retired ?? 0),
+  );
+  const plan = await planRides(
+    ctx,
+    ownerId,
+    log.rides,
+    new Map(horses.map(({ id, name }) => [id, name])),
+  );
+  const horseIds = new Map(horses.map(({ id, name }) => [horseKey(name), id]));
+  const newHorses: string[] = [];
+  const writes: RecordWrite[] = [];
+
+  function horseIdOf(name: string): string {
+    const known = horseIds.get(horseKey(name));
+    if (known) return known;
+    const recordId = randomUUID();
+    horseIds.set(horseKey(name), recordId);
+    newHorses.push(name);
+    writes.push({ kind: 'horse', recordId, fields: { name } });
+    return recordId;
+  }
+
+  const fresh = plan.filter(({ duplicate }) => !duplicate);
+  for (const { id, ride } of fresh) {
+    const { rideDate, horseName, type, title, minutes, feel, note, exercises, result } = ride;
+    const horseId = horseName ? horseIdOf(horseName) : null;
+    writes.push({
+      kind: 'ride',
+      recordId: id,
+      fields: { rideDate, horseId, type, title, minutes, feel, note, exercises, result },
+    });
+  }
+  const report = {
+    ...log,
+    rides: plan.map(({ ride, duplicate }) => ({ ...ride, duplicate })),
+    newRides: fresh.length,
+    duplicates: plan.length - fresh.length,
+    problemRows: log.problems.length,
+    newHorses,
+  };
+  return { report, writes };
+}
+
+export async function previewImport(
+  ctx: Context,
+  ownerId: string,
+  log: RideLog,
+): Promise<ImportReport> {
+  return (await planImport(ctx, ownerId, log)).report;
+}
+
+/** Adds a log's new rides, and the horses that they name, all together or not at all. */
+export function importRides(ctx: Context, ownerId: string, log: RideLog): Promise<ImportReport> {
+  const open = log.problems.find(({ code }) => code === 'ambiguous_date');
+  if (open) throw new Refusal(422, 'import_ambiguous_dates', open.message, { value: open.value });
+  return transact(ctx, async (tx) => {
+    await lockJournal(tx, ownerId);
+    const { report, writes } = await planImport(tx, ownerId, log);
+    await writeRecords(tx, ownerId, writes);
+    return report;
+  });
+}
