@@ -91,6 +91,15 @@ export async function deleteMedia(
   await deleteMediaWhere(ctx, inArray(media.rootKey, roots));
 }
 
+/** For keys that a rider typed into a record, which must not be able to name a video. */
+export function deletePhotos(
+  ctx: Context,
+  ownerId: string,
+  keys: readonly string[],
+): Promise<void> {
+  return deleteMediaWhere(ctx, and(ownedKeys(ownerId, keys), eq(media.kind, 'photo')));
+}
+
 export async function findMedia(ctx: Context, key: string): Promise<MediaRow | undefined> {
   const [row] = await ctx.db.select().from(media).where(eq(media.key, key));
   return row;

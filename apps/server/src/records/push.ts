@@ -9,6 +9,8 @@ import {
 } from '@railside/domain/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { deletePhotos } from '../media/library.ts';
+import { deleteRideMedia } from '../media/uploads/discard.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import {
@@ -52,6 +54,22 @@ async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[
   await saveRecords(tx, ownerId, children.map(tombstone));
 }
 
+/** A deleted ride takes its video with it, and a horse lets go of a photo that it no longer shows. */
+async function deleteFiles(
+  tx: Context,
+  ownerId: string,
+  written: StampedRecord[],
+  before: JournalFacts['records'],
+): Promise<void> {
+  const rideIds = written.filter((r) => r.deleted && r.kind === 'ride').map((r) => r.recordId);
+  const photoKeys = written.flatMap(({ recordId, fields }) => {
+    const shown = before.get(recordId)?.fields.photoKey;
+    return typeof shown === 'string' && shown !== fields.photoKey ? [shown] : [];
+  });
+  if (rideIds.length > 0) await deleteRideMedia(tx, ownerId, rideIds);
+  if (photoKeys.length > 0) await deletePhotos(tx, ownerId, photoKeys);
+}
+
 /** Applies a phone's changes in one transaction. If none can be applied, the first refusal is thrown. */
 export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): Promise<PushAnswer> {
   return transact(ctx, async (tx) => {
@@ -70,6 +88,7 @@ export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): P
       .select(sql`select ${ownerId}::uuid, unnest(${sql.param([...newlyApplied])}::uuid[])`);
     const gone = [...written.values()].filter((record) => record.deleted);
     if (gone.length > 0) await deleteChildren(tx, ownerId, gone);
+    await deleteFiles(tx, ownerId, [...written.values()], facts.records);
     if (written.size > 0) await announceRecords(tx, ownerId);
 
     const named = [...new Set(changes.map((change) => change.recordId))];

@@ -25,6 +25,8 @@ export const uploadsApi = {
       durationSec: z.number().min(0).optional(),
       /** The caller's name for the file. Repeating it returns the same upload. */
       fileId: idSchema.optional(),
+      /** Refuses to take another upload's place, so that two phones never take turns at it. */
+      unlessReplaced: z.boolean().optional(),
     }),
     response: uploadTicketSchema,
   }),

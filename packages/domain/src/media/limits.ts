@@ -9,7 +9,6 @@ export const MEDIA_LINK_LIFE = 10 * MINUTE;
 
 /** An upload that receives nothing for this long is removed. Its token lasts until then. */
 export const UPLOAD_IDLE_LIMIT = 7 * DAY;
-/** Each unfinished upload has space set aside for it. */
 export const MAX_OPEN_UPLOADS = 20;
 
 /** The waits before an upload's three retries. */

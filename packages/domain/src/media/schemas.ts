@@ -46,3 +46,8 @@ export type MediaLink = z.infer<typeof mediaLinkSchema>;
 /** `private` is its owner's, and reaches others only by a grant. `everyone` is for profile photos. */
 export const audienceSchema = z.enum(['private', 'everyone']);
 export type Audience = z.infer<typeof audienceSchema>;
+
+/** Marks "Your ride is in", so that the app shows the server's push and its own alert as one. */
+export function arrivalKey(rideId: string): string {
+  return `ride-is-in:${rideId}`;
+}

@@ -1,0 +1,74 @@
+import { later, Refusal } from '@railside/domain/core';
+import { UPLOAD_IDLE_LIMIT } from '@railside/domain/media';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { defineJob, schedule } from '../../platform/jobs.ts';
+import { isAnyOf } from '../../records/store.ts';
+import { deleteMedia } from '../library.ts';
+import { uploads, type UploadRow } from '../tables.ts';
+import { withUpload, writeRide } from './rows.ts';
+
+/** Its key is the blob's key and its handle, with a space between. */
+export const dropParts = defineJob({
+  kind: 'drop-parts',
+  slots: 1,
+  async run(ctx, both) {
+    const [key = '', handle = ''] = both.split(' ');
+    await ctx.blobs.abortParts({ key, handle });
+    await ctx.blobs.delete(key);
+  },
+});
+
+export function freeParts(tx: Context, upload: UploadRow): Promise<void> {
+  return schedule(tx, dropParts, `${upload.videoKey} ${upload.handle}`);
+}
+
+/** Removes uploads with all that they stored: parts, or an original and its copies. */
+export async function discardUploads(tx: Context, ownerId: string, which?: SQL): Promise<void> {
+  const gone = await tx.db
+    .delete(uploads)
+    .where(and(eq(uploads.ownerId, ownerId), which))
+    .returning();
+  if (gone.length === 0) return;
+  for (const upload of gone) if (upload.state === 'uploading') await freeParts(tx, upload);
+  await deleteMedia(
+    tx,
+    ownerId,
+    gone.map(({ videoKey }) => videoKey),
+  );
+}
+
+/** Call it in the transaction that deletes the rides. */
+export function deleteRideMedia(tx: Context, ownerId: string, rideIds: string[]): Promise<void> {
+  return discardUploads(tx, ownerId, isAnyOf(uploads.rideId, rideIds));
+}
+
+export function rideHasVideo(): Refusal {
+  return new Refusal(409, 'ride_has_video', 'This ride already has its video.');
+}
+
+async function clear(tx: Context, upload: UploadRow): Promise<void> {
+  await discardUploads(tx, upload.ownerId, eq(uploads.id, upload.id));
+  const noVideo = { uploadState: null, uploadFault: null, sizeBytes: null, uploadedBytes: 0 };
+  await writeRide(tx, upload, noVideo);
+}
+
+export async function cancelUpload(ctx: Context, upload: UploadRow): Promise<void> {
+  await withUpload(ctx, upload, (tx, current) => {
+    if (current.state === 'uploaded') throw rideHasVideo();
+    return clear(tx, current);
+  });
+}
+
+export async function clearAbandonedUploads(ctx: Context): Promise<void> {
+  const idleSince = later(ctx.clock.now(), -UPLOAD_IDLE_LIMIT);
+  const abandoned = await ctx.db
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.state, 'uploading'), lt(uploads.activeAt, idleSince)));
+  for (const upload of abandoned) {
+    await withUpload(ctx, upload, async (tx, current) => {
+      if (current.state === 'uploading' && current.activeAt < idleSince) await clear(tx, current);
+    });
+  }
+}

@@ -1,0 +1,95 @@
+import { later, Refusal, SECOND } from '@railside/domain/core';
+import { chunkCount, videoRefusal } from '@railside/domain/media';
+import { BlobMissing } from '../../platform/blobs/store.ts';
+import type { Context } from '../../platform/context.ts';
+import { defineJob, schedule, unschedule } from '../../platform/jobs.ts';
+import { media, type UploadRow } from '../tables.ts';
+import { startCopying } from '../video/copies.ts';
+import type { VideoFacts } from '../video/facts.ts';
+import { inspectVideo, type Inspection } from '../video/inspect.ts';
+import { freeParts } from './discard.ts';
+import { notifyArrival, refuseVideo } from './outcomes.ts';
+import { changeUpload, existing, findUpload, storedChunks, withUpload, writeRide } from './rows.ts';
+
+const RECOVERY_DELAY = 15 * SECOND;
+
+/** Callers in one process share one reading of the file. Across processes, the first to commit wins. */
+const finishing = new Map<string, Promise<UploadRow>>();
+
+async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promise<UploadRow> {
+  const { videoKey, ownerId, sizeBytes } = upload;
+  await tx.db.insert(media).values({
+    key: videoKey,
+    rootKey: videoKey,
+    blobKey: videoKey,
+    ownerId,
+    kind: 'original',
+    contentType: 'application/octet-stream',
+    sizeBytes,
+    createdAt: tx.clock.now(),
+  });
+  const durationSec = Math.max(1, Math.round(facts.durationSec));
+  await writeRide(tx, upload, { uploadState: 'uploaded', videoKey, durationSec });
+  await notifyArrival(tx, upload);
+  await startCopying(tx, upload, facts);
+  return changeUpload(tx, upload, { state: 'uploaded', facts });
+}
+
+async function conclude(tx: Context, upload: UploadRow, found: Inspection): Promise<UploadRow> {
+  if (upload.state !== 'uploading') return upload;
+  await unschedule(tx, finishAfterCrash, upload.id);
+  if ('facts' in found) return accept(tx, upload, found.facts);
+  await freeParts(tx, upload);
+  return refuseVideo(tx, upload, found.fault);
+}
+
+async function assemble(ctx: Context, upload: UploadRow): Promise<UploadRow> {
+  const receipts = (await storedChunks(ctx, upload.id)).map(({ receipt }) => receipt);
+  const missing = chunkCount(upload) - receipts.length;
+  if (missing > 0) {
+    throw new Refusal(409, 'chunks_missing', `Chunks still to be sent: ${missing}.`, { missing });
+  }
+  try {
+    await ctx.blobs.finishParts({ key: upload.videoKey, handle: upload.handle }, receipts);
+    const found = await ctx.blobs.withLocalFile(upload.videoKey, inspectVideo);
+    return existing(await withUpload(ctx, upload, (tx, current) => conclude(tx, current, found)));
+  } catch (error) {
+    if (!(error instanceof BlobMissing)) throw error;
+    // Another process has refused the file, or the upload was cancelled.
+    const current = existing(await findUpload(ctx, upload.id));
+    if (current.state === 'uploading') throw error;
+    return current;
+  }
+}
+
+/** Turns an upload's chunks into the ride's video, or fails it for a cause. Safe to repeat. */
+export async function finishUpload(ctx: Context, upload: UploadRow): Promise<UploadRow> {
+  if (upload.state !== 'uploading') return upload;
+  // Only a whole upload is shared: a caller who came too early must not answer for the last chunk.
+  if (upload.storedBytes < upload.sizeBytes) return assemble(ctx, upload);
+  const shared =
+    finishing.get(upload.id) ?? assemble(ctx, upload).finally(() => finishing.delete(upload.id));
+  finishing.set(upload.id, shared);
+  return shared;
+}
+
+/** `finishUpload`, with a file that can't be used as a refusal. */
+export async function completeUpload(ctx: Context, upload: UploadRow): Promise<UploadRow> {
+  const finished = await finishUpload(ctx, upload);
+  if (finished.fault) throw videoRefusal(finished.fault);
+  return finished;
+}
+
+/** Finishes an upload whose server died between storing the last chunk and judging the file. */
+export const finishAfterCrash = defineJob({
+  kind: 'finish-upload',
+  slots: 1,
+  async run(ctx, id) {
+    const upload = await findUpload(ctx, id);
+    if (upload && upload.storedBytes === upload.sizeBytes) await finishUpload(ctx, upload);
+  },
+});
+
+export function finishUploadLater(tx: Context, upload: UploadRow): Promise<void> {
+  return schedule(tx, finishAfterCrash, upload.id, later(tx.clock.now(), RECOVERY_DELAY));
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { MIB, notFound, Refusal, type RouteRequest } from '@railside/domain/core';
+import {
+  brokenVideoLimit,
+  CHUNK_BYTES,
+  MAX_OPEN_UPLOADS,
+  videoRefusal,
+  type uploadsApi,
+  type UploadTicket,
+} from '@railside/domain/media';
+import { and, eq } from 'drizzle-orm';
+import { authenticate } from '../../accounts/callers.ts';
+import { BlobStoreFull } from '../../platform/blobs/store.ts';
+import type { Context } from '../../platform/context.ts';
+import { only, transact } from '../../platform/database.ts';
+import { keyedHash } from '../../platform/signing.ts';
+import { lockRide } from '../../records/index.ts';
+import { uploads, type UploadRow } from '../tables.ts';
+import { sameToken } from '../tokens.ts';
+import { discardUploads, rideHasVideo } from './discard.ts';
+import { existing, findUpload, writeRide } from './rows.ts';
+
+/** Left free for the database and the playback copy. */
+const SPARE_BYTES = 512 * MIB;
+
+type NewUpload = RouteRequest<typeof uploadsApi.open>['body'];
+
+function uploadToken(ctx: Context, id: string): string {
+  return keyedHash(ctx, 'upload', id);
+}
+
+export function ticketFor(ctx: Context, { id, chunkBytes }: UploadRow): UploadTicket {
+  return { id, chunkBytes, token: uploadToken(ctx, id) };
+}
+
+/** The upload, for whoever holds its own token or its owner's access token. */
+export async function admittedUpload(ctx: Context, id: string, token: string): Promise<UploadRow> {
+  if (sameToken(token, uploadToken(ctx, id))) return existing(await findUpload(ctx, id));
+  const caller = await authenticate(ctx, token);
+  const upload = await findUpload(ctx, id);
+  if (upload?.ownerId !== caller.id) throw notFound('upload');
+  return upload;
+}
+
+async function assertRoom(tx: Context, ownerId: string, sizeBytes: number): Promise<void> {
+  const open = and(eq(uploads.ownerId, ownerId), eq(uploads.state, 'uploading'));
+  if ((await tx.db.$count(uploads, open)) >= MAX_OPEN_UPLOADS) {
+    const message = `The limit is ${MAX_OPEN_UPLOADS} unfinished uploads. Finish or cancel one.`;
+    throw new Refusal(429, 'too_many_uploads', message, { limit: MAX_OPEN_UPLOADS });
+  }
+  if ((await tx.blobs.freeBytes()) < sizeBytes + SPARE_BYTES) {
+    throw new BlobStoreFull('There is no room for the video');
+  }
+}
+
+export function openUpload(
+  ctx: Context,
+  ownerId: string,
+  rideId: string,
+  video: NewUpload,
+): Promise<UploadRow> {
+  const { sizeBytes, fileId, unlessReplaced } = video;
+  return transact(ctx, async (tx) => {
+    const ride = await lockRide(tx, ownerId, rideId);
+    const fault = brokenVideoLimit(video);
+    if (fault) throw videoRefusal(fault);
+
+    const [earlier] = await tx.db.select().from(uploads).where(eq(uploads.rideId, rideId));
+    if (earlier && earlier.fileId === fileId && earlier.sizeBytes === sizeBytes) return earlier;
+    if (ride.videoKey) throw rideHasVideo();
+    if (earlier && unlessReplaced) {
+      throw new Refusal(409, 'replaced', 'Another video has been chosen for this ride.');
+    }
+    await discardUploads(tx, ownerId, eq(uploads.rideId, rideId));
+    await assertRoom(tx, ownerId, sizeBytes);
+
+    const videoKey = randomUUID();
+    const handle = await tx.blobs.beginParts(videoKey);
+    const row = { ownerId, rideId, fileId, videoKey, handle, sizeBytes, chunkBytes: CHUNK_BYTES };
+    const upload = only(
+      await tx.db
+        .insert(uploads)
+        .values({ ...row, activeAt: tx.clock.now() })
+        .returning(),
+    );
+    await writeRide(tx, upload, {
+      uploadState: 'uploading',
+      uploadFault: null,
+      uploadedBytes: 0,
+      sizeBytes,
+    });
+    return upload;
+  });
+}

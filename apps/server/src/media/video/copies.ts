@@ -1,0 +1,167 @@
+import { stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { HOUR, later, MINUTE, SECOND } from '@railside/domain/core';
+import { videoShapeSchema, type VideoShape } from '@railside/domain/media';
+import { and, eq, not } from 'drizzle-orm';
+import type { Context } from '../../platform/context.ts';
+import { defineJob, schedule, type Job } from '../../platform/jobs.ts';
+import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
+import { media, type MediaRow, type UploadRow } from '../tables.ts';
+import { refuseVideo } from '../uploads/outcomes.ts';
+import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
+import type { VideoFacts } from './facts.ts';
+import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
+import { leanArgs, leanShape, remuxArgs, thumbnailArgs, thumbnailSecond } from './recipes.ts';
+
+const QUICK_TIMEOUT = 10 * MINUTE;
+/** 4K HDR on one busy core fits in this, for each second of video. */
+const TRANSCODE_TIME_PER_SECOND = 15 * SECOND;
+const TRANSCODE_THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
+/** A time limit can also be hit on an overloaded server, so one failure does not condemn a file. */
+const TRANSCODE_TRIES = 3;
+/** Long after every link to the quick copy has been renewed into one to the lean copy. */
+const QUICK_COPY_AFTERLIFE = HOUR;
+
+/** One video being worked on: its original, and a folder for what is made from it. */
+interface Work {
+  ctx: Context;
+  upload: UploadRow;
+  facts: VideoFacts;
+  original: string;
+  folder: string;
+  attempt: number;
+  signal: AbortSignal;
+}
+
+function videoJob(kind: string, slots: number, make: (work: Work) => Promise<void>): Job {
+  return defineJob({
+    kind,
+    slots,
+    async run(ctx, uploadId, run) {
+      const upload = await findUpload(ctx, uploadId);
+      if (!upload?.facts || upload.state !== 'uploaded') return;
+      if ((await bestCopy(ctx, upload.videoKey))?.kind === 'lean') return;
+      const { facts, videoKey } = upload;
+      await ctx.blobs.withLocalFile(videoKey, (original) =>
+        ctx.blobs.withScratch((folder) => make({ ctx, upload, facts, original, folder, ...run })),
+      );
+    },
+  });
+}
+
+/** Stores what was made, unless the ride has gone meanwhile or an earlier run already did. */
+async function keep(
+  { ctx, upload }: Work,
+  file: Omit<NewMedia, 'ownerId'>,
+  then: (tx: Context, kept: MediaRow) => Promise<void>,
+): Promise<void> {
+  const owned = { ...file, ownerId: upload.ownerId, rootKey: upload.videoKey };
+  await storeFile(ctx, owned, (locking, list) =>
+    withUpload(locking, upload, async (tx) => {
+      const kept = await list();
+      if (kept) await then(tx, kept);
+    }),
+  );
+}
+
+async function makeThumbnail(work: Work, source: string, shape: VideoShape): Promise<void> {
+  const path = join(work.folder, 'thumbnail.jpg');
+  await runFfmpeg({
+    inputs: [source],
+    nearSec: thumbnailSecond(shape),
+    args: thumbnailArgs(shape, path),
+    timeoutMs: MINUTE,
+    signal: work.signal,
+  });
+  // ffmpeg ends well, with nothing written, when no frame could be decoded.
+  if (!(await stat(path).catch(() => null))) throw new UnreadableMedia('No frame could be shown');
+  await keep(work, { path, kind: 'thumbnail', contentType: 'image/jpeg' }, (tx, { key }) =>
+    writeRide(tx, work.upload, { thumbnailKey: key }),
+  );
+}
+
+function keepCopy(
+  work: Work,
+  kind: 'quick' | 'lean',
+  path: string,
+  shape: VideoShape,
+): Promise<void> {
+  const { upload } = work;
+  return keep(work, { path, kind, shape, contentType: 'video/mp4' }, async (tx) => {
+    await writeRide(tx, upload, { playable: true });
+    if (kind === 'quick') return schedule(tx, leanAfterQuick, upload.id);
+    await schedule(tx, dropQuickCopy, upload.videoKey, later(tx.clock.now(), QUICK_COPY_AFTERLIFE));
+  });
+}
+
+async function remux(work: Work): Promise<void> {
+  const { ctx, facts, original, signal } = work;
+  const path = join(work.folder, 'quick.mp4');
+  const shape = videoShapeSchema.parse(facts);
+  try {
+    const steps = [
+      runFfmpeg({
+        inputs: [original],
+        args: remuxArgs(facts, path),
+        timeoutMs: QUICK_TIMEOUT,
+        signal,
+      }),
+      makeThumbnail(work, original, shape),
+    ];
+    // Both must have ended before a failure of either removes their folder.
+    await Promise.allSettled(steps);
+    await Promise.all(steps);
+    await keepCopy(work, 'quick', path, shape);
+  } catch (error) {
+    signal.throwIfAborted();
+    // A transcode forgives a flawed stream, and needs far less space.
+    ctx.log.warn({ err: error, uploadId: work.upload.id }, 'a video could not be remuxed');
+    await schedule(ctx, firstTranscode, work.upload.id);
+  }
+}
+
+async function transcode(work: Work, { playable }: { playable: boolean }): Promise<void> {
+  const { ctx, upload, facts, original, signal } = work;
+  const path = join(work.folder, 'lean.mp4');
+  const shape = leanShape(facts);
+  try {
+    await runFfmpeg({
+      inputs: [original],
+      args: leanArgs(facts, TRANSCODE_THREADS, path),
+      timeoutMs: Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND),
+      idle: playable,
+      signal,
+    });
+    if (!playable) await makeThumbnail(work, path, shape);
+  } catch (error) {
+    if (!(error instanceof UnreadableMedia) || work.attempt < TRANSCODE_TRIES) throw error;
+    ctx.log.warn({ err: error, uploadId: upload.id }, 'a video could not be transcoded');
+    if (playable) return;
+    await withUpload(ctx, upload, (tx, current) => refuseVideo(tx, current, 'video_damaged'));
+    return;
+  }
+  await keepCopy(work, 'lean', path, shape);
+}
+
+// Three queues, so that a rider who is waiting to watch is never behind one who already can.
+export const quickCopy: Job = videoJob('quick-copy', 2, remux);
+const firstTranscode: Job = videoJob('first-transcode', 2, (work) =>
+  transcode(work, { playable: false }),
+);
+const leanAfterQuick: Job = videoJob('lean-copy', 1, (work) => transcode(work, { playable: true }));
+
+const dropQuickCopy: Job = defineJob({
+  kind: 'drop-quick-copy',
+  run: (ctx, videoKey) =>
+    deleteMediaWhere(
+      ctx,
+      and(eq(media.rootKey, videoKey), eq(media.kind, 'quick'), not(media.pinned)),
+    ),
+});
+
+export const COPY_JOBS = [quickCopy, firstTranscode, leanAfterQuick, dropQuickCopy];
+
+export function startCopying(tx: Context, upload: UploadRow, facts: VideoFacts): Promise<void> {
+  return schedule(tx, facts.plainVideo ? quickCopy : firstTranscode, upload.id);
+}

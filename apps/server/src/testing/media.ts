@@ -1,0 +1,42 @@
+import { openAsBlob } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
+import { missingChunks, uploadsApi, type UploadTicket } from '@railside/domain/media';
+import { recordsApi, type Ride } from '@railside/domain/records';
+import type { Client } from './client.ts';
+import { testClip } from './clips.ts';
+import { createRecord } from './records.ts';
+
+/** Sends a file as a ride's video. Its playback copy is due work, so run that or wait for it. */
+export async function uploadVideo(
+  rider: Client,
+  rideId: string,
+  path: string,
+): Promise<UploadTicket> {
+  const file = await openAsBlob(path);
+  const body = { sizeBytes: file.size };
+  const ticket = await rider.call(uploadsApi.open, { params: { id: rideId }, body });
+  for (const { index, offset, length } of missingChunks({ ...ticket, ...body }, [])) {
+    await rider.call(uploadsApi.putChunk, {
+      params: { id: ticket.id, n: index },
+      file: await file.slice(offset, offset + length).bytes(),
+    });
+  }
+  return ticket;
+}
+
+/** A new ride with a video that plays: a second of a test clip, unless `path` names another file. */
+export async function playableRide(
+  server: { advance(milliseconds: number): Promise<void> },
+  rider: Client,
+  { path, ...fields }: { path?: string; horseId?: string; title?: string } = {},
+): Promise<Ride> {
+  const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04', ...fields });
+  await uploadVideo(rider, id, path ?? (await testClip({ seconds: 1 })));
+  for (;;) {
+    await server.advance(0);
+    const ride = await rider.call(recordsApi.ride, { params: { id } });
+    if (ride.uploadFault) throw new Error(`The clip was refused: ${ride.uploadFault}`);
+    if (ride.playable) return ride;
+    await setTimeout(50);
+  }
+}
