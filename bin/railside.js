@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { ROOT } from './lib/places.js';
 import { launch } from './lib/process.js';
 import { TO_RUN, useToolchain } from './lib/toolchain.js';
-import { prepareWorkspace, runScript } from './lib/workspace.js';
+import { prepareWorkspace, runScript, runServer } from './lib/workspace.js';
 
 const SOURCE = 'apps/server/src/cli.ts';
 const BUNDLE = 'apps/server/dist/bundle/cli.js';
@@ -15,9 +15,9 @@ const args = process.argv.slice(2);
 await launch(async () => {
   if (!existsSync(join(ROOT, SOURCE))) {
     await useToolchain(TO_RUN);
-    return runScript(BUNDLE, args);
+    return runServer(BUNDLE, args);
   }
   await prepareWorkspace();
   const built = ['demo', 'serve'].includes(args[0]) ? await runScript('scripts/build.ts') : 0;
-  return built || runScript(SOURCE, args);
+  return built || runServer(SOURCE, args);
 });

@@ -5,7 +5,6 @@ import { prepareWorkspace, runScript } from './lib/workspace.js';
 
 /** `builds` is what must be up to date first; see scripts/build.ts. */
 const TASKS = {
-  start: { script: 'apps/server/src/cli.ts', args: ['demo'], builds: ['web', 'console'] },
   build: { script: 'scripts/build.ts' },
   dev: { script: 'scripts/dev.ts', builds: ['web', 'console'] },
   test: { script: 'scripts/test.ts', tests: true },

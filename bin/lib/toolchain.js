@@ -8,17 +8,34 @@ import { findProgram, prependToPath, runSetupStep, SetupError } from './process.
 
 const NODE = { label: 'Node.js 24', program: 'node', flag: '--version', least: 24 };
 const PNPM = { label: 'pnpm 10', program: 'pnpm', flag: '--version', least: 10, most: 10 };
-const POSTGRES = { label: 'PostgreSQL 17', program: 'postgres', flag: '--version', least: 17 };
+const POSTGRES = {
+  label: 'PostgreSQL 17',
+  program: 'postgres',
+  flag: '--version',
+  least: 17,
+  unprivileged: true,
+};
 const FFMPEG = { label: 'ffmpeg 8 or later', program: 'ffmpeg', flag: '-version', least: 8 };
 
 export const TO_RUN = [NODE, POSTGRES, FFMPEG];
 export const TO_BUILD = [...TO_RUN, PNPM];
 
-async function fits({ program, flag, least, most = Infinity }) {
+const NOBODY = 65534;
+
+async function ask(program, flag, options) {
+  try {
+    return (await promisify(execFile)(program, [flag], options)).stdout;
+  } catch {
+    return '';
+  }
+}
+
+async function fits({ program, flag, least, most = Infinity, unprivileged }) {
   // A Corepack shim would otherwise download a pnpm just to say its version.
   const env = { ...process.env, COREPACK_ENABLE_NETWORK: '0' };
-  const output = await promisify(execFile)(program, [flag], { env }).catch(() => undefined);
-  const major = Number(/(\d+)\.\d+/.exec(output?.stdout ?? '')?.[1]);
+  const user = unprivileged && IS_ROOT_USER ? { uid: NOBODY, gid: NOBODY, cwd: '/' } : {};
+  const output = await ask(program, flag, { env, ...user });
+  const major = Number(/(\d+)\.\d+/.exec(output)?.[1]);
   return major >= least && major <= most;
 }
 
@@ -35,6 +52,8 @@ async function useEnvironment(name, recipe, packageArgs, missing) {
           'https://mamba.readthedocs.io/en/latest/installation/micromamba-installation.html',
       );
     }
+    // Under root, `nobody` has to be able to run PostgreSQL from here.
+    const umask = process.umask(0o022);
     rmSync(prefix, { recursive: true, force: true });
     mkdirSync(CACHE, { recursive: true });
     await runSetupStep(`Installing ${missing.join(', ')} in ${prefix}`, 'micromamba', [
@@ -42,6 +61,7 @@ async function useEnvironment(name, recipe, packageArgs, missing) {
       ...['--override-channels', '--channel', 'conda-forge', ...packageArgs],
     ]);
     writeFileSync(complete, '');
+    process.umask(umask);
   }
   prependToPath(join(prefix, 'bin'));
 }

@@ -30,7 +30,12 @@ export async function prepareWorkspace() {
   process.env.EXPO_METRO_CACHE_OUTPUT_DIR ??= join(CACHE, 'metro');
 }
 
-/** Runs a TypeScript file of the checkout on the toolchain's Node. */
+/** Runs a file on the toolchain's Node. */
 export function runScript(path, args = []) {
   return run('node', [join(ROOT, path), ...args]);
+}
+
+/** Like `runScript`, with a channel whose closing tells the server that its launcher was killed. */
+export function runServer(path, args) {
+  return run('node', [join(ROOT, path), ...args], { stdio: [0, 1, 2, 'ipc'] });
 }

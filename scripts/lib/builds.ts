@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { glob, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { ROOT } from './root.ts';
 
 interface Build {
@@ -53,6 +55,17 @@ async function digestOfSources({ folder }: Build): Promise<string> {
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
+/** The server sends these in place of the plain files, so it never compresses as it runs. */
+async function compressFiles(cwd: string): Promise<void> {
+  const paths = await Array.fromAsync(glob('**/*.{js,css,wasm,ttf}', { cwd }));
+  await Promise.all(
+    paths.map(async (path) => {
+      const compressed = await promisify(gzip)(await readFile(join(cwd, path)), { level: 9 });
+      await writeFile(join(cwd, `${path}.gz`), compressed);
+    }),
+  );
+}
+
 /** Builds unless the output already comes from these sources. A failure keeps the last output. */
 export async function buildIfChanged(name: BuildName): Promise<void> {
   const build: Build = BUILDS[name];
@@ -72,6 +85,7 @@ export async function buildIfChanged(name: BuildName): Promise<void> {
   const [code] = await once(child, 'close');
   if (code !== 0) throw new Error(`Building ${build.title} failed.\n${Buffer.concat(log)}`);
 
+  await compressFiles(draft);
   await rm(output, { recursive: true, force: true });
   await mkdir(join(output, '..'), { recursive: true });
   await rename(draft, output);

@@ -1,17 +1,19 @@
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { localPushSender } from './notifications/push.ts';
-import { diskBlobStore } from './platform/blobs/disk.ts';
+import { openBlobStore } from './platform/blobs/open.ts';
 import { openBus } from './platform/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import type { Context } from './platform/context.ts';
 import { migrateDatabase, openDatabase } from './platform/database.ts';
+import { closeGracefully } from './platform/edge.ts';
 import { buildHttp } from './platform/http.ts';
 import { installationSecret } from './platform/installation.ts';
 import { createLog } from './platform/log.ts';
+import { serveMetrics } from './platform/metrics.ts';
 import { startPostgres } from './platform/postgres.ts';
-import { startSweeping } from './platform/sweep.ts';
+import { allJobs, startSweeping } from './platform/sweep.ts';
 import { SUBJECTS } from './subjects.ts';
 
 export interface ServerOptions {
@@ -22,11 +24,23 @@ export interface ServerOptions {
   prepare?: (ctx: Context) => Promise<void>;
 }
 
-export interface Server {
+export interface Server extends AsyncDisposable {
   ctx: Context;
   app: FastifyInstance;
   url: string;
+  metricsUrl: string | undefined;
   stop(): Promise<void>;
+}
+
+/** The database's address: DATABASE_URL, or that of a PostgreSQL run in the data folder. */
+export async function reachDatabase(
+  config: Config,
+  cleanup: AsyncDisposableStack,
+): Promise<string> {
+  if (config.DATABASE_URL) return config.DATABASE_URL;
+  const own = await startPostgres(join(config.RAILSIDE_DATA, 'postgres'));
+  cleanup.defer(() => own.stop());
+  return own.url;
 }
 
 /** Opens the database and everything that rests on it. Disposing of `cleanup` closes it all. */
@@ -36,15 +50,12 @@ export async function openContext(
   clock: Clock = systemClock,
 ): Promise<Context> {
   const log = createLog(config);
-  const databaseUrl =
-    config.DATABASE_URL ??
-    cleanup.adopt(await startPostgres(join(config.RAILSIDE_DATA, 'postgres')), (own) => own.stop())
-      .url;
+  const databaseUrl = await reachDatabase(config, cleanup);
   await migrateDatabase(databaseUrl);
   const { db } = cleanup.adopt(openDatabase(databaseUrl, log), (pool) => pool.close());
   const bus = cleanup.adopt(await openBus(databaseUrl, log), (opened) => opened.close());
   const secret = await installationSecret(db, 'secret');
-  const blobs = diskBlobStore(join(config.RAILSIDE_DATA, 'blobs'));
+  const blobs = await openBlobStore(config);
   return {
     config,
     db,
@@ -67,9 +78,12 @@ export async function startServer(
   await prepare?.(ctx);
   const stopped = starting.adopt(new AbortController(), (controller) => controller.abort());
   for (const subject of ctx.subjects) await subject.start?.(ctx, stopped.signal);
-  if (sweep) starting.defer(startSweeping(ctx));
-  const app = starting.adopt(await buildHttp(ctx), (http) => http.close());
+  const jobs = allJobs(ctx).filter((job) => config.RAILSIDE_VIDEO_WORK || !job.slots);
+  if (sweep) starting.defer(startSweeping(ctx, jobs));
+  const app = starting.adopt(await buildHttp(ctx), closeGracefully);
+  const metricsUrl = await serveMetrics(ctx, starting, app);
   const url = await app.listen({ host: config.HOST, port: config.PORT });
   const running = starting.move();
-  return { ctx, app, url, stop: () => running.disposeAsync() };
+  const stop = (): Promise<void> => running.disposeAsync();
+  return { ctx, app, url, metricsUrl, stop, [Symbol.asyncDispose]: stop };
 }

@@ -1,11 +1,33 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { checkIceEnvironment, iceEnvironment } from '../rooms/settings.ts';
+import { StartupError } from './startup-error.ts';
 
+const port = z.coerce.number().int().min(0).max(65535);
+
+function commaList<Item extends z.ZodType<unknown, string>>(item: Item) {
+  return z
+    .string()
+    .transform((text) => text.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item));
+}
+
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  'Expected addresses, ranges such as 10.0.0.0/8, or "loopback"',
+);
+const webAddress = z.url({ protocol: /^https?$/ });
+
+/** docs/deployment.md describes each of these. */
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
-  RAILSIDE_DATA: z.string().min(1),
-  DATABASE_URL: z.string().optional(),
+  PORT: port.default(8080),
+  RAILSIDE_DATA: z.string().transform((path) => resolve(path)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected postgresql://user:password@host/database')
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   RAILSIDE_DEMO_PASSWORD: z.string().min(8).optional(),
   /** What a payout pays for one credit, in the currency's smallest unit. */
@@ -16,13 +38,51 @@ const environmentSchema = z.object({
     .default('USD'),
   RAILSIDE_CONTACT: z.string().optional(),
   ...iceEnvironment,
+  RAILSIDE_TRUSTED_PROXIES: commaList(proxyAddress).optional(),
+  RAILSIDE_ALLOWED_ORIGINS: commaList(
+    webAddress.transform((url) => new URL(url).origin),
+  ).optional(),
+  RAILSIDE_METRICS_HOST: z.string().default('127.0.0.1'),
+  RAILSIDE_METRICS_PORT: port.optional(),
+  RAILSIDE_VIDEO_WORK: z.stringbool().default(true),
+  RAILSIDE_S3_BUCKET: z.string().optional(),
+  RAILSIDE_S3_ENDPOINT: webAddress.optional(),
+  RAILSIDE_S3_REGION: z.string().default('us-east-1'),
+  RAILSIDE_S3_ACCESS_KEY_ID: z.string().optional(),
+  RAILSIDE_S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 
+type Settings = z.output<typeof environmentSchema>;
+
 /** The checked environment. `demo` turns on demo data, demo routes and the billing stand-in. */
-export type Config = z.output<typeof environmentSchema> & { demo: boolean };
+export type Config = Settings & { demo: boolean };
+
+/** Each setting on the left is a mistake without the one on the right. */
+const NEEDS: [keyof Settings, keyof Settings][] = [
+  ['RAILSIDE_S3_ENDPOINT', 'RAILSIDE_S3_BUCKET'],
+  ['RAILSIDE_S3_ACCESS_KEY_ID', 'RAILSIDE_S3_BUCKET'],
+  ['RAILSIDE_S3_BUCKET', 'RAILSIDE_S3_ACCESS_KEY_ID'],
+  ['RAILSIDE_S3_BUCKET', 'RAILSIDE_S3_SECRET_ACCESS_KEY'],
+];
+
+function usualDataFolder(environment: NodeJS.ProcessEnv, demo: boolean): string {
+  const home = environment.XDG_DATA_HOME || join(homedir(), '.local/share');
+  return join(process.getuid?.() === 0 ? '/var/lib' : home, 'railside', demo ? 'demo' : 'data');
+}
 
 export function readConfig(environment: NodeJS.ProcessEnv, mode: { demo: boolean }): Config {
   const result = environmentSchema.superRefine(checkIceEnvironment).safeParse(environment);
   if (!result.success) throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
   return { ...result.data, ...mode };
+  // An empty value is how a shell or a unit file unsets a setting.
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data, error } = environmentSchema.safeParse({
+    RAILSIDE_DATA: usualDataFolder(environment, mode.demo),
+    ...given,
+  });
+  if (error) throw new StartupError(`A setting is wrong:\n${z.prettifyError(error)}`);
+  for (const [name, needed] of NEEDS) {
+    if (data[name] && !data[needed]) throw new StartupError(`${name} also needs ${needed}.`);
+  }
+  return { ...data, ...mode };
 }

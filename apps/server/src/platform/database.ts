@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -6,11 +5,14 @@ import { PgTransaction, type PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Context } from './context.ts';
+import { assertReadable, storedFormat } from './format.ts';
+import { MIGRATIONS } from './paths.ts';
+import { StartupError } from './startup-error.ts';
 
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MIGRATION_LOCK = 1;
+const CONNECT_MS = 15_000;
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 4;
 
@@ -22,12 +24,21 @@ export function openDatabase(url: string, log: Logger): { db: Database; close():
   return { db: drizzle({ client: pool, casing: 'snake_case' }), close: () => pool.end() };
 }
 
+/** A connection of its own, for work that holds a lock or a snapshot. */
+export async function connectOnce(url: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: CONNECT_MS });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`The database cannot be reached: ${error.message || error.code}`);
+  });
+  return client;
+}
+
 /** Brings the database up to date. Servers that start together take turns. */
 export async function migrateDatabase(url: string): Promise<void> {
-  const client = new pg.Client(url);
-  await client.connect();
+  const client = await connectOnce(url);
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    assertReadable('database', await storedFormat(client));
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS });
   } finally {
     await client.end();

@@ -1,10 +1,27 @@
 import { Refusal, type ErrorBody } from '@railside/domain/core';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { z } from 'zod';
 import { BlobStoreFull } from './blobs/store.ts';
 import { databaseError } from './database.ts';
 
 const DATA_EXCEPTION = '22';
 const DISK_FULL = '53100';
+/** Lost connections, too many connections, and a database that is stopping or starting. */
+const UNAVAILABLE = /^(08|53300|57P0)/;
+/** The driver gives its own connection failures no code. */
+const CONNECTION_LOST = /^Connection terminated|is not queryable$/;
+
+function isOutage(error: unknown): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  if (!(cause instanceof Error)) return false;
+  const { code = '', syscall } = cause as NodeJS.ErrnoException;
+  return (
+    syscall === 'connect' ||
+    ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'].includes(code) ||
+    UNAVAILABLE.test(code) ||
+    CONNECTION_LOST.test(cause.message)
+  );
+}
 
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
   return path.length > 0 ? `${z.core.toDotPath(path)}: ${message}` : message;
@@ -41,6 +58,13 @@ export function refusalFor(error: unknown): Refusal | undefined {
       400,
       'invalid',
       'A value is out of range, or holds a character that cannot be stored.',
+    );
+  }
+  if (isOutage(error)) {
+    return new Refusal(
+      503,
+      'unavailable',
+      'The server cannot reach its storage. Try again shortly.',
     );
   }
   return undefined;

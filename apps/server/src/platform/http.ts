@@ -10,6 +10,7 @@ import Fastify, {
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from './context.ts';
+import { edgeOptions, protectData } from './edge.ts';
 import { checked, errorBody, refusalFor, tooLarge } from './errors.ts';
 import { mountEndpoint } from './mount.ts';
 import { mountSockets } from './sockets.ts';
@@ -41,7 +42,12 @@ export async function buildHttp(ctx: Context): Promise<FastifyInstance> {
       .send(errorBody(refusal));
   }
 
-  const app = Fastify({ frameworkErrors: answerError, routerOptions: { maxParamLength: 600 } });
+  const app = Fastify({
+    ...edgeOptions(ctx.config),
+    frameworkErrors: answerError,
+    routerOptions: { maxParamLength: 600 },
+  });
+  await protectData(app, ctx.config);
   app.decorateRequest('caller');
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     try {

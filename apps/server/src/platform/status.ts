@@ -1,11 +1,16 @@
 import { statusApi } from '@railside/domain/status';
 import { receiptVerifier } from '../wallet/billing.ts';
+import { sql } from 'drizzle-orm';
 import { serve } from './endpoint.ts';
 import type { Subject } from './subject.ts';
 
 export const status: Subject = {
   routes: [
     serve(statusApi.health, () => ({ status: 'ok' as const })),
+    serve(statusApi.ready, async ({ db }) => {
+      await db.execute(sql`select 1`);
+      return { status: 'ok' as const };
+    }),
     serve(statusApi.info, ({ config }) => ({
       demo: config.demo,
       billing: receiptVerifier(config) !== null,

@@ -9,6 +9,13 @@ export const statusApi = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  ready: route({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Whether the server can reach its database: 503 if not',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
   info: route({
     method: 'GET',
     path: '/info',

@@ -5,6 +5,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { S3, S3ServiceException } from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@railside/domain/core';
+import { StartupError } from '../startup-error.ts';
 import { scratchUnder } from './scratch.ts';
 import { BlobMissing, BlobStoreFull, type BlobStore } from './store.ts';
 
@@ -13,8 +14,7 @@ export interface S3Settings {
   region: string;
   /** Absent for Amazon's own service. */
   endpoint?: string | undefined;
-  /** Absent to use the SDK's usual sources, such as a machine's role. */
-  credentials?: { accessKeyId: string; secretAccessKey: string } | undefined;
+  credentials: { accessKeyId: string; secretAccessKey: string };
 }
 
 const MISSING = ['NoSuchKey', 'NoSuchUpload', 'NotFound'];
@@ -26,7 +26,10 @@ function isMissing(error: unknown): boolean {
 
 function asStoreError(error: unknown): never {
   if (isMissing(error)) throw new BlobMissing('No such blob', { cause: error });
-  if (error instanceof S3ServiceException && error.$metadata.httpStatusCode === INSUFFICIENT_STORAGE) {
+  if (
+    error instanceof S3ServiceException &&
+    error.$metadata.httpStatusCode === INSUFFICIENT_STORAGE
+  ) {
     throw new BlobStoreFull('The bucket is full', { cause: error });
   }
   throw error;
@@ -60,7 +63,10 @@ async function sendStream<T>(
 }
 
 /** Blobs as objects in one S3-compatible bucket. ffmpeg works on local files under `scratchRoot`. */
-export function s3BlobStore({ bucket, ...connection }: S3Settings, scratchRoot: string): BlobStore {
+export async function openS3BlobStore(
+  { bucket, ...connection }: S3Settings,
+  scratchRoot: string,
+): Promise<BlobStore> {
   const s3 = new S3({
     ...connection,
     forcePathStyle: connection.endpoint !== undefined,
@@ -74,6 +80,15 @@ export function s3BlobStore({ bucket, ...connection }: S3Settings, scratchRoot: 
       httpAgent: { maxSockets: Infinity },
       httpsAgent: { maxSockets: Infinity },
     },
+  });
+  await s3.headBucket({ Bucket: bucket }).catch((error: Error) => {
+    const reason =
+      error instanceof S3ServiceException
+        ? `status ${error.$metadata.httpStatusCode}`
+        : error.message;
+    throw new StartupError(
+      `The bucket ${bucket} cannot be opened (${reason}). Check the RAILSIDE_S3_ settings.`,
+    );
   });
   const object = (key: string): { Bucket: string; Key: string } => ({ Bucket: bucket, Key: key });
   const withScratch = scratchUnder(scratchRoot);

@@ -1,0 +1,24 @@
+import type { Config } from '../platform/config.ts';
+import type { Context } from '../platform/context.ts';
+import { installationValue } from '../platform/installation.ts';
+import { StartupError } from '../platform/startup-error.ts';
+
+export function placeOfData({ DATABASE_URL, RAILSIDE_DATA }: Config): string {
+  return DATABASE_URL ? 'The database of DATABASE_URL' : RAILSIDE_DATA;
+}
+
+/** Whether the database holds the demo. A new one becomes whatever first opens it. */
+export async function holdsDemo({ db, config }: Context): Promise<boolean> {
+  return (await installationValue(db, 'purpose', config.demo ? 'demo' : 'real')) === 'demo';
+}
+
+/** The demo lets anyone sign in and mint credits, so it never shares a database with real people. */
+export async function assertOwnData(ctx: Context): Promise<void> {
+  const demo = await holdsDemo(ctx);
+  if (demo === ctx.config.demo) return;
+  throw new StartupError(
+    `${placeOfData(ctx.config)} holds ${demo ? 'the demo' : 'real data'}, so ` +
+      `\`railside ${demo ? 'serve' : 'demo'}\` will not use it. Name another place in ` +
+      `${ctx.config.DATABASE_URL ? 'DATABASE_URL' : 'RAILSIDE_DATA'}.`,
+  );
+}

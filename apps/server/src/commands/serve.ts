@@ -1,0 +1,45 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { users } from '../accounts/tables.ts';
+import { readConfig, type Config } from '../platform/config.ts';
+import type { Context } from '../platform/context.ts';
+import { serveMetrics } from '../platform/metrics.ts';
+import { allJobs, startSweeping } from '../platform/sweep.ts';
+import { openContext, startServer } from '../server.ts';
+import { assertOwnData } from './data.ts';
+import { stopRequested } from './lifetime.ts';
+
+async function whatIsMissing({ db, config }: Context): Promise<string[]> {
+  const operators = await db.$count(users, and(eq(users.role, 'admin'), isNull(users.deletedAt)));
+  return [
+    operators === 0 &&
+      'There is no operator, so no provider can be approved. Run: railside operator add EMAIL',
+    'No billing adapter is installed, so riders cannot buy credits. An operator can grant them.',
+    !config.RAILSIDE_TRUSTED_PROXIES &&
+      'Railside speaks plain HTTP. Put a TLS proxy in front, and name it in RAILSIDE_TRUSTED_PROXIES.',
+    !config.RAILSIDE_VIDEO_WORK && 'Videos wait for a `railside worker` process.',
+  ].filter((line) => line !== false);
+}
+
+export async function serve(): Promise<void> {
+  const stop = stopRequested();
+  const config = readConfig(process.env, { demo: false });
+  await using server = await startServer(config, { prepare: assertOwnData });
+  const { ctx, url, metricsUrl } = server;
+  for (const line of await whatIsMissing(ctx)) ctx.log.warn(line);
+  ctx.log.info({ url, metricsUrl, data: config.RAILSIDE_DATA }, `Railside is serving at ${url}`);
+  await stop;
+  ctx.log.info('Stopping');
+}
+
+/** Runs only the long jobs, which are the video work, and serves no one. */
+export async function worker(config: Config): Promise<void> {
+  const stop = stopRequested();
+  await using cleanup = new AsyncDisposableStack();
+  const ctx = await openContext(config, cleanup);
+  const metricsUrl = await serveMetrics(ctx, cleanup);
+  const longJobs = allJobs(ctx).filter((job) => job.slots);
+  cleanup.defer(startSweeping(ctx, longJobs));
+  ctx.log.info({ metricsUrl }, 'Railside is doing video work');
+  await stop;
+  ctx.log.info('Stopping');
+}

@@ -1,0 +1,27 @@
+import { join } from 'node:path';
+import type { Config } from '../config.ts';
+import { diskBlobStore } from './disk.ts';
+import type { BlobStore } from './store.ts';
+
+/** The bucket if one is set, else the data folder. */
+export async function openBlobStore(config: Config): Promise<BlobStore> {
+  const {
+    RAILSIDE_S3_BUCKET: bucket,
+    RAILSIDE_S3_ACCESS_KEY_ID: accessKeyId,
+    RAILSIDE_S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = config;
+  if (!bucket || !accessKeyId || !secretAccessKey) {
+    return diskBlobStore(join(config.RAILSIDE_DATA, 'blobs'));
+  }
+  // The SDK is large, and only installations that use it should pay for loading it.
+  const { openS3BlobStore } = await import('./s3.ts');
+  return openS3BlobStore(
+    {
+      bucket,
+      region: config.RAILSIDE_S3_REGION,
+      endpoint: config.RAILSIDE_S3_ENDPOINT,
+      credentials: { accessKeyId, secretAccessKey },
+    },
+    join(config.RAILSIDE_DATA, 'scratch'),
+  );
+}

@@ -1,0 +1,9 @@
+import { join } from 'node:path';
+
+// The package's bundle, in dist/bundle/, lies as deep in apps/server as this file does.
+const ROOT = join(import.meta.dirname, '../../../..');
+
+export const PACKAGE_FILE = join(ROOT, 'package.json');
+export const MIGRATIONS = join(ROOT, 'apps/server/migrations');
+export const WEB_APP = join(ROOT, 'apps/mobile/dist/web');
+export const CONSOLE_APP = join(ROOT, 'apps/console/dist');
