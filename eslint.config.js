@@ -126,6 +126,19 @@ export default defineConfig(
     layers('screens', 'components', 'navigation', 'context', 'api', 'device'),
   ),
   {
+    files: ['apps/server/src/**/*.ts'],
+    ignores: [...TESTS, 'apps/server/src/{testing/**,platform/paths.ts}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MetaProperty[meta.name="import"]',
+          message: 'The package is one bundle, so files are found through platform/paths.ts.',
+        },
+      ],
+    },
+  },
+  {
     files: [`${APP}/screens/**/*.{ts,tsx}`],
     rules: {
       'no-restricted-properties': [

@@ -57,7 +57,8 @@ for (const action of ['add', 'reset'] as const) {
 function explain(error: unknown): string | undefined {
   if (error instanceof StartupError || error instanceof Refusal) return error.message;
   const { code, syscall, port, message } = error as NodeJS.ErrnoException & { port?: number };
-  if (code === 'EADDRINUSE') return `Port ${port} is in use. Choose another, such as PORT=8090.`;
+  if (code === 'EADDRINUSE')
+    return `Port ${port} is in use. Stop what uses it, or set PORT to another.`;
   return syscall ? message : undefined;
 }
 
