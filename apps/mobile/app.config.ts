@@ -1,27 +1,53 @@
 import type { ExpoConfig } from 'expo/config';
 
 const PAGE = '#030A17';
+const BLUE = '#0057FF';
 
 const cameraPermission = 'Railside uses the camera to record your rides and for live lessons.';
 const microphonePermission =
   'Railside uses the microphone for live lessons, ride videos and narrated critiques.';
 const photosPermission = 'Railside opens your library so that you can pick a ride video or photo.';
+const localNetworkPermission =
+  'Railside connects directly to phones and servers on your own network.';
 
 const config: ExpoConfig = {
   name: 'Railside',
   slug: 'railside',
   scheme: 'railside',
   version: '0.1.0',
+  icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE,
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Railside usa la cámara para grabar tus montas y para las clases en vivo.',
+        NSMicrophoneUsageDescription:
+          'Railside usa el micrófono para las clases en vivo, los videos y los análisis narrados.',
+        NSPhotoLibraryUsageDescription:
+          'Railside abre tu fototeca para que elijas un video o una foto.',
+        NSLocalNetworkUsageDescription:
+          'Railside se conecta directamente a teléfonos y servidores de tu propia red.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: 'app.railside',
     supportsTablet: true,
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSLocalNetworkUsageDescription: localNetworkPermission,
+    },
   },
   android: {
     package: 'app.railside',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BLUE,
+    },
     blockedPermissions: [
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
@@ -29,12 +55,16 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { output: 'single', themeColor: PAGE },
+  web: { output: 'single', themeColor: PAGE, favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
-    'expo-notifications',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
     'expo-background-task',
     'expo-video',
     '@react-native-community/datetimepicker',

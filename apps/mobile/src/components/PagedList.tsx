@@ -42,7 +42,7 @@ export function PagedList<Item>({
       data={query.data ?? []}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
-      contentContainerStyle={[page, ruled && styles.ruled]}
+      contentContainerStyle={[page, ruled && !!query.data?.length && styles.ruled]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={loadMore}

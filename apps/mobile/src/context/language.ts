@@ -1,8 +1,12 @@
 import { languageSchema, type Language } from '@railside/domain/core';
+import { setDocumentLanguage } from '../device/documentLanguage';
 import { storage } from '../device/storage';
 import { i18n } from '../i18n';
 
 const KEY = 'language';
+
+setDocumentLanguage(i18n.language);
+i18n.on('languageChanged', setDocumentLanguage);
 
 /** Each language's name for itself. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };

@@ -72,5 +72,5 @@ const useStyles = makeStyles(({ size, space }) => ({
     gap: space.card,
     paddingHorizontal: space.xs,
   },
-  heading: { paddingVertical: space.sm },
+  heading: { paddingTop: space.card, paddingBottom: space.sm },
 }));

@@ -1,0 +1,3 @@
+export function setDocumentLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
