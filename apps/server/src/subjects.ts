@@ -8,6 +8,7 @@ import { rideUploads } from './media/uploads/routes.ts';
 import { notificationList } from './notifications/routes.ts';
 import { safety } from './safety/routes.ts';
 import { finalPayouts } from './wallet/payouts/payees.ts';
+import { operator } from './operator/routes.ts';
 import { housekeeping } from './platform/housekeeping.ts';
 import { status } from './platform/status.ts';
 import type { Subject } from './platform/subject.ts';
@@ -31,6 +32,7 @@ export const SUBJECTS: readonly Subject[] = [
   mediaLibrary,
   wallet,
   safety,
+  operator,
   finalPayouts,
   notificationList,
   housekeeping,

@@ -14,6 +14,8 @@ import { Page } from '../components/Page.tsx';
 import { PersonLink } from '../components/PersonLink.tsx';
 import { ProviderById } from '../components/ProviderCard.tsx';
 import { Status } from '../components/Status.tsx';
+import { CritiqueEvidence } from '../evidence/CritiqueEvidence.tsx';
+import { LessonEvidence } from '../evidence/LessonEvidence.tsx';
 import { formatInstant } from '../format.ts';
 
 const OUTCOMES: Record<ReportOutcome, { label: string; effect: string; tone?: 'primary' }> = {
@@ -71,6 +73,8 @@ export function ReportPage({ id }: { id: string }): ReactElement {
                 }}
               />
             </section>
+            {report.kind === 'critique' && <CritiqueEvidence id={report.targetId} />}
+            {report.kind === 'lesson' && <LessonEvidence id={report.targetId} />}
             {report.kind === 'profile' && <ProviderById id={report.targetId} />}
           </>
         )}

@@ -191,3 +191,39 @@ th {
 td {
   border-top: 1px solid var(--field);
 }
+
+.split {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: 20px;
+}
+
+.split > :first-child {
+  flex: 3 1 400px;
+}
+
+.split > :last-child {
+  flex: 2 1 220px;
+}
+
+.stage {
+  position: relative;
+  aspect-ratio: 16 / 9;
+  overflow: hidden;
+  border-radius: var(--radius);
+  background: black;
+}
+
+.stage > * {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  fill: none;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+audio {
+  width: 100%;
+}

@@ -23,5 +23,9 @@ export function openTarget(
       return openTab(navigation, 'Earnings');
     case 'reviews':
       return openTab(navigation, 'You');
+    case 'reported_review':
+      return navigation.navigate('Report', { kind: 'review', id });
+    case 'reported_profile':
+      return navigation.navigate('Report', { kind: 'profile', id });
   }
 }

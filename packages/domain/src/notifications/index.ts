@@ -12,6 +12,8 @@ export const notificationTargetSchema = z.object({
     'wallet',
     'earnings',
     'reviews',
+    'reported_review',
+    'reported_profile',
   ]),
   id: idSchema.optional(),
 });

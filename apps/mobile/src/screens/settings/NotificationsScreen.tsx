@@ -23,6 +23,8 @@ const ICONS: Record<NotificationTarget['kind'], IconName> = {
   horse: 'horse',
   critique: 'videocam-outline',
   lesson: 'headset-outline',
+  reported_review: 'flag-outline',
+  reported_profile: 'flag-outline',
   provider_status: 'shield-checkmark-outline',
   wallet: 'wallet-outline',
   earnings: 'cash-outline',

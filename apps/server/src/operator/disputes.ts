@@ -1,0 +1,120 @@
+import { Refusal, notFound, type Page, type PageQuery } from '@railside/domain/core';
+import type { NotificationTarget } from '@railside/domain/notifications';
+import {
+  OUTCOMES_BY_KIND,
+  type Refund,
+  type ReportCase,
+  type ReportOutcome,
+} from '@railside/domain/operator';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { users } from '../accounts/tables.ts';
+import { refundCritique } from '../critiques/index.ts';
+import { refundLesson } from '../lessons/index.ts';
+import { notify } from '../notifications/notify.ts';
+import type { Context } from '../platform/context.ts';
+import type { Answer } from '../platform/endpoint.ts';
+import { announce } from '../platform/events.ts';
+import { pageBy } from '../platform/paging.ts';
+import { hideReview } from '../reviews/service.ts';
+import type { ReportRow } from '../safety/reports.ts';
+import { reports } from '../safety/tables.ts';
+import { findEntry } from '../wallet/ledger.ts';
+import { subjects, type Deed } from './log.ts';
+
+function selectCases({ db }: Context) {
+  return db
+    .select({
+      ...getTableColumns(reports),
+      reporter: { id: users.id, displayName: users.displayName },
+      subject: { id: subjects.id, displayName: subjects.displayName },
+    })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId))
+    .innerJoin(subjects, eq(subjects.id, reports.subjectId));
+}
+
+export async function listCases(
+  ctx: Context,
+  query: PageQuery & { state: 'open' | 'closed' },
+): Promise<Page<Answer<ReportCase>>> {
+  const pager = pageBy(query, 'desc', reports.createdAt, reports.id);
+  const rows = await selectCases(ctx)
+    .where(and((query.state === 'open' ? eq : ne)(reports.status, 'open'), pager.after))
+    .orderBy(...pager.orderBy)
+    .limit(pager.limit);
+  return pager.page(rows, (row) => [row.createdAt, row.id]);
+}
+
+export async function caseOf(ctx: Context, id: string): Promise<Answer<ReportCase>> {
+  const [report] = await selectCases(ctx).where(eq(reports.id, id));
+  if (!report) throw notFound('report');
+  return report;
+}
+
+function targetOf({ kind, targetId }: ReportRow): NotificationTarget {
+  return {
+    kind: kind === 'critique' || kind === 'lesson' ? kind : `reported_${kind}`,
+    id: targetId,
+  };
+}
+
+/** Closes the open reports that match, and gives each reporter the answer. */
+async function closeReports(
+  tx: Context,
+  which: { id: string } | { targetId: string },
+  status: ReportOutcome,
+  answer: string,
+): Promise<void> {
+  const match = 'id' in which ? eq(reports.id, which.id) : eq(reports.targetId, which.targetId);
+  const closed = await tx.db
+    .update(reports)
+    .set({ status, answer })
+    .where(and(match, eq(reports.status, 'open')))
+    .returning();
+  for (const report of closed) {
+    await notify(tx, report.reporterId, {
+      data: targetOf(report),
+      text: () => ({
+        en: ['We answered your report', answer],
+        es: ['Respondimos a tu reporte', answer],
+      }),
+    });
+    await announce(tx, [report.reporterId], 'reports');
+  }
+}
+
+export async function refund(tx: Context, { kind, itemId, note }: Refund): Promise<Deed> {
+  const capture = await findEntry(tx, itemId, 'capture');
+  if (capture?.refKind !== kind) throw notFound(`charged ${kind}`);
+  if (await findEntry(tx, itemId, 'refund')) {
+    throw new Refusal(409, 'already_refunded', 'This has already been refunded.');
+  }
+  await (kind === 'critique' ? refundCritique : refundLesson)(tx, itemId);
+  await closeReports(tx, { targetId: itemId }, 'refunded', note);
+  const { userId: subjectId, credits } = capture;
+  return { action: 'refund', subjectId, refId: itemId, credits, note };
+}
+
+export async function decideReport(
+  tx: Context,
+  id: string,
+  { outcome, note }: { outcome: ReportOutcome; note: string },
+): Promise<Deed> {
+  const [report] = await tx.db.select().from(reports).where(eq(reports.id, id)).for('update');
+  if (!report) throw notFound('report');
+  const { kind, targetId, subjectId, status } = report;
+  if (status !== 'open')
+    throw new Refusal(409, 'report_closed', `This report is already ${status}.`);
+  if (!OUTCOMES_BY_KIND[kind].includes(outcome)) {
+    throw new Refusal(422, 'wrong_outcome', `A reported ${kind} cannot be ${outcome}.`);
+  }
+
+  if (outcome === 'dismissed') {
+    await closeReports(tx, { id }, outcome, note);
+    return { action: 'dismiss_report', subjectId, refId: id, note };
+  }
+  if (kind === 'critique' || kind === 'lesson') return refund(tx, { kind, itemId: targetId, note });
+  await hideReview(tx, targetId);
+  await closeReports(tx, { targetId }, outcome, note);
+  return { action: 'hide_review', subjectId, refId: targetId, note };
+}

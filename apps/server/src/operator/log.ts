@@ -1,0 +1,47 @@
+import type { Page, PageQuery } from '@railside/domain/core';
+import type { OperatorAction } from '@railside/domain/operator';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables.ts';
+import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
+import type { Answer } from '../platform/endpoint.ts';
+import { pageBy } from '../platform/paging.ts';
+import { operatorActions } from './tables.ts';
+
+export type Deed = Omit<typeof operatorActions.$inferInsert, 'id' | 'operatorId' | 'createdAt'>;
+
+/** Does an operator's work and logs what it did, both or neither. */
+export function logged<Done extends Deed>(
+  ctx: Context,
+  operatorId: string,
+  work: (tx: Context) => Promise<Done>,
+): Promise<Done> {
+  return transact(ctx, async (tx) => {
+    const done = await work(tx);
+    await tx.db.insert(operatorActions).values({ ...done, operatorId, createdAt: tx.clock.now() });
+    return done;
+  });
+}
+
+export const subjects = alias(users, 'subjects');
+
+export async function listActions(
+  ctx: Context,
+  query: PageQuery,
+): Promise<Page<Answer<OperatorAction>>> {
+  const pager = pageBy(query, 'desc', operatorActions.id);
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(operatorActions),
+      operator: { id: users.id, displayName: users.displayName },
+      subject: { id: subjects.id, displayName: subjects.displayName },
+    })
+    .from(operatorActions)
+    .innerJoin(users, eq(users.id, operatorActions.operatorId))
+    .leftJoin(subjects, eq(subjects.id, operatorActions.subjectId))
+    .where(pager.after)
+    .orderBy(...pager.orderBy)
+    .limit(pager.limit);
+  return pager.page(rows, ({ id }) => [id]);
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, notFound, type Page, type PageQuery } from '@railside/domain/core';
+import type { Account, AccountEntry, Grant } from '@railside/domain/operator';
+import type { ProviderStatus } from '@railside/domain/providers';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { issueResetCode } from '../accounts/passwords.ts';
+import { users } from '../accounts/tables.ts';
+import type { UserRow } from '../accounts/users.ts';
+import { notify } from '../notifications/notify.ts';
+import type { Context } from '../platform/context.ts';
+import type { Answer } from '../platform/endpoint.ts';
+import { pageBy } from '../platform/paging.ts';
+import { described, findProfile, profileColumns, type Profile } from '../providers/profiles.ts';
+import { providerProfiles } from '../providers/tables.ts';
+import { appendEntry, balancesOf } from '../wallet/ledger.ts';
+import { ledgerEntries } from '../wallet/tables.ts';
+import type { Deed } from './log.ts';
+
+export async function listProviders(
+  ctx: Context,
+  query: PageQuery & { status: ProviderStatus },
+): Promise<Page<Profile>> {
+  const pager = pageBy(query, 'asc', providerProfiles.appliedAt, providerProfiles.userId);
+  const rows = await ctx.db
+    .select(profileColumns)
+    .from(providerProfiles)
+    .innerJoin(users, eq(users.id, providerProfiles.userId))
+    .where(and(eq(providerProfiles.status, query.status), pager.after))
+    .orderBy(...pager.orderBy)
+    .limit(pager.limit);
+  return pager.page(rows.map(described), (row) => [row.appliedAt, row.userId]);
+}
+
+export async function findUsers(
+  ctx: Context,
+  query: PageQuery & { q: string },
+): Promise<Page<UserRow>> {
+  const pager = pageBy(query, 'asc', users.email);
+  const matches = or(
+    sql`starts_with(${users.email}, lower(${query.q}))`,
+    sql`starts_with(lower(${users.displayName}), lower(${query.q}))`,
+  );
+  const rows = await ctx.db
+    .select()
+    .from(users)
+    .where(and(matches, isNull(users.deletedAt), pager.after))
+    .orderBy(...pager.orderBy)
+    .limit(pager.limit);
+  return pager.page(rows, ({ email }) => [email]);
+}
+
+export async function accountOf(ctx: Context, id: string): Promise<Answer<Account>> {
+  const [user] = await ctx.db.select().from(users).where(eq(users.id, id));
+  if (!user) throw notFound('user');
+  return {
+    ...user,
+    ...(await balancesOf(ctx, id)),
+    applied: (await findProfile(ctx, id)) !== null,
+    deleted: user.deletedAt !== null,
+  };
+}
+
+export async function ledgerOf(
+  ctx: Context,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Answer<AccountEntry>>> {
+  const pager = pageBy(query, 'desc', ledgerEntries.id);
+  const refunds = alias(ledgerEntries, 'refunds');
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(ledgerEntries),
+      refundable: sql<boolean>`${ledgerEntries.type} = 'capture' and ${refunds.id} is null`,
+    })
+    .from(ledgerEntries)
+    .leftJoin(refunds, and(eq(refunds.refId, ledgerEntries.refId), eq(refunds.type, 'refund')))
+    .where(and(eq(ledgerEntries.userId, userId), pager.after))
+    .orderBy(...pager.orderBy)
+    .limit(pager.limit);
+  return pager.page(rows, ({ id }) => [id]);
+}
+
+export async function grantCredits(tx: Context, id: string, grant: Grant): Promise<Deed> {
+  const { role, deleted } = await accountOf(tx, id);
+  if (role !== 'rider' || deleted) {
+    throw new Refusal(422, 'not_a_rider', 'Only a rider can be given credits.');
+  }
+  const { credits } = grant;
+  const refId = randomUUID();
+  await appendEntry(tx, { userId: id, type: 'topup', credits, refKind: 'grant', refId });
+  await notify(tx, id, {
+    data: { kind: 'wallet' },
+    text: () => ({
+      en: ['Credits added', `Railside added ${credits} to your wallet.`],
+      es: ['Créditos añadidos', `Railside añadió ${credits} a tu cartera.`],
+    }),
+  });
+  return { action: 'grant_credits', subjectId: id, refId, ...grant };
+}
+
+/** Not for another operator: holding their code would let one operator act in another's name. */
+export async function resetCodeFor(
+  tx: Context,
+  id: string,
+): Promise<{ code: string; expiresAt: Date }> {
+  const { role, deleted } = await accountOf(tx, id);
+  if (role === 'admin' || deleted) {
+    throw new Refusal(422, 'no_reset', 'Operators and deleted accounts get no reset codes.');
+  }
+  return issueResetCode(tx, id);
+}

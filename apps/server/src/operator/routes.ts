@@ -1,0 +1,88 @@
+import { operatorApi as api } from '@railside/domain/operator';
+import { eq } from 'drizzle-orm';
+import { serve } from '../platform/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
+import { decide, profileOf } from '../providers/profiles.ts';
+import { runBatch, settlePayout } from '../wallet/payouts/batches.ts';
+import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';
+import { caseOf, decideReport, listCases, refund } from './disputes.ts';
+import { listActions, logged } from './log.ts';
+import {
+  accountOf,
+  findUsers,
+  grantCredits,
+  ledgerOf,
+  listProviders,
+  resetCodeFor,
+} from './people.ts';
+import { operatorActions } from './tables.ts';
+
+export const operator: Subject = {
+  routes: [
+    serve(api.providers, (ctx, { query }) => listProviders(ctx, query)),
+    serve(api.provider, (ctx, { params }) => profileOf(ctx, params.id)),
+    serve(api.decideProvider, async (ctx, { user, params, body: { decision, note } }) => {
+      await logged(ctx, user.id, async (tx) => {
+        await decide(tx, params.id, decision, note);
+        return { action: decision, subjectId: params.id, note };
+      });
+    }),
+
+    serve(api.reports, (ctx, { query }) => listCases(ctx, query)),
+    serve(api.report, (ctx, { params }) => caseOf(ctx, params.id)),
+    serve(api.decideReport, async (ctx, { user, params, body }) => {
+      await logged(ctx, user.id, (tx) => decideReport(tx, params.id, body));
+    }),
+    serve(api.refund, async (ctx, { user, body }) => {
+      await logged(ctx, user.id, (tx) => refund(tx, body));
+    }),
+
+    serve(api.batches, (ctx, { query }) => listBatches(ctx, query)),
+    serve(api.runBatch, async (ctx, { user }) => {
+      const { refId } = await logged(ctx, user.id, async (tx) => {
+        const { week, credits } = await runBatch(tx);
+        return { action: 'run_payouts', refId: week, credits };
+      });
+      return batchOf(ctx, refId);
+    }),
+    serve(api.payouts, (ctx, { params, query }) => listPayouts(ctx, params.week, query)),
+    serve(api.exportBatch, async (ctx, { user, params: { week }, reply }) => {
+      const { csv } = await logged(ctx, user.id, async (tx) => ({
+        action: 'export_payouts',
+        refId: week,
+        csv: await batchCsv(tx, week),
+      }));
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="payouts-${week}.csv"`)
+        .send(csv);
+    }),
+    serve(api.settlePayout, async (ctx, { user, params, body: { status } }) => {
+      await logged(ctx, user.id, async (tx) => {
+        const { providerId, credits } = await settlePayout(tx, params.id, status);
+        return { action: `payout_${status}`, subjectId: providerId, refId: params.id, credits };
+      });
+    }),
+
+    serve(api.findUsers, (ctx, { query }) => findUsers(ctx, query)),
+    serve(api.user, (ctx, { params }) => accountOf(ctx, params.id)),
+    serve(api.ledger, (ctx, { params, query }) => ledgerOf(ctx, params.id, query)),
+    serve(api.grant, async (ctx, { user, params, body }) => {
+      await logged(ctx, user.id, (tx) => grantCredits(tx, params.id, body));
+    }),
+    serve(api.issueResetCode, (ctx, { user, params, body: { note } }) =>
+      logged(ctx, user.id, async (tx) => ({
+        action: 'issue_reset_code',
+        subjectId: params.id,
+        note,
+        ...(await resetCodeFor(tx, params.id)),
+      })),
+    ),
+
+    serve(api.actions, (ctx, { query }) => listActions(ctx, query)),
+  ],
+  /** The log keeps what was done. Its notes may describe the person, so they go. */
+  async eraseUser({ db }, { id }) {
+    await db.update(operatorActions).set({ note: null }).where(eq(operatorActions.subjectId, id));
+  },
+};

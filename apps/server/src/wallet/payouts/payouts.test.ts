@@ -1,0 +1,113 @@
+import { DAY } from '@railside/domain/core';
+import { operatorApi } from '@railside/domain/operator';
+import { safetyApi } from '@railside/domain/safety';
+import { afterEach, expect, it } from 'vitest';
+import { transact } from '../../platform/database.ts';
+import { AWKWARD_TEXT, REASON, chargedLesson } from '../../testing/market.ts';
+import { testProvider } from '../../testing/providers.ts';
+import { startTestServer } from '../../testing/server.ts';
+import { auditBooks } from '../audit.ts';
+import { balancesOf } from '../ledger.ts';
+import { departedPayees } from './tables.ts';
+
+const server = await startTestServer({
+  environment: { RAILSIDE_CREDIT_VALUE: '90', RAILSIDE_CURRENCY: 'EUR' },
+});
+const operator = await server.user('admin');
+const rider = await server.user('rider', { credits: 2000 });
+
+afterEach(async () => expect((await auditBooks(server.ctx.db)).faults).toEqual([]));
+
+/** A provider who has earned 32 credits for each of `lessons`. */
+async function earner(lessons: number, displayName?: string) {
+  const provider = await testProvider(server, { displayName });
+  const items: string[] = [];
+  while (items.length < lessons) items.push(await chargedLesson(server, rider, provider));
+  const owed = async () => (await balancesOf(server.ctx, provider.id)).pending;
+  return { ...provider, items: items as [string, ...string[]], owed };
+}
+
+async function nextBatch() {
+  await server.advance(7 * DAY);
+  const { week } = await operator.call(operatorApi.runBatch);
+  const { items } = await operator.call(operatorApi.payouts, { params: { week }, query: {} });
+  const to = ({ id }: { id: string }) => items.find(({ providerId }) => providerId === id);
+  return { week, to };
+}
+
+function mark(payout: { id: string } | undefined, status: 'sent' | 'failed') {
+  return operator.call(operatorApi.settlePayout, {
+    params: { id: payout?.id ?? '' },
+    body: { status },
+  });
+}
+
+it('keeps the week free while nobody is due, then pays once however often it is run', async () => {
+  const small = await earner(1);
+  await expect(operator.call(operatorApi.runBatch)).rejects.toMatchObject({ code: 'nobody_due' });
+  const due = await earner(2);
+  const runs = await Promise.all([1, 2, 3].map(() => operator.call(operatorApi.runBatch)));
+  for (const run of runs) expect(run).toMatchObject({ payouts: 1, pending: 1, credits: 64 });
+  expect([await due.owed(), await small.owed()]).toEqual([0, 32]);
+});
+
+it('stores the value of a credit, returns a failed payout, and keeps both outcomes final', async () => {
+  const provider = await earner(2);
+  const failed = (await nextBatch()).to(provider);
+  expect(failed).toMatchObject({ credits: 64, amountMinor: 5760, currency: 'EUR' });
+  await mark(failed, 'failed');
+  expect(await provider.owed()).toBe(64);
+  await expect(mark(failed, 'sent')).rejects.toMatchObject({ code: 'payout_final' });
+
+  const sent = (await nextBatch()).to(provider);
+  await mark(sent, 'sent');
+  await expect(mark(sent, 'failed')).rejects.toMatchObject({ code: 'payout_final' });
+  expect(await provider.owed()).toBe(0);
+});
+
+it('leaves a reported earning out until the operator decides', async () => {
+  const provider = await earner(3);
+  const body = { kind: 'lesson', targetId: provider.items[0], reason: REASON } as const;
+  const { id } = await rider.call(safetyApi.report, { body });
+  expect((await nextBatch()).to(provider)?.credits).toBe(64);
+
+  await chargedLesson(server, rider, provider);
+  const dismissal = { outcome: 'dismissed', note: REASON } as const;
+  await operator.call(operatorApi.decideReport, { params: { id }, body: dismissal });
+  expect((await nextBatch()).to(provider)?.credits).toBe(64);
+});
+
+it('takes a refund after payout from later earnings', async () => {
+  const provider = await earner(2);
+  await mark((await nextBatch()).to(provider), 'sent');
+  const body = { kind: 'lesson', itemId: provider.items[0], note: REASON } as const;
+  await operator.call(operatorApi.refund, { body });
+  expect(await provider.owed()).toBe(-32);
+  await expect(operator.call(operatorApi.refund, { body })).rejects.toMatchObject({ status: 409 });
+
+  for (let lesson = 0; lesson < 3; lesson++) await chargedLesson(server, rider, provider);
+  expect((await nextBatch()).to(provider)?.credits).toBe(64);
+});
+
+it('pays a deleted account with no minimum, and forgets whom it paid once that is sent', async () => {
+  const provider = await earner(1, 'Leaving');
+  await transact(server.ctx, async (tx) => {
+    for (const subject of tx.subjects)
+      await subject.eraseUser?.(tx, { ...provider, role: 'provider' });
+  });
+  const payout = (await nextBatch()).to(provider);
+  expect(payout).toMatchObject({ credits: 32, displayName: 'Leaving', email: provider.email });
+  await mark(payout, 'sent');
+  expect(await server.ctx.db.$count(departedPayees)).toBe(0);
+});
+
+it('exports a CSV in which a name stays text', async () => {
+  const provider = await earner(2, AWKWARD_TEXT);
+  const { week, to } = await nextBatch();
+  const csv = await (await operator.send(operatorApi.exportBatch, { params: { week } })).text();
+  expect(csv.split('\n')).toEqual([
+    '"payout_id","week","provider_id","name","email","credits","amount","currency","status"',
+    `"${to(provider)?.id}","${week}","${provider.id}","'=1+1, ""Zoë"" <img src=x onerror=alert(1)> 🐴","${provider.email}",64,"57.60","EUR","pending"`,
+    '',
+  ]);
+});
