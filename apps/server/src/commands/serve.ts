@@ -5,6 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { serveMetrics } from '../platform/metrics.ts';
 import { allJobs, startSweeping } from '../platform/sweep.ts';
 import { openContext, startServer } from '../server.ts';
+import { receiptVerifier } from '../wallet/billing.ts';
 import { assertOwnData } from './data.ts';
 import { stopRequested } from './lifetime.ts';
 
@@ -13,7 +14,10 @@ async function whatIsMissing({ db, config }: Context): Promise<string[]> {
   return [
     operators === 0 &&
       'There is no operator, so no provider can be approved. Run: railside operator add EMAIL',
-    'No billing adapter is installed, so riders cannot buy credits. An operator can grant them.',
+    config.TURN_URLS.length === 0 &&
+      'There is no TURN relay, so lessons will fail on many mobile networks. See docs/turn.md.',
+    !receiptVerifier(config) &&
+      'No billing adapter is installed, so riders cannot buy credits. An operator can grant them.',
     !config.RAILSIDE_TRUSTED_PROXIES &&
       'Railside speaks plain HTTP. Put a TLS proxy in front, and name it in RAILSIDE_TRUSTED_PROXIES.',
     !config.RAILSIDE_VIDEO_WORK && 'Videos wait for a `railside worker` process.',
