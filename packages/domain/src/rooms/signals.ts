@@ -16,6 +16,8 @@ const countSchema = z.int().min(0).max(1_000_000_000);
 export const seatStatusSchema = z.object({
   muted: z.boolean(),
   picture: z.enum(PICTURES),
+  /** It stays true through a try at the picture, until that has held. */
+  voiceOnly: z.boolean(),
   /** The screen is locked or the app is out of sight, so the camera has stopped. */
   paused: z.boolean(),
   /** From 0 to 1, where the device tells. */

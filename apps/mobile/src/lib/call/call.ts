@@ -208,7 +208,8 @@ export class Call {
   private statusFor(link: Link): SeatStatus {
     const { rung, ear } = this.links;
     const deaf = link.connection !== null && !link.flowing;
-    return { ...this.own, picture: rung.picture, signal: link.governor.signal, deaf, ear };
+    const { signal, voiceOnly } = link.governor;
+    return { ...this.own, picture: rung.picture, voiceOnly, signal, deaf, ear };
   }
 
   private phase(): Phase {
@@ -240,7 +241,7 @@ export class Call {
       muted: own.muted,
       facing: capture.facing,
       picture: links.rung.picture,
-      voiceOnly: (seat === 'camera' ? links.rung : camera)?.picture === 'off',
+      voiceOnly: (seat === 'camera' ? main.governor : camera)?.voiceOnly ?? false,
       ear: links.ear,
       hasVoice: links.hasVoice,
       remote: hidden ? null : (main.connection?.remote ?? null),

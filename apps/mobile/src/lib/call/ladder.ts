@@ -52,6 +52,7 @@ const CLIMB_AFTER_MS = 5 * SECOND;
 const TRY_PICTURE_AFTER_MS = 20 * SECOND;
 /** A climb that is undone within this time doubles the wait before the next. */
 const PROBATION_MS = 20 * SECOND;
+const TRY_HOLDS_MS = 6 * SECOND;
 const MAX_PATIENCE = 8;
 
 /** Chooses how much picture to send so that the voice always has room. Down fast, up slowly. */
@@ -65,6 +66,7 @@ export class Governor {
   private starvedSince: number | null = null;
   private calmSince: number | null = null;
   private patience = 1;
+  private trying = false;
 
   constructor(ladder: readonly Rung[]) {
     this.ladder = ladder;
@@ -72,6 +74,11 @@ export class Governor {
 
   get rung(): Rung {
     return this.ladder[this.step] ?? NO_PICTURE;
+  }
+
+  /** There is no picture, or only a try at one that has yet to hold. */
+  get voiceOnly(): boolean {
+    return this.rung.picture === 'off' || this.trying;
   }
 
   get signal(): SeatStatus['signal'] {
@@ -124,6 +131,7 @@ export class Governor {
 
   private considerClimbing(uplink: number, now: number): void {
     if (this.climbedAt > -Infinity && now - this.climbedAt >= PROBATION_MS) this.patience = 1;
+    if (now - this.climbedAt >= TRY_HOLDS_MS) this.trying = false;
     const above = this.ladder[this.step - 1];
     if (!above) return;
 
@@ -134,6 +142,7 @@ export class Governor {
     if (now - (this.calmSince ?? now) < wait) return;
     this.climbedAt = now;
     this.moveTo(this.step - 1, now);
+    this.trying = blind;
     // The estimate needs time to grow into the larger picture.
     this.forget();
   }

@@ -1,0 +1,122 @@
+import { MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
+import { OVERRUN_MS, SEATS, type Seat, type Span } from '@railside/domain/lessons';
+import {
+  assertInTurn,
+  ROOM_MESSAGES,
+  type RoomClock,
+  type RoomMessage,
+} from '@railside/domain/rooms';
+import type { RoomServer } from '../ports';
+import type { Network } from './fakePeer';
+
+export const ONE_WAY_MS = 40;
+export const NO_ICE = { iceServers: [], iceTransportPolicy: 'all' as const };
+
+type Inbound = RoomMessage | { type: 'ping' } | { type: 'auth'; token: string };
+
+interface Line {
+  seat?: Seat;
+  session?: string;
+  send(event: object): void;
+  close(code?: number): void;
+}
+
+/** The server's part of one 30-minute lesson that starts now, in memory. */
+export class LoopbackRoom {
+  readonly startAt = Date.now();
+  readonly voice: Record<Seat, Span[]> = { coach: [], camera: [], pocket: [] };
+  readonly ends: Seat[] = [];
+  /** Refuses every join with this code. */
+  refusal: string | null = null;
+  validToken = 'token';
+  socketsOpened = 0;
+  private running = true;
+  private readonly lines = new Set<Line>();
+  private readonly seats = new Map<Seat, Line>();
+
+  stop(): void {
+    this.running = false;
+    for (const line of this.lines) line.close();
+    this.seats.clear();
+  }
+
+  start(): void {
+    this.running = true;
+  }
+
+  reachedOver(network: Network): RoomServer {
+    let token = 'token';
+    return {
+      token: () => token,
+      renewToken: async () => (token = this.validToken),
+      ping: (timeoutMs) =>
+        new Promise((resolve, reject) => {
+          if (network.up && this.running) setTimeout(resolve, 4 * ONE_WAY_MS);
+          setTimeout(reject, timeoutMs);
+        }),
+      openSocket: (handlers) => {
+        const { address, up } = network;
+        let alive = up;
+        const carry = (deliver: () => void, ms = ONE_WAY_MS): void => {
+          alive &&= network.up && network.address === address;
+          if (alive) setTimeout(deliver, ms);
+        };
+        const line: Line = {
+          send: (event) => carry(() => handlers.onMessage(JSON.stringify(event))),
+          close: (code) => this.lines.delete(line) && carry(() => handlers.onClose(code ?? 1006)),
+        };
+        this.socketsOpened += 1;
+        this.lines.add(line);
+        if (this.running) carry(handlers.onOpen, 4 * ONE_WAY_MS);
+        else line.close();
+        return {
+          send: (text) =>
+            carry(() => this.lines.has(line) && this.receive(line, JSON.parse(text) as Inbound)),
+          close: () => carry(() => line.close()),
+        };
+      },
+    };
+  }
+
+  private clock(): RoomClock {
+    const endAt = this.startAt + 30 * MINUTE;
+    return { now: Date.now(), startAt: this.startAt, endAt, closesAt: endAt + OVERRUN_MS };
+  }
+
+  private tellOthers({ seat: from, session }: Line, event: object): void {
+    for (const seat of SEATS) {
+      if (seat !== from) this.seats.get(seat)?.send({ ...event, from, session });
+    }
+  }
+
+  private join(line: Line, seat: Seat, session?: string): void {
+    if (this.refusal) return line.send({ type: 'error', error: { code: this.refusal } });
+    this.seats.set(seat, Object.assign(line, { seat, session }));
+    line.send({ type: 'joined', seat, clock: this.clock(), ice: NO_ICE });
+    this.tellOthers(line, { type: 'join' });
+  }
+
+  private receive(line: Line, message: Inbound): void {
+    if (message.type === 'ping') return line.send({ type: 'pong' });
+    if (message.type === 'auth') {
+      if (message.token !== this.validToken) line.close(SOCKET_UNAUTHORIZED);
+      return;
+    }
+    const checked = ROOM_MESSAGES[message.type].parse(message);
+    if (checked.type === 'join') return this.join(line, checked.seat ?? 'camera', checked.session);
+    const { seat } = line;
+    if (!seat || this.seats.get(seat) !== line) return;
+
+    if (checked.type === 'heartbeat') {
+      this.voice[seat].push(...checked.voice);
+      line.send({ type: 'beat', clock: this.clock(), loggedUntil: checked.voice.at(-1)?.to ?? 0 });
+    } else if (checked.type === 'leave') {
+      this.seats.delete(seat);
+      if (checked.ended) this.ends.push(seat);
+      this.tellOthers(line, checked);
+    } else {
+      assertInTurn(checked, seat);
+      this.seats.get(checked.to)?.send(checked);
+    }
+  }
+}

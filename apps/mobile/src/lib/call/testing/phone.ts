@@ -1,0 +1,63 @@
+import type { Seat } from '@railside/domain/lessons';
+import { Call } from '../call';
+import { Announcer, type Cue } from '../cues';
+import { systemTimers, trackOf, type Capture, type Facing } from '../ports';
+import { VoiceLog } from '../voiceLog';
+import { FakePeer, fakeStream, goodNetwork, type Network } from './fakePeer';
+import type { LoopbackRoom } from './loopbackRoom';
+
+let sessions = 0;
+
+/** A real call on fake devices, with a note of what it says aloud. */
+export class Phone {
+  readonly network: Network = goodNetwork();
+  readonly peers: FakePeer[] = [];
+  readonly spoken: Cue[] = [];
+  readonly call: Call;
+  private readonly capture: Capture;
+
+  constructor(room: LoopbackRoom, seat: Seat, voiceLog = new VoiceLog()) {
+    const capture = {
+      stream: seat === 'pocket' ? fakeStream('audio') : fakeStream('audio', 'video'),
+      facing: 'environment' as Facing,
+      flip: async () => void (capture.facing = capture.facing === 'user' ? 'environment' : 'user'),
+      release: () => undefined,
+    };
+    this.capture = capture;
+    this.call = new Call({
+      roomName: 'room',
+      seat,
+      session: `session-${++sessions}`,
+      server: room.reachedOver(this.network),
+      timers: systemTimers,
+      voiceLog,
+      capture,
+      rtc: {
+        createPeer: () => {
+          const peer = new FakePeer(this.network);
+          this.peers.push(peer);
+          return peer;
+        },
+        playVoice: () => () => undefined,
+      },
+      onFault: (error) => {
+        throw error;
+      },
+    });
+    const announcer = new Announcer(seat, this.call.view);
+    this.call.subscribe(() => this.spoken.push(...announcer.cuesFor(this.call.view)));
+  }
+
+  get openPeers(): FakePeer[] {
+    return this.peers.filter((peer) => !peer.closed);
+  }
+
+  get microphoneOn(): boolean {
+    return trackOf(this.capture.stream, 'audio')?.enabled === true;
+  }
+
+  /** For each open connection, whether its voice is being played. */
+  get hears(): boolean[] {
+    return this.openPeers.map((peer) => trackOf(peer.remote, 'audio')?.enabled === true);
+  }
+}
