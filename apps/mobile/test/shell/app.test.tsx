@@ -1,0 +1,123 @@
+import { accountsApi } from '@railside/domain/accounts';
+import { Refusal } from '@railside/domain/core';
+import { notificationsApi } from '@railside/domain/notifications';
+import { statusApi } from '@railside/domain/status';
+import { walletApi } from '@railside/domain/wallet';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../App';
+import { sessions } from '../../src/api/client';
+import { queryClient } from '../../src/api/queryClient';
+import { serverAddress } from '../../src/device/serverAddress';
+import { vault } from '../../src/device/vault';
+import { navigationRef } from '../../src/navigation/Navigation';
+import { setNetwork } from '../fakes/network';
+import { notificationCentre } from '../fakes/notifications';
+import { keychain } from '../fakes/secureStore';
+import { FakeWebSocket } from '../fakes/webSocket';
+import { fakeServer, testSession } from '../render';
+
+const rider = testSession('rider');
+const wallet = (available: number) => ({ available, balance: available, held: 0 });
+
+async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function launchSignedIn(): Promise<void> {
+  await sessions.set(rider);
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Home' });
+}
+
+test('a first launch asks for a server, then signs in and picks a role', async () => {
+  await sessions.set(null);
+  await serverAddress.set('');
+  fakeServer.on(statusApi.info, { demo: false, billing: false, contact: null });
+  fakeServer.on(accountsApi.signIn, { ...rider, user: { ...rider.user, role: null } });
+  fakeServer.on(accountsApi.chooseRole, rider.user);
+  render(<App />);
+
+  await press('Continue');
+  fireEvent.changeText(screen.getByPlaceholderText(/^https/), 'http://127.0.0.1:2/');
+  await press('Connect');
+  await press('Sign in');
+  expect(serverAddress.get()).toBe('http://127.0.0.1:2');
+  fireEvent.changeText(screen.getByLabelText('Email'), 'rider@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'password');
+  await press('Sign in');
+  await press(/^Rider/, 'radio');
+  await press('Continue');
+  await screen.findByRole('tab', { name: 'Home' });
+
+  keychain.locked = true;
+  expect(JSON.parse(String(await vault.read()))).toEqual(rider);
+  keychain.locked = false;
+});
+
+test('a start with no signal opens the app, with the balance last seen', async () => {
+  fakeServer.on(walletApi.wallet, wallet(140));
+  await launchSignedIn();
+  await screen.findByRole('button', { name: '140 credits' });
+  screen.unmount();
+  queryClient.clear();
+
+  setNetwork('NONE');
+  await launchSignedIn();
+  await screen.findByText('No signal');
+  expect(await screen.findByRole('button', { name: '140 credits' })).toBeOnTheScreen();
+});
+
+test('the socket refetches what changed and shows a push, and the device registers', async () => {
+  fakeServer.on(walletApi.wallet, wallet(10));
+  fakeServer.on(notificationsApi.registerDevice, undefined);
+  await launchSignedIn();
+  const [socket] = FakeWebSocket.all;
+  act(() => socket?.accept());
+  await screen.findByRole('button', { name: '10 credits' });
+
+  fakeServer.on(walletApi.wallet, wallet(60));
+  act(() => {
+    socket?.deliver({ type: 'changed', topics: ['wallet'] });
+    socket?.deliver({
+      type: 'push',
+      title: 'Credits added',
+      body: '',
+      data: { kind: 'wallet', notificationId: 'n' },
+    });
+  });
+  await screen.findByRole('button', { name: '60 credits' });
+  expect(notificationCentre.shown).toMatchObject([{ content: { title: 'Credits added' } }]);
+  expect(fakeServer.calls(notificationsApi.registerDevice)[0]?.body).toMatchObject({
+    token: 'device-token',
+  });
+});
+
+test('a tap that launches the app opens its item, and only on that launch', async () => {
+  fakeServer.on(notificationsApi.markRead, undefined);
+  notificationCentre.tap({
+    identifier: 'n',
+    content: { data: { kind: 'wallet', notificationId: 'n' } },
+  });
+  await launchSignedIn();
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Wallet'));
+  await waitFor(() =>
+    expect(fakeServer.calls(notificationsApi.markRead)).toMatchObject([{ body: { id: 'n' } }]),
+  );
+
+  screen.unmount();
+  await launchSignedIn();
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Home');
+});
+
+test("an ended session returns to Welcome, and takes the account's reminders with it", async () => {
+  await launchSignedIn();
+  notificationCentre.scheduled.set('lesson', { identifier: 'lesson', content: {} });
+  const refuse = (): Promise<never> => Promise.reject(new Refusal(401, 'unauthorized', ''));
+  fakeServer.on(walletApi.wallet, refuse);
+  fakeServer.on(accountsApi.refresh, refuse);
+  act(() => FakeWebSocket.all[0]?.accept());
+
+  await screen.findByRole('button', { name: 'Create account' });
+  expect(keychain.items.size).toBe(0);
+  await waitFor(() => expect(notificationCentre.scheduled.size).toBe(0));
+});
