@@ -1,4 +1,5 @@
 import { homeArea } from '../screens/home';
+import { importsArea } from '../screens/imports';
 import { providersArea } from '../screens/providers';
 import { safetyArea } from '../screens/safety';
 import { settingsArea } from '../screens/settings';
@@ -6,4 +7,11 @@ import { walletArea } from '../screens/wallet';
 import type { Area } from './routes';
 
 /** Each folder of `screens/` lists its own screens; this gathers them. */
-export const areas: Area[] = [homeArea, settingsArea, walletArea, providersArea, safetyArea];
+export const areas: Area[] = [
+  homeArea,
+  settingsArea,
+  walletArea,
+  providersArea,
+  safetyArea,
+  importsArea,
+];

@@ -6,7 +6,7 @@ const asTyped = (text: string | null | undefined): string =>
 
 /** One horse's name, whatever its case and spacing. */
 export function horseKey(name: string | null | undefined): string {
-  return asTyped(name).replace(/\s+/g, ' ').toLowerCase();
+  return asTyped(name).normalize('NFKC').replace(/\s+/g, ' ').replace(/\.$/, '').toLowerCase();
 }
 
 /** The same for two entries that describe the same ride. */

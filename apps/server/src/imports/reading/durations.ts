@@ -17,7 +17,9 @@ const STOPWATCH_MINUTES = 10;
 
 /** A number with a decimal point or comma. */
 export function readNumber(cell: string): number | undefined {
-  return /^\+?(\d+([.,]\d*)?|[.,]\d+)$/.test(cell) ? Number(cell.replace(',', '.')) : undefined;
+  return /^\+?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?$/i.test(cell)
+    ? Number(cell.replace(',', '.'))
+    : undefined;
 }
 
 function readClock(cell: string, column: DurationColumn): number | undefined {

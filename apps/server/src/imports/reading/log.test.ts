@@ -126,6 +126,7 @@ describe('dates', () => {
 
 it.each([
   ['Minutes', '45.0', 45],
+  ['Minutes', '4.50E+01', 45],
   ['Minutes', '', null],
   ['Minutes', '1440', 1440],
   ['Minutes', '1441', 'bad_duration'],

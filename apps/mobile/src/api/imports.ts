@@ -1,0 +1,64 @@
+import {
+  MAX_IMPORT_BYTES,
+  importsApi,
+  type DateOrder,
+  type ImportReport,
+} from '@railside/domain/imports';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useJournal } from '../context/JournalContext';
+import type { PickedDocument } from '../device/documents';
+import { saveFile } from '../device/share';
+import { calendarDate } from '../i18n/format';
+import { ApiError, request } from './client';
+
+/** How many rides and bad rows a report lists. The rest are counted. */
+const LISTED_ROWS = 500;
+
+export interface ImportRequest {
+  file: PickedDocument;
+  preview: boolean;
+  dateOrder?: DateOrder;
+}
+
+/** Syncs on both sides of the import, so that it knows this phone's horses and the phone its rides. */
+export function useRideImport(): UseMutationResult<ImportReport, Error, ImportRequest> {
+  const journal = useJournal();
+  return useMutation({
+    async mutationFn({ file, ...query }) {
+      if (file.size > MAX_IMPORT_BYTES) {
+        throw new ApiError(413, 'import_too_large', 'Too large', {
+          megabytes: MAX_IMPORT_BYTES / 1e6,
+        });
+      }
+      await journal.sync();
+      const report = await request(
+        importsApi.importRides,
+        {
+          query: { preview: String(query.preview), dateOrder: query.dateOrder, limit: LISTED_ROWS },
+        },
+        { file: await file.arrayBuffer() },
+      );
+      if (!query.preview) void journal.sync();
+      return report;
+    },
+  });
+}
+
+export function useRideExport(): UseMutationResult<void, Error, void> {
+  const journal = useJournal();
+  return useMutation({
+    async mutationFn() {
+      await journal.sync();
+      // As bytes: decoding would drop the mark that tells Excel the encoding.
+      const bytes: unknown = await request(importsApi.exportRides, undefined, {
+        responseType: 'arraybuffer',
+        timeout: 0,
+      });
+      await saveFile({
+        name: `railside-rides-${calendarDate()}.csv`,
+        mimeType: 'text/csv',
+        content: new Uint8Array(bytes as ArrayBuffer),
+      });
+    },
+  });
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useRideExport, useRideImport } from '../../api/imports';
+import { Button, Card, Column, ErrorNotice, Screen, Text, toast } from '../../components';
+import { pickDocument } from '../../device/documents';
+import { useTranslation } from '../../i18n';
+import { openTab, type ScreenProps } from '../../navigation/routes';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { ImportPreview } from './ImportPreview';
+
+export function ImportRidesScreen({ navigation }: ScreenProps<'ImportRides'>): ReactElement {
+  const { t } = useTranslation();
+  const [preview, commit, download] = [useRideImport(), useRideImport(), useRideExport()];
+  const { data: report, variables: asked } = preview;
+
+  async function choose(): Promise<void> {
+    const file = await pickDocument().catch(toast.error);
+    if (!file) return;
+    commit.reset();
+    preview.mutate({ file, preview: true });
+  }
+
+  function finish({ newRides }: { newRides: number }): void {
+    toast.success(t('imports.added', { count: newRides }));
+    openTab(navigation, 'Horses');
+  }
+
+  if (!report || !asked) {
+    return (
+      <Screen title={t('imports.title')}>
+        <Card>
+          <Column>
+            <Text variant="section">{t('imports.importTitle')}</Text>
+            <Text color="secondary">{t('imports.importHint')}</Text>
+            <ErrorNotice error={preview.error} />
+            <Button
+              label={t('imports.choose')}
+              icon="document-outline"
+              busy={preview.isPending}
+              onPress={choose}
+            />
+          </Column>
+        </Card>
+        <Card>
+          <Column>
+            <Text variant="section">{t('imports.exportTitle')}</Text>
+            <Text color="secondary">{t('imports.exportHint')}</Text>
+            <ErrorNotice error={download.error} />
+            <Button
+              label={t('imports.export')}
+              icon="share-outline"
+              variant="secondary"
+              busy={download.isPending}
+              onPress={() => download.mutate()}
+            />
+          </Column>
+        </Card>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <Column>
+      <ErrorNotice error={commit.error} />
+      {!report.dateQuestion && report.newRides > 0 && (
+        <Button
+          label={t('imports.add', { count: report.newRides })}
+          busy={commit.isPending}
+          onPress={() => commit.mutate({ ...asked, preview: false }, { onSuccess: finish })}
+        />
+      )}
+      <Button label={t('imports.chooseAnother')} variant="secondary" onPress={choose} />
+    </Column>
+  );
+  return (
+    <Screen title={asked.file.name} footer={footer}>
+      {report.dateQuestion ? (
+        <DateOrderQuestion
+          question={report.dateQuestion}
+          onAnswer={(dateOrder) => preview.mutate({ ...asked, dateOrder })}
+        />
+      ) : (
+        <ImportPreview report={report} />
+      )}
+    </Screen>
+  );
+}
