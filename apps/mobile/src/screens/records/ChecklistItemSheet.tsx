@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { Button, Sheet, SwitchRow, TextField, useZodForm } from '../../components';
+import { KeptTextNotice } from '../../components/records/KeptTextNotice';
+import { useWrite } from '../../components/records/useWrite';
+import { useTranslation } from '../../i18n';
+import { checklistFormSchema } from '../../lib/journal/forms';
+import type { ChecklistEntry } from '../../lib/journal/types';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function ChecklistItemSheet({ item, onClose }: { item: ChecklistEntry; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { busy, write } = useWrite();
+  const form = useZodForm(checklistFormSchema, { text: item.text, shared: item.shared ?? false });
+  const { lessonId, critiqueId } = item;
+  const save = form.handleSubmit((fields) => write((journal) => journal.update(item, fields).then(onClose)));
+
+  function openSource(): void {
+    onClose();
+    if (lessonId) navigation.navigate('Lesson', { lessonId });
+    else if (critiqueId) navigation.navigate('Critique', { critiqueId });
+  }
+
+  return (
+    // A tap beside the sheet keeps what was typed.
+    <Sheet visible title={t('records.checklist.editTitle')} onClose={() => void save().then(onClose)}>
+      <KeptTextNotice entry={item} onSettled={onClose} />
+      <TextField multiline control={form.control} name="text" label={t('records.fields.text')} />
+      {!!item.horseId && (
+        <Controller
+          control={form.control}
+          name="shared"
+          render={({ field }) => (
+            <SwitchRow
+              label={t('records.checklist.share')}
+              hint={t('records.checklist.shareHint')}
+              value={field.value ?? false}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+      <Button label={t('common.save')} busy={busy} onPress={save} />
+      {!!(lessonId ?? critiqueId) && (
+        <Button
+          variant="secondary"
+          label={t(lessonId ? 'records.checklist.openLesson' : 'records.checklist.openCritique')}
+          onPress={openSource}
+        />
+      )}
+      <Button
+        variant="plainDanger"
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={() => write((journal) => journal.remove(item).then(onClose))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { exercisesFor, isPersonalBest, weekWorkload } from '@railside/domain/records';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useHorse, useHorses, useJournalLoaded } from '../../api/journal';
+import { ChipGroup, ChoiceField, Field, LoadingState, Screen, TextField, toast, useZodForm } from '../../components';
+import { HorsePicker } from '../../components/records';
+import { exerciseName, resultText, rideTypeOptions, workloadText } from '../../components/records/labels';
+import { useJournal } from '../../context/JournalContext';
+import { i18n, useTranslation } from '../../i18n';
+import { calendarDate, joinDetails } from '../../i18n/format';
+import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';
+import type { Journal } from '../../lib/journal/journal';
+import { followChoice, newRideValues, rideValues } from '../../lib/journal/rideDraft';
+import type { RideEntry } from '../../lib/journal/types';
+import type { ScreenProps } from '../../navigation/routes';
+import { MissingRecord, useEntryAsOpened } from './gates';
+import { RecordForm } from './RecordForm';
+import { FeelField, MinutesField, WhenField } from './ride/controls';
+import { PractisedField } from './ride/PractisedField';
+import { ResultFields } from './ride/ResultFields';
+
+/** Answers a save with what it adds up to: a personal best, or the week so far. */
+function celebrate(journal: Journal, rideId: string): void {
+  const ride = journal.get('ride', rideId);
+  const rides = journal.list('ride', ride?.horseId ?? undefined);
+  const week = weekWorkload(rides, calendarDate(), calendarDate());
+  const detail =
+    ride?.result && isPersonalBest(ride, rides)
+      ? joinDetails(i18n.t('records.result.best'), resultText(ride.result))
+      : joinDetails(i18n.t('records.thisWeek'), workloadText(week));
+  toast.success(i18n.t('records.rideForm.saved'), detail);
+}
+
+function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry }): ReactElement {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const [initial] = useState(() =>
+    ride ? rideValues(journal, ride) : newRideValues(journal, calendarDate(), route.params ?? {}),
+  );
+  const form = useZodForm(rideFormSchema, initial);
+  const { control } = form;
+  const [horseId, type, ticked] = useWatch({ control, name: ['horseId', 'type', 'exercises'] });
+  const exercises = new Set([...exercisesFor(useHorse(horseId)?.discipline), ...(ticked ?? [])]);
+  // If a later step of saving fails, trying again must not log the ride twice.
+  const [loggedId, setLoggedId] = useState<string>();
+
+  function choose(choice: Pick<RideFormValues, 'horseId' | 'type'>): void {
+    form.reset(followChoice(journal, form.getValues(), choice, !ride), { keepDefaultValues: true });
+  }
+
+  async function save(_: Journal, { nextTime, ...fields }: RideFormResult): Promise<void> {
+    const existing = ride ?? journal.get('ride', loggedId ?? '');
+    if (existing) await journal.update(existing, fields);
+    const rideId = existing?.id ?? (await journal.create('ride', fields));
+    setLoggedId(rideId);
+    if (nextTime) await journal.create('checklist', { horseId: fields.horseId, text: nextTime });
+    if (!ride) celebrate(journal, rideId);
+  }
+
+  return (
+    <RecordForm
+      form={form}
+      title={t(ride ? 'records.ride.edit' : 'records.logRide')}
+      saveLabel={t('records.rideForm.save')}
+      onSave={save}
+    >
+      <HorsePicker value={horseId} onChange={(id) => choose({ horseId: id })} />
+      <WhenField control={control} />
+      <Field label={t('records.fields.type')}>
+        <ChipGroup label={t('records.fields.type')} options={rideTypeOptions()} selected={type} onPress={(value) => choose({ type: value })} />
+      </Field>
+      <MinutesField control={control} />
+      <FeelField control={control} />
+      {type === 'show' && <ResultFields control={control} />}
+      <TextField multiline control={control} name="note" label={t('records.fields.note')} />
+      <PractisedField control={control} />
+      <ChoiceField
+        control={control}
+        name="exercises"
+        label={t('records.fields.exercises')}
+        options={[...exercises].map((value) => ({ value, label: exerciseName(value) }))}
+      />
+      {type !== 'show' && <ResultFields control={control} />}
+      {ride && type !== 'show' && <TextField optional control={control} name="title" label={t('records.fields.title')} />}
+      <TextField optional control={control} name="nextTime" label={t('records.rideForm.nextTime')} />
+    </RecordForm>
+  );
+}
+
+export function RideFormScreen(props: ScreenProps<'RideForm'>): ReactElement {
+  const rideId = props.route.params?.rideId;
+  const ride = useEntryAsOpened('ride', rideId);
+  const [horses, loaded] = [useHorses(), useJournalLoaded()];
+  if (rideId && !ride) return <MissingRecord />;
+  // On a new phone the defaults have to wait for the horses.
+  const ready = loaded || horses.length > 0 || ride;
+  return ready ? (
+    <RideForm key={rideId} ride={ride} {...props} />
+  ) : (
+    <Screen>
+      <LoadingState />
+    </Screen>
+  );
+}

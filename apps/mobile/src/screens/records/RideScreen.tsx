@@ -1,0 +1,114 @@
+import { typeOfRide } from '@railside/domain/records';
+import type { ReactElement } from 'react';
+import { useHorse, useRide } from '../../api/journal';
+import { Button, Column, IconButton, ListRow, Pill, Row, Screen, Section, Text } from '../../components';
+import { KeptTextNotice } from '../../components/records/KeptTextNotice';
+import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
+import { syncPills } from '../../components/records/SyncNotice';
+import { useJournal } from '../../context/JournalContext';
+import { useTranslation } from '../../i18n';
+import { formatFullDate } from '../../i18n/format';
+import { isUnderCritique } from '../../lib/journal/coaching';
+import type { RideEntry } from '../../lib/journal/types';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { MissingRecord } from './gates';
+import { DeleteButton } from './RecordForm';
+import { RideFigures, RideWork } from './ride/RideFacts';
+
+function Coaching({ ride }: { ride: RideEntry }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { lessonId, critiqueId, coachName: name } = ride;
+  const open = isUnderCritique(ride);
+  return (
+    <>
+      {!!lessonId && (
+        <ListRow
+          icon="headset-outline"
+          iconColor="lesson"
+          title={t('records.checklist.openLesson')}
+          subtitle={t('records.ride.lessonHint')}
+          onPress={() => navigation.navigate('Lesson', { lessonId })}
+        />
+      )}
+      {!!critiqueId && (open || ride.critiqueStatus === 'delivered') && (
+        <ListRow
+          icon="videocam-outline"
+          iconColor={open ? 'waiting' : 'good'}
+          title={t(open ? 'records.ride.critiqueOpen' : 'records.ride.critiqueReady')}
+          subtitle={name}
+          onPress={() => navigation.navigate('Critique', { critiqueId })}
+        />
+      )}
+    </>
+  );
+}
+
+export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactElement {
+  const { rideId } = route.params;
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const ride = useRide(rideId);
+  const horse = useHorse(ride?.horseId);
+  if (!ride) return <MissingRecord />;
+
+  const edit = (): void => navigation.navigate('RideForm', { rideId });
+  const [title, type] = [rideTitle(ride), rideTypeName(typeOfRide(ride))];
+  const underCritique = isUnderCritique(ride);
+  const warnings = [
+    ride.videoKey && t('records.ride.deleteVideo'),
+    ride.critiqueId && t('records.ride.deleteCritique'),
+    t('records.ride.deleteMessage'),
+  ];
+  return (
+    <Screen
+      title={horseLabel(ride.horseId, horse)}
+      actions={<IconButton icon="create-outline" label={t('records.ride.edit')} onPress={edit} />}
+      onRefresh={() => journal.sync()}
+      footer={
+        ride.uploadState === 'uploaded' &&
+        !underCritique && (
+          <Button
+            label={t('records.ride.requestCritique')}
+            onPress={() => navigation.navigate('RequestCritique', { rideId })}
+          />
+        )
+      }
+    >
+      <Column gap="xs">
+        <Text variant="title">{title}</Text>
+        <Row wrap gap="sm">
+          <Text color="secondary">{formatFullDate(ride.rideDate)}</Text>
+          {!title.startsWith(type) && <Pill label={type} />}
+          {syncPills(ride)}
+        </Row>
+      </Column>
+      <KeptTextNotice entry={ride} />
+      <Coaching ride={ride} />
+      <RideFigures ride={ride} />
+      {ride.note ? (
+        <Section title={t('records.fields.note')}>
+          <Text selectable>{ride.note}</Text>
+        </Section>
+      ) : (
+        <Button variant="secondary" icon="create-outline" label={t('records.ride.addNote')} onPress={edit} />
+      )}
+      <RideWork ride={ride} />
+      <Column grow justify="flex-end">
+        {underCritique ? (
+          <Text variant="detail" color="secondary" center>
+            {t('records.errors.ride_in_use')}
+          </Text>
+        ) : (
+          <DeleteButton
+            entry={ride}
+            label={t('records.ride.delete')}
+            title={t('records.ride.deleteTitle')}
+            message={warnings.filter(Boolean).join(' ')}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useCare, useCareDue } from '../../../api/journal';
+import { EmptyState, Notice, Section } from '../../../components';
+import { CareDueRow } from '../../../components/records/CareDue';
+import { useToday } from '../../../components/records/useToday';
+import { useTranslation } from '../../../i18n';
+import type { HorseEntry } from '../../../lib/journal/types';
+import { NotificationPermission } from '../../settings/NotificationPermission';
+
+/** What stands above the horse's care history. */
+export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
+  const { t } = useTranslation();
+  const dues = useCareDue(useToday(), horse.id);
+  const hasCare = useCare(horse.id).length > 0;
+  return (
+    <>
+      {!!horse.cautions && (
+        <Notice tone="waiting" icon="warning-outline" title={t('records.fields.cautions')} message={horse.cautions} />
+      )}
+      {!!horse.notes && (
+        <Notice tone="neutral" icon="document-text-outline" title={t('records.fields.notes')} message={horse.notes} />
+      )}
+      {dues.length > 0 && (
+        <Section title={t('records.care.upcoming')}>
+          {dues.map((due) => (
+            <CareDueRow key={due.entry.id} due={due} />
+          ))}
+          <NotificationPermission />
+        </Section>
+      )}
+      {hasCare ? (
+        <Section title={t('records.care.history')} />
+      ) : (
+        <EmptyState compact icon="medkit-outline" title={t('records.care.empty')} message={t('records.care.emptyHint')} />
+      )}
+    </>
+  );
+}

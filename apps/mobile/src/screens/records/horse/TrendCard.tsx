@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Card, Column, Row, Text } from '../../../components';
+import type { ChartText } from '../../../components/charts/ChartFrame';
+import { i18n } from '../../../i18n';
+import { formatWith } from '../../../i18n/format';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  figure: string;
+  /** Beside the figure. */
+  note: ReactNode;
+}
+
+export function TrendCard({ title, figure, note, children }: Props): ReactElement {
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Text variant="section" color="accent">
+          {title}
+        </Text>
+        <Row wrap gap="sm" align="baseline">
+          <Text variant="figure" color="accent" maxFontSizeMultiplier={1.3}>
+            {figure}
+          </Text>
+          <Text variant="label" color="secondary">
+            {note}
+          </Text>
+        </Row>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+export const shortDate = (date: string): string => formatWith(date, { day: 'numeric', month: 'short' });
+
+/** The words around a chart of `[date, value]` pairs that run from `from` to `to`. */
+export function chartText(title: string, values: [string, string][], from: string, to: string): ChartText {
+  const spoken = values.map(([date, value]) => `${shortDate(date)}: ${value}`).join('; ');
+  return {
+    summary: i18n.t('records.trends.chart', { title, values: spoken }),
+    labels: [...new Set([from, to])].map(shortDate),
+  };
+}
