@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useWaitingReceipts } from '../api/purchases';
+import { CareReminders } from '../components/records/CareReminders';
 import { JournalProvider } from './JournalContext';
 import { useAccountUpkeep } from './useAccountUpkeep';
 import { useLiveUpdates } from './useLiveUpdates';
@@ -14,5 +15,10 @@ export function AccountProviders({ children }: PropsWithChildren): ReactElement 
 /** What runs for a rider only, inside `AccountProviders`. */
 export function RiderProviders({ children }: PropsWithChildren): ReactElement {
   useWaitingReceipts();
-  return <JournalProvider>{children}</JournalProvider>;
+  return (
+    <JournalProvider>
+      <CareReminders />
+      {children}
+    </JournalProvider>
+  );
 }

@@ -1,6 +1,7 @@
 import { homeArea } from '../screens/home';
 import { importsArea } from '../screens/imports';
 import { providersArea } from '../screens/providers';
+import { recordsArea } from '../screens/records';
 import { safetyArea } from '../screens/safety';
 import { settingsArea } from '../screens/settings';
 import { walletArea } from '../screens/wallet';
@@ -9,6 +10,7 @@ import type { Area } from './routes';
 /** Each folder of `screens/` lists its own screens; this gathers them. */
 export const areas: Area[] = [
   homeArea,
+  recordsArea,
   settingsArea,
   walletArea,
   providersArea,

@@ -30,9 +30,13 @@ export function nextCareDate(careDate: string, repeat: Repeat): string {
 }
 
 /** Each vaccine, and each reason for the vet, runs on a schedule of its own. */
+export function hasNamedSchedules(type: CareType): boolean {
+  return type === 'vaccination' || type === 'vet';
+}
+
 function scheduleOf({ horseId, type, title }: CareFields): string {
-  const named = type === 'vaccination' || type === 'vet';
-  return `${horseId}/${type}/${named ? (title ?? '').trim().toLowerCase() : ''}`;
+  const name = hasNamedSchedules(type) ? (title ?? '').trim().toLowerCase() : '';
+  return `${horseId}/${type}/${name}`;
 }
 
 /** What comes next on each schedule, soonest first. */

@@ -70,12 +70,16 @@ export function workload(
     minutesByType,
     riddenDates,
     restDays: Math.max(0, daysBetween(start, end) + 1 - ridden),
-    feel: feels.length > 0 ? sum(feels) / feels.length : null,
+    feel: mean(feels),
   };
 }
 
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
+}
+
+function mean(values: number[]): number | null {
+  return values.length > 0 ? sum(values) / values.length : null;
 }
 
 /** The Monday that opens a period of `weeks` weeks ending with this one. */
@@ -97,6 +101,24 @@ export function weeklyWorkload(
   return Array.from({ length: weeks }, (_, index) =>
     weekWorkload(rides, shiftDate(today, index + 1 - weeks, 'week'), today),
   );
+}
+
+export interface WeeklyAverages {
+  minutes: number;
+  restDays: number;
+  feel: number | null;
+}
+
+/** Leaves out the weeks before a horse's first ride, and this one unless it is all there is. */
+export function weeklyAverages(weeks: Workload[]): WeeklyAverages {
+  const active = weeks.filter((week) => week.rides + week.restDays > 0);
+  const finished = active.filter((week) => week !== weeks.at(-1));
+  const counted = finished.length > 0 ? finished : active;
+  return {
+    minutes: mean(counted.map((week) => week.minutes)) ?? 0,
+    restDays: mean(counted.map((week) => week.restDays)) ?? 0,
+    feel: mean(weeks.flatMap((week) => week.feel ?? [])),
+  };
 }
 
 export type WithResult<R extends RideFields> = R & { result: RideResult };
@@ -133,4 +155,11 @@ export function resultTrends<R extends RideFields>(
     if (ride.rideDate >= from) trend.rides.push(ride);
   }
   return [...trends.values()].map((trend) => ({ ...trend, rides: trend.rides.reverse() }));
+}
+
+/** A first result beats nothing, so it is not yet a best. */
+export function isPersonalBest<R extends RideFields>(ride: R, rides: readonly R[]): boolean {
+  return resultTrends(rides, ride.rideDate).some(
+    ({ best, gain }) => best === ride && gain !== null,
+  );
 }

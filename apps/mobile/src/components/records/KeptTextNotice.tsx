@@ -20,7 +20,13 @@ function joined(entry: Entry, { field, text }: KeptText): string | undefined {
 }
 
 /** Text that another phone's edit displaced, for the rider to merge, restore or dismiss. */
-export function KeptTextNotice({ entry }: { entry: Entry }): ReactElement {
+export function KeptTextNotice({
+  entry,
+  onSettled,
+}: {
+  entry: Entry;
+  onSettled?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { write } = useWrite();
   const all = entry.keptText ?? [];
@@ -30,7 +36,9 @@ export function KeptTextNotice({ entry }: { entry: Entry }): ReactElement {
         const both = joined(entry, kept);
         const keptText = all.filter((other) => other !== kept);
         const settle = (text?: string) => () =>
-          write((journal) => journal.update(entry, { keptText, [kept.field]: text }));
+          write((journal) =>
+            journal.update(entry, { keptText, [kept.field]: text }).then(onSettled),
+          );
         return (
           <Notice
             key={`${kept.field}/${kept.version}`}

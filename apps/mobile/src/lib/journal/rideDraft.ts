@@ -4,7 +4,10 @@ import { likelyHorse, usualMinutes, usualType } from './habits';
 import type { Journal } from './journal';
 import type { RideEntry } from './types';
 
-function disciplineOf(journal: Journal, horseId?: string | null): RideFormValues['resultDiscipline'] {
+function disciplineOf(
+  journal: Journal,
+  horseId?: string | null,
+): RideFormValues['resultDiscipline'] {
   return journal.get('horse', horseId ?? '')?.discipline ?? null;
 }
 

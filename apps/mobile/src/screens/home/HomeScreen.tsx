@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useHorses } from '../../api/journal';
+import { useHorses, useJournalLoaded } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
 import { Button, EmptyState, Row, Screen } from '../../components';
+import { CareDueSection, SyncNotice, WorkOnNextSection } from '../../components/records';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -11,11 +12,13 @@ export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const journal = useJournal();
   const hasHorses = useHorses().length > 0;
+  const loaded = useJournalLoaded();
   const refresh = (): Promise<unknown> =>
     Promise.all([journal.sync(), invalidate('wallet', 'lessons', 'critiques')]);
   return (
     <Screen onRefresh={refresh}>
-      {hasHorses ? (
+      <SyncNotice />
+      {hasHorses || !loaded ? (
         <Row gap="sm" align="stretch">
           <Button
             grow
@@ -40,6 +43,8 @@ export function HomeScreen(): ReactElement {
           />
         </EmptyState>
       )}
+      <CareDueSection />
+      <WorkOnNextSection />
     </Screen>
   );
 }

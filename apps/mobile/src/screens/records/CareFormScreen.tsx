@@ -10,7 +10,20 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useCare, useEntry, useHorse } from '../../api/journal';
-import { Card, ChipGroup, Column, DateField, Field, NumberField, Row, Segments, SwitchRow, Text, TextField, useZodForm } from '../../components';
+import {
+  Card,
+  ChipGroup,
+  Column,
+  DateField,
+  Field,
+  NumberField,
+  Row,
+  Segments,
+  SwitchRow,
+  Text,
+  TextField,
+  useZodForm,
+} from '../../components';
 import { CARE_ICONS } from '../../components/records/CareDue';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { notifications } from '../../device/notifications';
@@ -77,12 +90,21 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
       <Field label={t('records.fields.type')}>
         <ChipGroup
           label={t('records.fields.type')}
-          options={CARE_TYPES.map((value) => ({ value, icon: CARE_ICONS[value], label: t(`records.care.types.${value}`) }))}
+          options={CARE_TYPES.map((value) => ({
+            value,
+            icon: CARE_ICONS[value],
+            label: t(`records.care.types.${value}`),
+          }))}
           selected={type}
           onPress={chooseType}
         />
       </Field>
-      <DateField control={control} name="careDate" label={t('records.fields.careDate')} hint={t('records.care.dateHint')} />
+      <DateField
+        control={control}
+        name="careDate"
+        label={t('records.fields.careDate')}
+        hint={t('records.care.dateHint')}
+      />
       <TextField
         optional
         control={control}
@@ -100,7 +122,13 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         {repeats && (
           <Field label={t('records.care.repeatEvery')}>
             <Row align="flex-start">
-              <NumberField grow hideLabel control={control} name="count" label={t('records.care.repeatEvery')} />
+              <NumberField
+                grow
+                hideLabel
+                control={control}
+                name="count"
+                label={t('records.care.repeatEvery')}
+              />
               <Controller
                 control={control}
                 name="unit"
@@ -108,7 +136,10 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
                   <Column>
                     <Segments
                       label={t('records.care.repeatUnit')}
-                      options={REPEAT_UNITS.map((value) => ({ value, label: t(`records.care.units.${value}`) }))}
+                      options={REPEAT_UNITS.map((value) => ({
+                        value,
+                        label: t(`records.care.units.${value}`),
+                      }))}
                       value={field.value}
                       onChange={field.onChange}
                     />
@@ -120,11 +151,19 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         )}
         {draft?.repeat && (
           <Text variant="label" color="accent">
-            {t('records.care.nextDue', { date: formatDate(nextCareDate(draft.careDate, draft.repeat)) })}
+            {t('records.care.nextDue', {
+              date: formatDate(nextCareDate(draft.careDate, draft.repeat)),
+            })}
           </Text>
         )}
       </Card>
-      <TextField optional multiline control={control} name="note" label={t('records.fields.note')} />
+      <TextField
+        optional
+        multiline
+        control={control}
+        name="note"
+        label={t('records.fields.note')}
+      />
     </RecordForm>
   );
 }

@@ -8,13 +8,21 @@ import { checklistFormSchema } from '../../lib/journal/forms';
 import type { ChecklistEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 
-export function ChecklistItemSheet({ item, onClose }: { item: ChecklistEntry; onClose: () => void }): ReactElement {
+export function ChecklistItemSheet({
+  item,
+  onClose,
+}: {
+  item: ChecklistEntry;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { busy, write } = useWrite();
   const form = useZodForm(checklistFormSchema, { text: item.text, shared: item.shared ?? false });
   const { lessonId, critiqueId } = item;
-  const save = form.handleSubmit((fields) => write((journal) => journal.update(item, fields).then(onClose)));
+  const save = form.handleSubmit((fields) =>
+    write((journal) => journal.update(item, fields).then(onClose)),
+  );
 
   function openSource(): void {
     onClose();
@@ -24,7 +32,11 @@ export function ChecklistItemSheet({ item, onClose }: { item: ChecklistEntry; on
 
   return (
     // A tap beside the sheet keeps what was typed.
-    <Sheet visible title={t('records.checklist.editTitle')} onClose={() => void save().then(onClose)}>
+    <Sheet
+      visible
+      title={t('records.checklist.editTitle')}
+      onClose={() => void save().then(onClose)}
+    >
       <KeptTextNotice entry={item} onSettled={onClose} />
       <TextField multiline control={form.control} name="text" label={t('records.fields.text')} />
       {!!item.horseId && (

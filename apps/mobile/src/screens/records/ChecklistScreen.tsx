@@ -1,6 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useChecklist, useHorse, useHorses, useRides } from '../../api/journal';
-import { Button, EmptyState, IconButton, Row, Screen, Section, TextField, useDiscardGuard, useZodForm } from '../../components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  Section,
+  TextField,
+  useDiscardGuard,
+  useZodForm,
+} from '../../components';
 import { HorsePicker } from '../../components/records';
 import { ChecklistRow } from '../../components/records/ChecklistRow';
 import { useWrite } from '../../components/records/useWrite';
@@ -43,7 +53,13 @@ function NewItem({ horseId }: { horseId?: string }): ReactElement {
           returnKeyType="done"
           onSubmitEditing={() => add()}
         />
-        <IconButton icon="add" color="ink" fill="primary" label={t('records.checklist.add')} onPress={() => add()} />
+        <IconButton
+          icon="add"
+          color="ink"
+          fill="primary"
+          label={t('records.checklist.add')}
+          onPress={() => add()}
+        />
       </Row>
       {!horseId && typing && <HorsePicker value={forHorse} onChange={setPicked} />}
       {guard.dialog}
@@ -64,20 +80,38 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>): ReactEleme
   );
   const [open, done] = [items.filter((item) => !item.done), items.filter((item) => item.done)];
   const row = (item: ChecklistEntry): ReactElement => (
-    <ChecklistRow key={item.id} item={item} showHorse={!horse} practised={counts.get(item.id)} onPress={() => setEditing(item)} />
+    <ChecklistRow
+      key={item.id}
+      item={item}
+      showHorse={!horse}
+      practised={counts.get(item.id)}
+      onPress={() => setEditing(item)}
+    />
   );
   return (
-    <Screen title={joinDetails(t('records.checklist.title'), horse?.name)} onRefresh={() => journal.sync()}>
+    <Screen
+      title={joinDetails(t('records.checklist.title'), horse?.name)}
+      onRefresh={() => journal.sync()}
+    >
       <NewItem horseId={horse?.id} />
       {open.map(row)}
       {open.length === 0 && (
-        <EmptyState compact={done.length > 0} icon="flag-outline" title={t('records.checklist.empty')} message={t('records.checklist.emptyHint')} />
+        <EmptyState
+          compact={done.length > 0}
+          icon="flag-outline"
+          title={t('records.checklist.empty')}
+          message={t('records.checklist.emptyHint')}
+        />
       )}
       {done.length > 0 && (
         <Section title={t('records.checklist.done')}>
           {done.slice(0, doneShown).map(row)}
           {done.length > doneShown && (
-            <Button variant="plain" label={t('common.showMore')} onPress={() => setDoneShown(doneShown + DONE_PAGE)} />
+            <Button
+              variant="plain"
+              label={t('common.showMore')}
+              onPress={() => setDoneShown(doneShown + DONE_PAGE)}
+            />
           )}
         </Section>
       )}

@@ -33,8 +33,18 @@ function CareRow({ care }: { care: CareEntry }): ReactElement {
   );
 }
 
-export function EntryRow({ entry, hideHorse }: { entry: TimelineEntry; hideHorse?: boolean }): ReactElement {
-  return entry.kind === 'ride' ? <RideRow ride={entry} hideHorse={hideHorse} /> : <CareRow care={entry} />;
+export function EntryRow({
+  entry,
+  hideHorse,
+}: {
+  entry: TimelineEntry;
+  hideHorse?: boolean;
+}): ReactElement {
+  return entry.kind === 'ride' ? (
+    <RideRow ride={entry} hideHorse={hideHorse} />
+  ) : (
+    <CareRow care={entry} />
+  );
 }
 
 const monthOf = (entry?: TimelineEntry): string | undefined =>

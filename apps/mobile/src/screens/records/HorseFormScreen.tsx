@@ -2,10 +2,23 @@ import { HEIGHT_UNITS, HORSE_SEXES, type HeightUnit } from '@railside/domain/rec
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useRides } from '../../api/journal';
-import { ChoiceField, Row, Section, Segments, SwitchRow, TextField, useZodForm } from '../../components';
+import {
+  ChoiceField,
+  Row,
+  Section,
+  Segments,
+  SwitchRow,
+  TextField,
+  useZodForm,
+} from '../../components';
 import { disciplineOptions } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
-import { heightFrom, heightText, horseFormSchema, type HorseFormValues } from '../../lib/journal/forms';
+import {
+  heightFrom,
+  heightText,
+  horseFormSchema,
+  type HorseFormValues,
+} from '../../lib/journal/forms';
 import type { HorseEntry } from '../../lib/journal/types';
 import { openTab, useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
@@ -67,11 +80,33 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
         }
       }
     >
-      <TextField control={control} name="name" label={t('records.fields.name')} autoCapitalize="words" autoCorrect={false} />
-      <ChoiceField optional control={control} name="discipline" label={t('records.fields.discipline')} options={disciplineOptions()} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('records.fields.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ChoiceField
+        optional
+        control={control}
+        name="discipline"
+        label={t('records.fields.discipline')}
+        options={disciplineOptions()}
+      />
       <Section ruled title={t('records.horseForm.about')}>
-        <TextField control={control} name="breed" label={t('records.fields.breed')} autoCapitalize="words" />
-        <TextField control={control} name="age" label={t('records.fields.birthYear')} inputMode="numeric" />
+        <TextField
+          control={control}
+          name="breed"
+          label={t('records.fields.breed')}
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="age"
+          label={t('records.fields.birthYear')}
+          inputMode="numeric"
+        />
         <Row align="flex-start">
           <TextField
             grow
@@ -83,7 +118,10 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
           />
           <Segments
             label={t('records.horseForm.heightUnit')}
-            options={HEIGHT_UNITS.map((value) => ({ value, label: t(`records.horseForm.units.${value}`) }))}
+            options={HEIGHT_UNITS.map((value) => ({
+              value,
+              label: t(`records.horseForm.units.${value}`),
+            }))}
             value={unit}
             onChange={changeUnit}
             style={styles.beside}
@@ -94,13 +132,33 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
           control={control}
           name="sex"
           label={t('records.fields.sex')}
-          options={HORSE_SEXES.map((value) => ({ value, label: t(`records.horse.sexes.${value}`) }))}
+          options={HORSE_SEXES.map((value) => ({
+            value,
+            label: t(`records.horse.sexes.${value}`),
+          }))}
         />
       </Section>
       <Section ruled title={t('records.horseForm.work')}>
-        <TextField control={control} name="level" label={t('records.fields.level')} placeholder={t('records.horseForm.levelExample')} />
-        <TextField multiline control={control} name="cautions" label={t('records.fields.cautions')} hint={t('records.horseForm.cautionsHint')} />
-        <TextField multiline control={control} name="notes" label={t('records.fields.notes')} hint={t('records.horseForm.notesHint')} />
+        <TextField
+          control={control}
+          name="level"
+          label={t('records.fields.level')}
+          placeholder={t('records.horseForm.levelExample')}
+        />
+        <TextField
+          multiline
+          control={control}
+          name="cautions"
+          label={t('records.fields.cautions')}
+          hint={t('records.horseForm.cautionsHint')}
+        />
+        <TextField
+          multiline
+          control={control}
+          name="notes"
+          label={t('records.fields.notes')}
+          hint={t('records.horseForm.notesHint')}
+        />
       </Section>
       {horse && (
         <Controller

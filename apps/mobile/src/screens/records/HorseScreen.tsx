@@ -42,7 +42,12 @@ function TimelineHead({ horseId }: { horseId: string }): ReactElement {
           {joinDetails(t('records.thisWeek'), workloadText(weekWorkload(rides, today, today)))}
         </Text>
       ) : (
-        <EmptyState compact icon="horse" title={t('records.horse.noRides')} message={t('records.horse.noRidesHint')} />
+        <EmptyState
+          compact
+          icon="horse"
+          title={t('records.horse.noRides')}
+          message={t('records.horse.noRidesHint')}
+        />
       )}
     </>
   );
@@ -66,8 +71,16 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
       title={t('records.horses.title')}
       actions={
         <>
-          <IconButton icon="search-outline" label={t('records.search.title')} onPress={() => navigation.navigate('RideSearch', { horseId })} />
-          <IconButton icon="create-outline" label={t('records.horse.edit')} onPress={() => navigation.navigate('HorseForm', { horseId })} />
+          <IconButton
+            icon="search-outline"
+            label={t('records.search.title')}
+            onPress={() => navigation.navigate('RideSearch', { horseId })}
+          />
+          <IconButton
+            icon="create-outline"
+            label={t('records.horse.edit')}
+            onPress={() => navigation.navigate('HorseForm', { horseId })}
+          />
         </>
       }
       footer={

@@ -72,15 +72,28 @@ export function HorsesScreen(): ReactElement {
       actions={
         <>
           <IconButton icon="search-outline" label={t('records.search.title')} onPress={search} />
-          <IconButton icon="swap-vertical-outline" label={t('records.horses.import')} onPress={importRides} />
+          <IconButton
+            icon="swap-vertical-outline"
+            label={t('records.horses.import')}
+            onPress={importRides}
+          />
           {horses.length > 0 && (
-            <IconButton icon="add" fill="field" label={t('records.horses.add')} onPress={addHorse} />
+            <IconButton
+              icon="add"
+              fill="field"
+              label={t('records.horses.add')}
+              onPress={addHorse}
+            />
           )}
         </>
       }
       footer={
         horses.length > retired.length && (
-          <Button icon="add" label={t('records.logRide')} onPress={() => navigation.navigate('RideForm')} />
+          <Button
+            icon="add"
+            label={t('records.logRide')}
+            onPress={() => navigation.navigate('RideForm')}
+          />
         )
       }
     >
@@ -110,7 +123,10 @@ export function HorsesScreen(): ReactElement {
         />
       )}
       {rides.length > 0 && (
-        <Section title={t('records.horses.recent')} action={{ label: t('common.seeAll'), onPress: search }}>
+        <Section
+          title={t('records.horses.recent')}
+          action={{ label: t('common.seeAll'), onPress: search }}
+        >
           {rides.slice(0, RECENT_RIDES).map((ride) => (
             <RideRow key={ride.id} ride={ride} />
           ))}

@@ -26,7 +26,12 @@ export function DeleteButton({ entry, label, title, message, onDeleted }: Deleti
   }
   return (
     <>
-      <Button variant="plainDanger" icon="trash-outline" label={label} onPress={() => setAsking(true)} />
+      <Button
+        variant="plainDanger"
+        icon="trash-outline"
+        label={label}
+        onPress={() => setAsking(true)}
+      />
       <Dialog
         destructive
         visible={asking}

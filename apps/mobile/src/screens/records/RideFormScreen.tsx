@@ -2,9 +2,23 @@ import { exercisesFor, isPersonalBest, weekWorkload } from '@railside/domain/rec
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHorse, useHorses, useJournalLoaded } from '../../api/journal';
-import { ChipGroup, ChoiceField, Field, LoadingState, Screen, TextField, toast, useZodForm } from '../../components';
+import {
+  ChipGroup,
+  ChoiceField,
+  Field,
+  LoadingState,
+  Screen,
+  TextField,
+  toast,
+  useZodForm,
+} from '../../components';
 import { HorsePicker } from '../../components/records';
-import { exerciseName, resultText, rideTypeOptions, workloadText } from '../../components/records/labels';
+import {
+  exerciseName,
+  resultText,
+  rideTypeOptions,
+  workloadText,
+} from '../../components/records/labels';
 import { useJournal } from '../../context/JournalContext';
 import { i18n, useTranslation } from '../../i18n';
 import { calendarDate, joinDetails } from '../../i18n/format';
@@ -67,7 +81,12 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
       <HorsePicker value={horseId} onChange={(id) => choose({ horseId: id })} />
       <WhenField control={control} />
       <Field label={t('records.fields.type')}>
-        <ChipGroup label={t('records.fields.type')} options={rideTypeOptions()} selected={type} onPress={(value) => choose({ type: value })} />
+        <ChipGroup
+          label={t('records.fields.type')}
+          options={rideTypeOptions()}
+          selected={type}
+          onPress={(value) => choose({ type: value })}
+        />
       </Field>
       <MinutesField control={control} />
       <FeelField control={control} />
@@ -81,8 +100,15 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
         options={[...exercises].map((value) => ({ value, label: exerciseName(value) }))}
       />
       {type !== 'show' && <ResultFields control={control} />}
-      {ride && type !== 'show' && <TextField optional control={control} name="title" label={t('records.fields.title')} />}
-      <TextField optional control={control} name="nextTime" label={t('records.rideForm.nextTime')} />
+      {ride && type !== 'show' && (
+        <TextField optional control={control} name="title" label={t('records.fields.title')} />
+      )}
+      <TextField
+        optional
+        control={control}
+        name="nextTime"
+        label={t('records.rideForm.nextTime')}
+      />
     </RecordForm>
   );
 }

@@ -1,7 +1,17 @@
 import { typeOfRide } from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { useHorse, useRide } from '../../api/journal';
-import { Button, Column, IconButton, ListRow, Pill, Row, Screen, Section, Text } from '../../components';
+import {
+  Button,
+  Column,
+  IconButton,
+  ListRow,
+  Pill,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../components';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
@@ -91,7 +101,12 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
           <Text selectable>{ride.note}</Text>
         </Section>
       ) : (
-        <Button variant="secondary" icon="create-outline" label={t('records.ride.addNote')} onPress={edit} />
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('records.ride.addNote')}
+          onPress={edit}
+        />
       )}
       <RideWork ride={ride} />
       <Column grow justify="flex-end">

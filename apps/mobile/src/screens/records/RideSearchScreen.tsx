@@ -1,10 +1,35 @@
 import { typeOfRide } from '@railside/domain/records';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useHorses, useRides } from '../../api/journal';
-import { Button, Chip, ChipGroup, DateInput, EmptyState, Field, Input, Row, Screen, Sheet, Text, type Option } from '../../components';
-import { exerciseName, horseLabel, rideTypeName, rideTypeOptions, workloadText } from '../../components/records/labels';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  DateInput,
+  EmptyState,
+  Field,
+  Input,
+  Row,
+  Screen,
+  Sheet,
+  Text,
+  type Option,
+} from '../../components';
+import {
+  exerciseName,
+  horseLabel,
+  rideTypeName,
+  rideTypeOptions,
+  workloadText,
+} from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
-import { EVERY_RIDE, REMOVED_HORSES, RIDE_MARKS, RideFinder, type RideQuery } from '../../lib/journal/search';
+import {
+  EVERY_RIDE,
+  REMOVED_HORSES,
+  RIDE_MARKS,
+  RideFinder,
+  type RideQuery,
+} from '../../lib/journal/search';
 import type { RideEntry } from '../../lib/journal/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { EntryList } from './EntryList';
@@ -26,7 +51,9 @@ function useFoundRides(query: RideQuery): RideEntry[] {
     const horse = remembered((id: RideEntry['horseId']) => horseLabel(id, byId.get(id ?? '')));
     const [type, exercise] = [remembered(rideTypeName), remembered(exerciseName)];
     return new RideFinder(new Set(byId.keys()), (ride) =>
-      [horse(ride.horseId), type(typeOfRide(ride)), ...(ride.exercises ?? []).map(exercise)].join('\n'),
+      [horse(ride.horseId), type(typeOfRide(ride)), ...(ride.exercises ?? []).map(exercise)].join(
+        '\n',
+      ),
     );
   }, [horses]);
   return useMemo(() => finder.find(rides, query), [finder, rides, query]);
@@ -40,7 +67,9 @@ function Filter<Value extends string>(props: {
 }): ReactElement {
   const { label, options, chosen, onChange } = props;
   const toggle = (value: Value): void =>
-    onChange(chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value]);
+    onChange(
+      chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value],
+    );
   return (
     <Field label={label}>
       <ChipGroup label={label} options={options} selected={chosen} onPress={toggle} />
@@ -51,7 +80,10 @@ function Filter<Value extends string>(props: {
 export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactElement {
   const { t } = useTranslation();
   const horseId = route.params?.horseId;
-  const [query, setQuery] = useState<RideQuery>({ ...EVERY_RIDE, horseIds: horseId ? [horseId] : [] });
+  const [query, setQuery] = useState<RideQuery>({
+    ...EVERY_RIDE,
+    horseIds: horseId ? [horseId] : [],
+  });
   const [filtering, setFiltering] = useState(false);
   const found = useFoundRides(useDeferredValue(query));
   const change = (part: Partial<RideQuery>): void => setQuery({ ...query, ...part });
@@ -61,7 +93,8 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactEle
     { value: REMOVED_HORSES, label: t('records.horseRemoved') },
   ];
   const marks = RIDE_MARKS.map((value) => ({ value, label: t(`records.search.marks.${value}`) }));
-  const active = query.horseIds.length + query.types.length + query.marks.length + (query.from ? 1 : 0);
+  const active =
+    query.horseIds.length + query.types.length + query.marks.length + (query.from ? 1 : 0);
   const minutes = found.reduce((total, ride) => total + (ride.minutes ?? 0), 0);
   const narrowed = active > 0 || query.text !== '';
 
@@ -87,7 +120,11 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactEle
               </Text>
               <Chip
                 icon="options-outline"
-                label={active > 0 ? t('records.search.filtersOn', { count: active }) : t('records.search.filters')}
+                label={
+                  active > 0
+                    ? t('records.search.filtersOn', { count: active })
+                    : t('records.search.filters')
+                }
                 onPress={() => setFiltering(true)}
               />
             </Row>
@@ -97,20 +134,57 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactEle
                 title={t(narrowed ? 'records.search.none' : 'records.horse.noRides')}
                 message={t(narrowed ? 'records.search.noneHint' : 'records.horse.noRidesHint')}
               >
-                {narrowed && <Button variant="secondary" label={t('records.search.clear')} onPress={() => setQuery(EVERY_RIDE)} />}
+                {narrowed && (
+                  <Button
+                    variant="secondary"
+                    label={t('records.search.clear')}
+                    onPress={() => setQuery(EVERY_RIDE)}
+                  />
+                )}
               </EmptyState>
             )}
           </>
         }
       />
-      <Sheet visible={filtering} title={t('records.search.filters')} onClose={() => setFiltering(false)}>
-        <Filter label={t('records.fields.horseId')} options={horses} chosen={query.horseIds} onChange={(horseIds) => change({ horseIds })} />
-        <Filter label={t('records.fields.type')} options={rideTypeOptions()} chosen={query.types} onChange={(types) => change({ types })} />
-        <Filter label={t('records.search.only')} options={marks} chosen={query.marks} onChange={(chosen) => change({ marks: chosen })} />
-        <DateInput optional label={t('records.search.from')} value={query.from} onChange={(from) => change({ from })} />
-        <Button label={t('records.search.show', { count: found.length })} onPress={() => setFiltering(false)} />
+      <Sheet
+        visible={filtering}
+        title={t('records.search.filters')}
+        onClose={() => setFiltering(false)}
+      >
+        <Filter
+          label={t('records.fields.horseId')}
+          options={horses}
+          chosen={query.horseIds}
+          onChange={(horseIds) => change({ horseIds })}
+        />
+        <Filter
+          label={t('records.fields.type')}
+          options={rideTypeOptions()}
+          chosen={query.types}
+          onChange={(types) => change({ types })}
+        />
+        <Filter
+          label={t('records.search.only')}
+          options={marks}
+          chosen={query.marks}
+          onChange={(chosen) => change({ marks: chosen })}
+        />
+        <DateInput
+          optional
+          label={t('records.search.from')}
+          value={query.from}
+          onChange={(from) => change({ from })}
+        />
+        <Button
+          label={t('records.search.show', { count: found.length })}
+          onPress={() => setFiltering(false)}
+        />
         {active > 0 && (
-          <Button variant="plain" label={t('records.search.clear')} onPress={() => setQuery({ ...EVERY_RIDE, text: query.text })} />
+          <Button
+            variant="plain"
+            label={t('records.search.clear')}
+            onPress={() => setQuery({ ...EVERY_RIDE, text: query.text })}
+          />
         )}
       </Sheet>
     </Screen>

@@ -12,7 +12,18 @@ import { ApiError } from '../../lib/apiError';
 import type { OutboxItem, Problem } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 
-const READABLE = ['name', 'title', 'text', 'note', 'notes', 'cautions', 'breed', 'level', 'minutes', 'feel'];
+const READABLE = [
+  'name',
+  'title',
+  'text',
+  'note',
+  'notes',
+  'cautions',
+  'breed',
+  'level',
+  'minutes',
+  'feel',
+];
 
 /** "Ride · Tue, Jan 5" */
 function subjectOf({ change, before }: OutboxItem): string {
@@ -31,7 +42,9 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
   const { write } = useWrite();
   const { change, rejection } = problem;
   const current = useEntry(change.kind, change.recordId);
-  const typed = Object.entries(change.fields ?? {}).filter(([name, value]) => value && READABLE.includes(name));
+  const typed = Object.entries(change.fields ?? {}).filter(
+    ([name, value]) => value && READABLE.includes(name),
+  );
   const retryLabel =
     (rejection.code === 'ride_changed' && t('records.sync.deleteAnyway')) ||
     (change.deleted || current ? t('common.retry') : t('records.sync.saveAsNew'));
@@ -39,9 +52,14 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
     <Card>
       <Row wrap justify="space-between">
         <Text variant="row">{subjectOf(problem)}</Text>
-        <Pill tone="waiting" label={t(change.deleted ? 'records.sync.notDeleted' : 'records.sync.notSaved')} />
+        <Pill
+          tone="waiting"
+          label={t(change.deleted ? 'records.sync.notDeleted' : 'records.sync.notSaved')}
+        />
       </Row>
-      <Text color="secondary">{errorMessage(new ApiError(409, rejection.code, rejection.message, rejection.details))}</Text>
+      <Text color="secondary">
+        {errorMessage(new ApiError(409, rejection.code, rejection.message, rejection.details))}
+      </Text>
       {typed.map(([name, value]) => (
         <Column key={name} gap="xxs">
           <Text variant="caption" color="secondary">
@@ -51,7 +69,12 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
         </Column>
       ))}
       {current?.kind === 'ride' && (
-        <Button small variant="secondary" label={t('records.sync.open')} onPress={() => navigation.navigate('Ride', { rideId: current.id })} />
+        <Button
+          small
+          variant="secondary"
+          label={t('records.sync.open')}
+          onPress={() => navigation.navigate('Ride', { rideId: current.id })}
+        />
       )}
       <Row wrap gap="sm">
         <Button
@@ -88,13 +111,21 @@ export function SyncProblemsScreen(): ReactElement {
           compact={problems.length > 0}
           icon="cloud-offline-outline"
           title={t('records.sync.unsynced')}
-          message={waiting > 0 ? t('records.sync.waiting', { count: waiting }) : t('records.sync.notDownloaded')}
+          message={
+            waiting > 0
+              ? t('records.sync.waiting', { count: waiting })
+              : t('records.sync.notDownloaded')
+          }
         >
           <Button variant="secondary" label={t('records.sync.now')} busy={syncing} onPress={sync} />
         </EmptyState>
       ) : (
         problems.length === 0 && (
-          <EmptyState icon="cloud-done-outline" title={t('records.sync.done')} message={t('records.sync.doneHint')} />
+          <EmptyState
+            icon="cloud-done-outline"
+            title={t('records.sync.done')}
+            message={t('records.sync.doneHint')}
+          />
         )
       )}
     </Screen>

@@ -50,7 +50,11 @@ export function MissingRecord(): ReactElement {
       {syncing || !loaded ? (
         <LoadingState />
       ) : (
-        <EmptyState icon="search-outline" title={t('records.missing')} message={t('records.missingHint')}>
+        <EmptyState
+          icon="search-outline"
+          title={t('records.missing')}
+          message={t('records.missingHint')}
+        >
           <Button
             variant="secondary"
             label={t('records.horses.title')}

@@ -24,7 +24,10 @@ export function CalendarTab({ horseId }: { horseId: string }): ReactElement {
   const month = workload(rides, first, last, today);
   const careDates = [...care.map((entry) => entry.careDate), ...dues.map((due) => due.dueDate)];
   const busy = new Set([...month.riddenDates, ...careDates]);
-  const entries = [...ridesBetween(rides, date, date), ...care.filter((entry) => entry.careDate === date)];
+  const entries = [
+    ...ridesBetween(rides, date, date),
+    ...care.filter((entry) => entry.careDate === date),
+  ];
 
   return (
     <>

@@ -15,10 +15,20 @@ export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
   return (
     <>
       {!!horse.cautions && (
-        <Notice tone="waiting" icon="warning-outline" title={t('records.fields.cautions')} message={horse.cautions} />
+        <Notice
+          tone="waiting"
+          icon="warning-outline"
+          title={t('records.fields.cautions')}
+          message={horse.cautions}
+        />
       )}
       {!!horse.notes && (
-        <Notice tone="neutral" icon="document-text-outline" title={t('records.fields.notes')} message={horse.notes} />
+        <Notice
+          tone="neutral"
+          icon="document-text-outline"
+          title={t('records.fields.notes')}
+          message={horse.notes}
+        />
       )}
       {dues.length > 0 && (
         <Section title={t('records.care.upcoming')}>
@@ -31,7 +41,12 @@ export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
       {hasCare ? (
         <Section title={t('records.care.history')} />
       ) : (
-        <EmptyState compact icon="medkit-outline" title={t('records.care.empty')} message={t('records.care.emptyHint')} />
+        <EmptyState
+          compact
+          icon="medkit-outline"
+          title={t('records.care.empty')}
+          message={t('records.care.emptyHint')}
+        />
       )}
     </>
   );

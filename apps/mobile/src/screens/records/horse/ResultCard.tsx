@@ -33,7 +33,12 @@ export function ResultCard({ trend }: { trend: ResultTrend<RideEntry> }): ReactE
             value: resultTotal(ride.result),
             starred: ride === best,
           }))}
-          {...chartText(title, rides.map((ride) => [ride.rideDate, resultText(ride.result)]), from, latest.rideDate)}
+          {...chartText(
+            title,
+            rides.map((ride) => [ride.rideDate, resultText(ride.result)]),
+            from,
+            latest.rideDate,
+          )}
         />
       )}
       <Touchable onPress={() => navigation.navigate('Ride', { rideId: best.id })}>
@@ -42,7 +47,10 @@ export function ResultCard({ trend }: { trend: ResultTrend<RideEntry> }): ReactE
           <Column grow gap="xxs">
             <Text variant="row">{t('records.result.best')}</Text>
             <Text variant="detail" color="secondary">
-              {joinDetails(formatDate(best.rideDate), isTimed(discipline) && t('records.result.lowerIsBetter'))}
+              {joinDetails(
+                formatDate(best.rideDate),
+                isTimed(discipline) && t('records.result.lowerIsBetter'),
+              )}
             </Text>
           </Column>
           <Text variant="button">{resultText(best.result)}</Text>

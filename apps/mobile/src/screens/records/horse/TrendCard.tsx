@@ -32,10 +32,16 @@ export function TrendCard({ title, figure, note, children }: Props): ReactElemen
   );
 }
 
-export const shortDate = (date: string): string => formatWith(date, { day: 'numeric', month: 'short' });
+export const shortDate = (date: string): string =>
+  formatWith(date, { day: 'numeric', month: 'short' });
 
 /** The words around a chart of `[date, value]` pairs that run from `from` to `to`. */
-export function chartText(title: string, values: [string, string][], from: string, to: string): ChartText {
+export function chartText(
+  title: string,
+  values: [string, string][],
+  from: string,
+  to: string,
+): ChartText {
   const spoken = values.map(([date, value]) => `${shortDate(date)}: ${value}`).join('; ');
   return {
     summary: i18n.t('records.trends.chart', { title, values: spoken }),

@@ -27,7 +27,11 @@ const PERIODS = [4, 12, YEAR];
 
 const oneDecimal = (value: number): string => formatNumber(value, { maximumFractionDigits: 1 });
 
-function weeklyText(title: string, weeks: Workload[], valueOf: (week: Workload) => number | null): ChartText {
+function weeklyText(
+  title: string,
+  weeks: Workload[],
+  valueOf: (week: Workload) => number | null,
+): ChartText {
   const values = weeks.flatMap((week): [string, string][] => {
     const value = valueOf(week);
     return value === null ? [] : [[week.from, oneDecimal(value)]];
@@ -40,13 +44,24 @@ function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
   const { size } = useTheme();
   const average = weeklyAverages(weeks);
   const types = RIDE_TYPES.filter((type) => weeks.some((week) => week.minutesByType[type] > 0));
-  const [minutes, rest, feel] = [t('records.trends.minutes'), t('records.trends.rest'), t('records.fields.feel')];
+  const [minutes, rest, feel] = [
+    t('records.trends.minutes'),
+    t('records.trends.rest'),
+    t('records.fields.feel'),
+  ];
   return (
     <>
-      <TrendCard title={minutes} figure={formatNumber(Math.round(average.minutes))} note={t('records.trends.average')}>
+      <TrendCard
+        title={minutes}
+        figure={formatNumber(Math.round(average.minutes))}
+        note={t('records.trends.average')}
+      >
         <BarChart
           bars={weeks.map((week) =>
-            types.map((type) => ({ value: week.minutesByType[type], color: RIDE_LOOKS[type].color })),
+            types.map((type) => ({
+              value: week.minutesByType[type],
+              color: RIDE_LOOKS[type].color,
+            })),
           )}
           {...weeklyText(minutes, weeks, (week) => week.minutes)}
         />
@@ -62,7 +77,11 @@ function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
         </Row>
       </TrendCard>
       {average.feel !== null && (
-        <TrendCard title={feel} figure={oneDecimal(average.feel)} note={t('records.trends.outOfFive')}>
+        <TrendCard
+          title={feel}
+          figure={oneDecimal(average.feel)}
+          note={t('records.trends.outOfFive')}
+        >
           <LineChart
             scale={{ low: 1, high: RECORD_LIMITS.feel }}
             points={weeks.flatMap((week, index) =>
@@ -72,7 +91,11 @@ function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
           />
         </TrendCard>
       )}
-      <TrendCard title={rest} figure={oneDecimal(average.restDays)} note={t('records.trends.average')}>
+      <TrendCard
+        title={rest}
+        figure={oneDecimal(average.restDays)}
+        note={t('records.trends.average')}
+      >
         <BarChart
           bars={weeks.map((week) => [{ value: week.restDays, color: 'idleTab' }])}
           {...weeklyText(rest, weeks, (week) => week.restDays)}
@@ -87,10 +110,18 @@ export function TrendsTab({ horseId }: { horseId: string }): ReactElement {
   const [rides, today] = [useRides(horseId), useToday()];
   const [period, setPeriod] = useState(12);
   const weeks = useMemo(() => weeklyWorkload(rides, today, period), [rides, today, period]);
-  const results = useMemo(() => resultTrends(rides, periodStart(today, period)), [rides, today, period]);
+  const results = useMemo(
+    () => resultTrends(rides, periodStart(today, period)),
+    [rides, today, period],
+  );
   if (rides.length === 0) {
     return (
-      <EmptyState compact icon="stats-chart-outline" title={t('records.horse.noRides')} message={t('records.horse.noRidesHint')} />
+      <EmptyState
+        compact
+        icon="stats-chart-outline"
+        title={t('records.horse.noRides')}
+        message={t('records.horse.noRidesHint')}
+      />
     );
   }
   return (

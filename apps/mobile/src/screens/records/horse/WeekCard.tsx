@@ -9,7 +9,13 @@ import { makeStyles } from '../../../theme';
 import { shortDate } from './TrendCard';
 
 /** One week at a time: the days ridden, and where the minutes went. */
-export function WeekCard({ rides, today }: { rides: readonly RideEntry[]; today: string }): ReactElement {
+export function WeekCard({
+  rides,
+  today,
+}: {
+  rides: readonly RideEntry[];
+  today: string;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [weeksBack, setWeeksBack] = useState(0);
@@ -19,7 +25,11 @@ export function WeekCard({ rides, today }: { rides: readonly RideEntry[]; today:
   return (
     <Card style={styles.card}>
       <PeriodBanner
-        title={weeksBack === 0 ? t('records.thisWeek') : t('records.trends.weekOf', { date: shortDate(monday) })}
+        title={
+          weeksBack === 0
+            ? t('records.thisWeek')
+            : t('records.trends.weekOf', { date: shortDate(monday) })
+        }
         previous={{
           label: t('records.trends.previousWeek'),
           onPress: hasEarlier ? () => setWeeksBack(weeksBack + 1) : undefined,

@@ -13,7 +13,10 @@ export function PractisedField({ control }: RideControl): ReactElement | null {
   const { field } = useController({ control, name: 'workedOn' });
   const ticked = field.value ?? [];
   const all = useChecklist();
-  const items = new Set([...openItems(all, horseId), ...all.filter(({ id }) => ticked.includes(id))]);
+  const items = new Set([
+    ...openItems(all, horseId),
+    ...all.filter(({ id }) => ticked.includes(id)),
+  ]);
   if (items.size === 0) return null;
   return (
     <Field label={t('records.rideForm.practised')}>
@@ -24,7 +27,9 @@ export function PractisedField({ control }: RideControl): ReactElement | null {
           label={text}
           hint={coachName ? t('records.checklist.from', { name: coachName }) : undefined}
           value={ticked.includes(id)}
-          onChange={(on) => field.onChange(on ? [...ticked, id] : ticked.filter((other) => other !== id))}
+          onChange={(on) =>
+            field.onChange(on ? [...ticked, id] : ticked.filter((other) => other !== id))
+          }
         />
       ))}
     </Field>

@@ -2,7 +2,12 @@ import { isPersonalBest } from '@railside/domain/records';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useChecklist, useRides } from '../../../api/journal';
 import { Card, Column, GradientFrame, Icon, Pill, Row, Section, Text } from '../../../components';
-import { exerciseName, feelName, resultHeading, resultText } from '../../../components/records/labels';
+import {
+  exerciseName,
+  feelName,
+  resultHeading,
+  resultText,
+} from '../../../components/records/labels';
 import { useTranslation } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/format';
 import type { RideEntry } from '../../../lib/journal/types';
@@ -34,7 +39,9 @@ export function RideFigures({ ride }: { ride: RideEntry }): ReactElement {
               <Text variant="label" color="accent">
                 {resultHeading(result.discipline)}
               </Text>
-              {isPersonalBest(ride, rides) && <Pill tone="waiting" label={t('records.result.best')} />}
+              {isPersonalBest(ride, rides) && (
+                <Pill tone="waiting" label={t('records.result.best')} />
+              )}
             </Row>
             <Text variant="figure" color="accent" maxFontSizeMultiplier={1.3}>
               {resultText(result)}

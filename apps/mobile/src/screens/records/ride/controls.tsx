@@ -28,7 +28,13 @@ export function WhenField({ control }: RideControl): ReactElement {
     <Field label={label} error={fieldState.error?.message}>
       <Row wrap gap="sm" role="radiogroup" aria-label={label}>
         {recent.map((date) => (
-          <Chip key={date} role="radio" label={formatDay(date)} selected={field.value === date} onPress={() => field.onChange(date)} />
+          <Chip
+            key={date}
+            role="radio"
+            label={formatDay(date)}
+            selected={field.value === date}
+            onPress={() => field.onChange(date)}
+          />
         ))}
         <Chip
           role="radio"
@@ -39,7 +45,13 @@ export function WhenField({ control }: RideControl): ReactElement {
         />
       </Row>
       {picking && (
-        <DatePicker title={label} value={field.value} max={today} onPick={field.onChange} onClose={() => setPicking(false)} />
+        <DatePicker
+          title={label}
+          value={field.value}
+          max={today}
+          onPick={field.onChange}
+          onClose={() => setPicking(false)}
+        />
       )}
     </Field>
   );
@@ -58,9 +70,28 @@ export function MinutesField({ control }: RideControl): ReactElement {
   return (
     <Field label={label}>
       <Row gap="sm" align="flex-start">
-        <NumberField grow hideLabel selectTextOnFocus control={control} name="minutes" label={label} />
-        <IconButton icon="remove" fill="field" style={styles.step} label={t('records.rideForm.shorter')} onPress={step(-MINUTES_STEP)} />
-        <IconButton icon="add" fill="field" style={styles.step} label={t('records.rideForm.longer')} onPress={step(MINUTES_STEP)} />
+        <NumberField
+          grow
+          hideLabel
+          selectTextOnFocus
+          control={control}
+          name="minutes"
+          label={label}
+        />
+        <IconButton
+          icon="remove"
+          fill="field"
+          style={styles.step}
+          label={t('records.rideForm.shorter')}
+          onPress={step(-MINUTES_STEP)}
+        />
+        <IconButton
+          icon="add"
+          fill="field"
+          style={styles.step}
+          label={t('records.rideForm.longer')}
+          onPress={step(MINUTES_STEP)}
+        />
       </Row>
     </Field>
   );
@@ -85,10 +116,19 @@ export function FeelField({ control }: RideControl): ReactElement {
               onPress={() => field.onChange(chosen ? null : feel)}
               style={[styles.feel, chosen && styles.chosen]}
             >
-              <Text variant="headline" color={chosen ? 'inkOnLight' : 'accent'} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="headline"
+                color={chosen ? 'inkOnLight' : 'accent'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {feel}
               </Text>
-              <Text variant="caption" color={chosen ? 'secondaryOnLight' : 'secondary'} numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant="caption"
+                color={chosen ? 'secondaryOnLight' : 'secondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {feelName(feel)}
               </Text>
             </Touchable>

@@ -8,7 +8,7 @@ import { dueText } from './labels';
 import { useToday } from './useToday';
 
 /** Keeps the phone's scheduled reminders in step with the journal, so they ring with no signal. */
-export function useCareReminders(): void {
+export function CareReminders(): null {
   const { i18n } = useTranslation();
   const ready = useJournalValue((journal) => journal.status.phase === 'ready');
   const dues = useCareDue(useToday());
@@ -40,4 +40,6 @@ export function useCareReminders(): void {
       current = false;
     };
   }, [ready, dues, horses, i18n.language]);
+
+  return null;
 }
