@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { AppState } from 'react-native';
-import { request, sessions } from '../api/client';
+import { call, sessions } from '../api/client';
 import { appSocket } from '../api/socket';
 import { newId } from '../device/ids';
 import { network } from '../device/network';
@@ -27,9 +27,9 @@ export function useJournal(): Journal {
 
 function journalOf(userId: string): Journal {
   // The session changes a moment before React closes the journal that it belonged to.
-  const requestAsOwner: ApiClient['request'] = (...call) =>
+  const requestAsOwner: ApiClient['call'] = (route, input) =>
     sessions.current()?.user.id === userId
-      ? request(...call)
+      ? call(route, input)
       : Promise.reject(new Error('Another account is signed in.'));
   return new Journal({
     storage: accountStorage(userId),

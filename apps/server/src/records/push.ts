@@ -9,6 +9,7 @@ import {
 } from '@railside/domain/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { deleteCritiquePlayback, rideIsUnderCritique } from '../critiques/index.ts';
 import { deletePhotos } from '../media/library.ts';
 import { deleteRideMedia } from '../media/uploads/discard.ts';
 import type { Context } from '../platform/context.ts';
@@ -35,6 +36,10 @@ async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Prom
     .where(and(eq(appliedChanges.ownerId, ownerId), isAnyOf(appliedChanges.changeId, changeIds)));
 
   const inUse = new Set<string>();
+  for (const { recordId, deleted } of changes) {
+    const asked = deleted && known.records.get(recordId)?.kind === 'ride';
+    if (asked && (await rideIsUnderCritique(tx, recordId))) inUse.add(recordId);
+  }
   return { ...known, applied: new Set(applied.map(({ id }) => id)), inUse };
 }
 
@@ -66,7 +71,10 @@ async function deleteFiles(
     const shown = before.get(recordId)?.fields.photoKey;
     return typeof shown === 'string' && shown !== fields.photoKey ? [shown] : [];
   });
-  if (rideIds.length > 0) await deleteRideMedia(tx, ownerId, rideIds);
+  if (rideIds.length > 0) {
+    await deleteCritiquePlayback(tx, ownerId, rideIds);
+    await deleteRideMedia(tx, ownerId, rideIds);
+  }
   if (photoKeys.length > 0) await deletePhotos(tx, ownerId, photoKeys);
 }
 

@@ -32,10 +32,11 @@ export const RIDE_LOOKS: Record<RideType, { icon: IconName; color: ColorName }> 
   show: { icon: 'trophy-outline', color: 'waiting' },
 };
 
-export const FEELS = [1, 2, 3, 4, 5] as const;
+const FEEL_NAMES = ['rough', 'tough', 'okay', 'good', 'great'] as const;
+export const FEELS = FEEL_NAMES.map((_, index) => index + 1);
 
 export function feelName(feel: number): string {
-  return t(`records.ride.feels.${feel as (typeof FEELS)[number]}`);
+  return t(`records.ride.feels.${FEEL_NAMES[feel - 1] ?? 'okay'}`);
 }
 
 export const exerciseName = (exercise: Exercise): string => t(`records.exercises.${exercise}`);

@@ -98,7 +98,7 @@ export const records = {
       groundwork: 'Groundwork',
       show: 'Show',
     },
-    feels: { 1: 'Rough', 2: 'Tough', 3: 'Okay', 4: 'Good', 5: 'Great' },
+    feels: { rough: 'Rough', tough: 'Tough', okay: 'Okay', good: 'Good', great: 'Great' },
     felt: 'felt {{feel}} of 5',
     feelOf: '{{feel}} of 5',
     lessonWith: 'Lesson with {{name}}',

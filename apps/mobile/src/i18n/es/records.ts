@@ -101,7 +101,7 @@ export const records: typeof english = {
       groundwork: 'Pie a tierra',
       show: 'Concurso',
     },
-    feels: { 1: 'Mal', 2: 'Difícil', 3: 'Normal', 4: 'Bien', 5: 'Genial' },
+    feels: { rough: 'Mal', tough: 'Difícil', okay: 'Normal', good: 'Bien', great: 'Genial' },
     felt: 'sensación {{feel}} de 5',
     feelOf: '{{feel}} de 5',
     lessonWith: 'Clase con {{name}}',

@@ -9,11 +9,11 @@ const RECORDS_PER_PULL = 500;
 /** These pass with time, or with signing in again, and say nothing about the changes themselves. */
 const PASSING_STATUSES = [401, 403, 408, 429];
 
-export function journalServer(request: ApiClient['request']): JournalServer {
+export function journalServer(call: ApiClient['call']): JournalServer {
   return {
     async push(changes) {
       try {
-        return await request(recordsApi.push, { body: { changes } });
+        return await call(recordsApi.push, { body: { changes } });
       } catch (error) {
         // An answer that is not in the API's own form came from something in between.
         if (!isRefused(error) || error.code === 'unexpected') throw error;
@@ -21,6 +21,6 @@ export function journalServer(request: ApiClient['request']): JournalServer {
         return { refused: { code: error.code, message: error.message, details: error.details } };
       }
     },
-    pull: (cursor) => request(recordsApi.pull, { query: { cursor, limit: RECORDS_PER_PULL } }),
+    pull: (cursor) => call(recordsApi.pull, { query: { cursor, limit: RECORDS_PER_PULL } }),
   };
 }

@@ -9,9 +9,8 @@ import type {
 } from '@railside/domain/records';
 import type { KeyValueStore } from '../keyValueStore';
 
-/** A record as the rider sees it: the server's copy with this phone's unsent changes on top. */
-export type Entry<K extends RecordKind = RecordKind> = {
-  [Kind in K]: FieldsByKind[Kind] & {
+type AnyEntry = {
+  [Kind in RecordKind]: FieldsByKind[Kind] & {
     kind: Kind;
     id: string;
     /** The server's version that the rider has seen: zero until the server has the record. */
@@ -19,7 +18,10 @@ export type Entry<K extends RecordKind = RecordKind> = {
     /** The ids of this phone's changes on top of `version`. Empty when all is synced. */
     unsynced: readonly string[];
   };
-}[K];
+}[RecordKind];
+
+/** A record as the rider sees it: the server's copy with this phone's unsent changes on top. */
+export type Entry<K extends RecordKind = RecordKind> = Extract<AnyEntry, { kind: K }>;
 
 export type HorseEntry = Entry<'horse'>;
 export type RideEntry = Entry<'ride'>;
