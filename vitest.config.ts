@@ -9,7 +9,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'pure',
-          include: ['packages/*/src/**/*.test.ts', 'apps/mobile/src/lib/**/*.test.ts'],
+          include: ['packages/*/src/**/*.test.ts', 'apps/mobile/{src/lib,plugins}/**/*.test.ts'],
         },
       },
       {

@@ -37,7 +37,8 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.railside',
     supportsTablet: true,
     infoPlist: {
-      UIBackgroundModes: ['audio'],
+      // Plain HTTP reaches only a demo on the same network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: localNetworkPermission,
     },
   },
@@ -52,7 +53,6 @@ const config: ExpoConfig = {
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
       'android.permission.READ_MEDIA_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   web: { output: 'single', themeColor: PAGE, favicon: './assets/favicon.png' },

@@ -1,7 +1,7 @@
 import type { Role, Session, User } from '@railside/domain/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import { http, sessions } from '../src/api/client';
@@ -23,6 +23,9 @@ export const SERVER_URL = 'http://127.0.0.1:1';
 
 http.defaults.adapter = fakeAdapter;
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+// Answers arrive between a test's own steps, and React must be told to expect them.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // No waits between tries, and no timers left running after a test.
 const defaults = queryClient.getDefaultOptions();

@@ -7,6 +7,8 @@ import { confirmPassword } from './passwords.ts';
 import { endSessionsOf } from './sessions.ts';
 import { knownAddresses, resetCodes, users } from './tables.ts';
 
+export const DELETED_NAME = 'Deleted account';
+
 /** Has every subject erase what it holds of the user: all of it, or none. */
 export async function deleteAccount(
   ctx: Context,
@@ -38,7 +40,7 @@ export async function eraseAccount(tx: Context, { id }: Pick<Caller, 'id'>): Pro
     .update(users)
     .set({
       email: `deleted:${id}`,
-      displayName: 'Deleted account',
+      displayName: DELETED_NAME,
       passwordHash: '',
       language: 'en',
       timezone: 'UTC',

@@ -4,6 +4,7 @@ import { serve } from '../platform/endpoint.ts';
 import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
 import type { Subject } from '../platform/subject.ts';
+import { eraseNotifications } from './erasure.ts';
 import { deviceTokens, notifications } from './tables.ts';
 
 const unreadOf = (userId: string): SQL | undefined =>
@@ -39,7 +40,5 @@ export const notificationList: Subject = {
         .onConflictDoUpdate({ target: deviceTokens.token, set: owner });
     }),
   ],
-  async eraseUser(ctx, user) {
-    await ctx.db.delete(notifications).where(eq(notifications.userId, user.id));
-  },
+  eraseUser: eraseNotifications,
 };

@@ -95,6 +95,7 @@ export const common = {
     too_large: 'That is over the limit of {{megabytes}} MB.',
     server_full: 'The server has no space left. Nothing was saved; try again later.',
     server_error: 'Something went wrong on our side. Please try again.',
+    unavailable: 'The server is busy. Please try again in a moment.',
     already_settled: 'This has already been settled.',
     not_found: "This isn't available any more.",
     forbidden: "Your account can't do this.",

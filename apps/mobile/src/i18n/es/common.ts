@@ -97,6 +97,7 @@ export const common: typeof english = {
     too_large: 'Supera el límite de {{megabytes}} MB.',
     server_full: 'El servidor no tiene espacio. No se guardó nada; inténtalo más tarde.',
     server_error: 'Algo falló de nuestro lado. Vuelve a intentarlo.',
+    unavailable: 'El servidor está ocupado. Vuelve a intentarlo en un momento.',
     already_settled: 'Esto ya está resuelto.',
     not_found: 'Esto ya no está disponible.',
     forbidden: 'Tu cuenta no puede hacer esto.',
