@@ -1,4 +1,5 @@
 import type { ServerEvent } from '@railside/domain/core';
+import { arrivalKey } from '@railside/domain/media';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { invalidate, queryClient } from '../api/queryClient';
@@ -8,7 +9,7 @@ import { notifications } from '../device/notifications';
 
 function showPush({ title, body, data }: Extract<ServerEvent, { type: 'push' }>): void {
   // The upload queue announces a finished ride itself, so that it shows once.
-  if (data.kind === 'ride') return;
+  if (data.id && data.once === arrivalKey(data.id)) return;
   void notifications.show({ id: data.once ?? data.notificationId ?? title, title, body, data });
 }
 

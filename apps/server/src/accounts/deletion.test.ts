@@ -1,4 +1,5 @@
 import { accountsApi } from '@railside/domain/accounts';
+import { DAY } from '@railside/domain/core';
 import { critiquesApi } from '@railside/domain/critiques';
 import { walletApi } from '@railside/domain/wallet';
 import { eq, sql } from 'drizzle-orm';
@@ -55,7 +56,7 @@ test("a rider's open work is settled, and nothing personal is left in any table"
   await testLesson(server, rider, provider, { startsInMin: 48 * 60 });
 
   expect((await askToDelete(rider)).status).toBe(204);
-  await server.advance();
+  await server.advance(DAY);
 
   expect(await tablesHolding('PRIVATE')).toEqual([]);
   expect(await tablesHolding(rider.email)).toEqual([]);
