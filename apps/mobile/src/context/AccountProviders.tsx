@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWaitingReceipts } from '../api/purchases';
 import { CareReminders } from '../components/records/CareReminders';
 import { JournalProvider } from './JournalContext';
+import { LessonsProvider } from './LessonsProvider';
 import { useAccountUpkeep } from './useAccountUpkeep';
 import { useLiveUpdates } from './useLiveUpdates';
 
@@ -9,7 +10,7 @@ import { useLiveUpdates } from './useLiveUpdates';
 export function AccountProviders({ children }: PropsWithChildren): ReactElement {
   useLiveUpdates();
   useAccountUpkeep();
-  return <>{children}</>;
+  return <LessonsProvider>{children}</LessonsProvider>;
 }
 
 /** What runs for a rider only, inside `AccountProviders`. */

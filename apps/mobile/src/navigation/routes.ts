@@ -56,7 +56,7 @@ export type StackParams = {
   Critique: { critiqueId: string };
   Studio: { critiqueId: string };
 
-  BookLesson: { providerId: string; lessonId?: string };
+  BookLesson: { providerId: string; lessonId?: string; startAt?: string };
   Lesson: { lessonId: string };
   Availability: undefined;
 

@@ -1,5 +1,5 @@
 import type { Language } from '@railside/domain/core';
-import { OUTCOMES, type OutcomeReason, type Side } from '@railside/domain/lessons';
+import { OUTCOMES, reminderId, type OutcomeReason, type Side } from '@railside/domain/lessons';
 import { providerEarning } from '@railside/domain/wallet';
 import { userById } from '../accounts/users.ts';
 import { notify } from '../notifications/notify.ts';
@@ -38,7 +38,7 @@ export async function tell(
     side === 'rider' ? [lesson.riderId, lesson.providerId] : [lesson.providerId, lesson.riderId];
   const { displayName } = await userById(ctx, other);
   await notify(ctx, reader, {
-    data: { kind: 'lesson', id: lesson.id },
+    data: { kind: 'lesson', id: lesson.id, ...(news === 'reminder' && { once: reminderId(lesson) }) },
     text: (when) => ({
       en: [TITLES[news].en, `With ${displayName}, ${when(lesson.startAt)}. ${more.en}`.trim()],
       es: [TITLES[news].es, `Con ${displayName}, ${when(lesson.startAt)}. ${more.es}`.trim()],

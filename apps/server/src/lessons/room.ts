@@ -15,7 +15,7 @@ import {
 } from '@railside/domain/lessons';
 import { and, eq, gte, isNull, lt, or } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { only, transact } from '../platform/database.ts';
+import { transact } from '../platform/database.ts';
 import { tell } from './notices.ts';
 import { changeLesson, lockLesson, sideOf, type Person } from './reading.ts';
 import { settleIfDecided } from './settling.ts';
@@ -41,13 +41,6 @@ export async function closingTime(ctx: Context, lesson: LessonRow): Promise<Date
     if (!callInProgressAtEnd(lesson, lesson.attendance, unseen)) return lesson.endAt;
   }
   return (await anotherStartsAtEnd(ctx, lesson)) ? lesson.endAt : new Date(end + OVERRUN_MS);
-}
-
-export async function roomClosesAt(ctx: Context, lessonId: string): Promise<Date> {
-  return closingTime(
-    ctx,
-    only(await ctx.db.select().from(lessons).where(eq(lessons.id, lessonId))),
-  );
 }
 
 export interface Admission {

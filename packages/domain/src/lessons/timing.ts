@@ -44,6 +44,13 @@ export function roomPhase(lesson: Scheduled, now: number): 'early' | 'open' | 'o
   return now < end ? 'open' : 'over';
 }
 
+export const LESSON_REMINDER_PREFIX = 'lesson-reminder/';
+
+/** The server's reminder and the phone's own share this id, so that one replaces the other. */
+export function reminderId(lesson: Scheduled & { id: string }): string {
+  return `${LESSON_REMINDER_PREFIX}${lesson.id}/${lessonTimes(lesson).start}`;
+}
+
 export function lessonPrice(livePricePer30: number, durationMin: LessonDuration): number {
   return Math.ceil((livePricePer30 * durationMin) / 30);
 }

@@ -1,1 +1,27 @@
-export const reviews = { errors: {} };
+export const reviews = {
+  title: 'Reviews',
+  yours: 'Your review',
+  theirs: 'The rider’s review',
+  ask: 'How was it?',
+  rating: 'Rating',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  pickStars: 'Choose from 1 to 5 stars.',
+  text: 'What should other riders know?',
+  post: 'Post review',
+  posted: 'Review posted',
+  editReview: 'Edit review',
+  editableUntil: 'You can edit it until {{date}}.',
+  edited: 'edited',
+  hidden: 'An operator has hidden this review.',
+  kinds: { critique: 'Critique', lesson: 'Live lesson' },
+  report: 'Report the review by {{name}}',
+  none: 'No reviews yet',
+  noneHint: 'Only riders who have had a critique or a lesson can leave one.',
+  more: 'More reviews',
+  errors: {
+    already_reviewed: 'You have already reviewed this.',
+    not_reviewable: 'Only a delivered critique or a completed lesson can be reviewed.',
+    review_locked: 'A review can be edited for 14 days.',
+  },
+};

@@ -1,0 +1,82 @@
+import type { LessonNote, NoteInput } from '@railside/domain/lessons';
+import { isRefused } from '../apiError';
+import type { KeyValueStore } from '../keyValueStore';
+import { Store } from '../store';
+
+const STORAGE_KEY = 'lessons/unsent-notes';
+
+/** The latest state of one note that the server has not confirmed. Null means deleted. */
+export interface NoteChange {
+  lessonId: string;
+  noteId: string;
+  note: NoteInput | null;
+}
+
+interface Ports {
+  storage: KeyValueStore;
+  send: (change: NoteChange) => Promise<void>;
+  onRefused: (error: unknown) => void;
+}
+
+/** Notes are taken mid-call, on whatever link is left: each shows at once and is sent when it can be. */
+export class NoteOutbox {
+  readonly state = new Store<{ unsent: readonly NoteChange[] }>({ unsent: [] });
+  private readonly ports: Ports;
+  private turn: Promise<void>;
+
+  constructor(ports: Ports) {
+    this.ports = ports;
+    this.turn = ports.storage.get(STORAGE_KEY).then(
+      (kept) => this.state.patch({ unsent: [...parse(kept), ...this.state.get().unsent] }),
+      () => undefined,
+    );
+  }
+
+  async add(change: NoteChange): Promise<void> {
+    await this.keep([...this.without((other) => other.noteId === change.noteId), change]);
+    await this.flush();
+  }
+
+  /** Sends what it can, in order, and stops at the first change that gets no answer. */
+  flush(): Promise<void> {
+    this.turn = this.turn.then(async () => {
+      for (const change of this.state.get().unsent) {
+        try {
+          await this.ports.send(change);
+        } catch (error) {
+          if (!isRefused(error)) return;
+          this.ports.onRefused(error);
+        }
+        await this.keep(this.without((other) => other === change));
+      }
+    });
+    return this.turn;
+  }
+
+  private without(matches: (change: NoteChange) => boolean): NoteChange[] {
+    return this.state.get().unsent.filter((change) => !matches(change));
+  }
+
+  private async keep(unsent: NoteChange[]): Promise<void> {
+    this.state.patch({ unsent });
+    // A full disk must not stop a note from being sent.
+    await this.ports.storage.set(STORAGE_KEY, JSON.stringify(unsent)).catch(() => undefined);
+  }
+}
+
+function parse(kept: string | null): NoteChange[] {
+  return JSON.parse(kept ?? '[]') as NoteChange[];
+}
+
+/** A lesson's notes with changes laid over them, in order of time. */
+export function withChanges(
+  notes: readonly LessonNote[],
+  changes: readonly NoteChange[],
+): LessonNote[] {
+  const byId = new Map(notes.map((note) => [note.id, note]));
+  for (const { noteId: id, note } of changes) {
+    if (note) byId.set(id, { ...note, id });
+    else byId.delete(id);
+  }
+  return [...byId.values()].sort((a, b) => a.atSec - b.atSec);
+}

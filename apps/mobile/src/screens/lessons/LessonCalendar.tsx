@@ -1,0 +1,45 @@
+import { isCalledOff } from '@railside/domain/lessons';
+import dayjs from 'dayjs';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useLessonsBetween } from '../../api/lessons';
+import { EmptyState, MonthCalendar, QueryView, Section } from '../../components';
+import { useTranslation } from '../../i18n';
+import { calendarDate, formatDay } from '../../i18n/format';
+import { LessonRow } from './parts/LessonRow';
+
+export function LessonCalendar(): ReactElement {
+  const { t } = useTranslation();
+  const [day, setDay] = useState(() => calendarDate());
+  const month = dayjs(day).startOf('month');
+  const query = useLessonsBetween(month.toDate(), month.add(1, 'month').toDate());
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
+  const held = query.data?.filter((lesson) => !isCalledOff(lesson)) ?? [];
+  const busyDays = new Set(held.map((lesson) => calendarDate(lesson.startAt)));
+  const onDay = held.filter((lesson) => calendarDate(lesson.startAt) === day);
+  return (
+    <>
+      <MonthCalendar
+        month={day}
+        onMonthChange={setDay}
+        selected={day}
+        onSelect={setDay}
+        isMarked={(date) => busyDays.has(date)}
+      />
+      <Section title={formatDay(day)}>
+        <QueryView compact query={query}>
+          {() =>
+            onDay.length === 0 ? (
+              <EmptyState compact icon="calendar-outline" title={t('lessons.list.freeDay')} />
+            ) : (
+              onDay.map((lesson) => <LessonRow key={lesson.id} lesson={lesson} />)
+            )
+          }
+        </QueryView>
+      </Section>
+    </>
+  );
+}

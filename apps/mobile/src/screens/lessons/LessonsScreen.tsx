@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useAvailability } from '../../api/slots';
+import { Button, Notice, PageTitle, Screen } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { LessonList } from './LessonList';
+
+export function LessonsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const noHours = useAvailability().data?.slots.length === 0;
+  const editHours = (): void => navigation.navigate('Availability');
+  const header = (
+    <>
+      <PageTitle
+        title={t('lessons.title')}
+        actions={
+          <Button
+            small
+            variant="secondary"
+            label={t('lessons.availability.title')}
+            onPress={editHours}
+          />
+        }
+      />
+      {noHours && (
+        <Notice
+          tone="waiting"
+          title={t('lessons.list.noHours')}
+          message={t('lessons.list.noHoursHint')}
+        >
+          <Button small label={t('lessons.list.setHours')} onPress={editHours} />
+        </Notice>
+      )}
+    </>
+  );
+  return (
+    <Screen scroll={false}>
+      <LessonList header={header} />
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  LESSON_DURATIONS,
+  MINUTES_A_DAY,
+  SLOT_STEP_MIN,
+  type Span,
+} from '@railside/domain/lessons';
+import { useState, type ReactElement } from 'react';
+import { Button, ChipGroup, Column, Field, IconButton, Row, Sheet, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { formatMinutes } from '../../../i18n/format';
+import { WEEKDAYS } from '../../../lib/lessons/hours';
+import { clockTime, weekdayName } from './labels';
+
+const SHORTEST = LESSON_DURATIONS[0];
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (minute: number) => void;
+}
+
+function TimeStepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const step = (icon: 'play-back' | 'remove' | 'add' | 'play-forward', minutes: number) => {
+    const next = Math.min(max, Math.max(min, value + minutes));
+    const words = { label, step: formatMinutes(Math.abs(minutes)) };
+    return (
+      <IconButton
+        icon={`${icon}-outline`}
+        fill="field"
+        label={t(`lessons.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
+        disabled={next === value}
+        onPress={() => onChange(next)}
+      />
+    );
+  };
+  return (
+    <Field label={label}>
+      <Row gap="xs">
+        {step('play-back', -60)}
+        {step('remove', -SLOT_STEP_MIN)}
+        <Column grow>
+          <Text variant="button" center aria-live="polite">
+            {clockTime(value)}
+          </Text>
+        </Column>
+        {step('add', SLOT_STEP_MIN)}
+        {step('play-forward', 60)}
+      </Row>
+    </Field>
+  );
+}
+
+interface Props {
+  weekday: number;
+  hours: Span;
+  onDone: (weekdays: number[], hours: Span) => void;
+  /** Given for hours that already exist. */
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+export function HoursSheet({ weekday, hours, onDone, onRemove, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [{ from, to }, setHours] = useState(hours);
+  const [days, setDays] = useState([weekday]);
+  const toggle = (day: number): void =>
+    setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day]);
+  return (
+    <Sheet visible title={t('lessons.availability.sheet')} onClose={onClose}>
+      <TimeStepper
+        label={t('lessons.availability.from')}
+        value={from}
+        min={0}
+        max={MINUTES_A_DAY - SHORTEST}
+        onChange={(minute) => setHours({ from: minute, to: Math.max(to, minute + SHORTEST) })}
+      />
+      <TimeStepper
+        label={t('lessons.availability.to')}
+        value={to}
+        min={SHORTEST}
+        max={MINUTES_A_DAY}
+        onChange={(minute) => setHours({ from: Math.min(from, minute - SHORTEST), to: minute })}
+      />
+      <Field label={t('lessons.availability.days')}>
+        <ChipGroup
+          label={t('lessons.availability.days')}
+          options={WEEKDAYS.map((value) => ({ value, label: weekdayName(value, 'short') }))}
+          selected={days}
+          onPress={toggle}
+        />
+      </Field>
+      <Button
+        label={t('common.done')}
+        disabled={days.length === 0}
+        onPress={() => onDone(days, { from, to })}
+      />
+      {onRemove && (
+        <Button
+          small
+          variant="plainDanger"
+          label={t('lessons.availability.remove')}
+          onPress={onRemove}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { MINUTES_A_DAY, type Span, type WeeklyWindow } from '@railside/domain/lessons';
+import { useState, type ReactElement } from 'react';
+import { Card, Chip, IconButton, Row, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { spanOf, WEEKDAYS, withHours } from '../../../lib/lessons/hours';
+import { makeStyles } from '../../../theme';
+import { HoursSheet } from './HoursSheet';
+import { hoursLabel, weekdayName } from './labels';
+
+const WORKING_DAY: Span = { from: 9 * 60, to: 17 * 60 };
+
+/** A working day for an empty day; otherwise two more hours, after an hour's break. */
+function suggestion(last: WeeklyWindow | undefined): Span {
+  if (!last) return WORKING_DAY;
+  const to = Math.min(spanOf(last).to + 180, MINUTES_A_DAY);
+  return { from: to - 120, to };
+}
+
+interface Props {
+  windows: WeeklyWindow[];
+  onChange: (windows: WeeklyWindow[]) => void;
+}
+
+export function WeeklyHours({ windows, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [editing, setEditing] = useState<{ weekday: number; hours: Span; of?: WeeklyWindow }>();
+  const others = windows.filter((window) => window !== editing?.of);
+  const finish = (changed: WeeklyWindow[]): void => {
+    onChange(changed);
+    setEditing(undefined);
+  };
+  return (
+    <Card style={styles.card}>
+      {WEEKDAYS.map((weekday) => {
+        const own = windows.filter((window) => window.weekday === weekday);
+        const day = weekdayName(weekday);
+        return (
+          <Row key={weekday} gap="xs">
+            <Text variant="row" aria-label={day} style={styles.day}>
+              {weekdayName(weekday, 'short')}
+            </Text>
+            <Row grow wrap gap="xs">
+              {own.length === 0 && (
+                <Text color="secondary">{t('lessons.availability.closed')}</Text>
+              )}
+              {own.map((window) => {
+                const hours = spanOf(window);
+                return (
+                  <Chip
+                    key={window.startTime}
+                    label={hoursLabel(hours)}
+                    aria-label={t('lessons.availability.edit', { day, hours: hoursLabel(hours) })}
+                    onPress={() => setEditing({ weekday, hours, of: window })}
+                  />
+                );
+              })}
+            </Row>
+            <IconButton
+              icon="add-circle-outline"
+              label={t('lessons.availability.add', { day })}
+              onPress={() => setEditing({ weekday, hours: suggestion(own.at(-1)) })}
+            />
+          </Row>
+        );
+      })}
+      {editing && (
+        <HoursSheet
+          weekday={editing.weekday}
+          hours={editing.hours}
+          onDone={(days, hours) => finish(withHours(others, days, hours))}
+          onRemove={editing.of && (() => finish(others))}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  card: { gap: space.sm, paddingVertical: space.sm, paddingRight: space.xs },
+  day: { minWidth: size.touch },
+}));

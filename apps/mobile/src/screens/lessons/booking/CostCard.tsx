@@ -1,0 +1,58 @@
+import { lessonTimes, type LessonDuration } from '@railside/domain/lessons';
+import type { ReactElement } from 'react';
+import { useWallet } from '../../../api/wallet';
+import { Button, GradientFrame, Row, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { formatDayTime } from '../../../i18n/format';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useNow } from '../parts/useNow';
+
+interface Timing {
+  startAt: string | undefined;
+  durationMin: LessonDuration;
+}
+
+export function CancelTerms({ startAt, durationMin }: Timing): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const freeUntil = startAt ? lessonTimes({ startAt, durationMin }).freeUntil : undefined;
+  const late = freeUntil !== undefined && freeUntil <= now;
+  const free = freeUntil
+    ? t('lessons.book.freeUntil', { when: formatDayTime(freeUntil) })
+    : t('lessons.book.freeBefore');
+  return (
+    <Text variant="detail" color={late ? 'waiting' : 'secondary'}>
+      {late ? t('lessons.book.notFree') : free}
+    </Text>
+  );
+}
+
+export function CostCard({ price, ...timing }: Timing & { price: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const available = useWallet().data?.available;
+  const short = available !== undefined && available < price;
+  return (
+    <GradientFrame>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="row">{t('lessons.book.held', { count: price })}</Text>
+        {available !== undefined && (
+          <Text variant="detail" color={short ? 'faultInk' : 'secondary'}>
+            {short
+              ? t('lessons.book.short', { available, price })
+              : t('lessons.book.leftAfter', { credits: available - price })}
+          </Text>
+        )}
+      </Row>
+      <CancelTerms {...timing} />
+      {short && (
+        <Button
+          small
+          variant="secondary"
+          label={t('lessons.book.buyCredits')}
+          onPress={() => navigation.navigate('BuyCredits')}
+        />
+      )}
+    </GradientFrame>
+  );
+}

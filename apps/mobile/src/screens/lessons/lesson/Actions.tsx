@@ -1,0 +1,94 @@
+import {
+  cancellation,
+  canReschedule,
+  lessonsApi,
+  lessonTimes,
+  OUTCOMES,
+  type Lesson,
+} from '@railside/domain/lessons';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { call } from '../../../api/client';
+import { Button, Column, ListRow, toast } from '../../../components';
+import { BlockButton } from '../../../components/safety/BlockButton';
+import { ReportButton } from '../../../components/safety/ReportButton';
+import { saveFile } from '../../../device/share';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/routes';
+import { CancelTerms } from '../booking/CostCard';
+import { useSide } from '../parts/labels';
+import { CancelDialog } from './CancelDialog';
+
+async function saveToCalendar(id: string): Promise<void> {
+  const content: unknown = await call(lessonsApi.calendar, { params: { id } });
+  await saveFile({ name: 'lesson.ics', mimeType: 'text/calendar', content: String(content) });
+}
+
+/** What can be done with a lesson that has not settled. */
+export function OpenActions({ lesson, now }: { lesson: Lesson; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const side = useSide();
+  const [cancelling, setCancelling] = useState(false);
+  const calendar = useMutation({ mutationFn: saveToCalendar, onError: toast.error });
+  const { id: lessonId, providerId } = lesson;
+  const ahead = now < lessonTimes(lesson).start;
+  return (
+    <Column>
+      {ahead && (
+        <Button
+          variant="secondary"
+          icon="calendar-outline"
+          label={t('lessons.page.addToCalendar')}
+          busy={calendar.isPending}
+          onPress={() => calendar.mutate(lessonId)}
+        />
+      )}
+      {side === 'rider' && canReschedule(lesson, now) && (
+        <Button
+          variant="secondary"
+          icon="time-outline"
+          label={t('lessons.page.reschedule')}
+          onPress={() => navigation.navigate('BookLesson', { providerId, lessonId })}
+        />
+      )}
+      {cancellation(lesson, side, now) && (
+        <Column gap="xxs" align="center">
+          <Button
+            small
+            variant="plainDanger"
+            label={t('lessons.page.cancel')}
+            onPress={() => setCancelling(true)}
+          />
+          {side === 'rider' && <CancelTerms {...lesson} />}
+        </Column>
+      )}
+      {cancelling && <CancelDialog lesson={lesson} onClose={() => setCancelling(false)} />}
+    </Column>
+  );
+}
+
+export function SettledActions({ lesson }: { lesson: Lesson }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, providerId, rideId, reason, settledAt } = lesson;
+  if (useSide() === 'provider') return <BlockButton id={lesson.riderId} name={lesson.riderName} />;
+  const charged = reason && OUTCOMES[reason].credits === 'captured';
+  return (
+    <Column>
+      {!!rideId && (
+        <ListRow
+          icon="horse"
+          title={t('lessons.page.openRide')}
+          onPress={() => navigation.navigate('Ride', { rideId })}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t('lessons.page.bookAgain')}
+        onPress={() => navigation.navigate('BookLesson', { providerId })}
+      />
+      {charged && !!settledAt && <ReportButton kind="lesson" id={id} chargedAt={settledAt} />}
+    </Column>
+  );
+}

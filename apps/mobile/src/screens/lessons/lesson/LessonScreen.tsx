@@ -1,0 +1,63 @@
+import {
+  canWrapUp,
+  isCalledOff,
+  lessonTimes,
+  OVERRUN_MS,
+  providerHasAccess,
+  type Lesson,
+} from '@railside/domain/lessons';
+import { providerEarning } from '@railside/domain/wallet';
+import type { ReactElement } from 'react';
+import { useLesson } from '../../../api/lessons';
+import { invalidate } from '../../../api/queryClient';
+import { QueryView, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { ReviewForm } from '../../reviews';
+import { credits, useSide } from '../parts/labels';
+import { LessonHero } from '../parts/LessonHero';
+import { useNow } from '../parts/useNow';
+import { OpenActions, SettledActions } from './Actions';
+import { Attendance } from './Attendance';
+import { Notes } from './Notes';
+import { Outcome } from './Outcome';
+import { ProviderBrief, RiderPlan } from './Plan';
+import { WrapUpCard, WrapUpForm } from './WrapUp';
+
+function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isRider = useSide() === 'rider';
+  const { id, reason, wrapUp, priceCredits } = lesson;
+  const coaching = !isRider && providerHasAccess(lesson, now);
+  const stake = isRider
+    ? t('lessons.book.held', { count: priceCredits })
+    : t('lessons.page.earns', { credits: credits(providerEarning(priceCredits)) });
+  return (
+    <>
+      <LessonHero lesson={lesson} heading={reason ? t('lessons.one') : stake} />
+      {reason && <Outcome lesson={lesson} reason={reason} />}
+      {wrapUp && <WrapUpCard wrapUp={wrapUp} />}
+      {coaching && canWrapUp(lesson, now) && <WrapUpForm lesson={lesson} />}
+      <Notes lessonId={id} editable={coaching} />
+      {isRider && <RiderPlan lesson={lesson} />}
+      {coaching && (
+        <ProviderBrief lesson={lesson} roomOpen={now < lessonTimes(lesson).end + OVERRUN_MS} />
+      )}
+      {lesson.status === 'completed' && <ReviewForm itemId={id} />}
+      {reason && !isCalledOff(lesson) && <Attendance lesson={lesson} />}
+      {reason ? <SettledActions lesson={lesson} /> : <OpenActions lesson={lesson} now={now} />}
+    </>
+  );
+}
+
+export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('lessons.one')} onRefresh={() => invalidate('lessons', 'reviews')}>
+      <QueryView query={useLesson(route.params.lessonId)}>
+        {(lesson) => <LessonPage key={lesson.id} lesson={lesson} />}
+      </QueryView>
+    </Screen>
+  );
+}

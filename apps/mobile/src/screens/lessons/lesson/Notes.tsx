@@ -1,0 +1,101 @@
+import {
+  LESSON_LIMITS,
+  NOTE_KINDS,
+  noteInputSchema,
+  noteTime,
+  type LessonNote,
+  type NoteInput,
+  type NoteKind,
+} from '@railside/domain/lessons';
+import { useState, type ReactElement } from 'react';
+import { useLessonNotes } from '../../../api/lessonNotes';
+import {
+  Button,
+  ChoiceField,
+  ListRow,
+  Section,
+  Sheet,
+  Text,
+  TextField,
+  useZodForm,
+} from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ColorName } from '../../../theme';
+
+const NOTE_COLORS: Record<NoteKind, ColorName> = { good: 'good', fix: 'waiting', note: 'accent' };
+
+interface EditorProps {
+  note: LessonNote;
+  onSave: (note: NoteInput) => void;
+  onDelete: () => void;
+}
+
+function NoteEditor({ note, onSave, onDelete }: EditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useZodForm(noteInputSchema, note);
+  return (
+    <>
+      <ChoiceField
+        hideLabel
+        control={control}
+        name="kind"
+        label={t('lessons.notes.kind')}
+        options={NOTE_KINDS.map((value) => ({ value, label: t(`lessons.notes.${value}`) }))}
+      />
+      <TextField
+        control={control}
+        name="text"
+        label={t('lessons.notes.text')}
+        limit={LESSON_LIMITS.note}
+      />
+      <Button label={t('common.save')} onPress={handleSubmit((changed) => onSave(changed))} />
+      <Button small variant="plainDanger" label={t('common.delete')} onPress={onDelete} />
+    </>
+  );
+}
+
+/** The provider's timestamped notes. An `editable` one opens, to put words to a bare mark. */
+export function Notes(props: { lessonId: string; editable: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const { notes, unsent, save, remove } = useLessonNotes(props.lessonId);
+  const [editing, setEditing] = useState<LessonNote>();
+  const close = (): void => setEditing(undefined);
+  if (notes.length === 0) return null;
+  return (
+    <Section title={t('lessons.notes.title')}>
+      {notes.map((note) => (
+        <ListRow
+          key={note.id}
+          leading={
+            <Text variant="row" color={NOTE_COLORS[note.kind]}>
+              {noteTime(note.atSec)}
+            </Text>
+          }
+          title={note.text || t(`lessons.notes.${note.kind}`)}
+          subtitle={note.text && note.kind !== 'note' ? t(`lessons.notes.${note.kind}`) : null}
+          onPress={props.editable ? () => setEditing(note) : undefined}
+        />
+      ))}
+      {unsent > 0 && (
+        <Text variant="detail" color="secondary">
+          {t('lessons.notes.unsent')}
+        </Text>
+      )}
+      {editing && (
+        <Sheet visible title={t('lessons.notes.at', { time: noteTime(editing.atSec) })} onClose={close}>
+          <NoteEditor
+            note={editing}
+            onSave={(note) => {
+              save({ ...note, id: editing.id });
+              close();
+            }}
+            onDelete={() => {
+              remove(editing.id);
+              close();
+            }}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

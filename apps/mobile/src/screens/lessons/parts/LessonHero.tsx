@@ -1,0 +1,114 @@
+import { HOUR, SECOND } from '@railside/domain/core';
+import { canJoin, lessonTimes, type Lesson } from '@railside/domain/lessons';
+import type { ReactElement } from 'react';
+import {
+  Avatar,
+  Button,
+  Column,
+  GradientFrame,
+  Icon,
+  Pill,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { formatClock, formatDayTime, formatTime } from '../../../i18n/format';
+import { useAppNavigation } from '../../../navigation/routes';
+import { lessonDetails, otherPerson, standing, timeInZone, useSide } from './labels';
+import { useNow } from './useNow';
+
+/** Join, with the last hour counted down on it. A rider goes in by way of the arena check. */
+function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isRider = useSide() === 'rider';
+  const { opens, end } = lessonTimes(lesson);
+  const params = { lessonId: lesson.id };
+  if (canJoin(lesson, now)) {
+    const settled = lesson.reason !== null;
+    return (
+      <>
+        <Button
+          icon="videocam-outline"
+          variant={lesson.status === 'completed' ? 'secondary' : 'primary'}
+          label={t('lessons.join')}
+          onPress={() =>
+            isRider ? navigation.navigate('ArenaCheck', params) : navigation.navigate('Room', params)
+          }
+        />
+        {settled && (
+          <Text variant="detail" color="secondary" center>
+            {t('lessons.page.roomStillOpen', { time: formatTime(end) })}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  const soon = opens - now <= HOUR;
+  if (lesson.reason !== null || now >= opens || !(isRider || soon)) return null;
+  return (
+    <Row gap="sm" align="stretch">
+      {isRider && (
+        <Button
+          grow
+          variant="secondary"
+          label={t('lessons.arenaCheck')}
+          onPress={() => navigation.navigate('ArenaCheck')}
+        />
+      )}
+      {soon && (
+        <Button
+          grow
+          disabled
+          label={t('lessons.countdown.join', { time: formatClock((opens - now) / SECOND) })}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface Props {
+  lesson: Lesson;
+  heading: string;
+  /** Makes the lesson's lines a link. */
+  onOpen?: () => void;
+}
+
+export function LessonHero({ lesson, heading, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const side = useSide();
+  const now = useNow(SECOND);
+  const { name, timezone } = otherPerson(lesson, side);
+  const theirTime = lesson.reason === null && timeInZone(lesson.startAt, timezone);
+  const lines = (
+    <Row>
+      <Avatar name={name} />
+      <Column grow gap="xxs">
+        <Text variant="headline">{formatDayTime(lesson.startAt)}</Text>
+        <Text variant="detail" color="secondary">
+          {lessonDetails(lesson, side)}
+        </Text>
+        {!!theirTime && (
+          <Text variant="detail" color="secondary">
+            {t('lessons.theirTime', { time: theirTime, name })}
+          </Text>
+        )}
+      </Column>
+      {onOpen && <Icon name="chevron-forward" color="secondary" />}
+    </Row>
+  );
+  return (
+    <GradientFrame>
+      <Row wrap justify="space-between">
+        <Text variant="label" color="accent">
+          {heading}
+        </Text>
+        <Pill {...standing(lesson, now)} />
+      </Row>
+      {onOpen ? <Touchable onPress={onOpen}>{lines}</Touchable> : lines}
+      <WayIn lesson={lesson} now={now} />
+    </GradientFrame>
+  );
+}

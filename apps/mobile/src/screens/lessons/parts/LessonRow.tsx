@@ -1,0 +1,31 @@
+import { canJoin, type Lesson } from '@railside/domain/lessons';
+import type { ReactElement } from 'react';
+import { Avatar, ListRow, Pill } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { formatDayTime } from '../../../i18n/format';
+import { useAppNavigation } from '../../../navigation/routes';
+import { lessonDetails, otherPerson, standing, useSide } from './labels';
+import { LessonHero } from './LessonHero';
+import { useNow } from './useNow';
+
+/** A lesson in a list. The `next` one, and any that can be joined, is drawn large with its way in. */
+export function LessonRow({ lesson, next }: { lesson: Lesson; next?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const side = useSide();
+  const now = useNow();
+  const open = (): void => navigation.navigate('Lesson', { lessonId: lesson.id });
+  if (next || (lesson.reason === null && canJoin(lesson, now))) {
+    return <LessonHero lesson={lesson} heading={t('lessons.next')} onOpen={open} />;
+  }
+  return (
+    <ListRow
+      leading={<Avatar name={otherPerson(lesson, side).name} />}
+      title={formatDayTime(lesson.startAt)}
+      subtitle={lessonDetails(lesson, side)}
+      onPress={open}
+    >
+      <Pill {...standing(lesson, now)} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,60 @@
+import { DAY, MINUTE } from '@railside/domain/core';
+import { canJoin, lessonTimes, type Lesson, type Side } from '@railside/domain/lessons';
+import type { Tone } from '../../../components';
+import { useUser } from '../../../context/session';
+import { i18n } from '../../../i18n';
+import { formatMinutes, formatTime, formatWith, joinDetails } from '../../../i18n/format';
+
+export function useSide(): Side {
+  return useUser().role === 'provider' ? 'provider' : 'rider';
+}
+
+export function otherPerson(lesson: Lesson, side: Side): { name: string; timezone: string } {
+  return side === 'rider'
+    ? { name: lesson.providerName, timezone: lesson.providerTimezone }
+    : { name: lesson.riderName, timezone: lesson.riderTimezone };
+}
+
+export const credits = (count: number): string => i18n.t('common.credits', { count });
+
+/** "Denver", from "America/Denver". */
+export function zoneName(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** What a clock in another zone reads, with the weekday if that differs. Null if it reads the same. */
+export function timeInZone(instant: string, timeZone: string): string | null {
+  const weekday = formatWith(instant, { weekday: 'short', timeZone });
+  const time = formatTime(instant, timeZone);
+  if (weekday !== formatWith(instant, { weekday: 'short' })) return `${weekday} ${time}`;
+  return time === formatTime(instant) ? null : time;
+}
+
+export function lessonDetails(lesson: Lesson, side: Side): string {
+  const { name } = otherPerson(lesson, side);
+  return joinDetails(name, lesson.horseName, formatMinutes(lesson.durationMin));
+}
+
+const SETTLED_TONES: Partial<Record<Lesson['status'], Tone>> = {
+  completed: 'good',
+  cancelled: 'neutral',
+  no_show: 'waiting',
+};
+
+/** A lesson's pill: how it ended, that its room is open, or how long until it starts. */
+export function standing(lesson: Lesson, now: number): { label: string; tone: Tone } {
+  const { t } = i18n;
+  if (lesson.refunded) return { label: t('lessons.status.refunded'), tone: 'neutral' };
+  const settled = SETTLED_TONES[lesson.status];
+  if (settled) return { label: t(`lessons.status.${lesson.status}`), tone: settled };
+  if (canJoin(lesson, now)) {
+    return { label: t(`lessons.status.${lesson.status === 'live' ? 'live' : 'open'}`), tone: 'good' };
+  }
+  const wait = lessonTimes(lesson).start - now;
+  if (wait < 0) return { label: t('lessons.status.settling'), tone: 'waiting' };
+  const label =
+    wait >= DAY
+      ? t('lessons.countdown.days', { count: Math.round(wait / DAY) })
+      : t('lessons.countdown.time', { time: formatMinutes(Math.ceil(wait / MINUTE)) });
+  return { label, tone: 'accent' };
+}

@@ -1,0 +1,2 @@
+export { ReviewForm } from './ReviewForm';
+export { ReviewList } from './ReviewList';
