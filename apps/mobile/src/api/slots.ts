@@ -24,8 +24,9 @@ export function useSlots(
 
 /** Each provider's next free time, for those who have one and whose answer has arrived. */
 export function useNextFreeTimes(providerIds: readonly string[]): Partial<Record<string, string>> {
-  const batches = Array.from({ length: Math.ceil(providerIds.length / PROVIDERS_AT_ONCE) }, (_, n) =>
-    providerIds.slice(n * PROVIDERS_AT_ONCE, (n + 1) * PROVIDERS_AT_ONCE).join(),
+  const batches = Array.from(
+    { length: Math.ceil(providerIds.length / PROVIDERS_AT_ONCE) },
+    (_, n) => providerIds.slice(n * PROVIDERS_AT_ONCE, (n + 1) * PROVIDERS_AT_ONCE).join(),
   );
   return useQueries({
     queries: batches.map((ids) => ({

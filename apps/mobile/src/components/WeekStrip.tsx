@@ -8,7 +8,8 @@ import { Touchable } from './Touchable';
 
 /** Dates are `YYYY-MM-DD`. */
 export interface DayOptions {
-  selected?: string | null;
+  /** One date makes the days radio buttons; a list makes them checkboxes. */
+  selected?: string | string[] | null;
   /** Days with something on them. */
   isMarked?: (date: string) => boolean;
   isDisabled?: (date: string) => boolean;
@@ -43,7 +44,7 @@ export function Day({
 }: DayProps): ReactElement {
   const styles = useStyles();
   const marked = isMarked?.(date) ?? false;
-  const bright = onSelect ? date === selected : marked;
+  const bright = onSelect ? [selected].flat().includes(date) : marked;
   const disc = (
     <View
       style={[
@@ -65,7 +66,7 @@ export function Day({
   if (!onSelect) return <View style={styles.day}>{disc}</View>;
   return (
     <Touchable
-      role="radio"
+      role={Array.isArray(selected) ? 'checkbox' : 'radio'}
       aria-label={formatFullDate(date)}
       aria-checked={bright}
       disabled={isDisabled?.(date)}

@@ -1,5 +1,6 @@
 import { homeArea } from '../screens/home';
 import { importsArea } from '../screens/imports';
+import { lessonsArea } from '../screens/lessons';
 import { providersArea } from '../screens/providers';
 import { recordsArea } from '../screens/records';
 import { safetyArea } from '../screens/safety';
@@ -10,6 +11,7 @@ import type { Area } from './routes';
 /** Each folder of `screens/` lists its own screens; this gathers them. */
 export const areas: Area[] = [
   homeArea,
+  lessonsArea,
   recordsArea,
   settingsArea,
   walletArea,

@@ -38,7 +38,11 @@ export async function tell(
     side === 'rider' ? [lesson.riderId, lesson.providerId] : [lesson.providerId, lesson.riderId];
   const { displayName } = await userById(ctx, other);
   await notify(ctx, reader, {
-    data: { kind: 'lesson', id: lesson.id, ...(news === 'reminder' && { once: reminderId(lesson) }) },
+    data: {
+      kind: 'lesson',
+      id: lesson.id,
+      ...(news === 'reminder' && { once: reminderId(lesson) }),
+    },
     text: (when) => ({
       en: [TITLES[news].en, `With ${displayName}, ${when(lesson.startAt)}. ${more.en}`.trim()],
       es: [TITLES[news].es, `Con ${displayName}, ${when(lesson.startAt)}. ${more.es}`.trim()],

@@ -1,14 +1,12 @@
 export const lessons = {
   title: 'Lessons',
   one: 'Lesson',
-  with: 'Lesson with {{name}}',
   next: 'Next lesson',
   join: 'Join',
   arenaCheck: 'Arena check',
   theirTime: '{{time}} for {{name}}',
   startDemo: 'Start a demo lesson now',
   status: {
-    booked: 'Booked',
     live: 'Live',
     completed: 'Completed',
     cancelled: 'Cancelled',
@@ -58,7 +56,6 @@ export const lessons = {
     noneHint: 'You can still send a ride for a critique.',
     noneThisWeek: 'Nothing free this week',
     jump: 'Next free: {{when}}',
-    noneLater: 'Nothing is free after this week either.',
   },
   book: {
     title: 'Book live lesson',
@@ -114,7 +111,8 @@ export const lessons = {
     rider_cancelled_late: '{{rider}} cancelled less than 24 hours ahead.',
     server_down: 'Railside was down at the start, and the call never connected. We’re sorry.',
     provider_absent: '{{provider}} had not joined 10 minutes after the start.',
-    rider_absent: '{{rider}} had not joined 10 minutes after the start, and {{provider}} was waiting.',
+    rider_absent:
+      '{{rider}} had not joined 10 minutes after the start, and {{provider}} was waiting.',
     rider_absent_provider_left:
       '{{rider}} had not joined 10 minutes after the start, and {{provider}} had left.',
     given: '{{provider}} gave {{given}} of the {{booked}} minutes booked.',

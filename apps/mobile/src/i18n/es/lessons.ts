@@ -3,14 +3,12 @@ import type { lessons as english } from '../en/lessons';
 export const lessons: typeof english = {
   title: 'Clases',
   one: 'Clase',
-  with: 'Clase con {{name}}',
   next: 'Próxima clase',
   join: 'Entrar',
   arenaCheck: 'Prueba de pista',
   theirTime: '{{time}} para {{name}}',
   startDemo: 'Empezar una clase de prueba',
   status: {
-    booked: 'Reservada',
     live: 'En directo',
     completed: 'Completada',
     cancelled: 'Cancelada',
@@ -60,7 +58,6 @@ export const lessons: typeof english = {
     noneHint: 'Aun así puedes pedir la crítica de una monta.',
     noneThisWeek: 'Nada libre esta semana',
     jump: 'Próxima hora libre: {{when}}',
-    noneLater: 'Tampoco hay nada libre más adelante.',
   },
   book: {
     title: 'Reservar clase en directo',

@@ -6,6 +6,7 @@ import { CareDueSection, SyncNotice, WorkOnNextSection } from '../../components/
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { NextLessonSection } from '../lessons';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen onRefresh={refresh}>
       <SyncNotice />
+      <NextLessonSection />
       {hasHorses || !loaded ? (
         <Row gap="sm" align="stretch">
           <Button

@@ -5,15 +5,18 @@ import { DemoLessonButton } from './parts/DemoLessonButton';
 import { LessonRow } from './parts/LessonRow';
 import { useNow } from './parts/useNow';
 
-/** The next lesson, with its way in. With none booked it takes no room. */
+/** The next lesson with its way in, and the one after. With none booked it takes no room. */
 export function NextLessonSection(): ReactElement {
   const now = useNow();
   // A list remembered from a run with signal may start with lessons that are over.
-  const lesson = useLessons().data?.find((one) => lessonTimes(one).end > now);
+  const [lesson, ...later] = useLessons().data?.filter((one) => lessonTimes(one).end > now) ?? [];
   const roomOpen = lesson && lessonTimes(lesson).opens <= now;
   return (
     <>
       {lesson && <LessonRow next lesson={lesson} />}
+      {later.slice(0, 1).map((one) => (
+        <LessonRow key={one.id} lesson={one} />
+      ))}
       {!roomOpen && <DemoLessonButton />}
     </>
   );

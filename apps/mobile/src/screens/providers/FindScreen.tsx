@@ -1,6 +1,7 @@
 import type { ProviderFilters } from '@railside/domain/providers';
 import { useState, type ReactElement } from 'react';
 import { useProviders } from '../../api/providers';
+import { useNextFreeTimes } from '../../api/slots';
 import { Button, EmptyState, PagedList, PageTitle, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { Filters } from './Filters';
@@ -10,6 +11,7 @@ export function FindScreen(): ReactElement {
   const { t } = useTranslation();
   const [filters, setFilters] = useState<ProviderFilters>({});
   const query = useProviders(filters);
+  const nextFree = useNextFreeTimes(query.data?.map(({ id }) => id) ?? []);
   const { discipline, ...others } = filters;
   const narrowed = Object.values(others).some(Boolean);
   const empty = narrowed ? 'noMatch' : discipline ? 'noneInDiscipline' : 'none';
@@ -18,7 +20,9 @@ export function FindScreen(): ReactElement {
       <PagedList
         query={query}
         keyOf={({ id }) => id}
-        renderItem={(provider) => <ProviderCard provider={provider} nextFreeAt={undefined} />}
+        renderItem={(provider) => (
+          <ProviderCard provider={provider} nextFreeAt={nextFree[provider.id]} />
+        )}
         header={
           <>
             <PageTitle title={t('providers.find.title')} />

@@ -16,6 +16,8 @@ import { BlockButton } from '../../components/safety/BlockButton';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { NextSlots } from '../lessons';
+import { ReviewList } from '../reviews';
 import { ProfileHero } from './ProfileHero';
 
 interface OfferProps extends PropsWithChildren {
@@ -62,6 +64,7 @@ function Profile({ provider }: { provider: ListedProvider }): ReactElement {
             )}
           </Offer>
           <Offer offer="live" price={provider.livePricePer30}>
+            <NextSlots providerId={providerId} />
             {rider && (
               <Button
                 variant="secondary"
@@ -74,6 +77,9 @@ function Profile({ provider }: { provider: ListedProvider }): ReactElement {
       </GradientFrame>
       <Section title={t('providers.background')}>
         <Text color="secondary">{provider.background}</Text>
+      </Section>
+      <Section title={t('reviews.title')}>
+        <ReviewList providerId={providerId} />
       </Section>
       {rider && (
         <Column gap="xxs">

@@ -7,7 +7,10 @@ import { formatDate, joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { Stars } from './Stars';
 
-export function ReviewCard({ review, children }: PropsWithChildren<{ review: Review }>): ReactElement {
+export function ReviewCard({
+  review,
+  children,
+}: PropsWithChildren<{ review: Review }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const own = useUser().id === review.riderId;

@@ -5,7 +5,16 @@ import {
   type Span,
 } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
-import { Button, ChipGroup, Column, Field, IconButton, Row, Sheet, Text } from '../../../components';
+import {
+  Button,
+  ChipGroup,
+  Column,
+  Field,
+  IconButton,
+  Row,
+  Sheet,
+  Text,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/format';
 import { WEEKDAYS } from '../../../lib/lessons/hours';

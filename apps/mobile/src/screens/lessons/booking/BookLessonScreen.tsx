@@ -76,7 +76,9 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     reset({ ...BLANK_PLAN, ...last, horseId }, { keepDirtyValues: true });
   }, [last, onlyHorse, reset]);
 
-  const guard = useDiscardGuard(Object.keys(formState.dirtyFields).some((key) => key !== 'horseId'));
+  const guard = useDiscardGuard(
+    Object.keys(formState.dirtyFields).some((key) => key !== 'horseId'),
+  );
   const syncHorse = useHorseSync();
   const book = useLessonAction(lessonsApi.book, ({ id }) => {
     guard.release();
@@ -92,7 +94,15 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     book.mutate({ body: { ...plan, providerId, startAt, durationMin, priceCredits: price } });
   });
 
-  const footer = <Confirm verb="confirm" startAt={startAt} action={book} busy={formState.isSubmitting} onPress={submit} />;
+  const footer = (
+    <Confirm
+      verb="confirm"
+      startAt={startAt}
+      action={book}
+      busy={formState.isSubmitting}
+      onPress={submit}
+    />
+  );
   return (
     <Screen title={t('lessons.book.title')} onRefresh={refresh} footer={provider.data && footer}>
       <QueryView query={provider}>

@@ -34,7 +34,13 @@ function freeDays(slots: Slots | undefined) {
   return { isMarked: (day: string) => days.has(day), isDisabled: (day: string) => !days.has(day) };
 }
 
-function MonthOfSlots({ choice, onDone }: { choice: SlotChoice; onDone: () => void }): ReactElement {
+function MonthOfSlots({
+  choice,
+  onDone,
+}: {
+  choice: SlotChoice;
+  onDone: () => void;
+}): ReactElement {
   const [month, setMonth] = useState(`${choice.day.slice(0, 7)}-01`);
   const slots = useSlotsBetween(choice.search, month, 'month');
   return (

@@ -112,7 +112,10 @@ export function Attendance({ lesson }: { lesson: Lesson }): ReactElement {
   const [open, setOpen] = useState(lesson.status !== 'completed');
   const label = t(open ? 'lessons.attendance.hide' : 'lessons.attendance.show');
   return (
-    <Section title={t('lessons.attendance.title')} action={{ label, onPress: () => setOpen(!open) }}>
+    <Section
+      title={t('lessons.attendance.title')}
+      action={{ label, onPress: () => setOpen(!open) }}
+    >
       {open && <LoadedLog lesson={lesson} />}
     </Section>
   );

@@ -82,7 +82,11 @@ export function Notes(props: { lessonId: string; editable: boolean }): ReactElem
         </Text>
       )}
       {editing && (
-        <Sheet visible title={t('lessons.notes.at', { time: noteTime(editing.atSec) })} onClose={close}>
+        <Sheet
+          visible
+          title={t('lessons.notes.at', { time: noteTime(editing.atSec) })}
+          onClose={close}
+        >
           <NoteEditor
             note={editing}
             onSave={(note) => {

@@ -11,7 +11,13 @@ const MONEY = {
 } as const;
 
 /** What became of the credits, and why, in the same words for both people. */
-export function Outcome({ lesson, reason }: { lesson: Lesson; reason: OutcomeReason }): ReactElement {
+export function Outcome({
+  lesson,
+  reason,
+}: {
+  lesson: Lesson;
+  reason: OutcomeReason;
+}): ReactElement {
   const { t } = useTranslation();
   const side = useSide();
   const { priceCredits, refunded, cancelMessage } = lesson;

@@ -34,7 +34,9 @@ function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement |
           variant={lesson.status === 'completed' ? 'secondary' : 'primary'}
           label={t('lessons.join')}
           onPress={() =>
-            isRider ? navigation.navigate('ArenaCheck', params) : navigation.navigate('Room', params)
+            isRider
+              ? navigation.navigate('ArenaCheck', params)
+              : navigation.navigate('Room', params)
           }
         />
         {settled && (

@@ -35,20 +35,25 @@ export function lessonDetails(lesson: Lesson, side: Side): string {
   return joinDetails(name, lesson.horseName, formatMinutes(lesson.durationMin));
 }
 
-const SETTLED_TONES: Partial<Record<Lesson['status'], Tone>> = {
+const SETTLED_TONES = {
   completed: 'good',
   cancelled: 'neutral',
   no_show: 'waiting',
-};
+} as const;
 
 /** A lesson's pill: how it ended, that its room is open, or how long until it starts. */
 export function standing(lesson: Lesson, now: number): { label: string; tone: Tone } {
   const { t } = i18n;
   if (lesson.refunded) return { label: t('lessons.status.refunded'), tone: 'neutral' };
-  const settled = SETTLED_TONES[lesson.status];
-  if (settled) return { label: t(`lessons.status.${lesson.status}`), tone: settled };
+  const { status } = lesson;
+  if (status !== 'booked' && status !== 'live') {
+    return { label: t(`lessons.status.${status}`), tone: SETTLED_TONES[status] };
+  }
   if (canJoin(lesson, now)) {
-    return { label: t(`lessons.status.${lesson.status === 'live' ? 'live' : 'open'}`), tone: 'good' };
+    return {
+      label: t(`lessons.status.${lesson.status === 'live' ? 'live' : 'open'}`),
+      tone: 'good',
+    };
   }
   const wait = lessonTimes(lesson).start - now;
   if (wait < 0) return { label: t('lessons.status.settling'), tone: 'waiting' };
