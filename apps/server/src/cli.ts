@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { Refusal } from '@railside/domain/core';
 import { Command } from 'commander';
+import { audit } from './commands/audit.ts';
+import { backup, restore } from './commands/backup.ts';
 import { demo } from './commands/demo.ts';
 import { tell } from './commands/lifetime.ts';
 import { operator } from './commands/operator.ts';
@@ -53,6 +55,20 @@ for (const action of ['add', 'reset'] as const) {
     .action((email: string, options) => operator(configOf(options), action, email, options));
   if (action === 'add') command.option('--name <name>', 'the name shown in the action log');
 }
+
+dataCommand(
+  program,
+  'backup <folder>',
+  'copy the database and media; the server can keep running',
+).action((folder: string, options) => backup(configOf(options), folder));
+
+dataCommand(program, 'restore <folder>', 'make a new installation from a backup').action(
+  (folder: string, options) => restore(configOf(options), folder),
+);
+
+dataCommand(program, 'audit', 'check that the books balance').action((options) =>
+  audit(configOf(options)),
+);
 
 function explain(error: unknown): string | undefined {
   if (error instanceof StartupError || error instanceof Refusal) return error.message;

@@ -10,6 +10,7 @@ import { migrateDatabase, openDatabase } from './platform/database.ts';
 import { closeGracefully } from './platform/edge.ts';
 import { buildHttp } from './platform/http.ts';
 import { installationSecret } from './platform/installation.ts';
+import type { Job } from './platform/jobs.ts';
 import { createLog } from './platform/log.ts';
 import { serveMetrics } from './platform/metrics.ts';
 import { startPostgres } from './platform/postgres.ts';
@@ -69,6 +70,11 @@ export async function openContext(
   };
 }
 
+/** A server leaves the long jobs, which are the video work, to workers if it is told to. */
+export function jobsOfServer(ctx: Context): Job[] {
+  return allJobs(ctx).filter((job) => ctx.config.RAILSIDE_VIDEO_WORK || !job.slots);
+}
+
 export async function startServer(
   config: Config,
   { clock, sweep = true, prepare }: ServerOptions = {},
@@ -78,8 +84,7 @@ export async function startServer(
   await prepare?.(ctx);
   const stopped = starting.adopt(new AbortController(), (controller) => controller.abort());
   for (const subject of ctx.subjects) await subject.start?.(ctx, stopped.signal);
-  const jobs = allJobs(ctx).filter((job) => config.RAILSIDE_VIDEO_WORK || !job.slots);
-  if (sweep) starting.defer(startSweeping(ctx, jobs));
+  if (sweep) starting.defer(startSweeping(ctx, jobsOfServer(ctx)));
   const app = starting.adopt(await buildHttp(ctx), closeGracefully);
   const metricsUrl = await serveMetrics(ctx, starting, app);
   const url = await app.listen({ host: config.HOST, port: config.PORT });

@@ -1,9 +1,19 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Config } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
 import { installationValue } from '../platform/installation.ts';
 import { StartupError } from '../platform/startup-error.ts';
 
-export function placeOfData({ DATABASE_URL, RAILSIDE_DATA }: Config): string {
+/** A mistyped folder must not become a new, empty installation that then passes every check. */
+export function assertInstalled({ DATABASE_URL, RAILSIDE_DATA }: Config): void {
+  if (DATABASE_URL || existsSync(join(RAILSIDE_DATA, 'postgres'))) return;
+  throw new StartupError(
+    `There is no Railside data in ${RAILSIDE_DATA}. Set RAILSIDE_DATA or DATABASE_URL, or add --demo.`,
+  );
+}
+
+function placeOfData({ DATABASE_URL, RAILSIDE_DATA }: Config): string {
   return DATABASE_URL ? 'The database of DATABASE_URL' : RAILSIDE_DATA;
 }
 

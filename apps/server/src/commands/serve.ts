@@ -6,7 +6,7 @@ import { serveMetrics } from '../platform/metrics.ts';
 import { allJobs, startSweeping } from '../platform/sweep.ts';
 import { openContext, startServer } from '../server.ts';
 import { receiptVerifier } from '../wallet/billing.ts';
-import { assertOwnData } from './data.ts';
+import { assertInstalled, assertOwnData } from './data.ts';
 import { stopRequested } from './lifetime.ts';
 
 async function whatIsMissing({ db, config }: Context): Promise<string[]> {
@@ -37,6 +37,7 @@ export async function serve(): Promise<void> {
 
 /** Runs only the long jobs, which are the video work, and serves no one. */
 export async function worker(config: Config): Promise<void> {
+  assertInstalled(config);
   const stop = stopRequested();
   await using cleanup = new AsyncDisposableStack();
   const ctx = await openContext(config, cleanup);

@@ -71,14 +71,11 @@ function usualDataFolder(environment: NodeJS.ProcessEnv, demo: boolean): string 
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv, mode: { demo: boolean }): Config {
-  const result = environmentSchema.superRefine(checkIceEnvironment).safeParse(environment);
-  if (!result.success) throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);
-  return { ...result.data, ...mode };
   // An empty value is how a shell or a unit file unsets a setting. An empty STUN list means none.
   const given = Object.fromEntries(
     Object.entries(environment).filter(([name, value]) => value || name === 'STUN_URLS'),
   );
-  const { data, error } = environmentSchema.safeParse({
+  const { data, error } = environmentSchema.superRefine(checkIceEnvironment).safeParse({
     RAILSIDE_DATA: usualDataFolder(environment, mode.demo),
     ...given,
   });

@@ -2,7 +2,7 @@
 import { seedDemo } from '../demo/seed.ts';
 import { readConfig } from '../platform/config.ts';
 import { sweepNow } from '../platform/sweep.ts';
-import { startServer } from '../server.ts';
+import { jobsOfServer, startServer } from '../server.ts';
 
 export interface Launch {
   demo: boolean;
@@ -18,7 +18,7 @@ const server = await startServer(readConfig(process.env, { demo: launch.demo }),
 
 process.on('message', async (clockOffset: number) => {
   launch.clockOffset = clockOffset;
-  await sweepNow(server.ctx);
+  await sweepNow(server.ctx, jobsOfServer(server.ctx));
   process.send?.('swept');
 });
 // Losing the parent stops the server too, so that a killed test run leaves none behind.

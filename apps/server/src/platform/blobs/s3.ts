@@ -73,6 +73,8 @@ export async function openS3BlobStore(
     // Stores other than Amazon's refuse the SDK's trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Failures reach the caller. Without this, the SDK also writes them into the log as plain text.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: {
       connectionTimeout: 10 * SECOND,
       socketTimeout: 5 * MINUTE,
