@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import { recordsApi, type SyncedRecord } from '@railside/domain/records';
+import type { TestUser } from './fixtures.ts';
+
+/** Cuts the app off from its server. Its own files still load, as an installed app's do. */
+export async function loseSignal(page: Page): Promise<() => Promise<void>> {
+  const isApi = (url: URL): boolean => !url.pathname.startsWith('/app');
+  await page.route(isApi, (route) => route.abort('internetdisconnected'));
+  return async () => {
+    await page.unroute(isApi);
+    await page.evaluate("dispatchEvent(new Event('online'))");
+  };
+}
+
+/** What the server holds of one kind. */
+export async function fieldsOnServer(
+  rider: TestUser,
+  kind: SyncedRecord['kind'],
+): Promise<SyncedRecord['fields'][]> {
+  const { items } = await rider.call(recordsApi.pull, { query: {} });
+  return items.filter((item) => item.kind === kind && !item.deleted).map((item) => item.fields);
+}
+
+export function press(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function choose(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function write(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
