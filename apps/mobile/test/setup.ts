@@ -1,5 +1,9 @@
 import { configure } from '@testing-library/react-native';
+import { AppState, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { RNBackgroundActions } from './fakes/backgroundService';
+import { InCallManager } from './fakes/callHardware';
+import { WebRTCModule } from './fakes/webrtcModule';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -20,6 +24,13 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+jest.mock('expo-battery', () => require('./fakes/callHardware').expoBattery);
+jest.mock('expo-screen-orientation', () => require('./fakes/callHardware').expoScreenOrientation);
+jest.mock('expo-speech', () => require('./fakes/callHardware').expoSpeech);
+
+// These libraries run their own JavaScript, over a fake of their native half.
+Object.assign(NativeModules, { InCallManager, RNBackgroundActions, WebRTCModule });
+AppState.currentState = 'active';
 
 // Conditions are waited for patiently, so that a busy machine fails nothing.
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,3 +1,4 @@
+import { callArea } from '../screens/call';
 import { homeArea } from '../screens/home';
 import { importsArea } from '../screens/imports';
 import { lessonsArea } from '../screens/lessons';
@@ -11,6 +12,7 @@ import type { Area } from './routes';
 /** Each folder of `screens/` lists its own screens; this gathers them. */
 export const areas: Area[] = [
   homeArea,
+  callArea,
   lessonsArea,
   recordsArea,
   settingsArea,

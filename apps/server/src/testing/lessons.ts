@@ -5,6 +5,7 @@ import {
   PRESENCE_LAPSE_MS,
   type AttendanceEvent,
   type AvailabilityChange,
+  type LessonDuration,
   type LessonPlan,
   type Seat,
 } from '@railside/domain/lessons';
@@ -30,12 +31,16 @@ export async function openAllHours(
   });
 }
 
-/** A half-hour lesson for 40 credits, which the rider must have, whatever the provider's hours. */
+/** A lesson (half an hour, unless told) for 40 credits, which the rider must have, whatever the provider's hours. */
 export function testLesson(
   { ctx }: { ctx: Context },
   rider: { id: string },
   provider: { id: string },
-  { startsInMin = 4, ...plan }: Partial<LessonPlan> & { startsInMin?: number } = {},
+  {
+    startsInMin = 4,
+    durationMin = 30,
+    ...plan
+  }: Partial<LessonPlan & { startsInMin: number; durationMin: LessonDuration }> = {},
 ): Promise<LessonRow> {
   return transact(ctx, (tx) =>
     openLesson(tx, {
@@ -43,7 +48,7 @@ export function testLesson(
       riderId: rider.id,
       providerId: provider.id,
       startAt: later(ctx.clock.now(), startsInMin * MINUTE),
-      durationMin: 30,
+      durationMin,
       priceCredits: 40,
     }),
   );

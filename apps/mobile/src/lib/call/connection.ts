@@ -2,7 +2,7 @@ import type { IceSettings } from '@railside/domain/rooms';
 import type { Rung } from './ladder';
 import type { Cancel, Candidate, DataChannel, Peer, Rtc, Sender, Stream, Track } from './ports';
 import { protectVoice } from './sdp';
-import { samplePeer, type Sample } from './stats';
+import { sampleVoice, type Sample } from './stats';
 
 export interface ConnectionOptions {
   rtc: Rtc;
@@ -21,6 +21,7 @@ export class Connection {
   private readonly options: ConnectionOptions;
   private readonly peer: Peer;
   private readonly channel: DataChannel;
+  private readonly voiceSender: Sender | undefined;
   private readonly pictureSender: Sender | undefined;
   private lastStep: Promise<void> = Promise.resolve();
   private sending: { rung: Rung; track: Track } | null = null;
@@ -32,7 +33,7 @@ export class Connection {
     this.options = options;
     this.peer = rtc.createPeer(ice);
     for (const track of stream.getTracks()) {
-      if (track.kind === 'audio') this.peer.addTrack(track, stream);
+      if (track.kind === 'audio') this.voiceSender = this.peer.addTrack(track, stream);
       else if (withPicture) this.pictureSender = this.peer.addTrack(track, stream);
     }
 
@@ -115,8 +116,12 @@ export class Connection {
     if (this.channel.readyState === 'open') this.channel.send(text);
   }
 
-  sample(): Promise<Sample> {
-    return samplePeer(this.peer);
+  sampleHeard(): Promise<Sample> {
+    return sampleVoice(this.peer.getReceivers().find(({ track }) => track?.kind === 'audio'));
+  }
+
+  sampleSent(): Promise<Sample> {
+    return sampleVoice(this.voiceSender);
   }
 
   close(): void {

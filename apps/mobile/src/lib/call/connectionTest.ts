@@ -44,7 +44,10 @@ async function measureCall(
     while (first || timers.now() - began < CONNECT_WITHIN_MS) {
       await pause(timers, TICK_MS);
       if (signal.aborted) return null;
-      const [sent, heard] = await Promise.all([call.sender.sample(), call.receiver.sample()]);
+      const [sent, heard] = await Promise.all([
+        call.sender.sampleSent(),
+        call.receiver.sampleHeard(),
+      ]);
       if (heard.voiceReceived === 0) continue;
       first ??= { at: timers.now(), heard };
 

@@ -116,7 +116,7 @@ export abstract class Link {
     const { connection } = this;
     if (!connection || this.sampling) return;
     this.sampling = true;
-    const sample = await connection.sample().finally(() => (this.sampling = false));
+    const sample = await connection.sampleHeard().finally(() => (this.sampling = false));
     if (connection !== this.connection) return;
 
     const now = this.host.timers.now();

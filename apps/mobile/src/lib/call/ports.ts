@@ -25,8 +25,15 @@ export interface SendParameters {
   degradationPreference?: string | null;
 }
 
-export interface Sender {
+export type StatsEntry = Record<string, unknown>;
+
+/** One end of one track. Its statistics are a fraction of the whole connection's. */
+export interface Endpoint {
   readonly track: Track | null;
+  getStats(): Promise<{ forEach(visit: (entry: StatsEntry) => void): void }>;
+}
+
+export interface Sender extends Endpoint {
   getParameters(): SendParameters;
   setParameters(parameters: SendParameters): Promise<void>;
   replaceTrack(track: Track): Promise<void>;
@@ -38,7 +45,6 @@ export interface Description {
 }
 
 export type Candidate = IceSignal['candidate'];
-export type StatsEntry = Record<string, unknown>;
 
 export interface DataChannel {
   readonly readyState: string;
@@ -57,7 +63,7 @@ export interface Peer {
   setLocalDescription(description: Description): Promise<void>;
   setRemoteDescription(description: Description): Promise<void>;
   addIceCandidate(candidate: Candidate): Promise<void>;
-  getStats(): Promise<{ forEach(visit: (entry: StatsEntry) => void): void }>;
+  getReceivers(): Endpoint[];
   addEventListener(
     type: 'icecandidate',
     listener: (event: { candidate: Candidate | null }) => void,

@@ -1,6 +1,6 @@
-import type { Peer, StatsEntry } from './ports';
+import type { Endpoint, StatsEntry } from './ports';
 
-/** One look at a connection. Counts run from the moment that it was made. */
+/** One look at the voice and the path under it. Counts run from the connection's start. */
 export interface Sample {
   voiceReceived: number;
   voiceLost: number;
@@ -16,9 +16,9 @@ function numberOf(entry: StatsEntry | undefined, name: string, scale = 1): numbe
   return value === undefined ? null : Number(value) * scale;
 }
 
-export async function samplePeer(peer: Peer): Promise<Sample> {
+export async function sampleVoice(endpoint: Endpoint | undefined): Promise<Sample> {
   const entries: StatsEntry[] = [];
-  (await peer.getStats()).forEach((entry) => entries.push(entry));
+  (await endpoint?.getStats())?.forEach((entry) => entries.push(entry));
   const audio = (type: string): StatsEntry | undefined =>
     entries.find((entry) => entry.type === type && entry.kind === 'audio');
 

@@ -1,6 +1,8 @@
+import { trackOf } from '../ports';
 import type {
   DataChannel,
   Description,
+  Endpoint,
   Peer,
   Sender,
   SendParameters,
@@ -69,6 +71,7 @@ export class FakePeer implements Peer {
   addTrack(track: Track): Sender {
     return {
       track,
+      getStats: async () => this.pathStats(),
       getParameters: () => this.picture,
       setParameters: async (parameters) => void (this.picture = parameters),
       replaceTrack: async () => undefined,
@@ -114,19 +117,27 @@ export class FakePeer implements Peer {
     if (!this.other) throw new Error('A candidate came before the description.');
   }
 
-  async getStats(): Promise<StatsEntry[]> {
+  getReceivers(): Endpoint[] {
+    const track = trackOf(this.remote, 'audio') ?? null;
+    return [{ track, getStats: async () => [this.countVoice(), ...this.pathStats()] }];
+  }
+
+  private countVoice(): StatsEntry {
     const packets = this.connected ? (performance.now() - this.countedAt) / PACKET_MS : 0;
     const loss = Math.max(this.network.loss, this.other?.network.loss ?? 0);
     this.countedAt = performance.now();
     this.received += packets * (1 - loss);
     this.lost += packets * loss;
+    return {
+      type: 'inbound-rtp',
+      kind: 'audio',
+      packetsReceived: this.received,
+      packetsLost: this.lost,
+    };
+  }
+
+  private pathStats(): StatsEntry[] {
     return [
-      {
-        type: 'inbound-rtp',
-        kind: 'audio',
-        packetsReceived: this.received,
-        packetsLost: this.lost,
-      },
       { type: 'transport', selectedCandidatePairId: 'path' },
       {
         id: 'path',

@@ -22,7 +22,11 @@ import {
 import { useTranslation } from '../../../i18n';
 import type { ColorName } from '../../../theme';
 
-const NOTE_COLORS: Record<NoteKind, ColorName> = { good: 'good', fix: 'waiting', note: 'accent' };
+export const NOTE_COLORS: Record<NoteKind, ColorName> = {
+  good: 'good',
+  fix: 'waiting',
+  note: 'accent',
+};
 
 interface EditorProps {
   note: LessonNote;

@@ -1,0 +1,40 @@
+import type { Seat } from '@railside/domain/lessons';
+import type { ReactElement } from 'react';
+import { Button, EmptyState, LoadingState, PermissionNotice, Screen } from '../../components';
+import { CaptureDenied } from '../../device/webrtc.types';
+import { useTranslation } from '../../i18n';
+import { useDevices, type Devices } from './hooks/useDevices';
+
+interface Props {
+  seat: Seat;
+  title: string;
+  children: (devices: Devices) => ReactElement;
+}
+
+/** Opens the camera and microphone for its children, or explains why it can't. */
+export function WithDevices({ seat, title, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { devices, error, retry } = useDevices(seat);
+  if (devices) return children(devices);
+  return (
+    <Screen title={title}>
+      {error instanceof CaptureDenied ? (
+        <PermissionNotice
+          permission={seat === 'pocket' ? 'microphone' : 'cameraAndMicrophone'}
+          reason={t('call.devices.denied')}
+          onRetry={retry}
+        />
+      ) : error ? (
+        <EmptyState
+          icon="videocam-off-outline"
+          title={t('call.devices.failed')}
+          message={t('call.devices.failedAdvice')}
+        >
+          <Button label={t('common.retry')} onPress={retry} />
+        </EmptyState>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Seat } from '@railside/domain/lessons';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GradientFrame, IconButton, Screen, Text } from '../../../components';
+import { useScreenAwake } from '../../../device/keepAwake';
+import { LiveVideo } from '../../../device/webrtc';
+import { useTranslation } from '../../../i18n';
+import type { Capture } from '../../../lib/call/ports';
+import { makeStyles } from '../../../theme';
+import type { Devices } from '../hooks/useDevices';
+import { BatteryRow } from './BatteryRow';
+import { ConnectionRow } from './ConnectionRow';
+import { EarbudsRow } from './EarbudsRow';
+import { MicrophoneRow } from './MicrophoneRow';
+import { PocketPhoneRow } from './PocketPhoneRow';
+
+function Framing({ capture, tip }: { capture: Capture; tip: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [facing, setFacing] = useState(capture.facing);
+  const flip = (): void => void capture.flip().then(() => setFacing(capture.facing), console.warn);
+  return (
+    <GradientFrame flush contentStyle={styles.framing}>
+      <LiveVideo
+        stream={capture.stream}
+        label={t('call.room.ownPicture')}
+        mirror={facing === 'user'}
+        style={StyleSheet.absoluteFill}
+      />
+      <IconButton
+        icon="camera-reverse-outline"
+        color="ink"
+        fill="overlay"
+        label={t('call.room.flip')}
+        onPress={flip}
+        style={styles.flip}
+      />
+      <View style={styles.tip}>
+        <Text variant="caption" center>
+          {tip}
+        </Text>
+      </View>
+    </GradientFrame>
+  );
+}
+
+interface Props {
+  seat: Seat;
+  devices: Devices;
+  lessonId?: string;
+  footer?: ReactNode;
+}
+
+export function ArenaCheck({
+  seat,
+  devices: { capture, audio },
+  lessonId,
+  footer,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  useScreenAwake();
+  const riding = seat !== 'coach';
+  return (
+    <Screen title={t('call.check.title')} footer={footer}>
+      <Framing capture={capture} tip={t(riding ? 'call.check.riderTip' : 'call.check.coachTip')} />
+      <MicrophoneRow stream={capture.stream} />
+      <EarbudsRow audio={audio} />
+      <ConnectionRow stream={capture.stream} />
+      <BatteryRow />
+      {riding && <PocketPhoneRow lessonId={lessonId} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  framing: { aspectRatio: 16 / 9, backgroundColor: colors.video, justifyContent: 'space-between' },
+  flip: { alignSelf: 'flex-end', margin: space.sm },
+  tip: {
+    alignSelf: 'center',
+    margin: space.sm,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    backgroundColor: colors.overlay,
+  },
+}));

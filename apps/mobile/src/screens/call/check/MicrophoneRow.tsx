@@ -1,0 +1,57 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from '../../../components';
+import { rtc } from '../../../device/webrtc';
+import { useTranslation } from '../../../i18n';
+import { TICK_MS } from '../../../lib/call/policy';
+import type { Stream } from '../../../lib/call/ports';
+import { callSelf } from '../../../lib/call/selfCall';
+import { useTheme } from '../../../theme';
+import { CheckRow } from './CheckRow';
+
+/** Above a quiet barn, and below a voice at arm's length. */
+const HEARD_LEVEL = 0.03;
+
+/** A phone's WebRTC opens the microphone only for a call, so the level is read from a local one. */
+function useMicrophoneLevel(stream: Stream): { level: number; heard: boolean } {
+  const [level, setLevel] = useState(0);
+  const [heard, setHeard] = useState(false);
+  useEffect(() => {
+    const call = callSelf({
+      rtc,
+      stream,
+      ice: { iceServers: [], iceTransportPolicy: 'all' },
+      withPicture: false,
+      onFault: console.warn,
+    });
+    const timer = setInterval(() => {
+      call.sender.sampleSent().then(({ microphoneLevel }) => {
+        setLevel(microphoneLevel);
+        if (microphoneLevel > HEARD_LEVEL) setHeard(true);
+      }, console.warn);
+    }, TICK_MS);
+    return () => {
+      clearInterval(timer);
+      call.close();
+    };
+  }, [stream]);
+  return { level, heard };
+}
+
+export function MicrophoneRow({ stream }: { stream: Stream }): ReactElement {
+  const { t } = useTranslation();
+  const { size } = useTheme();
+  const { level, heard } = useMicrophoneLevel(stream);
+  return (
+    <CheckRow
+      verdict={heard ? 'good' : 'untried'}
+      title={t('call.check.microphone.title')}
+      advice={t(heard ? 'call.check.microphone.heard' : 'call.check.microphone.speak')}
+      trailing={
+        <View style={{ width: size.glove }}>
+          <ProgressBar value={Math.sqrt(level)} label={t('call.check.microphone.level')} />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { MINUTE } from '@railside/domain/core';
+import type { Seat } from '@railside/domain/lessons';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { fetchRoomIce, roomServer } from '../../../api/rooms';
+import { useBattery } from '../../../device/battery';
+import { newId } from '../../../device/ids';
+import { cameraStopsOutOfSight, rtc } from '../../../device/webrtc';
+import { Call } from '../../../lib/call/call';
+import { systemTimers, type Capture } from '../../../lib/call/ports';
+import { LOBBY_VIEW, type CallView } from '../../../lib/call/view';
+import type { VoiceLog } from '../../../lib/call/voiceLog';
+
+/** Far inside a token's life, so that a reconnect never has to stop and refresh one. */
+const RENEW_TOKEN_EVERY_MS = 10 * MINUTE;
+
+interface Options {
+  roomName: string;
+  seat: Seat;
+  capture: Capture;
+  voiceLog: VoiceLog;
+  /** Joins at once, with no stop in the lobby. */
+  join: boolean;
+}
+
+/** A call that lasts as long as the calling component. It is null for the first render. */
+export function useCall({ roomName, seat, capture, voiceLog, join }: Options): {
+  call: Call | null;
+  view: CallView;
+} {
+  const [call, setCall] = useState<Call | null>(null);
+  const [view, setView] = useState(LOBBY_VIEW);
+
+  useEffect(() => {
+    const made = new Call({
+      roomName,
+      seat,
+      capture,
+      voiceLog,
+      session: newId(),
+      rtc,
+      server: roomServer,
+      timers: systemTimers,
+      onFault: console.warn,
+    });
+    const unsubscribe = made.subscribe(() => setView(made.view));
+    setCall(made);
+    if (join) made.join();
+    // Only a head start: joining brings the same settings, or the reason why not.
+    else
+      fetchRoomIce(roomName).then(
+        (ice) => made.prepare(ice),
+        () => undefined,
+      );
+    const appState = AppState.addEventListener('change', (state) =>
+      made.set({ paused: cameraStopsOutOfSight && state === 'background' }),
+    );
+    return () => {
+      appState.remove();
+      unsubscribe();
+      made.end('left');
+    };
+  }, [roomName, seat, capture, voiceLog, join]);
+
+  const { battery, charging } = useBattery();
+  useEffect(() => call?.set({ battery, charging }), [call, battery, charging]);
+
+  useEffect(() => {
+    // Offline, the token in hand serves until the next try.
+    const renew = (): void => void roomServer.renewToken().catch(() => undefined);
+    renew();
+    const timer = setInterval(renew, RENEW_TOKEN_EVERY_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return { call, view };
+}

@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Icon, Row, Text, type IconName } from '../../../components';
+import { makeStyles, useTheme, type ColorName } from '../../../theme';
+
+/** A dark pill that floats over a picture. */
+export function Badge({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.badge}>
+      {children}
+    </Row>
+  );
+}
+
+interface FactProps {
+  icon?: IconName;
+  color?: ColorName;
+  text: string;
+  /** What a screen reader says, where the icon carries part of the meaning. */
+  label?: string;
+}
+
+export function Fact({ icon, color = 'ink', text, label }: FactProps): ReactElement {
+  const { size } = useTheme();
+  return (
+    <Row gap="xs">
+      {icon && <Icon name={icon} color={color} size={size.iconSmall} />}
+      <Text
+        variant="row"
+        color={icon ? 'ink' : color}
+        aria-label={label}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  badge: {
+    flexShrink: 1,
+    minHeight: size.touch,
+    alignContent: 'center',
+    rowGap: space.xxs,
+    paddingHorizontal: space.card,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.overlay,
+  },
+}));

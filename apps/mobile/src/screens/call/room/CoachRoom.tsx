@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Column, IconButton, Row, Text, Touchable } from '../../../components';
+import { useScreenAwake } from '../../../device/keepAwake';
+import { LiveVideo } from '../../../device/webrtc';
+import { useTranslation } from '../../../i18n';
+import { formatNumber } from '../../../i18n/format';
+import { makeStyles } from '../../../theme';
+import { Badge, Fact } from './Badge';
+import { CoachPanel } from './CoachPanel';
+import { Controls } from './Controls';
+import { Inset } from './Inset';
+import { RiderFacts } from './RiderFacts';
+import type { RoomProps } from './types';
+import { useShots } from './useShots';
+import { useZoom } from './useZoom';
+import { coachState } from './wording';
+
+function Stage(props: RoomProps & { wide: boolean }): ReactElement {
+  const { lesson, call, view, wide } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { large, small, swap } = useShots(props);
+  const { zoom, step, surface } = useZoom();
+  const state = coachState(view);
+  const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
+  const times = `${formatNumber(zoom.scale, { minimumFractionDigits: 1, maximumFractionDigits: 1 })}×`;
+
+  return (
+    <View style={styles.stage}>
+      <View style={StyleSheet.absoluteFill} {...surface}>
+        {large.stream && (
+          <LiveVideo
+            {...large}
+            stream={large.stream}
+            style={[StyleSheet.absoluteFill, { transform }]}
+          />
+        )}
+      </View>
+      {state && (
+        <Column gap="xs" role="alert" style={styles.message}>
+          <Text variant="headline" center color={state === 'reconnecting' ? 'waiting' : 'ink'}>
+            {t(`call.coach.${state}.headline`, { rider: lesson.riderName })}
+          </Text>
+          <Text center color="secondary">
+            {t(`call.coach.${state}.detail`)}
+          </Text>
+        </Column>
+      )}
+      <SafeAreaView edges={wide ? ['top', 'left', 'bottom'] : ['top']} style={styles.overlay}>
+        <Row align="flex-start" justify="space-between" gap="sm" style={styles.passThrough}>
+          <RiderFacts view={view} />
+          {view.camera && (
+            <Row gap="sm">
+              <IconButton
+                icon="sync-outline"
+                color="ink"
+                fill="overlay"
+                label={t('call.coach.flipRider')}
+                onPress={() => call.flipRiderCamera()}
+              />
+              <Touchable aria-label={t('call.coach.zoom', { times })} onPress={step}>
+                <Badge>
+                  <Fact text={times} />
+                </Badge>
+              </Touchable>
+            </Row>
+          )}
+        </Row>
+        <Row
+          align="flex-end"
+          justify={wide ? 'space-between' : 'flex-end'}
+          style={styles.passThrough}
+        >
+          {wide && (
+            <View style={styles.shrink}>
+              <Controls {...props} />
+            </View>
+          )}
+          <Inset shot={small} onSwap={swap} />
+        </Row>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+/** The rider's picture, with the horse's card and the notes beside it or, held upright, below it. */
+export function CoachRoom(props: RoomProps): ReactElement {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  useScreenAwake();
+  const wide = width > height;
+  return (
+    <View style={[styles.room, wide && styles.beside]}>
+      <Stage {...props} wide={wide} />
+      <SafeAreaView
+        edges={wide ? ['top', 'right', 'bottom'] : ['bottom']}
+        style={wide ? styles.side : styles.below}
+      >
+        <CoachPanel lesson={props.lesson} secondsIn={props.view.secondsIn} />
+        {!wide && (
+          <View style={styles.controls}>
+            <Controls {...props} />
+          </View>
+        )}
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  room: { flex: 1, backgroundColor: colors.page },
+  beside: { flexDirection: 'row' },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.video },
+  side: { width: '32%', maxWidth: size.narrow },
+  below: { flex: 1.3 },
+  controls: { padding: space.gap },
+  overlay: {
+    flex: 1,
+    padding: space.gap,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  passThrough: { pointerEvents: 'box-none' },
+  shrink: { flexShrink: 1 },
+  message: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { IconButton, Row, type IconName } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { HoldToEnd } from './HoldToEnd';
+import type { RoomProps } from './types';
+
+interface ControlProps {
+  icon: IconName;
+  label: string;
+  on?: boolean;
+  onPress: () => void;
+}
+
+function Control({ on, ...props }: ControlProps): ReactElement {
+  return (
+    <IconButton large color={on ? 'inkOnLight' : 'ink'} fill={on ? 'ink' : 'panel'} {...props} />
+  );
+}
+
+/** Mute, flip, loudspeaker and end, sized for gloves. */
+export function Controls({ seat, devices: { audio }, call, view }: RoomProps): ReactElement {
+  const { t } = useTranslation();
+  const [speaker, setSpeaker] = useState(false);
+  const { muted, phase, hasVoice } = view;
+  // WebRTC resets the audio session as it connects, so the route is set again each time.
+  useEffect(() => audio.route(speaker), [audio, speaker, phase]);
+
+  return (
+    <Row wrap justify="center" gap="sm">
+      {hasVoice && (
+        <Control
+          icon={muted ? 'mic-off' : 'mic-outline'}
+          label={t(muted ? 'call.room.unmute' : 'call.room.mute')}
+          on={muted}
+          onPress={() => call.set({ muted: !muted })}
+        />
+      )}
+      {seat !== 'pocket' && (
+        <Control
+          icon="camera-reverse-outline"
+          label={t('call.room.flip')}
+          onPress={() => call.flipCamera()}
+        />
+      )}
+      {hasVoice && audio.canForceSpeaker && (
+        <Control
+          icon={speaker ? 'volume-high' : 'volume-high-outline'}
+          label={t(speaker ? 'call.room.useEarbuds' : 'call.room.useSpeaker')}
+          on={speaker}
+          onPress={() => setSpeaker(!speaker)}
+        />
+      )}
+      <HoldToEnd onEnd={() => call.hangUp()} />
+    </Row>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Button, Column, Icon, Screen, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useTheme } from '../../../theme';
+import { Controls } from './Controls';
+import { Headline } from './Headline';
+import type { RoomProps } from './types';
+import { riderStanding } from './wording';
+
+/** The earpiece. It lets its screen lock, and carries on in a pocket. */
+export function PocketRoom(props: RoomProps): ReactElement {
+  const { lesson, call, view } = props;
+  const { t } = useTranslation();
+  const { size } = useTheme();
+  const standing = riderStanding(view, lesson.providerName);
+  return (
+    <Screen header={false}>
+      <Text variant="section" center>
+        {t('call.pocket.title')}
+      </Text>
+      <Column grow align="center" justify="center" gap="form">
+        <Icon name="headset-outline" color={standing.color} size={size.thumbnail} />
+        <Headline {...standing} />
+        <Text color="secondary" center>
+          {t(view.camera ? 'call.pocket.lock' : 'call.pocket.noStand')}
+        </Text>
+      </Column>
+      <Controls {...props} />
+      <Button variant="plain" label={t('call.pocket.handBack')} onPress={() => call.end('left')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,234 @@
+import { MINUTE } from '@railside/domain/core';
+import { lessonsApi, type Lesson } from '@railside/domain/lessons';
+import { roomsApi, type SeatStatus } from '@railside/domain/rooms';
+import { accountsApi } from '@railside/domain/accounts';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { LessonsProvider } from '../../src/context/LessonsProvider';
+import { ArenaCheckScreen } from '../../src/screens/call/ArenaCheckScreen';
+import { RoomScreen } from '../../src/screens/call/RoomScreen';
+import { setAppState } from '../fakes/appState';
+import { backgroundService } from '../fakes/backgroundService';
+import { answerAndroidPrompts, hardware } from '../fakes/callHardware';
+import { SDP, webrtc } from '../fakes/webrtcModule';
+import { FakeWebSocket } from '../fakes/webSocket';
+import { fakeServer, renderScreen, testSession } from '../render';
+
+const android = Platform.OS === 'android';
+const now = Date.now();
+const lesson = {
+  id: '00000000-0000-4000-8000-0000000000aa',
+  roomName: 'room',
+  riderName: 'Test Rider',
+  providerName: 'Test Trainer',
+  startAt: new Date(now).toISOString(),
+  durationMin: 30,
+  reason: null,
+} as Lesson;
+const status: SeatStatus = {
+  muted: false,
+  picture: 'full',
+  voiceOnly: false,
+  paused: false,
+  battery: 0.64,
+  charging: false,
+  signal: 'good',
+  deaf: false,
+  ear: 'camera',
+  flips: 0,
+};
+
+const track = (kind: string) => [...webrtc.tracks.values()].find((open) => open.kind === kind);
+const peer = () => [...webrtc.peers.values()][0];
+const press = (name: string): void => fireEvent.press(screen.getByRole('button', { name }));
+
+function socket(): FakeWebSocket {
+  const last = FakeWebSocket.all.at(-1);
+  if (!last) throw new Error('No socket has been opened.');
+  return last;
+}
+
+function expectSent(message: object): Promise<void> {
+  return waitFor(() =>
+    expect(socket().sent).toEqual(expect.arrayContaining([expect.objectContaining(message)])),
+  );
+}
+
+/** Opens the room, lets the phone in, and plays the other end of its call. */
+async function goLive(seat: 'coach' | 'camera' | 'pocket'): Promise<void> {
+  const role = seat === 'coach' ? 'provider' : 'rider';
+  fakeServer.on(accountsApi.refresh, { ...testSession(role), accessToken: 'access-2' });
+  await renderScreen(RoomScreen, {
+    name: 'Room',
+    params: { lessonId: lesson.id, seat },
+    role,
+    wrapper: LessonsProvider,
+  });
+  await waitFor(socket);
+  const clock = { now, startAt: now, endAt: now + 30 * MINUTE, closesAt: now + 35 * MINUTE };
+  const other = {
+    from: seat === 'coach' ? 'camera' : 'coach',
+    to: seat,
+    session: 'other',
+    negotiation: 1,
+  };
+  await act(async () => {
+    socket().accept();
+    socket().deliver({
+      type: 'joined',
+      seat,
+      clock,
+      ice: { iceServers: [], iceTransportPolicy: 'all' },
+    });
+    socket().deliver({
+      ...other,
+      type: seat === 'coach' ? 'offer' : 'answer',
+      connection: 1,
+      sdp: SDP,
+    });
+    socket().deliver({ ...other, type: 'state', sequence: 1, status });
+    Object.assign(peer() ?? {}, { hearing: true });
+  });
+  await screen.findByText(seat === 'coach' ? '64%' : 'Live');
+}
+
+beforeEach(() => {
+  hardware.reset();
+  answerAndroidPrompts();
+  setAppState('active');
+  fakeServer.on(lessonsApi.get, lesson);
+  // react-native-webrtc logs each of its steps.
+  jest.spyOn(console, 'log').mockImplementation(() => undefined);
+});
+
+test("the rider's phone films sideways with its rear camera, and lets go of everything on leaving", async () => {
+  await goLive('camera');
+  expect(hardware).toMatchObject({
+    orientation: 'landscape',
+    keepScreenOn: true,
+    spoken: ['Your coach has joined.'],
+  });
+  expect(track('video')?.settings).toMatchObject({ facingMode: 'environment', frameRate: 30 });
+  expect(peer()).toMatchObject({
+    remoteSdp: expect.stringContaining('SAVPF 63 111'),
+    pictureParameters: {
+      degradationPreference: 'MAINTAIN_FRAMERATE',
+      encodings: [{ active: true, maxFramerate: 30 }],
+    },
+  });
+  expect(screen.getByLabelText('Live picture of Test Trainer')).toHaveProp(
+    'streamURL',
+    'remote-stream',
+  );
+  expect(screen.getByLabelText('Your picture')).toHaveProp('zOrder', 1);
+
+  press('Flip camera');
+  await waitFor(() =>
+    expect(track('video')?.settings).toEqual({
+      facingMode: 'user',
+      width: 1280,
+      height: 720,
+      frameRate: 30,
+    }),
+  );
+  press('Mute');
+  expect(track('audio')?.enabled).toBe(false);
+
+  fireEvent(screen.getByRole('button', { name: 'Hold to end' }), 'longPress');
+  await expectSent({ type: 'leave', ended: true });
+  await waitFor(() => expect([webrtc.tracks.size, webrtc.peers.size]).toEqual([0, 0]));
+  expect(hardware).toMatchObject({ orientation: 'any', audioSession: null });
+  expect(backgroundService.running).toBeNull();
+});
+
+test('sound follows earbuds, falls back to the loudspeaker, and is never sent to the earpiece', async () => {
+  await goLive('camera');
+  expect(hardware.audioSession).toBe('video');
+  expect(hardware.steps.slice(-2)).toEqual([android ? 'bluetooth' : 'camera', 'audio session']);
+  expect(new Set(hardware.routes.splice(0))).toEqual(new Set([0]));
+
+  DeviceEventEmitter.emit('WiredHeadset', { isPlugged: false });
+  expect(hardware.routes.splice(0)).toEqual(android ? [] : [0]);
+  press('Use the loudspeaker');
+  press('Use earbuds');
+  expect(hardware.routes).toEqual([1, 0]);
+});
+
+test('behind a locked screen the voice goes on, and the coach is told that the camera has paused', async () => {
+  await goLive('camera');
+  act(() => setAppState('background'));
+  await expectSent({
+    type: 'state',
+    to: 'coach',
+    status: expect.objectContaining({ paused: true, battery: 0.78 }),
+  });
+  expect(backgroundService.running?.foregroundServiceType).toEqual(
+    android ? ['microphone'] : undefined,
+  );
+  expect([track('audio')?.enabled, hardware.audioSession]).toEqual([true, 'video']);
+});
+
+test('a reconnect signs in with a token that was renewed beforehand', async () => {
+  await goLive('camera');
+  Object.assign(peer() ?? {}, { hearing: false });
+  await waitFor(() => expect(FakeWebSocket.all).toHaveLength(2));
+  act(() => socket().accept());
+  expect(socket().sent.slice(0, 2)).toMatchObject([
+    { type: 'auth', token: 'access-2' },
+    { type: 'join', resume: true },
+  ]);
+  expect(fakeServer.calls(accountsApi.refresh)).toHaveLength(1);
+});
+
+test('the pocket phone opens no camera, and lets its screen lock', async () => {
+  await goLive('pocket');
+  expect(hardware.steps).not.toContain('camera');
+  expect(hardware).toMatchObject({ keepScreenOn: false, orientation: 'any' });
+  expect(backgroundService.running?.foregroundServiceType).toEqual(
+    android ? ['microphone'] : undefined,
+  );
+});
+
+test('the provider answers, pinches to zoom, and flips the far camera', async () => {
+  fakeServer.on(lessonsApi.brief, { horse: null, goal: 'Slower spins', emergency: null });
+  await goLive('coach');
+  await expectSent({ type: 'answer', to: 'camera' });
+  expect(screen.getByText('Slower spins')).toBeOnTheScreen();
+
+  const picture = screen.getByLabelText('Live picture of Test Rider');
+  const fingers = (...xs: number[]) => ({
+    nativeEvent: { touches: xs.map((pageX) => ({ pageX, pageY: 100 })) },
+  });
+  fireEvent(picture, 'layout', { nativeEvent: { layout: { width: 400, height: 200 } } });
+  fireEvent(picture, 'responderStart', fingers(180, 220));
+  fireEvent(picture, 'responderMove', fingers(150, 250));
+  expect(screen.getByText('2.5×')).toBeOnTheScreen();
+
+  press("Flip the rider's camera");
+  await expectSent({ type: 'state', to: 'camera', status: expect.objectContaining({ flips: 1 }) });
+  expect(hardware.spoken).toEqual([]);
+});
+
+test('the arena check hears the microphone, plays its voice and warns of the battery', async () => {
+  hardware.battery = 0.22;
+  fakeServer.on(roomsApi.testRelay, { ice: null });
+  await renderScreen(ArenaCheckScreen, { name: 'ArenaCheck' });
+  await screen.findByText('We can hear you');
+  await screen.findByText('Plug it in: a lesson needs about 30%');
+  await screen.findByText("You're offline");
+  press('Play the test voice');
+  expect(hardware.spoken).toEqual(['This is where you will hear your coach.']);
+});
+
+test('a denied camera is explained, leads to Settings, and opens nothing', async () => {
+  hardware.denied.add('camera');
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await renderScreen(ArenaCheckScreen, { name: 'ArenaCheck' });
+  fireEvent.press(await screen.findByRole('button', { name: /Settings/ }));
+  expect(openSettings).toHaveBeenCalled();
+  expect(webrtc.tracks.size).toBe(0);
+
+  hardware.denied.clear();
+  press('Retry');
+  await screen.findByLabelText('Your picture');
+});

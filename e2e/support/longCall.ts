@@ -1,0 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, type Page } from '@playwright/test';
+import { MIB } from '@railside/domain/core';
+import { expectVoiceAndPicture } from './call.ts';
+import type { FaultyLink } from './network/link.ts';
+
+/** Room for compiled code and caches to fill. A leak of one stats report a look is far more. */
+const ALLOWED_GROWTH = { heapBytes: 2 * MIB, nodes: 100, listeners: 50 };
+
+type Footprint = typeof ALLOWED_GROWTH;
+
+/** What a page holds on to once its garbage has been collected. */
+async function footprint(page: Page): Promise<Footprint> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('HeapProfiler.collectGarbage');
+  const { usedSize } = await devtools.send('Runtime.getHeapUsage');
+  const { nodes, jsEventListeners } = await devtools.send('Memory.getDOMCounters');
+  await devtools.detach();
+  return { heapBytes: usedSize, nodes, listeners: jsEventListeners };
+}
+
+interface Options {
+  pages: Page[];
+  link: FaultyLink;
+  /** The first round is the warm-up, and later ones are held to it. */
+  rounds: number;
+  roundMs: number;
+  report?: (footprints: Footprint[]) => void;
+}
+
+/** Holds a call through one handover a round, and checks that neither page grows. */
+export async function expectSteadyCall({
+  pages,
+  link,
+  rounds,
+  roundMs,
+  report,
+}: Options): Promise<void> {
+  const started = Date.now();
+  let first: Footprint[] | undefined;
+  let last: Footprint[] = [];
+  for (let round = 1; round <= rounds; round++) {
+    link.handOver();
+    await expectVoiceAndPicture(...pages);
+    await sleep(Math.max(0, started + round * roundMs - Date.now()));
+    await expectVoiceAndPicture(...pages);
+    last = await Promise.all(pages.map(footprint));
+    first ??= last;
+    report?.(last);
+  }
+  for (const [index, page] of pages.entries()) {
+    expect(await page.evaluate(() => callProbe.peers.size)).toBe(1);
+    for (const name of ['heapBytes', 'nodes', 'listeners'] as const) {
+      const growth = Number(last[index]?.[name]) - Number(first?.[index]?.[name]);
+      expect(growth, `growth in ${name}`).toBeLessThan(ALLOWED_GROWTH[name]);
+    }
+  }
+}
