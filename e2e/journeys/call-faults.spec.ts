@@ -45,7 +45,7 @@ test('a relayed call comes through every kind of break', async ({ server, open, 
     await Promise.all(
       both.map((page) => page.getByRole('button', { name: 'Join lesson' }).dispatchEvent('click')),
     );
-    await expect(rider.getByText('Live', { exact: true })).toBeVisible();
+    await expectSpoken(rider, 'Your coach has joined.');
     await expectVoiceAndPicture(...both);
     expect(await Promise.all(both.map(candidateKinds))).toEqual([['relay'], ['relay']]);
   });

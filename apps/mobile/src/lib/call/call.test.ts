@@ -267,6 +267,15 @@ describe('the pocket phone', () => {
     expect(coach.call.view.camera).toBeNull();
   });
 
+  test('is not waited for once the stand has ended the lesson', async () => {
+    const { coach, rider, pocket } = await withPocket();
+    pocket.network.up = false;
+    await pass(5 * SECOND);
+    rider.call.hangUp();
+    await pass(SECOND);
+    expect(coach.call.view).toMatchObject({ phase: 'waiting', otherFinished: true });
+  });
+
   test('ends the lesson for the stand too', async () => {
     const { coach, rider, pocket } = await withPocket();
     pocket.call.hangUp();

@@ -154,7 +154,8 @@ export class Call {
       // A leave that crossed between servers can arrive after the same seat's next join.
       if (link.peerSession !== null && link.peerSession !== event.session) return;
       this.otherFinished = event.ended;
-      link.forgetPeer();
+      // A person who has ended the lesson is not waited for on their other phone.
+      for (const gone of event.ended ? this.links.all : [link]) gone.forgetPeer();
     } else {
       this.otherFinished = false;
       link.notice(event.session);
