@@ -1,20 +1,17 @@
 import { later, MINUTE } from '@railside/domain/core';
 import {
-  HEARTBEAT_MS,
   lessonsApi,
-  PRESENCE_LAPSE_MS,
-  type AttendanceEvent,
   type AvailabilityChange,
   type LessonDuration,
   type LessonPlan,
-  type Seat,
 } from '@railside/domain/lessons';
 import { openLesson } from '../lessons/booking.ts';
-import { recordAttendance } from '../lessons/index.ts';
 import type { LessonRow } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import type { Client } from './client.ts';
+
+export { attend, type Stay } from '../demo/attendance.ts';
 
 /** Opens a provider's whole week, around the clock, in UTC. */
 export async function openAllHours(
@@ -52,37 +49,4 @@ export function testLesson(
       priceCredits: 40,
     }),
   );
-}
-
-export interface Stay {
-  seats: Seat[];
-  /** Minutes from the lesson's start. */
-  from: number;
-  to: number;
-  /** The rider's phones hear the provider throughout. */
-  voice?: boolean;
-  exit?: AttendanceEvent['kind'];
-}
-
-/** Logs a stay in a lesson's room as its phones would have, without moving the server's clock. */
-export async function attend(
-  { ctx }: { ctx: Context },
-  lesson: Pick<LessonRow, 'id' | 'startAt'>,
-  { seats, from, to, voice = false, exit = 'leave' }: Stay,
-): Promise<void> {
-  const span = { from: +lesson.startAt + from * MINUTE, to: +lesson.startAt + to * MINUTE };
-  const report = (tx: Context, kind: AttendanceEvent['kind'], at: number, seat: Seat) =>
-    recordAttendance({ ...tx, clock: { now: () => new Date(at) } }, lesson.id, {
-      kind,
-      seat,
-      voice: voice ? [span] : [],
-    });
-  await transact(ctx, async (tx) => {
-    for (const seat of seats) await report(tx, 'join', span.from, seat);
-    const step = PRESENCE_LAPSE_MS - HEARTBEAT_MS;
-    for (let at = span.from + step; at < span.to; at += step) {
-      for (const seat of seats) await report(tx, 'heartbeat', at, seat);
-    }
-    for (const seat of seats) await report(tx, exit, span.to, seat);
-  });
 }

@@ -79,7 +79,7 @@ const VOICE_WORKING_MS = HEARTBEAT_MS + 2 * SECOND;
 function restAfterRiderEnds(log: AttendanceLog, heard: Span[], times: LessonTimes): Span[] {
   const ended = endedAt(log, 'rider');
   const working = heard.some(({ from, to }) => from <= ended && ended <= to + VOICE_WORKING_MS);
-  if (!working || endedAt(log, 'provider') <= ended) return [];
+  if (!working || endedAt(log, 'provider') < ended) return [];
   return clipSpans([{ from: ended, to: times.end }], { from: times.opens, to: times.end });
 }
 
