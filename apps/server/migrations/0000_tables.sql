@@ -232,6 +232,10 @@ CREATE TABLE "throttles" (
 	"reset_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "listing_version" (
+	"version" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "provider_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -423,13 +427,13 @@ CREATE INDEX "due_work_due_at_index" ON "due_work" USING btree ("due_at");--> st
 CREATE INDEX "due_work_kind_key_index" ON "due_work" USING btree ("kind","key");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "provider_profiles_status_applied_at_user_id_index" ON "provider_profiles" USING btree ("status","applied_at","user_id");--> statement-breakpoint
-CREATE INDEX "providers_listed_in_any" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set;--> statement-breakpoint
-CREATE INDEX "providers_listed_in_dressage" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'dressage' = any(disciplines);--> statement-breakpoint
-CREATE INDEX "providers_listed_in_hunters" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'hunters' = any(disciplines);--> statement-breakpoint
-CREATE INDEX "providers_listed_in_reining" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'reining' = any(disciplines);--> statement-breakpoint
-CREATE INDEX "providers_listed_in_cutting" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'cutting' = any(disciplines);--> statement-breakpoint
-CREATE INDEX "providers_listed_in_barrel_racing" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'barrel_racing' = any(disciplines);--> statement-breakpoint
-CREATE INDEX "providers_listed_in_ranch" ON "provider_profiles" USING btree ("rank","user_id","kind","critique_price","live_price_per_30") WHERE status = 'approved' and prices_set and 'ranch' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_any" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set;--> statement-breakpoint
+CREATE INDEX "providers_listed_in_dressage" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set and 'dressage' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_hunters" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set and 'hunters' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_reining" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set and 'reining' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_cutting" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set and 'cutting' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_barrel_racing" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set and 'barrel_racing' = any(disciplines);--> statement-breakpoint
+CREATE INDEX "providers_listed_in_ranch" ON "provider_profiles" USING btree ("rank","user_id") WHERE status = 'approved' and prices_set and 'ranch' = any(disciplines);--> statement-breakpoint
 CREATE UNIQUE INDEX "records_owner_id_position_index" ON "records" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "records_parent_id_kind_index" ON "records" USING btree ("parent_id","kind");--> statement-breakpoint
 CREATE INDEX "reviews_provider_id_created_at_id_index" ON "reviews" USING btree ("provider_id","created_at","id");--> statement-breakpoint

@@ -1,7 +1,9 @@
+import { accountsApi } from '@railside/domain/accounts';
 import { providersApi, type ProviderSearch } from '@railside/domain/providers';
 import { safetyApi } from '@railside/domain/safety';
 import { expect, it } from 'vitest';
 import { encodeCursor } from '../platform/paging.ts';
+import { decideOn } from '../testing/market.ts';
 import { testProvider } from '../testing/providers.ts';
 import { startTestServer } from '../testing/server.ts';
 
@@ -91,13 +93,20 @@ it('hides a blocked provider from the blocker alone, until they are unblocked', 
   expect(await names({}, blocker)).toContain('Veteran');
 });
 
-it('shows a new price at once, on any server', async () => {
+it('shows a new price, name or suspension at once, on any server', async () => {
   const other = await server.another();
   const elsewhere = await other.user('rider');
   const query = { discipline: 'ranch', maxPrice: 20 } as const;
   expect(await names(query, elsewhere)).toEqual(['Veteran']);
   await veteran.call(providersApi.setPrices, { body: { critiquePrice: 21, livePricePer30: 40 } });
   expect(await names(query, elsewhere)).toEqual([]);
+
+  const ranch = () => names({ discipline: 'ranch' }, elsewhere);
+  expect(await ranch()).toEqual(['Veteran']);
+  await veteran.call(accountsApi.changeProfile, { body: { displayName: 'Renamed' } });
+  expect(await ranch()).toEqual(['Renamed']);
+  await decideOn(await server.user('admin'), veteran, 'suspend');
+  expect(await ranch()).toEqual([]);
 });
 
 it('pages through equal ratings without a gap or a repeat', async () => {

@@ -35,6 +35,13 @@ function selectListed(db: Database) {
     .innerJoin(users, eq(users.id, profiles.userId));
 }
 
+const FILTERS = and(
+  sql`${profiles.kind} = coalesce(${placeholder('kind')}, ${profiles.kind})`,
+  lte(profiles.critiquePrice, placeholder('maxPrice')),
+  lte(profiles.livePricePer30, placeholder('maxLivePrice')),
+  notBlocked(placeholder('viewerId'), profiles.userId),
+);
+
 function searchIn(discipline: Discipline | undefined) {
   return prepared((db) =>
     selectListed(db)
@@ -42,10 +49,8 @@ function searchIn(discipline: Discipline | undefined) {
         and(
           listedIn(discipline),
           sql`(${profiles.rank}, ${profiles.userId}) < (${placeholder('rank')}, ${placeholder('id')})`,
-          sql`${profiles.kind} = coalesce(${placeholder('kind')}, ${profiles.kind})`,
-          lte(profiles.critiquePrice, placeholder('maxPrice')),
-          lte(profiles.livePricePer30, placeholder('maxLivePrice')),
-          notBlocked(placeholder('viewerId'), profiles.userId),
+          // Shown these one by one, the planner expects few matches, and sorts every provider.
+          sql`coalesce(${FILTERS}, false)`,
         ),
       )
       .orderBy(desc(profiles.rank), desc(profiles.userId))
@@ -56,9 +61,10 @@ function searchIn(discipline: Discipline | undefined) {
 
 const searches: Partial<Record<Discipline | 'any', ReturnType<typeof searchIn>>> = {};
 
+/** Without a viewer, nobody is left out for a block. */
 export async function searchProviders(
   ctx: Context,
-  viewerId: string,
+  viewerId: string | null,
   query: ProviderSearch,
 ): Promise<Page<ListedProvider>> {
   const { discipline, kind = null, maxPrice = MAX_PRICE, maxLivePrice = MAX_PRICE } = query;

@@ -41,11 +41,13 @@ export const providerProfiles = pgTable(
   },
   (t) => [
     index().on(t.status, t.appliedAt, t.userId),
-    // The filters' columns follow the order's, so a filter is tested without reading the row.
     ...[undefined, ...DISCIPLINES].map((discipline) =>
       index(`providers_listed_in_${discipline ?? 'any'}`)
-        .on(t.rank, t.userId, t.kind, t.critiquePrice, t.livePricePer30)
+        .on(t.rank, t.userId)
         .where(listedIn(discipline)),
     ),
   ],
 );
+
+/** One row. Triggers change it in the same commit as anything that a listing shows. */
+export const listingVersion = pgTable('listing_version', { version: text().primaryKey() });

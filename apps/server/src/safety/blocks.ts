@@ -9,11 +9,15 @@ import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
 import { blocks } from './tables.ts';
 
+/** The ids of those whom the viewer has blocked, or who have blocked the viewer. */
+export function blockedWith(viewerId: string | Placeholder): SQL {
+  return sql`(select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+}
+
 /** The condition that neither the viewer nor the person in `column` has blocked the other. */
 export function notBlocked(viewerId: string | Placeholder, column: PgColumn): SQL {
-  return sql`${column} not in (
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+  return sql`${column} not in ${blockedWith(viewerId)}`;
 }
 
 export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {

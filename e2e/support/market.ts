@@ -1,0 +1,45 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+import { LAPTOP } from './browser.ts';
+import { expect, type Open, type TestUser } from './fixtures.ts';
+
+export function openConsole(open: Open, operator: TestUser, page: string): Promise<Page> {
+  return open(null, `/console/#${page}`, {
+    ...LAPTOP,
+    prepare: (tab) =>
+      tab.addInitScript(
+        (session) => sessionStorage.setItem('railside.console.session', session),
+        JSON.stringify(operator.session),
+      ),
+  });
+}
+
+/** Presses a console action and confirms its dialog, with the keyboard alone. */
+export async function act(
+  within: Page | Locator,
+  name: string,
+  ...fields: string[]
+): Promise<void> {
+  const button = within.getByRole('button', { name, exact: true });
+  const page = button.page();
+  await button.press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  for (const text of fields) {
+    await page.keyboard.insertText(text);
+    await page.keyboard.press('Tab');
+  }
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+}
+
+/** The cards of the Find tab. */
+export function providerCards(page: Page): Locator {
+  return page.getByRole('button', { name: /Critique for \d+ credit/ });
+}
