@@ -5,6 +5,7 @@ import { glob, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { S3 } from '@aws-sdk/client-s3';
+import { MIB } from '@railside/domain/core';
 import getPort, { portNumbers } from 'get-port';
 import { temporaryFolder } from './cluster.ts';
 
@@ -57,7 +58,8 @@ export async function startS3(cleanup: AsyncDisposableStack): Promise<Record<str
   const Bucket = 'railside';
   for (const step of [
     () => s3.createBucket({ Bucket }),
-    () => s3.putObject({ Bucket, Key: 'first', Body: 'The first write makes the volumes.' }),
+    // The first write of any size waits some 15 s for volumes.
+    () => s3.putObject({ Bucket, Key: 'first', Body: Buffer.alloc(MIB) }),
   ]) {
     while (!(await step().catch(() => undefined))) {
       if (weed.exitCode !== null) throw new Error(`SeaweedFS ended:\n${log.slice(-2000)}`);
