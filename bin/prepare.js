@@ -1,18 +1,37 @@
 // npm runs this before it packs, and when it installs from git: the package holds built files.
+import { lstatSync, mkdirSync, readdirSync, renameSync, unlinkSync } from 'node:fs';
+import { join } from 'node:path';
 import { launch } from './lib/process.js';
 import { prepareWorkspace, runScript } from './lib/workspace.js';
 
-const byPnpm = process.env.npm_config_user_agent?.startsWith('pnpm');
-// A git install first runs `npm install` in its clone, and then packs, which comes here again.
-const beforePacking = process.env._PACOTE_NO_PREPARE_ !== undefined;
+const { env } = process;
 
-if (!byPnpm && !beforePacking) {
+/**
+ * In `npm install --global git+…`, the install that npm runs in its clone is global too. It sets the
+ * real installation's folder aside for a link to the clone, which is about to be deleted.
+ */
+function undoGlobalLink() {
+  const modules = join(env.npm_config_global_prefix, 'lib/node_modules');
+  const installed = join(modules, 'railside');
+  if (!lstatSync(installed, { throwIfNoEntry: false })?.isSymbolicLink()) return;
+  unlinkSync(installed);
+  const setAside = readdirSync(modules).find((name) => name.startsWith('.railside-'));
+  if (setAside) renameSync(join(modules, setAside), installed);
+  else mkdirSync(installed);
+}
+
+async function buildPackage() {
   // pnpm obeys npm's settings, and these are about the install that is waiting for the package.
   for (const setting of ['global', 'location', 'prefix', 'dry_run', 'omit', 'json']) {
-    delete process.env[`npm_config_${setting}`];
+    delete env[`npm_config_${setting}`];
   }
-  await launch(async () => {
-    await prepareWorkspace();
-    return (await runScript('scripts/build.ts')) || runScript('scripts/bundle.ts');
-  });
+  await prepareWorkspace();
+  return (await runScript('scripts/build.ts')) || runScript('scripts/bundle.ts');
+}
+
+if (env._PACOTE_NO_PREPARE_ !== undefined) {
+  // This is a git install's `npm install` in its clone. It packs next, which comes here again.
+  if (env.npm_config_global === 'true' || env.npm_config_location === 'global') undoGlobalLink();
+} else if (!env.npm_config_user_agent?.startsWith('pnpm')) {
+  await launch(buildPackage);
 }

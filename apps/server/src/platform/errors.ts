@@ -1,4 +1,4 @@
-import { Refusal, type ErrorBody } from '@railside/domain/core';
+import { MIB, Refusal, type ErrorBody } from '@railside/domain/core';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { z } from 'zod';
 import { BlobStoreFull } from './blobs/store.ts';
@@ -38,7 +38,7 @@ export function checked<Schema extends z.ZodType>(
 }
 
 export function tooLarge(limitBytes: number): Refusal {
-  const megabytes = Math.floor(limitBytes / 1_000_000);
+  const megabytes = Math.floor(limitBytes / (limitBytes % MIB === 0 ? MIB : 1_000_000));
   return new Refusal(413, 'too_large', `That is over the limit of ${megabytes} MB.`, { megabytes });
 }
 

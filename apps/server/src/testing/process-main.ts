@@ -1,4 +1,5 @@
 // The program behind `launchServer`: the real server, plus a clock that its parent can move.
+import { KIB } from '@railside/domain/core';
 import { seedDemo } from '../demo/seed.ts';
 import { readConfig } from '../platform/config.ts';
 import { sweepNow } from '../platform/sweep.ts';
@@ -10,16 +11,19 @@ export interface Launch {
   clockOffset: number;
 }
 
+export type Question = 'peak-memory' | Pick<Launch, 'clockOffset'>;
+
 const launch = JSON.parse(process.argv[2] ?? '') as Launch;
 const server = await startServer(readConfig(process.env, { demo: launch.demo }), {
   clock: { now: () => new Date(Date.now() + launch.clockOffset) },
   prepare: launch.demoData ? seedDemo : undefined,
 });
 
-process.on('message', async (clockOffset: number) => {
-  launch.clockOffset = clockOffset;
+process.on('message', async (question: Question) => {
+  if (question === 'peak-memory') return process.send?.(process.resourceUsage().maxRSS * KIB);
+  launch.clockOffset = question.clockOffset;
   await sweepNow(server.ctx, jobsOfServer(server.ctx));
-  process.send?.('swept');
+  return process.send?.('swept');
 });
 // Losing the parent stops the server too, so that a killed test run leaves none behind.
 const stop = (): Promise<never> => server.stop().then(() => process.exit());

@@ -8,7 +8,7 @@ import { openContext } from '../server.ts';
 import { clientFor, type Client } from './client.ts';
 import { newDatabase, startCluster, temporaryFolder } from './cluster.ts';
 import { newUser, type TestUser, type UserOptions } from './people.ts';
-import type { Launch } from './process-main.ts';
+import type { Launch, Question } from './process-main.ts';
 
 export interface LaunchOptions {
   /** Settings. Without DATABASE_URL and RAILSIDE_DATA the server gets new, temporary ones. */
@@ -31,6 +31,8 @@ export interface ServerProcess extends AsyncDisposable {
   ctx: Context;
   anonymous: Client;
   pid(): number;
+  /** The most bytes that the running process has held. */
+  peakMemory(): Promise<number>;
   /** What the server has logged, over all its lives. */
   output(): string;
   user(role: Role | null, options?: UserOptions): Promise<TestUser>;
@@ -87,9 +89,16 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
     if (child?.kill(signal)) await once(child, 'exit');
   }
 
-  async function setOffset(offset: number): Promise<void> {
-    launch.clockOffset = offset;
-    if (child?.send(offset)) await reply(child);
+  /** One at a time, so that each answer reaches its own asker. */
+  let asking: Promise<unknown> = Promise.resolve();
+  function ask(question: Question): Promise<unknown> {
+    const send = (): unknown => child?.send(question) && reply(child);
+    return (asking = asking.then(send, send));
+  }
+
+  async function setOffset(clockOffset: number): Promise<void> {
+    launch.clockOffset = clockOffset;
+    await ask({ clockOffset });
   }
 
   starting.defer(() => kill('SIGTERM'));
@@ -107,6 +116,7 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
       if (!child?.pid) throw new Error('The server is not running.');
       return child.pid;
     },
+    peakMemory: () => ask('peak-memory') as Promise<number>,
     output: () => output,
     user: (role, details) => newUser({ ctx, url }, role, details),
     advance: (milliseconds) => setOffset(launch.clockOffset + milliseconds),
