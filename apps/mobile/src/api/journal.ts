@@ -53,6 +53,15 @@ export function useBookmarks(rideId: string): readonly BookmarkEntry[] {
   return useList('bookmark', rideId);
 }
 
+/** How many rides belong to horses that have been deleted. */
+export function useRemovedHorseRideCount(): number {
+  const [horses, rides] = [useHorses(), useRides()];
+  return useMemo(() => {
+    const owned = new Set(horses.map((horse) => horse.id));
+    return rides.filter(({ horseId }) => horseId && !owned.has(horseId)).length;
+  }, [horses, rides]);
+}
+
 /** Soonest first. A retired horse still needs the farrier; a deleted one does not. */
 export function useCareDue(today: string, horseId?: string): CareDue<CareEntry>[] {
   const [care, horses] = [useCare(horseId), useHorses()];

@@ -3,13 +3,16 @@ export interface Scale {
   high: number;
 }
 
-const ROUND_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10, 15];
+const ROUND_STEPS = [1, 1.25, 1.5, 2, 3, 4, 5, 6, 8, 10, 15];
 
 /** The tightest range around `values` whose ends and middle are round numbers. */
 export function scaleOver(values: number[]): Scale {
   const [least, most] = [Math.min(...values), Math.max(...values)];
   const magnitude = 10 ** Math.floor(Math.log10((most - least) / 2 || 1));
   const low = Math.floor(least / magnitude) * magnitude;
-  const step = ROUND_STEPS.find((each) => low + 2 * each * magnitude >= most) ?? 15;
-  return { low, high: low + 2 * step * magnitude };
+  const steps = ROUND_STEPS.map((each) => each * magnitude).filter(
+    (each) => magnitude < 1 || Number.isInteger(each),
+  );
+  const step = steps.find((each) => low + 2 * each >= most) ?? (most - low) / 2;
+  return { low, high: low + 2 * step };
 }

@@ -11,7 +11,7 @@ import { formatDate, joinDetails } from '../../i18n/format';
 import type { Journal } from '../../lib/journal/journal';
 import type { CareEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
-import { IconButton } from '../Button';
+import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { Pill, TONE_COLORS, type Tone } from '../Pill';
 import { Section } from '../Section';
@@ -79,10 +79,11 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
       }
       after={
         isSoon(due) && (
-          <IconButton
-            icon="checkmark"
-            fill="field"
-            label={t('records.care.markDone', { care })}
+          <Button
+            small
+            variant="secondary"
+            label={t('common.done')}
+            aria-label={t('records.care.markDone', { care })}
             onPress={() => write(markDone)}
           />
         )

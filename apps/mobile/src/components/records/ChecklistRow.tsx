@@ -12,9 +12,16 @@ interface Props {
   showHorse?: boolean;
   practised?: number;
   onPress: () => void;
+  onToggle?: () => void;
 }
 
-export function ChecklistRow({ item, showHorse, practised, onPress }: Props): ReactElement {
+export function ChecklistRow({
+  item,
+  showHorse,
+  practised,
+  onPress,
+  onToggle,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { write } = useWrite();
   const horse = useHorse(item.horseId);
@@ -39,7 +46,10 @@ export function ChecklistRow({ item, showHorse, practised, onPress }: Props): Re
           label={item.text}
           icon={done ? 'checkmark-circle' : 'ellipse-outline'}
           color={done ? 'good' : 'accent'}
-          onPress={() => write((journal) => journal.update(item, { done: !done }))}
+          onPress={() => {
+            onToggle?.();
+            void write((journal) => journal.update(item, { done: !done }));
+          }}
         />
       }
     />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useChecklist, useHorses } from '../../api/journal';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -12,8 +13,12 @@ export function WorkOnNextSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const inWork = useHorses().filter((horse) => !horse.retired);
+  // An item ticked here stays until the screen is left, so that a slip can be undone.
+  const [ticked, setTicked] = useState<string[]>([]);
+  useFocusEffect(useCallback(() => () => setTicked([]), []));
   const items = useChecklist().filter(
-    ({ done, horseId }) => !done && (!horseId || inWork.some((horse) => horse.id === horseId)),
+    ({ id, done, horseId }) =>
+      (!done || ticked.includes(id)) && (!horseId || inWork.some((horse) => horse.id === horseId)),
   );
   if (items.length === 0) return null;
   const openAll = (): void => navigation.navigate('Checklist');
@@ -23,7 +28,13 @@ export function WorkOnNextSection(): ReactElement | null {
       action={{ label: t('common.seeAll'), onPress: openAll }}
     >
       {items.slice(0, SHOWN).map((item) => (
-        <ChecklistRow key={item.id} item={item} showHorse={inWork.length > 1} onPress={openAll} />
+        <ChecklistRow
+          key={item.id}
+          item={item}
+          showHorse={inWork.length > 1}
+          onPress={openAll}
+          onToggle={() => setTicked([...ticked, item.id])}
+        />
       ))}
     </Section>
   );

@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
-import { useHorses, useJournalLoaded, useRides } from '../../api/journal';
+import type { ReactElement } from 'react';
+import { useHorses, useJournalLoaded, useRemovedHorseRideCount, useRides } from '../../api/journal';
 import {
   Button,
   EmptyState,
@@ -33,7 +33,7 @@ function HorseRow({ horse }: { horse: HorseEntry }): ReactElement {
     <ListRow
       thumbnail={<HorsePortrait horse={horse} />}
       title={horse.name}
-      subtitle={horseDetails(horse)}
+      subtitle={horseDetails({ ...horse, sex: null, heightCm: null })}
       onPress={() => navigation.navigate('Horse', { horseId: horse.id })}
     >
       {!horse.retired && (
@@ -57,10 +57,7 @@ export function HorsesScreen(): ReactElement {
   const journal = useJournal();
   const [horses, rides, loaded] = [useHorses(), useRides(), useJournalLoaded()];
   const retired = horses.filter((horse) => horse.retired);
-  const orphans = useMemo(() => {
-    const ids = new Set(horses.map((horse) => horse.id));
-    return rides.filter(({ horseId }) => horseId && !ids.has(horseId)).length;
-  }, [horses, rides]);
+  const orphans = useRemovedHorseRideCount();
   const addHorse = (): void => navigation.navigate('HorseForm');
   const search = (): void => navigation.navigate('RideSearch');
   const importRides = (): void => navigation.navigate('ImportRides');
@@ -73,7 +70,7 @@ export function HorsesScreen(): ReactElement {
         <>
           <IconButton icon="search-outline" label={t('records.search.title')} onPress={search} />
           <IconButton
-            icon="swap-vertical-outline"
+            icon="download-outline"
             label={t('records.horses.import')}
             onPress={importRides}
           />

@@ -1,6 +1,6 @@
 import { typeOfRide } from '@railside/domain/records';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useHorses, useRides } from '../../api/journal';
+import { useHorses, useRemovedHorseRideCount, useRides } from '../../api/journal';
 import {
   Button,
   Chip,
@@ -9,6 +9,7 @@ import {
   EmptyState,
   Field,
   Input,
+  Pill,
   Row,
   Screen,
   Sheet,
@@ -23,6 +24,7 @@ import {
   workloadText,
 } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import {
   EVERY_RIDE,
   REMOVED_HORSES,
@@ -88,13 +90,17 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactEle
   const found = useFoundRides(useDeferredValue(query));
   const change = (part: Partial<RideQuery>): void => setQuery({ ...query, ...part });
 
-  const horses = [
-    ...useHorses().map((horse) => ({ value: horse.id, label: horse.name })),
-    { value: REMOVED_HORSES, label: t('records.horseRemoved') },
-  ];
+  const horses = useHorses().map((horse) => ({ value: horse.id, label: horse.name }));
+  if (useRemovedHorseRideCount() > 0) {
+    horses.push({ value: REMOVED_HORSES, label: t('records.horseRemoved') });
+  }
   const marks = RIDE_MARKS.map((value) => ({ value, label: t(`records.search.marks.${value}`) }));
-  const active =
-    query.horseIds.length + query.types.length + query.marks.length + (query.from ? 1 : 0);
+  const chosen: string[] = [...query.horseIds, ...query.types, ...query.marks];
+  const filters = [...horses, ...rideTypeOptions(), ...marks]
+    .filter(({ value }) => chosen.includes(value))
+    .map(({ label }) => label);
+  if (query.from) filters.push(`${t('records.search.from')} ${formatDate(query.from)}`);
+  const active = filters.length;
   const minutes = found.reduce((total, ride) => total + (ride.minutes ?? 0), 0);
   const narrowed = active > 0 || query.text !== '';
 
@@ -128,6 +134,13 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactEle
                 onPress={() => setFiltering(true)}
               />
             </Row>
+            {active > 0 && (
+              <Row wrap gap="xs">
+                {filters.map((label, index) => (
+                  <Pill key={index} label={label} />
+                ))}
+              </Row>
+            )}
             {found.length === 0 && (
               <EmptyState
                 icon="search-outline"

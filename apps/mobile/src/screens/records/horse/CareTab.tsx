@@ -14,6 +14,14 @@ export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
   const hasCare = useCare(horse.id).length > 0;
   return (
     <>
+      {dues.length > 0 && (
+        <Section title={t('records.care.upcoming')}>
+          {dues.map((due) => (
+            <CareDueRow key={due.entry.id} due={due} />
+          ))}
+          <NotificationPermission />
+        </Section>
+      )}
       {!!horse.cautions && (
         <Notice
           tone="waiting"
@@ -29,14 +37,6 @@ export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
           title={t('records.fields.notes')}
           message={horse.notes}
         />
-      )}
-      {dues.length > 0 && (
-        <Section title={t('records.care.upcoming')}>
-          {dues.map((due) => (
-            <CareDueRow key={due.entry.id} due={due} />
-          ))}
-          <NotificationPermission />
-        </Section>
       )}
       {hasCare ? (
         <Section title={t('records.care.history')} />
