@@ -80,6 +80,8 @@ export class Journal {
   /** After this the journal sends nothing, so it cannot speak with the next account's token. */
   close(): void {
     this.closed = true;
+    // A last round sends nothing, and ends the retries of any that is still in flight.
+    void this.sync();
     this.stopListening?.();
     this.stopListening = undefined;
   }
