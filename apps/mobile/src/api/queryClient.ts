@@ -1,5 +1,5 @@
 import { DAY, SECOND, type Topic } from '@railside/domain/core';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { network } from '../device/network';
 import { isRefused } from '../lib/apiError';
@@ -38,7 +38,18 @@ sessions.subscribe(() => {
   cachedFor = userId;
 });
 
+/** Refetches the queries whose keys start this way. */
+export async function refetchFrom(queryKey: QueryKey): Promise<void> {
+  // A first fetch still in flight would otherwise be left to bring an answer from before the change.
+  await queryClient.cancelQueries({
+    queryKey,
+    type: 'active',
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches whatever is on screen of these kinds of data, and marks the rest as stale. */
 export async function invalidate(...topics: Topic[]): Promise<void> {
-  await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+  await Promise.all(topics.map((topic) => refetchFrom([topic])));
 }

@@ -94,7 +94,11 @@ export function Screen({
             {children}
           </>
         )}
-        {!!footer && <View style={[styles.page, styles.footer]}>{footer}</View>}
+        {!!footer && (
+          <View style={styles.rule}>
+            <View style={[styles.page, styles.footer]}>{footer}</View>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -115,5 +119,6 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     gap: space.gap,
   },
   fixedTitle: { flexGrow: 0, paddingBottom: 0 },
+  rule: { borderTopWidth: size.hairline, borderTopColor: colors.hairline },
   footer: { flexGrow: 0, paddingTop: space.gap, paddingBottom: space.gap },
 }));

@@ -2,7 +2,7 @@ import type { ServerEvent } from '@railside/domain/core';
 import { arrivalKey } from '@railside/domain/media';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { invalidate, queryClient } from '../api/queryClient';
+import { invalidate, refetchFrom } from '../api/queryClient';
 import { appSocket } from '../api/socket';
 import { network } from '../device/network';
 import { notifications } from '../device/notifications';
@@ -18,7 +18,7 @@ export function useLiveUpdates(): void {
   useEffect(() => {
     const stopEvents = appSocket.onEvent((event) => {
       // Whatever changed while the socket was down was never announced.
-      if (event.type === 'ready') void queryClient.invalidateQueries();
+      if (event.type === 'ready') void refetchFrom([]);
       if (event.type === 'changed') void invalidate(...event.topics);
       if (event.type === 'push') showPush(event);
     });

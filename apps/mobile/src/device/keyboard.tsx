@@ -7,7 +7,13 @@ const CLEARANCE = 48;
 
 /** Scrolls the focused field clear of the keyboard. */
 export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} {...props} />;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={CLEARANCE}
+      keyboardDismissMode="interactive"
+      {...props}
+    />
+  );
 }
 
 /** Shrinks to the space above the keyboard. */

@@ -24,21 +24,22 @@ export function IntroArt({ topic }: { topic: IntroTopic }): ReactElement {
       preserveAspectRatio="xMidYMax meet"
       aria-hidden
     >
-      <Circle cx={190} cy={124} r={104} fill={colors.panel} />
-      <Circle cx={190} cy={124} r={74} fill={colors.field} />
+      <Circle cx={190} cy={130} r={190} fill={colors.panel} />
+      <Circle cx={190} cy={130} r={140} fill={colors.field} />
+      <Circle cx={190} cy={130} r={92} fill={colors.track} />
       <Path
         d={HORSE_PATH}
         fill={colors.accent}
         fillRule="evenodd"
         transform="translate(96 42) scale(3)"
       />
-      <G fill={colors.track}>
+      <G fill={colors.secondary}>
         {POSTS.map((x) => (
           <Rect key={x} x={x} y={178} width={10} height={50} rx={3} />
         ))}
       </G>
       <Rect x={-200} y={186} width={720} height={9} fill={colors.peopleCard} />
-      <Rect x={-200} y={208} width={720} height={14} fill={colors.track} />
+      <Rect x={-200} y={208} width={720} height={14} fill={colors.primary} />
       {topic === 'live' && (
         <G {...line} stroke={colors.good}>
           <Path d="M34 74v12M48 62v36M62 48v64M76 66v28M90 56v48M104 72v16" strokeWidth={6} />
