@@ -2,3 +2,9 @@
 declare module 'react-native-progress/Bar' {
   export { Bar as default } from 'react-native-progress';
 }
+
+// Metro serves the file, and gives its address.
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}

@@ -21,6 +21,9 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@shopify/react-native-skia', () => ({ Canvas: 'Canvas', Group: 'Group', Path: 'Ink' }));
+jest.mock('expo-audio', () => require('./fakes/audio'));
+jest.mock('expo-video', () => require('./fakes/video'));
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));

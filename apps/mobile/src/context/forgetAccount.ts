@@ -1,4 +1,5 @@
 import { sessions } from '../api/client';
+import { draftedCritiques, draftFiles } from '../device/draftFiles';
 import { accountStorage } from './session';
 
 /** Removes what this device holds of an account that has been deleted. */
@@ -6,4 +7,5 @@ export async function forgetAccount(userId: string): Promise<void> {
   await sessions.set(null);
   const store = accountStorage(userId);
   await store.removeMany((await store.entries('')).map(([key]) => key));
+  for (const id of await draftedCritiques(userId)) await draftFiles(userId, id).removeAll();
 }

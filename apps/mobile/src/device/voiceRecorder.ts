@@ -6,6 +6,7 @@ import {
   type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 import { SILENT_DB, type VoiceRecorder } from '../lib/narration/ports';
 import { setAudioUse } from './audioMode';
 
@@ -26,10 +27,9 @@ export function createVoiceRecorder(): VoiceRecorder {
   let segments = 0;
 
   async function open(): Promise<void> {
-    const { extension, sampleRate, numberOfChannels, bitRate, ios, isMeteringEnabled } = OPTIONS;
-    // Only iOS builds a recorder from these. Each platform's own options come with `prepare`.
-    const initial = { extension, sampleRate, numberOfChannels, bitRate, isMeteringEnabled };
-    recorder ??= new AudioModule.AudioRecorder({ ...initial, ios });
+    // Expo's hook flattens the platform's options like this, and its constructor expects it.
+    const own: object = Platform.OS === 'ios' ? OPTIONS.ios : OPTIONS.android;
+    recorder ??= new AudioModule.AudioRecorder({ ...OPTIONS, ...own });
     // Two names take turns, so a crash leaves no pile of unfinished files.
     await recorder.prepareToRecordAsync({ ...OPTIONS, fileName: `narration-${segments++ % 2}` });
     recorder.record();

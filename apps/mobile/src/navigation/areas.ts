@@ -1,4 +1,5 @@
 import { callArea } from '../screens/call';
+import { critiquesArea } from '../screens/critiques';
 import { homeArea } from '../screens/home';
 import { importsArea } from '../screens/imports';
 import { lessonsArea } from '../screens/lessons';
@@ -15,6 +16,7 @@ export const areas: Area[] = [
   callArea,
   lessonsArea,
   recordsArea,
+  critiquesArea,
   settingsArea,
   walletArea,
   providersArea,

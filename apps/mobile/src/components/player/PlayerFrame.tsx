@@ -1,6 +1,6 @@
 import type { Size } from '@railside/domain/critiques';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLandscape } from '../../device/orientation';
 import { useTranslation } from '../../i18n';
@@ -10,26 +10,53 @@ import { GradientFrame } from '../Card';
 /** In a page, a tall video takes no more of the window than this, so that its controls show too. */
 const TALLEST_SHARE = 0.46;
 
-interface Props {
-  /** The video's size as displayed. */
-  video: Size;
+interface Parts {
   /** A `VideoSurface`. */
   picture: ReactNode;
   timeline: ReactNode;
   transport: ReactNode;
   /** Further tools, under the transport. */
   children?: ReactNode;
+}
+
+interface Props extends Parts {
+  /** The video's size as displayed. */
+  video: Size;
   fullScreen?: boolean;
   onExitFullScreen?: () => void;
 }
 
-function FullScreen(props: Props): ReactElement {
-  const { t } = useTranslation();
+/** A picture as large as its parent allows. When wide, any further tools stand beside it. */
+export function PlayerStage({ picture, timeline, transport, children }: Parts): ReactElement {
   const { width, height } = useWindowDimensions();
-  const { top, right, bottom, left } = useSafeAreaInsets();
   const styles = useStyles();
   const wide = width > height;
-  useLandscape(props.video.width > props.video.height);
+  const aside = wide && !!children;
+  return (
+    <View style={[styles.fill, aside && styles.sideBySide]}>
+      <View style={styles.fill}>
+        <View style={styles.fill}>{picture}</View>
+        <View style={[styles.controls, wide && styles.strip]}>
+          <View style={wide && styles.fill}>{timeline}</View>
+          {!aside && transport}
+          {!aside && children}
+        </View>
+      </View>
+      {aside && (
+        <ScrollView style={styles.aside} contentContainerStyle={styles.tools}>
+          {transport}
+          {children}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+function FullScreen({ video, onExitFullScreen, ...parts }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const styles = useStyles();
+  useLandscape(video.width > video.height);
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
     <Modal
@@ -37,15 +64,10 @@ function FullScreen(props: Props): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={t('player.fullScreen')}
-      onRequestClose={props.onExitFullScreen}
+      onRequestClose={onExitFullScreen}
     >
       <View style={[styles.screen, safe]}>
-        <View style={styles.fill}>{props.picture}</View>
-        <View style={[styles.controls, wide && styles.strip]}>
-          <View style={wide && styles.fill}>{props.timeline}</View>
-          {props.transport}
-          {props.children}
-        </View>
+        <PlayerStage {...parts} />
       </View>
     </Modal>
   );
@@ -76,9 +98,12 @@ export function PlayerFrame(props: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, size, space }) => ({
   screen: { flex: 1, backgroundColor: colors.video },
   fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  aside: { flexGrow: 0, width: size.sidePanel, maxWidth: '48%', backgroundColor: colors.panel },
+  tools: { gap: space.sm, padding: space.gap },
   controls: {
     gap: space.xs,
     paddingHorizontal: space.gap,

@@ -1,5 +1,5 @@
 export { useEngineState, useRidePlayer, type Pictured } from './hooks';
-export { PlayerFrame } from './PlayerFrame';
+export { PlayerFrame, PlayerStage } from './PlayerFrame';
 export { Timeline, type TimelineMark } from './Timeline';
 export { FullScreenButton, Transport, TransportBar } from './Transport';
 export { VideoSurface } from './VideoSurface';

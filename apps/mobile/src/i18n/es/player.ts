@@ -10,6 +10,6 @@ export const player: typeof english = {
   position: '{{position}} de {{duration}}',
   fullScreen: 'Pantalla completa',
   exitFullScreen: 'Salir de pantalla completa',
-  failed: 'No se pudo cargar el vídeo',
+  failed: 'No se pudo cargar el video',
   errors: {},
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useHorses, useJournalLoaded } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
 import { Button, EmptyState, Row, Screen } from '../../components';
+import { CritiquesSection } from '../../components/critiques';
 import { CareDueSection, SyncNotice, WorkOnNextSection } from '../../components/records';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
           />
         </EmptyState>
       )}
+      <CritiquesSection />
       <CareDueSection />
       <WorkOnNextSection />
     </Screen>

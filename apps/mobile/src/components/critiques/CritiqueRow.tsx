@@ -1,0 +1,45 @@
+import type { Critique } from '@railside/domain/critiques';
+import type { ReactElement } from 'react';
+import { useUser } from '../../context/session';
+import { useTranslation } from '../../i18n';
+import { formatDayTime } from '../../i18n/format';
+import { useAppNavigation } from '../../navigation/routes';
+import { Row } from '../Layout';
+import { ListRow } from '../ListRow';
+import { Poster } from './Poster';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { critiqueTitle, statusPill, timeLeftPill } from './labels';
+
+export function CritiqueRow({ critique }: { critique: Critique }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const coaching = useUser().id === critique.providerId;
+  const { id, status, expiresAt, questions } = critique;
+  return (
+    <ListRow
+      testID="critique-row"
+      title={coaching ? critique.riderName : critique.providerName}
+      subtitle={critiqueTitle(critique)}
+      thumbnail={<Poster mediaKey={critique.posterKey} />}
+      onPress={() => navigation.navigate('Critique', { critiqueId: id })}
+    >
+      {coaching && !!expiresAt && !!questions && (
+        <Text variant="detail" numberOfLines={2}>
+          {questions}
+        </Text>
+      )}
+      <Row wrap gap="xs">
+        <Pill {...statusPill(status)} />
+        {coaching && !!expiresAt && <Pill {...timeLeftPill(expiresAt)} />}
+      </Row>
+      {!coaching && !!expiresAt && (
+        <Text variant="caption" color="secondary">
+          {t(status === 'requested' ? 'critiques.answerBy' : 'critiques.dueBy', {
+            when: formatDayTime(expiresAt),
+          })}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,2 @@
+export { CritiqueList, CritiquesSection } from './CritiqueList';
+export { CritiqueRow } from './CritiqueRow';

@@ -1,0 +1,41 @@
+import { DAY, HOUR, MINUTE } from '@railside/domain/core';
+import type { Critique, CritiqueStatus } from '@railside/domain/critiques';
+import { i18n } from '../../i18n';
+import { formatDate, joinDetails } from '../../i18n/format';
+import type { Tone } from '../Pill';
+
+const { t } = i18n;
+
+const TONES: Record<CritiqueStatus, Tone> = {
+  requested: 'waiting',
+  accepted: 'accent',
+  in_review: 'accent',
+  delivered: 'good',
+  declined: 'fault',
+  expired: 'neutral',
+  refunded: 'neutral',
+};
+
+export function statusPill(status: CritiqueStatus): { label: string; tone: Tone } {
+  return { label: t(`critiques.status.${status}`), tone: TONES[status] };
+}
+
+/** "Juniper · Tue, Jan 5" */
+export function critiqueTitle({ horseName, rideDate }: Critique): string {
+  return joinDetails(horseName ?? t('critiques.ride'), formatDate(rideDate));
+}
+
+/** Rounded down, so that nobody counts on time that they don't have. */
+export function timeLeftPill(expiresAt: string): { label: string; tone: Tone } {
+  const left = Math.max(0, Date.parse(expiresAt) - Date.now());
+  const [unit, length] =
+    left >= 3 * DAY
+      ? (['days', DAY] as const)
+      : left >= HOUR
+        ? (['hours', HOUR] as const)
+        : (['minutes', MINUTE] as const);
+  return {
+    label: t(`critiques.left.${unit}`, { count: Math.floor(left / length) }),
+    tone: left < DAY ? 'fault' : 'neutral',
+  };
+}

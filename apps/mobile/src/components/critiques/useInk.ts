@@ -1,0 +1,7 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { loadInk, type Ink } from '../../device/ink';
+
+/** The drawing tools. A screen waits for them, so that no critique plays without its drawings. */
+export function useInk(): UseQueryResult<Ink> {
+  return useQuery({ queryKey: ['ink'], queryFn: loadInk, staleTime: Infinity });
+}

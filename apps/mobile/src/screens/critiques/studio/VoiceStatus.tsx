@@ -1,0 +1,133 @@
+import { MAX_DRAWINGS } from '@railside/domain/critiques';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Notice, PermissionNotice, Text } from '../../../components';
+import { useEngineState } from '../../../components/player';
+import { useTranslation } from '../../../i18n';
+import { formatClock } from '../../../i18n/format';
+import type { Draft } from '../../../lib/narration/draft';
+import type { Narrator } from '../../../lib/narration/narrator';
+import { hasRoomToDraw } from '../../../lib/narration/take';
+import { makeStyles } from '../../../theme';
+
+/** The level at which each of the meter's bars lights. */
+const METER_DB = [-50, -40, -30, -20];
+
+/** Over the picture: whether the voice is recording, for how long, and that it is being heard. */
+export function RecordingBadge({ narrator }: { narrator: Narrator }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const recording = useEngineState(narrator.state, ({ phase }) => phase === 'recording');
+  const seconds = useEngineState(narrator.state, ({ narrationSec }) => Math.floor(narrationSec));
+  const lit = useEngineState(
+    narrator.state,
+    ({ levelDb }) => METER_DB.filter((db) => levelDb > db).length,
+  );
+  if (!recording && seconds === 0) return null;
+  return (
+    <View style={styles.badge}>
+      <View style={[styles.dot, recording && styles.live]} />
+      <Text variant="label" style={styles.clock} maxFontSizeMultiplier={1.3}>
+        {t(recording ? 'critiques.studio.recording' : 'critiques.studio.paused', {
+          time: formatClock(seconds),
+        })}
+      </Text>
+      {recording && (
+        <View style={styles.meter}>
+          {METER_DB.map((db, index) => (
+            <View key={db} style={[styles.bar, index < lit && styles.lit]} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MicrophoneNotice({ onRetry }: { onRetry: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PermissionNotice
+      permission="microphone"
+      reason={t('critiques.studio.needsMicrophone')}
+      onRetry={onRetry}
+    />
+  );
+}
+
+/** The one thing that the provider most needs to know about the recording just now. */
+export function VoiceStatus({
+  narrator,
+  draft,
+}: {
+  narrator: Narrator;
+  draft: Draft;
+}): ReactElement {
+  const { t } = useTranslation();
+  const halt = useEngineState(narrator.state, (state) => state.halt);
+  const saveFailed = useEngineState(draft.state, (state) => state.saveFailed);
+  const roomToDraw = useEngineState(narrator.state, ({ take }) => hasRoomToDraw(take));
+  const hint = useEngineState(narrator.state, ({ phase, take, narrationSec }) => {
+    if (phase !== 'paused') return 'whileRecording';
+    if (take.onScreen.some(({ tStart }) => tStart >= narrationSec)) return 'unvoicedDrawing';
+    return take.segments.length > 0 ? 'saved' : 'begin';
+  });
+
+  if (halt === 'denied') return <MicrophoneNotice onRetry={() => narrator.record()} />;
+  if (saveFailed) return <Notice tone="fault" message={t('critiques.studio.saveFailed')} />;
+  if (halt) {
+    const tone = halt === 'failed' ? 'fault' : 'waiting';
+    return (
+      <Notice tone={tone} icon="mic-off-outline" message={t(`critiques.studio.halts.${halt}`)} />
+    );
+  }
+  if (!roomToDraw) {
+    return (
+      <Notice
+        tone="waiting"
+        message={t('critiques.studio.drawingLimit', { limit: MAX_DRAWINGS })}
+      />
+    );
+  }
+  return (
+    <Text
+      variant="detail"
+      color={hint === 'unvoicedDrawing' ? 'waiting' : 'secondary'}
+      center
+      aria-live="polite"
+    >
+      {t(`critiques.studio.hints.${hint}`)}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  badge: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.xs + space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+  clock: { fontVariant: ['tabular-nums'] },
+  dot: {
+    width: size.dot,
+    height: size.dot,
+    borderRadius: radius.round,
+    backgroundColor: colors.waiting,
+  },
+  live: { backgroundColor: colors.fault },
+  meter: { flexDirection: 'row', gap: space.xxs },
+  bar: {
+    width: space.xxs,
+    height: space.gap,
+    borderRadius: radius.round,
+    backgroundColor: colors.track,
+  },
+  lit: { backgroundColor: colors.good },
+}));

@@ -1,0 +1,122 @@
+import type { AudioMode, RecorderState, RecordingOptions } from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { FakePlayback } from './playback';
+
+export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
+export const AudioQuality = { HIGH: 0x60 };
+
+class FakeAudioPlayer extends FakePlayback {
+  isLoaded = false;
+  isBuffering = false;
+  uri = '';
+  readonly options: object;
+
+  constructor(options: object) {
+    super();
+    this.options = options;
+  }
+
+  replace({ uri }: { uri: string }): void {
+    Object.assign(this, { uri, isLoaded: true, currentTime: 0 });
+  }
+
+  async seekTo(sec: number): Promise<void> {
+    this.currentTime = sec;
+  }
+
+  setPlaybackRate(rate: number): void {
+    this.change({ rate });
+  }
+
+  remove(): void {
+    this.pause();
+  }
+}
+
+/** As on a phone: its file plays only once stopped, and stopping resets its length. */
+class FakeRecorder {
+  uri: string | null = null;
+  options: Partial<RecordingOptions> = {};
+  private state: 'idle' | 'prepared' | 'recording' | 'paused' = 'idle';
+  private since = 0;
+  private before = 0;
+
+  constructor({ outputFormat }: { outputFormat?: string }) {
+    const own = Platform.OS === 'ios' ? IOSOutputFormat.MPEG4AAC : 'mpeg4';
+    if (outputFormat !== own) throw new Error(`${Platform.OS} has no format ${outputFormat}`);
+    audio.recorder = this;
+  }
+
+  async prepareToRecordAsync(options: RecordingOptions): Promise<void> {
+    if (this.state !== 'idle' && Platform.OS === 'android') throw new Error('Already prepared');
+    const folder = new Directory(
+      options.directory === 'document' ? Paths.document : Paths.cache,
+      'Audio',
+    );
+    folder.create({ idempotent: true });
+    const file = new File(folder, `${options.fileName}${options.extension}`);
+    await file.write('unfinished');
+    Object.assign(this, { options, uri: file.uri, state: 'prepared' });
+  }
+
+  record(): void {
+    if (Platform.OS === 'ios' && !audio.mode.allowsRecording) throw new Error('Recording is off');
+    if (this.state === 'idle') return;
+    this.state = 'recording';
+    this.since = Date.now();
+  }
+
+  /** What a phone call does. No event tells the app. */
+  pauseForSystem(): void {
+    this.before = this.getStatus().durationMillis;
+    this.state = 'paused';
+  }
+
+  async stop(): Promise<void> {
+    const { durationMillis } = this.getStatus();
+    Object.assign(this, { state: 'idle', before: 0 });
+    if (this.uri) await new File(this.uri).write(`voice of ${durationMillis} ms`);
+  }
+
+  getStatus(): Pick<RecorderState, 'isRecording' | 'durationMillis' | 'metering'> {
+    const isRecording = this.state === 'recording';
+    const durationMillis = this.before + (isRecording ? Date.now() - this.since : 0);
+    return { isRecording, durationMillis, metering: audio.levelDb };
+  }
+
+  release(): void {
+    this.state = 'idle';
+  }
+}
+
+function fresh() {
+  return {
+    granted: true,
+    levelDb: -15,
+    mode: {} as Partial<AudioMode>,
+    recorder: null as FakeRecorder | null,
+    players: [] as FakeAudioPlayer[],
+  };
+}
+
+/** The microphone and the audio session, for a test to set and read. */
+export const audio = { ...fresh(), reset: (): void => void Object.assign(audio, fresh()) };
+
+export const AudioModule = { AudioRecorder: FakeRecorder };
+
+export async function requestRecordingPermissionsAsync(): Promise<{ granted: boolean }> {
+  return { granted: audio.granted };
+}
+
+/** Fields that are left out are reset, not kept. */
+export async function setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
+  if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('Impossible audio mode');
+  audio.mode = mode;
+}
+
+export function createAudioPlayer(_source: null, options: object): FakeAudioPlayer {
+  const player = new FakeAudioPlayer(options);
+  audio.players.push(player);
+  return player;
+}
