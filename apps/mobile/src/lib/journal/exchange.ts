@@ -3,7 +3,7 @@ import type { JournalState, Update } from './state';
 import type { JournalServer, OutboxItem } from './types';
 
 /** Small enough to get through on one bar, and under the 1 MB body limit in any alphabet. */
-const BATCH_CHARACTERS = 100_000;
+const BATCH_CHARACTERS = 50_000;
 
 export interface Exchange {
   state: JournalState;

@@ -1,15 +1,15 @@
-import { recordsApi } from '@railside/domain/records';
+import { MAX_RECORDS_PER_PULL, recordsApi } from '@railside/domain/records';
 import type { ApiClient } from '../apiClient';
 import { isRefused } from '../apiError';
 import type { JournalServer } from './types';
 
-/** Small enough to arrive within the request's time limit on one bar of signal. */
-const RECORDS_PER_PULL = 500;
+const FEWEST_PER_PULL = 25;
 
 /** These pass with time, or with signing in again, and say nothing about the changes themselves. */
 const PASSING_STATUSES = [401, 403, 408, 429];
 
 export function journalServer(call: ApiClient['call']): JournalServer {
+  let limit = MAX_RECORDS_PER_PULL / 4;
   return {
     async push(changes) {
       try {
@@ -21,6 +21,16 @@ export function journalServer(call: ApiClient['call']): JournalServer {
         return { refused: { code: error.code, message: error.message, details: error.details } };
       }
     },
-    pull: (cursor) => call(recordsApi.pull, { query: { cursor, limit: RECORDS_PER_PULL } }),
+    // Pages shrink after a failure, or one too big for one bar of signal would time out for ever.
+    async pull(cursor) {
+      try {
+        const page = await call(recordsApi.pull, { query: { cursor, limit } });
+        if (page.more) limit = Math.min(limit * 2, MAX_RECORDS_PER_PULL);
+        return page;
+      } catch (error) {
+        limit = Math.max(Math.floor(limit / 4), FEWEST_PER_PULL);
+        throw error;
+      }
+    },
   };
 }

@@ -17,7 +17,7 @@ export interface PullProgress {
 }
 
 function confirmedEntry({ fields, recordId, kind, version }: SyncedRecord): Entry {
-  return { ...fields, id: recordId, kind, version, unsynced: SYNCED } as Entry;
+  return { id: recordId, kind, version, unsynced: SYNCED, ...fields } as Entry;
 }
 
 function pendingEntry(record: SyncedRecord | undefined, pending: OutboxItem[]): Entry | undefined {
