@@ -3,6 +3,7 @@ import { useWaitingReceipts } from '../api/purchases';
 import { CareReminders } from '../components/records/CareReminders';
 import { JournalProvider } from './JournalContext';
 import { LessonsProvider } from './LessonsProvider';
+import { UploadUpkeep } from './uploads';
 import { useAccountUpkeep } from './useAccountUpkeep';
 import { useLiveUpdates } from './useLiveUpdates';
 
@@ -19,6 +20,7 @@ export function RiderProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <JournalProvider>
       <CareReminders />
+      <UploadUpkeep />
       {children}
     </JournalProvider>
   );

@@ -25,7 +25,7 @@ export function useJournal(): Journal {
   return journal;
 }
 
-function journalOf(userId: string): Journal {
+export function journalOf(userId: string): Journal {
   // The session changes a moment before React closes the journal that it belonged to.
   const requestAsOwner: ApiClient['call'] = (route, input) =>
     sessions.current()?.user.id === userId

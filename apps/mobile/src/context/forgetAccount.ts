@@ -1,4 +1,5 @@
 import { sessions } from '../api/client';
+import { eraseUnsentMedia } from '../api/media';
 import { draftedCritiques, draftFiles } from '../device/draftFiles';
 import { accountStorage } from './session';
 
@@ -8,4 +9,5 @@ export async function forgetAccount(userId: string): Promise<void> {
   const store = accountStorage(userId);
   await store.removeMany((await store.entries('')).map(([key]) => key));
   for (const id of await draftedCritiques(userId)) await draftFiles(userId, id).removeAll();
+  await eraseUnsentMedia(userId);
 }

@@ -3,6 +3,7 @@ import { critiquesArea } from '../screens/critiques';
 import { homeArea } from '../screens/home';
 import { importsArea } from '../screens/imports';
 import { lessonsArea } from '../screens/lessons';
+import { mediaArea } from '../screens/media';
 import { providersArea } from '../screens/providers';
 import { recordsArea } from '../screens/records';
 import { safetyArea } from '../screens/safety';
@@ -17,6 +18,7 @@ export const areas: Area[] = [
   lessonsArea,
   recordsArea,
   critiquesArea,
+  mediaArea,
   settingsArea,
   walletArea,
   providersArea,

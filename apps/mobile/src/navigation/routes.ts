@@ -44,7 +44,7 @@ export type StackParams = {
 
   RidePlayer: { rideId: string };
   CompareRides: { rideId: string };
-  RecordRide: undefined;
+  RecordRide: { rideId?: string } | undefined;
 
   Provider: { providerId: string };
   Application: undefined;

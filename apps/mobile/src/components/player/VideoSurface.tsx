@@ -1,7 +1,7 @@
 import { SECOND } from '@railside/domain/core';
 import type { Size } from '@railside/domain/critiques';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useOnline } from '../../api/hooks';
 import { useTranslation } from '../../i18n';
 import type { Playhead } from '../../lib/player/ports';
@@ -56,12 +56,20 @@ interface Props {
   video: Size;
   /** Drawn over the picture itself, and never over its letterbox. */
   overlay?: (picture: Size) => ReactNode;
+  /** A transform that magnifies the picture. */
+  pictureStyle?: ViewStyle;
   /** Drawn over the whole surface. */
   children?: ReactNode;
 }
 
 /** Fills its parent with a letterboxed picture, and says when it is buffering or has failed. */
-export function VideoSurface({ player, video, overlay, children }: Props): ReactElement {
+export function VideoSurface({
+  player,
+  video,
+  overlay,
+  pictureStyle,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const [box, setBox] = useState<Size>({ width: 0, height: 0 });
   const scale = Math.min(box.width / video.width, box.height / video.height);
@@ -75,7 +83,7 @@ export function VideoSurface({ player, video, overlay, children }: Props): React
       style={[StyleSheet.absoluteFill, styles.surface]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}
     >
-      <View testID="video-picture" style={picture}>
+      <View testID="video-picture" style={[picture, pictureStyle]}>
         <player.Picture />
         {scale > 0 && overlay?.(picture)}
       </View>

@@ -1,8 +1,7 @@
-import { mediaApi } from '@railside/domain/media';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { request, serverUrl } from '../../api/client';
+import { mediaLink } from '../../api/media';
 import { createVideoDevice } from '../../device/media';
 import type { VideoDevice } from '../../device/media.types';
 import type { Footage } from '../../lib/player/frames';
@@ -20,7 +19,7 @@ export function useEngineState<State, Part>(
 }
 
 export function linkTo(key: string): MediaLink {
-  return async () => serverUrl((await request(mediaApi.link, { params: { key }, query: {} })).url);
+  return async () => (await mediaLink(key)).url;
 }
 
 /** Calls `leave` when another screen covers this one, or the app leaves the foreground. */
@@ -44,15 +43,17 @@ export function usePlayheadLife(playhead: Playhead & { release(): void }): void 
 /** A player that `VideoSurface` can show. */
 export type Pictured<Player> = Player & Pick<VideoDevice, 'Picture'>;
 
+/** `uri` plays a file on this device in place of the server's `key`. */
 export function useRidePlayer(
-  { key, fps, durationSec }: Footage & { key: string },
+  { key, uri, fps, durationSec }: Footage & { key: string; uri?: string },
   { muted = false }: { muted?: boolean } = {},
 ): Pictured<RidePlayer> {
   const player = useMemo(() => {
     const device = createVideoDevice({ muted });
-    const engine = new RidePlayer(device, linkTo(key), { fps, durationSec }, systemTimers);
+    const link = uri ? () => Promise.resolve(uri) : linkTo(key);
+    const engine = new RidePlayer(device, link, { fps, durationSec }, systemTimers);
     return Object.assign(engine, { Picture: device.Picture });
-  }, [key, fps, durationSec, muted]);
+  }, [key, uri, fps, durationSec, muted]);
   usePlayheadLife(player);
   return player;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { HorseEntry } from '../../lib/journal/types';
 import { makeStyles, useTheme } from '../../theme';
 import { HorseMark } from '../HorseMark';
+import { MediaImage } from '../media/MediaImage';
 
 /** Fills its parent with the horse's photo, or with the horse mark while there is none to show. */
 export function HorsePortrait({ horse }: { horse: HorseEntry }): ReactElement {
@@ -13,7 +14,7 @@ export function HorsePortrait({ horse }: { horse: HorseEntry }): ReactElement {
       <HorseMark size={size.button} color={horse.retired ? 'secondary' : 'accent'} />
     </LinearGradient>
   );
-  return mark;
+  return <MediaImage mediaKey={horse.photoKey} fallback={mark} />;
 }
 
 const useStyles = makeStyles(() => ({

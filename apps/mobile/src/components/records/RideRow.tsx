@@ -1,6 +1,7 @@
 import { typeOfRide } from '@railside/domain/records';
 import { memo, type ReactElement } from 'react';
 import { useHorse } from '../../api/journal';
+import { uploadOf, useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { formatDay, formatMinutes, joinDetails } from '../../i18n/format';
 import { isUnderCritique } from '../../lib/journal/coaching';
@@ -8,6 +9,8 @@ import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
+import { RideThumbnail } from '../media/RideThumbnail';
+import { UploadPill } from '../media/UploadStatus';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { horseLabel, resultText, RIDE_LOOKS, rideTitle } from './labels';
@@ -26,6 +29,9 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
   const navigation = useAppNavigation();
   const horse = useHorse(ride.horseId);
   const { icon, color } = RIDE_LOOKS[typeOfRide(ride)];
+  const video = useUploads((queue) => uploadOf(queue, ride.id)?.video);
+  const phase = useUploads((queue) => uploadOf(queue, ride.id)?.phase.name);
+  const filmed = !!video || !!ride.videoKey;
   const sync = syncPills(ride);
   const critique =
     (isUnderCritique(ride) && <Pill tone="waiting" label={t('records.ride.critiqueOpen')} />) ||
@@ -42,7 +48,8 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
         !!ride.minutes && formatMinutes(ride.minutes),
         hideHorse && !!ride.feel && !ride.result && t('records.ride.felt', { feel: ride.feel }),
       )}
-      icon={icon}
+      thumbnail={filmed && <RideThumbnail thumbnailKey={ride.thumbnailKey} video={video} />}
+      icon={filmed ? undefined : icon}
       iconColor={color}
       trailing={
         ride.result ? (
@@ -53,16 +60,17 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
       }
       onPress={onPress ?? (() => navigation.navigate('Ride', { rideId: ride.id }))}
     >
-      {(!!ride.note || critique || sync) && (
+      {(!!ride.note || critique || phase || sync) && (
         <>
           {!!ride.note && (
             <Text variant="detail" numberOfLines={1}>
               {ride.note}
             </Text>
           )}
-          {(critique || sync) && (
+          {(critique || phase || sync) && (
             <Row wrap gap="xs">
               {critique}
+              {phase && <UploadPill phase={phase} />}
               {sync}
             </Row>
           )}

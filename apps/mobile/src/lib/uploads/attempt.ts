@@ -5,9 +5,9 @@ import {
   type UploadStatus,
   type UploadTicket,
 } from '@railside/domain/media';
-import { codeOf, NO_ANSWER, UploadError } from './errors.ts';
-import { Pace } from './pace.ts';
-import type { StoredUpload, UploadDevices, UploadPhase } from './types.ts';
+import { codeOf, NO_ANSWER, UploadError } from './errors';
+import { Pace } from './pace';
+import type { StoredUpload, UploadDevices, UploadPhase } from './types';
 
 /** The server cannot be reached at all, which is being offline and spends no retry. */
 export const UNREACHABLE = 'unreachable';
@@ -94,10 +94,9 @@ export class Attempt {
   }
 
   private async open(): Promise<UploadTicket> {
-    const { rideId, video } = this.upload;
-    if (await this.devices.rideIsUnsent(rideId)) throw new UploadError(UNREACHABLE);
+    if (await this.devices.rideIsUnsent(this.rideId)) throw new UploadError(UNREACHABLE);
     try {
-      return await this.devices.server.open(rideId, video, this.stopper.signal);
+      return await this.devices.server.open(this.upload, this.stopper.signal);
     } catch (error) {
       throw codeOf(error) === 'not_found' ? new UploadError('ride_missing', error) : error;
     }
@@ -128,7 +127,7 @@ export class Attempt {
   private count({ index }: Chunk, sentBytes: number): void {
     this.inFlightBytes += sentBytes - (this.inFlight.get(index) ?? 0);
     this.inFlight.set(index, sentBytes);
-    this.pace.record(this.devices.now(), this.sentBytes);
+    this.pace.record(this.devices.timers.now(), this.sentBytes);
     this.events.onProgress();
   }
 }

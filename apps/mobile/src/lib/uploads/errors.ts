@@ -1,6 +1,6 @@
 import { errorSchema } from '@railside/domain/core';
 import { isVideoFault, uploadOutcomeSchema, type UploadOutcome } from '@railside/domain/media';
-import type { FailureCause } from './types.ts';
+import type { FailureCause } from './types';
 
 /** The code of a request that got no answer at all. */
 export const NO_ANSWER = 'no_answer';

@@ -1,8 +1,9 @@
 import { SECOND } from '@railside/domain/core';
-import { Attempt, UNREACHABLE } from './attempt.ts';
-import { codeOf, NO_ANSWER } from './errors.ts';
-import { afterError, type Setback } from './setbacks.ts';
-import { UploadShelf } from './shelf.ts';
+import { createListeners } from '../listeners';
+import { Attempt, UNREACHABLE } from './attempt';
+import { codeOf, NO_ANSWER } from './errors';
+import { afterError, type Setback } from './setbacks';
+import { UploadShelf } from './shelf';
 import type {
   Connection,
   LocalVideo,
@@ -10,19 +11,19 @@ import type {
   UploadDevices,
   UploadPhase,
   UploadsSnapshot,
-} from './types.ts';
+} from './types';
 
 /** Progress arrives far more often than a screen needs to hear of it. */
 const PROGRESS_GAP = SECOND / 4;
 
 /** One account's videos on their way to the server, one ride at a time, oldest first. */
 export class UploadQueue {
-  snapshot: UploadsSnapshot = { uploads: [], wifiOnly: false };
+  private snapshot: UploadsSnapshot = { uploads: [], wifiOnly: false };
   private readonly devices: UploadDevices;
   private readonly shelf: UploadShelf;
   private readonly uploads = new Map<string, StoredUpload>();
   private readonly setbacks = new Map<string, Setback>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private connection: Connection = 'none';
   private wifiOnly = false;
   private running = false;
@@ -31,9 +32,9 @@ export class UploadQueue {
   private cancelTimer: (() => void) | undefined;
   private publishedAt = 0;
 
-  constructor(accountId: string, devices: UploadDevices) {
+  constructor(devices: UploadDevices) {
     this.devices = devices;
-    this.shelf = new UploadShelf(devices.storage, accountId);
+    this.shelf = new UploadShelf(devices.storage);
   }
 
   async open(): Promise<void> {
@@ -51,15 +52,14 @@ export class UploadQueue {
     this.cancelTimer?.();
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly get = (): UploadsSnapshot => this.snapshot;
+
+  readonly subscribe = this.listeners.add;
 
   /** Resolves once the upload is in storage. It takes the place of the ride's unfinished one. */
   async add(rideId: string, video: LocalVideo): Promise<void> {
     const replaced = this.uploads.get(rideId);
-    const addedAt = this.devices.now();
+    const addedAt = this.devices.timers.now();
     const upload = { rideId, video, addedAt, ticket: null, storedBytes: 0 };
     await this.change({ ...upload, standing: 'active' });
     if (replaced && replaced.video.fileId !== video.fileId) {
@@ -138,14 +138,16 @@ export class UploadQueue {
 
   private startNext(): void {
     const wait = ({ rideId }: StoredUpload): number =>
-      (this.setbacks.get(rideId)?.notBefore ?? 0) - this.devices.now();
+      (this.setbacks.get(rideId)?.notBefore ?? 0) - this.devices.timers.now();
     const due = [...this.uploads.values()].filter(
       ({ standing }) => standing === 'active' || standing === 'cancelled',
     );
     const next = due.find((upload) => wait(upload) <= 0);
     if (next) void this.work(next);
     else if (due.length > 0) {
-      this.cancelTimer = this.devices.setTimer(() => this.advance(), Math.min(...due.map(wait)));
+      this.cancelTimer = this.devices.timers.after(Math.min(...due.map(wait)), () =>
+        this.advance(),
+      );
     }
   }
 
@@ -185,7 +187,7 @@ export class UploadQueue {
       },
       onArrived: () => void announce(),
       onProgress: () => {
-        if (Math.abs(this.devices.now() - this.publishedAt) >= PROGRESS_GAP) this.publish();
+        if (Math.abs(this.devices.timers.now() - this.publishedAt) >= PROGRESS_GAP) this.publish();
       },
       onHandedOver: () => this.publish(),
     });
@@ -219,7 +221,11 @@ export class UploadQueue {
   private stumble(upload: StoredUpload, code: string): void {
     if (!this.current(upload)) return;
     const { rideId } = upload;
-    const next = afterError(code, this.setbacks.get(rideId)?.retriesUsed ?? 0, this.devices.now());
+    const next = afterError(
+      code,
+      this.setbacks.get(rideId)?.retriesUsed ?? 0,
+      this.devices.timers.now(),
+    );
     if ('failed' in next) {
       this.note(upload, { standing: next }).catch(console.warn);
       this.devices.onFailed(rideId, next.failed);
@@ -251,7 +257,7 @@ export class UploadQueue {
         phase: this.phaseOf(upload),
       }));
     this.snapshot = { uploads, wifiOnly: this.wifiOnly };
-    this.publishedAt = this.devices.now();
-    for (const listener of this.listeners) listener();
+    this.publishedAt = this.devices.timers.now();
+    this.listeners.emit();
   }
 }

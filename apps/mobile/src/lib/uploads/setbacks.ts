@@ -1,8 +1,8 @@
 import { SECOND } from '@railside/domain/core';
 import { UPLOAD_RETRY_DELAYS } from '@railside/domain/media';
-import { UNREACHABLE } from './attempt.ts';
-import { finalCause } from './errors.ts';
-import type { FailureCause } from './types.ts';
+import { UNREACHABLE } from './attempt';
+import { finalCause } from './errors';
+import type { FailureCause } from './types';
 
 /** How often to look for the server when the phone claims a connection that leads nowhere. */
 export const UNREACHABLE_DELAY = 10 * SECOND;

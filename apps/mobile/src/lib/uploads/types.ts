@@ -4,7 +4,10 @@ import type {
   UploadStatus,
   UploadTicket,
   VideoFault,
+  VideoShape,
 } from '@railside/domain/media';
+import type { KeyValueStore } from '../keyValueStore';
+import type { Timers } from '../player/ticker';
 
 /** A video in the app's own storage, where the system will not purge it. */
 export interface LocalVideo {
@@ -12,7 +15,8 @@ export interface LocalVideo {
   /** Relative to the app's folder, whose full path changes when iOS updates the app. */
   fileName: string;
   sizeBytes: number;
-  durationSec: number | null;
+  /** Null if this device cannot decode it. The server may still be able to. */
+  shape: VideoShape | null;
 }
 
 export type FailureCause =
@@ -76,23 +80,17 @@ export interface Transport {
 
 /** Each call rejects with an `UploadError`. */
 export interface UploadServer {
-  open(rideId: string, video: LocalVideo, signal: AbortSignal): Promise<UploadTicket>;
+  open(upload: StoredUpload, signal: AbortSignal): Promise<UploadTicket>;
   status(ticket: UploadTicket, signal: AbortSignal): Promise<UploadStatus>;
   complete(ticket: UploadTicket, signal: AbortSignal): Promise<UploadStatus>;
   cancel(ticket: UploadTicket): Promise<void>;
 }
 
-export interface UploadStorage {
-  keys(prefix: string): Promise<string[]>;
-  getMany(keys: string[]): Promise<(string | null)[]>;
-  setMany(entries: [string, string][]): Promise<void>;
-  removeMany(keys: string[]): Promise<void>;
-}
-
 export type Connection = 'none' | 'metered' | 'unmetered';
 
 export interface UploadDevices {
-  storage: UploadStorage;
+  /** The account's own. */
+  storage: KeyValueStore;
   server: UploadServer;
   transport: Transport;
   removeVideo(video: LocalVideo): Promise<void>;
@@ -101,7 +99,5 @@ export interface UploadDevices {
   /** Tells the rider "Your ride is in". */
   onArrived(rideId: string): Promise<void>;
   onFailed(rideId: string, cause: FailureCause): void;
-  now(): number;
-  /** Returns a function that cancels the timer. */
-  setTimer(run: () => void, milliseconds: number): () => void;
+  timers: Timers;
 }

@@ -3,6 +3,7 @@ import { useHorses, useJournalLoaded } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
 import { Button, EmptyState, Row, Screen } from '../../components';
 import { CritiquesSection } from '../../components/critiques';
+import { UploadsSection } from '../../components/media';
 import { CareDueSection, SyncNotice, WorkOnNextSection } from '../../components/records';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
@@ -46,6 +47,7 @@ export function HomeScreen(): ReactElement {
           />
         </EmptyState>
       )}
+      <UploadsSection />
       <CritiquesSection />
       <CareDueSection />
       <WorkOnNextSection />

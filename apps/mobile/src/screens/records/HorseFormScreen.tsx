@@ -11,6 +11,7 @@ import {
   TextField,
   useZodForm,
 } from '../../components';
+import { PhotoField } from '../../components/media';
 import { disciplineOptions } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import {
@@ -50,7 +51,7 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
   const rideCount = useRides(horse?.id).length;
   const form = useZodForm(horseFormSchema, valuesOf(horse));
   const { control } = form;
-  const unit = useWatch({ control, name: 'heightUnit' });
+  const [unit, photoKey] = useWatch({ control, name: ['heightUnit', 'photoKey'] });
 
   function changeUnit(next: HeightUnit): void {
     const cm = heightFrom(form.getValues('height'), unit);
@@ -95,6 +96,11 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
         options={disciplineOptions()}
       />
       <Section ruled title={t('records.horseForm.about')}>
+        <PhotoField
+          label={t('records.fields.photoKey')}
+          value={photoKey}
+          onChange={(key) => form.setValue('photoKey', key, { shouldDirty: true })}
+        />
         <TextField
           control={control}
           name="breed"

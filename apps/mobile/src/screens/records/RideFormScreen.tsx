@@ -12,6 +12,7 @@ import {
   toast,
   useZodForm,
 } from '../../components';
+import { RideVideoField } from '../../components/media';
 import { HorsePicker } from '../../components/records';
 import {
   exerciseName,
@@ -20,6 +21,7 @@ import {
   workloadText,
 } from '../../components/records/labels';
 import { useJournal } from '../../context/JournalContext';
+import { useHeldVideo, useRiderUploads } from '../../context/uploads';
 import { i18n, useTranslation } from '../../i18n';
 import { calendarDate, joinDetails } from '../../i18n/format';
 import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';
@@ -57,6 +59,10 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
   const exercises = new Set([...exercisesFor(useHorse(horseId)?.discipline), ...(ticked ?? [])]);
   // If a later step of saving fails, trying again must not log the ride twice.
   const [loggedId, setLoggedId] = useState<string>();
+  const uploads = useRiderUploads();
+  const held = useHeldVideo();
+  const [videoFirst] = useState(!!route.params?.withVideo || !!held);
+  const videoField = !ride && <RideVideoField />;
 
   function choose(choice: Pick<RideFormValues, 'horseId' | 'type'>): void {
     form.reset(followChoice(journal, form.getValues(), choice, !ride), { keepDefaultValues: true });
@@ -67,6 +73,7 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
     if (existing) await journal.update(existing, fields);
     const rideId = existing?.id ?? (await journal.create('ride', fields));
     setLoggedId(rideId);
+    if (!ride) await uploads.attach(rideId);
     if (nextTime) await journal.create('checklist', { horseId: fields.horseId, text: nextTime });
     if (!ride) celebrate(journal, rideId);
   }
@@ -76,8 +83,10 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
       form={form}
       title={t(ride ? 'records.ride.edit' : 'records.logRide')}
       saveLabel={t('records.rideForm.save')}
+      dirty={!ride && held?.recorded === false}
       onSave={save}
     >
+      {videoFirst && videoField}
       <HorsePicker value={horseId} onChange={(id) => choose({ horseId: id })} />
       <WhenField control={control} />
       <Field label={t('records.fields.type')}>
@@ -92,6 +101,7 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
       <FeelField control={control} />
       {type === 'show' && <ResultFields control={control} />}
       <TextField multiline control={control} name="note" label={t('records.fields.note')} />
+      {!videoFirst && videoField}
       <PractisedField control={control} />
       <ChoiceField
         control={control}

@@ -12,6 +12,7 @@ import {
   Section,
   Text,
 } from '../../components';
+import { RideVideoPanel } from '../../components/media';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
@@ -94,6 +95,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
         </Row>
       </Column>
       <KeptTextNotice entry={ride} />
+      <RideVideoPanel ride={ride} />
       <Coaching ride={ride} />
       <RideFigures ride={ride} />
       {ride.note ? (

@@ -17,6 +17,7 @@ import {
   TextField,
   useZodForm,
 } from '../../components';
+import { UploadSettings } from '../../components/media';
 import { chooseLanguage, LANGUAGE_NAMES } from '../../context/language';
 import { useUser } from '../../context/session';
 import { currentLanguage, useTranslation } from '../../i18n';
@@ -70,6 +71,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </Section>
       <NotificationPermission />
+      {user.role === 'rider' && <UploadSettings />}
       <Section title={t('account.settings.account')}>
         <Column gap="xxs">
           <ListRow

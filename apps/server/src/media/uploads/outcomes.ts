@@ -16,7 +16,7 @@ export function notifyArrival(tx: Context, { ownerId, rideId }: UploadRow): Prom
     data: { kind: 'ride', id: rideId, once: arrivalKey(rideId) },
     text: () => ({
       en: ['Your ride is in', 'Watch it back, or send it for a critique.'],
-      es: ['Tu monta ya llegó', 'Mírala o envíala para una crítica.'],
+      es: ['Tu monta ya llegó', 'Mírala o envíala para un análisis.'],
     }),
   });
 }

@@ -1,0 +1,69 @@
+import { MEDIA_LINK_LIFE, mediaApi, type MediaLink } from '@railside/domain/media';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useUser } from '../context/session';
+import { cachedImage } from '../device/imageCache';
+import { localFiles } from '../device/localFiles';
+import { probeVideo } from '../device/videoProbe';
+import type { ProbedVideo } from '../device/videoProbe.types';
+import type { LocalVideo } from '../lib/uploads/types';
+import { request, serverUrl } from './client';
+
+export const videoFolder = (userId: string): string => `${userId}.videos`;
+export const photoFolder = (userId: string): string => `${userId}.photos`;
+
+/** A fresh link, on the address by which this device reaches the server: a proxy may hide that. */
+export async function mediaLink(key: string): Promise<MediaLink> {
+  const link = await request(mediaApi.link, { params: { key }, query: {} });
+  return { ...link, url: serverUrl(link.url.slice(link.url.lastIndexOf('/media/'))) };
+}
+
+/** Asked for once for each player: the player renews the link itself, and must not be rebuilt. */
+export function useVideoLink(key: string | null | undefined): UseQueryResult<MediaLink> {
+  return useQuery({
+    queryKey: ['video link', key],
+    queryFn: () => mediaLink(key ?? ''),
+    enabled: !!key,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+/** Where to show a photo or a thumbnail from: this device if it has it, else a link. */
+export function useMediaUrl(key: string | null | undefined): UseQueryResult<string> {
+  const { id } = useUser();
+  return useQuery({
+    queryKey: ['media url', key],
+    queryFn: async () =>
+      (await localFiles.uri(`${photoFolder(id)}/${key}`)) ??
+      (await cachedImage(key ?? '')) ??
+      (await mediaLink(key ?? '')).url,
+    enabled: !!key,
+    networkMode: 'always',
+    staleTime: MEDIA_LINK_LIFE * 0.8,
+  });
+}
+
+export type PlayableFile = (ProbedVideo & { uri: string }) | null;
+
+/** A video that is still on this device. Null if the device cannot play it. */
+export function useLocalVideo(video: LocalVideo | undefined): UseQueryResult<PlayableFile> {
+  return useQuery({
+    queryKey: ['local video', video?.fileName],
+    async queryFn() {
+      const uri = video?.shape && (await localFiles.uri(video.fileName));
+      const probed = uri && (await probeVideo(uri));
+      return uri && probed ? { ...probed, uri } : null;
+    },
+    enabled: !!video,
+    networkMode: 'always',
+    staleTime: 'static',
+    structuralSharing: false,
+  });
+}
+
+/** Deletes what a deleted account had not yet sent. */
+export async function eraseUnsentMedia(userId: string): Promise<void> {
+  for (const folder of [videoFolder(userId), photoFolder(userId)]) {
+    for (const name of await localFiles.list(folder)) await localFiles.remove(name);
+  }
+}

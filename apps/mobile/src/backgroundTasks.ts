@@ -1,0 +1,4 @@
+import { recoverUploads } from './context/riderUploads';
+import { defineRecoveryTask } from './device/recoveryTask';
+
+defineRecoveryTask(recoverUploads);

@@ -1,0 +1,2 @@
+// A browser runs none, and its first page should not carry their code.
+export {};

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useRiderUploads, useUploads } from '../../context/uploads';
+import { transport } from '../../device/uploadTransport';
+import { useTranslation } from '../../i18n';
+import { Section } from '../Section';
+import { SwitchRow } from '../SwitchRow';
+import { toast } from '../Toast';
+
+export function UploadSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { queue } = useRiderUploads();
+  const wifiOnly = useUploads((snapshot) => snapshot.wifiOnly);
+  // Chunks that the system holds can be called back only while the app is running.
+  const caveat = transport.handsOver ? ` ${t('media.settings.wifiOnlyLocked')}` : '';
+  return (
+    <Section title={t('media.settings.title')}>
+      <SwitchRow
+        label={t('media.settings.wifiOnly')}
+        hint={t('media.settings.wifiOnlyHint') + caveat}
+        value={wifiOnly}
+        onChange={(value) => void queue.setWifiOnly(value).catch(toast.error)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,6 @@
+export { MediaImage } from './MediaImage';
+export { PhotoField } from './PhotoField';
+export { RideVideoField } from './RideVideoField';
+export { RideVideoPanel } from './RideVideoPanel';
+export { UploadSettings } from './UploadSettings';
+export { UploadsSection } from './UploadsSection';

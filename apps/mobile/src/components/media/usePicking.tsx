@@ -1,0 +1,44 @@
+import { Refusal } from '@railside/domain/core';
+import { useState, type ReactElement } from 'react';
+import { pickFromLibrary } from '../../device/library';
+import { useTranslation } from '../../i18n';
+import type { LooseFile } from '../../lib/uploads/intake';
+import { ErrorNotice } from '../Notice';
+import { PermissionNotice } from '../PermissionNotice';
+
+interface Picking {
+  pick: () => Promise<void>;
+  /** The system copies a whole video before it answers, and reports no progress. */
+  busy: boolean;
+  /** Why the last file was turned down. */
+  notice: ReactElement;
+}
+
+export function usePicking(
+  kind: 'video' | 'photo',
+  take: (file: LooseFile) => Promise<void>,
+): Picking {
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<unknown>();
+
+  async function pick(): Promise<void> {
+    setError(undefined);
+    setBusy(true);
+    try {
+      const file = await pickFromLibrary(kind);
+      if (file) await take(file);
+    } catch (failure) {
+      setError(failure);
+    }
+    setBusy(false);
+  }
+
+  const notice =
+    error instanceof Refusal && error.code === 'library_denied' ? (
+      <PermissionNotice permission="library" reason={t('media.video.libraryReason')} />
+    ) : (
+      <ErrorNotice error={error} />
+    );
+  return { pick, busy, notice };
+}

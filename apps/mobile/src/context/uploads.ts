@@ -1,0 +1,80 @@
+import { arrivalKey } from '@railside/domain/media';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { sendPhotosSoon } from '../api/photos';
+import { appSocket } from '../api/socket';
+import { toast } from '../components/Toast';
+import { videoPickedWhileAway } from '../device/library';
+import { network } from '../device/network';
+import type { Journal } from '../lib/journal/journal';
+import type { UploadQueue } from '../lib/uploads/queue';
+import type { HeldVideo } from '../lib/uploads/tray';
+import type { UploadsSnapshot, UploadView } from '../lib/uploads/types';
+import { useJournal } from './JournalContext';
+import { uploadsOf, type RiderUploads } from './riderUploads';
+import { useUser } from './session';
+
+export function useRiderUploads(): RiderUploads {
+  const { id } = useUser();
+  return useMemo(() => uploadsOf(id), [id]);
+}
+
+/** Redraws when `select` returns something else, so it must not build a new object each time. */
+export function useUploads<T>(select: (snapshot: UploadsSnapshot) => T): T {
+  const { queue } = useRiderUploads();
+  return useSyncExternalStore(queue.subscribe, () => select(queue.get()));
+}
+
+export function uploadOf({ uploads }: UploadsSnapshot, rideId: string): UploadView | undefined {
+  return uploads.find((upload) => upload.rideId === rideId);
+}
+
+export function useHeldVideo(): HeldVideo | null {
+  const { state } = useRiderUploads().tray;
+  return useSyncExternalStore(state.subscribe, () => state.get().held);
+}
+
+/** A ride that the server turned down is kept as a problem, and so is its video. */
+function cancelThoseOfDeletedRides(queue: UploadQueue, journal: Journal): void {
+  const { phase, problems } = journal.status;
+  if (phase !== 'ready') return;
+  for (const { rideId } of queue.get().uploads) {
+    const kept = journal.get('ride', rideId) ?? problems.find((p) => p.change.recordId === rideId);
+    if (!kept) queue.cancel(rideId).catch(console.warn);
+  }
+}
+
+/** Ties the rider's uploads to the journal, the socket and the app's comings and goings. */
+export function UploadUpkeep(): null {
+  const uploads = useRiderUploads();
+  const journal = useJournal();
+
+  useEffect(() => {
+    const { queue, userId } = uploads;
+    const wake = (): void => {
+      queue.wake();
+      sendPhotosSoon(userId);
+    };
+    uploads.shareJournal(journal);
+    videoPickedWhileAway()
+      .then((file) => file && uploads.take(file, { recorded: false }))
+      .catch(toast.error);
+
+    const appState = AppState.addEventListener('change', wake);
+    const stops = [
+      () => appState.remove(),
+      () => uploads.shareJournal(undefined),
+      network.subscribe(wake),
+      journal.subscribe(() => cancelThoseOfDeletedRides(queue, journal)),
+      appSocket.onEvent((event) => {
+        if (event.type === 'ready') wake();
+        if (event.type !== 'push') return;
+        const { id = '', once } = event.data;
+        if (once === arrivalKey(id)) queue.announce(id).catch(console.warn);
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [uploads, journal]);
+
+  return null;
+}

@@ -1,0 +1,50 @@
+import { MIB, Refusal } from '@railside/domain/core';
+import {
+  brokenVideoLimit,
+  CONTAINER_HEAD_BYTES,
+  containerOf,
+  videoRefusal,
+  type VideoShape,
+} from '@railside/domain/media';
+import type { LocalVideo } from './types';
+
+/** Left free for the journal and the system. */
+const SPARE_BYTES = 100 * MIB;
+
+/** What a picker or the camera gives: a file in a place that the system may purge. */
+export interface LooseFile {
+  uri: string;
+  /** In a browser, where a URI dies with its page. */
+  blob?: Blob | undefined;
+}
+
+export interface IntakeDevices {
+  inspect(file: LooseFile, headBytes: number): Promise<{ sizeBytes: number; head: Uint8Array }>;
+  measure(uri: string): Promise<VideoShape | null>;
+  keep(file: LooseFile, fileName: string): Promise<void>;
+  /** Free space, less what sending a video of this size will borrow. */
+  roomAfter(sizeBytes: number): number;
+}
+
+/** Checks a video before a byte of it is sent, and moves it somewhere safe. */
+export async function takeInVideo(
+  file: LooseFile,
+  name: Pick<LocalVideo, 'fileId' | 'fileName'>,
+  devices: IntakeDevices,
+  { replaceable }: { replaceable: boolean },
+): Promise<LocalVideo> {
+  const { sizeBytes, head } = await devices.inspect(file, CONTAINER_HEAD_BYTES);
+  if (!containerOf(head)) throw videoRefusal('not_a_video');
+  const shape = await devices.measure(file.uri);
+  const fault = brokenVideoLimit({ sizeBytes, durationSec: shape?.durationSec });
+  if (fault) throw videoRefusal(fault);
+
+  // A recording has no other copy, so it is kept even if it must wait for space to be sent.
+  const shortBytes = SPARE_BYTES - devices.roomAfter(sizeBytes);
+  if (replaceable && shortBytes > 0) {
+    const details = { megabytes: Math.ceil(shortBytes / MIB) };
+    throw new Refusal(507, 'phone_full', 'There is not enough space on this phone.', details);
+  }
+  await devices.keep(file, name.fileName);
+  return { ...name, sizeBytes, shape };
+}

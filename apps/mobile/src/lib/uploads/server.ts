@@ -1,0 +1,49 @@
+import { MINUTE, routePath } from '@railside/domain/core';
+import { uploadsApi, type Chunk, type UploadTicket } from '@railside/domain/media';
+import type { ApiClient, RequestOptions } from '../apiClient';
+import { ApiError, isOffline } from '../apiError';
+import { NO_ANSWER, UploadError } from './errors';
+import type { UploadServer } from './types';
+
+/** The server reads the whole video before it answers. */
+const COMPLETE_TIMEOUT = 5 * MINUTE;
+
+function bearer({ token }: UploadTicket): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
+/** Where a chunk goes, for transports that make the request themselves. */
+export function chunkRequest(
+  ticket: UploadTicket,
+  { index }: Chunk,
+): { path: string; headers: Record<string, string> } {
+  return {
+    path: routePath(uploadsApi.putChunk, { id: ticket.id, n: index }),
+    headers: { ...bearer(ticket), 'Content-Type': 'application/octet-stream' },
+  };
+}
+
+function asUploadError(error: unknown): never {
+  if (!(error instanceof ApiError)) throw error;
+  throw new UploadError(isOffline(error) ? NO_ANSWER : error.code, error);
+}
+
+export function uploadServer(request: ApiClient['request']): UploadServer {
+  const about = (ticket: UploadTicket, options: RequestOptions = {}) =>
+    [{ params: { id: ticket.id } }, { ...options, headers: bearer(ticket) }] as const;
+  return {
+    open({ rideId, ticket, video: { fileId, sizeBytes, shape } }, signal) {
+      const body = { fileId, sizeBytes, durationSec: shape?.durationSec, unlessReplaced: !!ticket };
+      return request(uploadsApi.open, { params: { id: rideId }, body }, { signal }).catch(
+        asUploadError,
+      );
+    },
+    status: (ticket, signal) =>
+      request(uploadsApi.status, ...about(ticket, { signal })).catch(asUploadError),
+    complete: (ticket, signal) =>
+      request(uploadsApi.complete, ...about(ticket, { signal, timeout: COMPLETE_TIMEOUT })).catch(
+        asUploadError,
+      ),
+    cancel: (ticket) => request(uploadsApi.cancel, ...about(ticket)).catch(asUploadError),
+  };
+}

@@ -1,0 +1,122 @@
+import { RECORD_LIMITS } from '@railside/domain/records';
+import { useMemo, type ReactElement } from 'react';
+import { z } from 'zod';
+import { useBookmarks } from '../../api/journal';
+import {
+  Button,
+  Card,
+  IconButton,
+  Row,
+  Section,
+  Sheet,
+  Text,
+  TextField,
+  Touchable,
+  useZodForm,
+} from '../../components';
+import type { TimelineMark } from '../../components/player';
+import { useWrite } from '../../components/records/useWrite';
+import { useTranslation } from '../../i18n';
+import { formatClock } from '../../i18n/format';
+import type { BookmarkEntry } from '../../lib/journal/types';
+import { makeStyles, useTheme } from '../../theme';
+
+const noteSchema = z.object({ note: z.string().trim().max(RECORD_LIMITS.itemText) });
+
+export function useBookmarkMarks(rideId: string): TimelineMark[] {
+  const color = useTheme().colors.highlight;
+  const bookmarks = useBookmarks(rideId);
+  return useMemo(() => bookmarks.map(({ atSec }) => ({ sec: atSec, color })), [bookmarks, color]);
+}
+
+interface SheetProps {
+  bookmark: BookmarkEntry;
+  onClose: () => void;
+}
+
+/** Closing it in any way saves the note, so nothing typed is lost. */
+export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { write, busy } = useWrite();
+  const { control, handleSubmit } = useZodForm(noteSchema, { note: bookmark.note ?? '' });
+  const save = (): void =>
+    void handleSubmit(({ note }) =>
+      write((journal) => journal.update(bookmark, { note: note || null }).then(onClose)),
+    )();
+  return (
+    <Sheet
+      visible
+      title={t('media.player.bookmarkAt', { time: formatClock(bookmark.atSec) })}
+      onClose={save}
+    >
+      <TextField
+        optional
+        multiline
+        control={control}
+        name="note"
+        label={t('media.player.note')}
+        placeholder={t('media.player.notePlaceholder')}
+        limit={RECORD_LIMITS.itemText}
+      />
+      <Button label={t('common.done')} busy={busy} onPress={save} />
+      <Button
+        small
+        variant="plainDanger"
+        label={t('common.delete')}
+        onPress={() => write((journal) => journal.remove(bookmark).then(onClose))}
+      />
+    </Sheet>
+  );
+}
+
+interface ListProps {
+  rideId: string;
+  onShow: (bookmark: BookmarkEntry) => void;
+  onEdit: (bookmark: BookmarkEntry) => void;
+}
+
+export function BookmarkList({ rideId, onShow, onEdit }: ListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bookmarks = useBookmarks(rideId);
+  return (
+    <Section title={t('media.player.bookmarks')}>
+      {bookmarks.length === 0 && <Text color="secondary">{t('media.player.noBookmarks')}</Text>}
+      {bookmarks.map((bookmark) => {
+        const time = formatClock(bookmark.atSec);
+        return (
+          <Card flush key={bookmark.id} testID="bookmark">
+            <Row gap="xxs" style={styles.row}>
+              <Touchable style={styles.jump} onPress={() => onShow(bookmark)}>
+                <Text variant="row" color="highlight" style={styles.time}>
+                  {time}
+                </Text>
+                <Text color={bookmark.note ? 'ink' : 'secondary'} style={styles.note}>
+                  {bookmark.note || t('media.player.noNote')}
+                </Text>
+              </Touchable>
+              <IconButton
+                icon="create-outline"
+                label={t('media.player.editBookmark', { time })}
+                onPress={() => onEdit(bookmark)}
+              />
+            </Row>
+          </Card>
+        );
+      })}
+    </Section>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { paddingRight: space.xs },
+  jump: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    padding: space.card,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+  note: { flex: 1 },
+}));

@@ -1,0 +1,124 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useHorse } from '../../api/journal';
+import { Column, GradientFrame, IconButton, Row, Text } from '../../components';
+import { Timeline, Transport, useRidePlayer, type Pictured } from '../../components/player';
+import { usePlayheadLife } from '../../components/player/hooks';
+import { useTranslation } from '../../i18n';
+import { formatDay, joinDetails } from '../../i18n/format';
+import type { RideEntry } from '../../lib/journal/types';
+import { RidePair } from '../../lib/player/ridePair';
+import type { RidePlayer } from '../../lib/player/ridePlayer';
+import { makeStyles, useTheme } from '../../theme';
+import { useBookmarkMarks } from './Bookmarks';
+import type { RideFootage } from './WithFootage';
+import { ZoomableVideo } from './ZoomableVideo';
+
+export interface Shown {
+  ride: RideEntry;
+  footage: RideFootage;
+}
+
+interface SideProps extends Shown {
+  pair: RidePair;
+  player: Pictured<RidePlayer>;
+}
+
+function Side({ ride, footage, pair, player }: SideProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = joinDetails(useHorse(ride.horseId)?.name, formatDay(ride.rideDate));
+  const marks = useBookmarkMarks(ride.id);
+  const side = useMemo(() => pair.side(player), [pair, player]);
+  return (
+    <View role="group" aria-label={name} style={styles.side}>
+      <View style={styles.picture}>
+        <ZoomableVideo player={player} video={footage} />
+        <View style={styles.name}>
+          <Text variant="caption" numberOfLines={1}>
+            {name}
+          </Text>
+        </View>
+      </View>
+      <Row gap="xxs">
+        <IconButton
+          icon="chevron-back"
+          label={t('media.compare.earlier', { ride: name })}
+          onPress={() => side.step(-1)}
+        />
+        <Column grow>
+          <Timeline source={side} marks={marks} />
+        </Column>
+        <IconButton
+          icon="chevron-forward"
+          label={t('media.compare.later', { ride: name })}
+          onPress={() => side.step(1)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+/** Two rides under one transport: stacked on an upright phone, and abreast on a wide screen. */
+export function SideBySide({ first, second }: { first: Shown; second: Shown }): ReactElement {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const styles = useStyles();
+  const one = useRidePlayer(first.footage, { muted: true });
+  const other = useRidePlayer(second.footage, { muted: true });
+  const pair = useMemo(() => new RidePair([one, other]), [one, other]);
+  usePlayheadLife(pair);
+  const wide = width > height;
+  return (
+    <Column grow gap="sm" style={{ padding: wide ? space.sm : space.gap }}>
+      <GradientFrame flush style={styles.frame} contentStyle={styles.inside}>
+        <View style={[styles.sides, wide && styles.abreast]}>
+          <Side {...first} pair={pair} player={one} />
+          <Side {...second} pair={pair} player={other} />
+        </View>
+        <View style={styles.transport}>
+          <Transport player={pair}>
+            <IconButton
+              icon="refresh"
+              label={t('media.compare.restart')}
+              onPress={() => pair.seek(0)}
+            />
+          </Transport>
+        </View>
+      </GradientFrame>
+      {!wide && (
+        <Text variant="detail" color="secondary" center>
+          {t('media.compare.hint')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  frame: { flex: 1 },
+  inside: { backgroundColor: colors.panel },
+  sides: { flex: 1 },
+  abreast: { flexDirection: 'row', gap: space.xxs },
+  side: { flex: 1 },
+  picture: { flex: 1 },
+  name: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    maxWidth: '65%',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+  transport: {
+    width: '100%',
+    maxWidth: size.dialog,
+    alignSelf: 'center',
+    paddingHorizontal: space.gap,
+    paddingBottom: space.sm,
+  },
+}));

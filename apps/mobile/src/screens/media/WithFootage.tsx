@@ -1,0 +1,45 @@
+import type { VideoShape } from '@railside/domain/media';
+import type { ReactNode } from 'react';
+import { useLocalVideo, useVideoLink } from '../../api/media';
+import { EmptyState, LoadingState, QueryView } from '../../components';
+import { uploadOf, useUploads } from '../../context/uploads';
+import { useTranslation } from '../../i18n';
+import type { RideEntry } from '../../lib/journal/types';
+
+/** What `useRidePlayer` plays: a video on the server, or with `uri`, one on this device. */
+export interface RideFootage extends VideoShape {
+  key: string;
+  uri?: string;
+}
+
+interface Props {
+  ride: RideEntry;
+  children: (footage: RideFootage) => ReactNode;
+}
+
+/** Finds the ride's video: on this device while it is there, so that it plays with no signal. */
+export function WithFootage({ ride, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const video = useUploads((queue) => uploadOf(queue, ride.id)?.video);
+  const key = ride.playable ? ride.videoKey : null;
+  const local = useLocalVideo(key ? undefined : video);
+  const link = useVideoLink(key);
+
+  if (key) {
+    return (
+      <QueryView query={link}>
+        {({ video: shape }) => shape && children({ ...shape, key })}
+      </QueryView>
+    );
+  }
+  if (local.data) return children({ ...local.data.shape, key: ride.id, uri: local.data.uri });
+  if (local.isLoading) return <LoadingState />;
+  const state = video || ride.videoKey ? 'notYet' : 'none';
+  return (
+    <EmptyState
+      icon="videocam-outline"
+      title={t(`media.player.${state}`)}
+      message={t(`media.player.${state}Hint`)}
+    />
+  );
+}

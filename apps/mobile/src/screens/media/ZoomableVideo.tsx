@@ -1,0 +1,98 @@
+import type { Size } from '@railside/domain/critiques';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Icon, Text, Touchable } from '../../components';
+import { useEngineState, VideoSurface, type Pictured } from '../../components/player';
+import { useTranslation } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
+import type { Playhead } from '../../lib/player/ports';
+import { followFingers, keptInView, nextZoom, NO_ZOOM, type Point } from '../../lib/player/zoom';
+import { makeStyles, useTheme } from '../../theme';
+
+interface Props {
+  player: Pictured<Playhead>;
+  video: Size;
+}
+
+/** A picture that magnifies by a pinch or a button, and then follows a finger. */
+export function ZoomableVideo({ player, video }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { size } = useTheme();
+  const styles = useStyles();
+  const [box, setBox] = useState<Size>(video);
+  const [wanted, setZoom] = useState(NO_ZOOM);
+  const touch = useRef<{ middle: Point; fingers: Point[] }>({ middle: NO_ZOOM, fingers: [] });
+  // A failed picture shows a Retry button, which the gestures must not cover.
+  const failed = useEngineState(player.state, (state) => state.status === 'failed');
+  const zoom = keptInView(wanted, video, box);
+  const label = `${formatNumber(zoom.scale, { maximumFractionDigits: 1 })}×`;
+
+  function fingersOf({ nativeEvent }: GestureResponderEvent): Point[] {
+    const { x, y } = touch.current.middle;
+    return nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX - x, y: pageY - y }));
+  }
+
+  // One finger on the whole picture is left to scroll the page.
+  const wantsTouch = ({ nativeEvent }: GestureResponderEvent): boolean =>
+    zoom.scale > 1 || nativeEvent.touches.length > 1;
+
+  function grab(event: GestureResponderEvent): true {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    touch.current.middle = {
+      x: pageX - locationX + box.width / 2,
+      y: pageY - locationY + box.height / 2,
+    };
+    touch.current.fingers = fingersOf(event);
+    return true;
+  }
+
+  function move(event: GestureResponderEvent): void {
+    const [before, now] = [touch.current.fingers, fingersOf(event)];
+    touch.current.fingers = now;
+    setZoom((last) => followFingers(keptInView(last, video, box), before, now));
+  }
+
+  const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
+  return (
+    <View style={styles.clip}>
+      <VideoSurface player={player} video={video} pictureStyle={{ transform }}>
+        <View
+          testID="zoom-area"
+          style={failed ? undefined : styles.gestures}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setBox(layout)}
+          onStartShouldSetResponder={wantsTouch}
+          onMoveShouldSetResponder={wantsTouch}
+          onResponderTerminationRequest={() => false}
+          onResponderGrant={grab}
+          onResponderMove={move}
+        />
+        <Touchable
+          aria-label={t('media.player.zoom', { zoom: label })}
+          style={styles.button}
+          onPress={() => setZoom(nextZoom(zoom))}
+        >
+          <Icon name="search" color="ink" size={size.iconSmall} />
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+        </Touchable>
+      </VideoSurface>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  clip: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  gestures: { ...StyleSheet.absoluteFill, userSelect: 'none' },
+  button: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.round,
+    backgroundColor: colors.overlay,
+  },
+}));
