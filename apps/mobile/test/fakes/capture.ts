@@ -1,0 +1,81 @@
+import { useEffect, useImperativeHandle, type Ref } from 'react';
+
+type Executor = () => Promise<unknown>;
+
+/** What the rider does in the system's picker, camera and permission prompts. */
+export const capture = {
+  allowed: { camera: true, microphone: true, library: true },
+  /** The URI that the picker or the camera hands over. */
+  next: null as string | null,
+  pickedWhileAway: null as string | null,
+  recording: null as object | null,
+  reset(): void {
+    this.allowed = { camera: true, microphone: true, library: true };
+    this.next = this.pickedWhileAway = this.recording = null;
+  },
+};
+
+const permission = (name: keyof typeof capture.allowed) => async () => ({
+  granted: capture.allowed[name],
+  status: capture.allowed[name] ? 'granted' : 'denied',
+});
+
+const picked = (uri: string | null) => ({ assets: uri && [{ uri, type: 'video' }] });
+
+export const expoImagePicker = {
+  VideoExportPreset: { Passthrough: 0 },
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible', Current: 'current' },
+  PermissionStatus: { DENIED: 'denied' },
+  getMediaLibraryPermissionsAsync: permission('library'),
+  getPendingResultAsync: async (): Promise<object | null> =>
+    capture.pickedWhileAway === null ? null : picked(capture.pickedWhileAway),
+  async launchImageLibraryAsync(): Promise<object> {
+    if (!capture.allowed.library) throw new Error('PHPhotosErrorDomain error 3311');
+    return picked(capture.next);
+  },
+};
+
+function CameraView({ ref, onCameraReady }: { ref: Ref<object>; onCameraReady(): void }): null {
+  useEffect(onCameraReady, [onCameraReady]);
+  useImperativeHandle(ref, () => {
+    let finish: (result: object) => void;
+    return {
+      recordAsync(options: object) {
+        capture.recording = options;
+        return new Promise((resolve) => (finish = resolve));
+      },
+      stopRecording: () => finish({ uri: capture.next }),
+    };
+  }, []);
+  return null;
+}
+
+export const expoCamera = {
+  CameraView,
+  Camera: {
+    requestCameraPermissionsAsync: permission('camera'),
+    requestMicrophonePermissionsAsync: permission('microphone'),
+  },
+};
+
+const defined = new Map<string, Executor>();
+
+/** The work that the system would start by itself, some time later. */
+export const scheduledTasks = {
+  registered: new Set<string>(),
+  run(): Promise<unknown[]> {
+    return Promise.all([...this.registered].map(async (name) => defined.get(name)?.()));
+  },
+};
+
+export const expoTaskManager = {
+  defineTask: (name: string, executor: Executor): void => void defined.set(name, executor),
+};
+
+export const expoBackgroundTask = {
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async (name: string): Promise<void> =>
+    void scheduledTasks.registered.add(name),
+  unregisterTaskAsync: async (name: string): Promise<void> =>
+    void scheduledTasks.registered.delete(name),
+};

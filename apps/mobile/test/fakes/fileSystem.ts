@@ -1,0 +1,162 @@
+import type { UploadOptions } from 'expo-file-system';
+import { nativeCall, phoneSystem, type HttpAnswer } from './phoneSystem';
+
+type Segment = string | Entry;
+
+const PLENTY = 64 * 1024 ** 3;
+const files = new Map<string, Uint8Array>();
+const folders = new Set<string>();
+
+/** The phone's disk, in memory. */
+export const disk = {
+  files,
+  capacity: PLENTY,
+  /** Puts a file where a picker or the camera would, and returns its URI. */
+  addToCache(name: string, bytes: Uint8Array): string {
+    const { uri } = new File(Paths.cache, name);
+    files.set(uri, bytes);
+    return uri;
+  },
+  reset(): void {
+    files.clear();
+    folders.clear();
+    this.capacity = PLENTY;
+  },
+};
+
+function parentOf(uri: string): string {
+  return uri.slice(0, uri.lastIndexOf('/'));
+}
+
+class Entry {
+  uri: string;
+
+  constructor(...segments: Segment[]) {
+    this.uri = segments.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+
+  get name(): string {
+    return this.uri.slice(parentOf(this.uri).length + 1);
+  }
+
+  get parentDirectory(): Directory {
+    return new Directory(parentOf(this.uri));
+  }
+}
+
+export class Directory extends Entry {
+  get exists(): boolean {
+    return folders.has(this.uri) || [Paths.cache.uri, Paths.document.uri].includes(this.uri);
+  }
+
+  create({ intermediates = false, idempotent = false } = {}): void {
+    if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+    if (this.exists) return;
+    if (intermediates) this.parentDirectory.create({ intermediates, idempotent: true });
+    if (!this.parentDirectory.exists) throw new Error(`${this.uri} has no parent`);
+    folders.add(this.uri);
+  }
+
+  list(): (Directory | File)[] {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    const inside = (uri: string): boolean => parentOf(uri) === this.uri;
+    return [
+      ...[...folders].filter(inside).map((uri) => new Directory(uri)),
+      ...[...files.keys()].filter(inside).map((uri) => new File(uri)),
+    ];
+  }
+
+  delete(): void {
+    for (const entry of this.list()) entry.delete();
+    folders.delete(this.uri);
+  }
+}
+
+export const FileMode = { ReadOnly: 'r' };
+
+export class File extends Entry {
+  get exists(): boolean {
+    return files.has(this.uri);
+  }
+
+  get size(): number {
+    return files.get(this.uri)?.length ?? 0;
+  }
+
+  private get content(): Uint8Array {
+    const bytes = files.get(this.uri);
+    if (!bytes) throw new Error(`${this.uri} does not exist`);
+    return bytes;
+  }
+
+  create(): void {
+    this.store(new Uint8Array());
+  }
+
+  write(content: string | Uint8Array | ArrayBuffer): Promise<void> {
+    const bytes = typeof content === 'string' ? Buffer.from(content) : new Uint8Array(content);
+    return nativeCall(() => this.store(bytes));
+  }
+
+  text(): Promise<string> {
+    return nativeCall(() => Buffer.from(this.content).toString());
+  }
+
+  arrayBuffer(): Promise<ArrayBuffer> {
+    return nativeCall(() => new Uint8Array(this.content).buffer);
+  }
+
+  move(destination: File, { overwrite = false } = {}): Promise<void> {
+    return nativeCall(() => {
+      if (destination.exists && !overwrite) throw new Error(`${destination.uri} already exists`);
+      destination.store(this.content);
+      this.delete();
+      this.uri = destination.uri;
+    });
+  }
+
+  delete(): void {
+    if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
+  }
+
+  open(): { offset: number; readBytes(length: number): Promise<Uint8Array>; close(): void } {
+    const { content } = this;
+    return {
+      offset: 0,
+      readBytes(length) {
+        return nativeCall(() => content.subarray(this.offset, (this.offset += length)));
+      },
+      close() {},
+    };
+  }
+
+  /** As on iOS, the file is read when its turn comes, and releasing the task cancels it. */
+  createUploadTask(
+    url: string,
+    { httpMethod: method = 'POST', headers = {}, signal }: UploadOptions,
+  ): { uploadAsync(): Promise<HttpAnswer>; release(): void } {
+    const task = new AbortController();
+    signal?.addEventListener('abort', () => task.abort());
+    const call = () => ({ method, url, headers, body: this.content });
+    return {
+      uploadAsync: async () => {
+        await nativeCall(() => undefined);
+        return phoneSystem.transfer(call, signal?.aborted ? signal : task.signal);
+      },
+      release: () => task.abort(),
+    };
+  }
+
+  private store(bytes: Uint8Array): void {
+    if (!this.parentDirectory.exists) throw new Error(`${this.uri} has no parent`);
+    files.set(this.uri, bytes);
+  }
+}
+
+export const Paths = {
+  cache: new Directory('file:///cache'),
+  document: new Directory('file:///documents'),
+  get availableDiskSpace(): number {
+    return [...files.values()].reduce((free, bytes) => free - bytes.length, disk.capacity);
+  },
+};
