@@ -1,5 +1,6 @@
 import { MINUTE, Refusal } from '@railside/domain/core';
 import { Piscina } from 'piscina';
+import { IMPORT_WORKER } from '../platform/paths.ts';
 import type { RideLog } from './reading/log.ts';
 import type { Outcome, Task } from './reading/worker.ts';
 
@@ -7,7 +8,7 @@ const TIME_LIMIT = MINUTE;
 
 /** Files are read on other threads, with bounded memory, so that no file can stall a lesson's signals. */
 const readers = new Piscina<Task, Outcome>({
-  filename: new URL('./reading/worker.ts', import.meta.url).href,
+  filename: IMPORT_WORKER,
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 5 * MINUTE,

@@ -16,11 +16,20 @@ import { mountEndpoint } from './mount.ts';
 import { mountSockets } from './sockets.ts';
 import { mountWebApps } from './web-apps.ts';
 
+/** OpenAPI 3.0's `nullable` serialises fastest, but the serialiser refuses its exclusive bounds. */
+const SERIALIZER_DIALECT: z.core.ToJSONSchemaParams = {
+  target: 'openapi-3.0',
+  override({ jsonSchema }) {
+    delete jsonSchema.exclusiveMinimum;
+    delete jsonSchema.exclusiveMaximum;
+  },
+};
+
 /** Compiled on first use: compiling every route's at start would take seconds. */
 function serializerFor(schema: z.ZodType): (answer: unknown) => string {
   let serialize: ((answer: unknown) => string) | undefined;
   return (answer) => {
-    serialize ??= fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as fastJson.AnySchema);
+    serialize ??= fastJson(z.toJSONSchema(schema, SERIALIZER_DIALECT) as fastJson.AnySchema);
     return serialize(answer);
   };
 }

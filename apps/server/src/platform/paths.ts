@@ -7,3 +7,9 @@ export const PACKAGE_FILE = join(ROOT, 'package.json');
 export const MIGRATIONS = join(ROOT, 'apps/server/migrations');
 export const WEB_APP = join(ROOT, 'apps/mobile/dist/web');
 export const CONSOLE_APP = join(ROOT, 'apps/console/dist');
+
+/** A thread starts from a file of its own, which is the bundle's second entry. */
+export const IMPORT_WORKER = join(
+  import.meta.dirname,
+  import.meta.filename.endsWith('.ts') ? '../imports/reading/worker.ts' : 'import-worker.js',
+);
