@@ -14,7 +14,9 @@ export const RIDER_TABS = ['Home', 'Horses', 'Find', 'Coaching', 'Wallet'] as co
 export const PROVIDER_TABS = ['Queue', 'Lessons', 'Earnings', 'You'] as const;
 
 export type TabName = (typeof RIDER_TABS)[number] | (typeof PROVIDER_TABS)[number];
-export type TabParams = Record<TabName, undefined>;
+export type TabParams = Record<Exclude<TabName, 'Coaching'>, undefined> & {
+  Coaching: { view: 'lessons' | 'critiques' } | undefined;
+};
 
 export type StackParams = {
   Welcome: undefined;
@@ -88,6 +90,10 @@ export function useAppNavigation(): AppNavigation {
 }
 
 /** Closes whatever is open over the tabs, and shows one of them. */
-export function openTab(navigation: Pick<AppNavigation, 'navigate'>, screen: TabName): void {
-  navigation.navigate('Tabs', { screen }, { pop: true });
+export function openTab<Name extends TabName>(
+  navigation: Pick<AppNavigation, 'navigate'>,
+  screen: Name,
+  params?: TabParams[Name],
+): void {
+  navigation.navigate('Tabs', { screen, params } as StackParams['Tabs'], { pop: true });
 }

@@ -51,7 +51,10 @@ export function CritiquesSection(): ReactElement | null {
   return (
     <Section
       title={t('critiques.title')}
-      action={{ label: t('common.seeAll'), onPress: () => openTab(navigation, 'Coaching') }}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () => openTab(navigation, 'Coaching', { view: 'critiques' }),
+      }}
     >
       {current.slice(0, MOST_ON_HOME).map((critique) => (
         <CritiqueRow key={critique.id} critique={critique} />

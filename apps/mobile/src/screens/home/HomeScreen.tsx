@@ -1,14 +1,33 @@
 import type { ReactElement } from 'react';
-import { useHorses, useJournalLoaded } from '../../api/journal';
+import { useHorses, useJournalLoaded, useRides } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
-import { Button, EmptyState, Row, Screen } from '../../components';
+import { Button, EmptyState, ListRow, Row, Screen, Section } from '../../components';
 import { CritiquesSection } from '../../components/critiques';
 import { UploadsSection } from '../../components/media';
-import { CareDueSection, SyncNotice, WorkOnNextSection } from '../../components/records';
+import { CareDueSection, RideRow, SyncNotice, WorkOnNextSection } from '../../components/records';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
+import { openTab, useAppNavigation } from '../../navigation/routes';
 import { NextLessonSection } from '../lessons';
+
+/** The latest ride, and the step after it. With these, Home is never bare. */
+function LatestRide(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [ride] = useRides();
+  if (!ride) return null;
+  return (
+    <Section title={t('home.latestRide')}>
+      <RideRow ride={ride} />
+      <ListRow
+        icon="search-outline"
+        title={t('home.findCoach')}
+        subtitle={t('home.findCoachHint')}
+        onPress={() => openTab(navigation, 'Find')}
+      />
+    </Section>
+  );
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +70,7 @@ export function HomeScreen(): ReactElement {
       <CritiquesSection />
       <CareDueSection />
       <WorkOnNextSection />
+      <LatestRide />
     </Screen>
   );
 }

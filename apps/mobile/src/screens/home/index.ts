@@ -1,4 +1,5 @@
 import type { Area } from '../../navigation/routes';
+import { CoachingScreen } from './CoachingScreen';
 import { HomeScreen } from './HomeScreen';
 
-export const homeArea: Area = { tabs: { Home: HomeScreen } };
+export const homeArea: Area = { tabs: { Home: HomeScreen, Coaching: CoachingScreen } };
