@@ -46,8 +46,6 @@ test('a provider sets hours; a rider in another zone books, moves and cancels', 
   await button(/In case of a fall/).click();
   await page.getByLabel('Arena address').fill('North arena');
   await expect(page.getByText('80 left after')).toBeVisible();
-  await page.getByText('80 left after').scrollIntoViewIfNeeded();
-  await screenshot(page, 'book-lesson-cost');
   await button(/^Book Thu/).click();
 
   await expect(page.getByText('Test Trainer · Juniper · 45 min')).toBeVisible();

@@ -168,9 +168,9 @@ describe('booking', () => {
   it('shows a lesson to its two people and operators only', async () => {
     const [rider, coach] = [await newRider(), await newCoach()];
     const params = { id: (await book(rider, coach, 48)).id };
-    const { get, attendance, notes, brief, calendar, cancel } = lessonsApi;
+    const { get, attendance, notes, brief, calendarLink, cancel } = lessonsApi;
     for (const stranger of [await newRider(), await newCoach(), await server.user(null)]) {
-      for (const route of [get, attendance, notes, brief, calendar, cancel]) {
+      for (const route of [get, attendance, notes, brief, calendarLink, cancel]) {
         expect((await stranger.send(route, { params, body: undefined })).status).toBe(404);
       }
     }
@@ -229,13 +229,25 @@ describe('rescheduling', () => {
 });
 
 describe('the calendar file', () => {
+  it('opens by its own link only, for 10 minutes', async () => {
+    const [rider, coach] = [await newRider(), await newCoach()];
+    const [{ id }, other] = [await book(rider, coach, 48), await book(rider, coach, 50)];
+    const { url } = await rider.call(lessonsApi.calendarLink, { params: { id } });
+    const status = async (path: string): Promise<number> => (await fetch(server.url + path)).status;
+    expect([await status(url), await status(url.replace(id, other.id))]).toEqual([200, 403]);
+    await server.advance(10 * MINUTE);
+    expect(await status(url)).toBe(403);
+    await server.advance(5 * MINUTE);
+  });
+
   it('keeps people’s text as text, and follows a cancellation', async () => {
     const displayName = 'A;B,C\\\r\nATTENDEE:mailto:x@example.com';
     const goal = `Stops\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:🐴${'ñ'.repeat(90)}`;
     const [rider, coach] = [await newRider(), await newCoach({}, { displayName })];
     const params = { id: (await book(rider, coach, 48, { goal })).id };
     const events = async (): Promise<ICAL.Component[]> => {
-      const file = await (await rider.send(lessonsApi.calendar, { params })).text();
+      const { url } = await rider.call(lessonsApi.calendarLink, { params });
+      const file = await (await fetch(server.url + url)).text();
       return ICAL.Component.fromString(file).getAllSubcomponents('vevent');
     };
 

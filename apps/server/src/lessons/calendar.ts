@@ -1,7 +1,19 @@
-import { SECOND, type Language } from '@railside/domain/core';
-import { isCalledOff, lessonTimes, REMINDER_BEFORE_MS, type Side } from '@railside/domain/lessons';
+import { MINUTE, Refusal, routePath, SECOND, type Language } from '@railside/domain/core';
+import {
+  isCalledOff,
+  lessonsApi,
+  lessonTimes,
+  REMINDER_BEFORE_MS,
+  type Side,
+} from '@railside/domain/lessons';
 import ical, { ICalAlarmType, ICalEventStatus } from 'ical-generator';
-import type { LessonView } from './reading.ts';
+import { userById } from '../accounts/users.ts';
+import { sameToken } from '../media/tokens.ts';
+import type { Context } from '../platform/context.ts';
+import { keyedHash } from '../platform/signing.ts';
+import { sideOf, viewOf, type LessonView, type Person } from './reading.ts';
+
+const LINK_LIFE_MS = 10 * MINUTE;
 
 const WORDS: Record<Language, { title: string; howToJoin: string }> = {
   en: {
@@ -18,12 +30,7 @@ const WORDS: Record<Language, { title: string; howToJoin: string }> = {
 const printable = (text: string): string => text.replace(/[^\P{Cc}\n\t]/gu, '');
 
 /** The lesson as one side's calendar event. Its id is stable, so a later copy replaces it. */
-export function calendarFile(
-  lesson: LessonView,
-  side: Side,
-  language: Language,
-  now: Date,
-): string {
+function calendarFile(lesson: LessonView, side: Side, language: Language, now: Date): string {
   const { title, howToJoin } = WORDS[language];
   const { start, end } = lessonTimes(lesson);
   const other = side === 'rider' ? lesson.providerName : lesson.riderName;
@@ -42,4 +49,27 @@ export function calendarFile(
     ],
   });
   return calendar.toString();
+}
+
+function tokenFor(ctx: Context, id: string, side: Side, expiry: number): string {
+  return `${side}.${expiry}.${keyedHash(ctx, 'calendar-link', `${id}.${side}.${expiry}`)}`;
+}
+
+/** A phone offers to add an event only for a file that its browser opens, which has no sign-in. */
+export async function calendarLink(ctx: Context, person: Person, id: string): Promise<string> {
+  const side = sideOf(await viewOf(ctx, id, person), person);
+  const token = tokenFor(ctx, id, side, ctx.clock.now().getTime() + LINK_LIFE_MS);
+  return `${routePath(lessonsApi.calendarFile, { id })}?token=${token}`;
+}
+
+export async function calendarBehindLink(ctx: Context, id: string, token: string): Promise<string> {
+  const [named, until] = token.split('.');
+  const [side, expiry] = [named === 'rider' ? 'rider' : 'provider', Number(until)] as const;
+  const now = ctx.clock.now();
+  if (!sameToken(token, tokenFor(ctx, id, side, expiry)) || expiry <= now.getTime()) {
+    throw new Refusal(403, 'link_expired', 'This link is not valid, or has expired.');
+  }
+  const lesson = await viewOf(ctx, id);
+  const { language } = await userById(ctx, lesson[`${side}Id`]);
+  return calendarFile(lesson, side, language, now);
 }

@@ -1,15 +1,14 @@
 import { lessonsApi } from '@railside/domain/lessons';
-import { userById } from '../accounts/users.ts';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { listedProvider } from '../providers/index.ts';
 import { availabilityOf, setAvailability } from './availability.ts';
 import { book, changePlan, lastPlan, reschedule } from './booking.ts';
-import { calendarFile } from './calendar.ts';
+import { calendarBehindLink, calendarLink } from './calendar.ts';
 import { cancel, cancelAll, eraseFromLessons } from './cancelling.ts';
 import { startDemoLesson } from './demo.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
-import { listLessons, readLesson, sideOf, viewOf } from './reading.ts';
+import { listLessons, readLesson, viewOf } from './reading.ts';
 import { lessonJobs } from './settling.ts';
 import { listSlots, nextFreeSlots } from './slots.ts';
 import { forgetOldRuns, recordUptime } from './uptime.ts';
@@ -39,13 +38,14 @@ export const liveLessons: Subject = {
     serve(lessonsApi.cancel, (ctx, { user, params, body }) =>
       cancel(ctx, user, params.id, body ?? {}),
     ),
-    serve(lessonsApi.calendar, async (ctx, { user, params, reply }) => {
-      const lesson = await viewOf(ctx, params.id, user);
-      const { language } = await userById(ctx, user.id);
-      const file = calendarFile(lesson, sideOf(lesson, user), language, ctx.clock.now());
+    serve(lessonsApi.calendarLink, async (ctx, { user, params }) => ({
+      url: await calendarLink(ctx, user, params.id),
+    })),
+    serve(lessonsApi.calendarFile, async (ctx, { params, query, reply }) => {
+      const file = await calendarBehindLink(ctx, params.id, query.token);
       return reply
         .type('text/calendar; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="lesson.ics"')
+        .header('content-disposition', 'inline; filename="lesson.ics"')
         .send(file);
     }),
     serve(lessonsApi.attendance, async (ctx, { user, params }) => ({

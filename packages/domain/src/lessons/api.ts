@@ -142,12 +142,21 @@ export const lessonsApi = {
     body: cancelSchema.nullish(),
     response: lessonSchema,
   }),
-  calendar: route({
+  calendarLink: route({
     method: 'GET',
-    path: '/lessons/:id/calendar.ics',
-    summary: 'The lesson as an iCalendar file',
+    path: '/lessons/:id/calendar-link',
+    summary: "A short-lived path to the lesson's calendar file, for the system to open",
     access: 'user',
     params: idParams,
+    response: z.object({ url: z.string() }),
+  }),
+  calendarFile: route({
+    method: 'GET',
+    path: '/lessons/:id/calendar.ics',
+    summary: 'The lesson as an iCalendar file, through a signed link',
+    access: 'public',
+    params: idParams,
+    query: z.object({ token: z.string().max(200) }),
   }),
   attendance: route({
     method: 'GET',

@@ -75,7 +75,6 @@ export const lessons: typeof english = {
     short: 'Tienes {{available}} y necesitas {{price}}.',
     buyCredits: 'Comprar créditos',
     freeUntil: 'Cancelación gratuita hasta: {{when}}.',
-    freeBefore: 'Cancelación gratuita hasta 24 horas antes.',
     notFree: 'Empieza en menos de 24 horas: cancelar cuesta el precio completo.',
     pickTime: 'Elige una hora',
     confirm: 'Reservar: {{when}}',

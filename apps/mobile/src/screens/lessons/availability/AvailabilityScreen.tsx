@@ -23,7 +23,7 @@ import { lastBookableDay } from '../booking/SlotPicker';
 import { zoneName } from '../parts/labels';
 import { WeeklyHours } from './WeeklyHours';
 
-const NOTICES = [0, 60, 120, 720, 1440, 2880];
+const NOTICES = [0, 60, 120, 1440, 2880];
 const GAPS = [0, 5, 10, 15, 30];
 
 interface MinutesProps {

@@ -5,19 +5,11 @@ import {
   type Span,
 } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  ChipGroup,
-  Column,
-  Field,
-  IconButton,
-  Row,
-  Sheet,
-  Text,
-} from '../../../components';
+import { Button, Chip, ChipGroup, Column, Field, Row, Sheet, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/format';
 import { WEEKDAYS } from '../../../lib/lessons/hours';
+import { makeStyles } from '../../../theme';
 import { clockTime, weekdayName } from './labels';
 
 const SHORTEST = LESSON_DURATIONS[0];
@@ -32,14 +24,15 @@ interface StepperProps {
 
 function TimeStepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const step = (icon: 'play-back' | 'remove' | 'add' | 'play-forward', minutes: number) => {
+  const styles = useStyles();
+  const step = (minutes: number): ReactElement => {
     const next = Math.min(max, Math.max(min, value + minutes));
     const words = { label, step: formatMinutes(Math.abs(minutes)) };
     return (
-      <IconButton
-        icon={`${icon}-outline`}
-        fill="field"
-        label={t(`lessons.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
+      <Chip
+        style={styles.step}
+        label={`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)}`}
+        aria-label={t(`lessons.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
         disabled={next === value}
         onPress={() => onChange(next)}
       />
@@ -48,15 +41,15 @@ function TimeStepper({ label, value, min, max, onChange }: StepperProps): ReactE
   return (
     <Field label={label}>
       <Row gap="xs">
-        {step('play-back', -60)}
-        {step('remove', -SLOT_STEP_MIN)}
+        {step(-60)}
+        {step(-SLOT_STEP_MIN)}
         <Column grow>
           <Text variant="button" center aria-live="polite">
             {clockTime(value)}
           </Text>
         </Column>
-        {step('add', SLOT_STEP_MIN)}
-        {step('play-forward', 60)}
+        {step(SLOT_STEP_MIN)}
+        {step(60)}
       </Row>
     </Field>
   );
@@ -117,3 +110,5 @@ export function HoursSheet({ weekday, hours, onDone, onRemove, onClose }: Props)
     </Sheet>
   );
 }
+
+const useStyles = makeStyles(() => ({ step: { justifyContent: 'center', paddingHorizontal: 0 } }));

@@ -95,13 +95,18 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
   });
 
   const footer = (
-    <Confirm
-      verb="confirm"
-      startAt={startAt}
-      action={book}
-      busy={formState.isSubmitting}
-      onPress={submit}
-    />
+    <>
+      {!!startAt && !!price && (
+        <CostCard price={price} startAt={startAt} durationMin={durationMin} />
+      )}
+      <Confirm
+        verb="confirm"
+        startAt={startAt}
+        action={book}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
   );
   return (
     <Screen title={t('lessons.book.title')} onRefresh={refresh} footer={provider.data && footer}>
@@ -122,11 +127,6 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
             />
             <SlotPicker choice={choice} name={displayName} />
             <PlanFields control={control} />
-            <CostCard
-              price={lessonPrice(livePricePer30, durationMin)}
-              startAt={startAt}
-              durationMin={durationMin}
-            />
           </>
         )}
       </QueryView>

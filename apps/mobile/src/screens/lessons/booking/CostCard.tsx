@@ -5,24 +5,24 @@ import { Button, GradientFrame, Row, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
+import { makeStyles } from '../../../theme';
 import { useNow } from '../parts/useNow';
 
 interface Timing {
-  startAt: string | undefined;
+  startAt: string;
   durationMin: LessonDuration;
 }
 
 export function CancelTerms({ startAt, durationMin }: Timing): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const freeUntil = startAt ? lessonTimes({ startAt, durationMin }).freeUntil : undefined;
-  const late = freeUntil !== undefined && freeUntil <= now;
-  const free = freeUntil
-    ? t('lessons.book.freeUntil', { when: formatDayTime(freeUntil) })
-    : t('lessons.book.freeBefore');
+  const { freeUntil } = lessonTimes({ startAt, durationMin });
+  const late = freeUntil <= now;
   return (
     <Text variant="detail" color={late ? 'waiting' : 'secondary'}>
-      {late ? t('lessons.book.notFree') : free}
+      {late
+        ? t('lessons.book.notFree')
+        : t('lessons.book.freeUntil', { when: formatDayTime(freeUntil) })}
     </Text>
   );
 }
@@ -30,10 +30,11 @@ export function CancelTerms({ startAt, durationMin }: Timing): ReactElement {
 export function CostCard({ price, ...timing }: Timing & { price: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const styles = useStyles();
   const available = useWallet().data?.available;
   const short = available !== undefined && available < price;
   return (
-    <GradientFrame>
+    <GradientFrame contentStyle={styles.card}>
       <Row wrap gap="xs" justify="space-between">
         <Text variant="row">{t('lessons.book.held', { count: price })}</Text>
         {available !== undefined && (
@@ -56,3 +57,7 @@ export function CostCard({ price, ...timing }: Timing & { price: number }): Reac
     </GradientFrame>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.xs, paddingVertical: space.gap },
+}));

@@ -8,11 +8,11 @@ import {
 } from '@railside/domain/lessons';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { call } from '../../../api/client';
+import { request, serverUrl } from '../../../api/client';
 import { Button, Column, ListRow, toast } from '../../../components';
 import { BlockButton } from '../../../components/safety/BlockButton';
 import { ReportButton } from '../../../components/safety/ReportButton';
-import { saveFile } from '../../../device/share';
+import { openInSystem } from '../../../device/openInSystem';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CancelTerms } from '../booking/CostCard';
@@ -20,8 +20,8 @@ import { useSide } from '../parts/labels';
 import { CancelDialog } from './CancelDialog';
 
 async function saveToCalendar(id: string): Promise<void> {
-  const content: unknown = await call(lessonsApi.calendar, { params: { id } });
-  await saveFile({ name: 'lesson.ics', mimeType: 'text/calendar', content: String(content) });
+  const { url } = await request(lessonsApi.calendarLink, { params: { id } });
+  await openInSystem(serverUrl(url));
 }
 
 /** What can be done with a lesson that has not settled. */

@@ -71,7 +71,7 @@ export function RiderPlan({ lesson }: { lesson: Lesson }): ReactElement | null {
   if (!open && !lesson.goal) return null;
   const edit = { label: t('common.edit'), onPress: () => setEditing(true) };
   return (
-    <Section title={t('lessons.page.goal')} action={open ? edit : undefined}>
+    <Section title={t('lessons.page.plan')} action={open ? edit : undefined}>
       <Goal goal={lesson.goal} />
       {editing && <PlanSheet lesson={lesson} onClose={() => setEditing(false)} />}
     </Section>

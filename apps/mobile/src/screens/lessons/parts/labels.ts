@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@railside/domain/core';
 import { canJoin, lessonTimes, type Lesson, type Side } from '@railside/domain/lessons';
+import dayjs from 'dayjs';
 import type { Tone } from '../../../components';
 import { useUser } from '../../../context/session';
 import { i18n } from '../../../i18n';
@@ -59,7 +60,9 @@ export function standing(lesson: Lesson, now: number): { label: string; tone: To
   if (wait < 0) return { label: t('lessons.status.settling'), tone: 'waiting' };
   const label =
     wait >= DAY
-      ? t('lessons.countdown.days', { count: Math.round(wait / DAY) })
+      ? t('lessons.countdown.days', {
+          count: dayjs(lesson.startAt).diff(dayjs(now).startOf('day'), 'day'),
+        })
       : t('lessons.countdown.time', { time: formatMinutes(Math.ceil(wait / MINUTE)) });
   return { label, tone: 'accent' };
 }

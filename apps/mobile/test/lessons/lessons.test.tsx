@@ -1,0 +1,167 @@
+import { DAY, HOUR, MINUTE, Refusal, type Page } from '@railside/domain/core';
+import { lessonsApi, type Lesson } from '@railside/domain/lessons';
+import { providersApi, type ListedProvider } from '@railside/domain/providers';
+import { walletApi } from '@railside/domain/wallet';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { invalidate } from '../../src/api/queryClient';
+import { JournalProvider } from '../../src/context/JournalContext';
+import { LessonsProvider } from '../../src/context/LessonsProvider';
+import { formatTime } from '../../src/i18n/format';
+import { AvailabilityScreen } from '../../src/screens/lessons/availability/AvailabilityScreen';
+import { BookLessonScreen } from '../../src/screens/lessons/booking/BookLessonScreen';
+import { LessonScreen } from '../../src/screens/lessons/lesson/LessonScreen';
+import { LessonsScreen } from '../../src/screens/lessons/LessonsScreen';
+import { setNetwork } from '../fakes/network';
+import { notificationCentre } from '../fakes/notifications';
+import { fakeServer, renderScreen, SERVER_URL, testSession } from '../render';
+
+const LESSON_ID = '00000000-0000-4000-8000-0000000000aa';
+const providerId = testSession('provider').user.id;
+
+const pageOf = <Item,>(...items: Item[]): Page<Item> => ({ items, nextCursor: null });
+
+function lessonIn(milliseconds: number, more: Partial<Lesson> = {}): Lesson {
+  return {
+    ...{ id: LESSON_ID, roomName: 'room', status: 'booked', durationMin: 30, priceCredits: 40 },
+    ...{ riderId: testSession('rider').user.id, riderName: 'Test rider', riderTimezone: 'UTC' },
+    ...{ providerId, providerName: 'Test provider', providerTimezone: 'UTC' },
+    ...{ horseId: null, horseName: null, goal: '', cancelMessage: '', refunded: false },
+    ...{ metAt: null, reason: null, givenSec: null, settledAt: null, rideId: null, wrapUp: null },
+    startAt: new Date(Date.now() + milliseconds).toISOString(),
+    ...more,
+  };
+}
+
+function RiderParts({ children }: PropsWithChildren): ReactElement {
+  return (
+    <LessonsProvider>
+      <JournalProvider>{children}</JournalProvider>
+    </LessonsProvider>
+  );
+}
+
+const press = async (name: string | RegExp, role = 'button'): Promise<void> =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+function showLesson(lesson: Lesson, role: 'rider' | 'provider' = 'rider') {
+  fakeServer.on(lessonsApi.get, lesson);
+  const params = { lessonId: LESSON_ID };
+  return renderScreen(LessonScreen, { name: 'Lesson', params, role, wrapper: LessonsProvider });
+}
+
+test('a booking sends the price seen and the remembered arena, and outlasts no signal', async () => {
+  const lesson = lessonIn(3 * DAY);
+  const arena = { arenaAddress: 'North arena', emergencyContact: 'Barn office' };
+  const provider = { displayName: 'Test provider', livePricePer30: 41 } as ListedProvider;
+  fakeServer.on(providersApi.get, provider);
+  fakeServer.on(lessonsApi.slots, { ...pageOf(lesson.startAt), timezone: 'Asia/Kathmandu' });
+  fakeServer.on(lessonsApi.lastPlan, { ...arena, horseId: null });
+  fakeServer.on(walletApi.wallet, { balance: 100, held: 0, available: 100 });
+  fakeServer.on(lessonsApi.book, lesson);
+  const { navigated } = await renderScreen(BookLessonScreen, {
+    name: 'BookLesson',
+    params: { providerId },
+    wrapper: RiderParts,
+  });
+  await press('45 min · 62', 'radio');
+  await press(formatTime(lesson.startAt), 'radio');
+  await screen.findByText('38 left after');
+  await screen.findByText('North arena · Barn office');
+  fireEvent.changeText(screen.getByLabelText('What do you want to work on?'), 'Spins');
+
+  act(() => setNetwork('NONE'));
+  await press(/^Book /);
+  await screen.findByText("You're offline");
+  act(() => setNetwork('CELLULAR'));
+  await press('Retry');
+
+  await waitFor(() => expect(navigated).toEqual([['Lesson', { lessonId: LESSON_ID }]]));
+  expect(fakeServer.calls(lessonsApi.book)).toMatchObject([
+    {
+      body: { ...arena, goal: 'Spins', durationMin: 45, priceCredits: 62, startAt: lesson.startAt },
+    },
+  ]);
+});
+
+test('the phone’s own reminder moves and cancels with the lesson', async () => {
+  const scheduled = (): unknown[] =>
+    [...notificationCentre.scheduled.values()].map(({ trigger }) => trigger?.date?.getTime());
+  async function serverLists(...lessons: Lesson[]): Promise<void> {
+    fakeServer.on(lessonsApi.list, pageOf(...lessons));
+    await act(() => invalidate('lessons'));
+    const times = lessons.map(({ startAt }) => Date.parse(startAt) - 15 * MINUTE);
+    await waitFor(() => expect(scheduled()).toEqual(times));
+  }
+  await renderScreen(LessonsScreen, {
+    name: 'Lessons',
+    role: 'provider',
+    wrapper: LessonsProvider,
+  });
+  await serverLists(lessonIn(2 * DAY));
+  await serverLists(lessonIn(3 * DAY));
+  await serverLists();
+  await screen.findByText('No lessons booked');
+});
+
+test('Join counts down until the room opens, then leads each side its own way', async () => {
+  await showLesson(lessonIn(30 * MINUTE));
+  expect(await screen.findByRole('button', { name: /^Join in 2\d:\d\d$/ })).toBeDisabled();
+  for (const [role, next] of [
+    ['rider', 'ArenaCheck'],
+    ['provider', 'Room'],
+  ] as const) {
+    screen.unmount();
+    const { navigated } = await showLesson(lessonIn(4 * MINUTE), role);
+    await act(() => invalidate('lessons'));
+    await press(/^Join$/);
+    expect(navigated).toEqual([[next, { lessonId: LESSON_ID }]]);
+  }
+});
+
+test('a cancellation that turns out to cost is stated before it is charged', async () => {
+  const lesson = lessonIn(25 * HOUR);
+  fakeServer.on(lessonsApi.cancel, ({ body }) => {
+    if (!body?.costCredits) throw new Refusal(409, 'cancel_costs', '', { cost: 40 });
+    const cancelled = { ...lesson, status: 'cancelled', reason: 'rider_cancelled_late' } as const;
+    fakeServer.on(lessonsApi.get, cancelled);
+    return cancelled;
+  });
+  await showLesson(lesson);
+  await press('Cancel lesson');
+  await screen.findByText('Cancelling is free: 40 credits will come back to you.');
+  for (const confirm of screen.getAllByRole('button', { name: 'Cancel lesson' }).slice(-1)) {
+    fireEvent.press(confirm);
+  }
+  await press('Cancel and pay 40 credits');
+  await screen.findByText('40 credits charged');
+  expect(fakeServer.calls(lessonsApi.cancel).map(({ body }) => body?.costCredits)).toEqual([0, 40]);
+});
+
+test('the calendar file is opened by the system', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  fakeServer.on(lessonsApi.calendarLink, { url: '/signed.ics' });
+  await showLesson(lessonIn(2 * DAY));
+  await press('Add to calendar');
+  await waitFor(() => expect(openURL).toHaveBeenCalledWith(`${SERVER_URL}/signed.ics`));
+});
+
+test('a provider edits hours and the gap, and saves them together', async () => {
+  const slots = [{ weekday: 1, startTime: '09:00', endTime: '12:00' }];
+  const saved = { timezone: 'America/Denver', slots, noticeMin: 120, gapMin: 0, daysOff: [] };
+  fakeServer.on(lessonsApi.availability, saved);
+  fakeServer.on(lessonsApi.setAvailability, saved);
+  await renderScreen(AvailabilityScreen, { name: 'Availability', role: 'provider' });
+  await press(/^Monday, 9:00/);
+  await press('Until: 15 min later');
+  await press('Sun', 'checkbox');
+  await press('Done');
+  await press('10 min', 'radio');
+  await press('Save');
+  await screen.findByText('Saved');
+  const hours = { startTime: '09:00', endTime: '12:15' };
+  expect(fakeServer.calls(lessonsApi.setAvailability)).toMatchObject([
+    { body: { ...saved, gapMin: 10, slots: [1, 0].map((weekday) => ({ weekday, ...hours })) } },
+  ]);
+});
