@@ -6,15 +6,13 @@ export type Ink = typeof ink;
 /** Skia is megabytes of WebAssembly, so only a screen that draws fetches it, from our own server. */
 export async function loadInk(): Promise<Ink> {
   // Skia's loader remembers a failure for good, so the download that may fail comes before it.
-  const [module, { LoadSkiaWeb }] = await Promise.all([
-    WebAssembly.compileStreaming(fetch(wasmUrl)),
+  const [download, { LoadSkiaWeb }] = await Promise.all([
+    fetch(wasmUrl),
     import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'),
   ]);
-  await LoadSkiaWeb({
-    instantiateWasm(imports, ready) {
-      void WebAssembly.instantiate(module, imports).then(ready);
-      return {};
-    },
-  });
+  if (!download.ok) throw new Error(`${wasmUrl} answered ${download.status}.`);
+  const wasm = URL.createObjectURL(await download.blob());
+  await LoadSkiaWeb({ locateFile: () => wasm });
+  URL.revokeObjectURL(wasm);
   return { ...(await import('../components/critiques/ink')) };
 }

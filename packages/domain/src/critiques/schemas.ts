@@ -43,7 +43,7 @@ export const voiceSegmentSchema = z.object({
   id: idSchema,
   durationSec: z
     .number()
-    .positive()
+    .min(0.001)
     .max(MAX_NARRATION_SEC + NARRATION_SLACK_SEC),
 });
 export type VoiceSegment = z.infer<typeof voiceSegmentSchema>;
