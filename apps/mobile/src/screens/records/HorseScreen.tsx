@@ -1,6 +1,7 @@
 import { weekWorkload } from '@railside/domain/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useCare, useChecklist, useHorse, useRides } from '../../api/journal';
+import { useLessons } from '../../api/lessons';
 import { Button, EmptyState, IconButton, ListRow, Screen, Segments, Text } from '../../components';
 import { SyncNotice } from '../../components/records';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
@@ -11,6 +12,7 @@ import { joinDetails } from '../../i18n/format';
 import { openItems } from '../../lib/journal/coaching';
 import { TIMELINE_PAGE, timelineOf } from '../../lib/journal/timeline';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { LessonRow } from '../lessons/parts/LessonRow';
 import { EntryList } from './EntryList';
 import { MissingRecord } from './gates';
 import { CalendarTab } from './horse/CalendarTab';
@@ -25,8 +27,10 @@ function TimelineHead({ horseId }: { horseId: string }): ReactElement {
   const navigation = useAppNavigation();
   const [rides, today] = [useRides(horseId), useToday()];
   const items = openItems(useChecklist(), horseId);
+  const lesson = useLessons().data?.find((upcoming) => upcoming.horseId === horseId);
   return (
     <>
+      {lesson && <LessonRow lesson={lesson} />}
       <ListRow
         icon="flag-outline"
         title={items[0]?.text ?? t('records.checklist.title')}

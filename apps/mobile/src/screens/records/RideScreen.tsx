@@ -1,5 +1,6 @@
 import { typeOfRide } from '@railside/domain/records';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useCritiques } from '../../api/critiques';
 import { useHorse, useRide } from '../../api/journal';
 import {
   Button,
@@ -13,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import { RideVideoPanel } from '../../components/media';
+import { CritiqueRow } from '../../components/critiques/CritiqueRow';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
@@ -25,6 +27,13 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { MissingRecord } from './gates';
 import { DeleteButton } from './RecordForm';
 import { RideFigures, RideWork } from './ride/RideFacts';
+
+/** The ride itself names only its latest critique. Earlier ones come from the server. */
+function EarlierCritiques({ ride }: { ride: RideEntry }): ReactNode {
+  return useCritiques({ rideId: ride.id })
+    .data?.filter(({ id, status }) => id !== ride.critiqueId && status === 'delivered')
+    .map((critique) => <CritiqueRow key={critique.id} critique={critique} />);
+}
 
 function Coaching({ ride }: { ride: RideEntry }): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +60,7 @@ function Coaching({ ride }: { ride: RideEntry }): ReactElement {
           onPress={() => navigation.navigate('Critique', { critiqueId })}
         />
       )}
+      {!!critiqueId && <EarlierCritiques ride={ride} />}
     </>
   );
 }
