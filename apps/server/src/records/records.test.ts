@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { CRITIQUE_ANSWER_WINDOW } from '@railside/domain/critiques';
 import { recordsApi, type Change } from '@railside/domain/records';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { transact } from '../platform/database.ts';
+import { testCritique } from '../testing/critiques.ts';
+import { playableRide } from '../testing/media.ts';
+import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer, type TestUser } from '../testing/server.ts';
 import { horseCard, writeRecords, type RecordWrite } from './index.ts';
@@ -104,6 +108,25 @@ test('deleting a horse takes its care and keeps its rides, even one logged later
   await createRecord(rider, 'ride', { horseId, rideDate });
   const left = (await pull(rider)).items.filter((record) => !record.deleted);
   expect(left.map((record) => record.kind)).toEqual(['ride', 'ride']);
+});
+
+test('a ride under an open critique cannot be deleted until that is over', async () => {
+  const [rider, provider] = [
+    await server.user('rider', { credits: 20 }),
+    await testProvider(server),
+  ];
+  const { id: rideId } = await playableRide(server, rider);
+  await testCritique({ rider, provider, rideId });
+  const remove = async () =>
+    push(rider, {
+      recordId: rideId,
+      baseVersion: (await getRide(rider, rideId)).version,
+      deleted: true,
+    });
+  await expect(remove()).rejects.toMatchObject({ status: 409, code: 'ride_in_use' });
+
+  await server.advance(CRITIQUE_ANSWER_WINDOW);
+  expect((await remove()).records).toMatchObject([{ deleted: true }]);
 });
 
 test('a stranger can read, change, delete and attach to nothing', async () => {
