@@ -40,7 +40,7 @@ export function layoutFaults(page: Page): Promise<string[]> {
     }
     for (const control of shown(CONTROLS)) {
       // Seven days share a line, so on the narrowest phones only their height can be a thumb's.
-      const narrowest = control.role === 'radio' ? TOUCH * 0.75 : TOUCH;
+      const narrowest = control.parentElement?.childElementCount === 7 ? TOUCH * 0.75 : TOUCH;
       if (control.offsetHeight < TOUCH || control.offsetWidth < narrowest)
         faults.push(`too small to press: ${nameOf(control)}`);
     }

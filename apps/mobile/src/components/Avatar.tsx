@@ -35,7 +35,9 @@ export function Avatar({ name, uri, size = 'avatar' }: Props): ReactElement {
       <Text variant={INITIALS[size]} allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
-      {!!uri && <Image source={serverUrl(uri)} alt="" style={StyleSheet.absoluteFill} />}
+      {!!uri && (
+        <Image source={serverUrl(uri)} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

@@ -74,7 +74,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     alignItems: 'center',
     gap: space.xs,
     maxWidth: '100%',
-    paddingHorizontal: space.gap + space.xxs,
+    paddingHorizontal: space.gap,
     borderRadius: radius.field,
     backgroundColor: colors.field,
   },

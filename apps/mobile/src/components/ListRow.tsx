@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
   leading?: ReactNode;
   /** A picture that fills the row's left edge. */
   thumbnail?: ReactNode;
-  /** Replaces the chevron that a pressable row has. */
+  /** Replaces the chevron that a pressable row has, unless it has a thumbnail. */
   trailing?: ReactNode;
   /** `ruled` is unboxed, over a hairline; `light` is a person's card. */
   variant?: 'card' | 'ruled' | 'light';
@@ -49,7 +49,10 @@ export function ListRow({
       style={[styles.row, variant === 'ruled' && styles.ruled]}
     >
       {!!thumbnail && <View style={styles.thumbnail}>{thumbnail}</View>}
-      <Row grow style={[styles.content, variant !== 'ruled' && styles.inset]}>
+      <Row
+        grow
+        style={[styles.content, variant !== 'ruled' && styles.inset, !!thumbnail && styles.beside]}
+      >
         {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
         <Column grow gap="xxs">
           <Text variant="row" color={light ? 'inkOnLight' : 'ink'} numberOfLines={2}>
@@ -66,7 +69,7 @@ export function ListRow({
             </Column>
           )}
         </Column>
-        {trailing ?? (onPress && <Icon name="chevron-forward" color={quiet} />)}
+        {trailing ?? (onPress && !thumbnail && <Icon name="chevron-forward" color={quiet} />)}
       </Row>
     </Card>
   );
@@ -87,5 +90,6 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   },
   content: { minHeight: size.header, paddingVertical: space.gap },
   inset: { paddingHorizontal: space.card },
+  beside: { paddingHorizontal: space.gap },
   extra: { marginTop: space.xxs },
 }));

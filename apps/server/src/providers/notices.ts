@@ -17,7 +17,7 @@ export function decisionNotice(decision: ProviderDecision, reason: string): Noti
     },
     reinstate: {
       en: ['Your profile is active again', 'You can take critiques and lessons.'],
-      es: ['Tu perfil vuelve a estar activo', 'Ya puedes aceptar críticas y clases.'],
+      es: ['Tu perfil vuelve a estar activo', 'Ya puedes aceptar análisis y clases.'],
     },
   };
   return { data: { kind: 'provider_status' }, text: () => texts[decision] };

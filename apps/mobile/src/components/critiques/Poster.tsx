@@ -13,7 +13,9 @@ export function Poster({ mediaKey }: { mediaKey: string | null | undefined }): R
   return (
     <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
       <Icon name="film-outline" color="secondary" />
-      {data && <Image source={serverUrl(data.url)} alt="" style={StyleSheet.absoluteFill} />}
+      {data && (
+        <Image source={serverUrl(data.url)} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
     </Column>
   );
 }

@@ -35,11 +35,12 @@ function Framed({ ride, video, children }: FramedProps): ReactElement {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const seconds = video?.shape?.durationSec ?? ride.durationSec ?? 0;
+  const length = formatClock(Math.round(seconds));
   return (
     <GradientFrame flush>
       {(ride.playable || !!video?.shape) && (
         <Touchable
-          aria-label={t('media.video.play')}
+          aria-label={`${t('media.video.play')}, ${length}`}
           style={styles.poster}
           onPress={() => navigation.navigate('RidePlayer', { rideId: ride.id })}
         >
@@ -48,7 +49,7 @@ function Framed({ ride, video, children }: FramedProps): ReactElement {
             <Icon name="play" color="ink" size={size.iconLarge} />
           </View>
           <View style={styles.length}>
-            <Text variant="caption">{formatClock(Math.round(seconds))}</Text>
+            <Text variant="caption">{length}</Text>
           </View>
         </Touchable>
       )}

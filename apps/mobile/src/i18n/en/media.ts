@@ -78,7 +78,7 @@ export const media = {
     start: 'Start recording',
     stop: 'Stop recording',
     flip: 'Switch camera',
-    delay: 'Start delay: {{seconds}} seconds',
+    delay: 'Start delay: {{seconds}} s',
     delayShort: '{{seconds}} s',
     skip: 'Cancel the countdown',
     limit: 'Stops at {{limit}}',

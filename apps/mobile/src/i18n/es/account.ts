@@ -63,7 +63,7 @@ export const account: typeof english = {
     },
     conduct: {
       title: 'Respeta a los demás',
-      text: 'No se toleran los abusos ni el contenido ofensivo, y las cuentas que los publican se suspenden. Puedes denunciar un perfil, reseña, análisis o clase, y bloquear a cualquiera.',
+      text: 'No se toleran los abusos ni el contenido ofensivo, y las cuentas que los publican se suspenden. Puedes reportar un perfil, reseña, análisis o clase, y bloquear a cualquiera.',
     },
     credits: {
       title: 'Créditos',

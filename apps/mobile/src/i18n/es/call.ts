@@ -2,7 +2,7 @@ import type { call as english } from '../en/call';
 
 export const call: typeof english = {
   devices: {
-    denied: 'Una clase en directo necesita imagen y voz.',
+    denied: 'Una clase en vivo necesita imagen y voz.',
     failed: 'La cámara o el micrófono no se inician',
     failedAdvice: 'Cierra cualquier otra app que los esté usando y vuelve a intentarlo.',
   },
@@ -65,10 +65,10 @@ export const call: typeof english = {
     },
   },
   room: {
-    title: 'Clase en directo',
+    title: 'Clase en vivo',
     ongoing: 'El micrófono está activo. Toca para volver.',
     ownPicture: 'Tu imagen',
-    pictureOf: 'Imagen en directo de {{name}}',
+    pictureOf: 'Imagen en vivo de {{name}}',
     swap: 'Intercambiar las dos imágenes',
     mute: 'Silenciar',
     unmute: 'Activar el micrófono',
@@ -93,7 +93,7 @@ export const call: typeof english = {
     ended: { headline: 'Fin de llamada', detail: 'Clase con {{coach}}' },
     muted: { headline: 'Silenciado', detail: '{{coach}} no te oye' },
     voiceOnly: { headline: 'Solo voz', detail: '{{coach}} te oye, pero no te ve' },
-    live: { headline: 'En directo', detail: 'Con {{coach}}' },
+    live: { headline: 'En vivo', detail: 'Con {{coach}}' },
     voiceOnPocket: 'La voz está en tu teléfono de bolsillo',
     coachMuted: 'Tu entrenador está silenciado',
     batteryLow: 'Batería baja',

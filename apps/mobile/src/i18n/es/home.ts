@@ -1,8 +1,8 @@
 import type { home as english } from '../en/home';
 
 export const home: typeof english = {
-  uploadRide: 'Subir una monta',
-  logRide: 'Anotar monta',
+  uploadRide: 'Subir monta',
+  logRide: 'Anotar',
   firstHorse: 'Añade tu primer caballo',
   firstHorseHint: 'Las montas, clases y análisis se reúnen en la página de cada caballo.',
   addHorse: 'Añadir un caballo',

@@ -80,7 +80,7 @@ export const media: typeof english = {
     start: 'Empezar a grabar',
     stop: 'Detener la grabación',
     flip: 'Cambiar de cámara',
-    delay: 'Espera antes de grabar: {{seconds}} segundos',
+    delay: 'Espera antes de grabar: {{seconds}} s',
     delayShort: '{{seconds}} s',
     skip: 'Cancelar la cuenta atrás',
     limit: 'Se detiene en {{limit}}',

@@ -19,7 +19,7 @@ export const providers: typeof english = {
   creditUnit_one: 'crédito',
   creditUnit_other: 'créditos',
   offers: {
-    critique: { name: 'Crítica en video', detail: 'Tu monta, con voz y dibujos' },
+    critique: { name: 'Análisis en video', detail: 'Tu monta, con voz y dibujos' },
     live: { name: 'Clase en vivo', detail: 'Por 30 minutos' },
   },
   find: {
@@ -29,12 +29,12 @@ export const providers: typeof english = {
     price: 'Precio',
     priceSet: 'Con tope',
     priceTitle: 'Precio en créditos',
-    maxPrice: 'Una crítica',
+    maxPrice: 'Un análisis',
     maxLivePrice: 'Una clase en vivo de 30 minutos',
     anyPrice: 'Cualquiera',
     upTo: 'Hasta {{value}}',
-    critiqueFor_one: 'Crítica por {{count}} crédito',
-    critiqueFor_other: 'Crítica por {{count}} créditos',
+    critiqueFor_one: 'Análisis por {{count}} crédito',
+    critiqueFor_other: 'Análisis por {{count}} créditos',
     nextFree: 'Próxima hora libre: {{when}}',
     none: 'Aún no hay profesionales.',
     noneInDiscipline: 'Aún no hay profesionales en esta disciplina.',
@@ -43,8 +43,8 @@ export const providers: typeof english = {
   },
   profile: {
     title: 'Perfil',
-    requestCritique: 'Pedir crítica',
-    bookLesson: 'Reservar clase en vivo',
+    requestCritique: 'Pedir análisis',
+    bookLesson: 'Reservar clase',
   },
   application: {
     kind: 'Trabajas como',
@@ -84,7 +84,7 @@ export const providers: typeof english = {
     title: 'Precios',
     approved: 'Solicitud aprobada',
     firstStep: 'Fija tus precios y los jinetes podrán encontrarte.',
-    critiquePrice: 'Precio de una crítica',
+    critiquePrice: 'Precio de un análisis',
     livePricePer30: 'Precio en vivo por 30 minutos',
     range: 'Créditos enteros, de {{min}} a {{max}}',
     takeHome_one: 'Recibes {{count}} crédito',
@@ -100,7 +100,7 @@ export const providers: typeof english = {
     checkedStay: 'Tu función y tus credenciales quedan como las verificamos.',
   },
   you: {
-    prices: 'Crítica {{critique}} · En vivo {{live}} por 30 min',
+    prices: 'Análisis {{critique}} · En vivo {{live}} por 30 min',
     availability: 'Disponibilidad',
     availabilityHint: 'Cuándo pueden reservarte clases en vivo',
     editHint: 'Foto, disciplinas y trayectoria',

@@ -116,7 +116,7 @@ export const records: typeof english = {
     delete: 'Eliminar monta',
     deleteTitle: '¿Eliminar esta monta?',
     deleteMessage: 'No se puede deshacer.',
-    deleteVideo: 'También se eliminan su vídeo y sus marcadores.',
+    deleteVideo: 'También se eliminan su video y sus marcadores.',
     deleteCritique: 'El análisis ya no se podrá reproducir, pero su resumen escrito se conserva.',
   },
   rideForm: {
@@ -231,7 +231,7 @@ export const records: typeof english = {
     filters: 'Filtros',
     filtersOn: 'Filtros, {{count}} activos',
     only: 'Solo montas con',
-    marks: { video: 'Vídeo', result: 'Resultado', coached: 'Entrenador' },
+    marks: { video: 'Video', result: 'Resultado', coached: 'Entrenador' },
     from: 'Desde',
     show_one: 'Ver {{count}} monta',
     show_other: 'Ver {{count}} montas',
@@ -315,8 +315,8 @@ export const records: typeof english = {
     roping: 'Lazo',
   },
   errors: {
-    ride_changed: 'Esta monta cambió en otro dispositivo, o recibió un vídeo o un análisis.',
-    ride_in_use: 'No se puede eliminar una monta con un análisis o una denuncia en curso.',
+    ride_changed: 'Esta monta cambió en otro dispositivo, o recibió un video o un análisis.',
+    ride_in_use: 'No se puede eliminar una monta con un análisis o un reporte en curso.',
     record_deleted: 'Se eliminó en otro dispositivo antes de que llegara tu cambio.',
     invalid_record: 'El servidor no aceptó uno de sus valores.',
     too_many_versions: 'Revisa primero sus otras versiones e inténtalo de nuevo.',

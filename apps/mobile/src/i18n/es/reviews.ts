@@ -16,14 +16,14 @@ export const reviews: typeof english = {
   editableUntil: 'Puedes editarla hasta: {{date}}.',
   edited: 'editada',
   hidden: 'Un operador ha ocultado esta reseña.',
-  kinds: { critique: 'Crítica', lesson: 'Clase en directo' },
-  report: 'Denunciar la reseña de {{name}}',
+  kinds: { critique: 'Análisis', lesson: 'Clase en vivo' },
+  report: 'Reportar la reseña de {{name}}',
   none: 'Aún no hay reseñas',
-  noneHint: 'Solo pueden dejarla los jinetes que han recibido una crítica o una clase.',
+  noneHint: 'Solo pueden dejarla los jinetes que han recibido un análisis o una clase.',
   more: 'Más reseñas',
   errors: {
     already_reviewed: 'Ya dejaste una reseña.',
-    not_reviewable: 'Solo se puede reseñar una crítica entregada o una clase completada.',
+    not_reviewable: 'Solo se puede reseñar un análisis entregado o una clase completada.',
     review_locked: 'Una reseña se puede editar durante 14 días.',
   },
 };

@@ -47,7 +47,7 @@ export const safety: typeof english = {
     lifted: 'Desbloqueaste a {{name}}',
     empty: 'No has bloqueado a nadie',
     emptyHint:
-      'Puedes bloquear a un profesional desde su perfil, y a un jinete desde su crítica o su clase.',
+      'Puedes bloquear a un profesional desde su perfil, y a un jinete desde su análisis o su clase.',
   },
   errors: {
     already_reported: 'Ya tenemos tu reporte.',

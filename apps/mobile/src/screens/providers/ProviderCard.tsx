@@ -1,6 +1,6 @@
 import type { ListedProvider } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { formatDayTime, joinDetails } from '../../i18n/format';
@@ -23,18 +23,9 @@ export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
   const disciplines = joinDetails(...provider.disciplines.map(disciplineName));
   const rating = ratingLabels(provider);
   const nextFree = nextFreeAt && formatDayTime(nextFreeAt);
-  const spoken = joinDetails(
-    displayName,
-    t(`providers.checked.${provider.kind}`),
-    disciplines,
-    rating.spoken,
-    t('providers.find.critiqueFor', { count: critiquePrice }),
-    nextFree && t('providers.find.nextFree', { when: nextFree }),
-  );
   return (
     <Card
       light
-      aria-label={spoken}
       style={styles.card}
       onPress={() => navigation.navigate('Provider', { providerId: id })}
     >
@@ -48,19 +39,34 @@ export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
           <Text variant="row" color="inkOnLight" numberOfLines={2} style={styles.shrink}>
             {displayName}
           </Text>
-          <Icon name="shield-checkmark" color="primary" size={size.iconSmall} />
+          <View role="img" aria-label={t(`providers.checked.${provider.kind}`)}>
+            <Icon name="shield-checkmark" color="primary" size={size.iconSmall} />
+          </View>
         </Row>
         <Text variant="detail" color="secondaryOnLight" numberOfLines={2}>
           {disciplines}
         </Text>
-        <Row gap="xs" align="flex-start">
+        <Row
+          gap="xs"
+          align="flex-start"
+          role="img"
+          aria-label={joinDetails(
+            rating.spoken,
+            nextFree && t('providers.find.nextFree', { when: nextFree }),
+          )}
+        >
           <Icon name="star" color="starOnLight" size={size.iconSmall} />
           <Text variant="detail" color="secondaryOnLight" style={styles.shrink}>
             {joinDetails(rating.shown, nextFree)}
           </Text>
         </Row>
       </Column>
-      <Column gap="xxs" align="flex-end">
+      <Column
+        gap="xxs"
+        align="flex-end"
+        role="img"
+        aria-label={t('providers.find.critiqueFor', { count: critiquePrice })}
+      >
         <Text variant="headline" color="inkOnLight">
           {critiquePrice}
         </Text>
