@@ -5,7 +5,7 @@ import { StartupError } from '../platform/startup-error.ts';
 
 /** Runs one of PostgreSQL's clients on a database. `use` is given what it prints. */
 export async function runClient<T>(
-  program: 'pg_dump' | 'pg_restore' | 'psql',
+  program: 'pg_dump' | 'pg_restore',
   databaseUrl: string,
   args: string[],
   use: (output: AsyncIterable<Uint8Array>) => Promise<T>,
