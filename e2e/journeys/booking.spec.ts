@@ -7,6 +7,7 @@ import { attend, testLesson } from '../../apps/server/src/testing/lessons.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
+import { expectAccessible } from '../support/market.ts';
 
 test('a provider sets hours; a rider in another zone books, moves and cancels', async ({
   server,
@@ -42,6 +43,7 @@ test('a provider sets hours; a rider in another zone books, moves and cancels', 
   await expect(page.getByText(/Your time \(Phoenix\)\. 3:30\sPM for Test Trainer/)).toBeVisible();
   await expect(radio('Juniper')).toBeChecked();
   await screenshot(page, 'book-lesson');
+  await expectAccessible(page);
   await page.getByLabel('What do you want to work on?').fill('She drops her shoulder.');
   await button(/In case of a fall/).click();
   await page.getByLabel('Arena address').fill('North arena');
@@ -121,8 +123,9 @@ test('after a lesson, the wrap-up and the reason reach the rider, who reviews it
 
   const page = await open(rider, path);
   await expect(page.getByText('Test Trainer gave 30 of the 30 minutes booked.')).toBeVisible();
-  await expect(page.getByText('Much straighter today.')).toBeVisible();
+  await expect(page.getByText('Much straighter today.', { exact: true })).toBeVisible();
   await screenshot(page, 'lesson-done');
+  await expectAccessible(page);
   await page.getByRole('radio', { name: '5 stars' }).click();
   await screenshot(page, 'lesson-review');
   await page.getByRole('button', { name: 'Post review' }).click();
@@ -132,5 +135,5 @@ test('after a lesson, the wrap-up and the reason reach the rider, who reviews it
   await page.getByRole('button', { name: 'Book again' }).scrollIntoViewIfNeeded();
   await screenshot(page, 'lesson-attendance');
   await page.getByRole('button', { name: 'See it on the horse’s record' }).click();
-  await expect(page.getByText(/05:05 ✓ Best spin so far/)).toBeVisible();
+  await expect(page.getByText(/05:05 ✓ Best spin so far/).filter({ visible: true })).toBeVisible();
 });

@@ -87,6 +87,17 @@ async function searchSlots(
 
 const toInstant = (start: number): string => new Date(start).toISOString();
 
+/** A year of starts has few distinct dates and times of day, and writing each is the slow part. */
+function toInstants(starts: number[]): string[] {
+  const written = new Map<number, string>();
+  function part(at: number, from: number, to?: number): string {
+    let text = written.get(at);
+    if (text === undefined) written.set(at, (text = toInstant(at).slice(from, to)));
+    return text;
+  }
+  return starts.map((start) => part(start - (start % DAY), 0, 10) + part(start % DAY, 10));
+}
+
 export async function listSlots(
   ctx: Context,
   providerId: string,
@@ -98,7 +109,7 @@ export async function listSlots(
   const availability = await availabilityOf(ctx, providerId);
   const search = { riderId, durationMin, range, limit, exceptId: lessonId };
   const found = await searchSlots(ctx, new Map([[providerId, availability]]), search);
-  const items = (found.get(providerId) ?? []).map(toInstant);
+  const items = toInstants(found.get(providerId) ?? []);
   return { items, nextCursor: null, timezone: availability.timezone };
 }
 

@@ -9,7 +9,7 @@ import {
   type Availability,
   type Span,
 } from '../lessons/index.ts';
-import { offsetAt, zoneDays } from './zone.ts';
+import { zoneClock } from './zone.ts';
 
 export interface SlotSearch {
   availability: Availability;
@@ -35,15 +35,13 @@ function* weeklyStarts(availability: Availability, length: number, range: Span):
   const windows = sortWindows(availability.slots);
   const byWeekday = Map.groupBy(windows, (window) => window.weekday);
   const daysOff = new Set(availability.daysOff.map((date) => Date.parse(date)));
-  const dayAt = zoneDays(availability.timezone);
-  const wall = (instant: number): number => instant + offsetAt(availability.timezone, instant);
+  const zone = zoneClock(availability.timezone);
 
   // Where clocks go back across midnight, the range's end reads earlier than starts before it.
-  const lastDay = wall(range.to) + DAY;
-  for (let day = Math.floor(wall(range.from) / DAY) * DAY; day <= lastDay; day += DAY) {
+  const lastDay = zone.wallAt(range.to) + DAY;
+  for (let day = Math.floor(zone.wallAt(range.from) / DAY) * DAY; day <= lastDay; day += DAY) {
     const hours = byWeekday.get(new Date(day).getUTCDay());
     if (!hours || daysOff.has(day)) continue;
-    const zone = dayAt(day);
     for (const { startTime, endTime } of hours) {
       const closes = day + minuteOfDay(endTime) * MINUTE;
       const opens = day + minuteOfDay(startTime) * MINUTE;
