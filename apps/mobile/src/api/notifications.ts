@@ -1,5 +1,8 @@
 import { notificationsApi, type AppNotification } from '@railside/domain/notifications';
+import { useQuery } from '@tanstack/react-query';
+import { notifications, type NotificationPermission } from '../device/notifications';
 import { useAction, usePagedQuery, useRouteQuery, type Action, type PagedQuery } from './hooks';
+import { invalidate } from './queryClient';
 
 export function useNotifications(): PagedQuery<AppNotification> {
   return usePagedQuery('notifications', notificationsApi.list, { query: {} });
@@ -11,4 +14,17 @@ export function useUnreadCount(): number {
 
 export function useMarkRead(): Action<typeof notificationsApi.markRead> {
   return useAction(notificationsApi.markRead, { invalidates: ['notifications'] });
+}
+
+/** Never fresh, so that it is read again on the way back from the system's Settings. */
+export function useNotificationPermission(): NotificationPermission | undefined {
+  return useQuery({
+    queryKey: ['me', 'notification permission'],
+    queryFn: notifications.permission,
+    staleTime: 0,
+  }).data;
+}
+
+export function askToNotify(): Promise<void> {
+  return notifications.requestPermission().then(() => invalidate('me'));
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useCareDue, useHorses, useJournalValue } from '../../api/journal';
+import { useNotificationPermission } from '../../api/notifications';
 import { notifications } from '../../device/notifications';
 import { useTranslation } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/format';
@@ -11,11 +12,12 @@ import { useToday } from './useToday';
 export function CareReminders(): null {
   const { i18n } = useTranslation();
   const ready = useJournalValue((journal) => journal.status.phase === 'ready');
+  const allowed = useNotificationPermission() === 'granted';
   const dues = useCareDue(useToday());
   const horses = useHorses();
 
   useEffect(() => {
-    if (!ready) return;
+    if (!ready || !allowed) return;
     let current = true;
     async function reschedule(): Promise<void> {
       const plan = planCareReminders(dues, new Date());
@@ -34,12 +36,11 @@ export function CareReminders(): null {
         }),
       ]);
     }
-    // iOS refuses to schedule without permission. The Care tab says when that is missing.
-    reschedule().catch(() => undefined);
+    reschedule().catch(console.warn);
     return () => {
       current = false;
     };
-  }, [ready, dues, horses, i18n.language]);
+  }, [ready, allowed, dues, horses, i18n.language]);
 
   return null;
 }

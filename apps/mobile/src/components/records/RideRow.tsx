@@ -33,6 +33,11 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
   const phase = useUploads((queue) => uploadOf(queue, ride.id)?.phase.name);
   const filmed = !!video || !!ride.videoKey;
   const sync = syncPills(ride);
+  const result = ride.result && (
+    <Text variant="section" role="none">
+      {resultText(ride.result)}
+    </Text>
+  );
   const critique =
     (isUnderCritique(ride) && <Pill tone="waiting" label={t('records.ride.critiqueOpen')} />) ||
     (ride.critiqueStatus === 'delivered' && (
@@ -51,13 +56,7 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
       thumbnail={filmed && <RideThumbnail thumbnailKey={ride.thumbnailKey} video={video} />}
       icon={filmed ? undefined : icon}
       iconColor={color}
-      trailing={
-        ride.result ? (
-          <Text variant="section" role="none">
-            {resultText(ride.result)}
-          </Text>
-        ) : undefined
-      }
+      trailing={result ?? (filmed ? false : undefined)}
       onPress={onPress ?? (() => navigation.navigate('Ride', { rideId: ride.id }))}
     >
       {(!!ride.note || critique || phase || sync) && (

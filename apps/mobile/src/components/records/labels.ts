@@ -73,7 +73,7 @@ export function horseDetails({ breed, sex, birthYear, heightCm, heightUnit }: Ho
     breed,
     sex && t(`records.horse.sexes.${sex}`),
     !!birthYear && t('records.horse.age', { count: horseAge(birthYear, new Date().getFullYear()) }),
-    height && t(`records.horse.${unit}`, { height }).replace(' ', '\u00a0'),
+    height && t(`records.horse.${unit}`, { height }),
   );
 }
 

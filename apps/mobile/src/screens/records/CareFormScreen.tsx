@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useCare, useEntry, useHorse } from '../../api/journal';
+import { askToNotify } from '../../api/notifications';
 import {
   Card,
   ChipGroup,
@@ -26,7 +27,6 @@ import {
 } from '../../components';
 import { CARE_ICONS } from '../../components/records/CareDue';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
-import { notifications } from '../../device/notifications';
 import { useTranslation } from '../../i18n';
 import { calendarDate, formatDate, joinDetails } from '../../i18n/format';
 import { careFormSchema } from '../../lib/journal/forms';
@@ -71,10 +71,8 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
       title={joinDetails(t(care ? 'records.care.edit' : 'records.care.add'), horse.name)}
       saveLabel={t('common.save')}
       onSave={async (journal, fields) => {
-        // Asked first, since iOS drops a reminder that is scheduled without permission.
-        if (fields.repeat) await notifications.requestPermission().catch(() => false);
-        if (care) return journal.update(care, fields);
-        await journal.create('care', fields);
+        await (care ? journal.update(care, fields) : journal.create('care', fields));
+        if (fields.repeat) void askToNotify();
       }}
       deletion={
         care && {

@@ -33,6 +33,7 @@ function HorseRow({ horse }: { horse: HorseEntry }): ReactElement {
     <ListRow
       thumbnail={<HorsePortrait horse={horse} />}
       title={horse.name}
+      trailing={false}
       subtitle={horseDetails({ ...horse, sex: null, heightCm: null })}
       onPress={() => navigation.navigate('Horse', { horseId: horse.id })}
     >
