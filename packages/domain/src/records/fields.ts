@@ -35,7 +35,7 @@ export const RECORD_LIMITS = {
 } as const;
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 const storable = z
   .string()

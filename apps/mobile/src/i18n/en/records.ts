@@ -99,7 +99,7 @@ export const records = {
       show: 'Show',
     },
     feels: { rough: 'Rough', tough: 'Tough', okay: 'Okay', good: 'Good', great: 'Great' },
-    felt: 'felt {{feel}} of 5',
+    felt: 'felt\u00a0{{feel}}\u00a0of\u00a05',
     feelOf: '{{feel}} of 5',
     lessonWith: 'Lesson with {{name}}',
     lessonHint: 'Notes and what to work on',

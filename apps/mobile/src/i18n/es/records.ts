@@ -102,7 +102,7 @@ export const records: typeof english = {
       show: 'Concurso',
     },
     feels: { rough: 'Mal', tough: 'Difícil', okay: 'Normal', good: 'Bien', great: 'Genial' },
-    felt: 'sensación {{feel}} de 5',
+    felt: 'sensación {{feel}}\u00a0de\u00a05',
     feelOf: '{{feel}} de 5',
     lessonWith: 'Clase con {{name}}',
     lessonHint: 'Notas y qué trabajar',
