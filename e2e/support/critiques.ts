@@ -5,6 +5,7 @@ import { testCritique, type CritiqueStage } from '../../apps/server/src/testing/
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { signInTab } from './browser.ts';
 import { expect, type ServerProcess, type TestUser } from './fixtures.ts';
 
 export interface Pair {
@@ -85,14 +86,26 @@ export async function look(page: Page): Promise<Look> {
   };
 }
 
-/** Waits until the narration is at least this many seconds long. */
+/** The narration's length so far, as the studio shows it. */
+export async function narrationSeconds(page: Page): Promise<number> {
+  const badge = await page.getByText(/^(Recording|Paused) \d/).textContent();
+  const [, minutes, seconds] = /(\d+):(\d+)/.exec(badge ?? '') ?? [];
+  return Number(minutes) * 60 + Number(seconds);
+}
+
 export async function narrateUntil(page: Page, seconds: number): Promise<void> {
-  await expect
-    .poll(async () => Number((await page.getByText(/^Recording \d/).textContent())?.slice(-2)), {
-      timeout: (seconds + 30) * 1000,
-      intervals: [100],
-    })
-    .toBeGreaterThanOrEqual(seconds);
+  const patience = { timeout: (seconds + 30) * 1000, intervals: [100] };
+  await expect.poll(() => narrationSeconds(page), patience).toBeGreaterThanOrEqual(seconds);
+}
+
+/** Closes a page with no chance to save, and opens the same address on the same device. */
+export async function crashAndReopen(page: Page, user: TestUser): Promise<Page> {
+  const url = page.url();
+  await page.close({ runBeforeUnload: false });
+  const reopened = await page.context().newPage();
+  await signInTab(reopened, user.session);
+  await reopened.goto(url);
+  return reopened;
 }
 
 export async function finishAndSend(page: Page, summary: string): Promise<void> {

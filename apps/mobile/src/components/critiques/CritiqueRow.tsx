@@ -6,7 +6,7 @@ import { formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
-import { Poster } from './Poster';
+import { RideThumbnail } from '../media/RideThumbnail';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { critiqueTitle, statusPill, timeLeftPill } from './labels';
@@ -21,7 +21,7 @@ export function CritiqueRow({ critique }: { critique: Critique }): ReactElement 
       testID="critique-row"
       title={coaching ? critique.riderName : critique.providerName}
       subtitle={critiqueTitle(critique)}
-      thumbnail={<Poster mediaKey={critique.posterKey} />}
+      thumbnail={<RideThumbnail thumbnailKey={critique.posterKey} />}
       onPress={() => navigation.navigate('Critique', { critiqueId: id })}
     >
       {coaching && !!expiresAt && !!questions && (

@@ -146,7 +146,7 @@ export const critiques = {
     title: 'Preview and send',
     recordMore: 'Back to recording',
     noVoice: 'There is no voice in this critique yet.',
-    summaryHint: 'What to work on next, in {{limit}} characters or more.',
+    summaryHint: 'At least {{limit}} characters.',
     homeworkHint: "Optional. Each item goes on the horse's checklist.",
     item: 'Item {{number}}',
     addItem: 'Add an item',

@@ -147,7 +147,7 @@ export const critiques: typeof english = {
     title: 'Revisar y enviar',
     recordMore: 'Volver a grabar',
     noVoice: 'Este análisis aún no tiene voz.',
-    summaryHint: 'Qué trabajar ahora, en {{limit}} caracteres o más.',
+    summaryHint: 'Al menos {{limit}} caracteres.',
     homeworkHint: 'Opcional. Cada punto se añade a la lista del caballo.',
     item: 'Punto {{number}}',
     addItem: 'Añadir un punto',

@@ -44,6 +44,8 @@ export class PictureFollower {
   /** Shows the still frame for voice time `t`. */
   rest(t: number): void {
     this.freeze(this.rideSec(eventIndexAt(this.playback, t), t));
+    // A voice that is not yet running can wait for the picture without being heard to stumble.
+    this.loadingSince = this.video.status === 'ready' ? null : -Infinity;
   }
 
   /** Follows a voice that is at `t` and running. Returns true while the voice should wait. */

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useHorse } from '../../api/journal';
 import { useProviders } from '../../api/providers';
 import { Avatar, Button, EmptyState, ListRow, QueryView, Sheet, Text } from '../../components';
-import { Poster } from '../../components/critiques/Poster';
+import { RideThumbnail } from '../../components/media/RideThumbnail';
 import { horseLabel, rideTitle } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import { formatClock, formatDay, joinDetails } from '../../i18n/format';
@@ -35,7 +35,7 @@ function VideoRow({ ride, ...props }: Pressable & { ride: RideEntry }): ReactEle
         formatDay(ride.rideDate),
         !!ride.durationSec && formatClock(ride.durationSec),
       )}
-      thumbnail={<Poster mediaKey={ride.thumbnailKey} />}
+      thumbnail={<RideThumbnail thumbnailKey={ride.thumbnailKey} />}
       {...props}
     />
   );
@@ -91,7 +91,7 @@ function ProviderRow({
       title={provider.displayName}
       subtitle={joinDetails(
         ...provider.disciplines.map((discipline) => t(`common.disciplines.${discipline}`)),
-        t('common.credits', { count: provider.critiquePrice }),
+        t('common.credits', { count: provider.critiquePrice }).replace(' ', '\u00a0'),
       )}
       leading={<Avatar name={provider.displayName} uri={provider.photoUrl} />}
       {...props}

@@ -51,7 +51,7 @@ export function PenBar({
   const styles = useStyles();
   const icon = { width: size.icon, height: size.icon };
   return (
-    <Row wrap gap="xxs" justify="space-between">
+    <Row wrap gap="xxs" style={styles.bar}>
       <View
         role="radiogroup"
         aria-label={t('critiques.studio.shape')}
@@ -106,9 +106,10 @@ export function PenBar({
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  group: { flexDirection: 'row' },
+  bar: { marginTop: space.xs, rowGap: space.xs },
+  group: { flexDirection: 'row', flexGrow: 1 },
   shapes: { borderRadius: radius.field, backgroundColor: colors.field },
-  tool: { alignItems: 'center', borderRadius: radius.field },
+  tool: { flexGrow: 1, alignItems: 'center', borderRadius: radius.field },
   chosenTool: { backgroundColor: colors.ink },
   ring: {
     padding: space.xxs,

@@ -1,7 +1,8 @@
 import { markedMoments, type CritiqueDetail, type CritiqueVideo } from '@railside/domain/critiques';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, Dialog, IconButton, Row, Screen } from '../../../components';
+import { Button, IconButton, Screen } from '../../../components';
 import { critiqueTitle } from '../../../components/critiques/labels';
 import {
   FullScreenButton,
@@ -17,14 +18,15 @@ import { HorseCard } from '../../../components/records';
 import type { Ink } from '../../../device/ink';
 import { useScreenAwake } from '../../../device/keepAwake';
 import { useLandscape } from '../../../device/orientation';
+import { useShortcuts } from '../../../device/shortcuts';
 import { useTranslation } from '../../../i18n';
 import type { Draft } from '../../../lib/narration/draft';
-import type { Narrator } from '../../../lib/narration/narrator';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { Passage } from '../parts';
 import { PenBar, type Pen } from './PenBar';
 import { useNarrator } from './useNarrator';
+import { StartOver, VoiceButtons, type Finished } from './VoiceButtons';
 import { RecordingBadge, VoiceStatus } from './VoiceStatus';
 
 interface Props {
@@ -32,75 +34,8 @@ interface Props {
   video: CritiqueVideo;
   draft: Draft;
   ink: Ink;
-  onFinish: (outcome: { microphoneDenied: boolean }) => void;
+  onFinish: (outcome: Finished) => void;
   onDiscarded: () => void;
-}
-
-function VoiceButtons({
-  narrator,
-  onFinish,
-}: { narrator: Narrator } & Pick<Props, 'onFinish'>): ReactElement {
-  const { t } = useTranslation();
-  const phase = useEngineState(narrator.state, (state) => state.phase);
-  const begun = useEngineState(narrator.state, ({ take }) => take.segments.length > 0);
-  const live = phase === 'recording' || phase === 'stopping';
-  const action = live ? 'pauseVoice' : begun ? 'resumeVoice' : 'record';
-  async function finish(): Promise<void> {
-    await narrator.pause();
-    onFinish({ microphoneDenied: narrator.state.get().halt === 'denied' });
-  }
-  return (
-    <Row gap="sm" align="stretch">
-      <Button
-        grow
-        variant={action === 'record' ? 'primary' : 'secondary'}
-        icon={live ? 'pause' : 'mic'}
-        label={t(`critiques.studio.${action}`)}
-        busy={phase === 'starting' || phase === 'stopping'}
-        onPress={() => (live ? narrator.pause() : narrator.record())}
-      />
-      <Button
-        grow
-        variant={action === 'record' ? 'secondary' : 'primary'}
-        label={t('critiques.studio.finish')}
-        onPress={finish}
-      />
-    </Row>
-  );
-}
-
-function StartOver({
-  narrator,
-  draft,
-  onDiscarded,
-}: { narrator: Narrator } & Pick<Props, 'draft' | 'onDiscarded'>): ReactElement | null {
-  const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const offered = useEngineState(
-    narrator.state,
-    ({ phase, take }) => phase === 'paused' && take.segments.length > 0,
-  );
-  if (!offered) return null;
-  return (
-    <>
-      <Button
-        small
-        variant="plainDanger"
-        icon="refresh-outline"
-        label={t('critiques.studio.startOver')}
-        onPress={() => setAsking(true)}
-      />
-      <Dialog
-        visible={asking}
-        destructive
-        title={t('critiques.studio.startOverTitle')}
-        message={t('critiques.studio.startOverMessage')}
-        confirmLabel={t('common.discard.confirm')}
-        onConfirm={() => draft.discardTake().then(onDiscarded)}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
 }
 
 export function RecordStep({
@@ -120,6 +55,16 @@ export function RecordStep({
   const [pen, setPen] = useState<Pen>({ shape: 'arrow', color: colors.fault });
   const [expanded, setExpanded] = useState(false);
   useScreenAwake();
+  useShortcuts(
+    useIsFocused()
+      ? {
+          k: () => (player.state.get().playing ? player.pause() : player.play()),
+          ArrowLeft: () => player.step(-1),
+          ArrowRight: () => player.step(1),
+          z: () => narrator.undo(),
+        }
+      : {},
+  );
   useLandscape(expanded && video.width > video.height);
 
   const onScreen = useEngineState(narrator.state, ({ take }) => take.onScreen);
@@ -196,7 +141,6 @@ export function RecordStep({
         {penBar}
         {buttons}
         {status}
-        {wide && brief}
         {!header && (
           <Button
             small
@@ -205,6 +149,7 @@ export function RecordStep({
             onPress={() => (expanded ? setExpanded(false) : navigation.goBack())}
           />
         )}
+        {wide && brief}
       </PlayerStage>
     </Screen>
   );

@@ -20,6 +20,7 @@ import type { Draft } from '../../../lib/narration/draft';
 import type { ScreenProps } from '../../../navigation/routes';
 import { RecordStep } from './RecordStep';
 import { SendStep } from './SendStep';
+import type { Finished } from './VoiceButtons';
 
 interface StudioProps {
   critique: CritiqueDetail;
@@ -30,7 +31,7 @@ interface StudioProps {
 
 function Studio({ ink, ...props }: StudioProps): ReactElement {
   const { critique, draft } = props;
-  const [finished, setFinished] = useState<{ microphoneDenied: boolean } | null>(null);
+  const [finished, setFinished] = useState<Finished | null>(null);
   const [attempt, setAttempt] = useState(0);
   const courier = useMemo(
     () => new Courier(draft, deliveryLine(critique.id)),

@@ -127,7 +127,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     width: space.xxs,
     height: space.gap,
     borderRadius: radius.round,
-    backgroundColor: colors.track,
+    backgroundColor: colors.secondaryOnLight,
   },
   lit: { backgroundColor: colors.good },
 }));

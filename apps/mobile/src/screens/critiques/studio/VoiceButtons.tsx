@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { Button, Dialog, Row } from '../../../components';
+import { useEngineState } from '../../../components/player';
+import { useTranslation } from '../../../i18n';
+import type { Draft } from '../../../lib/narration/draft';
+import type { Narrator } from '../../../lib/narration/narrator';
+
+export interface Finished {
+  microphoneDenied: boolean;
+}
+
+export function VoiceButtons({
+  narrator,
+  onFinish,
+}: {
+  narrator: Narrator;
+  onFinish: (outcome: Finished) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const phase = useEngineState(narrator.state, (state) => state.phase);
+  const begun = useEngineState(narrator.state, ({ take }) => take.segments.length > 0);
+  const live = phase === 'recording' || phase === 'stopping';
+  const action = live ? 'pauseVoice' : begun ? 'resumeVoice' : 'record';
+  async function finish(): Promise<void> {
+    await narrator.pause();
+    onFinish({ microphoneDenied: narrator.state.get().halt === 'denied' });
+  }
+  return (
+    <Row gap="sm" align="stretch">
+      <Button
+        grow
+        variant={action === 'record' ? 'primary' : 'secondary'}
+        icon={live ? 'pause' : 'mic'}
+        label={t(`critiques.studio.${action}`)}
+        busy={phase === 'starting' || phase === 'stopping'}
+        onPress={() => (live ? narrator.pause() : narrator.record())}
+      />
+      <Button
+        grow
+        variant={action === 'record' ? 'secondary' : 'primary'}
+        label={t('critiques.studio.finish')}
+        onPress={finish}
+      />
+    </Row>
+  );
+}
+
+export function StartOver({
+  narrator,
+  draft,
+  onDiscarded,
+}: {
+  narrator: Narrator;
+  draft: Draft;
+  onDiscarded: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const offered = useEngineState(
+    narrator.state,
+    ({ phase, take }) => phase === 'paused' && take.segments.length > 0,
+  );
+  if (!offered) return null;
+  return (
+    <>
+      <Button
+        small
+        variant="plainDanger"
+        icon="refresh-outline"
+        label={t('critiques.studio.startOver')}
+        onPress={() => setAsking(true)}
+      />
+      <Dialog
+        visible={asking}
+        destructive
+        title={t('critiques.studio.startOverTitle')}
+        message={t('critiques.studio.startOverMessage')}
+        confirmLabel={t('common.discard.confirm')}
+        onConfirm={() => draft.discardTake().then(onDiscarded)}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
