@@ -18,7 +18,6 @@ import {
   type Spot,
 } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { chooseVideo } from '../support/media.ts';
 import { choose, write } from '../support/records.ts';
 
 const SUMMARY = 'Sit deeper into the stop, and keep your eyes high.';
@@ -95,7 +94,9 @@ test('check 7: from sign-up to earning, the rider sees the arrow at 0:12 with th
     await page.waitForURL((url) => !url.pathname.endsWith('horse-form'));
     await page.goto('/app/home');
     await button(page, 'Upload a ride').click();
-    await chooseVideo(page, await testClip());
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Choose video').click();
+    await (await chooser).setFiles(await testClip());
     await button(page, 'Save ride').click();
     await page.waitForResponse(/\/uploads\/.+\/chunks\//);
   });
