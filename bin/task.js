@@ -1,5 +1,5 @@
 // Behind every npm script. Plain JavaScript, because it may start on a Node too old for the rest.
-import { launch } from './lib/process.js';
+import { launch, run } from './lib/process.js';
 import { useTestPrograms } from './lib/toolchain.js';
 import { prepareWorkspace, runScript } from './lib/workspace.js';
 
@@ -21,8 +21,9 @@ const TASKS = {
 const [name, ...userArgs] = process.argv.slice(2);
 
 await launch(async () => {
-  const { script, args = [], builds, tests } = TASKS[name];
   await prepareWorkspace();
+  if (name === 'tool') return run(userArgs[0] ?? 'bash', userArgs.slice(1));
+  const { script, args = [], builds, tests } = TASKS[name];
   if (tests) await useTestPrograms();
   const built = builds ? await runScript('scripts/build.ts', builds) : 0;
   return built || runScript(script, [...args, ...userArgs]);
