@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ProviderGate } from '../screens/providers/ProviderGate';
 import { areas } from './areas';
 import { PROVIDER_TABS, RIDER_TABS, type TabName, type TabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -22,5 +23,9 @@ export function RiderTabs(): ReactElement {
 }
 
 export function ProviderTabs(): ReactElement {
-  return <Tabs names={PROVIDER_TABS} />;
+  return (
+    <ProviderGate>
+      <Tabs names={PROVIDER_TABS} />
+    </ProviderGate>
+  );
 }

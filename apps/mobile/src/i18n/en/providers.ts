@@ -4,11 +4,10 @@ export const providers = {
   disciplines: 'Disciplines',
   background: 'Background',
   credentials: 'Credentials',
-  photo: 'Your photo',
+  photo: 'A clear photo of your face',
   hints: {
     background: 'Who you teach, how you work, and what riders can expect.',
     credentials: 'Licences and their numbers, results, and someone who can vouch for you.',
-    photo: 'A clear, recent photo of your face.',
   },
   new: 'New',
   noReviews: 'No reviews yet',

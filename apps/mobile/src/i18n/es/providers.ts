@@ -6,11 +6,10 @@ export const providers: typeof english = {
   disciplines: 'Disciplinas',
   background: 'Trayectoria',
   credentials: 'Credenciales',
-  photo: 'Tu foto',
+  photo: 'Una foto clara de tu cara',
   hints: {
     background: 'A quién enseñas, cómo trabajas y qué pueden esperar los jinetes.',
     credentials: 'Licencias con su número, resultados y alguien que responda por ti.',
-    photo: 'Una foto clara y reciente de tu cara.',
   },
   new: 'Nuevo',
   noReviews: 'Aún sin reseñas',

@@ -69,7 +69,7 @@ function PricingForm({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const first = !profile.pricesSet;
-  const { control, formState, handleSubmit } = useZodForm(pricingSchema, {
+  const { control, formState, handleSubmit } = useZodForm<Pricing, Pricing>(pricingSchema, {
     critiquePrice: profile.critiquePrice ?? undefined,
     livePricePer30: profile.livePricePer30 ?? undefined,
   });

@@ -1,4 +1,5 @@
 import type { Area } from '../../navigation/routes';
+import { ApplicationScreen } from './ApplicationScreen';
 import { FindScreen } from './FindScreen';
 import { PricingScreen } from './PricingScreen';
 import { ProviderScreen } from './ProviderScreen';
@@ -8,6 +9,7 @@ export const providersArea: Area = {
   tabs: { Find: FindScreen, You: YouScreen },
   screens: {
     Provider: { component: ProviderScreen },
+    Application: { component: ApplicationScreen, only: 'provider' },
     Pricing: { component: PricingScreen, only: 'provider' },
   },
 };

@@ -1,0 +1,280 @@
+import { randomUUID } from 'node:crypto';
+import { accountsApi as accounts } from '@railside/domain/accounts';
+import type { Route, RouteInput } from '@railside/domain/core';
+import { critiquesApi as critiques } from '@railside/domain/critiques';
+import { importsApi } from '@railside/domain/imports';
+import { demoLessonsApi, lessonsApi as lessons } from '@railside/domain/lessons';
+import { mediaApi, uploadsApi as uploads } from '@railside/domain/media';
+import { notificationsApi as notifications } from '@railside/domain/notifications';
+import { operatorApi } from '@railside/domain/operator';
+import { providersApi as providers } from '@railside/domain/providers';
+import { recordsApi as records } from '@railside/domain/records';
+import { reviewsApi as reviews } from '@railside/domain/reviews';
+import { roomsApi as rooms } from '@railside/domain/rooms';
+import { safetyApi as safety } from '@railside/domain/safety';
+import { statusApi } from '@railside/domain/status';
+import { walletApi as wallet } from '@railside/domain/wallet';
+import type { World } from './access-world.ts';
+import type { Extras } from './client.ts';
+import { REASON } from './market.ts';
+
+export const STRANGERS = ['signedOut', 'rider', 'provider', 'pending', 'suspended'] as const;
+
+/** A status for each of `STRANGERS`, in that order. 200 stands for any success. */
+type Answers = [number, number, number, number, number];
+
+const every = (status: number): Answers => [status, status, status, status, status];
+const users = (status = 200): Answers => [401, status, status, status, status];
+const riders = (status = 200): Answers => [401, status, 403, 403, 403];
+const providersOnly = (status = 200, inactive = status): Answers => [
+  401,
+  403,
+  status,
+  inactive,
+  inactive,
+];
+
+export interface Entry {
+  route: Route;
+  answers: Answers;
+  input: (world: World) => Extras;
+  /** Someone for whom the same request succeeds, which shows that it names a real item. */
+  insider?: 'owner' | 'coach';
+}
+
+function entry<R extends Route>(
+  route: R,
+  answers: Answers,
+  input?: (world: World) => RouteInput<R> & Extras,
+  insider?: Entry['insider'],
+): Entry {
+  return { route, answers, input: input ?? (() => ({})), insider };
+}
+
+const email = 'nobody@example.com';
+const password = 'not the password';
+const rideLog = 'Date,Horse,Minutes\n2026-05-04,Juniper,30\n';
+const ofCoach = (w: World) => ({ params: { id: w.coach.id }, query: {} });
+const ofLesson = (w: World) => ({ params: { id: w.lesson.id } });
+const ofNote = (w: World) => ({ params: { id: w.pastLessonId, noteId: w.partId } });
+const ofUpload = (w: World) => ({ params: { id: w.uploadId } });
+const ofSegment = (w: World) => ({ params: { id: w.critiques.inReview, segmentId: w.partId } });
+const inReview = (w: World) => ({ params: { id: w.critiques.inReview } });
+const delivered = (w: World) => ({ params: { id: w.critiques.delivered } });
+
+/** What each route answers a stranger who names another rider's items. Insiders go in this order. */
+export const ACCESS_TABLE: Entry[] = [
+  ...[...Object.values(statusApi), rooms.ping].map((route) => entry(route, every(200))),
+
+  entry(accounts.signUp, every(200), () => ({
+    body: { email: `${randomUUID()}@example.com`, password, displayName: 'New' },
+  })),
+  entry(accounts.signIn, every(401), () => ({ body: { email, password } })),
+  entry(accounts.refresh, every(401), () => ({ body: { refreshToken: 'unknown' } })),
+  entry(accounts.signOut, every(200), () => ({ body: { refreshToken: 'unknown' } })),
+  entry(accounts.resetPassword, every(403), (w) => ({
+    body: { email: w.owner.email, code: 'GUESS', newPassword: password },
+  })),
+  entry(accounts.demoSignIn, every(404), () => ({ body: { role: 'rider' as const } })),
+  entry(accounts.me, users()),
+  entry(accounts.changeProfile, users(), () => ({ body: { language: 'en' as const } })),
+  entry(accounts.chooseRole, [401, 200, 409, 409, 409], () => ({
+    body: { role: 'rider' as const },
+  })),
+  entry(accounts.changePassword, users(403), () => ({
+    body: { currentPassword: password, newPassword: password },
+  })),
+  entry(accounts.deleteAccount, users(403), () => ({ body: { password } })),
+
+  entry(notifications.list, users()),
+  entry(notifications.unread, users()),
+  entry(notifications.markRead, users(), () => ({ body: {} })),
+  entry(notifications.registerDevice, users(), () => ({ body: { token: 't', platform: 'ios' } })),
+
+  entry(wallet.wallet, riders()),
+  entry(wallet.packs, riders()),
+  entry(wallet.topUp, riders(), () => ({ body: { receipt: `credits_100:${randomUUID()}` } })),
+  entry(wallet.history, users()),
+  entry(wallet.earnings, providersOnly()),
+
+  entry(providers.search, users()),
+  entry(providers.get, users(), ofCoach),
+  entry(providers.photo, every(404), (w) => ({ params: { id: w.coach.id, key: w.photoKey } })),
+  entry(providers.mine, providersOnly()),
+  entry(providers.apply, providersOnly(422), (w) => ({ body: w.application })),
+  entry(providers.edit, providersOnly(200, 403), (w) => ({
+    body: { ...w.application, photoKey: undefined },
+  })),
+  entry(providers.setPrices, providersOnly(200, 403), () => ({
+    body: { critiquePrice: 20, livePricePer30: 40 },
+  })),
+
+  entry(records.pull, riders()),
+  entry(records.push, riders(404), (w) => ({
+    body: {
+      changes: [{ id: randomUUID(), kind: 'ride' as const, recordId: w.rideId, deleted: true }],
+    },
+  })),
+  entry(records.ride, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
+  entry(importsApi.importRides, riders(), () => ({ query: {}, file: rideLog })),
+  entry(importsApi.exportRides, riders()),
+
+  entry(
+    mediaApi.addPhoto,
+    users(409),
+    (w) => ({ query: { key: w.photoKey }, file: w.photo }),
+    'owner',
+  ),
+  entry(mediaApi.link, users(404), (w) => ({ params: { key: w.videoKey }, query: {} }), 'owner'),
+  entry(mediaApi.file, every(403), (w) => ({
+    params: { key: w.videoKey },
+    query: { token: 'guess' },
+  })),
+  entry(
+    uploads.open,
+    riders(404),
+    (w) => ({ params: { id: w.unfilmedRideId }, body: { sizeBytes: 1 } }),
+    'owner',
+  ),
+  entry(uploads.status, users(404), ofUpload, 'owner'),
+  entry(
+    uploads.putChunk,
+    users(404),
+    (w) => ({ params: { id: w.uploadId, n: 0 }, file: w.clip }),
+    'owner',
+  ),
+  entry(uploads.complete, users(404), ofUpload, 'owner'),
+  entry(uploads.cancel, users(404), (w) => ({ params: { id: w.abandonedUploadId } }), 'owner'),
+
+  entry(critiques.list, users()),
+  entry(critiques.queue, providersOnly()),
+  entry(
+    critiques.request,
+    riders(404),
+    (w) => ({ body: { providerId: w.coach.id, rideId: w.spareRideId } }),
+    'owner',
+  ),
+  entry(critiques.get, users(404), delivered, 'owner'),
+  entry(critiques.narration, users(404), delivered, 'owner'),
+  entry(
+    critiques.decline,
+    providersOnly(404),
+    (w) => ({ params: { id: w.critiques.unwanted }, body: { reason: REASON } }),
+    'coach',
+  ),
+  entry(
+    critiques.accept,
+    providersOnly(404),
+    (w) => ({ params: { id: w.critiques.requested } }),
+    'coach',
+  ),
+  entry(critiques.open, providersOnly(404), inReview, 'coach'),
+  entry(critiques.voice, providersOnly(404), inReview, 'coach'),
+  entry(critiques.deleteVoice, providersOnly(404), ofSegment, 'coach'),
+  entry(
+    critiques.putVoice,
+    providersOnly(404),
+    (w) => ({ ...ofSegment(w), file: w.voice }),
+    'coach',
+  ),
+  entry(
+    critiques.deliver,
+    providersOnly(404),
+    (w) => ({ ...inReview(w), body: w.delivery }),
+    'coach',
+  ),
+
+  entry(lessons.availability, providersOnly()),
+  entry(lessons.setAvailability, providersOnly(), () => ({ body: { timezone: 'UTC', slots: [] } })),
+  entry(lessons.slots, users(), ofCoach),
+  entry(lessons.nextSlots, users(), (w) => ({ query: { providerIds: w.coach.id } })),
+  entry(lessons.lastPlan, riders()),
+  entry(lessons.list, users()),
+  entry(
+    lessons.book,
+    riders(404),
+    (w) => ({
+      body: {
+        providerId: w.coach.id,
+        startAt: w.freeAt(5),
+        durationMin: 30 as const,
+        horseId: w.horseId,
+      },
+    }),
+    'owner',
+  ),
+  entry(demoLessonsApi.start, users(404), () => ({ body: { withUserId: randomUUID() } })),
+  ...[lessons.get, lessons.calendar, lessons.attendance, lessons.brief, lessons.notes].map(
+    (route) => entry(route, users(404), ofLesson, 'owner'),
+  ),
+  entry(
+    lessons.changePlan,
+    riders(404),
+    (w) => ({ ...ofLesson(w), body: { goal: 'Stops' } }),
+    'owner',
+  ),
+  entry(
+    lessons.reschedule,
+    riders(404),
+    (w) => ({ params: { id: w.laterLessonId }, body: { startAt: w.freeAt(6) } }),
+    'owner',
+  ),
+  entry(
+    lessons.cancel,
+    users(404),
+    (w) => ({ params: { id: w.laterLessonId }, body: {} }),
+    'owner',
+  ),
+  entry(
+    lessons.saveNote,
+    providersOnly(404),
+    (w) => ({ ...ofNote(w), body: { atSec: 0, kind: 'note' as const, text: '' } }),
+    'coach',
+  ),
+  entry(lessons.deleteNote, providersOnly(404), ofNote, 'coach'),
+  entry(
+    lessons.wrapUp,
+    providersOnly(404),
+    (w) => ({ params: { id: w.pastLessonId }, body: { summary: REASON, homework: [] } }),
+    'coach',
+  ),
+
+  entry(rooms.ice, users(404), (w) => ({ params: { roomName: w.lesson.roomName } }), 'owner'),
+  entry(rooms.testRelay, users()),
+  entry(rooms.testSpeed, users(), () => ({ body: { filler: '' } })),
+
+  entry(reviews.ofProvider, users(), ofCoach),
+  entry(reviews.ofItem, users(), (w) => ({ query: { itemId: w.pastLessonId } })),
+  entry(
+    reviews.post,
+    riders(404),
+    (w) => ({ body: { itemId: w.critiques.delivered, stars: 1 } }),
+    'owner',
+  ),
+  entry(
+    reviews.edit,
+    riders(404),
+    (w) => ({ params: { id: w.reviewId }, body: { stars: 1 } }),
+    'owner',
+  ),
+
+  entry(
+    safety.report,
+    users(404),
+    (w) => ({
+      body: { kind: 'critique' as const, targetId: w.critiques.delivered, reason: REASON },
+    }),
+    'owner',
+  ),
+  entry(safety.myReport, users(), (w) => ({ params: { id: w.pastLessonId } })),
+  entry(safety.block, users(), ofCoach),
+  entry(safety.unblock, users(), ofCoach),
+  entry(safety.blocked, users()),
+
+  // The caller's role is checked before anything that they send is read.
+  ...Object.values(operatorApi).map((route): Entry => ({
+    route,
+    answers: users(403),
+    input: (w) => ({ params: { id: w.owner.id, week: '2027-01-04' } }) as Extras,
+  })),
+];
