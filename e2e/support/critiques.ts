@@ -63,6 +63,9 @@ export async function scrubTo(page: Page, second: number, seconds: number): Prom
   await expect(timeline).toHaveAttribute('aria-valuenow', String(second));
 }
 
+/** The studio's recording badge covers the lower part of a clip's number strip. */
+const ABOVE_THE_BADGE = 0.025;
+
 export interface Look {
   /** The number that the test clip has drawn into this frame. */
   frame: number;
@@ -81,7 +84,7 @@ export async function look(page: Page): Promise<Look> {
   };
   const pen = [0xff, 0x00, 0x5e];
   return {
-    frame: frameNumber((x, y) => pixel(x, y)[1] ?? 0),
+    frame: frameNumber((x) => pixel(x, ABOVE_THE_BADGE)[1] ?? 0),
     isRed: ([x, y]) => pixel(x, y).every((value, n) => Math.abs(value - (pen[n] ?? 0)) < 24),
   };
 }

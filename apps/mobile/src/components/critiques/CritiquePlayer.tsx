@@ -34,6 +34,8 @@ import { useInk } from './useInk';
 
 /** More than this are still reached by the timeline and the skip buttons. */
 const MOST_MOMENT_CHIPS = 60;
+/** What is drawn this close to the end stays on screen after it. */
+const LAST_MOMENT_SEC = 0.01;
 
 interface Props {
   video: CritiqueVideo;
@@ -68,7 +70,9 @@ interface DrawingsProps {
 function Drawings({ ink, replay, annotations, picture }: DrawingsProps): ReactElement {
   // Skia redraws only when what is drawn changes, and not at every tick of the voice.
   const drawn = useEngineState(replay.state, ({ positionSec }) =>
-    JSON.stringify(strokesAt(annotations, positionSec)),
+    JSON.stringify(
+      strokesAt(annotations, Math.min(positionSec, replay.durationSec - LAST_MOMENT_SEC)),
+    ),
   );
   return <ink.InkLayer strokes={JSON.parse(drawn) as Stroke[]} picture={picture} />;
 }

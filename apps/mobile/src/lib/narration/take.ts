@@ -116,6 +116,8 @@ export function dropSegment(take: Take, segmentId: string): Take {
 
 /** The take as the rider will get it. */
 export function finishTake(take: Take): Pick<Take, 'segments' | 'playback' | 'annotations'> {
-  const { segments, playback, annotations } = clearDrawings(take, recordedSec(take));
-  return { segments, playback, annotations };
+  const end = recordedSec(take);
+  const { segments, playback, annotations } = clearDrawings(take, end);
+  // Where the provider wandered after their last word is no part of it.
+  return { segments, annotations, playback: playback.filter(({ t }) => t < end) };
 }

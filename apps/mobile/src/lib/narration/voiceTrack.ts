@@ -36,7 +36,8 @@ export class VoiceTrack {
   }
 
   position(): number {
-    return this.part.startSec + Math.min(this.media.position(), this.part.durationSec);
+    // A file may be a little shorter or longer than its part.
+    return this.part.startSec + (this.partIsOver() ? this.part.durationSec : this.media.position());
   }
 
   setPlaying(playing: boolean): void {

@@ -87,7 +87,7 @@ function RequestForm({ providerId, rideId: givenRideId, onProvider }: FormProps)
     [allRides],
   );
   const [rideId, setRideId] = useState(givenRideId);
-  const ride = rides.find(({ id }) => id === rideId) ?? rides[0];
+  const ride = rideId ? rides.find(({ id }) => id === rideId) : rides[0];
   const form = useZodForm(questionsSchema, { questions: '' });
   const guard = useDiscardGuard(form.formState.isDirty);
   const send = useCritiqueAction(critiquesApi.request, ({ id }) => {

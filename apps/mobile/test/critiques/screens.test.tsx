@@ -1,0 +1,103 @@
+import { critiquesApi, type CritiqueDetail } from '@railside/domain/critiques';
+import { screen } from '@testing-library/react-native';
+import { CritiqueScreen } from '../../src/screens/critiques/CritiqueScreen';
+import { QueueScreen } from '../../src/screens/critiques/QueueScreen';
+import { audio } from '../fakes/audio';
+import { videoPlayers } from '../fakes/video';
+import { fakeServer, renderScreen } from '../render';
+import { CRITIQUE_ID, layOutPicture, pass, press, testCritique, withFreshPhone } from './data';
+
+withFreshPhone();
+
+function openCritique(
+  role: 'rider' | 'provider',
+  change: Partial<CritiqueDetail>,
+): ReturnType<typeof renderScreen> {
+  fakeServer.on(critiquesApi.get, testCritique(change));
+  return renderScreen(CritiqueScreen, {
+    name: 'Critique',
+    params: { critiqueId: CRITIQUE_ID },
+    role,
+  });
+}
+
+it('lists the queue with each request’s questions and time left', async () => {
+  fakeServer.on(critiquesApi.queue, { items: [testCritique()], nextCursor: null });
+  await renderScreen(QueueScreen, { name: 'Queue', role: 'provider' });
+  expect(await screen.findByTestId('critique-row')).toHaveTextContent(
+    /Test Rider.*leaning forward.*30 h left/,
+  );
+});
+
+it('declines only with a reason', async () => {
+  fakeServer.on(critiquesApi.decline, testCritique({ status: 'declined', expiresAt: null }));
+  await openCritique('provider', {});
+  await press('Decline');
+  await press('Decline request');
+  expect(screen.getByText('This is needed.')).toBeOnTheScreen();
+  await press('No time');
+  await press('Decline request');
+  expect(fakeServer.calls(critiquesApi.decline)).toMatchObject([
+    { body: { reason: "I'm fully booked this week." } },
+  ]);
+});
+
+it('shows a rider why they were declined, and offers the ride to someone else', async () => {
+  const { navigated } = await openCritique('rider', {
+    status: 'declined',
+    expiresAt: null,
+    declineReason: 'Away.',
+  });
+  await press('Ask someone else');
+  expect(screen.getByText('Away.')).toBeOnTheScreen();
+  expect(navigated).toEqual([['RequestCritique', { rideId: testCritique().rideId }]]);
+});
+
+it('plays a critique on the phone’s players, led by the voice, through an expired link', async () => {
+  fakeServer.on(critiquesApi.narration, {
+    requestId: CRITIQUE_ID,
+    audioKey: 'voice',
+    durationSec: 10,
+    playback: [
+      { t: 0, rideSec: 11, rate: 0.5 },
+      { t: 2, rideSec: 12.017, rate: 0 },
+    ],
+    annotations: [
+      {
+        tStart: 3,
+        tEnd: 9,
+        pausedAtSec: 12.017,
+        shape: 'line',
+        color: '#FF005E',
+        points: [
+          [0, 0],
+          [1, 1],
+        ],
+      },
+    ],
+  });
+  await openCritique('rider', {
+    status: 'delivered',
+    expiresAt: null,
+    deliveredAt: new Date().toISOString(),
+  });
+  await layOutPicture();
+  const [video] = videoPlayers;
+  const drawn = (): unknown[] =>
+    screen.UNSAFE_queryAllByProps({ color: '#FF005E' }).map(({ props }) => props.path);
+  expect(audio.players[0]?.options).toEqual({ keepAudioSessionActive: true });
+
+  await press('Play');
+  await pass(950);
+  expect([video?.playing, video?.currentTime, drawn()]).toEqual([
+    true,
+    expect.closeTo(11.5, 1),
+    [],
+  ]);
+
+  Object.assign(video ?? {}, { status: 'error' });
+  await pass(3000);
+  expect(new Set(video?.sources).size).toBe(2);
+  expect([video?.playing, video?.currentTime]).toEqual([false, expect.closeTo(12.017, 3)]);
+  expect(drawn()).toEqual(['M0.0 0.0L320.0 180.0']);
+});
