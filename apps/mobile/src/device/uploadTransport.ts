@@ -2,7 +2,7 @@ import { CHUNK_BYTES, type Chunk, type UploadOutcome } from '@railside/domain/me
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { NO_ANSWER, readChunkAnswer, UploadError } from '../lib/uploads/errors';
-import { handOverAll, sendInLanes, type StageChunk } from '../lib/uploads/senders';
+import { handOverAll, sendInLanes, type PutChunk, type StageChunk } from '../lib/uploads/senders';
 import { chunkRequest } from '../lib/uploads/server';
 import type { Transfer, Transport } from '../lib/uploads/types';
 import { deleteIfThere, localFile, readPart } from './localFiles';
@@ -44,14 +44,18 @@ async function upload(slice: File, transfer: Transfer, chunk: Chunk): Promise<Up
 }
 
 /** A native upload sends whole files only, so each chunk is first copied to one. */
-export const stageChunk: StageChunk = async (transfer, chunk) => {
+const stageChunk: StageChunk = async (transfer, chunk) => {
   const bytes = await readPart(localFile(transfer.video.fileName), chunk.offset, chunk.length);
   if (bytes.length !== chunk.length) throw new UploadError('file_missing');
   if (Paths.availableDiskSpace < chunk.length) throw new UploadError('phone_full');
   const slice = new File(slices(), `${transfer.ticket.id}.${chunk.index}`);
+  slices().create({ idempotent: true });
   await slice.write(bytes);
   return () => upload(slice, transfer, chunk);
 };
+
+export const stageAndSend: PutChunk = async (transfer, chunk) =>
+  (await stageChunk(transfer, chunk))();
 
 export const transport: Transport = {
   handsOver,
@@ -59,10 +63,7 @@ export const transport: Transport = {
     if (!localFile(transfer.video.fileName).exists) throw new UploadError('file_missing');
     // One ride goes at a time, so any slices here belong to an app that was killed.
     deleteIfThere(slices());
-    slices().create();
     if (handsOver) return handOverAll(transfer, stageChunk);
-    return sendInLanes(transfer, ANDROID_LANES, async (_, chunk) =>
-      (await stageChunk(transfer, chunk))(),
-    );
+    return sendInLanes(transfer, ANDROID_LANES, stageAndSend);
   },
 };

@@ -32,8 +32,8 @@ let callsRunning = 0;
 
 /** iOS runs a locked app only when it wakes it. Android does while a data service is up. */
 function javaScriptRuns(): boolean {
-  if (AppState.currentState === 'active') return true;
-  if (Platform.OS === 'ios') return woken;
+  if (AppState.currentState === 'active' || woken) return true;
+  if (Platform.OS === 'ios') return false;
   return backgroundService.running?.foregroundServiceType?.includes('dataSync') ?? false;
 }
 
@@ -112,6 +112,16 @@ export const phoneSystem = {
       if (this.transfers.size === 0) return;
       elapsed += delay;
     }
+  },
+
+  /** Gives the locked app time to run a background task, and stops it again when that ends. */
+  async runInBackground(task: () => Promise<unknown>): Promise<void> {
+    setAppState('background');
+    woken = true;
+    const running = task().finally(() => (woken = false));
+    // iOS's transfers are the system's own, and outlive the task.
+    while (woken) await this.carry(Platform.OS === 'ios' ? 0 : 1);
+    await running;
   },
 
   async unlock(): Promise<void> {

@@ -1,12 +1,17 @@
 import { Platform } from 'react-native';
 import { FakePlayback } from './playback';
 
+/** What every file on the fake phone measures. */
+export const videoFiles = { durationSec: 60 };
+
 export class FakeVideoPlayer extends FakePlayback {
   status: 'idle' | 'readyToPlay' | 'error' = 'idle';
   muted = false;
   audioMixingMode = 'auto';
   scrubbingModeOptions = { scrubbingModeEnabled: false };
   readonly sources: string[] = [];
+  readonly duration = videoFiles.durationSec;
+  readonly videoTrack = { frameRate: 30 };
 
   get playbackRate(): number {
     return this.rate;
@@ -15,6 +20,10 @@ export class FakeVideoPlayer extends FakePlayback {
   /** On iOS, setting a rate also starts the player. */
   set playbackRate(rate: number) {
     this.change({ rate, playing: this.playing || Platform.OS === 'ios' });
+  }
+
+  async generateThumbnailsAsync(): Promise<object[]> {
+    return [{ width: 640, height: 360 }];
   }
 
   async replaceAsync({ uri }: { uri: string }): Promise<void> {
@@ -27,8 +36,9 @@ export class FakeVideoPlayer extends FakePlayback {
 /** Every player made so far, oldest first. */
 export const videoPlayers: FakeVideoPlayer[] = [];
 
-export function createVideoPlayer(): FakeVideoPlayer {
+export function createVideoPlayer(uri: string | null): FakeVideoPlayer {
   const player = new FakeVideoPlayer();
+  if (uri) void player.replaceAsync({ uri });
   videoPlayers.push(player);
   return player;
 }

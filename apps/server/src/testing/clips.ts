@@ -1,9 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
-import { MINUTE } from '@railside/domain/core';
+import { KIB, MIB, MINUTE } from '@railside/domain/core';
 import { runFfmpeg } from '../media/video/ffmpeg.ts';
 
 /** A clip's top tenth is this many black or white cells: the frame's number, lowest bit first. */
@@ -82,4 +82,21 @@ export function frameNumber(brightnessAt: (x: number, y: number) => number): num
     if (brightnessAt((bit + 0.5) / FRAME_BITS, FRAME_STRIP_Y) > 127) number += 2 ** bit;
   }
   return number;
+}
+
+/**
+ * Writes a real, one-second video that is padded to an exact size. The padding is sparse, so it
+ * takes no time, and is stamped with random bytes, so a chunk out of place changes the file's hash.
+ */
+export async function writePaddedClip(path: string, sizeBytes: number): Promise<string> {
+  const clip = await readFile(await testClip({ seconds: 1 }));
+  const box = Buffer.alloc(16);
+  box.write('\0\0\0\x01free', 'latin1');
+  box.writeBigUInt64BE(BigInt(sizeBytes - clip.length), 8);
+
+  await using file = await open(path, 'w');
+  await file.writev([clip, box]);
+  for (let at = MIB; at < sizeBytes; at += MIB) await file.write(randomBytes(KIB), 0, KIB, at);
+  await file.truncate(sizeBytes);
+  return path;
 }

@@ -1,6 +1,7 @@
+import { createHash } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
-import { missingChunks, uploadsApi, type UploadTicket } from '@railside/domain/media';
+import { mediaApi, missingChunks, uploadsApi, type UploadTicket } from '@railside/domain/media';
 import { recordsApi, type Ride } from '@railside/domain/records';
 import type { Client } from './client.ts';
 import { testClip } from './clips.ts';
@@ -39,4 +40,21 @@ export async function playableRide(
     if (ride.playable) return ride;
     await setTimeout(50);
   }
+}
+
+export function sha256(bytes: Uint8Array): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
+/** The bytes behind a key: a video's best copy, or with `original`, the file as it was sent. */
+export async function download(viewer: Client, key: string, copy?: 'original'): Promise<Buffer> {
+  const { url } = await viewer.call(mediaApi.link, { params: { key }, query: { copy } });
+  return Buffer.from(await (await fetch(url)).arrayBuffer());
+}
+
+/** The hash of a ride's original, as the server holds it. */
+export async function storedHash(rider: Client, rideId: string): Promise<string> {
+  const { videoKey } = await rider.call(recordsApi.ride, { params: { id: rideId } });
+  if (!videoKey) throw new Error('The ride has no video.');
+  return sha256(await download(rider, videoKey, 'original'));
 }

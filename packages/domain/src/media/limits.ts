@@ -36,7 +36,7 @@ export function videoRefusal(fault: VideoFault): Refusal {
 }
 
 export function isVideoFault(code: string): code is VideoFault {
-  return code in FAULT_ANSWERS;
+  return VIDEO_FAULTS.some((fault) => fault === code);
 }
 
 /** The limit that a video breaks, judged on what is known of it so far. */

@@ -16,7 +16,9 @@ export class UploadError extends Error {
 }
 
 export function codeOf(error: unknown): string {
-  return error instanceof UploadError ? error.code : 'unexpected';
+  if (!(error instanceof UploadError)) return 'unexpected';
+  // A server that has lost its database is waited for, like one that is out of reach.
+  return error.code === 'unavailable' ? NO_ANSWER : error.code;
 }
 
 const FINAL_CAUSES = [

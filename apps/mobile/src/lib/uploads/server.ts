@@ -8,6 +8,9 @@ import type { UploadServer } from './types';
 /** The server reads the whole video before it answers. */
 const COMPLETE_TIMEOUT = 5 * MINUTE;
 
+/** What a proxy answers while the server behind it restarts. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
 function bearer({ token }: UploadTicket): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
@@ -25,7 +28,8 @@ export function chunkRequest(
 
 function asUploadError(error: unknown): never {
   if (!(error instanceof ApiError)) throw error;
-  throw new UploadError(isOffline(error) ? NO_ANSWER : error.code, error);
+  const nobodyThere = isOffline(error) || GATEWAY_STATUSES.includes(error.status);
+  throw new UploadError(nobodyThere ? NO_ANSWER : error.code, error);
 }
 
 export function uploadServer(request: ApiClient['request']): UploadServer {

@@ -1,0 +1,94 @@
+import { chunkCount, type UploadStatus } from '@railside/domain/media';
+import { vi } from 'vitest';
+import { MemoryStorage } from '../journal/testing/memory';
+import { systemTimers } from '../player/ticker';
+import { NO_ANSWER, UploadError } from './errors';
+import { UploadQueue } from './queue';
+import { sendInLanes } from './senders';
+import type { FailureCause, LocalVideo, UploadDevices } from './types';
+
+export const CHUNK = 10;
+/** How long one chunk takes to send. */
+export const CHUNK_MS = 1000;
+
+export function videoOf(fileId: string, chunks = 4): LocalVideo {
+  return { fileId, fileName: fileId, sizeBytes: chunks * CHUNK, shape: null };
+}
+
+/** A phone and a server that keeps chunks in a map, on Vitest's fake clock. */
+export class UploadWorld {
+  readonly uploads = new Map<string, UploadStatus>();
+  /** Each try at a chunk, as `<ride>:<chunk>`. */
+  readonly tries: string[] = [];
+  readonly arrived: string[] = [];
+  readonly failed: FailureCause[] = [];
+  readonly removed: string[] = [];
+  readonly unsentRides = new Set<string>();
+  /** The codes that a chunk's next tries fail with, by chunk number. */
+  readonly faults = new Map<number, string[]>();
+  reachable = true;
+  handsOver = false;
+  private readonly storage = new MemoryStorage();
+
+  /** Starts the app. A second call is the app after a restart. */
+  async launch(): Promise<UploadQueue> {
+    const queue = new UploadQueue(this.devices());
+    queue.setConnection('unmetered');
+    await queue.open();
+    return queue;
+  }
+
+  async pass(milliseconds: number): Promise<void> {
+    await vi.advanceTimersByTimeAsync(milliseconds);
+  }
+
+  private find(id: string): UploadStatus {
+    const upload = this.uploads.get(id);
+    if (!this.reachable || !upload) throw new UploadError(this.reachable ? 'not_found' : NO_ANSWER);
+    return upload;
+  }
+
+  private async put(id: string, index: number, signal: AbortSignal): Promise<UploadStatus> {
+    this.tries.push(`${id}:${index}`);
+    await new Promise<void>((resolve, reject) => {
+      setTimeout(resolve, CHUNK_MS);
+      signal.addEventListener('abort', () => reject(new UploadError(NO_ANSWER)));
+    });
+    const upload = this.find(id);
+    const fault = this.faults.get(index)?.shift();
+    if (fault) throw new UploadError(fault);
+    if (upload.chunks.push(index) === chunkCount(upload)) upload.state = 'uploaded';
+    return upload;
+  }
+
+  private devices(): UploadDevices {
+    return {
+      storage: this.storage,
+      timers: { ...systemTimers, now: () => Date.now() },
+      removeVideo: async ({ fileName }) => void this.removed.push(fileName),
+      rideIsUnsent: async (rideId) => this.unsentRides.has(rideId),
+      onArrived: async (rideId) => void this.arrived.push(rideId),
+      onFailed: (_, cause) => this.failed.push(cause),
+      transport: {
+        handsOver: this.handsOver,
+        send: (transfer) => {
+          transfer.onHandedOver();
+          return sendInLanes(transfer, 1, ({ ticket, signal }, { index }) =>
+            this.put(ticket.id, index, signal),
+          );
+        },
+      },
+      server: {
+        open: async ({ rideId: id, video: { sizeBytes } }) => {
+          if (!this.reachable) throw new UploadError(NO_ANSWER);
+          const plan = { id, rideId: id, sizeBytes, chunkBytes: CHUNK };
+          this.uploads.set(id, { ...plan, chunks: [], state: 'uploading', fault: null });
+          return { ...plan, token: id };
+        },
+        status: async ({ id }) => ({ ...this.find(id), chunks: [...this.find(id).chunks] }),
+        complete: async ({ id }) => this.find(id),
+        cancel: async ({ id }) => void this.uploads.delete(this.find(id).id),
+      },
+    };
+  }
+}

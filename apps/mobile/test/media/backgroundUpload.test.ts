@@ -1,0 +1,116 @@
+import { readFileSync } from 'node:fs';
+import { MINUTE } from '@railside/domain/core';
+import { CHUNK_BYTES } from '@railside/domain/media';
+import { Platform } from 'react-native';
+import { sessions } from '../../src/api/client';
+import '../../src/backgroundTasks';
+import { journalOf } from '../../src/context/JournalContext';
+import { uploadsOf } from '../../src/context/riderUploads';
+import { serverAddress } from '../../src/device/serverAddress';
+import { stageAndSend, transport } from '../../src/device/uploadTransport';
+import { sendInLanes } from '../../src/lib/uploads/senders';
+import type { UploadPhase } from '../../src/lib/uploads/types';
+import { backgroundService } from '../fakes/backgroundService';
+import { scheduledTasks } from '../fakes/capture';
+import { disk } from '../fakes/fileSystem';
+import { setNetwork } from '../fakes/network';
+import { notificationCentre } from '../fakes/notifications';
+import { phoneSystem } from '../fakes/phoneSystem';
+import { startRealServer, type RealServer } from './realServer';
+
+const CHUNKS = 5;
+const onIos = Platform.OS === 'ios';
+let server: RealServer;
+
+beforeAll(async () => {
+  server = await startRealServer((CHUNKS - 1) * CHUNK_BYTES + 1000);
+  await serverAddress.set(server.url);
+}, 120_000);
+afterAll(() => server.stop());
+
+beforeEach(() => sessions.set(server.session));
+afterEach(async () => {
+  await phoneSystem.unlock();
+  for (const { rideId } of uploads().queue.get().uploads) await uploads().queue.cancel(rideId);
+  await phoneSystem.carry();
+  await sessions.set(null);
+  notificationCentre.reset();
+  phoneSystem.sent = [];
+  disk.reset();
+});
+
+const uploads = () => uploadsOf(server.session.user.id);
+const phase = (): UploadPhase | undefined => uploads().queue.get().uploads[0]?.phase;
+const alerts = () => notificationCentre.shown.map(({ content }) => content.title);
+const chunksSent = () => phoneSystem.sent.map((url) => Number(url.split('/').at(-1))).sort();
+
+/** Logs a ride and picks its video, as the form does, and waits until the app is idle. */
+async function startUpload(): Promise<string> {
+  const journal = journalOf(server.session.user.id);
+  await journal.open();
+  const rideId = await journal.create('ride', { rideDate: '2026-05-04' });
+  await journal.sync();
+  journal.close();
+  const uri = disk.addToCache('ride.mov', readFileSync(server.video.path));
+  await uploads().take({ uri }, { recorded: false, rideId });
+  await phoneSystem.carry(0);
+  return rideId;
+}
+
+async function expectArrived(rideId: string): Promise<void> {
+  expect(alerts()).toEqual(['Your ride is in']);
+  expect(chunksSent()).toEqual([0, 1, 2, 3, 4]);
+  expect(await server.storedHash(rideId)).toBe(server.video.sha256);
+}
+
+test('check 3: the upload completes behind a locked screen, and "Your ride is in" arrives', async () => {
+  const rideId = await startUpload();
+  expect(phase()?.name).toBe('uploading');
+  expect(phoneSystem.transfers.size).toBe(onIos ? CHUNKS : 2);
+
+  await phoneSystem.lockFor(10 * MINUTE);
+  await expectArrived(rideId);
+
+  await phoneSystem.unlock();
+  expect(alerts()).toHaveLength(1);
+  expect([...disk.files.keys()]).toEqual([]);
+  expect(backgroundService.running).toBeNull();
+  expect(scheduledTasks.registered.size).toBe(0);
+});
+
+test('the same lock stops an uploader that sends one chunk after another, on iOS only', async () => {
+  const chaining = jest
+    .spyOn(transport, 'send')
+    .mockImplementation((transfer) => sendInLanes(transfer, 1, stageAndSend));
+  await startUpload();
+  await phoneSystem.lockFor(10 * MINUTE);
+  chaining.mockRestore();
+
+  expect(chunksSent().length < CHUNKS).toBe(onIos);
+  expect(alerts()).toEqual(onIos ? [] : ['Your ride is in']);
+});
+
+test('check 4: after airplane mode it resumes from the last chunk', async () => {
+  const rideId = await startUpload();
+  await phoneSystem.carry(2);
+  setNetwork('NONE');
+  await phoneSystem.carry(0);
+  expect(phase()).toEqual({ name: 'waiting', on: 'signal' });
+
+  setNetwork('CELLULAR');
+  await phoneSystem.lockFor(10 * MINUTE);
+  await expectArrived(rideId);
+});
+
+test('after the app is killed, the recovery task sends what is missing', async () => {
+  const rideId = await startUpload();
+  await phoneSystem.carry(2);
+  phoneSystem.forceQuit();
+  await sessions.set(null);
+  await phoneSystem.carry(0);
+  await sessions.set(server.session);
+
+  await phoneSystem.runInBackground(() => scheduledTasks.run());
+  await phoneSystem.lockFor(10 * MINUTE);
+  await expectArrived(rideId);
+});

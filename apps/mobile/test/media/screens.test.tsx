@@ -1,0 +1,148 @@
+import { GIB, MIB } from '@railside/domain/core';
+import { mediaApi } from '@railside/domain/media';
+import { recordsApi, type RideFields } from '@railside/domain/records';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { sessions } from '../../src/api/client';
+import { UploadsSection } from '../../src/components/media';
+import { JournalProvider } from '../../src/context/JournalContext';
+import { UploadUpkeep } from '../../src/context/uploads';
+import { RecordRideScreen } from '../../src/screens/media/RecordRideScreen';
+import { RidePlayerScreen } from '../../src/screens/media/RidePlayerScreen';
+import { RideScreen } from '../../src/screens/records/RideScreen';
+import { capture } from '../fakes/capture';
+import { disk } from '../fakes/fileSystem';
+import { videoFiles, videoPlayers } from '../fakes/video';
+import { fakeServer, renderScreen, SERVER_URL } from '../render';
+
+const rideId = '00000000-0000-4000-8000-0000000000a1';
+const params = { rideId };
+
+function wrapper({ children }: PropsWithChildren): ReactElement {
+  return (
+    <JournalProvider>
+      <UploadUpkeep />
+      {children}
+    </JournalProvider>
+  );
+}
+
+function serveRide(fields: Partial<RideFields> = {}): void {
+  const ride = { kind: 'ride', recordId: rideId, version: 1, deleted: false } as const;
+  const items = [{ ...ride, fields: { rideDate: '2026-05-04', ...fields } }];
+  fakeServer.on(recordsApi.pull, { items, nextCursor: '1', more: false });
+}
+
+function videoInCache(megabytes = 1): string {
+  const bytes = Buffer.alloc(megabytes * MIB);
+  bytes.write('ftypqt  ', 4);
+  return disk.addToCache('ride.mov', bytes);
+}
+
+async function press(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
+
+afterEach(async () => {
+  await act(() => sessions.set(null));
+  capture.reset();
+  disk.reset();
+  videoFiles.durationSec = 60;
+});
+
+describe("a ride's page", () => {
+  async function choose(): Promise<void> {
+    serveRide();
+    await renderScreen(RideScreen, { name: 'Ride', params, wrapper });
+    await press('Choose video');
+  }
+
+  test('moves a picked video out of the cache, and pauses and cancels it with no signal', async () => {
+    capture.next = videoInCache();
+    await choose();
+    await screen.findByText(/^Waiting for signal/);
+    expect([...disk.files.keys()]).toEqual([expect.stringMatching(/^file:...documents.*\.mov$/)]);
+    await screen.findByRole('button', { name: 'Play the ride' });
+
+    await press('Pause');
+    await screen.findByRole('button', { name: 'Resume' });
+    await press('Cancel upload');
+    await press('Remove video');
+    await screen.findByText('Add a video');
+    expect(disk.files.size).toBe(0);
+  });
+
+  test('names a video that is too long before sending any, and deletes its copy', async () => {
+    capture.next = videoInCache();
+    videoFiles.durationSec = 603;
+    await choose();
+    await screen.findByText(/too long/);
+    expect(disk.files.size).toBe(0);
+  });
+
+  test('says how much space is lacking: a second copy on iOS, two chunks on Android', async () => {
+    capture.next = videoInCache(20);
+    disk.capacity = GIB / 8;
+    await choose();
+    await screen.findByText(Platform.OS === 'ios' ? /Free up 12 MB/ : /Free up 8 MB/);
+  });
+
+  test('explains a denied library, and links to Settings', async () => {
+    capture.allowed.library = false;
+    await choose();
+    await screen.findByText('Railside needs your photo library');
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('recording', () => {
+  test.each([
+    ['camera', 'Railside needs the camera'],
+    ['microphone', 'Railside needs the microphone'],
+  ] as const)('explains a denied %s, and carries on once it is allowed', async (name, title) => {
+    capture.allowed[name] = false;
+    await renderScreen(RecordRideScreen, { name: 'RecordRide', wrapper });
+    await screen.findByText(title);
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    capture.allowed[name] = true;
+    await press('Retry');
+    await screen.findByRole('button', { name: 'Start recording' });
+  });
+
+  test('stops at ten minutes, and keeps a video that has no ride yet over a restart', async () => {
+    capture.next = videoInCache();
+    const { navigated } = await renderScreen(RecordRideScreen, { name: 'RecordRide', wrapper });
+    await press('Start recording');
+    expect(capture.recording).toEqual({ maxDuration: 600, codec: 'avc1' });
+    await press('Stop recording');
+    await waitFor(() => expect(navigated).toEqual([['GO_BACK', undefined]]));
+
+    screen.unmount();
+    await sessions.set(null);
+    await renderScreen(UploadsSection, { wrapper });
+    await screen.findByText('This video needs a ride');
+  });
+});
+
+test('a video picked while Android had closed the app is offered again', async () => {
+  capture.pickedWhileAway = videoInCache();
+  await renderScreen(UploadsSection, { wrapper });
+  expect(await screen.findByText('This video needs a ride')).toBeOnTheScreen();
+});
+
+test('the player opens the link on our server, and keeps a bookmark with its note', async () => {
+  serveRide({ videoKey: rideId, playable: true });
+  fakeServer.on(mediaApi.link, {
+    url: 'http://behind-a-proxy.invalid/media/copy/file?token=1',
+    expiresAt: '2027-01-01T00:00:00.000Z',
+    video: { width: 1280, height: 720, fps: 30, durationSec: 60 },
+  });
+  await renderScreen(RidePlayerScreen, { name: 'RidePlayer', params, wrapper });
+  await press('Bookmark');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Leans in');
+  await press('Done');
+  await screen.findByText('Leans in');
+  expect(videoPlayers.at(-1)?.sources).toEqual([`${SERVER_URL}/media/copy/file?token=1`]);
+});
