@@ -8,7 +8,7 @@ import { localFiles } from '../device/localFiles';
 import { network } from '../device/network';
 import { notifications } from '../device/notifications';
 import { wantRecovery } from '../device/recoveryTask';
-import { roomAfter, transport } from '../device/uploadTransport';
+import { removeSlices, roomAfter, transport } from '../device/uploadTransport';
 import { probeVideo } from '../device/videoProbe';
 import { i18n } from '../i18n';
 import { failureText, uploadText } from '../i18n/uploadText';
@@ -47,7 +47,10 @@ function tell(id: string, rideId: string, title: string, body: string): Promise<
   return notifications.show({ id, title, body, data: { kind: 'ride', id: rideId } });
 }
 
-const removeVideo = ({ fileName }: LocalVideo): Promise<void> => localFiles.remove(fileName);
+async function removeVideo(video: LocalVideo): Promise<void> {
+  removeSlices(video);
+  await localFiles.remove(video.fileName);
+}
 
 /** One rider's queue on this device's real parts. It runs with or without a screen. */
 export class RiderUploads {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { NO_ANSWER, readChunkAnswer, UploadError } from '../lib/uploads/errors';
 import { handOverAll, sendInLanes, type PutChunk, type StageChunk } from '../lib/uploads/senders';
 import { chunkRequest } from '../lib/uploads/server';
-import type { Transfer, Transport } from '../lib/uploads/types';
+import type { LocalVideo, Transfer, Transport } from '../lib/uploads/types';
 import { deleteIfThere, localFile, readPart } from './localFiles';
 import { serverAddress } from './serverAddress';
 
@@ -12,8 +12,13 @@ const ANDROID_LANES = 2;
 const handsOver = Platform.OS === 'ios';
 
 /** Not the cache: iOS may purge that while the system is still sending from it. */
-function slices(): Directory {
-  return new Directory(Paths.document, 'upload-chunks');
+function slicesOf({ fileId }: LocalVideo): Directory {
+  return new Directory(Paths.document, 'upload-chunks', fileId);
+}
+
+/** An app that was killed mid-upload leaves its slices behind. */
+export function removeSlices(video: LocalVideo): void {
+  deleteIfThere(slicesOf(video));
 }
 
 /** Free space, less the slices that sending a video needs: all of it on iOS, two chunks on Android. */
@@ -48,8 +53,8 @@ const stageChunk: StageChunk = async (transfer, chunk) => {
   const bytes = await readPart(localFile(transfer.video.fileName), chunk.offset, chunk.length);
   if (bytes.length !== chunk.length) throw new UploadError('file_missing');
   if (Paths.availableDiskSpace < chunk.length) throw new UploadError('phone_full');
-  const slice = new File(slices(), `${transfer.ticket.id}.${chunk.index}`);
-  slices().create({ idempotent: true });
+  const slice = new File(slicesOf(transfer.video), String(chunk.index));
+  slice.parentDirectory.create({ intermediates: true, idempotent: true });
   await slice.write(bytes);
   return () => upload(slice, transfer, chunk);
 };
@@ -61,8 +66,7 @@ export const transport: Transport = {
   handsOver,
   async send(transfer) {
     if (!localFile(transfer.video.fileName).exists) throw new UploadError('file_missing');
-    // One ride goes at a time, so any slices here belong to an app that was killed.
-    deleteIfThere(slices());
+    removeSlices(transfer.video);
     if (handsOver) return handOverAll(transfer, stageChunk);
     return sendInLanes(transfer, ANDROID_LANES, stageAndSend);
   },

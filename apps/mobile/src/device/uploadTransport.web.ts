@@ -13,6 +13,7 @@ const LONGEST_SILENCE = MINUTE;
 
 /** A browser slices a file without copying it. */
 export const roomAfter = (): number => Infinity;
+export const removeSlices = (): void => undefined;
 
 async function put(video: Blob, transfer: Transfer, chunk: Chunk): Promise<UploadOutcome> {
   const { path, headers } = chunkRequest(transfer.ticket, chunk);

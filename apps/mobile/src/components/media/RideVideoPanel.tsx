@@ -53,11 +53,7 @@ function Framed({ ride, video, children }: FramedProps): ReactElement {
           </View>
         </Touchable>
       )}
-      {!!children && (
-        <Column gap="sm" style={styles.below}>
-          {children}
-        </Column>
-      )}
+      {!!children && <Column style={styles.below}>{children}</Column>}
     </GradientFrame>
   );
 }
@@ -67,7 +63,9 @@ function Sending({ ride, upload }: { ride: RideEntry; upload: UploadView }): Rea
   const unusable = phase.name === 'failed' && !canRetry(phase.cause);
   return (
     <Framed ride={ride} video={upload.video}>
-      <UploadStatus upload={upload} />
+      <Column gap="sm">
+        <UploadStatus upload={upload} />
+      </Column>
       {unusable && !ride.videoKey && <VideoChooser rideId={ride.id} />}
       <UploadControls upload={upload} />
     </Framed>

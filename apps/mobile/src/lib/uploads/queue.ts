@@ -174,7 +174,7 @@ export class UploadQueue {
   }
 
   private async send(upload: StoredUpload): Promise<void> {
-    const { rideId, video } = upload;
+    const { rideId } = upload;
     const announce = (): Promise<void> => this.announce(rideId).catch(console.warn);
     this.attempt = new Attempt(upload, this.devices, {
       onTicket: (ticket) => this.note(upload, { ticket }),
@@ -194,7 +194,6 @@ export class UploadQueue {
     await this.attempt.run();
     await announce();
     await this.forget(upload);
-    await this.devices.removeVideo(video);
   }
 
   /** The upload as it stands now, unless another video has taken its place. */
@@ -211,7 +210,9 @@ export class UploadQueue {
     await this.shelf.save(changed);
   }
 
+  /** The file goes first: if the app is killed in between, the upload is still there to finish. */
   private async forget(upload: StoredUpload): Promise<void> {
+    await this.devices.removeVideo(upload.video);
     if (!this.current(upload)) return;
     this.uploads.delete(upload.rideId);
     this.setbacks.delete(upload.rideId);

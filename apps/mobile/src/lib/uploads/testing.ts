@@ -65,7 +65,9 @@ export class UploadWorld {
     return {
       storage: this.storage,
       timers: { ...systemTimers, now: () => Date.now() },
-      removeVideo: async ({ fileName }) => void this.removed.push(fileName),
+      removeVideo: async ({ fileName }) => {
+        if (!this.removed.includes(fileName)) this.removed.push(fileName);
+      },
       rideIsUnsent: async (rideId) => this.unsentRides.has(rideId),
       onArrived: async (rideId) => void this.arrived.push(rideId),
       onFailed: (_, cause) => this.failed.push(cause),

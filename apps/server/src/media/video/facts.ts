@@ -16,10 +16,11 @@ const streamSchema = z.object({
   sample_aspect_ratio: z.string().optional(),
   channels: z.int().default(0),
   duration: z.coerce.number().optional(),
+  nb_frames: z.coerce.number().optional(),
   disposition: z.object({ attached_pic: z.int() }),
   side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),
 });
-type Stream = z.infer<typeof streamSchema>;
+export type Stream = z.infer<typeof streamSchema>;
 
 export const probeSchema = z.object({
   streams: z.array(streamSchema).default([]),

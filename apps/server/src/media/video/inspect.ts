@@ -14,6 +14,7 @@ import {
   probeSchema,
   videoFacts,
   type Probe,
+  type Stream,
   type VideoFacts,
 } from './facts.ts';
 import { runFfprobe, UnreadableMedia } from './ffmpeg.ts';
@@ -25,8 +26,8 @@ const PROBE_TIMEOUT = 5 * MINUTE;
 const SECONDS_READ = MAX_VIDEO_SECONDS + 30;
 /** Covers 8K and 360° cameras, and keeps a decoder's memory bounded. */
 const MAX_PIXELS = 8192 * 8192;
-/** A still scene can hold its last frame for a while, so a small shortfall is not damage. */
-const CUT_SHORT = { seconds: 1, share: 0.1 };
+/** Sound can outlast the picture, and a ride that lacks only its last strides is worth having. */
+const CUT_SHORT = { seconds: 0.5, share: 0.1 };
 
 /** Lists every packet without decoding any, which takes about as long as reading the file. */
 async function probe(path: string): Promise<Probe | null> {
@@ -44,7 +45,10 @@ async function probe(path: string): Promise<Probe | null> {
   }
 }
 
-function isCutShort(foundSec: number, statedSec: number): boolean {
+function isCutShort({ format, packets }: Probe, picture: Stream, foundSec: number): boolean {
+  const frames = packets.filter((packet) => packet.stream_index === picture.index).length;
+  if (picture.nb_frames && frames >= picture.nb_frames) return false;
+  const statedSec = picture.duration ?? format.duration ?? 0;
   return statedSec - foundSec > Math.max(CUT_SHORT.seconds, statedSec * CUT_SHORT.share);
 }
 
@@ -66,7 +70,6 @@ export async function inspectVideo(path: string): Promise<Inspection> {
 
   const pixels = picture.width * picture.height;
   const readable = picture.pix_fmt && facts.durationSec > 0 && pixels > 0 && pixels <= MAX_PIXELS;
-  const statedSec = picture.duration ?? found.format.duration ?? 0;
-  if (!readable || isCutShort(facts.durationSec, statedSec)) return { fault: 'video_damaged' };
+  if (!readable || isCutShort(found, picture, facts.durationSec)) return { fault: 'video_damaged' };
   return { facts };
 }
