@@ -50,7 +50,7 @@ export class PictureFollower {
 
   /** Follows a voice that is at `t` and running. Returns true while the voice should wait. */
   follow(t: number): boolean {
-    const index = eventIndexAt(this.playback, t + LEAD_SEC);
+    const index = this.eventDue(t);
     const rate = this.playback[index]?.rate ?? 0;
     const target = this.rideSec(index, t);
     const changed = index !== this.eventIndex;
@@ -67,6 +67,15 @@ export class PictureFollower {
     const waited = this.now() - this.loadingSince;
     const passing = (this.playback[index + 1]?.t ?? Infinity) - t < PASSING_SEC;
     return waited > (passing ? PASSING_SEC * 1000 : SEEK_GRACE);
+  }
+
+  /** A change of speed alone takes effect at once, so it gets no lead. */
+  private eventDue(t: number): number {
+    const now = eventIndexAt(this.playback, t);
+    const soon = eventIndexAt(this.playback, t + LEAD_SEC);
+    const running = [now, soon].every((index) => this.playback[index]?.rate);
+    const joined = Math.abs(this.rideSec(now, t) - this.rideSec(soon, t)) <= JUMP_SEC;
+    return running && joined ? now : soon;
   }
 
   private rideSec(index: number, t: number): number {
