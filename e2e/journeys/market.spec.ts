@@ -107,7 +107,7 @@ test('a provider goes from application to first payout', async ({ server, open }
   await inspect(desk, 'console-log');
 
   await app.getByRole('tab', { name: 'Earnings' }).click();
-  await expect(app.getByText('Sent', { exact: true })).toBeVisible();
+  await expect(app.getByText('Paid out').locator('..')).toContainText('56 credits');
 });
 
 test('a critique is reported and refunded after its payout', async ({ server, open }) => {

@@ -192,6 +192,10 @@ td {
   border-top: 1px solid var(--field);
 }
 
+td > .row {
+  flex-wrap: nowrap;
+}
+
 .split {
   display: flex;
   flex-wrap: wrap;

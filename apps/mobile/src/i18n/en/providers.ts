@@ -97,6 +97,7 @@ export const providers = {
     prices: 'Critique {{critique}} · Live {{live}} per 30 min',
     availability: 'Availability',
     availabilityHint: 'When riders can book live lessons',
+    noHours: 'No hours set yet',
     editHint: 'Photo, disciplines and background',
     preview: 'See your public profile',
   },

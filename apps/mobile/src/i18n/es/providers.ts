@@ -102,6 +102,7 @@ export const providers: typeof english = {
     prices: 'Análisis {{critique}} · En vivo {{live}} por 30 min',
     availability: 'Disponibilidad',
     availabilityHint: 'Cuándo pueden reservarte clases en vivo',
+    noHours: 'Aún sin horario',
     editHint: 'Foto, disciplinas y trayectoria',
     preview: 'Ver tu perfil público',
   },

@@ -1,8 +1,10 @@
 import type { ProviderProfile } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components';
+import { useAvailability } from '../../api/slots';
+import { ListRow, Pill } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { ReviewList } from '../reviews';
 import { OwnProfileScreen } from './OwnProfileScreen';
 import { ProfileHero } from './ProfileHero';
 import { Standing } from './Standing';
@@ -11,6 +13,7 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { critiquePrice: critique, livePricePer30: live } = profile;
+  const noHours = useAvailability().data?.slots.length === 0;
   return (
     <>
       <ProfileHero provider={profile} />
@@ -25,7 +28,9 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
         title={t('providers.you.availability')}
         subtitle={t('providers.you.availabilityHint')}
         onPress={() => navigation.navigate('Availability')}
-      />
+      >
+        {noHours && <Pill tone="waiting" label={t('providers.you.noHours')} />}
+      </ListRow>
       <ListRow
         icon="create-outline"
         title={t('providers.edit.title')}
@@ -37,6 +42,7 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
         title={t('providers.you.preview')}
         onPress={() => navigation.navigate('Provider', { providerId: profile.id })}
       />
+      <ReviewList providerId={profile.id} />
     </>
   );
 }
