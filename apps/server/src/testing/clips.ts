@@ -17,7 +17,7 @@ export interface ClipOptions {
   height?: number;
   fps?: number;
   silent?: boolean;
-  /** Fills the stream to this rate, for a file of a chosen size. */
+  /** The picture's bit rate. A plain picture needs a noise filter to reach it. */
   megabitsPerSecond?: number;
   /** ffmpeg filters to run over the finished picture. */
   filters?: string[];
@@ -49,9 +49,7 @@ function clipArgs(options: ClipOptions): string[] {
   return [
     ...(silent ? [] : ['-f', 'lavfi', '-i', 'sine=220:sample_rate=16000']),
     ...['-filter_complex', picture(options), '-t', String(seconds), ...encode],
-    ...(megabitsPerSecond
-      ? ['-b:v', rate, '-maxrate', rate, '-bufsize', rate, '-x264-params', 'nal-hrd=cbr']
-      : []),
+    ...(megabitsPerSecond ? ['-b:v', rate, '-maxrate', rate, '-bufsize', rate] : []),
   ];
 }
 

@@ -102,10 +102,14 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  poster: { aspectRatio: 16 / 9, alignItems: 'center', backgroundColor: colors.panel },
+  poster: { aspectRatio: 16 / 9, backgroundColor: colors.panel },
+  // In a corner, because the horse is in the middle.
   play: {
-    width: size.glove,
-    height: size.glove,
+    position: 'absolute',
+    left: space.gap,
+    bottom: space.gap,
+    width: size.button,
+    height: size.button,
     alignItems: 'center',
     justifyContent: 'center',
     paddingLeft: space.xs,

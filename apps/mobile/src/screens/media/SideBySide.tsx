@@ -27,7 +27,8 @@ interface SideProps extends Shown {
 function Side({ ride, footage, pair, player }: SideProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const name = joinDetails(useHorse(ride.horseId)?.name, formatDay(ride.rideDate));
+  const horse = useHorse(ride.horseId);
+  const name = joinDetails(ride.title ?? horse?.name, formatDay(ride.rideDate));
   const marks = useBookmarkMarks(ride.id);
   const side = useMemo(() => pair.side(player), [pair, player]);
   return (

@@ -14,6 +14,7 @@ const streamSchema = z.object({
   color_primaries: z.string().optional(),
   field_order: z.string().optional(),
   sample_aspect_ratio: z.string().optional(),
+  nal_length_size: z.coerce.number().optional(),
   channels: z.int().default(0),
   duration: z.coerce.number().optional(),
   nb_frames: z.coerce.number().optional(),
@@ -22,19 +23,19 @@ const streamSchema = z.object({
 });
 export type Stream = z.infer<typeof streamSchema>;
 
+interface Packet {
+  stream_index: number;
+  pts_time?: string;
+  dts_time?: string;
+  pos?: string;
+  flags: string;
+}
+
 export const probeSchema = z.object({
   streams: z.array(streamSchema).default([]),
   format: z.object({ duration: z.coerce.number().optional() }),
-  packets: z
-    .array(
-      z.object({
-        stream_index: z.int(),
-        pts_time: z.string().optional(),
-        dts_time: z.string().optional(),
-        flags: z.string(),
-      }),
-    )
-    .default([]),
+  // There can be 200,000, and checking each would hold up requests.
+  packets: z.custom<Packet[]>(Array.isArray).default([]),
 });
 export type Probe = z.infer<typeof probeSchema>;
 
@@ -44,7 +45,7 @@ export const PROBE_ENTRIES = [
   'stream_disposition=attached_pic',
   'stream_side_data=rotation',
   'format=duration',
-  'packet=stream_index,pts_time,dts_time,flags',
+  'packet=stream_index,pts_time,dts_time,pos,flags',
 ].join(':');
 
 /** What the recipes need to know about an uploaded video. */
@@ -58,6 +59,8 @@ export interface VideoFacts extends VideoShape {
   /** Its transfer curve or gamut is not that of an ordinary screen. */
   wideColour: boolean;
   interlaced: boolean;
+  /** No frame carries side information, so a remux has none to strip. */
+  bareFrames: boolean;
   /** Of all streams. It bounds the size of an MP4's index. */
   packets: number;
 }
@@ -79,10 +82,14 @@ export function pictureStream({ streams }: Probe): Stream | undefined {
   );
 }
 
+export function framesOf({ packets }: Probe, picture: Stream): Packet[] {
+  return packets.filter((packet) => packet.stream_index === picture.index);
+}
+
 /** When each frame is shown, in order. An edit list hides the frames flagged D. */
-function frameTimes({ packets }: Probe, stream: Stream): number[] {
-  return packets
-    .filter((packet) => packet.stream_index === stream.index && !packet.flags.includes('D'))
+function frameTimes(probe: Probe, picture: Stream): number[] {
+  return framesOf(probe, picture)
+    .filter((packet) => !packet.flags.includes('D'))
     .map((packet) => Number(packet.pts_time ?? packet.dts_time))
     .filter(Number.isFinite)
     .sort((a, b) => a - b);
@@ -136,6 +143,7 @@ export function videoFacts(probe: Probe, picture: Stream, container: VideoContai
       !wideColour,
     wideColour,
     interlaced,
+    bareFrames: false,
     packets: probe.packets.length,
   };
 }

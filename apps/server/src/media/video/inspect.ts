@@ -9,6 +9,7 @@ import {
   type VideoFault,
 } from '@railside/domain/media';
 import {
+  framesOf,
   pictureStream,
   PROBE_ENTRIES,
   probeSchema,
@@ -18,6 +19,7 @@ import {
   type VideoFacts,
 } from './facts.ts';
 import { runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+import { LENGTH_BYTES, mayHoldSei } from './sei.ts';
 
 export type Inspection = { facts: VideoFacts } | { fault: VideoFault };
 
@@ -45,10 +47,9 @@ async function probe(path: string): Promise<Probe | null> {
   }
 }
 
-function isCutShort({ format, packets }: Probe, picture: Stream, foundSec: number): boolean {
-  const frames = packets.filter((packet) => packet.stream_index === picture.index).length;
-  if (picture.nb_frames && frames >= picture.nb_frames) return false;
-  const statedSec = picture.duration ?? format.duration ?? 0;
+function isCutShort(found: Probe, picture: Stream, foundSec: number): boolean {
+  if (picture.nb_frames && framesOf(found, picture).length >= picture.nb_frames) return false;
+  const statedSec = picture.duration ?? found.format.duration ?? 0;
   return statedSec - foundSec > Math.max(CUT_SHORT.seconds, statedSec * CUT_SHORT.share);
 }
 
@@ -71,5 +72,7 @@ export async function inspectVideo(path: string): Promise<Inspection> {
   const pixels = picture.width * picture.height;
   const readable = picture.pix_fmt && facts.durationSec > 0 && pixels > 0 && pixels <= MAX_PIXELS;
   if (!readable || isCutShort(found, picture, facts.durationSec)) return { fault: 'video_damaged' };
-  return { facts };
+  if (!facts.plainVideo || picture.nal_length_size !== LENGTH_BYTES) return { facts };
+  const positions = framesOf(found, picture).map(({ pos }) => Number(pos ?? 0));
+  return { facts: { ...facts, bareFrames: !(await mayHoldSei(path, positions)) } };
 }

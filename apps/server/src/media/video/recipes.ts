@@ -1,6 +1,7 @@
 import { KIB } from '@railside/domain/core';
 import { MAX_VIDEO_SECONDS, VIDEO_SLACK_SECONDS, type VideoShape } from '@railside/domain/media';
 import type { VideoFacts } from './facts.ts';
+import { SEI_UNIT } from './sei.ts';
 
 interface Box {
   long: number;
@@ -15,7 +16,6 @@ const KEYFRAMES_PER_SECOND = 2;
 const THUMBNAIL_AT = { share: 1 / 3, latestSec: 60 };
 /** The most that an MP4's sample tables can spend on one packet. */
 const INDEX_BYTES_PER_PACKET = 48;
-const H264_SEI_UNIT = 6;
 
 const AAC = ['-c:a', 'aac', '-ac', '2', '-ar', '48000', '-b:a', '96k'];
 
@@ -60,8 +60,8 @@ export function remuxArgs(facts: VideoFacts, output: string): string[] {
   const indexBytes = facts.packets * INDEX_BYTES_PER_PACKET + 64 * KIB;
   return [
     ...bareTracks(facts),
-    // Some cameras hide GPS fixes in the picture stream's SEI units.
-    ...['-c:v', 'copy', '-bsf:v', `filter_units=remove_types=${H264_SEI_UNIT}`],
+    ...['-c:v', 'copy'],
+    ...(facts.bareFrames ? [] : ['-bsf:v', `filter_units=remove_types=${SEI_UNIT}`]),
     ...(facts.plainAudio ? ['-c:a', 'copy'] : AAC),
     ...['-moov_size', String(indexBytes), '-f', 'mp4', output],
   ];

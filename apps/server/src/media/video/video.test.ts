@@ -14,6 +14,7 @@ import { startTestServer } from '../../testing/server.ts';
 import { findMedia, playbackCopy } from '../library.ts';
 import { quickCopy } from './copies.ts';
 import { runFfmpeg, runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+import { inspectVideo } from './inspect.ts';
 
 const server = await startTestServer();
 const { ctx } = server;
@@ -157,6 +158,16 @@ describe('plain H.264', () => {
     expect(copy.bytes.includes(PLACE)).toBe(false);
     expect(copy.bytes.indexOf('moov')).toBeLessThan(copy.bytes.indexOf('mdat'));
     expect(await playbackCopy(ctx, key)).toMatchObject({ width: 320, height: 180, fps: 30 });
+  });
+
+  test('loses a location that is hidden among its frames', async () => {
+    const inputs = [await clip()];
+    const path = scratch('mp4');
+    const hide = `h264_metadata=sei_user_data=${randomUUID()}+${PLACE}`;
+    await runFfmpeg({ inputs, args: ['-c', 'copy', '-bsf:v', hide, path], timeoutMs });
+    expect((await readFile(path)).includes(PLACE)).toBe(true);
+    expect((await download(rider, await remuxed(path))).includes(PLACE)).toBe(false);
+    expect(await inspectVideo(await clip())).toMatchObject({ facts: { bareFrames: true } });
   });
 
   test('gets a lean copy next, and keeps its first only if a critique is pinned to it', async () => {
