@@ -23,7 +23,7 @@ export function useVideoLink(key: string | null | undefined): UseQueryResult<Med
     queryKey: ['video link', key],
     queryFn: () => mediaLink(key ?? ''),
     enabled: !!key,
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 0,
   });
 }

@@ -104,12 +104,10 @@ export class RiderUploads {
     const name = { fileId, fileName: `${videoFolder(this.userId)}/${fileId}${extension}` };
     const measure = async (uri: string) => (await probeVideo(uri))?.shape ?? null;
     const devices = { ...localFiles, roomAfter, measure };
-    const video = await takeInVideo(file, name, devices, { replaceable: !recorded }).catch(
-      (error: unknown) => {
-        localFiles.drop(file.uri);
-        throw error;
-      },
-    );
+    const video = await takeInVideo(file, name, devices, { recorded }).catch((error: unknown) => {
+      localFiles.drop(file.uri);
+      throw error;
+    });
     await this.opened;
     await (rideId ? this.send(rideId, video) : this.tray.put({ video, recorded }));
   }

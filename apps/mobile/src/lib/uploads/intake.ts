@@ -26,25 +26,29 @@ export interface IntakeDevices {
   roomAfter(sizeBytes: number): number;
 }
 
+function assertSendable(video: LocalVideo, head: Uint8Array, roomBytes: number): void {
+  const { sizeBytes, shape } = video;
+  const fault = containerOf(head)
+    ? brokenVideoLimit({ sizeBytes, durationSec: shape?.durationSec })
+    : 'not_a_video';
+  if (fault) throw videoRefusal(fault);
+  if (roomBytes >= SPARE_BYTES) return;
+  const details = { megabytes: Math.ceil((SPARE_BYTES - roomBytes) / MIB) };
+  throw new Refusal(507, 'phone_full', 'There is not enough space on this phone.', details);
+}
+
 /** Checks a video before a byte of it is sent, and moves it somewhere safe. */
 export async function takeInVideo(
   file: LooseFile,
   name: Pick<LocalVideo, 'fileId' | 'fileName'>,
   devices: IntakeDevices,
-  { replaceable }: { replaceable: boolean },
+  { recorded }: { recorded: boolean },
 ): Promise<LocalVideo> {
   const { sizeBytes, head } = await devices.inspect(file, CONTAINER_HEAD_BYTES);
-  if (!containerOf(head)) throw videoRefusal('not_a_video');
-  const shape = await devices.measure(file.uri);
-  const fault = brokenVideoLimit({ sizeBytes, durationSec: shape?.durationSec });
-  if (fault) throw videoRefusal(fault);
-
-  // A recording has no other copy, so it is kept even if it must wait for space to be sent.
-  const shortBytes = SPARE_BYTES - devices.roomAfter(sizeBytes);
-  if (replaceable && shortBytes > 0) {
-    const details = { megabytes: Math.ceil(shortBytes / MIB) };
-    throw new Refusal(507, 'phone_full', 'There is not enough space on this phone.', details);
-  }
+  const shape = containerOf(head) && (await devices.measure(file.uri));
+  const video = { ...name, sizeBytes, shape };
+  // A recording has no other copy, so it is kept whatever is wrong, and its upload says what.
+  if (!recorded) assertSendable(video, head, devices.roomAfter(sizeBytes));
   await devices.keep(file, name.fileName);
-  return { ...name, sizeBytes, shape };
+  return video;
 }
