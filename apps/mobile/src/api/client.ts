@@ -10,7 +10,11 @@ export const http = create();
 export const sessions = createSessionStore({
   ...vault,
   // A background task has no screen to do this for it, and tokens are no use without their server.
-  read: () => serverAddress.restore().then(vault.read),
+  // An iPhone's keychain outlives a reinstall, but a typed address does not.
+  async read() {
+    await serverAddress.restore();
+    return serverAddress.get() === '' ? null : vault.read();
+  },
 });
 
 export const { request, call, renew } = createApiClient({

@@ -13,7 +13,7 @@ import { useRef, useSyncExternalStore } from 'react';
 import { newId } from '../device/ids';
 import { network } from '../device/network';
 import type { AnyInput, RequestArguments } from '../lib/apiClient';
-import { call, isRefused } from './client';
+import { call } from './client';
 import { invalidate } from './queryClient';
 
 type QueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
@@ -79,14 +79,10 @@ export function useAction<R extends Route>(route: R, options: ActionOptions<R> =
       const attempt = JSON.stringify(input);
       const idempotencyKey = route.idempotent && (unanswered.current.get(attempt) ?? newId());
       if (idempotencyKey) unanswered.current.set(attempt, idempotencyKey);
-      try {
-        const answer = await call(route, input as AnyInput, { idempotencyKey });
-        unanswered.current.delete(attempt);
-        return answer;
-      } catch (error) {
-        if (isRefused(error)) unanswered.current.delete(attempt);
-        throw error;
-      }
+      const answer = await call(route, input as AnyInput, { idempotencyKey });
+      // Only success retires a key. A refusal leaves it unused, and says nothing of an earlier try.
+      unanswered.current.delete(attempt);
+      return answer;
     },
     onSuccess: options.onSuccess,
     onError: options.onError,

@@ -19,7 +19,7 @@ import { es } from '../../src/i18n/es';
 import { ApiError } from '../../src/lib/apiError';
 import { fakeServer, renderScreen } from '../render';
 
-test('an action keeps its Idempotency-Key until the server has answered', async () => {
+test('an action keeps its Idempotency-Key until it has succeeded', async () => {
   function Pay(): ReactElement {
     const pay = useAction(walletApi.topUp);
     return (
@@ -37,6 +37,7 @@ test('an action keeps its Idempotency-Key until the server has answered', async 
   await renderScreen(Pay);
   const outcomes = [
     [() => Promise.reject(new Error('lost')), "You're offline"],
+    [() => Promise.reject(new Refusal(403, 'forbidden', '')), "Your account can't do this."],
     [() => Promise.resolve({ balance: 1, held: 0, available: 1 }), 'Paid'],
     [() => Promise.reject(new Refusal(402, 'not_enough_credits', '')), 'Not enough credits'],
   ] as const;
@@ -45,10 +46,10 @@ test('an action keeps its Idempotency-Key until the server has answered', async 
     fireEvent.press(screen.getByRole('button', { name: 'Pay' }));
     await screen.findByText(shown);
   }
-  const [lost, repeat, next] = fakeServer
+  const [lost, refused, repeat, next] = fakeServer
     .calls(walletApi.topUp)
     .map(({ headers }) => headers['Idempotency-Key']);
-  expect(repeat).toBe(lost);
+  expect([refused, repeat]).toEqual([lost, lost]);
   expect(next).not.toBe(lost);
 });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSignInBy } from '../../api/account';
 import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
 import { useTranslation } from '../../i18n';
-import { AccountPage, Contact, INPUTS } from './parts';
+import { AccountPage, Contact, EmailField, INPUTS } from './parts';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function ResetPasswordScreen(): ReactElement {
   return (
     <AccountPage title={t('account.reset.title')} explanation={t('account.reset.explain')}>
       <Contact />
-      <TextField control={control} name="email" label={t('account.email')} {...INPUTS.email} />
+      <EmailField control={control} name="email" />
       <TextField
         control={control}
         name="code"

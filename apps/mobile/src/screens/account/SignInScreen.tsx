@@ -4,7 +4,7 @@ import { useSignInBy } from '../../api/account';
 import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { AccountPage, INPUTS } from './parts';
+import { AccountPage, EmailField, INPUTS } from './parts';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -13,13 +13,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const submit = (): Promise<void> => handleSubmit((body) => signIn.mutate({ body }))();
   return (
     <AccountPage title={t('account.signIn.title')}>
-      <TextField
-        control={control}
-        name="email"
-        label={t('account.email')}
-        {...INPUTS.email}
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <TextField
         control={control}
         name="password"

@@ -7,7 +7,7 @@ import { Button, ErrorNotice, Field, SwitchRow, TextField, useZodForm } from '..
 import { currentLanguage, useTranslation } from '../../i18n';
 import { deviceTimeZone } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { AccountPage, INPUTS } from './parts';
+import { AccountPage, EmailField, INPUTS } from './parts';
 
 const formSchema = signUpSchema.extend({
   accepted: z.boolean().refine(Boolean, 'account.signUp.mustAccept'),
@@ -38,13 +38,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         {...INPUTS.name}
         onSubmitEditing={() => setFocus('email')}
       />
-      <TextField
-        control={control}
-        name="email"
-        label={t('account.email')}
-        {...INPUTS.email}
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <TextField
         control={control}
         name="password"

@@ -1,13 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useServerInfo } from '../../api/account';
-import { Column, Entrance, HorseMark, Screen, Text } from '../../components';
+import { Column, Entrance, HorseMark, Screen, Text, TextField } from '../../components';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 
 /** What keyboards and password managers need to know about each kind of field. */
 export const INPUTS = {
   name: { autoComplete: 'name', autoCapitalize: 'words' },
-  email: { autoComplete: 'email', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   password: {
     autoComplete: 'current-password',
     secureTextEntry: true,
@@ -21,6 +21,22 @@ export const INPUTS = {
     autoCorrect: false,
   },
 } as const;
+
+export function EmailField<In extends FieldValues, Out>(
+  props: Omit<ComponentProps<typeof TextField<In, Out>>, 'label'>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('account.email')}
+      autoComplete="email"
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
 
 interface Props extends PropsWithChildren {
   title: string;

@@ -7,6 +7,7 @@ import {
   ListRow,
   PagedList,
   Pill,
+  Row,
   Screen,
   Text,
   toast,
@@ -70,12 +71,14 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             iconColor={item.read ? 'secondary' : 'accent'}
             title={item.title}
             subtitle={item.body}
-            trailing={item.read ? undefined : <Pill label={t('account.notifications.unread')} />}
             onPress={() => open(item)}
           >
-            <Text variant="caption" color="idleTab">
-              {formatDayTime(item.createdAt)}
-            </Text>
+            <Row wrap gap="sm">
+              <Text variant="caption" color="idleTab">
+                {formatDayTime(item.createdAt)}
+              </Text>
+              {!item.read && <Pill label={t('account.notifications.unread')} />}
+            </Row>
           </ListRow>
         )}
       />
