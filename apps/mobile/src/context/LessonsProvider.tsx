@@ -3,6 +3,7 @@ import { LESSON_REMINDER_PREFIX, type Lesson } from '@railside/domain/lessons';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { NoteOutboxContext, sendNoteChange } from '../api/lessonNotes';
 import { useLessons } from '../api/lessons';
+import { useNotificationPermission } from '../api/notifications';
 import { toast } from '../components';
 import { notifications } from '../device/notifications';
 import { i18n, useTranslation } from '../i18n';
@@ -40,12 +41,13 @@ let reminding = Promise.resolve();
 function useLessonReminders(): void {
   const { id: userId } = useUser();
   const { data: lessons } = useLessons();
+  const allowed = useNotificationPermission() === 'granted';
   const { language } = useTranslation().i18n;
   useEffect(() => {
-    if (!lessons) return;
-    // In turn, so that an older list never undoes a newer one. The server's reminder covers a failure.
-    reminding = reminding.then(() => scheduleReminders(lessons, userId)).catch(() => undefined);
-  }, [lessons, userId, language]);
+    if (!lessons || !allowed) return;
+    // In turn, so that an older list never undoes a newer one.
+    reminding = reminding.then(() => scheduleReminders(lessons, userId)).catch(console.warn);
+  }, [lessons, allowed, userId, language]);
 }
 
 export function LessonsProvider({ children }: PropsWithChildren): ReactElement {

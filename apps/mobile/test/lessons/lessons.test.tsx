@@ -142,7 +142,7 @@ test('a cancellation that turns out to cost is stated before it is charged', asy
 test('the calendar file is opened by the system', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   fakeServer.on(lessonsApi.calendarLink, { url: '/signed.ics' });
-  await showLesson(lessonIn(2 * DAY));
+  await showLesson(lessonIn(2 * DAY, { providerTimezone: 'Unknown/To_this_phone' }));
   await press('Add to calendar');
   await waitFor(() => expect(openURL).toHaveBeenCalledWith(`${SERVER_URL}/signed.ics`));
 });

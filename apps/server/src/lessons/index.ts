@@ -1,3 +1,2 @@
 export { refundLesson } from './refunds.ts';
 export { admitToRoom, recordAttendance, closingTime } from './room.ts';
-export { nextFreeSlots } from './slots.ts';

@@ -45,6 +45,7 @@ export const lessons = {
     lengthPrice: '{{minutes}} min · {{price}}',
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
+    nextFree: 'Next free times',
     times: 'Start time',
     partOfDay: 'Part of the day',
     morning: 'Morning',

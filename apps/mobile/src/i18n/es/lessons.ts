@@ -47,6 +47,7 @@ export const lessons: typeof english = {
     lengthPrice: '{{minutes}} min · {{price}}',
     previousWeek: 'Semana anterior',
     nextWeek: 'Semana siguiente',
+    nextFree: 'Próximas horas libres',
     times: 'Hora de inicio',
     partOfDay: 'Parte del día',
     morning: 'Mañana',

@@ -1,14 +1,15 @@
 import { HOUR } from '@railside/domain/core';
 import type { ReactElement } from 'react';
 import { useSlots } from '../../api/slots';
-import { Chip, QueryView, Row, Text } from '../../components';
+import { Column, QueryView, Row, Text, Touchable } from '../../components';
 import { useTranslation } from '../../i18n';
-import { formatDayTime } from '../../i18n/format';
+import { formatDay, formatDayTime, formatTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
+import { makeStyles } from '../../theme';
 import { useSide } from './parts/labels';
 
 const LOOK_AT = 60;
-const SHOWN = 4;
+const SHOWN = 3;
 const APART_MS = 3 * HOUR;
 
 /** Neighbouring quarter hours say little, so the few on show are spread out. */
@@ -25,6 +26,7 @@ function spread(starts: string[]): string[] {
 export function NextSlots({ providerId }: { providerId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const styles = useStyles();
   const isRider = useSide() === 'rider';
   return (
     <QueryView compact query={useSlots(providerId, { limit: LOOK_AT })}>
@@ -34,18 +36,41 @@ export function NextSlots({ providerId }: { providerId: string }): ReactElement 
             {t('lessons.slots.none')}
           </Text>
         ) : (
-          <Row wrap gap="sm">
-            {spread(items).map((startAt) => (
-              <Chip
-                key={startAt}
-                label={formatDayTime(startAt)}
-                disabled={!isRider}
-                onPress={() => navigation.navigate('BookLesson', { providerId, startAt })}
-              />
-            ))}
-          </Row>
+          <Column gap="sm">
+            <Text variant="caption" color="secondary">
+              {t('lessons.slots.nextFree')}
+            </Text>
+            <Row gap="sm" align="stretch">
+              {spread(items).map((startAt) => (
+                <Touchable
+                  key={startAt}
+                  aria-label={formatDayTime(startAt)}
+                  disabled={!isRider}
+                  style={styles.tile}
+                  onPress={() => navigation.navigate('BookLesson', { providerId, startAt })}
+                >
+                  <Text variant="caption" color="secondary" center>
+                    {formatDay(startAt)}
+                  </Text>
+                  <Text variant="label" color="accent" center>
+                    {formatTime(startAt)}
+                  </Text>
+                </Touchable>
+              ))}
+            </Row>
+          </Column>
         )
       }
     </QueryView>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  tile: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.field,
+  },
+}));

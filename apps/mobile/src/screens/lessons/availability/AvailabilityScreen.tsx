@@ -1,6 +1,7 @@
 import { lessonsApi, type Availability } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../../api/hooks';
+import { askToNotify } from '../../../api/notifications';
 import { useAvailability } from '../../../api/slots';
 import {
   Button,
@@ -133,6 +134,7 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>):
     onSuccess() {
       guard.release();
       toast.success(t('common.saved'));
+      void askToNotify();
       navigation.goBack();
     },
   });

@@ -9,6 +9,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useRouteQuery } from '../../../api/hooks';
 import { useHorses } from '../../../api/journal';
 import { useLesson, useLessonAction } from '../../../api/lessons';
+import { askToNotify } from '../../../api/notifications';
 import { useProvider } from '../../../api/providers';
 import { invalidate } from '../../../api/queryClient';
 import {
@@ -22,7 +23,6 @@ import {
   useDiscardGuard,
   useZodForm,
 } from '../../../components';
-import { notifications } from '../../../device/notifications';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -84,7 +84,7 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     guard.release();
     toast.success(t('lessons.book.booked'));
     // A reminder to come is the plainest reason to ask.
-    void notifications.requestPermission();
+    void askToNotify();
     navigation.replace('Lesson', { lessonId: id });
   });
   const price = provider.data && lessonPrice(provider.data.livePricePer30, durationMin);

@@ -13,13 +13,17 @@ interface Timing {
   durationMin: LessonDuration;
 }
 
-export function CancelTerms({ startAt, durationMin }: Timing): ReactElement {
+export function CancelTerms({
+  startAt,
+  durationMin,
+  center,
+}: Timing & { center?: boolean }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { freeUntil } = lessonTimes({ startAt, durationMin });
   const late = freeUntil <= now;
   return (
-    <Text variant="detail" color={late ? 'waiting' : 'secondary'}>
+    <Text variant="detail" color={late ? 'waiting' : 'secondary'} center={center}>
       {late
         ? t('lessons.book.notFree')
         : t('lessons.book.freeUntil', { when: formatDayTime(freeUntil) })}

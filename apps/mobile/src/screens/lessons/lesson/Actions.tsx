@@ -1,3 +1,4 @@
+import { SECOND } from '@railside/domain/core';
 import {
   cancellation,
   canReschedule,
@@ -17,6 +18,7 @@ import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CancelTerms } from '../booking/CostCard';
 import { useSide } from '../parts/labels';
+import { useNow } from '../parts/useNow';
 import { CancelDialog } from './CancelDialog';
 
 async function saveToCalendar(id: string): Promise<void> {
@@ -25,10 +27,11 @@ async function saveToCalendar(id: string): Promise<void> {
 }
 
 /** What can be done with a lesson that has not settled. */
-export function OpenActions({ lesson, now }: { lesson: Lesson; now: number }): ReactElement {
+export function OpenActions({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const side = useSide();
+  const now = useNow(SECOND);
   const [cancelling, setCancelling] = useState(false);
   const calendar = useMutation({ mutationFn: saveToCalendar, onError: toast.error });
   const { id: lessonId, providerId } = lesson;
@@ -60,7 +63,7 @@ export function OpenActions({ lesson, now }: { lesson: Lesson; now: number }): R
             label={t('lessons.page.cancel')}
             onPress={() => setCancelling(true)}
           />
-          {side === 'rider' && <CancelTerms {...lesson} />}
+          {side === 'rider' && <CancelTerms center {...lesson} />}
         </Column>
       )}
       {cancelling && <CancelDialog lesson={lesson} onClose={() => setCancelling(false)} />}

@@ -91,9 +91,11 @@ function Log({ lesson, log }: { lesson: Lesson; log: AttendanceEntry[] }): React
           <Text variant="detail">{t(`lessons.attendance.${kind}`, { who: names[seat] })}</Text>
         </Column>
       ))}
-      <Text variant="detail" color="secondary">
-        {t('lessons.attendance.rule')}
-      </Text>
+      {(lesson.reason === 'given' || lesson.reason === 'too_little_given') && (
+        <Text variant="detail" color="secondary">
+          {t('lessons.attendance.rule')}
+        </Text>
+      )}
     </Card>
   );
 }

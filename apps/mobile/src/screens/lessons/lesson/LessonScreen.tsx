@@ -46,7 +46,7 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
       )}
       {lesson.status === 'completed' && <ReviewForm itemId={id} />}
       {reason && !isCalledOff(lesson) && <Attendance lesson={lesson} />}
-      {reason ? <SettledActions lesson={lesson} /> : <OpenActions lesson={lesson} now={now} />}
+      {reason ? <SettledActions lesson={lesson} /> : <OpenActions lesson={lesson} />}
     </>
   );
 }

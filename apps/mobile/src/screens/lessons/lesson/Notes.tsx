@@ -20,7 +20,7 @@ import {
   useZodForm,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import type { ColorName } from '../../../theme';
+import { makeStyles, type ColorName } from '../../../theme';
 
 export const NOTE_COLORS: Record<NoteKind, ColorName> = {
   good: 'good',
@@ -62,6 +62,7 @@ function NoteEditor({ note, onSave, onDelete }: EditorProps): ReactElement {
 export function Notes(props: { lessonId: string; editable: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { notes, unsent, save, remove } = useLessonNotes(props.lessonId);
+  const styles = useStyles();
   const [editing, setEditing] = useState<LessonNote>();
   const close = (): void => setEditing(undefined);
   if (notes.length === 0) return null;
@@ -71,7 +72,7 @@ export function Notes(props: { lessonId: string; editable: boolean }): ReactElem
         <ListRow
           key={note.id}
           leading={
-            <Text variant="row" color={NOTE_COLORS[note.kind]}>
+            <Text variant="row" color={NOTE_COLORS[note.kind]} style={styles.time}>
               {noteTime(note.atSec)}
             </Text>
           }
@@ -107,3 +108,5 @@ export function Notes(props: { lessonId: string; editable: boolean }): ReactElem
     </Section>
   );
 }
+
+const useStyles = makeStyles(({ size }) => ({ time: { minWidth: size.field } }));

@@ -2,7 +2,6 @@ import { HOUR, SECOND } from '@railside/domain/core';
 import { canJoin, lessonTimes, type Lesson } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
 import {
-  Avatar,
   Button,
   Column,
   GradientFrame,
@@ -16,6 +15,7 @@ import { useTranslation } from '../../../i18n';
 import { formatClock, formatDayTime, formatTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
 import { lessonDetails, otherPerson, standing, timeInZone, useSide } from './labels';
+import { OtherAvatar } from './OtherAvatar';
 import { useNow } from './useNow';
 
 /** Join, with the last hour counted down on it. A rider goes in by way of the arena check. */
@@ -86,7 +86,7 @@ export function LessonHero({ lesson, heading, onOpen }: Props): ReactElement {
   const theirTime = lesson.reason === null && timeInZone(lesson.startAt, timezone);
   const lines = (
     <Row>
-      <Avatar name={name} />
+      <OtherAvatar lesson={lesson} />
       <Column grow gap="xxs">
         <Text variant="headline">{formatDayTime(lesson.startAt)}</Text>
         <Text variant="detail" color="secondary">

@@ -1,11 +1,12 @@
 import { canJoin, type Lesson } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
-import { Avatar, ListRow, Pill } from '../../../components';
+import { ListRow, Pill } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
-import { lessonDetails, otherPerson, standing, useSide } from './labels';
+import { lessonDetails, standing, useSide } from './labels';
 import { LessonHero } from './LessonHero';
+import { OtherAvatar } from './OtherAvatar';
 import { useNow } from './useNow';
 
 /** A lesson in a list. The `next` one, and any that can be joined, is drawn large with its way in. */
@@ -20,7 +21,7 @@ export function LessonRow({ lesson, next }: { lesson: Lesson; next?: boolean }):
   }
   return (
     <ListRow
-      leading={<Avatar name={otherPerson(lesson, side).name} />}
+      leading={<OtherAvatar lesson={lesson} />}
       title={formatDayTime(lesson.startAt)}
       subtitle={lessonDetails(lesson, side)}
       onPress={open}

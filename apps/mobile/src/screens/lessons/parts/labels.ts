@@ -25,10 +25,15 @@ export function zoneName(timezone: string): string {
 
 /** What a clock in another zone reads, with the weekday if that differs. Null if it reads the same. */
 export function timeInZone(instant: string, timeZone: string): string | null {
-  const weekday = formatWith(instant, { weekday: 'short', timeZone });
-  const time = formatTime(instant, timeZone);
-  if (weekday !== formatWith(instant, { weekday: 'short' })) return `${weekday} ${time}`;
-  return time === formatTime(instant) ? null : time;
+  try {
+    const weekday = formatWith(instant, { weekday: 'short', timeZone });
+    const time = formatTime(instant, timeZone);
+    if (weekday !== formatWith(instant, { weekday: 'short' })) return `${weekday} ${time}`;
+    return time === formatTime(instant) ? null : time;
+  } catch {
+    // The other person's zone may be newer than this phone's list of zones.
+    return null;
+  }
 }
 
 export function lessonDetails(lesson: Lesson, side: Side): string {
