@@ -87,8 +87,13 @@ export function createVoiceDevice(): MediaDevice {
     },
     setRate: (rate) => player.setPlaybackRate(rate),
     position: () => player.currentTime,
-    state: () =>
-      outcome ?? (player.isLoaded && !player.isBuffering && seeks === 0 ? 'ready' : 'loading'),
+    state() {
+      if (outcome) return outcome;
+      if (seeks > 0 || player.isBuffering) return 'loading';
+      if (player.isLoaded) return 'ready';
+      // At the very end of a file, Android no longer calls it loaded.
+      return player.duration > 0 && player.currentTime >= player.duration ? 'ended' : 'loading';
+    },
     release() {
       updates.remove();
       player.pause();

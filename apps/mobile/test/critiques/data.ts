@@ -40,7 +40,7 @@ export function testCritique(change: Partial<CritiqueDetail> = {}): CritiqueDeta
 /** Gives a test a clean disk and devices, a clock of its own, and a new link for each asking. */
 export function withFreshPhone(): void {
   beforeEach(() => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] });
     disk.reset();
     audio.reset();
     videoPlayers.length = 0;

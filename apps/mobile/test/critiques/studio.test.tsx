@@ -8,6 +8,7 @@ import { Draft } from '../../src/lib/narration/draft';
 import { StudioScreen } from '../../src/screens/critiques/studio/StudioScreen';
 import { setAppState } from '../fakes/appState';
 import { audio } from '../fakes/audio';
+import { phoneSystem } from '../fakes/phoneSystem';
 import { videoPlayers } from '../fakes/video';
 import { fakeServer, renderScreen, testSession } from '../render';
 import { CRITIQUE_ID, layOutPicture, pass, press, testCritique, withFreshPhone } from './data';
@@ -110,7 +111,7 @@ it('keeps the voice through a silence, a call, a lock and leaving the screen', a
   await pass(1000);
   act(() => setAppState('background'));
   await pass(100);
-  act(() => setAppState('active'));
+  await act(() => phoneSystem.unlock());
   expect(await savedVoice()).toHaveLength(3);
 
   await press('Resume voice');

@@ -19,6 +19,8 @@ export class LinkedMedia {
   private readonly now: () => number;
   private link: MediaLink;
   private phase: 'due' | 'linking' | 'restoring' | 'live' | 'failed' | 'released' = 'due';
+  /** As of the last poll: on Android each reading waits for the main thread. */
+  private deviceState: ReturnType<MediaDevice['state']> = 'loading';
   private playing = false;
   private rate = 1;
   private lastPosition = 0;
@@ -38,12 +40,11 @@ export class LinkedMedia {
   get status(): MediaStatus {
     if (this.phase === 'failed') return 'failed';
     if (this.phase !== 'live' || this.soughtAt !== null) return 'loading';
-    const state = this.device.state();
-    return state === 'ready' || state === 'ended' ? 'ready' : 'loading';
+    return this.deviceState === 'ready' || this.deviceState === 'ended' ? 'ready' : 'loading';
   }
 
   get ended(): boolean {
-    return this.status === 'ready' && this.device.state() === 'ended';
+    return this.status === 'ready' && this.deviceState === 'ended';
   }
 
   position(): number {
@@ -98,9 +99,9 @@ export class LinkedMedia {
   poll(): void {
     if (this.phase === 'due' && this.now() >= this.dueAt) void this.renew();
     if (this.phase !== 'restoring' && this.phase !== 'live') return;
-    const state = this.device.state();
-    if (state === 'failed') return this.fail();
-    if (state === 'loading') return this.watchStall();
+    this.deviceState = this.device.state();
+    if (this.deviceState === 'failed') return this.fail();
+    if (this.deviceState === 'loading') return this.watchStall();
     this.stalledSince = null;
     if (this.phase === 'restoring') this.restore();
     else if (this.soughtAt !== null && this.seekArrived(this.soughtAt)) this.soughtAt = null;
