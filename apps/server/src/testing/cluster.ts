@@ -1,3 +1,4 @@
+import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -21,10 +22,22 @@ export async function temporaryFolder(cleanup: AsyncDisposableStack): Promise<st
   return folder;
 }
 
+/** PostgreSQL outlives whoever starts it. This waits on a pipe, and clears up if that one is killed. */
+function watchOver(folder: string): ChildProcess {
+  const script =
+    'read _; kill -QUIT "$(head -n 1 "$1/postgres/postmaster.pid")"; sleep 1; rm -rf "$1"';
+  return spawn('sh', ['-c', script, 'sh', folder], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
+}
+
 /** A throwaway PostgreSQL whose template, and so each new database, is migrated. */
 export async function startCluster({ durable = false } = {}): Promise<Cluster> {
   await using starting = new AsyncDisposableStack();
-  const folder = join(await temporaryFolder(starting), 'postgres');
+  const parent = await temporaryFolder(starting);
+  starting.use(watchOver(parent));
+  const folder = join(parent, 'postgres');
   const settings = ['max_connections=300', ...(durable ? [] : ['fsync=off'])];
   const { url } = starting.adopt(await startPostgres(folder, settings), (own) => own.stop());
   await migrateDatabase(inDatabase(url, 'template1'));
