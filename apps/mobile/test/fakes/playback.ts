@@ -38,7 +38,13 @@ export class FakePlayback {
     this.released = true;
   }
 
-  protected change({ playing = this.playing, rate = this.rate }): void {
+  protected change({
+    playing = this.playing,
+    rate = this.rate,
+  }: {
+    playing?: boolean;
+    rate?: number;
+  }): void {
     const now = this.currentTime;
     Object.assign(this, { playing, rate, currentTime: now });
   }
