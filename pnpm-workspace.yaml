@@ -9,3 +9,6 @@ nodeLinker: hoisted
 onlyBuiltDependencies:
   - '@shopify/react-native-skia'
   - esbuild
+
+ignoredBuiltDependencies:
+  - '@parcel/watcher'

@@ -22,6 +22,26 @@ it('finds a user by the start of their email or name, taking the text literally'
   expect(user).not.toHaveProperty('passwordHash');
 });
 
+it('pages through those found by email, then by name, each once', async () => {
+  const named = [];
+  for (let count = 0; count < 3; count++) {
+    named.push((await server.user('rider', { displayName: 'Zz Same Name' })).id);
+  }
+  const body = { email: 'zz@example.com', password: 'long enough', displayName: 'Zz Both' };
+  const { user } = await server.anonymous.call(accountsApi.signUp, { body });
+
+  const ids: string[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await operator.call(operatorApi.findUsers, {
+      query: { q: 'zz', limit: 1, cursor },
+    });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  expect(ids).toEqual([user.id, ...named.sort()]);
+});
+
 it('grants credits to a rider once for each key, and to nobody else', async () => {
   const params = { id: (await server.user('rider')).id };
   const grant = { params, body: { credits: 30, note: REASON }, ...withKey() };

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, notFound, type Page, type PageQuery } from '@railside/domain/core';
 import type { Account, AccountEntry, Grant } from '@railside/domain/operator';
 import type { ProviderStatus } from '@railside/domain/providers';
-import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { issueResetCode } from '../accounts/passwords.ts';
 import { users } from '../accounts/tables.ts';
-import type { UserRow } from '../accounts/users.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/endpoint.ts';
@@ -30,24 +29,6 @@ export async function listProviders(
     .orderBy(...pager.orderBy)
     .limit(pager.limit);
   return pager.page(rows.map(described), (row) => [row.appliedAt, row.userId]);
-}
-
-export async function findUsers(
-  ctx: Context,
-  query: PageQuery & { q: string },
-): Promise<Page<UserRow>> {
-  const pager = pageBy(query, 'asc', users.email);
-  const matches = or(
-    sql`starts_with(${users.email}, lower(${query.q}))`,
-    sql`starts_with(lower(${users.displayName}), lower(${query.q}))`,
-  );
-  const rows = await ctx.db
-    .select()
-    .from(users)
-    .where(and(matches, isNull(users.deletedAt), pager.after))
-    .orderBy(...pager.orderBy)
-    .limit(pager.limit);
-  return pager.page(rows, ({ email }) => [email]);
 }
 
 export async function accountOf(ctx: Context, id: string): Promise<Answer<Account>> {

@@ -5,16 +5,10 @@ import type { Subject } from '../platform/subject.ts';
 import { decide, profileOf } from '../providers/profiles.ts';
 import { runBatch, settlePayout } from '../wallet/payouts/batches.ts';
 import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';
+import { findUsers } from './find-users.ts';
 import { caseOf, decideReport, listCases, refund } from './disputes.ts';
 import { listActions, logged } from './log.ts';
-import {
-  accountOf,
-  findUsers,
-  grantCredits,
-  ledgerOf,
-  listProviders,
-  resetCodeFor,
-} from './people.ts';
+import { accountOf, grantCredits, ledgerOf, listProviders, resetCodeFor } from './people.ts';
 import { operatorActions } from './tables.ts';
 
 export const operator: Subject = {

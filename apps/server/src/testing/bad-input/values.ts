@@ -24,7 +24,18 @@ const AWKWARD_STRINGS = [
   ...['0000-01-01T00:00:00Z', '9999-12-31T23:59:59Z', '9999-12-31T23:59:59-23:59', '+00:00'],
 ];
 const AWKWARD_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53 - 1, -(2 ** 53) + 1, 1e308, 5e-324];
-const OTHER_TYPES = [null, undefined, true, [], {}, [[]], [null], { toString: 1 }, 7, 'seven'];
+const OTHER_TYPES: unknown[] = [
+  null,
+  undefined,
+  true,
+  [],
+  {},
+  [[]],
+  [null],
+  { toString: 1 },
+  7,
+  'seven',
+];
 
 function plausibleString(schema: Schema, dice: Dice): string {
   const instant = new Date(Math.ceil(Date.now() / HOUR) * HOUR + dice.between(2, 30) * DAY);
