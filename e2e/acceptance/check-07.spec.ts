@@ -18,6 +18,7 @@ import {
   type Spot,
 } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { chooseVideo } from '../support/media.ts';
 import { choose, write } from '../support/records.ts';
 
 const SUMMARY = 'Sit deeper into the stop, and keep your eyes high.';
@@ -94,11 +95,10 @@ test('check 7: from sign-up to earning, the rider sees the arrow at 0:12 with th
     await page.waitForURL((url) => !url.pathname.endsWith('horse-form'));
     await page.goto('/app/home');
     await button(page, 'Upload a ride').click();
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Choose video').click();
-    await (await chooser).setFiles(await testClip());
+    await chooseVideo(page, await testClip());
+    await expect(shown(page, /1:00/)).toBeVisible();
     await button(page, 'Save ride').click();
-    await page.waitForResponse(/\/uploads\/.+\/chunks\//);
+    await expect(shown(page, 'Your ride is in')).toBeVisible();
   });
 
   await test.step('buys credits, finds a provider by discipline and asks', async () => {
