@@ -1,6 +1,6 @@
 import { providersApi } from '@railside/domain/providers';
 import { reviewsApi } from '@railside/domain/reviews';
-import { attend, testLesson } from '../../apps/server/src/testing/lessons.ts';
+import { completedLesson } from '../../apps/server/src/testing/lessons.ts';
 import { button, critiqueAt } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -10,14 +10,7 @@ test('check 12: a 4-star review adds one to the count and updates the average', 
 }) => {
   const { rider, provider, id } = await critiqueAt(server, 'delivered');
   const earlier = await server.user('rider', { credits: 40 });
-  const lesson = await testLesson(server, earlier, provider, { startsInMin: -1 });
-  await attend(server, lesson, {
-    seats: ['camera', 'coach'],
-    from: 0,
-    to: 1,
-    voice: true,
-    exit: 'end',
-  });
+  const lesson = await completedLesson(server, earlier, provider);
   await earlier.call(reviewsApi.post, { body: { itemId: lesson.id, stars: 5 } });
   const profile = () => rider.call(providersApi.get, { params: { id: provider.id } });
   expect(await profile()).toMatchObject({ ratingCount: 1, ratingAvg: 5 });

@@ -3,7 +3,7 @@ import { providersApi } from '@railside/domain/providers';
 import { reviewsApi, type Review } from '@railside/domain/reviews';
 import { safetyApi } from '@railside/domain/safety';
 import { describe, expect, it } from 'vitest';
-import { attend, testLesson } from '../testing/lessons.ts';
+import { completedLesson, testLesson } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
 import { startTestServer, type TestUser } from '../testing/server.ts';
 import { eraseReviews, hideReview } from './service.ts';
@@ -14,14 +14,7 @@ const viewer = await server.user('rider');
 /** A new rider, who has completed a lesson with this provider. */
 async function pupil(coach: TestUser) {
   const rider = await server.user('rider', { credits: 80 });
-  const lesson = await testLesson(server, rider, coach, { startsInMin: -1 });
-  await attend(server, lesson, {
-    seats: ['camera', 'coach'],
-    from: 0,
-    to: 1,
-    voice: true,
-    exit: 'end',
-  });
+  const lesson = await completedLesson(server, rider, coach);
   return {
     rider,
     itemId: lesson.id,

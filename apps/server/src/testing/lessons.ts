@@ -5,13 +5,14 @@ import {
   type LessonDuration,
   type LessonPlan,
 } from '@railside/domain/lessons';
+import { attend, type Stay } from '../demo/attendance.ts';
 import { openLesson } from '../lessons/booking.ts';
 import type { LessonRow } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import type { Client } from './client.ts';
 
-export { attend, type Stay } from '../demo/attendance.ts';
+export { attend, type Stay };
 
 /** Opens a provider's whole week, around the clock, in UTC. */
 export async function openAllHours(
@@ -49,4 +50,21 @@ export function testLesson(
       priceCredits: 40,
     }),
   );
+}
+
+/** A lesson that has just been completed: the rider ended it while voice was working. */
+export async function completedLesson(
+  server: { ctx: Context },
+  rider: { id: string },
+  provider: { id: string },
+): Promise<LessonRow> {
+  const lesson = await testLesson(server, rider, provider, { startsInMin: -1 });
+  await attend(server, lesson, {
+    seats: ['camera', 'coach'],
+    from: 0,
+    to: 1,
+    voice: true,
+    exit: 'end',
+  });
+  return lesson;
 }
