@@ -1,5 +1,6 @@
 import { KIB } from '@railside/domain/core';
 import { MAX_SPEED_TEST_BYTES, roomsApi, type IceSettings } from '@railside/domain/rooms';
+import { newId } from '../device/ids';
 import type { ConnectionTestOptions } from '../lib/call/connectionTest';
 import type { RoomServer } from '../lib/call/ports';
 import { hasCode, renew, request, sessions } from './client';
@@ -9,7 +10,7 @@ const token = (): string => sessions.current()?.accessToken ?? '';
 
 export const roomServer: RoomServer = {
   openSocket,
-  ping: (timeout) => request(roomsApi.ping, {}, { timeout }),
+  ping: (timeout) => request(roomsApi.ping, { query: { n: newId() } }, { timeout }),
   token,
   renewToken: () => renew(token()),
 };
@@ -34,7 +35,7 @@ export function arenaCheckServer(
         ({ ice }) => ice,
         (error: unknown) => (hasCode(error, 'too_many_attempts') ? null : Promise.reject(error)),
       ),
-    ping: () => request(roomsApi.ping, {}, { signal }),
+    ping: () => request(roomsApi.ping, { query: {} }, { signal }),
     upload: (bytes) =>
       request(roomsApi.testSpeed, { body: { filler: text.slice(0, bytes) } }, { signal }),
   };

@@ -14,6 +14,9 @@ import { SDP, webrtc } from '../fakes/webrtcModule';
 import { FakeWebSocket } from '../fakes/webSocket';
 import { fakeServer, renderScreen, testSession } from '../render';
 
+// The library logs each of its steps.
+jest.mock('react-native-webrtc/src/Logger');
+
 const android = Platform.OS === 'android';
 const now = Date.now();
 const lesson = {
@@ -97,8 +100,6 @@ beforeEach(() => {
   answerAndroidPrompts();
   setAppState('active');
   fakeServer.on(lessonsApi.get, lesson);
-  // react-native-webrtc logs each of its steps.
-  jest.spyOn(console, 'log').mockImplementation(() => undefined);
 });
 
 test("the rider's phone films sideways with its rear camera, and lets go of everything on leaving", async () => {

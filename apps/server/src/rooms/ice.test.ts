@@ -74,6 +74,6 @@ test('the speed test takes filler up to its limit, and the ping is never cached'
     rider.send(roomsApi.testSpeed, { body: { filler: 'x'.repeat(bytes) } });
   expect((await upload(MAX_SPEED_TEST_BYTES)).status).toBe(204);
   expect((await upload(MAX_SPEED_TEST_BYTES + 1)).status).toBe(400);
-  const ping = await server.anonymous.send(roomsApi.ping);
+  const ping = await server.anonymous.send(roomsApi.ping, { query: {} });
   expect([ping.status, ping.headers.get('cache-control')]).toEqual([204, 'no-store']);
 });

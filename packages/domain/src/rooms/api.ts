@@ -21,6 +21,8 @@ export const roomsApi = {
     path: '/ping',
     summary: 'An empty answer, to time the round trip and to notice that a link is back',
     access: 'public',
+    /** Any text. Browsers queue requests for one address behind each other, so each ping has its own. */
+    query: z.object({ n: z.string().max(40).optional() }),
   }),
   ice: route({
     method: 'GET',

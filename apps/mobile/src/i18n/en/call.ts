@@ -6,7 +6,7 @@ export const call = {
   },
   check: {
     title: 'Arena check',
-    riderTip: 'Stand the phone sideways, halfway down the long side',
+    riderTip: 'Stand it sideways, halfway down the long side',
     coachTip: 'Sit somewhere quiet, with the light on your face',
     join: { early: 'Room opens {{when}}', open: 'Join lesson' },
     microphone: {

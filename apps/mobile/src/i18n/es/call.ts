@@ -8,7 +8,7 @@ export const call: typeof english = {
   },
   check: {
     title: 'Prueba de pista',
-    riderTip: 'Pon el teléfono en horizontal, a mitad del lado largo',
+    riderTip: 'Ponlo en horizontal, a mitad del lado largo',
     coachTip: 'Busca un lugar tranquilo, con la luz de frente',
     join: { early: 'La sala abre {{when}}', open: 'Entrar a la clase' },
     microphone: {

@@ -125,7 +125,6 @@ export class Call {
     if (!membership.wanted) return;
 
     const flowing = links.all.some((link) => link.flowing);
-    this.everLive ||= flowing;
     if (flowing || membership.inTouch) this.inTouchAt = timers.now();
     const serverNow = membership.serverNow();
     if (serverNow !== null && flowing && links.hasVoice) voiceLog.hear(serverNow);
@@ -190,6 +189,7 @@ export class Call {
     const { links, ice, own } = this;
     const { seat, capture } = this.options;
     links.chooseEar();
+    this.everLive ||= links.all.some((link) => link.flowing);
 
     // Only one of the rider's phones is open to the voice at a time, so there is no echo.
     const microphone = trackOf(capture.stream, 'audio');

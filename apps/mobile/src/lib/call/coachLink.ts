@@ -16,9 +16,14 @@ export class CoachLink extends Link {
   // The rider's phone repeats its offer whenever either socket joins, and the answer follows that.
   catchUp(): void {}
 
-  onNetworkBack(): void {}
+  onNetworkBack(): void {
+    if (this.negotiation === 0) this.close();
+  }
 
-  mend(): void {}
+  /** A connection waits ready for the stand phone, so that its first offer is answered in full at once. */
+  mend(ice: IceSettings): void {
+    if (!this.connection && this.to === 'camera') this.build(ice);
+  }
 
   override forgetPeer(): void {
     super.forgetPeer();
@@ -29,7 +34,8 @@ export class CoachLink extends Link {
     if (offer.negotiation < this.negotiation) return;
     if (offer.negotiation === this.negotiation) return this.resend();
 
-    const kept = offer.connection === this.riderConnection ? this.connection : null;
+    const fits = this.negotiation === 0 || offer.connection === this.riderConnection;
+    const kept = fits ? this.connection : null;
     const connection = kept ?? this.build(ice);
     this.riderConnection = offer.connection;
     this.beginNegotiation(offer.negotiation);

@@ -1,7 +1,17 @@
 import type { IceSettings } from '@railside/domain/rooms';
 import type { Rung } from './ladder';
-import type { Cancel, Candidate, DataChannel, Peer, Rtc, Sender, Stream, Track } from './ports';
-import { protectVoice } from './sdp';
+import type {
+  Cancel,
+  Candidate,
+  DataChannel,
+  Description,
+  Peer,
+  Rtc,
+  Sender,
+  Stream,
+  Track,
+} from './ports';
+import { protectVoice, refusingPicture } from './sdp';
 import { sampleVoice, type Sample } from './stats';
 
 export interface ConnectionOptions {
@@ -15,6 +25,8 @@ export interface ConnectionOptions {
   onFault(error: unknown): void;
 }
 
+type Deliver = (sdp: string) => void;
+
 /** One peer connection, whose steps run in the order in which they were asked for. */
 export class Connection {
   remote: Stream | null = null;
@@ -25,6 +37,8 @@ export class Connection {
   private readonly pictureSender: Sender | undefined;
   private lastStep: Promise<void> = Promise.resolve();
   private sending: { rung: Rung; track: Track } | null = null;
+  /** The last negotiation, or null while one is under way. */
+  private agreed: { remote: Description; pictureShut: boolean } | null = null;
   private stopVoice: Cancel | undefined;
   private closed = false;
 
@@ -66,25 +80,19 @@ export class Connection {
   }
 
   /** `deliver` runs before any candidate is found, so the other end gets the two in order. */
-  offer(iceRestart: boolean, deliver: (sdp: string) => void): void {
-    this.inTurn(async () => {
-      const { sdp = '' } = await this.peer.createOffer({ iceRestart });
-      deliver(sdp);
-      await this.peer.setLocalDescription({ type: 'offer', sdp });
+  offer(iceRestart: boolean, deliver: Deliver): void {
+    this.inTurn(() => {
+      this.agreed = null;
+      return this.makeOffer(iceRestart, deliver);
     });
   }
 
-  answer(offer: string, deliver: (sdp: string) => void): void {
-    this.inTurn(async () => {
-      await this.peer.setRemoteDescription({ type: 'offer', sdp: protectVoice(offer) });
-      const { sdp = '' } = await this.peer.createAnswer();
-      deliver(sdp);
-      await this.peer.setLocalDescription({ type: 'answer', sdp });
-    });
+  answer(sdp: string, deliver: Deliver): void {
+    this.agree({ type: 'offer', sdp: protectVoice(sdp) }, deliver);
   }
 
   acceptAnswer(sdp: string): void {
-    this.inTurn(() => this.peer.setRemoteDescription({ type: 'answer', sdp: protectVoice(sdp) }));
+    this.agree({ type: 'answer', sdp: protectVoice(sdp) });
   }
 
   addCandidate(candidate: Candidate): void {
@@ -109,6 +117,7 @@ export class Connection {
         encoding.scaleResolutionDownBy = Math.max(1, Math.min(width, height) / rung.lines);
       }
       await sender.setParameters(parameters);
+      await this.shutOrOpenPicture();
     });
   }
 
@@ -128,6 +137,42 @@ export class Connection {
     this.closed = true;
     this.stopVoice?.();
     this.peer.close();
+  }
+
+  private async makeOffer(iceRestart: boolean, deliver?: Deliver): Promise<void> {
+    const { sdp = '' } = await this.peer.createOffer({ iceRestart });
+    deliver?.(sdp);
+    await this.peer.setLocalDescription({ type: 'offer', sdp });
+  }
+
+  private async takeDescription(remote: Description, deliver?: Deliver): Promise<void> {
+    await this.peer.setRemoteDescription(remote);
+    if (remote.type === 'answer') return;
+    const { sdp = '' } = await this.peer.createAnswer();
+    deliver?.(sdp);
+    await this.peer.setLocalDescription({ type: 'answer', sdp });
+  }
+
+  private agree(remote: Description, deliver?: Deliver): void {
+    this.inTurn(async () => {
+      await this.takeDescription(remote, deliver);
+      this.agreed = { remote, pictureShut: false };
+      await this.shutOrOpenPicture();
+    });
+  }
+
+  /**
+   * Stopping the encoder is not enough for a link that has collapsed: the picture's queue and its
+   * retransmissions go on crowding out the voice for ten seconds. Replaying the last negotiation as
+   * if the other end had refused the picture drops both at once, and needs no signal to get through.
+   */
+  private async shutOrOpenPicture(): Promise<void> {
+    const shut = this.sending?.rung.picture === 'off';
+    if (!this.agreed || this.agreed.pictureShut === shut) return;
+    const { type, sdp } = this.agreed.remote;
+    this.agreed.pictureShut = shut;
+    if (type === 'answer') await this.makeOffer(false);
+    await this.takeDescription({ type, sdp: shut ? refusingPicture(sdp) : sdp });
   }
 
   private inTurn(step: () => Promise<void>): void {

@@ -109,11 +109,9 @@ export class Governor {
     const starved = uplink < this.rung.floorKbps && !growing;
     this.starvedSince = starved ? (this.starvedSince ?? now) : null;
 
-    if (now - (this.starvedSince ?? now) >= STARVED_FOR_MS) {
-      this.descend(
-        this.ladder.findIndex(({ floorKbps }) => floorKbps <= uplink),
-        now,
-      );
+    const fitting = this.ladder.findIndex(({ floorKbps }) => floorKbps <= uplink);
+    if (starved && (choking || now - (this.starvedSince ?? now) >= STARVED_FOR_MS)) {
+      this.descend(fitting, now);
     } else if (choking && now - this.steppedAt >= LOSS_WINDOW_MS) {
       this.descend(this.step + 1, now);
     } else {

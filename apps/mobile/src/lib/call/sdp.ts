@@ -30,19 +30,31 @@ function putFirst(section: string, type: string): string {
   });
 }
 
+function mapSections(sdp: string, change: (section: string) => string): string {
+  return sdp
+    .split(/^(?=m=)/m)
+    .map(change)
+    .join('');
+}
+
+/** The other end's description as it would read if that end wanted no picture from us. */
+export function refusingPicture(sdp: string): string {
+  return mapSections(sdp, (section) =>
+    section.startsWith('m=video') ? section.replace(/^a=sendrecv/m, 'a=sendonly') : section,
+  );
+}
+
 /**
  * Rewrites the other end's description, which is what governs our own encoder: Opus at a rate that
  * fits a thin link, with FEC, and each packet repeating the last (RED) where that end can take it.
+ * Lost voice is not asked for again: that hides the loss from the encoder, which then drops FEC.
  */
 export function protectVoice(sdp: string): string {
-  return sdp
-    .split(/^(?=m=)/m)
-    .map((section) => {
-      const opus = section.startsWith('m=audio') && payloadType(section, 'opus');
-      if (!opus) return section;
-      const red = payloadType(section, 'red');
-      const tuned = tuneOpus(section, opus);
-      return red ? putFirst(tuned, red) : tuned;
-    })
-    .join('');
+  return mapSections(sdp, (section) => {
+    const opus = section.startsWith('m=audio') && payloadType(section, 'opus');
+    if (!opus) return section;
+    const red = payloadType(section, 'red');
+    const tuned = tuneOpus(section, opus);
+    return red ? putFirst(tuned, red) : tuned;
+  });
 }

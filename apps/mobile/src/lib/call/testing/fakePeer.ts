@@ -52,12 +52,15 @@ type Listener = (event: never) => void;
 export class FakePeer implements Peer {
   readonly network: Network;
   closed = false;
+  /** The first offer, and each that restarts ICE. */
   offers = 0;
+  remoteSdp = '';
   remote: Stream | null = null;
   picture: SendParameters = { encodings: [{}] };
   private readonly id = peers.push(this) - 1;
   private readonly listeners = new Map<string, Listener>();
   private other: FakePeer | undefined;
+  private gathering = true;
   private gatheredOn = -1;
   private workingOn = -1;
   private countedAt = performance.now();
@@ -88,16 +91,18 @@ export class FakePeer implements Peer {
     };
   }
 
-  async createOffer(): Promise<{ sdp: string }> {
-    this.offers += 1;
+  async createOffer({ iceRestart }: { iceRestart: boolean }): Promise<{ sdp: string }> {
+    this.gathering = iceRestart || this.offers === 0;
+    if (this.gathering) this.offers += 1;
     return this.createAnswer();
   }
 
   async createAnswer(): Promise<{ sdp: string }> {
-    return { sdp: `v=0 ${this.id}` };
+    return { sdp: `v=0 ${this.id} \r\nm=video\r\na=sendrecv\r\n` };
   }
 
   async setLocalDescription({ type }: Description): Promise<void> {
+    if (!this.gathering) return;
     this.gatheredOn = this.network.up ? this.network.address : -1;
     if (type === 'answer') this.workingOn = this.gatheredOn;
     this.emit('icecandidate', {
@@ -106,6 +111,7 @@ export class FakePeer implements Peer {
   }
 
   async setRemoteDescription({ type, sdp }: Description): Promise<void> {
+    this.remoteSdp = sdp;
     this.other ??= peers[Number(sdp.split(' ')[1])];
     const stalls = this.offers > 1 && this.network.restartsStall;
     if (type === 'answer' && !stalls) this.workingOn = this.gatheredOn;

@@ -1,15 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon, Row, Text, type IconName } from '../../../components';
 import { makeStyles, useTheme, type ColorName } from '../../../theme';
 
 /** A dark pill that floats over a picture. */
 export function Badge({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  return (
-    <Row wrap style={styles.badge}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.badge}>{children}</View>;
 }
 
 interface FactProps {
@@ -39,7 +36,11 @@ export function Fact({ icon, color = 'ink', text, label }: FactProps): ReactElem
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   badge: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     flexShrink: 1,
+    alignItems: 'center',
+    columnGap: space.gap,
     minHeight: size.touch,
     alignContent: 'center',
     rowGap: space.xxs,
