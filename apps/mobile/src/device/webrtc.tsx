@@ -7,13 +7,7 @@ import {
   type MediaStream,
 } from 'react-native-webrtc';
 import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
-import {
-  cameraConstraints,
-  CaptureDenied,
-  opposite,
-  PEER_SETTINGS,
-  type LiveVideoProps,
-} from './webrtc.types';
+import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
 /** Both systems take the camera from an app that is locked away or out of sight. */
 export const cameraStopsOutOfSight = true;
@@ -25,7 +19,7 @@ export const rtc: Rtc = {
     const peer = new RTCPeerConnection({
       iceServers: servers,
       iceTransportPolicy,
-      ...PEER_SETTINGS,
+      bundlePolicy: 'max-bundle',
     });
     return peer as Peer;
   },

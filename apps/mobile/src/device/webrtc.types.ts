@@ -11,9 +11,6 @@ export interface LiveVideoProps {
   style?: ViewProps['style'];
 }
 
-/** One transport for everything, whose candidates are gathered as soon as the connection is made. */
-export const PEER_SETTINGS = { bundlePolicy: 'max-bundle', iceCandidatePoolSize: 1 } as const;
-
 /** The person, or the system, has refused the camera or the microphone. */
 export class CaptureDenied extends Error {}
 

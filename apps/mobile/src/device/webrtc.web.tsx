@@ -1,19 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
-import {
-  cameraConstraints,
-  CaptureDenied,
-  opposite,
-  PEER_SETTINGS,
-  type LiveVideoProps,
-} from './webrtc.types';
+import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
 /** A browser goes on filming from a tab that is behind another. */
 export const cameraStopsOutOfSight = false;
 
 export const rtc: Rtc = {
-  createPeer: (ice) => new RTCPeerConnection({ ...ice, ...PEER_SETTINGS }) as Peer,
+  createPeer: (ice) => new RTCPeerConnection({ ...ice, bundlePolicy: 'max-bundle' }) as Peer,
   playVoice(stream) {
     const audio = new Audio();
     audio.autoplay = true;

@@ -133,6 +133,7 @@ export const WebRTCModule = {
       const ends = { receiver: { id: 'receiver-audio' }, transceiver: transceiver(pcId, 'audio') };
       DeviceEventEmitter.emit('peerConnectionOnTrack', { pcId, streams, ...ends });
     }
+    DeviceEventEmitter.emit('peerConnectionStateChanged', { pcId, connectionState: 'connected' });
     return described(type)();
   },
   async senderSetParameters(

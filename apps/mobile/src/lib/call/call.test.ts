@@ -152,6 +152,15 @@ describe('a broken link', () => {
     expect(rider.peers.length).toBeLessThan(15);
   });
 
+  test('is not what a moment of crowding is taken for', async () => {
+    const { rider } = await lesson();
+    rider.network.loss = 1;
+    await pass(2 * SECOND);
+    rider.network.loss = 0;
+    await pass(5 * SECOND);
+    expect(rider.peers.map(({ offers }) => offers)).toEqual([1]);
+  });
+
   test('is not what loss alone is taken for', async () => {
     const { rider } = await lesson();
     const { socketsOpened } = room;

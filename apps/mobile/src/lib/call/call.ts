@@ -208,9 +208,8 @@ export class Call {
 
   private statusFor(link: Link): SeatStatus {
     const { rung, ear } = this.links;
-    const deaf = link.connection !== null && !link.flowing;
     const { signal, voiceOnly } = link.governor;
-    return { ...this.own, picture: rung.picture, voiceOnly, signal, deaf, ear };
+    return { ...this.own, picture: rung.picture, voiceOnly, signal, deaf: link.deaf, ear };
   }
 
   private phase(): Phase {

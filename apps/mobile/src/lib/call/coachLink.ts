@@ -16,11 +16,9 @@ export class CoachLink extends Link {
   // The rider's phone repeats its offer whenever either socket joins, and the answer follows that.
   catchUp(): void {}
 
-  onNetworkBack(): void {
-    if (this.negotiation === 0) this.close();
-  }
+  onNetworkBack(): void {}
 
-  /** A connection waits ready for the stand phone, so that its first offer is answered in full at once. */
+  /** A connection waits ready for the stand phone, so that its first offer is answered at once. */
   mend(ice: IceSettings): void {
     if (!this.connection && this.to === 'camera') this.build(ice);
   }

@@ -40,6 +40,7 @@ export class Connection {
   /** The last negotiation, or null while one is under way. */
   private agreed: { remote: Description; pictureShut: boolean } | null = null;
   private stopVoice: Cancel | undefined;
+  private connected = false;
   private closed = false;
 
   constructor(options: ConnectionOptions) {
@@ -77,6 +78,11 @@ export class Connection {
       this.remote = remote;
       this.stopVoice = rtc.playVoice(remote);
     });
+  }
+
+  /** It has connected at some time. Reading statistics any sooner holds up its candidates. */
+  get hasConnected(): boolean {
+    return (this.connected ||= this.peer.connectionState === 'connected');
   }
 
   /** `deliver` runs before any candidate is found, so the other end gets the two in order. */

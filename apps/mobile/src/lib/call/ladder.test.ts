@@ -10,7 +10,13 @@ function ride(
   link: (at: number) => { kbps: number; loss?: number },
 ): [Picture, number][] {
   const governor = new Governor(RIDER_LADDER);
-  const sample = { voiceReceived: 0, voiceLost: 0, roundTripMs: 80, microphoneLevel: 0 };
+  const sample = {
+    voiceReceived: 0,
+    voiceLost: 0,
+    bytesReceived: 0,
+    roundTripMs: 80,
+    microphoneLevel: 0,
+  };
   const pictures: [Picture, number][] = [];
   for (let at = 0; at < duration; at += TICK_MS) {
     const { kbps, loss = 0 } = link(at);

@@ -9,8 +9,9 @@ import type {
 } from '@railside/domain/rooms';
 import { Connection } from './connection';
 import type { Governor } from './ladder';
-import { deadAfterMs } from './policy';
+import { CROWDED_FOR_MS, deadAfterMs, SLOWEST_ALARM_MS } from './policy';
 import type { Rtc, Stream, Timers } from './ports';
+import type { Sample } from './stats';
 
 /** What a link needs of the call that it belongs to. */
 export interface LinkHost {
@@ -55,7 +56,9 @@ export abstract class Link {
   /** Our half of the current negotiation, kept in case the other end missed it. */
   private sent: Signal[] = [];
   private heardAt = 0;
-  private received = 0;
+  private busyAt = 0;
+  private alarmedAt = -Infinity;
+  private last: Sample | null = null;
   private sequence = -1;
   private statusNegotiation = -1;
   private sampling = false;
@@ -64,6 +67,12 @@ export abstract class Link {
     this.host = host;
     this.to = to;
     this.governor = governor;
+  }
+
+  /** Voice has been missing for so long that the other end, which may hear us well, should know. */
+  get deaf(): boolean {
+    const missing = this.peerSession !== null && !this.flowing;
+    return missing && this.host.timers.now() - this.changedAt >= SLOWEST_ALARM_MS;
   }
 
   /** The other end says that it can't hear us on the current negotiation. */
@@ -114,30 +123,33 @@ export abstract class Link {
   /** Looks for voice. The browser itself takes 15 seconds to call a path dead. */
   async listen(): Promise<void> {
     const { connection } = this;
-    if (!connection || this.sampling) return;
+    if (!connection?.hasConnected || this.sampling) return;
     this.sampling = true;
     const sample = await connection.sampleHeard().finally(() => (this.sampling = false));
     if (connection !== this.connection) return;
 
     const now = this.host.timers.now();
     this.roundTripMs = sample.roundTripMs ?? this.roundTripMs;
-    if (sample.voiceReceived > this.received) {
+    const heard = sample.voiceReceived > (this.last?.voiceReceived ?? 0);
+    if (heard || sample.bytesReceived !== this.last?.bytesReceived) this.busyAt = now;
+    this.last = sample;
+    if (heard) {
       this.heardAt = now;
       this.met = true;
       this.setFlowing(true);
-      this.governor.observe(sample, now);
-    } else if (this.flowing && now - this.heardAt >= deadAfterMs(this.roundTripMs)) {
+    } else if (this.flowing && this.isDead(now)) {
+      this.alarmedAt = now;
       this.setFlowing(false);
       this.host.suspectSocket();
     }
-    this.received = sample.voiceReceived;
+    if (this.flowing) this.governor.observe(sample, now);
   }
 
   close(): void {
     this.connection?.close();
     this.connection = null;
     this.sent = [];
-    this.received = 0;
+    this.last = null;
     this.setFlowing(false);
   }
 
@@ -176,6 +188,11 @@ export abstract class Link {
 
   protected resend(): void {
     for (const signal of this.sent) this.host.send(signal);
+  }
+
+  private isDead(now: number): boolean {
+    const silent = now - this.busyAt >= deadAfterMs(this.roundTripMs, now - this.alarmedAt);
+    return silent || now - this.heardAt >= CROWDED_FOR_MS;
   }
 
   private setFlowing(flowing: boolean): void {

@@ -6,12 +6,19 @@ export const TICK_MS = 200;
 /** A drop is shown and spoken only after this long: most are mended sooner, unnoticed. */
 export const ADMIT_DROP_AFTER_MS = 2 * SECOND;
 
+export const SLOWEST_ALARM_MS = 1500;
+
+/** A path that brings other packets and no voice is crowded. After this long it counts as dead. */
+export const CROWDED_FOR_MS = 3 * SECOND;
+
 /**
- * Voice arrives 50 times a second, muted or not, so a gap this long is a dead path and not loss.
- * A false alarm costs little: the old path stays in use until a new one works.
+ * Voice arrives 50 times a second, muted or not, so this long with no packet of any kind is a dead
+ * path and not loss. The old path stays in use until a new one works, but each alarm puts an offer
+ * on the link, so one that has just cried wolf is given longer.
  */
-export function deadAfterMs(roundTripMs: number): number {
-  return Math.min(Math.max(2 * TICK_MS - 20, 3 * roundTripMs), 1500);
+export function deadAfterMs(roundTripMs: number, sinceLastAlarmMs: number): number {
+  if (sinceLastAlarmMs < 10 * SECOND) return SLOWEST_ALARM_MS;
+  return Math.min(Math.max(2 * TICK_MS - 20, 3 * roundTripMs), SLOWEST_ALARM_MS);
 }
 
 /** How long a negotiation gets to bring the voice back, after `failures` that did not. */

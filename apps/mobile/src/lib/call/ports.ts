@@ -53,6 +53,7 @@ export interface DataChannel {
 }
 
 export interface Peer {
+  readonly connectionState: string;
   addTrack(track: Track, stream: Stream): Sender;
   createDataChannel(
     label: string,

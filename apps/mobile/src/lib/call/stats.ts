@@ -4,6 +4,8 @@ import type { Endpoint, StatsEntry } from './ports';
 export interface Sample {
   voiceReceived: number;
   voiceLost: number;
+  /** Of anything at all: voice, picture or reports. */
+  bytesReceived: number;
   roundTripMs: number | null;
   /** What congestion control believes that the uplink can carry. */
   uplinkKbps: number | null;
@@ -27,6 +29,7 @@ export async function sampleVoice(endpoint: Endpoint | undefined): Promise<Sampl
   return {
     voiceReceived: numberOf(audio('inbound-rtp'), 'packetsReceived') ?? 0,
     voiceLost: numberOf(audio('inbound-rtp'), 'packetsLost') ?? 0,
+    bytesReceived: numberOf(transport, 'bytesReceived') ?? 0,
     roundTripMs: numberOf(path, 'currentRoundTripTime', 1000),
     uplinkKbps: numberOf(path, 'availableOutgoingBitrate', 1 / 1000),
     microphoneLevel: numberOf(audio('media-source'), 'audioLevel') ?? 0,

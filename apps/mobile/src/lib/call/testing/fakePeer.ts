@@ -71,6 +71,10 @@ export class FakePeer implements Peer {
     this.network = network;
   }
 
+  get connectionState(): string {
+    return this.connected ? 'connected' : 'connecting';
+  }
+
   addTrack(track: Track): Sender {
     return {
       track,
@@ -144,7 +148,11 @@ export class FakePeer implements Peer {
 
   private pathStats(): StatsEntry[] {
     return [
-      { type: 'transport', selectedCandidatePairId: 'path' },
+      {
+        type: 'transport',
+        selectedCandidatePairId: 'path',
+        bytesReceived: this.received + this.lost,
+      },
       {
         id: 'path',
         currentRoundTripTime: 0.08,
