@@ -82,6 +82,7 @@ test('a relayed call comes through every kind of break', async ({ server, open, 
 
   await test.step('a reload in mid-lesson goes straight back into the call', async () => {
     await Promise.all(both.map((page) => page.reload()));
+    await expectSpoken(rider, 'Your coach has joined.');
     await expectVoiceAndPicture(...both);
   });
 });

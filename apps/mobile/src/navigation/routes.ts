@@ -62,7 +62,7 @@ export type StackParams = {
   Lesson: { lessonId: string };
   Availability: undefined;
 
-  ArenaCheck: { lessonId?: string } | undefined;
+  ArenaCheck: { lessonId?: string; joined?: 'yes' } | undefined;
   Room: { lessonId: string; seat?: string };
 };
 

@@ -1,5 +1,5 @@
 import type { Seat } from '@railside/domain/lessons';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -7,11 +7,24 @@ import { ArenaCheck } from './check/ArenaCheck';
 import { LessonVisit } from './LessonVisit';
 import { WithDevices } from './WithDevices';
 
-export function ArenaCheckScreen({ route }: ScreenProps<'ArenaCheck'>): ReactElement {
+export function ArenaCheckScreen({ route, navigation }: ScreenProps<'ArenaCheck'>): ReactElement {
   const { t } = useTranslation();
   const seat: Seat = useUser().role === 'provider' ? 'coach' : 'camera';
   const lessonId = route.params?.lessonId;
-  if (lessonId) return <LessonVisit key={lessonId} lessonId={lessonId} seat={seat} checkFirst />;
+  // Joining is noted in the address, so that a reload in mid-lesson goes straight back to the call.
+  const [checkFirst] = useState(!route.params?.joined);
+  if (lessonId) {
+    const onJoin = (): void => navigation.setParams({ joined: 'yes' });
+    return (
+      <LessonVisit
+        key={lessonId}
+        lessonId={lessonId}
+        seat={seat}
+        checkFirst={checkFirst}
+        onJoin={onJoin}
+      />
+    );
+  }
   return (
     <WithDevices seat={seat} title={t('call.check.title')}>
       {(devices) => <ArenaCheck seat={seat} devices={devices} />}

@@ -15,6 +15,7 @@ interface Props {
   devices: Devices;
   voiceLog: VoiceLog;
   checkFirst: boolean;
+  onJoin?: () => void;
   onEnded: (ending: Ending) => void;
 }
 
@@ -25,6 +26,7 @@ export function LessonCall({
   devices,
   voiceLog,
   checkFirst,
+  onJoin,
   onEnded,
 }: Props): ReactElement | null {
   const { roomName } = lesson;
@@ -33,7 +35,11 @@ export function LessonCall({
   useAnnouncements(call, seat, onEnded);
   if (!call) return null;
   if (checkFirst && view.phase === 'lobby') {
-    const footer = <JoinButton lesson={lesson} onJoin={() => call.join()} />;
+    const join = (): void => {
+      call.join();
+      onJoin?.();
+    };
+    const footer = <JoinButton lesson={lesson} onJoin={join} />;
     return <ArenaCheck seat={seat} devices={devices} lessonId={lesson.id} footer={footer} />;
   }
   return <Room lesson={lesson} seat={seat} devices={devices} call={call} view={view} />;

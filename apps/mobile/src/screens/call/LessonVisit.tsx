@@ -15,10 +15,11 @@ interface Props {
   seat: Seat;
   /** Stops at the arena check on the way in. */
   checkFirst?: boolean;
+  onJoin?: () => void;
 }
 
 /** From the arena check, through the call and any Rejoin, to the way out. */
-export function LessonVisit({ lessonId, seat, checkFirst = false }: Props): ReactElement {
+export function LessonVisit({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: lesson, error, refetch } = useLesson(lessonId);
@@ -63,6 +64,7 @@ export function LessonVisit({ lessonId, seat, checkFirst = false }: Props): Reac
           devices={devices}
           voiceLog={voiceLog}
           checkFirst={checkFirst && !rejoined}
+          onJoin={onJoin}
           onEnded={setEnding}
         />
       )}
