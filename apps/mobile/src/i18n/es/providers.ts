@@ -22,7 +22,7 @@ export const providers: typeof english = {
     live: { name: 'Clase en vivo', detail: 'Por 30 minutos' },
   },
   find: {
-    title: 'Busca un profesional',
+    title: 'Profesionales',
     role: 'Función',
     roles: { all: 'Todos', trainer: 'Entrenadores', judge: 'Jueces' },
     price: 'Precio',

@@ -2,7 +2,7 @@ import type { ListedProvider, ProviderProfile } from '@railside/domain/providers
 import type { ReactElement } from 'react';
 import { Avatar, Column, Icon, Pill, Row, Text } from '../../components';
 import { useTranslation } from '../../i18n';
-import { useTheme } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { disciplineName, ratingLabels } from './labels';
 
 export function ProfileHero({
@@ -12,6 +12,7 @@ export function ProfileHero({
 }): ReactElement {
   const { t } = useTranslation();
   const { size } = useTheme();
+  const styles = useStyles();
   const { kind, status } = provider;
   const rating = ratingLabels(provider);
   return (
@@ -26,7 +27,7 @@ export function ProfileHero({
             <>
               <Row gap="xs">
                 <Icon name="shield-checkmark" size={size.iconSmall} />
-                <Text variant="label" color="accent">
+                <Text variant="label" color="accent" style={styles.shrink}>
                   {t(`providers.checked.${kind}`)}
                 </Text>
               </Row>
@@ -52,3 +53,5 @@ export function ProfileHero({
     </Column>
   );
 }
+
+const useStyles = makeStyles(() => ({ shrink: { flexShrink: 1 } }));

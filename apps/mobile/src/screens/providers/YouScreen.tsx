@@ -1,7 +1,7 @@
 import type { ProviderProfile } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { useAvailability } from '../../api/slots';
-import { ListRow, Pill } from '../../components';
+import { ListRow, Pill, Section } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewList } from '../reviews';
@@ -42,7 +42,9 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
         title={t('providers.you.preview')}
         onPress={() => navigation.navigate('Provider', { providerId: profile.id })}
       />
-      <ReviewList providerId={profile.id} />
+      <Section title={t('reviews.title')}>
+        <ReviewList providerId={profile.id} />
+      </Section>
     </>
   );
 }
