@@ -204,7 +204,7 @@ export const ACCESS_TABLE: Entry[] = [
     'owner',
   ),
   entry(demoLessonsApi.start, users(404), () => ({ body: { withUserId: randomUUID() } })),
-  ...[lessons.get, lessons.calendar, lessons.attendance, lessons.brief, lessons.notes].map(
+  ...[lessons.get, lessons.calendarLink, lessons.attendance, lessons.brief, lessons.notes].map(
     (route) => entry(route, users(404), ofLesson, 'owner'),
   ),
   entry(
@@ -238,6 +238,8 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ params: { id: w.pastLessonId }, body: { summary: REASON, homework: [] } }),
     'coach',
   ),
+
+  entry(lessons.calendarFile, every(403), (w) => ({ ...ofLesson(w), query: { token: 'guess' } })),
 
   entry(rooms.ice, users(404), (w) => ({ params: { roomName: w.lesson.roomName } }), 'owner'),
   entry(rooms.testRelay, users()),
