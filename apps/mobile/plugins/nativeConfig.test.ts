@@ -6,7 +6,10 @@ import { describe, expect, test } from 'vitest';
 
 interface Introspected {
   _internal: {
-    modResults: { ios: { infoPlist: InfoPlist }; android: { manifest: AndroidManifest } };
+    modResults: {
+      ios: { infoPlist: InfoPlist };
+      android: { manifest: AndroidManifest; gradleProperties: object[] };
+    };
   };
 }
 
@@ -84,5 +87,13 @@ describe('AndroidManifest.xml', () => {
         $: { 'android:exported': 'false', 'android:foregroundServiceType': 'dataSync|microphone' },
       },
     ]);
+  });
+});
+
+test("Android's storage has room for a lifetime of rides", () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '512',
   });
 });
