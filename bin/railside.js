@@ -8,6 +8,7 @@ import { TO_RUN, useToolchain } from './lib/toolchain.js';
 import { prepareWorkspace, runScript, runServer } from './lib/workspace.js';
 
 const SOURCE = 'apps/server/src/cli.ts';
+const PRELOAD = new URL('../apps/server/src/platform/preload.ts', import.meta.url).href;
 const BUNDLE = 'apps/server/dist/bundle/cli.js';
 
 const args = process.argv.slice(2);
@@ -19,5 +20,5 @@ await launch(async () => {
   }
   await prepareWorkspace();
   const built = ['demo', 'serve'].includes(args[0]) ? await runScript('scripts/build.ts') : 0;
-  return built || runServer(SOURCE, args);
+  return built || runServer(SOURCE, args, ['--import', PRELOAD]);
 });

@@ -1,12 +1,6 @@
 import type { TestProject } from 'vitest/node';
 import { startCluster } from './cluster.ts';
 
-declare module 'vitest' {
-  interface ProvidedContext {
-    postgresUrl: string;
-  }
-}
-
 /** Vitest's global set-up: one PostgreSQL for every test file. */
 export default async function setup(project: TestProject): Promise<() => PromiseLike<void>> {
   const cluster = await startCluster();

@@ -47,6 +47,7 @@ export interface ServerProcess extends AsyncDisposable {
 }
 
 const MAIN = join(import.meta.dirname, 'process-main.ts');
+const PRELOAD = join(import.meta.dirname, '../platform/preload.ts');
 
 export async function launchServer(options: LaunchOptions = {}): Promise<ServerProcess> {
   const { demo = true, demoData = false, nodeOptions = [] } = options;
@@ -76,7 +77,7 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
     if (child) return;
     child = fork(MAIN, [JSON.stringify(launch)], {
       env: { PATH: process.env.PATH, PORT: port, ...environment },
-      execArgv: nodeOptions,
+      execArgv: ['--import', PRELOAD, ...nodeOptions],
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     }).once('exit', () => (child = undefined));
     for (const stream of [child.stdout, child.stderr]) {

@@ -11,6 +11,12 @@ import { newUser, type TestUser, type UserOptions } from './people.ts';
 
 export type { TestUser };
 
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl: string;
+  }
+}
+
 export interface TestClock extends Clock {
   set(instant: Date | string): void;
 }
