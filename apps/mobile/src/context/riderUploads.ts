@@ -2,6 +2,7 @@ import { MINUTE } from '@railside/domain/core';
 import { arrivalKey } from '@railside/domain/media';
 import { request, sessions } from '../api/client';
 import { videoFolder } from '../api/media';
+import { toast } from '../components/Toast';
 import { holdForeground, releaseForeground } from '../device/foregroundService';
 import { newId } from '../device/ids';
 import { localFiles } from '../device/localFiles';
@@ -60,6 +61,7 @@ export class RiderUploads {
   readonly opened: Promise<unknown>;
   /** The screens' journal, while there are screens. */
   private journal: Journal | undefined;
+  private picking: Promise<unknown> | undefined;
   private readonly stops: (() => void)[];
 
   constructor(userId: string) {
@@ -112,9 +114,16 @@ export class RiderUploads {
     await (rideId ? this.send(rideId, video) : this.tray.put({ video, recorded }));
   }
 
-  /** Starts sending the tray's video, if there is one, as this ride's. */
-  attach(rideId: string): Promise<void> {
-    return this.tray.give((video) => this.send(rideId, video));
+  /** Notes a pick that is under way. It resolves with why its file was turned down, if it was. */
+  expect(pick: Promise<unknown>): void {
+    this.picking = pick.finally(() => (this.picking = undefined));
+  }
+
+  /** Starts sending the tray's video as this ride's, waiting for one that is still being picked. */
+  async attach(rideId: string): Promise<void> {
+    const refusal = await this.picking;
+    if (refusal) toast.error(refusal);
+    await this.tray.give((video) => this.send(rideId, video));
   }
 
   private async send(rideId: string, video: LocalVideo): Promise<void> {

@@ -7,6 +7,8 @@ export const capture = {
   allowed: { camera: true, microphone: true, library: true },
   /** The URI that the picker or the camera hands over. */
   next: null as string | null,
+  /** The picker answers once this has resolved. */
+  copying: Promise.resolve(),
   pickedWhileAway: null as string | null,
   recording: null as object | null,
   reset(): void {
@@ -31,6 +33,7 @@ export const expoImagePicker = {
     capture.pickedWhileAway === null ? null : picked(capture.pickedWhileAway),
   async launchImageLibraryAsync(): Promise<object> {
     if (!capture.allowed.library) throw new Error('PHPhotosErrorDomain error 3311');
+    await capture.copying;
     return picked(capture.next);
   },
 };

@@ -25,7 +25,7 @@ export function VideoChooser({ rideId }: { rideId?: string }): ReactElement {
           icon="film-outline"
           label={t('media.video.choose')}
           busy={busy}
-          onPress={pick}
+          onPress={() => uploads.expect(pick())}
         />
         <Button
           grow

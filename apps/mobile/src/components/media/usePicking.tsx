@@ -7,7 +7,8 @@ import { ErrorNotice } from '../Notice';
 import { PermissionNotice } from '../PermissionNotice';
 
 interface Picking {
-  pick: () => Promise<void>;
+  /** Resolves with the error that `notice` shows, if there was one. */
+  pick: () => Promise<unknown>;
   /** The system copies a whole video before it answers, and reports no progress. */
   busy: boolean;
   /** Why the last file was turned down. */
@@ -22,16 +23,19 @@ export function usePicking(
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<unknown>();
 
-  async function pick(): Promise<void> {
+  async function pick(): Promise<unknown> {
     setError(undefined);
     setBusy(true);
     try {
       const file = await pickFromLibrary(kind);
       if (file) await take(file);
+      return undefined;
     } catch (failure) {
       setError(failure);
+      return failure;
+    } finally {
+      setBusy(false);
     }
-    setBusy(false);
   }
 
   const notice =

@@ -1,8 +1,8 @@
 import type { Chunk, UploadOutcome } from '@railside/domain/media';
 import type { Transfer } from './types';
 
-/** A browser opens six connections to a server, and the app's own requests need the rest. */
-export const BROWSER_LANES = 4;
+/** A browser opens six connections to a server, and the app's own requests need one. */
+export const BROWSER_LANES = 5;
 
 /** Sends one chunk. It rejects with an `UploadError`, and soon after `transfer.signal` aborts. */
 export type PutChunk = (transfer: Transfer, chunk: Chunk) => Promise<UploadOutcome>;

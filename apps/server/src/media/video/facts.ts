@@ -72,8 +72,8 @@ const INTERLACED_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 const DECODABLE_AUDIO = /^(aac|opus|vorbis|mp[23]|e?ac3|amr_[nw]b|alac|flac|(ad)?pcm_.+)$/;
 const PLAIN_MAX_PIXELS = 3840 * 2160;
 const PLAIN_MAX_FPS = 61;
-/** A phone drops the odd frame. Longer gaps would make frame stepping stall. */
-const STEADY_GAP_RATIO = 2.5;
+/** A phone drops the odd frame. More time than this in long gaps would make frame stepping stall. */
+const LONG_GAP = { frames: 2.5, shareOfTime: 0.05 };
 const SINGLE_FRAME_SECONDS = 1 / 30;
 
 export function pictureStream({ streams }: Probe): Stream | undefined {
@@ -95,13 +95,18 @@ function frameTimes(probe: Probe, picture: Stream): number[] {
     .sort((a, b) => a - b);
 }
 
+function total(seconds: number[]): number {
+  return seconds.reduce((sum, each) => sum + each, 0);
+}
+
 /** Measured from the frames, since a browser's recording states neither length nor rate. */
 function timing(times: number[]): { durationSec: number; fps: number; steady: boolean } {
   const gaps = times.slice(1).map((time, at) => time - (times[at] ?? time));
-  const span = gaps.reduce((sum, gap) => sum + gap, 0);
+  const span = total(gaps);
   gaps.sort((a, b) => a - b);
   const usual = gaps[Math.floor(gaps.length / 2)] || SINGLE_FRAME_SECONDS;
-  const steady = span > 0 && (gaps.at(-1) ?? 0) < usual * STEADY_GAP_RATIO;
+  const stalled = total(gaps.filter((gap) => gap > usual * LONG_GAP.frames));
+  const steady = stalled < span * LONG_GAP.shareOfTime;
   const fps = steady ? gaps.length / span : 1 / usual;
   return { durationSec: times.length && span + 1 / fps, fps: Number(fps.toFixed(3)), steady };
 }
