@@ -26,7 +26,7 @@ async function buildPackage() {
     delete env[`npm_config_${setting}`];
   }
   await prepareWorkspace();
-  return (await runScript('scripts/build.ts')) || runScript('scripts/bundle.ts');
+  return runScript('scripts/build.ts');
 }
 
 if (env._PACOTE_NO_PREPARE_ !== undefined) {

@@ -8,17 +8,18 @@ import { TO_RUN, useToolchain } from './lib/toolchain.js';
 import { prepareWorkspace, runScript, runServer } from './lib/workspace.js';
 
 const SOURCE = 'apps/server/src/cli.ts';
-const PRELOAD = new URL('../apps/server/src/platform/preload.ts', import.meta.url).href;
 const BUNDLE = 'apps/server/dist/bundle/cli.js';
 
 const args = process.argv.slice(2);
 
 await launch(async () => {
-  if (!existsSync(join(ROOT, SOURCE))) {
+  if (existsSync(join(ROOT, SOURCE))) {
+    await prepareWorkspace();
+    const servesPages = ['demo', 'serve'].includes(args[0]);
+    const code = await runScript('scripts/build.ts', servesPages ? [] : ['server']);
+    if (code !== 0) return code;
+  } else {
     await useToolchain(TO_RUN);
-    return runServer(BUNDLE, args);
   }
-  await prepareWorkspace();
-  const built = ['demo', 'serve'].includes(args[0]) ? await runScript('scripts/build.ts') : 0;
-  return built || runServer(SOURCE, args, ['--import', PRELOAD]);
+  return runServer(BUNDLE, args);
 });

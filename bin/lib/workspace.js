@@ -36,6 +36,6 @@ export function runScript(path, args = []) {
 }
 
 /** Like `runScript`, with a channel whose closing tells the server that its launcher was killed. */
-export function runServer(path, args, nodeOptions = []) {
-  return run('node', [...nodeOptions, join(ROOT, path), ...args], { stdio: [0, 1, 2, 'ipc'] });
+export function runServer(path, args) {
+  return run('node', [join(ROOT, path), ...args], { stdio: [0, 1, 2, 'ipc'] });
 }

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-// The package's bundle, in dist/bundle/, lies as deep in apps/server as this file does.
+// A bundle, such as dist/bundle/cli.js, lies as deep in apps/server as this file does.
 const ROOT = join(import.meta.dirname, '../../../..');
 
 export const PACKAGE_FILE = join(ROOT, 'package.json');

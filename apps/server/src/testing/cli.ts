@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { bundleServer } from '../../../../scripts/lib/bundle.ts';
 
 export interface Command {
   /** Resolves when the command ends, with all that it printed. */
@@ -11,13 +11,13 @@ export interface Command {
   stop(signal?: NodeJS.Signals): Command['ended'];
 }
 
-const FROM_SOURCE = [process.execPath, join(import.meta.dirname, '../cli.ts')];
+const THIS_CHECKOUT = [process.execPath, await bundleServer('shipped')];
 
 /** Runs the `railside` command as an operator would, with only these settings. */
 export function railside(
   args: string[],
   settings: NodeJS.ProcessEnv,
-  { program = FROM_SOURCE, input = '' } = {},
+  { program = THIS_CHECKOUT, input = '' } = {},
 ): Command {
   const [file = '', ...first] = program;
   const child = spawn(file, [...first, ...args], {

@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import type { Role } from '@railside/domain/accounts';
+import { bundleServer } from '../../../../scripts/lib/bundle.ts';
 import { readConfig } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
 import { openContext } from '../server.ts';
@@ -46,11 +46,9 @@ export interface ServerProcess extends AsyncDisposable {
   start(): Promise<void>;
 }
 
-const MAIN = join(import.meta.dirname, 'process-main.ts');
-const PRELOAD = join(import.meta.dirname, '../platform/preload.ts');
-
 export async function launchServer(options: LaunchOptions = {}): Promise<ServerProcess> {
   const { demo = true, demoData = false, nodeOptions = [] } = options;
+  const main = await bundleServer('testing');
   await using starting = new AsyncDisposableStack();
   const environment: Record<string, string> = { LOG_LEVEL: 'warn', ...options.environment };
   environment.RAILSIDE_DATA ??= await temporaryFolder(starting);
@@ -75,9 +73,9 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
 
   async function start(): Promise<void> {
     if (child) return;
-    child = fork(MAIN, [JSON.stringify(launch)], {
+    child = fork(main, [JSON.stringify(launch)], {
       env: { PATH: process.env.PATH, PORT: port, ...environment },
-      execArgv: ['--import', PRELOAD, ...nodeOptions],
+      execArgv: nodeOptions,
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     }).once('exit', () => (child = undefined));
     for (const stream of [child.stdout, child.stderr]) {
