@@ -4,7 +4,7 @@ import { bookedPair } from '../../apps/server/src/testing/rooms.ts';
 import {
   expectDevicesReleased,
   expectSpoken,
-  expectVoiceAndPicture,
+  expectCoaching,
   openSeat,
   SIDEWAYS,
 } from '../support/call.ts';
@@ -34,7 +34,7 @@ test('a relayed call comes through every kind of break', async ({ server, open, 
     openSeat(open, booked, 'camera', { arena, path, viewport: SIDEWAYS }),
     openSeat(open, booked, 'coach', { path }),
   ]);
-  const both = [rider, coach];
+  const both: [Page, Page] = [rider, coach];
 
   await test.step('the arena check calls itself through the relay', async () => {
     await expect(rider.getByRole('button', { name: 'Test the connection again' })).toBeVisible();
@@ -46,7 +46,7 @@ test('a relayed call comes through every kind of break', async ({ server, open, 
       both.map((page) => page.getByRole('button', { name: 'Join lesson' }).dispatchEvent('click')),
     );
     await expectSpoken(rider, 'Your coach has joined.');
-    await expectVoiceAndPicture(...both);
+    await expectCoaching(...both);
     expect(await Promise.all(both.map(candidateKinds))).toEqual([['relay'], ['relay']]);
   });
 
@@ -56,9 +56,9 @@ test('a relayed call comes through every kind of break', async ({ server, open, 
     await rider.getByRole('button', { name: 'Mute' }).click();
     await expect(coach.getByText('Rider muted')).toBeVisible();
     await rider.getByRole('button', { name: 'Unmute' }).click();
-    await expectVoiceAndPicture(...both);
+    await expectCoaching(...both);
     await server.start();
-    await expectVoiceAndPicture(...both);
+    await expectCoaching(...both);
     expect(await connectionsMade(rider)).toBe(before);
   });
 
@@ -77,12 +77,12 @@ test('a relayed call comes through every kind of break', async ({ server, open, 
     await screenshot(rider, 'call-rejoin');
     arena.link.restore();
     await rider.getByRole('button', { name: 'Rejoin' }).click();
-    await expectVoiceAndPicture(...both);
+    await expectCoaching(...both);
   });
 
   await test.step('a reload in mid-lesson goes straight back into the call', async () => {
     await Promise.all(both.map((page) => page.reload()));
     await expectSpoken(rider, 'Your coach has joined.');
-    await expectVoiceAndPicture(...both);
+    await expectCoaching(...both);
   });
 });

@@ -49,6 +49,11 @@ export async function expectVoiceAndPicture(...pages: Page[]): Promise<void> {
   ]);
 }
 
+/** Voice both ways and the rider's picture. A busy machine may rightly cost the coach's picture. */
+export async function expectCoaching(rider: Page, coach: Page): Promise<void> {
+  await Promise.all([expectVoice(rider), expectVoiceAndPicture(coach)]);
+}
+
 export async function expectSpoken(page: Page, phrase: string): Promise<void> {
   await expect.poll(() => page.evaluate(() => callProbe.spoken)).toContain(phrase);
 }

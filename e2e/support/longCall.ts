@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, type Page } from '@playwright/test';
 import { MIB } from '@railside/domain/core';
-import { expectVoiceAndPicture } from './call.ts';
+import { expectCoaching } from './call.ts';
 import type { FaultyLink } from './network/link.ts';
 
 /** Room for compiled code and caches to fill. A leak of one stats report a look is far more. */
@@ -20,7 +20,7 @@ async function footprint(page: Page): Promise<Footprint> {
 }
 
 interface Options {
-  pages: Page[];
+  pages: [rider: Page, coach: Page];
   link: FaultyLink;
   /** The first round is the warm-up, and later ones are held to it. */
   rounds: number;
@@ -41,9 +41,9 @@ export async function expectSteadyCall({
   let last: Footprint[] = [];
   for (let round = 1; round <= rounds; round++) {
     link.handOver();
-    await expectVoiceAndPicture(...pages);
+    await expectCoaching(...pages);
     await sleep(Math.max(0, started + round * roundMs - Date.now()));
-    await expectVoiceAndPicture(...pages);
+    await expectCoaching(...pages);
     last = await Promise.all(pages.map(footprint));
     first ??= last;
     report?.(last);

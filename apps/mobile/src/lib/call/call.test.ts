@@ -230,6 +230,17 @@ test("a weakening link gives up the coach's picture, then the rider's detail, th
   expect(rider.spoken).toEqual(['voiceOnly', 'pictureBack']);
 });
 
+test("the coach's picture is not blamed for the time in which it was held back", async () => {
+  const { coach, rider } = await lesson();
+  rider.network.uplinkKbps = 300;
+  await pass(3 * SECOND);
+  coach.network.uplinkKbps = 80;
+  await pass(5 * MINUTE);
+  rider.network.uplinkKbps = coach.network.uplinkKbps = 3000;
+  await pass(15 * SECOND);
+  expect(coach.call.view.picture).toBe('full');
+});
+
 test('a link that stays thin is called voice only once, however often the picture is tried', async () => {
   const { rider } = await lesson();
   rider.network.uplinkKbps = 100;

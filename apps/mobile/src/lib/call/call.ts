@@ -188,7 +188,7 @@ export class Call {
     if (this.ending) return;
     const { links, ice, own } = this;
     const { seat, capture } = this.options;
-    links.chooseEar();
+    links.review();
     this.everLive ||= links.all.some((link) => link.flowing);
 
     // Only one of the rider's phones is open to the voice at a time, so there is no echo.

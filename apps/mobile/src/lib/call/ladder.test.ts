@@ -7,19 +7,21 @@ import { TICK_MS } from './policy';
 /** Each picture that a link leads to, with the second at which it began. */
 function ride(
   duration: number,
-  link: (at: number) => { kbps: number; loss?: number },
+  link: (at: number) => { kbps: number; loss?: number; sentKbps?: number },
 ): [Picture, number][] {
   const governor = new Governor(RIDER_LADDER);
   const sample = {
     voiceReceived: 0,
     voiceLost: 0,
     bytesReceived: 0,
+    bytesSent: 0,
     roundTripMs: 80,
     microphoneLevel: 0,
   };
   const pictures: [Picture, number][] = [];
   for (let at = 0; at < duration; at += TICK_MS) {
-    const { kbps, loss = 0 } = link(at);
+    const { kbps, loss = 0, sentKbps = kbps } = link(at);
+    sample.bytesSent += (sentKbps * TICK_MS) / 8;
     sample.voiceReceived += 10 * (1 - loss);
     sample.voiceLost += 10 * loss;
     governor.observe({ ...sample, uplinkKbps: kbps }, at);
@@ -33,6 +35,10 @@ const names = (pictures: [Picture, number][]): Picture[] => pictures.map(([pictu
 
 test('an estimate that starts low and grows costs no picture', () => {
   expect(names(ride(MINUTE, (at) => ({ kbps: 300 * 1.08 ** (at / SECOND) })))).toEqual(['full']);
+});
+
+test('an estimate that stays low only because the scene is still costs no picture', () => {
+  expect(names(ride(MINUTE, () => ({ kbps: 300, sentKbps: 150 })))).toEqual(['full']);
 });
 
 test('a dip shorter than a second costs no picture', () => {

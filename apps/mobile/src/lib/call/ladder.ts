@@ -46,6 +46,8 @@ const LOSS_WINDOW_MS = 800;
 /** The uplink estimate starts low on each new path, and takes this long to mean anything. */
 const WARM_UP_MS = 2 * SECOND;
 const STARVED_FOR_MS = 800;
+/** A still scene sends less than this share of the estimate, which then says nothing of the link. */
+const IN_USE = 0.7;
 const HEADROOM = 1.25;
 const CLIMB_AFTER_MS = 5 * SECOND;
 /** With no picture flowing there is no estimate, so the only way to know is to try. */
@@ -104,7 +106,10 @@ export class Governor {
     this.loss = lossBetween(oldest.sample, sample);
     const lately = this.recent.findLast(({ at }) => now - at >= LOSS_WINDOW_MS) ?? oldest;
     const choking = lossBetween(lately.sample, sample) > CHOKING_LOSS;
-    const uplink = sample.uplinkKbps ?? Infinity;
+    const estimate = sample.uplinkKbps ?? Infinity;
+    const sentBits = 8 * ((sample.bytesSent ?? Infinity) - (oldest.sample.bytesSent ?? 0));
+    const idle = !choking && sentBits / (now - oldest.at) < estimate * IN_USE;
+    const uplink = idle ? Infinity : estimate;
     const growing = uplink > (oldest.sample.uplinkKbps ?? Infinity) * 1.05;
     const starved = uplink < this.rung.floorKbps && !growing;
     this.starvedSince = starved ? (this.starvedSince ?? now) : null;

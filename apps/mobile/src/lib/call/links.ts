@@ -38,8 +38,14 @@ export class Links {
 
   /** The picture that this seat should send. The coach's is the first thing to go. */
   get rung(): Rung {
-    const riderStrained = this.host.seat === 'coach' && this.main.status?.picture !== 'full';
-    return riderStrained && this.main.status ? NO_PICTURE : this.main.governor.rung;
+    return this.yielding ? NO_PICTURE : this.main.governor.rung;
+  }
+
+  /** Brings the choices that rest on several links up to date. */
+  review(): void {
+    // A picture that is held back can't be judged: its estimate stands still, and every try would fail.
+    if (this.yielding) this.main.governor.forget();
+    this.chooseEar();
   }
 
   get hasVoice(): boolean {
@@ -57,7 +63,7 @@ export class Links {
   }
 
   /** The coach chooses the ear, since only the coach can tell whether both phones are reached. */
-  chooseEar(): void {
+  private chooseEar(): void {
     const pocket = this.to('pocket');
     if (!pocket) {
       this.ear = this.main.status?.ear ?? 'camera';
@@ -83,6 +89,10 @@ export class Links {
     if (dead.length > 0 && !anotherWorks && (blocked || !this.host.canSignal())) return true;
     for (const link of dead) link.forgetPeer();
     return false;
+  }
+
+  private get yielding(): boolean {
+    return this.host.seat === 'coach' && (this.main.status?.picture ?? 'full') !== 'full';
   }
 
   private age(link: Link): number {

@@ -6,6 +6,7 @@ export interface Sample {
   voiceLost: number;
   /** Of anything at all: voice, picture or reports. */
   bytesReceived: number;
+  bytesSent: number | null;
   roundTripMs: number | null;
   /** What congestion control believes that the uplink can carry. */
   uplinkKbps: number | null;
@@ -30,6 +31,7 @@ export async function sampleVoice(endpoint: Endpoint | undefined): Promise<Sampl
     voiceReceived: numberOf(audio('inbound-rtp'), 'packetsReceived') ?? 0,
     voiceLost: numberOf(audio('inbound-rtp'), 'packetsLost') ?? 0,
     bytesReceived: numberOf(transport, 'bytesReceived') ?? 0,
+    bytesSent: numberOf(transport, 'bytesSent'),
     roundTripMs: numberOf(path, 'currentRoundTripTime', 1000),
     uplinkKbps: numberOf(path, 'availableOutgoingBitrate', 1 / 1000),
     microphoneLevel: numberOf(audio('media-source'), 'audioLevel') ?? 0,
