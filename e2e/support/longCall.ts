@@ -38,21 +38,24 @@ export async function expectSteadyCall({
 }: Options): Promise<void> {
   const started = Date.now();
   let first: Footprint[] | undefined;
-  let last: Footprint[] = [];
   for (let round = 1; round <= rounds; round++) {
     link.handOver();
     await expectCoaching(...pages);
     await sleep(Math.max(0, started + round * roundMs - Date.now()));
     await expectCoaching(...pages);
-    last = await Promise.all(pages.map(footprint));
+    const last = await Promise.all(pages.map(footprint));
     first ??= last;
     report?.(last);
   }
   for (const [index, page] of pages.entries()) {
     expect(await page.evaluate(() => callProbe.peers.size)).toBe(1);
-    for (const name of ['heapBytes', 'nodes', 'listeners'] as const) {
-      const growth = Number(last[index]?.[name]) - Number(first?.[index]?.[name]);
-      expect(growth, `growth in ${name}`).toBeLessThan(ALLOWED_GROWTH[name]);
-    }
+    const grown = async (): Promise<string[]> => {
+      const now = await footprint(page);
+      return (['heapBytes', 'nodes', 'listeners'] as const)
+        .filter((name) => now[name] - Number(first?.[index]?.[name]) >= ALLOWED_GROWTH[name])
+        .map((name) => `${name}: ${first?.[index]?.[name]} to ${now[name]}`);
+    };
+    // Sockets and requests that the last handovers killed are held until the browser times them out.
+    await expect.poll(grown, { timeout: 90_000 }).toEqual([]);
   }
 }
