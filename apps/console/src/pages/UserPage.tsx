@@ -39,7 +39,7 @@ function AccountCard({ user }: { user: Account }): ReactElement {
       <div className="figures">
         <Facts
           facts={{
-            Email: user.email,
+            Email: user.deleted ? null : user.email,
             Role: roleName(user.role),
             Joined: formatInstant(user.createdAt),
             Available: rider ? user.available : null,
@@ -49,7 +49,7 @@ function AccountCard({ user }: { user: Account }): ReactElement {
         />
       </div>
       <div className="row">
-        {rider && <GrantCredits user={user} />}
+        {rider && !user.deleted && <GrantCredits user={user} />}
         {user.role !== 'admin' && !user.deleted && (
           <Action
             label="Issue reset code"

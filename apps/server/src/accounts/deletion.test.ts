@@ -1,12 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@railside/domain/accounts';
-import { DAY } from '@railside/domain/core';
+import { DAY, HOUR } from '@railside/domain/core';
 import { critiquesApi } from '@railside/domain/critiques';
+import { notificationsApi } from '@railside/domain/notifications';
+import { operatorApi } from '@railside/domain/operator';
+import { recordsApi } from '@railside/domain/records';
+import { safetyApi } from '@railside/domain/safety';
 import { walletApi } from '@railside/domain/wallet';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { critiqueRequests } from '../critiques/tables.ts';
+import { DEMO_EMAILS } from '../demo/people.ts';
 import { lessons } from '../lessons/tables.ts';
+import { writeRecords } from '../records/index.ts';
+import { readyDelivery, testCritique } from '../testing/critiques.ts';
 import { testLesson } from '../testing/lessons.ts';
+import { chargedLesson, withKey } from '../testing/market.ts';
 import { playableRide } from '../testing/media.ts';
 import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
@@ -48,10 +57,12 @@ test("a rider's open work is settled, and nothing personal is left in any table"
   const provider = await testProvider(server);
   const horseId = await createRecord(rider, 'horse', { name: 'PRIVATE horse' });
   const ride = await playableRide(server, rider, { horseId, title: 'PRIVATE ride' });
-  await rider.call(critiquesApi.request, {
+  const { id } = await rider.call(critiquesApi.request, {
     body: { providerId: provider.id, rideId: ride.id, questions: 'PRIVATE question' },
     headers: { 'idempotency-key': 'one' },
   });
+  await provider.call(critiquesApi.accept, { params: { id }, ...withKey() });
+  await rider.call(accountsApi.changeProfile, { body: { displayName: 'PRIVATE new name' } });
   await testLesson(server, rider, provider, { horseId, startsInMin: 60, goal: 'PRIVATE goal' });
   await testLesson(server, rider, provider, { startsInMin: 48 * 60 });
 
@@ -67,6 +78,85 @@ test("a rider's open work is settled, and nothing personal is left in any table"
   expect(
     await ctx.db.select().from(critiqueRequests).where(eq(critiqueRequests.riderId, rider.id)),
   ).toMatchObject([{ status: 'expired' }]);
+});
+
+test("a provider's name leaves their riders' data, and what they delivered stays", async () => {
+  const rider = await server.user('rider', { credits: 200 });
+  const provider = await testProvider(server, { displayName: 'COACH name' });
+  const operator = await server.user('admin');
+  const rideId = (await playableRide(server, rider)).id;
+  const id = await testCritique({ rider, provider, rideId }, 'in_review');
+  const body = { ...(await readyDelivery(provider, id)), homework: ['Eyes up'] };
+  await provider.call(critiquesApi.deliver, { params: { id }, body });
+  await rider.call(critiquesApi.request, {
+    body: { providerId: provider.id, rideId, questions: '' },
+    ...withKey(),
+  });
+  const report = await rider.call(safetyApi.report, {
+    body: { kind: 'profile', targetId: provider.id, reason: 'COACH is not who they say.' },
+  });
+  await operator.call(operatorApi.decideReport, {
+    params: { id: report.id },
+    body: { outcome: 'dismissed', note: 'We checked COACH.' },
+  });
+  await operator.call(operatorApi.refund, {
+    body: { kind: 'critique', itemId: id, note: 'COACH agreed.' },
+  });
+  await provider.call(accountsApi.changeProfile, { body: { displayName: 'COACH new name' } });
+  const { nextCursor: cursor } = await rider.call(recordsApi.pull, { query: {} });
+
+  expect((await askToDelete(provider)).status).toBe(204);
+
+  expect(await tablesHolding('COACH')).toEqual([]);
+  expect(await tablesHolding(provider.email)).toEqual([]);
+  const { items } = await rider.call(recordsApi.pull, { query: { cursor: cursor ?? undefined } });
+  expect(items.find(({ kind }) => kind === 'checklist')?.fields).toMatchObject({
+    text: 'Eyes up',
+    coachName: 'Deleted account',
+  });
+  expect(await rider.call(critiquesApi.get, { params: { id } })).toMatchObject({
+    summary: body.summary,
+  });
+  await server.advance(HOUR);
+  expect((await rider.call(notificationsApi.list, { query: {} })).items).toMatchObject([
+    { title: 'Your critique expired' },
+    { title: 'Your ride is in' },
+  ]);
+});
+
+test("the operator's answer to a report goes with its reporter", async () => {
+  const rider = await server.user('rider', { credits: 40 });
+  const operator = await server.user('admin');
+  const targetId = await chargedLesson(server, rider, await testProvider(server));
+  const { id } = await rider.call(safetyApi.report, {
+    body: { kind: 'lesson', targetId, reason: 'REPORTER was ill that day.' },
+  });
+  await operator.call(operatorApi.decideReport, {
+    params: { id },
+    body: { outcome: 'dismissed', note: 'Sorry, REPORTER.' },
+  });
+  await askToDelete(rider);
+  expect(await tablesHolding('REPORTER')).toEqual([]);
+});
+
+test('what a request under way saves after the deletion is erased an hour later', async () => {
+  const rider = await server.user('rider');
+  await askToDelete(rider);
+  const { deletedAt } = await userById(ctx, rider.id);
+  const late = { kind: 'horse', recordId: randomUUID(), fields: { name: 'LATE' } } as const;
+  await writeRecords(ctx, rider.id, [late]);
+  await server.advance(HOUR);
+  expect(await tablesHolding('LATE')).toEqual([]);
+  expect(await userById(ctx, rider.id)).toMatchObject({ deletedAt });
+});
+
+test("the demo's own rider cannot be deleted", async () => {
+  const body = { email: DEMO_EMAILS.rider, password, displayName: 'Demo Rider' };
+  const { accessToken } = await server.anonymous.call(accountsApi.signUp, { body });
+  const headers = { authorization: `Bearer ${accessToken}` };
+  await expect(
+    server.anonymous.call(accountsApi.deleteAccount, { body: { password }, headers }),
+  ).rejects.toMatchObject({ code: 'demo_account' });
 });
 
 test("a provider's lessons are cancelled, and their riders get the credits back", async () => {

@@ -1,13 +1,30 @@
-import { Refusal } from '@railside/domain/core';
-import { eq } from 'drizzle-orm';
+import { HOUR, Refusal, later } from '@railside/domain/core';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
+import { defineJob, schedule } from '../platform/jobs.ts';
 import type { Caller } from '../platform/subject.ts';
+import { idempotencyKeys } from '../platform/tables.ts';
+import { dealingsOf } from './dealings.ts';
 import { confirmPassword } from './passwords.ts';
 import { endSessionsOf } from './sessions.ts';
 import { knownAddresses, resetCodes, users } from './tables.ts';
+import { userById } from './users.ts';
 
 export const DELETED_NAME = 'Deleted account';
+
+async function erase(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+  for (const subject of tx.subjects) await subject.eraseUser?.(tx, user);
+}
+
+/** Longer than any request may take. */
+const SECOND_PASS_AFTER = HOUR;
+
+/** Erases whatever was saved by a request or job that was under way during the deletion. */
+export const secondErasure = defineJob({
+  kind: 'accounts.erase-again',
+  run: async (tx, id) => erase(tx, await userById(tx, id)),
+});
 
 /** Has every subject erase what it holds of the user: all of it, or none. */
 export async function deleteAccount(
@@ -27,12 +44,28 @@ export async function deleteAccount(
       .where(eq(users.id, user.id))
       .for('no key update');
     if (row?.deletedAt) return;
-    for (const subject of tx.subjects) await subject.eraseUser?.(tx, user);
+    for (const subject of tx.subjects) await subject.beforeErasure?.(tx, user);
+    await erase(tx, user);
+    await schedule(tx, secondErasure, user.id, later(tx.clock.now(), SECOND_PASS_AFTER));
   });
 }
 
+/** The answers kept for repeated requests: the user's own, and other people's that describe them. */
+async function eraseKeptAnswers(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+  const { userId, answer } = idempotencyKeys;
+  const describing = and(
+    inArray(userId, dealingsOf(user).people),
+    sql`strpos(${answer}::text, ${user.id}) > 0`,
+  );
+  for (const which of [eq(userId, user.id), describing]) {
+    await tx.db.delete(idempotencyKeys).where(which);
+  }
+}
+
 /** Leaves a row for the ledger to refer to, with nothing personal in it, and frees the email. */
-export async function eraseAccount(tx: Context, { id }: Pick<Caller, 'id'>): Promise<void> {
+export async function eraseAccount(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+  const { id } = user;
+  await eraseKeptAnswers(tx, user);
   await endSessionsOf(tx, id);
   await tx.db.delete(knownAddresses).where(eq(knownAddresses.userId, id));
   await tx.db.delete(resetCodes).where(eq(resetCodes.userId, id));
@@ -44,7 +77,7 @@ export async function eraseAccount(tx: Context, { id }: Pick<Caller, 'id'>): Pro
       passwordHash: '',
       language: 'en',
       timezone: 'UTC',
-      deletedAt: tx.clock.now(),
+      deletedAt: sql`coalesce(${users.deletedAt}, ${tx.clock.now()})`,
     })
     .where(eq(users.id, id));
 }

@@ -2,7 +2,7 @@ import { accountsApi, type Session } from '@railside/domain/accounts';
 import type { Context } from '../platform/context.ts';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
-import { deleteAccount, eraseAccount } from './deletion.ts';
+import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';
 import { rememberAddress } from './guessing.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
 import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
@@ -47,6 +47,7 @@ export const accounts: Subject = {
       deleteAccount(ctx, user, body.password, request.ip),
     ),
   ],
+  jobs: [secondErasure],
   eraseUser: eraseAccount,
   tidy: endIdleSessions,
 };

@@ -4,7 +4,7 @@ import { serve } from '../platform/endpoint.ts';
 import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
 import type { Subject } from '../platform/subject.ts';
-import { eraseNotifications } from './erasure.ts';
+import { eraseMentions, eraseNotifications } from './erasure.ts';
 import { deviceTokens, notifications } from './tables.ts';
 
 const unreadOf = (userId: string): SQL | undefined =>
@@ -40,5 +40,6 @@ export const notificationList: Subject = {
         .onConflictDoUpdate({ target: deviceTokens.token, set: owner });
     }),
   ],
+  beforeErasure: eraseMentions,
   eraseUser: eraseNotifications,
 };

@@ -1,12 +1,15 @@
 import type { Page, PageQuery } from '@railside/domain/core';
 import type { OperatorAction } from '@railside/domain/operator';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { dealingsOf } from '../accounts/dealings.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import type { Answer } from '../platform/endpoint.ts';
 import { pageBy } from '../platform/paging.ts';
+import type { Caller } from '../platform/subject.ts';
+import { reports } from '../safety/tables.ts';
 import { operatorActions } from './tables.ts';
 
 export type Deed = Omit<typeof operatorActions.$inferInsert, 'id' | 'operatorId' | 'createdAt'>;
@@ -44,4 +47,22 @@ export async function listActions(
     .orderBy(...pager.orderBy)
     .limit(pager.limit);
   return pager.page(rows, ({ id }) => [id]);
+}
+
+/** The log keeps what was done. Notes about a person, their work or their reports may describe them. */
+export async function eraseNotes(
+  { db }: Context,
+  user: Pick<Caller, 'id' | 'role'>,
+): Promise<void> {
+  const { subjectId, refId } = operatorActions;
+  const reported = db
+    .select({ id: sql`unnest(array[${reports.id}, ${reports.targetId}])::text` })
+    .from(reports)
+    .where(eq(reports.reporterId, user.id));
+  await db
+    .update(operatorActions)
+    .set({ note: null })
+    .where(
+      or(eq(subjectId, user.id), inArray(refId, dealingsOf(user).items), inArray(refId, reported)),
+    );
 }

@@ -1,5 +1,4 @@
 import { operatorApi as api } from '@railside/domain/operator';
-import { eq } from 'drizzle-orm';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { decide, profileOf } from '../providers/profiles.ts';
@@ -7,9 +6,8 @@ import { runBatch, settlePayout } from '../wallet/payouts/batches.ts';
 import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';
 import { findUsers } from './find-users.ts';
 import { caseOf, decideReport, listCases, refund } from './disputes.ts';
-import { listActions, logged } from './log.ts';
+import { eraseNotes, listActions, logged } from './log.ts';
 import { accountOf, grantCredits, ledgerOf, listProviders, resetCodeFor } from './people.ts';
-import { operatorActions } from './tables.ts';
 
 export const operator: Subject = {
   routes: [
@@ -75,8 +73,5 @@ export const operator: Subject = {
 
     serve(api.actions, (ctx, { query }) => listActions(ctx, query)),
   ],
-  /** The log keeps what was done. Its notes may describe the person, so they go. */
-  async eraseUser({ db }, { id }) {
-    await db.update(operatorActions).set({ note: null }).where(eq(operatorActions.subjectId, id));
-  },
+  beforeErasure: eraseNotes,
 };

@@ -1,5 +1,5 @@
 import { DAY, HOUR, later } from '@railside/domain/core';
-import { eq, lt, sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import { defineJob, schedule, type Job } from './jobs.ts';
 import type { Subject } from './subject.ts';
 import { busMessages, idempotencyKeys, throttles } from './tables.ts';
@@ -26,7 +26,4 @@ const tidy: Job = defineJob({
 export const housekeeping: Subject = {
   jobs: [tidy],
   start: (ctx) => schedule(ctx, tidy, 'all'),
-  async eraseUser(ctx, user) {
-    await ctx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, user.id));
-  },
 };

@@ -21,7 +21,9 @@ export interface Subject {
   start?(ctx: Context, stopped: AbortSignal): Promise<void> | void;
   /** Runs hourly, to remove what has expired. */
   tidy?(ctx: Context): Promise<void>;
-  /** Runs in the transaction that deletes an account, in the order of `subjects.ts`. */
+  /** Runs once as an account's deletion begins, while it still has its name. It may refuse. */
+  beforeErasure?(ctx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void>;
+  /** Runs in the transaction that deletes an account, in the order of `subjects.ts`, and again later. */
   eraseUser?(ctx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void>;
   /** Runs in the transaction that suspends a provider. */
   suspendProvider?(ctx: Context, providerId: string): Promise<void>;

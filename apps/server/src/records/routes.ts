@@ -1,11 +1,10 @@
 import { recordsApi } from '@railside/domain/records';
-import { eq } from 'drizzle-orm';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { eraseRecords } from './erasure.ts';
 import { pullChanges } from './pull.ts';
 import { pushChanges } from './push.ts';
 import { ownedRide } from './read.ts';
-import { appliedChanges, journals, records } from './tables.ts';
 
 export const journal: Subject = {
   routes: [
@@ -13,9 +12,5 @@ export const journal: Subject = {
     serve(recordsApi.pull, (ctx, { user, query }) => pullChanges(ctx, user.id, query)),
     serve(recordsApi.ride, (ctx, { user, params }) => ownedRide(ctx, user.id, params.id)),
   ],
-  async eraseUser(ctx, user) {
-    for (const table of [journals, records, appliedChanges]) {
-      await ctx.db.delete(table).where(eq(table.ownerId, user.id));
-    }
-  },
+  eraseUser: eraseRecords,
 };

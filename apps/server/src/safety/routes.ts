@@ -1,5 +1,5 @@
 import { safetyApi } from '@railside/domain/safety';
-import { eq, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { block, blockedBy, unblock } from './blocks.ts';
@@ -20,6 +20,9 @@ export const safety: Subject = {
     await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
     // Their own reports go, which frees any earning that one held back.
     await db.delete(reports).where(eq(reports.reporterId, id));
-    await db.update(reports).set({ excerpt: null }).where(eq(reports.subjectId, id));
+    // So do reports of their profile and reviews, which are gone. A dispute over money stays.
+    await db
+      .delete(reports)
+      .where(and(eq(reports.subjectId, id), inArray(reports.kind, ['profile', 'review'])));
   },
 };

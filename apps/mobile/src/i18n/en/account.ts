@@ -121,6 +121,7 @@ export const account = {
     emptyHint: 'Finished uploads, critiques and lesson reminders show up here.',
   },
   errors: {
+    demo_account: "The demo's own accounts stay. Create an account to try deleting one.",
     email_taken: 'That email already has an account.',
     role_chosen: 'This account already has a role.',
     wrong_credentials: 'Wrong email or password.',

@@ -123,6 +123,7 @@ export const account: typeof english = {
     emptyHint: 'Aquí aparecen las subidas terminadas, los análisis y los recordatorios de clase.',
   },
   errors: {
+    demo_account: 'Las cuentas de la demo se conservan. Crea una cuenta para probar a eliminarla.',
     email_taken: 'Ese correo ya tiene una cuenta.',
     role_chosen: 'Esta cuenta ya tiene un rol.',
     wrong_credentials: 'Correo o contraseña incorrectos.',

@@ -21,11 +21,11 @@ export async function forgetPaidPayees({ db }: Context, userId?: string): Promis
 }
 
 export const finalPayouts: Subject = {
-  async eraseUser(ctx, { id, role }) {
+  async beforeErasure(ctx, { id, role }) {
     if (role !== 'provider') return;
     const { displayName, email } = await userById(ctx, id);
     await ctx.db.insert(departedPayees).values({ userId: id, displayName, email });
-    await forgetPaidPayees(ctx, id);
   },
+  eraseUser: (ctx, { id }) => forgetPaidPayees(ctx, id),
   tidy: (ctx) => forgetPaidPayees(ctx),
 };

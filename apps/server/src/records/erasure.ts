@@ -1,0 +1,44 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { dealingsOf } from '../accounts/dealings.ts';
+import { DELETED_NAME } from '../accounts/deletion.ts';
+import type { Context } from '../platform/context.ts';
+import type { Caller } from '../platform/subject.ts';
+import { appliedChanges, journals, records } from './tables.ts';
+import { writeRecords } from './write.ts';
+
+/** Takes a provider's name off their riders' rides and homework, on the riders' phones too. */
+async function unnameCoach(tx: Context, provider: Pick<Caller, 'id' | 'role'>): Promise<void> {
+  const { items, people } = dealingsOf(provider);
+  // A lesson's ride that is then sent for a critique bears the name of the critique's provider.
+  const origin = sql`coalesce(${records.fields}->>'critiqueId', ${records.fields}->>'lessonId')`;
+  const named = await tx.db
+    .select({
+      ownerId: records.ownerId,
+      recordId: records.id,
+      kind: sql<'ride' | 'checklist'>`${records.kind}`,
+    })
+    .from(records)
+    .where(
+      and(
+        inArray(records.ownerId, people),
+        inArray(origin, items),
+        sql`${records.fields}->>'coachName' <> ${DELETED_NAME}`,
+      ),
+    )
+    .orderBy(records.ownerId);
+  const fields = { coachName: DELETED_NAME };
+  for (const [ownerId, owned] of Map.groupBy(named, (record) => record.ownerId)) {
+    await writeRecords(
+      tx,
+      ownerId,
+      owned.map(({ kind, recordId }) => ({ kind, recordId, fields })),
+    );
+  }
+}
+
+export async function eraseRecords(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+  if (user.role === 'provider') await unnameCoach(tx, user);
+  for (const table of [journals, records, appliedChanges]) {
+    await tx.db.delete(table).where(eq(table.ownerId, user.id));
+  }
+}
