@@ -7,6 +7,6 @@ export {
   storeMedia,
   type PlaybackCopy,
 } from './library.ts';
-export { storePhoto } from './photos.ts';
-export { sendMedia } from './send.ts';
+export { storePhoto, storePhotoThumbnail } from './photos.ts';
+export { sendFile } from './send.ts';
 export { runFfmpeg, runFfprobe, UnreadableMedia } from './video/ffmpeg.ts';

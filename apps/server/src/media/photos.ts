@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@railside/domain/core';
 import type { Audience } from '@railside/domain/media';
 import sharp from 'sharp';
 import type { Context } from '../platform/context.ts';
 import { ownsMedia, storeMedia } from './library.ts';
+import type { MediaRow } from './tables.ts';
 
 const LONGEST_SIDE = 1200;
+/** The largest avatar, on a screen with three pixels to the point. */
+const THUMBNAIL_SIDE = 288;
 /** Above the largest phone sensor. */
 const MAX_PIXELS = 210_000_000;
 /** No SVG: it can name other files. */
@@ -56,5 +60,17 @@ export function storePhoto(ctx: Context, photo: NewPhoto): Promise<string> {
     });
     if (await ownsMedia(ctx, ownerId, key)) return key;
     throw new Refusal(409, 'key_taken', 'That key is in use. Send the photo under a new one.');
+  });
+}
+
+/** Gives a stored photo its small square copy, once. The copy is deleted with the photo. */
+export async function storePhotoThumbnail(ctx: Context, photo: MediaRow): Promise<void> {
+  const { ownerId, key: rootKey, blobKey, contentType } = photo;
+  await ctx.blobs.withScratch(async (folder) => {
+    const path = join(folder, 'thumbnail.jpg');
+    await sharp(await buffer(await ctx.blobs.read(blobKey)))
+      .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { withoutEnlargement: true })
+      .toFile(path);
+    await storeMedia(ctx, { ownerId, rootKey, path, kind: 'thumbnail', contentType });
   });
 }

@@ -4,7 +4,6 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { parse as parseRange } from 'range-parser';
 import { BlobMissing, type ByteRange } from '../platform/blobs/store.ts';
 import type { Context } from '../platform/context.ts';
-import { findMedia } from './library.ts';
 import type { MediaRow } from './tables.ts';
 
 /** The parser's flag for a range that starts past the end. */
@@ -46,16 +45,4 @@ export async function sendFile(
       etag: `"${file.key}"`,
     })
     .send(body);
-}
-
-/** Sends a photo with no link. The caller has decided that anyone may see it. */
-export async function sendMedia(
-  ctx: Context,
-  key: string,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): Promise<FastifyReply> {
-  const file = await findMedia(ctx, key);
-  if (file?.kind !== 'photo') throw notFound('photo');
-  return sendFile(ctx, file, request, reply);
 }

@@ -1,7 +1,9 @@
+import { mediaApi } from '@railside/domain/media';
 import { lessonsApi } from '@railside/domain/lessons';
 import { notificationsApi } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
-import { providersApi } from '@railside/domain/providers';
+import { providersApi, smallPhotoUrl } from '@railside/domain/providers';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { testLesson } from '../testing/lessons.ts';
 import { REASON, applicationOf, decideOn } from '../testing/market.ts';
@@ -64,6 +66,17 @@ it('gives a rejection its reason, and takes a new application', async () => {
   });
 });
 
+it('serves a small square of a photo for lists', async () => {
+  const provider = await testProvider(server);
+  const create = { width: 900, height: 1200, channels: 3, background: 'tan' } as const;
+  const file = new Uint8Array(await sharp({ create }).png().toBuffer());
+  const { key: photoKey } = await provider.call(mediaApi.addPhoto, { query: {}, file });
+  const body = { ...(await applicationOf(provider)), photoKey };
+  const profile = await provider.call(providersApi.edit, { body });
+  const small = await fetch(`${server.url}${smallPhotoUrl(profile)}`);
+  expect(await sharp(await small.bytes()).metadata()).toMatchObject({ width: 288, height: 288 });
+});
+
 it("refuses another person's photo, and drops a photo that is replaced", async () => {
   const provider = await testProvider(server);
   const edit = async (owner: typeof rider) =>
@@ -74,6 +87,7 @@ it("refuses another person's photo, and drops a photo that is replaced", async (
   expect(await photoStatus(first.photoUrl)).toBe(200);
   const second = await edit(provider);
   expect(await photoStatus(first.photoUrl)).toBe(404);
+  expect(await photoStatus(smallPhotoUrl(first))).toBe(404);
   expect(await photoStatus(second.photoUrl)).toBe(200);
   expect(second).toMatchObject({ kind: 'trainer', disciplines: ['cutting'] });
 });

@@ -1,8 +1,9 @@
 import { DAY, Refusal, SECOND, notFound } from '@railside/domain/core';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { deleteMedia, sendMedia } from '../media/index.ts';
+import { deleteMedia, sendFile, storePhotoThumbnail } from '../media/index.ts';
 import { findMedia } from '../media/library.ts';
+import { media } from '../media/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { findProfile } from './profiles.ts';
@@ -25,18 +26,32 @@ export function withPortrait<T>(
       throw new Refusal(422, 'photo_missing', 'photoKey: send the photo to POST /photos first.');
     }
     const earlier = (await findProfile(tx, userId))?.photoKey;
-    if (earlier && earlier !== photoKey) await deleteMedia(tx, userId, [earlier]);
-    return save(tx);
+    const saved = await save(tx);
+    if (earlier !== photoKey) {
+      await storePhotoThumbnail(tx, photo);
+      if (earlier) await deleteMedia(tx, userId, [earlier]);
+    }
+    return saved;
   });
 }
 
 export async function sendPortrait(
   ctx: Context,
-  { id, key }: { id: string; key: string },
+  { id, key, size }: { id: string; key: string; size: 'full' | 'small' },
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<FastifyReply> {
-  const current = and(eq(providerProfiles.userId, id), eq(providerProfiles.photoKey, key));
-  if ((await ctx.db.$count(providerProfiles, current)) === 0) throw notFound('photo');
-  return sendMedia(ctx, key, request, reply.header('cache-control', CACHE_CONTROL));
+  const [current] = await ctx.db
+    .select({ file: media })
+    .from(providerProfiles)
+    .innerJoin(media, eq(media.rootKey, providerProfiles.photoKey))
+    .where(
+      and(
+        eq(providerProfiles.userId, id),
+        eq(providerProfiles.photoKey, key),
+        eq(media.kind, size === 'small' ? 'thumbnail' : 'photo'),
+      ),
+    );
+  if (!current) throw notFound('photo');
+  return sendFile(ctx, current.file, request, reply.header('cache-control', CACHE_CONTROL));
 }

@@ -17,8 +17,8 @@ export const providers: Subject = {
       return page;
     }),
     serve(providersApi.get, (ctx, { user, params }) => listedProvider(ctx, params.id, user.id)),
-    serve(providersApi.photo, (ctx, { params, request, reply }) =>
-      sendPortrait(ctx, params, request, reply),
+    serve(providersApi.photo, (ctx, { params, query, request, reply }) =>
+      sendPortrait(ctx, { ...params, ...query }, request, reply),
     ),
     serve(providersApi.mine, async (ctx, { user }) => ({
       profile: await findProfile(ctx, user.id),

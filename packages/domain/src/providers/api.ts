@@ -32,6 +32,7 @@ export const providersApi = {
     summary: "A provider's current photo, for whoever was given its address",
     access: 'public',
     params: idParams.extend({ key: idSchema }),
+    query: z.object({ size: z.enum(['full', 'small']).default('full') }),
   }),
   mine: route({
     method: 'GET',
@@ -65,3 +66,8 @@ export const providersApi = {
     response: providerProfileSchema,
   }),
 };
+
+/** A provider's photo as a small square, for lists and avatars. */
+export function smallPhotoUrl({ photoUrl }: { photoUrl: string | null }): string | null {
+  return photoUrl && `${photoUrl}?size=small`;
+}

@@ -1,4 +1,4 @@
-import type { ListedProvider } from '@railside/domain/providers';
+import { smallPhotoUrl, type ListedProvider } from '@railside/domain/providers';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useHorse } from '../../api/journal';
 import { useProviders } from '../../api/providers';
@@ -93,7 +93,7 @@ function ProviderRow({
         ...provider.disciplines.map((discipline) => t(`common.disciplines.${discipline}`)),
         t('common.credits', { count: provider.critiquePrice }).replace(' ', '\u00a0'),
       )}
-      leading={<Avatar name={provider.displayName} uri={provider.photoUrl} />}
+      leading={<Avatar name={provider.displayName} uri={smallPhotoUrl(provider)} />}
       {...props}
     />
   );

@@ -1,4 +1,8 @@
-import type { ListedProvider, ProviderProfile } from '@railside/domain/providers';
+import {
+  smallPhotoUrl,
+  type ListedProvider,
+  type ProviderProfile,
+} from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { Avatar, Column, Icon, Pill, Row, Text } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -18,7 +22,7 @@ export function ProfileHero({
   return (
     <Column>
       <Row gap="card">
-        <Avatar name={provider.displayName} uri={provider.photoUrl} size="thumbnail" />
+        <Avatar name={provider.displayName} uri={smallPhotoUrl(provider)} size="thumbnail" />
         <Column grow gap="xs">
           <Text variant="headline" role="heading">
             {provider.displayName}

@@ -1,4 +1,4 @@
-import type { ListedProvider } from '@railside/domain/providers';
+import { smallPhotoUrl, type ListedProvider } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../components';
@@ -31,7 +31,7 @@ export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
     >
       <Avatar
         name={displayName}
-        uri={provider.photoUrl}
+        uri={smallPhotoUrl(provider)}
         size={width / fontScale < size.narrow ? 'avatar' : 'avatarLarge'}
       />
       <Column grow gap="xxs">
