@@ -2,11 +2,11 @@ import { operatorApi as api } from '@railside/domain/operator';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { decide, profileOf } from '../providers/profiles.ts';
-import { runBatch, settlePayout } from '../wallet/payouts/batches.ts';
 import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';
 import { findUsers } from './find-users.ts';
 import { caseOf, decideReport, listCases, refund } from './disputes.ts';
 import { eraseNotes, listActions, logged } from './log.ts';
+import { markPayout, runPayouts } from './payouts.ts';
 import { accountOf, grantCredits, ledgerOf, listProviders, resetCodeFor } from './people.ts';
 
 export const operator: Subject = {
@@ -31,10 +31,7 @@ export const operator: Subject = {
 
     serve(api.batches, (ctx, { query }) => listBatches(ctx, query)),
     serve(api.runBatch, async (ctx, { user }) => {
-      const { refId } = await logged(ctx, user.id, async (tx) => {
-        const { week, credits } = await runBatch(tx);
-        return { action: 'run_payouts', refId: week, credits };
-      });
+      const { refId } = await logged(ctx, user.id, runPayouts);
       return batchOf(ctx, refId);
     }),
     serve(api.payouts, (ctx, { params, query }) => listPayouts(ctx, params.week, query)),
@@ -50,10 +47,7 @@ export const operator: Subject = {
         .send(csv);
     }),
     serve(api.settlePayout, async (ctx, { user, params, body: { status } }) => {
-      await logged(ctx, user.id, async (tx) => {
-        const { providerId, credits } = await settlePayout(tx, params.id, status);
-        return { action: `payout_${status}`, subjectId: providerId, refId: params.id, credits };
-      });
+      await logged(ctx, user.id, (tx) => markPayout(tx, params.id, status));
     }),
 
     serve(api.findUsers, (ctx, { query }) => findUsers(ctx, query)),
