@@ -42,6 +42,7 @@ function AccountCard({ user }: { user: Account }): ReactElement {
             Email: user.deleted ? null : user.email,
             Role: roleName(user.role),
             Joined: formatInstant(user.createdAt),
+            'Accepted the terms': user.termsAcceptedAt && formatInstant(user.termsAcceptedAt),
             Available: rider ? user.available : null,
             Held: rider ? user.held : null,
             Owed: user.role === 'provider' ? user.pending : null,

@@ -6,6 +6,7 @@ import { startTestServer } from '../testing/server.ts';
 import { openSocket } from '../testing/socket.ts';
 import { limitGuesses, rememberAddress } from './guessing.ts';
 import { issueResetCode } from './passwords.ts';
+import { userById } from './users.ts';
 
 const server = await startTestServer();
 const { call } = server.anonymous;
@@ -25,6 +26,14 @@ describe('signing up and in', () => {
       body: { email: 'mixed@EXAMPLE.com', password },
     });
     expect(again.user).toEqual(user);
+  });
+
+  it('records when the terms were accepted, if they were', async () => {
+    const body = { email: 'terms@example.com', password, displayName: 'Test', acceptsTerms: true };
+    const sessions = [await call(accountsApi.signUp, { body }), await signUp()];
+    expect(
+      await Promise.all(sessions.map(({ user }) => userById(server.ctx, user.id))),
+    ).toMatchObject([{ termsAcceptedAt: server.clock.now() }, { termsAcceptedAt: null }]);
   });
 
   it('answers a wrong password and an unknown email alike', async () => {

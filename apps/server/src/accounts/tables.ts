@@ -16,6 +16,7 @@ export const users = pgTable(
     language: text().$type<Language>().notNull().default('en'),
     timezone: text().notNull().default('UTC'),
     createdAt: instant().notNull(),
+    termsAcceptedAt: instant(),
     deletedAt: instant(),
   },
   (t) => [

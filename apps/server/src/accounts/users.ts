@@ -44,12 +44,14 @@ export async function userByEmail(ctx: Context, email: string): Promise<UserRow 
 
 export async function createUser(
   ctx: Context,
-  { password, ...details }: SignUp,
+  { password, acceptsTerms, ...details }: SignUp,
   role?: Role,
 ): Promise<UserRow> {
+  const createdAt = ctx.clock.now();
+  const termsAcceptedAt = acceptsTerms ? createdAt : null;
   const [user] = await ctx.db
     .insert(users)
-    .values({ ...details, role, passwordHash: await hash(password), createdAt: ctx.clock.now() })
+    .values({ ...details, role, passwordHash: await hash(password), createdAt, termsAcceptedAt })
     .onConflictDoNothing()
     .returning();
   if (!user) throw new Refusal(409, 'email_taken', 'That email already has an account.');

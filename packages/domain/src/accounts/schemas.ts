@@ -32,6 +32,8 @@ export const signUpSchema = z.object({
   email: emailSchema,
   password: passwordSchema,
   displayName: displayNameSchema,
+  /** The app sends it once its box is ticked, and the server records when. */
+  acceptsTerms: z.boolean().optional(),
   language: languageSchema.optional(),
   timezone: timeZoneSchema.optional(),
 });

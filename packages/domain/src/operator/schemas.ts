@@ -70,6 +70,7 @@ export const accountDetailSchema = accountSchema.extend({
   available: z.int(),
   held: z.int(),
   pending: z.int(),
+  termsAcceptedAt: instantSchema.nullable(),
   applied: z.boolean(),
   deleted: z.boolean(),
 });

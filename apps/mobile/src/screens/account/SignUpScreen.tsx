@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AccountPage, EmailField, INPUTS } from './parts';
 
 const formSchema = signUpSchema.extend({
-  accepted: z.boolean().refine(Boolean, 'account.signUp.mustAccept'),
+  acceptsTerms: z.boolean().refine(Boolean, 'account.signUp.mustAccept'),
 });
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
@@ -19,12 +19,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     displayName: '',
     email: '',
     password: '',
-    accepted: false,
+    acceptsTerms: false,
   });
-  const terms = useController({ control, name: 'accepted' });
+  const terms = useController({ control, name: 'acceptsTerms' });
   const signUp = useSignInBy(accountsApi.signUp);
   const submit = (): Promise<void> =>
-    handleSubmit(({ accepted, ...details }) =>
+    handleSubmit((details) =>
       signUp.mutate({
         body: { ...details, language: currentLanguage(), timezone: deviceTimeZone() },
       }),
