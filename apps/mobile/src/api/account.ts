@@ -2,8 +2,12 @@ import { accountsApi, type Session } from '@railside/domain/accounts';
 import { SECOND, type Route } from '@railside/domain/core';
 import { statusApi, type ServerInfo } from '@railside/domain/status';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { network } from '../device/network';
 import { serverAddress } from '../device/serverAddress';
-import { http, request, sessions } from './client';
+import { vaultFor } from '../device/vault';
+import { createSignOuts } from '../lib/signOuts';
+import { http, sessions } from './client';
 import { useAction, useRouteQuery, type Action } from './hooks';
 import { queryClient } from './queryClient';
 
@@ -35,12 +39,22 @@ export function useChangeProfile(): Action<typeof accountsApi.changeProfile> {
   return useAction(accountsApi.changeProfile, { onSuccess: sessions.setUser });
 }
 
+const signOuts = createSignOuts(vaultFor('signOuts'), ({ origin, refreshToken }) =>
+  http.post(origin + accountsApi.signOut.path, { refreshToken }, { timeout: 10 * SECOND }),
+);
+
 export async function signOut(): Promise<void> {
-  const session = sessions.current();
+  const refreshToken = sessions.current()?.refreshToken;
   await sessions.set(null);
-  if (!session) return;
-  // With no signal the server is not told, and ends the session itself once it has sat idle.
-  await request(accountsApi.signOut, { body: { refreshToken: session.refreshToken } }).catch(
-    () => undefined,
-  );
+  if (refreshToken) await signOuts.keep({ origin: serverAddress.get(), refreshToken });
+  await signOuts.deliver();
+}
+
+/** Ends the sessions that were signed out with no signal: at launch, and when the network changes. */
+export function useLateSignOuts(): void {
+  useEffect(() => {
+    const deliver = (): void => void signOuts.deliver().catch(console.warn);
+    deliver();
+    return network.subscribe(deliver);
+  }, []);
 }

@@ -1,10 +1,13 @@
 import type { Vault } from '../lib/sessionStore';
 
-const KEY = 'railside.session';
-
 /** Session storage is per tab, so two tabs can be two people. */
-export const vault: Vault = {
-  read: async () => sessionStorage.getItem(KEY),
-  write: async (value) => sessionStorage.setItem(KEY, value),
-  clear: async () => sessionStorage.removeItem(KEY),
-};
+export function vaultFor(name: string): Vault {
+  const key = `railside.${name}`;
+  return {
+    read: async () => sessionStorage.getItem(key),
+    write: async (value) => sessionStorage.setItem(key, value),
+    clear: async () => sessionStorage.removeItem(key),
+  };
+}
+
+export const vault = vaultFor('session');

@@ -8,6 +8,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
+import { useLateSignOuts } from '../api/account';
 import { sessions } from '../api/client';
 import { Crashed } from '../components/ErrorBoundary';
 import { LoadingState } from '../components/States';
@@ -31,6 +32,7 @@ export function Gate(): ReactElement | null {
       .catch(() => setUnreadable(true));
   }, []);
   useEffect(restore, [restore]);
+  useLateSignOuts();
 
   const ready = (fontsLoaded || !!fontFailure) && (session !== undefined || unreadable);
   useEffect(() => {
