@@ -111,7 +111,8 @@ function accept(
         const refusal = refusalFor(error);
         if (!refusal) ctx.log.error({ err: error }, 'a socket message failed');
         send({ type: 'error', ...errorBody(refusal) });
-        if (!connection) socket.close(refusal ? SOCKET_UNAUTHORIZED : TRY_AGAIN_LATER);
+        const callersFault = refusal && refusal.status < 500;
+        if (!connection) socket.close(callersFault ? SOCKET_UNAUTHORIZED : TRY_AGAIN_LATER);
       } finally {
         backlog--;
       }
