@@ -27,16 +27,8 @@ export const secondErasure = defineJob({
 });
 
 /** Has every subject erase what it holds of the user: all of it, or none. */
-export async function deleteAccount(
-  ctx: Context,
-  user: Caller,
-  password: string,
-  address: string,
-): Promise<void> {
-  if (user.role === 'admin')
-    throw new Refusal(403, 'forbidden', 'An operator cannot delete their own account.');
-  await confirmPassword(ctx, user.id, password, address);
-  await transact(ctx, async (tx) => {
+export function removeAccount(ctx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+  return transact(ctx, async (tx) => {
     // The lock makes a second request wait, and then find nothing left to do.
     const [row] = await tx.db
       .select({ deletedAt: users.deletedAt })
@@ -48,6 +40,18 @@ export async function deleteAccount(
     await erase(tx, user);
     await schedule(tx, secondErasure, user.id, later(tx.clock.now(), SECOND_PASS_AFTER));
   });
+}
+
+export async function deleteAccount(
+  ctx: Context,
+  user: Caller,
+  password: string,
+  address: string,
+): Promise<void> {
+  if (user.role === 'admin')
+    throw new Refusal(403, 'forbidden', 'An operator cannot delete their own account.');
+  await confirmPassword(ctx, user.id, password, address);
+  await removeAccount(ctx, user);
 }
 
 /** The answers kept for repeated requests: the user's own, and other people's that describe them. */

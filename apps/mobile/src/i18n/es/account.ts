@@ -104,7 +104,7 @@ export const account: typeof english = {
     rider:
       'Tus caballos, montas, videos y análisis se borran para siempre. Los análisis abiertos se retiran y las clases reservadas se cancelan. Una clase a menos de 24 horas se cobra igualmente.',
     provider:
-      'Tu perfil se borra para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste.',
+      'Tu perfil se borra para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste. Si se te debe un pago, tu nombre y tu correo se conservan hasta enviarlo.',
     ledger: 'El libro de créditos se conserva, sin tus datos personales.',
     creditsLost_one: 'Perderás {{count}} crédito',
     creditsLost_other: 'Perderás {{count}} créditos',

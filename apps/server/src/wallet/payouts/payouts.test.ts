@@ -2,7 +2,7 @@ import { DAY } from '@railside/domain/core';
 import { operatorApi } from '@railside/domain/operator';
 import { safetyApi } from '@railside/domain/safety';
 import { afterEach, expect, it } from 'vitest';
-import { transact } from '../../platform/database.ts';
+import { removeAccount } from '../../accounts/deletion.ts';
 import { AWKWARD_TEXT, REASON, chargedLesson } from '../../testing/market.ts';
 import { testProvider } from '../../testing/providers.ts';
 import { startTestServer } from '../../testing/server.ts';
@@ -91,10 +91,7 @@ it('takes a refund after payout from later earnings', async () => {
 
 it('pays a deleted account with no minimum, and forgets whom it paid once that is sent', async () => {
   const provider = await earner(1, 'Leaving');
-  await transact(server.ctx, async (tx) => {
-    for (const subject of tx.subjects)
-      await subject.eraseUser?.(tx, { ...provider, role: 'provider' });
-  });
+  await removeAccount(server.ctx, { id: provider.id, role: 'provider' });
   const payout = (await nextBatch()).to(provider);
   expect(payout).toMatchObject({ credits: 32, displayName: 'Leaving', email: provider.email });
   await mark(payout, 'sent');
