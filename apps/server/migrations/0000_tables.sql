@@ -105,6 +105,7 @@ CREATE TABLE "lessons" (
 	"cancel_message" text DEFAULT '' NOT NULL,
 	"given_sec" integer,
 	"settled_at" timestamp (3) with time zone,
+	"access_ended" boolean DEFAULT false NOT NULL,
 	"refunded" boolean DEFAULT false NOT NULL,
 	"ride_id" uuid,
 	"revision" integer DEFAULT 0 NOT NULL,

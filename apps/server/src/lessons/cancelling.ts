@@ -33,7 +33,7 @@ export function cancel(
 }
 
 /** Cancels all that this person may cancel. A rider's lesson that has begun settles as usual. */
-export async function cancelAll(tx: Context, person: Person): Promise<void> {
+async function cancelAll(tx: Context, person: Person): Promise<void> {
   const open = await tx.db
     .select()
     .from(lessons)
@@ -44,6 +44,11 @@ export async function cancelAll(tx: Context, person: Person): Promise<void> {
     const reason = cancellation(lesson, sideOf(lesson, person), tx.clock.now().getTime());
     if (reason) await conclude(tx, lesson, reason);
   }
+}
+
+export async function withdrawFromLessons(tx: Context, providerId: string): Promise<void> {
+  await cancelAll(tx, { id: providerId, role: 'provider' });
+  await tx.db.update(lessons).set({ accessEnded: true }).where(eq(lessons.providerId, providerId));
 }
 
 /** The lessons stay, for the other person and the ledger, without anything said of the rider. */

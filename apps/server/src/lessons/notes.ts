@@ -37,6 +37,7 @@ async function assertAccess(ctx: Context, lesson: LessonRow): Promise<void> {
   if (!providerHasAccess(lesson, ctx.clock.now().getTime())) throw accessEnded();
   if ((await userById(ctx, lesson.riderId)).deletedAt) throw accessEnded();
   await assertActiveProvider(ctx, lesson.providerId);
+  if (lesson.accessEnded) throw accessEnded();
 }
 
 export async function briefOf(ctx: Context, person: Person, id: string): Promise<LessonBrief> {

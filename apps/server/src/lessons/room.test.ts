@@ -10,6 +10,7 @@ import {
 import { recordsApi } from '@railside/domain/records';
 import { describe, expect, it } from 'vitest';
 import { transact } from '../platform/database.ts';
+import { decide } from '../providers/profiles.ts';
 import { recordsOf, writeRecords } from '../records/index.ts';
 import { attend, testLesson, type Stay } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
@@ -147,6 +148,18 @@ describe('what the provider sees', () => {
     expect((await kept.brief()).horse?.name).toBe('Juniper');
     await server.advance(1);
     await expect(kept.brief()).rejects.toMatchObject(ended);
+  });
+
+  it('stays closed to a provider who was suspended and then reinstated', async () => {
+    const { lesson, goTo, note } = await booked();
+    await attend(server, lesson, WHOLE_CALL);
+    await goTo(30);
+    for (const decision of ['suspend', 'reinstate'] as const) {
+      await decide(ctx, lesson.providerId, decision, 'A reason.');
+    }
+    await expect(note({ atSec: 5, kind: 'note', text: 'Late' })).rejects.toMatchObject({
+      code: 'lesson_access_ended',
+    });
   });
 
   it('holds nothing of a rider who deleted their account', async () => {

@@ -5,7 +5,7 @@ import { listedProvider } from '../providers/index.ts';
 import { availabilityOf, setAvailability } from './availability.ts';
 import { book, changePlan, lastPlan, reschedule } from './booking.ts';
 import { calendarBehindLink, calendarLink } from './calendar.ts';
-import { cancel, cancelAll, eraseFromLessons } from './cancelling.ts';
+import { cancel, eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
 import { startDemoLesson } from './demo.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
 import { listLessons, readLesson, viewOf } from './reading.ts';
@@ -72,5 +72,5 @@ export const liveLessons: Subject = {
   start: recordUptime,
   tidy: forgetOldRuns,
   eraseUser: eraseFromLessons,
-  suspendProvider: (ctx, id) => cancelAll(ctx, { id, role: 'provider' }),
+  suspendProvider: withdrawFromLessons,
 };

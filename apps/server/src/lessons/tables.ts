@@ -46,6 +46,8 @@ export const lessons = pgTable(
     cancelMessage: text().notNull().default(''),
     givenSec: integer(),
     settledAt: instant(),
+    /** A suspension ends the provider's access for good, even to a lesson already given. */
+    accessEnded: boolean().notNull().default(false),
     refunded: boolean().notNull().default(false),
     rideId: uuid(),
     /** Counts moves and the cancellation, so that a calendar replaces its copy of the event. */
