@@ -5,6 +5,7 @@ import {
   type ProviderProfile,
 } from '@railside/domain/providers';
 import { useState, type ReactElement } from 'react';
+import { askToNotify } from '../../api/notifications';
 import { useProfileAction } from '../../api/providers';
 import {
   Button,
@@ -36,7 +37,8 @@ export function ApplicationSteps({ earlier }: { earlier?: ProviderProfile }): Re
     ...earlier,
     photoKey: earlier?.photoKey ?? undefined,
   });
-  const apply = useProfileAction(providersApi.apply);
+  // The decision, and then each request for work, comes as a notification.
+  const apply = useProfileAction(providersApi.apply, () => void askToNotify());
   const step = STEPS[index] ?? STEPS[0];
   const last = index === STEPS.length - 1;
 
