@@ -81,6 +81,81 @@ test('an edit to a ride deleted elsewhere is kept, and can be saved as a new rid
   expect(first.list('ride')).toMatchObject([{ ...RIDE, feel: 5 }]);
 });
 
+test('a push that is refused whole keeps each change with its own reason, and blocks nothing', async () => {
+  const { server, first, rideId } = await twoPhonesWithOneRide();
+  const heldId = await first.create('ride', RIDE);
+  await first.sync();
+  const storage = new MemoryStorage();
+  const phone = await openJournal({ server, storage });
+  await phone.sync();
+  await first.remove(first.get('ride', rideId) as RideEntry);
+  await first.sync();
+  server.inUse.add(heldId);
+
+  server.online = false;
+  await phone.update(phone.get('ride', rideId) as RideEntry, { note: 'Typed offline' });
+  await phone.remove(phone.get('ride', heldId) as RideEntry);
+  await phone.sync();
+  server.online = true;
+  await phone.sync();
+
+  const reopened = await openJournal({ server, storage });
+  const horseId = await reopened.create('horse', { name: 'Juniper' });
+  await reopened.sync();
+  expect(server.records.has(horseId)).toBe(true);
+  expect(reopened.status).toMatchObject({
+    waiting: 0,
+    stalled: false,
+    problems: [
+      { change: { fields: { note: 'Typed offline' } }, rejection: { code: 'record_deleted' } },
+      { change: { deleted: true }, rejection: { code: 'ride_in_use' } },
+    ],
+  });
+});
+
+test('several edits to a ride deleted elsewhere are saved as one ride', async () => {
+  const { server, first, second } = await twoPhonesWithOneRide();
+  await first.remove(onlyRide(first));
+  await first.sync();
+  server.online = false;
+  await second.update(onlyRide(second), { feel: 5 });
+  await second.update(onlyRide(second), { note: 'Better' });
+  server.online = true;
+  await second.sync();
+
+  await second.retry(onlyProblem(second));
+  await second.sync();
+  expect(second.list('ride')).toMatchObject([{ feel: 5, note: 'Better', version: 1 }]);
+  expect(second.status.problems).toEqual([]);
+});
+
+test('a new horse that was rejected still has its rides once it is saved', async () => {
+  const server = new MemoryServer();
+  const journal = await openJournal({ server });
+  vi.spyOn(server, 'push').mockResolvedValueOnce({
+    refused: { code: 'invalid_record', message: 'An older server.' },
+  });
+  const horseId = await journal.create('horse', { name: 'Juniper' });
+  await journal.sync();
+  await journal.create('ride', { ...RIDE, horseId });
+
+  await journal.retry(onlyProblem(journal));
+  await journal.sync();
+  expect(journal.get('horse', horseId)).toMatchObject({ name: 'Juniper', version: 1 });
+});
+
+test('an edit to a ride that a restored server lacks can be saved, whole', async () => {
+  const { server, first, rideId } = await twoPhonesWithOneRide();
+  server.records.clear();
+  await first.update(onlyRide(first), { feel: 4 });
+  await first.sync();
+
+  await first.retry(onlyProblem(first));
+  await first.sync();
+  expect(server.records.get(rideId)?.fields).toMatchObject({ ...RIDE, feel: 4 });
+  expect(first.status.problems).toEqual([]);
+});
+
 test("a form left open keeps the other phone's note and its other fields", async () => {
   const { first, second } = await twoPhonesWithOneRide();
   const form = onlyRide(second);

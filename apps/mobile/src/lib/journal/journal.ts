@@ -119,27 +119,52 @@ export class Journal {
     await this.enqueue({ ...this.changeTo(seen), deleted: true }, riderFieldsOf(seen));
   }
 
-  /** Sends a rejected change again: a deletion as of now, and an orphaned edit as a new record. */
+  /** Whether this phone has deleted the record, and the server has yet to hear of it. */
+  isRemoving(id: string): boolean {
+    return this.state.waiting.some(({ change }) => change.deleted && change.recordId === id);
+  }
+
+  /** Sends a rejected change again: a deletion as of now, and an orphaned edit as a whole record. */
   async retry(problem: Problem): Promise<void> {
-    const { change, before } = problem;
+    const { change, before, rejection } = problem;
     const current = this.get(change.kind, change.recordId);
     if (change.deleted) {
       if (current) await this.remove(current);
-    } else if (current) {
+    } else if (current && rejection.code !== 'not_found') {
       await this.enqueue({ ...change, id: this.devices.newId() }, before);
     } else {
-      await this.enqueue(this.creation(change.kind, { ...before, ...change.fields }), null);
+      return this.recreate(change);
     }
     await this.discard(problem);
   }
 
   discard(problem: Problem): Promise<void> {
-    return this.commit({ outbox: new Map([[problem.change.id, null]]) });
+    return this.discardAll([problem]);
   }
 
   /** Resolves when the attempt ends. `status` says how it went. */
   sync(): Promise<void> {
     return this.loop.request();
+  }
+
+  /** Saves one record from all its rejected edits. It keeps its id, which its rides and video name. */
+  private async recreate({ kind, recordId }: Change): Promise<void> {
+    const edits = this.state.problems.filter(
+      ({ change }) => change.recordId === recordId && !change.deleted,
+    );
+    const [first] = edits;
+    if (!first) return;
+    const fields = edits.reduce((all, { change }) => ({ ...all, ...change.fields }), {
+      ...first.before,
+    });
+    const creation = this.creation(kind, fields);
+    const idIsSpent = edits.some(({ rejection }) => rejection.code === 'record_deleted');
+    await this.enqueue(idIsSpent ? creation : { ...creation, recordId }, null);
+    await this.discardAll(edits);
+  }
+
+  private discardAll(problems: Problem[]): Promise<void> {
+    return this.commit({ outbox: new Map(problems.map(({ change }) => [change.id, null])) });
   }
 
   private creation(kind: RecordKind, fields: AnyFields): Change {
