@@ -48,8 +48,35 @@ function byList(entries: Entry[]): Map<string, Entry[]> {
   return groups;
 }
 
-function placeOf(list: Entry[], entry: Entry): number {
+function placeOf(list: readonly Entry[], entry: Entry): number {
   return countLeading(list, (other) => compareEntries(other, entry) < 0);
+}
+
+/** A splice is the quickest way to make one edit, but it moves the whole list each time. */
+const MOST_SPLICES = 8;
+
+function spliced(list: Entry[], leaving: Entry[], arriving: Entry[]): Entry[] {
+  for (const entry of leaving) list.splice(placeOf(list, entry), 1);
+  for (const entry of arriving) list.splice(placeOf(list, entry), 0, entry);
+  return list;
+}
+
+function merged(list: readonly Entry[], leaving: Entry[], arriving: Entry[]): Entry[] {
+  if (list.length === 0) return arriving;
+  if (leaving.length + arriving.length <= MOST_SPLICES)
+    return spliced([...list], leaving, arriving);
+  const gone = new Set(leaving.map((entry) => placeOf(list, entry)));
+  const result: Entry[] = [];
+  let next = 0;
+  function copyUpTo(place: number): void {
+    for (; next < place; next++) if (!gone.has(next)) result.push(list[next] as Entry);
+  }
+  for (const entry of arriving) {
+    copyUpTo(placeOf(list, entry));
+    result.push(entry);
+  }
+  copyUpTo(list.length);
+  return result;
 }
 
 /**
@@ -66,15 +93,8 @@ export class SortedLists {
   replace(removed: Entry[], added: Entry[]): void {
     const [leaving, arriving] = [byList(removed), byList(added)];
     for (const key of new Set([...leaving.keys(), ...arriving.keys()])) {
-      const list = [...(this.lists.get(key) ?? NONE)];
-      const additions = arriving.get(key) ?? [];
-      for (const entry of leaving.get(key) ?? NONE) list.splice(placeOf(list, entry), 1);
-      if (list.length === 0) {
-        this.lists.set(key, additions);
-        continue;
-      }
-      for (const entry of additions) list.splice(placeOf(list, entry), 0, entry);
-      this.lists.set(key, list);
+      const list = this.lists.get(key) ?? NONE;
+      this.lists.set(key, merged(list, leaving.get(key) ?? [], arriving.get(key) ?? []));
     }
   }
 }
