@@ -1,3 +1,4 @@
+import { SECOND } from '@railside/domain/core';
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type { ForegroundJob, ForegroundNotice } from './foregroundService.types';
@@ -7,6 +8,9 @@ export type { ForegroundJob, ForegroundNotice };
 const SERVICE_TYPES = { lesson: 'microphone', upload: 'dataSync' } as const;
 /** The first job that is held writes the notification. */
 const JOBS: ForegroundJob[] = ['lesson', 'upload'];
+
+/** Android gives a service this long to show its notification. */
+const START_DEADLINE = 10 * SECOND;
 
 const held = new Map<ForegroundJob, ForegroundNotice>();
 let startedFor: ForegroundJob[] = [];
@@ -18,6 +22,26 @@ function notification({ title, body, progress }: ForegroundNotice) {
     taskDesc: body,
     progressBar: progress === undefined ? undefined : { max: 100, value: progress * 100 },
   };
+}
+
+/**
+ * Resolves once the service is in the foreground, which is when its task begins. The library answers
+ * sooner, and Android kills an app that stops a service in between.
+ */
+async function start(jobs: ForegroundJob[], notice: ForegroundNotice): Promise<void> {
+  let begin = (): void => undefined;
+  const begun = new Promise<void>((resolve) => (begin = resolve));
+  const task = (): Promise<void> => new Promise(() => begin());
+  await BackgroundService.start(task, {
+    taskName: 'railside',
+    taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+    foregroundServiceType: jobs.map((job) => SERVICE_TYPES[job]),
+    ...notification(notice),
+  });
+  startedFor = jobs;
+  const deadline = setTimeout(begin, START_DEADLINE);
+  await begun;
+  clearTimeout(deadline);
 }
 
 async function stop(): Promise<void> {
@@ -36,13 +60,7 @@ async function reconcile(): Promise<void> {
   const mayStart = Platform.OS === 'ios' || AppState.currentState === 'active';
   if (mayStart && jobs.join() !== startedFor.join()) {
     await stop();
-    await BackgroundService.start(() => new Promise(() => undefined), {
-      taskName: 'railside',
-      taskIcon: { name: 'ic_launcher', type: 'mipmap' },
-      foregroundServiceType: jobs.map((job) => SERVICE_TYPES[job]),
-      ...notification(notice),
-    });
-    startedFor = jobs;
+    await start(jobs, notice);
   } else if (startedFor.length > 0) {
     await BackgroundService.updateNotification(notification(notice));
   }

@@ -54,3 +54,11 @@ test('work that begins out of sight gets its service once the app is seen', asyn
   await new Promise(setImmediate);
   expect(types()).toEqual(['dataSync']);
 });
+
+test('a service is never stopped before Android has brought it to the foreground', async () => {
+  backgroundService.mainThread = new Promise((resolve) => setTimeout(resolve, 50));
+  const holding = holdForeground('upload', upload);
+  await new Promise(setImmediate);
+  await Promise.all([holding, releaseForeground('upload')]);
+  expect(backgroundService).toMatchObject({ starts: 1, running: null });
+});

@@ -1,6 +1,7 @@
-import { AppState, Platform } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 
 interface Options {
+  taskName: string;
   taskTitle: string;
   taskDesc: string;
   foregroundServiceType?: string[];
@@ -11,7 +12,11 @@ interface Options {
 export const backgroundService = {
   running: null as Options | null,
   starts: 0,
+  /** Android brings a service to the foreground once this has resolved. */
+  mainThread: Promise.resolve(),
 };
+
+let starting = false;
 
 /** The native half of react-native-background-actions. */
 export const RNBackgroundActions = {
@@ -21,8 +26,15 @@ export const RNBackgroundActions = {
     }
     backgroundService.running = options;
     backgroundService.starts += 1;
+    if (Platform.OS !== 'android') return;
+    starting = true;
+    void backgroundService.mainThread.then(() => {
+      starting = false;
+      AppRegistry.startHeadlessTask(backgroundService.starts, options.taskName, options);
+    });
   },
   async stop(): Promise<void> {
+    if (starting) throw new Error('ForegroundServiceDidNotStartInTimeException');
     backgroundService.running = null;
   },
   async updateNotification(options: Options): Promise<void> {
