@@ -1,4 +1,4 @@
-import { MIB, Refusal } from '@railside/domain/core';
+import { MIB, MINUTE, Refusal } from '@railside/domain/core';
 import { MAX_PHOTO_BYTES, mediaApi, type Audience } from '@railside/domain/media';
 import { toast } from '../components/Toast';
 import { newId } from '../device/ids';
@@ -8,11 +8,15 @@ import { hasCode, isOffline, request, sessions } from './client';
 import { photoFolder } from './media';
 import { queryClient } from './queryClient';
 
+/** Photos go one after another, so a request that hangs in a dead spot must end by itself. */
+const PHOTO_TIMEOUT = 10 * MINUTE;
+
 async function sendPhoto(
   name: string,
   query: { key: string; audience?: 'everyone' },
 ): Promise<void> {
-  await request(mediaApi.addPhoto, { query }, { file: await localFiles.bytes(name) });
+  const file = await localFiles.bytes(name);
+  await request(mediaApi.addPhoto, { query }, { file, timeout: PHOTO_TIMEOUT });
 }
 
 async function sendWaitingPhotos(userId: string): Promise<void> {
