@@ -2,7 +2,6 @@ import { MINUTE } from '@railside/domain/core';
 import { arrivalKey } from '@railside/domain/media';
 import { request, sessions } from '../api/client';
 import { videoFolder } from '../api/media';
-import { toast } from '../components/Toast';
 import { holdForeground, releaseForeground } from '../device/foregroundService';
 import { newId } from '../device/ids';
 import { localFiles } from '../device/localFiles';
@@ -85,7 +84,9 @@ export class RiderUploads {
     const connect = (): void => this.queue.setConnection(connection());
     connect();
     this.stops = [network.subscribe(connect), this.stayAlive()];
-    this.opened = Promise.all([this.queue.open(), this.tray.open()]);
+    this.opened = this.queue
+      .open()
+      .then(() => this.tray.open(this.queue.get().uploads.map(({ video }) => video)));
   }
 
   close(): void {
@@ -111,7 +112,7 @@ export class RiderUploads {
       throw error;
     });
     await this.opened;
-    await (rideId ? this.send(rideId, video) : this.tray.put({ video, recorded }));
+    await (rideId ? this.send(rideId, video) : this.tray.put(video));
   }
 
   /** Notes a pick that is under way. It resolves with why its file was turned down, if it was. */
@@ -119,11 +120,14 @@ export class RiderUploads {
     this.picking = pick.finally(() => (this.picking = undefined));
   }
 
-  /** Starts sending the tray's video as this ride's, waiting for one that is still being picked. */
-  async attach(rideId: string): Promise<void> {
+  /**
+   * Starts sending the tray's video as this ride's, waiting for one that is still being picked.
+   * Resolves with why that one was turned down, if it was.
+   */
+  async attach(rideId: string): Promise<unknown> {
     const refusal = await this.picking;
-    if (refusal) toast.error(refusal);
     await this.tray.give((video) => this.send(rideId, video));
+    return refusal;
   }
 
   private async send(rideId: string, video: LocalVideo): Promise<void> {
@@ -180,11 +184,12 @@ export async function recoverUploads(): Promise<void> {
   const user = (await sessions.restore())?.user;
   if (user?.role !== 'rider') return wantRecovery(false);
   const { queue, opened } = uploadsOf(user.id);
-  await opened;
+  // A sleeping app has not heard that the signal is back.
+  await Promise.all([opened, network.refresh()]);
   queue.wake();
   await new Promise<void>((resolve) => {
     const check = (): void => {
-      if (!needingTheApp(queue.get().uploads, transport.handsOver)) finish();
+      if (!queue.probing && !needingTheApp(queue.get().uploads, transport.handsOver)) finish();
     };
     const stops = [queue.subscribe(check), timers.after(RECOVERY_TIME, finish)];
     function finish(): void {

@@ -6,10 +6,8 @@ import { appSocket } from '../api/socket';
 import { toast } from '../components/Toast';
 import { videoPickedWhileAway } from '../device/library';
 import { network } from '../device/network';
-import type { Journal } from '../lib/journal/journal';
-import type { UploadQueue } from '../lib/uploads/queue';
-import type { HeldVideo } from '../lib/uploads/tray';
-import type { UploadsSnapshot, UploadView } from '../lib/uploads/types';
+import { settleOrphans } from '../lib/uploads/orphans';
+import type { LocalVideo, UploadsSnapshot, UploadView } from '../lib/uploads/types';
 import { useJournal } from './JournalContext';
 import { uploadsOf, type RiderUploads } from './riderUploads';
 import { useUser } from './session';
@@ -29,19 +27,9 @@ export function uploadOf({ uploads }: UploadsSnapshot, rideId: string): UploadVi
   return uploads.find((upload) => upload.rideId === rideId);
 }
 
-export function useHeldVideo(): HeldVideo | null {
+export function useHeldVideo(): LocalVideo | null {
   const { state } = useRiderUploads().tray;
   return useSyncExternalStore(state.subscribe, () => state.get().held);
-}
-
-/** A ride that the server turned down is kept as a problem, and so is its video. */
-function cancelThoseOfDeletedRides(queue: UploadQueue, journal: Journal): void {
-  const { phase, problems } = journal.status;
-  if (phase !== 'ready') return;
-  for (const { rideId } of queue.get().uploads) {
-    const kept = journal.get('ride', rideId) ?? problems.find((p) => p.change.recordId === rideId);
-    if (!kept) queue.cancel(rideId).catch(console.warn);
-  }
 }
 
 /** Ties the rider's uploads to the journal, the socket and the app's comings and goings. */
@@ -65,7 +53,9 @@ export function UploadUpkeep(): null {
       () => appState.remove(),
       () => uploads.shareJournal(undefined),
       network.subscribe(wake),
-      journal.subscribe(() => cancelThoseOfDeletedRides(queue, journal)),
+      journal.subscribe(
+        () => void uploads.opened.then(() => settleOrphans(uploads, journal)).catch(console.warn),
+      ),
       appSocket.onEvent((event) => {
         if (event.type === 'ready') wake();
         if (event.type !== 'push') return;

@@ -6,6 +6,8 @@ export interface Network {
   /** Whether the device has a network at all. The server may still be out of reach. */
   isOnline: () => boolean;
   isCellular: () => boolean;
+  /** Asks the system now, for an app that it has only just woken. */
+  refresh: () => Promise<void>;
   /** Fires on any change, a move from Wi-Fi to cellular included. */
   subscribe: (listener: () => void) => () => void;
 }
@@ -18,11 +20,14 @@ function update(next: NetworkState): void {
   changes.emit();
 }
 
+const refresh = (): Promise<void> => getNetworkStateAsync().then(update);
+
 addNetworkStateListener(update);
-void getNetworkStateAsync().then(update);
+void refresh();
 
 export const network: Network = {
   isOnline: () => state.isConnected !== false,
   isCellular: () => state.type === NetworkStateType.CELLULAR,
+  refresh,
   subscribe: changes.add,
 };

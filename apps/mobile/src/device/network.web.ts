@@ -9,5 +9,6 @@ addEventListener('offline', () => changes.emit());
 export const network: Network = {
   isOnline: () => navigator.onLine,
   isCellular: () => false,
+  refresh: () => Promise.resolve(),
   subscribe: changes.add,
 };

@@ -13,9 +13,9 @@ export const addNetworkStateListener = (
 export const getNetworkStateAsync = async (): Promise<object> => state;
 
 /** Moves the phone to another network. With 'NONE' the fake server is out of reach too. */
-export function setNetwork(type: keyof typeof NetworkStateType): void {
+export function setNetwork(type: keyof typeof NetworkStateType, { appHears = true } = {}): void {
   state = { type, isConnected: type !== 'NONE' };
-  changes.emit(state);
+  if (appHears) changes.emit(state);
 }
 
 export const hasNetwork = (): boolean => state.isConnected;

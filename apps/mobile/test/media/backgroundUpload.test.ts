@@ -6,6 +6,7 @@ import { sessions } from '../../src/api/client';
 import '../../src/backgroundTasks';
 import { journalOf } from '../../src/context/JournalContext';
 import { uploadsOf } from '../../src/context/riderUploads';
+import { releaseForeground } from '../../src/device/foregroundService';
 import { serverAddress } from '../../src/device/serverAddress';
 import { stageAndSend, transport } from '../../src/device/uploadTransport';
 import { sendInLanes } from '../../src/lib/uploads/senders';
@@ -37,6 +38,7 @@ afterEach(async () => {
   notificationCentre.reset();
   phoneSystem.sent = [];
   disk.reset();
+  setNetwork('WIFI');
 });
 
 const uploads = () => uploadsOf(server.session.user.id);
@@ -45,13 +47,14 @@ const alerts = () => notificationCentre.shown.map(({ content }) => content.title
 const chunksSent = () => phoneSystem.sent.map((url) => Number(url.split('/').at(-1))).sort();
 
 /** Logs a ride and picks its video, as the form does, and waits until the app is idle. */
-async function startUpload(): Promise<string> {
+async function startUpload(meanwhile = (): void => undefined): Promise<string> {
   const journal = journalOf(server.session.user.id);
   await journal.open();
   const rideId = await journal.create('ride', { rideDate: '2026-05-04' });
   await journal.sync();
   journal.close();
   const uri = disk.addToCache('ride.mov', readFileSync(server.video.path));
+  meanwhile();
   await uploads().take({ uri }, { recorded: false, rideId });
   await phoneSystem.carry(0);
   return rideId;
@@ -111,6 +114,22 @@ test('after the app is killed, the recovery task sends what is missing', async (
   await sessions.set(server.session);
 
   await phoneSystem.runInBackground(() => scheduledTasks.run());
+  await phoneSystem.lockFor(10 * MINUTE);
+  await expectArrived(rideId);
+});
+
+test.each([
+  ['knew that it had no signal', true],
+  ['had a network that led nowhere', false],
+])('the recovery task sends the video of a sleeping app that %s', async (_, appHears) => {
+  const rideId = await startUpload(() => setNetwork('NONE', { appHears }));
+  expect(phase()).toEqual({ name: 'waiting', on: 'signal' });
+  // Android's service has ended its wait by the time that the task runs.
+  await releaseForeground('upload');
+  setNetwork('CELLULAR', { appHears: false });
+
+  await phoneSystem.runInBackground(() => scheduledTasks.run());
+  expect(onIos ? phoneSystem.transfers.size : chunksSent().length).toBe(CHUNKS);
   await phoneSystem.lockFor(10 * MINUTE);
   await expectArrived(rideId);
 });

@@ -11,6 +11,7 @@ import { uploadsOf } from '../../src/context/riderUploads';
 import { UploadUpkeep } from '../../src/context/uploads';
 import { RecordRideScreen } from '../../src/screens/media/RecordRideScreen';
 import { RidePlayerScreen } from '../../src/screens/media/RidePlayerScreen';
+import { RideFormScreen } from '../../src/screens/records/RideFormScreen';
 import { RideScreen } from '../../src/screens/records/RideScreen';
 import { capture } from '../fakes/capture';
 import { disk } from '../fakes/fileSystem';
@@ -67,6 +68,10 @@ describe("a ride's page", () => {
     expect([...disk.files.keys()]).toEqual([expect.stringMatching(/^file:...documents.*\.mov$/)]);
     await screen.findByRole('button', { name: /^Play the ride/ });
 
+    await press('Delete ride');
+    await screen.findByText(/^Its video and bookmarks go too/);
+    await press('Cancel');
+
     await press('Pause');
     await screen.findByRole('button', { name: 'Resume' });
     await press('Cancel upload');
@@ -112,6 +117,20 @@ test('a ride that is saved while its video is still being copied gets the video'
     await saving;
   });
   expect(added).toHaveBeenCalledWith(rideId, expect.objectContaining({ sizeBytes: MIB }));
+});
+
+test('a ride that is saved before its video is turned down says why it has none', async () => {
+  serveRide();
+  await renderScreen(RideFormScreen, { name: 'RideForm', params: {}, wrapper });
+  let finishCopying = (): void => undefined;
+  capture.next = videoInCache();
+  capture.copying = new Promise((resolve) => (finishCopying = resolve));
+  videoFiles.durationSec = 603;
+  await press('Choose video');
+  await press('Save ride');
+  await act(async () => finishCopying());
+  expect(await screen.findAllByText(/too long/)).toHaveLength(2);
+  expect(screen.queryByText('Ride saved')).toBeNull();
 });
 
 describe('recording', () => {

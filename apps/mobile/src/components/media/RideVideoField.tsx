@@ -34,9 +34,9 @@ export function RideVideoField(): ReactElement {
     <Field optional label={t('media.video.label')}>
       {held ? (
         <ListRow
-          thumbnail={<RideThumbnail video={held.video} />}
+          thumbnail={<RideThumbnail video={held} />}
           title={t('media.video.ready')}
-          subtitle={videoText(held.video)}
+          subtitle={videoText(held)}
           trailing={
             <IconButton
               icon="trash-outline"

@@ -39,9 +39,9 @@ export function UploadsSection(): ReactElement {
     <>
       {held && (
         <ListRow
-          thumbnail={<RideThumbnail video={held.video} />}
+          thumbnail={<RideThumbnail video={held} />}
           title={t('media.video.unsaved')}
-          subtitle={joinDetails(videoText(held.video), t('media.video.unsavedHint'))}
+          subtitle={joinDetails(videoText(held), t('media.video.unsavedHint'))}
           onPress={() => navigation.navigate('RideForm', { withVideo: true })}
         />
       )}

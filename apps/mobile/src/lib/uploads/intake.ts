@@ -46,7 +46,7 @@ export async function takeInVideo(
 ): Promise<LocalVideo> {
   const { sizeBytes, head } = await devices.inspect(file, CONTAINER_HEAD_BYTES);
   const shape = containerOf(head) && (await devices.measure(file.uri));
-  const video = { ...name, sizeBytes, shape };
+  const video = { ...name, sizeBytes, shape, recorded };
   // A recording has no other copy, so it is kept whatever is wrong, and its upload says what.
   if (!recorded) assertSendable(video, head, devices.roomAfter(sizeBytes));
   await devices.keep(file, name.fileName);

@@ -50,6 +50,8 @@ export function keepRunning(
     if (!upload || now >= until) {
       if (shown) keeper.release();
       shown = undefined;
+      // A service starts only while the app is in sight, which also restarts Android's own count.
+      heldSince = undefined;
       return;
     }
     cancelTimer = timers.after(until - now, () => follow(uploads));

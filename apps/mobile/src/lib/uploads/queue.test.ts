@@ -133,10 +133,24 @@ describe('it carries on from the stored chunks', () => {
 test('chunks that the system holds are left with it when the signal goes', async () => {
   world.handsOver = true;
   queue = await world.launch();
-  await halfway();
+  await queue.add('a', videoOf('first'));
+  await world.pass(CHUNK_MS / 2);
   queue.setConnection('none');
   await world.pass(MINUTE);
   expect(world.tries).toEqual(['a:0', 'a:1', 'a:2', 'a:3']);
+  expect(world.arrived).toEqual(['a']);
+});
+
+test.each([
+  { slices: 2, arrived: ['a'], failed: [] },
+  { slices: 0, arrived: [], failed: ['phone_full'] },
+])('with room for $slices slices, the system is handed what fits', async (expected) => {
+  world.handsOver = true;
+  world.roomForSlices = expected.slices;
+  queue = await world.launch();
+  await queue.add('a', videoOf('first', 11));
+  await world.pass(MINUTE);
+  expect(world).toMatchObject({ arrived: expected.arrived, failed: expected.failed });
 });
 
 test('an upload that the server has cleared starts again', async () => {
@@ -178,12 +192,14 @@ test("another video takes the place of a ride's unfinished one", async () => {
 });
 
 describe('the app is kept running', () => {
-  function following(handsOver: boolean, phaseNow: UploadPhase): { held: boolean } {
-    const app = { held: false };
+  function following(handsOver: boolean, phaseNow: UploadPhase) {
+    const show = (next: UploadPhase): void =>
+      follow([{ rideId: 'a', video: videoOf('first'), sentBytes: 0, phase: next }]);
+    const app = { held: false, show };
     const keeper = { hold: () => (app.held = true), release: () => (app.held = false) };
     const after = (ms: number, run: () => void) => clearTimeout.bind(null, setTimeout(run, ms));
     const follow = keepRunning(keeper, handsOver, { now: () => Date.now(), after });
-    follow([{ rideId: 'a', video: videoOf('first'), sentBytes: 0, phase: phaseNow }]);
+    show(phaseNow);
     return app;
   }
   const uploading = { name: 'uploading', secondsLeft: null } as const;
@@ -191,6 +207,13 @@ describe('the app is kept running', () => {
   test('only until the hand-over, where the system does the sending', () => {
     expect(following(true, { name: 'preparing' }).held).toBe(true);
     expect(following(true, uploading).held).toBe(false);
+  });
+
+  test('again for an upload that has waited all day for Wi-Fi', async () => {
+    const app = following(false, { name: 'waiting', on: 'wifi' });
+    await world.pass(9 * HOUR);
+    app.show(uploading);
+    expect(app.held).toBe(true);
   });
 
   test.each<[UploadPhase, number]>([

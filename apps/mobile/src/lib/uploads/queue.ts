@@ -56,6 +56,11 @@ export class UploadQueue {
 
   readonly subscribe = this.listeners.add;
 
+  /** An upload that shows as waiting for signal is asking for the server right now. */
+  get probing(): boolean {
+    return !!this.attempt && !!this.setbacks.get(this.attempt.rideId)?.unreachable;
+  }
+
   /** Resolves once the upload is in storage. It takes the place of the ride's unfinished one. */
   async add(rideId: string, video: LocalVideo): Promise<void> {
     const replaced = this.uploads.get(rideId);
@@ -83,6 +88,16 @@ export class UploadQueue {
     const upload = this.uploads.get(rideId);
     await this.restand(rideId, 'cancelled');
     if (upload) await this.devices.removeVideo(upload.video);
+  }
+
+  /** Drops the upload of a ride that the server no longer has, and leaves its video to `take`. */
+  async giveBack(rideId: string, take: () => Promise<void>): Promise<void> {
+    if (this.uploads.get(rideId)?.standing === 'cancelled' || !this.uploads.delete(rideId)) return;
+    this.attemptAt(rideId)?.stop();
+    this.setbacks.delete(rideId);
+    this.publish();
+    await take();
+    await this.shelf.remove(rideId);
   }
 
   async setWifiOnly(wifiOnly: boolean): Promise<void> {
@@ -212,7 +227,7 @@ export class UploadQueue {
 
   /** The file goes first: if the app is killed in between, the upload is still there to finish. */
   private async forget(upload: StoredUpload): Promise<void> {
-    await this.devices.removeVideo(upload.video);
+    if (this.current(upload)) await this.devices.removeVideo(upload.video);
     if (!this.current(upload)) return;
     this.uploads.delete(upload.rideId);
     this.setbacks.delete(upload.rideId);

@@ -1,4 +1,5 @@
 import type { Chunk, UploadOutcome } from '@railside/domain/media';
+import { codeOf, UploadError } from './errors';
 import type { Transfer } from './types';
 
 /** A browser opens six connections to a server, and the app's own requests need one. */
@@ -47,6 +48,7 @@ export async function sendInLanes(transfer: Transfer, lanes: number, put: PutChu
 export async function handOverAll(transfer: Transfer, stage: StageChunk): Promise<void> {
   const failures: unknown[] = [];
   const sending: Promise<unknown>[] = [];
+  let outOfRoom: UploadError | undefined;
   try {
     for (const chunk of transfer.chunks) {
       if (transfer.signal.aborted) break;
@@ -59,9 +61,13 @@ export async function handOverAll(transfer: Transfer, stage: StageChunk): Promis
       );
     }
   } catch (error) {
-    failures.unshift(error);
+    // The slices that were handed over free their space as they go, so a retry has room for more.
+    const roomWillCome = codeOf(error) === 'phone_full' && sending.length > 0;
+    if (roomWillCome) outOfRoom = new UploadError('waiting_for_room', error);
+    else failures.unshift(error);
   }
   transfer.onHandedOver();
   await Promise.all(sending);
   throwIfStopped(failures, transfer.signal);
+  if (outOfRoom) throw outOfRoom;
 }

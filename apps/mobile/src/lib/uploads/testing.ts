@@ -4,7 +4,7 @@ import { MemoryStorage } from '../journal/testing/memory';
 import { systemTimers } from '../player/ticker';
 import { NO_ANSWER, UploadError } from './errors';
 import { UploadQueue } from './queue';
-import { sendInLanes } from './senders';
+import { handOverAll, sendInLanes, type PutChunk } from './senders';
 import type { FailureCause, LocalVideo, UploadDevices } from './types';
 
 export const CHUNK = 10;
@@ -12,7 +12,7 @@ export const CHUNK = 10;
 export const CHUNK_MS = 1000;
 
 export function videoOf(fileId: string, chunks = 4): LocalVideo {
-  return { fileId, fileName: fileId, sizeBytes: chunks * CHUNK, shape: null };
+  return { fileId, fileName: fileId, sizeBytes: chunks * CHUNK, shape: null, recorded: false };
 }
 
 /** A phone and a server that keeps chunks in a map, on Vitest's fake clock. */
@@ -28,6 +28,8 @@ export class UploadWorld {
   readonly faults = new Map<number, string[]>();
   reachable = true;
   handsOver = false;
+  /** How many more chunks can be copied for the system to send. */
+  roomForSlices = Infinity;
   private readonly storage = new MemoryStorage();
 
   /** Starts the app. A second call is the app after a restart. */
@@ -74,10 +76,14 @@ export class UploadWorld {
       transport: {
         handsOver: this.handsOver,
         send: (transfer) => {
-          transfer.onHandedOver();
-          return sendInLanes(transfer, 1, ({ ticket, signal }, { index }) =>
-            this.put(ticket.id, index, signal),
-          );
+          const put: PutChunk = ({ ticket, signal }, { index }) =>
+            this.put(ticket.id, index, signal);
+          if (!this.handsOver) return sendInLanes(transfer, 1, put);
+          return handOverAll(transfer, async (_, chunk) => {
+            if (this.roomForSlices === 0) throw new UploadError('phone_full');
+            this.roomForSlices -= 1;
+            return () => put(transfer, chunk).finally(() => (this.roomForSlices += 1));
+          });
         },
       },
       server: {

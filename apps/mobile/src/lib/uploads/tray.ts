@@ -4,15 +4,13 @@ import type { LocalVideo } from './types';
 
 const KEY = 'uploads/tray';
 
-export interface HeldVideo {
-  video: LocalVideo;
-  /** It was filmed in the app, so this is its only copy. */
-  recorded: boolean;
-}
-
-/** The one video that has no ride yet. It is in storage, so closing the app loses no recording. */
+/**
+ * The videos that have no ride yet, offered one at a time, oldest first. They are in storage, so
+ * closing the app loses no recording.
+ */
 export class VideoTray {
-  readonly state = new Store<{ held: HeldVideo | null }>({ held: null });
+  readonly state = new Store<{ held: LocalVideo | null }>({ held: null });
+  private videos: LocalVideo[] = [];
   private readonly storage: KeyValueStore;
   private readonly removeVideo: (video: LocalVideo) => Promise<void>;
 
@@ -21,27 +19,33 @@ export class VideoTray {
     this.removeVideo = removeVideo;
   }
 
-  async open(): Promise<void> {
-    const saved = await this.storage.get(KEY);
-    if (saved) this.state.patch({ held: JSON.parse(saved) as HeldVideo });
+  /** A kill can leave a video both here and in the queue. It is then the queue's. */
+  async open(queued: readonly LocalVideo[]): Promise<void> {
+    const saved = JSON.parse((await this.storage.get(KEY)) ?? '[]') as LocalVideo[];
+    await this.hold(saved.filter(({ fileId }) => !queued.some((each) => each.fileId === fileId)));
   }
 
-  async put(held: HeldVideo): Promise<void> {
-    await this.discard();
-    await this.storage.set(KEY, JSON.stringify(held));
-    this.state.patch({ held });
+  put(video: LocalVideo): Promise<void> {
+    return this.hold([...this.videos, video]);
   }
 
-  /** Empties the tray once `take` has made the video its own. */
+  /** Lets go of the video on offer once `take` has made it its own. */
   async give(take: (video: LocalVideo) => Promise<void>): Promise<void> {
-    const { held } = this.state.get();
+    const [held] = this.videos;
     if (!held) return;
-    await take(held.video);
-    this.state.patch({ held: null });
-    await this.storage.remove(KEY);
+    await take(held);
+    await this.hold(this.videos.filter((video) => video !== held));
   }
 
   discard(): Promise<void> {
     return this.give(this.removeVideo);
+  }
+
+  private hold(videos: LocalVideo[]): Promise<void> {
+    this.videos = videos;
+    this.state.patch({ held: videos[0] ?? null });
+    return videos.length > 0
+      ? this.storage.set(KEY, JSON.stringify(videos))
+      : this.storage.remove(KEY);
   }
 }

@@ -17,6 +17,8 @@ export interface LocalVideo {
   sizeBytes: number;
   /** Null if this device cannot decode it. The server may still be able to. */
   shape: VideoShape | null;
+  /** It was filmed in the app, so this is its only copy. */
+  recorded: boolean;
 }
 
 export type FailureCause =

@@ -73,9 +73,11 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
     if (existing) await journal.update(existing, fields);
     const rideId = existing?.id ?? (await journal.create('ride', fields));
     setLoggedId(rideId);
-    if (!ride) await uploads.attach(rideId);
+    const videoRefusal = !ride && (await uploads.attach(rideId));
     if (nextTime) await journal.create('checklist', { horseId: fields.horseId, text: nextTime });
-    if (!ride) celebrate(journal, rideId);
+    // One toast replaces another, and a missing video matters more than the week's total.
+    if (videoRefusal) toast.error(videoRefusal);
+    else if (!ride) celebrate(journal, rideId);
   }
 
   return (

@@ -19,6 +19,7 @@ import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
 import { useJournal } from '../../context/JournalContext';
+import { uploadOf, useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { formatFullDate } from '../../i18n/format';
 import { isUnderCritique } from '../../lib/journal/coaching';
@@ -71,13 +72,14 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
   const journal = useJournal();
   const ride = useRide(rideId);
   const horse = useHorse(ride?.horseId);
+  const videoOnItsWay = useUploads((queue) => !!uploadOf(queue, rideId));
   if (!ride) return <MissingRecord />;
 
   const edit = (): void => navigation.navigate('RideForm', { rideId });
   const [title, type] = [rideTitle(ride), rideTypeName(typeOfRide(ride))];
   const underCritique = isUnderCritique(ride);
   const warnings = [
-    ride.videoKey && t('records.ride.deleteVideo'),
+    (ride.videoKey ?? videoOnItsWay) && t('records.ride.deleteVideo'),
     ride.critiqueId && t('records.ride.deleteCritique'),
     t('records.ride.deleteMessage'),
   ];
