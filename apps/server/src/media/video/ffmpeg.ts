@@ -62,6 +62,10 @@ async function run(
   } catch (error) {
     if (!(error instanceof Error) || !blamesTheFile(error)) throw error;
     throw new UnreadableMedia(`${program}: ${error.message.slice(-REPORTED_CHARACTERS)}`);
+  } finally {
+    // An abort only asks ffmpeg to end. At its priority that can take minutes, and a stop would wait.
+    running.child.kill('SIGKILL');
+    running.child.unref();
   }
 }
 
