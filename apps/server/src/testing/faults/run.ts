@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { MIB } from '@railside/domain/core';
 import { runOnCluster } from '../../platform/postgres.ts';
 import { auditBooks } from '../../wallet/audit.ts';
-import { testClip } from '../clips.ts';
-import { startCluster } from '../cluster.ts';
+import { writePaddedClip } from '../clips.ts';
+import { startCluster, temporaryFolder } from '../cluster.ts';
 import { seededDice } from '../dice.ts';
 import { launchServer } from '../process.ts';
 import { startPair, type Tally } from './traffic.ts';
+
+const TWO_CHUNKS = 9 * MIB;
 
 export interface FaultPlan {
   seed: number;
@@ -30,7 +34,9 @@ export async function runFaults({
   ...counts
 }: FaultPlan): Promise<Tally> {
   const dice = seededDice(seed);
-  const video = await readFile(await testClip({ seconds: 2, megabitsPerSecond: 40 }));
+  await using cleanup = new AsyncDisposableStack();
+  const videoPath = join(await temporaryFolder(cleanup), 'ride.mp4');
+  const video = await readFile(await writePaddedClip(videoPath, TWO_CHUNKS));
   await using cluster = await startCluster({ durable: true });
   await using server = await launchServer({ clusterUrl: cluster.url });
   const tally: Tally = { records: 0, chunks: 0, payments: 0, retries: {} };
