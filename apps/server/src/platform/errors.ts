@@ -1,7 +1,7 @@
 import { MIB, Refusal, type ErrorBody } from '@railside/domain/core';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { z } from 'zod';
-import { BlobStoreFull } from './blobs/store.ts';
+import { BlobStoreDown, BlobStoreFull } from './blobs/store.ts';
 import { databaseError } from './database.ts';
 
 const DATA_EXCEPTION = '22';
@@ -16,8 +16,10 @@ function isOutage(error: unknown): boolean {
   if (!(cause instanceof Error)) return false;
   const { code = '', syscall } = cause as NodeJS.ErrnoException;
   return (
+    cause instanceof BlobStoreDown ||
     syscall === 'connect' ||
-    ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'].includes(code) ||
+    syscall === 'getaddrinfo' ||
+    ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'].includes(code) ||
     UNAVAILABLE.test(code) ||
     CONNECTION_LOST.test(cause.message)
   );

@@ -1,6 +1,9 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { KIB, MIB } from '@railside/domain/core';
@@ -8,6 +11,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { temporaryFolder } from '../../testing/cluster.ts';
 import { startS3 } from '../../testing/s3.ts';
 import { readConfig } from '../config.ts';
+import { refusalFor } from '../errors.ts';
 import { openBlobStore } from './open.ts';
 import { BlobMissing, type BlobStore, type Part, type PartialBlob } from './store.ts';
 
@@ -124,5 +128,22 @@ test('a bucket that cannot be opened is refused at start', async () => {
   await expect(open({ ...s3, RAILSIDE_S3_BUCKET: 'mistyped' })).rejects.toThrow('status 404');
   await expect(open({ ...s3, RAILSIDE_S3_SECRET_ACCESS_KEY: 'wrong' })).rejects.toThrow(
     'status 403',
+  );
+});
+
+test.each([
+  [503, '<Error><Code>SlowDown</Code></Error>', 503],
+  [502, '<html><p>Bad Gateway</html>', 503],
+  [507, '<Error><Code>StorageFull</Code></Error>', 507],
+  [403, '<Error><Code>AccessDenied</Code></Error>', undefined],
+])("a bucket's %i is passed on as what it is", async (status, body, refusal) => {
+  await using bucket = createServer(({ method }, response) =>
+    method === 'HEAD' ? response.end() : response.writeHead(status).end(body),
+  ).listen(0, '127.0.0.1');
+  await once(bucket, 'listening');
+  const { port } = bucket.address() as AddressInfo;
+  const store = await open({ ...s3, RAILSIDE_S3_ENDPOINT: `http://127.0.0.1:${port}` });
+  expect(refusalFor(await store.read('any').catch((error: unknown) => error))?.status).toBe(
+    refusal,
   );
 });

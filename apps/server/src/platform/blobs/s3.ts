@@ -7,7 +7,7 @@ import { S3, S3ServiceException } from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@railside/domain/core';
 import { StartupError } from '../startup-error.ts';
 import { scratchUnder } from './scratch.ts';
-import { BlobMissing, BlobStoreFull, type BlobStore } from './store.ts';
+import { BlobMissing, BlobStoreDown, BlobStoreFull, type BlobStore } from './store.ts';
 
 export interface S3Settings {
   bucket: string;
@@ -18,6 +18,7 @@ export interface S3Settings {
 }
 
 const MISSING = ['NoSuchKey', 'NoSuchUpload', 'NotFound'];
+const SERVER_ERROR = 500;
 const INSUFFICIENT_STORAGE = 507;
 
 function isMissing(error: unknown): boolean {
@@ -26,11 +27,11 @@ function isMissing(error: unknown): boolean {
 
 function asStoreError(error: unknown): never {
   if (isMissing(error)) throw new BlobMissing('No such blob', { cause: error });
-  if (
-    error instanceof S3ServiceException &&
-    error.$metadata.httpStatusCode === INSUFFICIENT_STORAGE
-  ) {
+  const status = (error as Partial<S3ServiceException>).$metadata?.httpStatusCode ?? 0;
+  if (status === INSUFFICIENT_STORAGE)
     throw new BlobStoreFull('The bucket is full', { cause: error });
+  if (status >= SERVER_ERROR || (error instanceof Error && error.name === 'TimeoutError')) {
+    throw new BlobStoreDown(`The bucket is not answering: ${String(error)}`, { cause: error });
   }
   throw error;
 }

@@ -25,6 +25,9 @@ export class BlobMissing extends Error {}
 /** The store has no room for a write. */
 export class BlobStoreFull extends Error {}
 
+/** The store failed or did not answer, and may work if it is asked again. */
+export class BlobStoreDown extends Error {}
+
 /** Where files live. A write has reached durable storage by the time it resolves. */
 export interface BlobStore {
   /** Stores a file from a `withScratch` folder. The file may be gone afterwards. */
