@@ -7,11 +7,11 @@ import type { Config } from '../platform/config.ts';
 import { checked } from '../platform/errors.ts';
 import { StartupError } from '../platform/startup-error.ts';
 import { openContext } from '../server.ts';
-import { holdsDemo } from './data.ts';
+import { assertInstalled, holdsDemo } from './data.ts';
 
 interface OperatorOptions {
   name?: string;
-  'password-stdin'?: boolean;
+  passwordStdin?: boolean;
 }
 
 /** A password is never an argument: those show in the process list and the shell's history. */
@@ -19,9 +19,10 @@ export async function operator(
   config: Config,
   action: 'add' | 'reset',
   email: string,
-  { name = 'Operator', 'password-stdin': fromStdin }: OperatorOptions,
+  { name = 'Operator', passwordStdin }: OperatorOptions,
 ): Promise<void> {
-  const password = fromStdin
+  if (action === 'reset') assertInstalled(config);
+  const password = passwordStdin
     ? (await text(process.stdin)).replace(/\r?\n$/, '')
     : randomBytes(15).toString('base64url');
   const details = checked(signUpSchema, { email, displayName: name, password });
@@ -37,5 +38,5 @@ export async function operator(
   }
   const which = (await holdsDemo(ctx)) ? "the demo's /console" : '/console';
   console.log(`${details.email} can now sign in at ${which}.`);
-  if (!fromStdin) console.log(`Password: ${password}`);
+  if (!passwordStdin) console.log(`Password: ${password}`);
 }
