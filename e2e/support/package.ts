@@ -7,6 +7,7 @@ import { expect, type Browser } from '@playwright/test';
 import { accountsApi } from '@railside/domain/accounts';
 import { critiquesApi } from '@railside/domain/critiques';
 import { importsApi } from '@railside/domain/imports';
+import { demoLessonsApi } from '@railside/domain/lessons';
 import { mediaApi } from '@railside/domain/media';
 import { walletApi } from '@railside/domain/wallet';
 import { DEMO_EMAILS } from '../../apps/server/src/demo/people.ts';
@@ -17,6 +18,7 @@ import { testCritique } from '../../apps/server/src/testing/critiques.ts';
 import { portraitBytes } from '../../apps/server/src/testing/market.ts';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import type { TestUser } from '../../apps/server/src/testing/people.ts';
+import { description, knock } from '../../apps/server/src/testing/rooms.ts';
 import { ROOT } from '../../scripts/lib/root.ts';
 
 export async function npm(cwd: string, ...args: string[]): Promise<string> {
@@ -27,6 +29,16 @@ async function signIn(url: string, email: string, password: string): Promise<Tes
   const session = await clientFor(url).call(accountsApi.signIn, { body: { email, password } });
   const token = session.accessToken;
   return { id: session.user.id, email, token, session, ...clientFor(url, token) };
+}
+
+async function expectLessonConnects(url: string, rider: TestUser, coach: TestUser): Promise<void> {
+  const { roomName } = await rider.call(demoLessonsApi.start, { body: {} });
+  const coaching = await knock(url, coach, { roomName, seat: 'coach', session: 'coach' });
+  await coaching.next('joined');
+  const riding = await knock(url, rider, { roomName, seat: 'camera', session: 'camera' });
+  await riding.next('joined');
+  riding.send(description('offer', 'camera', 'coach'));
+  expect(await coaching.next('offer')).toMatchObject({ from: 'camera' });
 }
 
 /** Uses everything that the package has to bring along: native code, a thread, SQL and pages. */
@@ -46,6 +58,7 @@ export async function expectDemoWorks(command: string, browser: Browser): Promis
   expect(await rider.call(critiquesApi.get, { params: { id } })).toMatchObject({
     status: 'delivered',
   });
+  await expectLessonConnects(url, rider, provider);
   await rider.call(mediaApi.addPhoto, { query: {}, file: new Uint8Array(await portraitBytes()) });
   const log = { query: {}, file: 'Date,Horse\n2026-05-04,Packed\n' };
   expect(await rider.call(importsApi.importRides, log)).toMatchObject({ newRides: 1 });
