@@ -10,6 +10,7 @@ import { walletApi } from '@railside/domain/wallet';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, inject, test } from 'vitest';
 import { backup, restore } from './commands/backup.ts';
+import { claimStore } from './platform/blobs/claim.ts';
 import { readConfig, type Config } from './platform/config.ts';
 import { startServer } from './server.ts';
 import { railside, type Command } from './testing/cli.ts';
@@ -46,6 +47,13 @@ test('a real deployment says what it lacks, outlasts a kill, and stops clean', a
   const added = railside(['operator', 'add', 'Boss@example.com'], { RAILSIDE_DATA });
   const body = { email: 'boss@example.com', password: await added.printed(/Password: (\S+)\n/) };
   expect((await added.ended).code).toBe(0);
+  await stranger.call(accountsApi.signIn, { body });
+  body.password = 'one of my own';
+  const reset = ['operator', 'reset', body.email, '--password-stdin'];
+  expect(await railside(reset, { RAILSIDE_DATA }, { input: `${body.password}\n` }).ended).toEqual({
+    code: 0,
+    output: 'boss@example.com can now sign in at /console.\n',
+  });
 
   const orphan = await postgresPid();
   await first.stop('SIGKILL');
@@ -75,6 +83,7 @@ test('a real deployment says what it lacks, outlasts a kill, and stops clean', a
 
 test('a running server is backed up, and restored elsewhere with its media and sessions', async () => {
   const server = await startTestServer();
+  await claimStore(server.ctx);
   const rider = await server.user('rider', { credits: 70 });
   const ride = await playableRide(server, rider);
   const unfinished = await createRecord(rider, 'ride', { rideDate: '2026-05-05' });
@@ -94,8 +103,13 @@ test('a running server is backed up, and restored elsewhere with its media and s
     return readConfig({ ...settings, LOG_LEVEL: 'error' }, { demo: true });
   };
   const config = await elsewhere('restored');
+  // Restored over the live store, the unfinished upload's cancelling would delete the live video.
+  const { RAILSIDE_DATA } = server.ctx.config;
+  await expect(restore({ ...config, RAILSIDE_DATA }, folder)).rejects.toThrow(
+    'keeps its media here',
+  );
   await restore(config, folder);
-  await using restored = await startServer(config, { sweep: false });
+  await using restored = await startServer(config, { sweep: false, prepare: claimStore });
   const again = clientFor(restored.url, rider.token);
   expect(await again.call(walletApi.wallet)).toMatchObject({ available: 70 });
   expect(await again.call(recordsApi.ride, { params: { id: ride.id } })).toEqual(ride);

@@ -1,7 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { accountsApi } from '@railside/domain/accounts';
-import { DAY, MINUTE } from '@railside/domain/core';
+import { DAY, MIB, MINUTE } from '@railside/domain/core';
 import { critiquesApi } from '@railside/domain/critiques';
 import { lessonsApi } from '@railside/domain/lessons';
 import { mediaApi, missingChunks, uploadsApi } from '@railside/domain/media';
@@ -11,7 +12,8 @@ import { walletApi } from '@railside/domain/wallet';
 import { afterAll, expect, inject, test } from 'vitest';
 import { railside } from './testing/cli.ts';
 import { clientFor } from './testing/client.ts';
-import { testClip } from './testing/clips.ts';
+import { writePaddedClip } from './testing/clips.ts';
+import { temporaryFolder } from './testing/cluster.ts';
 import { launchServer } from './testing/process.ts';
 import { testProvider } from './testing/providers.ts';
 import { createRecord } from './testing/records.ts';
@@ -61,7 +63,9 @@ test('chunks alternate between servers, a worker makes the copy, and each deadli
   const rider = await one.user('rider', { credits: 200 });
   const riderOnTwo = clientFor(two.url, rider.token);
   const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
-  const video = await readFile(await testClip({ seconds: 3, megabitsPerSecond: 60 }));
+  const video = await readFile(
+    await writePaddedClip(join(await temporaryFolder(cleanup), 'ride.mp4'), 17 * MIB),
+  );
   const body = { sizeBytes: video.length };
   const ticket = await rider.call(uploadsApi.open, { params: { id }, body });
   const chunks = missingChunks({ ...ticket, ...body }, []);
@@ -88,6 +92,11 @@ test('chunks alternate between servers, a worker makes the copy, and each deadli
     .poll(() => riderOnTwo.call(recordsApi.ride, { params: { id } }), PATIENTLY)
     .toMatchObject({ playable: true });
   expect((await worker.stop()).code).toBe(0);
+  const { DATABASE_URL, RAILSIDE_DATA } = one.environment;
+  expect(await railside(['worker'], { DATABASE_URL, RAILSIDE_DATA }).ended).toMatchObject({
+    code: 1,
+    output: expect.stringContaining("This database's media is not in"),
+  });
 
   const requests: string[] = [];
   for (let count = 0; count < 10; count++) {

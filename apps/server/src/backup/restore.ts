@@ -2,6 +2,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import pMap from 'p-map';
+import { isClaimed, markStore } from '../platform/blobs/claim.ts';
 import { connectOnce } from '../platform/database.ts';
 import { assertReadable, storedFormat } from '../platform/format.ts';
 import { StartupError } from '../platform/startup-error.ts';
@@ -29,6 +30,12 @@ export async function restoreBackup(
   const manifest = await readManifest(folder);
   assertReadable('backup', manifest.format);
   await assertEmpty(databaseUrl);
+  if (await isClaimed(blobs)) {
+    throw new StartupError(
+      'Another installation keeps its media here, and each would delete files of the other. ' +
+        'Name a new RAILSIDE_S3_BUCKET or, without a bucket, a new RAILSIDE_DATA.',
+    );
+  }
   const sums = await readChecksums(folder, manifest.files);
 
   const withCheckedCopy = (
@@ -52,5 +59,6 @@ export async function restoreBackup(
     const args = ['--single-transaction', '--no-owner', '--no-privileges', '--no-comments', dump];
     await runClient('pg_restore', databaseUrl, args, text);
   });
+  await markStore(blobs);
   return files.length;
 }

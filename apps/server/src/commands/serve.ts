@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
+import { claimStore } from '../platform/blobs/claim.ts';
 import { readConfig, type Config } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
 import { serveMetrics } from '../platform/metrics.ts';
@@ -24,10 +25,15 @@ async function whatIsMissing({ db, config }: Context): Promise<string[]> {
   ].filter((line) => line !== false);
 }
 
+async function prepare(ctx: Context): Promise<void> {
+  await assertOwnData(ctx);
+  await claimStore(ctx);
+}
+
 export async function serve(): Promise<void> {
   const stop = stopRequested();
   const config = readConfig(process.env, { demo: false });
-  await using server = await startServer(config, { prepare: assertOwnData });
+  await using server = await startServer(config, { prepare });
   const { ctx, url, metricsUrl } = server;
   for (const line of await whatIsMissing(ctx)) ctx.log.warn(line);
   ctx.log.info({ url, metricsUrl, data: config.RAILSIDE_DATA }, `Railside is serving at ${url}`);
@@ -41,6 +47,7 @@ export async function worker(config: Config): Promise<void> {
   const stop = stopRequested();
   await using cleanup = new AsyncDisposableStack();
   const ctx = await openContext(config, cleanup);
+  await claimStore(ctx);
   const metricsUrl = await serveMetrics(ctx, cleanup);
   const longJobs = allJobs(ctx).filter((job) => job.slots);
   cleanup.defer(startSweeping(ctx, longJobs));
