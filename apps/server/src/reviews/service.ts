@@ -36,10 +36,6 @@ async function pageOfReviews(
   );
 }
 
-export async function findReview(ctx: Context, id: string): Promise<ReviewView | undefined> {
-  return (await pageOfReviews(ctx, eq(reviews.id, id))).items[0];
-}
-
 const involving = (userId: string): SQL | undefined =>
   or(eq(reviews.riderId, userId), eq(reviews.providerId, userId));
 

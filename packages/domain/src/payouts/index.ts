@@ -44,7 +44,6 @@ export const payoutSchema = z.object({
   status: z.enum(PAYOUT_STATUSES),
   createdAt: instantSchema,
 });
-export type Payout = z.infer<typeof payoutSchema>;
 
 export const payeePayoutSchema = payoutSchema.extend({
   displayName: z.string(),

@@ -15,7 +15,6 @@ export const UPLOAD_STATES = ['queued', 'uploading', 'uploaded', 'failed'] as co
 export type HeightUnit = (typeof HEIGHT_UNITS)[number];
 export type RideType = (typeof RIDE_TYPES)[number];
 export type CareType = (typeof CARE_TYPES)[number];
-export type UploadState = (typeof UPLOAD_STATES)[number];
 
 export const RECORD_LIMITS = {
   horseName: 40,
