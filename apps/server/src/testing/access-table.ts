@@ -99,7 +99,10 @@ export const ACCESS_TABLE: Entry[] = [
 
   entry(providers.search, users()),
   entry(providers.get, users(), ofCoach),
-  entry(providers.photo, every(404), (w) => ({ params: { id: w.coach.id, key: w.photoKey } })),
+  entry(providers.photo, every(404), (w) => ({
+    params: { id: w.coach.id, key: w.photoKey },
+    query: {},
+  })),
   entry(providers.mine, providersOnly()),
   entry(providers.apply, providersOnly(422), (w) => ({ body: w.application })),
   entry(providers.edit, providersOnly(200, 403), (w) => ({
