@@ -15,9 +15,11 @@ export const PHONE = {
 export const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
 function chromiumPath(): string {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((folder) => join(folder, 'chromium'));
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  // The headless shell opens a page for less than half of the full browser's CPU time.
+  const onPath = ['chromium-headless-shell', 'chromium'].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
   const path = process.env.CHROMIUM_PATH ?? onPath.find((candidate) => existsSync(candidate));
   if (!path) throw new Error('Put chromium on PATH, or name it in CHROMIUM_PATH.');
   return path;

@@ -32,7 +32,9 @@ describe('Find', () => {
       nextCursor: null,
     }));
     const { navigated } = await renderScreen(FindScreen, { name: 'Find' });
-    await press(/Test Trainer.*4\.9 stars from 32 reviews.*Critique for 20 credits/);
+    expect(await screen.findByLabelText(/4\.9 stars from 32 reviews/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Critique for 20 credits')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('Test Trainer'));
     expect(navigated).toEqual([['Provider', { providerId: listed.id }]]);
     await press('Cutting');
     expect(await screen.findByText('No providers in this discipline yet.')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import type { Role } from '@railside/domain/accounts';
 import { later } from '@railside/domain/core';
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import type { Clock } from '../platform/clock.ts';
 import { readConfig } from '../platform/config.ts';
 import { sweepNow } from '../platform/sweep.ts';
@@ -32,8 +32,12 @@ export interface TestServer extends Server {
   another(): Promise<TestServer>;
 }
 
-const cleanup = new AsyncDisposableStack();
-afterAll(() => cleanup.disposeAsync());
+let cleanup = new AsyncDisposableStack();
+
+export async function stopTestServers(): Promise<void> {
+  await cleanup.disposeAsync();
+  cleanup = new AsyncDisposableStack();
+}
 
 function stoppedClock(): TestClock {
   let now = new Date();
