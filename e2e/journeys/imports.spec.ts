@@ -11,7 +11,7 @@ const LOG = [
 
 test('a ride log is previewed, imported once and exported', async ({ server, open }) => {
   const page = await open(await server.user('rider'), '/app/import');
-  const press = (name: string) => page.getByRole('button', { name }).click();
+  const press = (name: string | RegExp) => page.getByRole('button', { name }).click();
   async function chooseLog() {
     const chooser = page.waitForEvent('filechooser');
     await press('Choose a file');
