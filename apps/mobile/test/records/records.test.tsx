@@ -38,8 +38,9 @@ function Rider({ children }: PropsWithChildren): ReactElement {
 async function show(
   name: 'Horses' | keyof NonNullable<typeof recordsArea.screens>,
   params?: object,
+  journal = JOURNAL,
 ) {
-  const items = JOURNAL.map(([kind, fields], n) => {
+  const items = journal.map(([kind, fields], n) => {
     return { kind, fields, recordId: idOf(n), version: 1, deleted: false };
   });
   fakeServer.on(recordsApi.pull, { items, nextCursor: '5', more: false });
@@ -91,6 +92,16 @@ test("the horse's page shows trends, and care that is done moves its reminders",
   fireEvent.press(screen.getByText('Care'));
   await press('Done today: Farrier');
   await waitFor(() => expect(reminderDays()).toEqual([daysAgo(-35), daysAgo(-42)]));
+});
+
+test('an appointment that does not repeat also asks to send its reminders', async () => {
+  notificationCentre.permission = { granted: false, canAskAgain: true };
+  await show('CareForm', { horseId, careId: idOf(1) }, [
+    ['horse', { name: 'Juniper' }],
+    ['care', { horseId, type: 'vet', careDate: daysAgo(-3) }],
+  ]);
+  await press('Save');
+  await waitFor(() => expect(notificationCentre.scheduled.size).toBe(1));
 });
 
 test('search ignores case and accents', async () => {

@@ -72,7 +72,7 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
       saveLabel={t('common.save')}
       onSave={async (journal, fields) => {
         await (care ? journal.update(care, fields) : journal.create('care', fields));
-        if (fields.repeat) void askToNotify();
+        if (fields.repeat || fields.careDate > calendarDate()) void askToNotify();
       }}
       deletion={
         care && {
