@@ -75,6 +75,7 @@ export class RiderUploads {
       removeVideo,
       server: uploadServer(request),
       rideIsUnsent: (rideId) => this.rideIsUnsent(rideId),
+      refreshRides: async () => this.journal?.sync(),
       onArrived: (id) => tell(arrivalKey(id), id, t('media.arrived'), t('media.arrivedHint')),
       onFailed: (id, cause) =>
         void tell(`upload-failed:${id}`, id, t('media.upload.failed'), failureText(cause)).catch(

@@ -16,6 +16,7 @@ import { RideScreen } from '../../src/screens/records/RideScreen';
 import { capture } from '../fakes/capture';
 import { disk } from '../fakes/fileSystem';
 import { videoFiles, videoPlayers } from '../fakes/video';
+import { setNetwork } from '../fakes/network';
 import { fakeServer, renderScreen, SERVER_URL } from '../render';
 
 const rideId = '00000000-0000-4000-8000-0000000000a1';
@@ -168,17 +169,43 @@ test('a video picked while Android had closed the app is offered again', async (
   expect(await screen.findByText('This video needs a ride')).toBeOnTheScreen();
 });
 
-test('the player opens the link on our server, and keeps a bookmark with its note', async () => {
+function servePlayableRide(): void {
   serveRide({ videoKey: rideId, playable: true });
   fakeServer.on(mediaApi.link, {
     url: 'http://behind-a-proxy.invalid/media/copy/file?token=1',
     expiresAt: '2027-01-01T00:00:00.000Z',
     video: { width: 1280, height: 720, fps: 30, durationSec: 60 },
   });
+}
+
+test('the player opens the link on our server, and keeps a bookmark with its note', async () => {
+  servePlayableRide();
   await renderScreen(RidePlayerScreen, { name: 'RidePlayer', params, wrapper });
   await press('Bookmark');
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Leans in');
   await press('Done');
   await screen.findByText('Leans in');
   expect(videoPlayers.at(-1)?.sources).toEqual([`${SERVER_URL}/media/copy/file?token=1`]);
+});
+
+test("the player keeps its place and a half-typed note when the server's copy takes over", async () => {
+  serveRide();
+  const { user } = await renderScreen(RidePlayerScreen, { name: 'RidePlayer', params, wrapper });
+  await screen.findByText('No video to play');
+  await act(() => uploadsOf(user.id).take({ uri: videoInCache() }, { recorded: false, rideId }));
+  for (let frame = 0; frame < 3; frame++) await press('Next frame');
+  await press('Bookmark');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Leans in');
+
+  servePlayableRide();
+  fakeServer.on(recordsApi.push, ({ body: { changes } }) => ({
+    results: changes.map(({ id }) => ({ id, status: 'applied' as const })),
+    records: changes.map(({ kind, recordId, fields = {} }) => {
+      return { kind, recordId, fields, version: 1, deleted: false };
+    }),
+  }));
+  await act(async () => setNetwork('CELLULAR'));
+  await waitFor(() => expect(videoPlayers.at(-1)?.sources[0]).toMatch(SERVER_URL));
+  await waitFor(() => expect(videoPlayers.at(-1)?.currentTime).toBeCloseTo(3.5 / 30));
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Leans in');
 });

@@ -37,6 +37,15 @@ test('rides go one at a time, and each is announced once and then leaves the pho
   expect(queue.get().uploads).toEqual([]);
 });
 
+test('a finished upload stays in sight until its ride has heard of the video', async () => {
+  world.journalSync = new Promise((resolve) => setTimeout(resolve, MINUTE));
+  await queue.add('a', videoOf('first'));
+  await world.pass(MINUTE - 1);
+  expect([world.arrived, phase()]).toEqual([['a'], { name: 'finishing' }]);
+  await world.pass(1);
+  expect(queue.get().uploads).toEqual([]);
+});
+
 test('the time left comes from the recent rate', async () => {
   await queue.add('a', videoOf('first', 100));
   await world.pass(40 * CHUNK_MS);

@@ -208,6 +208,8 @@ export class UploadQueue {
     });
     await this.attempt.run();
     await announce();
+    // Until its ride knows of the video, the upload is all that shows there is one.
+    await this.devices.refreshRides();
     await this.forget(upload);
   }
 

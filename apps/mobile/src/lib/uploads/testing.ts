@@ -26,6 +26,7 @@ export class UploadWorld {
   readonly unsentRides = new Set<string>();
   /** The codes that a chunk's next tries fail with, by chunk number. */
   readonly faults = new Map<number, string[]>();
+  journalSync = Promise.resolve();
   reachable = true;
   handsOver = false;
   /** How many more chunks can be copied for the system to send. */
@@ -71,6 +72,7 @@ export class UploadWorld {
         if (!this.removed.includes(fileName)) this.removed.push(fileName);
       },
       rideIsUnsent: async (rideId) => this.unsentRides.has(rideId),
+      refreshRides: () => this.journalSync,
       onArrived: async (rideId) => void this.arrived.push(rideId),
       onFailed: (_, cause) => this.failed.push(cause),
       transport: {

@@ -98,6 +98,8 @@ export interface UploadDevices {
   removeVideo(video: LocalVideo): Promise<void>;
   /** Sends the journal's changes, and says whether this ride is still waiting to be sent. */
   rideIsUnsent(rideId: string): Promise<boolean>;
+  /** Fetches the journal's news. It resolves whether or not that worked. */
+  refreshRides(): Promise<void>;
   /** Tells the rider "Your ride is in". */
   onArrived(rideId: string): Promise<void>;
   onFailed(rideId: string, cause: FailureCause): void;

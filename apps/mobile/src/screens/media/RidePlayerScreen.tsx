@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useEntry, useHorse, useRide } from '../../api/journal';
 import { Button, IconButton, Row, Screen } from '../../components';
 import {
@@ -19,22 +19,32 @@ import { BookmarkList, BookmarkSheet, useBookmarkMarks } from './Bookmarks';
 import { WithFootage, type RideFootage } from './WithFootage';
 import { ZoomableVideo } from './ZoomableVideo';
 
-function Watching({ rideId, footage }: { rideId: string; footage: RideFootage }): ReactElement {
+interface WatchingProps {
+  rideId: string;
+  footage: RideFootage;
+  positionRef: RefObject<number>;
+  onEdit: (bookmarkId: string) => void;
+}
+
+function Watching({ rideId, footage, positionRef, onEdit }: WatchingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { write } = useWrite();
   const player = useRidePlayer(footage);
   const marks = useBookmarkMarks(rideId);
   const [fullScreen, setFullScreen] = useState(false);
-  const [editedId, setEditedId] = useState<string>();
-  const edited = useEntry('bookmark', editedId);
+
+  useEffect(() => {
+    player.seek(positionRef.current);
+    return player.state.subscribe(() => (positionRef.current = player.state.get().positionSec));
+  }, [player, positionRef]);
 
   function addBookmark(): Promise<void> {
     // In full screen a tap only marks the moment, and the ride plays on.
     if (!fullScreen) player.pause();
     return write(async (journal) => {
       const id = await journal.create('bookmark', { rideId, atSec: player.position() });
-      if (!fullScreen) setEditedId(id);
+      if (!fullScreen) onEdit(id);
     });
   }
 
@@ -81,8 +91,7 @@ function Watching({ rideId, footage }: { rideId: string; footage: RideFootage })
           onPress={() => navigation.navigate('CompareRides', { rideId })}
         />
       </Row>
-      <BookmarkList rideId={rideId} onShow={show} onEdit={({ id }) => setEditedId(id)} />
-      {edited && <BookmarkSheet bookmark={edited} onClose={() => setEditedId(undefined)} />}
+      <BookmarkList rideId={rideId} onShow={show} onEdit={({ id }) => onEdit(id)} />
     </>
   );
 }
@@ -90,12 +99,24 @@ function Watching({ rideId, footage }: { rideId: string; footage: RideFootage })
 export function RidePlayerScreen({ route }: ScreenProps<'RidePlayer'>): ReactElement {
   const ride = useRide(route.params.rideId);
   const horse = useHorse(ride?.horseId);
+  // Held here because the player is replaced when an upload ends while its ride is being watched.
+  const positionRef = useRef(0);
+  const [editedId, setEditedId] = useState<string>();
+  const edited = useEntry('bookmark', editedId);
   if (!ride) return <MissingRecord />;
   return (
     <Screen title={joinDetails(horse?.name, rideTitle(ride))}>
       <WithFootage ride={ride}>
-        {(footage) => <Watching rideId={ride.id} footage={footage} />}
+        {(footage) => (
+          <Watching
+            rideId={ride.id}
+            footage={footage}
+            positionRef={positionRef}
+            onEdit={setEditedId}
+          />
+        )}
       </WithFootage>
+      {edited && <BookmarkSheet bookmark={edited} onClose={() => setEditedId(undefined)} />}
     </Screen>
   );
 }
