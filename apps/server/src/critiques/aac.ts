@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE, Refusal } from '@railside/domain/core';
 import { MAX_NARRATION_SEC, NARRATION_SLACK_SEC } from '@railside/domain/critiques';
-import { runFfmpeg, UnreadableMedia } from '../media/index.ts';
+import { MediaTimeout, runFfmpeg, UnreadableMedia } from '../media/index.ts';
 
 const SAMPLE_RATE = 48_000;
 const SAMPLES_PER_FRAME = 1024;
@@ -46,6 +46,10 @@ export async function encodeVoice(
     ],
     timeoutMs: 3 * MINUTE,
   }).catch((error: unknown) => {
+    // The app cuts an unreadable segment out for good, so a slow server must never call one that.
+    if (error instanceof MediaTimeout) {
+      throw new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.');
+    }
     throw error instanceof UnreadableMedia ? unreadable() : error;
   });
   const adts = await readFile(output);

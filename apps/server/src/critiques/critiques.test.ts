@@ -235,7 +235,7 @@ describe('delivering', () => {
     ).rejects.toMatchObject({ code: 'voice_missing' });
     await ctx.db
       .update(voiceSegments)
-      .set({ durationSec: 3605 })
+      .set({ durationSec: 3660 })
       .where(eq(voiceSegments.requestId, id));
     await expect(put(randomUUID(), await testVoice(0.5))).rejects.toMatchObject({
       code: 'narration_too_long',

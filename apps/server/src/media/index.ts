@@ -9,4 +9,4 @@ export {
 } from './library.ts';
 export { storePhoto, storePhotoThumbnail } from './photos.ts';
 export { sendFile } from './send.ts';
-export { runFfmpeg, runFfprobe, UnreadableMedia } from './video/ffmpeg.ts';
+export { MediaTimeout, runFfmpeg, runFfprobe, UnreadableMedia } from './video/ffmpeg.ts';

@@ -68,6 +68,7 @@ export const critiquesApi = {
     access: 'provider',
     params: idParams,
     response: critiqueDetailSchema,
+    idempotent: true,
   }),
   decline: route({
     method: 'POST',

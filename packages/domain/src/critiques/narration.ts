@@ -9,8 +9,8 @@ export const MAX_STROKE_POINTS = 100;
 export const MAX_PLAYBACK_EVENTS = 20_000;
 export const MAX_VOICE_SEGMENTS = 1000;
 export const MAX_VOICE_SEGMENT_BYTES = 40 * MIB;
-/** A recorder's clock and its samples never agree exactly. */
-export const NARRATION_SLACK_SEC = 5;
+/** A recorder's samples may outlast its clock by a moment in each of an hour's 180 segments. */
+export const NARRATION_SLACK_SEC = 60;
 
 export const SHAPES = ['line', 'arrow', 'circle', 'freehand'] as const;
 export type Shape = (typeof SHAPES)[number];

@@ -25,6 +25,13 @@ export interface FfmpegRun {
 /** ffmpeg ran and could not make sense of its input, or ran past its limits doing so. */
 export class UnreadableMedia extends Error {}
 
+/** It ran past its time, which on a busy server may be no fault of the file. */
+export class MediaTimeout extends UnreadableMedia {}
+
+function timedOut(error: Error): boolean {
+  return 'killed' in error && error.killed === true;
+}
+
 function confined(path: string): string[] {
   return ['-protocol_whitelist', 'file', '-format_whitelist', INPUT_FORMATS, '-i', `file:${path}`];
 }
@@ -34,10 +41,9 @@ function blamesTheFile(error: Error): boolean {
   if (error.name === 'AbortError' || error.message.includes('No space left on device'))
     return false;
   const exitCode = 'code' in error ? error.code : undefined;
-  const timedOut = 'killed' in error && error.killed === true;
   // 255 is ffmpeg's answer to a termination signal.
   const failed = typeof exitCode === 'number' && exitCode !== 255;
-  return failed || timedOut || exitCode === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
+  return failed || timedOut(error) || exitCode === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
 }
 
 async function run(
@@ -61,7 +67,8 @@ async function run(
     return (await running).stdout;
   } catch (error) {
     if (!(error instanceof Error) || !blamesTheFile(error)) throw error;
-    throw new UnreadableMedia(`${program}: ${error.message.slice(-REPORTED_CHARACTERS)}`);
+    const Fault = timedOut(error) ? MediaTimeout : UnreadableMedia;
+    throw new Fault(`${program}: ${error.message.slice(-REPORTED_CHARACTERS)}`);
   } finally {
     // An abort only asks ffmpeg to end. At its priority that can take minutes, and a stop would wait.
     running.child.kill('SIGKILL');

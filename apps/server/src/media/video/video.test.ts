@@ -13,7 +13,7 @@ import { createRecord } from '../../testing/records.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { findMedia, playbackCopy } from '../library.ts';
 import { quickCopy } from './copies.ts';
-import { runFfmpeg, runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+import { MediaTimeout, runFfmpeg, runFfprobe } from './ffmpeg.ts';
 import { inspectVideo } from './inspect.ts';
 
 const server = await startTestServer();
@@ -240,6 +240,6 @@ describe('a file that cannot be used names its cause, and the ride stays', () =>
 
   test('ffmpeg is stopped at its time limit', async () => {
     const args = ['-re', '-f', 'lavfi', '-i', 'nullsrc=s=16x16', '-f', 'null', '-'];
-    await expect(runFfmpeg({ inputs: [], args, timeoutMs: 50 })).rejects.toThrow(UnreadableMedia);
+    await expect(runFfmpeg({ inputs: [], args, timeoutMs: 50 })).rejects.toThrow(MediaTimeout);
   });
 });
