@@ -28,6 +28,7 @@ export class Courier {
   private readonly line: DeliveryLine;
   private readonly unreadable = new Set<string>();
   private turn: Promise<unknown> = Promise.resolve();
+  private aheadWaiting = false;
 
   constructor(draft: Draft, line: DeliveryLine) {
     this.draft = draft;
@@ -36,7 +37,15 @@ export class Courier {
 
   /** A failure here costs nothing: submitting sends whatever is still missing. */
   sendAhead(): void {
-    this.turn = this.turn.then(() => this.sendVoice()).catch(() => undefined);
+    // On a dead link each try runs to its timeout, and a submit must not queue behind a pile.
+    if (this.aheadWaiting) return;
+    this.aheadWaiting = true;
+    this.turn = this.turn
+      .then(() => {
+        this.aheadWaiting = false;
+        return this.sendVoice();
+      })
+      .catch(() => undefined);
   }
 
   /**

@@ -7,7 +7,7 @@ import {
   type Stroke,
 } from '@railside/domain/critiques';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { PLAYBACK_RATES, RidePlayer } from '../player/ridePlayer';
 import { Courier, VoiceDamaged, type DeliveryLine } from './courier';
 import { Draft } from './draft';
@@ -130,23 +130,32 @@ describe('the narration clock', () => {
 });
 
 describe('segments', () => {
-  it('close at the first real silence after 20 seconds, even in a noisy barn, never between words', async () => {
-    const { timers, recorder, narrator, onDisk } = await openStudio();
-    const sound = (levelDb: number, milliseconds: number): Promise<void> => {
-      recorder.levelDb = levelDb;
-      return timers.pass(milliseconds);
-    };
-    await narrator.record();
-    await sound(-35, 2000);
-    for (let word = 0; word < 25; word += 1) {
-      await sound(-12, 800);
-      await sound(-35, 200);
-    }
-    expect((await onDisk()).segments).toEqual([]);
-    await sound(-35, 500);
-    expect(recordedSec(await onDisk())).toBeCloseTo(27.2, 0);
-    expect(narrator.state.get().phase).toBe('recording');
-  });
+  it.each([
+    ['a noisy barn', { roomDb: -35, words: 25, meterMs: 0 }],
+    ['a noisy barn, by Android’s meter', { roomDb: -35, words: 25, meterMs: 40 }],
+    ['a showground', { roomDb: -22, words: 45, meterMs: 0 }],
+  ])(
+    'close at a real silence, never between words, in %s',
+    async (_, { roomDb, words, meterMs }) => {
+      const { timers, player, recorder, narrator, onDisk } = await openStudio();
+      recorder.meterMs = meterMs;
+      player.play();
+      const sound = (levelDb: number, milliseconds: number): Promise<void> => {
+        recorder.levelDb = levelDb;
+        return timers.pass(milliseconds);
+      };
+      await narrator.record();
+      await sound(roomDb, 2000);
+      for (let word = 0; word < words; word += 1) {
+        await sound(-12, 800);
+        await sound(roomDb, 200);
+      }
+      expect((await onDisk()).segments).toEqual([]);
+      await sound(roomDb, 500);
+      expect(recordedSec(await onDisk())).toBeCloseTo(words + 2.2, 0);
+      expect(narrator.state.get().phase).toBe('recording');
+    },
+  );
 
   it('survive a crash but for the open one, and recording carries on from their end', async () => {
     const crashed = await openStudio();
@@ -189,6 +198,30 @@ describe('segments', () => {
     expect((await onDisk()).playback.map(({ t }) => t)).toEqual([0, 2]);
   });
 
+  it('keep a stroke undone while they were being saved out of the critique', async () => {
+    const { timers, narrator, files, draw, onDisk } = await openStudio();
+    await narrator.record();
+    draw();
+    await timers.pass(1000);
+    const write = files.writeText.bind(files);
+    files.writeText = (name, text) => {
+      if (narrator.state.get().phase === 'stopping') narrator.undo();
+      return write(name, text);
+    };
+    await narrator.pause();
+    expect(finishTake(await onDisk()).annotations).toEqual([]);
+  });
+
+  it('can still be sent after the recorder’s clock leaps by hours', async () => {
+    const { timers, recorder, narrator, onDisk } = await openStudio();
+    await narrator.record();
+    await timers.pass(1000);
+    recorder.status = () => ({ recording: true, elapsedSec: 9000, levelDb: -15 });
+    await narrator.pause();
+    const delivery = { ...finishTake(await onDisk()), ...WRITE_UP };
+    expect(deliverySchema.safeParse(delivery).error).toBeUndefined();
+  });
+
   it('stop at 60 minutes', async () => {
     const draft = await Draft.open(memoryFiles());
     await draft.saveTake({ ...draft.state.get().take, segments: [{ id: 'a', durationSec: 3599 }] });
@@ -225,6 +258,17 @@ describe('sending', () => {
     await new Courier(draft, line).submit(WRITE_UP);
     expect([puts(), delivered.length]).toEqual([4, 1]);
     expect([...held]).toEqual(delivered[0]?.segments.map(({ id }) => id));
+  });
+
+  it('does not make a submit wait behind every try that a dead link left queued', async () => {
+    const { draft, speak } = await openStudio();
+    await speak(1);
+    const { line } = fakeLine(() => true);
+    const asked = vi.spyOn(line, 'heldSegments');
+    const courier = new Courier(draft, line);
+    for (let segment = 0; segment < 30; segment += 1) courier.sendAhead();
+    await courier.submit(WRITE_UP);
+    expect(asked).toHaveBeenCalledTimes(2);
   });
 
   it('cuts out a damaged segment, says so, and sends the rest in step', async () => {

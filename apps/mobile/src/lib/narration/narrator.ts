@@ -8,7 +8,7 @@ import type { RidePlayer } from '../player/ridePlayer';
 import { Ticker, type Timers } from '../player/ticker';
 import { Store } from '../store';
 import type { Draft } from './draft';
-import { SILENT_DB, type VoiceRecorder } from './ports';
+import { SILENT_DB, type RecorderStatus, type VoiceRecorder } from './ports';
 import { SilenceDetector } from './silence';
 import {
   addDrawing,
@@ -22,6 +22,8 @@ import {
 
 /** A segment this long is closed at the next silence, which bounds what a crash can cost. */
 export const SEGMENT_SEC = 20;
+/** A segment this long with no silence in it is taken to be in a loud place. */
+const OVERDUE_SEC = 2 * SEGMENT_SEC;
 /** A recorder stopped sooner than this leaves no playable file. */
 const SHORTEST_SEGMENT_SEC = 0.3;
 const METER_INTERVAL = 50;
@@ -60,6 +62,7 @@ export class Narrator {
   private openedAt: number;
   private openSec = 0;
   private clockRuns = false;
+  private loudestDb = SILENT_DB;
   private strokeBegan = 0;
   /** The recorder does one thing at a time. */
   private turn: Promise<void> = Promise.resolve();
@@ -137,10 +140,18 @@ export class Narrator {
     return this.turn;
   }
 
+  private readRecorder(): RecorderStatus {
+    const status = this.setup.recorder.status();
+    // Android's meter starts afresh at every reading, so a peak is kept until it has been heard.
+    this.loudestDb = Math.max(this.loudestDb, status.levelDb);
+    // A clock that leaps, as when a laptop sleeps, must not leave a take too long to be sent.
+    const elapsedSec = Math.min(status.elapsedSec, MAX_NARRATION_SEC - this.openedAt);
+    this.openSec = Math.max(this.openSec, roundSec(elapsedSec));
+    return status;
+  }
+
   private now(): number {
-    if (this.clockRuns) {
-      this.openSec = Math.max(this.openSec, roundSec(this.setup.recorder.status().elapsedSec));
-    }
+    if (this.clockRuns) this.readRecorder();
     return roundSec(this.openedAt + this.openSec);
   }
 
@@ -169,9 +180,11 @@ export class Narrator {
   private listen(): boolean {
     if (this.state.get().phase !== 'recording') return false;
     if (!this.clockRuns) return true;
-    const { recording, levelDb } = this.setup.recorder.status();
+    const { recording } = this.readRecorder();
     const narrationSec = this.now();
-    const quiet = this.silence.hear(narrationSec, levelDb);
+    const levelDb = this.loudestDb;
+    this.loudestDb = SILENT_DB;
+    const quiet = this.silence.hear(narrationSec, levelDb, this.openSec >= OVERDUE_SEC);
     const halt = !recording ? 'interrupted' : this.isFull() ? 'full' : null;
     this.watchPicture();
     this.state.patch({ narrationSec, levelDb });
@@ -206,6 +219,9 @@ export class Narrator {
       narrationSec: this.openedAt,
       levelDb: SILENT_DB,
     });
+    // A stroke made or undone while the segment was being written.
+    const { draft } = this.setup;
+    if (this.take !== draft.state.get().take) await draft.saveTake(this.take);
   }
 
   /** Saves the open segment with its events. Returns false if voice worth keeping was lost. */

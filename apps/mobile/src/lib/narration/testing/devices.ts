@@ -1,6 +1,6 @@
 import type { MediaDevice } from '../../player/ports';
 import type { Timers } from '../../player/ticker';
-import type { DraftFiles, RecorderStatus, VoiceRecorder } from '../ports';
+import { SILENT_DB, type DraftFiles, type RecorderStatus, type VoiceRecorder } from '../ports';
 
 /** Time that passes only when a test says so. */
 export class FakeTimers implements Timers {
@@ -116,11 +116,14 @@ export class FakeRecorder implements VoiceRecorder {
   /** Stopping fails, as it does on a full disk. */
   broken = false;
   levelDb = -15;
+  /** As on Android, where a reading sooner than this after the last finds no sound. */
+  meterMs = 0;
   /** The length of every segment that it has finished. */
   finishedSec = 0;
   private readonly timers: Timers;
   private startedAt: number | null = null;
   private takenAt: number | null = null;
+  private readAt = -Infinity;
 
   constructor(timers: Timers) {
     this.timers = timers;
@@ -137,10 +140,12 @@ export class FakeRecorder implements VoiceRecorder {
 
   status(): RecorderStatus {
     const until = this.takenAt ?? this.timers.now();
+    const metered = until - this.readAt >= this.meterMs;
+    if (metered) this.readAt = until;
     return {
       recording: this.startedAt !== null && this.takenAt === null,
       elapsedSec: (until - (this.startedAt ?? until)) / 1000,
-      levelDb: this.levelDb,
+      levelDb: metered ? this.levelDb : SILENT_DB,
     };
   }
 
