@@ -6,12 +6,11 @@ import { LAPTOP } from '../support/browser.ts';
 import {
   button,
   critiqueAt,
-  drag,
+  draw,
   finishAndSend,
   look,
   narrateUntil,
   narrationSeconds,
-  picture,
   scrubTo,
   shown,
   voicePeak,
@@ -36,7 +35,7 @@ async function narrate(studio: Page, rideSeconds: number): Promise<number> {
   await narrateUntil(studio, 1);
   await button(studio, 'Pause').click();
   await scrubTo(studio, 12, rideSeconds);
-  await drag(studio, picture(studio), TAIL, TIP);
+  await draw(studio, TAIL, TIP);
   await expect.poll(async () => Math.floor((await look(studio)).frame / FPS)).toBe(12);
   await narrateUntil(studio, (await narrationSeconds(studio)) + 2);
   const { frame } = await look(studio);

@@ -3,10 +3,9 @@ import {
   button,
   crashAndReopen,
   critiqueAt,
-  drag,
+  draw,
   narrateUntil,
   narrationSeconds,
-  picture,
   shown,
 } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -23,7 +22,7 @@ test('a draft outlives an abrupt close and a lost signal, and is delivered once'
   });
   await button(crashing, 'Record voice').click();
   await choose(crashing, 'Circle');
-  await drag(crashing, picture(crashing), [0.5, 0.5], [0.6, 0.5]);
+  await draw(crashing, [0.5, 0.5], [0.6, 0.5]);
   await narrateUntil(crashing, 1);
   await button(crashing, 'Pause voice').click();
   await expect(button(crashing, 'Resume voice')).toBeEnabled();
@@ -31,7 +30,7 @@ test('a draft outlives an abrupt close and a lost signal, and is delivered once'
   const saved = await shown(crashing, /^Paused /).textContent();
   await button(crashing, 'Resume voice').click();
   await choose(crashing, 'Freehand');
-  await drag(crashing, picture(crashing), [0.2, 0.5], [0.3, 0.7], [0.4, 0.5]);
+  await draw(crashing, [0.2, 0.5], [0.3, 0.7], [0.4, 0.5]);
 
   const page = await crashAndReopen(crashing, provider);
   await expect(shown(page, /^Paused /)).toHaveText(saved ?? '');

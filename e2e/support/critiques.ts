@@ -56,6 +56,19 @@ export async function drag(page: Page, over: Locator, ...spots: Spot[]): Promise
   await page.mouse.up();
 }
 
+/** Draws in the studio, which takes no stroke until the frame under it has arrived. */
+export async function draw(page: Page, ...spots: Spot[]): Promise<void> {
+  await expect
+    .poll(() =>
+      picture(page)
+        .locator('video')
+        .evaluate((video: HTMLVideoElement) => video.readyState > 1 && !video.seeking),
+    )
+    .toBe(true);
+  await expect(shown(page, 'Loading the video')).toBeHidden();
+  await drag(page, picture(page), ...spots);
+}
+
 /** Drags the timeline to the middle of a second, of a video this many seconds long. */
 export async function scrubTo(page: Page, second: number, seconds: number): Promise<void> {
   const timeline = page.getByRole('slider', { name: 'Timeline' });

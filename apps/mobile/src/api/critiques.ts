@@ -43,7 +43,7 @@ export function useNarration(id: string): UseQueryResult<DeliveredNarration> {
   return useQuery({
     queryKey: ['narration', id],
     queryFn: ({ signal }) => request(critiquesApi.narration, { params: { id } }, { signal }),
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 10 * MINUTE,
   });
 }

@@ -5,12 +5,14 @@ import { draftedCritiques, draftFiles } from '../device/draftFiles';
 import { Draft } from '../lib/narration/draft';
 import { request } from './client';
 
-export function useDraft(critiqueId: string): UseQueryResult<Draft> {
+/** Read once: a second `Draft` over the same files would write over what the first has saved. */
+export function useDraft(critiqueId: string, enabled: boolean): UseQueryResult<Draft> {
   const { id: userId } = useUser();
   return useQuery({
     queryKey: ['draft', userId, critiqueId],
     queryFn: () => Draft.open(draftFiles(userId, critiqueId)),
-    staleTime: Infinity,
+    enabled,
+    staleTime: 'static',
     gcTime: 0,
   });
 }

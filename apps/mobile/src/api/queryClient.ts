@@ -44,7 +44,8 @@ export async function refetchFrom(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({
     queryKey,
     type: 'active',
-    predicate: ({ state }) => state.data === undefined,
+    // A static query is never fetched again, so its only fetch must finish.
+    predicate: (query) => query.state.data === undefined && !query.isStatic(),
   });
   await queryClient.invalidateQueries({ queryKey });
 }

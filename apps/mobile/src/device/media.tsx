@@ -1,11 +1,13 @@
 import { createAudioPlayer } from 'expo-audio';
 import { createVideoPlayer, VideoView } from 'expo-video';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { MediaDevice } from '../lib/player/ports';
 import { setAudioUse } from './audioMode';
-import type { VideoDevice } from './media.types';
+import type { VideoDevice, VideoOptions } from './media.types';
 
-export function createVideoDevice({ muted }: { muted: boolean }): VideoDevice {
+export function createVideoDevice({ muted, fps }: VideoOptions): VideoDevice {
+  // After a seek, Android shows the first frame that starts later, not the one that spans the time.
+  const seekEarlyBy = Platform.OS === 'android' ? 1 / fps : 0;
   const player = createVideoPlayer(null);
   player.muted = muted;
   // In any other mode the ride would take the audio session from the microphone or the voice.
@@ -28,7 +30,7 @@ export function createVideoDevice({ muted }: { muted: boolean }): VideoDevice {
     pause: () => player.pause(),
     seek(sec) {
       ended = false;
-      player.currentTime = sec;
+      player.currentTime = Math.max(0, sec - seekEarlyBy);
     },
     setRate: (rate) => (player.playbackRate = rate),
     // Android plays nothing in this mode, so it lasts only as long as the drag.
@@ -63,20 +65,31 @@ export function createVoiceDevice(): MediaDevice {
   const player = createAudioPlayer(null, { keepAudioSessionActive: true });
   let outcome: 'ended' | 'failed' | null = null;
   let seeks = 0;
-  const updates = player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
-    if (error) outcome = 'failed';
-    else if (didJustFinish) outcome = 'ended';
+  let wanted = false;
+  const updates = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.error) outcome = 'failed';
+    else if (status.didJustFinish) outcome = 'ended';
+    // After a lock or a call, iOS resumes the voice even though it has been paused since.
+    else if (status.playing && !wanted) player.pause();
   });
+
+  function pause(): void {
+    wanted = false;
+    player.pause();
+  }
 
   return {
     load(uri) {
       outcome = null;
       setAudioUse('listening').catch(console.warn);
-      player.pause();
+      pause();
       player.replace({ uri });
     },
-    play: () => player.play(),
-    pause: () => player.pause(),
+    play() {
+      wanted = true;
+      player.play();
+    },
+    pause,
     seek(sec) {
       if (outcome === 'ended') outcome = null;
       seeks += 1;

@@ -5,3 +5,8 @@ export interface VideoDevice extends MediaDevice {
   /** Fills its parent. Only one may be mounted at a time. */
   Picture(): ReactElement;
 }
+
+export interface VideoOptions {
+  muted: boolean;
+  fps: number;
+}

@@ -1,5 +1,5 @@
 import type { MediaDevice } from '../lib/player/ports';
-import type { VideoDevice } from './media.types';
+import type { VideoDevice, VideoOptions } from './media.types';
 
 /** The element itself, since Expo's web players don't say when a seek or a stall has ended. */
 function deviceOver(element: HTMLMediaElement): MediaDevice {
@@ -29,7 +29,7 @@ function deviceOver(element: HTMLMediaElement): MediaDevice {
 
 const FILL = { position: 'absolute', inset: '0', width: '100%', height: '100%' } as const;
 
-export function createVideoDevice({ muted }: { muted: boolean }): VideoDevice {
+export function createVideoDevice({ muted }: VideoOptions): VideoDevice {
   const video = document.createElement('video');
   Object.assign(video, { muted, playsInline: true, disablePictureInPicture: true });
   Object.assign(video.style, FILL);

@@ -27,6 +27,9 @@ it('lists the queue with each request’s questions and time left', async () => 
   expect(await screen.findByTestId('critique-row')).toHaveTextContent(
     /Test Rider.*leaning forward.*30 h left/,
   );
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await pass(1000);
+  expect(screen.getByText('29 h left')).toBeOnTheScreen();
 });
 
 it('declines only with a reason', async () => {
@@ -98,6 +101,18 @@ it('plays a critique on the phone’s players, led by the voice, through an expi
   Object.assign(video ?? {}, { status: 'error' });
   await pass(3000);
   expect(new Set(video?.sources).size).toBe(2);
-  expect([video?.playing, video?.currentTime]).toEqual([false, expect.closeTo(12.017, 3)]);
+  expect([video?.playing, video?.frame]).toEqual([false, 360]);
   expect(drawn()).toEqual(['M0.0 0.0L320.0 180.0']);
+
+  Object.assign(video ?? {}, { status: 'loading' });
+  await pass(500);
+  expect(drawn()).toEqual([]);
+  expect(screen.getByText('Loading the video')).toBeOnTheScreen();
+
+  // As iOS does on being unlocked.
+  const [voice] = audio.players;
+  await press('Pause');
+  voice?.play();
+  voice?.emit('playbackStatusUpdate', { playing: true });
+  expect(voice?.playing).toBe(false);
 });

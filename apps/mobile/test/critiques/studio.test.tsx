@@ -2,8 +2,9 @@ import { critiquesApi } from '@railside/domain/critiques';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { queryClient } from '../../src/api/queryClient';
+import { queryClient, refetchFrom } from '../../src/api/queryClient';
 import { draftedCritiques, draftFiles } from '../../src/device/draftFiles';
+import { NO_PEERS } from '../../src/lib/journal/peers';
 import { Draft } from '../../src/lib/narration/draft';
 import { StudioScreen } from '../../src/screens/critiques/studio/StudioScreen';
 import { setAppState } from '../fakes/appState';
@@ -43,6 +44,17 @@ async function savedVoice(): Promise<string[]> {
   );
 }
 
+function draw(): void {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('drawing'), [
+      { x: 80, y: 45 },
+      { x: 90, y: 50, translationX: 10 },
+      { x: 160, y: 90, translationX: 80 },
+      { x: 160, y: 90, translationX: 80 },
+    ]),
+  );
+}
+
 it('records AAC over a muted ride, ties drawings to the picture, and delivers after a lost answer', async () => {
   await openStudio();
   await press('Record voice');
@@ -54,14 +66,7 @@ it('records AAC over a muted ride, ties drawings to the picture, and delivers af
   expect(videoPlayers[0]?.playing).toBe(false);
   await press('Play');
   await pass(2000);
-  act(() =>
-    fireGestureHandler(getByGestureTestId('drawing'), [
-      { x: 80, y: 45 },
-      { x: 90, y: 50, translationX: 10 },
-      { x: 160, y: 90, translationX: 80 },
-      { x: 160, y: 90, translationX: 80 },
-    ]),
-  );
+  draw();
   await pass(1000);
   await press('Finish');
 
@@ -122,6 +127,44 @@ it('keeps the voice through a silence, a call, a lock and leaving the screen', a
   await openStudio();
   expect(screen.getByText('Paused 0:23')).toBeOnTheScreen();
   expect(await savedVoice()).toEqual(Array(4).fill(expect.stringMatching(/^voice of /)));
+});
+
+it('keeps recording when the signal returns and everything else is fetched again', async () => {
+  await openStudio();
+  await press('Record voice');
+  await pass(1000);
+  await act(() => refetchFrom([]));
+  await pass(1000);
+  await press('Pause voice');
+  expect(await savedVoice()).toEqual([expect.stringMatching(/^voice of 2\d{3} ms$/)]);
+});
+
+it('leaves the draft alone while another tab holds it', async () => {
+  jest.spyOn(NO_PEERS, 'exclusive').mockImplementationOnce(() => new Promise(() => undefined));
+  fakeServer.on(critiquesApi.get, testCritique({ status: 'in_review' }));
+  const params = { critiqueId: CRITIQUE_ID };
+  await renderScreen(StudioScreen, { name: 'Studio', params, role: 'provider' });
+  await pass(1100);
+  expect(screen.getByText('This critique is open in another tab')).toBeOnTheScreen();
+});
+
+it('takes no drawing on a frame that has not arrived, and says that it is loading', async () => {
+  await openStudio();
+  Object.assign(videoPlayers[0] ?? {}, { status: 'loading' });
+  await press('Next frame');
+  await pass(500);
+  draw();
+  expect(screen.getByText('Loading the video')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+it('stays to say so when Finish cannot save the last words', async () => {
+  await openStudio();
+  await press('Record voice');
+  await pass(1000);
+  Object.assign(audio.recorder ?? {}, { stop: () => Promise.reject(new Error('No space')) });
+  await press('Finish');
+  expect(screen.getByText(/^The microphone stopped working/)).toBeOnTheScreen();
 });
 
 it('cannot submit without the microphone, says why, and links to Settings', async () => {

@@ -5,7 +5,7 @@ import { FakePlayback } from './playback';
 export const videoFiles = { durationSec: 60 };
 
 export class FakeVideoPlayer extends FakePlayback {
-  status: 'idle' | 'readyToPlay' | 'error' = 'idle';
+  status: 'idle' | 'loading' | 'readyToPlay' | 'error' = 'idle';
   muted = false;
   audioMixingMode = 'auto';
   scrubbingModeOptions = { scrubbingModeEnabled: false };
@@ -20,6 +20,12 @@ export class FakeVideoPlayer extends FakePlayback {
   /** On iOS, setting a rate also starts the player. */
   set playbackRate(rate: number) {
     this.change({ rate, playing: this.playing || Platform.OS === 'ios' });
+  }
+
+  /** The paused frame. Android drops every frame that starts before the time sought. */
+  get frame(): number {
+    const round = Platform.OS === 'android' ? Math.ceil : Math.floor;
+    return round(this.currentTime * this.videoTrack.frameRate);
   }
 
   async generateThumbnailsAsync(): Promise<object[]> {

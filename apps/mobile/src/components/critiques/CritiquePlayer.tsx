@@ -47,7 +47,7 @@ interface Props {
 function useReplay({ video, narration, voice }: Props): Pictured<Replay> {
   const { key, fps, durationSec } = video;
   const replay = useMemo(() => {
-    const device = createVideoDevice({ muted: true });
+    const device = createVideoDevice({ muted: true, fps });
     const engine = new Replay({
       narration,
       video: { device, link: linkTo(key), footage: { fps, durationSec } },
@@ -69,11 +69,10 @@ interface DrawingsProps {
 
 function Drawings({ ink, replay, annotations, picture }: DrawingsProps): ReactElement {
   // Skia redraws only when what is drawn changes, and not at every tick of the voice.
-  const drawn = useEngineState(replay.state, ({ positionSec }) =>
-    JSON.stringify(
-      strokesAt(annotations, Math.min(positionSec, replay.durationSec - LAST_MOMENT_SEC)),
-    ),
-  );
+  const drawn = useEngineState(replay.state, ({ positionSec, pictureReady }) => {
+    const t = Math.min(positionSec, replay.durationSec - LAST_MOMENT_SEC);
+    return JSON.stringify(pictureReady ? strokesAt(annotations, t) : []);
+  });
   return <ink.InkLayer strokes={JSON.parse(drawn) as Stroke[]} picture={picture} />;
 }
 

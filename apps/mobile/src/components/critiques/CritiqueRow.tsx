@@ -11,7 +11,13 @@ import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { critiqueTitle, statusPill, timeLeftPill } from './labels';
 
-export function CritiqueRow({ critique }: { critique: Critique }): ReactElement {
+interface Props {
+  critique: Critique;
+  /** Shows the time left, counted from this instant. */
+  now?: number;
+}
+
+export function CritiqueRow({ critique, now }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const coaching = useUser().id === critique.providerId;
@@ -31,7 +37,7 @@ export function CritiqueRow({ critique }: { critique: Critique }): ReactElement 
       )}
       <Row wrap gap="xs">
         <Pill {...statusPill(status)} />
-        {coaching && !!expiresAt && <Pill {...timeLeftPill(expiresAt)} />}
+        {!!now && !!expiresAt && <Pill {...timeLeftPill(expiresAt, now)} />}
       </Row>
       {!coaching && !!expiresAt && (
         <Text variant="caption" color="secondary">

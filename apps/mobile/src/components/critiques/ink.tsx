@@ -55,6 +55,8 @@ export function InkLayer({ strokes, picture }: LayerProps): ReactElement {
 
 interface PadProps extends LayerProps {
   label: string;
+  /** No stroke begins while this holds. One that is under way may finish. */
+  disabled: boolean;
   pen: Omit<Stroke, 'points'>;
   onTouch: () => void;
   onStroke: (stroke: Stroke) => void;
@@ -64,6 +66,7 @@ export function DrawingPad({
   strokes,
   picture,
   label,
+  disabled,
   pen,
   onTouch,
   onStroke,
@@ -77,11 +80,12 @@ export function DrawingPad({
     minDistance: 0,
     maxPointers: 1,
     onBegin({ x, y }) {
-      touch.current = { points: [picturePoint(x, y, picture)], long: false };
-      onTouch();
+      touch.current = { points: disabled ? [] : [picturePoint(x, y, picture)], long: false };
+      if (!disabled) onTouch();
     },
     onUpdate({ x, y, translationX, translationY }) {
       const { points: before, long } = touch.current;
+      if (before.length === 0) return;
       const kept = pen.shape === 'freehand' ? before : before.slice(0, 1);
       touch.current = {
         points: [...kept, picturePoint(x, y, picture)],

@@ -26,8 +26,8 @@ export function critiqueTitle({ horseName, rideDate }: Critique): string {
 }
 
 /** Rounded down, so that nobody counts on time that they don't have. */
-export function timeLeftPill(expiresAt: string): { label: string; tone: Tone } {
-  const left = Math.max(0, Date.parse(expiresAt) - Date.now());
+export function timeLeftPill(expiresAt: string, now: number): { label: string; tone: Tone } {
+  const left = Math.max(0, Date.parse(expiresAt) - now);
   const [unit, length] =
     left >= 3 * DAY
       ? (['days', DAY] as const)

@@ -3,5 +3,5 @@ import { loadInk, type Ink } from '../../device/ink';
 
 /** The drawing tools. A screen waits for them, so that no critique plays without its drawings. */
 export function useInk(): UseQueryResult<Ink> {
-  return useQuery({ queryKey: ['ink'], queryFn: loadInk, staleTime: Infinity });
+  return useQuery({ queryKey: ['ink'], queryFn: loadInk, staleTime: 'static' });
 }

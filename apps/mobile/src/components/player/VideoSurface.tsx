@@ -1,4 +1,3 @@
-import { SECOND } from '@railside/domain/core';
 import type { Size } from '@railside/domain/critiques';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -8,38 +7,28 @@ import type { Playhead } from '../../lib/player/ports';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { useEngineState, type Pictured } from './hooks';
-
-/** A seek is usually over sooner than this, and a spinner for each would flicker. */
-const SPINNER_DELAY = 0.4 * SECOND;
-
-function Spinner(): ReactElement | null {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const [due, setDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDue(true), SPINNER_DELAY);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!due) return null;
-  return (
-    <View style={styles.spinner}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} size="large" />
-    </View>
-  );
-}
+import { useEngineState, useKeptWaiting, type Pictured } from './hooks';
 
 function Trouble({ player }: { player: Playhead }): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const online = useOnline();
+  const keptWaiting = useKeptWaiting(player);
   const styles = useStyles();
   const status = useEngineState(player.state, (state) => state.status);
   useEffect(() => {
     if (online) player.retry();
   }, [online, player]);
   if (status === 'ready') return null;
-  if (status === 'loading') return <Spinner />;
+  if (status === 'loading') {
+    if (!keptWaiting) return null;
+    return (
+      <View role="status" style={styles.loading}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <Text variant="label">{t('player.loading')}</Text>
+      </View>
+    );
+  }
   return (
     <View role="alert" style={[StyleSheet.absoluteFill, styles.failed]}>
       <Text variant="row" center>
@@ -95,8 +84,11 @@ export function VideoSurface({
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   surface: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.video },
-  spinner: {
+  loading: {
     position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     padding: space.gap,
     borderRadius: radius.round,
     backgroundColor: colors.overlay,

@@ -1,5 +1,6 @@
+import { SECOND } from '@railside/domain/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { mediaLink } from '../../api/media';
 import { createVideoDevice } from '../../device/media';
@@ -16,6 +17,24 @@ export function useEngineState<State, Part>(
   select: (state: State) => Part,
 ): Part {
   return useSyncExternalStore(store.subscribe, () => select(store.get()));
+}
+
+/** A seek is usually over sooner than this, and a spinner for each would flicker. */
+const SHORT_WAIT = 0.4 * SECOND;
+
+/** True until a player has first loaded, and whenever it later keeps its viewer waiting. */
+export function useKeptWaiting(playhead: Playhead): boolean {
+  const waiting = useEngineState(playhead.state, ({ status }) => status !== 'ready');
+  const [long, setLong] = useState(waiting);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setLong(true), SHORT_WAIT);
+    return () => {
+      clearTimeout(timer);
+      setLong(false);
+    };
+  }, [waiting]);
+  return waiting && long;
 }
 
 export function linkTo(key: string): MediaLink {
@@ -49,7 +68,7 @@ export function useRidePlayer(
   { muted = false }: { muted?: boolean } = {},
 ): Pictured<RidePlayer> {
   const player = useMemo(() => {
-    const device = createVideoDevice({ muted });
+    const device = createVideoDevice({ muted, fps });
     const link = uri ? () => Promise.resolve(uri) : linkTo(key);
     const engine = new RidePlayer(device, link, { fps, durationSec }, systemTimers);
     return Object.assign(engine, { Picture: device.Picture });

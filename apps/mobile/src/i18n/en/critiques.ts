@@ -138,6 +138,8 @@ export const critiques = {
     saveFailed:
       "The draft couldn't be saved. Free some space on this device, and stay here until it is sent.",
     drawingLimit: 'This critique has reached its limit of {{limit}} drawings.',
+    otherTab: 'This critique is open in another tab',
+    otherTabHint: 'Carry on there, or close it to carry on here.',
     startOver: 'Start over',
     startOverTitle: 'Discard this recording?',
     startOverMessage: 'Your voice and drawings are deleted. The summary is kept.',
@@ -152,7 +154,8 @@ export const critiques = {
     addItem: 'Add an item',
     confirm: 'Send critique',
     sending: 'Sending',
-    willResume: 'Your critique is safe. Sending carries on here when the signal is back.',
+    willResume:
+      'Your critique is safe. Stay on this screen, and it is sent when the signal is back.',
     damaged: '{{count}} s of voice were damaged and have been cut. Preview it, then send again.',
     sent: 'Critique sent',
   },

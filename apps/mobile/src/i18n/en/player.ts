@@ -8,6 +8,7 @@ export const player = {
   position: '{{position}} of {{duration}}',
   fullScreen: 'Full screen',
   exitFullScreen: 'Exit full screen',
+  loading: 'Loading the video',
   failed: "The video didn't load",
   errors: {},
 };

@@ -139,6 +139,8 @@ export const critiques: typeof english = {
     needsMicrophone: 'Un análisis es tu voz sobre la monta, así que no se puede enviar sin ella.',
     saveFailed: 'No se pudo guardar el borrador. Libera espacio y quédate aquí hasta enviarlo.',
     drawingLimit: 'Este análisis llegó a su límite de {{limit}} dibujos.',
+    otherTab: 'Este análisis está abierto en otra pestaña',
+    otherTabHint: 'Continúa allí, o ciérrala para continuar aquí.',
     startOver: 'Empezar de nuevo',
     startOverTitle: '¿Descartar esta grabación?',
     startOverMessage: 'Se borran tu voz y tus dibujos. El resumen se conserva.',
@@ -153,7 +155,8 @@ export const critiques: typeof english = {
     addItem: 'Añadir un punto',
     confirm: 'Enviar análisis',
     sending: 'Enviando',
-    willResume: 'Tu análisis está a salvo. El envío seguirá aquí cuando vuelva la señal.',
+    willResume:
+      'Tu análisis está a salvo. Quédate en esta pantalla y se enviará cuando vuelva la señal.',
     damaged: 'Se dañaron {{count}} s de voz y se han cortado. Revísalo y vuelve a enviarlo.',
     sent: 'Análisis enviado',
   },

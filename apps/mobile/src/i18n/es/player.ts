@@ -10,6 +10,7 @@ export const player: typeof english = {
   position: '{{position}} de {{duration}}',
   fullScreen: 'Pantalla completa',
   exitFullScreen: 'Salir de pantalla completa',
+  loading: 'Cargando el video',
   failed: 'No se pudo cargar el video',
   errors: {},
 };

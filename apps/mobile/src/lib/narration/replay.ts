@@ -22,11 +22,21 @@ export interface ReplaySetup {
   timers: Timers;
 }
 
+export interface ReplayState extends PlayheadState {
+  /** False while the screen may still hold a frame from elsewhere in the ride. */
+  pictureReady: boolean;
+}
+
 /** Plays a critique. The voice leads and the picture follows; when either buffers, both wait. */
 export class Replay implements Playhead {
   readonly durationSec: number;
   readonly moments: Moment[];
-  readonly state = new Store<PlayheadState>({ status: 'loading', playing: false, positionSec: 0 });
+  readonly state = new Store<ReplayState>({
+    status: 'loading',
+    playing: false,
+    positionSec: 0,
+    pictureReady: false,
+  });
   private readonly voice: VoiceTrack;
   private readonly video: LinkedMedia;
   private readonly picture: PictureFollower;
@@ -74,7 +84,7 @@ export class Replay implements Playhead {
     this.voice.setPlaying(false);
     this.voice.seek(positionSec);
     this.picture.rest(positionSec);
-    this.state.patch({ positionSec });
+    this.state.patch({ positionSec, pictureReady: this.video.status === 'ready' });
     this.ticker.wake();
   }
 
@@ -120,9 +130,10 @@ export class Replay implements Playhead {
       if (this.dragSec === null || this.video.status === 'ready') this.picture.rest(t);
     }
 
-    const ready = this.voice.status === 'ready' && this.video.status === 'ready';
+    const pictureReady = this.video.status === 'ready';
+    const ready = this.voice.status === 'ready' && pictureReady;
     const status = failed ? 'failed' : ready ? 'ready' : 'loading';
-    this.state.patch({ status, playing, positionSec: t });
+    this.state.patch({ status, playing, positionSec: t, pictureReady });
     return playing || status === 'loading';
   }
 

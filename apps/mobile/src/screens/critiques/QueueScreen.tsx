@@ -1,3 +1,4 @@
+import { SECOND } from '@railside/domain/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useCritiques, useQueue } from '../../api/critiques';
 import { removeClosedDrafts } from '../../api/drafts';
@@ -5,6 +6,7 @@ import { EmptyState, PagedList, PageTitle, Screen, Segments } from '../../compon
 import { CritiqueRow } from '../../components/critiques';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
+import { useNow } from '../lessons/parts/useNow';
 
 const VIEWS = ['open', 'closed'] as const;
 
@@ -13,13 +15,14 @@ export function QueueScreen(): ReactElement {
   const { id: userId } = useUser();
   const [view, setView] = useState<(typeof VIEWS)[number]>('open');
   const lists = { open: useQueue(), closed: useCritiques({ state: 'closed' }) };
+  const now = useNow(15 * SECOND);
   useEffect(() => void removeClosedDrafts(userId).catch(console.warn), [userId]);
   return (
     <Screen scroll={false}>
       <PagedList
         query={lists[view]}
         keyOf={({ id }) => id}
-        renderItem={(critique) => <CritiqueRow critique={critique} />}
+        renderItem={(critique) => <CritiqueRow critique={critique} now={now} />}
         header={
           <>
             <PageTitle title={t('common.tabs.Queue')} />

@@ -139,7 +139,11 @@ function RequestForm({ providerId, rideId: givenRideId, onProvider }: FormProps)
         {ride ? (
           <RidePicker rides={rides} value={ride} onChange={setRideId} />
         ) : (
-          <NoRides uploading={allRides.some((each) => each.uploadState === 'uploading')} />
+          <NoRides
+            uploading={allRides.some(
+              ({ uploadState }) => uploadState === 'queued' || uploadState === 'uploading',
+            )}
+          />
         )}
       </Section>
       <TextField

@@ -4,10 +4,13 @@ import { CompareRidesScreen } from './CompareRidesScreen';
 import { RecordRideScreen } from './RecordRideScreen';
 import { RidePlayerScreen } from './RidePlayerScreen';
 
+/** A drag along a timeline must not swipe the screen away. */
+const options = { fullScreenGestureEnabled: false };
+
 export const mediaArea: Area = {
   screens: {
-    RidePlayer: { component: withJournal(RidePlayerScreen), only: 'rider' },
-    CompareRides: { component: withJournal(CompareRidesScreen), only: 'rider' },
+    RidePlayer: { component: withJournal(RidePlayerScreen), only: 'rider', options },
+    CompareRides: { component: withJournal(CompareRidesScreen), only: 'rider', options },
     RecordRide: { component: RecordRideScreen, only: 'rider', options: { gestureEnabled: false } },
   },
 };

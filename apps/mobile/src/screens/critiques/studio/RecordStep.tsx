@@ -11,6 +11,7 @@ import {
   Timeline,
   Transport,
   useEngineState,
+  useKeptWaiting,
   useRidePlayer,
   VideoSurface,
 } from '../../../components/player';
@@ -52,6 +53,8 @@ export function RecordStep({
   const navigation = useAppNavigation();
   const player = useRidePlayer(video, { muted: true });
   const narrator = useNarrator(draft, player);
+  // The frame on screen is then not the one that the rider would see under a drawing.
+  const pictureLate = useKeptWaiting(player);
   const [pen, setPen] = useState<Pen>({ shape: 'arrow', color: colors.fault });
   const [expanded, setExpanded] = useState(false);
   useScreenAwake();
@@ -83,6 +86,7 @@ export function RecordStep({
         overlay={(picture) => (
           <ink.DrawingPad
             label={t('critiques.studio.pad')}
+            disabled={pictureLate}
             picture={picture}
             strokes={onScreen}
             pen={pen}

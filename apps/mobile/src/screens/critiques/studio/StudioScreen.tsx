@@ -20,6 +20,7 @@ import type { Draft } from '../../../lib/narration/draft';
 import type { ScreenProps } from '../../../navigation/routes';
 import { RecordStep } from './RecordStep';
 import { SendStep } from './SendStep';
+import { useTabTurn } from './useTabTurn';
 import type { Finished } from './VoiceButtons';
 
 interface StudioProps {
@@ -62,7 +63,8 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>): Reac
   const { t } = useTranslation();
   const { critiqueId } = route.params;
   const query = useCritique(critiqueId);
-  const [drafting, inking] = [useDraft(critiqueId), useInk()];
+  const turn = useTabTurn(critiqueId);
+  const [drafting, inking] = [useDraft(critiqueId, turn === 'ours'), useInk()];
   const { mutate: open, error: openError } = useCritiqueAction(critiquesApi.open);
   const [critique, draft, ink] = [query.data, drafting.data, inking.data];
   const { status, video } = critique ?? {};
@@ -86,6 +88,15 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>): Reac
   }
 
   function waiting(): ReactElement {
+    if (turn === 'theirs') {
+      return (
+        <EmptyState
+          icon="browsers-outline"
+          title={t('critiques.studio.otherTab')}
+          message={t('critiques.studio.otherTabHint')}
+        />
+      );
+    }
     const failed = [drafting, inking].find(({ error }) => error);
     if (failed) return <ErrorState error={failed.error} onRetry={failed.refetch} />;
     if (unopened && openError) {

@@ -23,7 +23,9 @@ export function VoiceButtons({
   const action = live ? 'pauseVoice' : begun ? 'resumeVoice' : 'record';
   async function finish(): Promise<void> {
     await narrator.pause();
-    onFinish({ microphoneDenied: narrator.state.get().halt === 'denied' });
+    const { halt } = narrator.state.get();
+    // If the last words could not be saved, the provider stays to be told so.
+    if (!live || halt !== 'failed') onFinish({ microphoneDenied: halt === 'denied' });
   }
   return (
     <Row gap="sm" align="stretch">
