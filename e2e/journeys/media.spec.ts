@@ -134,7 +134,7 @@ test('the player steps, zooms, bookmarks and compares', async ({ server, open })
   expect(magnified?.x).toBeCloseTo(whole?.x ?? 0, -1);
 
   await press(page, 'Compare');
-  await page.getByTestId('ride-row').filter({ hasText: 'Circles' }).click();
+  await page.getByRole('button', { name: /^Circles/ }).click();
   const rides = page.getByRole('group', { name: /^(Stops|Circles)/ });
   const [first, second] = [rides.first(), rides.last()];
   await drag(page, second.getByRole('slider'), [0.9, 0.5], [0.26, 0.5]);
