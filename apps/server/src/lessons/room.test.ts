@@ -162,6 +162,22 @@ describe('what the provider sees', () => {
     });
   });
 
+  it('lasts as long for a rider who paid and came late, but not for one who never came', async () => {
+    const [late, absent] = [await booked(), await booked()];
+    for (const { lesson } of [late, absent]) {
+      await attend(server, lesson, { seats: ['coach'], from: 0, to: 11 });
+    }
+    await late.goTo(11);
+    await attend(server, late.lesson, { ...WHOLE_CALL, from: 11 });
+    await late.goTo(30, DAY);
+    const body = { summary: 'Better once warmed up', homework: [] };
+    expect(await late.coach.call(lessonsApi.wrapUp, { params: late.params, body })).toMatchObject({
+      reason: 'rider_absent',
+      wrapUp: body,
+    });
+    await expect(absent.brief()).rejects.toMatchObject({ code: 'lesson_access_ended' });
+  });
+
   it('holds nothing of a rider who deleted their account', async () => {
     const { lesson, goTo, rider, note } = await booked();
     await attend(server, lesson, WHOLE_CALL);

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '../core/index.ts';
 import { endedAt, entriesOf, type AttendanceLog, type Side } from './attendance.ts';
-import { isCalledOff, type LessonStatus, type OutcomeReason } from './settlement.ts';
+import { isCalledOff, type OutcomeReason } from './settlement.ts';
 import { lessonTimes, OVERRUN_MS, type Scheduled } from './timing.ts';
 
 const ACCESS_AFTER_MS = 14 * DAY;
@@ -9,7 +9,6 @@ const ACCESS_AFTER_MS = 14 * DAY;
 export const REJOIN_WINDOW_MS = 2 * MINUTE;
 
 interface Work extends Scheduled {
-  status: LessonStatus;
   reason: OutcomeReason | null;
   refunded: boolean;
   metAt: string | Date | null;
@@ -19,8 +18,10 @@ interface Work extends Scheduled {
 export function providerHasAccess(lesson: Work, now: number): boolean {
   if (lesson.refunded || isCalledOff(lesson)) return false;
   if (lesson.reason === null) return true;
-  const { end } = lessonTimes(lesson);
-  return now < end + (lesson.status === 'completed' ? ACCESS_AFTER_MS : OVERRUN_MS);
+  // A rider who comes after the no-show mark has still paid, and is still taught.
+  const taughtLate = lesson.reason === 'rider_absent' && lesson.metAt !== null;
+  const lasts = lesson.reason === 'given' || taughtLate ? ACCESS_AFTER_MS : OVERRUN_MS;
+  return now < lessonTimes(lesson).end + lasts;
 }
 
 export function canWrapUp(lesson: Work & { wrapUp: object | null }, now: number): boolean {
