@@ -1,5 +1,10 @@
-import type { RouteResponse } from '@railside/domain/core';
-import { lessonsApi, type Availability, type SlotsQuery } from '@railside/domain/lessons';
+import type { Language, Page, RouteResponse } from '@railside/domain/core';
+import {
+  lessonsApi,
+  type Availability,
+  type NamedZone,
+  type SlotsQuery,
+} from '@railside/domain/lessons';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { call } from './client';
 import { useRouteQuery } from './hooks';
@@ -42,4 +47,8 @@ export function useNextFreeTimes(providerIds: readonly string[]): Partial<Record
 
 export function useAvailability(): UseQueryResult<Availability> {
   return useRouteQuery('lessons', lessonsApi.availability);
+}
+
+export function useTimeZones(language: Language): UseQueryResult<Page<NamedZone>> {
+  return useRouteQuery('lessons', lessonsApi.timeZones, { query: { language } });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@railside/domain/core';
+import { DAY, HOUR, MINUTE, timeZoneSchema } from '@railside/domain/core';
 import { lessonsApi, type Booking, type Lesson } from '@railside/domain/lessons';
 import { notificationsApi } from '@railside/domain/notifications';
 import ICAL from 'ical.js';
@@ -55,6 +55,13 @@ describe('availability and slots', () => {
     await openAllHours(coach);
     expect(await coach.call(lessonsApi.availability)).toMatchObject({ noticeMin: 120, gapMin: 15 });
     expect(await slots(rider, coach, 0, 2.5)).toEqual([inHours(2), inHours(2.25)]);
+  });
+
+  it('lists zones by their everyday names, and takes any that it lists', async () => {
+    const coach = await testProvider(server);
+    const { items } = await coach.call(lessonsApi.timeZones, { query: {} });
+    expect(items).toContainEqual({ id: 'America/Denver', name: 'Mountain Time' });
+    expect(items.filter(({ id }) => !timeZoneSchema.safeParse(id).success)).toEqual([]);
   });
 
   it('leaves booked lessons alone when the hours change', async () => {

@@ -12,11 +12,16 @@ import { listLessons, readLesson, viewOf } from './reading.ts';
 import { lessonJobs } from './settling.ts';
 import { listSlots, nextFreeSlots } from './slots.ts';
 import { forgetOldRuns, recordUptime } from './uptime.ts';
+import { namedZones } from './zones.ts';
 
 export const liveLessons: Subject = {
   routes: [
     serve(lessonsApi.availability, (ctx, { user }) => availabilityOf(ctx, user.id)),
     serve(lessonsApi.setAvailability, (ctx, { user, body }) => setAvailability(ctx, user.id, body)),
+    serve(lessonsApi.timeZones, (_ctx, { query }) => ({
+      items: namedZones(query.language),
+      nextCursor: null,
+    })),
     serve(lessonsApi.slots, async (ctx, { user, params, query }) => {
       await listedProvider(ctx, params.id, user.id);
       return listSlots(ctx, params.id, user.id, query);

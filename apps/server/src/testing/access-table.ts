@@ -189,6 +189,7 @@ export const ACCESS_TABLE: Entry[] = [
 
   entry(lessons.availability, providersOnly()),
   entry(lessons.setAvailability, providersOnly(), () => ({ body: { timezone: 'UTC', slots: [] } })),
+  entry(lessons.timeZones, providersOnly(), () => ({ query: {} })),
   entry(lessons.slots, users(), ofCoach),
   entry(lessons.nextSlots, users(), (w) => ({ query: { providerIds: w.coach.id } })),
   entry(lessons.lastPlan, riders()),

@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, route } from '../core/index.ts';
+import {
+  idParams,
+  idSchema,
+  instantSchema,
+  languageSchema,
+  pageOf,
+  pageQuery,
+  route,
+} from '../core/index.ts';
 import { horseCardSchema } from '../records/index.ts';
 import { attendanceEntrySchema } from './attendance.ts';
-import { availabilityChangeSchema, availabilitySchema } from './availability.ts';
+import { availabilityChangeSchema, availabilitySchema, namedZoneSchema } from './availability.ts';
 import {
   bookingSchema,
   cancelSchema,
@@ -59,6 +67,14 @@ export const lessonsApi = {
     access: 'provider',
     body: availabilityChangeSchema,
     response: availabilitySchema,
+  }),
+  timeZones: route({
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'The time zones that weekly hours can be set in, each with its everyday name',
+    access: 'provider',
+    query: z.object({ language: languageSchema.default('en') }),
+    response: pageOf(namedZoneSchema),
   }),
   slots: route({
     method: 'GET',

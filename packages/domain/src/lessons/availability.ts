@@ -55,6 +55,10 @@ export const availabilitySchema = z.object({
 });
 export type Availability = z.infer<typeof availabilitySchema>;
 
+/** "America/Denver", which people know as "Mountain Time". */
+export const namedZoneSchema = z.object({ id: z.string(), name: z.string() });
+export type NamedZone = z.infer<typeof namedZoneSchema>;
+
 /** A setting that is left out stays as it was. */
 export const availabilityChangeSchema = availabilitySchema.partial({
   noticeMin: true,

@@ -164,6 +164,10 @@ export const lessons: typeof english = {
     title: 'Disponibilidad',
     hours: 'Horario semanal',
     zone: 'Las horas son de {{zone}}. Las clases ya reservadas nunca cambian.',
+    timeZone: 'Zona horaria',
+    findZone: 'Ciudad o zona horaria',
+    findZoneHint:
+      'Escribe una ciudad grande con tu misma hora, o el nombre de la zona, como “Pacífico”.',
     otherZone: 'Este teléfono usa la hora de {{zone}}',
     useZone: 'Usar la hora de {{zone}}',
     closed: 'Sin clases',

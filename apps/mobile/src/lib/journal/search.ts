@@ -24,7 +24,7 @@ const HAS_MARK: Record<RideMark, (ride: RideEntry) => unknown> = {
 };
 
 /** Without case or accents, so that "canon" finds "Cañón". */
-function fold(text: string): string {
+export function fold(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

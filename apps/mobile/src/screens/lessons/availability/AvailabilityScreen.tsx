@@ -23,6 +23,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { lastBookableDay } from '../booking/SlotPicker';
 import { zoneName } from '../parts/labels';
 import { WeeklyHours } from './WeeklyHours';
+import { ZoneField } from './ZoneField';
 
 const NOTICES = [0, 60, 120, 1440, 2880];
 const GAPS = [0, 5, 10, 15, 30];
@@ -102,9 +103,7 @@ function Editor({ value, onChange }: EditorProps): ReactElement {
       )}
       <Section title={t('lessons.availability.hours')}>
         <WeeklyHours windows={value.slots} onChange={(slots) => onChange({ slots })} />
-        <Text variant="detail" color="secondary">
-          {t('lessons.availability.zone', { zone: zoneName(value.timezone) })}
-        </Text>
+        <ZoneField value={value.timezone} onChange={(chosen) => onChange({ timezone: chosen })} />
       </Section>
       <MinutesField
         label={t('lessons.availability.notice')}
