@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, Refusal, type Page } from '@railside/domain/core';
 import { lessonsApi, type Lesson } from '@railside/domain/lessons';
 import { providersApi, type ListedProvider } from '@railside/domain/providers';
+import { reviewsApi } from '@railside/domain/reviews';
 import { walletApi } from '@railside/domain/wallet';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -8,7 +9,9 @@ import { Linking } from 'react-native';
 import { invalidate } from '../../src/api/queryClient';
 import { JournalProvider } from '../../src/context/JournalContext';
 import { LessonsProvider } from '../../src/context/LessonsProvider';
+import { i18n } from '../../src/i18n';
 import { formatTime } from '../../src/i18n/format';
+import { navigationRef } from '../../src/navigation/Navigation';
 import { AvailabilityScreen } from '../../src/screens/lessons/availability/AvailabilityScreen';
 import { BookLessonScreen } from '../../src/screens/lessons/booking/BookLessonScreen';
 import { LessonScreen } from '../../src/screens/lessons/lesson/LessonScreen';
@@ -147,21 +150,52 @@ test('the calendar file is opened by the system', async () => {
   await waitFor(() => expect(openURL).toHaveBeenCalledWith(`${SERVER_URL}/signed.ics`));
 });
 
-test('a provider edits hours and the gap, and saves them together', async () => {
+test('a provider edits hours, the zone and the gap, and saves them together', async () => {
   const slots = [{ weekday: 1, startTime: '09:00', endTime: '12:00' }];
   const saved = { timezone: 'America/Denver', slots, noticeMin: 120, gapMin: 0, daysOff: [] };
   fakeServer.on(lessonsApi.availability, saved);
   fakeServer.on(lessonsApi.setAvailability, saved);
+  const timezone = 'America/Sao_Paulo';
+  fakeServer.on(
+    lessonsApi.timeZones,
+    pageOf({ id: saved.timezone, name: 'Mountain Time' }, { id: timezone, name: 'Brasilia Time' }),
+  );
   await renderScreen(AvailabilityScreen, { name: 'Availability', role: 'provider' });
   await press(/^Monday, 9:00/);
   await press('Until: 15 min later');
   await press('Sun', 'checkbox');
   await press('Done');
+  await press(/^Time zone/);
+  fireEvent.changeText(await screen.findByLabelText('City or time zone'), 'são p');
+  expect(screen.queryByText('Mountain Time')).toBeNull();
+  await press(/^Sao Paulo/);
   await press('10 min', 'radio');
   await press('Save');
   await screen.findByText('Saved');
   const hours = { startTime: '09:00', endTime: '12:15' };
   expect(fakeServer.calls(lessonsApi.setAvailability)).toMatchObject([
-    { body: { ...saved, gapMin: 10, slots: [1, 0].map((weekday) => ({ weekday, ...hours })) } },
+    {
+      body: {
+        ...saved,
+        timezone,
+        gapMin: 10,
+        slots: [1, 0].map((weekday) => ({ weekday, ...hours })),
+      },
+    },
   ]);
+});
+
+test('an arena check in the last hour leads on into the room', async () => {
+  const { navigated } = await showLesson(lessonIn(20 * MINUTE));
+  await press('Arena check');
+  expect(navigated).toEqual([['ArenaCheck', { lessonId: LESSON_ID }]]);
+});
+
+test('a review that is half written is not left without a question', async () => {
+  fakeServer.on(reviewsApi.ofItem, pageOf());
+  await showLesson(lessonIn(-DAY, { status: 'completed', reason: 'given' }));
+  fireEvent.changeText(await screen.findByLabelText(i18n.t('reviews.text')), 'A patient coach');
+  await act(async () => undefined);
+  act(() => navigationRef.reset({ routes: [{ name: 'Lesson', params: { lessonId: LESSON_ID } }] }));
+  await screen.findByText(i18n.t('common.discard.title'));
 });

@@ -19,6 +19,7 @@ import {
   Text,
   TextField,
   toast,
+  useDiscardGuard,
   useZodForm,
 } from '../../components';
 import { useUser } from '../../context/session';
@@ -36,14 +37,16 @@ interface EditorProps {
 
 function ReviewEditor({ itemId, review, onDone }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(reviewInputSchema, {
+  const { control, handleSubmit, formState } = useZodForm(reviewInputSchema, {
     stars: review?.stars,
     text: review?.text ?? '',
   });
   const { field: stars, fieldState } = useController({ control, name: 'stars' });
+  const guard = useDiscardGuard(!!formState.dirtyFields.text);
   const options = {
     invalidates: ['providers' as const, 'reviews' as const],
     async onSuccess() {
+      guard.release();
       await invalidate('reviews');
       toast.success(t(review ? 'common.saved' : 'reviews.posted'));
       onDone();
@@ -77,6 +80,7 @@ function ReviewEditor({ itemId, review, onDone }: EditorProps): ReactElement {
         onPress={submit}
       />
       {review && <Button small variant="plain" label={t('common.cancel')} onPress={onDone} />}
+      {guard.dialog}
     </Card>
   );
 }

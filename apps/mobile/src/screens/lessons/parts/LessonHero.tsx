@@ -48,6 +48,7 @@ function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement |
     );
   }
 
+  // A check made shortly before leads on into the room, with the phone already on its stand.
   const soon = opens - now <= HOUR;
   if (lesson.reason !== null || now >= opens || !(isRider || soon)) return null;
   return (
@@ -57,7 +58,7 @@ function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement |
           grow
           variant="secondary"
           label={t('lessons.arenaCheck')}
-          onPress={() => navigation.navigate('ArenaCheck')}
+          onPress={() => navigation.navigate('ArenaCheck', soon ? params : undefined)}
         />
       )}
       {soon && (
