@@ -1,7 +1,7 @@
 import { KIB, MINUTE, SECOND } from '@railside/domain/core';
 import { lessonsApi, type Lesson } from '@railside/domain/lessons';
 import { describe, expect, test } from 'vitest';
-import { testLesson } from '../testing/lessons.ts';
+import { attend, testLesson } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
 import { bookedPair, description, knock, sitDown, type Booked } from '../testing/rooms.ts';
 import { startTestServer } from '../testing/server.ts';
@@ -224,11 +224,25 @@ describe('attendance', () => {
     expect(await read(call)).toMatchObject({ status: 'completed', givenSec: 16 * 60 });
   });
 
+  test("pays a provider who waits on after the rider's phone dies seconds into the call", async () => {
+    const call = await inCall();
+    const start = +call.lesson.startAt;
+    await server.advance(5 * SECOND);
+    await beat(call.camera, [{ from: start, to: start + 5 * SECOND }]);
+    call.camera.raw.terminate();
+    await attend(server, call.lesson, { seats: ['coach'], from: 0.1, to: 30 });
+    await server.advance(30 * MINUTE);
+    expect(await read(call)).toMatchObject({ reason: 'given' });
+  });
+
   test('keeps the voice of a heartbeat that was not written when the rider then ends', async () => {
     const call = await inCall();
     const start = +call.lesson.startAt;
-    await server.advance(10 * SECOND);
-    await beat(call.camera, [{ from: start, to: start + 10 * SECOND }]);
+    await server.advance(SECOND);
+    await beat(call.camera, [{ from: start, to: start + SECOND }]);
+    await call.camera.next('beat');
+    await server.advance(9 * SECOND);
+    await beat(call.camera, [{ from: start + SECOND, to: start + 10 * SECOND }]);
     expect(await call.camera.next('beat')).toMatchObject({ loggedUntil: 0 });
 
     call.camera.send({ type: 'leave', ended: true });

@@ -107,6 +107,7 @@ export async function join(
     closesAt: closesAt.getTime(),
     loggedAt: asked.resume ? 0 : ctx.clock.now().getTime(),
     unlogged: [],
+    voiceLogged: false,
     traffic: { since: 0, count: 0 },
   };
   switchboard.connect(ctx, member, (newer) => {
@@ -138,14 +139,17 @@ export async function heartbeat(
   const member = seatedMember(ctx, connection);
   const now = ctx.clock.now().getTime();
   const nearTheEnd = now >= member.times.end - LOG_EVERY_MS;
+  // Whether voice ever arrived decides if waiting is paid, so it must not die with the phone.
+  const firstVoice = voice.length > 0 && !member.voiceLogged;
   let loggedUntil = 0;
   member.unlogged = voice;
-  if (nearTheEnd || now - member.loggedAt >= LOG_EVERY_MS) {
+  if (nearTheEnd || firstVoice || now - member.loggedAt >= LOG_EVERY_MS) {
     const { lessonId, seat } = member;
     const lesson = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
     member.closesAt = (await closingTime(ctx, lesson)).getTime();
     member.loggedAt = now;
     member.unlogged = [];
+    member.voiceLogged ||= firstVoice;
     loggedUntil = Math.max(0, ...voice.map(({ to }) => to));
   }
   if (now < member.closesAt) {

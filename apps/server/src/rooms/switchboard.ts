@@ -13,6 +13,8 @@ export interface Member extends Claim {
   /** When the attendance log was last written, and the voice reported since. */
   loggedAt: number;
   unlogged: Span[];
+  /** Some voice that this socket reported is in the log. */
+  voiceLogged: boolean;
   /** How many messages it has sent since `since`. */
   traffic: { since: number; count: number };
 }
