@@ -29,10 +29,13 @@ export async function startCallAudio({
   // In `audio` mode the fallback would be the earpiece, which nobody hears from a horse.
   holders += 1;
   InCallManager.start({ media: 'video' });
-  InCallManager.setKeepScreenOn(keepScreenOn);
 
   let forced = false;
-  const apply = (): void => routing.setForceSpeakerphoneOn(forced || null);
+  function apply(): void {
+    routing.setForceSpeakerphoneOn(forced || null);
+    // Android's start holds the screen on from another thread, after anything said straight away.
+    InCallManager.setKeepScreenOn(keepScreenOn);
+  }
   // iOS sends this when any earbuds go, wireless ones too, and may then pick the earpiece.
   const earbuds =
     Platform.OS === 'ios'

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppState, Platform } from 'react-native';
 import {
   mediaDevices,
   permissions,
@@ -6,7 +7,8 @@ import {
   RTCView,
   type MediaStream,
 } from 'react-native-webrtc';
-import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
+import type { Cancel, Capture, Facing, Peer, Rtc, Stream } from '../lib/call/ports';
+import { callSelfByVoice } from '../lib/call/selfCall';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
 /** Both systems take the camera from an app that is locked away or out of sight. */
@@ -27,6 +29,16 @@ export const rtc: Rtc = {
   playVoice: () => () => undefined,
 };
 
+/**
+ * iOS suspends a locked app in which no sound is running, and WebRTC runs none while a call waits
+ * for the other side or is being rebuilt. A silent call to itself keeps it running.
+ */
+export function keepSoundRunning(stream: Stream): Cancel {
+  if (Platform.OS !== 'ios') return () => undefined;
+  const call = callSelfByVoice({ rtc, stream, onFault: console.warn });
+  return () => call.close();
+}
+
 /** Opens the microphone, and the camera that faces `facing` unless that is null. */
 export async function openCapture(facing: Facing | null): Promise<Capture> {
   // Left to itself, getUserMedia quietly goes ahead with whichever one was allowed.
@@ -37,6 +49,10 @@ export async function openCapture(facing: Facing | null): Promise<Capture> {
     audio: true,
     video: facing ? cameraConstraints(facing) : false,
   });
+  // The library never reopens a camera that Android has taken, unless its track is enabled anew.
+  const sight = AppState.addEventListener('change', (state) => {
+    for (const camera of stream.getVideoTracks()) camera.enabled = state !== 'background';
+  });
   const capture = {
     stream,
     facing: facing ?? 'user',
@@ -46,6 +62,7 @@ export async function openCapture(facing: Facing | null): Promise<Capture> {
       capture.facing = next;
     },
     release() {
+      sight.remove();
       for (const track of stream.getTracks()) track.stop();
       stream.release();
     },

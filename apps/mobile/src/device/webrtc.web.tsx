@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Capture, Facing, Peer, Rtc } from '../lib/call/ports';
+import type { Cancel, Capture, Facing, Peer, Rtc } from '../lib/call/ports';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
 /** A browser goes on filming from a tab that is behind another. */
@@ -17,6 +17,11 @@ export const rtc: Rtc = {
     };
   },
 };
+
+/** A browser keeps a page running for as long as it holds the microphone. */
+export function keepSoundRunning(): Cancel {
+  return () => undefined;
+}
 
 /** Opens the microphone, and the camera that faces `facing` unless that is null. */
 export async function openCapture(facing: Facing | null): Promise<Capture> {

@@ -1,11 +1,13 @@
 import { MINUTE } from '@railside/domain/core';
-import { lessonsApi, type Lesson } from '@railside/domain/lessons';
+import { lessonsApi, type Lesson, type Seat } from '@railside/domain/lessons';
 import { roomsApi, type SeatStatus } from '@railside/domain/rooms';
 import { accountsApi } from '@railside/domain/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { LessonsProvider } from '../../src/context/LessonsProvider';
+import * as keepAwake from '../../src/device/keepAwake';
 import { ArenaCheckScreen } from '../../src/screens/call/ArenaCheckScreen';
+import { CallEnded } from '../../src/screens/call/room/CallEnded';
 import { RoomScreen } from '../../src/screens/call/RoomScreen';
 import { setAppState } from '../fakes/appState';
 import { backgroundService } from '../fakes/backgroundService';
@@ -42,7 +44,8 @@ const status: SeatStatus = {
 };
 
 const track = (kind: string) => [...webrtc.tracks.values()].find((open) => open.kind === kind);
-const peer = () => [...webrtc.peers.values()][0];
+/** The lesson's own connection, and not an end of the phone's call to itself. */
+const peer = () => [...webrtc.peers.values()].find(({ relayed }) => relayed);
 const press = (name: string): void => fireEvent.press(screen.getByRole('button', { name }));
 
 function socket(): FakeWebSocket {
@@ -57,8 +60,7 @@ function expectSent(message: object): Promise<void> {
   );
 }
 
-/** Opens the room, lets the phone in, and plays the other end of its call. */
-async function goLive(seat: 'coach' | 'camera' | 'pocket'): Promise<void> {
+async function openRoom(seat: Seat): Promise<void> {
   const role = seat === 'coach' ? 'provider' : 'rider';
   fakeServer.on(accountsApi.refresh, { ...testSession(role), accessToken: 'access-2' });
   await renderScreen(RoomScreen, {
@@ -68,6 +70,11 @@ async function goLive(seat: 'coach' | 'camera' | 'pocket'): Promise<void> {
     wrapper: LessonsProvider,
   });
   await waitFor(socket);
+}
+
+/** Opens the room, lets the phone in, and plays the other end of its call. */
+async function goLive(seat: Seat): Promise<void> {
+  await openRoom(seat);
   const clock = { now, startAt: now, endAt: now + 30 * MINUTE, closesAt: now + 35 * MINUTE };
   const other = {
     from: seat === 'coach' ? 'camera' : 'coach',
@@ -81,7 +88,7 @@ async function goLive(seat: 'coach' | 'camera' | 'pocket'): Promise<void> {
       type: 'joined',
       seat,
       clock,
-      ice: { iceServers: [], iceTransportPolicy: 'all' },
+      ice: { iceServers: [], iceTransportPolicy: 'relay' },
     });
     socket().deliver({
       ...other,
@@ -167,6 +174,33 @@ test('behind a locked screen the voice goes on, and the coach is told that the c
     android ? ['microphone'] : undefined,
   );
   expect([track('audio')?.enabled, hardware.audioSession]).toEqual([true, 'video']);
+
+  expect(track('video')?.enabled).toBe(false);
+  act(() => setAppState('active'));
+  expect(track('video')?.enabled).toBe(true);
+});
+
+test('an iPhone that waits for the coach keeps its sound running, so that locking it is safe', async () => {
+  await openRoom('pocket');
+  const answered = () => [...webrtc.peers.values()].filter(({ remoteSdp }) => remoteSdp);
+  await screen.findByRole('button', { name: 'Mute' });
+  await waitFor(() => expect(answered()).toHaveLength(android ? 0 : 2));
+});
+
+test('the screen stays on for Rejoin', async () => {
+  const stayAwake = jest.spyOn(keepAwake, 'useScreenAwake');
+  const Lost = () => (
+    <CallEnded {...{ lesson, onRejoin: jest.fn(), onLeave: jest.fn() }} ending="lost" />
+  );
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  try {
+    await renderScreen(Lost);
+    expect(stayAwake).not.toHaveBeenCalled();
+    act(() => jest.advanceTimersByTime(3000));
+    expect(stayAwake).toHaveBeenCalled();
+  } finally {
+    jest.useRealTimers();
+  }
 });
 
 test('a reconnect signs in with a token that was renewed beforehand', async () => {

@@ -43,7 +43,10 @@ export function answerAndroidPrompts(): void {
 export const InCallManager = {
   start(media: string): void {
     hardware.steps.push('audio session');
-    Object.assign(hardware, { audioSession: media, keepScreenOn: true });
+    hardware.audioSession = media;
+    const holdScreen = (): void => void (hardware.keepScreenOn = true);
+    if (Platform.OS === 'android') void Promise.resolve().then(holdScreen);
+    else holdScreen();
   },
   stop: (): void => void Object.assign(hardware, { audioSession: null, keepScreenOn: false }),
   setKeepScreenOn: (on: boolean): void => void (hardware.keepScreenOn = on),

@@ -11,6 +11,7 @@ interface NativePeer {
   /** Set it to have voice arrive. */
   hearing: boolean;
   packets: number;
+  relayed: boolean;
   hasTracks?: boolean;
   uplinkKbps: number;
   remoteSdp?: string;
@@ -102,8 +103,9 @@ export const WebRTCModule = {
   mediaStreamRemoveTrack(): void {},
   mediaStreamRelease(): void {},
 
-  peerConnectionInit(_settings: object, id: number): boolean {
-    webrtc.peers.set(id, { hearing: false, packets: 0, uplinkKbps: 3000 });
+  peerConnectionInit(settings: { iceTransportPolicy: string }, id: number): boolean {
+    const relayed = settings.iceTransportPolicy === 'relay';
+    webrtc.peers.set(id, { hearing: false, packets: 0, relayed, uplinkKbps: 3000 });
     return true;
   },
   peerConnectionAddTrack(id: number, trackId: string): object {

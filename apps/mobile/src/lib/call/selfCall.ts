@@ -42,3 +42,9 @@ export function callSelf({ rtc, ice, stream, withPicture, onFault }: Options): S
     },
   };
 }
+
+/** A call to itself that needs no server. A phone's WebRTC runs its sound only for a call. */
+export function callSelfByVoice(options: Omit<Options, 'ice' | 'withPicture'>): SelfCall {
+  const ice: IceSettings = { iceServers: [], iceTransportPolicy: 'all' };
+  return callSelf({ ...options, ice, withPicture: false });
+}

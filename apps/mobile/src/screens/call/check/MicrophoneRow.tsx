@@ -5,7 +5,7 @@ import { rtc } from '../../../device/webrtc';
 import { useTranslation } from '../../../i18n';
 import { TICK_MS } from '../../../lib/call/policy';
 import type { Stream } from '../../../lib/call/ports';
-import { callSelf } from '../../../lib/call/selfCall';
+import { callSelfByVoice } from '../../../lib/call/selfCall';
 import { useTheme } from '../../../theme';
 import { CheckRow } from './CheckRow';
 
@@ -17,13 +17,7 @@ function useMicrophoneLevel(stream: Stream): { level: number; heard: boolean } {
   const [level, setLevel] = useState(0);
   const [heard, setHeard] = useState(false);
   useEffect(() => {
-    const call = callSelf({
-      rtc,
-      stream,
-      ice: { iceServers: [], iceTransportPolicy: 'all' },
-      withPicture: false,
-      onFault: console.warn,
-    });
+    const call = callSelfByVoice({ rtc, stream, onFault: console.warn });
     const timer = setInterval(() => {
       call.sender.sampleSent().then(({ microphoneLevel }) => {
         setLevel(microphoneLevel);

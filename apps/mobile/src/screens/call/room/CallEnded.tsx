@@ -1,7 +1,8 @@
 import { SECOND } from '@railside/domain/core';
 import { canJoin, type Lesson } from '@railside/domain/lessons';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, Column, Screen, Text, Touchable } from '../../../components';
+import { useScreenAwake } from '../../../device/keepAwake';
 import { useNow } from '../../lessons/parts/useNow';
 import { useTranslation } from '../../../i18n';
 import type { Ending } from '../../../lib/call/view';
@@ -14,15 +15,25 @@ interface Props {
   onLeave: () => void;
 }
 
+/** Closing the call's audio session lets the screen sleep, whoever else has asked it not to. */
+const AUDIO_CLOSED_AFTER_MS = 2 * SECOND;
+
+function StayAwake(): null {
+  useScreenAwake();
+  return null;
+}
+
 /** Why the call stopped and, for as long as the room is open, a button too large to miss. */
 export function CallEnded({ lesson, ending, onRejoin, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow(SECOND);
+  const [endedAt] = useState(now);
   const mayRejoin = ending !== 'over' && ending !== 'refused' && canJoin(lesson, now);
   const told = ending === 'lost' && !mayRejoin ? 'over' : ending;
   return (
     <Screen header={false}>
+      {told === 'lost' && now - endedAt >= AUDIO_CLOSED_AFTER_MS && <StayAwake />}
       <Column gap="xs" grow={!mayRejoin} justify="center" role="alert">
         <Text variant="title" center>
           {t(`call.ended.${told}.title`)}

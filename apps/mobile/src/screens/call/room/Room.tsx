@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { toast } from '../../../components';
 import { holdForeground, releaseForeground } from '../../../device/foregroundService';
+import { keepSoundRunning } from '../../../device/webrtc';
 import { useTranslation } from '../../../i18n';
 import { CoachRoom } from './CoachRoom';
 import { PocketRoom } from './PocketRoom';
@@ -21,6 +22,9 @@ export function Room(props: RoomProps): ReactElement {
     holdForeground('lesson', notice).catch(console.warn);
     return () => void releaseForeground('lesson').catch(console.warn);
   }, [t]);
+
+  const { stream } = props.devices.capture;
+  useEffect(() => keepSoundRunning(stream), [stream]);
 
   // Android's back gesture is easily made by a glove or a pocket.
   const inCall = view.phase === 'live' || view.phase === 'reconnecting';
