@@ -62,6 +62,16 @@ describe('joining', () => {
     expect(rider.peers.map(({ offers }) => offers)).toEqual([1]);
   });
 
+  test('that is slow is not announced as a lost link', async () => {
+    room.stop();
+    const rider = enter('camera');
+    await pass(3 * SECOND);
+    room.start();
+    await pass(5 * SECOND);
+    expect(phases(rider)).toEqual(['waiting']);
+    expect(rider.spoken).toEqual([]);
+  });
+
   test('that is refused ends the call with the reason', async () => {
     room.refusal = 'room_not_open';
     const rider = enter('camera');

@@ -217,7 +217,8 @@ export class Call {
     if (this.ending) return 'ended';
     if (!membership.wanted) return 'lobby';
     if (links.all.some((link) => links.isUp(link))) return 'live';
-    const outOfTouch = this.options.timers.now() - this.inTouchAt >= ADMIT_DROP_AFTER_MS;
+    const silentFor = this.options.timers.now() - this.inTouchAt;
+    const outOfTouch = !membership.inTouch && silentFor >= ADMIT_DROP_AFTER_MS;
     if (!membership.clock) return 'joining';
     if (outOfTouch || links.broken.some((link) => link.met)) return 'reconnecting';
     return links.broken.length > 0 ? 'connecting' : 'waiting';
