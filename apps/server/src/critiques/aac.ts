@@ -19,6 +19,14 @@ function unreadable(): Refusal {
   return new Refusal(422, 'voice_unreadable', 'There is no sound in that recording.');
 }
 
+/** The app cuts an unreadable segment out for good, so a slow server must never call one that. */
+export function encodingFault(error: unknown): unknown {
+  if (error instanceof MediaTimeout) {
+    return new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.');
+  }
+  return error instanceof UnreadableMedia ? unreadable() : error;
+}
+
 /** Where each frame starts. A frame's length is 13 bits of its header. */
 function frameOffsets(adts: Buffer): number[] {
   const offsets: number[] = [];
@@ -46,11 +54,7 @@ export async function encodeVoice(
     ],
     timeoutMs: 3 * MINUTE,
   }).catch((error: unknown) => {
-    // The app cuts an unreadable segment out for good, so a slow server must never call one that.
-    if (error instanceof MediaTimeout) {
-      throw new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.');
-    }
-    throw error instanceof UnreadableMedia ? unreadable() : error;
+    throw encodingFault(error);
   });
   const adts = await readFile(output);
   const offsets = frameOffsets(adts);
