@@ -206,6 +206,6 @@ test("the player keeps its place and a half-typed note when the server's copy ta
   }));
   await act(async () => setNetwork('CELLULAR'));
   await waitFor(() => expect(videoPlayers.at(-1)?.sources[0]).toMatch(SERVER_URL));
-  await waitFor(() => expect(videoPlayers.at(-1)?.currentTime).toBeCloseTo(3.5 / 30));
+  await waitFor(() => expect(videoPlayers.at(-1)?.frame).toBe(3));
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Leans in');
 });

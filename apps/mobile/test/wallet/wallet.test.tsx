@@ -30,7 +30,7 @@ test('a purchase whose answer is lost is kept, and handed in again on reconnecti
   fakeServer.on(walletApi.topUp, { balance: 100, held: 20, available: 80 });
   act(() => setNetwork('CELLULAR'));
 
-  await waitFor(() => expect(screen.queryByText('Your purchase is safe')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Your purchase is safe')).not.toBeOnTheScreen());
   const receipts = new Set(fakeServer.calls(walletApi.topUp).map(({ body }) => body.receipt));
   expect([...receipts]).toEqual([expect.stringMatching(/^credits_50:/)]);
 });
