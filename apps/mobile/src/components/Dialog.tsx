@@ -1,62 +1,16 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { useTranslation } from '../i18n';
-import { makeStyles } from '../theme';
-import { Button } from './Button';
-import { GradientFrame } from './Card';
-import { ErrorNotice } from './Notice';
-import { Scrim } from './Scrim';
-import { Text } from './Text';
+import type { ReactElement } from 'react';
+import { Question, type QuestionProps } from './Question';
+import { Scrim, type ScrimProps } from './Scrim';
 
-interface Props extends PropsWithChildren {
-  visible: boolean;
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-  busy?: boolean;
-  /** Why the last confirmation failed. */
-  error?: unknown;
-  onConfirm: () => unknown;
-  onClose: () => void;
-}
-
-export function Dialog(props: Props): ReactElement {
-  const { visible, title, message, confirmLabel, cancelLabel, destructive, busy, onClose } = props;
-  const { t } = useTranslation();
-  const styles = useStyles();
+export function Dialog({
+  visible,
+  keepsText,
+  ...question
+}: QuestionProps & ScrimProps): ReactElement {
+  const { title, onClose } = question;
   return (
-    <Scrim visible={visible} label={title} onClose={onClose} style={styles.centre}>
-      <GradientFrame flush style={styles.frame}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <Text variant="section" center>
-            {title}
-          </Text>
-          {!!message && (
-            <Text color="secondary" center>
-              {message}
-            </Text>
-          )}
-          {props.children}
-          <ErrorNotice error={props.error} />
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'danger' : 'primary'}
-            busy={busy}
-            onPress={props.onConfirm}
-            style={styles.confirm}
-          />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
-        </ScrollView>
-      </GradientFrame>
+    <Scrim place="centre" {...{ visible, title, keepsText, onClose }}>
+      {() => <Question {...question} />}
     </Scrim>
   );
 }
-
-const useStyles = makeStyles(({ size, space }) => ({
-  centre: { justifyContent: 'center', paddingHorizontal: space.gutter },
-  frame: { width: '100%', maxWidth: size.dialog, flexShrink: 1, marginVertical: space.gutter },
-  content: { padding: space.gutter, gap: space.gap },
-  confirm: { marginTop: space.sm },
-}));

@@ -14,6 +14,7 @@ import { issueMessage } from '../i18n/errors';
 import { ChipGroup, type Option } from './Chips';
 import { DateInput, type DateInputProps } from './DateInput';
 import { Field, Input, type FieldProps, type InputProps } from './Field';
+import { useUnsavedText } from './unsavedText';
 
 /** A form checked by one of the domain's schemas, with its messages in the user's language. */
 export function useZodForm<In extends FieldValues, Out extends FieldValues>(
@@ -39,7 +40,9 @@ export function TextField<In extends FieldValues, Out>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState,
   } = useController({ control, name });
+  useUnsavedText(formState.isDirty);
   return (
     <Input
       ref={ref}
@@ -66,7 +69,9 @@ export function NumberField<In extends FieldValues, Out>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState,
   } = useController({ control, name });
+  useUnsavedText(formState.isDirty);
   // "70." is kept as typed for as long as it means the form's value.
   const [typed, setTyped] = useState('');
   return (

@@ -1,21 +1,60 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../device/keyboard';
 import { makeStyles } from '../theme';
+import { Question, useDiscardQuestion } from './Question';
+import { UnsavedFields } from './unsavedText';
 
-interface Props extends PropsWithChildren {
+export interface ScrimProps {
   visible: boolean;
-  label: string;
+  title: string;
+  /** Closing saves or keeps what was typed, so there is nothing to ask. */
+  keepsText?: boolean;
   onClose: () => void;
-  style: ViewProps['style'];
 }
 
-/** The dark layer under dialogs and sheets. A press on it, Back or Escape closes them. */
-export function Scrim({ visible, label, onClose, style, children }: Props): ReactElement | null {
+type Place = 'centre' | 'bottom';
+
+interface Props extends ScrimProps {
+  place: Place;
+  children: (dismiss: () => void) => ReactNode;
+}
+
+function Layer({
+  place,
+  onPress,
+  style,
+  children,
+  ...props
+}: ViewProps & { place: Place; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  if (!visible) return null;
+  return (
+    <AboveKeyboard style={[styles.scrim, { paddingTop: top }, styles[place], style]} {...props}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onPress}
+      />
+      {children}
+    </AboveKeyboard>
+  );
+}
+
+function OpenScrim({ title, keepsText, onClose, place, children }: Props): ReactElement {
+  const question = useDiscardQuestion();
+  const [unsaved] = useState(() => new Set<string>());
+  const [asking, setAsking] = useState(false);
+  const keepEditing = (): void => setAsking(false);
+
+  function dismiss(): void {
+    if (keepsText || unsaved.size === 0) return onClose();
+    Keyboard.dismiss();
+    setAsking(true);
+  }
+
   return (
     <Modal
       transparent
@@ -23,22 +62,32 @@ export function Scrim({ visible, label, onClose, style, children }: Props): Reac
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
+      aria-label={title}
+      onRequestClose={asking ? keepEditing : dismiss}
     >
-      <AboveKeyboard style={[styles.scrim, { paddingTop: top }, style]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
-        {children}
-      </AboveKeyboard>
+      <Layer place={place} aria-hidden={asking} onPress={dismiss}>
+        <UnsavedFields value={unsaved}>{children(dismiss)}</UnsavedFields>
+      </Layer>
+      {/* In the same modal, as iOS can leave one stuck when two close together. */}
+      {asking && (
+        <Layer place="centre" style={StyleSheet.absoluteFill} onPress={keepEditing}>
+          <Question {...question} onConfirm={onClose} onClose={keepEditing} />
+        </Layer>
+      )}
     </Modal>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+/**
+ * The dark layer under dialogs and sheets. A press on it, Back or Escape closes them, after a
+ * question if that would lose typed text.
+ */
+export function Scrim(props: Props): ReactElement | null {
+  return props.visible ? <OpenScrim {...props} /> : null;
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  centre: { justifyContent: 'center', paddingHorizontal: space.gutter },
+  bottom: { justifyContent: 'flex-end' },
 }));

@@ -6,39 +6,34 @@ import { makeStyles } from '../theme';
 import { IconButton } from './Button';
 import { Entrance } from './Entrance';
 import { Row } from './Layout';
-import { Scrim } from './Scrim';
+import { Scrim, type ScrimProps } from './Scrim';
 import { Text } from './Text';
 
-interface Props extends PropsWithChildren {
-  visible: boolean;
-  title: string;
-  onClose: () => void;
-}
-
 /** A bottom sheet as tall as its content, which scrolls if it must. */
-export function Sheet({ visible, title, onClose, children }: Props): ReactElement {
+export function Sheet({ children, ...props }: PropsWithChildren<ScrimProps>): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <Scrim visible={visible} label={title} onClose={onClose} style={styles.bottom}>
-      <Entrance style={[styles.sheet, { paddingBottom: bottom }]}>
-        <Row style={styles.heading}>
-          <Text variant="section" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        </Row>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
-      </Entrance>
+    <Scrim place="bottom" {...props}>
+      {(dismiss) => (
+        <Entrance style={[styles.sheet, { paddingBottom: bottom }]}>
+          <Row style={styles.heading}>
+            <Text variant="section" style={styles.title}>
+              {props.title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+          </Row>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        </Entrance>
+      )}
     </Scrim>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  bottom: { justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
     maxWidth: size.column,

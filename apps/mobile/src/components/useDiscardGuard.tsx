@@ -1,8 +1,8 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from '../i18n';
 import { useAppNavigation } from '../navigation/routes';
 import { Dialog } from './Dialog';
+import { useDiscardQuestion } from './Question';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
@@ -13,7 +13,7 @@ interface DiscardGuard {
 
 /** Asks before a screen with unsaved changes is left. */
 export function useDiscardGuard(dirty: boolean): DiscardGuard {
-  const { t } = useTranslation();
+  const question = useDiscardQuestion();
   const navigation = useAppNavigation();
   const released = useRef(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -28,11 +28,7 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
     dialog: (
       <Dialog
         visible={!!leaving}
-        destructive
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
+        {...question}
         onClose={() => setLeaving(undefined)}
         onConfirm={() => {
           setLeaving(undefined);

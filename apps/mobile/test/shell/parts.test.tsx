@@ -2,7 +2,8 @@ import { Refusal } from '@railside/domain/core';
 import { walletApi } from '@railside/domain/wallet';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Modal } from 'react-native';
+import { z } from 'zod';
 import { useAction } from '../../src/api/hooks';
 import {
   Button,
@@ -10,7 +11,10 @@ import {
   ErrorBoundary,
   ErrorNotice,
   PermissionNotice,
+  Sheet,
   Text,
+  TextField,
+  useZodForm,
 } from '../../src/components';
 import { i18n } from '../../src/i18n';
 import { en } from '../../src/i18n/en';
@@ -51,6 +55,32 @@ test('an action keeps its Idempotency-Key until it has succeeded', async () => {
     .map(({ headers }) => headers['Idempotency-Key']);
   expect([refused, repeat]).toEqual([lost, lost]);
   expect(next).not.toBe(lost);
+});
+
+test('a sheet asks before it drops typed text, and only then', async () => {
+  const onClose = jest.fn();
+  function Note(): ReactElement {
+    const { control } = useZodForm(z.object({ text: z.string() }), { text: '' });
+    return <TextField control={control} name="text" label="Words" />;
+  }
+  await renderScreen(() => (
+    <Sheet visible title="Note" onClose={onClose}>
+      <Note />
+    </Sheet>
+  ));
+  const press = (name: string): void => fireEvent.press(screen.getByRole('button', { name }));
+  const back = (): void => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  back();
+  expect(onClose).toHaveBeenCalledTimes(1);
+
+  fireEvent.changeText(screen.getByLabelText('Words'), 'Heels down');
+  back();
+  press('Keep editing');
+  expect(screen.getByLabelText('Words')).toHaveDisplayValue('Heels down');
+  press('Close');
+  expect(onClose).toHaveBeenCalledTimes(1);
+  press('Discard');
+  expect(onClose).toHaveBeenCalledTimes(2);
 });
 
 test("the system's date picker gives a calendar date", () => {

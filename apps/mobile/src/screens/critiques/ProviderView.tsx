@@ -48,6 +48,7 @@ function Answer({ critique }: CritiqueProps): ReactElement {
       </Row>
       <Dialog
         visible={declining}
+        keepsText
         destructive
         title={t('critiques.decline.title')}
         message={t('critiques.decline.message', { name: critique.riderName })}

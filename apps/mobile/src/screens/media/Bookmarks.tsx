@@ -46,6 +46,7 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
   return (
     <Sheet
       visible
+      keepsText
       title={t('media.player.bookmarkAt', { time: formatClock(bookmark.atSec) })}
       onClose={save}
     >

@@ -20,9 +20,11 @@ export function ChecklistItemSheet({
   const { busy, write } = useWrite();
   const form = useZodForm(checklistFormSchema, { text: item.text, shared: item.shared ?? false });
   const { lessonId, critiqueId } = item;
-  const save = form.handleSubmit((fields) =>
-    write((journal) => journal.update(item, fields).then(onClose)),
-  );
+  const saveThen = (next: () => void): void =>
+    void form.handleSubmit((fields) =>
+      write((journal) => journal.update(item, fields).then(next)),
+    )();
+  const save = (): void => saveThen(onClose);
 
   function openSource(): void {
     onClose();
@@ -31,12 +33,8 @@ export function ChecklistItemSheet({
   }
 
   return (
-    // A tap beside the sheet keeps what was typed.
-    <Sheet
-      visible
-      title={t('records.checklist.editTitle')}
-      onClose={() => void save().then(onClose)}
-    >
+    // Leaving in any way saves, and text that can't be saved keeps the sheet open.
+    <Sheet visible keepsText title={t('records.checklist.editTitle')} onClose={save}>
       <KeptTextNotice entry={item} onSettled={onClose} />
       <TextField multiline control={form.control} name="text" label={t('records.fields.text')} />
       {!!item.horseId && (
@@ -58,7 +56,7 @@ export function ChecklistItemSheet({
         <Button
           variant="secondary"
           label={t(lessonId ? 'records.checklist.openLesson' : 'records.checklist.openCritique')}
-          onPress={openSource}
+          onPress={() => saveThen(openSource)}
         />
       )}
       <Button
