@@ -2,6 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import type { Context } from '../platform/context.ts';
 import { recordsOf } from '../records/index.ts';
 import { guardFormula } from './formulas.ts';
+import { labelHorses } from './identity.ts';
 
 const COLUMNS = [
   'Date',
@@ -19,9 +20,8 @@ const COLUMNS = [
 
 /** A rider's rides, oldest first, in the columns that the import reads. */
 export async function exportRides(ctx: Context, ownerId: string): Promise<string> {
-  const horseNames = new Map(
-    (await recordsOf(ctx, ownerId, 'horse')).map(({ id, name }) => [id, name]),
-  );
+  const horses = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
+  const horseNames = new Map([...horses].map(([label, { id }]) => [id, label]));
   const rides = await recordsOf(ctx, ownerId, 'ride');
   const rows = rides
     .sort((a, b) => Date.parse(a.rideDate) - Date.parse(b.rideDate))

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import type { RideFields } from '@railside/domain/records';
+import { RECORD_LIMITS, type RideFields } from '@railside/domain/records';
+import type { Stored } from '../records/index.ts';
 
 const asTyped = (text: string | null | undefined): string =>
   text?.replace(/\r\n?/g, '\n').trim().normalize() ?? '';
@@ -7,6 +8,35 @@ const asTyped = (text: string | null | undefined): string =>
 /** One horse's name, whatever its case and spacing. */
 export function horseKey(name: string | null | undefined): string {
   return asTyped(name).normalize('NFKC').replace(/\s+/g, ' ').replace(/\.$/, '').toLowerCase();
+}
+
+/**
+ * Each horse by what a file calls it. Of namesakes, one in work takes the name and the others are
+ * numbered: "Juniper (2)".
+ */
+export function labelHorses(horses: Stored<'horse'>[]): Map<string, Stored<'horse'>> {
+  const inTurn = horses.toSorted(
+    (a, b) => Number(a.retired ?? 0) - Number(b.retired ?? 0) || a.id.localeCompare(b.id),
+  );
+  const namesakes = Map.groupBy(inTurn, ({ name }) => horseKey(name));
+  const taken = new Set(namesakes.keys());
+  const labelled = new Map<string, Stored<'horse'>>();
+  for (const group of namesakes.values()) {
+    let nth = 1;
+    for (const horse of group) {
+      let label = horse.name;
+      while (horse !== group[0] && taken.has(horseKey(label))) label = numbered(horse.name, ++nth);
+      taken.add(horseKey(label));
+      labelled.set(label, horse);
+    }
+  }
+  return labelled;
+}
+
+function numbered(name: string, nth: number): string {
+  const suffix = ` (${nth})`;
+  // Cutting a long name must not leave half an emoji.
+  return name.slice(0, RECORD_LIMITS.horseName - suffix.length).replace(/\p{Cs}$/u, '') + suffix;
 }
 
 /** The same for two entries that describe the same ride. */

@@ -5,10 +5,10 @@ import type { ImportReport, LoggedRide } from '@railside/domain/imports';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
-import { recordsOf, writeRecords, type RecordWrite } from '../records/index.ts';
+import { recordsOf, writeRecords, type RecordWrite, type Stored } from '../records/index.ts';
 import { lockJournal } from '../records/store.ts';
 import { records } from '../records/tables.ts';
-import { fingerprint, horseKey, importedRideId } from './identity.ts';
+import { fingerprint, horseKey, importedRideId, labelHorses } from './identity.ts';
 import type { RideLog } from './reading/log.ts';
 
 /** How many rides are hashed before other requests get a turn. */
@@ -16,7 +16,8 @@ const RIDES_AT_ONCE = 2000;
 
 interface Planned {
   ride: LoggedRide;
-  print: string;
+  /** The fingerprint under the horse's own name, as a namesake's number may since have moved. */
+  likeness: string;
   id: string;
   duplicate: boolean;
 }
@@ -37,8 +38,9 @@ async function planRides(
   ctx: Context,
   ownerId: string,
   rides: LoggedRide[],
-  horseNames: Map<string, string>,
+  horses: Map<string, Stored<'horse'>>,
 ): Promise<Planned[]> {
+  const horseNames = new Map([...horses.values()].map(({ id, name }) => [id, name]));
   const unmatched = new Map((await recordsOf(ctx, ownerId, 'ride')).map((ride) => [ride.id, ride]));
   const deleted = await deletedIds(ctx, ownerId);
   const idsUsed = new Map<string, number>();
@@ -50,7 +52,9 @@ async function planRides(
     do id = importedRideId(ownerId, print, nth++);
     while (deleted.has(id));
     idsUsed.set(print, nth);
-    if (plan.push({ ride, print, id, duplicate: unmatched.delete(id) }) % RIDES_AT_ONCE === 0)
+    const horse = horses.get(horseKey(ride.horseName));
+    const likeness = horse ? fingerprint(ride, horse.name) : print;
+    if (plan.push({ ride, likeness, id, duplicate: unmatched.delete(id) }) % RIDES_AT_ONCE === 0)
       await breathe();
   }
 
@@ -58,7 +62,7 @@ async function planRides(
     fingerprint(ride, horseNames.get(ride.horseId ?? '')),
   );
   for (const planned of plan)
-    planned.duplicate ||= lookalikes.get(planned.print)?.pop() !== undefined;
+    planned.duplicate ||= lookalikes.get(planned.likeness)?.pop() !== undefined;
   return plan;
 }
 
@@ -67,17 +71,10 @@ async function planImport(
   ownerId: string,
   log: RideLog,
 ): Promise<{ report: ImportReport; writes: RecordWrite[] }> {
-  // A retired namesake comes first, so that the horse in work takes the name.
-  const horses = (await recordsOf(ctx, ownerId, 'horse')).sort(
-    (a, b) => Number(b.retired ?? 0) - Number(a.retired ?? 0),
-  );
-  const plan = await planRides(
-    ctx,
-    ownerId,
-    log.rides,
-    new Map(horses.map(({ id, name }) => [id, name])),
-  );
-  const horseIds = new Map(horses.map(({ id, name }) => [horseKey(name), id]));
+  const labelled = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
+  const horses = new Map([...labelled].map(([label, horse]) => [horseKey(label), horse]));
+  const plan = await planRides(ctx, ownerId, log.rides, horses);
+  const horseIds = new Map([...horses].map(([key, { id }]) => [key, id]));
   const newHorses: string[] = [];
   const writes: RecordWrite[] = [];
 

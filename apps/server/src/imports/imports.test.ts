@@ -102,6 +102,38 @@ it('exports rides that stay text in a spreadsheet and import back whole', async 
   expect(await exported(other)).toEqual(csv);
 });
 
+it('keeps horses that share a name apart, in the export and back', async () => {
+  const [rider, other] = [await server.user('rider'), await server.user('rider')];
+  const long = 'L'.repeat(40);
+  const horses = [
+    { name: 'Juniper' },
+    { name: 'juniper', retired: true },
+    { name: 'Juniper (2)' },
+    { name: long },
+    { name: long, retired: true },
+  ].map((fields) => ({ kind: 'horse', recordId: randomUUID(), fields }));
+  const rides = horses.map(({ recordId: horseId }, n) => ({
+    kind: 'ride',
+    fields: { horseId, rideDate: `2026-01-0${n + 1}` },
+  }));
+  await change(rider, ...horses, ...rides);
+  const csv = await exported(rider);
+  expect(await send(other, csv)).toMatchObject({
+    newHorses: ['Juniper', 'juniper (3)', 'Juniper (2)', long, `${long.slice(4)} (2)`],
+    problems: [],
+  });
+  expect(await exported(other)).toEqual(csv);
+  expect(await send(rider, csv)).toMatchObject({ newRides: 0, newHorses: [] });
+
+  // The namesakes change places, and with that their numbers.
+  await change(
+    rider,
+    { ...horses[0], baseVersion: 1, fields: { retired: true } },
+    { ...horses[1], baseVersion: 1, fields: { retired: false } },
+  );
+  expect(await send(rider, csv)).toMatchObject({ newRides: 0, newHorses: [] });
+});
+
 it('refuses a file over the limit by name', async () => {
   const rider = await server.user('rider');
   await expect(send(rider, new Uint8Array(MAX_IMPORT_BYTES + 1))).rejects.toMatchObject({
