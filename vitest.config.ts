@@ -11,7 +11,11 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'pure',
-          include: ['packages/*/src/**/*.test.ts', 'apps/mobile/{src/lib,plugins}/**/*.test.ts'],
+          include: [
+            'packages/*/src/**/*.test.ts',
+            'apps/console/src/**/*.test.ts',
+            'apps/mobile/{src/lib,plugins}/**/*.test.ts',
+          ],
         },
       },
       {

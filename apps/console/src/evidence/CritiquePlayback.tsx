@@ -1,23 +1,17 @@
 import { MINUTE } from '@railside/domain/core';
 import {
-  eventIndexAt,
-  rideSecAt,
   strokePath,
   strokeWidth,
   strokesAt,
   type CritiqueVideo,
   type DeliveredNarration,
-  type PlaybackEvent,
 } from '@railside/domain/critiques';
 import { MEDIA_LINK_LIFE, mediaApi } from '@railside/domain/media';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { call } from '../api/client.ts';
 import { Problem } from '../components/Problem.tsx';
-
-/** How far a moving picture may stray from the voice before it is put back. */
-const DRIFT_SEC = 0.3;
-const SLOWEST_RATE = 1 / 16;
+import { createFollower } from './follower.ts';
 
 /** Keeps a media element on a signed link that has not expired, without losing its place. */
 function useLinked<Media extends HTMLMediaElement>(
@@ -42,26 +36,6 @@ function useLinked<Media extends HTMLMediaElement>(
   return [element, error];
 }
 
-function follow(
-  picture: HTMLVideoElement,
-  voice: HTMLAudioElement,
-  playback: PlaybackEvent[],
-  { fps, durationSec }: CritiqueVideo,
-): void {
-  const t = voice.currentTime;
-  const rate = playback[eventIndexAt(playback, t)]?.rate ?? 0;
-  const rideSec = Math.min(rideSecAt(playback, t), durationSec);
-  const moving = !voice.paused && rate >= SLOWEST_RATE && rideSec < durationSec - DRIFT_SEC;
-  const slack = moving ? DRIFT_SEC : 1 / (4 * fps);
-  if (!picture.seeking && Math.abs(picture.currentTime - rideSec) > slack) {
-    picture.currentTime = rideSec;
-  }
-  if (!moving) return picture.pause();
-  picture.playbackRate = rate;
-  // A pause in the narration rejects a play() that has not begun; the next frame asks again.
-  if (picture.paused) picture.play().catch(() => undefined);
-}
-
 interface Props {
   video: CritiqueVideo;
   narration: DeliveredNarration;
@@ -74,9 +48,10 @@ export function CritiquePlayback({ video, narration }: Props): ReactElement {
   const [t, setT] = useState(0);
 
   useEffect(() => {
-    let frame = requestAnimationFrame(function tick() {
+    const follow = createFollower(narration.playback, video);
+    let frame = requestAnimationFrame(function tick(now) {
       if (picture.current && voice.current) {
-        follow(picture.current, voice.current, narration.playback, video);
+        follow(picture.current, voice.current, now);
         setT(voice.current.currentTime);
       }
       frame = requestAnimationFrame(tick);
