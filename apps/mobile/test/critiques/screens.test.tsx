@@ -1,9 +1,17 @@
+import { Refusal } from '@railside/domain/core';
 import { critiquesApi, type CritiqueDetail } from '@railside/domain/critiques';
-import { screen } from '@testing-library/react-native';
+import { providersApi } from '@railside/domain/providers';
+import { recordsApi } from '@railside/domain/records';
+import { walletApi } from '@railside/domain/wallet';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { invalidate } from '../../src/api/queryClient';
+import { JournalProvider } from '../../src/context/JournalContext';
 import { CritiqueScreen } from '../../src/screens/critiques/CritiqueScreen';
 import { QueueScreen } from '../../src/screens/critiques/QueueScreen';
+import { RequestCritiqueScreen } from '../../src/screens/critiques/RequestCritiqueScreen';
 import { audio } from '../fakes/audio';
 import { videoPlayers } from '../fakes/video';
+import { listed } from '../providers/fixtures';
 import { fakeServer, renderScreen } from '../render';
 import { CRITIQUE_ID, layOutPicture, pass, press, testCritique, withFreshPhone } from './data';
 
@@ -20,6 +28,38 @@ function openCritique(
     role,
   });
 }
+
+it('leads a rider short of credits to buy more, and keeps their questions', async () => {
+  const { rideId, rideDate, questions } = testCritique();
+  const fields = { rideDate, uploadState: 'uploaded' } as const;
+  fakeServer.on(recordsApi.pull, {
+    items: [{ kind: 'ride', recordId: String(rideId), fields, version: 1, deleted: false }],
+    nextCursor: '1',
+    more: false,
+  });
+  fakeServer.on(providersApi.get, listed);
+  fakeServer.on(walletApi.wallet, { balance: 5, held: 0, available: 5 });
+  fakeServer.on(critiquesApi.request, () =>
+    Promise.reject(new Refusal(402, 'not_enough_credits', '')),
+  );
+  const { navigated } = await renderScreen(RequestCritiqueScreen, {
+    name: 'RequestCritique',
+    params: { providerId: listed.id },
+    wrapper: JournalProvider,
+  });
+  await pass(500);
+  fireEvent.changeText(screen.getByLabelText('Your questions'), questions);
+  await press('Send request');
+  expect(screen.getByText('Not enough credits')).toBeOnTheScreen();
+  expect(screen.getByText(/You need 15 more/)).toBeOnTheScreen();
+  await press('Buy credits');
+  expect(navigated).toEqual([['BuyCredits', undefined]]);
+
+  fakeServer.on(walletApi.wallet, { balance: 55, held: 0, available: 55 });
+  await act(() => invalidate('wallet'));
+  await press('Send request');
+  expect(fakeServer.calls(critiquesApi.request)[1]?.body).toMatchObject({ rideId, questions });
+});
 
 it('lists the queue with each request’s questions and time left', async () => {
   fakeServer.on(critiquesApi.queue, { items: [testCritique()], nextCursor: null });
