@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useHorses, useJournalLoaded, useRides } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
-import { Button, EmptyState, ListRow, Row, Screen, Section } from '../../components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Entrance,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+} from '../../components';
 import { CritiquesSection } from '../../components/critiques';
 import { UploadsSection } from '../../components/media';
 import { CareDueSection, RideRow, SyncNotice, WorkOnNextSection } from '../../components/records';
@@ -39,38 +48,50 @@ export function HomeScreen(): ReactElement {
     Promise.all([journal.sync(), invalidate('wallet', 'lessons', 'critiques')]);
   return (
     <Screen onRefresh={refresh}>
-      <SyncNotice />
-      <NextLessonSection />
-      {hasHorses || !loaded ? (
-        <Row gap="sm" align="stretch">
-          <Button
-            grow
-            icon="cloud-upload-outline"
-            label={t('home.uploadRide')}
-            onPress={() => navigation.navigate('RideForm', { withVideo: true })}
-          />
-          <Button
-            grow
-            variant="secondary"
-            label={t('home.logRide')}
-            onPress={() => navigation.navigate('RideForm')}
-          />
-        </Row>
-      ) : (
-        <EmptyState icon="horse" title={t('home.firstHorse')} message={t('home.firstHorseHint')}>
-          <Button label={t('home.addHorse')} onPress={() => navigation.navigate('HorseForm')} />
-          <Button
-            variant="secondary"
-            label={t('home.importRides')}
-            onPress={() => navigation.navigate('ImportRides')}
-          />
-        </EmptyState>
-      )}
-      <UploadsSection />
-      <CritiquesSection />
-      <CareDueSection />
-      <WorkOnNextSection />
-      <LatestRide />
+      <Entrance lit>
+        <Column>
+          <SyncNotice />
+          <NextLessonSection />
+          {hasHorses || !loaded ? (
+            <Row gap="sm" align="stretch">
+              <Button
+                grow
+                icon="cloud-upload-outline"
+                label={t('home.uploadRide')}
+                onPress={() => navigation.navigate('RideForm', { withVideo: true })}
+              />
+              <Button
+                grow
+                variant="secondary"
+                label={t('home.logRide')}
+                onPress={() => navigation.navigate('RideForm')}
+              />
+            </Row>
+          ) : (
+            <EmptyState
+              icon="horse"
+              title={t('home.firstHorse')}
+              message={t('home.firstHorseHint')}
+            >
+              <Button label={t('home.addHorse')} onPress={() => navigation.navigate('HorseForm')} />
+              <Button
+                variant="secondary"
+                label={t('home.importRides')}
+                onPress={() => navigation.navigate('ImportRides')}
+              />
+            </EmptyState>
+          )}
+        </Column>
+      </Entrance>
+      <Entrance lit order={1}>
+        <Column>
+          <UploadsSection />
+          <CritiquesSection />
+          <CareDueSection />
+          <WorkOnNextSection />
+          <LatestRide />
+        </Column>
+      </Entrance>
     </Screen>
   );
 }

@@ -2,7 +2,17 @@ import { weekWorkload } from '@railside/domain/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useCare, useChecklist, useHorse, useRides } from '../../api/journal';
 import { useLessons } from '../../api/lessons';
-import { Button, EmptyState, IconButton, ListRow, Screen, Segments, Text } from '../../components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Entrance,
+  IconButton,
+  ListRow,
+  Screen,
+  Segments,
+  Text,
+} from '../../components';
 import { SyncNotice } from '../../components/records';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { workloadText } from '../../components/records/labels';
@@ -100,19 +110,28 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
         onEndReached={() => entries.length === shown && setShown(shown + TIMELINE_PAGE)}
         header={
           <>
-            <HorseHero horse={horse} />
-            <SyncNotice />
-            <KeptTextNotice entry={horse} />
-            <Segments
-              label={t('records.horse.sections')}
-              options={TABS.map((value) => ({ value, label: t(`records.horse.tabs.${value}`) }))}
-              value={tab}
-              onChange={(next) => navigation.setParams({ tab: next })}
-            />
-            {tab === 'timeline' && <TimelineHead horseId={horseId} />}
-            {tab === 'calendar' && <CalendarTab horseId={horseId} />}
-            {tab === 'trends' && <TrendsTab horseId={horseId} />}
-            {tab === 'care' && <CareTab horse={horse} />}
+            <Entrance lit>
+              <HorseHero horse={horse} />
+            </Entrance>
+            <Entrance lit order={1}>
+              <Column>
+                <SyncNotice />
+                <KeptTextNotice entry={horse} />
+                <Segments
+                  label={t('records.horse.sections')}
+                  options={TABS.map((value) => ({
+                    value,
+                    label: t(`records.horse.tabs.${value}`),
+                  }))}
+                  value={tab}
+                  onChange={(next) => navigation.setParams({ tab: next })}
+                />
+                {tab === 'timeline' && <TimelineHead horseId={horseId} />}
+                {tab === 'calendar' && <CalendarTab horseId={horseId} />}
+                {tab === 'trends' && <TrendsTab horseId={horseId} />}
+                {tab === 'care' && <CareTab horse={horse} />}
+              </Column>
+            </Entrance>
           </>
         }
       />
