@@ -17,7 +17,7 @@ export const sessions = createSessionStore({
   },
 });
 
-export const { request, call, renew } = createApiClient({
+export const { request, call, renew, onAccountDeleted } = createApiClient({
   http,
   sessions,
   serverUrl: serverAddress.get,

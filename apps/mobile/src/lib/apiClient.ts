@@ -8,7 +8,8 @@ import {
   type RouteResponse,
 } from '@railside/domain/core';
 import { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { ApiError } from './apiError';
+import { ApiError, hasCode } from './apiError';
+import { createListeners, type Listeners } from './listeners';
 import type { SessionStore } from './sessionStore';
 
 const TIMEOUT_MS = 20 * SECOND;
@@ -48,6 +49,8 @@ export interface ApiClient {
   ) => Promise<RouteResponse<R>>;
   /** Replaces a refused access token. Callers that hold the same one share one refresh. */
   renew: (refusedToken: string) => Promise<Session>;
+  /** Gives the signed-in account's id when the server says that it has been deleted. */
+  onAccountDeleted: Listeners<string>['add'];
 }
 
 interface Dependencies {
@@ -74,6 +77,7 @@ const signedOut = (): ApiError => new ApiError(401, 'unauthorized', 'Please sign
 
 export function createApiClient({ http, sessions, serverUrl, newKey }: Dependencies): ApiClient {
   const refreshes = new Map<string, Promise<Session>>();
+  const deletions = createListeners<string>();
 
   async function send<R extends Route>(
     route: R,
@@ -104,7 +108,7 @@ export function createApiClient({ http, sessions, serverUrl, newKey }: Dependenc
     }
   }
 
-  async function refresh({ refreshToken }: Session): Promise<Session> {
+  async function refresh({ refreshToken, user }: Session): Promise<Session> {
     const stillSignedIn = (): boolean => sessions.current()?.refreshToken === refreshToken;
     try {
       const renewed = await send(accountsApi.refresh, { body: { refreshToken } }, {});
@@ -112,7 +116,10 @@ export function createApiClient({ http, sessions, serverUrl, newKey }: Dependenc
       await sessions.set(renewed);
       return renewed;
     } catch (error) {
-      if (isUnauthorized(error) && stillSignedIn()) await sessions.set(null);
+      if (isUnauthorized(error) && stillSignedIn()) {
+        await sessions.set(null);
+        if (hasCode(error, 'account_deleted')) deletions.emit(user.id);
+      }
       throw error;
     } finally {
       refreshes.delete(refreshToken);
@@ -142,5 +149,5 @@ export function createApiClient({ http, sessions, serverUrl, newKey }: Dependenc
     }
   };
 
-  return { request: call as ApiClient['request'], call, renew };
+  return { request: call as ApiClient['request'], call, renew, onAccountDeleted: deletions.add };
 }

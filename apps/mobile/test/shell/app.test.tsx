@@ -4,9 +4,11 @@ import { notificationsApi } from '@railside/domain/notifications';
 import { statusApi } from '@railside/domain/status';
 import { walletApi } from '@railside/domain/wallet';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../../App';
 import { sessions } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
+import { accountStorage } from '../../src/context/session';
 import { serverAddress } from '../../src/device/serverAddress';
 import { vault } from '../../src/device/vault';
 import { navigationRef } from '../../src/navigation/Navigation';
@@ -67,6 +69,14 @@ test('a start with no signal opens the app, with the balance last seen', async (
   expect(await screen.findByRole('button', { name: '140 credits' })).toBeOnTheScreen();
 });
 
+test('Home can be seen and tapped before its entrance has begun', async () => {
+  jest
+    .mocked(AccessibilityInfo.isReduceMotionEnabled)
+    .mockReturnValueOnce(new Promise(() => undefined));
+  await launchSignedIn();
+  expect(await screen.findByRole('button', { name: /^(Add|Log) / })).toBeVisible();
+});
+
 test('the socket refetches what changed and shows a push, and the device registers', async () => {
   fakeServer.on(walletApi.wallet, wallet(10));
   fakeServer.on(notificationsApi.registerDevice, undefined);
@@ -109,15 +119,23 @@ test('a tap that launches the app opens its item, and only on that launch', asyn
   expect(navigationRef.getCurrentRoute()?.name).toBe('Home');
 });
 
-test("an ended session returns to Welcome, and takes the account's reminders with it", async () => {
-  await launchSignedIn();
-  notificationCentre.scheduled.set('lesson', { identifier: 'lesson', content: {} });
-  const refuse = (): Promise<never> => Promise.reject(new Refusal(401, 'unauthorized', ''));
-  fakeServer.on(walletApi.wallet, refuse);
-  fakeServer.on(accountsApi.refresh, refuse);
-  act(() => FakeWebSocket.all[0]?.accept());
+test.each([
+  ['unauthorized', 'unsent'],
+  ['account_deleted', null],
+])(
+  'a session ended as %s returns to Welcome with no reminders, leaving %s work',
+  async (code, left) => {
+    const storage = accountStorage(rider.user.id);
+    await storage.set('work', 'unsent');
+    await launchSignedIn();
+    notificationCentre.scheduled.set('lesson', { identifier: 'lesson', content: {} });
+    fakeServer.on(walletApi.wallet, () => Promise.reject(new Refusal(401, 'unauthorized', '')));
+    fakeServer.on(accountsApi.refresh, () => Promise.reject(new Refusal(401, code, '')));
+    act(() => FakeWebSocket.all[0]?.accept());
 
-  await screen.findByRole('button', { name: 'Create account' });
-  expect(keychain.items.size).toBe(0);
-  await waitFor(() => expect(notificationCentre.scheduled.size).toBe(0));
-});
+    await screen.findByRole('button', { name: 'Create account' });
+    expect(keychain.items.size).toBe(0);
+    await waitFor(() => expect(notificationCentre.scheduled.size).toBe(0));
+    await waitFor(async () => expect(await storage.get('work')).toBe(left));
+  },
+);

@@ -68,6 +68,19 @@ describe('sessions', () => {
     await expect(refresh(first.refreshToken)).rejects.toMatchObject({ status: 401 });
   });
 
+  it('tells of a deletion only to a device that was signed in to the account', async () => {
+    const [leaver, stranger] = [await signUp(), await signUp()];
+    const { refreshToken } = await refresh(leaver.refreshToken);
+    const refusal = (token) => refresh(token).catch(({ status, code }) => `${status} ${code}`);
+    await call(accountsApi.signOut, { body: { refreshToken: stranger.refreshToken } });
+    await as(leaver).call(accountsApi.deleteAccount, { body: { password } });
+
+    expect(await refusal(refreshToken)).toBe('401 account_deleted');
+    const borrowed = stranger.refreshToken.replace(stranger.user.id, leaver.user.id);
+    for (const token of [stranger.refreshToken, borrowed, leaver.user.id, 'a.b.c', ''])
+      expect(await refusal(token)).toBe('401 unauthorized');
+  });
+
   it('ends the token and the socket on every server at sign-out', async () => {
     const other = await server.another();
     const session = await signUp();

@@ -1,12 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@railside/domain/accounts';
-import { DAY, later } from '@railside/domain/core';
-import { and, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
+import { DAY, Refusal, later } from '@railside/domain/core';
+import { and, eq, gt, isNotNull, lt, ne, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/database.ts';
 import { keyedHash } from '../platform/signing.ts';
 import { accessTokenFor, revokeAccess, signedOut } from './callers.ts';
-import { sessions } from './tables.ts';
+import { sessions, users } from './tables.ts';
 import { publicUser, userById, type UserRow } from './users.ts';
 
 const IDLE_SESSION_LIFE = 180 * DAY;
@@ -18,8 +18,29 @@ function holds(refreshToken: string): SQL | undefined {
   return or(eq(sessions.tokenHash, tokenHash), eq(sessions.previousTokenHash, tokenHash));
 }
 
+/**
+ * Starts each of an account's refresh tokens. It outlives the session, as proof that a device was
+ * once signed in, and opens nothing by itself.
+ */
+function ownerMark(ctx: Context, userId: string): string {
+  return `${userId}.${keyedHash(ctx, 'token-owner', userId)}.`;
+}
+
+const markOn = (token: string): string => token.slice(0, token.lastIndexOf('.') + 1);
+
+/** Only a device that was signed in to an account is told that it has been deleted. */
+async function refusalOf(ctx: Context, deadToken: string): Promise<Refusal> {
+  const [userId = ''] = deadToken.split('.');
+  // Hashes are compared, so that the time taken gives nothing away.
+  const genuine = hashOf(markOn(deadToken)) === hashOf(ownerMark(ctx, userId));
+  const deleted = and(eq(users.id, userId), isNotNull(users.deletedAt));
+  return genuine && (await ctx.db.$count(users, deleted)) > 0
+    ? new Refusal(401, 'account_deleted', 'This account has been deleted.')
+    : signedOut();
+}
+
 export async function openSession(ctx: Context, user: UserRow): Promise<Session> {
-  const refreshToken = randomBytes(32).toString('base64url');
+  const refreshToken = ownerMark(ctx, user.id) + randomBytes(32).toString('base64url');
   const { id } = only(
     await ctx.db
       .insert(sessions)
@@ -39,7 +60,7 @@ export async function openSession(ctx: Context, user: UserRow): Promise<Session>
  */
 export async function refreshSession(ctx: Context, refreshToken: string): Promise<Session> {
   const now = ctx.clock.now();
-  const successor = keyedHash(ctx, 'refresh-token', refreshToken);
+  const successor = markOn(refreshToken) + keyedHash(ctx, 'refresh-token', refreshToken);
   const [session] = await ctx.db
     .update(sessions)
     .set({
@@ -49,7 +70,7 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
     })
     .where(and(holds(refreshToken), gt(sessions.expiresAt, now)))
     .returning();
-  if (!session) throw signedOut();
+  if (!session) throw await refusalOf(ctx, refreshToken);
   const user = publicUser(await userById(ctx, session.userId));
   return { accessToken: accessTokenFor(ctx, session.id), refreshToken: successor, user };
 }

@@ -99,6 +99,7 @@ export const common = {
     already_settled: 'This has already been settled.',
     not_found: "This isn't available any more.",
     forbidden: "Your account can't do this.",
+    account_deleted: 'This account has been deleted.',
     unauthorized: 'Please sign in again.',
     not_enough_credits: 'Not enough credits',
     price_changed: 'The price is now {{price}} credits.',

@@ -101,6 +101,7 @@ export const common: typeof english = {
     already_settled: 'Esto ya está resuelto.',
     not_found: 'Esto ya no está disponible.',
     forbidden: 'Tu cuenta no puede hacer esto.',
+    account_deleted: 'Esta cuenta se ha eliminado.',
     unauthorized: 'Vuelve a iniciar sesión.',
     not_enough_credits: 'No tienes suficientes créditos',
     price_changed: 'El precio ahora es de {{price}} créditos.',
