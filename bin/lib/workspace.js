@@ -37,5 +37,7 @@ export function runScript(path, args = []) {
 
 /** Like `runScript`, with a channel whose closing tells the server that its launcher was killed. */
 export function runServer(path, args) {
+  // One upload's chunks, each waiting for the disk, would take all four of Node's usual threads.
+  process.env.UV_THREADPOOL_SIZE ??= '16';
   return run('node', [join(ROOT, path), ...args], { stdio: [0, 1, 2, 'ipc'] });
 }

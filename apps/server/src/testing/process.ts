@@ -74,7 +74,8 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
   async function start(): Promise<void> {
     if (child) return;
     child = fork(main, [JSON.stringify(launch)], {
-      env: { PATH: process.env.PATH, PORT: port, ...environment },
+      // As many threads as the launcher gives a server.
+      env: { PATH: process.env.PATH, UV_THREADPOOL_SIZE: '16', PORT: port, ...environment },
       execArgv: nodeOptions,
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     }).once('exit', () => (child = undefined));
