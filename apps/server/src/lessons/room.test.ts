@@ -16,7 +16,7 @@ import { attend, testLesson, type Stay } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer } from '../testing/server.ts';
-import { admitToRoom, refundLesson } from './index.ts';
+import { admitToRoom, recordAttendance, refundLesson } from './index.ts';
 import { lockLesson } from './reading.ts';
 import { liveLessons } from './routes.ts';
 
@@ -50,6 +50,25 @@ async function booked() {
 }
 
 describe('the room', () => {
+  it('loses none of the heartbeats that arrive together', async () => {
+    const { lesson, goTo } = await booked();
+    await goTo(0);
+    for (const seat of ['coach', 'camera'])
+      await recordAttendance(ctx, lesson.id, { kind: 'join', seat });
+    await goTo(2);
+    const spans = Array.from({ length: 10 }, (_, n) => ({
+      from: +lesson.startAt + n * 10_000,
+      to: +lesson.startAt + n * 10_000 + 1000,
+    }));
+    await Promise.all(
+      spans.map((span) =>
+        recordAttendance(ctx, lesson.id, { kind: 'heartbeat', seat: 'camera', voice: [span] }),
+      ),
+    );
+    const { attendance } = await lockLesson(ctx, lesson.id);
+    expect(attendance.filter(({ kind }) => kind === 'voice')).toMatchObject(spans);
+  });
+
   it('opens 5 minutes early, stays open after a no-show, and closes at the end', async () => {
     const { goTo, door } = await booked();
     const doors = [];

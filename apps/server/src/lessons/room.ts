@@ -13,9 +13,9 @@ import {
   type AttendanceEvent,
   type Side,
 } from '@railside/domain/lessons';
-import { and, eq, gte, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { prepared, transact } from '../platform/database.ts';
 import { tell } from './notices.ts';
 import { changeLesson, lockLesson, sideOf, type Person } from './reading.ts';
 import { settleIfDecided } from './settling.ts';
@@ -69,15 +69,57 @@ export async function admitToRoom(
   return { lesson, side, closesAt };
 }
 
+/** PostgreSQL gives a row a new `xmin` whenever it changes. */
+const rowVersion = sql<string>`xmin::text`;
+const isAskedFor = eq(lessons.id, sql.placeholder('id'));
+
+const versionedLesson = prepared((db) =>
+  db
+    .select({ lesson: lessons, version: rowVersion })
+    .from(lessons)
+    .where(isAskedFor)
+    .prepare('versioned_lesson'),
+);
+
+const saveAttendance = prepared((db) =>
+  db
+    .update(lessons)
+    .set({ attendance: sql`${sql.placeholder('attendance')}` })
+    .where(and(isAskedFor, eq(rowVersion, sql.placeholder('version'))))
+    .prepare('save_attendance'),
+);
+
+/**
+ * Most of a busy server's writes are heartbeats of lessons under way, which change nothing but the
+ * log. They need no transaction unless the lesson changes under them: then this answers undefined.
+ */
+async function logRoutineHeartbeat(
+  ctx: Context,
+  id: string,
+  event: AttendanceEvent,
+): Promise<LessonRow | undefined> {
+  const [row] = await versionedLesson(ctx).execute({ id });
+  if (!row?.lesson.metAt || isCalledOff(row.lesson)) return undefined;
+  const attendance = logAttendance(row.lesson.attendance, event, ctx.clock.now().getTime());
+  const saved = await saveAttendance(ctx).execute({
+    id,
+    version: row.version,
+    attendance: JSON.stringify(attendance),
+  });
+  return saved.rowCount === 1 ? { ...row.lesson, attendance } : undefined;
+}
+
 /**
  * Logs what an admitted seat did, and answers the lesson as it then stands: live once both people
  * are in the room, settled once both have ended it.
  */
-export function recordAttendance(
+export async function recordAttendance(
   ctx: Context,
   lessonId: string,
   event: AttendanceEvent,
 ): Promise<LessonRow> {
+  const routine = event.kind === 'heartbeat' && (await logRoutineHeartbeat(ctx, lessonId, event));
+  if (routine) return routine;
   return transact(ctx, async (tx) => {
     const before = await lockLesson(tx, lessonId);
     const now = tx.clock.now();
