@@ -56,10 +56,10 @@ async function sendStream<T>(
   try {
     return await send({ abortSignal: failure.signal });
   } catch (error) {
+    // Only here: a good answer can come before the body's end, which is what frees the socket.
+    body.destroy();
     failure.signal.throwIfAborted();
     return asStoreError(error);
-  } finally {
-    body.destroy();
   }
 }
 
