@@ -94,7 +94,7 @@ test('a lesson from the arena check to the last note', async ({ server, open }) 
     await button(coach, 'Emergency details').click();
     await expect(coach.getByText('1 Test Lane')).toBeVisible();
     await screenshot(coach, 'call-emergency');
-    await coach.keyboard.press('Escape');
+    await button(coach, 'Close').click();
   });
 
   await test.step('the pocket phone takes the voice, and the stand has it back when that drops', async () => {
