@@ -59,16 +59,23 @@ async function runStep(step: Step): Promise<Count> {
   return count;
 }
 
-/** Runs steps `lanes` at a time. A free lane takes the first step that is ready. */
+/**
+ * Runs steps `lanes` at a time. A free lane takes the first step that is ready, and one patient step
+ * always runs besides, in the time that the others spend waiting.
+ */
 export async function runSteps(steps: Step[], lanes: number): Promise<Count> {
   mkdirSync(LOGS, { recursive: true });
   const waiting = new Set(steps);
   const running = new Map<string, Promise<void>>();
   const results = new Map<string, Count>();
   const isReady = ({ after }: Step): boolean => after === undefined || results.has(after);
+  const hasRoom = ({ patient }: Step): boolean => {
+    const patientRunning = steps.some((step) => step.patient && running.has(step.name));
+    return running.size < lanes + Number(patientRunning) || (!!patient && !patientRunning);
+  };
 
   while (waiting.size + running.size > 0) {
-    const step = running.size < lanes ? [...waiting].find(isReady) : undefined;
+    const step = [...waiting].find((next) => isReady(next) && hasRoom(next));
     if (!step) {
       await Promise.race(running.values());
       continue;
