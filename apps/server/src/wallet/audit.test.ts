@@ -8,6 +8,7 @@ import { LEDGER_TYPES, walletApi } from '@railside/domain/wallet';
 import { gt, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { sessions } from '../accounts/tables.ts';
 import { only } from '../platform/database.ts';
 import { RefusedError } from '../testing/client.ts';
 import { testCritique } from '../testing/critiques.ts';
@@ -36,6 +37,8 @@ const riders = await Promise.all(
   }),
 );
 for (const provider of providers) await openAllHours(provider);
+// The long run outlasts an idle session, and these people never refresh theirs.
+await server.ctx.db.update(sessions).set({ expiresAt: new Date('2200-01-01') });
 
 interface Item {
   kind: 'critique' | 'lesson';
