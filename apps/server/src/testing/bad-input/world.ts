@@ -6,6 +6,7 @@ import { operatorApi } from '@railside/domain/operator';
 import { safetyApi } from '@railside/domain/safety';
 import { eq } from 'drizzle-orm';
 import { uploads } from '../../media/tables.ts';
+import { throttles } from '../../platform/tables.ts';
 import { users } from '../../accounts/tables.ts';
 import type { Dice } from '../dice.ts';
 import { openAllHours, testLesson } from '../lessons.ts';
@@ -43,6 +44,8 @@ export async function worldMaker(server: AnyServer, dice: Dice): Promise<() => P
     const providerId = provider.id;
     await server.ctx.db.update(users).set({ passwordHash }).where(eq(users.passwordHash, ''));
     await server.ctx.db.delete(uploads).where(eq(uploads.state, 'uploading'));
+    // Earlier tries have spent the rider's allowance of reports.
+    await server.ctx.db.delete(throttles);
     await openAllHours(provider);
     const rideId = await createRecord(rider, 'ride', { rideDate: '2026-05-04', horseId });
     const upload = await rider.call(uploadsApi.open, {
