@@ -35,8 +35,8 @@ export function ChecklistRow({
         item.coachName && t('records.checklist.from', { name: item.coachName }),
         !!practised && t('records.checklist.practised', { count: practised }),
         item.shared && t('records.checklist.shared'),
-        item.unsynced.length > 0 && t('records.sync.unsynced'),
-        !!item.keptText?.length && t('records.kept.pill'),
+        item.unsynced.length > 0 && t('sync.unsynced'),
+        !!item.keptText?.length && t('sync.kept.pill'),
       )}
       onPress={onPress}
       before={

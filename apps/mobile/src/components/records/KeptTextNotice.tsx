@@ -44,28 +44,26 @@ export function KeptTextNotice({
             key={`${kept.field}/${kept.version}`}
             tone="waiting"
             icon="git-compare-outline"
-            title={t('records.kept.title', { field: fieldName(kept.field) })}
+            title={t('sync.kept.title', { field: fieldName(kept.field) })}
             message={kept.text}
           >
             <Text variant="detail" color="secondary">
-              {t('records.kept.hint')}
+              {t('sync.kept.hint')}
             </Text>
             <Row wrap gap="sm">
-              {!!both && (
-                <Button small grow label={t('records.kept.both')} onPress={settle(both)} />
-              )}
+              {!!both && <Button small grow label={t('sync.kept.both')} onPress={settle(both)} />}
               <Button
                 small
                 grow
                 variant="secondary"
-                label={t('records.kept.use')}
+                label={t('sync.kept.use')}
                 onPress={settle(kept.text)}
               />
               <Button
                 small
                 grow
                 variant="secondary"
-                label={t('records.kept.dismiss')}
+                label={t('sync.kept.dismiss')}
                 onPress={settle()}
               />
             </Row>

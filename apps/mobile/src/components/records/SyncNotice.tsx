@@ -16,19 +16,18 @@ export function SyncNotice(): ReactElement | null {
   const open = (): void => navigation.navigate('SyncProblems');
 
   const fault =
-    (phase === 'newer_format' && t('records.sync.newerFormat')) ||
-    (phase === 'unreadable' && t('records.sync.unreadable')) ||
-    (problems.length > 0 && t('records.sync.problems', { count: problems.length }));
+    (phase === 'newer_format' && t('sync.newerFormat')) ||
+    (phase === 'unreadable' && t('sync.unreadable')) ||
+    (problems.length > 0 && t('sync.problems', { count: problems.length }));
   if (fault) {
     return (
       <Notice tone="waiting" icon="alert-circle-outline" title={fault}>
-        <Button small variant="secondary" label={t('records.sync.review')} onPress={open} />
+        <Button small variant="secondary" label={t('sync.review')} onPress={open} />
       </Notice>
     );
   }
   if (!stalled || (waiting === 0 && caughtUp)) return null;
-  const message =
-    waiting > 0 ? t('records.sync.waiting', { count: waiting }) : t('records.sync.notDownloaded');
+  const message = waiting > 0 ? t('sync.waiting', { count: waiting }) : t('sync.notDownloaded');
   return (
     <Touchable onPress={open}>
       <Notice tone="neutral" icon="cloud-offline-outline" message={message} />
@@ -41,8 +40,8 @@ export function syncPills({ unsynced, keptText }: Entry): ReactElement | null {
   if (unsynced.length === 0 && !keptText?.length) return null;
   return (
     <>
-      {unsynced.length > 0 && <Pill tone="neutral" label={i18n.t('records.sync.unsynced')} />}
-      {!!keptText?.length && <Pill tone="waiting" label={i18n.t('records.kept.pill')} />}
+      {unsynced.length > 0 && <Pill tone="neutral" label={i18n.t('sync.unsynced')} />}
+      {!!keptText?.length && <Pill tone="waiting" label={i18n.t('sync.kept.pill')} />}
     </>
   );
 }

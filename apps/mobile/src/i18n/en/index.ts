@@ -11,6 +11,7 @@ import { providers } from './providers';
 import { records } from './records';
 import { reviews } from './reviews';
 import { safety } from './safety';
+import { sync } from './sync';
 import { wallet } from './wallet';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   records,
   reviews,
   safety,
+  sync,
   wallet,
 };

@@ -46,16 +46,13 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
     ([name, value]) => value && READABLE.includes(name),
   );
   const retryLabel =
-    (rejection.code === 'ride_changed' && t('records.sync.deleteAnyway')) ||
-    (change.deleted || current ? t('common.retry') : t('records.sync.saveAsNew'));
+    (rejection.code === 'ride_changed' && t('sync.deleteAnyway')) ||
+    (change.deleted || current ? t('common.retry') : t('sync.saveAsNew'));
   return (
     <Card>
       <Row wrap justify="space-between">
         <Text variant="row">{subjectOf(problem)}</Text>
-        <Pill
-          tone="waiting"
-          label={t(change.deleted ? 'records.sync.notDeleted' : 'records.sync.notSaved')}
-        />
+        <Pill tone="waiting" label={t(change.deleted ? 'sync.notDeleted' : 'sync.notSaved')} />
       </Row>
       <Text color="secondary">
         {errorMessage(new ApiError(409, rejection.code, rejection.message, rejection.details))}
@@ -72,7 +69,7 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
         <Button
           small
           variant="secondary"
-          label={t('records.sync.open')}
+          label={t('sync.open')}
           onPress={() => navigation.navigate('Ride', { rideId: current.id })}
         />
       )}
@@ -88,7 +85,7 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
           small
           grow
           variant="secondary"
-          label={t(change.deleted ? 'records.sync.keepRide' : 'records.sync.discard')}
+          label={t(change.deleted ? 'sync.keepRide' : 'sync.discard')}
           onPress={() => write((journal) => journal.discard(problem))}
         />
       </Row>
@@ -102,7 +99,7 @@ export function SyncProblemsScreen(): ReactElement {
   const { problems, waiting, syncing, caughtUp } = useJournalStatus();
   const sync = (): Promise<void> => journal.sync();
   return (
-    <Screen title={t('records.sync.title')} onRefresh={sync}>
+    <Screen title={t('sync.title')} onRefresh={sync}>
       {problems.map((problem) => (
         <ProblemCard key={problem.change.id} problem={problem} />
       ))}
@@ -110,21 +107,17 @@ export function SyncProblemsScreen(): ReactElement {
         <EmptyState
           compact={problems.length > 0}
           icon="cloud-offline-outline"
-          title={t('records.sync.unsynced')}
-          message={
-            waiting > 0
-              ? t('records.sync.waiting', { count: waiting })
-              : t('records.sync.notDownloaded')
-          }
+          title={t('sync.unsynced')}
+          message={waiting > 0 ? t('sync.waiting', { count: waiting }) : t('sync.notDownloaded')}
         >
-          <Button variant="secondary" label={t('records.sync.now')} busy={syncing} onPress={sync} />
+          <Button variant="secondary" label={t('sync.now')} busy={syncing} onPress={sync} />
         </EmptyState>
       ) : (
         problems.length === 0 && (
           <EmptyState
             icon="cloud-done-outline"
-            title={t('records.sync.done')}
-            message={t('records.sync.doneHint')}
+            title={t('sync.done')}
+            message={t('sync.doneHint')}
           />
         )
       )}

@@ -22,15 +22,15 @@ export function withJournal<Props extends object>(
         {phase === 'newer_format' && (
           <EmptyState
             icon="arrow-up-circle-outline"
-            title={t('records.sync.newerFormat')}
-            message={t('records.sync.newerFormatHint')}
+            title={t('sync.newerFormat')}
+            message={t('sync.newerFormatHint')}
           />
         )}
         {phase === 'unreadable' && (
           <EmptyState
             icon="alert-circle-outline"
-            title={t('records.sync.unreadable')}
-            message={t('records.sync.unreadableHint')}
+            title={t('sync.unreadable')}
+            message={t('sync.unreadableHint')}
           >
             <Button label={t('common.retry')} onPress={() => journal.open()} />
           </EmptyState>
