@@ -14,7 +14,7 @@ import { announce } from '../platform/events.ts';
 import { bookableProvider } from '../providers/index.ts';
 import { findRecord } from '../records/index.ts';
 import { holdCredits } from '../wallet/ledger.ts';
-import { tell } from './notices.ts';
+import { tellBooked, tellMoved } from './booking-notices.ts';
 import { changeLesson, lockLesson, viewOf, type LessonView, type Person } from './reading.ts';
 import { scheduleLesson } from './settling.ts';
 import { claimSlot, riderBusy, slotUnavailable } from './slots.ts';
@@ -74,7 +74,7 @@ export function book(ctx: Context, riderId: string, booking: Booking): Promise<L
     const wanted = { ...booking, riderId, priceCredits, startAt: new Date(booking.startAt) };
     await claimSlot(tx, wanted);
     const lesson = await openLesson(tx, wanted);
-    await tell(tx, lesson, 'provider', 'booked');
+    await tellBooked(tx, lesson);
     return viewOf(tx, lesson.id);
   });
 }
@@ -100,7 +100,7 @@ export function reschedule(
       revision: lesson.revision + 1,
     }).catch(refuseOverlap);
     await scheduleLesson(tx, moved);
-    await tell(tx, moved, 'provider', 'moved');
+    await tellMoved(tx, moved, lesson.startAt);
     return viewOf(tx, id);
   });
 }

@@ -15,7 +15,7 @@ import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { assertActiveProvider } from '../providers/index.ts';
 import { horseCard } from '../records/index.ts';
-import { tell } from './notices.ts';
+import { tellWrapUp } from './booking-notices.ts';
 import {
   changeLesson,
   lockLesson,
@@ -107,7 +107,7 @@ export function sendWrapUp(
     const changed = await changeLesson(tx, lesson, { wrapUp });
     await writeRide(tx, changed, lesson);
     await writeHomework(tx, changed, wrapUp.homework);
-    await tell(tx, changed, 'rider', 'wrapUp');
+    await tellWrapUp(tx, changed);
     return viewOf(tx, id);
   });
 }

@@ -9,11 +9,8 @@ import type { LessonRow } from './tables.ts';
 type Words = Record<Language, string>;
 
 const TITLES = {
-  booked: { en: 'Lesson booked', es: 'Clase reservada' },
-  moved: { en: 'Lesson moved', es: 'Clase cambiada de hora' },
   reminder: { en: 'Your lesson starts soon', es: 'Tu clase empieza pronto' },
   waiting: { en: 'They are waiting in the room', es: 'Te esperan en la sala' },
-  wrapUp: { en: 'Your lesson notes are in', es: 'Ya tienes las notas de tu clase' },
   refunded: { en: 'Lesson refunded', es: 'Clase reembolsada' },
   provider_cancelled: { en: 'Lesson cancelled by the coach', es: 'El entrenador canceló la clase' },
   rider_cancelled: { en: 'Lesson cancelled by the rider', es: 'El jinete canceló la clase' },

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { booking } from './booking';
 import { call } from './call';
 import { common } from './common';
 import { critiques } from './critiques';
@@ -16,6 +17,7 @@ import { wallet } from './wallet';
 
 export const es = {
   account,
+  booking,
   call,
   common,
   critiques,

@@ -18,7 +18,7 @@ export function LessonsScreen(): ReactElement {
           <Button
             small
             variant="secondary"
-            label={t('lessons.availability.title')}
+            label={t('booking.availability.title')}
             onPress={editHours}
           />
         }

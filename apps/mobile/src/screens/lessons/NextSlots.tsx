@@ -33,12 +33,12 @@ export function NextSlots({ providerId }: { providerId: string }): ReactElement 
       {({ items }) =>
         items.length === 0 ? (
           <Text variant="detail" color="secondary">
-            {t('lessons.slots.none')}
+            {t('booking.slots.none')}
           </Text>
         ) : (
           <Column gap="sm">
             <Text variant="caption" color="secondary">
-              {t('lessons.slots.nextFree')}
+              {t('booking.slots.nextFree')}
             </Text>
             <Row gap="sm" align="stretch">
               {spread(items).map((startAt) => (

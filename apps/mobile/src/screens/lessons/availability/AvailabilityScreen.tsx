@@ -42,7 +42,7 @@ function MinutesField({ label, hint, offered, value, onChange }: MinutesProps): 
     .sort((a, b) => a - b)
     .map((minutes) => ({
       value: minutes,
-      label: minutes === 0 ? t('lessons.availability.none') : formatMinutes(minutes),
+      label: minutes === 0 ? t('booking.availability.none') : formatMinutes(minutes),
     }));
   return (
     <Field label={label} hint={hint}>
@@ -59,9 +59,9 @@ function DaysOff(props: { days: string[]; onChange: (days: string[]) => void }):
   const toggle = (day: string): void =>
     props.onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day]);
   return (
-    <Section title={t('lessons.availability.daysOff')}>
+    <Section title={t('booking.availability.daysOff')}>
       <Text variant="detail" color="secondary">
-        {t('lessons.availability.daysOffHint')}
+        {t('booking.availability.daysOffHint')}
       </Text>
       <MonthCalendar
         month={month}
@@ -73,7 +73,7 @@ function DaysOff(props: { days: string[]; onChange: (days: string[]) => void }):
       />
       {days.length > 0 && (
         <Text variant="detail" color="secondary">
-          {t('lessons.availability.daysOffList', { days: days.map(formatDate).join(' · ') })}
+          {t('booking.availability.daysOffList', { days: days.map(formatDate).join(' · ') })}
         </Text>
       )}
     </Section>
@@ -92,28 +92,28 @@ function Editor({ value, onChange }: EditorProps): ReactElement {
   return (
     <>
       {timezone !== value.timezone && (
-        <Notice icon="globe-outline" title={t('lessons.availability.otherZone', { zone })}>
+        <Notice icon="globe-outline" title={t('booking.availability.otherZone', { zone })}>
           <Button
             small
             variant="secondary"
-            label={t('lessons.availability.useZone', { zone })}
+            label={t('booking.availability.useZone', { zone })}
             onPress={() => onChange({ timezone })}
           />
         </Notice>
       )}
-      <Section title={t('lessons.availability.hours')}>
+      <Section title={t('booking.availability.hours')}>
         <WeeklyHours windows={value.slots} onChange={(slots) => onChange({ slots })} />
         <ZoneField value={value.timezone} onChange={(chosen) => onChange({ timezone: chosen })} />
       </Section>
       <MinutesField
-        label={t('lessons.availability.notice')}
-        hint={t('lessons.availability.noticeHint')}
+        label={t('booking.availability.notice')}
+        hint={t('booking.availability.noticeHint')}
         offered={NOTICES}
         value={value.noticeMin}
         onChange={(noticeMin) => onChange({ noticeMin })}
       />
       <MinutesField
-        label={t('lessons.availability.gap')}
+        label={t('booking.availability.gap')}
         offered={GAPS}
         value={value.gapMin}
         onChange={(gapMin) => onChange({ gapMin })}
@@ -145,7 +145,7 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>):
     </>
   );
   return (
-    <Screen title={t('lessons.availability.title')} footer={query.data && footer}>
+    <Screen title={t('booking.availability.title')} footer={query.data && footer}>
       <QueryView query={query}>
         {(saved) => {
           // A first week is set on this phone's clock, whatever zone the account was made in.

@@ -32,7 +32,7 @@ function TimeStepper({ label, value, min, max, onChange }: StepperProps): ReactE
       <Chip
         style={styles.step}
         label={`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)}`}
-        aria-label={t(`lessons.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
+        aria-label={t(`booking.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
         disabled={next === value}
         onPress={() => onChange(next)}
       />
@@ -71,24 +71,24 @@ export function HoursSheet({ weekday, hours, onDone, onRemove, onClose }: Props)
   const toggle = (day: number): void =>
     setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day]);
   return (
-    <Sheet visible title={t('lessons.availability.sheet')} onClose={onClose}>
+    <Sheet visible title={t('booking.availability.sheet')} onClose={onClose}>
       <TimeStepper
-        label={t('lessons.availability.from')}
+        label={t('booking.availability.from')}
         value={from}
         min={0}
         max={MINUTES_A_DAY - SHORTEST}
         onChange={(minute) => setHours({ from: minute, to: Math.max(to, minute + SHORTEST) })}
       />
       <TimeStepper
-        label={t('lessons.availability.to')}
+        label={t('booking.availability.to')}
         value={to}
         min={SHORTEST}
         max={MINUTES_A_DAY}
         onChange={(minute) => setHours({ from: Math.min(from, minute - SHORTEST), to: minute })}
       />
-      <Field label={t('lessons.availability.days')}>
+      <Field label={t('booking.availability.days')}>
         <ChipGroup
-          label={t('lessons.availability.days')}
+          label={t('booking.availability.days')}
           options={WEEKDAYS.map((value) => ({ value, label: weekdayName(value, 'short') }))}
           selected={days}
           onPress={toggle}
@@ -103,7 +103,7 @@ export function HoursSheet({ weekday, hours, onDone, onRemove, onClose }: Props)
         <Button
           small
           variant="plainDanger"
-          label={t('lessons.availability.remove')}
+          label={t('booking.availability.remove')}
           onPress={onRemove}
         />
       )}

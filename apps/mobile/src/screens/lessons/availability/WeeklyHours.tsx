@@ -42,7 +42,7 @@ export function WeeklyHours({ windows, onChange }: Props): ReactElement {
             </Text>
             <Row grow wrap gap="xs">
               {own.length === 0 && (
-                <Text color="secondary">{t('lessons.availability.closed')}</Text>
+                <Text color="secondary">{t('booking.availability.closed')}</Text>
               )}
               {own.map((window) => {
                 const hours = spanOf(window);
@@ -50,7 +50,7 @@ export function WeeklyHours({ windows, onChange }: Props): ReactElement {
                   <Chip
                     key={window.startTime}
                     label={hoursLabel(hours)}
-                    aria-label={t('lessons.availability.edit', { day, hours: hoursLabel(hours) })}
+                    aria-label={t('booking.availability.edit', { day, hours: hoursLabel(hours) })}
                     onPress={() => setEditing({ weekday, hours, of: window })}
                   />
                 );
@@ -58,7 +58,7 @@ export function WeeklyHours({ windows, onChange }: Props): ReactElement {
             </Row>
             <IconButton
               icon="add-circle-outline"
-              label={t('lessons.availability.add', { day })}
+              label={t('booking.availability.add', { day })}
               onPress={() => setEditing({ weekday, hours: suggestion(own.at(-1)) })}
             />
           </Row>

@@ -21,7 +21,7 @@ function Matches(props: { zones: NamedZone[]; onPick: (id: string) => void }): R
         autoFocus
         autoCorrect={false}
         icon="search"
-        label={t('lessons.availability.findZone')}
+        label={t('booking.availability.findZone')}
         value={text}
         onChangeText={setText}
       />
@@ -36,7 +36,7 @@ function Matches(props: { zones: NamedZone[]; onPick: (id: string) => void }): R
       ))}
       {(matches.length === 0 || matches.length > MOST_SHOWN) && (
         <Text variant="detail" color="secondary">
-          {t('lessons.availability.findZoneHint')}
+          {t('booking.availability.findZoneHint')}
         </Text>
       )}
     </>
@@ -54,7 +54,7 @@ function ZoneSearch({ onPick }: { onPick: (id: string) => void }): ReactElement 
 export function ZoneField(props: { value: string; onChange: (id: string) => void }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const title = t('lessons.availability.timeZone');
+  const title = t('booking.availability.timeZone');
   function pick(id: string): void {
     props.onChange(id);
     setOpen(false);
@@ -64,7 +64,7 @@ export function ZoneField(props: { value: string; onChange: (id: string) => void
       <ListRow
         icon="globe-outline"
         title={title}
-        subtitle={t('lessons.availability.zone', { zone: zoneName(props.value) })}
+        subtitle={t('booking.availability.zone', { zone: zoneName(props.value) })}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={title} onClose={() => setOpen(false)}>

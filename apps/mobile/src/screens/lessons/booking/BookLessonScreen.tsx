@@ -50,7 +50,7 @@ function Confirm({ verb, startAt, action, busy, onPress }: ConfirmProps): ReactE
     <>
       <ErrorNotice error={action.error} onRetry={onPress} />
       <Button
-        label={when ? t(`lessons.book.${verb}`, { when }) : t('lessons.book.pickTime')}
+        label={when ? t(`booking.book.${verb}`, { when }) : t('booking.book.pickTime')}
         disabled={!when}
         busy={action.isPending || busy}
         onPress={onPress}
@@ -82,7 +82,7 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
   const syncHorse = useHorseSync();
   const book = useLessonAction(lessonsApi.book, ({ id }) => {
     guard.release();
-    toast.success(t('lessons.book.booked'));
+    toast.success(t('booking.book.booked'));
     // A reminder to come is the plainest reason to ask.
     void askToNotify();
     navigation.replace('Lesson', { lessonId: id });
@@ -109,15 +109,15 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     </>
   );
   return (
-    <Screen title={t('lessons.book.title')} onRefresh={refresh} footer={provider.data && footer}>
+    <Screen title={t('booking.book.title')} onRefresh={refresh} footer={provider.data && footer}>
       <QueryView query={provider}>
         {({ displayName, livePricePer30 }) => (
           <>
             <Segments
-              label={t('lessons.slots.length')}
+              label={t('booking.slots.length')}
               options={LESSON_DURATIONS.map((minutes) => ({
                 value: minutes,
-                label: t('lessons.slots.lengthPrice', {
+                label: t('booking.slots.lengthPrice', {
                   minutes,
                   price: lessonPrice(livePricePer30, minutes),
                 }),
@@ -144,7 +144,7 @@ function MoveLesson(props: ScreenProps<'BookLesson'> & { lessonId: string }): Re
   const choice = useSlotChoice(search, query.data?.startAt);
   const startAt = choice.startAt === query.data?.startAt ? undefined : choice.startAt;
   const move = useLessonAction(lessonsApi.reschedule, () => {
-    toast.success(t('lessons.book.moved'));
+    toast.success(t('booking.book.moved'));
     navigation.popTo('Lesson', { lessonId });
   });
   const submit = (): void => {
@@ -152,14 +152,14 @@ function MoveLesson(props: ScreenProps<'BookLesson'> & { lessonId: string }): Re
   };
   const footer = <Confirm verb="move" startAt={startAt} action={move} onPress={submit} />;
   return (
-    <Screen title={t('lessons.book.moveTitle')} onRefresh={refresh} footer={query.data && footer}>
+    <Screen title={t('booking.book.moveTitle')} onRefresh={refresh} footer={query.data && footer}>
       <QueryView query={query}>
         {(lesson) => (
           <>
             <Notice
               icon="time-outline"
-              title={t('lessons.book.moving', { when: formatDayTime(lesson.startAt) })}
-              message={t('lessons.book.moveFree')}
+              title={t('booking.book.moving', { when: formatDayTime(lesson.startAt) })}
+              message={t('booking.book.moveFree')}
             />
             <SlotPicker choice={choice} name={lesson.providerName} />
             {!!startAt && <CancelTerms startAt={startAt} durationMin={durationMin} />}

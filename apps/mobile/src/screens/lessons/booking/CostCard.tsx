@@ -25,8 +25,8 @@ export function CancelTerms({
   return (
     <Text variant="detail" color={late ? 'waiting' : 'secondary'} center={center}>
       {late
-        ? t('lessons.book.notFree')
-        : t('lessons.book.freeUntil', { when: formatDayTime(freeUntil) })}
+        ? t('booking.book.notFree')
+        : t('booking.book.freeUntil', { when: formatDayTime(freeUntil) })}
     </Text>
   );
 }
@@ -40,12 +40,12 @@ export function CostCard({ price, ...timing }: Timing & { price: number }): Reac
   return (
     <GradientFrame contentStyle={styles.card}>
       <Row wrap gap="xs" justify="space-between">
-        <Text variant="row">{t('lessons.book.held', { count: price })}</Text>
+        <Text variant="row">{t('booking.book.held', { count: price })}</Text>
         {available !== undefined && (
           <Text variant="detail" color={short ? 'faultInk' : 'secondary'}>
             {short
-              ? t('lessons.book.short', { available, price })
-              : t('lessons.book.leftAfter', { credits: available - price })}
+              ? t('booking.book.short', { available, price })
+              : t('booking.book.leftAfter', { credits: available - price })}
           </Text>
         )}
       </Row>
@@ -54,7 +54,7 @@ export function CostCard({ price, ...timing }: Timing & { price: number }): Reac
         <Button
           small
           variant="secondary"
-          label={t('lessons.book.buyCredits')}
+          label={t('booking.book.buyCredits')}
           onPress={() => navigation.navigate('BuyCredits')}
         />
       )}

@@ -29,14 +29,14 @@ export function PlanFields({ control }: { control: Control<LessonPlan> }): React
         multiline
         control={control}
         name="goal"
-        label={t('lessons.book.goal')}
+        label={t('booking.book.goal')}
         limit={LESSON_LIMITS.goal}
       />
       <ListRow
         icon="medkit-outline"
         iconColor="faultInk"
-        title={t('lessons.book.safety')}
-        subtitle={open ? t('lessons.book.safetyHint') : safety || t('lessons.book.safetyAdd')}
+        title={t('booking.book.safety')}
+        subtitle={open ? t('booking.book.safetyHint') : safety || t('booking.book.safetyAdd')}
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} color="secondary" />}
         onPress={() => setUnfolded(!open)}
       />
@@ -47,14 +47,14 @@ export function PlanFields({ control }: { control: Control<LessonPlan> }): React
             control={control}
             name="arenaAddress"
             autoComplete="street-address"
-            label={t('lessons.book.arenaAddress')}
+            label={t('booking.book.arenaAddress')}
           />
           <TextField
             optional
             control={control}
             name="emergencyContact"
-            label={t('lessons.book.emergencyContact')}
-            hint={t('lessons.book.emergencyContactHint')}
+            label={t('booking.book.emergencyContact')}
+            hint={t('booking.book.emergencyContactHint')}
           />
         </>
       )}

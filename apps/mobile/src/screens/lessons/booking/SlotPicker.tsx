@@ -69,12 +69,12 @@ function EmptyWeek({ choice }: { choice: SlotChoice }): ReactElement {
   const later = useSlots(providerId, { ...search, from, limit: 1 }).data?.items;
   const next = later && (later[0] ?? choice.earliest.data?.items[0]);
   return (
-    <EmptyState compact icon="calendar-outline" title={t('lessons.slots.noneThisWeek')}>
+    <EmptyState compact icon="calendar-outline" title={t('booking.slots.noneThisWeek')}>
       {!!next && (
         <Button
           small
           variant="secondary"
-          label={t('lessons.slots.jump', { when: formatDayTime(next) })}
+          label={t('booking.slots.jump', { when: formatDayTime(next) })}
           onPress={() => choice.showDay(calendarDate(next))}
         />
       )}
@@ -89,10 +89,10 @@ function ZoneNote(props: { startAt?: string; timezone: string; name: string }): 
   const time = startAt && timeInZone(startAt, timezone);
   const theirs = time
     ? `${t('lessons.theirTime', { time, name })}.`
-    : timezone !== own && t('lessons.slots.theirZone', { name, zone: zoneName(timezone) });
+    : timezone !== own && t('booking.slots.theirZone', { name, zone: zoneName(timezone) });
   return (
     <Text variant="detail" color="secondary" aria-live="polite">
-      {t('lessons.slots.yourTime', { zone: zoneName(own) })} {theirs}
+      {t('booking.slots.yourTime', { zone: zoneName(own) })} {theirs}
     </Text>
   );
 }
@@ -106,8 +106,8 @@ export function SlotPicker({ choice, name }: { choice: SlotChoice; name: string 
       <EmptyState
         compact
         icon="calendar-outline"
-        title={t('lessons.slots.none')}
-        message={t('lessons.slots.noneHint')}
+        title={t('booking.slots.none')}
+        message={t('booking.slots.noneHint')}
       />
     );
   }
@@ -120,11 +120,11 @@ export function SlotPicker({ choice, name }: { choice: SlotChoice; name: string 
           <PeriodBanner
             title={formatMonth(day)}
             previous={{
-              label: t('lessons.slots.previousWeek'),
+              label: t('booking.slots.previousWeek'),
               onPress: week > calendarDate() ? step(-1) : undefined,
             }}
             next={{
-              label: t('lessons.slots.nextWeek'),
+              label: t('booking.slots.nextWeek'),
               onPress: shift(week, 1) <= lastBookableDay() ? step(1) : undefined,
             }}
           />

@@ -49,13 +49,13 @@ export function TimeGrid({ starts, selected, onSelect }: Props): ReactElement {
     <>
       {split && part && (
         <Segments
-          label={t('lessons.slots.partOfDay')}
-          options={parts.map((value) => ({ value, label: t(`lessons.slots.${value}`) }))}
+          label={t('booking.slots.partOfDay')}
+          options={parts.map((value) => ({ value, label: t(`booking.slots.${value}`) }))}
           value={part}
           onChange={setPart}
         />
       )}
-      <Column gap="sm" role="radiogroup" aria-label={t('lessons.slots.times')}>
+      <Column gap="sm" role="radiogroup" aria-label={t('booking.slots.times')}>
         {rows.map((row) => (
           <Row key={row[0]} gap="sm" align="stretch">
             {row.map((start, column) =>

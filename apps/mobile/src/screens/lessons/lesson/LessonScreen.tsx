@@ -31,7 +31,7 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
   const { id, reason, wrapUp, priceCredits } = lesson;
   const coaching = !isRider && providerHasAccess(lesson, now);
   const stake = isRider
-    ? t('lessons.book.held', { count: priceCredits })
+    ? t('booking.book.held', { count: priceCredits })
     : t('lessons.page.earns', { credits: credits(providerEarning(priceCredits)) });
   return (
     <>

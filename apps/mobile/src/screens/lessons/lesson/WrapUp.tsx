@@ -33,7 +33,7 @@ const formSchema = wrapUpSchema
   })
   .refine(({ summary, homework }) => summary !== '' || homework.length > 0, {
     path: ['summary'],
-    error: 'lessons.wrapUp.empty',
+    error: 'booking.wrapUp.empty',
   });
 
 export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
@@ -45,23 +45,23 @@ export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
     homework: [''],
   });
   const guard = useDiscardGuard(formState.isDirty);
-  const send = useLessonAction(lessonsApi.wrapUp, () => toast.success(t('lessons.wrapUp.sent')));
+  const send = useLessonAction(lessonsApi.wrapUp, () => toast.success(t('booking.wrapUp.sent')));
   const submit = handleSubmit((body) => send.mutate({ params: { id: lesson.id }, body }));
   return (
-    <Section title={t('lessons.wrapUp.title')}>
+    <Section title={t('booking.wrapUp.title')}>
       <Card>
         <Text variant="detail" color="secondary">
-          {t('lessons.wrapUp.hint', { name })}
+          {t('booking.wrapUp.hint', { name })}
         </Text>
         <TextField
           multiline
           control={control}
           name="summary"
-          label={t('lessons.wrapUp.summary')}
+          label={t('booking.wrapUp.summary')}
           limit={LESSON_LIMITS.summary}
         />
         <Text variant="label" color="secondary">
-          {t('lessons.wrapUp.homework')}
+          {t('booking.wrapUp.homework')}
         </Text>
         {Array.from({ length: lines }, (_, index) => (
           <TextField
@@ -70,7 +70,7 @@ export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
             autoFocus={index > 0}
             control={control}
             name={`homework.${index}`}
-            label={t('lessons.wrapUp.item', { number: index + 1 })}
+            label={t('booking.wrapUp.item', { number: index + 1 })}
           />
         ))}
         {lines < LESSON_LIMITS.homeworkItems && (
@@ -78,12 +78,12 @@ export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
             small
             variant="plain"
             icon="add"
-            label={t('lessons.wrapUp.addItem')}
+            label={t('booking.wrapUp.addItem')}
             onPress={() => setLines(lines + 1)}
           />
         )}
         <ErrorNotice error={send.error} onRetry={submit} />
-        <Button label={t('lessons.wrapUp.send', { name })} busy={send.isPending} onPress={submit} />
+        <Button label={t('booking.wrapUp.send', { name })} busy={send.isPending} onPress={submit} />
       </Card>
       {guard.dialog}
     </Section>
@@ -93,12 +93,12 @@ export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
 export function WrapUpCard({ wrapUp: { summary, homework } }: { wrapUp: WrapUp }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('lessons.wrapUp.title')}>
+    <Section title={t('booking.wrapUp.title')}>
       <Card>
         {!!summary && <Text selectable>{summary}</Text>}
         {homework.length > 0 && (
           <Text variant="label" color="accent">
-            {t('lessons.wrapUp.homework')}
+            {t('booking.wrapUp.homework')}
           </Text>
         )}
         {homework.map((item, index) => (
