@@ -13,6 +13,7 @@ import { records } from './records';
 import { reviews } from './reviews';
 import { safety } from './safety';
 import { sync } from './sync';
+import { studio } from './studio';
 import { wallet } from './wallet';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   reviews,
   safety,
   sync,
+  studio,
   wallet,
 };

@@ -52,11 +52,7 @@ export function PenBar({
   const icon = { width: size.icon, height: size.icon };
   return (
     <Row wrap gap="xxs" style={styles.bar}>
-      <View
-        role="radiogroup"
-        aria-label={t('critiques.studio.shape')}
-        style={[styles.group, styles.shapes]}
-      >
+      <View role="radiogroup" aria-label={t('studio.shape')} style={[styles.group, styles.shapes]}>
         {SHAPES.map((shape) => {
           const chosen = shape === pen.shape;
           return (
@@ -64,7 +60,7 @@ export function PenBar({
               key={shape}
               role="radio"
               aria-checked={chosen}
-              aria-label={t(`critiques.studio.shapes.${shape}`)}
+              aria-label={t(`studio.shapes.${shape}`)}
               style={[styles.tool, chosen && styles.chosenTool]}
               onPress={() => onChange({ ...pen, shape })}
             >
@@ -82,7 +78,7 @@ export function PenBar({
           );
         })}
       </View>
-      <View role="radiogroup" aria-label={t('critiques.studio.color')} style={styles.group}>
+      <View role="radiogroup" aria-label={t('studio.color')} style={styles.group}>
         {PEN_COLORS.map((name) => {
           const color = colors[name];
           return (
@@ -90,7 +86,7 @@ export function PenBar({
               key={name}
               role="radio"
               aria-checked={color === pen.color}
-              aria-label={t(`critiques.studio.colors.${name}`)}
+              aria-label={t(`studio.colors.${name}`)}
               style={styles.tool}
               onPress={() => onChange({ ...pen, color })}
             >

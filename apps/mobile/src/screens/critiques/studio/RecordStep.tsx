@@ -85,7 +85,7 @@ export function RecordStep({
         video={video}
         overlay={(picture) => (
           <ink.DrawingPad
-            label={t('critiques.studio.pad')}
+            label={t('studio.pad')}
             disabled={pictureLate}
             picture={picture}
             strokes={onScreen}
@@ -103,7 +103,7 @@ export function RecordStep({
       <Transport player={player}>
         <IconButton
           icon="arrow-undo-outline"
-          label={t('critiques.studio.undo')}
+          label={t('studio.undo')}
           disabled={onScreen.length === 0}
           onPress={() => narrator.undo()}
         />

@@ -71,7 +71,7 @@ function SendFailure({ error }: { error: Error | null }): ReactElement {
     return (
       <Notice
         tone="fault"
-        message={t('critiques.send.damaged', { count: Math.ceil(error.lostSec) })}
+        message={t('studio.send.damaged', { count: Math.ceil(error.lostSec) })}
       />
     );
   }
@@ -81,7 +81,7 @@ function SendFailure({ error }: { error: Error | null }): ReactElement {
       tone="waiting"
       icon="cloud-offline-outline"
       title={t('common.offline')}
-      message={t('critiques.send.willResume')}
+      message={t('studio.send.willResume')}
     />
   );
 }
@@ -127,10 +127,10 @@ export function SendStep({
       )}
       <SendFailure error={submit.error} />
       {submit.isPending && (
-        <ProgressBar value={Math.min(1, sentSec / voiceSec)} label={t('critiques.send.sending')} />
+        <ProgressBar value={Math.min(1, sentSec / voiceSec)} label={t('studio.send.sending')} />
       )}
       <Button
-        label={t('critiques.send.confirm')}
+        label={t('studio.send.confirm')}
         busy={submit.isPending}
         onPress={form.handleSubmit((writeUp) => voiced && submit.mutate(writeUp))}
       />
@@ -138,41 +138,41 @@ export function SendStep({
   );
 
   return (
-    <Screen title={t('critiques.send.title')} footer={footer}>
+    <Screen title={t('studio.send.title')} footer={footer}>
       {voiced && <Preview draft={draft} video={video} />}
       {!voiced && microphoneDenied && <MicrophoneNotice onRetry={onRecordMore} />}
       {!voiced && !microphoneDenied && (
-        <Notice tone="waiting" icon="mic-off-outline" message={t('critiques.send.noVoice')} />
+        <Notice tone="waiting" icon="mic-off-outline" message={t('studio.send.noVoice')} />
       )}
       <Button
         small
         variant="secondary"
         icon="mic-outline"
-        label={t('critiques.send.recordMore')}
+        label={t('studio.send.recordMore')}
         disabled={!editable}
         onPress={onRecordMore}
       />
       <Passage title={t('critiques.riderAsks')} text={critique.questions} />
-      {saveFailed && <Notice tone="fault" message={t('critiques.studio.saveFailed')} />}
+      {saveFailed && <Notice tone="fault" message={t('studio.saveFailed')} />}
       <TextField
         control={form.control}
         name="summary"
         label={t('critiques.summary')}
-        hint={t('critiques.send.summaryHint', { limit: MIN_SUMMARY_LENGTH })}
+        hint={t('studio.send.summaryHint', { limit: MIN_SUMMARY_LENGTH })}
         multiline
         editable={editable}
         limit={MAX_SUMMARY_LENGTH}
       />
       <Section title={t('critiques.homework')}>
         <Text variant="detail" color="secondary">
-          {t('critiques.send.homeworkHint')}
+          {t('studio.send.homeworkHint')}
         </Text>
         {homework.map((_, index) => (
           <TextField
             key={index}
             control={form.control}
             name={`homework.${index}`}
-            label={t('critiques.send.item', { number: index + 1 })}
+            label={t('studio.send.item', { number: index + 1 })}
             editable={editable}
           />
         ))}
@@ -181,7 +181,7 @@ export function SendStep({
             small
             variant="secondary"
             icon="add"
-            label={t('critiques.send.addItem')}
+            label={t('studio.send.addItem')}
             disabled={!editable}
             onPress={() => form.setValue('homework', [...homework, ''])}
           />

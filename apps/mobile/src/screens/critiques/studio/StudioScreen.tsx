@@ -79,7 +79,7 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>): Reac
     if (status !== 'delivered' || !draft) return;
     draft.remove().catch(console.warn);
     void invalidate('critiques', 'wallet');
-    toast.success(t('critiques.send.sent'));
+    toast.success(t('studio.send.sent'));
     navigation.popTo('Critique', { critiqueId });
   }, [status, draft, navigation, critiqueId, t]);
 
@@ -92,8 +92,8 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>): Reac
       return (
         <EmptyState
           icon="browsers-outline"
-          title={t('critiques.studio.otherTab')}
-          message={t('critiques.studio.otherTabHint')}
+          title={t('studio.otherTab')}
+          message={t('studio.otherTabHint')}
         />
       );
     }
@@ -109,7 +109,7 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>): Reac
   }
 
   return (
-    <Screen title={t('critiques.studio.title')}>
+    <Screen title={t('studio.title')}>
       <QueryView query={query}>{waiting}</QueryView>
     </Screen>
   );

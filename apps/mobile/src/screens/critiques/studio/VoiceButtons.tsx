@@ -33,14 +33,14 @@ export function VoiceButtons({
         grow
         variant={action === 'record' ? 'primary' : 'secondary'}
         icon={live ? 'pause' : 'mic'}
-        label={t(`critiques.studio.${action}`)}
+        label={t(`studio.${action}`)}
         busy={phase === 'starting' || phase === 'stopping'}
         onPress={() => (live ? narrator.pause() : narrator.record())}
       />
       <Button
         grow
         variant={action === 'record' ? 'secondary' : 'primary'}
-        label={t('critiques.studio.finish')}
+        label={t('studio.finish')}
         onPress={finish}
       />
     </Row>
@@ -69,14 +69,14 @@ export function StartOver({
         small
         variant="plainDanger"
         icon="refresh-outline"
-        label={t('critiques.studio.startOver')}
+        label={t('studio.startOver')}
         onPress={() => setAsking(true)}
       />
       <Dialog
         visible={asking}
         destructive
-        title={t('critiques.studio.startOverTitle')}
-        message={t('critiques.studio.startOverMessage')}
+        title={t('studio.startOverTitle')}
+        message={t('studio.startOverMessage')}
         confirmLabel={t('common.discard.confirm')}
         onConfirm={() => draft.discardTake().then(onDiscarded)}
         onClose={() => setAsking(false)}

@@ -28,7 +28,7 @@ export function RecordingBadge({ narrator }: { narrator: Narrator }): ReactEleme
     <View style={styles.badge}>
       <View style={[styles.dot, recording && styles.live]} />
       <Text variant="label" style={styles.clock} maxFontSizeMultiplier={1.3}>
-        {t(recording ? 'critiques.studio.recording' : 'critiques.studio.paused', {
+        {t(recording ? 'studio.recording' : 'studio.paused', {
           time: formatClock(seconds),
         })}
       </Text>
@@ -48,7 +48,7 @@ export function MicrophoneNotice({ onRetry }: { onRetry: () => unknown }): React
   return (
     <PermissionNotice
       permission="microphone"
-      reason={t('critiques.studio.needsMicrophone')}
+      reason={t('studio.needsMicrophone')}
       onRetry={onRetry}
     />
   );
@@ -73,20 +73,13 @@ export function VoiceStatus({
   });
 
   if (halt === 'denied') return <MicrophoneNotice onRetry={() => narrator.record()} />;
-  if (saveFailed) return <Notice tone="fault" message={t('critiques.studio.saveFailed')} />;
+  if (saveFailed) return <Notice tone="fault" message={t('studio.saveFailed')} />;
   if (halt) {
     const tone = halt === 'failed' ? 'fault' : 'waiting';
-    return (
-      <Notice tone={tone} icon="mic-off-outline" message={t(`critiques.studio.halts.${halt}`)} />
-    );
+    return <Notice tone={tone} icon="mic-off-outline" message={t(`studio.halts.${halt}`)} />;
   }
   if (!roomToDraw) {
-    return (
-      <Notice
-        tone="waiting"
-        message={t('critiques.studio.drawingLimit', { limit: MAX_DRAWINGS })}
-      />
-    );
+    return <Notice tone="waiting" message={t('studio.drawingLimit', { limit: MAX_DRAWINGS })} />;
   }
   return (
     <Text
@@ -95,7 +88,7 @@ export function VoiceStatus({
       center
       aria-live="polite"
     >
-      {t(`critiques.studio.hints.${hint}`)}
+      {t(`studio.hints.${hint}`)}
     </Text>
   );
 }

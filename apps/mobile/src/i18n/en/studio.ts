@@ -1,0 +1,52 @@
+export const studio = {
+  title: 'Studio',
+  pad: 'The ride. Drag to draw on it.',
+  shape: 'Shape',
+  shapes: { line: 'Line', arrow: 'Arrow', circle: 'Circle', freehand: 'Freehand' },
+  color: 'Colour',
+  colors: { good: 'Green', fault: 'Red', highlight: 'Yellow' },
+  undo: 'Undo',
+  record: 'Record voice',
+  pauseVoice: 'Pause voice',
+  resumeVoice: 'Resume voice',
+  finish: 'Finish',
+  recording: 'Recording {{time}}',
+  paused: 'Paused {{time}}',
+  hints: {
+    begin: 'While you record, the rider sees all that you play, pause and draw.',
+    whileRecording: 'Touch the picture to freeze it and draw. Playing on clears the drawing.',
+    unvoicedDrawing: 'Record your voice now, or the rider will not see this drawing.',
+    saved: 'Draft saved on this device',
+  },
+  halts: {
+    interrupted:
+      'Recording was interrupted. All that you said is saved: resume when you are ready.',
+    failed:
+      "The microphone stopped working, and the last few seconds may be lost. Check it and this device's free space, then resume.",
+    full: 'This narration has reached its limit of 60 minutes or 20,000 moves. Tap Finish to send it.',
+  },
+  needsMicrophone: "A critique is your voice over the ride, so it can't be sent without one.",
+  saveFailed:
+    "The draft couldn't be saved. Free some space on this device, and stay here until it is sent.",
+  drawingLimit: 'This critique has reached its limit of {{limit}} drawings.',
+  otherTab: 'This critique is open in another tab',
+  otherTabHint: 'Carry on there, or close it to carry on here.',
+  startOver: 'Start over',
+  startOverTitle: 'Discard this recording?',
+  startOverMessage: 'Your voice and drawings are deleted. The summary is kept.',
+  send: {
+    title: 'Preview and send',
+    recordMore: 'Back to recording',
+    noVoice: 'There is no voice in this critique yet.',
+    summaryHint: 'At least {{limit}} characters.',
+    homeworkHint: "Optional. Each item goes on the horse's checklist.",
+    item: 'Item {{number}}',
+    addItem: 'Add an item',
+    confirm: 'Send critique',
+    sending: 'Sending',
+    willResume:
+      'Your critique is safe. Stay on this screen, and it is sent when the signal is back.',
+    damaged: '{{count}} s of voice were damaged and have been cut. Preview it, then send again.',
+    sent: 'Critique sent',
+  },
+};
