@@ -1,2 +1,2 @@
 export { refundCritique } from './refunds.ts';
-export { deleteCritiquePlayback, rideIsUnderCritique } from './removal.ts';
+export { rideIsUnderCritique } from './removal.ts';

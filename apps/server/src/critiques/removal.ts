@@ -30,6 +30,7 @@ export async function deleteCritiquePlayback(
   riderId: string,
   rideIds: string[],
 ): Promise<void> {
+  if (rideIds.length === 0) return;
   const rows = await tx.db
     .update(requests)
     .set({ videoKey: null, pinnedVideo: null })

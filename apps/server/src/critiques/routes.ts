@@ -1,10 +1,11 @@
 import { critiquesApi as api } from '@railside/domain/critiques';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { deletedIds } from '../records/index.ts';
 import { deliverCritique } from './delivery.ts';
 import { expiry } from './moves.ts';
 import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
-import { eraseCritiquesOf, withdrawProvider } from './removal.ts';
+import { deleteCritiquePlayback, eraseCritiquesOf, withdrawProvider } from './removal.ts';
 import { acceptCritique, declineCritique, openStudio, requestCritique } from './requests.ts';
 import { discardVoice, heldVoice, receiveVoice } from './voice.ts';
 
@@ -45,4 +46,6 @@ export const critiqueFlow: Subject = {
   jobs: [expiry],
   eraseUser: eraseCritiquesOf,
   suspendProvider: withdrawProvider,
+  recordsEdited: (ctx, riderId, edits) =>
+    deleteCritiquePlayback(ctx, riderId, deletedIds(edits, 'ride')),
 };

@@ -6,6 +6,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { defineJob, schedule, unschedule } from '../platform/jobs.ts';
+import type { RecordEdit } from '../platform/subject.ts';
 import { media, type MediaRow } from './tables.ts';
 
 /** Blobs go only after the transaction that forgot them has committed. */
@@ -91,13 +92,17 @@ export async function deleteMedia(
   await deleteMediaWhere(ctx, inArray(media.rootKey, roots));
 }
 
-/** For keys that a rider typed into a record, which must not be able to name a video. */
-export function deletePhotos(
+/** A horse lets go of a photo that it no longer shows. The rider typed its key, so it may name a video. */
+export async function deleteReplacedPhotos(
   ctx: Context,
   ownerId: string,
-  keys: readonly string[],
+  edits: readonly RecordEdit[],
 ): Promise<void> {
-  return deleteMediaWhere(ctx, and(ownedKeys(ownerId, keys), eq(media.kind, 'photo')));
+  const keys = edits.flatMap(({ before: { photoKey }, after }) =>
+    typeof photoKey === 'string' && photoKey !== after?.photoKey ? [photoKey] : [],
+  );
+  if (keys.length === 0) return;
+  await deleteMediaWhere(ctx, and(ownedKeys(ownerId, keys), eq(media.kind, 'photo')));
 }
 
 export async function findMedia(ctx: Context, key: string): Promise<MediaRow | undefined> {

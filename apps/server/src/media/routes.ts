@@ -5,7 +5,7 @@ import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { throttle } from '../platform/throttle.ts';
 import { dropGrantsTo } from './grants.ts';
-import { deleteBlob, deleteMediaWhere } from './library.ts';
+import { deleteBlob, deleteMediaWhere, deleteReplacedPhotos } from './library.ts';
 import { fileBehindLink, signLink } from './links.ts';
 import { storePhoto } from './photos.ts';
 import { sendFile } from './send.ts';
@@ -31,6 +31,7 @@ export const mediaLibrary: Subject = {
     }),
   ],
   jobs: [deleteBlob],
+  recordsEdited: deleteReplacedPhotos,
   suspendProvider: dropGrantsTo,
   async eraseUser(ctx, user) {
     await dropGrantsTo(ctx, user.id);

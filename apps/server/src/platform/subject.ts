@@ -1,4 +1,5 @@
 import type { Role } from '@railside/domain/accounts';
+import type { AnyFields, RecordKind } from '@railside/domain/records';
 import type { Context } from './context.ts';
 import type { Endpoint } from './endpoint.ts';
 import type { Job } from './jobs.ts';
@@ -8,6 +9,15 @@ export interface Caller {
   id: string;
   role: Role | null;
   sessionId: string;
+}
+
+/** A record that its rider changed or deleted. */
+export interface RecordEdit {
+  kind: RecordKind;
+  recordId: string;
+  before: AnyFields;
+  /** Null if it was deleted. */
+  after: AnyFields | null;
 }
 
 /** What one folder of the server contributes. `subjects.ts` lists them all. */
@@ -27,4 +37,8 @@ export interface Subject {
   eraseUser?(ctx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void>;
   /** Runs in the transaction that suspends a provider. */
   suspendProvider?(ctx: Context, providerId: string): Promise<void>;
+  /** Runs in the transaction in which one person blocks another. Either may be the provider. */
+  blockPerson?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
+  /** Runs in the transaction that saves a rider's edits, after they are stored. */
+  recordsEdited?(ctx: Context, ownerId: string, edits: readonly RecordEdit[]): Promise<void>;
 }

@@ -1,2 +1,3 @@
+export { deletedIds, ridesWithNewHorse } from './edits.ts';
 export { findRecord, horseCard, lockRide, ownedRide, recordsOf, type Stored } from './read.ts';
 export { writeRecords, type RecordWrite } from './write.ts';

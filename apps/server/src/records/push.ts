@@ -9,9 +9,7 @@ import {
 } from '@railside/domain/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { deleteCritiquePlayback, rideIsUnderCritique } from '../critiques/index.ts';
-import { deletePhotos } from '../media/library.ts';
-import { deleteRideMedia } from '../media/uploads/discard.ts';
+import { rideIsUnderCritique } from '../critiques/index.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import {
@@ -59,23 +57,19 @@ async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[
   await saveRecords(tx, ownerId, children.map(tombstone));
 }
 
-/** A deleted ride takes its video with it, and a horse lets go of a photo that it no longer shows. */
-async function deleteFiles(
+/** Lets other subjects follow what changed in records that already existed. */
+async function announceEdits(
   tx: Context,
   ownerId: string,
   written: StampedRecord[],
-  before: JournalFacts['records'],
+  stored: JournalFacts['records'],
 ): Promise<void> {
-  const rideIds = written.filter((r) => r.deleted && r.kind === 'ride').map((r) => r.recordId);
-  const photoKeys = written.flatMap(({ recordId, fields }) => {
-    const shown = before.get(recordId)?.fields.photoKey;
-    return typeof shown === 'string' && shown !== fields.photoKey ? [shown] : [];
+  const edits = written.flatMap(({ kind, recordId, fields, deleted }) => {
+    const before = stored.get(recordId)?.fields;
+    return before ? [{ kind, recordId, before, after: deleted ? null : fields }] : [];
   });
-  if (rideIds.length > 0) {
-    await deleteCritiquePlayback(tx, ownerId, rideIds);
-    await deleteRideMedia(tx, ownerId, rideIds);
-  }
-  if (photoKeys.length > 0) await deletePhotos(tx, ownerId, photoKeys);
+  if (edits.length === 0) return;
+  for (const subject of tx.subjects) await subject.recordsEdited?.(tx, ownerId, edits);
 }
 
 /** Applies a phone's changes in one transaction. If none can be applied, the first refusal is thrown. */
@@ -96,7 +90,7 @@ export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): P
       .select(sql`select ${ownerId}::uuid, unnest(${sql.param([...newlyApplied])}::uuid[])`);
     const gone = [...written.values()].filter((record) => record.deleted);
     if (gone.length > 0) await deleteChildren(tx, ownerId, gone);
-    await deleteFiles(tx, ownerId, [...written.values()], facts.records);
+    await announceEdits(tx, ownerId, [...written.values()], facts.records);
     if (written.size > 0) await announceRecords(tx, ownerId);
 
     const named = [...new Set(changes.map((change) => change.recordId))];

@@ -4,6 +4,7 @@ import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
+import { transact } from '../platform/database.ts';
 import type { Answer } from '../platform/endpoint.ts';
 import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
@@ -24,11 +25,14 @@ export async function block(ctx: Context, blockerId: string, blockedId: string):
   if (blockerId === blockedId) throw new Refusal(422, 'own_account', 'That is your own account.');
   const exists = await ctx.db.$count(users, and(eq(users.id, blockedId), isNull(users.deletedAt)));
   if (!exists) throw notFound('person');
-  await ctx.db
-    .insert(blocks)
-    .values({ blockerId, blockedId, createdAt: ctx.clock.now() })
-    .onConflictDoNothing();
-  await announce(ctx, [blockerId], 'providers', 'reviews');
+  await transact(ctx, async (tx) => {
+    await tx.db
+      .insert(blocks)
+      .values({ blockerId, blockedId, createdAt: tx.clock.now() })
+      .onConflictDoNothing();
+    for (const subject of tx.subjects) await subject.blockPerson?.(tx, blockerId, blockedId);
+    await announce(tx, [blockerId], 'providers', 'reviews');
+  });
 }
 
 export async function unblock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {

@@ -3,6 +3,8 @@ import { UPLOAD_IDLE_LIMIT } from '@railside/domain/media';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule } from '../../platform/jobs.ts';
+import type { RecordEdit } from '../../platform/subject.ts';
+import { deletedIds } from '../../records/index.ts';
 import { isAnyOf } from '../../records/store.ts';
 import { deleteMedia } from '../library.ts';
 import { uploads, type UploadRow } from '../tables.ts';
@@ -38,9 +40,14 @@ export async function discardUploads(tx: Context, ownerId: string, which?: SQL):
   );
 }
 
-/** Call it in the transaction that deletes the rides. */
-export function deleteRideMedia(tx: Context, ownerId: string, rideIds: string[]): Promise<void> {
-  return discardUploads(tx, ownerId, isAnyOf(uploads.rideId, rideIds));
+/** A deleted ride takes its video with it. */
+export async function deleteRideMedia(
+  tx: Context,
+  ownerId: string,
+  edits: readonly RecordEdit[],
+): Promise<void> {
+  const rideIds = deletedIds(edits, 'ride');
+  if (rideIds.length > 0) await discardUploads(tx, ownerId, isAnyOf(uploads.rideId, rideIds));
 }
 
 export function rideHasVideo(): Refusal {

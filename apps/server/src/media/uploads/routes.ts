@@ -7,7 +7,13 @@ import type { Subject } from '../../platform/subject.ts';
 import type { UploadRow } from '../tables.ts';
 import { COPY_JOBS } from '../video/copies.ts';
 import { receiveChunk } from './chunks.ts';
-import { cancelUpload, clearAbandonedUploads, discardUploads, dropParts } from './discard.ts';
+import {
+  cancelUpload,
+  clearAbandonedUploads,
+  deleteRideMedia,
+  discardUploads,
+  dropParts,
+} from './discard.ts';
 import { completeUpload, finishAfterCrash } from './finish.ts';
 import { admittedUpload, openUpload, ticketFor } from './open.ts';
 import { statusOf } from './rows.ts';
@@ -40,5 +46,6 @@ export const rideUploads: Subject = {
   ],
   jobs: [finishAfterCrash, dropParts, ...COPY_JOBS],
   tidy: clearAbandonedUploads,
+  recordsEdited: deleteRideMedia,
   eraseUser: (ctx, user) => discardUploads(ctx, user.id),
 };
