@@ -1,3 +1,4 @@
 export { deletedIds, ridesWithNewHorse } from './edits.ts';
+export { moveHomework } from './homework.ts';
 export { findRecord, horseCard, lockRide, ownedRide, recordsOf, type Stored } from './read.ts';
 export { writeRecords, type RecordWrite } from './write.ts';
