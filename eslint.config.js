@@ -23,8 +23,12 @@ const NATIVE_ONLY = [
 ];
 
 const otherApps = {
-  regex: '^@railside/(?!domain/)|^(\\.\\./)+(apps|packages|server/src|mobile/src|console/src)/',
-  message: 'The server, the app and the console share only @railside/domain/<subject>.',
+  regex: '^@railside/(?!(domain|client)/)|^(\\.\\./)+(apps|packages|(server|mobile|console)/src)/',
+  message: 'The server, the app and the console share code only through the packages.',
+};
+const clientPackage = {
+  regex: '^@railside/client/',
+  message: '@railside/client is for the app and the console. Shared rules go in the domain.',
 };
 const nativeOnly = {
   regex: `^(${NATIVE_ONLY.join('|')})(/|$)`,
@@ -115,7 +119,9 @@ export default defineConfig(
   },
 
   forbidImports('packages/domain/src/**/*.ts', outsideDomain),
-  forbidImports('apps/{server,console}/src/**/*.{ts,tsx}', otherApps),
+  forbidImports('packages/client/src/**/*.ts', otherApps, framework),
+  forbidImports('apps/server/src/**/*.ts', otherApps, clientPackage),
+  forbidImports('apps/console/src/**/*.{ts,tsx}', otherApps),
   forbidImports(`${APP}/**/*.{ts,tsx}`, otherApps, nativeOnly),
   forbidImports(`${APP}/{components,api}/**/*.{ts,tsx}`, otherApps, nativeOnly, layers('screens')),
   forbidImports(`${APP}/device/**/*.{ts,tsx}`, otherApps, layers('screens', 'navigation')),

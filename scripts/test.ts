@@ -16,7 +16,14 @@ function playwrightCount(report: string): Count {
   return { passed: stats.expected + stats.flaky, failed: stats.unexpected };
 }
 
-const PROJECTS = ['packages/domain', 'apps/server', 'apps/console', 'apps/mobile', '.'];
+const PROJECTS = [
+  'packages/domain',
+  'packages/client',
+  'apps/server',
+  'apps/console',
+  'apps/mobile',
+  '.',
+];
 
 // The browser tests take longest and wait for the build, so those two come first.
 const STEPS: Step[] = [

@@ -4,7 +4,7 @@ import { basename, dirname, join } from 'node:path';
 import { ROOT } from './root.ts';
 
 const NOT_SOURCE = /^(node_modules|dist|test|android|ios)$|\.test\.tsx?$|\.tsbuildinfo$/;
-const SHARED_SOURCES = ['packages/domain/src/**', 'scripts/lib/*', 'pnpm-lock.yaml'];
+const SHARED_SOURCES = ['packages/*/src/**', 'scripts/lib/*', 'pnpm-lock.yaml'];
 
 function digestOfSources(folder: string): string {
   const paths = globSync([`${folder}/**`, ...SHARED_SOURCES], {

@@ -1,31 +1,5 @@
-import type { MediaDevice } from '../lib/player/ports';
+import { deviceOver, type MediaDevice } from '@railside/client/player';
 import type { VideoDevice, VideoOptions } from './media.types';
-
-/** The element itself, since Expo's web players don't say when a seek or a stall has ended. */
-function deviceOver(element: HTMLMediaElement): MediaDevice {
-  element.preload = 'auto';
-  return {
-    load: (url) => (element.src = url),
-    // A refusal leaves the element paused, and a fault sets its error. The engines watch for both.
-    play: () => void element.play().catch(() => undefined),
-    pause: () => element.pause(),
-    seek: (sec) => (element.currentTime = sec),
-    setRate: (rate) => (element.playbackRate = rate),
-    position: () => element.currentTime,
-    state() {
-      if (element.error) return 'failed';
-      if (element.seeking) return 'loading';
-      if (element.ended) return 'ended';
-      const needed = element.paused ? element.HAVE_CURRENT_DATA : element.HAVE_FUTURE_DATA;
-      return element.readyState >= needed ? 'ready' : 'loading';
-    },
-    release() {
-      element.removeAttribute('src');
-      element.load();
-      element.remove();
-    },
-  };
-}
 
 const FILL = { position: 'absolute', inset: '0', width: '100%', height: '100%' } as const;
 

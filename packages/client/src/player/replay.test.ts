@@ -6,9 +6,9 @@ import {
 } from '@railside/domain/critiques';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { frameAt } from '../player/frames';
-import { Replay } from './replay';
-import { FakeMedia, FakeTimers, type Habits } from './testing/devices';
+import { frameAt } from './frames.ts';
+import { Replay } from './replay.ts';
+import { FakeMedia, FakeTimers, type Habits } from '../testing/index.ts';
 
 const FOOTAGE = { fps: 30, durationSec: 600 };
 const RUNNING = [{ t: 0, rideSec: 10, rate: 1 }];

@@ -1,6 +1,6 @@
 import { eventIndexAt, type PlaybackEvent } from '@railside/domain/critiques';
-import { clamp, frameMiddle, type Footage } from '../player/frames';
-import type { LinkedMedia } from '../player/linkedMedia';
+import { clamp, frameMiddle, type Footage } from './frames.ts';
+import type { LinkedMedia } from './linkedMedia.ts';
 
 /** A player takes a moment to obey, so it is told this much ahead of the voice. */
 const LEAD_SEC = 0.04;

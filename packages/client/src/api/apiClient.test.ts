@@ -4,10 +4,10 @@ import type { AddressInfo } from 'node:net';
 import { accountsApi, type Session } from '@railside/domain/accounts';
 import { route } from '@railside/domain/core';
 import { walletApi } from '@railside/domain/wallet';
-import { create } from 'axios';
+import axios from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
-import { createApiClient } from './apiClient';
-import { createSessionStore } from './sessionStore';
+import { createApiClient } from './apiClient.ts';
+import { createSessionStore } from './sessionStore.ts';
 
 type Reply = [status: number, body: unknown] | 'drop';
 
@@ -33,7 +33,7 @@ async function setUp(answer: (request: IncomingMessage) => Reply | Promise<Reply
   const sessions = createSessionStore({ read: async () => null, write: nothing, clear: nothing });
   await sessions.set(session('old'));
   const { request } = createApiClient({
-    http: create({ proxy: false }),
+    http: axios.create({ proxy: false }),
     sessions,
     serverUrl: () => `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     newKey: () => crypto.randomUUID(),

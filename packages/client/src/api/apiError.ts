@@ -1,0 +1,28 @@
+import type { RefusalDetails } from '@railside/domain/core';
+
+/** A request that failed. `status` is 0, and `code` is `offline`, where no answer came. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly details: RefusalDetails | undefined;
+
+  constructor(status: number, code: string, message: string, details?: RefusalDetails) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function hasCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function isOffline(error: unknown): boolean {
+  return hasCode(error, 'offline');
+}
+
+/** The server said no. After any other failure the request may or may not have taken effect. */
+export function isRefused(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
