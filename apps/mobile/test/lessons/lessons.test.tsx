@@ -32,6 +32,7 @@ function lessonIn(milliseconds: number, more: Partial<Lesson> = {}): Lesson {
     ...{ providerId, providerName: 'Test provider', providerTimezone: 'UTC' },
     ...{ horseId: null, horseName: null, goal: '', cancelMessage: '', refunded: false },
     ...{ metAt: null, reason: null, givenSec: null, settledAt: null, rideId: null, wrapUp: null },
+    accessEnded: false,
     startAt: new Date(Date.now() + milliseconds).toISOString(),
     ...more,
   };

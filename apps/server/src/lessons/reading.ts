@@ -14,6 +14,7 @@ import type { Answer } from '../platform/endpoint.ts';
 import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
 import type { Caller } from '../platform/subject.ts';
+import { blockedWith } from '../safety/blocks.ts';
 import { availabilities, lessons, type LessonRow } from './tables.ts';
 
 export type Person = Pick<Caller, 'id' | 'role'>;
@@ -28,6 +29,7 @@ function selectViews(ctx: Context) {
   return ctx.db
     .select({
       ...shownToBoth,
+      accessEnded: sql<boolean>`${lessons.accessEnded} or ${lessons.providerId} in ${blockedWith(lessons.riderId)}`,
       riderName: riders.displayName,
       riderTimezone: riders.timezone,
       providerName: providers.displayName,

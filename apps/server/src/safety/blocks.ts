@@ -11,7 +11,7 @@ import { pageBy } from '../platform/paging.ts';
 import { blocks } from './tables.ts';
 
 /** The ids of those whom the viewer has blocked, or who have blocked the viewer. */
-export function blockedWith(viewerId: string | Placeholder): SQL {
+export function blockedWith(viewerId: string | Placeholder | PgColumn): SQL {
   return sql`(select blocked_id from blocks where blocker_id = ${viewerId}
     union all select blocker_id from blocks where blocked_id = ${viewerId})`;
 }

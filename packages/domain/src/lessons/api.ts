@@ -145,6 +145,7 @@ export const lessonsApi = {
     summary: 'Move a lesson, keeping its length and price',
     access: 'rider',
     params: idParams,
+    idempotent: true,
     body: z.object({ startAt: instantSchema }),
     response: lessonSchema,
   }),

@@ -103,6 +103,8 @@ export const lessonSchema = z.object({
   givenSec: z.int().nullable(),
   settledAt: instantSchema.nullable(),
   refunded: z.boolean(),
+  /** A suspension or a block has come between the two people. */
+  accessEnded: z.boolean(),
   /** The ride that the lesson became on the horse's record. */
   rideId: idSchema.nullable(),
   wrapUp: wrapUpSchema.nullable(),

@@ -47,7 +47,7 @@ export function OpenActions({ lesson }: { lesson: Lesson }): ReactElement {
           onPress={() => calendar.mutate(lessonId)}
         />
       )}
-      {side === 'rider' && canReschedule(lesson, now) && (
+      {side === 'rider' && !lesson.accessEnded && canReschedule(lesson, now) && (
         <Button
           variant="secondary"
           icon="time-outline"
@@ -86,11 +86,13 @@ export function SettledActions({ lesson }: { lesson: Lesson }): ReactElement {
           onPress={() => navigation.navigate('Ride', { rideId })}
         />
       )}
-      <Button
-        variant="secondary"
-        label={t('lessons.page.bookAgain')}
-        onPress={() => navigation.navigate('BookLesson', { providerId })}
-      />
+      {!lesson.accessEnded && (
+        <Button
+          variant="secondary"
+          label={t('lessons.page.bookAgain')}
+          onPress={() => navigation.navigate('BookLesson', { providerId })}
+        />
+      )}
       {charged && !!settledAt && <ReportButton kind="lesson" id={id} chargedAt={settledAt} />}
     </Column>
   );

@@ -1,5 +1,4 @@
 import {
-  canWrapUp,
   isCalledOff,
   lessonTimes,
   OVERRUN_MS,
@@ -22,13 +21,13 @@ import { Attendance } from './Attendance';
 import { Notes } from './Notes';
 import { Outcome } from './Outcome';
 import { ProviderBrief, RiderPlan } from './Plan';
-import { WrapUpCard, WrapUpForm } from './WrapUp';
+import { WrapUpSection } from './WrapUp';
 
 function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isRider = useSide() === 'rider';
-  const { id, reason, wrapUp, priceCredits } = lesson;
+  const { id, reason, priceCredits } = lesson;
   const coaching = !isRider && providerHasAccess(lesson, now);
   const stake = isRider
     ? t('booking.book.held', { count: priceCredits })
@@ -37,9 +36,8 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
     <>
       <LessonHero lesson={lesson} heading={reason ? t('lessons.one') : stake} />
       {reason && <Outcome lesson={lesson} reason={reason} />}
-      {wrapUp && <WrapUpCard wrapUp={wrapUp} />}
-      {coaching && canWrapUp(lesson, now) && <WrapUpForm lesson={lesson} />}
-      <Notes lessonId={id} editable={coaching} />
+      <WrapUpSection lesson={lesson} now={now} />
+      <Notes lessonId={id} editable={coaching && !lesson.accessEnded} />
       {isRider && <RiderPlan lesson={lesson} />}
       {coaching && (
         <ProviderBrief lesson={lesson} roomOpen={now < lessonTimes(lesson).end + OVERRUN_MS} />

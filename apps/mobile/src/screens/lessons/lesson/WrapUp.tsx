@@ -1,4 +1,5 @@
 import {
+  canWrapUp,
   LESSON_LIMITS,
   lessonsApi,
   wrapUpSchema,
@@ -23,6 +24,7 @@ import {
   useZodForm,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { useSide } from '../parts/labels';
 
 /** The form has blank lines for homework, which are dropped. */
 const formSchema = wrapUpSchema
@@ -36,7 +38,7 @@ const formSchema = wrapUpSchema
     error: 'booking.wrapUp.empty',
   });
 
-export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
+function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const name = lesson.riderName;
   const [lines, setLines] = useState(1);
@@ -90,7 +92,7 @@ export function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
   );
 }
 
-export function WrapUpCard({ wrapUp: { summary, homework } }: { wrapUp: WrapUp }): ReactElement {
+function WrapUpCard({ wrapUp: { summary, homework } }: { wrapUp: WrapUp }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('booking.wrapUp.title')}>
@@ -112,4 +114,16 @@ export function WrapUpCard({ wrapUp: { summary, homework } }: { wrapUp: WrapUp }
       </Card>
     </Section>
   );
+}
+
+export function WrapUpSection({
+  lesson,
+  now,
+}: {
+  lesson: Lesson;
+  now: number;
+}): ReactElement | null {
+  const open = useSide() === 'provider' && !lesson.accessEnded && canWrapUp(lesson, now);
+  if (lesson.wrapUp) return <WrapUpCard wrapUp={lesson.wrapUp} />;
+  return open ? <WrapUpForm lesson={lesson} /> : null;
 }
