@@ -4,9 +4,10 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { Fragment, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from '../i18n';
 import { useTheme } from '../theme';
+import { itemOf, screenPerItem } from './items';
 import { linkingFrom } from './linking';
 import type { StackParams } from './routes';
 
@@ -36,7 +37,15 @@ export function Navigation({ first, onReady, children }: Props): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={onReady}
     >
-      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={{ headerShown: false }}
+        UNSTABLE_router={screenPerItem}
+        // However a screen comes to another item, nothing typed for the last one stays in it.
+        screenLayout={({ route, children: screen }) => (
+          <Fragment key={itemOf(route.params)}>{screen}</Fragment>
+        )}
+      >
         {children}
       </Stack.Navigator>
     </NavigationContainer>

@@ -139,3 +139,14 @@ test.each([
     await waitFor(async () => expect(await storage.get('work')).toBe(left));
   },
 );
+
+test('another item opens on a screen of its own, and the same item does not', async () => {
+  await launchSignedIn();
+  const open = (critiqueId: string) =>
+    act(async () => navigationRef.navigate('Critique', { critiqueId }));
+  for (const critiqueId of ['a', 'b', 'b']) await open(critiqueId);
+  expect(navigationRef.getRootState()?.routes.slice(1)).toMatchObject([
+    { name: 'Critique', params: { critiqueId: 'a' } },
+    { name: 'Critique', params: { critiqueId: 'b' } },
+  ]);
+});
