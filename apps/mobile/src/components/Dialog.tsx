@@ -5,11 +5,12 @@ import { Scrim, type ScrimProps } from './Scrim';
 export function Dialog({
   visible,
   keepsText,
+  onDiscard,
   ...question
 }: QuestionProps & ScrimProps): ReactElement {
   const { title, onClose } = question;
   return (
-    <Scrim place="centre" {...{ visible, title, keepsText, onClose }}>
+    <Scrim place="centre" {...{ visible, title, keepsText, onDiscard, onClose }}>
       {() => <Question {...question} />}
     </Scrim>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../device/keyboard';
 import { makeStyles } from '../theme';
 import { Question, useDiscardQuestion } from './Question';
+import { guardTaps } from './tapGuard';
 import { UnsavedFields } from './unsavedText';
 
 export interface ScrimProps {
@@ -11,6 +12,8 @@ export interface ScrimProps {
   title: string;
   /** Closing saves or keeps what was typed, so there is nothing to ask. */
   keepsText?: boolean;
+  /** The user chose to discard what was typed. `onClose` follows. */
+  onDiscard?: () => void;
   onClose: () => void;
 }
 
@@ -36,14 +39,15 @@ function Layer({
         accessible={false}
         tabIndex={-1}
         style={StyleSheet.absoluteFill}
-        onPress={onPress}
+        onPress={guardTaps(onPress)}
       />
       {children}
     </AboveKeyboard>
   );
 }
 
-function OpenScrim({ title, keepsText, onClose, place, children }: Props): ReactElement {
+function OpenScrim(props: Props): ReactElement {
+  const { title, keepsText, onDiscard, onClose, place, children } = props;
   const question = useDiscardQuestion();
   const [unsaved] = useState(() => new Set<string>());
   const [asking, setAsking] = useState(false);
@@ -53,6 +57,11 @@ function OpenScrim({ title, keepsText, onClose, place, children }: Props): React
     if (keepsText || unsaved.size === 0) return onClose();
     Keyboard.dismiss();
     setAsking(true);
+  }
+
+  function discard(): void {
+    onDiscard?.();
+    onClose();
   }
 
   return (
@@ -71,7 +80,7 @@ function OpenScrim({ title, keepsText, onClose, place, children }: Props): React
       {/* In the same modal, as iOS can leave one stuck when two close together. */}
       {asking && (
         <Layer place="centre" style={StyleSheet.absoluteFill} onPress={keepEditing}>
-          <Question {...question} onConfirm={onClose} onClose={keepEditing} />
+          <Question {...question} onConfirm={discard} onClose={keepEditing} />
         </Layer>
       )}
     </Modal>

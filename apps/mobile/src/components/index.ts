@@ -29,5 +29,6 @@ export { Text } from './Text';
 export { toast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useFormDraft, type FormDraft } from './useFormDraft';
 export { useRefreshControl } from './useRefreshControl';
 export { daysFrom, WeekStrip, weekStart } from './WeekStrip';

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Dialog } from './Dialog';
 import { useDiscardQuestion } from './Question';
+import type { FormDraft } from './useFormDraft';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
@@ -11,8 +12,8 @@ interface DiscardGuard {
   release: () => void;
 }
 
-/** Asks before a screen with unsaved changes is left. */
-export function useDiscardGuard(dirty: boolean): DiscardGuard {
+/** Asks before a screen with unsaved changes is left. Saving or discarding them clears `draft`. */
+export function useDiscardGuard(dirty: boolean, draft?: FormDraft): DiscardGuard {
   const question = useDiscardQuestion();
   const navigation = useAppNavigation();
   const released = useRef(false);
@@ -24,7 +25,10 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
   });
 
   return {
-    release: () => void (released.current = true),
+    release() {
+      released.current = true;
+      draft?.clear();
+    },
     dialog: (
       <Dialog
         visible={!!leaving}
@@ -32,6 +36,7 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
         onClose={() => setLeaving(undefined)}
         onConfirm={() => {
           setLeaving(undefined);
+          draft?.clear();
           if (leaving) navigation.dispatch(leaving);
         }}
       />

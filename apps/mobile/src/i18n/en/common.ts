@@ -61,6 +61,10 @@ export const common = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
+  draft: {
+    restored: 'Your draft is back',
+    failed: "This device couldn't keep a draft. Save before you leave.",
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your records and drafts are safe on this device.',

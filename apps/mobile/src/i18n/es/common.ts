@@ -63,6 +63,10 @@ export const common: typeof english = {
     confirm: 'Descartar',
     keep: 'Seguir editando',
   },
+  draft: {
+    restored: 'Recuperamos tu borrador',
+    failed: 'Este dispositivo no pudo conservar un borrador. Guarda antes de salir.',
+  },
   crash: {
     title: 'Algo salió mal',
     message: 'Tus registros y borradores están a salvo en este dispositivo.',
