@@ -48,8 +48,18 @@ export const journalDateSchema = calendarDateSchema.refine((date) => {
   return year >= RECORD_LIMITS.firstYear && year <= RECORD_LIMITS.lastYear;
 }, `Expected a year from ${RECORD_LIMITS.firstYear} to ${RECORD_LIMITS.lastYear}`);
 
-/** Text that an edit replaced without its sender having seen it. `version` is that edit's. */
-export const keptTextSchema = z.object({ field: z.string(), text: z.string(), version: z.int() });
+/** A value that lost to a later edit whose sender never saw it. */
+export const keptTextSchema = z.object({
+  field: z.string(),
+  /** A string is held in `text`, and any other value in `value`. */
+  text: z.string().optional(),
+  value: z.unknown().optional(),
+  /** The record's version when the value was set aside. */
+  version: z.int(),
+  /** The edit that wrote the value, and when, in milliseconds. */
+  editId: z.string().optional(),
+  madeAt: z.int().optional(),
+});
 export type KeptText = z.infer<typeof keptTextSchema>;
 
 const everyRecord = {
@@ -150,6 +160,8 @@ export const rideServerFieldsSchema = z.object({
   uploadFault: z.string().nullish(),
   playable: z.boolean().optional(),
   thumbnailKey: z.string().nullish(),
+  /** The ride had a video that the backup lacked when the server was restored. */
+  videoLost: z.boolean().optional(),
 });
 
 export const checklistServerFieldsSchema = z.object({

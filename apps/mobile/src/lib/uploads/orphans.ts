@@ -10,12 +10,14 @@ export async function settleOrphans(
   { queue, tray }: { queue: UploadQueue; tray: VideoTray },
   journal: Journal,
 ): Promise<void> {
-  const { phase, problems } = journal.status;
+  const { phase, caughtUp, problems } = journal.status;
   if (phase !== 'ready') return;
   // A ride that the server turned down is kept as a problem, and so is its video.
   const orphans = queue
     .get()
     .uploads.filter(({ rideId }) => !journal.get('ride', rideId))
+    // Until the journal has been downloaded, a ride that it lacks may still be on the server.
+    .filter(({ rideId }) => caughtUp || journal.isRemoving(rideId))
     .filter(({ rideId }) => !problems.some(({ change }) => change.recordId === rideId));
   await Promise.all(
     orphans.map(({ rideId, video }) =>
