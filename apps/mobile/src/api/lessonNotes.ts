@@ -27,6 +27,8 @@ export interface LessonNotes {
   unsent: number;
   /** Adds a note, or changes the one with this id. Returns its id. */
   save: (note: NoteInput & { id?: string }) => string;
+  /** Keeps a note that is still being typed. It is sent within a few seconds. */
+  saveDraft: (note: LessonNote) => void;
   remove: (id: string) => void;
 }
 
@@ -44,6 +46,7 @@ export function useLessonNotes(lessonId: string): LessonNotes {
         void outbox.add({ lessonId, noteId, note });
         return noteId;
       },
+      saveDraft: ({ id: noteId, ...note }) => void outbox.queue({ lessonId, noteId, note }),
       remove: (noteId) => void outbox.add({ lessonId, noteId, note: null }),
     };
   }, [data, unsent, lessonId, outbox]);

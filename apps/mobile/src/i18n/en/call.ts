@@ -135,6 +135,7 @@ export const call = {
     homework: 'Last homework',
     horseDetails: 'About {{name}}',
     noNotes: 'One tap marks the moment. Add words now or afterwards.',
+    deleteNote: 'Delete this note and its words?',
     mark: 'Mark this moment: {{kind}}',
     emergency: 'Emergency details',
     arenaAddress: 'Arena address',

@@ -137,6 +137,7 @@ export const call: typeof english = {
     homework: 'Última tarea',
     horseDetails: 'Sobre {{name}}',
     noNotes: 'Un toque marca el momento. Añade el texto ahora o después.',
+    deleteNote: '¿Eliminar esta nota y su texto?',
     mark: 'Marcar este momento: {{kind}}',
     emergency: 'Datos de emergencia',
     arenaAddress: 'Dirección de la pista',

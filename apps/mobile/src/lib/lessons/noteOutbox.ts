@@ -32,8 +32,13 @@ export class NoteOutbox {
     );
   }
 
+  /** Writes a change down and leaves it for the next flush, so that typing sends no request a key. */
+  queue(change: NoteChange): Promise<void> {
+    return this.keep([...this.without((other) => other.noteId === change.noteId), change]);
+  }
+
   async add(change: NoteChange): Promise<void> {
-    await this.keep([...this.without((other) => other.noteId === change.noteId), change]);
+    await this.queue(change);
     await this.flush();
   }
 

@@ -8,6 +8,7 @@ import { VoiceLog } from '../../lib/call/voiceLog';
 import { useAppNavigation } from '../../navigation/routes';
 import { LessonCall } from './LessonCall';
 import { CallEnded } from './room/CallEnded';
+import { NoteEditorHost } from './room/NoteEditor';
 import { WithDevices } from './WithDevices';
 
 interface Props {
@@ -18,8 +19,7 @@ interface Props {
   onJoin?: () => void;
 }
 
-/** From the arena check, through the call and any Rejoin, to the way out. */
-export function LessonVisit({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactElement {
+function Stages({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: lesson, error, refetch } = useLesson(lessonId);
@@ -69,5 +69,14 @@ export function LessonVisit({ lessonId, seat, checkFirst = false, onJoin }: Prop
         />
       )}
     </WithDevices>
+  );
+}
+
+/** From the arena check, through the call and any Rejoin, to the way out. */
+export function LessonVisit(props: Props): ReactElement {
+  return (
+    <NoteEditorHost lessonId={props.lessonId}>
+      <Stages {...props} />
+    </NoteEditorHost>
   );
 }

@@ -1,26 +1,13 @@
-import {
-  LESSON_LIMITS,
-  NOTE_KINDS,
-  noteTime,
-  type LessonNote,
-  type NoteKind,
-} from '@railside/domain/lessons';
-import { useState, type ReactElement } from 'react';
+import { SECOND } from '@railside/domain/core';
+import { LESSON_LIMITS, NOTE_KINDS, noteTime, type NoteKind } from '@railside/domain/lessons';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useLessonNotes } from '../../../api/lessonNotes';
-import {
-  Button,
-  Icon,
-  Input,
-  Row,
-  Sheet,
-  Text,
-  Touchable,
-  type IconName,
-} from '../../../components';
+import { Icon, Row, Text, Touchable, type IconName } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useTheme } from '../../../theme';
 import { NOTE_COLORS } from '../../lessons/lesson/Notes';
 import { Labelled } from './Labelled';
+import { useEditNote } from './NoteEditor';
 
 const ICONS: Record<NoteKind, IconName> = {
   good: 'thumbs-up-outline',
@@ -28,50 +15,15 @@ const ICONS: Record<NoteKind, IconName> = {
   note: 'add',
 };
 
-interface EditorProps {
-  lessonId: string;
-  note: LessonNote;
-  onClose: () => void;
-}
+/** How long a button stays lit after it has marked a moment. */
+const LIT_FOR_MS = 2 * SECOND;
 
-/** Closing it in any way keeps what was typed: a coach's eyes are on the horse. */
-function NoteEditor({ lessonId, note, onClose }: EditorProps): ReactElement {
-  const { t } = useTranslation();
-  const { save, remove } = useLessonNotes(lessonId);
-  const [text, setText] = useState(note.text);
-  const keep = (): void => {
-    if (text.trim() !== note.text) save({ ...note, text: text.trim() });
-    onClose();
-  };
-  const discard = (): void => {
-    remove(note.id);
-    onClose();
-  };
-  return (
-    <Sheet visible title={t('lessons.notes.at', { time: noteTime(note.atSec) })} onClose={keep}>
-      <Input
-        autoFocus
-        label={t('lessons.notes.text')}
-        value={text}
-        maxLength={LESSON_LIMITS.note}
-        returnKeyType="done"
-        onChangeText={setText}
-        onSubmitEditing={keep}
-      />
-      <Row>
-        <Button grow variant="plainDanger" label={t('common.delete')} onPress={discard} />
-        <Button grow label={t('common.save')} onPress={keep} />
-      </Row>
-    </Sheet>
-  );
-}
-
-/** The newest first, so that the mark just made is in sight. */
+/** The newest first. */
 export function Notes({ lessonId }: { lessonId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { notes } = useLessonNotes(lessonId);
-  const [editing, setEditing] = useState<LessonNote | null>(null);
+  const edit = useEditNote();
   return (
     <Labelled label={t('lessons.notes.title')}>
       {notes.length === 0 && (
@@ -80,7 +32,7 @@ export function Notes({ lessonId }: { lessonId: string }): ReactElement {
         </Text>
       )}
       {[...notes].reverse().map((note) => (
-        <Touchable key={note.id} onPress={() => setEditing(note)} style={styles.note}>
+        <Touchable key={note.id} onPress={() => edit(note)} style={styles.note}>
           <Text variant="label">
             <Text variant="label" color={NOTE_COLORS[note.kind]}>
               {noteTime(note.atSec)}
@@ -89,14 +41,14 @@ export function Notes({ lessonId }: { lessonId: string }): ReactElement {
           </Text>
         </Touchable>
       ))}
-      {editing && (
-        <NoteEditor lessonId={lessonId} note={editing} onClose={() => setEditing(null)} />
-      )}
     </Labelled>
   );
 }
 
-/** One tap stamps the moment. Only a plain note goes on to ask for words. */
+/**
+ * One tap stamps the moment. The button itself answers, by lighting up and counting, because a long
+ * caution or goal can push the list out of sight. Only a plain note goes on to ask for words.
+ */
 export function NoteMarks({
   lessonId,
   secondsIn,
@@ -105,33 +57,50 @@ export function NoteMarks({
   secondsIn: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const { notes, save } = useLessonNotes(lessonId);
-  const [writing, setWriting] = useState<LessonNote | null>(null);
+  const edit = useEditNote();
+  const [latest, setLatest] = useState<{ kind: NoteKind } | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setLatest(null), LIT_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [latest]);
+
   function mark(kind: NoteKind): void {
     const note = { atSec: secondsIn, kind, text: '' };
     const id = save(note);
-    if (kind === 'note') setWriting({ ...note, id });
+    setLatest({ kind });
+    if (kind === 'note') edit({ ...note, id });
   }
   return (
-    <Row gap="sm">
-      {NOTE_KINDS.map((kind) => (
-        <Touchable
-          key={kind}
-          aria-label={t('call.panel.mark', { kind: t(`lessons.notes.${kind}`) })}
-          disabled={notes.length >= LESSON_LIMITS.notes}
-          onPress={() => mark(kind)}
-          style={styles.mark}
-        >
-          <Icon name={ICONS[kind]} color={NOTE_COLORS[kind]} />
-          <Text variant="caption" color={NOTE_COLORS[kind]}>
-            {t(`lessons.notes.${kind}`)}
-          </Text>
-        </Touchable>
-      ))}
-      {writing && (
-        <NoteEditor lessonId={lessonId} note={writing} onClose={() => setWriting(null)} />
-      )}
+    <Row gap="sm" align="stretch">
+      {NOTE_KINDS.map((kind) => {
+        const count = notes.filter((note) => note.kind === kind).length;
+        const lit = latest?.kind === kind;
+        const ink = lit ? 'inkOnLight' : NOTE_COLORS[kind];
+        return (
+          <Touchable
+            key={kind}
+            aria-label={t('call.panel.mark', { kind: t(`lessons.notes.${kind}`) })}
+            disabled={notes.length >= LESSON_LIMITS.notes}
+            onPress={() => mark(kind)}
+            style={[styles.mark, lit && { backgroundColor: colors[NOTE_COLORS[kind]] }]}
+          >
+            <Row gap="xs">
+              <Icon name={lit ? 'checkmark' : ICONS[kind]} color={ink} />
+              {count > 0 && (
+                <Text variant="row" color={ink}>
+                  {count}
+                </Text>
+              )}
+            </Row>
+            <Text variant="caption" color={ink} center>
+              {t(`lessons.notes.${kind}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
     </Row>
   );
 }
