@@ -1,3 +1,4 @@
+import { HIDDEN_CHARACTER } from '@railside/domain/core';
 import { useState, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useTranslation } from '../i18n';
@@ -32,7 +33,8 @@ export function Field({
 }: PropsWithChildren<FieldProps & { counter?: string }>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const note = error ? t(error, { defaultValue: error }) : hint;
+  const key = error === HIDDEN_CHARACTER ? 'account.hiddenCharacter' : error;
+  const note = key ? t(key, { defaultValue: key }) : hint;
   return (
     <Column gap="sm" grow={grow}>
       {!hideLabel && (

@@ -1,12 +1,16 @@
+import { hash } from '@node-rs/argon2';
 import { accountsApi } from '@railside/domain/accounts';
 import { DAY, MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { clientFor } from '../testing/client.ts';
+import { startFromFormat } from '../testing/earlier-format.ts';
 import { startTestServer } from '../testing/server.ts';
 import { openSocket } from '../testing/socket.ts';
 import { limitGuesses, rememberAddress } from './guessing.ts';
 import { issueResetCode } from './passwords.ts';
-import { userById } from './users.ts';
+import { users } from './tables.ts';
+import { userByEmail, userById } from './users.ts';
 
 const server = await startTestServer();
 const { call } = server.anonymous;
@@ -15,6 +19,7 @@ const password = 'correct horse';
 const signUp = (email = `${crypto.randomUUID()}@example.com`) =>
   call(accountsApi.signUp, { body: { email, password, displayName: 'Test rider' } });
 const refresh = (refreshToken) => call(accountsApi.refresh, { body: { refreshToken } });
+const signIn = (email, password) => call(accountsApi.signIn, { body: { email, password } });
 const as = (session, url = server.url) => clientFor(url, session.accessToken);
 
 describe('signing up and in', () => {
@@ -43,6 +48,40 @@ describe('signing up and in', () => {
         call(accountsApi.signIn, { body: { email, password: 'wrong' } }),
       ).rejects.toMatchObject({ status: 401, code: 'wrong_credentials' });
     }
+  });
+
+  it('takes a password however its accents are typed, also one stored as typed', async () => {
+    const [composed, combining] = ['contrase\u00f1a', 'contrasen\u0303a'];
+    const email = 'tilde@example.com';
+    const body = { email, password: combining, displayName: 'Test rider' };
+    const { user } = await call(accountsApi.signUp, { body });
+    for (const stored of [undefined, composed, combining]) {
+      const passwordHash = stored && (await hash(stored));
+      if (stored)
+        await server.ctx.db.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+      for (const typed of [composed, combining])
+        expect((await signIn(email, typed)).user).toEqual(user);
+      await expect(signIn(email, 'contrasena')).rejects.toMatchObject({ status: 401 });
+    }
+  });
+
+  it.each(['\u200b', 'Test\u0007', '\u202eTest'])('refuses the name %j', async (displayName) => {
+    const refusal = { status: 400, message: expect.stringContaining('Holds a hidden character') };
+    const body = { email: 'hidden@example.com', password, displayName };
+    await expect(call(accountsApi.signUp, { body })).rejects.toMatchObject(refusal);
+    await expect(
+      as(await signUp()).call(accountsApi.changeProfile, { body: { displayName } }),
+    ).rejects.toMatchObject(refusal);
+  });
+
+  it('cleans the names that format 5 let in', async () => {
+    const { ctx } = await startFromFormat(
+      5,
+      `update users set display_name = 'Zoë\n\u202eTest' where email = 'rider@example.com';
+       update users set display_name = '\u200b' where email = 'trainer@example.com'`,
+    );
+    expect((await userByEmail(ctx, 'rider@example.com'))?.displayName).toBe('Zoë Test');
+    expect((await userByEmail(ctx, 'trainer@example.com'))?.displayName).toBe('Unnamed');
   });
 
   it('takes a role once, never the operator role, on the same token', async () => {
@@ -104,6 +143,8 @@ describe('sessions', () => {
       });
     await expect(change('wrong')).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
     await change(password);
+    // The same request again, as after a lost answer.
+    await change(password);
     await expect(refresh(there.refreshToken)).rejects.toMatchObject({ status: 401 });
     expect((await refresh(here.refreshToken)).user.id).toBe(here.user.id);
   });
@@ -122,6 +163,25 @@ describe('reset codes', () => {
       body: { email: user.email, password: 'a new password' },
     });
     expect(session.user.id).toBe(user.id);
+  });
+
+  it('are void once the owner has changed the password', async () => {
+    const session = await signUp();
+    const { code } = await issueResetCode(server.ctx, session.user.id);
+    await as(session).call(accountsApi.changePassword, {
+      body: { currentPassword: password, newPassword: 'chosen by its owner' },
+    });
+    await expect(reset(session.user.email, code)).rejects.toMatchObject({
+      code: 'wrong_reset_code',
+    });
+  });
+
+  it('lift the lock on signing in', async () => {
+    const { user } = await signUp();
+    for (let n = 0; n < 10; n++) await signIn(user.email, 'wrong').catch(() => undefined);
+    await expect(signIn(user.email, password)).rejects.toMatchObject({ code: 'too_many_attempts' });
+    await reset(user.email, (await issueResetCode(server.ctx, user.id)).code);
+    expect((await signIn(user.email, 'a new password')).user.id).toBe(user.id);
   });
 
   it('expire after a day', async () => {

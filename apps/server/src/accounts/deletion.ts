@@ -50,7 +50,7 @@ export async function deleteAccount(
 ): Promise<void> {
   if (user.role === 'admin')
     throw new Refusal(403, 'forbidden', 'An operator cannot delete their own account.');
-  await confirmPassword(ctx, user.id, password, address);
+  await confirmPassword(ctx, user.id, [password], address);
   await removeAccount(ctx, user);
 }
 

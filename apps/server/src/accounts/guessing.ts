@@ -2,7 +2,7 @@ import { MINUTE } from '@railside/domain/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
-import { forgiveTry, throttle, type Allowance } from '../platform/throttle.ts';
+import { forgetTries, forgiveTry, throttle, type Allowance } from '../platform/throttle.ts';
 import { knownAddresses, users } from './tables.ts';
 
 const BY_ACCOUNT: Allowance = { tries: 10, windowMs: 15 * MINUTE };
@@ -15,6 +15,14 @@ export interface Attempt {
 }
 
 const hashOfAddress = (ctx: Context, address: string): string => keyedHash(ctx, 'address', address);
+
+const accountKey = (ctx: Context, secret: Attempt['secret'], email: string): string =>
+  `guess:${keyedHash(ctx, secret, email)}`;
+
+/** Forgets the wrong passwords tried on an account, from every address. */
+export function liftSignInLock(ctx: Context, email: string): Promise<void> {
+  return forgetTries(ctx, accountKey(ctx, 'password', email));
+}
 
 export async function rememberAddress(
   ctx: Context,
@@ -38,7 +46,7 @@ export async function limitGuesses<T>(
   check: () => Promise<T>,
 ): Promise<T> {
   const place = hashOfAddress(ctx, address);
-  const account = keyedHash(ctx, secret, email);
+  const account = accountKey(ctx, secret, email);
   const known = await ctx.db
     .select({ id: users.id })
     .from(knownAddresses)
@@ -46,10 +54,10 @@ export async function limitGuesses<T>(
     .where(and(eq(users.email, email), eq(knownAddresses.addressHash, place)));
   const limits: [string, Allowance][] =
     known.length > 0
-      ? [[`guess:${account}:${place}`, BY_ACCOUNT]]
+      ? [[`${account}:${place}`, BY_ACCOUNT]]
       : [
           [`guess:${place}`, BY_ADDRESS],
-          [`guess:${account}`, BY_ACCOUNT],
+          [account, BY_ACCOUNT],
         ];
 
   for (const [key, allowance] of limits) await throttle(ctx, key, allowance);

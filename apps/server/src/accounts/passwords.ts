@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import type { PasswordChange, PasswordReset, SignIn } from '@railside/domain/accounts';
 import { DAY, Refusal, later } from '@railside/domain/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { only, transact } from '../platform/database.ts';
 import { keyedHash } from '../platform/signing.ts';
 import type { Caller } from '../platform/subject.ts';
-import { limitGuesses } from './guessing.ts';
+import { liftSignInLock, limitGuesses } from './guessing.ts';
+import { hashPassword, isPassword } from './hashing.ts';
 import { endSessionsOf } from './sessions.ts';
 import { resetCodes, users } from './tables.ts';
 import { userByEmail, userById, type UserRow } from './users.ts';
@@ -27,36 +27,39 @@ export function checkSignIn(
 ): Promise<UserRow> {
   return limitGuesses(ctx, { secret: 'password', email, address }, async () => {
     const user = await userByEmail(ctx, email);
-    if (user && (await verify(user.passwordHash, password))) return user;
-    // An unknown email takes as long as a wrong password.
-    if (!user) await hash(password);
+    if ((await isPassword(user?.passwordHash, password)) && user) return user;
     throw new Refusal(401, 'wrong_credentials', 'Wrong email or password.');
   });
 }
 
-/** Has a signed-in user prove their password again. Not a 401: their session is fine. */
+/** Has a signed-in user prove that one of `passwords` is theirs. Not a 401: their session is fine. */
 export async function confirmPassword(
   ctx: Context,
   userId: string,
-  password: string,
+  passwords: string[],
   address: string,
 ): Promise<void> {
   const { email, passwordHash } = await userById(ctx, userId);
   await limitGuesses(ctx, { secret: 'password', email, address }, async () => {
-    if (!(await verify(passwordHash, password)))
-      throw new Refusal(403, 'wrong_password', 'That is not your current password.');
+    for (const password of passwords) if (await isPassword(passwordHash, password)) return;
+    throw new Refusal(403, 'wrong_password', 'That is not your current password.');
   });
 }
 
+/** Also ends what the old password left behind: other sessions, a reset code and a sign-in lock. */
 export async function setPassword(
   ctx: Context,
   userId: string,
   password: string,
   keepSessionId?: string,
 ): Promise<void> {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   await transact(ctx, async (tx) => {
-    await tx.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
+    const { email } = only(
+      await tx.db.update(users).set({ passwordHash }).where(eq(users.id, userId)).returning(),
+    );
+    await tx.db.delete(resetCodes).where(eq(resetCodes.userId, userId));
+    await liftSignInLock(tx, email);
     await endSessionsOf(tx, userId, keepSessionId);
   });
 }
@@ -67,7 +70,8 @@ export async function changePassword(
   change: PasswordChange,
   address: string,
 ): Promise<void> {
-  await confirmPassword(ctx, user.id, change.currentPassword, address);
+  // After a lost answer, the repeat of a change finds the new password already in place.
+  await confirmPassword(ctx, user.id, [change.currentPassword, change.newPassword], address);
   await setPassword(ctx, user.id, change.newPassword, user.sessionId);
 }
 

@@ -1,10 +1,10 @@
-import { hash } from '@node-rs/argon2';
 import type { ProfileChange, Role, SignUp, User } from '@railside/domain/accounts';
 import { Refusal } from '@railside/domain/core';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/database.ts';
 import { announce } from '../platform/events.ts';
+import { hashPassword } from './hashing.ts';
 import { users } from './tables.ts';
 
 export type UserRow = typeof users.$inferSelect;
@@ -47,11 +47,12 @@ export async function createUser(
   { password, acceptsTerms, ...details }: SignUp,
   role?: Role,
 ): Promise<UserRow> {
+  const passwordHash = await hashPassword(password);
   const createdAt = ctx.clock.now();
   const termsAcceptedAt = acceptsTerms ? createdAt : null;
   const [user] = await ctx.db
     .insert(users)
-    .values({ ...details, role, passwordHash: await hash(password), createdAt, termsAcceptedAt })
+    .values({ ...details, role, passwordHash, createdAt, termsAcceptedAt })
     .onConflictDoNothing()
     .returning();
   if (!user) throw new Refusal(409, 'email_taken', 'That email already has an account.');

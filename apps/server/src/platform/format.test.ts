@@ -1,21 +1,17 @@
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { accountsApi } from '@railside/domain/accounts';
 import { critiquesApi } from '@railside/domain/critiques';
 import { lessonsApi } from '@railside/domain/lessons';
 import { recordsApi } from '@railside/domain/records';
 import { sql } from 'drizzle-orm';
-import { expect, inject, test } from 'vitest';
-import { runClient } from '../backup/programs.ts';
+import { expect, test } from 'vitest';
 import { DEMO_EMAILS } from '../demo/people.ts';
 import { clientFor } from '../testing/client.ts';
-import { newDatabase } from '../testing/cluster.ts';
+import { FIXTURE_PASSWORD, FIXTURES, startFromFormat } from '../testing/earlier-format.ts';
 import { startTestServer, type TestServer } from '../testing/server.ts';
 import { auditBooks } from '../wallet/audit.ts';
 import { currentFormat } from './format.ts';
 
-const FIXTURES = join(import.meta.dirname, '../../fixtures');
 const fixtures = readdirSync(FIXTURES);
 const fresh = await startTestServer();
 
@@ -34,14 +30,12 @@ test('this format has a fixture: scripts/make-format-fixture.ts makes it', () =>
 });
 
 test.each(fixtures)('%s opens, with its people, records and credits', async (fixture) => {
-  const DATABASE_URL = await newDatabase(inject('postgresUrl'), { empty: true });
-  await runClient('pg_restore', DATABASE_URL, ['--no-owner', join(FIXTURES, fixture)], text);
-  const server = await startTestServer({ environment: { DATABASE_URL } });
+  const server = await startFromFormat(Number(/\d+/.exec(fixture)));
   expect(await structureOf(server), 'A migration was changed, where one should be added').toEqual(
     await structureOf(fresh),
   );
 
-  const body = { email: DEMO_EMAILS.rider, password: 'fixture-password' };
+  const body = { email: DEMO_EMAILS.rider, password: FIXTURE_PASSWORD };
   const { accessToken } = await server.anonymous.call(accountsApi.signIn, { body });
   const rider = clientFor(server.url, accessToken);
   for (const list of [recordsApi.pull, critiquesApi.list, lessonsApi.list]) {

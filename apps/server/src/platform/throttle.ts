@@ -44,3 +44,8 @@ export async function forgiveTry(ctx: Context, key: string): Promise<void> {
     .set({ count: sql`greatest(${throttles.count} - 1, 0)` })
     .where(eq(throttles.key, key));
 }
+
+/** Clears the counts of every key that starts with `prefix`. */
+export async function forgetTries(ctx: Context, prefix: string): Promise<void> {
+  await ctx.db.delete(throttles).where(sql`starts_with(${throttles.key}, ${prefix})`);
+}

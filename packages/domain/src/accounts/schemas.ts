@@ -1,12 +1,18 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, languageSchema, timeZoneSchema } from '../core/index.ts';
+import {
+  idSchema,
+  instantSchema,
+  languageSchema,
+  timeZoneSchema,
+  visibleName,
+} from '../core/index.ts';
 
 export const ROLES = ['rider', 'provider', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const passwordSchema = z.string().min(8).max(200);
-export const displayNameSchema = z.string().trim().min(1).max(60);
+export const displayNameSchema = visibleName(60);
 
 export const userSchema = z.object({
   id: idSchema,
