@@ -1,13 +1,18 @@
-import { accountsApi, type Session } from '@railside/domain/accounts';
-import { SECOND, type Route } from '@railside/domain/core';
+import {
+  accountsApi,
+  type PasswordReset,
+  type Session,
+  type SignUp,
+} from '@railside/domain/accounts';
+import { SECOND, type Route, type RouteInput, type RouteResponse } from '@railside/domain/core';
 import { statusApi, type ServerInfo } from '@railside/domain/status';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { network } from '../device/network';
 import { serverAddress } from '../device/serverAddress';
 import { vaultFor } from '../device/vault';
 import { createSignOuts } from '../lib/signOuts';
-import { http, sessions } from './client';
+import { call, http, isRefused, request, sessions } from './client';
 import { useAction, useRouteQuery, type Action } from './hooks';
 import { queryClient } from './queryClient';
 
@@ -29,6 +34,29 @@ export function useSignInBy<R extends Route & { response: typeof accountsApi.sig
   route: R,
 ): Action<R> {
   return useAction(route, { onSuccess: (session) => sessions.set(session as Session) });
+}
+
+/**
+ * Signs up, or resets a password. If an answer was lost, the server has already done it and refuses
+ * the repeat, so the password that was set then signs in.
+ */
+export function useSetPasswordBy<
+  R extends typeof accountsApi.signUp | typeof accountsApi.resetPassword,
+>(route: R): Action<R> {
+  const answerLost = useRef(false);
+  return useMutation({
+    async mutationFn(input: RouteInput<R>) {
+      const { body } = input as { body: SignUp | PasswordReset };
+      const password = 'password' in body ? body.password : body.newPassword;
+      return (await call(route, { body }).catch((error: unknown) => {
+        if (!isRefused(error)) answerLost.current = true;
+        if (!isRefused(error) || !answerLost.current) throw error;
+        const signingIn = request(accountsApi.signIn, { body: { email: body.email, password } });
+        return signingIn.catch(() => Promise.reject(error));
+      })) as RouteResponse<R>;
+    },
+    onSuccess: (session) => sessions.set(session as Session),
+  });
 }
 
 export function useChooseRole(): Action<typeof accountsApi.chooseRole> {

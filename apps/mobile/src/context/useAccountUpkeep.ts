@@ -5,8 +5,7 @@ import { useEffect } from 'react';
 import { request, sessions } from '../api/client';
 import { useRouteQuery } from '../api/hooks';
 import { notifications } from '../device/notifications';
-import { currentLanguage, useTranslation } from '../i18n';
-import { deviceTimeZone } from '../i18n/format';
+import { useNotificationLocale } from './useNotificationLocale';
 
 async function registerDevice(): Promise<boolean> {
   const body = await notifications.pushToken();
@@ -14,27 +13,16 @@ async function registerDevice(): Promise<boolean> {
   return !!body;
 }
 
-/**
- * Keeps the device and the server in step about the account. The two writes are queries so that
- * they are tried again on reconnecting and on returning to the app.
- */
+/** Keeps the device and the server in step about the account. */
 export function useAccountUpkeep(): void {
-  useTranslation();
   const { data: user } = useRouteQuery('me', accountsApi.me);
   useEffect(() => {
     if (user) void sessions.setUser(user);
   }, [user]);
 
-  // The server words notifications in this language and zone.
-  const body = { language: currentLanguage(), timezone: deviceTimeZone() };
-  useQuery({
-    queryKey: ['device locale', body],
-    queryFn: () => request(accountsApi.changeProfile, { body }),
-    enabled: !!user && (user.language !== body.language || user.timezone !== body.timezone),
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  useNotificationLocale(user);
 
+  // A query, so that it is tried again on reconnecting and on returning to the app.
   useQuery({
     queryKey: ['me', 'push token'],
     queryFn: registerDevice,

@@ -2,6 +2,7 @@ export const account = {
   email: 'Email',
   password: 'Password',
   newPassword: 'New password',
+  hiddenCharacter: "This has a character that can't be seen. Clear it and type it again.",
   passwordHint: 'At least 8 characters.',
   name: 'Your name',
   signOut: 'Sign out',
@@ -80,6 +81,8 @@ export const account = {
   settings: {
     title: 'Settings',
     account: 'Account',
+    notifiedIn: 'Your notifications come in {{language}}.',
+    notifyInThisLanguage: 'Send them in English',
     language: 'Language',
     changePassword: 'Change password',
     blocked: 'Blocked people',

@@ -4,6 +4,7 @@ export const account: typeof english = {
   email: 'Correo',
   password: 'Contraseña',
   newPassword: 'Nueva contraseña',
+  hiddenCharacter: 'Esto tiene un carácter invisible. Bórralo todo y escríbelo de nuevo.',
   passwordHint: 'Al menos 8 caracteres.',
   name: 'Tu nombre',
   signOut: 'Cerrar sesión',
@@ -82,6 +83,8 @@ export const account: typeof english = {
   settings: {
     title: 'Ajustes',
     account: 'Cuenta',
+    notifiedIn: 'Tus notificaciones llegan en {{language}}.',
+    notifyInThisLanguage: 'Recibirlas en español',
     language: 'Idioma',
     changePassword: 'Cambiar contraseña',
     blocked: 'Personas bloqueadas',

@@ -1,6 +1,6 @@
 import { accountsApi, passwordResetSchema } from '@railside/domain/accounts';
 import type { ReactElement } from 'react';
-import { useSignInBy } from '../../api/account';
+import { useSetPasswordBy } from '../../api/account';
 import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
 import { useTranslation } from '../../i18n';
 import { AccountPage, Contact, EmailField, INPUTS } from './parts';
@@ -12,7 +12,7 @@ export function ResetPasswordScreen(): ReactElement {
     code: '',
     newPassword: '',
   });
-  const reset = useSignInBy(accountsApi.resetPassword);
+  const reset = useSetPasswordBy(accountsApi.resetPassword);
   const submit = (): Promise<void> => handleSubmit((body) => reset.mutate({ body }))();
   return (
     <AccountPage title={t('account.reset.title')} explanation={t('account.reset.explain')}>

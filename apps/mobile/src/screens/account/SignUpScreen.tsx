@@ -2,7 +2,7 @@ import { accountsApi, signUpSchema } from '@railside/domain/accounts';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { useSignInBy } from '../../api/account';
+import { useSetPasswordBy } from '../../api/account';
 import { Button, ErrorNotice, Field, SwitchRow, TextField, useZodForm } from '../../components';
 import { currentLanguage, useTranslation } from '../../i18n';
 import { deviceTimeZone } from '../../i18n/format';
@@ -22,7 +22,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     acceptsTerms: false,
   });
   const terms = useController({ control, name: 'acceptsTerms' });
-  const signUp = useSignInBy(accountsApi.signUp);
+  const signUp = useSetPasswordBy(accountsApi.signUp);
   const submit = (): Promise<void> =>
     handleSubmit((details) =>
       signUp.mutate({

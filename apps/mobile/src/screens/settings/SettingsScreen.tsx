@@ -1,5 +1,4 @@
 import { displayNameSchema } from '@railside/domain/accounts';
-import { LANGUAGES } from '@railside/domain/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { signOut, useChangeProfile } from '../../api/account';
@@ -12,21 +11,19 @@ import {
   ListRow,
   Screen,
   Section,
-  Segments,
   Sheet,
   TextField,
   useZodForm,
 } from '../../components';
 import { UploadSettings } from '../../components/media';
-import { chooseLanguage, LANGUAGE_NAMES } from '../../context/language';
 import { useUser } from '../../context/session';
-import { currentLanguage, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Contact, INPUTS } from '../account/parts';
+import { LanguageSettings } from './LanguageSettings';
 import { NotificationPermission } from './NotificationPermission';
 
 const nameSchema = z.object({ displayName: displayNameSchema });
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -62,14 +59,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         subtitle={user.email}
         onPress={() => setOpen('name')}
       />
-      <Section title={t('account.settings.language')}>
-        <Segments
-          label={t('account.settings.language')}
-          options={LANGUAGE_OPTIONS}
-          value={currentLanguage()}
-          onChange={chooseLanguage}
-        />
-      </Section>
+      <LanguageSettings />
       <NotificationPermission />
       {user.role === 'rider' && <UploadSettings />}
       <Section title={t('account.settings.account')}>

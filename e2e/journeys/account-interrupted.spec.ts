@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { accountsApi } from '@railside/domain/accounts';
+import { issueResetCode } from '../../apps/server/src/accounts/passwords.ts';
+import { expect, screenshot, test } from '../support/fixtures.ts';
+import { loseNextAnswer } from '../support/lostAnswer.ts';
+import { doubleTap } from '../support/taps.ts';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function fill(page: Page, fields: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(fields)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  }
+}
+
+test('signing up and changing the password both survive a lost answer', async ({
+  open,
+  server,
+}) => {
+  const email = `${randomUUID()}@example.com`;
+  const page = await open(null, '/app/sign-up');
+  await fill(page, { 'Your name': 'Test \u202erider', Email: email, Password: 'first password' });
+  await page.getByRole('checkbox').click();
+  await button(page, 'Create account').click();
+  await expect(page.getByRole('alert')).toHaveText(/a character that can't be seen/);
+  await fill(page, { 'Your name': 'Test rider' });
+  await loseNextAnswer(page, '/auth/signup');
+  await button(page, 'Create account').click();
+  await button(page, 'Retry').click();
+  await page.getByRole('radio', { name: /^Rider/ }).click();
+  await button(page, 'Continue').click();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Change password').click();
+  await fill(page, { 'Current password': 'first password', 'New password': 'second password' });
+  await loseNextAnswer(page, '/me/password');
+  await button(page, 'Save').click();
+  await button(page, 'Retry').click();
+  await expect(page.getByText(/^Password changed/)).toBeVisible();
+  const body = { email, password: 'second password' };
+  expect((await server.anonymous.call(accountsApi.signIn, { body })).user.email).toBe(email);
+});
+
+test('a reset whose answer was lost still signs in', async ({ open, server }) => {
+  const rider = await server.user('rider');
+  const { code } = await issueResetCode(server.ctx, rider.id);
+  const page = await open(null, '/app/reset-password');
+  await fill(page, { Email: rider.email, 'Reset code': code, 'New password': 'a new password' });
+  await loseNextAnswer(page, '/auth/reset');
+  await button(page, 'Set password and sign in').click();
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a second phone leaves notifications in Spanish, and says so', async ({ open, server }) => {
+  const rider = await server.user('rider');
+  await rider.call(accountsApi.changeProfile, { body: { language: 'es' } });
+  const page = await open(rider, '/app/settings', { timezoneId: 'America/Denver' });
+  const account = () => rider.call(accountsApi.me);
+  await expect(page.getByText('Your notifications come in Español.')).toBeVisible();
+  await expect.poll(account).toMatchObject({ language: 'es', timezone: 'America/Denver' });
+  await screenshot(page, 'settings-other-language');
+
+  await button(page, 'Send them in English').click();
+  await expect(page.getByText('Your notifications come in')).toBeHidden();
+  expect((await account()).language).toBe('en');
+});
+
+test('a double tap opens a question without answering or closing it', async ({ open, server }) => {
+  const page = await open(await server.user('rider'), '/app/settings');
+  await doubleTap(button(page, 'Sign out'));
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
