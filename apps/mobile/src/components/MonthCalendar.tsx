@@ -21,11 +21,11 @@ export function PeriodBanner({ title, previous, next }: BannerProps): ReactEleme
   const styles = useStyles();
   return (
     <Row style={styles.banner}>
-      <IconButton icon="chevron-back" disabled={!previous.onPress} {...previous} />
+      <IconButton repeatable icon="chevron-back" disabled={!previous.onPress} {...previous} />
       <Text variant="row" color="accent" center aria-live="polite" style={styles.fill}>
         {title}
       </Text>
-      <IconButton icon="chevron-forward" disabled={!next.onPress} {...next} />
+      <IconButton repeatable icon="chevron-forward" disabled={!next.onPress} {...next} />
     </Row>
   );
 }

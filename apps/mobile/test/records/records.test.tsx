@@ -5,7 +5,7 @@ import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { CareReminders } from '../../src/components/records/CareReminders';
 import { JournalProvider } from '../../src/context/JournalContext';
 import { accountStorage } from '../../src/context/session';
-import { calendarDate } from '../../src/i18n/format';
+import { calendarDate, formatDay } from '../../src/i18n/format';
 import type { OutboxItem } from '../../src/lib/journal/types';
 import { recordsArea } from '../../src/screens/records';
 import { notificationCentre } from '../fakes/notifications';
@@ -90,8 +90,11 @@ test("the horse's page shows trends, and care that is done moves its reminders",
   fireEvent.press(screen.getByText('Calendar'));
   await screen.findByText('Log a ride on this day');
   fireEvent.press(screen.getByText('Care'));
-  await press('Done today: Farrier');
+  await press('Mark done: Farrier for Juniper');
   await waitFor(() => expect(reminderDays()).toEqual([daysAgo(-35), daysAgo(-42)]));
+  await screen.findByText('Farrier done for Juniper');
+  await press('Undo');
+  await waitFor(() => expect(reminderDays()).toEqual([daysAgo(-3), daysAgo(-10)]));
 });
 
 test('an appointment that does not repeat also asks to send its reminders', async () => {
@@ -102,6 +105,22 @@ test('an appointment that does not repeat also asks to send its reminders', asyn
   ]);
   await press('Save');
   await waitFor(() => expect(notificationCentre.scheduled.size).toBe(1));
+});
+
+test('a ride from an earlier week is answered with its day, not with an empty week', async () => {
+  await show('RideForm', { horseId, date: daysAgo(10) });
+  await press('Save ride');
+  expect(await screen.findByText(`Juniper · ${formatDay(daysAgo(10))}`)).toBeTruthy();
+});
+
+test('homework for a deleted horse is listed, and deleting it asks first', async () => {
+  await show('Checklist', undefined, [['checklist', { horseId: idOf(9), text: 'Sit deeper' }]]);
+  fireEvent.press(await screen.findByText('Horse removed'));
+  await press('Delete');
+  await screen.findByText('Delete this item?');
+  expect(await outbox()).toEqual([]);
+  await press('Delete');
+  await screen.findByText('Nothing to work on yet');
 });
 
 test('search ignores case and accents', async () => {

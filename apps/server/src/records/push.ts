@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { rideIsUnderCritique } from '../critiques/index.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
+import { dropRepeatedVisits } from './care.ts';
 import {
   announceRecords,
   isAnyOf,
@@ -85,6 +86,7 @@ export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): P
     if (refusal) throw refusal;
 
     await saveRecords(tx, ownerId, [...written.values()]);
+    await dropRepeatedVisits(tx, ownerId, [...written.values()]);
     await tx.db
       .insert(appliedChanges)
       .select(sql`select ${ownerId}::uuid, unnest(${sql.param([...newlyApplied])}::uuid[])`);

@@ -1,4 +1,5 @@
 import type { AnyFields, RecordKind, Stamp } from '@railside/domain/records';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -34,7 +35,13 @@ export const records = pgTable(
     stamps: jsonb().$type<Record<string, Stamp>>().notNull(),
     deleted: boolean().notNull(),
   },
-  (t) => [uniqueIndex().on(t.ownerId, t.position), index().on(t.parentId, t.kind)],
+  (t) => [
+    uniqueIndex().on(t.ownerId, t.position),
+    index().on(t.parentId, t.kind),
+    index('records_ride_date_index')
+      .on(t.ownerId, sql`(${t.fields} ->> 'rideDate')`)
+      .where(sql`${t.kind} = 'ride'`),
+  ],
 );
 
 /** The ids of changes already applied, so that a phone may send any of them again. */

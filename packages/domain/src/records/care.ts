@@ -1,5 +1,6 @@
+import dayjs from 'dayjs';
 import { daysBetween, shiftDate } from './dates.ts';
-import type { CareFields, CareType, Repeat } from './fields.ts';
+import type { CareFields, CareStatus, CareType, Repeat } from './fields.ts';
 
 /** Common intervals, offered as a start. The rider's vet and farrier have the last word. */
 export const USUAL_REPEAT: Record<CareType, Repeat | null> = {
@@ -10,7 +11,7 @@ export const USUAL_REPEAT: Record<CareType, Repeat | null> = {
   dental: { count: 12, unit: 'month' },
 };
 
-/** Care shows on Home from this many days before it is due. */
+/** Care shows on Home at most this many days before it is due. */
 export const CARE_SOON_DAYS = 14;
 
 /** Reminders come this many days before the due date: in time to book, and on the day. */
@@ -21,8 +22,12 @@ export interface CareDue<Entry extends CareFields> {
   dueDate: string;
   /** Negative when overdue. */
   daysLeft: number;
-  /** The entry is itself an appointment still to come. */
+  /** The entry is itself the appointment. Otherwise it is the visit that set the date. */
   booked: boolean;
+  /** How many days ahead this is worth showing, reminding of and marking done. */
+  noticeDays: number;
+  /** What the coming visit is for. */
+  title: string | null;
 }
 
 export function nextCareDate(careDate: string, repeat: Repeat): string {
@@ -34,34 +39,75 @@ export function hasNamedSchedules(type: CareType): boolean {
   return type === 'vaccination' || type === 'vet';
 }
 
-function scheduleOf({ horseId, type, title }: CareFields): string {
+export function scheduleOf({ horseId, type, title }: CareFields): string {
   const name = hasNamedSchedules(type) ? (title ?? '').trim().toLowerCase() : '';
   return `${horseId}/${type}/${name}`;
 }
 
-/** What comes next on each schedule, soonest first. */
+/** An entry saved with no status is an appointment if it was entered, in local time, before its day. */
+export function careStatus({ status, careDate, createdAt }: CareFields): CareStatus {
+  return status ?? (createdAt && dayjs(createdAt).isBefore(careDate, 'day') ? 'booked' : 'done');
+}
+
+function appointmentDue<Entry extends CareFields>(entry: Entry) {
+  const title = entry.title || null;
+  return { entry, dueDate: entry.careDate, booked: true, noticeDays: CARE_SOON_DAYS, title };
+}
+
+function repeatDue<Entry extends CareFields>(entry: Entry, repeat: Repeat) {
+  const dueDate = nextCareDate(entry.careDate, repeat);
+  // Weekly care must not be due again the moment it is done.
+  const halfway = Math.floor(daysBetween(entry.careDate, dueDate) / 2);
+  const title = (hasNamedSchedules(entry.type) && entry.title) || null;
+  return { entry, dueDate, booked: false, noticeDays: Math.min(CARE_SOON_DAYS, halfway), title };
+}
+
+/** Every appointment not yet marked done, and what comes next on each schedule, soonest first. */
 export function careDue<Entry extends CareFields>(
   entries: readonly Entry[],
   today: string,
 ): CareDue<Entry>[] {
-  const deciding = new Map<string, Entry>();
   const oldestFirst = [...entries].sort(
     (a, b) =>
       a.careDate.localeCompare(b.careDate) || (a.createdAt ?? '').localeCompare(b.createdAt ?? ''),
   );
-  for (const entry of oldestFirst) {
-    const schedule = scheduleOf(entry);
-    const hasAppointment = (deciding.get(schedule)?.careDate ?? '') > today;
-    if (!hasAppointment) deciding.set(schedule, entry);
-  }
-
-  return [...deciding.values()]
-    .flatMap((entry) => {
-      const booked = entry.careDate > today;
-      const dueDate = booked
-        ? entry.careDate
-        : entry.repeat && nextCareDate(entry.careDate, entry.repeat);
-      return dueDate ? [{ entry, dueDate, daysLeft: daysBetween(today, dueDate), booked }] : [];
-    })
+  // One-off visits take no part in a schedule. Of the rest, the latest decides.
+  const latest = new Map(
+    oldestFirst
+      .filter((entry) => entry.repeat || entry.endsSchedule)
+      .map((entry) => [scheduleOf(entry), entry]),
+  );
+  return [
+    ...oldestFirst.filter((entry) => careStatus(entry) === 'booked').map(appointmentDue),
+    ...[...latest.values()].flatMap((entry) =>
+      entry.repeat && careStatus(entry) === 'done' ? [repeatDue(entry, entry.repeat)] : [],
+    ),
+  ]
+    .map((due) => ({ ...due, daysLeft: daysBetween(today, due.dueDate) }))
     .sort((a, b) => a.daysLeft - b.daysLeft);
+}
+
+export function isDueSoon({ daysLeft, noticeDays }: CareDue<CareFields>): boolean {
+  return daysLeft <= noticeDays;
+}
+
+/** The visit that Done records. An appointment whose day has passed is taken to have been kept. */
+export function visitDone(due: CareDue<CareFields>, today: string): CareFields {
+  const { horseId, type, repeat } = due.entry;
+  const careDate = due.booked && due.dueDate < today ? due.dueDate : today;
+  return { horseId, type, title: due.title, repeat, careDate, status: 'done' };
+}
+
+/** Whether `visit` says nothing that `other` does not, as when two phones each press Done. */
+export function repeatsVisit(visit: CareFields, other: CareFields): boolean {
+  const facts = (care: CareFields): string =>
+    [
+      scheduleOf(care),
+      care.careDate,
+      careStatus(care),
+      care.repeat?.count,
+      care.repeat?.unit,
+    ].join();
+  const addsText = !!visit.note || (!!visit.title && visit.title !== other.title);
+  return visit.status === 'done' && !!visit.repeat && !addsText && facts(visit) === facts(other);
 }

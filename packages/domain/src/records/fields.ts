@@ -10,11 +10,13 @@ export const HORSE_SEXES = ['mare', 'gelding', 'stallion'] as const;
 export const HEIGHT_UNITS = ['hands', 'cm'] as const;
 export const RIDE_TYPES = ['schooling', 'lesson', 'trail', 'groundwork', 'show'] as const;
 export const CARE_TYPES = ['farrier', 'vet', 'vaccination', 'worming', 'dental'] as const;
+export const CARE_STATUSES = ['booked', 'done'] as const;
 export const REPEAT_UNITS = ['week', 'month'] as const;
 export const UPLOAD_STATES = ['queued', 'uploading', 'uploaded', 'failed'] as const;
 export type HeightUnit = (typeof HEIGHT_UNITS)[number];
 export type RideType = (typeof RIDE_TYPES)[number];
 export type CareType = (typeof CARE_TYPES)[number];
+export type CareStatus = (typeof CARE_STATUSES)[number];
 
 export const RECORD_LIMITS = {
   horseName: 40,
@@ -113,6 +115,10 @@ export const careFieldsSchema = z.strictObject({
   title: text(RECORD_LIMITS.label).nullish(),
   note: text(RECORD_LIMITS.note).nullish(),
   repeat: repeatSchema.nullish(),
+  /** Read it with `careStatus`, which also knows entries that were saved without one. */
+  status: z.enum(CARE_STATUSES).optional(),
+  /** Nothing falls due after this visit. Without this, a visit that does not repeat is a one-off. */
+  endsSchedule: z.boolean().optional(),
 });
 
 export const checklistFieldsSchema = z.strictObject({

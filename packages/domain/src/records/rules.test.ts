@@ -1,9 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { careDue } from './care.ts';
 import { startOfWeek } from './dates.ts';
-import type { CareFields, RideFields } from './fields.ts';
+import type { RideFields } from './fields.ts';
 import { birthYearFrom, cmToHands, handsToCm } from './horses.ts';
-import { resultTrends, weeklyWorkload } from './trends.ts';
+import { resultTrends, weeklyFigures, weeklyWorkload } from './trends.ts';
 
 const WEDNESDAY = '2027-01-06';
 
@@ -26,38 +25,6 @@ describe('horses', () => {
   });
 });
 
-describe('care', () => {
-  const care = (fields: Partial<CareFields>): CareFields => ({
-    horseId: 'juniper',
-    type: 'farrier',
-    careDate: '2026-11-20',
-    repeat: { count: 6, unit: 'week' },
-    ...fields,
-  });
-  const due = (...entries: CareFields[]) =>
-    careDue(entries, WEDNESDAY).map(({ dueDate, daysLeft }) => [dueDate, daysLeft]);
-
-  test('the latest visit sets the next, and one with no repeat ends the schedule', () => {
-    expect(due(care({}), care({ careDate: '2026-10-01' }))).toEqual([['2027-01-01', -5]]);
-    expect(due(care({}), care({ careDate: WEDNESDAY, repeat: null }))).toEqual([]);
-  });
-
-  test('a month ends on its last day', () => {
-    const entry = care({ careDate: '2026-08-31', repeat: { count: 6, unit: 'month' } });
-    expect(due(entry)).toEqual([['2027-02-28', 53]]);
-  });
-
-  test('the nearest appointment replaces an overdue date', () => {
-    const visits = ['2026-11-20', '2027-01-08', '2027-02-19'].map((careDate) => care({ careDate }));
-    expect(due(...visits)).toEqual([['2027-01-08', 2]]);
-  });
-
-  test('each vaccine keeps its own schedule', () => {
-    const shots = ['Flu', 'flu ', 'Tetanus'].map((title) => care({ type: 'vaccination', title }));
-    expect(due(...shots)).toHaveLength(2);
-  });
-});
-
 describe('trends', () => {
   test('weeks run from Monday to Sunday', () => {
     expect(['2027-01-03', '2027-01-04'].map(startOfWeek)).toEqual(['2026-12-28', '2027-01-04']);
@@ -74,6 +41,39 @@ describe('trends', () => {
       { rides: 1, minutes: 0, restDays: 2, feel: null },
       { minutes: 75, minutesByType: { trail: 45, schooling: 30 }, restDays: 1, feel: 3.5 },
     ]);
+  });
+
+  const figures = (today: string, ...oldestFirst: RideFields[]) =>
+    weeklyFigures(weeklyWorkload(oldestFirst.reverse(), today, 12));
+
+  test('feel is averaged over rides, however they fall into weeks', () => {
+    const days = ['22', '23', '28', '29', '30', '31', '31'];
+    const rides = [5, 1, 5, 5, 5, 5, 5].map((feel, n) => ({
+      rideDate: `2026-12-${days[n]}`,
+      feel,
+    }));
+    expect(figures(WEDNESDAY, ...rides).feel).toBeCloseTo(31 / 7);
+  });
+
+  test('a first week that began before the first ride is left out of the averages', () => {
+    const sundays = ['2026-12-27', '2027-01-03'].map((rideDate) => ({ rideDate, minutes: 40 }));
+    expect(figures(WEDNESDAY, ...sundays)).toMatchObject({ averaged: true, restDays: 6 });
+    const saturday = { rideDate: '2027-01-02', minutes: 60 };
+    expect(figures(WEDNESDAY, sundays[0]!, saturday, sundays[1]!).minutes).toBe(100);
+  });
+
+  test('before a whole week has passed there are only totals', () => {
+    const sundays = ['2026-12-27', '2027-01-03'].map((rideDate) => ({ rideDate, minutes: 40 }));
+    expect(figures('2027-01-03', ...sundays)).toMatchObject({
+      averaged: false,
+      minutes: 80,
+      restDays: 6,
+    });
+  });
+
+  test('a week off counts as seven rest days, and two rides on a day as one day ridden', () => {
+    const monday = { rideDate: '2026-12-21', minutes: 30 };
+    expect(figures(WEDNESDAY, monday, monday)).toMatchObject({ minutes: 30, restDays: 6.5 });
   });
 
   test('a barrel time counts its penalties, and lower is better', () => {

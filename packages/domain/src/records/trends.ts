@@ -42,8 +42,12 @@ export interface Workload {
   riddenDates: Set<string>;
   /** Finished days without a ride since the horse's first. Today may yet be ridden. */
   restDays: number;
-  /** The average of the rides that were rated. */
+  /** How each rated ride felt. */
+  feels: number[];
+  /** The average of `feels`. */
   feel: number | null;
+  /** The period is over, and did not begin before the horse's first ride. */
+  whole: boolean;
 }
 
 export function workload(
@@ -70,7 +74,9 @@ export function workload(
     minutesByType,
     riddenDates,
     restDays: Math.max(0, daysBetween(start, end) + 1 - ridden),
+    feels,
     feel: mean(feels),
+    whole: start === from && end === to,
   };
 }
 
@@ -103,21 +109,25 @@ export function weeklyWorkload(
   );
 }
 
-export interface WeeklyAverages {
+export interface WeeklyFigures {
+  /** Until the horse has a whole week there is no average, and these two are totals so far. */
+  averaged: boolean;
   minutes: number;
   restDays: number;
+  /** The average over rides, so a week counts for as many rides as it had. */
   feel: number | null;
 }
 
-/** Leaves out the weeks before a horse's first ride, and this one unless it is all there is. */
-export function weeklyAverages(weeks: Workload[]): WeeklyAverages {
-  const active = weeks.filter((week) => week.rides + week.restDays > 0);
-  const finished = active.filter((week) => week !== weeks.at(-1));
-  const counted = finished.length > 0 ? finished : active;
+/** Only whole weeks are averaged: a part of one would pass for a light week with little rest. */
+export function weeklyFigures(weeks: Workload[]): WeeklyFigures {
+  const whole = weeks.filter((week) => week.whole);
+  const figure = (name: 'minutes' | 'restDays'): number =>
+    mean(whole.map((week) => week[name])) ?? sum(weeks.map((week) => week[name]));
   return {
-    minutes: mean(counted.map((week) => week.minutes)) ?? 0,
-    restDays: mean(counted.map((week) => week.restDays)) ?? 0,
-    feel: mean(weeks.flatMap((week) => week.feel ?? [])),
+    averaged: whole.length > 0,
+    minutes: figure('minutes'),
+    restDays: figure('restDays'),
+    feel: mean(weeks.flatMap((week) => week.feels)),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
-import { scaleOver } from '../../lib/chartScale';
+import { scaleOver, type Scale } from '../../lib/chartScale';
 import { useTheme, type ColorName } from '../../theme';
 import { ChartFrame, type ChartText } from './ChartFrame';
 
@@ -10,11 +10,16 @@ type Stack = { value: number; color: ColorName }[];
 
 const totalOf = (stack: Stack): number => stack.reduce((total, part) => total + part.value, 0);
 
+interface Props extends ChartText {
+  bars: Stack[];
+  scale?: Scale;
+}
+
 /** Each bar is a stack of parts, from the ground up. */
-export function BarChart({ bars, ...text }: ChartText & { bars: Stack[] }): ReactElement {
+export function BarChart({ bars, scale, ...text }: Props): ReactElement {
   const { colors, size, space } = useTheme();
   return (
-    <ChartFrame scale={scaleOver([0, ...bars.map(totalOf)])} {...text}>
+    <ChartFrame scale={scale ?? scaleOver([0, ...bars.map(totalOf)])} {...text}>
       {({ width, y }) => {
         const slot = width / bars.length;
         const barWidth = Math.min(slot * BAR_SHARE, size.iconLarge);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-svg';
-import { scaleOver, type Scale } from '../../lib/chartScale';
+import type { Scale } from '../../lib/chartScale';
 import { tint, useTheme } from '../../theme';
 import { ChartFrame, type ChartText } from './ChartFrame';
 
@@ -10,18 +10,17 @@ const MOST_DOTS = 20;
 interface Props extends ChartText {
   /** At least one. `at` runs from 0 at the left to 1 at the right. */
   points: { at: number; value: number; starred?: boolean }[];
-  scale?: Scale;
+  scale: Scale;
 }
 
 export function LineChart({ points, scale, ...text }: Props): ReactElement {
   const { colors, space } = useTheme();
-  const range = scale ?? scaleOver(points.map((point) => point.value));
   return (
-    <ChartFrame scale={range} {...text}>
+    <ChartFrame scale={scale} {...text}>
       {({ width, y }) => {
         const x = (at = 0): number => space.sm + at * (width - 2 * space.sm);
         const line = points.map(({ at, value }) => `${x(at)},${y(value)}`).join(' ');
-        const [left, right, floor] = [x(points[0]?.at), x(points.at(-1)?.at), y(range.low)];
+        const [left, right, floor] = [x(points[0]?.at), x(points.at(-1)?.at), y(scale.low)];
         return (
           <>
             <Polygon

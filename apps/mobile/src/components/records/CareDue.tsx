@@ -1,6 +1,8 @@
 import {
-  CARE_SOON_DAYS,
-  nextCareDate,
+  careDue,
+  isDueSoon,
+  scheduleOf,
+  visitDone,
   type CareDue,
   type CareType,
 } from '@railside/domain/records';
@@ -31,17 +33,37 @@ export const CARE_ICONS: Record<CareType, IconName> = {
 
 type Due = CareDue<CareEntry>;
 
-const isSoon = ({ daysLeft }: Due): boolean => daysLeft <= CARE_SOON_DAYS;
-
 function toneOf(due: Due): Tone {
   if (due.daysLeft < 0) return 'fault';
-  return isSoon(due) ? 'waiting' : 'neutral';
+  return isDueSoon(due) ? 'waiting' : 'neutral';
 }
 
 /** The horse's most pressing care, if any is near. */
 export function CareDuePill({ horseId }: { horseId: string }): ReactElement | null {
-  const due = useCareDue(useToday(), horseId).find(isSoon);
+  const due = useCareDue(useToday(), horseId).find(isDueSoon);
   return due ? <Pill tone={toneOf(due)} label={dueText(due)} /> : null;
+}
+
+/** Records the visit, and returns the way to take that back. */
+async function recordVisit(
+  journal: Journal,
+  due: Due,
+  today: string,
+): Promise<() => Promise<void>> {
+  const { entry } = due;
+  const visit = visitDone(due, today);
+  if (due.booked) {
+    await journal.update(entry, { careDate: visit.careDate, status: visit.status });
+    return async () => {
+      const marked = journal.get('care', entry.id);
+      if (marked) await journal.update(marked, { careDate: entry.careDate, status: 'booked' });
+    };
+  }
+  const id = await journal.create('care', visit);
+  return async () => {
+    const logged = journal.get('care', id);
+    if (logged) await journal.remove(logged);
+  };
 }
 
 export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }): ReactElement {
@@ -49,28 +71,32 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
   const navigation = useAppNavigation();
   const today = useToday();
   const { write } = useWrite();
-  const { id: careId, horseId, type, title, repeat } = due.entry;
+  const { id: careId, horseId, type } = due.entry;
   const horse = useHorse(horseId);
-  const care = careName(due.entry);
+  const names = { care: careName(due.entry), horse: horse?.name };
 
   async function markDone(journal: Journal): Promise<void> {
-    if (due.booked) await journal.update(due.entry, { careDate: today });
-    else await journal.create('care', { horseId, type, title, repeat, careDate: today });
-    const next =
-      repeat && t('records.care.nextDue', { date: formatDate(nextCareDate(today, repeat)) });
-    toast.success(t('records.care.logged', { care }), next ?? undefined);
+    const undo = await recordVisit(journal, due, today);
+    const next = careDue(journal.list('care', horseId), today).find(
+      ({ entry }) => scheduleOf(entry) === scheduleOf(due.entry),
+    );
+    toast.undoable(
+      t('records.care.logged', names),
+      next && t('records.care.nextDue', { date: formatDate(next.dueDate) }),
+      () => undo().catch(() => toast.error(t('records.saveFailed'))),
+    );
   }
 
   return (
     <ActionRow
       icon={CARE_ICONS[type]}
       iconColor={TONE_COLORS[toneOf(due)]}
-      title={isSoon(due) ? dueText(due) : care}
+      title={isDueSoon(due) ? dueText(due) : names.care}
       subtitle={joinDetails(
         showHorse && horse?.name,
-        due.booked && t('records.care.booked'),
+        due.booked && t('records.care.statuses.booked'),
         formatDate(due.dueDate),
-        title,
+        due.title,
       )}
       onPress={() =>
         showHorse
@@ -78,12 +104,12 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
           : navigation.navigate('CareForm', { horseId, careId })
       }
       after={
-        isSoon(due) && (
+        isDueSoon(due) && (
           <Button
             small
             variant="secondary"
             label={t('common.done')}
-            aria-label={t('records.care.markDone', { care })}
+            aria-label={t('records.care.markDone', names)}
             onPress={() => write(markDone)}
           />
         )
@@ -95,7 +121,7 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
 /** Care that is near or overdue, across all horses. Draws nothing when there is none. */
 export function CareDueSection(): ReactElement | null {
   const { t } = useTranslation();
-  const dues = useCareDue(useToday()).filter(isSoon);
+  const dues = useCareDue(useToday()).filter(isDueSoon);
   if (dues.length === 0) return null;
   return (
     <Section title={t('records.care.due')}>

@@ -27,10 +27,11 @@ export function CareReminders(): null {
       if (!current) return;
       await Promise.all([
         ...stale.map((id) => notifications.cancel(id)),
-        ...plan.map(({ id, at, daysAhead, due: { entry, dueDate } }) => {
+        ...plan.map(({ id, at, daysAhead, due }) => {
+          const { entry, dueDate } = due;
           const horse = horses.find((each) => each.id === entry.horseId);
           const title = dueText({ entry, daysLeft: daysAhead });
-          const body = joinDetails(horse?.name, entry.title, formatDate(dueDate));
+          const body = joinDetails(horse?.name, due.title, formatDate(dueDate));
           const data = { kind: 'horse', id: entry.horseId };
           return notifications.schedule({ id, title, body, data }, at);
         }),

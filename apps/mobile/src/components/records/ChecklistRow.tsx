@@ -5,6 +5,7 @@ import { joinDetails } from '../../i18n/format';
 import type { ChecklistEntry } from '../../lib/journal/types';
 import { IconButton } from '../Button';
 import { ActionRow } from './ActionRow';
+import { horseLabel } from './labels';
 import { useWrite } from './useWrite';
 
 interface Props {
@@ -31,7 +32,7 @@ export function ChecklistRow({
       title={item.text}
       quiet={done}
       subtitle={joinDetails(
-        showHorse && horse?.name,
+        item.horseId && (showHorse || !horse) && horseLabel(item.horseId, horse),
         item.coachName && t('records.checklist.from', { name: item.coachName }),
         !!practised && t('records.checklist.practised', { count: practised }),
         item.shared && t('records.checklist.shared'),

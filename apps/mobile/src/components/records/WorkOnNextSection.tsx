@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useChecklist, useHorses } from '../../api/journal';
+import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Section } from '../Section';
@@ -8,17 +9,19 @@ import { ChecklistRow } from './ChecklistRow';
 
 const SHOWN = 3;
 
-/** The newest open items of the horses in work. Draws nothing when there are none. */
+/** The newest open items, except those of retired horses. Draws nothing when there are none. */
 export function WorkOnNextSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const journal = useJournal();
   const inWork = useHorses().filter((horse) => !horse.retired);
   // An item ticked here stays until the screen is left, so that a slip can be undone.
   const [ticked, setTicked] = useState<string[]>([]);
   useFocusEffect(useCallback(() => () => setTicked([]), []));
   const items = useChecklist().filter(
     ({ id, done, horseId }) =>
-      (!done || ticked.includes(id)) && (!horseId || inWork.some((horse) => horse.id === horseId)),
+      (!done || ticked.includes(id)) &&
+      !(horseId && (journal.get('horse', horseId)?.retired || journal.isRemoving(horseId))),
   );
   if (items.length === 0) return null;
   const openAll = (): void => navigation.navigate('Checklist');

@@ -104,7 +104,7 @@ export function repeatText({ count, unit }: Repeat): string {
 export function dueText({
   entry,
   daysLeft,
-}: Omit<CareDue<CareFields>, 'dueDate' | 'booked'>): string {
+}: Pick<CareDue<CareFields>, 'entry' | 'daysLeft'>): string {
   const care = careName(entry);
   if (daysLeft === 0) return t('records.care.dueToday', { care });
   const key = daysLeft > 0 ? 'records.care.dueIn' : 'records.care.overdue';

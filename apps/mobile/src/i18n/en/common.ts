@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
+  undo: 'Undo',
   edit: 'Edit',
   save: 'Save',
   saved: 'Saved',

@@ -8,6 +8,7 @@ export const common: typeof english = {
   continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Listo',
+  undo: 'Deshacer',
   edit: 'Editar',
   save: 'Guardar',
   saved: 'Guardado',

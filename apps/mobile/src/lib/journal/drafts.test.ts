@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { scaleOver } from '../chartScale';
-import { rideFormSchema } from './forms';
+import { editBasis } from './editBasis';
+import { careFormSchema, rideFormSchema } from './forms';
 import { followChoice, newRideValues, rideValues } from './rideDraft';
 import { EVERY_RIDE, REMOVED_HORSES, RideFinder, type RideQuery } from './search';
 import { MemoryServer, openJournal } from './testing/memory';
@@ -54,6 +55,55 @@ test('saving an untouched form sends nothing', async () => {
   const { nextTime, ...fields } = rideFormSchema.parse(rideValues(journal, ride));
   await journal.update(ride, fields);
   expect(journal.status.waiting).toBe(0);
+});
+
+test('a class typed under Show is saved only while the ride is a show', async () => {
+  const { journal } = await barn();
+  const titleAs = (type: 'show' | 'trail', values: object) =>
+    rideFormSchema.parse({ ...newRideValues(journal, TODAY, {}), ...values, type }).title;
+  expect(titleAs('show', { showClass: 'Non Pro' })).toBe('Non Pro');
+  expect(titleAs('trail', { showClass: 'Non Pro' })).toBe('');
+  expect(titleAs('trail', { showClass: 'x'.repeat(81) })).toBe('');
+  const saved = rideValues(journal, { rideDate: TODAY, type: 'show', title: 'Non Pro' });
+  expect(titleAs('trail', saved)).toBe('');
+});
+
+test("a care form's hidden fields are neither checked nor saved", async () => {
+  const { juniper } = await barn();
+  const values = {
+    horseId: juniper,
+    type: 'vet',
+    careDate: '2020-01-01',
+    status: 'done',
+    unit: 'week',
+  };
+  expect(careFormSchema.parse({ ...values, repeats: false, count: NaN }).repeat).toBeNull();
+  expect(careFormSchema.safeParse({ ...values, repeats: true, count: NaN }).success).toBe(false);
+  expect(
+    careFormSchema.parse({
+      ...values,
+      careDate: '2199-01-01',
+      repeats: true,
+      count: 6,
+      endsSchedule: true,
+    }),
+  ).toMatchObject({ status: 'booked', endsSchedule: false });
+});
+
+test('a chart of percentages stops at 100', () => {
+  expect(scaleOver([55, 99], 100)).toEqual({ low: 50, high: 100 });
+  expect(scaleOver([100, 100], 100)).toEqual({ low: 98, high: 100 });
+});
+
+test("a restored draft sends the rider's changes as of its beginning, and no others", async () => {
+  const { journal, atlas } = await barn();
+  const original = { ...journal.list('ride', atlas)[0]!, feel: 3 };
+  const opened = { ...original, version: 9, minutes: 70, note: 'Theirs', feel: 4, title: 'Theirs' };
+  // The note is the draft's, and the rider has just put the feel back and cleared the title.
+  const values = { minutes: 70, note: 'Mine', feel: 3, title: '' };
+  const basis = editBasis<RideEntry>(original, opened, values);
+  expect(basis).toMatchObject({ version: original.version, minutes: 70, feel: 4, title: 'Theirs' });
+  expect(basis.note).toBeUndefined();
 });
 
 test('filters narrow a search, and find the rides of removed horses', async () => {

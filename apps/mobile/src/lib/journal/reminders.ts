@@ -18,7 +18,7 @@ export interface CareReminder {
 export function planCareReminders(dues: readonly CareDue<CareEntry>[], now: Date): CareReminder[] {
   return dues
     .flatMap((due) =>
-      CARE_REMINDER_DAYS.map((daysAhead) => ({
+      CARE_REMINDER_DAYS.filter((daysAhead) => daysAhead <= due.noticeDays).map((daysAhead) => ({
         id: `${CARE_REMINDER_PREFIX}${due.entry.id}/${daysAhead}`,
         at: new Date(shiftDate(due.dueDate, -daysAhead, 'day') + REMINDER_TIME),
         daysAhead,

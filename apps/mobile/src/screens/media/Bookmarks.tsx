@@ -15,6 +15,7 @@ import {
   useZodForm,
 } from '../../components';
 import type { TimelineMark } from '../../components/player';
+import { DeleteInSheet } from '../../components/records/DeleteInSheet';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
@@ -60,12 +61,7 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
         limit={RECORD_LIMITS.itemText}
       />
       <Button label={t('common.done')} busy={busy} onPress={save} />
-      <Button
-        small
-        variant="plainDanger"
-        label={t('common.delete')}
-        onPress={() => write((journal) => journal.remove(bookmark).then(onClose))}
-      />
+      <DeleteInSheet entry={bookmark} question={t('records.deleteBookmark')} onDeleted={onClose} />
     </Sheet>
   );
 }

@@ -1,37 +1,25 @@
 import {
+  CARE_STATUSES,
   CARE_TYPES,
+  careStatus,
   hasNamedSchedules,
-  nextCareDate,
-  REPEAT_UNITS,
   USUAL_REPEAT,
   type CareType,
   type Repeat,
 } from '@railside/domain/records';
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useCare, useEntry, useHorse } from '../../api/journal';
 import { askToNotify } from '../../api/notifications';
-import {
-  Card,
-  ChipGroup,
-  Column,
-  DateField,
-  Field,
-  NumberField,
-  Row,
-  Segments,
-  SwitchRow,
-  Text,
-  TextField,
-  useZodForm,
-} from '../../components';
+import { ChipGroup, ChoiceField, DateField, Field, TextField, useZodForm } from '../../components';
 import { CARE_ICONS } from '../../components/records/CareDue';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useTranslation } from '../../i18n';
-import { calendarDate, formatDate, joinDetails } from '../../i18n/format';
-import { careFormSchema } from '../../lib/journal/forms';
+import { calendarDate, joinDetails } from '../../i18n/format';
+import { careFormSchema, isStillToCome } from '../../lib/journal/forms';
 import type { CareEntry, HorseEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { RepeatFields } from './care/RepeatFields';
 import { MissingRecord, useEntryAsOpened } from './gates';
 import { RecordForm } from './RecordForm';
 
@@ -45,20 +33,20 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
   const history = useCare(horse.id);
   const live = useEntry('care', care?.id);
   const usualRepeat = (type: CareType): Repeat | null =>
-    history.find((entry) => entry.type === type)?.repeat ?? USUAL_REPEAT[type];
+    history.find((entry) => entry.type === type && entry.repeat)?.repeat ?? USUAL_REPEAT[type];
 
   const form = useZodForm(careFormSchema, {
     horseId: horse.id,
     type: care?.type ?? 'farrier',
     careDate: care?.careDate ?? calendarDate(),
+    status: care ? careStatus(care) : 'done',
+    endsSchedule: care?.endsSchedule ?? false,
     title: care?.title ?? '',
     note: care?.note ?? '',
     ...repeatValues(care ? care.repeat : usualRepeat('farrier')),
   });
   const { control } = form;
-  const values = useWatch({ control });
-  const { type = 'farrier', repeats = false } = values;
-  const draft = careFormSchema.safeParse(values).data;
+  const [type, careDate] = useWatch({ control, name: ['type', 'careDate'] });
 
   function chooseType(next: CareType): void {
     const repeat = !care && repeatValues(usualRepeat(next));
@@ -68,11 +56,14 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
   return (
     <RecordForm
       form={form}
+      entry={care}
+      draftName={care ? `care/${care.id}` : `care/new/${horse.id}`}
+      movingDefaults={['careDate']}
       title={joinDetails(t(care ? 'records.care.edit' : 'records.care.add'), horse.name)}
       saveLabel={t('common.save')}
-      onSave={async (journal, fields) => {
-        await (care ? journal.update(care, fields) : journal.create('care', fields));
-        if (fields.repeat || fields.careDate > calendarDate()) void askToNotify();
+      onSave={async (journal, fields, seen) => {
+        await (seen ? journal.update(seen, fields) : journal.create('care', fields));
+        if (fields.repeat || fields.status === 'booked') void askToNotify();
       }}
       deletion={
         care && {
@@ -103,6 +94,17 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         label={t('records.fields.careDate')}
         hint={t('records.care.dateHint')}
       />
+      {!isStillToCome(careDate) && (
+        <ChoiceField
+          control={control}
+          name="status"
+          label={t('records.fields.status')}
+          options={CARE_STATUSES.map((value) => ({
+            value,
+            label: t(`records.care.statuses.${value}`),
+          }))}
+        />
+      )}
       <TextField
         optional
         control={control}
@@ -110,51 +112,7 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         label={t('records.care.title')}
         hint={hasNamedSchedules(type) ? t('records.care.titleHint') : undefined}
       />
-      <Card>
-        <SwitchRow
-          label={t('records.fields.repeat')}
-          hint={t('records.care.repeatHint')}
-          value={repeats}
-          onChange={(on) => form.setValue('repeats', on, { shouldDirty: true })}
-        />
-        {repeats && (
-          <Field label={t('records.care.repeatEvery')}>
-            <Row align="flex-start">
-              <NumberField
-                grow
-                hideLabel
-                control={control}
-                name="count"
-                label={t('records.care.repeatEvery')}
-              />
-              <Controller
-                control={control}
-                name="unit"
-                render={({ field }) => (
-                  <Column>
-                    <Segments
-                      label={t('records.care.repeatUnit')}
-                      options={REPEAT_UNITS.map((value) => ({
-                        value,
-                        label: t(`records.care.units.${value}`),
-                      }))}
-                      value={field.value}
-                      onChange={field.onChange}
-                    />
-                  </Column>
-                )}
-              />
-            </Row>
-          </Field>
-        )}
-        {draft?.repeat && (
-          <Text variant="label" color="accent">
-            {t('records.care.nextDue', {
-              date: formatDate(nextCareDate(draft.careDate, draft.repeat)),
-            })}
-          </Text>
-        )}
-      </Card>
+      <RepeatFields control={control} others={history.filter(({ id }) => id !== care?.id)} />
       <TextField
         optional
         multiline

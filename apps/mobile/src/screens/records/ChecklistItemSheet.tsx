@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
+import { useHorse } from '../../api/journal';
 import { Button, Sheet, SwitchRow, TextField, useZodForm } from '../../components';
+import { HorsePicker } from '../../components/records';
+import { DeleteInSheet } from '../../components/records/DeleteInSheet';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
@@ -18,7 +21,12 @@ export function ChecklistItemSheet({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { busy, write } = useWrite();
-  const form = useZodForm(checklistFormSchema, { text: item.text, shared: item.shared ?? false });
+  const form = useZodForm(checklistFormSchema, {
+    text: item.text,
+    shared: item.shared ?? false,
+    horseId: item.horseId ?? null,
+  });
+  const horse = useHorse(item.horseId);
   const { lessonId, critiqueId } = item;
   const saveThen = (next: () => void): void =>
     void form.handleSubmit((fields) =>
@@ -37,7 +45,14 @@ export function ChecklistItemSheet({
     <Sheet visible keepsText title={t('records.checklist.editTitle')} onClose={save}>
       <KeptTextNotice entry={item} onSettled={onClose} />
       <TextField multiline control={form.control} name="text" label={t('records.fields.text')} />
-      {!!item.horseId && (
+      {!horse && (
+        <Controller
+          control={form.control}
+          name="horseId"
+          render={({ field }) => <HorsePicker value={field.value} onChange={field.onChange} />}
+        />
+      )}
+      {horse && (
         <Controller
           control={form.control}
           name="shared"
@@ -59,11 +74,10 @@ export function ChecklistItemSheet({
           onPress={() => saveThen(openSource)}
         />
       )}
-      <Button
-        variant="plainDanger"
-        icon="trash-outline"
-        label={t('common.delete')}
-        onPress={() => write((journal) => journal.remove(item).then(onClose))}
+      <DeleteInSheet
+        entry={item}
+        question={t('records.checklist.deleteTitle')}
+        onDeleted={onClose}
       />
     </Sheet>
   );

@@ -75,8 +75,9 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>): ReactEleme
   const counts = useMemo(() => practiceCounts(rides), [rides]);
   const [editing, setEditing] = useState<ChecklistEntry>();
   const [doneShown, setDoneShown] = useState(DONE_PAGE);
+  // Homework can arrive after its horse was deleted, so the full list asks for no horse.
   const items = useChecklist().filter(
-    ({ horseId }) => !horseId || (horse ? horseId === horse.id : journal.get('horse', horseId)),
+    ({ horseId }) => !horseId || (horse ? horseId === horse.id : !journal.isRemoving(horseId)),
   );
   const [open, done] = [items.filter((item) => !item.done), items.filter((item) => item.done)];
   const row = (item: ChecklistEntry): ReactElement => (

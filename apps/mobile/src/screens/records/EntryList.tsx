@@ -1,3 +1,4 @@
+import { careStatus } from '@railside/domain/records';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Column, ListRow, Row, Text, usePageStyle, useRefreshControl } from '../../components';
@@ -6,6 +7,7 @@ import { careName, repeatText } from '../../components/records/labels';
 import { RideRow } from '../../components/records/RideRow';
 import { syncPills } from '../../components/records/SyncNotice';
 import { useJournal } from '../../context/JournalContext';
+import { useTranslation } from '../../i18n';
 import { formatDay, formatMonth, joinDetails } from '../../i18n/format';
 import { dateOfEntry } from '../../lib/journal/lists';
 import type { TimelineEntry } from '../../lib/journal/timeline';
@@ -14,6 +16,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
 
 function CareRow({ care }: { care: CareEntry }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sync = syncPills(care);
   return (
@@ -21,7 +24,11 @@ function CareRow({ care }: { care: CareEntry }): ReactElement {
       icon={CARE_ICONS[care.type]}
       iconColor="secondary"
       title={joinDetails(careName(care), care.title)}
-      subtitle={joinDetails(formatDay(care.careDate), care.repeat && repeatText(care.repeat))}
+      subtitle={joinDetails(
+        careStatus(care) === 'booked' && t('records.care.statuses.booked'),
+        formatDay(care.careDate),
+        care.repeat && repeatText(care.repeat),
+      )}
       onPress={() => navigation.navigate('CareForm', { horseId: care.horseId, careId: care.id })}
     >
       {sync && (

@@ -62,12 +62,13 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
   return (
     <RecordForm
       form={form}
+      entry={horse}
+      draftName={`horse/${horse?.id ?? 'new'}`}
       title={t(horse ? 'records.horse.edit' : 'records.horseForm.newTitle')}
       saveLabel={t('records.horseForm.save')}
-      onSave={async (journal, fields) => {
-        if (horse) return journal.update(horse, fields);
-        await journal.create('horse', fields);
-      }}
+      onSave={(journal, fields, seen) =>
+        seen ? journal.update(seen, fields) : journal.create('horse', fields)
+      }
       deletion={
         horse && {
           entry: horse,

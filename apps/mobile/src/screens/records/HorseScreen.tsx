@@ -1,4 +1,4 @@
-import { weekWorkload } from '@railside/domain/records';
+import { careStatus, weekWorkload } from '@railside/domain/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useCare, useChecklist, useHorse, useRides } from '../../api/journal';
 import { useLessons } from '../../api/lessons';
@@ -76,7 +76,9 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
   const timeline = useMemo(() => timelineOf(rides, care, shown), [rides, care, shown]);
   if (!horse) return <MissingRecord />;
 
-  const entries = { timeline, care, calendar: [], trends: [] }[tab];
+  // Appointments stand under Coming up, and are history only once they are done.
+  const history = care.filter((entry) => careStatus(entry) === 'done');
+  const entries = { timeline, care: history, calendar: [], trends: [] }[tab];
   const addCare = (): void => navigation.navigate('CareForm', { horseId });
   const logRide = (): void => navigation.navigate('RideForm', { horseId });
   return (

@@ -1,8 +1,18 @@
+import type { AnyFields } from '@railside/domain/records';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { Button, Column, Dialog, Screen, Text, useDiscardGuard } from '../../components';
+import {
+  Button,
+  Column,
+  Dialog,
+  Screen,
+  Text,
+  useDiscardGuard,
+  useFormDraft,
+} from '../../components';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
+import { editBasis } from '../../lib/journal/editBasis';
 import type { Journal } from '../../lib/journal/journal';
 import type { Entry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
@@ -46,35 +56,45 @@ export function DeleteButton({ entry, label, title, message, onDeleted }: Deleti
   );
 }
 
-interface Props<In extends FieldValues, Out> extends PropsWithChildren {
+interface Props<In extends FieldValues, Out, E extends Entry> extends PropsWithChildren {
+  draftName: string;
+  /** The record being edited, as it was when the form opened. */
+  entry: E | undefined;
+  /** Fields of a new record whose defaults may differ by the time its draft is restored. */
+  movingDefaults?: readonly (keyof In & string)[];
   title: string;
   saveLabel: string;
   form: UseFormReturn<In, unknown, Out>;
   /** Something unsaved that the form's fields don't hold. */
   dirty?: boolean;
-  /** May return where to go next, in place of going back. */
-  onSave: (journal: Journal, values: Out) => Promise<(() => void) | undefined | void>;
+  /** `seen` is what to save an edit against. A new record has none. */
+  onSave: (journal: Journal, values: Out, seen: E | undefined) => Promise<unknown>;
   deletion?: Deletion;
 }
 
-/** A form's frame: Save under the thumb, a question before anything typed is lost, and Delete. */
-export function RecordForm<In extends FieldValues, Out>(props: Props<In, Out>): ReactElement {
-  const { title, saveLabel, form, dirty = false, onSave, deletion, children } = props;
+/** A form's frame: Save under the thumb, a draft, a question before it is discarded, and Delete. */
+export function RecordForm<In extends FieldValues, Out extends AnyFields, E extends Entry>(
+  props: Props<In, Out, E>,
+): ReactElement {
+  const { title, saveLabel, form, entry, dirty = false, onSave, deletion, children } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isDirty, errors } = form.formState;
-  const guard = useDiscardGuard(isDirty || dirty);
+  const draft = useFormDraft(props.draftName, form, {
+    original: entry,
+    alsoKeep: entry ? [] : props.movingDefaults,
+  });
+  const guard = useDiscardGuard(isDirty || dirty, draft);
   const { busy, write } = useWrite();
   const [saved, setSaved] = useState(false);
 
   const save = form.handleSubmit((values) =>
     write(async (journal) => {
-      const next = await onSave(journal, values);
+      await onSave(journal, values, entry && editBasis(draft.original ?? entry, entry, values));
       // The screen takes a moment to slide away, and a second tap would save a second record.
       setSaved(true);
       guard.release();
-      if (next) next();
-      else navigation.goBack();
+      navigation.goBack();
     }),
   );
 

@@ -1,4 +1,4 @@
-import { exercisesFor, isPersonalBest, weekWorkload } from '@railside/domain/records';
+import { exercisesFor } from '@railside/domain/records';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHorse, useHorses, useJournalLoaded } from '../../api/journal';
@@ -14,16 +14,11 @@ import {
 } from '../../components';
 import { RideVideoField } from '../../components/media';
 import { HorsePicker } from '../../components/records';
-import {
-  exerciseName,
-  resultText,
-  rideTypeOptions,
-  workloadText,
-} from '../../components/records/labels';
+import { exerciseName, rideTypeOptions } from '../../components/records/labels';
 import { useJournal } from '../../context/JournalContext';
 import { useHeldVideo, useRiderUploads } from '../../context/uploads';
-import { i18n, useTranslation } from '../../i18n';
-import { calendarDate, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n';
+import { calendarDate } from '../../i18n/format';
 import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';
 import type { Journal } from '../../lib/journal/journal';
 import { followChoice, newRideValues, rideValues } from '../../lib/journal/rideDraft';
@@ -34,18 +29,7 @@ import { RecordForm } from './RecordForm';
 import { FeelField, MinutesField, WhenField } from './ride/controls';
 import { PractisedField } from './ride/PractisedField';
 import { ResultFields } from './ride/ResultFields';
-
-/** Answers a save with what it adds up to: a personal best, or the week so far. */
-function celebrate(journal: Journal, rideId: string): void {
-  const ride = journal.get('ride', rideId);
-  const rides = journal.list('ride', ride?.horseId ?? undefined);
-  const week = weekWorkload(rides, calendarDate(), calendarDate());
-  const detail =
-    ride?.result && isPersonalBest(ride, rides)
-      ? joinDetails(i18n.t('records.result.best'), resultText(ride.result))
-      : joinDetails(i18n.t('records.thisWeek'), workloadText(week));
-  toast.success(i18n.t('records.rideForm.saved'), detail);
-}
+import { savedText } from './ride/savedText';
 
 function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry }): ReactElement {
   const { t } = useTranslation();
@@ -68,8 +52,12 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
     form.reset(followChoice(journal, form.getValues(), choice, !ride), { keepDefaultValues: true });
   }
 
-  async function save(_: Journal, { nextTime, ...fields }: RideFormResult): Promise<void> {
-    const existing = ride ?? journal.get('ride', loggedId ?? '');
+  async function save(
+    _: Journal,
+    { nextTime, ...fields }: RideFormResult,
+    seen?: RideEntry,
+  ): Promise<void> {
+    const existing = seen ?? journal.get('ride', loggedId ?? '');
     if (existing) await journal.update(existing, fields);
     const rideId = existing?.id ?? (await journal.create('ride', fields));
     setLoggedId(rideId);
@@ -77,12 +65,15 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
     if (nextTime) await journal.create('checklist', { horseId: fields.horseId, text: nextTime });
     // One toast replaces another, and a missing video matters more than the week's total.
     if (videoRefusal) toast.error(videoRefusal);
-    else if (!ride) celebrate(journal, rideId);
+    else if (!ride) toast.success(t('records.rideForm.saved'), savedText(journal, rideId));
   }
 
   return (
     <RecordForm
       form={form}
+      entry={ride}
+      draftName={`ride/${ride?.id ?? 'new'}`}
+      movingDefaults={['horseId', 'rideDate', 'type', 'minutes', 'resultDiscipline']}
       title={t(ride ? 'records.ride.edit' : 'records.logRide')}
       saveLabel={t('records.rideForm.save')}
       dirty={!ride && held?.recorded === false}

@@ -1,4 +1,4 @@
-import { ridesBetween, workload } from '@railside/domain/records';
+import { careStatus, ridesBetween, workload } from '@railside/domain/records';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useCare, useCareDue, useRides } from '../../../api/journal';
@@ -16,7 +16,7 @@ export function CalendarTab({ horseId }: { horseId: string }): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
   const [rides, care] = [useRides(horseId), useCare(horseId)];
-  const dues = useCareDue(today, horseId).filter((due) => !due.booked);
+  const dues = useCareDue(today, horseId);
   const [date, setDate] = useState(today);
 
   const first = calendarDate(dayjs(date).startOf('month').toDate());
@@ -26,7 +26,7 @@ export function CalendarTab({ horseId }: { horseId: string }): ReactElement {
   const busy = new Set([...month.riddenDates, ...careDates]);
   const entries = [
     ...ridesBetween(rides, date, date),
-    ...care.filter((entry) => entry.careDate === date),
+    ...care.filter((entry) => entry.careDate === date && careStatus(entry) === 'done'),
   ];
 
   return (

@@ -1,3 +1,4 @@
+import { careStatus } from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { useCare, useCareDue } from '../../../api/journal';
 import { EmptyState, Notice, Section } from '../../../components';
@@ -11,7 +12,7 @@ import { NotificationPermission } from '../../settings/NotificationPermission';
 export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
   const { t } = useTranslation();
   const dues = useCareDue(useToday(), horse.id);
-  const hasCare = useCare(horse.id).length > 0;
+  const hasHistory = useCare(horse.id).some((entry) => careStatus(entry) === 'done');
   return (
     <>
       {dues.length > 0 && (
@@ -38,9 +39,8 @@ export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
           message={horse.notes}
         />
       )}
-      {hasCare ? (
-        <Section title={t('records.care.history')} />
-      ) : (
+      {hasHistory && <Section title={t('records.care.history')} />}
+      {!hasHistory && dues.length === 0 && (
         <EmptyState
           compact
           icon="medkit-outline"

@@ -1,10 +1,17 @@
-import { daysBetween, isTimed, resultTotal, type ResultTrend } from '@railside/domain/records';
+import {
+  daysBetween,
+  isTimed,
+  RESULT_SCALES,
+  resultTotal,
+  type ResultTrend,
+} from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { Icon, Row, Text, Touchable, Column } from '../../../components';
 import { LineChart } from '../../../components/charts/LineChart';
 import { resultHeading, resultText } from '../../../components/records/labels';
 import { useTranslation } from '../../../i18n';
 import { formatDate, formatNumber, joinDetails } from '../../../i18n/format';
+import { scaleOver } from '../../../lib/chartScale';
 import type { RideEntry } from '../../../lib/journal/types';
 import { useAppNavigation } from '../../../navigation/routes';
 import { chartText, TrendCard } from './TrendCard';
@@ -27,6 +34,10 @@ export function ResultCard({ trend }: { trend: ResultTrend<RideEntry> }): ReactE
     <TrendCard title={title} figure={resultText(latest.result)} note={note}>
       {rides.length > 1 && (
         <LineChart
+          scale={scaleOver(
+            rides.map((ride) => resultTotal(ride.result)),
+            isTimed(discipline) ? Infinity : RESULT_SCALES[discipline].max,
+          )}
           points={rides.map((ride, index) => ({
             // Runs on a single day are spread out in their order.
             at: days > 0 ? daysBetween(from, ride.rideDate) / days : index / (rides.length - 1),

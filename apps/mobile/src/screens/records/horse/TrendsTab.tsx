@@ -3,7 +3,7 @@ import {
   RECORD_LIMITS,
   resultTrends,
   RIDE_TYPES,
-  weeklyAverages,
+  weeklyFigures,
   weeklyWorkload,
   type Workload,
 } from '@railside/domain/records';
@@ -22,6 +22,7 @@ import { ResultCard } from './ResultCard';
 import { chartText, TrendCard } from './TrendCard';
 import { WeekCard } from './WeekCard';
 
+const DAYS_IN_WEEK = 7;
 const YEAR = 52;
 const PERIODS = [4, 12, YEAR];
 
@@ -42,7 +43,8 @@ function weeklyText(
 function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
   const { t } = useTranslation();
   const { size } = useTheme();
-  const average = weeklyAverages(weeks);
+  const figures = weeklyFigures(weeks);
+  const basis = t(figures.averaged ? 'records.trends.average' : 'records.trends.soFar');
   const types = RIDE_TYPES.filter((type) => weeks.some((week) => week.minutesByType[type] > 0));
   const [minutes, rest, feel] = [
     t('records.trends.minutes'),
@@ -51,11 +53,7 @@ function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
   ];
   return (
     <>
-      <TrendCard
-        title={minutes}
-        figure={formatNumber(Math.round(average.minutes))}
-        note={t('records.trends.average')}
-      >
+      <TrendCard title={minutes} figure={formatNumber(Math.round(figures.minutes))} note={basis}>
         <BarChart
           bars={weeks.map((week) =>
             types.map((type) => ({
@@ -76,10 +74,10 @@ function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
           ))}
         </Row>
       </TrendCard>
-      {average.feel !== null && (
+      {figures.feel !== null && (
         <TrendCard
           title={feel}
-          figure={oneDecimal(average.feel)}
+          figure={oneDecimal(figures.feel)}
           note={t('records.trends.outOfFive')}
         >
           <LineChart
@@ -91,12 +89,9 @@ function WorkloadCards({ weeks }: { weeks: Workload[] }): ReactElement {
           />
         </TrendCard>
       )}
-      <TrendCard
-        title={rest}
-        figure={oneDecimal(average.restDays)}
-        note={t('records.trends.average')}
-      >
+      <TrendCard title={rest} figure={oneDecimal(figures.restDays)} note={basis}>
         <BarChart
+          scale={{ low: 0, high: DAYS_IN_WEEK }}
           bars={weeks.map((week) => [{ value: week.restDays, color: 'idleTab' }])}
           {...weeklyText(rest, weeks, (week) => week.restDays)}
         />

@@ -30,7 +30,7 @@ export function ResultFields({ control }: RideControl): ReactElement {
   return (
     <Card>
       {type === 'show' && (
-        <TextField control={control} name="title" label={t('records.rideForm.showTitle')} />
+        <TextField control={control} name="showClass" label={t('records.rideForm.showTitle')} />
       )}
       <NumberField
         decimal

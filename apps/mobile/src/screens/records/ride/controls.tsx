@@ -79,6 +79,7 @@ export function MinutesField({ control }: RideControl): ReactElement {
           label={label}
         />
         <IconButton
+          repeatable
           icon="remove"
           fill="field"
           style={styles.step}
@@ -86,6 +87,7 @@ export function MinutesField({ control }: RideControl): ReactElement {
           onPress={step(-MINUTES_STEP)}
         />
         <IconButton
+          repeatable
           icon="add"
           fill="field"
           style={styles.step}
