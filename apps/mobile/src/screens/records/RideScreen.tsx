@@ -126,7 +126,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
       <Column grow justify="flex-end">
         {underCritique ? (
           <Text variant="detail" color="secondary" center>
-            {t('records.errors.ride_in_use')}
+            {t('sync.errors.ride_in_use')}
           </Text>
         ) : (
           <DeleteButton
