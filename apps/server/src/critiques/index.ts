@@ -1,2 +1,1 @@
 export { refundCritique } from './refunds.ts';
-export { rideIsUnderCritique } from './removal.ts';

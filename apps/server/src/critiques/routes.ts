@@ -5,7 +5,12 @@ import { deletedIds } from '../records/index.ts';
 import { deliverCritique } from './delivery.ts';
 import { expiry } from './moves.ts';
 import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
-import { deleteCritiquePlayback, eraseCritiquesOf, withdrawProvider } from './removal.ts';
+import {
+  deleteCritiquePlayback,
+  eraseCritiquesOf,
+  rideIsUnderCritique,
+  withdrawProvider,
+} from './removal.ts';
 import { acceptCritique, declineCritique, openStudio, requestCritique } from './requests.ts';
 import { discardVoice, heldVoice, receiveVoice } from './voice.ts';
 
@@ -46,6 +51,7 @@ export const critiqueFlow: Subject = {
   jobs: [expiry],
   eraseUser: eraseCritiquesOf,
   suspendProvider: withdrawProvider,
+  needsRide: rideIsUnderCritique,
   recordsEdited: (ctx, riderId, edits) =>
     deleteCritiquePlayback(ctx, riderId, deletedIds(edits, 'ride')),
 };

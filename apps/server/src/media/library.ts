@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { DAY, idSchema, later } from '@railside/domain/core';
 import type { VideoShape } from '@railside/domain/media';
+import { photoKeysOf } from '@railside/domain/records';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
@@ -92,14 +93,14 @@ export async function deleteMedia(
   await deleteMediaWhere(ctx, inArray(media.rootKey, roots));
 }
 
-/** A horse lets go of a photo that it no longer shows. The rider typed its key, so it may name a video. */
+/** A horse lets go of a photo that it no longer shows or keeps. The rider typed its key, so it may name a video. */
 export async function deleteReplacedPhotos(
   ctx: Context,
   ownerId: string,
   edits: readonly RecordEdit[],
 ): Promise<void> {
-  const keys = edits.flatMap(({ before: { photoKey }, after }) =>
-    typeof photoKey === 'string' && photoKey !== after?.photoKey ? [photoKey] : [],
+  const keys = edits.flatMap(({ before, after }) =>
+    photoKeysOf(before).filter((key) => !photoKeysOf(after ?? {}).includes(key)),
   );
   if (keys.length === 0) return;
   await deleteMediaWhere(ctx, and(ownedKeys(ownerId, keys), eq(media.kind, 'photo')));

@@ -39,6 +39,8 @@ export interface Subject {
   suspendProvider?(ctx: Context, providerId: string): Promise<void>;
   /** Runs in the transaction in which one person blocks another. Either may be the provider. */
   blockPerson?(ctx: Context, blockerId: string, blockedId: string): Promise<void>;
+  /** Whether open work depends on a ride, which then cannot be deleted. */
+  needsRide?(ctx: Context, rideId: string): Promise<boolean>;
   /** Runs in the transaction that saves a rider's edits, after they are stored. */
   recordsEdited?(ctx: Context, ownerId: string, edits: readonly RecordEdit[]): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { dealingsOf } from '../accounts/dealings.ts';
 import { DELETED_NAME } from '../accounts/deletion.ts';
 import type { Context } from '../platform/context.ts';
 import type { Caller } from '../platform/subject.ts';
-import { appliedChanges, journals, records } from './tables.ts';
+import { appliedChanges, earlierMarks, journals, records } from './tables.ts';
 import { writeRecords } from './write.ts';
 
 /** Takes a provider's name off their riders' rides and homework, on the riders' phones too. */
@@ -38,7 +38,7 @@ async function unnameCoach(tx: Context, provider: Pick<Caller, 'id' | 'role'>): 
 
 export async function eraseRecords(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
   if (user.role === 'provider') await unnameCoach(tx, user);
-  for (const table of [journals, records, appliedChanges]) {
+  for (const table of [journals, earlierMarks, records, appliedChanges]) {
     await tx.db.delete(table).where(eq(table.ownerId, user.id));
   }
 }

@@ -2,12 +2,13 @@ import { MAX_RECORDS_PER_PULL, type PullAnswer } from '@railside/domain/records'
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { prepared } from '../platform/database.ts';
+import { currentMark } from './marks.ts';
 import { syncedColumns } from './store.ts';
 import { journals, records } from './tables.ts';
 
 const changedSince = prepared((db) => {
   const [ownerId, cursor] = [sql.placeholder('ownerId'), sql.placeholder('cursor')];
-  // A cursor past the journal's end was issued before a restore from backup, so it starts over.
+  // For a caller that sends no mark, a cursor past the journal's end is the one sign of a restore.
   const after = sql`(select case when ${journals.position} < ${cursor} then 0 else ${cursor}::bigint end
     from ${journals} where ${journals.ownerId} = ${ownerId})`;
   return db
@@ -23,7 +24,11 @@ const changedSince = prepared((db) => {
 export async function pullChanges(
   ctx: Context,
   ownerId: string,
-  { cursor = '', limit = MAX_RECORDS_PER_PULL }: { cursor?: string; limit?: number },
+  {
+    cursor = '',
+    limit = MAX_RECORDS_PER_PULL,
+    mark,
+  }: { cursor?: string; limit?: number; mark?: string },
 ): Promise<PullAnswer> {
   const rows = await changedSince(ctx).execute({
     ownerId,
@@ -35,5 +40,7 @@ export async function pullChanges(
     items,
     nextCursor: items.at(-1)?.position.toString() ?? null,
     more: rows.length > limit,
+    // Read after the records, so that it vouches for all of them.
+    mark: await currentMark(ctx, ownerId, mark),
   };
 }

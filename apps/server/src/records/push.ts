@@ -1,29 +1,35 @@
 import {
+  applyChanges,
   parentOf,
-  settleChanges,
   tombstone,
   type Change,
   type JournalFacts,
+  type Push,
   type PushAnswer,
-  type StampedRecord,
+  type SyncedRecord,
 } from '@railside/domain/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { rideIsUnderCritique } from '../critiques/index.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { dropRepeatedVisits } from './care.ts';
+import { currentMark } from './marks.ts';
 import {
   announceRecords,
   isAnyOf,
   loadRecords,
   lockJournal,
   saveRecords,
-  stampedColumns,
+  syncedColumns,
 } from './store.ts';
 import { appliedChanges, records } from './tables.ts';
 
 const uuid = z.uuid();
+
+async function isInUse(tx: Context, rideId: string): Promise<boolean> {
+  for (const subject of tx.subjects) if (await subject.needsRide?.(tx, rideId)) return true;
+  return false;
+}
 
 async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Promise<JournalFacts> {
   const parents = changes.flatMap(({ fields = {} }) => uuid.safeParse(parentOf(fields)).data ?? []);
@@ -37,16 +43,16 @@ async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Prom
   const inUse = new Set<string>();
   for (const { recordId, deleted } of changes) {
     const asked = deleted && known.records.get(recordId)?.kind === 'ride';
-    if (asked && (await rideIsUnderCritique(tx, recordId))) inUse.add(recordId);
+    if (asked && (await isInUse(tx, recordId))) inUse.add(recordId);
   }
   return { ...known, applied: new Set(applied.map(({ id }) => id)), inUse };
 }
 
 /** A horse takes its care and checklist with it, and a ride its bookmarks. Rides always stay. */
-async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[]): Promise<void> {
+async function deleteChildren(tx: Context, ownerId: string, gone: SyncedRecord[]): Promise<void> {
   const parentIds = gone.map((record) => record.recordId);
   const children = await tx.db
-    .select(stampedColumns)
+    .select(syncedColumns)
     .from(records)
     .where(
       and(
@@ -55,14 +61,18 @@ async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[
         eq(records.ownerId, ownerId),
       ),
     );
-  await saveRecords(tx, ownerId, children.map(tombstone));
+  await saveRecords(
+    tx,
+    ownerId,
+    children.map((child) => tombstone(child)),
+  );
 }
 
 /** Lets other subjects follow what changed in records that already existed. */
 async function announceEdits(
   tx: Context,
   ownerId: string,
-  written: StampedRecord[],
+  written: SyncedRecord[],
   stored: JournalFacts['records'],
 ): Promise<void> {
   const edits = written.flatMap(({ kind, recordId, fields, deleted }) => {
@@ -74,15 +84,13 @@ async function announceEdits(
 }
 
 /** Applies a phone's changes in one transaction. If none can be applied, the first refusal is thrown. */
-export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): Promise<PushAnswer> {
+export function pushChanges(ctx: Context, ownerId: string, push: Push): Promise<PushAnswer> {
+  const { changes } = push;
   return transact(ctx, async (tx) => {
     await lockJournal(tx, ownerId);
+    await currentMark(tx, ownerId, push.mark);
     const facts = await factsAbout(tx, ownerId, changes);
-    const { results, written, newlyApplied, refusal } = settleChanges(
-      changes,
-      facts,
-      tx.clock.now(),
-    );
+    const { results, written, newlyApplied, refusal } = applyChanges(push, facts, tx.clock.now());
     if (refusal) throw refusal;
 
     await saveRecords(tx, ownerId, [...written.values()]);
@@ -99,6 +107,7 @@ export function pushChanges(ctx: Context, ownerId: string, changes: Change[]): P
     return {
       results,
       records: named.flatMap((id) => written.get(id) ?? facts.records.get(id) ?? []),
+      mark: await currentMark(tx, ownerId),
     };
   });
 }

@@ -65,12 +65,21 @@ test('pulls page through the journal, then bring only what changed', async () =>
     items: [],
     nextCursor: null,
     more: false,
+    mark: second.mark,
   });
 
   const recordId = rides[0]?.recordId;
   await push(rider, { recordId, baseVersion: 1, deleted: true });
   expect((await pull(rider, second.nextCursor)).items).toEqual([
-    { kind: 'ride', recordId, version: 2, fields: {}, deleted: true },
+    {
+      kind: 'ride',
+      recordId,
+      version: 2,
+      fields: {},
+      deleted: true,
+      stamps: {},
+      history: [expect.any(String)],
+    },
   ]);
   expect((await pull(rider, '9'.repeat(15))).items).toHaveLength(3);
 });

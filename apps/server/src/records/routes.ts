@@ -8,7 +8,7 @@ import { ownedRide } from './read.ts';
 
 export const journal: Subject = {
   routes: [
-    serve(recordsApi.push, (ctx, { user, body }) => pushChanges(ctx, user.id, body.changes)),
+    serve(recordsApi.push, (ctx, { user, body }) => pushChanges(ctx, user.id, body)),
     serve(recordsApi.pull, (ctx, { user, query }) => pullChanges(ctx, user.id, query)),
     serve(recordsApi.ride, (ctx, { user, params }) => ownedRide(ctx, user.id, params.id)),
   ],

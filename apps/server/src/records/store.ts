@@ -1,20 +1,20 @@
 import { Refusal } from '@railside/domain/core';
-import { parentOf, type StampedRecord } from '@railside/domain/records';
+import { parentOf, type SyncedRecord } from '@railside/domain/records';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/database.ts';
 import { announce } from '../platform/events.ts';
-import { journals, records } from './tables.ts';
+import { earlierMarks, journals, records } from './tables.ts';
 
 export const syncedColumns = {
   kind: records.kind,
   recordId: records.id,
   version: records.version,
   fields: records.fields,
+  stamps: records.stamps,
+  history: records.history,
   deleted: records.deleted,
 };
-
-export const stampedColumns = { ...syncedColumns, stamps: records.stamps };
 
 /** One parameter however many ids there are; `inArray` spends one on each. */
 export function isAnyOf(column: Column, ids: string[]): SQL {
@@ -34,12 +34,12 @@ export async function loadRecords(
   ctx: Context,
   ownerId: string,
   ids: string[],
-): Promise<{ records: Map<string, StampedRecord>; foreign: Set<string> }> {
+): Promise<{ records: Map<string, SyncedRecord>; foreign: Set<string> }> {
   const rows = await ctx.db
-    .select({ owner: records.ownerId, ...stampedColumns })
+    .select({ owner: records.ownerId, ...syncedColumns })
     .from(records)
     .where(isAnyOf(records.id, ids));
-  const found = { records: new Map<string, StampedRecord>(), foreign: new Set<string>() };
+  const found = { records: new Map<string, SyncedRecord>(), foreign: new Set<string>() };
   for (const { owner, ...record } of rows) {
     if (owner === ownerId) found.records.set(record.recordId, record);
     else found.foreign.add(record.recordId);
@@ -51,14 +51,20 @@ export async function loadRecords(
 export async function saveRecords(
   tx: Context,
   ownerId: string,
-  saved: StampedRecord[],
+  saved: SyncedRecord[],
 ): Promise<void> {
   if (saved.length === 0) return;
+  const owned = eq(journals.ownerId, ownerId);
+  await tx.db
+    .insert(earlierMarks)
+    .select(
+      tx.db.select({ ownerId: journals.ownerId, mark: journals.mark }).from(journals).where(owned),
+    );
   const journal = only(
     await tx.db
       .update(journals)
-      .set({ position: sql`${journals.position} + ${saved.length}` })
-      .where(eq(journals.ownerId, ownerId))
+      .set({ position: sql`${journals.position} + ${saved.length}`, mark: sql`default` })
+      .where(owned)
       .returning(),
   );
   const rows = saved.map((record, index) => ({
@@ -67,15 +73,15 @@ export async function saveRecords(
     position: journal.position - saved.length + index + 1,
   }));
   const stored = await tx.db.execute<{ id: string }>(sql`
-    insert into ${records} (id, owner_id, kind, parent_id, version, position, fields, stamps, deleted)
-    select "recordId", ${ownerId}, kind, "parentId", version, position, fields, stamps, deleted
+    insert into ${records} (id, owner_id, kind, parent_id, version, position, fields, stamps, history, deleted)
+    select "recordId", ${ownerId}, kind, "parentId", version, position, fields, stamps, history, deleted
     from jsonb_to_recordset(${JSON.stringify(rows)}::jsonb) as saved (
       "recordId" uuid, kind text, "parentId" uuid, version integer, position bigint,
-      fields jsonb, stamps jsonb, deleted boolean)
+      fields jsonb, stamps jsonb, history jsonb, deleted boolean)
     on conflict (id) do update set
-      (parent_id, version, position, fields, stamps, deleted) = (
+      (parent_id, version, position, fields, stamps, history, deleted) = (
         excluded.parent_id, excluded.version, excluded.position,
-        excluded.fields, excluded.stamps, excluded.deleted)
+        excluded.fields, excluded.stamps, excluded.history, excluded.deleted)
     where ${records.ownerId} = excluded.owner_id`);
   if (stored.rowCount !== saved.length) {
     throw new Refusal(409, 'id_taken', 'Another account has just used one of these ids.');

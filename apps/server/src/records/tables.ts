@@ -18,7 +18,16 @@ import { userId } from '../accounts/tables.ts';
 export const journals = pgTable('journals', {
   ownerId: userId().primaryKey(),
   position: bigint({ mode: 'number' }).notNull().default(0),
+  /** New with every write. Positions come round again after a restore, but a mark never does. */
+  mark: uuid().notNull().defaultRandom(),
 });
+
+/** The marks that each journal has had. A phone that holds any other has seen writes since lost. */
+export const earlierMarks = pgTable(
+  'earlier_marks',
+  { ownerId: userId(), mark: uuid().notNull() },
+  (t) => [primaryKey({ columns: [t.ownerId, t.mark] })],
+);
 
 /** Every kind of record, as it now stands. A deleted one keeps its row, emptied, for phones to pull. */
 export const records = pgTable(
@@ -33,6 +42,7 @@ export const records = pgTable(
     position: bigint({ mode: 'number' }).notNull(),
     fields: jsonb().$type<AnyFields>().notNull(),
     stamps: jsonb().$type<Record<string, Stamp>>().notNull(),
+    history: jsonb().$type<string[]>().notNull().default([]),
     deleted: boolean().notNull(),
   },
   (t) => [

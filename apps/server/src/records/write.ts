@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import {
   blankRecord,
   withFields,
   type FieldsByKind,
   type RecordKind,
-  type StampedRecord,
+  type SyncedRecord,
 } from '@railside/domain/records';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
@@ -28,20 +29,22 @@ export function writeRecords(
 ): Promise<number> {
   return transact(ctx, async (tx) => {
     await lockJournal(tx, ownerId);
-    const createdAt = tx.clock.now().toISOString();
+    const now = tx.clock.now();
+    const createdAt = now.toISOString();
+    const edit = { id: randomUUID(), madeAt: now.getTime() };
     let written = 0;
     for (let start = 0; start < writes.length; start += WRITES_AT_ONCE) {
       const batch = writes.slice(start, start + WRITES_AT_ONCE);
       const ids = batch.map((write) => write.recordId);
       const { records, foreign } = await loadRecords(tx, ownerId, ids);
-      const saved = new Map<string, StampedRecord>();
+      const saved = new Map<string, SyncedRecord>();
       for (const { kind, recordId, fields } of batch) {
         const existing = saved.get(recordId) ?? records.get(recordId);
         if (foreign.has(recordId)) continue;
         if (existing && (skipExisting || existing.deleted || existing.kind !== kind)) continue;
         const record = existing
-          ? withFields(existing, fields)
-          : withFields(blankRecord(kind, recordId), { createdAt, ...fields });
+          ? withFields(existing, fields, edit)
+          : withFields(blankRecord(kind, recordId), { createdAt, ...fields }, edit);
         saved.set(recordId, record);
       }
       await saveRecords(tx, ownerId, [...saved.values()]);

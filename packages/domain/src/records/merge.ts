@@ -1,29 +1,20 @@
-import { dequal } from 'dequal/lite';
 import { Refusal } from '../core/index.ts';
 import type { Change, SyncedRecord } from './api.ts';
+import { RIDER_FIELD_SCHEMAS, type AnyFields, type KeptText, type RecordKind } from './fields.ts';
+import { assertRoomForKept, keptKey, keptValues, ownValue, setKept, writeLatest } from './kept.ts';
+import { isListField, writeItems } from './lists.ts';
 import {
-  RECORD_LIMITS,
-  RIDER_FIELD_SCHEMAS,
-  type AnyFields,
-  type KeptText,
-  type RecordKind,
-} from './fields.ts';
-
-/** The record's version when a field was last written, and the change that wrote it. */
-export type Stamp = [version: number, changeId?: string];
-
-export interface StampedRecord extends SyncedRecord {
-  stamps: Record<string, Stamp>;
-}
-
-const FREE_TEXT = new Set(['name', 'breed', 'level', 'notes', 'cautions', 'title', 'note', 'text']);
-
-/** Progress and thumbnails change by themselves; only these are news to someone deleting a ride. */
-const WORTH_SEEING = new Set([
-  ...Object.keys(RIDER_FIELD_SCHEMAS.ride.shape),
-  'videoKey',
-  'critiqueId',
-]);
+  editOf,
+  keptOf,
+  nextVersion,
+  notableStamps,
+  sameValue,
+  stampOf,
+  tombstone,
+  wasSeen,
+  withFields,
+  type Edit,
+} from './stamps.ts';
 
 const EDIT_SCHEMAS = {
   horse: RIDER_FIELD_SCHEMAS.horse.partial(),
@@ -42,91 +33,82 @@ export function checkedFields(kind: RecordKind, fields: unknown, isNew: boolean)
   throw new Refusal(422, 'invalid_record', `${field}: ${issue?.message.slice(0, 200)}`, { field });
 }
 
-export function sameValue(a: unknown, b: unknown): boolean {
-  return dequal(a ?? null, b ?? null);
+/** Two sound versions can merge into one that is past a limit. */
+export function assertWithinLimits(record: SyncedRecord): void {
+  assertRoomForKept(record);
+  const lists = Object.entries(record.fields).filter(([name]) => isListField(name));
+  checkedFields(record.kind, Object.fromEntries(lists), false);
 }
 
-export function blankRecord(kind: RecordKind, recordId: string): StampedRecord {
-  return { kind, recordId, version: 0, fields: {}, stamps: {}, deleted: false };
+/**
+ * When a change was made. Whatever a clock says, that is after each edit that its sender had seen,
+ * and a change that gives no time comes after them all.
+ */
+function editBy(change: Change, record: SyncedRecord, now: Date): Edit {
+  const stamps = notableStamps(record);
+  const earlier = stamps.filter((stamp) => !change.madeAt || wasSeen(stamp, change));
+  const stated = change.madeAt ? Date.parse(change.madeAt) : now.getTime();
+  let madeAt = Math.max(stated, ...earlier.map((stamp) => editOf(stamp).madeAt + 1));
+  // A tie goes to the later arrival.
+  while (stamps.some((stamp) => editOf(stamp).madeAt === madeAt)) madeAt += 1;
+  return { id: change.id, madeAt };
 }
 
-/** The record's next version, with `fields` written over it. */
-export function withFields(
-  record: StampedRecord,
-  fields: AnyFields,
-  changeId?: string,
-): StampedRecord {
-  const version = record.version + 1;
-  const next = { ...record, version, fields: { ...record.fields }, stamps: { ...record.stamps } };
-  const stamp: Stamp = changeId ? [version, changeId] : [version];
-  for (const [name, value] of Object.entries(fields)) {
-    if (value === undefined) continue;
-    if (name in record.fields && sameValue(value, record.fields[name])) continue;
-    next.fields[name] = value;
-    next.stamps[name] = stamp;
-  }
-  return next;
+/** A change names what it lets go, or sends as `keptText` what is to stay of those that it has seen. */
+function isDismissed(kept: KeptText, change: Change, staying?: KeptText[]): boolean {
+  if (change.dismissed?.includes(keptKey(kept))) return true;
+  if (!staying || kept.version > (change.baseVersion ?? 0)) return false;
+  return !staying.some(({ field, version }) => field === kept.field && version === kept.version);
 }
 
-export function tombstone(record: StampedRecord): StampedRecord {
-  return { ...record, version: record.version + 1, fields: {}, stamps: {}, deleted: true };
+function writeValue(
+  draft: SyncedRecord,
+  field: string,
+  value: unknown,
+  change: Change,
+  edit: Edit,
+): void {
+  const seen = wasSeen(stampOf(draft, field), change);
+  if (seen && field in draft.fields && sameValue(value, draft.fields[field])) return;
+  writeLatest(draft, field, [
+    { ...edit, value },
+    ...(seen ? [] : ownValue(draft, field)),
+    // The sender's own earlier value may have lost a clash. This edit replaces it all the same.
+    ...keptValues(draft, field).filter(({ id }) => !change.after?.includes(id)),
+  ]);
 }
 
-function unseen(record: StampedRecord, field: string, change: Change): boolean {
-  const [version = 0, changeId] = record.stamps[field] ?? [];
-  return version > (change.baseVersion ?? 0) && !(changeId && change.after?.includes(changeId));
-}
+/** On one field the edit that was made later wins, and a value that its sender never saw is kept. */
+export function mergeEdit(record: SyncedRecord, change: Change, now: Date): SyncedRecord {
+  const isNew = record.version === 0;
+  const { keptText, ...fields } = checkedFields(record.kind, change.fields, isNew);
+  const edit = editBy(change, record, now);
+  if (isNew) return withFields(record, { createdAt: now.toISOString(), ...fields }, edit);
 
-function keptTextOf(record: StampedRecord): KeptText[] {
-  return (record.fields.keptText ?? []) as KeptText[];
-}
-
-/** A phone can dismiss only the kept text that it has seen, and can add none. */
-function keptAfter(record: StampedRecord, fields: AnyFields, change: Change): KeptText[] {
-  const wanted = fields.keptText as KeptText[] | undefined;
-  const kept = keptTextOf(record).filter(
-    ({ field, version }) =>
-      !wanted ||
-      version > (change.baseVersion ?? 0) ||
-      wanted.some((entry) => entry.field === field && entry.version === version),
+  const draft = nextVersion(record, [edit.id]);
+  const staying = keptText as KeptText[] | undefined;
+  setKept(
+    draft,
+    keptOf(record).filter((kept) => !isDismissed(kept, change, staying)),
   );
   for (const [field, value] of Object.entries(fields)) {
-    const text = record.fields[field];
-    if (!FREE_TEXT.has(field) || typeof text !== 'string' || !text.trim()) continue;
-    if (text !== value && unseen(record, field, change)) {
-      kept.push({ field, text, version: record.version + 1 });
-    }
+    if (value === undefined) continue;
+    (isListField(field) ? writeItems : writeValue)(draft, field, value, change, edit);
   }
-  if (kept.length > RECORD_LIMITS.keptTexts) {
-    throw new Refusal(409, 'too_many_versions', "Review this record's other versions first.");
-  }
-  return kept;
+  assertWithinLimits(draft);
+  return draft;
 }
 
-/** On one field the later arrival wins, but text that its sender never saw moves to `keptText`. */
-export function mergeEdit(record: StampedRecord, change: Change, now: Date): StampedRecord {
-  const isNew = record.version === 0;
-  const fields = checkedFields(record.kind, change.fields, isNew);
-  const kept = keptAfter(record, fields, change);
-  return withFields(
-    record,
-    {
-      ...(isNew && { createdAt: now.toISOString() }),
-      ...fields,
-      keptText: kept.length > 0 || record.fields.keptText ? kept : undefined,
-    },
-    change.id,
-  );
-}
-
-/** Refuses to delete a ride that holds anything its deleter has not seen. */
-export function mergeDelete(record: StampedRecord, change: Change): StampedRecord {
-  const isNews = (field: string): boolean =>
-    WORTH_SEEING.has(field) && unseen(record, field, change);
-  // Even the deleter's own edit can have set aside text that they never read.
-  const unread = keptTextOf(record).some(({ version }) => version > (change.baseVersion ?? 0));
-  if (record.kind === 'ride' && (unread || Object.keys(record.stamps).some(isNews))) {
-    throw new Refusal(409, 'ride_changed', 'This ride has changed since you last saw it.');
+/**
+ * Refuses to delete a ride that holds anything its deleter has not seen. A change with `seen` asks
+ * for the same care with any kind of record.
+ */
+export function mergeDelete(record: SyncedRecord, change: Change): SyncedRecord {
+  const isRide = record.kind === 'ride';
+  if ((isRide || change.seen) && !notableStamps(record).every((stamp) => wasSeen(stamp, change))) {
+    throw isRide
+      ? new Refusal(409, 'ride_changed', 'This ride has changed since you last saw it.')
+      : new Refusal(409, 'record_changed', 'This record has changed since you last saw it.');
   }
-  return tombstone(record);
+  return tombstone(record, change.copy?.history);
 }

@@ -1,138 +1,263 @@
-import type { Change, KeptText } from '@railside/domain/records';
+import { randomUUID } from 'node:crypto';
+import {
+  EXERCISES,
+  isBlank,
+  itemsOf,
+  keptValue,
+  RECORD_KINDS,
+  RIDE_TYPES,
+  type AnyFields,
+  type RecordKind,
+} from '@railside/domain/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Journal } from './journal';
-import { MemoryServer, MemoryStorage, openJournal } from './testing/memory';
-import type { JournalServer, RideEntry } from './types';
+import { keptIn, Phone, SIGNALS, syncAll, World } from './testing/world';
+import type { Entry } from './types';
 
-const SIGNALS = ['good', 'none', 'answers lost', 'requests late'] as const;
+const [HORSE, RIDE] = [randomUUID(), randomUUID()];
+const ITEMS = Array.from({ length: 3 }, () => randomUUID());
+const LISTS: Record<string, readonly string[]> = { exercises: EXERCISES, workedOn: ITEMS };
+const day = (n: number): string => new Date(Date.UTC(2027, 0, n)).toISOString().slice(0, 10);
 
-const step = fc.record({
-  phone: fc.nat(2),
-  pick: fc.nat(5),
-  action: fc.constantFrom(
-    ...(['log', 'note', 'note', 'note', 'feel', 'delete', 'dismiss'] as const),
-    ...(['open form', 'sync', 'sync', 'signal', 'crash', 'replay'] as const),
-  ),
-});
-type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+/** The nth value for a field of each type: text, number, date, id, choice, flag, object and list. */
+const VALUES: Record<RecordKind, Record<string, (n: number) => unknown>> = {
+  ride: {
+    note: (n) => (n % 7 === 0 ? null : `note ${n}`),
+    minutes: (n) => n,
+    rideDate: day,
+    horseId: () => randomUUID(),
+    type: (n) => RIDE_TYPES[n % RIDE_TYPES.length],
+    result: (n) => ({ discipline: 'reining', value: n / 2 }),
+    exercises: (n) => EXERCISES[n % 3],
+    workedOn: (n) => ITEMS[n % 3],
+  },
+  horse: { name: (n) => `Horse ${n}`, heightCm: (n) => 100 + n / 4, retired: (n) => n % 2 === 0 },
+  care: { careDate: day, repeat: (n) => (n % 5 ? { count: n, unit: 'week' } : null) },
+  checklist: { text: (n) => `item ${n}`, done: (n) => n % 2 === 0 },
+  bookmark: { note: (n) => `note ${n}`, atSec: (n) => n / 2 },
+};
 
-class World {
-  readonly server = new MemoryServer();
-  /** Every request ever made. Any of them may reach the server again, at any time. */
-  readonly requests: Change[][] = [];
-  /** Notes whose save succeeded, less those that someone read and then replaced or deleted. */
-  readonly owed = new Set<string>();
-  notes = 0;
+const NEW: Record<RecordKind, AnyFields> = {
+  ride: { rideDate: day(0), note: 'first', exercises: [EXERCISES[0]] },
+  horse: { name: 'Juniper' },
+  care: { horseId: HORSE, type: 'farrier', careDate: day(0) },
+  checklist: { text: 'Halts' },
+  bookmark: { rideId: RIDE, atSec: 0 },
+};
+
+const ACTIONS = [
+  ...(['log', 'edit', 'edit', 'edit', 'edit', 'edit', 'edit', 'delete', 'dismiss', 'use'] as const),
+  ...(['open form', 'sync', 'sync', 'sync', 'signal', 'crash', 'replay', 'sign out'] as const),
+  ...(['back up', 'restore'] as const),
+];
+type Action = (typeof ACTIONS)[number];
+
+interface Step {
+  phone: number;
+  pick: number;
+  action: Action;
 }
 
-class Phone {
-  signal: (typeof SIGNALS)[number] = 'none';
-  storage = new MemoryStorage();
-  journal!: Journal;
-  /** A ride as it was when its form opened. */
-  form: RideEntry | undefined;
-  readonly world: World;
+/** One field of one record, or one item of a list. */
+interface Saved {
+  id: string;
+  field: string;
+  item?: string;
+  value: unknown;
+}
 
-  constructor(world: World) {
-    this.world = world;
+const keyOf = ({ id, field, item, value }: Saved): string =>
+  JSON.stringify([id, field, item, isBlank(value) ? null : value]);
+
+class Run {
+  readonly world = new World();
+  phones: Phone[] = [];
+  /** Values whose save succeeded, less those that someone read and then replaced or let go. */
+  readonly owed = new Map<string, Saved>();
+  /** The last value given to each field or list item, by anyone. */
+  readonly latest = new Map<string, Saved>();
+  readonly deleted = new Set<string>();
+  readonly created = new Set<string>();
+  /** Each phone's record as it was when its form opened. */
+  private readonly forms = new Map<Phone, Entry | undefined>();
+  private count = 0;
+
+  /** The phones' clocks are a day apart, and each starts with the same ride and one other record. */
+  async start(kind: RecordKind): Promise<void> {
+    this.phones = await Promise.all([0, 24, -24].map((fast) => Phone.open(this.world, fast)));
+    for (const each of ['ride', kind] as const) await this.log(this.phones[0] as Phone, each);
+    await syncAll(...this.phones);
+    this.world.backUp();
   }
 
-  async start(): Promise<void> {
-    const { server, requests } = this.world;
-    const send = async <T>(request: () => Promise<T>): Promise<T> => {
-      if (this.signal === 'none' || this.signal === 'requests late') throw new Error('No signal.');
-      const answer = await request();
-      if (this.signal === 'answers lost') throw new Error('Timed out.');
-      return answer;
-    };
-    const link: JournalServer = {
-      push: (changes) => {
-        if (this.signal !== 'none') requests.push(changes);
-        return send(() => server.push(changes));
-      },
-      pull: (cursor) => send(() => server.pull(cursor)),
-    };
-    this.storage = new MemoryStorage(this.storage.values);
-    this.form = undefined;
-    this.journal = await openJournal({ server: link, storage: this.storage });
+  async act({ phone: index, pick, action }: Step): Promise<void> {
+    const { world } = this;
+    const phone = this.phones[index] as Phone;
+    const entries = RECORD_KINDS.flatMap((kind) => phone.journal.list(kind));
+    const entry = this.forms.get(phone) ?? entries[pick % entries.length];
+    if (['edit', 'delete', 'dismiss', 'use', 'crash'].includes(action)) this.forms.delete(phone);
+    world.tick();
+
+    if (action === 'log') await this.log(phone, RECORD_KINDS[pick % RECORD_KINDS.length] ?? 'ride');
+    else if (action === 'edit' && entry) await this.edit(phone, entry, pick);
+    else if (action === 'delete' && entry) await this.remove(phone, entry);
+    else if ((action === 'dismiss' || action === 'use') && entry)
+      await this.resolve(phone, entry, action);
+    else if (action === 'open form') this.forms.set(phone, entry);
+    else if (action === 'signal') phone.signal = SIGNALS[pick % SIGNALS.length] ?? 'good';
+    else if (action === 'sync') await phone.sync();
+    else if (action === 'crash') await phone.crashAfter(pick % 8);
+    else if (action === 'sign out') await phone.signOutAndIn();
+    else if (action === 'back up') world.backUp();
+    else if (action === 'restore') world.restore();
+    else if (action === 'replay') {
+      await world.server
+        .push(world.requests[pick % world.requests.length] ?? { changes: [] })
+        .catch(() => undefined);
+    }
+    await phone.journal.sync();
   }
 
-  async act({ action, pick }: Step): Promise<void> {
-    const { world, journal } = this;
-    const rides = journal.list('ride');
-    const ride = this.form ?? rides[pick % rides.length];
-    const note = `note ${++world.notes}`;
-    const forget = (texts: (string | null | undefined)[]) =>
-      texts.forEach((text) => world.owed.delete(text ?? ''));
-    const kept = ride?.keptText?.map(({ text }) => text) ?? [];
-    if (action !== 'sync' && action !== 'signal') this.form = undefined;
+  private async log({ journal }: Phone, kind: RecordKind): Promise<void> {
+    this.created.add(await journal.create(kind, NEW[kind] as never));
+  }
 
-    if (action === 'log') {
-      await journal.create('ride', { rideDate: `2027-01-0${pick + 1}`, note });
-      world.owed.add(note);
-    } else if (action === 'note' && ride) {
-      await journal.update(ride, { note });
-      forget([ride.note]);
-      world.owed.add(note);
-    } else if (action === 'feel' && ride) await journal.update(ride, { feel: (pick % 5) + 1 });
-    else if (action === 'delete' && ride) {
-      await journal.remove(ride);
-      forget([ride.note, ...kept]);
-    } else if (action === 'dismiss' && ride) {
-      await journal.update(ride, { keptText: [] });
-      forget(kept);
-    } else if (action === 'open form') this.form = ride;
-    else if (action === 'signal') this.signal = SIGNALS[pick % SIGNALS.length] ?? 'good';
-    else if (action === 'sync') await this.syncWithSignal();
-    else if (action === 'crash') {
-      this.storage.writesLeft = pick;
-      await this.syncWithSignal();
-      journal.close();
-      await this.start();
-    } else if (action === 'replay') {
-      await world.server.push(world.requests[(pick * 7) % world.requests.length] ?? []);
+  private async edit({ journal }: Phone, entry: Entry, pick: number): Promise<void> {
+    const makers = Object.entries(VALUES[entry.kind]);
+    const [field, make] = makers[Math.floor(pick / 3) % makers.length] as (typeof makers)[0];
+    const [value, before] = [make(++this.count), (entry as AnyFields)[field]];
+    if (field in LISTS) {
+      const [item, items] = [value as string, itemsOf(before)];
+      const ticked = !items.includes(item);
+      const list = ticked ? [...items, item] : items.filter((each) => each !== item);
+      await journal.update(entry, { [field]: list });
+      this.wrote({ id: entry.id, field, item, value: ticked }, !ticked);
+    } else {
+      await journal.update(entry, { [field]: value });
+      this.wrote({ id: entry.id, field, value }, before);
     }
   }
 
-  async syncWithSignal(): Promise<void> {
-    const { signal } = this;
-    this.signal = 'good';
-    await this.journal.sync();
-    this.signal = signal;
+  private async remove({ journal }: Phone, entry: Entry): Promise<void> {
+    await journal.remove(entry);
+    this.deleted.add(entry.id);
+    for (const [field, value] of [...Object.entries(entry), ...keptIn(entry)]) {
+      this.owed.delete(keyOf({ id: entry.id, field, value }));
+    }
   }
-}
 
-test('three phones edit offline, crash and replay: they converge and no saved note is lost', async () => {
-  const run = async (steps: Step[]): Promise<void> => {
-    const world = new World();
-    const phones = [new Phone(world), new Phone(world), new Phone(world)];
-    for (const phone of phones) await phone.start();
-    for (const each of steps) await phones[each.phone]?.act(each);
-    for (const phone of [...phones, ...phones]) await phone.syncWithSignal();
+  private async resolve({ journal }: Phone, entry: Entry, action: Action): Promise<void> {
+    const [kept] = entry.keptText ?? [];
+    if (!kept) return;
+    const saved = { id: entry.id, field: kept.field, value: keptValue(kept) };
+    await journal.resolve(entry, [kept], action === 'use' ? { [kept.field]: saved.value } : {});
+    this.owed.delete(keyOf(saved));
+    if (action === 'use') this.wrote(saved, (entry as AnyFields)[kept.field]);
+  }
 
-    const onServer = [...world.server.records.values()].filter((record) => !record.deleted);
-    const expected = onServer.map(({ recordId: id, kind, version, fields }) => {
-      return { ...fields, id, kind, version, unsynced: [] };
-    });
-    for (const phone of phones) {
-      const inMemory = phone.journal.list('ride');
+  private wrote(saved: Saved, before: unknown): void {
+    if (keyOf(saved) === keyOf({ ...saved, value: before })) return;
+    this.owed.delete(keyOf({ ...saved, value: before }));
+    if (!saved.item) this.owed.set(keyOf(saved), saved);
+    this.latest.set(keyOf({ ...saved, value: null }), saved);
+  }
+
+  /** Syncs until nothing moves, and checks that every phone, in memory and on disk, equals the server. */
+  async converge(): Promise<void> {
+    await syncAll(...this.phones, ...this.phones);
+    const expected = [...this.world.server.records.values()]
+      .filter((record) => !record.deleted)
+      .map(({ recordId: id, kind, version, fields }) => {
+        return { ...fields, id, kind, version, seen: expect.any(Array), unsynced: [] };
+      });
+    for (const phone of this.phones) {
+      const inMemory = RECORD_KINDS.flatMap((kind) => phone.journal.list(kind));
       expect(new Set(inMemory)).toEqual(new Set(expected));
       await phone.start();
-      expect(phone.journal.list('ride')).toEqual(inMemory);
-      expect(phone.journal.status.waiting).toBe(0);
+      expect(RECORD_KINDS.flatMap((kind) => phone.journal.list(kind))).toEqual(inMemory);
+      expect(phone.journal.status).toMatchObject({ waiting: 0, restoring: false });
     }
+  }
 
-    const readable = new Set([
-      ...onServer.map(({ fields }) => fields.note),
-      ...onServer.flatMap(({ fields }) => (fields.keptText ?? []) as KeptText[]).map((k) => k.text),
-      ...phones.flatMap((phone) => phone.journal.status.problems).map((p) => p.change.fields?.note),
-    ]);
-    expect([...world.owed].filter((note) => !readable.has(note))).toEqual([]);
-  };
+  problems() {
+    return this.phones.flatMap((phone) => phone.journal.status.problems);
+  }
 
-  await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), run), {
-    seed: 20270106,
-    numRuns: process.env.SOAK ? 20_000 : 300,
+  /** The owed values that are not in a record, kept beside it, or on a phone's Sync screen. */
+  lost(): Saved[] {
+    const holders = [
+      ...this.world.server.records.values(),
+      ...this.problems().map((p) => p.change),
+    ];
+    const readable = new Set(
+      holders.flatMap(({ recordId: id, fields = {} }) =>
+        [...Object.entries(fields), ...keptIn(fields)].map(([field, value]) =>
+          keyOf({ id, field, value }),
+        ),
+      ),
+    );
+    return [...this.owed.values()].filter((saved) => !readable.has(keyOf(saved)));
+  }
+
+  /** The fields and list items, of records that nobody deleted, where the last edit did not win. */
+  overruled(): Saved[] {
+    return [...this.latest.values()].filter((saved) => {
+      const held = this.world.server.records.get(saved.id)?.fields[saved.field];
+      const value = saved.item ? itemsOf(held).includes(saved.item) : held;
+      return !this.deleted.has(saved.id) && keyOf({ ...saved, value }) !== keyOf(saved);
+    });
+  }
+
+  /** The records that nobody deleted and are gone, or whose deletion is neither done nor shown. */
+  misplaced(): string[] {
+    const refused = new Set(this.problems().map(({ change }) => change.recordId));
+    return [...this.created].filter((id) => {
+      const gone = this.world.server.records.get(id)?.deleted ?? true;
+      return gone ? !this.deleted.has(id) : this.deleted.has(id) && !refused.has(id);
+    });
+  }
+}
+
+/** Runs random steps without the actions in `omitted`, lets the phones converge, then checks. */
+function everyRun(omitted: Action[], check: (run: Run) => void): Promise<void> {
+  const action = fc.constantFrom(...ACTIONS.filter((each) => !omitted.includes(each)));
+  const steps = fc.array(fc.record({ phone: fc.nat(2), pick: fc.nat(47), action }), {
+    maxLength: 80,
+    size: 'max',
   });
-}, 300_000);
+  const property = fc.asyncProperty(fc.constantFrom(...RECORD_KINDS), steps, async (kind, all) => {
+    const run = new Run();
+    await run.start(kind);
+    for (const step of all) await run.act(step);
+    await run.converge();
+    expect(run.lost()).toEqual([]);
+    expect(run.misplaced()).toEqual([]);
+    check(run);
+  });
+  return fc.assert(property, {
+    seed: Number(process.env.SEED ?? 20270106),
+    numRuns: process.env.SOAK ? 7000 : 150,
+  });
+}
+
+const TIME_LIMIT = 900_000;
+
+// Signing out erases a phone's copy, which is all that a later restore could be mended from.
+test(
+  'phones that crash, replay and sign out converge, and lose no saved value',
+  () => everyRun(['restore'], () => undefined),
+  TIME_LIMIT,
+);
+
+test(
+  'phones give back all that restores lose',
+  () => everyRun(['sign out'], () => undefined),
+  TIME_LIMIT,
+);
+
+// A request that is held up on its way makes its edits look as much later.
+test(
+  'the last edit to each field and list item wins, over wrong clocks and restores',
+  () => everyRun(['sign out', 'replay'], (run) => expect(run.overruled()).toEqual([])),
+  TIME_LIMIT,
+);

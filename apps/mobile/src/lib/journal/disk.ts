@@ -1,10 +1,9 @@
-import type { SyncedRecord } from '@railside/domain/records';
 import type { KeyValueStore } from '../keyValueStore';
-import type { PullProgress, Update } from './state';
+import { NOTHING_PULLED, type PullProgress, type StoredRecord, type Update } from './state';
 import type { OutboxItem } from './types';
 
 /** Raise this when the stored shapes change, and keep opening every older fixture. */
-export const JOURNAL_FORMAT = 1;
+export const JOURNAL_FORMAT = 2;
 
 const JOURNAL = 'journal/';
 const FORMAT = `${JOURNAL}format`;
@@ -14,15 +13,27 @@ const CHANGE = `${JOURNAL}change/`;
 
 export class NewerFormatError extends Error {}
 
+/** Format 1 stored no stamps and no history. */
+function decodeRecord(stored: Partial<StoredRecord> | null): StoredRecord | null {
+  return stored && ({ stamps: {}, history: [], ...stored } as StoredRecord);
+}
+
+/** Format 1 had no epochs, and its cursor cannot show a restore, so everything is pulled again. */
+function decodeProgress(stored: Partial<PullProgress> | null): PullProgress {
+  return stored?.epoch
+    ? (stored as PullProgress)
+    : { ...NOTHING_PULLED, caughtUp: stored?.caughtUp ?? false };
+}
+
 function decode(entries: (readonly [string, string | null])[]): Update {
-  const records = new Map<string, SyncedRecord | null>();
+  const records = new Map<string, StoredRecord | null>();
   const outbox = new Map<string, OutboxItem | null>();
   let progress: PullProgress | undefined;
   for (const [key, text] of entries) {
-    const value: unknown = JSON.parse(text ?? 'null');
-    if (key.startsWith(RECORD)) records.set(key.slice(RECORD.length), value as SyncedRecord);
+    const value = JSON.parse(text ?? 'null') as object | null;
+    if (key.startsWith(RECORD)) records.set(key.slice(RECORD.length), decodeRecord(value));
     else if (key.startsWith(CHANGE)) outbox.set(key.slice(CHANGE.length), value as OutboxItem);
-    else if (key === PROGRESS) progress = value as PullProgress;
+    else if (key === PROGRESS) progress = decodeProgress(value);
   }
   return { records, outbox, progress };
 }
@@ -31,8 +42,12 @@ function decode(entries: (readonly [string, string | null])[]): Update {
 export async function readJournal(storage: KeyValueStore): Promise<Update> {
   const format = await storage.get(FORMAT);
   if (Number(format) > JOURNAL_FORMAT) throw new NewerFormatError();
-  if (!format) await storage.set(FORMAT, String(JOURNAL_FORMAT));
+  if (Number(format) < JOURNAL_FORMAT) await storage.set(FORMAT, String(JOURNAL_FORMAT));
   return decode(await storage.entries(JOURNAL));
+}
+
+export async function readProgress(storage: KeyValueStore): Promise<PullProgress> {
+  return (await readKeys(storage, [PROGRESS])).progress ?? NOTHING_PULLED;
 }
 
 export async function readKeys(storage: KeyValueStore, keys: string[]): Promise<Update> {
@@ -41,8 +56,8 @@ export async function readKeys(storage: KeyValueStore, keys: string[]): Promise<
 
 /**
  * Returns the keys that it touched. AsyncStorage has no transactions on iOS, so the order is what
- * makes a crash safe: a change leaves the outbox, and the cursor moves, only once the records that
- * they stand for are stored.
+ * makes a crash safe: a record is replaced only once what the server lacks of it is in the outbox,
+ * and a change leaves the outbox, and the cursor moves, only once their records are stored.
  */
 export async function writeUpdate(storage: KeyValueStore, update: Update): Promise<string[]> {
   const stored: [string, string][] = [];
@@ -53,8 +68,8 @@ export async function writeUpdate(storage: KeyValueStore, update: Update): Promi
       else removed.push(folder + id);
     }
   };
-  collect(RECORD, update.records);
   collect(CHANGE, update.outbox);
+  collect(RECORD, update.records);
 
   await storage.setMany(stored);
   await storage.removeMany(removed);
@@ -62,4 +77,20 @@ export async function writeUpdate(storage: KeyValueStore, update: Update): Promi
   if (!update.progress) return keys;
   await storage.set(PROGRESS, JSON.stringify(update.progress));
   return [...keys, PROGRESS];
+}
+
+/**
+ * Erases the records that the server has, and keeps the outbox. After a restore, a record that is
+ * yet to be checked may be the only copy, so it stays too. No journal may be exchanging meanwhile.
+ */
+export async function eraseSynced(storage: KeyValueStore, newEpoch: string): Promise<void> {
+  if (Number(await storage.get(FORMAT)) > JOURNAL_FORMAT) return;
+  const { records = [], progress } = decode(await storage.entries(JOURNAL));
+  const erased = [...records].flatMap(([id, record]) =>
+    progress?.restoring && record?.epoch !== progress.epoch ? [] : [RECORD + id],
+  );
+  // The cursor goes first: it would hide the erased records from the next pull.
+  const afresh = { ...NOTHING_PULLED, epoch: newEpoch, restoring: progress?.restoring };
+  if (progress) await writeUpdate(storage, { progress: afresh });
+  await storage.removeMany(erased);
 }

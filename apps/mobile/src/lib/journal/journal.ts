@@ -1,42 +1,19 @@
 import {
   checkedFields,
-  MAX_CHANGES_SEEN,
-  RIDER_FIELD_SCHEMAS,
-  sameValue,
+  keptKey,
   type AnyFields,
   type Change,
+  type KeptText,
   type RecordKind,
   type RiderFields,
 } from '@railside/domain/records';
 import { createListeners } from '../listeners';
-import { NewerFormatError, readJournal, readKeys, writeUpdate } from './disk';
+import { changedFields, changeTo, fieldsBefore, listsBefore } from './changes';
+import { NewerFormatError, readJournal, readKeys, readProgress, writeUpdate } from './disk';
 import { exchangeChanges } from './exchange';
-import { JournalState, type Update } from './state';
+import { JournalState, sameProgress, type Update } from './state';
 import { SyncLoop } from './syncLoop';
 import type { Entry, JournalDevices, JournalStatus, Problem } from './types';
-
-/** Forms hand back untouched fields in these shapes. Sent, they would undo another phone's edit. */
-function isBlank(value: unknown): boolean {
-  return Array.isArray(value) ? value.length === 0 : !value && value !== 0;
-}
-
-function changedFields(fields: AnyFields, before: AnyFields): AnyFields {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) =>
-        value !== undefined &&
-        !sameValue(value, before[name]) &&
-        !(isBlank(value) && isBlank(before[name])),
-    ),
-  );
-}
-
-function riderFieldsOf(entry: Entry): AnyFields {
-  const { shape } = RIDER_FIELD_SCHEMAS[entry.kind];
-  return Object.fromEntries(
-    Object.entries(entry).filter(([name]) => name in shape && name !== 'keptText'),
-  );
-}
 
 /**
  * One account's records on one device. Reads come from memory. A write resolves once it is in
@@ -52,6 +29,7 @@ export class Journal {
   private snapshot: JournalStatus;
   private stopListening: (() => void) | undefined;
   private closed = false;
+  private abandonRequest: (() => void) | undefined;
 
   constructor(devices: JournalDevices) {
     this.devices = devices;
@@ -68,7 +46,7 @@ export class Journal {
     this.stopListening ??= this.devices.peers.listen((keys) => void this.reload(keys));
     await this.inTurn(async () => {
       try {
-        this.state.apply(await readJournal(this.devices.storage));
+        this.state.replace(await readJournal(this.devices.storage));
         this.phase = 'ready';
       } catch (error) {
         this.phase = error instanceof NewerFormatError ? 'newer_format' : 'unreadable';
@@ -80,6 +58,7 @@ export class Journal {
   /** After this the journal sends nothing, so it cannot speak with the next account's token. */
   close(): void {
     this.closed = true;
+    this.abandonRequest?.();
     // A last round sends nothing, and ends the retries of any that is still in flight.
     void this.sync();
     this.stopListening?.();
@@ -110,13 +89,18 @@ export class Journal {
 
   /** `seen` is the entry as the rider saw it when they began; only what differs from it is sent. */
   async update<E extends Entry>(seen: E, fields: Partial<RiderFields<E['kind']>>): Promise<void> {
-    const changed = changedFields(checkedFields(seen.kind, fields, false), seen);
-    if (Object.keys(changed).length === 0) return;
-    await this.enqueue({ ...this.changeTo(seen), fields: changed }, riderFieldsOf(seen));
+    const change = this.edit(seen, fields);
+    if (Object.keys(change.fields).length > 0) await this.enqueue(change, fieldsBefore(seen));
+  }
+
+  /** Lets kept values go. `fields` holds whatever the rider chose to take from them. */
+  async resolve(seen: Entry, kept: KeptText[], fields: AnyFields = {}): Promise<void> {
+    const change = { ...this.edit(seen, fields), dismissed: kept.map(keptKey) };
+    await this.enqueue(change, fieldsBefore(seen));
   }
 
   async remove(seen: Entry): Promise<void> {
-    await this.enqueue({ ...this.changeTo(seen), deleted: true }, riderFieldsOf(seen));
+    await this.enqueue({ ...changeTo(seen, this.devices), deleted: true }, fieldsBefore(seen));
   }
 
   /** Whether this phone has deleted the record, and the server has yet to hear of it. */
@@ -157,7 +141,7 @@ export class Journal {
     const fields = edits.reduce((all, { change }) => ({ ...all, ...change.fields }), {
       ...first.before,
     });
-    const creation = this.creation(kind, fields);
+    const creation = { ...this.creation(kind, fields), copy: first.change.copy };
     const idIsSpent = edits.some(({ rejection }) => rejection.code === 'record_deleted');
     await this.enqueue(idIsSpent ? creation : { ...creation, recordId }, null);
     await this.discardAll(edits);
@@ -169,13 +153,16 @@ export class Journal {
 
   private creation(kind: RecordKind, fields: AnyFields): Change {
     const { newId, now } = this.devices;
-    const whole = { createdAt: now().toISOString(), ...changedFields(fields, {}) };
-    return { id: newId(), kind, recordId: newId(), fields: checkedFields(kind, whole, true) };
+    const madeAt = now().toISOString();
+    const whole = { createdAt: madeAt, ...changedFields(fields, {}) };
+    const checked = checkedFields(kind, whole, true);
+    return { id: newId(), kind, recordId: newId(), seen: [], madeAt, fields: checked };
   }
 
-  private changeTo({ kind, id, version, unsynced }: Entry): Change {
-    const after = unsynced.slice(-MAX_CHANGES_SEEN);
-    return { id: this.devices.newId(), kind, recordId: id, baseVersion: version, after };
+  private edit(seen: Entry, fields: AnyFields): Change & { fields: AnyFields } {
+    const changed = changedFields(checkedFields(seen.kind, fields, false), seen);
+    const lists = listsBefore(changed, seen);
+    return { ...changeTo(seen, this.devices), fields: changed, listsBefore: lists };
   }
 
   private async enqueue(change: Change, before: AnyFields | null): Promise<void> {
@@ -188,17 +175,38 @@ export class Journal {
   private async exchange(): Promise<void> {
     await this.storageWork;
     if (this.closed || this.phase !== 'ready') return;
-    const { server, peers } = this.devices;
-    await peers.exclusive(() =>
-      exchangeChanges({
+    const { server, peers, newId, now } = this.devices;
+    await peers.exclusive(async () => {
+      await this.catchUpWithStorage();
+      await exchangeChanges({
         state: this.state,
         server: {
-          push: (changes) => this.whileOpen(() => server.push(changes)),
-          pull: (cursor) => this.whileOpen(() => server.pull(cursor)),
+          push: (push) => this.ask(() => server.push(push)),
+          pull: (from) => this.ask(() => server.pull(from)),
         },
         commit: (update) => this.commit(update),
-      }),
-    );
+        newId,
+        now,
+      });
+    });
+  }
+
+  /** A sign-out may have erased the stored records, or another tab's news may still be on its way. */
+  private catchUpWithStorage(): Promise<void> {
+    const { storage } = this.devices;
+    return this.inTurn(async () => {
+      if (this.closed || sameProgress(await readProgress(storage), this.state.progress)) return;
+      this.state.replace(await readJournal(storage));
+      this.publish();
+    });
+  }
+
+  /** Closing gives up on the answer, so that a request in a dead spot does not hold up a sign-out. */
+  private ask<T>(request: () => Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      this.abandonRequest = () => reject(new Error('The journal was closed.'));
+      this.whileOpen(request).then(resolve, reject);
+    });
   }
 
   private commit(update: Update): Promise<void> {
@@ -238,6 +246,7 @@ export class Journal {
       syncing: this.loop.syncing,
       stalled: this.loop.failures > 0,
       caughtUp: this.state.progress.caughtUp,
+      restoring: this.state.progress.restoring ?? false,
       waiting: this.state.waiting.length,
       problems: this.state.problems,
     };

@@ -7,12 +7,19 @@ const failingWith = (status: number, code: string) =>
   journalServer(() => Promise.reject(new ApiError(status, code, 'No.')));
 
 test("only the server's own verdict marks a change as rejected", async () => {
-  expect(await failingWith(409, 'ride_changed').push([])).toMatchObject({
+  expect(await failingWith(409, 'ride_changed').push({ changes: [] })).toMatchObject({
     refused: { code: 'ride_changed' },
   });
-  const passing = { offline: 0, unauthorized: 401, unexpected: 404, busy: 429, unavailable: 503 };
+  const passing = {
+    journal_restored: 409,
+    offline: 0,
+    unauthorized: 401,
+    unexpected: 404,
+    busy: 429,
+    unavailable: 503,
+  };
   for (const [code, status] of Object.entries(passing)) {
-    await expect(failingWith(status, code).push([])).rejects.toMatchObject({ code });
+    await expect(failingWith(status, code).push({ changes: [] })).rejects.toMatchObject({ code });
   }
 });
 
@@ -29,7 +36,7 @@ test('pages grow on a good link, and shrink until they fit a bad one', async () 
   const server = journalServer(call as ApiClient['call']);
   for (let page = 0; page < 7; page++) {
     if (page === 3) fits = 40;
-    await server.pull('').catch(() => undefined);
+    await server.pull({ cursor: '' }).catch(() => undefined);
   }
   expect(limits).toEqual([250, 500, 1000, 1000, 250, 62, 25]);
 });

@@ -1,4 +1,4 @@
-import { MAX_RECORDS_PER_PULL, recordsApi } from '@railside/domain/records';
+import { JOURNAL_RESTORED, MAX_RECORDS_PER_PULL, recordsApi } from '@railside/domain/records';
 import type { ApiClient } from '../apiClient';
 import { isRefused } from '../apiError';
 import type { JournalServer } from './types';
@@ -11,20 +11,20 @@ const PASSING_STATUSES = [401, 403, 408, 429];
 export function journalServer(call: ApiClient['call']): JournalServer {
   let limit = MAX_RECORDS_PER_PULL / 4;
   return {
-    async push(changes) {
+    async push(body) {
       try {
-        return await call(recordsApi.push, { body: { changes } });
+        return await call(recordsApi.push, { body });
       } catch (error) {
         // An answer that is not in the API's own form came from something in between.
         if (!isRefused(error) || error.code === 'unexpected') throw error;
-        if (PASSING_STATUSES.includes(error.status)) throw error;
+        if (PASSING_STATUSES.includes(error.status) || error.code === JOURNAL_RESTORED) throw error;
         return { refused: { code: error.code, message: error.message, details: error.details } };
       }
     },
     // Pages shrink after a failure, or one too big for one bar of signal would time out for ever.
-    async pull(cursor) {
+    async pull(from) {
       try {
-        const page = await call(recordsApi.pull, { query: { cursor, limit } });
+        const page = await call(recordsApi.pull, { query: { ...from, limit } });
         if (page.more) limit = Math.min(limit * 2, MAX_RECORDS_PER_PULL);
         return page;
       } catch (error) {

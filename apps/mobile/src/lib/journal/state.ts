@@ -1,4 +1,9 @@
-import type { RecordKind, SyncedRecord } from '@railside/domain/records';
+import {
+  currentEdits,
+  keptKey,
+  type RecordKind,
+  type SyncedRecord,
+} from '@railside/domain/records';
 import { SortedLists } from './lists';
 import type { Entry, OutboxItem, Problem } from './types';
 
@@ -6,27 +11,63 @@ const SYNCED: readonly string[] = [];
 
 /** A step from one stored state to the next, by id. Null removes. */
 export interface Update {
-  records?: Map<string, SyncedRecord | null>;
+  records?: Map<string, StoredRecord | null>;
   outbox?: Map<string, OutboxItem | null>;
   progress?: PullProgress;
 }
 
-export interface PullProgress {
-  cursor: string;
-  caughtUp: boolean;
+/** A deleted record is stored too, so that a restored server can be told of its deletion. */
+export interface StoredRecord extends SyncedRecord {
+  /** The `PullProgress.epoch` in which the server confirmed it. */
+  epoch?: string;
 }
 
-function confirmedEntry({ fields, recordId, kind, version }: SyncedRecord): Entry {
-  return { id: recordId, kind, version, unsynced: SYNCED, ...fields } as Entry;
+export interface PullProgress {
+  /** Names one pull from the journal's start. A record of an earlier epoch is yet to be checked. */
+  epoch: string;
+  cursor: string;
+  /** The server's latest mark. It vouches for every stored record of this epoch. */
+  mark?: string;
+  caughtUp: boolean;
+  restoring?: boolean;
+}
+
+export const NOTHING_PULLED: PullProgress = { epoch: 'first', cursor: '', caughtUp: false };
+
+export function sameProgress(a: PullProgress, b: PullProgress): boolean {
+  const names = ['epoch', 'cursor', 'mark', 'caughtUp', 'restoring'] as const;
+  return names.every((name) => a[name] === b[name]);
+}
+
+function confirmedEntry(record: SyncedRecord | undefined): Entry | undefined {
+  if (!record || record.deleted) return undefined;
+  const { fields, recordId: id, kind, version } = record;
+  const seen = currentEdits(record);
+  return {
+    id,
+    kind,
+    version,
+    ...(seen.length > 0 && { seen }),
+    unsynced: SYNCED,
+    ...fields,
+  } as Entry;
+}
+
+/** The edits that the rider had seen at every one of these changes. */
+function seenThroughout(pending: OutboxItem[]): string[] | undefined {
+  return pending
+    .map(({ change }) => change.seen)
+    .reduce((common, seen) => seen && common?.filter((id) => seen.includes(id)));
 }
 
 function pendingEntry(record: SyncedRecord | undefined, pending: OutboxItem[]): Entry | undefined {
-  let entry = record && confirmedEntry(record);
+  let entry = confirmedEntry(record);
   // Unsent changes can hide newer text from the server, so the rider has seen only what they saw.
   const version = pending.reduce(
     (oldest, { change }) => Math.min(oldest, change.baseVersion ?? 0),
     Infinity,
   );
+  const seen = seenThroughout(pending);
   const unsynced = [
     ...new Set(pending.flatMap(({ change }) => [...(change.after ?? []), change.id])),
   ];
@@ -34,21 +75,22 @@ function pendingEntry(record: SyncedRecord | undefined, pending: OutboxItem[]): 
     if (change.deleted) return undefined;
     // An edit alone is not a record: its subject was deleted elsewhere, or never accepted.
     if (!entry && before) continue;
-    const { kind, recordId: id, fields } = change;
-    entry = { ...entry, ...fields, id, kind, version, unsynced } as Entry;
+    const { kind, recordId: id, fields, dismissed } = change;
+    entry = { ...entry, ...fields, id, kind, version, seen, unsynced } as Entry;
+    if (dismissed) entry.keptText = entry.keptText?.filter((k) => !dismissed.includes(keptKey(k)));
   }
   return entry;
 }
 
 /** The journal in memory: what the server confirmed, what waits to go, and the two combined. */
 export class JournalState {
-  progress: PullProgress = { cursor: '', caughtUp: false };
+  progress = NOTHING_PULLED;
   /** Oldest first. */
   waiting: readonly OutboxItem[] = [];
   problems: readonly Problem[] = [];
   readonly lists = new SortedLists();
 
-  private readonly confirmed = new Map<string, SyncedRecord>();
+  private readonly confirmed = new Map<string, StoredRecord>();
   private readonly outbox = new Map<string, OutboxItem>();
   private readonly entries = new Map<string, Entry>();
   private waitingByRecord = new Map<string, OutboxItem[]>();
@@ -59,8 +101,28 @@ export class JournalState {
     return entry?.kind === kind ? (entry as Entry<K>) : undefined;
   }
 
-  record(id: string): SyncedRecord | undefined {
+  record(id: string): StoredRecord | undefined {
     return this.confirmed.get(id);
+  }
+
+  /** Whether the record is stored, but from before the server was restored or the app upgraded. */
+  isUnchecked(id: string): boolean {
+    const record = this.confirmed.get(id);
+    return !!record && record.epoch !== this.progress.epoch;
+  }
+
+  unchecked(): StoredRecord[] {
+    return [...this.confirmed.values()].filter(({ epoch }) => epoch !== this.progress.epoch);
+  }
+
+  /** Takes `whole`, all that storage holds, in place of what is in memory. */
+  replace({ records = new Map(), outbox = new Map(), progress = NOTHING_PULLED }: Update): void {
+    const without = (ids: Iterable<string>) => [...ids].map((id) => [id, null] as const);
+    this.apply({
+      records: new Map([...without(this.confirmed.keys()), ...records]),
+      outbox: new Map([...without(this.outbox.keys()), ...outbox]),
+      progress,
+    });
   }
 
   nextOrder(): number {
@@ -101,7 +163,7 @@ export class JournalState {
     for (const id of ids) {
       const previous = this.entries.get(id);
       const [record, pending] = [this.confirmed.get(id), this.waitingByRecord.get(id)];
-      const next = pending ? pendingEntry(record, pending) : record && confirmedEntry(record);
+      const next = pending ? pendingEntry(record, pending) : confirmedEntry(record);
       if (previous) removed.push(previous);
       if (next) {
         added.push(next);

@@ -4,6 +4,7 @@ import type {
   ChangeOutcome,
   FieldsByKind,
   PullAnswer,
+  Push,
   PushAnswer,
   RecordKind,
 } from '@railside/domain/records';
@@ -15,6 +16,8 @@ type AnyEntry = {
     id: string;
     /** The server's version that the rider has seen: zero until the server has the record. */
     version: number;
+    /** The ids of the edits that the rider has seen. Absent on a record stored by release 0.1.0. */
+    seen?: string[];
     /** The ids of this phone's changes on top of `version`. Empty when all is synced. */
     unsynced: readonly string[];
   };
@@ -43,12 +46,13 @@ export type Problem = OutboxItem & { rejection: Rejection };
 
 export interface JournalServer {
   /** `refused` is the server's verdict on the changes. Any other failure rejects. */
-  push(changes: Change[]): Promise<PushAnswer | { refused: Rejection }>;
-  pull(cursor: string): Promise<PullAnswer>;
+  push(push: Push): Promise<PushAnswer | { refused: Rejection }>;
+  pull(from: { cursor: string; mark?: string }): Promise<PullAnswer>;
 }
 
 /** The other tabs that have the same journal open. A phone has none. */
 export interface JournalPeers {
+  /** Runs `work` once no other journal of this account, in any tab, is running its own. */
   exclusive(work: () => Promise<void>): Promise<void>;
   tell(keys: string[]): void;
   listen(onKeys: (keys: string[]) => void): () => void;
@@ -72,6 +76,8 @@ export interface JournalStatus {
   stalled: boolean;
   /** This phone has caught up with the server at least once, so an empty list is truly empty. */
   caughtUp: boolean;
+  /** The server was restored from a backup, and this phone is finding out what it lost. */
+  restoring: boolean;
   waiting: number;
   problems: readonly Problem[];
 }

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@railside/client/api';
 import {
-  settleChanges,
-  type Change,
+  applyChanges,
+  JOURNAL_RESTORED,
+  pushSchema,
+  syncedRecordSchema,
+  withFields,
+  type AnyFields,
   type PullAnswer,
-  type StampedRecord,
+  type Push,
   type SyncedRecord,
 } from '@railside/domain/records';
 import type { KeyValueStore } from '../../keyValueStore';
@@ -53,44 +58,80 @@ export class MemoryStorage implements KeyValueStore {
   }
 }
 
-function synced({ kind, recordId, version, fields, deleted }: StampedRecord): SyncedRecord {
-  return structuredClone({ kind, recordId, version, fields, deleted });
+interface Database {
+  records: Map<string, SyncedRecord>;
+  applied: Set<string>;
+  /** The id of each record written, in order. */
+  log: string[];
+  marks: string[];
 }
 
 /** The server's own merge over maps in place of tables. Its pages are tiny, to exercise paging. */
 export class MemoryServer implements JournalServer {
   online = true;
-  readonly records = new Map<string, StampedRecord>();
+  now = (): Date => new Date();
   readonly inUse = new Set<string>();
-  private readonly applied = new Set<string>();
-  private readonly log: string[] = [];
+  private database: Database = { records: new Map(), applied: new Set(), log: [], marks: [] };
 
-  async push(changes: Change[]): ReturnType<JournalServer['push']> {
-    await this.reach();
-    const { records, applied, inUse } = this;
-    const facts = { records, applied, inUse, foreign: new Set<string>() };
-    const { results, written, newlyApplied, refusal } = settleChanges(changes, facts, new Date(0));
-    if (refusal) return { refused: { code: refusal.code, message: refusal.message } };
-    newlyApplied.forEach((id) => applied.add(id));
-    written.forEach((record, id) => records.set(id, record));
-    this.log.push(...written.keys());
-    return { results, records: this.read(changes.map((change) => change.recordId)) };
+  get records(): Map<string, SyncedRecord> {
+    return this.database.records;
   }
 
-  async pull(cursor: string): Promise<PullAnswer> {
-    await this.reach();
-    const ids = this.log.slice(Number(cursor), Number(cursor) + 3);
+  /** Returns a function that restores the backup. */
+  backUp(): () => void {
+    const backup = structuredClone(this.database);
+    return () => (this.database = structuredClone(backup));
+  }
+
+  /** A write of the server's own, such as a video's arrival. */
+  write(recordId: string, fields: AnyFields): void {
+    const record = this.records.get(recordId) as SyncedRecord;
+    this.save([withFields(record, fields, { id: randomUUID(), madeAt: this.now().getTime() })]);
+  }
+
+  async push(push: Push): ReturnType<JournalServer['push']> {
+    await Promise.resolve();
+    this.admit(push.mark);
+    const { records, applied, marks } = this.database;
+    const facts = { records, applied, inUse: this.inUse, foreign: new Set<string>() };
+    const sent = pushSchema.parse(JSON.parse(JSON.stringify(push)));
+    const { results, written, newlyApplied, refusal } = applyChanges(sent, facts, this.now());
+    if (refusal) return { refused: { code: refusal.code, message: refusal.message } };
+    newlyApplied.forEach((id) => applied.add(id));
+    this.save([...written.values()]);
+    const named = this.read(push.changes.map((change) => change.recordId));
+    return { results, records: named, mark: marks.at(-1) };
+  }
+
+  async pull({ cursor, mark }: Parameters<JournalServer['pull']>[0]): Promise<PullAnswer> {
+    await Promise.resolve();
+    this.admit(mark);
+    const { log, marks } = this.database;
+    const ids = log.slice(Number(cursor), Number(cursor) + 3);
     const next = Number(cursor) + ids.length;
     const nextCursor = ids.length > 0 ? String(next) : null;
-    return { items: this.read(ids), nextCursor, more: next < this.log.length };
+    return { items: this.read(ids), nextCursor, more: next < log.length, mark: marks.at(-1) };
+  }
+
+  private save(written: SyncedRecord[]): void {
+    const { records, log, marks } = this.database;
+    for (const record of written) {
+      records.set(record.recordId, JSON.parse(JSON.stringify(record)) as SyncedRecord);
+      log.push(record.recordId);
+      marks.push(randomUUID());
+    }
   }
 
   private read(ids: string[]): SyncedRecord[] {
-    return ids.flatMap((id) => this.records.get(id) ?? []).map(synced);
+    const found = [...new Set(ids)].flatMap((id) => this.records.get(id) ?? []);
+    return found.map((record) => syncedRecordSchema.parse(record));
   }
 
-  private reach(): Promise<void> {
-    return this.online ? Promise.resolve() : Promise.reject(new Error('No signal.'));
+  private admit(mark: string | undefined): void {
+    if (!this.online) throw new Error('No signal.');
+    if (mark && !this.database.marks.includes(mark)) {
+      throw new ApiError(409, JOURNAL_RESTORED, 'The server was restored.');
+    }
   }
 }
 

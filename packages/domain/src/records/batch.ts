@@ -1,11 +1,13 @@
 import { notFound, Refusal } from '../core/index.ts';
-import type { Change, ChangeOutcome } from './api.ts';
+import type { Change, ChangeOutcome, Push, SyncedRecord } from './api.ts';
 import { parentOf } from './fields.ts';
-import { blankRecord, mergeDelete, mergeEdit, type StampedRecord } from './merge.ts';
+import { mergeDelete, mergeEdit } from './merge.ts';
+import { mergeCopy } from './restored.ts';
+import { blankRecord, knownEdits } from './stamps.ts';
 
 /** What the server knows of the ids that a batch of changes names. */
 export interface JournalFacts {
-  records: ReadonlyMap<string, StampedRecord>;
+  records: ReadonlyMap<string, SyncedRecord>;
   /** Changes that an earlier request applied. */
   applied: ReadonlySet<string>;
   /** Records of other accounts. */
@@ -14,26 +16,38 @@ export interface JournalFacts {
   inUse: ReadonlySet<string>;
 }
 
-export interface Settlement {
+export interface AppliedBatch {
   results: ChangeOutcome[];
   /** The last state of each record that changed. */
-  written: Map<string, StampedRecord>;
+  written: Map<string, SyncedRecord>;
   newlyApplied: Set<string>;
   /** Set when every change was rejected. */
   refusal?: Refusal;
 }
 
+/**
+ * The change with `madeAt` on the server's clock. A phone's clock may be hours out, but it still
+ * measures how long before sending the change was made.
+ */
+function onServerClock(change: Change, sentAt: string | undefined, now: Date): Change {
+  if (!change.madeAt) return change;
+  const age = (sentAt ? Date.parse(sentAt) : now.getTime()) - Date.parse(change.madeAt);
+  const madeAt = Math.max(0, now.getTime() - Math.max(0, age));
+  return { ...change, madeAt: new Date(madeAt).toISOString() };
+}
+
 function applyChange(
-  existing: StampedRecord | undefined,
+  existing: SyncedRecord | undefined,
   change: Change,
   facts: JournalFacts,
   now: Date,
-): StampedRecord {
-  const isNew = !change.baseVersion && !change.deleted;
-  if (facts.foreign.has(change.recordId) || (existing ? existing.kind !== change.kind : !isNew)) {
-    throw notFound(change.kind);
-  }
+): SyncedRecord {
+  const mayCreate = change.copy ?? (!change.baseVersion && !change.deleted);
+  const fits = existing ? existing.kind === change.kind : mayCreate;
+  if (!fits || facts.foreign.has(change.recordId)) throw notFound(change.kind);
   const record = existing ?? blankRecord(change.kind, change.recordId);
+  // After a restore, another phone's copy of the record can bring a change before its sender does.
+  if (knownEdits(record).includes(change.id)) return record;
 
   if (change.deleted) {
     if (record.deleted) return record;
@@ -44,7 +58,7 @@ function applyChange(
   }
 
   if (record.deleted) throw new Refusal(410, 'record_deleted', 'This record has been deleted.');
-  const merged = mergeEdit(record, change, now);
+  const merged = (change.copy ? mergeCopy : mergeEdit)(record, change, now);
   const parent = parentOf(merged.fields);
   if (parent && facts.foreign.has(parent)) {
     throw notFound(change.kind === 'bookmark' ? 'ride' : 'horse');
@@ -53,8 +67,12 @@ function applyChange(
 }
 
 /** Applies a batch in order. A rejected change is reported and blocks nothing behind it. */
-export function settleChanges(changes: Change[], facts: JournalFacts, now: Date): Settlement {
-  const written = new Map<string, StampedRecord>();
+export function applyChanges(
+  { changes, sentAt }: Push,
+  facts: JournalFacts,
+  now: Date,
+): AppliedBatch {
+  const written = new Map<string, SyncedRecord>();
   const newlyApplied = new Set<string>();
   const refusals: Refusal[] = [];
 
@@ -63,7 +81,7 @@ export function settleChanges(changes: Change[], facts: JournalFacts, now: Date)
     if (facts.applied.has(id) || newlyApplied.has(id)) return { id, status: 'applied' };
     try {
       const existing = written.get(recordId) ?? facts.records.get(recordId);
-      const record = applyChange(existing, change, facts, now);
+      const record = applyChange(existing, onServerClock(change, sentAt, now), facts, now);
       if (record !== existing) written.set(recordId, record);
       newlyApplied.add(id);
       return { id, status: 'applied' };
