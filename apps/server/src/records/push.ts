@@ -6,7 +6,7 @@ import {
   type JournalFacts,
   type Push,
   type PushAnswer,
-  type SyncedRecord,
+  type StampedRecord,
 } from '@railside/domain/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -49,7 +49,7 @@ async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Prom
 }
 
 /** A horse takes its care and checklist with it, and a ride its bookmarks. Rides always stay. */
-async function deleteChildren(tx: Context, ownerId: string, gone: SyncedRecord[]): Promise<void> {
+async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[]): Promise<void> {
   const parentIds = gone.map((record) => record.recordId);
   const children = await tx.db
     .select(syncedColumns)
@@ -72,7 +72,7 @@ async function deleteChildren(tx: Context, ownerId: string, gone: SyncedRecord[]
 async function announceEdits(
   tx: Context,
   ownerId: string,
-  written: SyncedRecord[],
+  written: StampedRecord[],
   stored: JournalFacts['records'],
 ): Promise<void> {
   const edits = written.flatMap(({ kind, recordId, fields, deleted }) => {

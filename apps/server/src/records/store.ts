@@ -1,5 +1,5 @@
 import { Refusal } from '@railside/domain/core';
-import { parentOf, type SyncedRecord } from '@railside/domain/records';
+import { parentOf, type StampedRecord } from '@railside/domain/records';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/database.ts';
@@ -34,12 +34,12 @@ export async function loadRecords(
   ctx: Context,
   ownerId: string,
   ids: string[],
-): Promise<{ records: Map<string, SyncedRecord>; foreign: Set<string> }> {
+): Promise<{ records: Map<string, StampedRecord>; foreign: Set<string> }> {
   const rows = await ctx.db
     .select({ owner: records.ownerId, ...syncedColumns })
     .from(records)
     .where(isAnyOf(records.id, ids));
-  const found = { records: new Map<string, SyncedRecord>(), foreign: new Set<string>() };
+  const found = { records: new Map<string, StampedRecord>(), foreign: new Set<string>() };
   for (const { owner, ...record } of rows) {
     if (owner === ownerId) found.records.set(record.recordId, record);
     else found.foreign.add(record.recordId);
@@ -51,7 +51,7 @@ export async function loadRecords(
 export async function saveRecords(
   tx: Context,
   ownerId: string,
-  saved: SyncedRecord[],
+  saved: StampedRecord[],
 ): Promise<void> {
   if (saved.length === 0) return;
   const owned = eq(journals.ownerId, ownerId);

@@ -4,7 +4,7 @@ import {
   withFields,
   type FieldsByKind,
   type RecordKind,
-  type SyncedRecord,
+  type StampedRecord,
 } from '@railside/domain/records';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
@@ -37,7 +37,7 @@ export function writeRecords(
       const batch = writes.slice(start, start + WRITES_AT_ONCE);
       const ids = batch.map((write) => write.recordId);
       const { records, foreign } = await loadRecords(tx, ownerId, ids);
-      const saved = new Map<string, SyncedRecord>();
+      const saved = new Map<string, StampedRecord>();
       for (const { kind, recordId, fields } of batch) {
         const existing = saved.get(recordId) ?? records.get(recordId);
         if (foreign.has(recordId)) continue;

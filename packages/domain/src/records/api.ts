@@ -67,9 +67,10 @@ export const syncedRecordSchema = z.object({
   version: z.int(),
   fields: fieldsSchema,
   deleted: z.boolean(),
-  ...lineageSchema.shape,
+  ...lineageSchema.partial().shape,
 });
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+export type StampedRecord = Required<SyncedRecord>;
 
 export const changeOutcomeSchema = z.object({
   id: idSchema,

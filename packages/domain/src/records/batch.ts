@@ -1,5 +1,5 @@
 import { notFound, Refusal } from '../core/index.ts';
-import type { Change, ChangeOutcome, Push, SyncedRecord } from './api.ts';
+import type { Change, ChangeOutcome, Push, StampedRecord } from './api.ts';
 import { parentOf } from './fields.ts';
 import { mergeDelete, mergeEdit } from './merge.ts';
 import { mergeCopy } from './restored.ts';
@@ -7,7 +7,7 @@ import { blankRecord, knownEdits } from './stamps.ts';
 
 /** What the server knows of the ids that a batch of changes names. */
 export interface JournalFacts {
-  records: ReadonlyMap<string, SyncedRecord>;
+  records: ReadonlyMap<string, StampedRecord>;
   /** Changes that an earlier request applied. */
   applied: ReadonlySet<string>;
   /** Records of other accounts. */
@@ -19,7 +19,7 @@ export interface JournalFacts {
 export interface AppliedBatch {
   results: ChangeOutcome[];
   /** The last state of each record that changed. */
-  written: Map<string, SyncedRecord>;
+  written: Map<string, StampedRecord>;
   newlyApplied: Set<string>;
   /** Set when every change was rejected. */
   refusal?: Refusal;
@@ -37,11 +37,11 @@ function onServerClock(change: Change, sentAt: string | undefined, now: Date): C
 }
 
 function applyChange(
-  existing: SyncedRecord | undefined,
+  existing: StampedRecord | undefined,
   change: Change,
   facts: JournalFacts,
   now: Date,
-): SyncedRecord {
+): StampedRecord {
   const mayCreate = change.copy ?? (!change.baseVersion && !change.deleted);
   const fits = existing ? existing.kind === change.kind : mayCreate;
   if (!fits || facts.foreign.has(change.recordId)) throw notFound(change.kind);
@@ -72,7 +72,7 @@ export function applyChanges(
   facts: JournalFacts,
   now: Date,
 ): AppliedBatch {
-  const written = new Map<string, SyncedRecord>();
+  const written = new Map<string, StampedRecord>();
   const newlyApplied = new Set<string>();
   const refusals: Refusal[] = [];
 

@@ -1,6 +1,6 @@
 // When edits to one field clash, the latest is the field's value, and the rest are kept to be shown.
 import { Refusal } from '../core/index.ts';
-import type { SyncedRecord } from './api.ts';
+import type { StampedRecord } from './api.ts';
 import { RECORD_LIMITS, type AnyFields, type KeptText } from './fields.ts';
 import {
   editOf,
@@ -38,7 +38,7 @@ export function photoKeysOf(fields: AnyFields): string[] {
   return [fields.photoKey, ...kept.map(keptValue)].filter((key) => typeof key === 'string');
 }
 
-type Holder = Pick<SyncedRecord, 'fields' | 'stamps'>;
+type Holder = Pick<StampedRecord, 'fields' | 'stamps'>;
 
 /** The field's own value. There is none if the record was created without it and nobody wrote it. */
 export function ownValue(record: Holder, field: string): Written[] {
@@ -53,12 +53,12 @@ export function keptValues(record: Holder, field: string): Written[] {
     .map((kept) => ({ ...editOf(stampOfKept(kept)), value: keptValue(kept) }));
 }
 
-export function setKept(draft: SyncedRecord, kept: KeptText[]): void {
+export function setKept(draft: StampedRecord, kept: KeptText[]): void {
   if (kept.length > 0 || draft.fields.keptText) draft.fields.keptText = kept;
 }
 
 /** Makes the latest of `values` the field's value, and keeps each other one that differs. */
-export function writeLatest(draft: SyncedRecord, field: string, values: Written[]): void {
+export function writeLatest(draft: StampedRecord, field: string, values: Written[]): void {
   const [latest, ...others] = [...values]
     .sort(latestFirst)
     .filter(({ value }, index, all) => all.findIndex((v) => equivalent(v.value, value)) === index);
@@ -77,7 +77,7 @@ export function writeLatest(draft: SyncedRecord, field: string, values: Written[
   setKept(draft, [...before.filter((each) => each.field !== field), ...kept]);
 }
 
-export function assertRoomForKept(record: SyncedRecord): void {
+export function assertRoomForKept(record: StampedRecord): void {
   if (keptOf(record).length > RECORD_LIMITS.keptTexts) {
     throw new Refusal(409, 'too_many_versions', "Review this record's other versions first.");
   }

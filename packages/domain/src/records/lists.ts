@@ -1,5 +1,5 @@
 // Each item of a list has a stamp of its own, so that two phones that tick different items both win.
-import type { Change, SyncedRecord } from './api.ts';
+import type { Change, StampedRecord } from './api.ts';
 import { RECORD_KINDS, RIDER_FIELD_SCHEMAS } from './fields.ts';
 import { editOf, latestFirst, stampOf, stampWith, wasSeen, type Edit } from './stamps.ts';
 
@@ -22,7 +22,7 @@ export function itemKey(field: string, item: string): string {
 }
 
 /** The items that have been added or removed since the record was created. */
-export function stampedItems({ stamps }: Pick<SyncedRecord, 'stamps'>, field: string): string[] {
+export function stampedItems({ stamps }: Pick<StampedRecord, 'stamps'>, field: string): string[] {
   const prefix = itemKey(field, '');
   return Object.keys(stamps).flatMap((key) =>
     key.startsWith(prefix) ? [key.slice(prefix.length)] : [],
@@ -30,7 +30,7 @@ export function stampedItems({ stamps }: Pick<SyncedRecord, 'stamps'>, field: st
 }
 
 /** For a sender that does not say what it had: the list, with each step that it never saw undone. */
-function listSeenBy(change: Change, record: SyncedRecord, field: string): string[] {
+function listSeenBy(change: Change, record: StampedRecord, field: string): string[] {
   const listed = itemsOf(record.fields[field]);
   return [...new Set([...listed, ...stampedItems(record, field)])].filter(
     (item) => listed.includes(item) === wasSeen(stampOf(record, itemKey(field, item)), change),
@@ -39,7 +39,7 @@ function listSeenBy(change: Change, record: SyncedRecord, field: string): string
 
 /** Adds and removes the items that the sender did, unless a later edit has the last word on one. */
 export function writeItems(
-  draft: SyncedRecord,
+  draft: StampedRecord,
   field: string,
   list: unknown,
   change: Change,

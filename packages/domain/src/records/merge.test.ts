@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import type { Change, SyncedRecord } from './api.ts';
+import type { Change, StampedRecord } from './api.ts';
 import { applyChanges } from './batch.ts';
 import { RECORD_LIMITS, type AnyFields } from './fields.ts';
 import { keptKey, keptValue, photoKeysOf } from './kept.ts';
@@ -11,7 +11,7 @@ const at = (time: string): string => `2027-01-06T${time}:00.000Z`;
 function journalWithRide() {
   const recordId = randomUUID();
   const facts = {
-    records: new Map<string, SyncedRecord>(),
+    records: new Map<string, StampedRecord>(),
     applied: new Set<string>(),
     foreign: new Set<string>(),
     inUse: new Set<string>(),
@@ -27,7 +27,7 @@ function journalWithRide() {
     newlyApplied.forEach((id) => facts.applied.add(id));
     return results[0]?.error?.code ?? 'applied';
   };
-  const ride = () => facts.records.get(recordId) as SyncedRecord;
+  const ride = () => facts.records.get(recordId) as StampedRecord;
   const serverWrites = (fields: AnyFields) =>
     facts.records.set(recordId, withFields(ride(), fields, { id: randomUUID(), madeAt: 0 }));
   const kept = () => keptOf(ride()).map((each) => [each.field, keptValue(each)]);

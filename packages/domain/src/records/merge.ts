@@ -1,5 +1,5 @@
 import { Refusal } from '../core/index.ts';
-import type { Change, SyncedRecord } from './api.ts';
+import type { Change, StampedRecord } from './api.ts';
 import { RIDER_FIELD_SCHEMAS, type AnyFields, type KeptText, type RecordKind } from './fields.ts';
 import { assertRoomForKept, keptKey, keptValues, ownValue, setKept, writeLatest } from './kept.ts';
 import { isListField, writeItems } from './lists.ts';
@@ -34,7 +34,7 @@ export function checkedFields(kind: RecordKind, fields: unknown, isNew: boolean)
 }
 
 /** Two sound versions can merge into one that is past a limit. */
-export function assertWithinLimits(record: SyncedRecord): void {
+export function assertWithinLimits(record: StampedRecord): void {
   assertRoomForKept(record);
   const lists = Object.entries(record.fields).filter(([name]) => isListField(name));
   checkedFields(record.kind, Object.fromEntries(lists), false);
@@ -44,7 +44,7 @@ export function assertWithinLimits(record: SyncedRecord): void {
  * When a change was made. Whatever a clock says, that is after each edit that its sender had seen,
  * and a change that gives no time comes after them all.
  */
-function editBy(change: Change, record: SyncedRecord, now: Date): Edit {
+function editBy(change: Change, record: StampedRecord, now: Date): Edit {
   const stamps = notableStamps(record);
   const earlier = stamps.filter((stamp) => !change.madeAt || wasSeen(stamp, change));
   const stated = change.madeAt ? Date.parse(change.madeAt) : now.getTime();
@@ -62,7 +62,7 @@ function isDismissed(kept: KeptText, change: Change, staying?: KeptText[]): bool
 }
 
 function writeValue(
-  draft: SyncedRecord,
+  draft: StampedRecord,
   field: string,
   value: unknown,
   change: Change,
@@ -79,7 +79,7 @@ function writeValue(
 }
 
 /** On one field the edit that was made later wins, and a value that its sender never saw is kept. */
-export function mergeEdit(record: SyncedRecord, change: Change, now: Date): SyncedRecord {
+export function mergeEdit(record: StampedRecord, change: Change, now: Date): StampedRecord {
   const isNew = record.version === 0;
   const { keptText, ...fields } = checkedFields(record.kind, change.fields, isNew);
   const edit = editBy(change, record, now);
@@ -103,7 +103,7 @@ export function mergeEdit(record: SyncedRecord, change: Change, now: Date): Sync
  * Refuses to delete a ride that holds anything its deleter has not seen. A change with `seen` asks
  * for the same care with any kind of record.
  */
-export function mergeDelete(record: SyncedRecord, change: Change): SyncedRecord {
+export function mergeDelete(record: StampedRecord, change: Change): StampedRecord {
   const isRide = record.kind === 'ride';
   if ((isRide || change.seen) && !notableStamps(record).every((stamp) => wasSeen(stamp, change))) {
     throw isRide

@@ -3,7 +3,7 @@
 // value stays unless the other side has taken in its edit and gone on to something else.
 import { z } from 'zod';
 import { Refusal } from '../core/index.ts';
-import { editIdSchema, editTimeSchema, type Change, type SyncedRecord } from './api.ts';
+import { editIdSchema, editTimeSchema, type Change, type StampedRecord } from './api.ts';
 import type { AnyFields, KeptText, RecordKind } from './fields.ts';
 import { equivalent, keptValue, keptValues, ownValue, writeLatest, type Written } from './kept.ts';
 import { isListField, itemKey, itemsOf, stampedItems } from './lists.ts';
@@ -31,7 +31,7 @@ export function riderFieldsOf(kind: RecordKind, fields: AnyFields): AnyFields {
 }
 
 /** Whether a phone's copy holds anything that the server's record, if it has one, lacks. */
-export function serverLacks(copy: SyncedRecord, onServer: SyncedRecord | undefined): boolean {
+export function serverLacks(copy: StampedRecord, onServer: StampedRecord | undefined): boolean {
   if (!onServer) return true;
   if (copy.deleted) return !onServer.deleted;
   const edits = knownEdits(copy);
@@ -42,15 +42,15 @@ export function serverLacks(copy: SyncedRecord, onServer: SyncedRecord | undefin
 }
 
 /** The change that gives a phone's copy, or its deletion, back to the server. */
-export function changeFromCopy(copy: SyncedRecord, id: string, baseVersion = 0): Change {
+export function changeFromCopy(copy: StampedRecord, id: string, baseVersion = 0): Change {
   const { kind, recordId, fields, history } = copy;
   const change = { id, kind, recordId, baseVersion };
   if (copy.deleted) {
     return { ...change, deleted: true, seen: history, copy: { stamps: {}, history } };
   }
   // A copy with no stamps counts as one edit: after any of release 0.1.0, and before all since.
-  const stamped = Object.keys(copy.stamps).length > 0;
-  const stamps: SyncedRecord['stamps'] = stamped ? copy.stamps : { [CREATION]: [1, id, 1] };
+  const hasStamps = Object.keys(copy.stamps).length > 0;
+  const stamps: StampedRecord['stamps'] = hasStamps ? copy.stamps : { [CREATION]: [1, id, 1] };
   return {
     ...change,
     seen: recentEdits(knownEdits({ ...copy, stamps })),
@@ -70,10 +70,10 @@ function checkKept(kind: RecordKind, kept: KeptText): void {
 
 /** The values that outlive a merge, given how to read them from either side. */
 function survivors(
-  [ours, theirs]: [SyncedRecord, SyncedRecord],
-  read: (record: SyncedRecord) => Written[],
+  [ours, theirs]: [StampedRecord, StampedRecord],
+  read: (record: StampedRecord) => Written[],
 ): Written[] {
-  const outliving = (side: SyncedRecord, other: SyncedRecord): Written[] => {
+  const outliving = (side: StampedRecord, other: StampedRecord): Written[] => {
     const [known, held] = [knownEdits(other), read(other)];
     return read(side).filter(
       ({ id, value }) => !known.includes(id) || held.some((each) => equivalent(each.value, value)),
@@ -82,7 +82,11 @@ function survivors(
   return [...outliving(ours, theirs), ...outliving(theirs, ours)];
 }
 
-function mergeItems(draft: SyncedRecord, field: string, sides: [SyncedRecord, SyncedRecord]): void {
+function mergeItems(
+  draft: StampedRecord,
+  field: string,
+  sides: [StampedRecord, StampedRecord],
+): void {
   const listed = new Set(itemsOf(draft.fields[field]));
   const items = sides.flatMap((side) => [
     ...itemsOf(side.fields[field]),
@@ -102,19 +106,19 @@ function mergeItems(draft: SyncedRecord, field: string, sides: [SyncedRecord, Sy
 }
 
 /** Takes back what a phone's copy holds and the server lost, and undoes nothing done since. */
-export function mergeCopy(record: SyncedRecord, change: Change): SyncedRecord {
+export function mergeCopy(record: StampedRecord, change: Change): StampedRecord {
   const { stamps = {}, history = [], hadVideo } = change.copy ?? {};
   const fields = checkedFields(record.kind, change.fields, true);
   const copy = { ...record, fields, stamps, history };
   for (const kept of keptOf(copy)) checkKept(record.kind, kept);
 
-  const sides: [SyncedRecord, SyncedRecord] = [record, copy];
+  const sides: [StampedRecord, StampedRecord] = [record, copy];
   const draft = nextVersion(record, knownEdits(copy));
   if (record.version === 0) stampWith(draft, CREATION, editOf(stampOf(copy, CREATION)));
   const names = [...Object.keys(fields), ...keptOf(copy).map(({ field }) => field)];
   for (const field of new Set(names)) {
     if (field === 'keptText') continue;
-    const read = (side: SyncedRecord): Written[] => [
+    const read = (side: StampedRecord): Written[] => [
       ...ownValue(side, field),
       ...keptValues(side, field),
     ];

@@ -1,6 +1,12 @@
 // Which edit wrote each value of a record, and whether the sender of a change had seen it.
 import { dequal } from 'dequal/lite';
-import { MAX_EDITS_KNOWN, type Change, type Stamp, type SyncedRecord } from './api.ts';
+import {
+  MAX_EDITS_KNOWN,
+  type Change,
+  type Stamp,
+  type StampedRecord,
+  type SyncedRecord,
+} from './api.ts';
 import { RIDER_FIELD_SCHEMAS, type AnyFields, type KeptText, type RecordKind } from './fields.ts';
 
 /** One write to a record. `madeAt` is in milliseconds, on the server's clock. */
@@ -33,7 +39,7 @@ function fieldOf(key: string): string {
   return key.replace(/\/.*/, '');
 }
 
-export function stampOf({ stamps }: Pick<SyncedRecord, 'stamps'>, key: string): Stamp {
+export function stampOf({ stamps }: Pick<StampedRecord, 'stamps'>, key: string): Stamp {
   return stamps[key] ?? stamps[fieldOf(key)] ?? stamps[CREATION] ?? [0];
 }
 
@@ -47,7 +53,7 @@ export function latestFirst(a: Edit, b: Edit): number {
   return b.madeAt - a.madeAt || (a.id < b.id ? 1 : -1);
 }
 
-export function keptOf({ fields }: Pick<SyncedRecord, 'fields'>): KeptText[] {
+export function keptOf({ fields }: Pick<StampedRecord, 'fields'>): KeptText[] {
   return (fields.keptText ?? []) as KeptText[];
 }
 
@@ -56,7 +62,7 @@ export function stampOfKept({ version, editId, madeAt }: KeptText): Stamp {
 }
 
 /** The stamps of all that a rider can see of a record, and would mind losing. */
-export function notableStamps(record: SyncedRecord): Stamp[] {
+export function notableStamps(record: StampedRecord): Stamp[] {
   const stamps = Object.entries(record.stamps).flatMap(([key, stamp]) => {
     const field = fieldOf(key);
     const notable = isRiderField(record.kind, field) || NOTABLE_SERVER_FIELDS.includes(field);
@@ -71,12 +77,12 @@ export function recentEdits(ids: string[]): string[] {
 }
 
 /** The edits whose values the record holds. */
-export function currentEdits(record: SyncedRecord): string[] {
+export function currentEdits(record: StampedRecord): string[] {
   return recentEdits(notableStamps(record).map((stamp) => editOf(stamp).id));
 }
 
 /** Every edit that the record has taken in, those since written over included. */
-export function knownEdits(record: SyncedRecord): string[] {
+export function knownEdits(record: StampedRecord): string[] {
   return [...record.history, ...currentEdits(record)];
 }
 
@@ -87,12 +93,17 @@ export function wasSeen(stamp: Stamp, { baseVersion, seen, after = [] }: Change)
   return seen ? seen.includes(id) : version <= (baseVersion ?? 0);
 }
 
-export function blankRecord(kind: RecordKind, recordId: string): SyncedRecord {
+/** Release 0.1.0 neither sent nor stored a record's stamps and history. */
+export function stamped<R extends SyncedRecord>(record: R): R & StampedRecord {
+  return { stamps: {}, history: [], ...record };
+}
+
+export function blankRecord(kind: RecordKind, recordId: string): StampedRecord {
   return { kind, recordId, version: 0, fields: {}, stamps: {}, history: [], deleted: false };
 }
 
 /** The record's next version, to be written into. It remembers the edits that it may write over. */
-export function nextVersion(record: SyncedRecord, takenIn: string[] = []): SyncedRecord {
+export function nextVersion(record: StampedRecord, takenIn: string[] = []): StampedRecord {
   return {
     ...record,
     version: record.version + 1,
@@ -103,12 +114,12 @@ export function nextVersion(record: SyncedRecord, takenIn: string[] = []): Synce
 }
 
 /** Marks a value of `draft`, a record from `nextVersion`, as written by `edit`. */
-export function stampWith(draft: SyncedRecord, key: string, { id, madeAt }: Edit): void {
+export function stampWith(draft: StampedRecord, key: string, { id, madeAt }: Edit): void {
   if (editOf(stampOf(draft, key)).id !== id) draft.stamps[key] = [draft.version, id, madeAt];
 }
 
 /** The record's next version, with `fields` written over it whatever it held. */
-export function withFields(record: SyncedRecord, fields: AnyFields, edit: Edit): SyncedRecord {
+export function withFields(record: StampedRecord, fields: AnyFields, edit: Edit): StampedRecord {
   const draft = nextVersion(record);
   if (record.version === 0) stampWith(draft, CREATION, edit);
   for (const [name, value] of Object.entries(fields)) {
@@ -120,6 +131,6 @@ export function withFields(record: SyncedRecord, fields: AnyFields, edit: Edit):
   return draft;
 }
 
-export function tombstone(record: SyncedRecord, takenIn: string[] = []): SyncedRecord {
+export function tombstone(record: StampedRecord, takenIn: string[] = []): StampedRecord {
   return { ...nextVersion(record, takenIn), fields: {}, stamps: {}, deleted: true };
 }

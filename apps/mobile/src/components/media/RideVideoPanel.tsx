@@ -15,6 +15,7 @@ import { Icon } from '../Icon';
 import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
+import { LostVideoNotice } from '../records/SyncNotice';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { RideThumbnail } from './RideThumbnail';
@@ -90,6 +91,7 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
   return (
     <Card>
       <Text variant="row">{t('media.video.add')}</Text>
+      <LostVideoNotice ride={ride} />
       {isVideoFault(fault) && (
         <Notice tone="fault" icon="alert-circle-outline" message={failureText(fault)} />
       )}

@@ -1,75 +1,101 @@
-import { RIDER_FIELD_SCHEMAS, type AnyFields, type KeptText } from '@railside/domain/records';
+import {
+  keptKey,
+  keptValue,
+  RIDER_FIELD_SCHEMAS,
+  type AnyFields,
+  type KeptText,
+} from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../i18n';
 import type { Entry } from '../../lib/journal/types';
+import { makeStyles } from '../../theme';
 import { Button } from '../Button';
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { fieldName } from './labels';
+import { fieldLabel, FieldValue } from './FieldValue';
 import { useWrite } from './useWrite';
 
 const PROSE = ['note', 'notes', 'cautions'];
 
-/** Both versions as one text, where the field is prose and has room for them. */
+interface Props {
+  entry: Entry;
+  /** Called when the rider has changed a field, which a form around this would show stale. */
+  onSettled?: () => void;
+}
+
+/** Both versions as one text, the earlier first, where the field is prose and has room for them. */
 function joined(entry: Entry, { field, text }: KeptText): string | undefined {
-  if (!PROSE.includes(field)) return undefined;
-  const both = [(entry as AnyFields)[field], text].filter(Boolean).join('\n\n');
+  const current = (entry as AnyFields)[field];
+  if (!PROSE.includes(field) || !text || typeof current !== 'string' || !current) return undefined;
+  const both = `${text}\n\n${current}`;
   const fits = RIDER_FIELD_SCHEMAS[entry.kind].partial().safeParse({ [field]: both }).success;
   return fits ? both : undefined;
 }
 
-/** Text that another phone's edit displaced, for the rider to merge, restore or dismiss. */
-export function KeptTextNotice({
-  entry,
-  onSettled,
-}: {
-  entry: Entry;
-  onSettled?: () => void;
-}): ReactElement {
+function KeptValue({ entry, kept, onSettled }: Props & { kept: KeptText }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { write } = useWrite();
-  const all = entry.keptText ?? [];
+  const { field } = kept;
+  const title = t('sync.kept.title', { field: fieldLabel(field) });
+  const both = joined(entry, kept);
+  const take = (value: unknown) => () =>
+    write((journal) => journal.resolve(entry, [kept], { [field]: value }).then(onSettled));
   return (
-    <>
-      {all.map((kept) => {
-        const both = joined(entry, kept);
-        const keptText = all.filter((other) => other !== kept);
-        const settle = (text?: string) => () =>
-          write((journal) =>
-            journal.update(entry, { keptText, [kept.field]: text }).then(onSettled),
-          );
-        return (
-          <Notice
-            key={`${kept.field}/${kept.version}`}
-            tone="waiting"
-            icon="git-compare-outline"
-            title={t('sync.kept.title', { field: fieldName(kept.field) })}
-            message={kept.text}
-          >
-            <Text variant="detail" color="secondary">
-              {t('sync.kept.hint')}
-            </Text>
-            <Row wrap gap="sm">
-              {!!both && <Button small grow label={t('sync.kept.both')} onPress={settle(both)} />}
-              <Button
-                small
-                grow
-                variant="secondary"
-                label={t('sync.kept.use')}
-                onPress={settle(kept.text)}
-              />
-              <Button
-                small
-                grow
-                variant="secondary"
-                label={t('sync.kept.dismiss')}
-                onPress={settle()}
-              />
-            </Row>
-          </Notice>
-        );
-      })}
-    </>
+    <Column role="group" aria-label={title} gap="sm" style={styles.kept}>
+      <Column gap="xxs">
+        <Text variant="caption" color="secondary">
+          {title}
+        </Text>
+        <FieldValue kind={entry.kind} field={field} value={keptValue(kept)} />
+      </Column>
+      <Column gap="xxs">
+        <Text variant="caption" color="secondary">
+          {t('sync.kept.current')}
+        </Text>
+        <FieldValue brief kind={entry.kind} field={field} value={(entry as AnyFields)[field]} />
+      </Column>
+      <Row wrap gap="sm">
+        {!!both && <Button small grow label={t('sync.kept.both')} onPress={take(both)} />}
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('sync.kept.use')}
+          onPress={take(keptValue(kept))}
+        />
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('sync.kept.dismiss')}
+          onPress={() => write((journal) => journal.resolve(entry, [kept]))}
+        />
+      </Row>
+    </Column>
   );
 }
+
+/** The values that lost to a later edit on another phone, for the rider to use or let go. */
+export function KeptTextNotice(props: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const all = props.entry.keptText ?? [];
+  if (all.length === 0) return null;
+  return (
+    <Notice
+      tone="waiting"
+      icon="git-compare-outline"
+      title={t('sync.kept.heading')}
+      message={t('sync.kept.hint')}
+    >
+      {all.map((kept) => (
+        <KeptValue key={keptKey(kept)} {...props} kept={kept} />
+      ))}
+    </Notice>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  kept: { padding: space.gap, borderRadius: radius.sm, backgroundColor: colors.panel },
+}));

@@ -1,3 +1,4 @@
+import { stamped, type SyncedRecord } from '@railside/domain/records';
 import type { KeyValueStore } from '../keyValueStore';
 import { NOTHING_PULLED, type PullProgress, type StoredRecord, type Update } from './state';
 import type { OutboxItem } from './types';
@@ -13,11 +14,6 @@ const CHANGE = `${JOURNAL}change/`;
 
 export class NewerFormatError extends Error {}
 
-/** Format 1 stored no stamps and no history. */
-function decodeRecord(stored: Partial<StoredRecord> | null): StoredRecord | null {
-  return stored && ({ stamps: {}, history: [], ...stored } as StoredRecord);
-}
-
 /** Format 1 had no epochs, and its cursor cannot show a restore, so everything is pulled again. */
 function decodeProgress(stored: Partial<PullProgress> | null): PullProgress {
   return stored?.epoch
@@ -31,7 +27,8 @@ function decode(entries: (readonly [string, string | null])[]): Update {
   let progress: PullProgress | undefined;
   for (const [key, text] of entries) {
     const value = JSON.parse(text ?? 'null') as object | null;
-    if (key.startsWith(RECORD)) records.set(key.slice(RECORD.length), decodeRecord(value));
+    if (key.startsWith(RECORD))
+      records.set(key.slice(RECORD.length), value && stamped(value as SyncedRecord));
     else if (key.startsWith(CHANGE)) outbox.set(key.slice(CHANGE.length), value as OutboxItem);
     else if (key === PROGRESS) progress = decodeProgress(value);
   }

@@ -4,6 +4,8 @@ import {
   JOURNAL_RESTORED,
   sameValue,
   serverLacks,
+  stamped,
+  type StampedRecord,
   type SyncedRecord,
 } from '@railside/domain/records';
 import { sameProgress, type JournalState, type Update } from './state';
@@ -34,8 +36,8 @@ function nextBatch(waiting: readonly OutboxItem[]): OutboxItem[] {
 function giveBack(
   { newId }: Exchange,
   { outbox }: Intake,
-  copy: SyncedRecord,
-  onServer?: SyncedRecord,
+  copy: StampedRecord,
+  onServer?: StampedRecord,
 ): void {
   if (!serverLacks(copy, onServer)) return;
   const change = changeFromCopy(copy, newId(), onServer?.version);
@@ -46,7 +48,7 @@ function giveBack(
 function takeIn(exchange: Exchange, records: SyncedRecord[]): Intake {
   const { state } = exchange;
   const intake: Intake = { records: new Map(), outbox: new Map() };
-  for (const record of records) {
+  for (const record of records.map(stamped)) {
     const [id, stored] = [record.recordId, { ...record, epoch: state.progress.epoch }];
     const copy = state.record(id);
     if (copy && state.isUnchecked(id)) giveBack(exchange, intake, copy, record);

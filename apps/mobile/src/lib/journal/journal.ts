@@ -249,6 +249,7 @@ export class Journal {
       restoring: this.state.progress.restoring ?? false,
       waiting: this.state.waiting.length,
       problems: this.state.problems,
+      clashes: this.state.clashes,
     };
   }
 

@@ -2,7 +2,7 @@ import {
   currentEdits,
   keptKey,
   type RecordKind,
-  type SyncedRecord,
+  type StampedRecord,
 } from '@railside/domain/records';
 import { SortedLists } from './lists';
 import type { Entry, OutboxItem, Problem } from './types';
@@ -17,7 +17,7 @@ export interface Update {
 }
 
 /** A deleted record is stored too, so that a restored server can be told of its deletion. */
-export interface StoredRecord extends SyncedRecord {
+export interface StoredRecord extends StampedRecord {
   /** The `PullProgress.epoch` in which the server confirmed it. */
   epoch?: string;
 }
@@ -39,7 +39,7 @@ export function sameProgress(a: PullProgress, b: PullProgress): boolean {
   return names.every((name) => a[name] === b[name]);
 }
 
-function confirmedEntry(record: SyncedRecord | undefined): Entry | undefined {
+function confirmedEntry(record: StampedRecord | undefined): Entry | undefined {
   if (!record || record.deleted) return undefined;
   const { fields, recordId: id, kind, version } = record;
   const seen = currentEdits(record);
@@ -60,7 +60,7 @@ function seenThroughout(pending: OutboxItem[]): string[] | undefined {
     .reduce((common, seen) => seen && common?.filter((id) => seen.includes(id)));
 }
 
-function pendingEntry(record: SyncedRecord | undefined, pending: OutboxItem[]): Entry | undefined {
+function pendingEntry(record: StampedRecord | undefined, pending: OutboxItem[]): Entry | undefined {
   let entry = confirmedEntry(record);
   // Unsent changes can hide newer text from the server, so the rider has seen only what they saw.
   const version = pending.reduce(
@@ -88,6 +88,8 @@ export class JournalState {
   /** Oldest first. */
   waiting: readonly OutboxItem[] = [];
   problems: readonly Problem[] = [];
+  /** The entries that keep a value from another phone's edit. */
+  clashes: readonly Entry[] = [];
   readonly lists = new SortedLists();
 
   private readonly confirmed = new Map<string, StoredRecord>();
@@ -173,5 +175,8 @@ export class JournalState {
       }
     }
     this.lists.replace(removed, added);
+    this.clashes = [...this.clashes.filter(({ id }) => !ids.has(id)), ...added]
+      .filter(({ keptText }) => keptText?.length)
+      .sort((a, b) => (a.id < b.id ? -1 : 1));
   }
 }

@@ -80,4 +80,5 @@ export interface JournalStatus {
   restoring: boolean;
   waiting: number;
   problems: readonly Problem[];
+  clashes: readonly Entry[];
 }

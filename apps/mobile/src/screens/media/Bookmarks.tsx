@@ -1,10 +1,11 @@
 import { RECORD_LIMITS } from '@railside/domain/records';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useBookmarks } from '../../api/journal';
 import {
   Button,
   Card,
+  Column,
   IconButton,
   Row,
   Section,
@@ -16,6 +17,7 @@ import {
 } from '../../components';
 import type { TimelineMark } from '../../components/player';
 import { DeleteInSheet } from '../../components/records/DeleteInSheet';
+import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
@@ -39,18 +41,15 @@ interface SheetProps {
 export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { write, busy } = useWrite();
+  // Saving against the bookmark as it opened keeps a note that another phone syncs in meanwhile.
+  const [opened] = useState(bookmark);
   const { control, handleSubmit } = useZodForm(noteSchema, { note: bookmark.note ?? '' });
   const save = (): void =>
     void handleSubmit(({ note }) =>
-      write((journal) => journal.update(bookmark, { note: note || null }).then(onClose)),
+      write((journal) => journal.update(opened, { note: note || null }).then(onClose)),
     )();
   return (
-    <Sheet
-      visible
-      keepsText
-      title={t('media.player.bookmarkAt', { time: formatClock(bookmark.atSec) })}
-      onClose={save}
-    >
+    <Sheet visible keepsText title={t('media.player.bookmarkAt', { time: formatClock(bookmark.atSec) })} onClose={save}>
       <TextField
         optional
         multiline
@@ -61,7 +60,7 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
         limit={RECORD_LIMITS.itemText}
       />
       <Button label={t('common.done')} busy={busy} onPress={save} />
-      <DeleteInSheet entry={bookmark} question={t('records.deleteBookmark')} onDeleted={onClose} />
+      <DeleteInSheet entry={opened} question={t('records.deleteBookmark')} onDeleted={onClose} />
     </Sheet>
   );
 }
@@ -98,6 +97,11 @@ export function BookmarkList({ rideId, onShow, onEdit }: ListProps): ReactElemen
                 onPress={() => onEdit(bookmark)}
               />
             </Row>
+            {!!bookmark.keptText?.length && (
+              <Column style={styles.kept}>
+                <KeptTextNotice entry={bookmark} />
+              </Column>
+            )}
           </Card>
         );
       })}
@@ -116,4 +120,5 @@ const useStyles = makeStyles(({ space }) => ({
   },
   time: { fontVariant: ['tabular-nums'] },
   note: { flex: 1 },
+  kept: { padding: space.sm, paddingTop: 0 },
 }));

@@ -1,70 +1,127 @@
-import type { AnyFields } from '@railside/domain/records';
-import type { ReactElement } from 'react';
-import { useEntry, useJournalStatus } from '../../api/journal';
-import { Button, Card, Column, EmptyState, Pill, Row, Screen, Text } from '../../components';
-import { fieldName } from '../../components/records/labels';
+import {
+  isBlank,
+  keptOf,
+  keptValue,
+  type AnyFields,
+  type RecordKind,
+} from '@railside/domain/records';
+import { useState, type ReactElement } from 'react';
+import { useEntry, useJournalStatus, useJournalValue } from '../../api/journal';
+import {
+  Button,
+  Card,
+  Column,
+  Dialog,
+  EmptyState,
+  Pill,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../components';
+import { fieldLabel, FieldValue } from '../../components/records/FieldValue';
+import { KeptTextNotice } from '../../components/records/KeptTextNotice';
+import { unsyncedText } from '../../components/records/SyncNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useJournal } from '../../context/JournalContext';
+import { uploadOf, useUploads } from '../../context/uploads';
 import { i18n, useTranslation } from '../../i18n';
 import { errorMessage } from '../../i18n/errors';
-import { formatDate, joinDetails } from '../../i18n/format';
-import { ApiError } from '../../lib/apiError';
-import type { OutboxItem, Problem } from '../../lib/journal/types';
+import { formatClock, formatDate, joinDetails } from '../../i18n/format';
+import { ApiError } from '@railside/client/api';
+import type { Entry, Problem } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 
-const READABLE = [
-  'name',
-  'title',
-  'text',
-  'note',
-  'notes',
-  'cautions',
-  'breed',
-  'level',
-  'minutes',
-  'feel',
-];
+/** No rider types these. */
+const UNLISTED = ['createdAt', 'keptText', 'rideId'];
 
-/** "Ride · Tue, Jan 5" */
-function subjectOf({ change, before }: OutboxItem): string {
-  const fields: AnyFields = { ...before, ...change.fields };
-  const [name, date] = [fields.name, fields.rideDate ?? fields.careDate];
-  return joinDetails(
-    i18n.t(`records.kinds.${change.kind}`),
-    typeof name === 'string' && name,
-    typeof date === 'string' && formatDate(date),
+/** "Ride · Juniper · Tue, Jan 5". A bookmark is named by its time and its ride. */
+function useRecordName(kind: RecordKind, fields: AnyFields): string {
+  return useJournalValue((journal) => {
+    const about: AnyFields = journal.get('ride', String(fields.rideId)) ?? fields;
+    const name = about.name ?? journal.get('horse', String(about.horseId))?.name;
+    const date = about.rideDate ?? about.careDate;
+    return joinDetails(
+      i18n.t(`records.kinds.${kind}`),
+      typeof fields.atSec === 'number' && formatClock(fields.atSec),
+      typeof name === 'string' && name,
+      typeof date === 'string' && formatDate(date),
+    );
+  });
+}
+
+/** All that a change would have saved. A blank is news only where it clears a value. */
+function ChangedValues({ problem: { change, before } }: { problem: Problem }): ReactElement {
+  const { kind, fields = {} } = change;
+  const values = [
+    ...Object.entries(fields),
+    ...keptOf({ fields }).map((kept) => [kept.field, keptValue(kept)] as const),
+  ].filter(([field, value]) => !UNLISTED.includes(field) && (before ?? !isBlank(value)));
+  return (
+    <>
+      {values.map(([field, value], index) => (
+        <Column key={index} gap="xxs">
+          <Text variant="caption" color="secondary">
+            {fieldLabel(field)}
+          </Text>
+          <FieldValue kind={kind} field={field} value={value} />
+        </Column>
+      ))}
+    </>
   );
+}
+
+/** What else goes with a record, for the question before it is deleted. */
+function useDeletionWarning(entry: Entry | undefined): string {
+  const { t } = useTranslation();
+  const uploading = useUploads((queue) => !!entry && !!uploadOf(queue, entry.id));
+  if (entry?.kind === 'horse') return t('records.horseForm.deleteMessage');
+  const ride = entry?.kind === 'ride' ? entry : undefined;
+  const warnings = [
+    (ride?.videoKey ?? uploading) && t('records.ride.deleteVideo'),
+    ride?.critiqueId && t('records.ride.deleteCritique'),
+    t('records.ride.deleteMessage'),
+  ];
+  return warnings.filter(Boolean).join(' ');
 }
 
 function ProblemCard({ problem }: { problem: Problem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { write } = useWrite();
-  const { change, rejection } = problem;
+  const { write, busy } = useWrite();
+  const [asking, setAsking] = useState(false);
+  const { change, before, rejection } = problem;
   const current = useEntry(change.kind, change.recordId);
-  const typed = Object.entries(change.fields ?? {}).filter(
-    ([name, value]) => value && READABLE.includes(name),
-  );
-  const retryLabel =
-    (rejection.code === 'ride_changed' && t('sync.deleteAnyway')) ||
-    (change.deleted || current ? t('common.retry') : t('sync.saveAsNew'));
+  const record = useRecordName(change.kind, { ...before, ...current, ...change.fields });
+  const warning = useDeletionWarning(current);
+  const retry = (): Promise<void> => write((journal) => journal.retry(problem));
+  const discard = (): Promise<void> => write((journal) => journal.discard(problem));
+  const ask = (): void => setAsking(true);
+
+  // One of each card's two choices destroys something, and that one asks first.
+  const question = change.deleted
+    ? {
+        title: t('sync.deleteTitle', { record }),
+        message: warning,
+        confirmLabel: t('common.delete'),
+        onConfirm: retry,
+      }
+    : {
+        title: t('sync.discardTitle', { record }),
+        message: t('sync.discardMessage'),
+        confirmLabel: t('sync.discardConfirm'),
+        onConfirm: discard,
+      };
   return (
-    <Card>
+    <Card testID="sync-problem">
       <Row wrap justify="space-between">
-        <Text variant="row">{subjectOf(problem)}</Text>
+        <Text variant="row">{record}</Text>
         <Pill tone="waiting" label={t(change.deleted ? 'sync.notDeleted' : 'sync.notSaved')} />
       </Row>
       <Text color="secondary">
         {errorMessage(new ApiError(409, rejection.code, rejection.message, rejection.details))}
       </Text>
-      {typed.map(([name, value]) => (
-        <Column key={name} gap="xxs">
-          <Text variant="caption" color="secondary">
-            {fieldName(name)}
-          </Text>
-          <Text selectable>{String(value)}</Text>
-        </Column>
-      ))}
+      <ChangedValues problem={problem} />
       {current?.kind === 'ride' && (
         <Button
           small
@@ -73,53 +130,75 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
           onPress={() => navigation.navigate('Ride', { rideId: current.id })}
         />
       )}
-      <Row wrap gap="sm">
-        <Button
-          small
-          grow
-          variant={change.deleted ? 'danger' : 'primary'}
-          label={retryLabel}
-          onPress={() => write((journal) => journal.retry(problem))}
-        />
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t(change.deleted ? 'sync.keepRide' : 'sync.discard')}
-          onPress={() => write((journal) => journal.discard(problem))}
-        />
-      </Row>
+      {change.deleted ? (
+        <Row wrap gap="sm">
+          <Button
+            small
+            grow
+            variant="danger"
+            label={t(rejection.code === 'ride_in_use' ? 'common.retry' : 'sync.deleteAnyway')}
+            onPress={ask}
+          />
+          <Button small grow variant="secondary" label={t('sync.keepRide')} onPress={discard} />
+        </Row>
+      ) : (
+        <Row wrap gap="sm">
+          <Button
+            small
+            grow
+            label={t(current ? 'common.retry' : 'sync.saveAsNew')}
+            onPress={retry}
+          />
+          <Button small grow variant="secondary" label={t('sync.discard')} onPress={ask} />
+        </Row>
+      )}
+      <Dialog
+        destructive
+        visible={asking}
+        busy={busy}
+        onClose={() => setAsking(false)}
+        {...question}
+      />
     </Card>
+  );
+}
+
+function Clash({ entry }: { entry: Entry }): ReactElement {
+  return (
+    <Section title={useRecordName(entry.kind, entry)}>
+      <KeptTextNotice entry={entry} />
+    </Section>
   );
 }
 
 export function SyncProblemsScreen(): ReactElement {
   const { t } = useTranslation();
   const journal = useJournal();
-  const { problems, waiting, syncing, caughtUp } = useJournalStatus();
+  const status = useJournalStatus();
+  const { problems, clashes, syncing } = status;
+  const needsRider = problems.length + clashes.length > 0;
+  const unsynced = unsyncedText(status);
   const sync = (): Promise<void> => journal.sync();
   return (
     <Screen title={t('sync.title')} onRefresh={sync}>
       {problems.map((problem) => (
         <ProblemCard key={problem.change.id} problem={problem} />
       ))}
-      {waiting > 0 || !caughtUp ? (
+      {clashes.map((entry) => (
+        <Clash key={entry.id} entry={entry} />
+      ))}
+      {!!unsynced && (
         <EmptyState
-          compact={problems.length > 0}
+          compact={needsRider}
           icon="cloud-offline-outline"
           title={t('sync.unsynced')}
-          message={waiting > 0 ? t('sync.waiting', { count: waiting }) : t('sync.notDownloaded')}
+          message={unsynced}
         >
           <Button variant="secondary" label={t('sync.now')} busy={syncing} onPress={sync} />
         </EmptyState>
-      ) : (
-        problems.length === 0 && (
-          <EmptyState
-            icon="cloud-done-outline"
-            title={t('sync.done')}
-            message={t('sync.doneHint')}
-          />
-        )
+      )}
+      {!unsynced && !needsRider && (
+        <EmptyState icon="cloud-done-outline" title={t('sync.done')} message={t('sync.doneHint')} />
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import {
   type AnyFields,
   type PullAnswer,
   type Push,
-  type SyncedRecord,
+  type StampedRecord,
 } from '@railside/domain/records';
 import type { KeyValueStore } from '../../keyValueStore';
 import { Journal } from '../journal';
@@ -59,7 +59,7 @@ export class MemoryStorage implements KeyValueStore {
 }
 
 interface Database {
-  records: Map<string, SyncedRecord>;
+  records: Map<string, StampedRecord>;
   applied: Set<string>;
   /** The id of each record written, in order. */
   log: string[];
@@ -73,7 +73,7 @@ export class MemoryServer implements JournalServer {
   readonly inUse = new Set<string>();
   private database: Database = { records: new Map(), applied: new Set(), log: [], marks: [] };
 
-  get records(): Map<string, SyncedRecord> {
+  get records(): Map<string, StampedRecord> {
     return this.database.records;
   }
 
@@ -85,7 +85,7 @@ export class MemoryServer implements JournalServer {
 
   /** A write of the server's own, such as a video's arrival. */
   write(recordId: string, fields: AnyFields): void {
-    const record = this.records.get(recordId) as SyncedRecord;
+    const record = this.records.get(recordId) as StampedRecord;
     this.save([withFields(record, fields, { id: randomUUID(), madeAt: this.now().getTime() })]);
   }
 
@@ -113,16 +113,16 @@ export class MemoryServer implements JournalServer {
     return { items: this.read(ids), nextCursor, more: next < log.length, mark: marks.at(-1) };
   }
 
-  private save(written: SyncedRecord[]): void {
+  private save(written: StampedRecord[]): void {
     const { records, log, marks } = this.database;
     for (const record of written) {
-      records.set(record.recordId, JSON.parse(JSON.stringify(record)) as SyncedRecord);
+      records.set(record.recordId, JSON.parse(JSON.stringify(record)) as StampedRecord);
       log.push(record.recordId);
       marks.push(randomUUID());
     }
   }
 
-  private read(ids: string[]): SyncedRecord[] {
+  private read(ids: string[]): PullAnswer['items'] {
     const found = [...new Set(ids)].flatMap((id) => this.records.get(id) ?? []);
     return found.map((record) => syncedRecordSchema.parse(record));
   }

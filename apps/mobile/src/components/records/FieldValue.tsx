@@ -1,0 +1,129 @@
+import type { Discipline } from '@railside/domain/core';
+import {
+  isBlank,
+  itemsOf,
+  type Exercise,
+  type RecordKind,
+  type Repeat,
+  type RideResult,
+} from '@railside/domain/records';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useJournalValue } from '../../api/journal';
+import { i18n } from '../../i18n';
+import {
+  formatClock,
+  formatFullDate,
+  formatMinutes,
+  formatNumber,
+  joinDetails,
+} from '../../i18n/format';
+import { heightText } from '../../lib/journal/forms';
+import type { Journal } from '../../lib/journal/journal';
+import { makeStyles } from '../../theme';
+import { Icon } from '../Icon';
+import { MediaImage } from '../media/MediaImage';
+import { Text } from '../Text';
+import { exerciseName, feelName, horseLabel, repeatText, resultText } from './labels';
+
+const { t } = i18n;
+
+interface Props {
+  kind: RecordKind;
+  field: string;
+  value: unknown;
+}
+
+/** A field's choices are named under these keys. */
+const CHOICES: Record<string, string | undefined> = {
+  'ride.type': 'records.ride.types',
+  'care.type': 'records.care.types',
+  'care.status': 'records.care.statuses',
+  'horse.sex': 'records.horse.sexes',
+  'horse.heightUnit': 'records.horseForm.units',
+  'horse.discipline': 'common.disciplines',
+};
+
+const disciplineName = (discipline: Discipline): string => t(`common.disciplines.${discipline}`);
+
+function resultInFull(result: RideResult): string {
+  const { discipline, penaltySec: seconds } = result;
+  const penalty = !!seconds && t('records.result.penalty', { seconds });
+  return joinDetails(resultText(result), disciplineName(discipline), penalty);
+}
+
+function heightInBothUnits(cm: number): string {
+  return joinDetails(
+    t('records.horse.hands', { height: heightText(cm, 'hands') }),
+    t('records.horse.cm', { height: heightText(cm, 'cm') }),
+  );
+}
+
+function valueText({ kind, field, value }: Props, journal: Journal): string {
+  if (typeof value === 'boolean') return t(value ? 'sync.values.yes' : 'sync.values.no');
+  if (isBlank(value)) return t('sync.values.empty');
+  const [text, choices] = [String(value), CHOICES[`${kind}.${field}`]];
+  if (choices) return t(`${choices}.${text}`, { defaultValue: text });
+  switch (field) {
+    case 'rideDate':
+    case 'careDate':
+      return formatFullDate(text);
+    case 'minutes':
+      return formatMinutes(Number(value));
+    case 'feel':
+      return joinDetails(
+        feelName(Number(value)),
+        t('records.ride.feelOf', { feel: formatNumber(Number(value)) }),
+      );
+    case 'atSec':
+      return formatClock(Number(value));
+    case 'heightCm':
+      return heightInBothUnits(Number(value));
+    case 'result':
+      return resultInFull(value as RideResult);
+    case 'repeat':
+      return repeatText(value as Repeat);
+    case 'horseId':
+      return horseLabel(text, journal.get('horse', text));
+    case 'exercises':
+      return joinDetails(...(value as Exercise[]).map(exerciseName));
+    case 'workedOn':
+      return joinDetails(...itemsOf(value).map((id) => journal.get('checklist', id)?.text));
+    default:
+      return text;
+  }
+}
+
+/** The label of any field that a rider can write. */
+export function fieldLabel(field: string): string {
+  return t([`sync.fields.${field}`, `records.fields.${field}`], { defaultValue: field });
+}
+
+/** A value of any field of any record, as a rider reads it. */
+export function FieldValue(props: Props & { brief?: boolean }): ReactElement {
+  const { field, value, brief } = props;
+  const styles = useStyles();
+  const text = useJournalValue((journal) => valueText(props, journal));
+  if (field === 'photoKey' && typeof value === 'string') {
+    return (
+      <View accessible role="img" aria-label={fieldLabel(field)} style={styles.photo}>
+        <MediaImage mediaKey={value} fallback={<Icon name="image-outline" color="secondary" />} />
+      </View>
+    );
+  }
+  return (
+    <Text selectable numberOfLines={brief ? 3 : undefined}>
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size }) => ({
+  photo: {
+    width: size.button * 2,
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radius.field,
+    backgroundColor: colors.panel,
+  },
+}));
