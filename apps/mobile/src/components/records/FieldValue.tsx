@@ -24,7 +24,7 @@ import { makeStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { MediaImage } from '../media/MediaImage';
 import { Text } from '../Text';
-import { exerciseName, feelName, horseLabel, repeatText, resultText } from './labels';
+import { exerciseName, feelName, fieldName, horseLabel, repeatText, resultText } from './labels';
 
 const { t } = i18n;
 
@@ -94,9 +94,9 @@ function valueText({ kind, field, value }: Props, journal: Journal): string {
   }
 }
 
-/** The label of any field that a rider can write. */
+/** The label of any field that a rider can write. Those that no form labels are in `sync.fields`. */
 export function fieldLabel(field: string): string {
-  return t([`sync.fields.${field}`, `records.fields.${field}`], { defaultValue: field });
+  return t(`sync.fields.${field}`, { defaultValue: fieldName(field) });
 }
 
 /** A value of any field of any record, as a rider reads it. */
