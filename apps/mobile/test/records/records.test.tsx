@@ -142,7 +142,7 @@ test.each([
 });
 
 test("a newer app's journal is refused with a clear message, and left alone", async () => {
-  await storage.set('journal/format', '2');
+  await storage.set('journal/format', '99');
   await show('Horses');
   await screen.findByText('Update Railside to open your journal');
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('journal/'))).toHaveLength(
