@@ -64,7 +64,7 @@ async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[
   await saveRecords(
     tx,
     ownerId,
-    children.map((child) => tombstone(child)),
+    children.map(tombstone),
   );
 }
 

@@ -110,5 +110,5 @@ export function mergeDelete(record: StampedRecord, change: Change): StampedRecor
       ? new Refusal(409, 'ride_changed', 'This ride has changed since you last saw it.')
       : new Refusal(409, 'record_changed', 'This record has changed since you last saw it.');
   }
-  return tombstone(record, change.copy?.history);
+  return tombstone({ ...record, history: [...record.history, ...(change.copy?.history ?? [])] });
 }

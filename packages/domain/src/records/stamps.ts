@@ -131,6 +131,6 @@ export function withFields(record: StampedRecord, fields: AnyFields, edit: Edit)
   return draft;
 }
 
-export function tombstone(record: StampedRecord, takenIn: string[] = []): StampedRecord {
-  return { ...nextVersion(record, takenIn), fields: {}, stamps: {}, deleted: true };
+export function tombstone(record: StampedRecord): StampedRecord {
+  return { ...nextVersion(record), fields: {}, stamps: {}, deleted: true };
 }

@@ -31,7 +31,6 @@ export const sync = {
   discardTitle: 'Discard your change to {{record}}?',
   discardMessage: "It is saved only on this device, so this can't be undone.",
   discardConfirm: 'Discard',
-  deleteBookmark: 'Delete the bookmark at {{time}}?',
   fields: {
     atSec: 'Time',
     heightUnit: 'Height unit',

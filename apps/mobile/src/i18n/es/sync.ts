@@ -35,7 +35,6 @@ export const sync: typeof english = {
   discardTitle: '¿Descartar tu cambio en {{record}}?',
   discardMessage: 'Solo está guardado en este dispositivo, así que no se puede deshacer.',
   discardConfirm: 'Descartar',
-  deleteBookmark: '¿Eliminar el marcador de {{time}}?',
   fields: {
     atSec: 'Momento',
     heightUnit: 'Unidad de alzada',
