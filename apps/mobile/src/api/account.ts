@@ -8,10 +8,7 @@ import { SECOND, type Route, type RouteInput, type RouteResponse } from '@railsi
 import { statusApi, type ServerInfo } from '@railside/domain/status';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { network } from '../device/network';
 import { serverAddress } from '../device/serverAddress';
-import { vaultFor } from '../device/vault';
-import { createSignOuts } from '../lib/signOuts';
 import { call, http, isRefused, request, sessions } from './client';
 import { useAction, useRouteQuery, type Action } from './hooks';
 import { queryClient } from './queryClient';
@@ -65,24 +62,4 @@ export function useChooseRole(): Action<typeof accountsApi.chooseRole> {
 
 export function useChangeProfile(): Action<typeof accountsApi.changeProfile> {
   return useAction(accountsApi.changeProfile, { onSuccess: sessions.setUser });
-}
-
-const signOuts = createSignOuts(vaultFor('signOuts'), ({ origin, refreshToken }) =>
-  http.post(origin + accountsApi.signOut.path, { refreshToken }, { timeout: 10 * SECOND }),
-);
-
-export async function signOut(): Promise<void> {
-  const refreshToken = sessions.current()?.refreshToken;
-  await sessions.set(null);
-  if (refreshToken) await signOuts.keep({ origin: serverAddress.get(), refreshToken });
-  await signOuts.deliver();
-}
-
-/** Ends the sessions that were signed out with no signal: at launch, and when the network changes. */
-export function useLateSignOuts(): void {
-  useEffect(() => {
-    const deliver = (): void => void signOuts.deliver().catch(console.warn);
-    deliver();
-    return network.subscribe(deliver);
-  }, []);
 }

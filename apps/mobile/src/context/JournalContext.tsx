@@ -8,10 +8,10 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 import { call, sessions } from '../api/client';
+import { journalPeers } from '../api/journalPeers';
 import { appSocket } from '../api/socket';
 import { newId } from '../device/ids';
 import { network } from '../device/network';
-import { otherTabs } from '../device/tabs';
 import type { ApiClient } from '../lib/apiClient';
 import { Journal } from '../lib/journal/journal';
 import { journalServer } from '../lib/journal/server';
@@ -34,7 +34,7 @@ export function journalOf(userId: string): Journal {
   return new Journal({
     storage: accountStorage(userId),
     server: journalServer(requestAsOwner),
-    peers: otherTabs(`journal/${userId}`),
+    peers: journalPeers(userId),
     newId,
     now: () => new Date(),
     setTimer(run, milliseconds) {

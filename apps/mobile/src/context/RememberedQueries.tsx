@@ -7,12 +7,10 @@ import {
   type Query,
 } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { queryClient } from '../api/queryClient';
+import { queryClient, REMEMBERED_QUERIES } from '../api/queryClient';
 import type { KeyValueStore } from '../lib/keyValueStore';
 import { useAccountStorage } from './session';
 
-/** The number changes when a remembered answer changes shape. */
-const KEY = 'queries/1';
 const KEEP_MS = 30 * DAY;
 
 /** What is worth seeing with no signal. Signed links and emergency details are never written down. */
@@ -36,11 +34,11 @@ function save(store: KeyValueStore): Promise<void> {
   // An answer outlasts a failed refetch, but the failure is not kept.
   for (const query of saved.queries)
     query.state = { ...query.state, status: 'success', error: null };
-  return store.set(KEY, JSON.stringify(saved));
+  return store.set(REMEMBERED_QUERIES, JSON.stringify(saved));
 }
 
 async function restore(store: KeyValueStore, wanted: AbortSignal): Promise<void> {
-  const saved = await store.get(KEY);
+  const saved = await store.get(REMEMBERED_QUERIES);
   if (saved !== null && !wanted.aborted) hydrate(queryClient, JSON.parse(saved) as DehydratedState);
 }
 

@@ -1,5 +1,6 @@
 import { sessions } from '../api/client';
 import { eraseUnsentMedia } from '../api/media';
+import { eraseCaches } from '../device/caches';
 import { draftedCritiques, draftFiles } from '../device/draftFiles';
 import { accountStorage } from './session';
 
@@ -10,4 +11,5 @@ export async function forgetAccount(userId: string): Promise<void> {
   await store.removeMany((await store.entries('')).map(([key]) => key));
   for (const id of await draftedCritiques(userId)) await draftFiles(userId, id).removeAll();
   await eraseUnsentMedia(userId);
+  await eraseCaches();
 }

@@ -12,7 +12,7 @@ export function useUser(): User {
   return user;
 }
 
-/** An account's own storage. It outlives signing out, and is erased with the account. */
+/** An account's own storage. Unsent work in it outlives signing out, and is erased with the account. */
 export function accountStorage(userId: string): KeyValueStore {
   return storeOfAccount(storage, userId);
 }

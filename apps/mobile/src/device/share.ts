@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { sharedFolder } from './caches';
 
 export interface SavedFile {
   name: string;
@@ -9,7 +10,9 @@ export interface SavedFile {
 
 /** Hands a file to the system's share sheet, from which it can be saved or sent. */
 export async function saveFile({ name, mimeType, content }: SavedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const folder = sharedFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
   file.create({ overwrite: true });
   await file.write(content);
   await shareAsync(file.uri, { mimeType });

@@ -8,8 +8,8 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
-import { useLateSignOuts } from '../api/account';
 import { sessions } from '../api/client';
+import { useSignOuts } from '../api/signOut';
 import { Crashed } from '../components/ErrorBoundary';
 import { LoadingState } from '../components/States';
 import { restoreLanguage } from '../context/language';
@@ -32,7 +32,7 @@ export function Gate(): ReactElement | null {
       .catch(() => setUnreadable(true));
   }, []);
   useEffect(restore, [restore]);
-  useLateSignOuts();
+  useSignOuts();
 
   const ready = (fontsLoaded || !!fontFailure) && (session !== undefined || unreadable);
   useEffect(() => {

@@ -32,7 +32,11 @@ export const accounts: Subject = {
       welcome(ctx, await resetPassword(ctx, body, request.ip), request.ip),
     ),
     serve(accountsApi.refresh, (ctx, { body }) => refreshSession(ctx, body.refreshToken)),
-    serve(accountsApi.signOut, (ctx, { body }) => endSession(ctx, body.refreshToken)),
+    serve(accountsApi.signOut, (ctx, { body, reply }) => {
+      // A browser's cache holds the photos and video that it has shown.
+      reply.header('clear-site-data', '"cache"');
+      return endSession(ctx, body.refreshToken);
+    }),
     serve(accountsApi.me, async (ctx, { user }) => publicUser(await userById(ctx, user.id))),
     serve(accountsApi.changeProfile, async (ctx, { user, body }) =>
       publicUser(await changeProfile(ctx, user.id, body)),

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { signOut, useChooseRole } from '../../api/account';
+import { useChooseRole } from '../../api/account';
+import { signOut } from '../../api/signOut';
 import { serverUrl } from '../../api/client';
 import { Button, Card, Column, ErrorNotice, Icon, Row, Text } from '../../components';
 import { useUser } from '../../context/session';

@@ -1,7 +1,8 @@
 import { displayNameSchema } from '@railside/domain/accounts';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { signOut, useChangeProfile } from '../../api/account';
+import { useChangeProfile } from '../../api/account';
+import { signOut } from '../../api/signOut';
 import {
   Avatar,
   Button,
