@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { addLongRides, sharedNoteWorkbook } from '../../apps/server/src/testing/rideLogs.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 
 const LOG = [
@@ -39,4 +40,24 @@ test('a ride log is previewed, imported once and exported', async ({ server, ope
   expect(csv).toContain("2026-02-01,Juniper,trail,,90,,,,,,'=windy");
   await chooseLog();
   await expect(page.getByText('2 rides are in your journal already')).toBeVisible();
+});
+
+test('too much text is refused by name, and a large journal is exported in parts', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  const page = await open(rider, '/app/import');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  const file = { name: 'rides.xlsx', mimeType: 'application/zip', buffer: sharedNoteWorkbook() };
+  await (await chooser).setFiles(file);
+  await expect(page.getByText('The cells of that workbook hold over 20 MB of text.')).toBeVisible();
+
+  await addLongRides(rider, 2000);
+  await page.getByRole('button', { name: 'Export rides' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Part 2/ }).click();
+  expect((await download).suggestedFilename()).toMatch(/-2\.csv$/);
+  await screenshot(page, 'export-parts');
 });

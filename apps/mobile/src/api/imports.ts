@@ -2,6 +2,7 @@ import {
   MAX_IMPORT_BYTES,
   importsApi,
   type DateOrder,
+  type ExportPart,
   type ImportReport,
 } from '@railside/domain/imports';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -44,21 +45,37 @@ export function useRideImport(): UseMutationResult<ImportReport, Error, ImportRe
   });
 }
 
-export function useRideExport(): UseMutationResult<void, Error, void> {
+async function saveExport(range: ExportPart['range'], name: string): Promise<void> {
+  // As bytes: decoding would drop the mark that tells Excel the encoding.
+  const bytes: unknown = await request(
+    importsApi.exportRides,
+    { query: range },
+    { responseType: 'arraybuffer', timeout: 0 },
+  );
+  await saveFile({
+    name: `railside-rides-${name}.csv`,
+    mimeType: 'text/csv',
+    content: new Uint8Array(bytes as ArrayBuffer),
+  });
+}
+
+/** Saves a journal that fits in one file. For a larger one, gives the parts to save one by one. */
+export function useRideExport(): UseMutationResult<ExportPart[] | null, Error, void> {
   const journal = useJournal();
   return useMutation({
     async mutationFn() {
       await journal.sync();
-      // As bytes: decoding would drop the mark that tells Excel the encoding.
-      const bytes: unknown = await request(importsApi.exportRides, undefined, {
-        responseType: 'arraybuffer',
-        timeout: 0,
-      });
-      await saveFile({
-        name: `railside-rides-${calendarDate()}.csv`,
-        mimeType: 'text/csv',
-        content: new Uint8Array(bytes as ArrayBuffer),
-      });
+      const { parts } = await request(importsApi.exportParts, undefined, { timeout: 0 });
+      if (parts.length > 1) return parts;
+      await saveExport({}, calendarDate());
+      return null;
     },
   });
+}
+
+export function usePartExport(
+  part: ExportPart,
+  number: number,
+): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => saveExport(part.range, `${calendarDate()}-${number}`) });
 }

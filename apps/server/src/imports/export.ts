@@ -1,8 +1,19 @@
-import { stringify } from 'csv-stringify/sync';
+import { Readable } from 'node:stream';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  type ExportPart,
+  type ExportRange,
+} from '@railside/domain/imports';
+import type { RideFields } from '@railside/domain/records';
+import { stringify, type Options } from 'csv-stringify/sync';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { recordsOf } from '../records/index.ts';
+import { records } from '../records/tables.ts';
 import { guardFormula } from './formulas.ts';
 import { labelHorses } from './identity.ts';
+import { oldestFirst, rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
 
 const COLUMNS = [
   'Date',
@@ -18,31 +29,116 @@ const COLUMNS = [
   'Notes',
 ];
 
+const FORMAT: Options = {
+  record_delimiter: 'windows',
+  // Quotes keep a note whole where the local separator is another.
+  quoted_match: /[;\t\r\n]/,
+  cast: { string: guardFormula },
+};
+
+/** The mark makes Excel read UTF-8. */
+const HEADER = stringify([COLUMNS], { ...FORMAT, bom: true });
+
+/** A ride's row is shorter than its stored JSON, apart from the horse's name. */
+const HORSE_NAME_BYTES = 100;
+
+function rowOf(ride: RideFields, horseName: string | undefined): unknown[] {
+  const { type, title, minutes, feel, exercises, result, note } = ride;
+  return [
+    ride.rideDate,
+    horseName,
+    type,
+    title,
+    minutes,
+    feel,
+    exercises?.join('; '),
+    result?.discipline,
+    result?.value,
+    result?.penaltySec,
+    note,
+  ];
+}
+
+/** A place in the export's order is a ride's date and id. */
+function placeAt(cursor: string) {
+  const [date, id] = cursor.split('_');
+  return sql`(${date}::text, ${id}::uuid)`;
+}
+
 /** A rider's rides, oldest first, in the columns that the import reads. */
-export async function exportRides(ctx: Context, ownerId: string): Promise<string> {
+export async function exportRides(
+  ctx: Context,
+  ownerId: string,
+  { from, before }: ExportRange,
+): Promise<Readable> {
   const horses = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
   const horseNames = new Map([...horses].map(([label, { id }]) => [id, label]));
-  const rides = await recordsOf(ctx, ownerId, 'ride');
-  const rows = rides
-    .sort((a, b) => Date.parse(a.rideDate) - Date.parse(b.rideDate))
-    .map(({ rideDate, horseId, type, title, minutes, feel, exercises, result, note }) => [
-      rideDate,
-      horseNames.get(horseId ?? ''),
-      type,
-      title,
-      minutes,
-      feel,
-      exercises?.join('; '),
-      result?.discipline,
-      result?.value,
-      result?.penaltySec,
-      note,
-    ]);
-  // The mark makes Excel read UTF-8. Quotes keep a note whole where the local separator is another.
-  return stringify([COLUMNS, ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[;\t\r\n]/,
-    cast: { string: guardFormula },
-  });
+  const place = sql`(${rideDate}, ${records.id})`;
+  const ids = await rideIds(
+    ctx,
+    ridesOf(
+      ownerId,
+      from ? sql`${place} >= ${placeAt(from)}` : undefined,
+      before ? sql`${place} < ${placeAt(before)}` : undefined,
+    ),
+  );
+  async function* lines(): AsyncGenerator<string> {
+    yield HEADER;
+    for await (const rides of ridePages(ctx, ids)) {
+      yield stringify(
+        rides.map((ride) => rowOf(ride, horseNames.get(ride.horseId ?? ''))),
+        FORMAT,
+      );
+    }
+  }
+  return Readable.from(lines(), { objectMode: false });
+}
+
+interface SizedRide {
+  id: string;
+  date: string;
+  bytes: number;
+}
+
+/**
+ * Cuts between days where it can: of two identical rides in different files, the import would take
+ * the second for the first again.
+ */
+function cutIntoFiles(rides: SizedRide[]): SizedRide[][] {
+  const files: SizedRide[][] = [];
+  for (let start = 0; start < rides.length;) {
+    let [end, dayStart, bytes] = [start, start, Buffer.byteLength(HEADER)];
+    for (let ride = rides[end]; ride; ride = rides[++end]) {
+      if (ride.date !== rides[dayStart]?.date) dayStart = end;
+      bytes += ride.bytes + HORSE_NAME_BYTES;
+      if (end > start && (bytes > MAX_IMPORT_BYTES || end - start >= MAX_IMPORT_ROWS)) break;
+    }
+    if (end < rides.length && dayStart > start) end = dayStart;
+    files.push(rides.slice(start, end));
+    start = end;
+  }
+  return files;
+}
+
+/** Ranges that cover a rider's rides with no gap, each small enough to be imported again. */
+export async function exportParts(ctx: Context, ownerId: string): Promise<ExportPart[]> {
+  const rides = await ctx.db
+    .select({
+      id: records.id,
+      date: rideDate,
+      bytes: sql<number>`octet_length(${records.fields}::text)`,
+    })
+    .from(records)
+    .where(ridesOf(ownerId))
+    .orderBy(...oldestFirst);
+  const files = cutIntoFiles(rides);
+  const cuts = files.map(([first], index) =>
+    first && index > 0 ? `${first.date}_${first.id}` : undefined,
+  );
+  return files.map((file, index) => ({
+    range: { from: cuts[index], before: cuts[index + 1] },
+    rides: file.length,
+    firstDate: file[0]?.date ?? '',
+    lastDate: file.at(-1)?.date ?? '',
+  }));
 }

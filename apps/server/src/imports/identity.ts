@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { cleanName } from '@railside/domain/core';
 import { RECORD_LIMITS, type RideFields } from '@railside/domain/records';
 import type { Stored } from '../records/index.ts';
 
@@ -7,7 +8,11 @@ const asTyped = (text: string | null | undefined): string =>
 
 /** One horse's name, whatever its case and spacing. */
 export function horseKey(name: string | null | undefined): string {
-  return asTyped(name).normalize('NFKC').replace(/\s+/g, ' ').replace(/\.$/, '').toLowerCase();
+  return cleanName(name ?? '')
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .replace(/\.$/, '')
+    .toLowerCase();
 }
 
 /**

@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { Refusal } from '@railside/domain/core';
 import type { ImportReport, LoggedRide } from '@railside/domain/imports';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { recordsOf, writeRecords, type RecordWrite, type Stored } from '../records/index.ts';
-import { lockJournal } from '../records/store.ts';
+import { isAnyOf, lockJournal } from '../records/store.ts';
 import { records } from '../records/tables.ts';
 import { fingerprint, horseKey, importedRideId, labelHorses } from './identity.ts';
 import type { RideLog } from './reading/log.ts';
+import { rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
 
 /** How many rides are hashed before other requests get a turn. */
-const RIDES_AT_ONCE = 2000;
+const RIDES_AT_ONCE = 500;
 
 interface Planned {
   ride: LoggedRide;
@@ -41,7 +42,6 @@ async function planRides(
   horses: Map<string, Stored<'horse'>>,
 ): Promise<Planned[]> {
   const horseNames = new Map([...horses.values()].map(({ id, name }) => [id, name]));
-  const unmatched = new Map((await recordsOf(ctx, ownerId, 'ride')).map((ride) => [ride.id, ride]));
   const deleted = await deletedIds(ctx, ownerId);
   const idsUsed = new Map<string, number>();
   const plan: Planned[] = [];
@@ -54,15 +54,30 @@ async function planRides(
     idsUsed.set(print, nth);
     const horse = horses.get(horseKey(ride.horseName));
     const likeness = horse ? fingerprint(ride, horse.name) : print;
-    if (plan.push({ ride, likeness, id, duplicate: unmatched.delete(id) }) % RIDES_AT_ONCE === 0)
-      await breathe();
+    if (plan.push({ ride, likeness, id, duplicate: false }) % RIDES_AT_ONCE === 0) await breathe();
   }
 
-  const lookalikes = Map.groupBy(unmatched.values(), (ride) =>
-    fingerprint(ride, horseNames.get(ride.horseId ?? '')),
+  const plannedIds = plan.map(({ id }) => id);
+  const imported = new Set(await rideIds(ctx, ridesOf(ownerId, isAnyOf(records.id, plannedIds))));
+  for (const planned of plan) planned.duplicate = imported.has(planned.id);
+
+  // Only a ride of the same day can be alike, so the rest of the journal is never read.
+  const unmatched = plan.filter(({ duplicate }) => !duplicate).reverse();
+  const days = [...new Set(unmatched.map(({ ride }) => ride.rideDate))];
+  const onThoseDays = await rideIds(
+    ctx,
+    ridesOf(ownerId, sql`${rideDate} = any(${sql.param(days)}::text[])`),
   );
-  for (const planned of plan)
-    planned.duplicate ||= lookalikes.get(planned.likeness)?.pop() !== undefined;
+  const waiting = Map.groupBy(unmatched, ({ likeness }) => likeness);
+  for await (const page of ridePages(
+    ctx,
+    onThoseDays.filter((id) => !imported.has(id)),
+  )) {
+    for (const ride of page) {
+      const alike = waiting.get(fingerprint(ride, horseNames.get(ride.horseId ?? '')))?.pop();
+      if (alike) alike.duplicate = true;
+    }
+  }
   return plan;
 }
 
@@ -90,12 +105,22 @@ async function planImport(
 
   const fresh = plan.filter(({ duplicate }) => !duplicate);
   for (const { id, ride } of fresh) {
-    const { rideDate, horseName, type, title, minutes, feel, note, exercises, result } = ride;
+    const { horseName, type, title, minutes, feel, note, exercises, result } = ride;
     const horseId = horseName ? horseIdOf(horseName) : null;
     writes.push({
       kind: 'ride',
       recordId: id,
-      fields: { rideDate, horseId, type, title, minutes, feel, note, exercises, result },
+      fields: {
+        rideDate: ride.rideDate,
+        horseId,
+        type,
+        title,
+        minutes,
+        feel,
+        note,
+        exercises,
+        result,
+      },
     });
   }
   const report = {

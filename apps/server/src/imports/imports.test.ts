@@ -19,7 +19,7 @@ const change = (rider, ...changes) =>
     },
   });
 const exported = async (rider) =>
-  Buffer.from(await (await rider.send(importsApi.exportRides)).arrayBuffer());
+  Buffer.from(await (await rider.send(importsApi.exportRides, { query: {} })).arrayBuffer());
 
 it('previews without saving, then adds the rides to known and new horses', async () => {
   const rider = await server.user('rider');

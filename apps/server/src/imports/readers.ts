@@ -1,31 +1,37 @@
 import { MINUTE, Refusal } from '@railside/domain/core';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { IMPORT_WORKER } from '../platform/paths.ts';
 import type { RideLog } from './reading/log.ts';
 import type { Outcome, Task } from './reading/worker.ts';
 
 const TIME_LIMIT = MINUTE;
+/** One account reads one file at a time (`turns.ts`), so it always leaves a reader free. */
+const READERS = 2;
 
 /** Files are read on other threads, with bounded memory, so that no file can stall a lesson's signals. */
 const readers = new Piscina<Task, Outcome>({
   filename: IMPORT_WORKER,
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: READERS,
   idleTimeout: 5 * MINUTE,
   resourceLimits: { maxOldGenerationSizeMb: 512 },
 });
 
+/** Files wait here and not in the pool, so that waiting does not count against their time. */
+const whenFree = pLimit(READERS);
+
 export async function readOffThread(task: Task): Promise<RideLog> {
-  const outcome = await readers
-    .run(task, { signal: AbortSignal.timeout(TIME_LIMIT) })
-    .catch((error: NodeJS.ErrnoException) => {
-      if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-      throw new Refusal(
-        413,
-        'import_too_heavy',
-        'That file takes too long to read. Save just the ride log as CSV.',
-      );
-    });
+  const outcome = await whenFree(() =>
+    readers.run(task, { signal: AbortSignal.timeout(TIME_LIMIT) }),
+  ).catch((error: NodeJS.ErrnoException) => {
+    if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    throw new Refusal(
+      413,
+      'import_too_heavy',
+      'That file takes too long to read. Save just the ride log as CSV.',
+    );
+  });
   if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
   return outcome.log;
 }

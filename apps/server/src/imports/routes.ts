@@ -2,17 +2,22 @@ import { buffer } from 'node:stream/consumers';
 import { importsApi } from '@railside/domain/imports';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
-import { exportRides } from './export.ts';
+import { exportParts, exportRides } from './export.ts';
 import { importRides, previewImport } from './import.ts';
 import { readOffThread } from './readers.ts';
+import { takeTurn } from './turns.ts';
 
 export const rideLogs: Subject = {
   routes: [
     serve(
       importsApi.importRides,
       async (ctx, { user, file, query: { preview, dateOrder, limit } }) => {
-        const log = await readOffThread({ bytes: await buffer(file), dateOrder });
-        const report = await (preview ? previewImport : importRides)(ctx, user.id, log);
+        const save = preview ? previewImport : importRides;
+        const report = await takeTurn(
+          user.id,
+          () => buffer(file),
+          async (bytes) => save(ctx, user.id, await readOffThread({ bytes, dateOrder })),
+        );
         return {
           ...report,
           rides: report.rides.slice(0, limit),
@@ -20,8 +25,11 @@ export const rideLogs: Subject = {
         };
       },
     ),
-    serve(importsApi.exportRides, async (ctx, { user, reply }) => {
-      const csv = await exportRides(ctx, user.id);
+    serve(importsApi.exportParts, async (ctx, { user }) => ({
+      parts: await exportParts(ctx, user.id),
+    })),
+    serve(importsApi.exportRides, async (ctx, { user, query, reply }) => {
+      const csv = await exportRides(ctx, user.id, query);
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="rides.csv"')

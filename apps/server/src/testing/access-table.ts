@@ -121,6 +121,7 @@ export const ACCESS_TABLE: Entry[] = [
   entry(records.ride, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
   entry(importsApi.importRides, riders(), () => ({ query: {}, file: rideLog })),
   entry(importsApi.exportRides, riders()),
+  entry(importsApi.exportParts, riders()),
 
   entry(
     mediaApi.addPhoto,

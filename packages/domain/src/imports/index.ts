@@ -4,6 +4,8 @@ import { rideFieldsSchema } from '../records/index.ts';
 
 export const MAX_IMPORT_BYTES = 20_000_000;
 export const MAX_IMPORT_ROWS = 50_000;
+/** One account's, of which one runs and the rest wait. */
+export const MAX_IMPORTS_AT_ONCE = 3;
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -66,6 +68,28 @@ export const importReportSchema = z.object({
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
 
+const exportCursor = z
+  .string()
+  .regex(
+    /^\d{4}-\d\d-\d\d_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+    'Expected a cursor from an earlier answer',
+  );
+
+/** Either end may be left open. */
+export const exportRangeSchema = z.object({
+  from: exportCursor.optional(),
+  before: exportCursor.optional(),
+});
+export type ExportRange = z.infer<typeof exportRangeSchema>;
+
+export const exportPartSchema = z.object({
+  range: exportRangeSchema,
+  rides: z.int(),
+  firstDate: z.string(),
+  lastDate: z.string(),
+});
+export type ExportPart = z.infer<typeof exportPartSchema>;
+
 export const importsApi = {
   importRides: route({
     method: 'POST',
@@ -84,7 +108,15 @@ export const importsApi = {
   exportRides: route({
     method: 'GET',
     path: '/records/export',
-    summary: 'All your rides as CSV',
+    summary: 'All your rides as CSV, or one range of them',
     access: 'rider',
+    query: exportRangeSchema,
+  }),
+  exportParts: route({
+    method: 'GET',
+    path: '/records/export/parts',
+    summary: 'Ranges of your rides, each small enough to import again',
+    access: 'rider',
+    response: z.object({ parts: z.array(exportPartSchema) }),
   }),
 };

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { calendarDateSchema, disciplineSchema, idSchema, instantSchema } from '../core/index.ts';
+import {
+  calendarDateSchema,
+  cleanName,
+  disciplineSchema,
+  idSchema,
+  instantSchema,
+} from '../core/index.ts';
 import { EXERCISES } from './exercises.ts';
 import { resultSchema } from './results.ts';
 
@@ -72,7 +78,7 @@ const everyRecord = {
 
 export const horseFieldsSchema = z.strictObject({
   ...everyRecord,
-  name: requiredText(RECORD_LIMITS.horseName),
+  name: storable.overwrite(cleanName).min(1).max(RECORD_LIMITS.horseName),
   breed: text(RECORD_LIMITS.label).nullish(),
   birthYear: z.int().min(RECORD_LIMITS.firstYear).max(RECORD_LIMITS.lastYear).nullish(),
   discipline: disciplineSchema.nullish(),

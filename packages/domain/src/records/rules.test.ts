@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { startOfWeek } from './dates.ts';
-import type { RideFields } from './fields.ts';
+import { horseFieldsSchema, type RideFields } from './fields.ts';
 import { birthYearFrom, cmToHands, handsToCm } from './horses.ts';
 import { resultTrends, weeklyFigures, weeklyWorkload } from './trends.ts';
 
@@ -17,6 +17,14 @@ describe('horses', () => {
     ['nine', null],
   ])('an age or year of %s is born in %s', (typed, year) => {
     expect(birthYearFrom(typed, 2027)).toBe(year);
+  });
+
+  test('a name is cleaned of what cannot be seen, and must show something', () => {
+    const names = [' \u202EJuni\u200Bper ', '\u200B'];
+    expect(names.map((name) => horseFieldsSchema.safeParse({ name }).data?.name)).toEqual([
+      'Juniper',
+      undefined,
+    ]);
   });
 
   test('hands count inches after the point', () => {

@@ -8,6 +8,8 @@ export const imports = {
   exportTitle: 'Take your rides with you',
   exportHint: 'Every ride as a CSV file, for a spreadsheet or to import again.',
   export: 'Export rides',
+  partsHint: 'Your rides fill {{parts}} files, each small enough to import again. Save them all.',
+  part: 'Part {{number}}: {{from}} to {{to}}',
   whichDate: 'Which date is {{value}}?',
   whichDateHint: 'Your answer applies to every date in the file that reads both ways.',
   orders: { dmy: 'Day first', mdy: 'Month first' },
@@ -42,6 +44,9 @@ export const imports = {
   errors: {
     import_too_large: 'A ride log takes at most {{megabytes}} MB. Split the file.',
     import_too_many_rows: 'A ride log takes at most {{rows}} rows. Split the file.',
+    import_too_much_text:
+      'The cells of that workbook hold over {{megabytes}} MB of text. Split the file.',
+    import_busy: 'You have {{imports}} imports under way. Try again when one has finished.',
     import_too_heavy: 'That file takes too long to read. Save just the ride log as CSV.',
     import_unreadable: 'That file is damaged, locked or of another kind. Save it as CSV or .xlsx.',
     import_no_header:

@@ -11,6 +11,9 @@ export const imports: typeof english = {
   exportHint:
     'Todas tus montas en un archivo CSV, para una hoja de cálculo o para volver a importarlas.',
   export: 'Exportar montas',
+  partsHint:
+    'Tus montas ocupan {{parts}} archivos, y cada uno se puede volver a importar. Guárdalos todos.',
+  part: 'Parte {{number}}: de {{from}} a {{to}}',
   whichDate: '¿Qué fecha es {{value}}?',
   whichDateHint:
     'Tu respuesta vale para todas las fechas del archivo que admiten las dos lecturas.',
@@ -46,6 +49,10 @@ export const imports: typeof english = {
   errors: {
     import_too_large: 'Un registro admite como máximo {{megabytes}} MB. Divide el archivo.',
     import_too_many_rows: 'Un registro admite como máximo {{rows}} filas. Divide el archivo.',
+    import_too_much_text:
+      'Las celdas de ese libro tienen más de {{megabytes}} MB de texto. Divide el archivo.',
+    import_busy:
+      'Tienes {{imports}} importaciones en curso. Inténtalo de nuevo cuando termine alguna.',
     import_too_heavy: 'Ese archivo tarda demasiado en leerse. Guarda solo el registro como CSV.',
     import_unreadable:
       'Ese archivo está dañado, protegido o es de otro tipo. Guárdalo como CSV o .xlsx.',

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { useRideExport, useRideImport } from '../../api/imports';
+import { useRideImport } from '../../api/imports';
 import { Button, Card, Column, ErrorNotice, Screen, Text, toast } from '../../components';
 import { pickDocument } from '../../device/documents';
 import { useTranslation } from '../../i18n';
 import { openTab, type ScreenProps } from '../../navigation/routes';
 import { DateOrderQuestion } from './DateOrderQuestion';
+import { ExportCard } from './ExportCard';
 import { ImportPreview } from './ImportPreview';
 
 export function ImportRidesScreen({ navigation }: ScreenProps<'ImportRides'>): ReactElement {
   const { t } = useTranslation();
-  const [preview, commit, download] = [useRideImport(), useRideImport(), useRideExport()];
+  const [preview, commit] = [useRideImport(), useRideImport()];
   const { data: report, variables: asked } = preview;
 
   async function choose(): Promise<void> {
@@ -40,20 +41,7 @@ export function ImportRidesScreen({ navigation }: ScreenProps<'ImportRides'>): R
             />
           </Column>
         </Card>
-        <Card>
-          <Column>
-            <Text variant="section">{t('imports.exportTitle')}</Text>
-            <Text color="secondary">{t('imports.exportHint')}</Text>
-            <ErrorNotice error={download.error} />
-            <Button
-              label={t('imports.export')}
-              icon="share-outline"
-              variant="secondary"
-              busy={download.isPending}
-              onPress={() => download.mutate()}
-            />
-          </Column>
-        </Card>
+        <ExportCard />
       </Screen>
     );
   }

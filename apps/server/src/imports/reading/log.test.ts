@@ -1,9 +1,15 @@
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import {
+  rawWorkbook,
+  sharedNoteWorkbook,
+  strayCellWorkbook,
+  textRow,
+} from '../../testing/rideLogs.ts';
 import { readRideLog } from './log.ts';
 
-const read = (text, order?) => readRideLog(Buffer.from(text), order);
+const read = async (text, order?) => readRideLog(Buffer.from(text), order);
 const column = async (label, cell) => {
   const { rides, problems } = await read(`Date;${label}\n2026-03-14;${cell}`);
   return problems[0]?.code ?? rides[0].minutes;
@@ -73,6 +79,86 @@ describe('the same log, however it is saved', () => {
       sheet('Juniper', '2026-03-02', 'Lesson', 60, null),
     ]).toBuffer();
     expect(await read(file)).toMatchObject({ rides: RIDES, problems: [] });
+  });
+});
+
+describe('text', () => {
+  const plainRows = (count) => '2026-03-14,Juniper\n'.repeat(count);
+  const encoders = {
+    'UTF-8': (text) => Buffer.from(text),
+    'UTF-8 with a mark': (text) => Buffer.from(`\uFEFF${text}`),
+    'UTF-16': (text) => Buffer.from(text, 'utf16le'),
+    'UTF-16, big-endian with a mark': (text) => Buffer.from(`\uFEFF${text}`, 'utf16le').swap16(),
+    'Windows-1252': (text) => Buffer.from(text.replace('€', '\x80').replace('Œ', '\x8c'), 'latin1'),
+  };
+  describe.each(Object.entries(encoders))('in %s', (_name, encode) => {
+    it.each([
+      [0, 'Fürst Löwenherz schön, Größe'],
+      [0, 'Œillet à 5 €'],
+      [0, 'José'],
+      [3000, 'Zoë'],
+      [20_000, 'Zoë'],
+    ])('after %d plain rows, reads %s', async (count, name) => {
+      const { rides } = await read(encode(`Date,Horse\n${plainRows(count)}2026-03-15,"${name}"`));
+      expect(rides.at(-1).horseName).toBe(name);
+    });
+  });
+});
+
+describe('a workbook', () => {
+  it.each(['0.00%', '0.0%', '0.0 %;[Red]-0.0 %'])(
+    'reads a cell formatted %s as a percentage',
+    async (format) => {
+      const row = (value) => ['2026-03-14', 'Dressage', { value, format }];
+      const file = await writeWorkbook([
+        ['Date', 'Discipline', 'Score'],
+        row(0.685),
+        row(0.57),
+      ]).toBuffer();
+      expect((await read(file)).rides.map(({ result }) => result.value)).toEqual([68.5, 57]);
+    },
+  );
+
+  it('knows built-in formats, and a percent sign that is only text', async () => {
+    const row = (style, score) =>
+      `<row><c s="1"><v>46095.5</v></c><c t="str"><f>"Dres"&amp;"sage"</f><v>Dressage</v></c><c s="${style}"><v>${score}</v></c></row>`;
+    const file = rawWorkbook({
+      styles:
+        '<numFmts><numFmt numFmtId="164" formatCode="0.0&quot;%&quot;"/><numFmt numFmtId="165" formatCode="[odd"/></numFmts>' +
+        '<cellStyleXfs><xf numFmtId="9"/></cellStyleXfs>' +
+        '<cellXfs><xf numFmtId="165"/><xf numFmtId="14"/><xf numFmtId="10"/><xf numFmtId="164"/></cellXfs>',
+      rows: textRow('Date', 'Discipline', 'Score') + row(2, 0.685) + row(3, 68.5) + row(0, 68.5),
+    });
+    const ride = { rideDate: '2026-03-14', result: { discipline: 'dressage', value: 68.5 } };
+    expect((await read(file)).rides).toMatchObject([ride, ride, ride]);
+  });
+
+  it("reads an old Mac's dates, styled text, and rows and cells with gaps", async () => {
+    const file = rawWorkbook({
+      settings: '<workbookPr date1904="1"/>',
+      styles: '<cellXfs><xf/><xf numFmtId="14"/></cellXfs>',
+      sharedTexts:
+        '<si><t/></si><si><r><t xml:space="preserve">Very </t></r><r><t>good_x000D_day</t></r><rPh><t>guide</t></rPh></si>',
+      rows: `${textRow('Date', 'Minutes', 'Notes')}<row r="7"><c r="A7" s="1"><v>44633</v></c><c r="C7" t="s"><v>1</v></c></row>`,
+    });
+    expect((await read(file)).rides).toMatchObject([
+      { row: 7, rideDate: '2026-03-14', minutes: null, note: 'Very good\nday' },
+    ]);
+  });
+
+  it('is not made huge by a stray cell', async () => {
+    expect(await read(strayCellWorkbook())).toMatchObject({
+      rides: [{ minutes: 45 }],
+      problems: [],
+    });
+  });
+
+  it('counts a shared note in every row that shows it', async () => {
+    expect((await read(sharedNoteWorkbook(1900))).rides).toHaveLength(1900);
+    await expect(read(sharedNoteWorkbook())).rejects.toMatchObject({
+      code: 'import_too_much_text',
+      details: { megabytes: 20 },
+    });
   });
 });
 
@@ -148,6 +234,13 @@ it.each([
   ['Hours;Minutes', '1.5;90', 90],
 ])('reads %s of "%s" as %s', async (label, cell, minutes) => {
   expect(await column(label, cell)).toBe(minutes);
+});
+
+it("cleans a horse's name of what cannot be seen", async () => {
+  const { rides } = await read(
+    'Date,Horse\n2026-03-14,"\u202EJuni\u200Bper\nMoon"\n2026-03-15,\u200B',
+  );
+  expect(rides.map(({ horseName }) => horseName)).toEqual(['Juniper Moon', null]);
 });
 
 it('keeps what fits no field, and says which columns it left', async () => {

@@ -7,10 +7,13 @@ import {
   type Problem,
 } from '@railside/domain/imports';
 import { findHeader, type Header } from './columns.ts';
+import { readCsv } from './csv.ts';
 import { provenOrder, readDate } from './dates.ts';
 import { problemAt } from './problems.ts';
+import { tooManyRows } from './refusals.ts';
 import { cellOf, readRide, type LogRow } from './ride.ts';
-import { readSheets, tooManyRows, type Sheet } from './sheets.ts';
+import type { Sheet } from './sheet.ts';
+import { isWorkbook, readWorkbook } from './workbook.ts';
 
 export interface RideLog {
   rides: LoggedRide[];
@@ -21,7 +24,7 @@ export interface RideLog {
 
 const TOTALS = /^(grand |sub ?)?total(s|es)?:?$/i;
 
-/** Empty rows, totals and the header again, as at the top of each printed page, hold no ride. */
+/** Totals and the header again, as at the top of each printed page, hold no ride. */
 function holdsRide(row: LogRow): boolean {
   const date = cellOf(row, 'date');
   const first = row.cells.find(Boolean);
@@ -61,10 +64,10 @@ function rowsOf(sheet: Sheet, header: Header, oneOfSeveral: boolean): LogRow[] {
   const namesHorse =
     !header.places.horse && !/^(sheet|hoja)?\s*\d*$|\b(19|20)\d\d\b/i.test(name ?? '');
   return sheet.rows
-    .map((cells, index) => ({
+    .map(({ row, cells }) => ({
       header,
       cells,
-      row: index + 1,
+      row,
       sheet: name,
       sheetHorse: namesHorse ? name : undefined,
     }))
@@ -73,9 +76,10 @@ function rowsOf(sheet: Sheet, header: Header, oneOfSeveral: boolean): LogRow[] {
 }
 
 /** Reads a file's rides. `chosenOrder` settles the dates that could be read either way. */
-export async function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): Promise<RideLog> {
-  const tables = (await readSheets(bytes)).flatMap((sheet) => {
-    const header = findHeader(sheet.rows);
+export function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): RideLog {
+  const sheets = isWorkbook(bytes) ? readWorkbook(bytes) : [readCsv(bytes)];
+  const tables = sheets.flatMap((sheet) => {
+    const header = findHeader(sheet.rows.map(({ cells }) => cells));
     return header ? [{ sheet, header }] : [];
   });
   if (tables.length === 0) {

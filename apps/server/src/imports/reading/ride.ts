@@ -1,4 +1,4 @@
-import type { Discipline } from '@railside/domain/core';
+import { cleanName, type Discipline } from '@railside/domain/core';
 import type { LoggedRide, Problem } from '@railside/domain/imports';
 import {
   EXERCISES,
@@ -84,7 +84,10 @@ export function readRide(row: LogRow, rideDate: string): LoggedRide | Problem {
   if (minutes && minutes > RECORD_LIMITS.minutes)
     return problemAt(row, 'bad_duration', cell('hours'));
 
-  const horseName = (cell('horse') || row.sheetHorse)?.normalize().replace(/\s+/g, ' ') ?? null;
+  const horseName =
+    cleanName(cell('horse') || (row.sheetHorse ?? ''))
+      .normalize()
+      .replace(/\s+/g, ' ') || null;
   if (horseName && horseName.length > RECORD_LIMITS.horseName)
     return problemAt(row, 'long_horse_name', horseName);
 

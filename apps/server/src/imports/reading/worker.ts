@@ -10,9 +10,11 @@ export interface Task {
 /** A refusal crosses threads as its arguments: a cloned error loses its class and fields. */
 export type Outcome = { log: RideLog } | { refusal: ConstructorParameters<typeof Refusal> };
 
-export default async function readTask({ bytes, dateOrder }: Task): Promise<Outcome> {
+export default function readTask({ bytes, dateOrder }: Task): Outcome {
   try {
-    return { log: await readRideLog(Buffer.from(bytes), dateOrder) };
+    return {
+      log: readRideLog(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), dateOrder),
+    };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { refusal: [error.status, error.code, error.message, error.details] };

@@ -1,0 +1,72 @@
+import { Refusal } from '@railside/domain/core';
+import { MAX_IMPORT_ROWS } from '@railside/domain/imports';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { unguardFormula } from '../formulas.ts';
+import { HEADER_SEARCH_ROWS, findHeader, knownColumns } from './columns.ts';
+import { tooManyRows, unreadable } from './refusals.ts';
+import { tidy, type Sheet, type SheetRow } from './sheet.ts';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+/** Room for as many empty rows as a spreadsheet has, which some save to the last. */
+const MAX_LINES = 1_048_576;
+
+/** jschardet names the forms with a byte-order mark apart from those without. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+
+function decode(bytes: Buffer): string {
+  // The short form, `detect` with `detectEncodings`, stops at 200 KB and so misses a late accent.
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length + 1,
+  });
+  if (!encoding) throw unreadable();
+  return iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
+}
+
+function splitRows(content: string, delimiter: string, options: Options): string[][] {
+  return parse(content, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    ...options,
+  });
+}
+
+/** The separator under which the header names the most columns. Title rows say nothing of it. */
+function separatorOf(content: string): string {
+  const opening = content.slice(0, 100_000);
+  const scores = SEPARATORS.map((separator) => {
+    const header = findHeader(
+      splitRows(opening, separator, { to: HEADER_SEARCH_ROWS, quote: false }),
+    );
+    return header ? knownColumns(header) : 0;
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+export function readCsv(bytes: Buffer): Sheet {
+  const content = decode(bytes);
+  const separator = separatorOf(content);
+  const rows: SheetRow[] = [];
+  let row = 1;
+  try {
+    splitRows(content, separator, {
+      on_record(record) {
+        const cells = record.map((cell) => unguardFormula(tidy(cell)));
+        if (cells.some(Boolean)) rows.push({ row, cells });
+        if (row++ > MAX_LINES || rows.length > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS)
+          throw tooManyRows();
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const message = `Row ${row} opens a quotation mark (") that never closes.`;
+    throw new Refusal(422, 'import_open_quote', message, { row });
+  }
+  return { separator, rows };
+}

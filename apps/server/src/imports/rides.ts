@@ -1,0 +1,39 @@
+import type { RideFields } from '@railside/domain/records';
+import { and, asc, eq, not, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../platform/context.ts';
+import { isAnyOf } from '../records/store.ts';
+import { records } from '../records/tables.ts';
+
+/** With the longest notes, about 5 MB. */
+const RIDES_A_PAGE = 500;
+
+export const rideDate = sql<string>`(${records.fields} ->> 'rideDate')`;
+export const oldestFirst = [asc(rideDate), asc(records.id)];
+
+export function ridesOf(ownerId: string, ...conditions: (SQL | undefined)[]): SQL | undefined {
+  const { kind, deleted } = records;
+  // The kind is spelled out, or a prepared plan could not use the index of rides by date.
+  return and(eq(records.ownerId, ownerId), sql`${kind} = 'ride'`, not(deleted), ...conditions);
+}
+
+export async function rideIds(ctx: Context, where: SQL | undefined): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ id: records.id })
+    .from(records)
+    .where(where)
+    .orderBy(...oldestFirst);
+  return rows.map(({ id }) => id);
+}
+
+/** The rides with these ids, in that order, a page at a time. No connection is held between pages. */
+export async function* ridePages(ctx: Context, ids: string[]): AsyncGenerator<RideFields[]> {
+  for (let start = 0; start < ids.length; start += RIDES_A_PAGE) {
+    const page = ids.slice(start, start + RIDES_A_PAGE);
+    const rows = await ctx.db
+      .select({ id: records.id, fields: records.fields })
+      .from(records)
+      .where(and(isAnyOf(records.id, page), not(records.deleted)));
+    const byId = new Map(rows.map(({ id, fields }) => [id, fields as RideFields]));
+    yield page.flatMap((id) => byId.get(id) ?? []);
+  }
+}
