@@ -29,12 +29,13 @@ export const secondErasure = defineJob({
 /** Has every subject erase what it holds of the user: all of it, or none. */
 export function removeAccount(ctx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
   return transact(ctx, async (tx) => {
-    // The lock makes a second request wait, and then find nothing left to do.
+    // The lock makes a second request wait, and then find nothing left to do. It also waits for
+    // work under way in this person's name: see `lockAccounts`.
     const [row] = await tx.db
       .select({ deletedAt: users.deletedAt })
       .from(users)
       .where(eq(users.id, user.id))
-      .for('no key update');
+      .for('update');
     if (row?.deletedAt) return;
     for (const subject of tx.subjects) await subject.beforeErasure?.(tx, user);
     await erase(tx, user);

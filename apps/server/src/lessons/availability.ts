@@ -5,9 +5,10 @@ import {
   type AvailabilityChange,
 } from '@railside/domain/lessons';
 import { eq } from 'drizzle-orm';
+import { lockAccounts } from '../accounts/locking.ts';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
+import { only, transact } from '../platform/database.ts';
 import { announce } from '../platform/events.ts';
 import { availabilities } from './tables.ts';
 
@@ -30,7 +31,7 @@ export async function availabilityOf(
   return saved ?? { ...DEFAULTS, timezone: (await userById(ctx, providerId)).timezone };
 }
 
-export async function setAvailability(
+export function setAvailability(
   ctx: Context,
   providerId: string,
   change: AvailabilityChange,
@@ -40,11 +41,14 @@ export async function setAvailability(
     slots: sortWindows(change.slots),
     ...(change.daysOff && { daysOff: [...new Set(change.daysOff)].sort() }),
   };
-  const saved = await ctx.db
-    .insert(availabilities)
-    .values({ providerId, ...DEFAULTS, ...set })
-    .onConflictDoUpdate({ target: availabilities.providerId, set })
-    .returning();
-  await announce(ctx, [providerId], 'lessons');
-  return only(saved);
+  return transact(ctx, async (tx) => {
+    await lockAccounts(tx, providerId);
+    const saved = await tx.db
+      .insert(availabilities)
+      .values({ providerId, ...DEFAULTS, ...set })
+      .onConflictDoUpdate({ target: availabilities.providerId, set })
+      .returning();
+    await announce(tx, [providerId], 'lessons');
+    return only(saved);
+  });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { later, MINUTE, notFound, Refusal } from '@railside/domain/core';
+import { later, MINUTE, Refusal } from '@railside/domain/core';
 import {
   canReschedule,
   lessonPrice,
@@ -8,6 +8,7 @@ import {
 } from '@railside/domain/lessons';
 import { assertPriceUnchanged } from '@railside/domain/wallet';
 import { desc, eq } from 'drizzle-orm';
+import { lockAccounts } from '../accounts/locking.ts';
 import type { Context } from '../platform/context.ts';
 import { databaseError, only, transact } from '../platform/database.ts';
 import { announce } from '../platform/events.ts';
@@ -15,6 +16,7 @@ import { bookableProvider } from '../providers/index.ts';
 import { findRecord } from '../records/index.ts';
 import { holdCredits } from '../wallet/ledger.ts';
 import { tellBooked, tellMoved } from './booking-notices.ts';
+import { chosenHorse, changeHorse } from './horse.ts';
 import { changeLesson, lockLesson, viewOf, type LessonView, type Person } from './reading.ts';
 import { scheduleLesson } from './settling.ts';
 import { claimSlot, riderBusy, slotUnavailable } from './slots.ts';
@@ -28,30 +30,20 @@ function refuseOverlap(error: unknown): never {
   throw error;
 }
 
-/** A plan as it is stored: with the name of its horse, which must be the rider's own. */
-async function checkedPlan(
-  tx: Context,
-  riderId: string,
-  { horseId, goal, arenaAddress, emergencyContact }: Partial<LessonPlan>,
-): Promise<Partial<LessonRow>> {
-  const horse = horseId ? await findRecord(tx, riderId, 'horse', horseId) : undefined;
-  if (horseId && !horse) throw notFound('horse');
-  const horseName = horse ? horse.name : horseId;
-  return { horseId, horseName, goal, arenaAddress, emergencyContact };
-}
-
 type NewLesson = Partial<LessonPlan> &
   Pick<LessonRow, 'riderId' | 'providerId' | 'startAt' | 'durationMin' | 'priceCredits'>;
 
 /** Creates a lesson with its hold, whatever the provider's hours say. */
 export async function openLesson(tx: Context, wanted: NewLesson): Promise<LessonRow> {
   const { riderId, providerId, startAt, durationMin, priceCredits } = wanted;
+  const { horseId, goal, arenaAddress, emergencyContact } = wanted;
   const id = randomUUID();
   const lesson = only(
     await tx.db
       .insert(lessons)
       .values({
-        ...(await checkedPlan(tx, riderId, wanted)),
+        ...(await chosenHorse(tx, riderId, horseId)),
+        ...{ goal, arenaAddress, emergencyContact },
         ...{ id, riderId, providerId, startAt, durationMin, priceCredits },
         endAt: later(startAt, durationMin * MINUTE),
         roomName: `lesson-${id}`,
@@ -109,17 +101,23 @@ export function lessonOver(): Refusal {
   return new Refusal(409, 'lesson_over', 'This lesson is over.');
 }
 
+/** The horse can be corrected at any time, and the rest until the lesson is over. */
 export function changePlan(
   ctx: Context,
   rider: Person,
   id: string,
-  plan: Partial<LessonPlan>,
+  { horseId, ...words }: Partial<LessonPlan>,
 ): Promise<LessonView> {
   return transact(ctx, async (tx) => {
+    await lockAccounts(tx, rider.id);
     const lesson = await lockLesson(tx, id, rider);
-    if (lesson.reason !== null) throw lessonOver();
-    if (Object.keys(plan).length > 0) {
-      await changeLesson(tx, lesson, await checkedPlan(tx, rider.id, plan));
+    if (Object.keys(words).length > 0) {
+      if (lesson.reason !== null) throw lessonOver();
+      await changeLesson(tx, lesson, words);
+    }
+    // A horse that has since been deleted can stay on the lesson, but could not be chosen again.
+    if (horseId !== undefined && horseId !== lesson.horseId) {
+      await changeHorse(tx, lesson, await chosenHorse(tx, rider.id, horseId));
     }
     return viewOf(tx, id);
   });

@@ -14,7 +14,8 @@ import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { assertActiveProvider } from '../providers/index.ts';
-import { horseCard } from '../records/index.ts';
+import { findRecord, horseCard } from '../records/index.ts';
+import { eitherHasBlocked } from '../safety/blocks.ts';
 import { tellWrapUp } from './booking-notices.ts';
 import {
   changeLesson,
@@ -40,6 +41,12 @@ async function assertAccess(ctx: Context, lesson: LessonRow): Promise<void> {
   if (lesson.accessEnded) throw accessEnded();
 }
 
+async function assertMayWrite(ctx: Context, lesson: LessonRow): Promise<void> {
+  await assertAccess(ctx, lesson);
+  if (await eitherHasBlocked(ctx, lesson.riderId, lesson.providerId)) throw accessEnded();
+}
+
+/** A block takes away the horse's card. If the two still meet, the details for a fall still show. */
 export async function briefOf(ctx: Context, person: Person, id: string): Promise<LessonBrief> {
   const lesson = await readLesson(ctx, person, id);
   const { horseId, providerId, goal, arenaAddress, emergencyContact, attendance } = lesson;
@@ -49,8 +56,9 @@ export async function briefOf(ctx: Context, person: Person, id: string): Promise
     isRider ||
     (firstJoin(attendance, 'rider') < Infinity &&
       ctx.clock.now() < (await closingTime(ctx, lesson)));
+  const blocked = !isRider && (await eitherHasBlocked(ctx, lesson.riderId, providerId));
   return {
-    horse: await horseCard(ctx, horseId, providerId),
+    horse: blocked ? null : await horseCard(ctx, horseId, providerId),
     goal,
     emergency: shown ? { arenaAddress, emergencyContact } : null,
   };
@@ -70,7 +78,7 @@ export function changeNote(
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     const lesson = await lockLesson(tx, id, provider);
-    await assertAccess(tx, lesson);
+    await assertMayWrite(tx, lesson);
     if (roomPhase(lesson, tx.clock.now().getTime()) === 'early') {
       throw new Refusal(409, 'room_not_open', 'Notes can be taken once the room opens.');
     }
@@ -93,7 +101,7 @@ export function sendWrapUp(
 ): Promise<LessonView> {
   return transact(ctx, async (tx) => {
     const lesson = await lockLesson(tx, id, provider);
-    await assertAccess(tx, lesson);
+    await assertMayWrite(tx, lesson);
     if (isDeepStrictEqual(lesson.wrapUp, wrapUp)) return viewOf(tx, id);
     if (!canWrapUp(lesson, tx.clock.now().getTime())) {
       throw lesson.wrapUp
@@ -106,7 +114,11 @@ export function sendWrapUp(
     }
     const changed = await changeLesson(tx, lesson, { wrapUp });
     await writeRide(tx, changed, lesson);
-    await writeHomework(tx, changed, wrapUp.homework);
+    // Homework for a horse that has since been deleted goes on the rider's own checklist.
+    const horse = lesson.horseId
+      ? await findRecord(tx, lesson.riderId, 'horse', lesson.horseId)
+      : undefined;
+    await writeHomework(tx, { ...changed, horseId: horse?.id ?? null }, wrapUp.homework);
     await tellWrapUp(tx, changed);
     return viewOf(tx, id);
   });

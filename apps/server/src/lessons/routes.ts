@@ -7,6 +7,7 @@ import { book, changePlan, lastPlan, reschedule } from './booking.ts';
 import { calendarBehindLink, calendarLink } from './calendar.ts';
 import { cancel, eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
 import { startDemoLesson } from './demo.ts';
+import { followHorses } from './horse.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
 import { listLessons, readLesson, viewOf } from './reading.ts';
 import { lessonJobs } from './settling.ts';
@@ -78,4 +79,5 @@ export const liveLessons: Subject = {
   tidy: forgetOldRuns,
   eraseUser: eraseFromLessons,
   suspendProvider: withdrawFromLessons,
+  recordsEdited: followHorses,
 };

@@ -11,6 +11,7 @@ import { bookableRange, freeSlots } from '@railside/domain/slots';
 import { and, gt, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context.ts';
+import { isListed } from '../providers/index.ts';
 import { availabilityOf } from './availability.ts';
 import { availabilities, lessons, type LessonRow } from './tables.ts';
 
@@ -113,7 +114,7 @@ export async function listSlots(
   return { items, nextCursor: null, timezone: availability.timezone };
 }
 
-/** The next free half hour of each of these providers who has one, in a handful of queries. */
+/** The next free half hour of each of these providers whom the rider can book, in a handful of queries. */
 export async function nextFreeSlots(
   ctx: Context,
   providerIds: string[],
@@ -122,7 +123,12 @@ export async function nextFreeSlots(
   const rows = await ctx.db
     .select()
     .from(availabilities)
-    .where(inArray(availabilities.providerId, providerIds));
+    .where(
+      and(
+        inArray(availabilities.providerId, providerIds),
+        isListed(availabilities.providerId, riderId),
+      ),
+    );
   const found = await searchSlots(ctx, new Map(rows.map((row) => [row.providerId, row])), {
     riderId,
     durationMin: LESSON_DURATIONS[0],

@@ -1,2 +1,2 @@
 export { assertActiveProvider } from './profiles.ts';
-export { bookableProvider, listedProvider } from './search.ts';
+export { bookableProvider, isListed, listedProvider } from './search.ts';

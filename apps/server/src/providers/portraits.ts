@@ -1,6 +1,7 @@
 import { DAY, Refusal, SECOND, notFound } from '@railside/domain/core';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { lockAccounts } from '../accounts/locking.ts';
 import { deleteMedia, sendFile, storePhotoThumbnail } from '../media/index.ts';
 import { findMedia } from '../media/library.ts';
 import { media } from '../media/tables.ts';
@@ -19,8 +20,9 @@ export function withPortrait<T>(
   photoKey: string | undefined,
   save: (tx: Context) => Promise<T>,
 ): Promise<T> {
-  if (!photoKey) return save(ctx);
   return transact(ctx, async (tx) => {
+    await lockAccounts(tx, userId);
+    if (!photoKey) return save(tx);
     const photo = await findMedia(tx, photoKey);
     if (photo?.ownerId !== userId || photo.kind !== 'photo') {
       throw new Refusal(422, 'photo_missing', 'photoKey: send the photo to POST /photos first.');

@@ -1,6 +1,8 @@
 import { Refusal, notFound, type Discipline, type Page } from '@railside/domain/core';
 import { MAX_PRICE, type ListedProvider, type ProviderSearch } from '@railside/domain/providers';
-import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { lockAccounts } from '../accounts/locking.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { prepared, type Database } from '../platform/database.ts';
@@ -75,6 +77,12 @@ export async function searchProviders(
   return page(rows.map(described), (row) => [row.rank, row.userId]);
 }
 
+/** The condition that the provider in `column` is one whom this user's search would list. */
+export function isListed(column: PgColumn, viewerId: string): SQL {
+  const shown = and(eq(profiles.userId, column), listedIn(), notBlocked(viewerId, column));
+  return sql`exists (select from ${profiles} where ${shown})`;
+}
+
 function selectOne(ctx: Context, providerId: string, viewerId: string) {
   return selectListed(ctx.db).where(
     and(eq(profiles.userId, providerId), listedIn(), notBlocked(viewerId, profiles.userId)),
@@ -93,14 +101,15 @@ export async function listedProvider(
 }
 
 /**
- * A provider from whom this rider may buy. A suspension or a price change waits for the caller's
- * transaction, so it can miss no new work.
+ * A provider from whom this rider may buy. A suspension, a price change, a block or the deletion of
+ * either account waits for the caller's transaction, so it can miss no new work.
  */
 export async function bookableProvider(
   tx: Context,
   providerId: string,
   riderId: string,
 ): Promise<ListedProvider> {
+  await lockAccounts(tx, riderId, providerId);
   const [row] = await selectOne(tx, providerId, riderId).for('share', { of: profiles });
   if (!row) throw new Refusal(404, 'provider_unavailable', 'This provider is not taking work.');
   return described(row);

@@ -21,17 +21,38 @@ export function notBlocked(viewerId: string | Placeholder, column: PgColumn): SQ
   return sql`${column} not in ${blockedWith(viewerId)}`;
 }
 
+export async function eitherHasBlocked(
+  ctx: Context,
+  oneId: string,
+  otherId: string,
+): Promise<boolean> {
+  return (
+    (await ctx.db.$count(users, and(eq(users.id, otherId), notBlocked(oneId, users.id)))) === 0
+  );
+}
+
+async function announceBlock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+  await announce(ctx, [blockerId], 'providers', 'reviews');
+  await announce(ctx, [blockerId, blockedId], 'lessons');
+}
+
 export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw new Refusal(422, 'own_account', 'That is your own account.');
   const exists = await ctx.db.$count(users, and(eq(users.id, blockedId), isNull(users.deletedAt)));
   if (!exists) throw notFound('person');
   await transact(ctx, async (tx) => {
+    // Waits for any purchase under way between the two: see `lockAccounts`.
+    await tx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, blockerId))
+      .for('no key update');
     await tx.db
       .insert(blocks)
       .values({ blockerId, blockedId, createdAt: tx.clock.now() })
       .onConflictDoNothing();
     for (const subject of tx.subjects) await subject.blockPerson?.(tx, blockerId, blockedId);
-    await announce(tx, [blockerId], 'providers', 'reviews');
+    await announceBlock(tx, blockerId, blockedId);
   });
 }
 
@@ -39,7 +60,7 @@ export async function unblock(ctx: Context, blockerId: string, blockedId: string
   await ctx.db
     .delete(blocks)
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
-  await announce(ctx, [blockerId], 'providers', 'reviews');
+  await announceBlock(ctx, blockerId, blockedId);
 }
 
 export async function blockedBy(

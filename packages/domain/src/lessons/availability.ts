@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, timeZoneSchema } from '../core/index.ts';
+import { mergeSpans, type Span } from './spans.ts';
 
 export const SLOT_STEP_MIN = 15;
 export const BOOKING_HORIZON_MONTHS = 12;
@@ -9,6 +10,10 @@ export const MAX_GAP_MIN = 240;
 export const MAX_WINDOWS = 70;
 export const MAX_DAYS_OFF = 400;
 export const MINUTES_A_DAY = 24 * 60;
+export const MINUTES_A_WEEK = 7 * MINUTES_A_DAY;
+
+/** Hours that end before they start run past midnight. From this length on, they are a mistake. */
+const OVERNIGHT_LIMIT_MIN = 12 * 60;
 
 /** Minutes since midnight of an `HH:mm` time. */
 export function minuteOfDay(time: string): number {
@@ -24,11 +29,60 @@ const wallTimeSchema = z
   .string()
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Expected a time from 00:00 to 24:00');
 
+const windowFields = z.object({
+  weekday: z.int().min(0).max(6),
+  startTime: wallTimeSchema,
+  endTime: wallTimeSchema,
+});
+export type WeeklyWindow = z.infer<typeof windowFields>;
+
+/** A window in minutes since Sunday began. Saturday night can run past the week's end. */
+export function weekSpan({ weekday, startTime, endTime }: WeeklyWindow): Span {
+  const endDay = endTime < startTime ? weekday + 1 : weekday;
+  return {
+    from: weekday * MINUTES_A_DAY + minuteOfDay(startTime),
+    to: endDay * MINUTES_A_DAY + minuteOfDay(endTime),
+  };
+}
+
 /** Weekly hours, on the provider's own clock. Weekday 0 is Sunday. */
-export const windowSchema = z
-  .object({ weekday: z.int().min(0).max(6), startTime: wallTimeSchema, endTime: wallTimeSchema })
-  .refine((window) => window.startTime < window.endTime, 'Hours must end after they start');
-export type WeeklyWindow = z.infer<typeof windowSchema>;
+export const windowSchema = windowFields.refine((window) => {
+  const { from, to } = weekSpan(window);
+  return from < to && (window.startTime < window.endTime || to - from < OVERNIGHT_LIMIT_MIN);
+}, 'Hours must end after they start, or run past midnight for under 12 hours');
+
+/** The same time, with whatever lies past the week's end brought round to its start. */
+function withinWeek({ from, to }: Span): Span[] {
+  return [
+    { from, to: Math.min(to, MINUTES_A_WEEK) },
+    { from: Math.max(from - MINUTES_A_WEEK, 0), to: to - MINUTES_A_WEEK },
+  ].filter((part) => part.from < part.to);
+}
+
+/**
+ * Joins hours that touch, across midnight and from Saturday into Sunday too. Hours are in minutes
+ * since Sunday began, and a stretch that goes on into the next week ends past `MINUTES_A_WEEK`.
+ */
+export function stretchesOf(hours: readonly Span[]): Span[] {
+  const [first, ...rest] = mergeSpans(hours.flatMap(withinWeek));
+  if (!first) return [];
+  const last = rest.at(-1);
+  if (first.from > 0 || last?.to !== MINUTES_A_WEEK) return [first, ...rest];
+  return [...rest.slice(0, -1), { from: last.from, to: MINUTES_A_WEEK + first.to }];
+}
+
+/** Cuts a stretch of the week at each midnight. */
+export function dayParts({ from, to }: Span): Span[] {
+  const parts: Span[] = [];
+  for (let day = from - (from % MINUTES_A_DAY); day < to; day += MINUTES_A_DAY) {
+    parts.push({ from: Math.max(from, day), to: Math.min(to, day + MINUTES_A_DAY) });
+  }
+  return parts;
+}
+
+export function weekdayAt(minuteOfWeek: number): number {
+  return Math.floor(minuteOfWeek / MINUTES_A_DAY) % 7;
+}
 
 export function sortWindows(windows: readonly WeeklyWindow[]): WeeklyWindow[] {
   return [...windows].sort(
@@ -36,11 +90,12 @@ export function sortWindows(windows: readonly WeeklyWindow[]): WeeklyWindow[] {
   );
 }
 
-export function windowsOverlap(windows: readonly WeeklyWindow[]): boolean {
-  return sortWindows(windows).some((window, index, sorted) => {
-    const before = sorted[index - 1];
-    return before?.weekday === window.weekday && window.startTime < before.endTime;
-  });
+/** Whether any two of these hours of the week share a minute. */
+export function hoursOverlap(hours: readonly Span[]): boolean {
+  return hours
+    .flatMap(withinWeek)
+    .sort((a, b) => a.from - b.from)
+    .some(({ from }, index, sorted) => from < (sorted[index - 1]?.to ?? 0));
 }
 
 export const availabilitySchema = z.object({
@@ -48,7 +103,7 @@ export const availabilitySchema = z.object({
   slots: z
     .array(windowSchema)
     .max(MAX_WINDOWS)
-    .refine((windows) => !windowsOverlap(windows), 'Hours on one day must not overlap'),
+    .refine((windows) => !hoursOverlap(windows.map(weekSpan)), 'Hours must not overlap'),
   noticeMin: z.int().min(0).max(MAX_NOTICE_MIN),
   gapMin: z.int().min(0).max(MAX_GAP_MIN),
   daysOff: z.array(calendarDateSchema).max(MAX_DAYS_OFF),

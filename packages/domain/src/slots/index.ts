@@ -2,12 +2,17 @@ import { DateTime } from 'luxon';
 import { DAY, MINUTE } from '../core/index.ts';
 import {
   BOOKING_HORIZON_MONTHS,
+  dayParts,
   mergeSpans,
-  minuteOfDay,
+  MINUTES_A_DAY,
+  MINUTES_A_WEEK,
   SLOT_STEP_MIN,
-  sortWindows,
+  stretchesOf,
+  weekdayAt,
+  weekSpan,
   type Availability,
   type Span,
+  type WeeklyWindow,
 } from '../lessons/index.ts';
 import { zoneClock } from './zone.ts';
 
@@ -30,22 +35,49 @@ export function bookableRange(noticeMin: number, now: number): Span {
   return { from: now + noticeMin * MINUTE, to: horizon.toMillis() + 1 };
 }
 
+/** One day's share of a stretch, in milliseconds since that day's midnight. */
+interface DayHours {
+  weekday: number;
+  firstStart: number;
+  /** When the stretch ends, which may be on a later day, or never. */
+  closes: number;
+}
+
+function dayHours(windows: readonly WeeklyWindow[]): DayHours[] {
+  return stretchesOf(windows.map(weekSpan))
+    .flatMap((stretch) => {
+      const closes = stretch.to - stretch.from === MINUTES_A_WEEK ? Infinity : stretch.to;
+      return dayParts(stretch).map(({ from }) => {
+        const midnight = from - (from % MINUTES_A_DAY);
+        const steps = Math.ceil((from - stretch.from) / SLOT_STEP_MIN);
+        return {
+          weekday: weekdayAt(from),
+          firstStart: (stretch.from + steps * SLOT_STEP_MIN - midnight) * MINUTE,
+          closes: (closes - midnight) * MINUTE,
+        };
+      });
+    })
+    .sort((a, b) => a.firstStart - b.firstStart);
+}
+
 /** Every start in the provider's weekly hours on the days that `range` touches, in order. */
 function* weeklyStarts(availability: Availability, length: number, range: Span): Generator<number> {
-  const windows = sortWindows(availability.slots);
-  const byWeekday = Map.groupBy(windows, (window) => window.weekday);
+  const byWeekday = Map.groupBy(dayHours(availability.slots), (hours) => hours.weekday);
   const daysOff = new Set(availability.daysOff.map((date) => Date.parse(date)));
   const zone = zoneClock(availability.timezone);
 
   // Where clocks go back across midnight, the range's end reads earlier than starts before it.
   const lastDay = zone.wallAt(range.to) + DAY;
   for (let day = Math.floor(zone.wallAt(range.from) / DAY) * DAY; day <= lastDay; day += DAY) {
-    const hours = byWeekday.get(new Date(day).getUTCDay());
-    if (!hours || daysOff.has(day)) continue;
-    for (const { startTime, endTime } of hours) {
-      const closes = day + minuteOfDay(endTime) * MINUTE;
-      const opens = day + minuteOfDay(startTime) * MINUTE;
-      for (let time = opens; time + length <= closes; time += SLOT_STEP_MIN * MINUTE) {
+    if (daysOff.has(day)) continue;
+    const midnight = day + DAY;
+    for (const hours of byWeekday.get(new Date(day).getUTCDay()) ?? []) {
+      const closes = Math.min(day + hours.closes, daysOff.has(midnight) ? midnight : Infinity);
+      for (
+        let time = day + hours.firstStart;
+        time < midnight && time + length <= closes;
+        time += SLOT_STEP_MIN * MINUTE
+      ) {
         const start = zone.instantOf(time);
         // A lesson that spans a jump forward ends later on the clock than its length suggests.
         if (start !== null && zone.wallAt(start + length - MINUTE) < closes) yield start;

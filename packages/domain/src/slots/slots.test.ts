@@ -101,8 +101,9 @@ describe('free slots', () => {
           const closes = Math.max(...quarters) * 15;
           const from = Date.parse(date) + fromHour * HOUR;
           const range = { from, to: from + 2 * DAY };
+          const endless = closes - opens === 24 * 60;
           const fits = (reading: string, minutes: number): boolean =>
-            minuteOfDay(reading.slice(11)) + minutes <= closes;
+            endless || minuteOfDay(reading.slice(11)) + minutes <= closes;
           const expected = instants.filter((at, n) => {
             const reading = readings[n] ?? '';
             const lastQuarter = readings[n + durationMin / 15 - 1] ?? '';
@@ -112,7 +113,7 @@ describe('free slots', () => {
               readings.indexOf(reading) === n &&
               minuteOfDay(reading.slice(11)) >= opens &&
               fits(reading, durationMin) &&
-              lastQuarter.slice(0, 10) === reading.slice(0, 10) &&
+              (endless || lastQuarter.slice(0, 10) === reading.slice(0, 10)) &&
               fits(lastQuarter, 15)
             );
           });
@@ -126,6 +127,61 @@ describe('free slots', () => {
   });
 });
 
+describe('hours that touch', () => {
+  function week(timezone: string, ...windows: [number, string, string][]): Availability {
+    const slots = windows.map(([weekday, startTime, endTime]) => ({ weekday, startTime, endTime }));
+    return { ...hours(timezone, '00:00', '24:00'), slots };
+  }
+  const MONDAY_NOON = '2027-02-01T12:00Z';
+
+  it('offer a lesson across the join', () => {
+    const joined = week('UTC', [1, '10:00', '11:00'], [1, '09:00', '10:00']);
+    expect(day(joined, '2027-02-01')).toBe('09:00 09:15 09:30 09:45 10:00 10:15 10:30');
+  });
+
+  it.each([
+    ['Monday', 1, MONDAY_NOON],
+    ['Saturday', 6, '2027-02-06T12:00Z'],
+  ])('run on past %s midnight, in step with their start', (_, weekday, from) => {
+    const split = week('UTC', [weekday, '23:10', '24:00'], [(weekday + 1) % 7, '00:00', '01:00']);
+    expect(day(split, from)).toBe('23:10 23:25 23:40 23:55 00:10 00:25');
+    expect(day(week('UTC', [weekday, '23:10', '01:00']), from)).toBe(day(split, from));
+  });
+
+  it('give the same starts to a range that begins after their midnight', () => {
+    expect(day(week('UTC', [6, '23:10', '01:00']), '2027-02-07')).toBe('00:10 00:25');
+  });
+
+  it('keep a night’s last starts ahead of the next day’s own', () => {
+    const both = week('UTC', [6, '23:30', '00:30'], [0, '09:00', '09:30']);
+    expect(day(both, '2027-02-07')).toBe('00:00 09:00');
+  });
+
+  it('never end when they fill the week', () => {
+    const starts = day(hours('UTC', '00:00', '24:00'), '2027-02-06T12:00Z', { durationMin: 45 });
+    expect(starts.split(' ')).toHaveLength(96);
+  });
+
+  it('put no part of a lesson on a day off', () => {
+    const night = week('UTC', [1, '23:15', '00:45']);
+    expect(day({ ...night, daysOff: ['2027-02-02'] }, MONDAY_NOON)).toBe('23:15 23:30');
+    expect(day({ ...night, daysOff: ['2027-02-01'] }, MONDAY_NOON)).toBe('00:00 00:15');
+  });
+
+  it.each([
+    ['skip', 'America/Denver', '2027-03-13T12:00Z', '01:30', '03:30', '08:30 08:45 09:00'],
+    ['repeat', 'America/Denver', '2027-11-06T12:00Z', '01:30', '02:30', '07:30 07:45 09:00'],
+  ])('join where clocks %s', (_, zone, from, opens, closes, expected) => {
+    expect(day(week(zone, [0, opens, '02:00'], [0, '02:00', closes]), from)).toBe(expected);
+  });
+
+  it('join where clocks change at Saturday midnight', () => {
+    const night = week('America/Santiago', [6, '23:30', '01:30']);
+    expect(day(night, '2027-09-04T12:00Z')).toBe('03:30 03:45 04:00');
+    expect(day(night, '2027-04-03T12:00Z')).toBe('02:30 02:45 04:00 04:15 04:30 04:45 05:00');
+  });
+});
+
 describe('availability', () => {
   const accepts = (...times: [string, string][]): boolean =>
     availabilitySchema.safeParse({
@@ -135,6 +191,21 @@ describe('availability', () => {
 
   it('takes hours that touch, and hours that run to midnight', () => {
     expect(accepts(['09:00', '12:00'], ['12:00', '24:00'])).toBe(true);
+  });
+
+  it('takes a night, but not a day that was written backwards', () => {
+    expect(accepts(['22:30', '02:00'])).toBe(true);
+    expect(accepts(['20:00', '07:45'])).toBe(true);
+    expect(accepts(['20:00', '08:00'])).toBe(false);
+  });
+
+  it('refuses a Saturday night that runs into Sunday’s hours', () => {
+    const slots = [
+      { weekday: 0, startTime: '01:00', endTime: '03:00' },
+      { weekday: 6, startTime: '22:30', endTime: '02:00' },
+    ];
+    const { error } = availabilitySchema.safeParse({ ...hours('UTC', '09:00', '10:00'), slots });
+    expect(error?.issues).toMatchObject([{ message: 'Hours must not overlap' }]);
   });
 
   it('refuses hours that overlap, run backwards or are no time of day', () => {
