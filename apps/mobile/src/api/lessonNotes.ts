@@ -23,6 +23,9 @@ export async function sendNoteChange(change: NoteChange): Promise<void> {
 
 export interface LessonNotes {
   notes: LessonNote[];
+  /** Why the saved notes are missing, if they are. */
+  error: Error | null;
+  refetch: () => unknown;
   /** How many changes the server has yet to confirm. */
   unsent: number;
   /** Adds a note, or changes the one with this id. Returns its id. */
@@ -35,12 +38,16 @@ export interface LessonNotes {
 export function useLessonNotes(lessonId: string): LessonNotes {
   const outbox = use(NoteOutboxContext);
   if (!outbox) throw new Error('useLessonNotes needs LessonsProvider above it.');
-  const { data } = useRouteQuery('lessons', lessonsApi.notes, { params: { id: lessonId } });
+  const { data, error, refetch } = useRouteQuery('lessons', lessonsApi.notes, {
+    params: { id: lessonId },
+  });
   const { unsent } = useSyncExternalStore(outbox.state.subscribe, outbox.state.get);
   return useMemo(() => {
     const changes = unsent.filter((change) => change.lessonId === lessonId);
     return {
       notes: withChanges(data?.items ?? [], changes),
+      error: data ? null : error,
+      refetch,
       unsent: changes.length,
       save({ id: noteId = newId(), ...note }) {
         void outbox.add({ lessonId, noteId, note });
@@ -49,5 +56,5 @@ export function useLessonNotes(lessonId: string): LessonNotes {
       saveDraft: ({ id: noteId, ...note }) => void outbox.queue({ lessonId, noteId, note }),
       remove: (noteId) => void outbox.add({ lessonId, noteId, note: null }),
     };
-  }, [data, unsent, lessonId, outbox]);
+  }, [data, error, refetch, unsent, lessonId, outbox]);
 }

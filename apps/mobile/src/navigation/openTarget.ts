@@ -15,12 +15,11 @@ export function openTarget(
       return navigation.navigate('Critique', { critiqueId: id });
     case 'lesson':
       return navigation.navigate('Lesson', { lessonId: id });
-    case 'provider_status':
-      return navigation.navigate('Tabs', undefined, { pop: true });
     case 'wallet':
       return openTab(navigation, 'Wallet');
     case 'earnings':
       return openTab(navigation, 'Earnings');
+    case 'provider_status':
     case 'reviews':
       return openTab(navigation, 'You');
     case 'reported_review':

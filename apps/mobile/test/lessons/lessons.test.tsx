@@ -180,7 +180,7 @@ test('a provider edits hours, the zone and the gap, and saves them together', as
         ...saved,
         timezone,
         gapMin: 10,
-        slots: [1, 0].map((weekday) => ({ weekday, ...hours })),
+        slots: [0, 1].map((weekday) => ({ weekday, ...hours })),
       },
     },
   ]);

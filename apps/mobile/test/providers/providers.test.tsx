@@ -34,6 +34,8 @@ describe('Find', () => {
     const { navigated } = await renderScreen(FindScreen, { name: 'Find' });
     expect(await screen.findByLabelText(/4\.9 stars from 32 reviews/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Critique for 20 credits')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Live lesson of 30 minutes for 40 credits')).toBeOnTheScreen();
+    expect(screen.getByText(/^Trainer · /)).toBeOnTheScreen();
     fireEvent.press(screen.getByText('Test Trainer'));
     expect(navigated).toEqual([['Provider', { providerId: listed.id }]]);
     await press('Cutting');
@@ -100,8 +102,12 @@ describe('the provider gate', () => {
     ]);
   });
 
-  it('opens the tabs without a signal', async () => {
+  it('says that the profile did not load, and shows no tabs until it has', async () => {
     await showGate();
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(screen.queryByText('The tabs')).toBeNull();
+    fakeServer.on(providersApi.mine, { profile });
+    await press('Retry');
     expect(await screen.findByText('The tabs')).toBeOnTheScreen();
   });
 });

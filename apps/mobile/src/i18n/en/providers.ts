@@ -37,6 +37,11 @@ export const providers = {
     noneInDiscipline: 'No providers in this discipline yet.',
     noMatch: 'No providers match these filters.',
     showAll: 'Show all providers',
+    critique: 'Critique',
+    live: 'Live, 30 min',
+    next: 'Next free lesson',
+    liveFor_one: 'Live lesson of 30 minutes for {{count}} credit',
+    liveFor_other: 'Live lesson of 30 minutes for {{count}} credits',
   },
   profile: {
     title: 'Profile',
@@ -58,6 +63,7 @@ export const providers = {
       title: 'How can we check you?',
       message: 'Only Railside reads this. Riders never see it.',
     },
+    toCorrect: 'Why it was not approved',
   },
   standing: {
     pending: {
@@ -100,6 +106,7 @@ export const providers = {
     noHours: 'No hours set yet',
     editHint: 'Photo, disciplines and background',
     preview: 'See your public profile',
+    active: 'Your profile is active. Riders can find you.',
   },
   errors: {
     provider_unavailable: "This provider isn't taking work now.",

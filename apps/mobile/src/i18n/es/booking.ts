@@ -43,6 +43,14 @@ export const booking: typeof english = {
     moveFree: 'Cambiarla es gratis. La duración y el precio se mantienen.',
     booked: 'Clase reservada',
     moved: 'Clase cambiada de hora',
+    already: 'Ya tienes una clase con {{name}}: {{when}}.',
+    cannotMove: 'Esta clase no se puede cambiar',
+    moveOver: 'Ya terminó o se canceló.',
+  },
+  plan: {
+    changeHorse: 'Cambiar caballo',
+    horseHint: 'La monta y las tareas de la clase pasan a este caballo.',
+    accessEnded: 'Ya no puedes ver el caballo de este jinete ni enviarle notas.',
   },
   wrapUp: {
     title: 'Resumen',
@@ -54,6 +62,12 @@ export const booking: typeof english = {
     send: 'Enviar a {{name}}',
     sent: 'Resumen enviado',
     empty: 'Escribe un resumen o algo para trabajar.',
+    unsent: 'Resumen sin enviar',
+    closed: 'El plazo para enviar el resumen terminó',
+    refunded: 'Esta clase se reembolsó',
+    accessEnded: 'Tu acceso a esta clase ha terminado',
+    alreadySent: 'Ya se envió otro resumen',
+    kept: '{{name}} no lo ha visto. Se queda en este dispositivo hasta que lo descartes.',
   },
   availability: {
     title: 'Disponibilidad',
@@ -80,8 +94,14 @@ export const booking: typeof english = {
     gap: 'Pausa entre clases',
     none: 'Ninguna',
     daysOff: 'Días libres',
-    daysOffHint: 'Toca un día para tomarlo libre o para devolverlo.',
+    daysOffHint:
+      'Toca un día para tomarlo libre o para devolverlo. Un punto señala una clase reservada.',
     daysOffList: 'Libres: {{days}}',
+    toNextDay: 'Hasta, al día siguiente',
+    removeTicked: 'Quitar de los días marcados',
+    stillBooked: 'Siguen reservadas en tus días libres',
+    clash_one: 'Una clase cae en un día libre. Sigue reservada si no la cancelas.',
+    clash_other: '{{count}} clases caen en días libres. Siguen reservadas si no las cancelas.',
   },
   errors: {
     slot_unavailable: 'Esa hora ya no está libre. Elige otra.',

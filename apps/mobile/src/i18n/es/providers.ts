@@ -39,6 +39,11 @@ export const providers: typeof english = {
     noneInDiscipline: 'Aún no hay profesionales en esta disciplina.',
     noMatch: 'Ningún profesional cumple estos filtros.',
     showAll: 'Ver todos',
+    critique: 'Análisis',
+    live: 'Clase, 30 min',
+    next: 'Próxima hora libre',
+    liveFor_one: 'Clase en vivo de 30 minutos por {{count}} crédito',
+    liveFor_other: 'Clase en vivo de 30 minutos por {{count}} créditos',
   },
   profile: {
     title: 'Perfil',
@@ -61,6 +66,7 @@ export const providers: typeof english = {
       title: '¿Cómo te verificamos?',
       message: 'Solo Railside lee esto. Los jinetes nunca lo ven.',
     },
+    toCorrect: 'Por qué no se aprobó',
   },
   standing: {
     pending: {
@@ -105,6 +111,7 @@ export const providers: typeof english = {
     noHours: 'Aún sin horario',
     editHint: 'Foto, disciplinas y trayectoria',
     preview: 'Ver tu perfil público',
+    active: 'Tu perfil está activo. Los jinetes pueden encontrarte.',
   },
   errors: {
     provider_unavailable: 'Este profesional no acepta trabajo ahora.',

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { ApiError } from '../apiError';
 import { MemoryStorage } from '../journal/testing/memory';
-import { withHours } from './hours';
+import { changeHours, shownHours } from './hours';
 import { NoteOutbox, withChanges, type NoteChange } from './noteOutbox';
 
 const change = (noteId: string, text: string | null, atSec = 0): NoteChange => ({
@@ -65,14 +65,54 @@ describe('the note outbox', () => {
 });
 
 describe('weekly hours', () => {
+  const on = (weekday: number, startTime: string, endTime: string) => ({
+    weekday,
+    startTime,
+    endTime,
+  });
+  const hours = (weekdays: number[], from: number, to: number) => ({
+    weekdays,
+    hours: { from: from * 60, to: to * 60 },
+  });
+
   it('are added to several days, joining any that they touch', () => {
-    const monday = { weekday: 1, startTime: '09:00', endTime: '12:00' };
-    expect(withHours([monday, { ...monday, weekday: 3 }], [0, 1], { from: 720, to: 1440 })).toEqual(
-      [
-        { weekday: 1, startTime: '09:00', endTime: '24:00' },
-        { weekday: 3, startTime: '09:00', endTime: '12:00' },
-        { weekday: 0, startTime: '12:00', endTime: '24:00' },
-      ],
-    );
+    const week = [on(1, '09:00', '12:00'), on(3, '09:00', '12:00')];
+    expect(changeHours(week, { add: hours([0, 1], 12, 24) })).toEqual([
+      on(0, '12:00', '24:00'),
+      on(1, '09:00', '24:00'),
+      on(3, '09:00', '12:00'),
+    ]);
+  });
+
+  it('are shortened on every ticked day, leaving other days and other hours alone', () => {
+    const week = [
+      on(1, '09:00', '17:00'),
+      on(2, '09:00', '17:00'),
+      on(3, '09:00', '17:00'),
+      on(5, '08:00', '18:00'),
+      on(5, '19:00', '21:00'),
+    ];
+    const change = { remove: hours([1, 3, 5], 9, 17), add: hours([1, 3, 5], 9, 12) };
+    expect(changeHours(week, change)).toEqual([
+      on(1, '09:00', '12:00'),
+      on(2, '09:00', '17:00'),
+      on(3, '09:00', '12:00'),
+      on(5, '09:00', '12:00'),
+      on(5, '19:00', '21:00'),
+    ]);
+  });
+
+  it('run from Saturday night into Sunday, and are shown and removed as one', () => {
+    const night = hours([6], 22.5, 26);
+    const week = changeHours([], { add: night });
+    expect(week).toEqual([on(6, '22:30', '24:00'), on(0, '00:00', '02:00')]);
+    expect(shownHours(week)).toEqual([{ weekday: 6, ...night.hours }]);
+    expect(changeHours(week, { remove: night })).toEqual([]);
+  });
+
+  it('are shown a day at a time when they never stop', () => {
+    const week = changeHours([], { add: hours([0, 1, 2, 3, 4, 5, 6], 0, 24) });
+    expect(shownHours(week).map(({ from, to }) => to - from)).toEqual(Array(7).fill(24 * 60));
+    expect(changeHours(week, { remove: hours([3], 0, 24) })).toHaveLength(6);
   });
 });

@@ -1,6 +1,6 @@
 import { isCalledOff } from '@railside/domain/lessons';
 import dayjs from 'dayjs';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useLessonsBetween } from '../../api/lessons';
 import { EmptyState, MonthCalendar, QueryView, Section } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -12,11 +12,6 @@ export function LessonCalendar(): ReactElement {
   const [day, setDay] = useState(() => calendarDate());
   const month = dayjs(day).startOf('month');
   const query = useLessonsBetween(month.toDate(), month.add(1, 'month').toDate());
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-
   const held = query.data?.filter((lesson) => !isCalledOff(lesson)) ?? [];
   const busyDays = new Set(held.map((lesson) => calendarDate(lesson.startAt)));
   const onDay = held.filter((lesson) => calendarDate(lesson.startAt) === day);

@@ -8,6 +8,7 @@ import {
   Text,
   toast,
   useDiscardGuard,
+  useFormDraft,
   useZodForm,
 } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -18,12 +19,13 @@ import { DisciplinesField, PortraitField, ProfileTextField } from './ProfileFiel
 function ProfileForm({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { control, formState, handleSubmit } = useZodForm(profileEditSchema, {
+  const form = useZodForm(profileEditSchema, {
     disciplines: profile.disciplines,
     background: profile.background,
     photoKey: profile.photoKey ?? undefined,
   });
-  const guard = useDiscardGuard(formState.isDirty);
+  const { control, formState, handleSubmit } = form;
+  const guard = useDiscardGuard(formState.isDirty, useFormDraft('profile', form));
   const save = useProfileAction(providersApi.edit, () => {
     toast.success(t('common.saved'));
     guard.release();

@@ -12,10 +12,12 @@ import {
   ChoiceField,
   Column,
   ErrorNotice,
+  Notice,
   Row,
   Screen,
   StepBars,
   Text,
+  useFormDraft,
   useZodForm,
 } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -31,14 +33,19 @@ const STEPS = [
 export function ApplicationSteps({ earlier }: { earlier?: ProviderProfile }): ReactElement {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
-  const { control, trigger, handleSubmit } = useZodForm(applicationSchema, {
+  const form = useZodForm(applicationSchema, {
     kind: 'trainer',
     disciplines: [],
     ...earlier,
     photoKey: earlier?.photoKey ?? undefined,
   });
-  // The decision, and then each request for work, comes as a notification.
-  const apply = useProfileAction(providersApi.apply, () => void askToNotify());
+  const { control, trigger, handleSubmit } = form;
+  const draft = useFormDraft(`application/${earlier?.appliedAt ?? 'first'}`, form);
+  const apply = useProfileAction(providersApi.apply, () => {
+    draft.clear();
+    // The decision, and then each request for work, comes as a notification.
+    void askToNotify();
+  });
   const step = STEPS[index] ?? STEPS[0];
   const last = index === STEPS.length - 1;
 
@@ -73,6 +80,13 @@ export function ApplicationSteps({ earlier }: { earlier?: ProviderProfile }): Re
           <Text variant="title">{t(`providers.application.${step.name}.title`)}</Text>
           <Text color="secondary">{t(`providers.application.${step.name}.message`)}</Text>
         </Column>
+        {!!earlier?.statusReason && (
+          <Notice
+            tone="waiting"
+            title={t('providers.application.toCorrect')}
+            message={earlier.statusReason}
+          />
+        )}
         {step.name === 'work' && (
           <>
             <ChoiceField

@@ -1,7 +1,7 @@
 import { providerStage } from '@railside/domain/providers';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useOwnProfile } from '../../api/providers';
-import { Button, LoadingState, Screen } from '../../components';
+import { Button, QueryView, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { ApplicationSteps } from './ApplicationSteps';
 import { PricingScreen } from './PricingScreen';
@@ -15,11 +15,10 @@ export function ProviderGate({ children }: PropsWithChildren): ReactNode {
   const [read, setRead] = useState<string>();
 
   if (!query.data) {
-    // Drafts must open without a signal, and the server refuses unapproved work by itself.
-    if (query.failureCount + query.errorUpdateCount > 0) return children;
+    // The profile is remembered, so only a device that has never loaded it waits here.
     return (
       <Screen>
-        <LoadingState />
+        <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );
   }

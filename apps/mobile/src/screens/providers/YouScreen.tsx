@@ -1,7 +1,7 @@
 import type { ProviderProfile } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { useAvailability } from '../../api/slots';
-import { ListRow, Pill, Section } from '../../components';
+import { ListRow, Notice, Pill, Section } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewList } from '../reviews';
@@ -17,6 +17,7 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
   return (
     <>
       <ProfileHero provider={profile} />
+      <Notice tone="good" icon="checkmark-circle-outline" message={t('providers.you.active')} />
       <ListRow
         icon="pricetag-outline"
         title={t('providers.pricing.title')}

@@ -1,5 +1,5 @@
-import { lessonsApi, type Availability } from '@railside/domain/lessons';
-import { useState, type ReactElement } from 'react';
+import { availabilitySchema, lessonsApi, type Availability } from '@railside/domain/lessons';
+import type { ReactElement } from 'react';
 import { useAction } from '../../../api/hooks';
 import { askToNotify } from '../../../api/notifications';
 import { useAvailability } from '../../../api/slots';
@@ -8,20 +8,21 @@ import {
   ChipGroup,
   ErrorNotice,
   Field,
-  MonthCalendar,
   Notice,
   QueryView,
   Screen,
   Section,
-  Text,
   toast,
   useDiscardGuard,
+  useFormDraft,
+  useZodForm,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { calendarDate, deviceTimeZone, formatDate, formatMinutes } from '../../../i18n/format';
-import type { ScreenProps } from '../../../navigation/routes';
-import { lastBookableDay } from '../booking/SlotPicker';
+import { deviceTimeZone, formatMinutes } from '../../../i18n/format';
+import { useAppNavigation } from '../../../navigation/routes';
 import { zoneName } from '../parts/labels';
+import { useOpeningValues } from '../parts/useOpeningValues';
+import { ClashNotice, DaysOff, useBookedDays } from './DaysOff';
 import { WeeklyHours } from './WeeklyHours';
 import { ZoneField } from './ZoneField';
 
@@ -48,35 +49,6 @@ function MinutesField({ label, hint, offered, value, onChange }: MinutesProps): 
     <Field label={label} hint={hint}>
       <ChipGroup label={label} options={options} selected={value} onPress={onChange} />
     </Field>
-  );
-}
-
-function DaysOff(props: { days: string[]; onChange: (days: string[]) => void }): ReactElement {
-  const { t } = useTranslation();
-  const today = calendarDate();
-  const [month, setMonth] = useState(today);
-  const days = props.days.filter((day) => day >= today).sort();
-  const toggle = (day: string): void =>
-    props.onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day]);
-  return (
-    <Section title={t('booking.availability.daysOff')}>
-      <Text variant="detail" color="secondary">
-        {t('booking.availability.daysOffHint')}
-      </Text>
-      <MonthCalendar
-        month={month}
-        onMonthChange={setMonth}
-        min={today}
-        max={lastBookableDay()}
-        selected={days}
-        onSelect={toggle}
-      />
-      {days.length > 0 && (
-        <Text variant="detail" color="secondary">
-          {t('booking.availability.daysOffList', { days: days.map(formatDate).join(' · ') })}
-        </Text>
-      )}
-    </Section>
   );
 }
 
@@ -118,16 +90,23 @@ function Editor({ value, onChange }: EditorProps): ReactElement {
         value={value.gapMin}
         onChange={(gapMin) => onChange({ gapMin })}
       />
-      <DaysOff days={value.daysOff} onChange={(daysOff) => onChange({ daysOff })} />
     </>
   );
 }
 
-export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>): ReactElement {
+function AvailabilityForm({ saved }: { saved: Availability }): ReactElement {
   const { t } = useTranslation();
-  const query = useAvailability();
-  const [draft, setDraft] = useState<Availability>();
-  const guard = useDiscardGuard(!!draft);
+  const navigation = useAppNavigation();
+  // A first week is set on this phone's clock, whatever zone the account was made in.
+  const opening = saved.slots.length === 0 ? { ...saved, timezone: deviceTimeZone() } : saved;
+  const form = useZodForm(availabilitySchema, opening);
+  useOpeningValues(form, opening);
+  const value = form.watch();
+  const { isDirty } = form.formState;
+  const guard = useDiscardGuard(isDirty, useFormDraft('availability', form));
+  const change = (part: Partial<Availability>): void =>
+    form.reset({ ...value, ...part }, { keepDefaultValues: true });
+  const booked = useBookedDays(value);
   const save = useAction(lessonsApi.setAvailability, {
     invalidates: ['lessons'],
     onSuccess() {
@@ -137,24 +116,30 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>):
       navigation.goBack();
     },
   });
-  const submit = (): void => draft && save.mutate({ body: draft });
+  const submit = (): void => save.mutate({ body: value });
   const footer = (
     <>
+      <ClashNotice count={booked.clashes.length} />
       <ErrorNotice error={save.error} onRetry={submit} />
-      <Button label={t('common.save')} disabled={!draft} busy={save.isPending} onPress={submit} />
+      <Button label={t('common.save')} disabled={!isDirty} busy={save.isPending} onPress={submit} />
     </>
   );
   return (
-    <Screen title={t('booking.availability.title')} footer={query.data && footer}>
-      <QueryView query={query}>
-        {(saved) => {
-          // A first week is set on this phone's clock, whatever zone the account was made in.
-          const first = saved.slots.length === 0 && { timezone: deviceTimeZone() };
-          const value = draft ?? { ...saved, ...first };
-          return <Editor value={value} onChange={(change) => setDraft({ ...value, ...change })} />;
-        }}
-      </QueryView>
+    <Screen title={t('booking.availability.title')} footer={footer}>
+      <Editor value={value} onChange={change} />
+      <DaysOff days={value.daysOff} booked={booked} onChange={(daysOff) => change({ daysOff })} />
       {guard.dialog}
+    </Screen>
+  );
+}
+
+export function AvailabilityScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useAvailability();
+  if (query.data) return <AvailabilityForm saved={query.data} />;
+  return (
+    <Screen title={t('booking.availability.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

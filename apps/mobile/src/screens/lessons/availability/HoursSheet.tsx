@@ -13,23 +13,37 @@ import { makeStyles } from '../../../theme';
 import { clockTime, weekdayName } from './labels';
 
 const SHORTEST = LESSON_DURATIONS[0];
+const LATEST_START = MINUTES_A_DAY - SLOT_STEP_MIN;
+
+const clamp = (value: number, min: number, max: number): number =>
+  Math.min(max, Math.max(min, value));
 
 interface StepperProps {
   label: string;
+  /** Shown in place of the label, which the buttons keep. */
+  heading?: string;
   value: number;
   min: number;
   max: number;
   onChange: (minute: number) => void;
 }
 
-function TimeStepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
+function TimeStepper({
+  label,
+  heading = label,
+  value,
+  min,
+  max,
+  onChange,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const step = (minutes: number): ReactElement => {
-    const next = Math.min(max, Math.max(min, value + minutes));
+    const next = clamp(value + minutes, min, max);
     const words = { label, step: formatMinutes(Math.abs(minutes)) };
     return (
       <Chip
+        repeatable
         style={styles.step}
         label={`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)}`}
         aria-label={t(`booking.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
@@ -39,7 +53,7 @@ function TimeStepper({ label, value, min, max, onChange }: StepperProps): ReactE
     );
   };
   return (
-    <Field label={label}>
+    <Field label={heading}>
       <Row gap="xs">
         {step(-60)}
         {step(-SLOT_STEP_MIN)}
@@ -60,7 +74,7 @@ interface Props {
   hours: Span;
   onDone: (weekdays: number[], hours: Span) => void;
   /** Given for hours that already exist. */
-  onRemove?: () => void;
+  onRemove?: (weekdays: number[]) => void;
   onClose: () => void;
 }
 
@@ -76,14 +90,17 @@ export function HoursSheet({ weekday, hours, onDone, onRemove, onClose }: Props)
         label={t('booking.availability.from')}
         value={from}
         min={0}
-        max={MINUTES_A_DAY - SHORTEST}
-        onChange={(minute) => setHours({ from: minute, to: Math.max(to, minute + SHORTEST) })}
+        max={LATEST_START}
+        onChange={(minute) =>
+          setHours({ from: minute, to: clamp(to, minute + SHORTEST, minute + MINUTES_A_DAY) })
+        }
       />
       <TimeStepper
         label={t('booking.availability.to')}
+        heading={to > MINUTES_A_DAY ? t('booking.availability.toNextDay') : undefined}
         value={to}
         min={SHORTEST}
-        max={MINUTES_A_DAY}
+        max={from + MINUTES_A_DAY}
         onChange={(minute) => setHours({ from: Math.min(from, minute - SHORTEST), to: minute })}
       />
       <Field label={t('booking.availability.days')}>
@@ -103,8 +120,12 @@ export function HoursSheet({ weekday, hours, onDone, onRemove, onClose }: Props)
         <Button
           small
           variant="plainDanger"
-          label={t('booking.availability.remove')}
-          onPress={onRemove}
+          label={t(
+            days.some((day) => day !== weekday)
+              ? 'booking.availability.removeTicked'
+              : 'booking.availability.remove',
+          )}
+          onPress={() => onRemove(days)}
         />
       )}
     </Sheet>

@@ -2,7 +2,7 @@ import { MINUTES_A_DAY, type Span, type WeeklyWindow } from '@railside/domain/le
 import { useState, type ReactElement } from 'react';
 import { Card, Chip, IconButton, Row, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { spanOf, WEEKDAYS, withHours } from '../../../lib/lessons/hours';
+import { changeHours, shownHours, WEEKDAYS } from '../../../lib/lessons/hours';
 import { makeStyles } from '../../../theme';
 import { HoursSheet } from './HoursSheet';
 import { hoursLabel, weekdayName } from './labels';
@@ -10,9 +10,9 @@ import { hoursLabel, weekdayName } from './labels';
 const WORKING_DAY: Span = { from: 9 * 60, to: 17 * 60 };
 
 /** A working day for an empty day; otherwise two more hours, after an hour's break. */
-function suggestion(last: WeeklyWindow | undefined): Span {
+function suggestion(last: Span | undefined): Span {
   if (!last) return WORKING_DAY;
-  const to = Math.min(spanOf(last).to + 180, MINUTES_A_DAY);
+  const to = Math.min(last.to + 180, MINUTES_A_DAY);
   return { from: to - 120, to };
 }
 
@@ -24,16 +24,20 @@ interface Props {
 export function WeeklyHours({ windows, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [editing, setEditing] = useState<{ weekday: number; hours: Span; of?: WeeklyWindow }>();
-  const others = windows.filter((window) => window !== editing?.of);
-  const finish = (changed: WeeklyWindow[]): void => {
-    onChange(changed);
+  const [editing, setEditing] = useState<{ weekday: number; hours: Span; exists?: boolean }>();
+  const shown = shownHours(windows);
+  /** Hours being edited leave their own day and every ticked one. New `hours` go on the ticked days. */
+  function finish(weekdays: number[], hours?: Span): void {
+    const remove = editing?.exists
+      ? { weekdays: [editing.weekday, ...weekdays], hours: editing.hours }
+      : undefined;
+    onChange(changeHours(windows, { remove, add: hours && { weekdays, hours } }));
     setEditing(undefined);
-  };
+  }
   return (
     <Card style={styles.card}>
       {WEEKDAYS.map((weekday) => {
-        const own = windows.filter((window) => window.weekday === weekday);
+        const own = shown.filter((hours) => hours.weekday === weekday);
         const day = weekdayName(weekday);
         return (
           <Row key={weekday} gap="xs">
@@ -44,17 +48,14 @@ export function WeeklyHours({ windows, onChange }: Props): ReactElement {
               {own.length === 0 && (
                 <Text color="secondary">{t('booking.availability.closed')}</Text>
               )}
-              {own.map((window) => {
-                const hours = spanOf(window);
-                return (
-                  <Chip
-                    key={window.startTime}
-                    label={hoursLabel(hours)}
-                    aria-label={t('booking.availability.edit', { day, hours: hoursLabel(hours) })}
-                    onPress={() => setEditing({ weekday, hours, of: window })}
-                  />
-                );
-              })}
+              {own.map((hours) => (
+                <Chip
+                  key={hours.from}
+                  label={hoursLabel(hours)}
+                  aria-label={t('booking.availability.edit', { day, hours: hoursLabel(hours) })}
+                  onPress={() => setEditing({ weekday, hours, exists: true })}
+                />
+              ))}
             </Row>
             <IconButton
               icon="add-circle-outline"
@@ -68,8 +69,8 @@ export function WeeklyHours({ windows, onChange }: Props): ReactElement {
         <HoursSheet
           weekday={editing.weekday}
           hours={editing.hours}
-          onDone={(days, hours) => finish(withHours(others, days, hours))}
-          onRemove={editing.of && (() => finish(others))}
+          onDone={finish}
+          onRemove={editing.exists ? finish : undefined}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@railside/domain/core';
-import type { Span } from '@railside/domain/lessons';
+import { MINUTES_A_DAY } from '@railside/domain/lessons';
 import { formatTime, formatWith } from '../../../i18n/format';
+import type { DayHours } from '../../../lib/lessons/hours';
 
 /** A Sunday, to count weekdays from. */
 const SUNDAY = Date.UTC(2023, 0, 1);
@@ -15,6 +16,8 @@ export function clockTime(minute: number): string {
   return formatTime(SUNDAY + minute * MINUTE, 'UTC');
 }
 
-export function hoursLabel({ from, to }: Span): string {
-  return `${clockTime(from)} – ${clockTime(to)}`;
+/** "9:00 AM – 5:00 PM", or "10:30 PM – Tue 2:00 AM" for a night. */
+export function hoursLabel({ weekday, from, to }: DayHours): string {
+  const nextDay = to > MINUTES_A_DAY ? `${weekdayName(weekday + 1, 'short')} ` : '';
+  return `${clockTime(from)} – ${nextDay}${clockTime(to)}`;
 }

@@ -1,63 +1,44 @@
+import { hasCode } from '@railside/client/api';
 import {
   LESSON_DURATIONS,
   lessonPlanSchema,
   lessonPrice,
   lessonsApi,
+  type Lesson,
   type LessonDuration,
+  type LessonPlan,
 } from '@railside/domain/lessons';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useRouteQuery } from '../../../api/hooks';
 import { useHorses } from '../../../api/journal';
-import { useLesson, useLessonAction } from '../../../api/lessons';
+import { useLessonAction, useLessons } from '../../../api/lessons';
 import { askToNotify } from '../../../api/notifications';
 import { useProvider } from '../../../api/providers';
-import { invalidate } from '../../../api/queryClient';
 import {
   Button,
-  ErrorNotice,
+  EmptyState,
   Notice,
   QueryView,
   Screen,
   Segments,
   toast,
   useDiscardGuard,
+  useFormDraft,
   useZodForm,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
-import type { ScreenProps } from '../../../navigation/routes';
-import { CancelTerms, CostCard } from './CostCard';
+import { openTab, type ScreenProps } from '../../../navigation/routes';
+import { useOpeningValues } from '../parts/useOpeningValues';
+import { Confirm, refreshBooking } from './Confirm';
+import { CostCard } from './CostCard';
+import { MoveLesson } from './MoveLesson';
 import { PlanFields, useHorseSync } from './PlanFields';
 import { SlotPicker } from './SlotPicker';
+import { useLostAnswer } from './useLostAnswer';
 import { useSlotChoice } from './useSlotChoice';
 
-const refresh = (): Promise<void> => invalidate('lessons', 'providers', 'wallet');
-
-const BLANK_PLAN = { horseId: null, goal: '', arenaAddress: '', emergencyContact: '' };
-
-interface ConfirmProps {
-  verb: 'confirm' | 'move';
-  startAt: string | undefined;
-  action: { error: unknown; isPending: boolean };
-  busy?: boolean;
-  onPress: () => unknown;
-}
-
-function Confirm({ verb, startAt, action, busy, onPress }: ConfirmProps): ReactElement {
-  const { t } = useTranslation();
-  const when = startAt && formatDayTime(startAt);
-  return (
-    <>
-      <ErrorNotice error={action.error} onRetry={onPress} />
-      <Button
-        label={when ? t(`booking.book.${verb}`, { when }) : t('booking.book.pickTime')}
-        disabled={!when}
-        busy={action.isPending || busy}
-        onPress={onPress}
-      />
-    </>
-  );
-}
+const BLANK_PLAN: LessonPlan = { horseId: null, goal: '', arenaAddress: '', emergencyContact: '' };
 
 function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactElement {
   const { t } = useTranslation();
@@ -67,32 +48,56 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
   const choice = useSlotChoice({ providerId, durationMin }, route.params.startAt);
   const { startAt } = choice;
 
-  const { control, handleSubmit, reset, formState } = useZodForm(lessonPlanSchema, BLANK_PLAN);
+  const form = useZodForm(lessonPlanSchema, BLANK_PLAN);
+  const { control, handleSubmit, formState } = form;
   const last = useRouteQuery('lessons', lessonsApi.lastPlan).data;
   const inWork = useHorses().filter((horse) => !horse.retired);
   const onlyHorse = inWork.length === 1 ? inWork[0]?.id : undefined;
-  useEffect(() => {
-    const horseId = last?.horseId ?? onlyHorse ?? null;
-    reset({ ...BLANK_PLAN, ...last, horseId }, { keepDirtyValues: true });
-  }, [last, onlyHorse, reset]);
-
+  useOpeningValues(form, { ...BLANK_PLAN, ...last, horseId: last?.horseId ?? onlyHorse ?? null });
   const guard = useDiscardGuard(
     Object.keys(formState.dirtyFields).some((key) => key !== 'horseId'),
+    useFormDraft(`booking/${providerId}`, form),
   );
-  const syncHorse = useHorseSync();
-  const book = useLessonAction(lessonsApi.book, ({ id }) => {
+
+  function finish({ id }: Lesson): void {
     guard.release();
     toast.success(t('booking.book.booked'));
     // A reminder to come is the plainest reason to ask.
     void askToNotify();
     navigation.replace('Lesson', { lessonId: id });
-  });
+  }
+  const book = useLessonAction(lessonsApi.book, finish);
+  const booked = useLessons().data?.filter(
+    (one) => one.providerId === providerId && one.reason === null,
+  );
+  useLostAnswer(
+    book,
+    booked?.find((one) => one.startAt === book.variables?.body.startAt),
+    finish,
+  );
+
+  const syncHorse = useHorseSync();
   const price = provider.data && lessonPrice(provider.data.livePricePer30, durationMin);
   const submit = handleSubmit(async (plan) => {
     if (!startAt) return;
     await syncHorse(plan.horseId);
     book.mutate({ body: { ...plan, providerId, startAt, durationMin, priceCredits: price } });
   });
+
+  if (hasCode(provider.error, 'not_found')) {
+    return (
+      <Screen title={t('booking.book.title')} onRefresh={refreshBooking}>
+        <EmptyState icon="calendar-outline" title={t('providers.errors.provider_unavailable')}>
+          <Button
+            variant="secondary"
+            label={t('lessons.list.findCoach')}
+            onPress={() => openTab(navigation, 'Find')}
+          />
+        </EmptyState>
+        {guard.dialog}
+      </Screen>
+    );
+  }
 
   const footer = (
     <>
@@ -109,10 +114,23 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     </>
   );
   return (
-    <Screen title={t('booking.book.title')} onRefresh={refresh} footer={provider.data && footer}>
+    <Screen
+      title={t('booking.book.title')}
+      onRefresh={refreshBooking}
+      footer={provider.data && footer}
+    >
       <QueryView query={provider}>
         {({ displayName, livePricePer30 }) => (
           <>
+            {booked?.[0] && (
+              <Notice
+                icon="calendar-outline"
+                message={t('booking.book.already', {
+                  name: displayName,
+                  when: formatDayTime(booked[0].startAt),
+                })}
+              />
+            )}
             <Segments
               label={t('booking.slots.length')}
               options={LESSON_DURATIONS.map((minutes) => ({
@@ -131,41 +149,6 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
         )}
       </QueryView>
       {guard.dialog}
-    </Screen>
-  );
-}
-
-function MoveLesson(props: ScreenProps<'BookLesson'> & { lessonId: string }): ReactElement {
-  const { t } = useTranslation();
-  const { lessonId, route, navigation } = props;
-  const query = useLesson(lessonId);
-  const durationMin = query.data?.durationMin ?? LESSON_DURATIONS[0];
-  const search = { providerId: route.params.providerId, durationMin, lessonId };
-  const choice = useSlotChoice(search, query.data?.startAt);
-  const startAt = choice.startAt === query.data?.startAt ? undefined : choice.startAt;
-  const move = useLessonAction(lessonsApi.reschedule, () => {
-    toast.success(t('booking.book.moved'));
-    navigation.popTo('Lesson', { lessonId });
-  });
-  const submit = (): void => {
-    if (startAt) move.mutate({ params: { id: lessonId }, body: { startAt } });
-  };
-  const footer = <Confirm verb="move" startAt={startAt} action={move} onPress={submit} />;
-  return (
-    <Screen title={t('booking.book.moveTitle')} onRefresh={refresh} footer={query.data && footer}>
-      <QueryView query={query}>
-        {(lesson) => (
-          <>
-            <Notice
-              icon="time-outline"
-              title={t('booking.book.moving', { when: formatDayTime(lesson.startAt) })}
-              message={t('booking.book.moveFree')}
-            />
-            <SlotPicker choice={choice} name={lesson.providerName} />
-            {!!startAt && <CancelTerms startAt={startAt} durationMin={durationMin} />}
-          </>
-        )}
-      </QueryView>
     </Screen>
   );
 }

@@ -9,9 +9,11 @@ import {
 } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
 import { useLessonNotes } from '../../../api/lessonNotes';
+import { useLesson } from '../../../api/lessons';
 import {
   Button,
   ChoiceField,
+  ErrorNotice,
   ListRow,
   Section,
   Sheet,
@@ -61,13 +63,16 @@ function NoteEditor({ note, onSave, onDelete }: EditorProps): ReactElement {
 /** The provider's timestamped notes. An `editable` one opens, to put words to a bare mark. */
 export function Notes(props: { lessonId: string; editable: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const { notes, unsent, save, remove } = useLessonNotes(props.lessonId);
+  const { notes, error, refetch, unsent, save, remove } = useLessonNotes(props.lessonId);
+  // Before the two have met there is nothing to be missing.
+  const missing = useLesson(props.lessonId).data?.metAt ? error : null;
   const styles = useStyles();
   const [editing, setEditing] = useState<LessonNote>();
   const close = (): void => setEditing(undefined);
-  if (notes.length === 0) return null;
+  if (notes.length === 0 && !missing) return null;
   return (
     <Section title={t('lessons.notes.title')}>
+      <ErrorNotice error={missing} onRetry={refetch} />
       {notes.map((note) => (
         <ListRow
           key={note.id}

@@ -15,10 +15,12 @@ import {
   Section,
   Sheet,
   Text,
+  useFormDraft,
   useZodForm,
 } from '../../../components';
-import { HorseCard } from '../../../components/records';
+import { HorseCard, HorsePicker } from '../../../components/records';
 import { useTranslation } from '../../../i18n';
+import { changedFields } from '../../../lib/formDrafts';
 import { PlanFields, useHorseSync } from '../booking/PlanFields';
 
 function Goal({ goal }: { goal: string }): ReactElement {
@@ -30,50 +32,84 @@ function Goal({ goal }: { goal: string }): ReactElement {
   );
 }
 
-function PlanForm(props: { id: string; plan: LessonPlan; onSaved: () => void }): ReactElement {
+interface SheetProps {
+  lesson: Lesson;
+  onClose: () => void;
+}
+
+function PlanForm({ lesson, plan, onClose }: SheetProps & { plan: LessonPlan }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(lessonPlanSchema, props.plan);
+  const form = useZodForm(lessonPlanSchema, plan);
+  const draft = useFormDraft(`plan/${lesson.id}`, form);
   const syncHorse = useHorseSync();
-  const change = useLessonAction(lessonsApi.changePlan, props.onSaved);
-  const submit = handleSubmit(async ({ horseId, ...rest }) => {
-    await syncHorse(horseId);
-    // A horse that has since been removed can stay on the lesson, but could not be chosen again.
-    const body = horseId === props.plan.horseId ? rest : { ...rest, horseId };
-    change.mutate({ params: { id: props.id }, body });
+  const change = useLessonAction(lessonsApi.changePlan, () => {
+    draft.clear();
+    onClose();
+  });
+  const submit = form.handleSubmit(async (entered) => {
+    await syncHorse(entered.horseId);
+    // Only what was changed here, so that a change from another phone is not undone.
+    const body = changedFields(entered, form.formState.defaultValues ?? {});
+    change.mutate({ params: { id: lesson.id }, body });
   });
   return (
-    <>
-      <PlanFields control={control} />
+    <Sheet visible title={t('lessons.page.plan')} onClose={onClose} onDiscard={draft.clear}>
+      <PlanFields control={form.control} />
       <ErrorNotice error={change.error} onRetry={submit} />
       <Button label={t('common.save')} busy={change.isPending} onPress={submit} />
-    </>
+    </Sheet>
   );
 }
 
-function PlanSheet({ lesson, onClose }: { lesson: Lesson; onClose: () => void }): ReactElement {
+/** Once a lesson is over, only its horse can be corrected. */
+function HorseSheet({ lesson, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { id, horseId } = lesson;
+  const [horseId, setHorseId] = useState(lesson.horseId);
+  const syncHorse = useHorseSync();
+  const change = useLessonAction(lessonsApi.changePlan, onClose);
+  async function submit(): Promise<void> {
+    await syncHorse(horseId);
+    change.mutate({ params: { id: lesson.id }, body: { horseId } });
+  }
   return (
-    <Sheet visible title={t('lessons.page.plan')} onClose={onClose}>
-      <QueryView compact query={useLessonBrief(id)}>
-        {({ goal, emergency }) =>
-          emergency && <PlanForm id={id} plan={{ ...emergency, horseId, goal }} onSaved={onClose} />
-        }
-      </QueryView>
+    <Sheet visible title={t('booking.plan.changeHorse')} onClose={onClose}>
+      <HorsePicker optional value={horseId} onChange={setHorseId} />
+      <Text variant="detail" color="secondary">
+        {t('booking.plan.horseHint')}
+      </Text>
+      <ErrorNotice error={change.error} onRetry={submit} />
+      <Button label={t('common.save')} busy={change.isPending} onPress={submit} />
     </Sheet>
+  );
+}
+
+/** The arena's details are not part of a lesson, so the sheet opens once they have loaded. */
+function PlanSheet(props: SheetProps): ReactElement {
+  const { id, horseId } = props.lesson;
+  return (
+    <QueryView compact query={useLessonBrief(id)}>
+      {({ goal, emergency }) =>
+        emergency && <PlanForm {...props} plan={{ ...emergency, horseId, goal }} />
+      }
+    </QueryView>
   );
 }
 
 export function RiderPlan({ lesson }: { lesson: Lesson }): ReactElement | null {
   const { t } = useTranslation();
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState<'plan' | 'horse'>();
   const open = lesson.reason === null;
-  if (!open && !lesson.goal) return null;
-  const edit = { label: t('common.edit'), onPress: () => setEditing(true) };
+  const onRecord = !!(lesson.rideId ?? lesson.wrapUp);
+  if (!open && !onRecord && !lesson.goal && !editing) return null;
+  const edit = open
+    ? { label: t('common.edit'), onPress: () => setEditing('plan') }
+    : { label: t('booking.plan.changeHorse'), onPress: () => setEditing('horse') };
+  const sheet = { lesson, onClose: () => setEditing(undefined) };
   return (
-    <Section title={t('lessons.page.plan')} action={open ? edit : undefined}>
+    <Section title={t('lessons.page.plan')} action={open || onRecord ? edit : undefined}>
       <Goal goal={lesson.goal} />
-      {editing && <PlanSheet lesson={lesson} onClose={() => setEditing(false)} />}
+      {editing === 'plan' && <PlanSheet {...sheet} />}
+      {editing === 'horse' && <HorseSheet {...sheet} />}
     </Section>
   );
 }
@@ -85,6 +121,7 @@ export function ProviderBrief(props: { lesson: Lesson; roomOpen: boolean }): Rea
   return (
     <Section title={t('lessons.page.goal')}>
       <Goal goal={lesson.goal} />
+      {lesson.accessEnded && <Notice tone="neutral" message={t('booking.plan.accessEnded')} />}
       <QueryView compact query={useLessonBrief(lesson.id)}>
         {({ horse, emergency }) => {
           const lines = [emergency?.arenaAddress, emergency?.emergencyContact].filter(Boolean);

@@ -6,24 +6,29 @@ import {
   type Lesson,
   type WrapUp,
 } from '@railside/domain/lessons';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useLessonAction } from '../../../api/lessons';
 import {
   Button,
   Card,
   Column,
+  Dialog,
   ErrorNotice,
   Icon,
+  Notice,
   Row,
   Section,
   Text,
   TextField,
   toast,
   useDiscardGuard,
+  useFormDraft,
   useZodForm,
 } from '../../../components';
+import { useDiscardQuestion } from '../../../components/Question';
 import { useTranslation } from '../../../i18n';
+import { changedFields } from '../../../lib/formDrafts';
 import { useSide } from '../parts/labels';
 
 /** The form has blank lines for homework, which are dropped. */
@@ -38,23 +43,68 @@ const formSchema = wrapUpSchema
     error: 'booking.wrapUp.empty',
   });
 
-function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
+interface Props {
+  lesson: Lesson;
+  now: number;
+}
+
+const BLANK = { summary: '', homework: [''] };
+
+/** Why a wrap-up can't be sent, if it can't. */
+function obstacle(lesson: Lesson, now: number) {
+  if (lesson.wrapUp) return 'alreadySent';
+  if (lesson.refunded) return 'refunded';
+  if (lesson.accessEnded) return 'accessEnded';
+  return canWrapUp(lesson, now) ? undefined : 'closed';
+}
+
+/** What was typed stays, with the reason, once it can no longer be sent. */
+function WrapUpForm({ lesson, now }: Props): ReactElement | null {
   const { t } = useTranslation();
   const name = lesson.riderName;
-  const [lines, setLines] = useState(1);
-  const { control, handleSubmit, formState } = useZodForm(formSchema, {
-    summary: '',
-    homework: [''],
-  });
-  const guard = useDiscardGuard(formState.isDirty);
+  const form = useZodForm(formSchema, BLANK);
+  const { control, reset } = form;
+  const draft = useFormDraft(`wrap-up/${lesson.id}`, form);
+  const values = form.watch();
+  const [added, setAdded] = useState<number>();
+  const [discarding, setDiscarding] = useState(false);
+  const question = useDiscardQuestion();
+
+  // This is also how a wrap-up whose answer was lost is known to have arrived.
+  const written = formSchema.safeParse(values).data;
+  const arrived =
+    !!written && !!lesson.wrapUp && Object.keys(changedFields(written, lesson.wrapUp)).length === 0;
+  useEffect(() => {
+    if (arrived) reset(BLANK);
+  }, [arrived, reset]);
+
+  const why = obstacle(lesson, now);
+  const typed = !arrived && [values.summary, ...values.homework].some(Boolean);
+  const guard = useDiscardGuard(typed && !why, draft);
   const send = useLessonAction(lessonsApi.wrapUp, () => toast.success(t('booking.wrapUp.sent')));
-  const submit = handleSubmit((body) => send.mutate({ params: { id: lesson.id }, body }));
+  const submit = form.handleSubmit((body) => send.mutate({ params: { id: lesson.id }, body }));
+  if (why && !typed) return null;
+
+  const lines = values.homework.length;
+  function addLine(): void {
+    setAdded(lines);
+    form.setValue('homework', [...values.homework, '']);
+  }
   return (
-    <Section title={t('booking.wrapUp.title')}>
+    <Section title={t(why ? 'booking.wrapUp.unsent' : 'booking.wrapUp.title')}>
       <Card>
-        <Text variant="detail" color="secondary">
-          {t('booking.wrapUp.hint', { name })}
-        </Text>
+        {why ? (
+          <Notice
+            tone="waiting"
+            icon="lock-closed-outline"
+            title={t(`booking.wrapUp.${why}`)}
+            message={t('booking.wrapUp.kept', { name })}
+          />
+        ) : (
+          <Text variant="detail" color="secondary">
+            {t('booking.wrapUp.hint', { name })}
+          </Text>
+        )}
         <TextField
           multiline
           control={control}
@@ -65,29 +115,53 @@ function WrapUpForm({ lesson }: { lesson: Lesson }): ReactElement {
         <Text variant="label" color="secondary">
           {t('booking.wrapUp.homework')}
         </Text>
-        {Array.from({ length: lines }, (_, index) => (
+        {values.homework.map((_, index) => (
           <TextField
             key={index}
             hideLabel
-            autoFocus={index > 0}
+            autoFocus={index === added}
             control={control}
             name={`homework.${index}`}
             label={t('booking.wrapUp.item', { number: index + 1 })}
           />
         ))}
-        {lines < LESSON_LIMITS.homeworkItems && (
+        {why ? (
           <Button
             small
-            variant="plain"
-            icon="add"
-            label={t('booking.wrapUp.addItem')}
-            onPress={() => setLines(lines + 1)}
+            variant="plainDanger"
+            label={question.confirmLabel}
+            onPress={() => setDiscarding(true)}
           />
+        ) : (
+          <>
+            {lines < LESSON_LIMITS.homeworkItems && (
+              <Button
+                small
+                variant="plain"
+                icon="add"
+                label={t('booking.wrapUp.addItem')}
+                onPress={addLine}
+              />
+            )}
+            <ErrorNotice error={send.error} onRetry={submit} />
+            <Button
+              label={t('booking.wrapUp.send', { name })}
+              busy={send.isPending}
+              onPress={submit}
+            />
+          </>
         )}
-        <ErrorNotice error={send.error} onRetry={submit} />
-        <Button label={t('booking.wrapUp.send', { name })} busy={send.isPending} onPress={submit} />
       </Card>
       {guard.dialog}
+      <Dialog
+        visible={discarding}
+        {...question}
+        onClose={() => setDiscarding(false)}
+        onConfirm={() => {
+          setDiscarding(false);
+          reset(BLANK);
+        }}
+      />
     </Section>
   );
 }
@@ -116,14 +190,12 @@ function WrapUpCard({ wrapUp: { summary, homework } }: { wrapUp: WrapUp }): Reac
   );
 }
 
-export function WrapUpSection({
-  lesson,
-  now,
-}: {
-  lesson: Lesson;
-  now: number;
-}): ReactElement | null {
-  const open = useSide() === 'provider' && !lesson.accessEnded && canWrapUp(lesson, now);
-  if (lesson.wrapUp) return <WrapUpCard wrapUp={lesson.wrapUp} />;
-  return open ? <WrapUpForm lesson={lesson} /> : null;
+export function WrapUpSection({ lesson, now }: Props): ReactElement {
+  const coach = useSide() === 'provider';
+  return (
+    <>
+      {lesson.wrapUp && <WrapUpCard wrapUp={lesson.wrapUp} />}
+      {coach && <WrapUpForm lesson={lesson} now={now} />}
+    </>
+  );
 }
