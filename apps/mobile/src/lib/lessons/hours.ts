@@ -2,6 +2,7 @@ import {
   dayParts,
   hoursOverlap,
   MINUTES_A_DAY,
+  sortWindows,
   stretchesOf,
   wallTime,
   weekdayAt,
@@ -47,7 +48,7 @@ export function changeHours(
     .filter((own) => !(remove?.weekdays.includes(own.weekday) && hoursOverlap([own, remove.hours])))
     .map((own) => inWeek(own.weekday, own));
   const added = add?.weekdays.map((weekday) => inWeek(weekday, add.hours)) ?? [];
-  return stretchesOf([...kept, ...added])
+  const changed = stretchesOf([...kept, ...added])
     .flatMap(dayParts)
     .map(onItsDay)
     .map(({ weekday, from, to }) => ({
@@ -55,4 +56,5 @@ export function changeHours(
       startTime: wallTime(from),
       endTime: wallTime(to),
     }));
+  return sortWindows(changed);
 }

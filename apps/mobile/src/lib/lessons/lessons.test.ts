@@ -105,7 +105,7 @@ describe('weekly hours', () => {
   it('run from Saturday night into Sunday, and are shown and removed as one', () => {
     const night = hours([6], 22.5, 26);
     const week = changeHours([], { add: night });
-    expect(week).toEqual([on(6, '22:30', '24:00'), on(0, '00:00', '02:00')]);
+    expect(week).toEqual([on(0, '00:00', '02:00'), on(6, '22:30', '24:00')]);
     expect(shownHours(week)).toEqual([{ weekday: 6, ...night.hours }]);
     expect(changeHours(week, { remove: night })).toEqual([]);
   });
