@@ -91,7 +91,7 @@ export const booking = {
     gap: 'Gap between lessons',
     none: 'None',
     daysOff: 'Days off',
-    daysOffHint: 'Tap a day to take it off, or to give it back. A dot marks a booked lesson.',
+    daysOffHint: 'Tap a day to take it off, or to give it back. Shaded days have lessons booked.',
     daysOffList: 'Off: {{days}}',
     toNextDay: 'Until, the next day',
     removeTicked: 'Remove from the ticked days',

@@ -95,7 +95,7 @@ export const booking: typeof english = {
     none: 'Ninguna',
     daysOff: 'Días libres',
     daysOffHint:
-      'Toca un día para tomarlo libre o para devolverlo. Un punto señala una clase reservada.',
+      'Toca un día para tomarlo libre o para devolverlo. Los días sombreados tienen clases reservadas.',
     daysOffList: 'Libres: {{days}}',
     toNextDay: 'Hasta, al día siguiente',
     removeTicked: 'Quitar de los días marcados',
