@@ -84,7 +84,9 @@ test('an appointment stays on Home until it is marked, and a one-off leaves the 
   await page.getByRole('checkbox', { name: 'Stop repeating' }).scrollIntoViewIfNeeded();
   await screenshot(page, 'care-form');
   await press(page, 'Save');
-  await expect(page.getByText('Farrier today').first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Farrier today.*Booked.*Lost shoe/ }),
+  ).toBeVisible();
   await page.getByText('History').scrollIntoViewIfNeeded();
   await screenshot(page, 'care-tab');
 

@@ -4,9 +4,9 @@ import { expect, screenshot, test } from '../support/fixtures.ts';
 
 const LOG = [
   'My rides',
-  'Date;Horse;Type;Duration;Notes;Weather',
+  'Date;Horse;Type;Duration;Notes;Weather;Feel',
   '01/02/2026;Juniper;Trail;1h 30m;=windy;dry',
-  '03/02/2026;Juniper;Lesson;45;Spins;wet',
+  '03/02/2026;Juniper;Lesson;45;Spins;wet;great',
   'soon;Juniper;Show;;;',
 ].join('\r\n');
 
@@ -28,6 +28,7 @@ test('a ride log is previewed, imported once and exported', async ({ server, ope
   await chooseLog();
   await expect(page.getByText('Row 5 · "soon" is not a date.')).toBeVisible();
   await expect(page.getByText('Columns not imported: Weather')).toBeVisible();
+  await expect(page.getByText('go into the note: Feel')).toBeVisible();
   await screenshot(page, 'import-preview');
   await press('Add 2 rides');
   await expect(page.getByText('2 rides added')).toBeVisible();

@@ -64,6 +64,8 @@ export const importReportSchema = z.object({
   problemRows: z.int(),
   newHorses: z.array(z.string()),
   ignoredColumns: z.array(z.string()),
+  /** Columns with a cell that fits no field, and so went into its ride's note. */
+  notedColumns: z.array(z.string()),
   dateQuestion: dateQuestionSchema.nullable(),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

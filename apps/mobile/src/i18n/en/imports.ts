@@ -20,6 +20,7 @@ export const imports = {
   duplicates_one: '{{count}} ride is in your journal already',
   duplicates_other: '{{count}} rides are in your journal already',
   ignored: 'Columns not imported: {{names}}',
+  noted: 'Some cells fit no field, and go into the note: {{names}}',
   sample: 'The first few',
   badRows_one: '{{count}} row will be left out',
   badRows_other: '{{count}} rows will be left out',

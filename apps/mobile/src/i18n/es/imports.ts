@@ -25,6 +25,7 @@ export const imports: typeof english = {
   duplicates_one: '{{count}} monta ya está en tu diario',
   duplicates_other: '{{count}} montas ya están en tu diario',
   ignored: 'Columnas que no se importan: {{names}}',
+  noted: 'Algunas celdas no encajan en ningún campo y van a la nota: {{names}}',
   sample: 'Las primeras',
   badRows_one: '{{count}} fila quedará fuera',
   badRows_other: '{{count}} filas quedarán fuera',

@@ -44,13 +44,14 @@ function BadRows({ problems, count }: { problems: Problem[]; count: number }): R
 
 export function ImportPreview({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
-  const { newRides, duplicates, newHorses, ignoredColumns } = report;
+  const { newRides, duplicates, newHorses, ignoredColumns, notedColumns } = report;
   const sample = report.rides.filter((ride) => !ride.duplicate).slice(0, FIRST_FEW);
   const facts = [
     newHorses.length > 0 &&
       t('imports.newHorses', { count: newHorses.length, names: newHorses.join(', ') }),
     duplicates > 0 && t('imports.duplicates', { count: duplicates }),
     ignoredColumns.length > 0 && t('imports.ignored', { names: ignoredColumns.join(', ') }),
+    notedColumns.length > 0 && t('imports.noted', { names: notedColumns.join(', ') }),
   ].filter((fact) => fact !== false);
   return (
     <>

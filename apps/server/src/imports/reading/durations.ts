@@ -15,8 +15,9 @@ const SURELY_MINUTES = 5;
 /** In `a:bb`, an `a` below this is hours; from here on it is minutes, as a stopwatch shows them. */
 const STOPWATCH_MINUTES = 10;
 
-/** A number with a decimal point or comma. */
-export function readNumber(cell: string): number | undefined {
+/** A number with a decimal point or comma, in ordinary or full-width digits. */
+export function readNumber(typed: string): number | undefined {
+  const cell = typed.replace(/[，-９]/g, (wide) => wide.normalize('NFKC'));
   return /^\+?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?$/i.test(cell)
     ? Number(cell.replace(',', '.'))
     : undefined;

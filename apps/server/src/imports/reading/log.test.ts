@@ -213,6 +213,7 @@ describe('dates', () => {
 it.each([
   ['Minutes', '45.0', 45],
   ['Minutes', '4.50E+01', 45],
+  ['Minutes', '４５．０', 45],
   ['Minutes', '', null],
   ['Minutes', '1440', 1440],
   ['Minutes', '1441', 'bad_duration'],
@@ -246,6 +247,7 @@ it("cleans a horse's name of what cannot be seen", async () => {
 it('keeps what fits no field, and says which columns it left', async () => {
   const log = await read('Day,Date,Type,Feel,Weather\nSat,2026-03-14,Beach gallop,great,dry');
   expect(log.rides).toMatchObject([{ type: null, title: 'Beach gallop', note: 'Feel: great' }]);
+  expect(log.notedColumns).toEqual(['Feel']);
   expect(log.ignoredColumns).toEqual(['Weather', 'Day']);
 });
 

@@ -19,6 +19,7 @@ export interface RideLog {
   rides: LoggedRide[];
   problems: Problem[];
   ignoredColumns: string[];
+  notedColumns: string[];
   dateQuestion: DateQuestion | null;
 }
 
@@ -97,7 +98,8 @@ export function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): RideLog {
   );
   const proven = provenOrder(dates.values());
   const separator = tables[0]?.sheet.separator;
-  const log: RideLog = {
+  const noted = new Set<string>();
+  const log: Omit<RideLog, 'notedColumns'> = {
     rides: [],
     problems: [],
     ignoredColumns: [...new Set(tables.flatMap(({ header }) => header.ignored))],
@@ -118,7 +120,7 @@ export function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): RideLog {
     }
     const rideDate = (order && date[order]) ?? dmy ?? mdy;
     return rideDate
-      ? readRide(row, rideDate)
+      ? readRide(row, rideDate, noted)
       : problemAt(row, value ? 'bad_date' : 'no_date', value);
   }
 
@@ -126,5 +128,5 @@ export function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): RideLog {
     if ('code' in outcome) log.problems.push(outcome);
     else log.rides.push(outcome);
   }
-  return log;
+  return { ...log, notedColumns: [...noted] };
 }

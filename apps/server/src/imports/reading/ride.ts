@@ -62,8 +62,11 @@ function readResult(row: LogRow): LoggedRide['result'] {
   }).data;
 }
 
-/** The ride on a row whose date is known. A cell that fits no field is kept, in the note. */
-export function readRide(row: LogRow, rideDate: string): LoggedRide | Problem {
+/**
+ * The ride on a row whose date is known. A cell that fits no field is kept in the note, and its
+ * column's label is added to `noted`.
+ */
+export function readRide(row: LogRow, rideDate: string, noted: Set<string>): LoggedRide | Problem {
   const cell = (column: Column): string => cellOf(row, column);
 
   let minutes: number | null = null;
@@ -113,9 +116,15 @@ export function readRide(row: LogRow, rideDate: string): LoggedRide | Problem {
   };
   const kept = (Object.keys(understood) as (keyof typeof understood)[])
     .filter((column) => !understood[column] && cell(column))
-    .map((column) => `${row.header.labels[row.header.places[column]?.[0] ?? 0]}: ${cell(column)}`);
-  const note = [cell('note'), ...kept].filter(Boolean).join('\n');
+    .map((column) => ({
+      label: row.header.labels[row.header.places[column]?.[0] ?? 0] ?? '',
+      text: cell(column),
+    }));
+  const note = [cell('note'), ...kept.map(({ label, text }) => `${label}: ${text}`)]
+    .filter(Boolean)
+    .join('\n');
   if (note.length > RECORD_LIMITS.note) return problemAt(row, 'long_note', note);
+  for (const { label } of kept) noted.add(label);
 
   return {
     sheet: row.sheet,
