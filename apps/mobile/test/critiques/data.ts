@@ -22,6 +22,7 @@ export function testCritique(change: Partial<CritiqueDetail> = {}): CritiqueDeta
     questions: 'Am I leaning forward?',
     priceCredits: 20,
     status: 'requested',
+    expiryCause: null,
     declineReason: null,
     requestedAt: new Date().toISOString(),
     acceptedAt: null,

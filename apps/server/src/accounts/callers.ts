@@ -58,6 +58,12 @@ const callerBySession = prepared((db) =>
     .prepare('caller_by_session'),
 );
 
+/** Undefined once the session has ended. */
+export async function callerOfSession(ctx: Context, sid: string): Promise<Caller | undefined> {
+  const [caller] = await callerBySession(ctx).execute({ sid });
+  return caller;
+}
+
 export const sessionEndedTopic = (sessionId: string): string => `session-ended:${sessionId}`;
 
 export function signedOut(): Refusal {
@@ -83,7 +89,7 @@ export async function authenticate(ctx: Context, token: string): Promise<Caller>
   } catch {
     throw signedOut();
   }
-  const [caller] = await callerBySession(ctx).execute({ sid: claims.sid });
+  const caller = await callerOfSession(ctx, claims.sid);
   if (!caller) throw signedOut();
   const ttl = Math.min(REMEMBER_MS, claims.exp * SECOND - Date.now());
   if (caller.role && ttl > 0) tokens.recent.set(token, caller, { ttl });

@@ -119,7 +119,7 @@ test("a provider's name leaves their riders' data, and what they delivered stays
   });
   await server.advance(HOUR);
   expect((await rider.call(notificationsApi.list, { query: {} })).items).toMatchObject([
-    { title: 'Your critique expired' },
+    { title: 'Your critique was cancelled' },
     { title: 'Your ride is in' },
   ]);
 });

@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE, Refusal } from '@railside/domain/core';
 import { MAX_NARRATION_SEC, NARRATION_SLACK_SEC } from '@railside/domain/critiques';
-import { MediaTimeout, runFfmpeg, UnreadableMedia } from '../media/index.ts';
+import { MediaTimeout, runFfmpeg, serverBusy, UnreadableMedia } from '../media/index.ts';
 
 const SAMPLE_RATE = 48_000;
 const SAMPLES_PER_FRAME = 1024;
@@ -21,9 +21,7 @@ function unreadable(): Refusal {
 
 /** The app cuts an unreadable segment out for good, so a slow server must never call one that. */
 export function encodingFault(error: unknown): unknown {
-  if (error instanceof MediaTimeout) {
-    return new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.');
-  }
+  if (error instanceof MediaTimeout) return serverBusy();
   return error instanceof UnreadableMedia ? unreadable() : error;
 }
 

@@ -5,17 +5,17 @@ import {
   isOverdue,
   providerAccessUntil,
   type CritiqueMove,
+  type ExpiryCause,
 } from '@railside/domain/critiques';
 import { eq } from 'drizzle-orm';
-import { userById } from '../accounts/users.ts';
 import { endGrants, grantMedia } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/events.ts';
 import { defineJob, schedule, unschedule } from '../platform/jobs.ts';
 import { assertActiveProvider } from '../providers/index.ts';
-import { findRecord, writeRecords } from '../records/index.ts';
 import { releaseHold } from '../wallet/ledger.ts';
-import { tellOf, type CritiqueEvent } from './notices.ts';
+import { tellOf } from './notices.ts';
+import { linkRide } from './ride.ts';
 import { critiqueRequests, voiceSegments, type CritiqueRow } from './tables.ts';
 
 /** Every move takes this lock first, so of two that race, the second sees what the first did. */
@@ -29,7 +29,21 @@ export async function lockCritique(tx: Context, id: string): Promise<CritiqueRow
   return row;
 }
 
-/** A provider's own critique. Past its deadline it counts as expired, swept yet or not. */
+/** Past its deadline a critique counts as expired, swept yet or not. */
+function asOfNow(tx: Context, row: CritiqueRow): CritiqueRow {
+  return isOverdue(row, tx.clock.now()) ? { ...row, status: 'expired' } : row;
+}
+
+export async function lockOwnRequest(
+  tx: Context,
+  riderId: string,
+  id: string,
+): Promise<CritiqueRow> {
+  const row = await lockCritique(tx, id);
+  if (row.riderId !== riderId) throw notFound('critique');
+  return asOfNow(tx, row);
+}
+
 export async function lockOwnWork(
   tx: Context,
   providerId: string,
@@ -38,15 +52,7 @@ export async function lockOwnWork(
   const row = await lockCritique(tx, id);
   if (row.providerId !== providerId) throw notFound('critique');
   await assertActiveProvider(tx, providerId);
-  return isOverdue(row, tx.clock.now()) ? { ...row, status: 'expired' } : row;
-}
-
-async function markRide(tx: Context, row: CritiqueRow): Promise<void> {
-  const ride = await findRecord(tx, row.riderId, 'ride', row.rideId);
-  if (row.status !== 'requested' && ride?.critiqueId !== row.id) return;
-  const { displayName: coachName } = await userById(tx, row.providerId);
-  const fields = { critiqueId: row.id, critiqueStatus: row.status, coachName };
-  await writeRecords(tx, row.riderId, [{ kind: 'ride', recordId: row.rideId, fields }]);
+  return asOfNow(tx, row);
 }
 
 /** Lets the provider see these files for as long as the critique's status allows. */
@@ -62,7 +68,7 @@ export async function shareWithProvider(
 }
 
 /** Brings everything that follows from a critique's status into line with it. */
-export async function settleStatus(tx: Context, row: CritiqueRow): Promise<void> {
+export async function followStatus(tx: Context, row: CritiqueRow): Promise<void> {
   const deadline = critiqueDeadline(row);
   if (deadline) await schedule(tx, expiry, row.id, deadline);
   else {
@@ -70,7 +76,7 @@ export async function settleStatus(tx: Context, row: CritiqueRow): Promise<void>
     await tx.db.delete(voiceSegments).where(eq(voiceSegments.requestId, row.id));
   }
   await shareWithProvider(tx, row, row.videoKey);
-  await markRide(tx, row);
+  await linkRide(tx, row);
   await announce(tx, [row.riderId, row.providerId], 'critiques');
 }
 
@@ -84,14 +90,21 @@ export async function move(
   const change = { ...details, status: critiqueStatusAfter(row.status, how) };
   await tx.db.update(critiqueRequests).set(change).where(eq(critiqueRequests.id, row.id));
   const moved = { ...row, ...change };
-  await settleStatus(tx, moved);
+  await followStatus(tx, moved);
   return moved;
 }
 
-export async function expire(tx: Context, row: CritiqueRow, why: CritiqueEvent): Promise<void> {
-  const expired = await move(tx, row, 'expire', { closedAt: tx.clock.now() });
+/** Ends open work undelivered: releases its hold, and says why. */
+export async function expire(
+  tx: Context,
+  row: CritiqueRow,
+  expiryCause: ExpiryCause,
+  declineReason: string | null = null,
+): Promise<void> {
+  const details = { expiryCause, declineReason, closedAt: tx.clock.now() };
+  const expired = await move(tx, row, 'expire', details);
   await releaseHold(tx, row.id);
-  await tellOf(tx, why, expired);
+  await tellOf(tx, expiryCause, expired);
 }
 
 export const expiry = defineJob({

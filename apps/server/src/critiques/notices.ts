@@ -20,6 +20,11 @@ const returned = ({ credits }: Facts) => ({
   es: `Créditos devueltos: ${credits}.`,
 });
 
+const providerGone: Wording = (facts) => ({
+  en: ['Your critique was cancelled', `The provider is no longer available. ${returned(facts).en}`],
+  es: ['Se canceló tu análisis', `El profesional ya no está disponible. ${returned(facts).es}`],
+});
+
 const WORDING = {
   requested: {
     provider: ({ rider, due, credits }) => ({
@@ -77,16 +82,63 @@ const WORDING = {
       es: ['Un análisis caducó', `El análisis de ${rider} no se envió a tiempo.`],
     }),
   },
-  providerGone: {
-    rider: (facts) => ({
-      en: ['Your critique expired', `The provider is no longer available. ${returned(facts).en}`],
-      es: ['Tu análisis caducó', `El profesional ya no está disponible. ${returned(facts).es}`],
+  withdrawn: {
+    provider: ({ rider }) => ({
+      en: [`${rider} withdrew their request`, 'It has left your queue.'],
+      es: [`${rider} retiró su solicitud`, 'Ya no está en tu cola.'],
     }),
   },
-  riderGone: {
+  handed_back: {
+    rider: (facts) => ({
+      en: [`${facts.provider} handed your ride back`, `“${facts.reason}” ${returned(facts).en}`],
+      es: [`${facts.provider} devolvió tu monta`, `«${facts.reason}» ${returned(facts).es}`],
+    }),
+  },
+  // Neither side is told who blocked whom.
+  blocked: {
+    rider: (facts) => ({
+      en: [
+        'Your critique was cancelled',
+        `You and ${facts.provider} can no longer work together. ${returned(facts).en}`,
+      ],
+      es: [
+        'Se canceló tu análisis',
+        `${facts.provider} y tú ya no pueden trabajar juntos. ${returned(facts).es}`,
+      ],
+    }),
+    provider: ({ rider }) => ({
+      en: ['A critique was cancelled', `You and ${rider} can no longer work together.`],
+      es: ['Se canceló un análisis', `${rider} y tú ya no pueden trabajar juntos.`],
+    }),
+  },
+  suspended: { rider: providerGone },
+  provider_left: { rider: providerGone },
+  duplicate: {
+    rider: (facts) => ({
+      en: [
+        'A repeated request was cancelled',
+        `${facts.provider} had this ride twice, and keeps one request. ${returned(facts).en}`,
+      ],
+      es: [
+        'Se canceló una solicitud repetida',
+        `${facts.provider} tenía esta monta dos veces y conserva una solicitud. ${returned(facts).es}`,
+      ],
+    }),
+    provider: ({ rider }) => ({
+      en: [
+        'A repeated request was cancelled',
+        `${rider} sent the same ride twice. You keep one request.`,
+      ],
+      es: [
+        'Se canceló una solicitud repetida',
+        `${rider} envió la misma monta dos veces. Conservas una solicitud.`,
+      ],
+    }),
+  },
+  rider_left: {
     provider: () => ({
-      en: ['A critique expired', 'The rider closed their account.'],
-      es: ['Un análisis caducó', 'El jinete cerró su cuenta.'],
+      en: ['A critique was cancelled', 'The rider closed their account.'],
+      es: ['Se canceló un análisis', 'El jinete cerró su cuenta.'],
     }),
   },
   refunded: {
@@ -101,7 +153,7 @@ const WORDING = {
   },
 } satisfies Record<string, { rider?: Wording; provider?: Wording }>;
 
-export type CritiqueEvent = keyof typeof WORDING;
+type CritiqueEvent = keyof typeof WORDING;
 
 export async function tellOf(ctx: Context, event: CritiqueEvent, row: CritiqueRow): Promise<void> {
   const people = {

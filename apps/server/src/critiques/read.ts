@@ -50,7 +50,7 @@ type Described = Awaited<ReturnType<typeof selectDescribed>>[number];
 function maySeeRide(ctx: Context, viewer: Viewer, row: CritiqueRow): boolean {
   if (viewer.id !== row.providerId) return true;
   const until = providerAccessUntil(row);
-  return !row.accessEndedAt && until !== null && ctx.clock.now() < until;
+  return until !== null && ctx.clock.now() < until;
 }
 
 function summarize(ctx: Context, viewer: Viewer, row: Described): Answer<Critique> {

@@ -1,12 +1,17 @@
 import { later } from '@railside/domain/core';
-import { ACCESS_AFTER_DELIVERY, isOpenCritique } from '@railside/domain/critiques';
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import {
+  ACCESS_AFTER_DELIVERY,
+  isOpenCritique,
+  type ExpiryCause,
+} from '@railside/domain/critiques';
+import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { deleteMedia, endGrants } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/events.ts';
 import { hasOpenReport } from '../safety/index.ts';
 import { expire } from './moves.ts';
 import { involving, isOpen, type Viewer } from './read.ts';
+import { linkRide } from './ride.ts';
 import { critiqueRequests as requests, critiques } from './tables.ts';
 
 const idsWhere = (ctx: Context, which: SQL) =>
@@ -54,35 +59,57 @@ export async function deleteCritiquePlayback(
   await announce(tx, [riderId, ...new Set(rows.map((row) => row.providerId))], 'critiques');
 }
 
-async function expireOpenWork(tx: Context, user: Viewer): Promise<void> {
+async function expireOpenWork(tx: Context, which: SQL, cause: ExpiryCause): Promise<void> {
   const open = await tx.db
     .select()
     .from(requests)
-    .where(and(involving(user), isOpen))
+    .where(and(which, isOpen))
     .orderBy(requests.id)
     .for('no key update');
-  const why = user.role === 'provider' ? 'providerGone' : 'riderGone';
-  for (const row of open) await expire(tx, row, why);
+  for (const row of open) await expire(tx, row, cause);
 }
 
-/** Expires a provider's open work, and ends their access to what they have delivered. */
-export async function withdrawProvider(tx: Context, providerId: string): Promise<void> {
-  await expireOpenWork(tx, { id: providerId, role: 'provider' });
+/** Expires the open work among `which`, and ends its provider's access to what was delivered. */
+async function endWork(tx: Context, which: SQL, cause: ExpiryCause): Promise<void> {
+  await expireOpenWork(tx, which, cause);
   const now = tx.clock.now();
   const stillSeen = gt(requests.deliveredAt, later(now, -ACCESS_AFTER_DELIVERY));
   const ended = await tx.db
     .update(requests)
     .set({ accessEndedAt: now })
-    .where(and(eq(requests.providerId, providerId), stillSeen))
-    .returning({ id: requests.id });
+    .where(and(which, stillSeen, isNull(requests.accessEndedAt)))
+    .returning({ id: requests.id, providerId: requests.providerId });
   for (const { id } of ended) await endGrants(tx, id);
+  if (ended[0]) await announce(tx, [ended[0].providerId], 'critiques');
 }
 
-/** A rider's critiques go, leaving bare requests for the ledger. A provider's stay their riders'. */
+export function endSuspendedWork(tx: Context, providerId: string): Promise<void> {
+  return endWork(tx, eq(requests.providerId, providerId), 'suspended');
+}
+
+/** Whichever of the two blocks the other, the rider pays for nothing that they have not received. */
+export function endWorkBetween(tx: Context, oneId: string, otherId: string): Promise<void> {
+  const pair = [oneId, otherId];
+  const between = sql`${inArray(requests.riderId, pair)} and ${inArray(requests.providerId, pair)}`;
+  return endWork(tx, between, 'blocked');
+}
+
+/** A provider's critiques stay their riders', on rides that no longer name the provider. */
+async function eraseProvider(tx: Context, own: SQL): Promise<void> {
+  await endWork(tx, own, 'provider_left');
+  const rides = await tx.db
+    .selectDistinct({ riderId: requests.riderId, rideId: requests.rideId })
+    .from(requests)
+    .where(and(own, isNotNull(requests.deliveredAt), isNotNull(requests.videoKey)))
+    .orderBy(requests.riderId);
+  for (const ride of rides) await linkRide(tx, ride);
+}
+
+/** A rider's critiques go, leaving bare requests for the ledger. */
 export async function eraseCritiquesOf(tx: Context, user: Viewer): Promise<void> {
-  if (user.role === 'provider') return withdrawProvider(tx, user.id);
-  await expireOpenWork(tx, user);
   const own = involving(user);
+  if (user.role === 'provider') return eraseProvider(tx, own);
+  await expireOpenWork(tx, own, 'rider_left');
   await tx.db.delete(critiques).where(inArray(critiques.requestId, idsWhere(tx, own)));
   const unnamed = { horseId: null, horseName: null, videoKey: null, pinnedVideo: null };
   await tx.db

@@ -7,11 +7,21 @@ import { expiry } from './moves.ts';
 import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
 import {
   deleteCritiquePlayback,
+  endSuspendedWork,
+  endWorkBetween,
   eraseCritiquesOf,
   rideIsUnderCritique,
-  withdrawProvider,
 } from './removal.ts';
-import { acceptCritique, declineCritique, openStudio, requestCritique } from './requests.ts';
+import {
+  acceptCritique,
+  declineCritique,
+  handBackCritique,
+  openStudio,
+  requestCritique,
+  withdrawCritique,
+} from './requests.ts';
+import { followEdits } from './ride.ts';
+import { upgradeCritique } from './upgrade.ts';
 import { discardVoice, heldVoice, receiveVoice } from './voice.ts';
 
 export const critiqueFlow: Subject = {
@@ -33,6 +43,14 @@ export const critiqueFlow: Subject = {
       await declineCritique(ctx, user.id, id, body.reason);
       return critiqueDetail(ctx, user, id);
     }),
+    serve(api.withdraw, async (ctx, { user, params: { id } }) => {
+      await withdrawCritique(ctx, user.id, id);
+      return critiqueDetail(ctx, user, id);
+    }),
+    serve(api.handBack, async (ctx, { user, params: { id }, body }) => {
+      await handBackCritique(ctx, user.id, id, body.reason);
+      return critiqueDetail(ctx, user, id);
+    }),
     serve(api.open, async (ctx, { user, params: { id } }) => {
       await openStudio(ctx, user.id, id);
       return critiqueDetail(ctx, user, id);
@@ -48,10 +66,13 @@ export const critiqueFlow: Subject = {
       return critiqueDetail(ctx, user, id);
     }),
   ],
-  jobs: [expiry],
+  jobs: [expiry, upgradeCritique],
   eraseUser: eraseCritiquesOf,
-  suspendProvider: withdrawProvider,
+  suspendProvider: endSuspendedWork,
+  blockPerson: endWorkBetween,
   needsRide: rideIsUnderCritique,
-  recordsEdited: (ctx, riderId, edits) =>
-    deleteCritiquePlayback(ctx, riderId, deletedIds(edits, 'ride')),
+  async recordsEdited(ctx, riderId, edits) {
+    await deleteCritiquePlayback(ctx, riderId, deletedIds(edits, 'ride'));
+    await followEdits(ctx, riderId, edits);
+  },
 };

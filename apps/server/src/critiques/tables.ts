@@ -2,6 +2,7 @@ import type {
   Annotation,
   CritiqueStatus,
   CritiqueVideo,
+  ExpiryCause,
   PlaybackEvent,
 } from '@railside/domain/critiques';
 import { sql } from 'drizzle-orm';
@@ -15,6 +16,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
@@ -45,12 +47,14 @@ export const critiqueRequests = pgTable(
     questions: text().notNull(),
     priceCredits: integer().notNull(),
     status: text().$type<CritiqueStatus>().notNull(),
+    expiryCause: text().$type<ExpiryCause>(),
+    /** The provider's words on declining or handing back. */
     declineReason: text(),
     requestedAt: instant().notNull(),
     acceptedAt: instant(),
     deliveredAt: instant(),
     closedAt: instant(),
-    /** A suspension ends a provider's access for good, even to work already delivered. */
+    /** A suspension or a block ends a provider's access for good, even to work already delivered. */
     accessEndedAt: instant(),
   },
   (t) => [
@@ -58,6 +62,9 @@ export const critiqueRequests = pgTable(
     index().on(t.providerId, t.requestedAt, t.id),
     index('critique_requests_queue')
       .on(t.providerId, t.requestedAt, t.id)
+      .where(sql`${t.status} in ('requested', 'accepted', 'in_review')`),
+    uniqueIndex('critique_requests_one_open')
+      .on(t.rideId, t.providerId)
       .where(sql`${t.status} in ('requested', 'accepted', 'in_review')`),
     index().on(t.rideId),
   ],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountsApi } from '@railside/domain/accounts';
 import { DAY, HOUR, later, MINUTE } from '@railside/domain/core';
 import { MAX_PHOTO_BYTES, mediaApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
@@ -46,6 +47,17 @@ describe('a signed link', () => {
     expect(await statusOf(url)).toBe(200);
     await server.advance(1);
     expect(await statusOf(url)).toBe(403);
+  });
+
+  test('ends with the sign-in that asked for it, and an original is never cached', async () => {
+    const leaving = await server.user('rider');
+    const key = (await playableRide(server, leaving)).videoKey ?? '';
+    const [original, copy] = [await link(leaving, key, 'original'), await link(leaving, key)];
+    const { status, headers } = await fetch(original.url, { method: 'HEAD' });
+    expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
+    const { refreshToken } = leaving.session;
+    await server.anonymous.call(accountsApi.signOut, { body: { refreshToken } });
+    expect([await statusOf(original.url), await statusOf(copy.url)]).toEqual([404, 404]);
   });
 
   test('is not given to a stranger', async () => {

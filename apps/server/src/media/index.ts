@@ -9,4 +9,10 @@ export {
 } from './library.ts';
 export { storePhoto, storePhotoThumbnail } from './photos.ts';
 export { sendFile } from './send.ts';
-export { MediaTimeout, runFfmpeg, runFfprobe, UnreadableMedia } from './video/ffmpeg.ts';
+export {
+  MediaTimeout,
+  runFfmpeg,
+  runFfprobe,
+  serverBusy,
+  UnreadableMedia,
+} from './video/ffmpeg.ts';

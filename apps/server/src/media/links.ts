@@ -1,6 +1,6 @@
 import { later, notFound, Refusal, routePath } from '@railside/domain/core';
 import { MEDIA_LINK_LIFE, mediaApi, type MediaLink } from '@railside/domain/media';
-import { userById } from '../accounts/users.ts';
+import { callerOfSession } from '../accounts/callers.ts';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
 import type { Caller } from '../platform/subject.ts';
@@ -9,8 +9,8 @@ import { bestCopy, findMedia } from './library.ts';
 import type { MediaRow } from './tables.ts';
 import { sameToken } from './tokens.ts';
 
-function linkToken(ctx: Context, key: string, viewerId: string, expiry: string): string {
-  const claims = `${viewerId}.${expiry}`;
+function linkToken(ctx: Context, key: string, sessionId: string, expiry: string): string {
+  const claims = `${sessionId}.${expiry}`;
   return `${claims}.${keyedHash(ctx, 'media-link', `${key}.${claims}`)}`;
 }
 
@@ -41,7 +41,7 @@ export async function signLink(
 ): Promise<MediaLink> {
   const file = await fileToLink(ctx, viewer, key, original);
   const expiresAt = later(ctx.clock.now(), MEDIA_LINK_LIFE);
-  const token = linkToken(ctx, file.key, viewer.id, String(expiresAt.getTime()));
+  const token = linkToken(ctx, file.key, viewer.sessionId, String(expiresAt.getTime()));
   return {
     url: `${origin}${routePath(mediaApi.file, { key: file.key })}?token=${token}`,
     expiresAt: expiresAt.toISOString(),
@@ -49,14 +49,14 @@ export async function signLink(
   };
 }
 
-/** Asks again whether the viewer may see it, so that a link dies with the grant behind it. */
+/** Checks the viewer again, so that a link dies with the sign-in and the grant behind it. */
 export async function fileBehindLink(ctx: Context, key: string, token: string): Promise<MediaRow> {
-  const [viewerId = '', expiry = ''] = token.split('.');
-  const signed = sameToken(token, linkToken(ctx, key, viewerId, expiry));
+  const [sessionId = '', expiry = ''] = token.split('.');
+  const signed = sameToken(token, linkToken(ctx, key, sessionId, expiry));
   if (!signed || Number(expiry) <= ctx.clock.now().getTime()) {
     throw new Refusal(403, 'link_expired', 'This link is not valid, or has expired.');
   }
-  const [file, viewer] = await Promise.all([findMedia(ctx, key), userById(ctx, viewerId)]);
-  if (!file || viewer.deletedAt || !(await maySee(ctx, viewer, file))) throw notFound('file');
+  const [file, viewer] = await Promise.all([findMedia(ctx, key), callerOfSession(ctx, sessionId)]);
+  if (!file || !viewer || !(await maySee(ctx, viewer, file))) throw notFound('file');
   return file;
 }

@@ -22,9 +22,12 @@ export const mediaLibrary: Subject = {
         origin: `${request.protocol}://${request.host}`,
       }),
     ),
-    serve(mediaApi.file, async (ctx, { params, query, request, reply }) =>
-      sendFile(ctx, await fileBehindLink(ctx, params.key, query.token), request, reply),
-    ),
+    serve(mediaApi.file, async (ctx, { params, query, request, reply }) => {
+      const file = await fileBehindLink(ctx, params.key, query.token);
+      // An original may say where it was filmed, so a browser must not show it again after sign-out.
+      if (file.kind === 'original') void reply.header('cache-control', 'no-store');
+      return sendFile(ctx, file, request, reply);
+    }),
     serve(mediaApi.addPhoto, async (ctx, { user, query, file }) => {
       await throttle(ctx, `photos:${user.id}`, PHOTO_ALLOWANCE);
       return { key: await storePhoto(ctx, { ...query, ownerId: user.id, bytes: file }) };

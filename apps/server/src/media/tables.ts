@@ -80,6 +80,8 @@ export const uploads = pgTable(
     fault: text().$type<VideoFault>(),
     facts: jsonb().$type<VideoFacts>(),
     activeAt: instant().notNull(),
+    /** When its transcode first ran out of tries. */
+    stalledAt: instant(),
   },
   (t) => [
     index().on(t.ownerId, t.state),

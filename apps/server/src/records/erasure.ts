@@ -9,8 +9,8 @@ import { writeRecords } from './write.ts';
 /** Takes a provider's name off their riders' rides and homework, on the riders' phones too. */
 async function unnameCoach(tx: Context, provider: Pick<Caller, 'id' | 'role'>): Promise<void> {
   const { items, people } = dealingsOf(provider);
-  // A lesson's ride that is then sent for a critique bears the name of the critique's provider.
-  const origin = sql`coalesce(${records.fields}->>'critiqueId', ${records.fields}->>'lessonId')`;
+  // A lesson's ride keeps its coach's name when it is sent for a critique.
+  const origin = sql`coalesce(${records.fields}->>'lessonId', ${records.fields}->>'critiqueId')`;
   const named = await tx.db
     .select({
       ownerId: records.ownerId,

@@ -4,13 +4,11 @@ import type { Subject } from '../platform/subject.ts';
 import { eraseRecords } from './erasure.ts';
 import { pullChanges } from './pull.ts';
 import { pushChanges } from './push.ts';
-import { ownedRide } from './read.ts';
 
 export const journal: Subject = {
   routes: [
     serve(recordsApi.push, (ctx, { user, body }) => pushChanges(ctx, user.id, body)),
     serve(recordsApi.pull, (ctx, { user, query }) => pullChanges(ctx, user.id, query)),
-    serve(recordsApi.ride, (ctx, { user, params }) => ownedRide(ctx, user.id, params.id)),
   ],
   eraseUser: eraseRecords,
 };

@@ -172,6 +172,18 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ params: { id: w.critiques.requested } }),
     'coach',
   ),
+  entry(
+    critiques.withdraw,
+    riders(404),
+    (w) => ({ params: { id: w.critiques.regretted } }),
+    'owner',
+  ),
+  entry(
+    critiques.handBack,
+    providersOnly(404),
+    (w) => ({ params: { id: w.critiques.tooMuch }, body: { reason: REASON } }),
+    'coach',
+  ),
   entry(critiques.open, providersOnly(404), inReview, 'coach'),
   entry(critiques.voice, providersOnly(404), inReview, 'coach'),
   entry(critiques.deleteVoice, providersOnly(404), ofSegment, 'coach'),

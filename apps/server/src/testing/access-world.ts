@@ -37,7 +37,10 @@ export interface World {
   uploadId: string;
   abandonedUploadId: string;
   photoKey: string;
-  critiques: Record<'requested' | 'unwanted' | 'inReview' | 'delivered', string>;
+  critiques: Record<
+    'requested' | 'unwanted' | 'regretted' | 'tooMuch' | 'inReview' | 'delivered',
+    string
+  >;
   /** Its room is open. */
   lesson: { id: string; roomName: string };
   pastLessonId: string;
@@ -86,6 +89,8 @@ export async function buildWorld(server: TestServer): Promise<World> {
     delivered: await critique('delivered', ride.id),
     requested: await critique('requested'),
     unwanted: await critique('requested'),
+    regretted: await critique('requested'),
+    tooMuch: await critique('accepted'),
     inReview: await critique('in_review'),
   };
 

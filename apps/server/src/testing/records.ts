@@ -14,3 +14,17 @@ export async function createRecord<K extends RecordKind>(
   });
   return recordId;
 }
+
+/** Changes a record as a phone that is up to date would. */
+export async function editRecord<K extends RecordKind>(
+  rider: Client,
+  kind: K,
+  recordId: string,
+  fields: Partial<RiderFields<K>>,
+): Promise<void> {
+  const { items } = await rider.call(recordsApi.pull, { query: {} });
+  const baseVersion = items.find((item) => item.recordId === recordId)?.version;
+  await rider.call(recordsApi.push, {
+    body: { changes: [{ id: randomUUID(), kind, recordId, baseVersion, fields }] },
+  });
+}

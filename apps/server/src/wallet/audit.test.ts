@@ -97,6 +97,12 @@ const STEPS = {
   decline: onOneOf(critiques, ({ id, provider }) =>
     provider.call(critiquesApi.decline, { params: { id }, body: { reason: REASON } }),
   ),
+  withdraw: onOneOf(critiques, ({ id, rider }) =>
+    rider.call(critiquesApi.withdraw, { params: { id } }),
+  ),
+  handBack: onOneOf(critiques, ({ id, provider }) =>
+    provider.call(critiquesApi.handBack, { params: { id }, body: { reason: REASON } }),
+  ),
   cancel: onOneOf(lessons, async (lesson, pick) => {
     const who = pick % 7 ? lesson.rider : lesson.provider;
     await who.call(lessonsApi.cancel, { params: { id: lesson.id }, body: { costCredits: 500 } });

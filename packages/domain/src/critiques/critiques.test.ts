@@ -47,6 +47,8 @@ describe('status', () => {
     decline: ['requested>declined'],
     open: ['accepted>in_review'],
     deliver: ['in_review>delivered'],
+    withdraw: ['requested>expired', 'accepted>expired'],
+    'hand back': ['accepted>expired', 'in_review>expired'],
     expire: ['requested>expired', 'accepted>expired', 'in_review>expired'],
     refund: ['delivered>refunded'],
   };

@@ -7,7 +7,7 @@ import {
   NARRATION_SLACK_SEC,
   narrationSchema,
 } from './narration.ts';
-import { CRITIQUE_STATUSES } from './status.ts';
+import { CRITIQUE_STATUSES, EXPIRY_CAUSES } from './status.ts';
 
 export const MAX_QUESTIONS_LENGTH = 500;
 export const MAX_DECLINE_REASON_LENGTH = 300;
@@ -25,6 +25,7 @@ export const critiqueRequestSchema = z.object({
 });
 export type CritiqueRequest = z.output<typeof critiqueRequestSchema>;
 
+/** For declining a request, and for handing back accepted work. */
 export const declineSchema = z.object({
   reason: z.string().trim().min(1).max(MAX_DECLINE_REASON_LENGTH),
 });
@@ -87,6 +88,9 @@ export const critiqueSchema = z.object({
   questions: z.string(),
   priceCredits: z.int(),
   status: z.enum(CRITIQUE_STATUSES),
+  /** Null unless the status is `expired`. */
+  expiryCause: z.enum(EXPIRY_CAUSES).nullable(),
+  /** The provider's words on declining or handing back. */
   declineReason: z.string().nullable(),
   requestedAt: instantSchema,
   acceptedAt: instantSchema.nullable(),

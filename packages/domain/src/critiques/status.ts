@@ -14,6 +14,21 @@ export type CritiqueStatus = (typeof CRITIQUE_STATUSES)[number];
 /** The statuses in which the rider's credits are held. */
 export const OPEN_CRITIQUE_STATUSES = ['requested', 'accepted', 'in_review'] as const;
 
+/** Why a critique is `expired`. That status covers all work that ends undelivered, bar a decline. */
+export const EXPIRY_CAUSES = [
+  'unanswered',
+  'undelivered',
+  'withdrawn',
+  'handed_back',
+  'blocked',
+  'suspended',
+  'provider_left',
+  'rider_left',
+  /** Release 0.1.0 let a ride be sent to one provider twice. */
+  'duplicate',
+] as const;
+export type ExpiryCause = (typeof EXPIRY_CAUSES)[number];
+
 export const CRITIQUE_ANSWER_WINDOW = 72 * HOUR;
 export const CRITIQUE_DELIVERY_WINDOW = 7 * DAY;
 export const ACCESS_AFTER_DELIVERY = 14 * DAY;
@@ -23,6 +38,8 @@ const MOVES = {
   decline: { from: ['requested'], to: 'declined' },
   open: { from: ['accepted'], to: 'in_review' },
   deliver: { from: ['in_review'], to: 'delivered' },
+  withdraw: { from: ['requested', 'accepted'], to: 'expired' },
+  'hand back': { from: ['accepted', 'in_review'], to: 'expired' },
   expire: { from: OPEN_CRITIQUE_STATUSES, to: 'expired' },
   refund: { from: ['delivered'], to: 'refunded' },
 } as const satisfies Record<string, { from: readonly CritiqueStatus[]; to: CritiqueStatus }>;
@@ -32,12 +49,23 @@ export function isOpenCritique(status: CritiqueStatus): boolean {
   return OPEN_CRITIQUE_STATUSES.some((open) => open === status);
 }
 
+/** A refunded critique stays the rider's to watch. */
+export function isDeliveredCritique(status: CritiqueStatus): boolean {
+  return status === 'delivered' || status === 'refunded';
+}
+
+export function canMove(status: CritiqueStatus, move: CritiqueMove): boolean {
+  return MOVES[move].from.some((allowed) => allowed === status);
+}
+
 /** The status that a move leads to. Refuses every move that the rules do not allow. */
 export function critiqueStatusAfter(status: CritiqueStatus, move: CritiqueMove): CritiqueStatus {
-  const { from, to } = MOVES[move];
-  if (from.some((allowed) => allowed === status)) return to;
+  if (canMove(status, move)) return MOVES[move].to;
   if (status === 'expired') {
-    throw new Refusal(409, 'critique_expired', 'This critique has expired.');
+    throw new Refusal(409, 'critique_expired', 'This critique has ended.');
+  }
+  if (move === 'withdraw' && status === 'in_review') {
+    throw new Refusal(409, 'critique_started', 'The provider has started on this critique.');
   }
   throw new Refusal(409, 'critique_status', `Cannot ${move} a critique that is ${status}.`, {
     status,
@@ -70,7 +98,10 @@ export function isOverdue(critique: CritiqueDates, now: Date): boolean {
 }
 
 /** Until when the provider may see the ride and the horse; null when they may not. */
-export function providerAccessUntil(critique: CritiqueDates): Date | null {
+export function providerAccessUntil(
+  critique: CritiqueDates & { accessEndedAt?: Date | null },
+): Date | null {
+  if (critique.accessEndedAt) return null;
   return critique.status === 'delivered' && critique.deliveredAt
     ? later(critique.deliveredAt, ACCESS_AFTER_DELIVERY)
     : critiqueDeadline(critique);

@@ -23,6 +23,9 @@ export const VIDEO_FAULTS = [
 ] as const;
 export type VideoFault = (typeof VIDEO_FAULTS)[number];
 
+/** The `uploadFault` of a ride whose original is safe, but has so far defeated the server's transcode. */
+export const NOT_CONVERTED = 'not_converted';
+
 const FAULT_ANSWERS: Record<VideoFault, [RefusalStatus, string]> = {
   video_too_long: [422, 'The video is too long. The limit is 10 minutes.'],
   video_too_large: [413, 'The video is too large. The limit is 4 GB.'],

@@ -6,6 +6,7 @@ import {
   idSchema,
   instantSchema,
 } from '../core/index.ts';
+import { CRITIQUE_STATUSES } from '../critiques/status.ts';
 import { EXERCISES } from './exercises.ts';
 import { resultSchema } from './results.ts';
 
@@ -159,16 +160,26 @@ const coachingLinks = {
   coachName: z.string().nullish(),
 };
 
+const rideCritiqueSchema = z.object({
+  id: idSchema,
+  status: z.enum(CRITIQUE_STATUSES),
+  providerId: idSchema,
+  providerName: z.string(),
+});
+export type RideCritique = z.infer<typeof rideCritiqueSchema>;
+
 export const rideServerFieldsSchema = z.object({
   ...coachingLinks,
-  /** The status of `critiqueId`, the ride's latest critique, so that it shows with no signal. */
+  /** Its open and delivered critiques, newest first, so that they show with no signal. */
+  critiques: z.array(rideCritiqueSchema).nullish(),
+  /** The status of `critiqueId`: the newest open one of `critiques`, or else the newest. */
   critiqueStatus: z.string().nullish(),
   videoKey: z.string().nullish(),
   sizeBytes: z.number().nullish(),
   durationSec: z.number().nullish(),
   uploadState: z.enum(UPLOAD_STATES).nullish(),
   uploadedBytes: z.number().nullish(),
-  /** Why `uploadState` is `failed`: a refusal's code. */
+  /** Why `uploadState` is `failed`, as a refusal's code, or why an uploaded video doesn't play yet. */
   uploadFault: z.string().nullish(),
   playable: z.boolean().optional(),
   thumbnailKey: z.string().nullish(),

@@ -8,7 +8,7 @@ import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
 import { uploadChunks, type UploadRow } from '../tables.ts';
 import { finishUpload, finishUploadLater } from './finish.ts';
-import { changeUpload, existing, findUpload, withUpload, writeRide } from './rows.ts';
+import { changeUpload, existing, findUpload, withUploadAlone } from './rows.ts';
 
 export interface ChunkRequest {
   index: number;
@@ -63,7 +63,6 @@ async function storedChecksum(
 
 async function countBytes(tx: Context, upload: UploadRow, added: number): Promise<UploadRow> {
   const storedBytes = upload.storedBytes + added;
-  await writeRide(tx, upload, { uploadedBytes: storedBytes });
   if (storedBytes === upload.sizeBytes) await finishUploadLater(tx, upload);
   return changeUpload(tx, upload, { storedBytes, activeAt: tx.clock.now() });
 }
@@ -107,7 +106,7 @@ async function store(
     if (current.storedBytes < current.sizeBytes) throw error;
     return current;
   }
-  const acknowledged = await withUpload(ctx, upload, (tx, current) =>
+  const acknowledged = await withUploadAlone(ctx, upload, (tx, current) =>
     acknowledge(tx, current, chunk, { receipt, checksum: body.checksum }),
   );
   if (acknowledged === null) throw differs(chunk);

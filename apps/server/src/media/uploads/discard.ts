@@ -69,10 +69,12 @@ export async function cancelUpload(ctx: Context, upload: UploadRow): Promise<voi
 
 export async function clearAbandonedUploads(ctx: Context): Promise<void> {
   const idleSince = later(ctx.clock.now(), -UPLOAD_IDLE_LIMIT);
+  // One that has all its bytes is waiting for the server, and not for its phone.
+  const unfinished = lt(uploads.storedBytes, uploads.sizeBytes);
   const abandoned = await ctx.db
     .select()
     .from(uploads)
-    .where(and(eq(uploads.state, 'uploading'), lt(uploads.activeAt, idleSince)));
+    .where(and(eq(uploads.state, 'uploading'), lt(uploads.activeAt, idleSince), unfinished));
   for (const upload of abandoned) {
     await withUpload(ctx, upload, async (tx, current) => {
       if (current.state === 'uploading' && current.activeAt < idleSince) await clear(tx, current);

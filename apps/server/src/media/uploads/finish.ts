@@ -6,9 +6,10 @@ import { defineJob, schedule, unschedule } from '../../platform/jobs.ts';
 import { media, type UploadRow } from '../tables.ts';
 import { startCopying } from '../video/copies.ts';
 import type { VideoFacts } from '../video/facts.ts';
+import { MediaTimeout, serverBusy } from '../video/ffmpeg.ts';
 import { inspectVideo, type Inspection } from '../video/inspect.ts';
 import { freeParts } from './discard.ts';
-import { notifyArrival, refuseVideo } from './outcomes.ts';
+import { notifyArrival, refuseVideo, uploadedFields } from './outcomes.ts';
 import { changeUpload, existing, findUpload, storedChunks, withUpload, writeRide } from './rows.ts';
 
 const RECOVERY_DELAY = 15 * SECOND;
@@ -29,7 +30,7 @@ async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promis
     createdAt: tx.clock.now(),
   });
   const durationSec = Math.max(1, Math.round(facts.durationSec));
-  await writeRide(tx, upload, { uploadState: 'uploaded', videoKey, durationSec });
+  await writeRide(tx, upload, { ...uploadedFields(upload), durationSec });
   await notifyArrival(tx, upload);
   await startCopying(tx, upload, facts);
   return changeUpload(tx, upload, { state: 'uploaded', facts });
@@ -54,6 +55,8 @@ async function assemble(ctx: Context, upload: UploadRow): Promise<UploadRow> {
     const found = await ctx.blobs.withLocalFile(upload.videoKey, inspectVideo);
     return existing(await withUpload(ctx, upload, (tx, current) => conclude(tx, current, found)));
   } catch (error) {
+    // The file stays, and `finishAfterCrash` reads it again until the server has the time.
+    if (error instanceof MediaTimeout) throw serverBusy();
     if (!(error instanceof BlobMissing)) throw error;
     // Another process has refused the file, or the upload was cancelled.
     const current = existing(await findUpload(ctx, upload.id));
@@ -80,7 +83,7 @@ export async function completeUpload(ctx: Context, upload: UploadRow): Promise<U
   return finished;
 }
 
-/** Finishes an upload whose server died between storing the last chunk and judging the file. */
+/** Finishes an upload whose server died, or ran out of time, before it had judged the file. */
 export const finishAfterCrash = defineJob({
   kind: 'finish-upload',
   slots: 1,

@@ -67,7 +67,7 @@ export function openUpload(
 
     const [earlier] = await tx.db.select().from(uploads).where(eq(uploads.rideId, rideId));
     if (earlier && earlier.fileId === fileId && earlier.sizeBytes === sizeBytes) return earlier;
-    if (ride.videoKey) throw rideHasVideo();
+    if (ride.videoKey ?? earlier?.state === 'uploaded') throw rideHasVideo();
     if (earlier && unlessReplaced) {
       throw new Refusal(409, 'replaced', 'Another video has been chosen for this ride.');
     }

@@ -1,4 +1,5 @@
-import { arrivalKey, type VideoFault } from '@railside/domain/media';
+import { arrivalKey, NOT_CONVERTED, type VideoFault } from '@railside/domain/media';
+import type { RideFields } from '@railside/domain/records';
 import { notify } from '../../notifications/notify.ts';
 import type { Context } from '../../platform/context.ts';
 import type { UploadRow } from '../tables.ts';
@@ -10,6 +11,11 @@ const FAULT_TEXT: Record<VideoFault, { en: string; es: string }> = {
   not_a_video: { en: 'The file is not a video.', es: 'El archivo no es un video.' },
   video_damaged: { en: 'The file is damaged.', es: 'El archivo está dañado.' },
 };
+
+/** What a ride says of a video whose original the server holds. */
+export function uploadedFields({ videoKey, sizeBytes }: UploadRow): Partial<RideFields> {
+  return { uploadState: 'uploaded', uploadFault: null, videoKey, uploadedBytes: sizeBytes };
+}
 
 export function notifyArrival(tx: Context, { ownerId, rideId }: UploadRow): Promise<void> {
   return notify(tx, ownerId, {
@@ -36,4 +42,17 @@ export async function refuseVideo(
     }),
   });
   return changeUpload(tx, upload, { state: 'failed', fault });
+}
+
+/** Says that a video is safe but doesn't play yet. The fault may be the server's, so it is not refused. */
+export async function markStalled(tx: Context, upload: UploadRow): Promise<void> {
+  await writeRide(tx, upload, { ...uploadedFields(upload), uploadFault: NOT_CONVERTED });
+  await notify(tx, upload.ownerId, {
+    data: { kind: 'ride', id: upload.rideId },
+    text: () => ({
+      en: ["Your video isn't ready to play yet", 'It is saved, and Railside will keep trying.'],
+      es: ['Tu video aún no se puede ver', 'Está guardado, y Railside seguirá intentándolo.'],
+    }),
+  });
+  await changeUpload(tx, upload, { stalledAt: tx.clock.now() });
 }

@@ -1,4 +1,5 @@
 import { uploadsApi } from '@railside/domain/media';
+import { recordsApi } from '@railside/domain/records';
 import type { FastifyRequest } from 'fastify';
 import { bearerToken } from '../../accounts/callers.ts';
 import type { Context } from '../../platform/context.ts';
@@ -16,7 +17,7 @@ import {
 } from './discard.ts';
 import { completeUpload, finishAfterCrash } from './finish.ts';
 import { admittedUpload, openUpload, ticketFor } from './open.ts';
-import { statusOf } from './rows.ts';
+import { rideWithProgress, statusOf } from './rows.ts';
 
 function admitted(
   ctx: Context,
@@ -27,6 +28,7 @@ function admitted(
 
 export const rideUploads: Subject = {
   routes: [
+    serve(recordsApi.ride, (ctx, { user, params }) => rideWithProgress(ctx, user.id, params.id)),
     serve(uploadsApi.open, async (ctx, { user, params, body }) =>
       ticketFor(ctx, await openUpload(ctx, user.id, params.id, body)),
     ),

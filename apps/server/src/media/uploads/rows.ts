@@ -1,10 +1,10 @@
 import { notFound, Refusal } from '@railside/domain/core';
 import type { UploadStatus } from '@railside/domain/media';
-import type { RideFields } from '@railside/domain/records';
+import type { Ride, RideFields } from '@railside/domain/records';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { prepared, transact } from '../../platform/database.ts';
-import { lockRide, writeRecords } from '../../records/index.ts';
+import { lockRide, ownedRide, writeRecords } from '../../records/index.ts';
 import { uploadChunks, uploads, type UploadRow } from '../tables.ts';
 
 const uploadQuery = prepared((db) =>
@@ -25,21 +25,38 @@ export function existing(upload: UploadRow | undefined): UploadRow {
   return upload;
 }
 
+type UploadWork<T> = (tx: Context, upload: UploadRow) => Promise<T>;
+
+/** Runs `work` on an upload as it stands now, under its own lock. Gives undefined if it is gone. */
+export function withUploadAlone<T>(
+  ctx: Context,
+  { id }: UploadRow,
+  work: UploadWork<T>,
+): Promise<T | undefined> {
+  return transact(ctx, async (tx) => {
+    const [upload] = await tx.db
+      .select()
+      .from(uploads)
+      .where(eq(uploads.id, id))
+      .for('no key update');
+    return upload && work(tx, upload);
+  });
+}
+
 /**
- * Runs `work` on an upload as it stands now, under its ride's lock. Deleting the ride takes the same
- * lock, so nothing is left behind. Gives undefined if the upload is gone.
+ * `withUploadAlone` for work that writes to the ride or stores files. It first takes the journal's
+ * lock, as deleting the ride does, so nothing is left behind.
  */
 export function withUpload<T>(
   ctx: Context,
-  { id, ownerId, rideId }: UploadRow,
-  work: (tx: Context, upload: UploadRow) => Promise<T>,
+  upload: UploadRow,
+  work: UploadWork<T>,
 ): Promise<T | undefined> {
   return transact(ctx, async (tx) => {
-    await lockRide(tx, ownerId, rideId).catch((error: unknown) => {
+    await lockRide(tx, upload.ownerId, upload.rideId).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
     });
-    const upload = await findUpload(tx, id);
-    return upload && work(tx, upload);
+    return withUploadAlone(tx, upload, work);
   });
 }
 
@@ -58,6 +75,17 @@ export async function writeRide(
   fields: Partial<RideFields>,
 ): Promise<void> {
   await writeRecords(tx, ownerId, [{ kind: 'ride', recordId: rideId, fields }]);
+}
+
+/** The journal hears only of an upload's changes of state, so its progress is added here. */
+export async function rideWithProgress(
+  ctx: Context,
+  ownerId: string,
+  rideId: string,
+): Promise<Ride> {
+  const ride = await ownedRide(ctx, ownerId, rideId);
+  const [upload] = await ctx.db.select().from(uploads).where(eq(uploads.rideId, rideId));
+  return upload ? { ...ride, uploadedBytes: upload.storedBytes } : ride;
 }
 
 export function storedChunks(

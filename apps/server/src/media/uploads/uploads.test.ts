@@ -14,6 +14,8 @@ import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { BlobStoreFull } from '../../platform/blobs/store.ts';
+import { transact } from '../../platform/database.ts';
+import { lockJournal } from '../../records/store.ts';
 import { clientFor, type Client } from '../../testing/client.ts';
 import { writePaddedClip } from '../../testing/clips.ts';
 import { sha256, storedHash } from '../../testing/media.ts';
@@ -79,6 +81,16 @@ function spyOnStore<Method extends 'freeBytes' | 'writePart' | 'finishParts'>(me
 }
 
 describe('chunks', () => {
+  test('neither wait for the rider’s journal nor write to it', async () => {
+    const { rider, put, ride } = await begin();
+    const { version } = await ride();
+    await transact(server.ctx, async (tx) => {
+      await lockJournal(tx, rider.id);
+      await Promise.all([put(0), put(2)]);
+    });
+    expect(await ride()).toMatchObject({ version, uploadedBytes: CHUNK_BYTES + 100 });
+  });
+
   test('arrive in any order, at once and again, on two servers, and the last completes', async () => {
     const { rider, rideId, ticket, params, put, chunks, ride } = await begin();
     const elsewhere = clientFor((await server.another()).url, rider.token);

@@ -1,14 +1,14 @@
 import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { HOUR, later, MINUTE, SECOND } from '@railside/domain/core';
+import { DAY, HOUR, later, MINUTE, SECOND } from '@railside/domain/core';
 import { videoShapeSchema, type VideoShape } from '@railside/domain/media';
 import { and, eq, not } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule, type Job } from '../../platform/jobs.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
 import { media, type MediaRow, type UploadRow } from '../tables.ts';
-import { refuseVideo } from '../uploads/outcomes.ts';
+import { markStalled, uploadedFields } from '../uploads/outcomes.ts';
 import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
 import type { VideoFacts } from './facts.ts';
 import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
@@ -18,8 +18,10 @@ const QUICK_TIMEOUT = 10 * MINUTE;
 /** 4K HDR on one busy core fits in this, for each second of video. */
 const TRANSCODE_TIME_PER_SECOND = 15 * SECOND;
 const TRANSCODE_THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
-/** A time limit can also be hit on an overloaded server, so one failure does not condemn a file. */
+/** Each try gets more time than the one before, since the server may only be overloaded. */
 const TRANSCODE_TRIES = 3;
+/** After those tries, the wait for the next doubles between these bounds. */
+const STALLED_WAIT = { least: HOUR, most: 7 * DAY };
 /** Long after every link to the quick copy has been renewed into one to the lean copy. */
 const QUICK_COPY_AFTERLIFE = HOUR;
 
@@ -89,7 +91,7 @@ function keepCopy(
 ): Promise<void> {
   const { upload } = work;
   return keep(work, { path, kind, shape, contentType: 'video/mp4' }, async (tx) => {
-    await writeRide(tx, upload, { playable: true });
+    await writeRide(tx, upload, { ...uploadedFields(upload), playable: true });
     if (kind === 'quick') return schedule(tx, leanAfterQuick, upload.id);
     await schedule(tx, dropQuickCopy, upload.videoKey, later(tx.clock.now(), QUICK_COPY_AFTERLIFE));
   });
@@ -121,24 +123,34 @@ async function remux(work: Work): Promise<void> {
   }
 }
 
+/** Keeps the original and tries again later: a repaired or idler server may yet manage it. */
+async function postpone(tx: Context, upload: UploadRow): Promise<void> {
+  const now = tx.clock.now();
+  if (!upload.stalledAt) await markStalled(tx, upload);
+  const stalledFor = now.getTime() - (upload.stalledAt ?? now).getTime();
+  const wait = Math.min(Math.max(stalledFor, STALLED_WAIT.least), STALLED_WAIT.most);
+  await schedule(tx, firstTranscode, upload.id, later(now, wait));
+}
+
 async function transcode(work: Work, { playable }: { playable: boolean }): Promise<void> {
   const { ctx, upload, facts, original, signal } = work;
   const path = join(work.folder, 'lean.mp4');
   const shape = leanShape(facts);
+  const attempt = upload.stalledAt ? TRANSCODE_TRIES : work.attempt;
+  const usualTime = Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND);
   try {
     await runFfmpeg({
       inputs: [original],
       args: leanArgs(facts, TRANSCODE_THREADS, path),
-      timeoutMs: Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND),
+      timeoutMs: usualTime * Math.min(attempt, TRANSCODE_TRIES),
       idle: playable,
       signal,
     });
     if (!playable) await makeThumbnail(work, path, shape);
   } catch (error) {
-    if (!(error instanceof UnreadableMedia) || work.attempt < TRANSCODE_TRIES) throw error;
+    if (!(error instanceof UnreadableMedia) || attempt < TRANSCODE_TRIES) throw error;
     ctx.log.warn({ err: error, uploadId: upload.id }, 'a video could not be transcoded');
-    if (playable) return;
-    await withUpload(ctx, upload, (tx, current) => refuseVideo(tx, current, 'video_damaged'));
+    if (!playable) await withUpload(ctx, upload, postpone);
     return;
   }
   await keepCopy(work, 'lean', path, shape);

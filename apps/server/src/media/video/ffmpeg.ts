@@ -1,13 +1,15 @@
 import { execFile } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
-import { MIB, SECOND } from '@railside/domain/core';
+import { MIB, Refusal, SECOND } from '@railside/domain/core';
 import { VIDEO_CONTAINERS } from '@railside/domain/media';
 
 /** Playlists, scripts and image sequences are absent: they can point ffmpeg at other files. */
 const INPUT_FORMATS = [...VIDEO_CONTAINERS, 'ogg', 'wav', 'aac', 'mp3'].join(',');
 const MAX_OUTPUT_BYTES = 32 * MIB;
 const REPORTED_CHARACTERS = 600;
+const SERVER_SHORTAGES =
+  /No space left on device|Disk quota exceeded|Cannot allocate memory|Too many open files|Resource temporarily unavailable/;
 
 export interface FfmpegRun {
   /** Files from users. ffmpeg may open these and nothing that they name. */
@@ -28,6 +30,11 @@ export class UnreadableMedia extends Error {}
 /** It ran past its time, which on a busy server may be no fault of the file. */
 export class MediaTimeout extends UnreadableMedia {}
 
+/** The answer to a request whose ffmpeg ran out of time. */
+export function serverBusy(): Refusal {
+  return new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.');
+}
+
 function timedOut(error: Error): boolean {
   return 'killed' in error && error.killed === true;
 }
@@ -38,8 +45,7 @@ function confined(path: string): string[] {
 
 /** Tells a bad file from a fault of ours, such as a missing program, a full disk or a shutdown. */
 function blamesTheFile(error: Error): boolean {
-  if (error.name === 'AbortError' || error.message.includes('No space left on device'))
-    return false;
+  if (error.name === 'AbortError' || SERVER_SHORTAGES.test(error.message)) return false;
   const exitCode = 'code' in error ? error.code : undefined;
   // 255 is ffmpeg's answer to a termination signal.
   const failed = typeof exitCode === 'number' && exitCode !== 255;

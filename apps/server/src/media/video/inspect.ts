@@ -18,7 +18,7 @@ import {
   type Stream,
   type VideoFacts,
 } from './facts.ts';
-import { runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+import { MediaTimeout, runFfprobe, UnreadableMedia } from './ffmpeg.ts';
 import { LENGTH_BYTES, mayHoldSei } from './sei.ts';
 
 export type Inspection = { facts: VideoFacts } | { fault: VideoFault };
@@ -42,7 +42,7 @@ async function probe(path: string): Promise<Probe | null> {
     });
     return probeSchema.parse(JSON.parse(printed));
   } catch (error) {
-    if (error instanceof UnreadableMedia) return null;
+    if (error instanceof UnreadableMedia && !(error instanceof MediaTimeout)) return null;
     throw error;
   }
 }

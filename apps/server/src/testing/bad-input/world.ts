@@ -32,6 +32,7 @@ export async function worldMaker(server: AnyServer, dice: Dice): Promise<() => P
   const rider = await server.user('rider', { credits: 1_000_000 });
   const admin = await server.user('admin');
   const filmed = await playableRide(server, rider);
+  const alsoFilmed = await playableRide(server, rider);
   const passwordHash = await hash('a password that no request sends');
   const earner = await testProvider(server);
   for (let count = 0; count < 2; count++) await chargedLesson(server, rider, earner);
@@ -56,7 +57,7 @@ export async function worldMaker(server: AnyServer, dice: Dice): Promise<() => P
       body: { providerId, rideId: filmed.id },
     });
     const studio = await rider.call(critiquesApi.request, {
-      body: { providerId, rideId: filmed.id },
+      body: { providerId, rideId: alsoFilmed.id },
     });
     for (const step of [critiquesApi.accept, critiquesApi.open]) {
       await provider.call(step, { params: { id: studio.id } });

@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import { DAY, HOUR, MINUTE } from '@railside/domain/core';
+import { NOT_CONVERTED, uploadsApi } from '@railside/domain/media';
+import { notificationsApi } from '@railside/domain/notifications';
+import { recordsApi } from '@railside/domain/records';
+import { afterEach, expect, test, vi } from 'vitest';
+import { testClip } from '../../testing/clips.ts';
+import { sha256, storedHash, uploadVideo } from '../../testing/media.ts';
+import { createRecord } from '../../testing/records.ts';
+import { startTestServer } from '../../testing/server.ts';
+import { MediaTimeout, runFfmpeg, runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+
+vi.mock('./ffmpeg.ts', async (original) => {
+  const real = await original<typeof import('./ffmpeg.ts')>();
+  return { ...real, runFfmpeg: vi.fn(real.runFfmpeg), runFfprobe: vi.fn(real.runFfprobe) };
+});
+
+const server = await startTestServer();
+const clip = await testClip({ seconds: 1 });
+afterEach(() => vi.resetAllMocks());
+
+async function newRide() {
+  const rider = await server.user('rider');
+  const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
+  return { rider, id, ride: () => rider.call(recordsApi.ride, { params: { id } }) };
+}
+
+test.each([
+  ['time out', new MediaTimeout()],
+  ['fail', new UnreadableMedia()],
+])('when transcodes %s, the original is kept, and plays once the server can', async (_, fault) => {
+  const { rider, id, ride } = await newRide();
+  vi.mocked(runFfmpeg).mockRejectedValue(fault);
+  await uploadVideo(rider, id, clip);
+  for (const wait of [0, MINUTE, MINUTE, HOUR, DAY]) await server.advance(wait);
+
+  expect(await ride()).toMatchObject({
+    uploadState: 'uploaded',
+    uploadFault: NOT_CONVERTED,
+    playable: false,
+  });
+  await expect(uploadVideo(rider, id, clip)).rejects.toMatchObject({ code: 'ride_has_video' });
+  expect(await storedHash(rider, id)).toBe(sha256(await readFile(clip)));
+  const { items } = await rider.call(notificationsApi.list, { query: {} });
+  expect(items.map(({ title }) => title)).toEqual([
+    "Your video isn't ready to play yet",
+    'Your ride is in',
+  ]);
+
+  vi.resetAllMocks();
+  await server.advance(7 * DAY);
+  expect(await ride()).toMatchObject({ uploadFault: null, playable: true });
+});
+
+test('a file that the server has no time to inspect is neither refused nor cleared away', async () => {
+  const { rider, id, ride } = await newRide();
+  const file = await readFile(clip);
+  const params = await rider.call(uploadsApi.open, {
+    params: { id },
+    body: { sizeBytes: file.length },
+  });
+  vi.mocked(runFfprobe).mockRejectedValue(new MediaTimeout());
+  await expect(
+    rider.call(uploadsApi.putChunk, { params: { ...params, n: 0 }, file }),
+  ).rejects.toMatchObject({ status: 503 });
+  await server.advance(8 * DAY);
+  expect(await ride()).toMatchObject({ uploadState: 'uploading', uploadFault: null });
+
+  vi.resetAllMocks();
+  await server.advance(HOUR);
+  expect(await ride()).toMatchObject({ playable: true });
+  expect(await storedHash(rider, id)).toBe(sha256(file));
+});
