@@ -21,6 +21,16 @@ export function useCritiques(query: CritiqueFilter = {}): PagedQuery<Critique> {
   return usePagedQuery('critiques', critiquesApi.list, { query });
 }
 
+/** The request that a provider has open for a ride, as far as the server has said. */
+export function useOpenCritique(
+  rideId: string | undefined,
+  providerId: string,
+): Critique | undefined {
+  const query = { rideId, state: 'open' } as const;
+  const open = usePagedQuery('critiques', critiquesApi.list, { query }, { enabled: !!rideId });
+  return open.data?.find((critique) => critique.providerId === providerId);
+}
+
 export function useQueue(): PagedQuery<Critique> {
   return usePagedQuery('critiques', critiquesApi.queue, { query: {} });
 }
@@ -53,7 +63,8 @@ function showCritique(critique: CritiqueDetail): void {
   queryClient.setQueryData(key, critique);
 }
 
-type Move = (typeof critiquesApi)['request' | 'accept' | 'decline' | 'open'];
+type Move = (typeof critiquesApi)[
+  'request' | 'accept' | 'decline' | 'withdraw' | 'handBack' | 'open'];
 
 /** The answer is shown at once, without waiting for the refetch. */
 export function useCritiqueAction<R extends Move>(

@@ -16,6 +16,7 @@ import type { Journal } from '../lib/journal/journal';
 import { systemTimers, type Timers } from '../lib/player/ticker';
 import { takeInVideo, type LooseFile } from '../lib/uploads/intake';
 import { keepRunning, needingTheApp, type AppKeeper } from '../lib/uploads/keepRunning';
+import { keptVideos } from '../lib/uploads/kept';
 import { UploadQueue } from '../lib/uploads/queue';
 import { uploadServer } from '../lib/uploads/server';
 import { VideoTray } from '../lib/uploads/tray';
@@ -73,6 +74,8 @@ export class RiderUploads {
       transport,
       timers,
       removeVideo,
+      setAside: (video) => this.tray.put(video),
+      ride: (rideId) => this.journal?.get('ride', rideId),
       server: uploadServer(request),
       rideIsUnsent: (rideId) => this.rideIsUnsent(rideId),
       refreshRides: async () => this.journal?.sync(),
@@ -87,7 +90,7 @@ export class RiderUploads {
     this.stops = [network.subscribe(connect), this.stayAlive()];
     this.opened = this.queue
       .open()
-      .then(() => this.tray.open(this.queue.get().uploads.map(({ video }) => video)));
+      .then(() => this.tray.open(keptVideos(this.queue.get()).map(({ video }) => video)));
   }
 
   close(): void {

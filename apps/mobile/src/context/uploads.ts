@@ -6,6 +6,7 @@ import { appSocket } from '../api/socket';
 import { toast } from '../components/Toast';
 import { videoPickedWhileAway } from '../device/library';
 import { network } from '../device/network';
+import { keptVideoOf } from '../lib/uploads/kept';
 import { settleOrphans } from '../lib/uploads/orphans';
 import type { LocalVideo, UploadsSnapshot, UploadView } from '../lib/uploads/types';
 import { useJournal } from './JournalContext';
@@ -27,6 +28,11 @@ export function uploadOf({ uploads }: UploadsSnapshot, rideId: string): UploadVi
   return uploads.find((upload) => upload.rideId === rideId);
 }
 
+/** The ride's video, for as long as it is on this device. */
+export function useKeptVideo(rideId: string): LocalVideo | undefined {
+  return useUploads((snapshot) => keptVideoOf(snapshot, rideId));
+}
+
 export function useHeldVideo(): LocalVideo | null {
   const { state } = useRiderUploads().tray;
   return useSyncExternalStore(state.subscribe, () => state.get().held);
@@ -43,7 +49,13 @@ export function UploadUpkeep(): null {
       queue.wake();
       sendPhotosSoon(userId);
     };
+    const followJournal = (): void => {
+      uploads.opened
+        .then(() => Promise.all([settleOrphans(uploads, journal), queue.followRides()]))
+        .catch(console.warn);
+    };
     uploads.shareJournal(journal);
+    followJournal();
     videoPickedWhileAway()
       .then((file) => file && uploads.take(file, { recorded: false }))
       .catch(toast.error);
@@ -53,9 +65,7 @@ export function UploadUpkeep(): null {
       () => appState.remove(),
       () => uploads.shareJournal(undefined),
       network.subscribe(wake),
-      journal.subscribe(
-        () => void uploads.opened.then(() => settleOrphans(uploads, journal)).catch(console.warn),
-      ),
+      journal.subscribe(followJournal),
       appSocket.onEvent((event) => {
         if (event.type === 'ready') wake();
         if (event.type !== 'push') return;

@@ -54,7 +54,8 @@ export type StackParams = {
   Report: { kind: ReportKind; id: string };
   BlockedPeople: undefined;
 
-  RequestCritique: { providerId?: string; rideId?: string } | undefined;
+  /** `insteadOf` is a critique that ended undelivered, whose ride and questions go to someone else. */
+  RequestCritique: { providerId?: string; rideId?: string; insteadOf?: string } | undefined;
   Critique: { critiqueId: string };
   Studio: { critiqueId: string };
 

@@ -38,6 +38,7 @@ it('leads a rider short of credits to buy more, and keeps their questions', asyn
     more: false,
   });
   fakeServer.on(providersApi.get, listed);
+  fakeServer.on(critiquesApi.list, { items: [], nextCursor: null });
   fakeServer.on(walletApi.wallet, { balance: 5, held: 0, available: 5 });
   fakeServer.on(critiquesApi.request, () =>
     Promise.reject(new Refusal(402, 'not_enough_credits', '')),
@@ -93,7 +94,35 @@ it('shows a rider why they were declined, and offers the ride to someone else', 
   });
   await press('Ask someone else');
   expect(screen.getByText('Away.')).toBeOnTheScreen();
-  expect(navigated).toEqual([['RequestCritique', { rideId: testCritique().rideId }]]);
+  expect(navigated).toEqual([
+    ['RequestCritique', { rideId: testCritique().rideId, insteadOf: CRITIQUE_ID }],
+  ]);
+});
+
+it.each([
+  ['unanswered', 'Expired', "Test Trainer didn't answer in time"],
+  ['withdrawn', 'Withdrawn', 'You withdrew this request'],
+  ['handed_back', 'Handed back', 'Test Trainer handed this ride back'],
+  ['suspended', 'Cancelled', 'Test Trainer is no longer available'],
+  ['provider_left', 'Cancelled', 'The provider closed their account'],
+  ['blocked', 'Cancelled', 'You and Test Trainer can no longer work together'],
+] as const)('tells a rider the true cause of an expiry: %s', async (expiryCause, pill, words) => {
+  await openCritique('rider', { status: 'expired', expiresAt: null, expiryCause });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(screen.getByText(pill)).toBeOnTheScreen();
+  expect(screen.queryByText('Withdraw request')).toBeNull();
+});
+
+it('says so when the studio is opened just before a withdrawal', async () => {
+  fakeServer.on(critiquesApi.withdraw, () =>
+    Promise.reject(new Refusal(409, 'critique_started', '')),
+  );
+  await openCritique('rider', { status: 'accepted' });
+  await press('Withdraw request');
+  fakeServer.on(critiquesApi.get, testCritique({ status: 'in_review' }));
+  await press('Withdraw');
+  expect(screen.getByText(/The provider has started on it/)).toBeOnTheScreen();
+  expect(screen.queryByText('Withdraw request')).toBeNull();
 });
 
 it('plays a critique on the phone’s players, led by the voice, through an expired link', async () => {

@@ -1,191 +1,154 @@
 import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { accountsApi } from '@railside/domain/accounts';
-import { critiquesApi as api } from '@railside/domain/critiques';
+import { critiquesApi as api, type Critique } from '@railside/domain/critiques';
 import { uploadsApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
 import { walletApi } from '@railside/domain/wallet';
-import { expect, inject, test } from 'vitest';
-import { runClient } from '../backup/programs.ts';
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { DEMO_HORSE_IDS } from '../demo/journal.ts';
 import { DEMO_EMAILS } from '../demo/people.ts';
-import { connectOnce } from '../platform/database.ts';
+import { uploads } from '../media/tables.ts';
+import { only } from '../platform/database.ts';
 import { clientFor } from '../testing/client.ts';
 import { testClip } from '../testing/clips.ts';
-import { newDatabase } from '../testing/cluster.ts';
-import { startTestServer } from '../testing/server.ts';
+import { FIXTURE_PASSWORD, startFromFormat } from '../testing/earlier-format.ts';
 import { auditBooks } from '../wallet/audit.ts';
-import { noticesOf, sees } from './testing.ts';
+import { critiqueRequests } from './tables.ts';
+import { noticesOf } from './testing.ts';
 
-const FIXTURE = join(import.meta.dirname, '../../fixtures/format-5.dump');
+/** The demo has one critique in each of four statuses. Here their questions name them. */
+const NAMED = 'update critique_requests set questions = status;';
+const rideOf = (name: string) =>
+  `(select ride_id from critique_requests where questions = '${name}')`;
 
-interface Stored {
-  id: string;
-  ride_id: string;
-  video_key: string;
+/** Asks for the same ride an hour later, at 5 credits, and marks the ride as release 0.1.0 did. */
+function askAgain(after: string, name: string, status: string, closedAfterHours?: number): string {
+  const entries = closedAfterHours ? ['hold', 'release'] : ['hold'];
+  return `
+    insert into critique_requests (rider_id, provider_id, ride_id, ride_date, horse_id, video_key,
+      questions, price_credits, status, requested_at, accepted_at, closed_at)
+    select rider_id, provider_id, ride_id, ride_date, horse_id, video_key, '${name}', 5, '${status}',
+      requested_at + interval '1 hour', ${status === 'in_review' ? 'accepted_at' : 'null'},
+      requested_at + interval '1 hour' * (1 + ${closedAfterHours ?? 'null::integer'})
+    from critique_requests where questions = '${after}';
+    insert into ledger_entries (user_id, type, credits, ref_kind, ref_id, created_at)
+    select rider_id, type, 5, 'critique', id, requested_at
+    from critique_requests, unnest('{${entries.join()}}'::text[]) type where questions = '${name}';
+    update records set fields = fields || jsonb_build_object('critiqueId', again.id, 'critiqueStatus', status)
+    from critique_requests again where questions = '${name}' and records.id = ride_id;`;
 }
 
-/** The demo as release 0.1.0 stored it, with one critique in each of four statuses. */
-async function firstRelease() {
-  const DATABASE_URL = await newDatabase(inject('postgresUrl'), { empty: true });
-  await runClient('pg_restore', DATABASE_URL, ['--no-owner', FIXTURE], text);
-  const database = await connectOnce(DATABASE_URL);
-  const run = async <Row extends object>(statement: string, ...values: unknown[]) =>
-    (await database.query<Row>(statement, values)).rows[0] as Row;
-  const { now } = await run<{ now: Date }>(
-    'select max(requested_at) as now from critique_requests',
-  );
-
+async function upgraded(setUp: string) {
+  const server = await startFromFormat(5, NAMED + setUp);
+  const rows = await server.ctx.db.select().from(critiqueRequests);
+  const stored = (name: string) => only(rows.filter(({ questions }) => questions === name));
+  // Before any of the stored deadlines, however old the fixture is.
+  server.clock.set(stored('requested').requestedAt);
+  const signIn = async (email: string) => {
+    const body = { email, password: FIXTURE_PASSWORD };
+    const { accessToken } = await server.anonymous.call(accountsApi.signIn, { body });
+    return clientFor(server.url, accessToken);
+  };
+  const rider = await signIn(DEMO_EMAILS.rider);
   return {
-    run,
-    critique: (status: string) =>
-      run<Stored>('select * from critique_requests where status = $1', status),
-
-    /** Asks for the same ride again, an hour later, and marks the ride as 0.1.0 did. */
-    async askAgain({ id, ride_id }: Stored, status: string, closedAfterHours?: number) {
-      const again = await run<Stored>(
-        `insert into critique_requests (rider_id, provider_id, ride_id, ride_date, horse_id, video_key,
-           questions, price_credits, status, requested_at, accepted_at, closed_at)
-         select rider_id, provider_id, ride_id, ride_date, horse_id, video_key, '', 5, $2,
-           requested_at + interval '1 hour', case when $2 = 'in_review' then requested_at end,
-           requested_at + interval '1 hour' * (1 + $3::integer)
-         from critique_requests where id = $1 returning *`,
-        ...[id, status, closedAfterHours],
-      );
-      for (const type of closedAfterHours ? ['hold', 'release'] : ['hold']) {
-        await run(
-          `insert into ledger_entries (user_id, type, credits, ref_kind, ref_id, created_at)
-           select rider_id, $2, 5, 'critique', id, requested_at from critique_requests where id = $1`,
-          ...[again.id, type],
-        );
-      }
-      const mark = { critiqueId: again.id, critiqueStatus: status };
-      await run('update records set fields = fields || $2 where id = $1', ride_id, mark);
-      return again.id;
-    },
-
-    async upgrade() {
-      await database.end();
-      const server = await startTestServer({ environment: { DATABASE_URL } });
-      server.clock.set(now);
-      const signIn = async (email: string) => {
-        const body = { email, password: 'fixture-password' };
-        const { accessToken } = await server.anonymous.call(accountsApi.signIn, { body });
-        return clientFor(server.url, accessToken);
-      };
-      const rider = await signIn(DEMO_EMAILS.rider);
-      return {
-        server,
-        rider,
-        signIn,
-        get: (id: string) => rider.call(api.get, { params: { id } }),
-        ride: ({ ride_id: id }: Stored) => rider.call(recordsApi.ride, { params: { id } }),
-      };
-    },
+    server,
+    rider,
+    signIn,
+    stored,
+    critique: (name: string) => rider.call(api.get, { params: { id: stored(name).id } }),
+    ride: (name: string) => rider.call(recordsApi.ride, { params: { id: stored(name).rideId } }),
   };
 }
 
+const outcome = ({ status, expiryCause }: Critique) => expiryCause ?? status;
+
 test('repeated requests are released, rides get their links, and old expiries their cause', async () => {
-  const old = await firstRelease();
-  const [requested, accepted, delivered] = [
-    await old.critique('requested'),
-    await old.critique('accepted'),
-    await old.critique('delivered'),
-  ];
-  const repeat = await old.askAgain(requested, 'requested');
-  const started = await old.askAgain(accepted, 'in_review');
-  const lapsed = await old.askAgain(delivered, 'expired', 72);
-  const cutShort = await old.askAgain(delivered, 'expired', 2);
-  const before = await old.run<{ available: number; held: number }>(
-    'select * from wallets where user_id = (select rider_id from critique_requests where id = $1)',
-    repeat,
+  const { server, rider, stored, critique, ride } = await upgraded(
+    askAgain('requested', 'repeat', 'requested') +
+      askAgain('accepted', 'started', 'in_review') +
+      askAgain('delivered', 'lapsed', 'expired', 72) +
+      askAgain('delivered', 'cut short', 'expired', 2),
   );
-  const { server, rider, get, ride } = await old.upgrade();
   const { nextCursor } = await rider.call(recordsApi.pull, { query: {} });
+  const { held } = await rider.call(walletApi.wallet);
   await server.advance();
 
-  const outcomes = await Promise.all(
-    [requested.id, repeat, accepted.id, started, lapsed, cutShort].map(get),
-  );
-  expect(outcomes.map(({ status, expiryCause }) => expiryCause ?? status)).toEqual([
+  const names = ['requested', 'repeat', 'accepted', 'started', 'lapsed', 'cut short'];
+  expect((await Promise.all(names.map(critique))).map(outcome)).toEqual([
     ...['requested', 'duplicate', 'duplicate', 'in_review'],
     ...['unanswered', 'suspended'],
   ]);
-  const returned = 5 + (await get(accepted.id)).priceCredits;
+  const plain = await upgraded('');
+  const withoutRepeats = await plain.rider.call(walletApi.wallet);
+  expect(held).toBe(withoutRepeats.held - stored('accepted').priceCredits + 5);
   expect(await rider.call(walletApi.wallet)).toMatchObject({
-    available: before.available + returned,
-    held: before.held - returned,
+    held,
+    balance: withoutRepeats.balance,
   });
   expect((await auditBooks(server.ctx.db)).faults).toEqual([]);
-  expect(await noticesOf(rider, repeat)).toEqual(['A repeated request was cancelled']);
+  expect(await noticesOf(rider, stored('repeat').id)).toEqual(['A repeated request was cancelled']);
 
-  expect(await Promise.all([requested, accepted, delivered].map(ride))).toMatchObject([
-    { critiques: [{ id: requested.id }] },
-    { critiques: [{ id: started }] },
-    { critiques: [{ id: delivered.id }], critiqueStatus: 'delivered' },
+  expect(await Promise.all(['requested', 'accepted', 'delivered'].map(ride))).toMatchObject([
+    { critiques: [{ id: stored('requested').id }] },
+    { critiques: [{ id: stored('started').id }] },
+    { critiques: [{ id: stored('delivered').id }], critiqueStatus: 'delivered' },
   ]);
   const { items } = await rider.call(recordsApi.pull, { query: { cursor: nextCursor ?? '' } });
-  expect(items.map(({ recordId }) => recordId)).toContain(delivered.ride_id);
+  expect(items.map(({ recordId }) => recordId)).toContain(stored('delivered').rideId);
 });
 
 test('an earlier block takes effect, and an earlier correction of the horse is followed', async () => {
-  const old = await firstRelease();
-  const [accepted, delivered] = [await old.critique('accepted'), await old.critique('delivered')];
-  await old.run(
-    `insert into blocks (blocker_id, blocked_id, created_at)
-     select rider_id, provider_id, now() from critique_requests where id = $1`,
-    accepted.id,
-  );
-  const atlas = await old.run<{ id: string }>(
-    `select id from records where fields ->> 'name' = 'Atlas'`,
-  );
-  await old.run(
-    'update records set fields = fields || $2, parent_id = $3 where id = $1',
-    delivered.ride_id,
-    { horseId: atlas.id },
-    atlas.id,
-  );
-  const { server, rider, get, signIn } = await old.upgrade();
+  const { atlas } = DEMO_HORSE_IDS;
+  const { server, rider, signIn, stored, critique } = await upgraded(`
+    insert into blocks (blocker_id, blocked_id, created_at)
+    select rider_id, provider_id, now() from critique_requests where questions = 'accepted';
+    update records set fields = fields || '{"horseId": "${atlas}"}', parent_id = '${atlas}'
+    where id = ${rideOf('delivered')};`);
   await server.advance();
 
-  expect((await get(accepted.id)).expiryCause).toBe('blocked');
-  expect(await sees(await signIn(DEMO_EMAILS.trainer), delivered.video_key)).toBe(false);
-  expect(await get(delivered.id)).toMatchObject({ status: 'delivered', horseName: 'Atlas' });
+  expect(outcome(await critique('accepted'))).toBe('blocked');
+  const { id } = stored('delivered');
+  const provider = await signIn(DEMO_EMAILS.provider);
+  expect(await provider.call(api.get, { params: { id } })).toMatchObject({
+    video: null,
+    horse: null,
+  });
+  expect(await critique('delivered')).toMatchObject({ status: 'delivered', horseName: 'Atlas' });
   const { items } = await rider.call(recordsApi.pull, { query: {} });
   const homework = items.filter(
-    ({ kind, fields }) => kind === 'checklist' && fields.critiqueId === delivered.id,
+    ({ kind, fields }) => kind === 'checklist' && fields.critiqueId === id,
   );
-  expect(homework.map(({ fields }) => fields.horseId)).toEqual([atlas.id, atlas.id]);
+  expect(homework.map(({ fields }) => fields.horseId)).toEqual([atlas, atlas]);
   expect((await auditBooks(server.ctx.db)).faults).toEqual([]);
 });
 
 test('a video that was called damaged after failed transcodes is kept, and made to play', async () => {
-  const old = await firstRelease();
-  const filmed = await old.critique('declined');
-  const { ride_id: id, video_key: videoKey } = filmed;
-  await old.run(`delete from media where root_key = $1 and kind <> 'original'`, videoKey);
-  await old.run(
-    `update uploads set state = 'failed', fault = 'video_damaged' where ride_id = $1`,
-    id,
-  );
   const refused = {
     uploadState: 'failed',
     uploadFault: 'video_damaged',
     videoKey: null,
     playable: false,
   };
-  await old.run('update records set fields = fields || $2 where id = $1', id, refused);
-  const { server, rider, ride } = await old.upgrade();
-  await server.ctx.blobs.withScratch(async (folder) => {
+  const { server, rider, stored, ride } = await upgraded(`
+    delete from media using uploads
+    where root_key = video_key and kind <> 'original' and ride_id = ${rideOf('declined')};
+    update uploads set state = 'failed', fault = 'video_damaged' where ride_id = ${rideOf('declined')};
+    update records set fields = fields || '${JSON.stringify(refused)}' where id = ${rideOf('declined')};`);
+  const { db, blobs } = server.ctx;
+  const id = stored('declined').rideId;
+  const { videoKey } = only(await db.select().from(uploads).where(eq(uploads.rideId, id)));
+  await blobs.withScratch(async (folder) => {
     await copyFile(await testClip({ seconds: 12 }), join(folder, 'original'));
-    await server.ctx.blobs.putFile(videoKey, join(folder, 'original'));
+    await blobs.putFile(videoKey, join(folder, 'original'));
   });
 
   await expect(
     rider.call(uploadsApi.open, { params: { id }, body: { sizeBytes: 10 } }),
   ).rejects.toMatchObject({ code: 'ride_has_video' });
   await server.advance();
-  expect(await ride(filmed)).toMatchObject({
+  expect(await ride('declined')).toMatchObject({
     uploadState: 'uploaded',
     uploadFault: null,
     videoKey,

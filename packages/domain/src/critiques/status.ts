@@ -29,6 +29,17 @@ export const EXPIRY_CAUSES = [
 ] as const;
 export type ExpiryCause = (typeof EXPIRY_CAUSES)[number];
 
+export const CRITIQUE_ENDINGS = ['declined', ...EXPIRY_CAUSES] as const;
+export type CritiqueEnding = (typeof CRITIQUE_ENDINGS)[number];
+
+/** Why a critique ended undelivered, which released its hold. Null if it has not. */
+export function critiqueEnding(critique: {
+  status: CritiqueStatus;
+  expiryCause: ExpiryCause | null;
+}): CritiqueEnding | null {
+  return critique.status === 'declined' ? 'declined' : critique.expiryCause;
+}
+
 export const CRITIQUE_ANSWER_WINDOW = 72 * HOUR;
 export const CRITIQUE_DELIVERY_WINDOW = 7 * DAY;
 export const ACCESS_AFTER_DELIVERY = 14 * DAY;

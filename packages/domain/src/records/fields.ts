@@ -173,7 +173,7 @@ export const rideServerFieldsSchema = z.object({
   /** Its open and delivered critiques, newest first, so that they show with no signal. */
   critiques: z.array(rideCritiqueSchema).nullish(),
   /** The status of `critiqueId`: the newest open one of `critiques`, or else the newest. */
-  critiqueStatus: z.string().nullish(),
+  critiqueStatus: z.enum(CRITIQUE_STATUSES).nullish(),
   videoKey: z.string().nullish(),
   sizeBytes: z.number().nullish(),
   durationSec: z.number().nullish(),

@@ -36,7 +36,7 @@ export function CritiqueRow({ critique, now }: Props): ReactElement {
         </Text>
       )}
       <Row wrap gap="xs">
-        <Pill {...statusPill(status)} />
+        <Pill {...statusPill(critique)} />
         {!!now && !!expiresAt && <Pill {...timeLeftPill(expiresAt, now)} />}
       </Row>
       {!coaching && !!expiresAt && (

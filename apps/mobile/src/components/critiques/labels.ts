@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@railside/domain/core';
-import type { Critique, CritiqueStatus } from '@railside/domain/critiques';
+import type { Critique, CritiqueStatus, ExpiryCause } from '@railside/domain/critiques';
 import { i18n } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/format';
 import type { Tone } from '../Pill';
@@ -16,8 +16,22 @@ const TONES: Record<CritiqueStatus, Tone> = {
   refunded: 'neutral',
 };
 
-export function statusPill(status: CritiqueStatus): { label: string; tone: Tone } {
-  return { label: t(`critiques.status.${status}`), tone: TONES[status] };
+/** `expired` also covers work that ended with time to spare, and is not shown as such. */
+const EXPIRY_LABELS = {
+  unanswered: 'expired',
+  undelivered: 'expired',
+  withdrawn: 'withdrawn',
+  handed_back: 'handedBack',
+  blocked: 'cancelled',
+  suspended: 'cancelled',
+  provider_left: 'cancelled',
+  rider_left: 'cancelled',
+  duplicate: 'cancelled',
+} as const satisfies Record<ExpiryCause, string>;
+
+export function statusPill({ status, expiryCause }: Critique): { label: string; tone: Tone } {
+  const label = expiryCause ? EXPIRY_LABELS[expiryCause] : status;
+  return { label: t(`critiques.status.${label}`), tone: TONES[status] };
 }
 
 /** "Juniper · Tue, Jan 5" */

@@ -1,7 +1,7 @@
-import { isVideoFault } from '@railside/domain/media';
+import { isVideoFault, NOT_CONVERTED } from '@railside/domain/media';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { uploadOf, useUploads } from '../../context/uploads';
+import { uploadOf, useKeptVideo, useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { failureText } from '../../i18n/uploadText';
@@ -77,11 +77,19 @@ function Sending({ ride, upload }: { ride: RideEntry; upload: UploadView }): Rea
 export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
   const { t } = useTranslation();
   const upload = useUploads((queue) => uploadOf(queue, ride.id));
+  const video = useKeptVideo(ride.id);
   if (upload) return <Sending ride={ride} upload={upload} />;
   if (ride.playable) return <Framed ride={ride} />;
-  if (ride.videoKey) {
+  if (ride.uploadFault === NOT_CONVERTED) {
     return (
-      <Framed ride={ride}>
+      <Framed ride={ride} video={video}>
+        <Notice tone="waiting" icon="hourglass-outline" message={t('media.video.notConverted')} />
+      </Framed>
+    );
+  }
+  if (ride.videoKey ?? video) {
+    return (
+      <Framed ride={ride} video={video}>
         <Text variant="row">{t('media.video.processing')}</Text>
         <ProgressBar label={t('media.video.processing')} />
       </Framed>

@@ -1,10 +1,10 @@
 import { typeOfRide } from '@railside/domain/records';
 import { memo, type ReactElement } from 'react';
 import { useHorse } from '../../api/journal';
-import { uploadOf, useUploads } from '../../context/uploads';
+import { uploadOf, useKeptVideo, useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { formatDay, formatMinutes, joinDetails } from '../../i18n/format';
-import { isUnderCritique } from '../../lib/journal/coaching';
+import { hasCritiqueReady, isUnderCritique } from '../../lib/journal/coaching';
 import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row } from '../Layout';
@@ -29,7 +29,7 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
   const navigation = useAppNavigation();
   const horse = useHorse(ride.horseId);
   const { icon, color } = RIDE_LOOKS[typeOfRide(ride)];
-  const video = useUploads((queue) => uploadOf(queue, ride.id)?.video);
+  const video = useKeptVideo(ride.id);
   const phase = useUploads((queue) => uploadOf(queue, ride.id)?.phase.name);
   const filmed = !!video || !!ride.videoKey;
   const sync = syncPills(ride);
@@ -38,11 +38,13 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
       {resultText(ride.result)}
     </Text>
   );
-  const critique =
-    (isUnderCritique(ride) && <Pill tone="waiting" label={t('records.ride.critiqueOpen')} />) ||
-    (ride.critiqueStatus === 'delivered' && (
-      <Pill tone="good" label={t('records.ride.critiqueReady')} />
-    ));
+  const [ready, open] = [hasCritiqueReady(ride), isUnderCritique(ride)];
+  const critique = (ready || open) && (
+    <>
+      {ready && <Pill tone="good" label={t('records.ride.critiqueReady')} />}
+      {open && <Pill tone="waiting" label={t('records.ride.critiqueOpen')} />}
+    </>
+  );
   return (
     <ListRow
       testID="ride-row"

@@ -13,6 +13,9 @@ export const critiques = {
     declined: 'Declined',
     expired: 'Expired',
     refunded: 'Refunded',
+    withdrawn: 'Withdrawn',
+    handedBack: 'Handed back',
+    cancelled: 'Cancelled',
   },
   steps: {
     requested: { done: 'Ride sent', ahead: 'Send your ride' },
@@ -41,9 +44,57 @@ export const critiques = {
     earned_other: 'You earned {{count}} credits',
     unearned: 'The rider has their credits back',
   },
-  setback: {
-    declined: "{{name}} can't take this one",
-    expired: 'This critique ran out of time',
+  endings: {
+    declined: {
+      wallet: 'Declined',
+      rider: "{{name}} can't take this one",
+      provider: 'You declined this request',
+    },
+    unanswered: {
+      wallet: 'Not answered in time',
+      rider: "{{name}} didn't answer in time",
+      provider: 'This request ran out of time before you answered',
+    },
+    undelivered: {
+      wallet: 'Not sent in time',
+      rider: "{{name}} didn't send the critique in time",
+      provider: 'This critique ran out of time before you sent it',
+    },
+    withdrawn: {
+      wallet: 'Withdrawn',
+      rider: 'You withdrew this request',
+      provider: '{{name}} withdrew this request',
+    },
+    handed_back: {
+      wallet: 'Handed back',
+      rider: '{{name}} handed this ride back',
+      provider: 'You handed this ride back',
+    },
+    blocked: {
+      wallet: 'Cancelled',
+      rider: 'You and {{name}} can no longer work together',
+      provider: 'You and {{name}} can no longer work together',
+    },
+    suspended: {
+      wallet: 'Provider unavailable',
+      rider: '{{name}} is no longer available',
+      provider: 'This ended when your account was suspended',
+    },
+    provider_left: {
+      wallet: 'Provider left',
+      rider: 'The provider closed their account',
+      provider: 'The provider closed their account',
+    },
+    rider_left: {
+      wallet: 'Rider left',
+      rider: 'The rider closed their account',
+      provider: 'The rider closed their account',
+    },
+    duplicate: {
+      wallet: 'Sent twice',
+      rider: '{{name}} had this ride twice, and keeps the other request',
+      provider: '{{name}} sent this ride twice. You keep the other request',
+    },
   },
   askAgain: 'Ask someone else',
   youAsked: 'You asked',
@@ -55,12 +106,24 @@ export const critiques = {
   accept: 'Accept',
   openStudio: 'Open the studio',
   continueStudio: 'Continue in the studio',
-  decline: {
-    open: 'Decline',
-    title: 'Decline this request?',
+  withdraw: {
+    open: 'Withdraw request',
+    title: 'Withdraw this request?',
+    message_one: 'Your {{count}} credit comes back at once, and {{name}} is told.',
+    message_other: 'Your {{count}} credits come back at once, and {{name}} is told.',
+    confirm: 'Withdraw',
+    keep: 'Keep waiting',
+  },
+  decline: { open: 'Decline', title: 'Decline this request?', confirm: 'Decline request' },
+  handBack: {
+    open: 'Hand this ride back',
+    title: 'Hand this ride back?',
+    losesRecording: 'What you have recorded is deleted.',
+    confirm: 'Hand back',
+  },
+  reason: {
+    label: 'Reason',
     message: '{{name}} gets their credits back, and sees your reason.',
-    reason: 'Reason',
-    confirm: 'Decline request',
     busy: { label: 'No time', text: "I'm fully booked this week." },
     video: {
       label: 'Video',
@@ -86,6 +149,9 @@ export const critiques = {
     pickRide: 'Choose a ride',
     change: 'Change',
     noProviders: 'No providers are taking work yet.',
+    noOtherProviders: 'No other provider is taking work yet.',
+    heldOnce: 'Your request is open, and its credits are held once.',
+    seeOpen: 'See the request',
     noRides: 'A critique needs a ride with a video',
     upload: 'Upload a ride',
     uploading: 'Your ride is still uploading. It will appear here when it is in.',
@@ -108,7 +174,9 @@ export const critiques = {
     rideClock: 'Ride\n{{time}}',
   },
   errors: {
-    critique_expired: 'This critique has expired.',
+    critique_expired: 'This critique has ended.',
+    critique_started: "The provider has started on it, so it can't be withdrawn.",
+    already_requested: 'This provider already has this ride',
     critique_status: "This critique isn't open for that.",
     ride_not_uploaded: "This ride's video hasn't finished uploading.",
     video_not_ready: 'The video is being prepared. It will appear here in a moment.',

@@ -15,6 +15,9 @@ export const critiques: typeof english = {
     declined: 'Rechazado',
     expired: 'Caducado',
     refunded: 'Reembolsado',
+    withdrawn: 'Retirado',
+    handedBack: 'Devuelto',
+    cancelled: 'Cancelado',
   },
   steps: {
     requested: { done: 'Monta enviada', ahead: 'Envía tu monta' },
@@ -43,9 +46,57 @@ export const critiques: typeof english = {
     earned_other: 'Ganaste {{count}} créditos',
     unearned: 'El jinete recuperó sus créditos',
   },
-  setback: {
-    declined: '{{name}} no puede hacer este análisis',
-    expired: 'Se acabó el plazo de este análisis',
+  endings: {
+    declined: {
+      wallet: 'Rechazado',
+      rider: '{{name}} no puede hacer este análisis',
+      provider: 'Rechazaste esta solicitud',
+    },
+    unanswered: {
+      wallet: 'Sin respuesta a tiempo',
+      rider: '{{name}} no respondió a tiempo',
+      provider: 'Se acabó el plazo antes de que respondieras',
+    },
+    undelivered: {
+      wallet: 'No enviado a tiempo',
+      rider: '{{name}} no envió el análisis a tiempo',
+      provider: 'Se acabó el plazo antes de que lo enviaras',
+    },
+    withdrawn: {
+      wallet: 'Solicitud retirada',
+      rider: 'Retiraste esta solicitud',
+      provider: '{{name}} retiró esta solicitud',
+    },
+    handed_back: {
+      wallet: 'El profesional renunció',
+      rider: '{{name}} devolvió esta monta',
+      provider: 'Devolviste esta monta',
+    },
+    blocked: {
+      wallet: 'Cancelado',
+      rider: '{{name}} y tú ya no pueden trabajar juntos',
+      provider: '{{name}} y tú ya no pueden trabajar juntos',
+    },
+    suspended: {
+      wallet: 'Profesional no disponible',
+      rider: '{{name}} ya no está disponible',
+      provider: 'Terminó cuando se suspendió tu cuenta',
+    },
+    provider_left: {
+      wallet: 'El profesional se fue',
+      rider: 'El profesional cerró su cuenta',
+      provider: 'El profesional cerró su cuenta',
+    },
+    rider_left: {
+      wallet: 'El jinete se fue',
+      rider: 'El jinete cerró su cuenta',
+      provider: 'El jinete cerró su cuenta',
+    },
+    duplicate: {
+      wallet: 'Enviado dos veces',
+      rider: '{{name}} tenía esta monta dos veces y conserva la otra solicitud',
+      provider: '{{name}} envió esta monta dos veces. Conservas la otra solicitud',
+    },
   },
   askAgain: 'Pedirlo a otra persona',
   youAsked: 'Preguntaste',
@@ -57,12 +108,24 @@ export const critiques: typeof english = {
   accept: 'Aceptar',
   openStudio: 'Abrir el estudio',
   continueStudio: 'Seguir en el estudio',
-  decline: {
-    open: 'Rechazar',
-    title: '¿Rechazar esta solicitud?',
+  withdraw: {
+    open: 'Retirar solicitud',
+    title: '¿Retirar esta solicitud?',
+    message_one: 'Recuperas {{count}} crédito al momento, y se avisa a {{name}}.',
+    message_other: 'Recuperas {{count}} créditos al momento, y se avisa a {{name}}.',
+    confirm: 'Retirar',
+    keep: 'Seguir esperando',
+  },
+  decline: { open: 'Rechazar', title: '¿Rechazar esta solicitud?', confirm: 'Rechazar solicitud' },
+  handBack: {
+    open: 'Devolver esta monta',
+    title: '¿Devolver esta monta?',
+    losesRecording: 'Se borra lo que hayas grabado.',
+    confirm: 'Devolver',
+  },
+  reason: {
+    label: 'Motivo',
     message: '{{name}} recupera sus créditos y ve tu motivo.',
-    reason: 'Motivo',
-    confirm: 'Rechazar solicitud',
     busy: { label: 'Sin tiempo', text: 'Esta semana tengo la agenda llena.' },
     video: {
       label: 'Video',
@@ -88,6 +151,9 @@ export const critiques: typeof english = {
     pickRide: 'Elige una monta',
     change: 'Cambiar',
     noProviders: 'Aún no hay profesionales disponibles.',
+    noOtherProviders: 'Aún no hay otros profesionales disponibles.',
+    heldOnce: 'Tu solicitud está abierta, y sus créditos se retienen una sola vez.',
+    seeOpen: 'Ver la solicitud',
     noRides: 'Un análisis necesita una monta con video',
     upload: 'Subir una monta',
     uploading: 'Tu monta se está subiendo. Aparecerá aquí cuando llegue.',
@@ -110,7 +176,9 @@ export const critiques: typeof english = {
     rideClock: 'Monta\n{{time}}',
   },
   errors: {
-    critique_expired: 'Este análisis caducó.',
+    critique_expired: 'Este análisis ya terminó.',
+    critique_started: 'El profesional ya lo empezó, así que no se puede retirar.',
+    already_requested: 'Este profesional ya tiene esta monta',
     critique_status: 'Este análisis no está abierto para eso.',
     ride_not_uploaded: 'El video de esta monta no ha terminado de subirse.',
     video_not_ready: 'El video se está preparando. Aparecerá aquí en un momento.',

@@ -1,4 +1,5 @@
 import type { Journal } from '../journal/journal';
+import { keptVideos } from './kept';
 import type { UploadQueue } from './queue';
 import type { VideoTray } from './tray';
 
@@ -13,9 +14,8 @@ export async function settleOrphans(
   const { phase, caughtUp, problems } = journal.status;
   if (phase !== 'ready') return;
   // A ride that the server turned down is kept as a problem, and so is its video.
-  const orphans = queue
-    .get()
-    .uploads.filter(({ rideId }) => !journal.get('ride', rideId))
+  const orphans = keptVideos(queue.get())
+    .filter(({ rideId }) => !journal.get('ride', rideId))
     // Until the journal has been downloaded, a ride that it lacks may still be on the server.
     .filter(({ rideId }) => caughtUp || journal.isRemoving(rideId))
     .filter(({ rideId }) => !problems.some(({ change }) => change.recordId === rideId));

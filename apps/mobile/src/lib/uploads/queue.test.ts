@@ -46,6 +46,59 @@ test('a finished upload stays in sight until its ride has heard of the video', a
   expect(queue.get().uploads).toEqual([]);
 });
 
+describe('a video stays on the phone', () => {
+  async function sentButNotPlaying(): Promise<void> {
+    world.converting.add('a');
+    await queue.add('a', videoOf('first', 2));
+    await world.pass(MINUTE);
+  }
+
+  test('until the server’s copy plays, over a restart too', async () => {
+    await sentButNotPlaying();
+    queue = await world.launch();
+    await queue.followRides();
+    await world.pass(HOUR);
+    expect(queue.get()).toMatchObject({ uploads: [], sent: [{ rideId: 'a' }] });
+    expect([world.removed, world.tries]).toEqual([[], ['a:0', 'a:1']]);
+
+    world.converting.clear();
+    await queue.followRides();
+    expect([world.removed, queue.get().sent]).toEqual([['first'], []]);
+    expect((await world.launch()).get().sent).toEqual([]);
+  });
+
+  test('and goes up again if the server loses it first', async () => {
+    await sentButNotPlaying();
+    world.uploads.clear();
+    await queue.followRides();
+    await world.pass(MINUTE);
+    expect([world.removed, world.tries]).toEqual([[], ['a:0', 'a:1', 'a:0', 'a:1']]);
+    expect(world.arrived).toEqual(['a']);
+  });
+
+  test('when it was recorded here, and another takes its place', async () => {
+    world.faults.set(1, ['video_damaged']);
+    await queue.add('a', { ...videoOf('first'), recorded: true });
+    await world.pass(MINUTE);
+    await queue.add('a', videoOf('second'));
+    expect([world.setAside, world.removed]).toEqual([['first'], []]);
+  });
+});
+
+test('a queue that release 0.1.0 stored carries on where it stopped', async () => {
+  const plan = { id: 'a', rideId: 'a', sizeBytes: 4 * CHUNK, chunkBytes: CHUNK };
+  world.uploads.set('a', { ...plan, chunks: [0, 1], state: 'uploading', fault: null });
+  const video = '{"fileId":"first","fileName":"first","sizeBytes":40,"shape":null,"recorded":true}';
+  const ticket = '{"id":"a","chunkBytes":10,"token":"a"}';
+  await world.storage.set(
+    'uploads/queue/a',
+    `{"rideId":"a","video":${video},"addedAt":1,"ticket":${ticket},"storedBytes":20,"standing":"active"}`,
+  );
+  await world.launch();
+  await world.pass(MINUTE);
+  expect([world.tries, world.arrived, world.removed]).toEqual([['a:2', 'a:3'], ['a'], ['first']]);
+});
+
 test('the time left comes from the recent rate', async () => {
   await queue.add('a', videoOf('first', 100));
   await world.pass(40 * CHUNK_MS);

@@ -2,6 +2,7 @@ import { SECOND } from '@railside/domain/core';
 import { createListeners } from '../listeners';
 import { Attempt, UNREACHABLE } from './attempt';
 import { codeOf, NO_ANSWER } from './errors';
+import { isOnlyCopy } from './kept';
 import { afterError, type Setback } from './setbacks';
 import { UploadShelf } from './shelf';
 import type {
@@ -18,11 +19,13 @@ const PROGRESS_GAP = SECOND / 4;
 
 /** One account's videos on their way to the server, one ride at a time, oldest first. */
 export class UploadQueue {
-  private snapshot: UploadsSnapshot = { uploads: [], wifiOnly: false };
+  private snapshot: UploadsSnapshot = { uploads: [], sent: [], wifiOnly: false };
   private readonly devices: UploadDevices;
   private readonly shelf: UploadShelf;
   private readonly uploads = new Map<string, StoredUpload>();
   private readonly setbacks = new Map<string, Setback>();
+  /** Sent since the app started, to rides that have not yet heard of it. */
+  private readonly justSent = new Set<string>();
   private readonly listeners = createListeners();
   private connection: Connection = 'none';
   private wifiOnly = false;
@@ -64,12 +67,11 @@ export class UploadQueue {
   /** Resolves once the upload is in storage. It takes the place of the ride's unfinished one. */
   async add(rideId: string, video: LocalVideo): Promise<void> {
     const replaced = this.uploads.get(rideId);
+    const displaced = replaced?.video.fileId === video.fileId ? undefined : replaced;
+    if (displaced && isOnlyCopy(displaced)) await this.devices.setAside(displaced.video);
     const addedAt = this.devices.timers.now();
-    const upload = { rideId, video, addedAt, ticket: null, storedBytes: 0 };
-    await this.change({ ...upload, standing: 'active' });
-    if (replaced && replaced.video.fileId !== video.fileId) {
-      await this.devices.removeVideo(replaced.video);
-    }
+    await this.change({ rideId, video, addedAt, ticket: null, storedBytes: 0, standing: 'active' });
+    if (displaced && !isOnlyCopy(displaced)) await this.devices.removeVideo(displaced.video);
   }
 
   pause(rideId: string): Promise<void> {
@@ -98,6 +100,21 @@ export class UploadQueue {
     this.publish();
     await take();
     await this.shelf.remove(rideId);
+  }
+
+  /** Lets go of each sent video that now plays, and sends again any that the server has lost. */
+  async followRides(): Promise<void> {
+    for (const upload of this.uploads.values()) {
+      const { rideId, video, standing } = upload;
+      const ride = standing === 'sent' && this.devices.ride(rideId);
+      if (!ride) continue;
+      if (ride.videoKey && ride.sizeBytes === video.sizeBytes) {
+        this.justSent.delete(rideId);
+        if (ride.playable) await this.forget(upload);
+      } else if (!this.justSent.has(rideId)) {
+        await this.change({ ...upload, standing: 'active' });
+      }
+    }
   }
 
   async setWifiOnly(wifiOnly: boolean): Promise<void> {
@@ -210,7 +227,10 @@ export class UploadQueue {
     await announce();
     // Until its ride knows of the video, the upload is all that shows there is one.
     await this.devices.refreshRides();
-    await this.forget(upload);
+    if (this.current(upload)?.standing === 'cancelled') return;
+    this.justSent.add(rideId);
+    await this.note(upload, { standing: 'sent' });
+    await this.followRides();
   }
 
   /** The upload as it stands now, unless another video has taken its place. */
@@ -233,6 +253,7 @@ export class UploadQueue {
     if (!this.current(upload)) return;
     this.uploads.delete(upload.rideId);
     this.setbacks.delete(upload.rideId);
+    this.publish();
     await this.shelf.remove(upload.rideId);
   }
 
@@ -266,15 +287,17 @@ export class UploadQueue {
   }
 
   private publish(): void {
-    const uploads = [...this.uploads.values()]
-      .filter(({ standing }) => standing !== 'cancelled')
+    const all = [...this.uploads.values()];
+    const sent = all.filter(({ standing }) => standing === 'sent');
+    const uploads = all
+      .filter(({ standing }) => standing !== 'cancelled' && standing !== 'sent')
       .map((upload) => ({
         rideId: upload.rideId,
         video: upload.video,
         sentBytes: this.attemptAt(upload.rideId)?.sentBytes ?? upload.storedBytes,
         phase: this.phaseOf(upload),
       }));
-    this.snapshot = { uploads, wifiOnly: this.wifiOnly };
+    this.snapshot = { uploads, sent, wifiOnly: this.wifiOnly };
     this.publishedAt = this.devices.timers.now();
     this.listeners.emit();
   }

@@ -23,6 +23,9 @@ export class UploadWorld {
   readonly arrived: string[] = [];
   readonly failed: FailureCause[] = [];
   readonly removed: string[] = [];
+  readonly setAside: string[] = [];
+  /** The rides whose video the server has not yet made playable. */
+  readonly converting = new Set<string>();
   readonly unsentRides = new Set<string>();
   /** The codes that a chunk's next tries fail with, by chunk number. */
   readonly faults = new Map<number, string[]>();
@@ -31,7 +34,7 @@ export class UploadWorld {
   handsOver = false;
   /** How many more chunks can be copied for the system to send. */
   roomForSlices = Infinity;
-  private readonly storage = new MemoryStorage();
+  readonly storage = new MemoryStorage();
 
   /** Starts the app. A second call is the app after a restart. */
   async launch(): Promise<UploadQueue> {
@@ -70,6 +73,16 @@ export class UploadWorld {
       timers: { ...systemTimers, now: () => Date.now() },
       removeVideo: async ({ fileName }) => {
         if (!this.removed.includes(fileName)) this.removed.push(fileName);
+      },
+      setAside: async ({ fileName }) => void this.setAside.push(fileName),
+      ride: (rideId) => {
+        const upload = this.uploads.get(rideId);
+        if (upload?.state !== 'uploaded') return {};
+        return {
+          videoKey: rideId,
+          sizeBytes: upload.sizeBytes,
+          playable: !this.converting.has(rideId),
+        };
       },
       rideIsUnsent: async (rideId) => this.unsentRides.has(rideId),
       refreshRides: () => this.journalSync,

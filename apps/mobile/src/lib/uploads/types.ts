@@ -6,6 +6,7 @@ import type {
   VideoFault,
   VideoShape,
 } from '@railside/domain/media';
+import type { RideFields } from '@railside/domain/records';
 import type { KeyValueStore } from '../keyValueStore';
 import type { Timers } from '../player/ticker';
 
@@ -32,14 +33,17 @@ export type FailureCause =
   | 'replaced'
   | 'retries_spent';
 
-/** What survives a kill. A cancelled upload stays until the server has heard of it. */
+/**
+ * What survives a kill. A cancelled upload stays until the server has heard of it, and one that is
+ * sent stays, with its file, until the server's copy plays.
+ */
 export interface StoredUpload {
   rideId: string;
   video: LocalVideo;
   addedAt: number;
   ticket: UploadTicket | null;
   storedBytes: number;
-  standing: 'active' | 'paused' | 'cancelled' | { failed: FailureCause };
+  standing: 'active' | 'paused' | 'cancelled' | 'sent' | { failed: FailureCause };
 }
 
 export type UploadPhase =
@@ -56,8 +60,12 @@ export interface UploadView {
   phase: UploadPhase;
 }
 
+export type KeptVideo = Pick<UploadView, 'rideId' | 'video'>;
+
 export interface UploadsSnapshot {
   uploads: readonly UploadView[];
+  /** The server has these, but can't play them yet, so this phone still keeps them. */
+  sent: readonly KeptVideo[];
   wifiOnly: boolean;
 }
 
@@ -96,6 +104,10 @@ export interface UploadDevices {
   server: UploadServer;
   transport: Transport;
   removeVideo(video: LocalVideo): Promise<void>;
+  /** Keeps a recording that has lost its place on a ride. */
+  setAside(video: LocalVideo): Promise<void>;
+  /** The ride as this phone's journal has it, if that is open. */
+  ride(rideId: string): Pick<RideFields, 'videoKey' | 'sizeBytes' | 'playable'> | undefined;
   /** Sends the journal's changes, and says whether this ride is still waiting to be sent. */
   rideIsUnsent(rideId: string): Promise<boolean>;
   /** Fetches the journal's news. It resolves whether or not that worked. */

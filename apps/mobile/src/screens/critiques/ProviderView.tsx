@@ -1,17 +1,8 @@
-import { critiquesApi, declineSchema, MAX_DECLINE_REASON_LENGTH } from '@railside/domain/critiques';
+import { canMove, critiqueEnding, critiquesApi } from '@railside/domain/critiques';
 import { providerEarning } from '@railside/domain/wallet';
 import { useState, type ReactElement } from 'react';
 import { useCritiqueAction } from '../../api/critiques';
-import {
-  Button,
-  Chip,
-  Dialog,
-  ErrorNotice,
-  Notice,
-  Row,
-  TextField,
-  useZodForm,
-} from '../../components';
+import { Button, ErrorNotice, Notice, Row } from '../../components';
 import { HorseCard } from '../../components/records';
 import { BlockButton } from '../../components/safety/BlockButton';
 import { useTranslation } from '../../i18n';
@@ -19,15 +10,12 @@ import { formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewForm } from '../reviews';
 import { Byline, Footage, Passage, WriteUp, type CritiqueProps } from './parts';
-
-const USUAL_REASONS = ['busy', 'video', 'discipline'] as const;
+import { ReasonDialog } from './ReasonDialog';
 
 function Answer({ critique }: CritiqueProps): ReactElement {
   const { t } = useTranslation();
   const [declining, setDeclining] = useState(false);
-  const form = useZodForm(declineSchema, { reason: '' });
   const accept = useCritiqueAction(critiquesApi.accept);
-  const decline = useCritiqueAction(critiquesApi.decline);
   const params = { id: critique.id };
   return (
     <>
@@ -46,39 +34,9 @@ function Answer({ critique }: CritiqueProps): ReactElement {
           onPress={() => accept.mutate({ params })}
         />
       </Row>
-      <Dialog
-        visible={declining}
-        keepsText
-        destructive
-        title={t('critiques.decline.title')}
-        message={t('critiques.decline.message', { name: critique.riderName })}
-        confirmLabel={t('critiques.decline.confirm')}
-        busy={decline.isPending}
-        error={decline.error}
-        onConfirm={form.handleSubmit((body) => decline.mutate({ params, body }))}
-        onClose={() => setDeclining(false)}
-      >
-        <Row wrap gap="sm">
-          {USUAL_REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              label={t(`critiques.decline.${reason}.label`)}
-              onPress={() =>
-                form.setValue('reason', t(`critiques.decline.${reason}.text`), {
-                  shouldValidate: true,
-                })
-              }
-            />
-          ))}
-        </Row>
-        <TextField
-          control={form.control}
-          name="reason"
-          label={t('critiques.decline.reason')}
-          multiline
-          limit={MAX_DECLINE_REASON_LENGTH}
-        />
-      </Dialog>
+      {declining && (
+        <ReasonDialog critique={critique} move="decline" onClose={() => setDeclining(false)} />
+      )}
     </>
   );
 }
@@ -100,9 +58,29 @@ export function ProviderActions({ critique }: CritiqueProps): ReactElement {
   );
 }
 
+function HandBack({ critique }: CritiqueProps): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        variant="plainDanger"
+        icon="arrow-undo-outline"
+        label={t('critiques.handBack.open')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ReasonDialog critique={critique} move="handBack" onClose={() => setAsking(false)} />
+      )}
+    </>
+  );
+}
+
 export function ProviderView({ critique }: CritiqueProps): ReactElement {
   const { t } = useTranslation();
   const { status, expiresAt, horse, riderId, riderName } = critique;
+  const ending = critiqueEnding(critique);
   const earning = expiresAt ? 'toEarn' : status === 'delivered' ? 'earned' : 'unearned';
   return (
     <>
@@ -120,11 +98,18 @@ export function ProviderView({ critique }: CritiqueProps): ReactElement {
           })}
         />
       )}
+      {ending && (
+        <Notice
+          tone="neutral"
+          title={t(`critiques.endings.${ending}.provider`, { name: riderName })}
+          message={critique.declineReason ?? undefined}
+        />
+      )}
       <Passage title={t('critiques.riderAsks')} text={critique.questions} />
-      <Passage title={t('critiques.decline.reason')} text={critique.declineReason} />
       <WriteUp critique={critique} />
-      {status === 'delivered' && <ReviewForm itemId={critique.id} />}
+      {!!critique.deliveredAt && <ReviewForm itemId={critique.id} />}
       {horse && <HorseCard card={horse} />}
+      {canMove(status, 'hand back') && <HandBack critique={critique} />}
       <BlockButton id={riderId} name={riderName} />
     </>
   );

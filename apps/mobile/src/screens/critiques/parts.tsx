@@ -35,7 +35,7 @@ export function Byline({
           {note}
         </Text>
       </Column>
-      <Pill {...statusPill(critique.status)} />
+      <Pill {...statusPill(critique)} />
     </Row>
   );
 }

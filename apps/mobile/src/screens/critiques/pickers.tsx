@@ -99,17 +99,25 @@ function ProviderRow({
   );
 }
 
-export function ProviderChoices({ onPick }: { onPick: (id: string) => void }): ReactElement {
+interface ProviderChoicesProps {
+  /** The ids of providers to leave out. */
+  except: readonly string[];
+  onPick: (id: string) => void;
+}
+
+export function ProviderChoices({ except, onPick }: ProviderChoicesProps): ReactElement {
   const { t } = useTranslation();
   const providers = useProviders({});
+  const offered = providers.data?.filter(({ id }) => !except.includes(id)) ?? [];
+  const none = except.length > 0 ? 'noOtherProviders' : 'noProviders';
   return (
     <QueryView compact query={providers}>
-      {(items) => (
+      {() => (
         <>
-          {items.length === 0 && (
-            <EmptyState compact icon="people-outline" title={t('critiques.request.noProviders')} />
+          {offered.length === 0 && !providers.hasNextPage && (
+            <EmptyState compact icon="people-outline" title={t(`critiques.request.${none}`)} />
           )}
-          {items.map((provider) => (
+          {offered.map((provider) => (
             <ProviderRow
               key={provider.id}
               provider={provider}
@@ -132,10 +140,11 @@ export function ProviderChoices({ onPick }: { onPick: (id: string) => void }): R
 
 interface ProviderPickerProps {
   value: ListedProvider;
+  except: readonly string[];
   onChange: (providerId: string) => void;
 }
 
-export function ProviderPicker({ value, onChange }: ProviderPickerProps): ReactElement {
+export function ProviderPicker({ value, except, onChange }: ProviderPickerProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -147,6 +156,7 @@ export function ProviderPicker({ value, onChange }: ProviderPickerProps): ReactE
         onClose={() => setOpen(false)}
       >
         <ProviderChoices
+          except={except}
           onPick={(id) => {
             onChange(id);
             setOpen(false);

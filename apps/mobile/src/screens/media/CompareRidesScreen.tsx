@@ -7,6 +7,7 @@ import { RideRow } from '../../components/records';
 import { useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import type { RideEntry } from '../../lib/journal/types';
+import { keptVideos } from '../../lib/uploads/kept';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme';
 import { MissingRecord } from '../records/gates';
@@ -27,7 +28,11 @@ function Chooser({ ride, onChoose }: ChooserProps): ReactElement {
   const { t } = useTranslation();
   const page = usePageStyle();
   const rides = useRides();
-  const onThisDevice = useUploads(({ uploads }) => uploads.map(({ rideId }) => rideId).join());
+  const onThisDevice = useUploads((queue) =>
+    keptVideos(queue)
+      .map(({ rideId }) => rideId)
+      .join(),
+  );
   const others = useMemo(() => {
     const otherHorse = ({ horseId }: RideEntry): number => Number(horseId !== ride.horseId);
     return rides

@@ -20,15 +20,29 @@ export interface Shown {
 }
 
 interface SideProps extends Shown {
+  name: string;
   pair: RidePair;
   player: Pictured<RidePlayer>;
 }
 
-function Side({ ride, footage, pair, player }: SideProps): ReactElement {
+function useRideName({ title, horseId, rideDate }: RideEntry): string {
+  const horse = useHorse(horseId);
+  return joinDetails(title ?? horse?.name, formatDay(rideDate));
+}
+
+/** Two rides of one horse and day are told apart by which was logged first. */
+function useNames(first: RideEntry, second: RideEntry): [string, string] {
+  const { t } = useTranslation();
+  const [name, otherName] = [useRideName(first), useRideName(second)];
+  if (name !== otherName) return [name, otherName];
+  const earlier = joinDetails(t('media.compare.earlierRide'), name);
+  const later = joinDetails(t('media.compare.laterRide'), name);
+  return (first.createdAt ?? '') <= (second.createdAt ?? '') ? [earlier, later] : [later, earlier];
+}
+
+function Side({ ride, footage, name, pair, player }: SideProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const horse = useHorse(ride.horseId);
-  const name = joinDetails(ride.title ?? horse?.name, formatDay(ride.rideDate));
   const marks = useBookmarkMarks(ride.id);
   const side = useMemo(() => pair.side(player), [pair, player]);
   return (
@@ -70,13 +84,14 @@ export function SideBySide({ first, second }: { first: Shown; second: Shown }): 
   const other = useRidePlayer(second.footage, { muted: true });
   const pair = useMemo(() => new RidePair([one, other]), [one, other]);
   usePlayheadLife(pair);
+  const names = useNames(first.ride, second.ride);
   const wide = width > height;
   return (
     <Column grow gap="sm" style={{ padding: wide ? space.sm : space.gap }}>
       <GradientFrame flush style={styles.frame} contentStyle={styles.inside}>
         <View style={[styles.sides, wide && styles.abreast]}>
-          <Side {...first} pair={pair} player={one} />
-          <Side {...second} pair={pair} player={other} />
+          <Side {...first} name={names[0]} pair={pair} player={one} />
+          <Side {...second} name={names[1]} pair={pair} player={other} />
         </View>
         <View style={styles.transport}>
           <Transport player={pair}>

@@ -2,7 +2,7 @@ import type { VideoShape } from '@railside/domain/media';
 import type { ReactNode } from 'react';
 import { useLocalVideo, useVideoLink } from '../../api/media';
 import { EmptyState, LoadingState, QueryView } from '../../components';
-import { uploadOf, useUploads } from '../../context/uploads';
+import { useKeptVideo } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import type { RideEntry } from '../../lib/journal/types';
 
@@ -20,7 +20,7 @@ interface Props {
 /** Finds the ride's video: on this device while it is there, so that it plays with no signal. */
 export function WithFootage({ ride, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const video = useUploads((queue) => uploadOf(queue, ride.id)?.video);
+  const video = useKeptVideo(ride.id);
   const key = ride.playable ? ride.videoKey : null;
   const local = useLocalVideo(key ? undefined : video);
   const link = useVideoLink(key);

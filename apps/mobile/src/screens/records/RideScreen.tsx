@@ -1,6 +1,6 @@
+import { isOpenCritique } from '@railside/domain/critiques';
 import { typeOfRide } from '@railside/domain/records';
-import type { ReactElement, ReactNode } from 'react';
-import { useCritiques } from '../../api/critiques';
+import type { ReactElement } from 'react';
 import { useHorse, useRide } from '../../api/journal';
 import {
   Button,
@@ -14,7 +14,6 @@ import {
   Text,
 } from '../../components';
 import { RideVideoPanel } from '../../components/media';
-import { CritiqueRow } from '../../components/critiques/CritiqueRow';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
@@ -22,25 +21,17 @@ import { useJournal } from '../../context/JournalContext';
 import { uploadOf, useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { formatFullDate } from '../../i18n/format';
-import { isUnderCritique } from '../../lib/journal/coaching';
+import { critiquesOf, hasCritiqueReady, isUnderCritique } from '../../lib/journal/coaching';
 import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { MissingRecord } from './gates';
 import { DeleteButton } from './RecordForm';
 import { RideFigures, RideWork } from './ride/RideFacts';
 
-/** The ride itself names only its latest critique. Earlier ones come from the server. */
-function EarlierCritiques({ ride }: { ride: RideEntry }): ReactNode {
-  return useCritiques({ rideId: ride.id })
-    .data?.filter(({ id, status }) => id !== ride.critiqueId && status === 'delivered')
-    .map((critique) => <CritiqueRow key={critique.id} critique={critique} />);
-}
-
 function Coaching({ ride }: { ride: RideEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { lessonId, critiqueId, coachName: name } = ride;
-  const open = isUnderCritique(ride);
+  const { lessonId } = ride;
   return (
     <>
       {!!lessonId && (
@@ -52,16 +43,19 @@ function Coaching({ ride }: { ride: RideEntry }): ReactElement {
           onPress={() => navigation.navigate('Lesson', { lessonId })}
         />
       )}
-      {!!critiqueId && (open || ride.critiqueStatus === 'delivered') && (
-        <ListRow
-          icon="videocam-outline"
-          iconColor={open ? 'waiting' : 'good'}
-          title={t(open ? 'records.ride.critiqueOpen' : 'records.ride.critiqueReady')}
-          subtitle={name}
-          onPress={() => navigation.navigate('Critique', { critiqueId })}
-        />
-      )}
-      {!!critiqueId && <EarlierCritiques ride={ride} />}
+      {critiquesOf(ride).map(({ id: critiqueId, status, providerName }) => {
+        const open = isOpenCritique(status);
+        return (
+          <ListRow
+            key={critiqueId}
+            icon="videocam-outline"
+            iconColor={open ? 'waiting' : 'good'}
+            title={t(open ? 'records.ride.critiqueOpen' : 'records.ride.critiqueReady')}
+            subtitle={providerName}
+            onPress={() => navigation.navigate('Critique', { critiqueId })}
+          />
+        );
+      })}
     </>
   );
 }
@@ -80,7 +74,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
   const underCritique = isUnderCritique(ride);
   const warnings = [
     (ride.videoKey ?? videoOnItsWay) && t('records.ride.deleteVideo'),
-    ride.critiqueId && t('records.ride.deleteCritique'),
+    hasCritiqueReady(ride) && t('records.ride.deleteCritique'),
     t('records.ride.deleteMessage'),
   ];
   return (
@@ -90,6 +84,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
       onRefresh={() => journal.sync()}
       footer={
         ride.uploadState === 'uploaded' &&
+        !ride.uploadFault &&
         !underCritique && (
           <Button
             label={t('records.ride.requestCritique')}

@@ -8,16 +8,12 @@ import { testClip } from '../../testing/clips.ts';
 import { sha256, storedHash, uploadVideo } from '../../testing/media.ts';
 import { createRecord } from '../../testing/records.ts';
 import { startTestServer } from '../../testing/server.ts';
-import { MediaTimeout, runFfmpeg, runFfprobe, UnreadableMedia } from './ffmpeg.ts';
+import * as ffmpeg from './ffmpeg.ts';
 
-vi.mock('./ffmpeg.ts', async (original) => {
-  const real = await original<typeof import('./ffmpeg.ts')>();
-  return { ...real, runFfmpeg: vi.fn(real.runFfmpeg), runFfprobe: vi.fn(real.runFfprobe) };
-});
-
+const { MediaTimeout, UnreadableMedia } = ffmpeg;
 const server = await startTestServer();
 const clip = await testClip({ seconds: 1 });
-afterEach(() => vi.resetAllMocks());
+afterEach(() => vi.restoreAllMocks());
 
 async function newRide() {
   const rider = await server.user('rider');
@@ -30,7 +26,7 @@ test.each([
   ['fail', new UnreadableMedia()],
 ])('when transcodes %s, the original is kept, and plays once the server can', async (_, fault) => {
   const { rider, id, ride } = await newRide();
-  vi.mocked(runFfmpeg).mockRejectedValue(fault);
+  vi.spyOn(ffmpeg, 'runFfmpeg').mockRejectedValue(fault);
   await uploadVideo(rider, id, clip);
   for (const wait of [0, MINUTE, MINUTE, HOUR, DAY]) await server.advance(wait);
 
@@ -47,7 +43,7 @@ test.each([
     'Your ride is in',
   ]);
 
-  vi.resetAllMocks();
+  vi.restoreAllMocks();
   await server.advance(7 * DAY);
   expect(await ride()).toMatchObject({ uploadFault: null, playable: true });
 });
@@ -59,14 +55,14 @@ test('a file that the server has no time to inspect is neither refused nor clear
     params: { id },
     body: { sizeBytes: file.length },
   });
-  vi.mocked(runFfprobe).mockRejectedValue(new MediaTimeout());
+  vi.spyOn(ffmpeg, 'runFfprobe').mockRejectedValue(new MediaTimeout());
   await expect(
     rider.call(uploadsApi.putChunk, { params: { ...params, n: 0 }, file }),
   ).rejects.toMatchObject({ status: 503 });
   await server.advance(8 * DAY);
   expect(await ride()).toMatchObject({ uploadState: 'uploading', uploadFault: null });
 
-  vi.resetAllMocks();
+  vi.restoreAllMocks();
   await server.advance(HOUR);
   expect(await ride()).toMatchObject({ playable: true });
   expect(await storedHash(rider, id)).toBe(sha256(file));
