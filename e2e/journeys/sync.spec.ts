@@ -1,0 +1,225 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { recordsApi, type AnyFields, type RecordKind } from '@railside/domain/records';
+import { railside } from '../../apps/server/src/testing/cli.ts';
+import { newDatabase, temporaryFolder } from '../../apps/server/src/testing/cluster.ts';
+import { playableRide } from '../../apps/server/src/testing/media.ts';
+import { TEST_PASSWORD } from '../../apps/server/src/testing/people.ts';
+import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { signInTab } from '../support/browser.ts';
+import { expect, screenshot, test, type TestUser } from '../support/fixtures.ts';
+import { fieldsOnServer, loseSignal, press, write } from '../support/records.ts';
+import { doubleTap } from '../support/taps.ts';
+
+const rideDate = '2027-01-05';
+const SMALL = { viewport: { width: 375, height: 667 } };
+
+/** An edit made just now on another phone, which has seen the record as it stands. */
+async function editElsewhere(
+  rider: TestUser,
+  kind: RecordKind,
+  recordId: string,
+  fields: AnyFields,
+) {
+  const { items } = await rider.call(recordsApi.pull, { query: {} });
+  const baseVersion = items.find((item) => item.recordId === recordId)?.version;
+  const changes = [{ id: randomUUID(), kind, recordId, baseVersion, fields }];
+  await rider.call(recordsApi.push, { body: { changes } });
+}
+
+/** All that the app has stored in this browser, as text. */
+function stored(page: Page): Promise<string> {
+  return page.context().storageState({ indexedDB: true }).then(JSON.stringify);
+}
+
+test('two phones: the later values stand, the earlier are kept, and exercises merge', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  const horseId = await createRecord(rider, 'horse', { name: 'Juniper', discipline: 'dressage' });
+  const dressage = (value: number) => ({ discipline: 'dressage' as const, value });
+  const ride = { horseId, rideDate, type: 'schooling' as const, minutes: 50, result: dressage(60) };
+  const rideId = await createRecord(rider, 'ride', { ...ride, exercises: ['circles'] });
+  const barn = await open(rider, `/app/rides/${rideId}`, SMALL);
+  await press(barn, 'Edit ride');
+  const regainSignal = await loseSignal(barn);
+  await press(barn, '5 minutes more');
+  await write(barn, 'Percentage', '61');
+  await barn.getByRole('checkbox', { name: 'Leg yield' }).click();
+  await press(barn, 'Save ride');
+  await expect(barn.getByText('Not synced yet')).toBeVisible();
+  await editElsewhere(rider, 'ride', rideId, {
+    minutes: 70,
+    result: dressage(66.5),
+    exercises: ['circles', 'poles'],
+  });
+  await regainSignal();
+
+  const [minutes, result] = ['Minutes', 'Result'].map((field) =>
+    barn.getByRole('group', { name: `${field}: another version` }),
+  ) as [ReturnType<Page['locator']>, ReturnType<Page['locator']>];
+  await expect(minutes).toContainText(/55.min.*Saved now.*1.h 10.min/);
+  await expect(result).toContainText(/61%.*Saved now.*66\.5%/);
+  await screenshot(barn, 'sync-clash');
+  await minutes.getByRole('button', { name: 'Use this one' }).click();
+  await result.getByRole('button', { name: 'Dismiss' }).click();
+  await expect
+    .poll(() => fieldsOnServer(rider, 'ride'))
+    .toMatchObject([
+      {
+        minutes: 55,
+        result: dressage(66.5),
+        exercises: ['circles', 'leg_yield', 'poles'],
+        keptText: [],
+      },
+    ]);
+});
+
+test('a bookmark note that syncs in under an open sheet is kept, and shown', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  const { id: rideId } = await playableRide(server, rider);
+  const id = await createRecord(rider, 'bookmark', { rideId, atSec: 0, note: 'Halt' });
+  const page = await open(rider, `/app/rides/${rideId}/play`);
+  await press(page, /^Edit.*0:00/);
+  await write(page, 'Note', 'Square halt');
+  await editElsewhere(rider, 'bookmark', id, { note: 'Late behind' });
+  await expect(page.getByText('Late behind')).toBeAttached();
+  await press(page, 'Done');
+  const kept = page.getByRole('group', { name: 'Note: another version' });
+  await expect(kept).toContainText('Late behind');
+  await kept.scrollIntoViewIfNeeded();
+  await screenshot(page, 'sync-bookmark');
+
+  await page.goto('/app/horses');
+  await expect(page.getByText('1 record was changed on two devices')).toBeVisible();
+  await press(page, 'Review');
+  await expect(page.getByText(/^Bookmark · 0:00/)).toBeVisible();
+  await screenshot(page, 'sync-clash-listed');
+  await press(page, 'Keep both');
+  await expect
+    .poll(() => fieldsOnServer(rider, 'bookmark'))
+    .toMatchObject([{ note: 'Late behind\n\nSquare halt' }]);
+});
+
+test('on the Sync screen a second tap deletes nothing, and deleting asks first', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  const horseId = await createRecord(rider, 'horse', { name: 'Juniper' });
+  const ids = [
+    await createRecord(rider, 'ride', { horseId, rideDate: '2027-01-03' }),
+    await createRecord(rider, 'ride', { horseId, rideDate: '2027-01-04' }),
+    (await playableRide(server, rider, { horseId })).id,
+  ];
+  const page = await open(rider, '/app/sync-problems', SMALL);
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  const regainSignal = await loseSignal(page);
+  for (const id of ids) {
+    await page.goto(`/app/rides/${id}`);
+    await press(page, 'Delete ride');
+    await press(page, 'Delete');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await editElsewhere(rider, 'ride', id, { feel: 5 });
+  }
+  await page.goto('/app/sync-problems');
+  await regainSignal();
+  const cards = page.getByTestId('sync-problem');
+  await expect(cards).toHaveCount(3);
+  await screenshot(page, 'sync-problems');
+
+  await doubleTap(cards.first().getByRole('button', { name: 'Keep it' }));
+  await expect(cards).toHaveCount(2);
+  await doubleTap(cards.first().getByRole('button', { name: 'Delete anyway' }));
+  await expect(page.getByRole('dialog')).toContainText('Juniper · Mon, Jan 4');
+  await doubleTap(page.getByRole('button', { name: 'Delete', exact: true }));
+  await expect(cards).toHaveCount(1);
+  await press(page, 'Delete anyway');
+  await expect(page.getByRole('dialog')).toContainText('Its video and bookmarks go too.');
+  await screenshot(page, 'sync-delete');
+  await press(page, 'Cancel');
+  await expect
+    .poll(() => fieldsOnServer(rider, 'ride'))
+    .toMatchObject([{ rideDate: '2027-01-03' }, { playable: true }]);
+});
+
+test('signing out erases the copy in every tab, and unsent work goes on the next sign-in', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider', { credits: 4321 });
+  await createRecord(rider, 'horse', { name: 'Juniper' });
+  const rideId = await createRecord(rider, 'ride', { rideDate });
+  const page = await open(rider, `/app/rides/${rideId}`);
+  await press(page, 'Add a note');
+  const otherTab = await page.context().newPage();
+  await signInTab(otherTab, rider.session);
+  await otherTab.goto('/app/');
+  await expect.poll(() => stored(page)).toMatch(/Juniper.*available\\":4321/);
+  const signals = [await loseSignal(page), await loseSignal(otherTab)];
+  await write(page, 'Note', 'Not sent yet');
+  await press(page, 'Save ride');
+  await expect(page.getByText('Not synced yet')).toBeVisible();
+
+  await page.goto('/app/settings');
+  await press(page, 'Sign out');
+  await screenshot(page, 'sync-sign-out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(otherTab.getByRole('button', { name: 'Create account' })).toBeVisible();
+  await expect.poll(() => stored(page)).not.toMatch(/Juniper|available\\":4321/);
+
+  for (const regain of signals) await regain();
+  await press(page, 'Sign in');
+  await write(page, 'Email', rider.email);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await press(page, 'Sign in');
+  await expect.poll(() => fieldsOnServer(rider, 'ride')).toMatchObject([{ note: 'Not sent yet' }]);
+  await expect.poll(() => stored(page)).toContain('Juniper');
+});
+
+test.describe('a restore', () => {
+  test.use({ ownServer: { demo: false } });
+
+  test('a tablet gives back the rides that were lost, and gets those saved since', async ({
+    server,
+    cluster,
+    open,
+  }) => {
+    await using cleanup = new AsyncDisposableStack();
+    const scratch = await temporaryFolder(cleanup);
+    async function run(command: string): Promise<void> {
+      const ended = railside([command, join(scratch, 'backup')], server.environment).ended;
+      expect(await ended).toMatchObject({ code: 0 });
+    }
+    const rider = await server.user('rider');
+    const horseId = await createRecord(rider, 'horse', { name: 'Juniper' });
+    const log = (title: string) => createRecord(rider, 'ride', { horseId, rideDate, title });
+    await run('backup');
+    for (const title of ['Lost 1', 'Lost 2']) await log(title);
+    const filmed = await playableRide(server, rider, { horseId, title: 'Lost 3' });
+    const tablet = await open(rider, `/app/rides/${filmed.id}`);
+    await expect(tablet.getByRole('button', { name: /^Play/ })).toBeVisible();
+    const regainSignal = await loseSignal(tablet);
+
+    await server.kill('SIGTERM');
+    server.environment.DATABASE_URL = await newDatabase(cluster.url, { empty: true });
+    server.environment.RAILSIDE_DATA = join(scratch, 'restored');
+    await run('restore');
+    await server.start();
+    for (const count of [1, 2, 3, 4, 5]) await log(`Since ${count}`);
+    await regainSignal();
+
+    await expect(tablet.getByText(/video was lost when the server was restored/)).toBeVisible();
+    await expect(tablet.getByRole('button', { name: /^Play|Request a critique/ })).toHaveCount(0);
+    await screenshot(tablet, 'sync-video-lost');
+    expect(await fieldsOnServer(rider, 'ride')).toHaveLength(8);
+    await tablet.goto(`/app/horses/${horseId}`);
+    await expect(tablet.getByText(/^(Lost|Since) \d$/)).toHaveCount(8);
+    await server.kill('SIGTERM');
+  });
+});
