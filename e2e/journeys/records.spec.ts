@@ -81,6 +81,7 @@ test('two phones: a note written on both is kept twice, and a stale deletion is 
   await press(barn, 'Review');
   await expect(barn.getByText('This ride changed on another device')).toBeVisible();
   await press(barn, 'Delete anyway');
+  await press(barn, 'Delete');
   await expect(barn.getByText('Everything is synced')).toBeVisible();
   expect(await fieldsOnServer(rider, 'ride')).toEqual([]);
 });

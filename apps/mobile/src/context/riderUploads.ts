@@ -142,11 +142,11 @@ export class RiderUploads {
   private async rideIsUnsent(rideId: string): Promise<boolean> {
     const journal = this.journal ?? journalOf(this.userId);
     const borrowed = journal === this.journal;
-    const unsent = (): boolean => journal.get('ride', rideId)?.version === 0;
     if (!borrowed) await journal.open();
-    if (journal.status.phase !== 'ready' || unsent()) await journal.sync();
+    // Even a ride that looks synced may be missing from a server that has been restored.
+    await journal.sync();
     if (!borrowed) journal.close();
-    return unsent();
+    return journal.status.restoring || journal.get('ride', rideId)?.version === 0;
   }
 
   private stayAlive(): () => void {

@@ -4,6 +4,7 @@ import { JOURNAL_FORMAT } from './disk';
 import type { Journal } from './journal';
 import { NO_PEERS } from './peers';
 import format1 from './testing/format-1.json' with { type: 'json' };
+import format2 from './testing/format-2.json' with { type: 'json' };
 import { MemoryServer, MemoryStorage, openJournal } from './testing/memory';
 import type { JournalPeers, Problem, RideEntry } from './types';
 
@@ -144,7 +145,7 @@ test('a new horse that was rejected still has its rides once it is saved', async
   expect(journal.get('horse', horseId)).toMatchObject({ name: 'Juniper', version: 1 });
 });
 
-test('an edit to a ride that a restored server lacks can be saved, whole', async () => {
+test('an edit to a ride that the server lacks can be saved, whole', async () => {
   const { server, first, rideId } = await twoPhonesWithOneRide();
   server.records.clear();
   await first.update(onlyRide(first), { feel: 4 });
@@ -218,6 +219,16 @@ test('a journal stored in format 1 opens', async () => {
   expect(journal.list('horse')).toMatchObject([{ name: 'Juniper' }]);
   expect(journal.list('ride')).toMatchObject([{ minutes: 40, note: 'Not sent yet' }]);
   expect(journal.status).toMatchObject({ waiting: 1, problems: [{ change: { kind: 'ride' } }] });
+});
+
+test('a journal stored in format 2 opens', async () => {
+  const storage = new MemoryStorage(Object.entries(format2));
+  const journal = await openJournal({ server: new MemoryServer(), storage });
+  expect(journal.list('horse')).toEqual([]);
+  expect(journal.list('ride')).toMatchObject([
+    { minutes: 70, note: 'Not sent yet', keptText: [{ field: 'minutes', value: 55 }] },
+  ]);
+  expect(journal.status).toMatchObject({ waiting: 1, caughtUp: true });
 });
 
 test('a newer format is refused and left untouched', async () => {
