@@ -80,6 +80,7 @@ class Run {
   readonly created = new Set<string>();
   /** Each phone's record as it was when its form opened. */
   private readonly forms = new Map<Phone, Entry | undefined>();
+  private readonly replaced = new Set<string>();
   private count = 0;
 
   /** The phones' clocks are a day apart, and each starts with the same ride and one other record. */
@@ -157,8 +158,11 @@ class Run {
 
   private wrote(saved: Saved, before: unknown): void {
     if (keyOf(saved) === keyOf({ ...saved, value: before })) return;
-    this.owed.delete(keyOf({ ...saved, value: before }));
-    if (!saved.item) this.owed.set(keyOf(saved), saved);
+    const old = keyOf({ ...saved, value: before });
+    this.owed.delete(old);
+    this.replaced.add(old);
+    // Equal values count as one, so whoever replaced this value before has read it.
+    if (!saved.item && !this.replaced.has(keyOf(saved))) this.owed.set(keyOf(saved), saved);
     this.latest.set(keyOf({ ...saved, value: null }), saved);
   }
 

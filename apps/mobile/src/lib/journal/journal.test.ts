@@ -6,6 +6,7 @@ import { NO_PEERS } from './peers';
 import format1 from './testing/format-1.json' with { type: 'json' };
 import format2 from './testing/format-2.json' with { type: 'json' };
 import { MemoryServer, MemoryStorage, openJournal } from './testing/memory';
+import { keptIn, Phone, syncAll, World } from './testing/world';
 import type { JournalPeers, Problem, RideEntry } from './types';
 
 const RIDE = { rideDate: '2027-01-05', note: 'Good stops' };
@@ -170,6 +171,25 @@ test("a form left open keeps the other phone's note and its other fields", async
     note: 'Mine',
     keptText: [{ text: 'Theirs' }],
   });
+});
+
+test('a value that lost a clash outlives an edit to the value that won', async () => {
+  const world = new World();
+  const [phone, other] = [await Phone.open(world), await Phone.open(world)];
+  const id = await phone.journal.create('ride', RIDE);
+  await syncAll(phone, other);
+  await phone.editRide(id, { note: 'Mine' });
+  await phone.editRide(id, { feel: 4 });
+  await other.editRide(id, { note: 'Theirs' });
+  await other.sync();
+  // The mark and the record are stored, and only the first change leaves the outbox.
+  await phone.crashAfter(3);
+  expect(phone.entry('ride', id).note).toBe('Theirs');
+  expect(phone.journal.status.waiting).toBe(1);
+
+  await phone.editRide(id, { note: 'Theirs, corrected' });
+  await phone.sync();
+  expect(keptIn(phone.entry('ride', id))).toContainEqual(['note', 'Mine']);
 });
 
 test("accounts on one phone see and send nothing of each other's", async () => {

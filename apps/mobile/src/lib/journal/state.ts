@@ -1,6 +1,7 @@
 import {
   currentEdits,
   keptKey,
+  type Change,
   type RecordKind,
   type StampedRecord,
 } from '@railside/domain/records';
@@ -68,9 +69,10 @@ function pendingEntry(record: StampedRecord | undefined, pending: OutboxItem[]):
     Infinity,
   );
   const seen = seenThroughout(pending);
-  const unsynced = [
-    ...new Set(pending.flatMap(({ change }) => [...(change.after ?? []), change.id])),
-  ];
+  // An earlier change that lost a clash no longer shows in its field, so no edit now replaces it.
+  const lost = new Set(entry?.keptText?.map(({ editId }) => editId));
+  const standing = ({ after = [], id }: Change) => [...after.filter((each) => !lost.has(each)), id];
+  const unsynced = [...new Set(pending.flatMap(({ change }) => standing(change)))];
   for (const { change, before } of pending) {
     if (change.deleted) return undefined;
     // An edit alone is not a record: its subject was deleted elsewhere, or never accepted.
