@@ -2,20 +2,14 @@ import { providersApi } from '@railside/domain/providers';
 import { eq } from 'drizzle-orm';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
-import { listingFor } from './listing.ts';
 import { sendPortrait, withPortrait } from './portraits.ts';
 import { apply, changeApproved, findProfile } from './profiles.ts';
-import { listedProvider } from './search.ts';
+import { listedProvider, searchProviders } from './search.ts';
 import { providerProfiles } from './tables.ts';
 
 export const providers: Subject = {
   routes: [
-    serve(providersApi.search, async (ctx, { user, query, reply }) => {
-      const serialize = (page: unknown): string => reply.serialize(page) as string;
-      const { page, json } = await listingFor(ctx, user.id, query, serialize);
-      void reply.type('application/json; charset=utf-8').serializer(() => json);
-      return page;
-    }),
+    serve(providersApi.search, (ctx, { user, query }) => searchProviders(ctx, user.id, query)),
     serve(providersApi.get, (ctx, { user, params }) => listedProvider(ctx, params.id, user.id)),
     serve(providersApi.photo, (ctx, { params, query, request, reply }) =>
       sendPortrait(ctx, { ...params, ...query }, request, reply),

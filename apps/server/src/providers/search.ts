@@ -63,10 +63,9 @@ function searchIn(discipline: Discipline | undefined) {
 
 const searches: Partial<Record<Discipline | 'any', ReturnType<typeof searchIn>>> = {};
 
-/** Without a viewer, nobody is left out for a block. */
 export async function searchProviders(
   ctx: Context,
-  viewerId: string | null,
+  viewerId: string,
   query: ProviderSearch,
 ): Promise<Page<ListedProvider>> {
   const { discipline, kind = null, maxPrice = MAX_PRICE, maxLivePrice = MAX_PRICE } = query;

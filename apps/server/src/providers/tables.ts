@@ -48,6 +48,3 @@ export const providerProfiles = pgTable(
     ),
   ],
 );
-
-/** One row. Triggers change it in the same commit as anything that a listing shows. */
-export const listingVersion = pgTable('listing_version', { version: text().primaryKey() });
