@@ -28,7 +28,7 @@ export const safety = {
     open: 'Block {{name}}',
     title: 'Block {{name}}?',
     message:
-      "You won't find each other, and no new work can be booked between you. Work already booked stays. You can undo this in Settings.",
+      "You won't find each other, and no new work can be booked between you. Open critiques are cancelled, and their credits returned. Booked lessons stay. You can unblock them in Settings.",
     confirm: 'Block',
     done: '{{name}} is blocked',
   },

@@ -35,7 +35,7 @@ export const safety: typeof english = {
     open: 'Bloquear a {{name}}',
     title: '¿Bloquear a {{name}}?',
     message:
-      'No se encontrarán ni podrán reservar nada nuevo entre ustedes. Lo ya reservado se mantiene. Puedes deshacerlo en Ajustes.',
+      'No se encontrarán ni podrán reservar nada nuevo entre ustedes. Los análisis abiertos se cancelan y sus créditos se devuelven. Las clases reservadas se mantienen. Puedes quitar el bloqueo en Ajustes.',
     confirm: 'Bloquear',
     done: 'Bloqueaste a {{name}}',
   },
