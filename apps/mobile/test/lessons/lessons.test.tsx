@@ -31,6 +31,7 @@ function lessonIn(milliseconds: number, more: Partial<Lesson> = {}): Lesson {
     ...{ riderId: testSession('rider').user.id, riderName: 'Test rider', riderTimezone: 'UTC' },
     ...{ providerId, providerName: 'Test provider', providerTimezone: 'UTC' },
     ...{ horseId: null, horseName: null, goal: '', cancelMessage: '', refunded: false },
+    ...{ endedBy: [], talkedSec: 0, togetherSec: 0, waitedSec: 0, endedEarly: false },
     ...{ metAt: null, reason: null, givenSec: null, settledAt: null, rideId: null, wrapUp: null },
     accessEnded: false,
     startAt: new Date(Date.now() + milliseconds).toISOString(),

@@ -1,12 +1,28 @@
 import { Refusal } from '@railside/domain/core';
-import { cancellation, isCalledOff, OUTCOMES, type CancelRequest } from '@railside/domain/lessons';
+import {
+  cancellation,
+  isCalledOff,
+  OUTCOMES,
+  type CancelRequest,
+  type OutcomeReason,
+  type Side,
+} from '@railside/domain/lessons';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { lessonOver } from './booking.ts';
 import { columnFor, lockLesson, sideOf, viewOf, type LessonView, type Person } from './reading.ts';
 import { conclude } from './settling.ts';
-import { availabilities, lessons } from './tables.ts';
+import { availabilities, lessons, type LessonRow } from './tables.ts';
+
+function tooLate({ talkedSec }: LessonRow, side: Side): Refusal {
+  if (side === 'rider') {
+    return new Refusal(409, 'lesson_started', 'A lesson cannot be cancelled after its start.');
+  }
+  return talkedSec > 0
+    ? new Refusal(409, 'lesson_taught', 'A lesson cannot be cancelled once you have taught in it.')
+    : lessonOver();
+}
 
 export function cancel(
   ctx: Context,
@@ -18,10 +34,9 @@ export function cancel(
     const lesson = await lockLesson(tx, id, person);
     if (isCalledOff(lesson)) return viewOf(tx, id);
     if (lesson.reason !== null) throw lessonOver();
-    const reason = cancellation(lesson, sideOf(lesson, person), tx.clock.now().getTime());
-    if (!reason) {
-      throw new Refusal(409, 'lesson_started', 'A lesson cannot be cancelled after its start.');
-    }
+    const side = sideOf(lesson, person);
+    const reason = cancellation(lesson, side, tx.clock.now().getTime());
+    if (!reason) throw tooLate(lesson, side);
     const cost = OUTCOMES[reason].credits === 'captured' ? lesson.priceCredits : 0;
     if (cost > (costCredits ?? 0)) {
       const warning = `Cancelling now costs ${cost} credits. Send that as costCredits to go ahead.`;
@@ -32,8 +47,12 @@ export function cancel(
   });
 }
 
-/** Cancels all that this person may cancel. A rider's lesson that has begun settles as usual. */
-async function cancelAll(tx: Context, person: Person): Promise<void> {
+/** Calls off each of a person's open lessons for which `why` gives a reason. */
+async function callOffAll(
+  tx: Context,
+  person: Person,
+  why: (lesson: LessonRow, now: number) => OutcomeReason | null,
+): Promise<void> {
   const open = await tx.db
     .select()
     .from(lessons)
@@ -41,19 +60,32 @@ async function cancelAll(tx: Context, person: Person): Promise<void> {
     .orderBy(lessons.startAt)
     .for('no key update');
   for (const lesson of open) {
-    const reason = cancellation(lesson, sideOf(lesson, person), tx.clock.now().getTime());
+    const reason = why(lesson, tx.clock.now().getTime());
     if (reason) await conclude(tx, lesson, reason);
   }
 }
 
+/** A suspension stops even a lesson under way. One whose time is up settles as usual. */
 export async function withdrawFromLessons(tx: Context, providerId: string): Promise<void> {
-  await cancelAll(tx, { id: providerId, role: 'provider' });
+  await callOffAll(tx, { id: providerId, role: 'provider' }, (lesson, now) =>
+    now < lesson.endAt.getTime() ? 'provider_suspended' : null,
+  );
   await tx.db.update(lessons).set({ accessEnded: true }).where(eq(lessons.providerId, providerId));
 }
 
+/** Deleting an account costs what cancelling would. What can't be cancelled settles as usual. */
+const BY_DELETION = {
+  provider_cancelled: 'provider_deleted',
+  rider_cancelled: 'rider_deleted',
+  rider_cancelled_late: 'rider_deleted_late',
+} as const;
+
 /** The lessons stay, for the other person and the ledger, without anything said of the rider. */
 export async function eraseFromLessons(tx: Context, person: Person): Promise<void> {
-  await cancelAll(tx, person);
+  await callOffAll(tx, person, (lesson, now) => {
+    const reason = cancellation(lesson, sideOf(lesson, person), now);
+    return reason && BY_DELETION[reason];
+  });
   await tx.db.delete(availabilities).where(eq(availabilities.providerId, person.id));
   await tx.db
     .update(lessons)

@@ -1,2 +1,4 @@
+export { recordAttendance } from './attendance.ts';
 export { refundLesson } from './refunds.ts';
-export { admitToRoom, recordAttendance, closingTime } from './room.ts';
+export { admitToRoom, closingTime } from './room.ts';
+export { evidenceOf, onOutcome } from './settling.ts';

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@railside/domain/core';
 import {
   canWrapUp,
-  firstJoin,
   LESSON_LIMITS,
   providerHasAccess,
   roomPhase,
@@ -16,6 +15,7 @@ import { transact } from '../platform/database.ts';
 import { assertActiveProvider } from '../providers/index.ts';
 import { findRecord, horseCard } from '../records/index.ts';
 import { eitherHasBlocked } from '../safety/blocks.ts';
+import { riderHasJoined } from './attendance-log.ts';
 import { tellWrapUp } from './booking-notices.ts';
 import {
   changeLesson,
@@ -49,13 +49,12 @@ async function assertMayWrite(ctx: Context, lesson: LessonRow): Promise<void> {
 /** A block takes away the horse's card. If the two still meet, the details for a fall still show. */
 export async function briefOf(ctx: Context, person: Person, id: string): Promise<LessonBrief> {
   const lesson = await readLesson(ctx, person, id);
-  const { horseId, providerId, goal, arenaAddress, emergencyContact, attendance } = lesson;
+  const { horseId, providerId, goal, arenaAddress, emergencyContact } = lesson;
   const isRider = sideOf(lesson, person) === 'rider';
   if (!isRider) await assertAccess(ctx, lesson);
   const shown =
     isRider ||
-    (firstJoin(attendance, 'rider') < Infinity &&
-      ctx.clock.now() < (await closingTime(ctx, lesson)));
+    ((await riderHasJoined(ctx, id)) && ctx.clock.now() < (await closingTime(ctx, lesson)));
   const blocked = !isRider && (await eitherHasBlocked(ctx, lesson.riderId, providerId));
   return {
     horse: blocked ? null : await horseCard(ctx, horseId, providerId),

@@ -22,8 +22,7 @@ export type LessonView = Answer<Lesson> & Pick<LessonRow, 'startAt' | 'revision'
 
 const riders = alias(users, 'riders');
 const providers = alias(users, 'providers');
-const { attendance, notes, arenaAddress, emergencyContact, ...shownToBoth } =
-  getTableColumns(lessons);
+const { notes, arenaAddress, emergencyContact, ...shownToBoth } = getTableColumns(lessons);
 
 function selectViews(ctx: Context) {
   return ctx.db

@@ -10,7 +10,8 @@ export function refundLesson(ctx: Context, id: string): Promise<void> {
     const lesson = await lockLesson(tx, id);
     await refundCapture(tx, id);
     await changeLesson(tx, lesson, { refunded: true });
-    await tell(tx, lesson, 'rider', 'refunded');
-    await tell(tx, lesson, 'provider', 'refunded');
+    const title = { en: 'Lesson refunded', es: 'Clase reembolsada' };
+    await tell(tx, lesson, 'rider', { title });
+    await tell(tx, lesson, 'provider', { title });
   });
 }

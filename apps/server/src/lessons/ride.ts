@@ -18,17 +18,26 @@ function dateIn(timeZone: string, instant: Date): string {
   return instant.toLocaleDateString('sv', { timeZone });
 }
 
+/** What the lesson says on its ride, and goes on correcting. */
+function rideFields(lesson: LessonRow): { note: string; minutes: number } {
+  return { note: rideNote(lesson), minutes: Math.max(1, Math.round(lesson.togetherSec / 60)) };
+}
+
 /**
- * Puts the lesson on the horse's record, or brings that ride's note up to date with what changed
- * since `before`. A note that the rider has rewritten is theirs, and is left alone.
+ * Puts the lesson on the horse's record, or brings that ride up to date with what changed since
+ * `before`. A field that the rider has rewritten is theirs, and is left alone.
  */
 export async function writeRide(tx: Context, lesson: LessonRow, before: LessonRow): Promise<void> {
   const { id: lessonId, riderId, rideId, horseId } = lesson;
-  const note = rideNote(lesson);
+  const [was, { note, minutes }] = [rideFields(before), rideFields(lesson)];
   if (rideId) {
     const ride = await findRecord(tx, riderId, 'ride', rideId);
-    if (ride?.note !== rideNote(before) || ride.note === note) return;
-    await writeRecords(tx, riderId, [{ kind: 'ride', recordId: rideId, fields: { note } }]);
+    const fields = {
+      ...(ride?.note === was.note && note !== was.note && { note }),
+      ...(ride?.minutes === was.minutes && minutes !== was.minutes && { minutes }),
+    };
+    if (Object.keys(fields).length === 0) return;
+    await writeRecords(tx, riderId, [{ kind: 'ride', recordId: rideId, fields }]);
     return;
   }
 
@@ -36,9 +45,8 @@ export async function writeRide(tx: Context, lesson: LessonRow, before: LessonRo
   if (rider.deletedAt) return;
   const recordId = randomUUID();
   const fields = {
-    ...{ horseId, lessonId, note, type: 'lesson' as const },
+    ...{ horseId, lessonId, note, minutes, type: 'lesson' as const },
     rideDate: dateIn(rider.timezone, lesson.startAt),
-    minutes: lesson.durationMin,
     coachName: (await userById(tx, lesson.providerId)).displayName,
   };
   await writeRecords(tx, riderId, [{ kind: 'ride', recordId, fields }]);

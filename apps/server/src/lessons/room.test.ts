@@ -7,6 +7,7 @@ import {
   type LessonBrief,
   type NoteInput,
 } from '@railside/domain/lessons';
+import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { describe, expect, it } from 'vitest';
 import { transact } from '../platform/database.ts';
@@ -16,6 +17,7 @@ import { attend, testLesson, type Stay } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer } from '../testing/server.ts';
+import { readLog } from './attendance-log.ts';
 import { admitToRoom, recordAttendance, refundLesson } from './index.ts';
 import { lockLesson } from './reading.ts';
 import { liveLessons } from './routes.ts';
@@ -65,7 +67,7 @@ describe('the room', () => {
         recordAttendance(ctx, lesson.id, { kind: 'heartbeat', seat: 'camera', voice: [span] }),
       ),
     );
-    const { attendance } = await lockLesson(ctx, lesson.id);
+    const attendance = await readLog(ctx, lesson.id);
     expect(attendance.filter(({ kind }) => kind === 'voice')).toMatchObject(spans);
   });
 
@@ -102,6 +104,27 @@ describe('the room', () => {
     expect(await status()).toBe('booked');
     await attend(server, lesson, { seats: ['camera'], from: -2, to: 0 });
     expect(await status()).toBe('live');
+  });
+
+  it('tells a side that is not in it when the other enters, at most once a minute', async () => {
+    const { lesson, rider, coach } = await booked();
+    const told = async (user: typeof rider): Promise<string[]> => {
+      const { items } = await user.call(notificationsApi.list, { query: {} });
+      return items.map(({ title }) => title).filter((title) => title.includes('room'));
+    };
+    for (const from of [-4, -3.5, -3.01]) {
+      await attend(server, lesson, { seats: ['camera', 'pocket'], from, to: from + 0.005 });
+    }
+    expect([await told(rider), await told(coach)]).toEqual([[], ['Your rider is in the room']]);
+    await attend(
+      server,
+      lesson,
+      { seats: ['camera'], from: -3, to: 0 },
+      { seats: ['coach'], from: -1, to: 1 },
+    );
+    expect([(await told(rider)).length, (await told(coach)).length]).toEqual([0, 2]);
+    await attend(server, lesson, { seats: ['coach'], from: 2, to: 3 });
+    expect(await told(rider)).toEqual(['Your coach is in the room']);
   });
 
   it('lets a call in progress reconnect for 5 minutes more', async () => {
@@ -191,7 +214,7 @@ describe('what the provider sees', () => {
     await late.goTo(30, DAY);
     const body = { summary: 'Better once warmed up', homework: [] };
     expect(await late.coach.call(lessonsApi.wrapUp, { params: late.params, body })).toMatchObject({
-      reason: 'rider_absent',
+      reason: 'taught_late',
       wrapUp: body,
     });
     await expect(absent.brief()).rejects.toMatchObject({ code: 'lesson_access_ended' });
@@ -215,6 +238,7 @@ describe('notes and the wrap-up', () => {
     const { lesson, goTo, rider, coach, params, note, horseId, brief } = await booked();
     await goTo(0);
     const wrapUp = () => coach.call(lessonsApi.wrapUp, { params, body: WRAP_UP });
+    await attend(server, lesson, { ...WHOLE_CALL, from: -4, to: -3 });
     await expect(wrapUp()).rejects.toMatchObject({ code: 'lesson_not_held' });
     await attend(server, lesson, WHOLE_CALL);
     const markId = randomUUID();

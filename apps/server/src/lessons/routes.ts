@@ -2,6 +2,8 @@ import { lessonsApi } from '@railside/domain/lessons';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { listedProvider } from '../providers/index.ts';
+import { readLog } from './attendance-log.ts';
+import { reportAttendance } from './attendance.ts';
 import { availabilityOf, setAvailability } from './availability.ts';
 import { book, changePlan, lastPlan, reschedule } from './booking.ts';
 import { calendarBehindLink, calendarLink } from './calendar.ts';
@@ -54,10 +56,13 @@ export const liveLessons: Subject = {
         .header('content-disposition', 'inline; filename="lesson.ics"')
         .send(file);
     }),
-    serve(lessonsApi.attendance, async (ctx, { user, params }) => ({
-      items: (await readLesson(ctx, user, params.id)).attendance,
-      nextCursor: null,
-    })),
+    serve(lessonsApi.attendance, async (ctx, { user, params }) => {
+      const { id } = await readLesson(ctx, user, params.id);
+      return { items: await readLog(ctx, id), nextCursor: null };
+    }),
+    serve(lessonsApi.reportAttendance, (ctx, { user, params, body }) =>
+      reportAttendance(ctx, user, params.id, body),
+    ),
     serve(lessonsApi.brief, (ctx, { user, params }) => briefOf(ctx, user, params.id)),
     serve(lessonsApi.notes, async (ctx, { user, params }) => ({
       items: await notesOf(ctx, user, params.id),

@@ -1,22 +1,57 @@
-import { later, MINUTE, SECOND } from '@railside/domain/core';
+import { SECOND } from '@railside/domain/core';
 import {
-  givenMs,
+  completesLate,
   lessonTimes,
+  nextDeadline,
   OUTCOMES,
   settlement,
+  tallyOf,
+  wasTaught,
+  type Evidence,
   type OutcomeReason,
 } from '@railside/domain/lessons';
+import { publish } from '../platform/bus.ts';
 import type { Context } from '../platform/context.ts';
 import { defineJob, schedule, unschedule, type Job } from '../platform/jobs.ts';
 import { captureHold, releaseHold } from '../wallet/ledger.ts';
-import { tell, tellOutcome } from './notices.ts';
+import { readLog } from './attendance-log.ts';
+import { tellOutcome, tellReminder } from './notices.ts';
 import { changeLesson, lockLesson } from './reading.ts';
 import { writeRide } from './ride.ts';
 import type { LessonRow } from './tables.ts';
-import { serverWasDown } from './uptime.ts';
+import { outagesOf } from './uptime.ts';
 
-/** After an outage, phones get this long to report the voice that they heard during it. */
-const CATCH_UP_MS = MINUTE;
+const outcomeTopic = (lessonId: string): string => `outcome:${lessonId}`;
+
+/** Hears of a lesson's outcome, on any process, once it is committed. Returns how to stop. */
+export function onOutcome(
+  ctx: Context,
+  lessonId: string,
+  listener: (reason: OutcomeReason) => void,
+): () => void {
+  return ctx.bus.subscribe(outcomeTopic(lessonId), listener);
+}
+
+async function announceOutcome(
+  tx: Context,
+  lesson: LessonRow,
+  reason: OutcomeReason,
+): Promise<void> {
+  await tellOutcome(tx, lesson, reason);
+  await publish(tx, outcomeTopic(lesson.id), reason);
+}
+
+/** Gives a lesson that was taught its ride, and answers the lesson with that ride's id. */
+async function withRide(tx: Context, lesson: LessonRow): Promise<LessonRow> {
+  if (lesson.rideId || !wasTaught(lesson)) return lesson;
+  await writeRide(tx, lesson, lesson);
+  return lockLesson(tx, lesson.id);
+}
+
+/** All that the settlement table reads. */
+export async function evidenceOf(tx: Context, lesson: LessonRow): Promise<Evidence> {
+  return { log: await readLog(tx, lesson.id), outages: await outagesOf(tx, lesson) };
+}
 
 /** Ends a locked lesson: its status and its credits move together, once. */
 export async function conclude(
@@ -24,49 +59,61 @@ export async function conclude(
   open: LessonRow,
   reason: OutcomeReason,
   cancelMessage = '',
-): Promise<void> {
+): Promise<LessonRow> {
   const { status, credits, calledOff } = OUTCOMES[reason];
+  const tally = tallyOf(open, await evidenceOf(tx, open));
   const lesson = await changeLesson(tx, open, {
-    status,
-    reason,
-    cancelMessage,
+    ...{ status, reason, cancelMessage },
     settledAt: tx.clock.now(),
-    givenSec: calledOff ? null : Math.floor(givenMs(open, open.attendance) / SECOND),
+    talkedSec: Math.ceil(tally.talkedMs / SECOND),
+    togetherSec: Math.ceil(tally.togetherMs / SECOND),
+    givenSec: calledOff ? null : Math.floor(tally.givenMs / SECOND),
+    waitedSec: Math.floor(tally.waitedMs / SECOND),
+    endedEarly: tally.endedEarly,
     revision: open.revision + (calledOff ? 1 : 0),
   });
   if (credits === 'captured') await captureHold(tx, lesson.id, lesson.providerId);
   else await releaseHold(tx, lesson.id);
   await unschedule(tx, remind, lesson.id);
   await unschedule(tx, settle, lesson.id);
-  if (status === 'completed') await writeRide(tx, lesson, lesson);
-  await tellOutcome(tx, lesson, reason);
+  if (lesson.rideId) await writeRide(tx, lesson, open);
+  await announceOutcome(tx, lesson, reason);
+  return followTeaching(tx, lesson);
 }
 
-/** Applies the settlement table to a locked lesson. False while its outcome is still open. */
-export async function settleIfDecided(tx: Context, lesson: LessonRow): Promise<boolean> {
-  if (lesson.reason !== null) return true;
-  const { start, noShow } = lessonTimes(lesson);
-  const evidence = {
-    log: lesson.attendance,
-    serverWasDown: await serverWasDown(tx, { from: start, to: noShow }),
-  };
+/**
+ * Follows a settled lesson whose people have gone on to talk: it gets its ride, and a no-show that
+ * was charged becomes completed. No credits move.
+ */
+export async function followTeaching(tx: Context, settled: LessonRow): Promise<LessonRow> {
+  const lesson = await withRide(tx, settled);
+  if (!completesLate(lesson)) return lesson;
+  const reason = 'taught_late';
+  const completed = await changeLesson(tx, lesson, { reason, status: OUTCOMES[reason].status });
+  await announceOutcome(tx, completed, reason);
+  return completed;
+}
+
+/** Applies the settlement table to a locked lesson, and answers it as it then stands. */
+export async function settleIfDecided(
+  tx: Context,
+  lesson: LessonRow,
+  evidence: Evidence,
+): Promise<LessonRow> {
+  if (lesson.reason !== null) return lesson;
   const reason = settlement(lesson, evidence, tx.clock.now().getTime());
-  if (reason) await conclude(tx, lesson, reason);
-  return reason !== null;
+  return reason ? conclude(tx, lesson, reason) : lesson;
 }
 
 const settle: Job = defineJob({
   kind: 'lessons.settle',
   async run(tx, id) {
-    const lesson = await lockLesson(tx, id);
-    const now = tx.clock.now();
-    const justNow = { from: now.getTime() - CATCH_UP_MS, to: now.getTime() };
-    if (lesson.metAt && (await serverWasDown(tx, justNow))) {
-      await schedule(tx, settle, id, later(now, CATCH_UP_MS));
-    } else if (!(await settleIfDecided(tx, lesson))) {
-      const { noShow, end } = lessonTimes(lesson);
-      await schedule(tx, settle, id, new Date(now.getTime() < noShow ? noShow : end));
-    }
+    const open = await lockLesson(tx, id);
+    // Read first, so that a deadline which passes while the table is applied is not skipped.
+    const now = tx.clock.now().getTime();
+    const evidence = await evidenceOf(tx, open);
+    if ((await settleIfDecided(tx, open, evidence)).reason !== null) return;
+    await schedule(tx, settle, id, new Date(nextDeadline(open, evidence.outages, now)));
   },
 });
 
@@ -77,8 +124,7 @@ const remind = defineJob({
     const { reminder, noShow } = lessonTimes(lesson);
     const now = tx.clock.now().getTime();
     if (lesson.status !== 'booked' || now < reminder || now >= noShow) return;
-    await tell(tx, lesson, 'rider', 'reminder');
-    await tell(tx, lesson, 'provider', 'reminder');
+    await tellReminder(tx, lesson);
   },
 });
 

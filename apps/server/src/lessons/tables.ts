@@ -4,10 +4,21 @@ import type {
   LessonNote,
   LessonStatus,
   OutcomeReason,
+  Seat,
+  Side,
   WeeklyWindow,
   WrapUp,
 } from '@railside/domain/lessons';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
 import { instant, primaryId } from '../platform/columns.ts';
 
@@ -38,13 +49,22 @@ export const lessons = pgTable(
     goal: text().notNull().default(''),
     arenaAddress: text().notNull().default(''),
     emergencyContact: text().notNull().default(''),
-    attendance: jsonb().$type<AttendanceEntry[]>().notNull().default([]),
+    /** These four sum up the attendance log, so that a list of lessons need not read it. */
     metAt: instant(),
+    endedBy: jsonb().$type<Side[]>().notNull().default([]),
+    talkedSec: integer().notNull().default(0),
+    togetherSec: integer().notNull().default(0),
+    /** When each side was last told that the other had entered the room. */
+    riderCalledAt: instant(),
+    providerCalledAt: instant(),
     notes: jsonb().$type<LessonNote[]>().notNull().default([]),
     wrapUp: jsonb().$type<WrapUp>(),
     reason: text().$type<OutcomeReason>(),
     cancelMessage: text().notNull().default(''),
+    /** These three are what the lesson was settled on, and do not change afterwards. */
     givenSec: integer(),
+    waitedSec: integer().notNull().default(0),
+    endedEarly: boolean().notNull().default(false),
     settledAt: instant(),
     /** A suspension ends the provider's access for good, even to a lesson already given. */
     accessEnded: boolean().notNull().default(false),
@@ -61,6 +81,23 @@ export const lessons = pgTable(
   ],
 );
 export type LessonRow = typeof lessons.$inferSelect;
+
+/** One row for each line of a lesson's attendance log. */
+export const attendance = pgTable(
+  'attendance',
+  {
+    lessonId: uuid()
+      .notNull()
+      .references(() => lessons.id),
+    seat: text().$type<Seat>().notNull(),
+    kind: text().$type<AttendanceEntry['kind']>().notNull(),
+    fromAt: instant().notNull(),
+    toAt: instant().notNull(),
+    open: boolean().notNull().default(false),
+    reported: boolean().notNull().default(false),
+  },
+  (t) => [primaryKey({ columns: [t.lessonId, t.seat, t.kind, t.fromAt] })],
+);
 
 /** Each unbroken stretch in which a server process was up and could reach the database. */
 export const serverRuns = pgTable(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, later, SECOND } from '@railside/domain/core';
-import { coveredWithoutMs, type Span } from '@railside/domain/lessons';
+import { gapsIn, lessonTimes, type Scheduled, type Span } from '@railside/domain/lessons';
 import { and, eq, gte, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { serverRuns } from './tables.ts';
@@ -37,19 +37,18 @@ export async function recordUptime(ctx: Context, stopped: AbortSignal): Promise<
   });
 }
 
-/** Whether no server at all was up for more than a moment of `span`, as far as it has passed. */
-export async function serverWasDown(ctx: Context, span: Span): Promise<boolean> {
-  const to = Math.min(span.to, ctx.clock.now().getTime());
-  if (to <= span.from) return false;
+/** The stretches, from when a lesson's room opened until now, in which no server at all was up. */
+export async function outagesOf(ctx: Context, lesson: Scheduled): Promise<Span[]> {
+  const since = { from: lessonTimes(lesson).opens, to: ctx.clock.now().getTime() };
   const runs = await ctx.db
     .select({ startedAt: serverRuns.startedAt, lastSeenAt: serverRuns.lastSeenAt, going: leased })
     .from(serverRuns)
-    .where(or(gte(serverRuns.lastSeenAt, new Date(span.from)), leased));
+    .where(or(gte(serverRuns.lastSeenAt, new Date(since.from)), leased));
   const up = runs.map((run) => ({
     from: run.startedAt.getTime(),
-    to: Math.max(run.lastSeenAt.getTime(), run.going ? to : 0),
+    to: Math.max(run.lastSeenAt.getTime(), run.going ? since.to : 0),
   }));
-  return coveredWithoutMs([{ from: span.from, to }], up) > BEAT_MS;
+  return gapsIn(up, since);
 }
 
 export async function forgetOldRuns(ctx: Context): Promise<void> {

@@ -225,6 +225,12 @@ export const ACCESS_TABLE: Entry[] = [
     (route) => entry(route, users(404), ofLesson, 'owner'),
   ),
   entry(
+    lessons.reportAttendance,
+    users(404),
+    (w) => ({ ...ofLesson(w), body: { seat: 'camera' as const, voice: [] } }),
+    'owner',
+  ),
+  entry(
     lessons.changePlan,
     riders(404),
     (w) => ({ ...ofLesson(w), body: { goal: 'Stops' } }),

@@ -52,17 +52,17 @@ export function testLesson(
   );
 }
 
-/** A lesson that has just been completed: the rider ended it while voice was working. */
+/** A lesson that has just been completed: both ended it after talking for over half of it. */
 export async function completedLesson(
   server: { ctx: Context },
   rider: { id: string },
   provider: { id: string },
 ): Promise<LessonRow> {
-  const lesson = await testLesson(server, rider, provider, { startsInMin: -1 });
+  const lesson = await testLesson(server, rider, provider, { startsInMin: -16 });
   await attend(server, lesson, {
     seats: ['camera', 'coach'],
     from: 0,
-    to: 1,
+    to: 16,
     voice: true,
     exit: 'end',
   });

@@ -9,7 +9,7 @@ import {
   route,
 } from '../core/index.ts';
 import { horseCardSchema } from '../records/index.ts';
-import { attendanceEntrySchema } from './attendance.ts';
+import { attendanceEntrySchema, attendanceReportSchema } from './attendance.ts';
 import { availabilityChangeSchema, availabilitySchema, namedZoneSchema } from './availability.ts';
 import {
   bookingSchema,
@@ -182,6 +182,14 @@ export const lessonsApi = {
     access: 'user',
     params: idParams,
     response: pageOf(attendanceEntrySchema),
+  }),
+  reportAttendance: route({
+    method: 'POST',
+    path: '/lessons/:id/attendance',
+    summary: 'What a phone heard and could not report from the room. A repeat is safe',
+    access: 'user',
+    params: idParams,
+    body: attendanceReportSchema,
   }),
   brief: route({
     method: 'GET',

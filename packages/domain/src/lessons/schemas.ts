@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../core/index.ts';
+import { sideSchema } from './attendance.ts';
 import { wallTime } from './availability.ts';
-import { LESSON_STATUSES, outcomeReasonSchema } from './settlement.ts';
+import { LESSON_STATUSES, outcomeReasonSchema } from './outcomes.ts';
 import { LESSON_DURATIONS } from './timing.ts';
 
 export const LESSON_LIMITS = {
@@ -100,7 +101,16 @@ export const lessonSchema = z.object({
   /** Why the lesson ended as it did. Null until it settles. */
   reason: outcomeReasonSchema.nullable(),
   cancelMessage: z.string(),
+  /** The sides that have pressed End, and not been back since. */
+  endedBy: z.array(sideSchema),
+  /** Time talked and time in the room together. In a call under way they lag behind. */
+  talkedSec: z.int(),
+  togetherSec: z.int(),
+  /** Given time when the lesson settled, and the part of it in which the provider waited alone. */
   givenSec: z.int().nullable(),
+  waitedSec: z.int(),
+  /** The rider ended it while voice was working, so the rest of the booked time counted. */
+  endedEarly: z.boolean(),
   settledAt: instantSchema.nullable(),
   refunded: z.boolean(),
   /** A suspension or a block has come between the two people. */

@@ -1,136 +1,113 @@
-import { z } from 'zod';
-import { SECOND } from '../core/index.ts';
+import { MINUTE } from '../core/index.ts';
 import {
-  endedAt,
-  entriesOf,
-  firstJoin,
+  callsOf,
+  endedBy,
   HEARTBEAT_MS,
-  isPresent,
+  SEATS,
+  type AttendanceEntry,
   type AttendanceLog,
-  type Side,
 } from './attendance.ts';
-import { clipSpans, coveredMs, coveredWithoutMs, type Span } from './spans.ts';
-import { lessonTimes, roomPhase, type LessonTimes, type Scheduled } from './timing.ts';
+import type { OutcomeReason } from './outcomes.ts';
+import { clipSpans, coveredMs, type Span } from './spans.ts';
+import { RESTART_MS, tallyOf, wasCutOffBy, type Evidence } from './tally.ts';
+import { lessonTimes, OVERRUN_MS, REPORTS_WITHIN_MS, type Scheduled } from './timing.ts';
 
-export const LESSON_STATUSES = ['booked', 'live', 'completed', 'cancelled', 'no_show'] as const;
-export type LessonStatus = (typeof LESSON_STATUSES)[number];
+/** Two people who were in the room together for less than this missed each other. */
+const MET_AFTER_MS = MINUTE;
 
-export const outcomeReasonSchema = z.enum([
-  'provider_cancelled',
-  'rider_cancelled',
-  'rider_cancelled_late',
-  'server_down',
-  'provider_absent',
-  'rider_absent',
-  'rider_absent_provider_left',
-  'given',
-  'too_little_given',
-]);
-export type OutcomeReason = z.infer<typeof outcomeReasonSchema>;
+/** After an outage, the phones that it cut off get this long to come back. */
+const CATCH_UP_MS = MINUTE;
 
-interface Outcome {
-  status: LessonStatus;
-  credits: 'captured' | 'released';
-  /** Somebody called the lesson off, so it has no room. */
-  calledOff?: true;
+/** The settlement table. The first row that fits decides, and null leaves the lesson open. */
+function byTheTable(lesson: Scheduled, evidence: Evidence, now: number): OutcomeReason | null {
+  const { start, noShow, end } = lessonTimes(lesson);
+  if (now < start) return null;
+  const tally = tallyOf(lesson, evidence);
+  const over = now >= end;
+  const half = (end - start) / 2;
+  const talked = tally.talkedMs > 0;
+
+  const downMs = coveredMs(clipSpans(evidence.outages, { from: start, to: noShow }));
+  if (downMs > RESTART_MS && !talked) return over ? 'server_down' : null;
+
+  if (now >= noShow && !tally.came.provider) return 'provider_absent';
+  if (now >= noShow && !tally.came.rider) {
+    return tally.providerThereAtNoShow ? 'rider_absent' : 'rider_absent_provider_left';
+  }
+
+  const finishedEarly = endedBy(evidence.log).length === 2 && tally.talkedMs >= half;
+  if (!over && !finishedEarly) return null;
+
+  if (!talked && tally.togetherMs < MET_AFTER_MS) {
+    return tally.providerWaited ? 'missed_provider_waited' : 'missed';
+  }
+  if (!talked) return 'never_talked';
+  return tally.givenMs >= half ? 'given' : 'too_little_given';
 }
 
-/** What each way of ending does to the lesson and to the rider's held credits. */
-export const OUTCOMES: Record<OutcomeReason, Outcome> = {
-  provider_cancelled: { status: 'cancelled', credits: 'released', calledOff: true },
-  rider_cancelled: { status: 'cancelled', credits: 'released', calledOff: true },
-  rider_cancelled_late: { status: 'cancelled', credits: 'captured', calledOff: true },
-  server_down: { status: 'cancelled', credits: 'released' },
-  provider_absent: { status: 'no_show', credits: 'released' },
-  rider_absent: { status: 'no_show', credits: 'captured' },
-  rider_absent_provider_left: { status: 'no_show', credits: 'released' },
-  given: { status: 'completed', credits: 'captured' },
-  too_little_given: { status: 'cancelled', credits: 'released' },
-};
-
-type Standing = Scheduled & { reason: OutcomeReason | null };
-
-export function isCalledOff({ reason }: Pick<Standing, 'reason'>): boolean {
-  return reason !== null && OUTCOMES[reason].calledOff === true;
+/** The last stretch of each seat whose phone has neither left nor reported since. */
+function unfinishedStays(log: AttendanceLog): AttendanceEntry[] {
+  return SEATS.flatMap((seat) => {
+    const last = log.findLast((entry) => entry.kind === 'present' && entry.seat === seat);
+    return last?.open && !last.reported ? [last] : [];
+  });
 }
 
-/** The room outlives settlement, so that coming late or leaving by mistake is harmless. */
-export function canJoin(lesson: Standing, now: number): boolean {
-  return !isCalledOff(lesson) && roomPhase(lesson, now) === 'open';
+/**
+ * The talk that a rider's phone may yet report, having lost its socket: while the provider's phone
+ * says that the call went on, or since every phone fell silent in the middle of a working call.
+ */
+function unreportedTalk(lesson: Scheduled, log: AttendanceLog, now: number): AttendanceEntry[] {
+  const { end } = lessonTimes(lesson);
+  if (now >= end + REPORTS_WITHIN_MS) return [];
+  const stays = unfinishedStays(log);
+  const calls = callsOf(log);
+  const mayHaveTalked: Span[] = calls.filter(({ seat }) => seat === 'coach');
+
+  const lastWord = Math.max(...log.map(({ to }) => to));
+  const inMidCall = calls.some(({ to }) => lastWord - to <= HEARTBEAT_MS);
+  if (inMidCall && stays.some(({ seat }) => seat === 'coach') && now < end + OVERRUN_MS) {
+    mayHaveTalked.push({ from: lastWord, to: now });
+  }
+  return stays
+    .filter(({ seat }) => seat !== 'coach')
+    .flatMap(({ seat, to }) =>
+      clipSpans(mayHaveTalked, { from: to + HEARTBEAT_MS, to: end }).map((span) => ({
+        ...span,
+        kind: 'voice' as const,
+        seat,
+      })),
+    );
 }
 
-export function canReschedule(lesson: Standing, now: number): boolean {
-  return lesson.reason === null && now <= lessonTimes(lesson).freeUntil;
+function isCatchingUp({ log, outages }: Evidence, now: number): boolean {
+  const stays = unfinishedStays(log);
+  return outages.some(
+    (outage) => now < outage.to + CATCH_UP_MS && stays.some((stay) => wasCutOffBy(outage, stay)),
+  );
 }
 
-/** What cancelling now would come to, or null where this side can't. */
-export function cancellation(lesson: Standing, by: Side, now: number): OutcomeReason | null {
-  if (lesson.reason !== null) return null;
-  if (by === 'provider') return 'provider_cancelled';
-  const { freeUntil, start } = lessonTimes(lesson);
-  if (now <= freeUntil) return 'rider_cancelled';
-  return now < start ? 'rider_cancelled_late' : null;
-}
-
-/** Voice counts as working at a moment if the heartbeat before that moment carried some. */
-const VOICE_WORKING_MS = HEARTBEAT_MS + 2 * SECOND;
-
-/** The time that a rider gives up by ending a lesson in which they can still hear the provider. */
-function restAfterRiderEnds(log: AttendanceLog, heard: Span[], times: LessonTimes): Span[] {
-  const ended = endedAt(log, 'rider');
-  const working = heard.some(({ from, to }) => from <= ended && ended <= to + VOICE_WORKING_MS);
-  if (!working || endedAt(log, 'provider') < ended) return [];
-  return clipSpans([{ from: ended, to: times.end }], { from: times.opens, to: times.end });
-}
-
-/** How much of the lesson the provider gave, at most its booked length. */
-export function givenMs(lesson: Scheduled, log: AttendanceLog): number {
-  const times = lessonTimes(lesson);
-  const heard = entriesOf(log, 'voice', 'rider');
-  const provider = entriesOf(log, 'present', 'provider');
-  // Voice in either direction shows that the rider was there, whatever became of their socket.
-  const rider = [
-    ...entriesOf(log, 'present', 'rider'),
-    ...log.filter((entry) => entry.kind === 'voice'),
-  ];
-  const met = rider.some((a) => provider.some((b) => a.from <= b.to && b.from <= a.to));
-  if (met && heard.length === 0) return 0;
-
-  const taught = [...heard, ...restAfterRiderEnds(log, heard, times)];
-  const booked = { from: times.start, to: times.end };
-  const waited = coveredWithoutMs(clipSpans(provider, booked), [...rider, ...taught]);
-  return Math.min(coveredMs(taught) + waited, times.end - times.start);
-}
-
-export function bothEnded(log: AttendanceLog): boolean {
-  return Math.max(endedAt(log, 'rider'), endedAt(log, 'provider')) < Infinity;
-}
-
-export interface Evidence {
-  log: AttendanceLog;
-  /** No server was up for some of the lesson's first 10 minutes. */
-  serverWasDown: boolean;
-}
-
-/** How a lesson that nobody cancelled ends, or null while that is still open. */
+/**
+ * How a lesson that nobody cancelled ends, or null while that is still open. Credits move only
+ * once, so an outcome waits for any report that is missing and could change it.
+ */
 export function settlement(
   lesson: Scheduled,
-  { log, serverWasDown }: Evidence,
+  evidence: Evidence,
   now: number,
 ): OutcomeReason | null {
-  const times = lessonTimes(lesson);
-  const finished = now >= times.end || bothEnded(log);
+  const reason = byTheTable(lesson, evidence, now);
+  if (reason === null || isCatchingUp(evidence, now)) return null;
+  const log = [...evidence.log, ...unreportedTalk(lesson, evidence.log, now)];
+  return byTheTable(lesson, { ...evidence, log }, now) === reason ? reason : null;
+}
 
-  if (serverWasDown && entriesOf(log, 'voice', 'rider').length === 0) {
-    return finished ? 'server_down' : null;
-  }
-  if (now >= times.noShow) {
-    if (firstJoin(log, 'provider') > times.noShow) return 'provider_absent';
-    if (firstJoin(log, 'rider') > times.noShow) {
-      const waiting = isPresent(log, 'provider', times.noShow);
-      return waiting ? 'rider_absent' : 'rider_absent_provider_left';
-    }
-  }
-  if (!finished) return null;
-  return givenMs(lesson, log) * 2 >= times.end - times.start ? 'given' : 'too_little_given';
+/** The next moment at which the passing of time alone could settle a lesson that is still open. */
+export function nextDeadline(lesson: Scheduled, outages: readonly Span[], now: number): number {
+  const { noShow, end } = lessonTimes(lesson);
+  const deadlines = [
+    ...[noShow, end, end + OVERRUN_MS, end + REPORTS_WITHIN_MS],
+    ...outages.map(({ to }) => to + CATCH_UP_MS),
+  ];
+  return Math.min(...deadlines.filter((deadline) => deadline > now));
 }

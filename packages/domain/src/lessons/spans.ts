@@ -31,3 +31,17 @@ export function coveredMs(spans: readonly Span[]): number {
 export function coveredWithoutMs(spans: readonly Span[], others: readonly Span[]): number {
   return coveredMs([...spans, ...others]) - coveredMs(others);
 }
+
+/** The stretches that both `spans` and `others` cover. */
+export function commonSpans(spans: readonly Span[], others: readonly Span[]): Span[] {
+  const merged = mergeSpans(spans);
+  return mergeSpans(others).flatMap((bounds) => clipSpans(merged, bounds));
+}
+
+/** The stretches of `bounds` that no span covers. */
+export function gapsIn(spans: readonly Span[], bounds: Span): Span[] {
+  const merged = mergeSpans(clipSpans(spans, bounds));
+  return [bounds.from, ...merged.map(({ to }) => to)]
+    .map((from, index) => ({ from, to: merged[index]?.from ?? bounds.to }))
+    .filter(({ from, to }) => from < to);
+}

@@ -6,6 +6,12 @@ export type LessonDuration = (typeof LESSON_DURATIONS)[number];
 export const ROOM_OPENS_BEFORE_MS = 5 * MINUTE;
 export const OVERRUN_MS = 5 * MINUTE;
 export const NO_SHOW_AFTER_MS = 10 * MINUTE;
+/** A provider who is in the room by then has come on time. */
+export const ON_TIME_MS = 2 * MINUTE;
+/** How long a dropped call keeps trying to come back. */
+export const REJOIN_WINDOW_MS = 2 * MINUTE;
+/** How long after a lesson's end its phones can still report what they heard. */
+export const REPORTS_WITHIN_MS = 24 * HOUR;
 export const REMINDER_BEFORE_MS = 15 * MINUTE;
 export const FREE_CHANGE_BEFORE_MS = 24 * HOUR;
 

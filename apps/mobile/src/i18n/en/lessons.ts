@@ -13,6 +13,7 @@ export const lessons = {
     no_show: 'No-show',
     refunded: 'Refunded',
     open: 'Room is open',
+    ended: 'Ended',
     settling: 'Settling',
   },
   countdown: {
@@ -51,6 +52,12 @@ export const lessons = {
     openRide: 'See it on the horse’s record',
     earns: 'You earn {{credits}}',
     roomStillOpen: 'The room stays open until {{time}}.',
+    backToRoom: 'Back to the room',
+    youEnded: 'You ended this lesson',
+    settlesAt: 'Its credits are settled at {{time}}. Until then you can go back to the room.',
+    awaitingReport: 'Waiting to hear from a phone',
+    awaitingReportHint:
+      'A phone lost touch with Railside during the call. The credits stay held until it reports how long you talked, for 24 hours at most.',
     emergency: 'Emergency details',
   },
   cancel: {
@@ -63,18 +70,67 @@ export const lessons = {
     keep: 'Keep lesson',
   },
   outcome: {
-    provider_cancelled: '{{provider}} cancelled this lesson.',
-    rider_cancelled: '{{rider}} cancelled 24 hours or more ahead.',
-    rider_cancelled_late: '{{rider}} cancelled less than 24 hours ahead.',
-    server_down: 'Railside was down at the start, and the call never connected. We’re sorry.',
-    provider_absent: '{{provider}} had not joined 10 minutes after the start.',
-    rider_absent:
-      '{{rider}} had not joined 10 minutes after the start, and {{provider}} was waiting.',
-    rider_absent_provider_left:
-      '{{rider}} had not joined 10 minutes after the start, and {{provider}} had left.',
-    given: '{{provider}} gave {{given}} of the {{booked}} minutes booked.',
-    too_little_given:
-      '{{provider}} gave {{given}} of the {{booked}} minutes booked, which is less than half.',
+    rider: {
+      provider_cancelled: '{{name}} cancelled this lesson.',
+      provider_suspended:
+        'Railside cancelled this lesson, because your coach’s account was suspended.',
+      provider_deleted: 'This lesson was cancelled because your coach deleted their account.',
+      rider_cancelled: 'You cancelled 24 hours or more ahead.',
+      rider_cancelled_late: 'You cancelled less than 24 hours ahead, so the full price stands.',
+      rider_deleted: 'You deleted your account 24 hours or more ahead.',
+      rider_deleted_late: 'You deleted your account less than 24 hours ahead.',
+      server_down: 'Railside was down at the start, and kept you apart. We’re sorry.',
+      provider_absent: '{{name}} did not come in the first 10 minutes.',
+      rider_absent:
+        'You did not come in the first 10 minutes. {{name}} was waiting, so the full price stands.',
+      rider_absent_provider_left:
+        'You did not come in the first 10 minutes. {{name}} had left by then, so you don’t pay.',
+      missed_provider_waited:
+        'You looked in, but left before you could talk. {{name}} came on time and waited, so the full price stands.',
+      missed:
+        'You and {{name}} both came, but missed each other. {{name}} did not wait through the first 10 minutes, so you don’t pay.',
+      never_talked: 'You were both in the room, but {{name}}’s voice did not reach you.',
+      taught_late: 'You came late, and {{name}} still taught you.',
+      ended_early: 'You ended the lesson early, so the full price stands.',
+      waited:
+        '{{name}} also waited {{waited}} for you. That time counts, so the full price stands.',
+      half_given: '{{name}} gave at least half of the booked time, so the full price stands.',
+      under_half:
+        'Less than half of the booked time had been given when the lesson closed, so you don’t pay.',
+    },
+    provider: {
+      provider_cancelled: 'You cancelled this lesson.',
+      provider_suspended: 'Railside cancelled this lesson, because your account was suspended.',
+      provider_deleted: 'This lesson was cancelled because you deleted your account.',
+      rider_cancelled: '{{name}} cancelled 24 hours or more ahead.',
+      rider_cancelled_late: '{{name}} cancelled less than 24 hours ahead, so you are paid.',
+      rider_deleted: 'Your rider deleted their account 24 hours or more ahead.',
+      rider_deleted_late:
+        'Your rider deleted their account less than 24 hours ahead, so you are paid.',
+      server_down: 'Railside was down at the start, and kept you apart. We’re sorry.',
+      provider_absent: 'You did not come in the first 10 minutes, so the lesson is unpaid.',
+      rider_absent:
+        '{{name}} did not come in the first 10 minutes. You were waiting, so you are paid.',
+      rider_absent_provider_left:
+        '{{name}} did not come in the first 10 minutes. You had left by then, so the lesson is unpaid.',
+      missed_provider_waited:
+        '{{name}} looked in, but left before you could talk. You came on time and waited, so you are paid.',
+      missed:
+        'You and {{name}} both came, but missed each other. You did not wait through the first 10 minutes, so the lesson is unpaid.',
+      never_talked:
+        'You were both in the room, but your voice did not reach {{name}}. You were muted, or the call did not connect.',
+      taught_late: '{{name}} came late, and you still taught them.',
+      ended_early: '{{name}} ended the lesson early, so you are paid in full.',
+      waited: 'You also waited {{waited}} for {{name}}. That time counts, so you are paid in full.',
+      half_given: 'You gave at least half of the booked time, so you are paid in full.',
+      under_half:
+        'Less than half of the booked time had been given when the lesson closed, so it is unpaid.',
+    },
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    talked: 'You talked for {{minutes}}.',
+    talkedBriefly: 'You talked for less than a minute.',
+    neverTalked: 'You did not get to talk.',
     charged: '{{credits}} charged',
     returned: '{{credits}} returned',
     refunded: '{{credits}} refunded',
@@ -90,9 +146,10 @@ export const lessons = {
     voiceLane: 'Coach’s voice reached the rider',
     pocket: '{{name}}’s pocket phone',
     present: '{{who}} was in the room',
-    voice: '{{who}} received voice',
+    voice: '{{who}} heard {{other}}',
+    muted: '{{other}} was muted',
     end: '{{who}} ended the lesson',
-    rule: 'A lesson is charged when the coach gives half its time or more: time when their voice reached the rider, and time spent waiting alone. If the rider ends it early while voice works, the rest counts.',
+    rule: 'A lesson is charged when the coach gives half its time or more. That counts the time from the start in which their voice reached the rider, and the time that they waited alone. If the rider ends it early while voice works, the rest counts too.',
   },
   notes: {
     title: 'Notes',
@@ -107,6 +164,7 @@ export const lessons = {
   errors: {
     lesson_over: 'This lesson is over.',
     lesson_started: 'A lesson can’t be cancelled after its start.',
+    lesson_taught: 'A lesson can’t be cancelled once you have taught in it.',
     cancel_costs: 'Cancelling now costs {{cost}} credits. Nothing was cancelled.',
     room_not_open: 'The room opens 5 minutes before the lesson.',
     room_closed: 'This lesson’s room has closed.',

@@ -15,6 +15,7 @@ export const lessons: typeof english = {
     no_show: 'Ausencia',
     refunded: 'Reembolsada',
     open: 'Sala abierta',
+    ended: 'Terminada',
     settling: 'Cerrando',
   },
   countdown: {
@@ -53,6 +54,13 @@ export const lessons: typeof english = {
     openRide: 'Verla en el historial del caballo',
     earns: 'Ganas {{credits}}',
     roomStillOpen: 'La sala sigue abierta hasta: {{time}}.',
+    backToRoom: 'Volver a la sala',
+    youEnded: 'Terminaste esta clase',
+    settlesAt:
+      'Los créditos se liquidan a esta hora: {{time}}. Hasta entonces puedes volver a la sala.',
+    awaitingReport: 'Falta el informe de un teléfono',
+    awaitingReportHint:
+      'Un teléfono perdió el contacto con Railside durante la llamada. Los créditos siguen retenidos hasta que informe de cuánto hablaron, 24 horas como máximo.',
     emergency: 'Datos de emergencia',
   },
   cancel: {
@@ -65,18 +73,71 @@ export const lessons: typeof english = {
     keep: 'Mantener la clase',
   },
   outcome: {
-    provider_cancelled: '{{provider}} canceló esta clase.',
-    rider_cancelled: '{{rider}} canceló con 24 horas o más de antelación.',
-    rider_cancelled_late: '{{rider}} canceló con menos de 24 horas de antelación.',
-    server_down: 'Railside no funcionaba al inicio y la llamada no llegó a conectar. Lo sentimos.',
-    provider_absent: '{{provider}} no había entrado 10 minutos después del inicio.',
-    rider_absent:
-      '{{rider}} no había entrado 10 minutos después del inicio, y {{provider}} estaba esperando.',
-    rider_absent_provider_left:
-      '{{rider}} no había entrado 10 minutos después del inicio, y {{provider}} se había ido.',
-    given: '{{provider}} dio {{given}} de los {{booked}} minutos reservados.',
-    too_little_given:
-      '{{provider}} dio {{given}} de los {{booked}} minutos reservados, menos de la mitad.',
+    rider: {
+      provider_cancelled: '{{name}} canceló esta clase.',
+      provider_suspended:
+        'Railside canceló esta clase porque la cuenta de tu entrenador fue suspendida.',
+      provider_deleted: 'Esta clase se canceló porque tu entrenador eliminó su cuenta.',
+      rider_cancelled: 'Cancelaste con 24 horas o más de antelación.',
+      rider_cancelled_late:
+        'Cancelaste con menos de 24 horas de antelación, así que se cobra el precio completo.',
+      rider_deleted: 'Eliminaste tu cuenta con 24 horas o más de antelación.',
+      rider_deleted_late: 'Eliminaste tu cuenta con menos de 24 horas de antelación.',
+      server_down: 'Railside no funcionaba al inicio y no pudieron conectar. Lo sentimos.',
+      provider_absent: '{{name}} no se presentó en los primeros 10 minutos.',
+      rider_absent:
+        'No te presentaste en los primeros 10 minutos. {{name}} te esperaba, así que se cobra el precio completo.',
+      rider_absent_provider_left:
+        'No te presentaste en los primeros 10 minutos. {{name}} ya se había ido, así que no pagas.',
+      missed_provider_waited:
+        'Entraste, pero saliste antes de poder hablar. {{name}} llegó a tiempo y te esperó, así que se cobra el precio completo.',
+      missed:
+        '{{name}} y tú entraron, pero no coincidieron. {{name}} no esperó durante los primeros 10 minutos, así que no pagas.',
+      never_talked: 'Los dos estuvieron en la sala, pero la voz de {{name}} no te llegó.',
+      taught_late: 'Llegaste tarde, y aun así {{name}} te dio la clase.',
+      ended_early: 'Terminaste la clase antes, así que se cobra el precio completo.',
+      waited:
+        'Además, {{name}} te esperó {{waited}}. Ese tiempo cuenta, así que se cobra el precio completo.',
+      half_given:
+        '{{name}} dio al menos la mitad del tiempo reservado, así que se cobra el precio completo.',
+      under_half:
+        'Al cerrarse la clase se había dado menos de la mitad del tiempo reservado, así que no pagas.',
+    },
+    provider: {
+      provider_cancelled: 'Cancelaste esta clase.',
+      provider_suspended: 'Railside canceló esta clase porque tu cuenta fue suspendida.',
+      provider_deleted: 'Esta clase se canceló porque eliminaste tu cuenta.',
+      rider_cancelled: '{{name}} canceló con 24 horas o más de antelación.',
+      rider_cancelled_late: '{{name}} canceló con menos de 24 horas de antelación, así que cobras.',
+      rider_deleted: 'Tu jinete eliminó su cuenta con 24 horas o más de antelación.',
+      rider_deleted_late:
+        'Tu jinete eliminó su cuenta con menos de 24 horas de antelación, así que cobras.',
+      server_down: 'Railside no funcionaba al inicio y no pudieron conectar. Lo sentimos.',
+      provider_absent:
+        'No te presentaste en los primeros 10 minutos, así que no cobras esta clase.',
+      rider_absent:
+        '{{name}} no se presentó en los primeros 10 minutos. Estabas esperando, así que cobras.',
+      rider_absent_provider_left:
+        '{{name}} no se presentó en los primeros 10 minutos. Ya te habías ido, así que no cobras esta clase.',
+      missed_provider_waited:
+        '{{name}} entró, pero salió antes de poder hablar. Llegaste a tiempo y esperaste, así que cobras.',
+      missed:
+        '{{name}} y tú entraron, pero no coincidieron. No esperaste durante los primeros 10 minutos, así que no cobras esta clase.',
+      never_talked:
+        'Los dos estuvieron en la sala, pero tu voz no llegó a {{name}}. Tenías el micrófono silenciado o la llamada no conectó.',
+      taught_late: '{{name}} llegó tarde, y aun así le diste la clase.',
+      ended_early: '{{name}} terminó la clase antes, así que cobras la clase completa.',
+      waited:
+        'Además, esperaste {{waited}} a {{name}}. Ese tiempo cuenta, así que cobras la clase completa.',
+      half_given: 'Diste al menos la mitad del tiempo reservado, así que cobras la clase completa.',
+      under_half:
+        'Al cerrarse la clase se había dado menos de la mitad del tiempo reservado, así que no la cobras.',
+    },
+    minutes_one: '{{count}} minuto',
+    minutes_other: '{{count}} minutos',
+    talked: 'Hablaron {{minutes}}.',
+    talkedBriefly: 'Hablaron menos de un minuto.',
+    neverTalked: 'No llegaron a hablar.',
     charged: 'Cobro: {{credits}}',
     returned: 'Devolución: {{credits}}',
     refunded: 'Reembolso: {{credits}}',
@@ -92,9 +153,10 @@ export const lessons: typeof english = {
     voiceLane: 'La voz del entrenador llegó al jinete',
     pocket: 'El teléfono de bolsillo de {{name}}',
     present: '{{who}} estuvo en la sala',
-    voice: '{{who}} recibió voz',
+    voice: '{{who}} oyó a {{other}}',
+    muted: '{{other}} tenía el micrófono silenciado',
     end: '{{who}} terminó la clase',
-    rule: 'Una clase se cobra cuando el entrenador da la mitad de su tiempo o más: el tiempo en que su voz llegó al jinete y el que esperó a solas. Si el jinete la termina antes mientras hay voz, el resto cuenta.',
+    rule: 'Una clase se cobra cuando el entrenador da la mitad de su tiempo o más. Cuenta el tiempo, desde el inicio, en que su voz llegó al jinete, y el que esperó a solas. Si el jinete la termina antes mientras hay voz, el resto también cuenta.',
   },
   notes: {
     title: 'Notas',
@@ -109,6 +171,7 @@ export const lessons: typeof english = {
   errors: {
     lesson_over: 'Esta clase ya terminó.',
     lesson_started: 'Una clase no se puede cancelar después de su inicio.',
+    lesson_taught: 'Una clase no se puede cancelar cuando ya has empezado a darla.',
     cancel_costs: 'Cancelar ahora cuesta {{cost}} créditos. No se canceló nada.',
     room_not_open: 'La sala abre 5 minutos antes de la clase.',
     room_closed: 'La sala de esta clase ya cerró.',

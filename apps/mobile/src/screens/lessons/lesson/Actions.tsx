@@ -1,10 +1,12 @@
 import { SECOND } from '@railside/domain/core';
 import {
   cancellation,
+  canJoin,
   canReschedule,
+  isCharged,
+  isFinishedFor,
   lessonsApi,
   lessonTimes,
-  OUTCOMES,
   type Lesson,
 } from '@railside/domain/lessons';
 import { useMutation } from '@tanstack/react-query';
@@ -18,12 +20,23 @@ import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CancelTerms } from '../booking/CostCard';
 import { useSide } from '../parts/labels';
+import { useEnterRoom } from '../parts/useEnterRoom';
 import { useNow } from '../parts/useNow';
 import { CancelDialog } from './CancelDialog';
 
 async function saveToCalendar(id: string): Promise<void> {
   const { url } = await request(lessonsApi.calendarLink, { params: { id } });
   await openInSystem(serverUrl(url));
+}
+
+/** A finished lesson does not lead with Join, but its room stays open for a last word. */
+export function BackToRoom({ lesson }: { lesson: Lesson }): ReactElement | null {
+  const { t } = useTranslation();
+  const side = useSide();
+  const now = useNow(SECOND);
+  const enterRoom = useEnterRoom(lesson);
+  if (!isFinishedFor(lesson, side) || !canJoin(lesson, now)) return null;
+  return <Button small variant="plain" label={t('lessons.page.backToRoom')} onPress={enterRoom} />;
 }
 
 /** What can be done with a lesson that has not settled. */
@@ -74,9 +87,8 @@ export function OpenActions({ lesson }: { lesson: Lesson }): ReactElement {
 export function SettledActions({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, providerId, rideId, reason, settledAt } = lesson;
+  const { id, providerId, rideId, settledAt } = lesson;
   if (useSide() === 'provider') return <BlockButton id={lesson.riderId} name={lesson.riderName} />;
-  const charged = reason && OUTCOMES[reason].credits === 'captured';
   return (
     <Column>
       {!!rideId && (
@@ -93,7 +105,9 @@ export function SettledActions({ lesson }: { lesson: Lesson }): ReactElement {
           onPress={() => navigation.navigate('BookLesson', { providerId })}
         />
       )}
-      {charged && !!settledAt && <ReportButton kind="lesson" id={id} chargedAt={settledAt} />}
+      {isCharged(lesson) && !!settledAt && (
+        <ReportButton kind="lesson" id={id} chargedAt={settledAt} />
+      )}
     </Column>
   );
 }

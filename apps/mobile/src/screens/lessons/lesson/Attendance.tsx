@@ -88,7 +88,12 @@ function Log({ lesson, log }: { lesson: Lesson; log: AttendanceEntry[] }): React
           <Text variant="caption" color="accent">
             {[...new Set([formatTime(from), formatTime(to)])].join(' – ')}
           </Text>
-          <Text variant="detail">{t(`lessons.attendance.${kind}`, { who: names[seat] })}</Text>
+          <Text variant="detail">
+            {t(`lessons.attendance.${kind}`, {
+              who: names[seat],
+              other: seat === 'coach' ? names.camera : names.coach,
+            })}
+          </Text>
         </Column>
       ))}
       {(lesson.reason === 'given' || lesson.reason === 'too_little_given') && (

@@ -16,10 +16,10 @@ import { ReviewForm } from '../../reviews';
 import { credits, useSide } from '../parts/labels';
 import { LessonHero } from '../parts/LessonHero';
 import { useNow } from '../parts/useNow';
-import { OpenActions, SettledActions } from './Actions';
+import { BackToRoom, OpenActions, SettledActions } from './Actions';
 import { Attendance } from './Attendance';
 import { Notes } from './Notes';
-import { Outcome } from './Outcome';
+import { Outcome, Unsettled } from './Outcome';
 import { ProviderBrief, RiderPlan } from './Plan';
 import { WrapUpSection } from './WrapUp';
 
@@ -35,7 +35,12 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
   return (
     <>
       <LessonHero lesson={lesson} heading={reason ? t('lessons.one') : stake} />
-      {reason && <Outcome lesson={lesson} reason={reason} />}
+      {reason ? (
+        <Outcome lesson={lesson} reason={reason} />
+      ) : (
+        <Unsettled lesson={lesson} now={now} />
+      )}
+      <BackToRoom lesson={lesson} />
       <WrapUpSection lesson={lesson} now={now} />
       <Notes lessonId={id} editable={coaching && !lesson.accessEnded} />
       {isRider && <RiderPlan lesson={lesson} />}

@@ -1,5 +1,5 @@
 import { HOUR, SECOND } from '@railside/domain/core';
-import { canJoin, lessonTimes, type Lesson } from '@railside/domain/lessons';
+import { canJoin, isFinishedFor, lessonTimes, type Lesson } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -16,29 +16,24 @@ import { formatClock, formatDayTime, formatTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
 import { lessonDetails, otherPerson, standing, timeInZone, useSide } from './labels';
 import { OtherAvatar } from './OtherAvatar';
+import { useEnterRoom } from './useEnterRoom';
 import { useNow } from './useNow';
 
-/** Join, with the last hour counted down on it. A rider goes in by way of the arena check. */
+/** Join, with the last hour counted down on it. */
 function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isRider = useSide() === 'rider';
+  const side = useSide();
+  const isRider = side === 'rider';
+  const enterRoom = useEnterRoom(lesson);
   const { opens, end } = lessonTimes(lesson);
   const params = { lessonId: lesson.id };
+  if (isFinishedFor(lesson, side)) return null;
   if (canJoin(lesson, now)) {
     const settled = lesson.reason !== null;
     return (
       <>
-        <Button
-          icon="videocam-outline"
-          variant={lesson.status === 'completed' ? 'secondary' : 'primary'}
-          label={t('lessons.join')}
-          onPress={() =>
-            isRider
-              ? navigation.navigate('ArenaCheck', params)
-              : navigation.navigate('Room', params)
-          }
-        />
+        <Button icon="videocam-outline" label={t('lessons.join')} onPress={enterRoom} />
         {settled && (
           <Text variant="detail" color="secondary" center>
             {t('lessons.page.roomStillOpen', { time: formatTime(end) })}
@@ -108,7 +103,7 @@ export function LessonHero({ lesson, heading, onOpen }: Props): ReactElement {
         <Text variant="label" color="accent">
           {heading}
         </Text>
-        <Pill {...standing(lesson, now)} />
+        <Pill {...standing(lesson, side, now)} />
       </Row>
       {onOpen ? <Touchable onPress={onOpen}>{lines}</Touchable> : lines}
       <WayIn lesson={lesson} now={now} />

@@ -1,4 +1,4 @@
-import { canJoin, type Lesson } from '@railside/domain/lessons';
+import { canJoin, isFinishedFor, type Lesson } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
 import { ListRow, Pill } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -16,7 +16,8 @@ export function LessonRow({ lesson, next }: { lesson: Lesson; next?: boolean }):
   const side = useSide();
   const now = useNow();
   const open = (): void => navigation.navigate('Lesson', { lessonId: lesson.id });
-  if (next || (lesson.reason === null && canJoin(lesson, now))) {
+  const joinable = lesson.reason === null && canJoin(lesson, now);
+  if ((next || joinable) && !isFinishedFor(lesson, side)) {
     return <LessonHero lesson={lesson} heading={t('lessons.next')} onOpen={open} />;
   }
   return (
@@ -26,7 +27,7 @@ export function LessonRow({ lesson, next }: { lesson: Lesson; next?: boolean }):
       subtitle={lessonDetails(lesson, side)}
       onPress={open}
     >
-      <Pill {...standing(lesson, now)} />
+      <Pill {...standing(lesson, side, now)} />
     </ListRow>
   );
 }

@@ -1,5 +1,11 @@
 import { DAY, MINUTE } from '@railside/domain/core';
-import { canJoin, lessonTimes, type Lesson, type Side } from '@railside/domain/lessons';
+import {
+  canJoin,
+  isFinishedFor,
+  lessonTimes,
+  type Lesson,
+  type Side,
+} from '@railside/domain/lessons';
 import dayjs from 'dayjs';
 import type { Tone } from '../../../components';
 import { useUser } from '../../../context/session';
@@ -48,7 +54,7 @@ const SETTLED_TONES = {
 } as const;
 
 /** A lesson's pill: how it ended, that its room is open, or how long until it starts. */
-export function standing(lesson: Lesson, now: number): { label: string; tone: Tone } {
+export function standing(lesson: Lesson, side: Side, now: number): { label: string; tone: Tone } {
   const { t } = i18n;
   if (lesson.refunded) return { label: t('lessons.status.refunded'), tone: 'neutral' };
   const { status } = lesson;
@@ -56,6 +62,7 @@ export function standing(lesson: Lesson, now: number): { label: string; tone: To
     return { label: t(`lessons.status.${status}`), tone: SETTLED_TONES[status] };
   }
   if (canJoin(lesson, now)) {
+    if (isFinishedFor(lesson, side)) return { label: t('lessons.status.ended'), tone: 'neutral' };
     return {
       label: t(`lessons.status.${lesson.status === 'live' ? 'live' : 'open'}`),
       tone: 'good',
