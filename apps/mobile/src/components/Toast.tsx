@@ -27,7 +27,7 @@ export const toast = {
   success: (title: string, detail?: string): void => show('success', title, detail),
   info: (title: string, detail?: string): void => show('info', title, detail),
   /** A success that can be taken back, for an action that asks no question first. */
-  undoable: (title: string, detail: string | undefined, onUndo: () => unknown): void =>
+  undoable: (title: string, detail: string, onUndo: () => unknown): void =>
     show('success', title, detail, { onUndo }),
   /** Takes words, or an error to put into words. */
   error: (error: unknown): void =>
@@ -55,7 +55,7 @@ function ToastCard({
     <View style={styles.card}>
       <Touchable role="alert" onPress={onPress} style={styles.message}>
         <Row>
-          <Icon {...LOOKS[type as keyof typeof LOOKS]} />
+          {!onUndo && <Icon {...LOOKS[type as keyof typeof LOOKS]} />}
           <Column grow gap="xxs">
             <Text variant="row">{text1}</Text>
             {!!text2 && (

@@ -1,5 +1,6 @@
 import {
   applyChanges,
+  outlivesHorse,
   parentOf,
   tombstone,
   type Change,
@@ -48,7 +49,7 @@ async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Prom
   return { ...known, applied: new Set(applied.map(({ id }) => id)), inUse };
 }
 
-/** A horse takes its care and checklist with it, and a ride its bookmarks. Rides always stay. */
+/** A horse takes its care and checklist with it, and a ride its bookmarks. Rides and open homework stay. */
 async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[]): Promise<void> {
   const parentIds = gone.map((record) => record.recordId);
   const children = await tx.db
@@ -64,7 +65,7 @@ async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[
   await saveRecords(
     tx,
     ownerId,
-    children.map(tombstone),
+    children.filter(({ fields }) => !outlivesHorse(fields)).map(tombstone),
   );
 }
 

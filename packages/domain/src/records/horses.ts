@@ -1,3 +1,5 @@
+import type { ChecklistFields } from './fields.ts';
+
 const CM_PER_INCH = 2.54;
 const INCHES_PER_HAND = 4;
 
@@ -6,6 +8,14 @@ export const MAX_HORSE_AGE = 60;
 /** Horses share a birthday on 1 January, so age follows from the year alone. */
 export function horseAge(birthYear: number, thisYear: number): number {
   return Math.max(0, thisYear - birthYear);
+}
+
+/** A coach's open homework stays when its horse is deleted: the rider may not even have seen it yet. */
+export function outlivesHorse({
+  providerId,
+  done,
+}: Pick<ChecklistFields, 'providerId' | 'done'>): boolean {
+  return !!providerId && !done;
 }
 
 /** Reads an age ("9") or a year of birth ("2018"). Null when it can be neither. */

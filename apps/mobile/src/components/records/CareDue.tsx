@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useCareDue, useHorse } from '../../api/journal';
 import { useTranslation } from '../../i18n';
-import { formatDate, joinDetails } from '../../i18n/format';
+import { formatDate, formatDay, joinDetails } from '../../i18n/format';
 import type { Journal } from '../../lib/journal/journal';
 import type { CareEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
@@ -82,7 +82,10 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
     );
     toast.undoable(
       t('records.care.logged', names),
-      next && t('records.care.nextDue', { date: formatDate(next.dueDate) }),
+      joinDetails(
+        formatDay(visitDone(due, today).careDate),
+        next && t('records.care.nextDue', { date: formatDate(next.dueDate) }),
+      ),
       () => undo().catch(() => toast.error(t('records.saveFailed'))),
     );
   }

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useChecklist, useHorses } from '../../api/journal';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
+import { isLeavingWithHorse } from '../../lib/journal/checklist';
 import { useAppNavigation } from '../../navigation/routes';
 import { Section } from '../Section';
 import { ChecklistRow } from './ChecklistRow';
@@ -19,9 +20,10 @@ export function WorkOnNextSection(): ReactElement | null {
   const [ticked, setTicked] = useState<string[]>([]);
   useFocusEffect(useCallback(() => () => setTicked([]), []));
   const items = useChecklist().filter(
-    ({ id, done, horseId }) =>
-      (!done || ticked.includes(id)) &&
-      !(horseId && (journal.get('horse', horseId)?.retired || journal.isRemoving(horseId))),
+    (item) =>
+      (!item.done || ticked.includes(item.id)) &&
+      !journal.get('horse', item.horseId ?? '')?.retired &&
+      !isLeavingWithHorse(journal, item),
   );
   if (items.length === 0) return null;
   const openAll = (): void => navigation.navigate('Checklist');

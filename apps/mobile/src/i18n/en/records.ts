@@ -89,7 +89,8 @@ export const records = {
     save: 'Save horse',
     delete: 'Delete horse',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'Care entries and the checklist go too. To keep them, retire the horse instead.',
+    deleteMessage:
+      "Care entries and the checklist go too, apart from a coach's open homework. To keep them, retire the horse instead.",
     deleteKeeps_one: 'The ride stays in your journal, labelled "Horse removed".',
     deleteKeeps_other: 'The {{count}} rides stay in your journal, labelled "Horse removed".',
   },
@@ -197,7 +198,7 @@ export const records = {
       month_one: 'Every month',
       month_other: 'Every {{count}} months',
     },
-    repeatHint: 'Reminds you when the next one is due.',
+    repeatHint: 'Reminds you of the next one.',
     oneOff: 'A one-off. The regular visit stays due {{date}}.',
     endsHint: 'Nothing falls due after this visit.',
     countInvalid: 'Enter a whole number from 1 to 104.',

@@ -17,6 +17,7 @@ import { useWrite } from '../../components/records/useWrite';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
+import { isLeavingWithHorse } from '../../lib/journal/checklist';
 import { practiceCounts } from '../../lib/journal/coaching';
 import { checklistFormSchema } from '../../lib/journal/forms';
 import type { ChecklistEntry } from '../../lib/journal/types';
@@ -75,9 +76,9 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>): ReactEleme
   const counts = useMemo(() => practiceCounts(rides), [rides]);
   const [editing, setEditing] = useState<ChecklistEntry>();
   const [doneShown, setDoneShown] = useState(DONE_PAGE);
-  // Homework can arrive after its horse was deleted, so the full list asks for no horse.
-  const items = useChecklist().filter(
-    ({ horseId }) => !horseId || (horse ? horseId === horse.id : !journal.isRemoving(horseId)),
+  // The full list includes homework whose horse has been deleted.
+  const items = useChecklist().filter((item) =>
+    horse ? !item.horseId || item.horseId === horse.id : !isLeavingWithHorse(journal, item),
   );
   const [open, done] = [items.filter((item) => !item.done), items.filter((item) => item.done)];
   const row = (item: ChecklistEntry): ReactElement => (
