@@ -1,4 +1,6 @@
 import { critiquesApi } from '@railside/domain/critiques';
+import type { Page } from '@playwright/test';
+import { TEST_SUMMARY } from '../../apps/server/src/testing/critiques.ts';
 import {
   button,
   crashAndReopen,
@@ -10,28 +12,43 @@ import {
 } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
-test('an unbroken narration saves itself at silences, and a crash costs only the open segment', async ({
-  server,
-  open,
-}) => {
-  const { rider, provider, id } = await critiqueAt(server, 'accepted', { seconds: 60 });
-  const params = { id };
-  const crashing = await open(provider, `/app/critiques/${id}/studio`);
-  await button(crashing, 'Record voice').click();
-  await button(crashing, 'Play').click();
-  // A segment closes at the first silence after 20 seconds, whenever that comes.
-  const sentAhead = async (): Promise<number> =>
-    (await provider.call(critiquesApi.voice, { params })).items.length;
-  await expect.poll(sentAhead, { timeout: 120_000 }).toBeGreaterThan(0);
-  await narrateUntil(crashing, (await narrationSeconds(crashing)) + 2);
+/** A microphone that hears a tone swell and fade four times a second, and never fall quiet. */
+function talkWithoutPause(page: Page): Promise<unknown> {
+  return page.context().addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const context = new AudioContext();
+      const out = context.createMediaStreamDestination();
+      const level = new GainNode(context, { gain: 0.5 });
+      const [tone, syllables] = [220, 4].map(
+        (frequency) => new OscillatorNode(context, { frequency }),
+      );
+      tone?.connect(level).connect(out);
+      syllables?.connect(new GainNode(context, { gain: 0.4 })).connect(level.gain);
+      tone?.start();
+      syllables?.start();
+      return out.stream;
+    };
+  });
+}
 
-  const page = await crashAndReopen(crashing, provider);
-  const kept = await narrationSeconds(page);
-  expect(kept).toBeGreaterThanOrEqual(20);
-  await button(page, 'Resume voice').click();
-  await narrateUntil(page, kept + 3);
-  await finishAndSend(page, 'Sit deeper into the stop, and keep your eyes up.');
-  await expect(shown(page, 'Delivered')).toBeVisible();
-  const { durationSec } = await rider.call(critiquesApi.narration, { params });
-  expect(durationSec).toBeGreaterThan(kept + 2.5);
-});
+for (const [sound, seconds, prepare] of [
+  ['speech with pauses', 36, undefined],
+  ['fluent speech', 70, talkWithoutPause],
+] as const) {
+  test(`a page killed after ${seconds} s of ${sound} loses under 5 s`, async ({ server, open }) => {
+    const { rider, provider, id } = await critiqueAt(server, 'accepted', { seconds: 90 });
+    const params = { id };
+    const killed = await open(provider, `/app/critiques/${id}/studio`, { prepare });
+    await button(killed, 'Record voice').click();
+    await button(killed, 'Play').click();
+    await narrateUntil(killed, seconds);
+    const spoken = await narrationSeconds(killed);
+
+    const page = await crashAndReopen(killed, provider);
+    await finishAndSend(page, TEST_SUMMARY);
+    await expect(shown(page, 'Delivered')).toBeVisible();
+    const { durationSec } = await rider.call(critiquesApi.narration, { params });
+    console.log(`${sound}: killed after ${spoken} s, and the rider got ${durationSec} s`);
+    expect(spoken + 1 - durationSec).toBeLessThan(5);
+  });
+}

@@ -114,10 +114,15 @@ export async function narrateUntil(page: Page, seconds: number): Promise<void> {
   await expect.poll(() => narrationSeconds(page), patience).toBeGreaterThanOrEqual(seconds);
 }
 
-/** Closes a page with no chance to save, and opens the same address on the same device. */
+/** Crashes a page's process, with no chance to save, and opens the same address on the same device. */
 export async function crashAndReopen(page: Page, user: TestUser): Promise<Page> {
   const url = page.url();
-  await page.close({ runBeforeUnload: false });
+  const crashed = page.waitForEvent('crash');
+  const devTools = await page.context().newCDPSession(page);
+  // The page dies before it can answer.
+  devTools.send('Page.crash').catch(() => undefined);
+  await crashed;
+  await page.close();
   const reopened = await page.context().newPage();
   await signInTab(reopened, user.session);
   await reopened.goto(url);

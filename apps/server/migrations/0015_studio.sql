@@ -1,1 +1,1 @@
-SELECT 1;
+ALTER TABLE "voice_segments" ADD COLUMN "recorded_on" text;

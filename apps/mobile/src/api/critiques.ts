@@ -1,4 +1,4 @@
-import { KIB, MINUTE, SECOND } from '@railside/domain/core';
+import { MINUTE, SECOND } from '@railside/domain/core';
 import {
   critiquesApi,
   isOpenCritique,
@@ -8,14 +8,11 @@ import {
   type DeliveredNarration,
 } from '@railside/domain/critiques';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { DeliveryLine } from '../lib/narration/courier';
-import { hasCode, request } from './client';
+import { request } from './client';
 import { useAction, usePagedQuery, useRouteQuery, type Action, type PagedQuery } from './hooks';
 import { queryClient } from './queryClient';
 
 const VIDEO_POLL = 3 * SECOND;
-/** An upload slower than this has stalled, and is better begun again. */
-const SLOWEST_BYTES_PER_MS = (2 * KIB) / SECOND;
 
 export function useCritiques(query: CritiqueFilter = {}): PagedQuery<Critique> {
   return usePagedQuery('critiques', critiquesApi.list, { query });
@@ -58,7 +55,7 @@ export function useNarration(id: string): UseQueryResult<DeliveredNarration> {
   });
 }
 
-function showCritique(critique: CritiqueDetail): void {
+export function showCritique(critique: CritiqueDetail): void {
   const key = ['critiques', critiquesApi.get.path, { params: { id: critique.id } }];
   queryClient.setQueryData(key, critique);
 }
@@ -79,28 +76,4 @@ export function useCritiqueAction<R extends Move>(
       onDone?.(critique);
     },
   });
-}
-
-export function deliveryLine(id: string): DeliveryLine {
-  return {
-    async heldSegments() {
-      const { items } = await request(critiquesApi.voice, { params: { id } });
-      return items.map((segment) => segment.id);
-    },
-    async putSegment(segmentId, file) {
-      const timeout = MINUTE + Math.round(file.byteLength / SLOWEST_BYTES_PER_MS);
-      try {
-        await request(critiquesApi.putVoice, { params: { id, segmentId } }, { file, timeout });
-        return true;
-      } catch (error) {
-        if (hasCode(error, 'voice_unreadable')) return false;
-        throw error;
-      }
-    },
-    deleteSegment: (segmentId) => request(critiquesApi.deleteVoice, { params: { id, segmentId } }),
-    async deliver(body) {
-      const options = { timeout: 5 * MINUTE };
-      showCritique(await request(critiquesApi.deliver, { params: { id }, body }, options));
-    },
-  };
 }

@@ -7,39 +7,38 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { Platform } from 'react-native';
-import { SILENT_DB, type VoiceRecorder } from '../lib/narration/ports';
+import { SILENT_DB, type DraftAddress, type VoiceRecorder } from '../lib/narration/ports';
 import { setAudioUse } from './audioMode';
+import { VOICE_EXTENSION, voiceFileName } from './draftFiles';
 
+/**
+ * ADTS, which is written frame by frame and so outlives a killed app. An M4A is unreadable until it
+ * is finished. iOS picks the container by the file's extension.
+ */
 const OPTIONS: RecordingOptions = {
   directory: 'document',
-  extension: '.m4a',
+  extension: VOICE_EXTENSION,
   sampleRate: 48_000,
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
-  android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
   web: {},
 };
 
-export function createVoiceRecorder(): VoiceRecorder {
+export function createVoiceRecorder({ critiqueId }: DraftAddress): VoiceRecorder {
   let recorder: AudioRecorder | null = null;
-  let segments = 0;
 
-  async function open(): Promise<void> {
+  async function open(segmentId: string): Promise<void> {
     // Expo's hook flattens the platform's options like this, and its constructor expects it.
     const own: object = Platform.OS === 'ios' ? OPTIONS.ios : OPTIONS.android;
     recorder ??= new AudioModule.AudioRecorder({ ...OPTIONS, ...own });
-    // Two names take turns, so a crash leaves no pile of unfinished files.
-    await recorder.prepareToRecordAsync({ ...OPTIONS, fileName: `narration-${segments++ % 2}` });
+    await recorder.prepareToRecordAsync({
+      ...OPTIONS,
+      fileName: voiceFileName(critiqueId, segmentId),
+    });
     recorder.record();
-  }
-
-  async function finish(): Promise<string> {
-    const uri = recorder?.uri;
-    await recorder?.stop();
-    if (!uri) throw new Error('The recorder made no file.');
-    return uri;
   }
 
   function discard(): void {
@@ -48,12 +47,12 @@ export function createVoiceRecorder(): VoiceRecorder {
   }
 
   return {
-    async start() {
+    async start(segmentId) {
       if (!(await requestRecordingPermissionsAsync()).granted) return false;
       // One that failed half-prepared refuses to be prepared again.
       discard();
       await setAudioUse('narrating');
-      await open();
+      await open(segmentId);
       return true;
     },
     status() {
@@ -64,13 +63,12 @@ export function createVoiceRecorder(): VoiceRecorder {
         levelDb: state?.metering ?? SILENT_DB,
       };
     },
-    async split() {
-      const uri = await finish();
-      // The finished segment is safe either way, and `status` will show that the next never began.
-      await open().catch(discard);
-      return uri;
+    async split(nextId) {
+      await recorder?.stop();
+      // `status` will show that the next segment never began.
+      await open(nextId).catch(discard);
     },
-    stop: finish,
+    stop: async () => recorder?.stop(),
     release() {
       discard();
       setAudioUse('listening').catch(console.warn);

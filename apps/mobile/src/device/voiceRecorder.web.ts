@@ -1,6 +1,10 @@
-import { SILENT_DB, type VoiceRecorder } from '../lib/narration/ports';
+import { SECOND } from '@railside/domain/core';
+import { SILENT_DB, type DraftAddress, type VoiceRecorder } from '../lib/narration/ports';
+import { saveVoicePiece, type VoicePiece } from './draftFiles.web';
 
 const BITS_PER_SECOND = 64_000;
+/** The recorder hands over its sound this often without a break, and each piece is saved at once. */
+const PIECE_MS = SECOND;
 
 interface Microphone {
   stream: MediaStream;
@@ -11,7 +15,8 @@ interface Microphone {
 interface Segment {
   recorder: MediaRecorder;
   startedAt: number;
-  finished: Promise<Blob>;
+  /** Resolves once the recorder has stopped, and all of it that could be saved has been. */
+  finished: Promise<void>;
 }
 
 async function openMicrophone(): Promise<Microphone> {
@@ -22,19 +27,27 @@ async function openMicrophone(): Promise<Microphone> {
   return { stream, context, meter };
 }
 
-function beginSegment({ stream }: Microphone): Segment {
+function beginSegment({ stream }: Microphone, save: (piece: VoicePiece) => Promise<void>): Segment {
   const recorder = new MediaRecorder(stream, { audioBitsPerSecond: BITS_PER_SECOND });
-  const finished = new Promise<Blob>((resolve) => {
-    recorder.ondataavailable = ({ data }) => resolve(data);
+  const startedAt = performance.now();
+  let pieces = 0;
+  let saved = Promise.resolve();
+  recorder.ondataavailable = ({ data }) => {
+    const piece = { sound: data, index: pieces++, endSec: (performance.now() - startedAt) / 1000 };
+    // Sound after a missing piece can't be decoded, so the first failure ends the segment.
+    saved = saved.then(() => save(piece));
+    saved.catch(() => recorder.stop());
+  };
+  const finished = new Promise<void>((resolve) => {
+    recorder.onstop = () => resolve(saved.catch(() => undefined));
   });
-  recorder.start();
-  return { recorder, finished, startedAt: performance.now() };
+  recorder.start(PIECE_MS);
+  return { recorder, finished, startedAt };
 }
 
-async function finishSegment(segment: Segment | null): Promise<string> {
-  if (!segment) throw new Error('No segment is open.');
-  segment.recorder.stop();
-  return URL.createObjectURL(await segment.finished);
+async function finishSegment(segment: Segment | null): Promise<void> {
+  segment?.recorder.stop();
+  await segment?.finished;
 }
 
 function levelOf({ meter }: Microphone): number {
@@ -45,9 +58,13 @@ function levelOf({ meter }: Microphone): number {
 }
 
 /** Keeps the microphone open from one segment to the next, so that nothing falls between them. */
-export function createVoiceRecorder(): VoiceRecorder {
+export function createVoiceRecorder({ userId, critiqueId }: DraftAddress): VoiceRecorder {
   let microphone: Microphone | null = null;
   let segment: Segment | null = null;
+
+  function begin(from: Microphone, segmentId: string): Segment {
+    return beginSegment(from, (piece) => saveVoicePiece([userId, critiqueId, segmentId], piece));
+  }
 
   function release(): void {
     for (const track of microphone?.stream.getTracks() ?? []) track.stop();
@@ -57,14 +74,14 @@ export function createVoiceRecorder(): VoiceRecorder {
   }
 
   return {
-    async start() {
+    async start(segmentId) {
       try {
         microphone = await openMicrophone();
       } catch (error) {
         if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
         throw error;
       }
-      segment = beginSegment(microphone);
+      segment = begin(microphone, segmentId);
       return true;
     },
     status: () => ({
@@ -72,9 +89,9 @@ export function createVoiceRecorder(): VoiceRecorder {
       elapsedSec: segment ? (performance.now() - segment.startedAt) / 1000 : 0,
       levelDb: microphone ? levelOf(microphone) : SILENT_DB,
     }),
-    split() {
+    split(nextId) {
       const finished = finishSegment(segment);
-      segment = microphone?.stream.active ? beginSegment(microphone) : null;
+      segment = microphone?.stream.active ? begin(microphone, nextId) : null;
       return finished;
     },
     stop: () => finishSegment(segment).finally(release),

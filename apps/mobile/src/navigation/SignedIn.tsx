@@ -1,5 +1,6 @@
-import { Fragment, useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { AccountProviders, RiderProviders } from '../context/AccountProviders';
+import { CritiqueDraftsProvider } from '../context/CritiqueDrafts';
 import { RememberedQueries } from '../context/RememberedQueries';
 import { useUser } from '../context/session';
 import { areas } from './areas';
@@ -14,7 +15,7 @@ export function SignedIn(): ReactElement {
   const { role } = useUser();
   const [ready, setReady] = useState(false);
   useNotificationTaps(ready);
-  const RoleProviders = role === 'rider' ? RiderProviders : Fragment;
+  const RoleProviders = role === 'rider' ? RiderProviders : CritiqueDraftsProvider;
   return (
     <RememberedQueries>
       <AccountProviders>

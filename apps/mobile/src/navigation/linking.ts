@@ -54,6 +54,7 @@ const screens = {
   RequestCritique: 'request-critique',
   Critique: 'critiques/:critiqueId',
   Studio: 'critiques/:critiqueId/studio',
+  StudioSend: 'critiques/:critiqueId/studio/send',
 
   BookLesson: 'providers/:providerId/book',
   Lesson: 'lessons/:lessonId',

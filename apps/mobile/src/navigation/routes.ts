@@ -58,6 +58,7 @@ export type StackParams = {
   RequestCritique: { providerId?: string; rideId?: string; insteadOf?: string } | undefined;
   Critique: { critiqueId: string };
   Studio: { critiqueId: string };
+  StudioSend: { critiqueId: string; microphone?: 'denied' };
 
   BookLesson: { providerId: string; lessonId?: string; startAt?: string };
   Lesson: { lessonId: string };

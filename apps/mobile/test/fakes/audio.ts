@@ -1,6 +1,7 @@
 import type { AudioMode, RecorderState, RecordingOptions } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { disk } from './fileSystem';
 import { FakePlayback } from './playback';
 
 export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
@@ -34,7 +35,11 @@ class FakeAudioPlayer extends FakePlayback {
   }
 }
 
-/** As on a phone: its file plays only once stopped, and stopping resets its length. */
+const FRAMES_PER_MS = 48 / 1024;
+/** One byte of sound under an ADTS header: AAC-LC, 48 kHz, mono. */
+const FRAME = Buffer.from([0xff, 0xf1, 0x4c, 0x40, 0x01, 0x1f, 0xfc, 0x00]);
+
+/** As on a phone: ADTS reaches its file as it is recorded, and stopping resets its length. */
 class FakeRecorder {
   uri: string | null = null;
   options: Partial<RecordingOptions> = {};
@@ -43,7 +48,7 @@ class FakeRecorder {
   private before = 0;
 
   constructor({ outputFormat }: { outputFormat?: string }) {
-    const own = Platform.OS === 'ios' ? IOSOutputFormat.MPEG4AAC : 'mpeg4';
+    const own = Platform.OS === 'ios' ? IOSOutputFormat.MPEG4AAC : 'aac_adts';
     if (outputFormat !== own) throw new Error(`${Platform.OS} has no format ${outputFormat}`);
     audio.recorder = this;
   }
@@ -52,11 +57,11 @@ class FakeRecorder {
     if (this.state !== 'idle' && Platform.OS === 'android') throw new Error('Already prepared');
     const folder = new Directory(
       options.directory === 'document' ? Paths.document : Paths.cache,
-      'Audio',
+      Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio',
     );
     folder.create({ idempotent: true });
     const file = new File(folder, `${options.fileName}${options.extension}`);
-    await file.write('unfinished');
+    await file.write('');
     Object.assign(this, { options, uri: file.uri, state: 'prepared' });
   }
 
@@ -74,14 +79,17 @@ class FakeRecorder {
   }
 
   async stop(): Promise<void> {
-    const { durationMillis } = this.getStatus();
+    this.getStatus();
     Object.assign(this, { state: 'idle', before: 0 });
-    if (this.uri) await new File(this.uri).write(`voice of ${durationMillis} ms`);
   }
 
   getStatus(): Pick<RecorderState, 'isRecording' | 'durationMillis' | 'metering'> {
     const isRecording = this.state === 'recording';
     const durationMillis = this.before + (isRecording ? Date.now() - this.since : 0);
+    if (this.uri && durationMillis > 0 && !audio.diskFull) {
+      const frames = Math.round(durationMillis * FRAMES_PER_MS);
+      disk.files.set(this.uri, Buffer.alloc(frames * FRAME.length, FRAME));
+    }
     return { isRecording, durationMillis, metering: audio.levelDb };
   }
 
@@ -93,6 +101,7 @@ class FakeRecorder {
 function fresh() {
   return {
     granted: true,
+    diskFull: false,
     levelDb: -15,
     mode: {} as Partial<AudioMode>,
     recorder: null as FakeRecorder | null,

@@ -1,11 +1,15 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE, Refusal } from '@railside/domain/core';
-import { MAX_NARRATION_SEC, NARRATION_SLACK_SEC } from '@railside/domain/critiques';
+import {
+  AAC_FRAME_SAMPLES,
+  MAX_NARRATION_SEC,
+  NARRATION_SLACK_SEC,
+  readAdts,
+} from '@railside/domain/critiques';
 import { MediaTimeout, runFfmpeg, serverBusy, UnreadableMedia } from '../media/index.ts';
 
 const SAMPLE_RATE = 48_000;
-const SAMPLES_PER_FRAME = 1024;
 /** Just over the limit, so that a longer recording is refused and not quietly cut. */
 const MOST_DECODED_SEC = MAX_NARRATION_SEC + 2 * NARRATION_SLACK_SEC;
 
@@ -23,15 +27,6 @@ function unreadable(): Refusal {
 export function encodingFault(error: unknown): unknown {
   if (error instanceof MediaTimeout) return serverBusy();
   return error instanceof UnreadableMedia ? unreadable() : error;
-}
-
-/** Where each frame starts. A frame's length is 13 bits of its header. */
-function frameOffsets(adts: Buffer): number[] {
-  const offsets: number[] = [];
-  for (let at = 0; at < adts.length; at += (adts.readUIntBE(at + 3, 3) >> 5) & 0x1fff) {
-    offsets.push(at);
-  }
-  return offsets;
 }
 
 /**
@@ -55,12 +50,12 @@ export async function encodeVoice(
     throw encodingFault(error);
   });
   const adts = await readFile(output);
-  const offsets = frameOffsets(adts);
-  const frames = offsets.length - 2;
-  if (frames < 1) throw unreadable();
+  const frames = readAdts(adts)?.frames.slice(1, -1) ?? [];
+  const [first, last] = [frames[0], frames.at(-1)];
+  if (!first || !last) throw unreadable();
   return {
-    aac: adts.subarray(offsets[1], offsets.at(-1)),
-    durationSec: (frames * SAMPLES_PER_FRAME) / SAMPLE_RATE,
+    aac: adts.subarray(first.start, last.end),
+    durationSec: (frames.length * AAC_FRAME_SAMPLES) / SAMPLE_RATE,
   };
 }
 

@@ -227,6 +227,7 @@ describe('delivering', () => {
     const segmentId = randomUUID();
     await provider.call(api.putVoice, {
       params: { id, segmentId },
+      query: {},
       file: await testVoice(2, 'm4a'),
     });
     // This recorder's clock ran for a second longer than its sound.
@@ -262,7 +263,7 @@ describe('delivering', () => {
     const { provider, id, params } = await critiqueAt('in_review');
     const body = await readyDelivery(provider, id, [0.5]);
     const put = async (segmentId: string, file: Uint8Array<ArrayBuffer> | string) =>
-      provider.call(api.putVoice, { params: { id, segmentId }, file });
+      provider.call(api.putVoice, { params: { id, segmentId }, query: {}, file });
     await put(body.segments[0]?.id ?? '', await testVoice(0.5));
     await expect(put(randomUUID(), 'not sound')).rejects.toMatchObject({
       code: 'voice_unreadable',

@@ -59,7 +59,9 @@ export const critiqueFlow: Subject = {
       items: await heldVoice(ctx, user.id, params.id),
       nextCursor: null,
     })),
-    serve(api.putVoice, (ctx, { user, params, file }) => receiveVoice(ctx, user.id, params, file)),
+    serve(api.putVoice, (ctx, { user, params, query, file }) =>
+      receiveVoice(ctx, user.id, { ...params, ...query }, file),
+    ),
     serve(api.deleteVoice, (ctx, { user, params }) => discardVoice(ctx, user.id, params)),
     serve(api.deliver, async (ctx, { user, params: { id }, body }) => {
       await deliverCritique(ctx, user.id, id, body);

@@ -4,6 +4,7 @@ import type {
   CritiqueVideo,
   ExpiryCause,
   PlaybackEvent,
+  RecordingDevice,
 } from '@railside/domain/critiques';
 import { sql } from 'drizzle-orm';
 import {
@@ -95,6 +96,7 @@ export const voiceSegments = pgTable(
     id: uuid().notNull(),
     durationSec: doublePrecision().notNull(),
     aac: bytes().notNull(),
+    recordedOn: text().$type<RecordingDevice>(),
   },
   (t) => [primaryKey({ columns: [t.requestId, t.id] })],
 );

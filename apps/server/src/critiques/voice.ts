@@ -5,6 +5,8 @@ import {
   MAX_VOICE_SEGMENTS,
   NARRATION_SLACK_SEC,
   totalSec,
+  type HeldSegment,
+  type RecordingDevice,
   type VoiceSegment,
 } from '@railside/domain/critiques';
 import { and, eq } from 'drizzle-orm';
@@ -15,11 +17,15 @@ import { lockOwnWork } from './moves.ts';
 import { voiceSegments } from './tables.ts';
 
 /** The segments received so far. Refuses unless the critique could be delivered now. */
-export function heldVoice(ctx: Context, providerId: string, id: string): Promise<VoiceSegment[]> {
+export function heldVoice(ctx: Context, providerId: string, id: string): Promise<HeldSegment[]> {
   return transact(ctx, async (tx) => {
     assertCanMove((await lockOwnWork(tx, providerId, id)).status, 'deliver');
     return tx.db
-      .select({ id: voiceSegments.id, durationSec: voiceSegments.durationSec })
+      .select({
+        id: voiceSegments.id,
+        durationSec: voiceSegments.durationSec,
+        recordedOn: voiceSegments.recordedOn,
+      })
       .from(voiceSegments)
       .where(eq(voiceSegments.requestId, id));
   });
@@ -33,7 +39,7 @@ export interface SegmentAddress {
 export async function receiveVoice(
   ctx: Context,
   providerId: string,
-  { id, segmentId }: SegmentAddress,
+  { id, segmentId, recordedOn }: SegmentAddress & { recordedOn?: RecordingDevice },
   recording: AsyncIterable<Buffer> | Buffer,
 ): Promise<VoiceSegment> {
   // Asked twice: first so that a refused segment costs no encoding, then under the lock.
@@ -42,7 +48,7 @@ export async function receiveVoice(
   return transact(ctx, async (tx) => {
     const held = await heldVoice(tx, providerId, id);
     const repeated = held.find((segment) => segment.id === segmentId);
-    if (repeated) return repeated;
+    if (repeated) return { id: segmentId, durationSec: repeated.durationSec };
     if (held.length >= MAX_VOICE_SEGMENTS) {
       const message = `A narration has at most ${MAX_VOICE_SEGMENTS} segments.`;
       throw new Refusal(413, 'too_many_segments', message);
@@ -52,7 +58,9 @@ export async function receiveVoice(
       const message = `A narration lasts at most ${minutes} minutes.`;
       throw new Refusal(413, 'narration_too_long', message, { minutes });
     }
-    await tx.db.insert(voiceSegments).values({ requestId: id, id: segmentId, ...encoded });
+    await tx.db
+      .insert(voiceSegments)
+      .values({ requestId: id, id: segmentId, recordedOn, ...encoded });
     return { id: segmentId, durationSec: encoded.durationSec };
   });
 }

@@ -190,7 +190,7 @@ export const ACCESS_TABLE: Entry[] = [
   entry(
     critiques.putVoice,
     providersOnly(404),
-    (w) => ({ ...ofSegment(w), file: w.voice }),
+    (w) => ({ ...ofSegment(w), query: {}, file: w.voice }),
     'coach',
   ),
   entry(

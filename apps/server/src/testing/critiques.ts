@@ -10,7 +10,7 @@ import type { TestUser } from './people.ts';
 
 export const TEST_SUMMARY = 'Sit deeper into the stop, and keep your eyes up.';
 
-const CODECS = { webm: 'libopus', m4a: 'aac' };
+const CODECS = { webm: 'libopus', m4a: 'aac', aac: 'aac' };
 const tones = new Map<string, Promise<Buffer<ArrayBuffer>>>();
 
 async function record(seconds: number, format: keyof typeof CODECS): Promise<Buffer<ArrayBuffer>> {
@@ -25,7 +25,7 @@ async function record(seconds: number, format: keyof typeof CODECS): Promise<Buf
   }
 }
 
-/** A steady tone, as a browser (`webm`) or a phone (`m4a`) would record it. */
+/** A steady tone, as a browser (`webm`) or a phone (`aac`; `m4a` in release 0.1.0) would record it. */
 export function testVoice(
   seconds = 2,
   format: keyof typeof CODECS = 'webm',
@@ -45,7 +45,7 @@ export async function readyDelivery(
   const segments = lengths.map((durationSec) => ({ id: randomUUID(), durationSec }));
   for (const { id: segmentId, durationSec } of segments) {
     const file = await testVoice(durationSec);
-    await provider.call(critiquesApi.putVoice, { params: { id, segmentId }, file });
+    await provider.call(critiquesApi.putVoice, { params: { id, segmentId }, query: {}, file });
   }
   const playback = [{ t: 0, rideSec: 0, rate: 0 }];
   return { segments, playback, annotations: [], summary: TEST_SUMMARY, homework: [] };

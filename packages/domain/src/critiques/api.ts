@@ -8,6 +8,8 @@ import {
   declineSchema,
   deliveredNarrationSchema,
   deliverySchema,
+  heldSegmentSchema,
+  recordingDeviceSchema,
   voiceSegmentSchema,
 } from './schemas.ts';
 
@@ -114,14 +116,15 @@ export const critiquesApi = {
     summary: 'The voice segments received so far',
     access: 'provider',
     params: idParams,
-    response: pageOf(voiceSegmentSchema),
+    response: pageOf(heldSegmentSchema),
   }),
   putVoice: route({
     method: 'PUT',
     path: '/critiques/:id/voice/:segmentId',
-    summary: 'Send one voice segment (M4A or WebM); safe to repeat',
+    summary: 'Send one voice segment (AAC, M4A or WebM); safe to repeat',
     access: 'provider',
     params: segmentParams,
+    query: z.object({ recordedOn: recordingDeviceSchema.optional() }),
     fileBytes: MAX_VOICE_SEGMENT_BYTES,
     response: voiceSegmentSchema,
   }),

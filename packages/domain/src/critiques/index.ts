@@ -1,3 +1,4 @@
+export * from './adts.ts';
 export * from './api.ts';
 export * from './narration.ts';
 export * from './schemas.ts';

@@ -49,6 +49,15 @@ export const voiceSegmentSchema = z.object({
 });
 export type VoiceSegment = z.infer<typeof voiceSegmentSchema>;
 
+export const recordingDeviceSchema = z.enum(['ios', 'android', 'web']);
+export type RecordingDevice = z.infer<typeof recordingDeviceSchema>;
+
+/** `recordedOn` lets a provider's other devices say where the draft is. */
+export const heldSegmentSchema = voiceSegmentSchema.extend({
+  recordedOn: recordingDeviceSchema.nullable(),
+});
+export type HeldSegment = z.infer<typeof heldSegmentSchema>;
+
 export const deliverySchema = z.object({
   ...writeUpSchema.shape,
   ...narrationSchema.shape,

@@ -9,6 +9,7 @@ import { ListRow } from '../ListRow';
 import { RideThumbnail } from '../media/RideThumbnail';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
+import { DraftPill } from './DraftPill';
 import { critiqueTitle, statusPill, timeLeftPill } from './labels';
 
 interface Props {
@@ -37,6 +38,7 @@ export function CritiqueRow({ critique, now }: Props): ReactElement {
       )}
       <Row wrap gap="xs">
         <Pill {...statusPill(critique)} />
+        <DraftPill critiqueId={id} />
         {!!now && !!expiresAt && <Pill {...timeLeftPill(expiresAt, now)} />}
       </Row>
       {!coaching && !!expiresAt && (

@@ -4,7 +4,7 @@ import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLandscape } from '../../device/orientation';
 import { useTranslation } from '../../i18n';
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { GradientFrame } from '../Card';
 
 /** In a page, a tall video takes no more of the window than this, so that its controls show too. */
@@ -22,6 +22,8 @@ interface Parts {
 interface Props extends Parts {
   /** The video's size as displayed. */
   video: Size;
+  /** In a page, the picture gives way so that the whole frame is no taller than this. */
+  maxHeight?: number;
   fullScreen?: boolean;
   onExitFullScreen?: () => void;
 }
@@ -75,11 +77,16 @@ function FullScreen({ video, onExitFullScreen, ...parts }: Props): ReactElement 
 
 /** One frame that joins a picture and its controls, in a page or over the whole screen. */
 export function PlayerFrame(props: Props): ReactElement {
-  const { video, picture, timeline, transport, children, fullScreen } = props;
+  const { video, picture, timeline, transport, children, fullScreen, maxHeight } = props;
+  const { size } = useTheme();
   const { height } = useWindowDimensions();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const pictureHeight = Math.min((width * video.height) / video.width, height * TALLEST_SHARE);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const tallest = maxHeight
+    ? Math.max(size.thumbnail, maxHeight - controlsHeight)
+    : height * TALLEST_SHARE;
+  const pictureHeight = Math.min((width * video.height) / video.width, tallest);
   if (fullScreen) return <FullScreen {...props} />;
   return (
     <GradientFrame flush>
@@ -89,7 +96,12 @@ export function PlayerFrame(props: Props): ReactElement {
       >
         {picture}
       </View>
-      <View style={styles.controls}>
+      <View
+        style={styles.controls}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && setControlsHeight(layout.height)
+        }
+      >
         {timeline}
         {transport}
         {children}

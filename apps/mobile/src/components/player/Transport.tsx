@@ -32,8 +32,9 @@ export function TransportBar({ source, back, forward, leading, trailing }: BarPr
   return (
     <Row gap="xxs" justify="space-between">
       <View style={styles.end}>{leading}</View>
-      <IconButton icon="play-skip-back-outline" color="ink" {...back} />
+      <IconButton repeatable icon="play-skip-back-outline" color="ink" {...back} />
       <IconButton
+        repeatable
         icon={playing ? 'pause' : 'play'}
         label={t(playing ? 'player.pause' : 'player.play')}
         color="ink"
@@ -41,7 +42,7 @@ export function TransportBar({ source, back, forward, leading, trailing }: BarPr
         style={styles.play}
         onPress={() => (playing ? source.pause() : source.play())}
       />
-      <IconButton icon="play-skip-forward-outline" color="ink" {...forward} />
+      <IconButton repeatable icon="play-skip-forward-outline" color="ink" {...forward} />
       <View style={[styles.end, styles.trailing]}>{trailing}</View>
     </Row>
   );
@@ -57,6 +58,7 @@ function SpeedButton({ player }: { player: Steppable }): ReactElement {
   const speed = `${formatNumber(rate)}×`;
   return (
     <Touchable
+      repeatable
       aria-label={t('player.speed', { speed })}
       style={[styles.speed, rate < 1 && styles.slowed]}
       onPress={() => player.setRate(next)}

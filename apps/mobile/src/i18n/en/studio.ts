@@ -16,14 +16,21 @@ export const studio = {
     begin: 'While you record, the rider sees all that you play, pause and draw.',
     whileRecording: 'Touch the picture to freeze it and draw. Playing on clears the drawing.',
     unvoicedDrawing: 'Record your voice now, or the rider will not see this drawing.',
+    saving: 'Saving the draft',
     saved: 'Draft saved on this device',
   },
   halts: {
     interrupted:
       'Recording was interrupted. All that you said is saved: resume when you are ready.',
-    failed:
-      "The microphone stopped working, and the last few seconds may be lost. Check it and this device's free space, then resume.",
+    closed: 'The studio closed while you were recording.',
+    failed: "Recording stopped. Check the microphone and this device's free space.",
     full: 'This narration has reached its limit of 60 minutes or 20,000 moves. Tap Finish to send it.',
+  },
+  lost: {
+    voice_one: 'Your voice is saved up to {{time}}. About a second was lost.',
+    voice_other: 'Your voice is saved up to {{time}}. About {{count}} seconds were lost.',
+    drawings_one: 'So was {{count}} drawing.',
+    drawings_other: 'So were {{count}} drawings.',
   },
   needsMicrophone: "A critique is your voice over the ride, so it can't be sent without one.",
   saveFailed:
@@ -44,9 +51,42 @@ export const studio = {
     addItem: 'Add an item',
     confirm: 'Send critique',
     sending: 'Sending',
-    willResume:
-      'Your critique is safe. Stay on this screen, and it is sent when the signal is back.',
-    damaged: '{{count}} s of voice were damaged and have been cut. Preview it, then send again.',
+    goesOn: 'Sending goes on if you leave this screen.',
+    now: 'Send now',
+    withdraw: 'Cancel send',
     sent: 'Critique sent',
+  },
+  waiting: {
+    title: 'Waiting to send',
+    message: 'It goes with your corrections once Railside has signal, from any screen.',
+    inStudio: 'Waiting to send. If you record more, you will need to send it again.',
+  },
+  stopped: {
+    critique: 'Your critique for {{name}} was not sent',
+    changes: '{{name}} did not get your last changes',
+  },
+  why: {
+    unfinished: 'The summary or an item is too short or too long. It goes once that is put right.',
+    damaged: '{{seconds}} s of voice were damaged and have been cut. Preview it, then send again.',
+    refused: 'Open the studio and send it again.',
+    lapsed: 'The request closed before this device could send it.',
+    deliveredElsewhere: 'One had already been delivered from another device.',
+    uncorrected: 'The critique had already been delivered when you made them.',
+  },
+  draft: {
+    pill: 'Draft',
+    notSent: 'Not sent',
+    here: 'Your draft is on this device.',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'Its voice, drawings and text are deleted from this device.',
+  },
+  elsewhere: {
+    ios: 'Your draft is on an iPhone or iPad',
+    android: 'Your draft is on an Android device',
+    web: 'Your draft is in a web browser',
+    unknown: 'Your draft is on another device',
+    message: 'It has at least {{time}} of voice. Finish it where you began, or start afresh here.',
+    none: 'This device has no draft. If you began on another, your draft is kept there.',
   },
 };

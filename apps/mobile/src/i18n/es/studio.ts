@@ -18,14 +18,21 @@ export const studio: typeof english = {
     begin: 'Mientras grabas, el jinete ve todo lo que reproduces, pausas y dibujas.',
     whileRecording: 'Toca la imagen para congelarla y dibujar. Al seguir, el dibujo se borra.',
     unvoicedDrawing: 'Graba tu voz ahora, o el jinete no verá este dibujo.',
+    saving: 'Guardando el borrador',
     saved: 'Borrador guardado en este dispositivo',
   },
   halts: {
     interrupted:
       'La grabación se interrumpió. Todo lo que dijiste está guardado: reanuda cuando quieras.',
-    failed:
-      'El micrófono dejó de funcionar y pueden faltar los últimos segundos. Revísalo, comprueba el espacio libre y reanuda.',
+    closed: 'El estudio se cerró mientras grababas.',
+    failed: 'La grabación se detuvo. Revisa el micrófono y el espacio libre.',
     full: 'Esta narración llegó a su límite de 60 minutos o 20.000 movimientos. Toca Terminar para enviarla.',
+  },
+  lost: {
+    voice_one: 'Tu voz está guardada hasta {{time}}. Se perdió cerca de un segundo.',
+    voice_other: 'Tu voz está guardada hasta {{time}}. Se perdieron unos {{count}} segundos.',
+    drawings_one: 'También {{count}} dibujo.',
+    drawings_other: 'También {{count}} dibujos.',
   },
   needsMicrophone: 'Un análisis es tu voz sobre la monta, así que no se puede enviar sin ella.',
   saveFailed: 'No se pudo guardar el borrador. Libera espacio y quédate aquí hasta enviarlo.',
@@ -45,9 +52,43 @@ export const studio: typeof english = {
     addItem: 'Añadir un punto',
     confirm: 'Enviar análisis',
     sending: 'Enviando',
-    willResume:
-      'Tu análisis está a salvo. Quédate en esta pantalla y se enviará cuando vuelva la señal.',
-    damaged: 'Se dañaron {{count}} s de voz y se han cortado. Revísalo y vuelve a enviarlo.',
+    goesOn: 'El envío continúa aunque salgas de esta pantalla.',
+    now: 'Enviar ahora',
+    withdraw: 'No enviar',
     sent: 'Análisis enviado',
+  },
+  waiting: {
+    title: 'Pendiente de envío',
+    message: 'Saldrá con tus correcciones cuando Railside tenga señal, desde cualquier pantalla.',
+    inStudio: 'Pendiente de envío. Si grabas más, tendrás que enviarlo de nuevo.',
+  },
+  stopped: {
+    critique: 'Tu análisis para {{name}} no se envió',
+    changes: '{{name}} no recibió tus últimos cambios',
+  },
+  why: {
+    unfinished: 'El resumen o un punto es demasiado corto o largo. Saldrá cuando lo corrijas.',
+    damaged: 'Se dañaron {{seconds}} s de voz y se han cortado. Revísalo y vuelve a enviarlo.',
+    refused: 'Abre el estudio y vuelve a enviarlo.',
+    lapsed: 'La solicitud se cerró antes de que este dispositivo pudiera enviarlo.',
+    deliveredElsewhere: 'Ya se había entregado uno desde otro dispositivo.',
+    uncorrected: 'El análisis ya se había entregado cuando los hiciste.',
+  },
+  draft: {
+    pill: 'Borrador',
+    notSent: 'Sin enviar',
+    here: 'Tu borrador está en este dispositivo.',
+    discard: 'Descartar borrador',
+    discardTitle: '¿Descartar este borrador?',
+    discardMessage: 'Su voz, sus dibujos y su texto se borran de este dispositivo.',
+  },
+  elsewhere: {
+    ios: 'Tu borrador está en un iPhone o iPad',
+    android: 'Tu borrador está en un dispositivo Android',
+    web: 'Tu borrador está en un navegador web',
+    unknown: 'Tu borrador está en otro dispositivo',
+    message:
+      'Tiene al menos {{time}} de voz. Termínalo donde lo empezaste, o empieza de nuevo aquí.',
+    none: 'Este dispositivo no tiene borrador. Si empezaste en otro, sigue guardado allí.',
   },
 };

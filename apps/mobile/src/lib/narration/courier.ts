@@ -1,7 +1,9 @@
-import type { Delivery, WriteUp } from '@railside/domain/critiques';
+import type { CritiqueDetail, Delivery, WriteUp } from '@railside/domain/critiques';
 import { Store } from '../store';
-import type { Draft } from './draft';
+import { notesSchema, type Draft, type DraftState } from './draft';
 import { dropSegment, finishTake, recordedSec } from './take';
+
+export type CritiqueStanding = Pick<CritiqueDetail, 'status' | 'deliveredAt' | 'summary'>;
 
 /** The server's side of one critique. Every call is safe to repeat. */
 export interface DeliveryLine {
@@ -9,7 +11,7 @@ export interface DeliveryLine {
   /** Resolves false if the server can find no sound in the bytes. */
   putSegment(id: string, bytes: ArrayBuffer): Promise<boolean>;
   deleteSegment(id: string): Promise<void>;
-  deliver(delivery: Delivery): Promise<void>;
+  deliver(delivery: Delivery): Promise<CritiqueStanding>;
 }
 
 export class VoiceDamaged extends Error {
@@ -21,14 +23,26 @@ export class VoiceDamaged extends Error {
   }
 }
 
+/** Differs between two states of a draft if the rider would read or hear a difference. */
+export function draftVersion({ notes, take }: DraftState): string {
+  return JSON.stringify([notesSchema.safeParse(notes).data, take.segments.at(-1)?.id]);
+}
+
+export interface CourierState {
+  /** `delivering` is past the point at which the critique can be changed. */
+  phase: 'idle' | 'uploading' | 'delivering';
+  sentSec: number;
+}
+
 /** Sends finished segments while the provider is still talking, so that little is left to submit. */
 export class Courier {
-  readonly state = new Store({ sentSec: 0 });
+  readonly state = new Store<CourierState>({ phase: 'idle', sentSec: 0 });
   private readonly draft: Draft;
   private readonly line: DeliveryLine;
   private readonly unreadable = new Set<string>();
   private turn: Promise<unknown> = Promise.resolve();
   private aheadWaiting = false;
+  private tried = false;
 
   constructor(draft: Draft, line: DeliveryLine) {
     this.draft = draft;
@@ -50,20 +64,39 @@ export class Courier {
 
   /**
    * Picks up wherever an earlier try stopped. A segment that can't be read is cut out of the draft
-   * and reported, and the next try sends the rest.
+   * and reported. The write-up is asked for only once the voice is up, so that it has the latest
+   * corrections; if there is none by then, nothing is delivered.
    */
-  submit(writeUp: WriteUp): Promise<void> {
-    const submitted = this.turn.then(async () => {
-      await this.sendVoice();
-      await this.cutUnreadable();
-      await this.line.deliver({ ...writeUp, ...finishTake(this.draft.state.get().take) });
-    });
+  submit(writeUpNow: () => WriteUp | undefined): Promise<CritiqueStanding | undefined> {
+    const upload = (): void => this.state.patch({ phase: 'uploading' });
+    // A retry shows as sending only once it has reached the server.
+    if (!this.tried) upload();
+    this.tried = true;
+    const submitted = this.turn
+      .then(async () => {
+        await this.sendVoice(upload);
+        const writeUp = writeUpNow();
+        if (!writeUp) return undefined;
+        await this.cutUnreadable();
+        return this.deliver(writeUp);
+      })
+      .finally(() => this.state.patch({ phase: 'idle' }));
     this.turn = submitted.catch(() => undefined);
     return submitted;
   }
 
-  private async sendVoice(): Promise<void> {
+  private async deliver(writeUp: WriteUp): Promise<CritiqueStanding> {
+    this.state.patch({ phase: 'delivering' });
+    const state = this.draft.state.get();
+    await this.draft.saveSend({
+      offered: { summary: writeUp.summary, version: draftVersion(state) },
+    });
+    return this.line.deliver({ ...writeUp, ...finishTake(state.take) });
+  }
+
+  private async sendVoice(onConnected?: () => void): Promise<void> {
     const held = new Set(await this.line.heldSegments());
+    onConnected?.();
     const { segments } = this.draft.state.get().take;
     const wanted = new Set(segments.map(({ id }) => id));
     for (const id of held) if (!wanted.has(id)) await this.line.deleteSegment(id);
@@ -83,7 +116,7 @@ export class Courier {
     const { take } = this.draft.state.get();
     const damaged = take.segments.filter(({ id }) => this.unreadable.has(id));
     if (damaged.length === 0) return;
-    await this.draft.saveTake(damaged.reduce((rest, { id }) => dropSegment(rest, id), take));
+    await this.draft.replaceTake(damaged.reduce((rest, { id }) => dropSegment(rest, id), take));
     throw new VoiceDamaged(recordedSec({ segments: damaged }));
   }
 }

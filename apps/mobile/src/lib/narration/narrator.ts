@@ -1,39 +1,43 @@
 import {
   MAX_NARRATION_SEC,
   MAX_VOICE_SEGMENTS,
+  rideSecAt,
   roundSec,
   type Stroke,
 } from '@railside/domain/critiques';
 import type { RidePlayer } from '../player/ridePlayer';
 import { Ticker, type Timers } from '../player/ticker';
 import { Store } from '../store';
-import type { Draft } from './draft';
+import { CHECKPOINT_SEC, type Draft } from './draft';
 import { SILENT_DB, type RecorderStatus, type VoiceRecorder } from './ports';
 import { SilenceDetector } from './silence';
 import {
   addDrawing,
-  dropUnvoiced,
+  closeSegment,
   hasRoomToMove,
   observe,
   recordedSec,
   undoDrawing,
+  type Loss,
   type Take,
 } from './take';
 
-/** A segment this long is closed at the next silence, which bounds what a crash can cost. */
+/** A segment this long is closed at the next silence, so that it can be sent ahead. */
 export const SEGMENT_SEC = 20;
 /** A segment this long with no silence in it is taken to be in a loud place. */
 const OVERDUE_SEC = 2 * SEGMENT_SEC;
-/** A recorder stopped sooner than this leaves no playable file. */
-const SHORTEST_SEGMENT_SEC = 0.3;
+/** A recorder's sound may fall this far short of its clock with nothing missing. */
+const CLOCK_SLACK_SEC = 1;
 const METER_INTERVAL = 50;
 
 /** Why the voice is not recording, when the provider did not stop it. */
-export type Halt = 'denied' | 'interrupted' | 'failed' | 'full';
+export type Halt = 'denied' | 'interrupted' | 'closed' | 'failed' | 'full';
 
 export interface NarratorState {
   phase: 'paused' | 'starting' | 'recording' | 'stopping';
   halt: Halt | null;
+  /** What the halt cost. */
+  loss: Loss | null;
   take: Take;
   narrationSec: number;
   levelDb: number;
@@ -49,7 +53,8 @@ export interface NarratorSetup {
 
 /**
  * Records a critique: the voice in segments, and what the picture did on the voice's clock. That
- * clock stands still whenever the voice does.
+ * clock stands still whenever the voice does. Both reach the disk as they happen, so speech is never
+ * cut for safety's sake.
  */
 export class Narrator {
   readonly state: Store<NarratorState>;
@@ -60,7 +65,9 @@ export class Narrator {
   private take: Take;
   /** Narration time at which the open segment began. */
   private openedAt: number;
+  private openId = '';
   private openSec = 0;
+  private savedSec = 0;
   private clockRuns = false;
   private loudestDb = SILENT_DB;
   private strokeBegan = 0;
@@ -69,26 +76,31 @@ export class Narrator {
 
   constructor(setup: NarratorSetup) {
     this.setup = setup;
-    this.take = setup.draft.state.get().take;
+    const { take, loss } = setup.draft.state.get();
+    this.take = take;
     this.openedAt = recordedSec(this.take);
     this.state = new Store<NarratorState>({
       phase: 'paused',
-      halt: null,
+      halt: loss && 'closed',
+      loss,
       take: this.take,
       narrationSec: this.openedAt,
       levelDb: SILENT_DB,
     });
     this.ticker = new Ticker(setup.timers, () => this.listen(), METER_INTERVAL);
-    setup.player.seek(this.take.playback.at(-1)?.rideSec ?? 0);
+    setup.player.seek(rideSecAt(take.playback, this.openedAt));
     this.unwatch = setup.player.state.subscribe(() => this.watchPicture());
   }
 
   record(): Promise<void> {
     if (this.state.get().phase !== 'paused') return this.turn;
     if (this.isFull()) return this.pause('full');
-    this.state.patch({ phase: 'starting', halt: null });
+    this.state.patch({ phase: 'starting', halt: null, loss: null });
+    // A critique that is being added to is not ready to go.
+    this.setup.draft.withdrawSend();
     return this.inTurn(async () => {
-      const halt = await this.setup.recorder.start().then(
+      this.openId = this.setup.newId();
+      const halt = await this.setup.recorder.start(this.openId).then(
         (allowed) => (allowed ? null : 'denied'),
         () => 'failed' as const,
       );
@@ -97,6 +109,7 @@ export class Narrator {
       this.silence = new SilenceDetector();
       this.clockRuns = true;
       this.state.patch({ phase: 'recording' });
+      void this.save();
       this.ticker.wake();
     });
   }
@@ -162,7 +175,15 @@ export class Narrator {
 
   private edit(take: Take): void {
     this.show(take);
-    if (this.state.get().phase === 'paused') void this.setup.draft.saveTake(take);
+    void this.save();
+  }
+
+  private save(): Promise<void> {
+    const { phase } = this.state.get();
+    const open = phase === 'recording' || phase === 'stopping';
+    this.savedSec = this.openSec;
+    const recording = open ? { id: this.openId, durationSec: this.openSec } : null;
+    return this.setup.draft.saveTake(this.take, recording);
   }
 
   private watchPicture(): void {
@@ -188,6 +209,7 @@ export class Narrator {
     const halt = !recording ? 'interrupted' : this.isFull() ? 'full' : null;
     this.watchPicture();
     this.state.patch({ narrationSec, levelDb });
+    if (this.openSec - this.savedSec >= CHECKPOINT_SEC) void this.save();
     if (halt) void this.pause(halt);
     else if (quiet && this.openSec >= SEGMENT_SEC && this.hasRoomToSplit()) {
       void this.inTurn(() => this.split());
@@ -201,9 +223,15 @@ export class Narrator {
 
   private async split(): Promise<void> {
     if (!this.clockRuns || this.openSec < SEGMENT_SEC) return;
-    if (await this.finishSegment('split')) return;
+    const nextId = this.setup.newId();
+    const loss = await this.finishSegment(() => this.setup.recorder.split(nextId));
+    this.openId = nextId;
+    this.clockRuns = true;
+    await this.save();
+    if (!loss) return;
     this.setup.player.pause();
     await this.stop('failed');
+    this.state.patch({ loss });
   }
 
   private async stop(halt: Halt | null): Promise<void> {
@@ -212,50 +240,31 @@ export class Narrator {
       return;
     }
     this.state.patch({ phase: 'stopping' });
-    const kept = await this.finishSegment('stop');
+    const loss = await this.finishSegment(() => this.setup.recorder.stop());
     this.state.patch({
       phase: 'paused',
-      halt: halt ?? (kept ? null : 'failed'),
+      halt: loss ? 'failed' : halt,
+      loss,
       narrationSec: this.openedAt,
       levelDb: SILENT_DB,
     });
-    // A stroke made or undone while the segment was being written.
-    const { draft } = this.setup;
-    if (this.take !== draft.state.get().take) await draft.saveTake(this.take);
+    await this.save();
   }
 
-  /** Saves the open segment with its events. Returns false if voice worth keeping was lost. */
-  private async finishSegment(how: 'split' | 'stop'): Promise<boolean> {
-    const { recorder, draft, newId } = this.setup;
+  /** Adds the open segment to the take, trusting only what is on the disk. Returns what is not. */
+  private async finishSegment(finish: () => Promise<void>): Promise<Loss | null> {
     // A phone's recorder forgets its length when it stops.
-    const endSec = this.now();
-    const segment = { id: newId(), durationSec: this.openSec };
-    const worthKeeping = segment.durationSec >= SHORTEST_SEGMENT_SEC;
+    if (this.clockRuns) this.readRecorder();
     this.clockRuns = false;
-    try {
-      const uri = await recorder[how]();
-      if (worthKeeping) await draft.files.keepVoice(segment.id, uri);
-    } catch {
-      await this.loseSegment();
-      return !worthKeeping;
-    }
-    if (!worthKeeping) {
-      await this.loseSegment();
-      return true;
-    }
-    this.openedAt = endSec;
+    const { openId: id, openSec: spokenSec } = this;
+    await finish().catch(() => undefined);
+    const storedSec = await this.setup.draft.files.voiceSec(id).catch(() => 0);
+    const short = spokenSec - storedSec > CLOCK_SLACK_SEC;
+    const durationSec = short || storedSec === 0 ? storedSec : spokenSec;
+    const { take, loss } = closeSegment(this.take, { id, durationSec }, spokenSec);
+    this.openedAt = recordedSec(take);
     this.openSec = 0;
-    this.clockRuns = how === 'split';
-    this.show({ ...this.take, segments: [...this.take.segments, segment] });
-    await draft.saveTake(this.take);
-    return true;
-  }
-
-  private async loseSegment(): Promise<void> {
-    const frame = this.take.playback.at(-1);
-    const kept = dropUnvoiced(this.take);
-    this.openSec = 0;
-    this.show(frame ? observe(kept, this.openedAt, frame) : kept);
-    await this.setup.draft.saveTake(this.take);
+    this.show(take);
+    return short ? loss : null;
   }
 }

@@ -9,16 +9,21 @@ export interface RecorderStatus {
   levelDb: number;
 }
 
-/** Records one segment at a time. A segment can be played only once it is finished. */
+/** Records one segment at a time into a draft's files, writing the sound as it comes. */
 export interface VoiceRecorder {
   /** Resolves false when the microphone is not allowed. */
-  start(): Promise<boolean>;
+  start(segmentId: string): Promise<boolean>;
   status(): RecorderStatus;
-  /** Finishes the open segment, begins the next at once, and gives the finished one's address. */
-  split(): Promise<string>;
+  /** Finishes the open segment, and begins the next at once. */
+  split(nextId: string): Promise<void>;
   /** Finishes the open segment and lets go of the microphone. */
-  stop(): Promise<string>;
+  stop(): Promise<void>;
   release(): void;
+}
+
+export interface DraftAddress {
+  userId: string;
+  critiqueId: string;
 }
 
 /** The files of one account's draft of one critique. */
@@ -26,9 +31,10 @@ export interface DraftFiles {
   readText(name: string): Promise<string | null>;
   /** All or nothing. */
   writeText(name: string, text: string): Promise<void>;
-  /** Takes over a segment that the recorder has finished. */
-  keepVoice(segmentId: string, recordedUri: string): Promise<void>;
+  /** How much of a segment has reached the disk, whether or not the recorder finished it. */
+  voiceSec(segmentId: string): Promise<number>;
   voiceUri(segmentId: string): Promise<string>;
   voiceBytes(segmentId: string): Promise<ArrayBuffer>;
+  removeVoice(segmentId: string): Promise<void>;
   removeAll(): Promise<void>;
 }

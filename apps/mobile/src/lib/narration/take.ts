@@ -1,5 +1,6 @@
 import {
   MAX_DRAWINGS,
+  MAX_NARRATION_SEC,
   MAX_PLAYBACK_EVENTS,
   retimeNarration,
   rideSecAfter,
@@ -15,6 +16,8 @@ import type { RideView } from '../player/ridePlayer';
 
 /** A running picture that strays further than this from its track gets a new event. */
 const STRAY_SEC = 0.1;
+/** Less voice than this is a slip of the thumb, and too little to decode. */
+const SHORTEST_SEGMENT_SEC = 0.3;
 
 /** A drawing that is still on the screen, and so has no end yet. */
 export type OpenDrawing = Omit<Annotation, 'tEnd'>;
@@ -87,7 +90,7 @@ export function undoDrawing(take: Take): Take {
 }
 
 /** Forgets what happened after the last finished segment, when the voice for it is lost. */
-export function dropUnvoiced(take: Take): Take {
+function dropUnvoiced(take: Take): Take {
   const end = recordedSec(take);
   return {
     segments: take.segments,
@@ -98,6 +101,35 @@ export function dropUnvoiced(take: Take): Take {
     onScreen: take.onScreen.map((drawing) =>
       drawing.tStart < end ? drawing : { ...drawing, tStart: end, drawSec: 0 },
     ),
+  };
+}
+
+/** What was recorded and could not be kept. */
+export interface Loss {
+  voiceSec: number;
+  drawings: number;
+}
+
+/**
+ * Ends the take with as much of a segment as was kept, out of `spokenSec`. Drawings that are still
+ * on screen stay, on their frame, for the voice to carry on over.
+ */
+export function closeSegment(
+  take: Take,
+  kept: VoiceSegment,
+  spokenSec: number,
+): { take: Take; loss: Loss } {
+  const fits = roundSec(Math.min(kept.durationSec, MAX_NARRATION_SEC - recordedSec(take)));
+  const durationSec = fits < SHORTEST_SEGMENT_SEC ? 0 : fits;
+  const segments = durationSec ? [...take.segments, { id: kept.id, durationSec }] : take.segments;
+  const closed = dropUnvoiced({ ...take, segments });
+  const frame = take.onScreen.length > 0 && take.playback.at(-1);
+  return {
+    take: frame ? observe(closed, recordedSec(closed), frame) : closed,
+    loss: {
+      voiceSec: roundSec(spokenSec - durationSec),
+      drawings: take.annotations.length - closed.annotations.length,
+    },
   };
 }
 

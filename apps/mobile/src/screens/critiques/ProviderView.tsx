@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { ReviewForm } from '../reviews';
 import { Byline, Footage, Passage, WriteUp, type CritiqueProps } from './parts';
 import { ReasonDialog } from './ReasonDialog';
+import { DraftNotice } from './studio/DraftNotices';
 
 function Answer({ critique }: CritiqueProps): ReactElement {
   const { t } = useTranslation();
@@ -84,6 +85,7 @@ export function ProviderView({ critique }: CritiqueProps): ReactElement {
   const earning = expiresAt ? 'toEarn' : status === 'delivered' ? 'earned' : 'unearned';
   return (
     <>
+      <DraftNotice critique={critique} />
       <Footage critique={critique} />
       <Byline
         critique={critique}

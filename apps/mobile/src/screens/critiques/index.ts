@@ -2,7 +2,7 @@ import type { Area } from '../../navigation/routes';
 import { CritiqueScreen } from './CritiqueScreen';
 import { QueueScreen } from './QueueScreen';
 import { RequestCritiqueScreen } from './RequestCritiqueScreen';
-import { StudioScreen } from './studio/StudioScreen';
+import { StudioScreen, StudioSendScreen } from './studio/StudioScreen';
 
 export const critiquesArea: Area = {
   tabs: { Queue: QueueScreen },
@@ -11,5 +11,10 @@ export const critiquesArea: Area = {
     // A drag along the timeline, or a stroke from the edge, must not swipe the screen away.
     Critique: { component: CritiqueScreen, options: { fullScreenGestureEnabled: false } },
     Studio: { component: StudioScreen, only: 'provider', options: { gestureEnabled: false } },
+    StudioSend: {
+      component: StudioSendScreen,
+      only: 'provider',
+      options: { fullScreenGestureEnabled: false },
+    },
   },
 };

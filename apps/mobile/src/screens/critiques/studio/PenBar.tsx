@@ -51,13 +51,14 @@ export function PenBar({
   const styles = useStyles();
   const icon = { width: size.icon, height: size.icon };
   return (
-    <Row wrap gap="xxs" style={styles.bar}>
+    <Row wrap style={styles.bar}>
       <View role="radiogroup" aria-label={t('studio.shape')} style={[styles.group, styles.shapes]}>
         {SHAPES.map((shape) => {
           const chosen = shape === pen.shape;
           return (
             <Touchable
               key={shape}
+              repeatable
               role="radio"
               aria-checked={chosen}
               aria-label={t(`studio.shapes.${shape}`)}
@@ -84,6 +85,7 @@ export function PenBar({
           return (
             <Touchable
               key={name}
+              repeatable
               role="radio"
               aria-checked={color === pen.color}
               aria-label={t(`studio.colors.${name}`)}
@@ -102,7 +104,7 @@ export function PenBar({
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  bar: { marginTop: space.xs, rowGap: space.xs },
+  bar: { marginTop: space.xs, rowGap: space.xs, columnGap: 0 },
   group: { flexDirection: 'row', flexGrow: 1 },
   shapes: { borderRadius: radius.field, backgroundColor: colors.field },
   tool: { flexGrow: 1, alignItems: 'center', borderRadius: radius.field },

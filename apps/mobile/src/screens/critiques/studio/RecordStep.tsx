@@ -1,7 +1,7 @@
-import { markedMoments, type CritiqueDetail, type CritiqueVideo } from '@railside/domain/critiques';
+import { markedMoments } from '@railside/domain/critiques';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Button, IconButton, Screen } from '../../../components';
 import { critiqueTitle } from '../../../components/critiques/labels';
 import {
@@ -16,47 +16,44 @@ import {
   VideoSurface,
 } from '../../../components/player';
 import { HorseCard } from '../../../components/records';
-import type { Ink } from '../../../device/ink';
+import { usePageStyle } from '../../../components/Screen';
 import { useScreenAwake } from '../../../device/keepAwake';
 import { useLandscape } from '../../../device/orientation';
 import { useShortcuts } from '../../../device/shortcuts';
 import { useTranslation } from '../../../i18n';
-import type { Draft } from '../../../lib/narration/draft';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { Passage } from '../parts';
 import { PenBar, type Pen } from './PenBar';
+import type { StudioWork } from './StudioGate';
 import { useNarrator } from './useNarrator';
 import { StartOver, VoiceButtons, type Finished } from './VoiceButtons';
 import { RecordingBadge, VoiceStatus } from './VoiceStatus';
 
-interface Props {
-  critique: CritiqueDetail;
-  video: CritiqueVideo;
-  draft: Draft;
-  ink: Ink;
+interface Props extends StudioWork {
   onFinish: (outcome: Finished) => void;
-  onDiscarded: () => void;
 }
 
 export function RecordStep({
   critique,
   video,
   draft,
+  courier,
   ink,
   onFinish,
-  onDiscarded,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors, size } = useTheme();
+  const { colors, size, space } = useTheme();
   const { width, height } = useWindowDimensions();
   const navigation = useAppNavigation();
   const player = useRidePlayer(video, { muted: true });
-  const narrator = useNarrator(draft, player);
+  const narrator = useNarrator(critique.id, draft, player);
   // The frame on screen is then not the one that the rider would see under a drawing.
   const pictureLate = useKeptWaiting(player);
   const [pen, setPen] = useState<Pen>({ shape: 'arrow', color: colors.fault });
   const [expanded, setExpanded] = useState(false);
+  const [pageHeight, setPageHeight] = useState<number>();
+  const pageStyle = usePageStyle();
   useScreenAwake();
   useShortcuts(
     useIsFocused()
@@ -102,6 +99,7 @@ export function RecordStep({
     transport: (
       <Transport player={player}>
         <IconButton
+          repeatable
           icon="arrow-undo-outline"
           label={t('studio.undo')}
           disabled={onScreen.length === 0}
@@ -111,13 +109,13 @@ export function RecordStep({
     ),
   };
   const penBar = <PenBar pen={pen} onChange={setPen} />;
-  const buttons = <VoiceButtons narrator={narrator} onFinish={onFinish} />;
-  const status = <VoiceStatus narrator={narrator} draft={draft} />;
+  const buttons = <VoiceButtons narrator={narrator} courier={courier} onFinish={onFinish} />;
+  const status = <VoiceStatus critiqueId={critique.id} narrator={narrator} draft={draft} />;
   const brief = (
     <>
       <Passage title={t('critiques.riderAsks')} text={critique.questions} />
       {critique.horse && <HorseCard card={critique.horse} />}
-      <StartOver narrator={narrator} draft={draft} onDiscarded={onDiscarded} />
+      <StartOver narrator={narrator} draft={draft} />
     </>
   );
   const wide = width > height;
@@ -126,14 +124,35 @@ export function RecordStep({
     actions: (expanded || !wide) && <FullScreenButton active={expanded} onChange={setExpanded} />,
   };
 
+  // The tools and the status always show, and the top of the rider's questions peeks out under them.
   if (!wide && !expanded) {
     return (
-      <Screen {...page} footer={buttons}>
-        <PlayerFrame video={video} {...parts}>
-          {penBar}
-        </PlayerFrame>
-        {status}
-        {brief}
+      <Screen
+        {...page}
+        scroll={false}
+        footer={
+          <>
+            {status}
+            {buttons}
+          </>
+        }
+      >
+        <ScrollView
+          contentContainerStyle={pageStyle}
+          tabIndex={0}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setPageHeight(layout.height)
+          }
+        >
+          <PlayerFrame
+            video={video}
+            maxHeight={pageHeight && pageHeight - 2 * space.card - space.gap}
+            {...parts}
+          >
+            {penBar}
+          </PlayerFrame>
+          {brief}
+        </ScrollView>
       </Screen>
     );
   }
@@ -143,8 +162,8 @@ export function RecordStep({
     <Screen {...page} header={header} scroll={false}>
       <PlayerStage {...parts}>
         {penBar}
-        {buttons}
         {status}
+        {buttons}
         {!header && (
           <Button
             small

@@ -1,51 +1,25 @@
 import {
   MAX_HOMEWORK_ITEMS,
-  MAX_HOMEWORK_LENGTH,
   MAX_SUMMARY_LENGTH,
   MIN_NARRATION_SEC,
   MIN_SUMMARY_LENGTH,
-  writeUpSchema,
-  type CritiqueDetail,
-  type CritiqueVideo,
 } from '@railside/domain/critiques';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { isOffline } from '../../../api/client';
-import {
-  Button,
-  ErrorNotice,
-  Notice,
-  ProgressBar,
-  Screen,
-  Section,
-  Text,
-  TextField,
-  useZodForm,
-} from '../../../components';
+import { Button, Notice, Screen, Section, Text, TextField, useZodForm } from '../../../components';
 import { CritiquePlayer } from '../../../components/critiques/CritiquePlayer';
 import { useEngineState } from '../../../components/player';
+import { useCritiqueDrafts } from '../../../context/CritiqueDrafts';
 import { useScreenAwake } from '../../../device/keepAwake';
 import { useTranslation } from '../../../i18n';
-import { VoiceDamaged, type Courier } from '../../../lib/narration/courier';
-import type { Draft } from '../../../lib/narration/draft';
+import { notesSchema } from '../../../lib/narration/draft';
 import { finishTake, recordedSec } from '../../../lib/narration/take';
 import { Passage } from '../parts';
-import { useSubmit } from './useSubmit';
+import { SendFooter } from './SendFooter';
+import type { StudioWork } from './StudioGate';
 import { MicrophoneNotice } from './VoiceStatus';
 
-/** Lines of homework left blank are simply not sent. */
-const formSchema = writeUpSchema.extend({
-  homework: z
-    .array(z.string().trim().max(MAX_HOMEWORK_LENGTH))
-    .transform((lines) => lines.filter(Boolean)),
-});
-
-interface Props {
-  critique: CritiqueDetail;
-  video: CritiqueVideo;
-  draft: Draft;
-  courier: Courier;
+interface Props extends StudioWork {
   microphoneDenied: boolean;
   onRecordMore: () => void;
 }
@@ -65,27 +39,6 @@ function Preview({ draft, video }: Pick<Props, 'draft' | 'video'>): ReactElement
   return <CritiquePlayer video={video} {...preview} />;
 }
 
-function SendFailure({ error }: { error: Error | null }): ReactElement {
-  const { t } = useTranslation();
-  if (error instanceof VoiceDamaged) {
-    return (
-      <Notice
-        tone="fault"
-        message={t('studio.send.damaged', { count: Math.ceil(error.lostSec) })}
-      />
-    );
-  }
-  if (!isOffline(error)) return <ErrorNotice error={error} />;
-  return (
-    <Notice
-      tone="waiting"
-      icon="cloud-offline-outline"
-      title={t('common.offline')}
-      message={t('studio.send.willResume')}
-    />
-  );
-}
-
 export function SendStep({
   critique,
   video,
@@ -95,44 +48,38 @@ export function SendStep({
   onRecordMore,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useZodForm(formSchema, draft.state.get().notes);
+  const { id, riderName } = critique;
+  const { outbox } = useCritiqueDrafts();
+  const form = useZodForm(notesSchema, draft.state.get().notes);
   const homework = useWatch({ control: form.control, name: 'homework' });
-  const submit = useSubmit(courier);
-  const voiceSec = useEngineState(draft.state, ({ take }) => recordedSec(take));
-  const saveFailed = useEngineState(draft.state, (state) => state.saveFailed);
-  const sentSec = useEngineState(courier.state, (state) => state.sentSec);
-  const voiced = voiceSec >= MIN_NARRATION_SEC;
-  const editable = !submit.isPending;
+  const voiced = useEngineState(draft.state, ({ take }) => recordedSec(take) >= MIN_NARRATION_SEC);
+  const saveFailed = useEngineState(draft.state, ({ storage }) => storage === 'failed');
+  const editable = useEngineState(courier.state, ({ phase }) => phase !== 'delivering');
   useScreenAwake();
 
-  const { reset } = submit;
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          if (JSON.stringify(values) === JSON.stringify(draft.state.get().notes)) return;
-          void draft.saveNotes({ summary: values.summary, homework: [...values.homework] });
-          // What was waiting for a signal is no longer what the provider means to send.
-          reset();
-        },
-      }),
-    [form, draft, reset],
-  );
+  useEffect(() => {
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (JSON.stringify(values) === JSON.stringify(draft.state.get().notes)) return;
+        outbox.type(id, draft, { summary: values.summary, homework: [...values.homework] });
+      },
+    });
+    return () => {
+      unsubscribe();
+      outbox.doneTyping(id);
+    };
+  }, [form, draft, outbox, id]);
 
   const footer = (
     <>
       {!voiced && form.formState.isSubmitSuccessful && (
         <Notice tone="fault" message={t('critiques.errors.narration_too_short')} />
       )}
-      <SendFailure error={submit.error} />
-      {submit.isPending && (
-        <ProgressBar value={Math.min(1, sentSec / voiceSec)} label={t('studio.send.sending')} />
-      )}
-      <Button
-        label={t('studio.send.confirm')}
-        busy={submit.isPending}
-        onPress={form.handleSubmit((writeUp) => voiced && submit.mutate(writeUp))}
+      <SendFooter
+        draft={draft}
+        courier={courier}
+        onSend={form.handleSubmit(() => voiced && outbox.send(id, draft, riderName))}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Dialog, Row } from '../../../components';
 import { useEngineState } from '../../../components/player';
 import { useTranslation } from '../../../i18n';
+import type { Courier } from '../../../lib/narration/courier';
 import type { Draft } from '../../../lib/narration/draft';
 import type { Narrator } from '../../../lib/narration/narrator';
 
@@ -11,14 +12,17 @@ export interface Finished {
 
 export function VoiceButtons({
   narrator,
+  courier,
   onFinish,
 }: {
   narrator: Narrator;
+  courier: Courier;
   onFinish: (outcome: Finished) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const phase = useEngineState(narrator.state, (state) => state.phase);
   const begun = useEngineState(narrator.state, ({ take }) => take.segments.length > 0);
+  const delivering = useEngineState(courier.state, (state) => state.phase === 'delivering');
   const live = phase === 'recording' || phase === 'stopping';
   const action = live ? 'pauseVoice' : begun ? 'resumeVoice' : 'record';
   async function finish(): Promise<void> {
@@ -34,6 +38,7 @@ export function VoiceButtons({
         variant={action === 'record' ? 'primary' : 'secondary'}
         icon={live ? 'pause' : 'mic'}
         label={t(`studio.${action}`)}
+        disabled={delivering}
         busy={phase === 'starting' || phase === 'stopping'}
         onPress={() => (live ? narrator.pause() : narrator.record())}
       />
@@ -50,11 +55,9 @@ export function VoiceButtons({
 export function StartOver({
   narrator,
   draft,
-  onDiscarded,
 }: {
   narrator: Narrator;
   draft: Draft;
-  onDiscarded: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
@@ -78,7 +81,7 @@ export function StartOver({
         title={t('studio.startOverTitle')}
         message={t('studio.startOverMessage')}
         confirmLabel={t('common.discard.confirm')}
-        onConfirm={() => draft.discardTake().then(onDiscarded)}
+        onConfirm={() => draft.discardTake()}
         onClose={() => setAsking(false)}
       />
     </>

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { useOnLeaving } from '../../../components/player/hooks';
+import { useUser } from '../../../context/session';
 import { newId } from '../../../device/ids';
 import { createVoiceRecorder } from '../../../device/voiceRecorder';
 import type { Draft } from '../../../lib/narration/draft';
@@ -8,10 +9,18 @@ import type { RidePlayer } from '../../../lib/player/ridePlayer';
 import { systemTimers as timers } from '../../../lib/player/ticker';
 
 /** Records over `player` into `draft`. Leaving, in any way, saves what has been said. */
-export function useNarrator(draft: Draft, player: RidePlayer): Narrator {
+export function useNarrator(critiqueId: string, draft: Draft, player: RidePlayer): Narrator {
+  const { id: userId } = useUser();
   const narrator = useMemo(
-    () => new Narrator({ draft, player, recorder: createVoiceRecorder(), timers, newId }),
-    [draft, player],
+    () =>
+      new Narrator({
+        draft,
+        player,
+        recorder: createVoiceRecorder({ userId, critiqueId }),
+        timers,
+        newId,
+      }),
+    [userId, critiqueId, draft, player],
   );
   useOnLeaving(useCallback(() => narrator.interrupt(), [narrator]));
   useEffect(() => () => void narrator.close(), [narrator]);
