@@ -19,5 +19,7 @@ export interface Context {
   secret: string;
   /** Makes the push sender that works within a context, so a rolled-back change sends nothing. */
   pushSender: (ctx: Context) => PushSender;
+  /** The account whose request is being handled, if any. */
+  accountId?: string;
   subjects: readonly Subject[];
 }

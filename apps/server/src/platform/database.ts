@@ -6,22 +6,43 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Context } from './context.ts';
 import { assertReadable, storedFormat } from './format.ts';
+import { limitPerKey } from './limit-per-key.ts';
 import { MIGRATIONS } from './paths.ts';
 import { StartupError } from './startup-error.ts';
 
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATION_LOCK = 1;
+export const POOL_SIZE = 20;
 const CONNECT_MS = 15_000;
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 4;
 
+const over = (client: pg.Pool | pg.PoolClient): Database =>
+  drizzle({ client, casing: 'snake_case' });
+
+/** Drizzle's own keeps its connection out of the pool for good if `begin` fails. */
+function transactionsOn(pool: pg.Pool): Database['transaction'] {
+  const databases = new WeakMap<pg.PoolClient, Database>();
+  return async (work, settings) => {
+    const client = await pool.connect();
+    const db = databases.get(client) ?? over(client);
+    databases.set(client, db);
+    return db.transaction(work, settings).finally(() => client.release());
+  };
+}
+
 export function openDatabase(url: string, log: Logger): { db: Database; close(): Promise<void> } {
-  const pool = new pg.Pool({ connectionString: url, max: 20 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_MS,
+  });
   // A dropped connection fails its query. Unheard, its error event would also end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log.warn({ err: error }, 'lost a database connection'));
-  return { db: drizzle({ client: pool, casing: 'snake_case' }), close: () => pool.end() };
+  const db = Object.assign(over(pool), { transaction: transactionsOn(pool) });
+  return { db, close: () => pool.end() };
 }
 
 /** A connection of its own, for work that holds a lock or a snapshot. */
@@ -45,6 +66,12 @@ export async function migrateDatabase(url: string): Promise<void> {
   }
 }
 
+/**
+ * An account's transactions often wait for one another's locks, each on a connection. Only this many
+ * are open at once, so that one person's long import leaves the pool to everyone else.
+ */
+const inTurn = limitPerKey(3);
+
 /** PostgreSQL's own error behind a failed query, with its `code` and `constraint`. */
 export function databaseError(error: unknown): pg.DatabaseError | undefined {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
@@ -59,7 +86,7 @@ export async function transact<T>(ctx: Context, work: (tx: Context) => Promise<T
   if (ctx.db instanceof PgTransaction) return work(ctx);
   for (let attempt = 1; ; attempt++) {
     try {
-      return await ctx.db.transaction((db) => work({ ...ctx, db }));
+      return await inTurn(ctx.accountId, () => ctx.db.transaction((db) => work({ ...ctx, db })));
     } catch (error) {
       if (databaseError(error)?.code !== DEADLOCK || attempt === DEADLOCK_TRIES) throw error;
     }

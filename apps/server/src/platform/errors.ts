@@ -9,7 +9,7 @@ const DISK_FULL = '53100';
 /** Lost connections, too many connections, and a database that is stopping or starting. */
 const UNAVAILABLE = /^(08|53300|57P0)/;
 /** The driver gives its own connection failures no code. */
-const CONNECTION_LOST = /^Connection terminated|is not queryable$/;
+const CONNECTION_LOST = /^Connection terminated|is not queryable$|^timeout exceeded when trying to/;
 
 function isOutage(error: unknown): boolean {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;

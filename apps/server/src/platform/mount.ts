@@ -81,9 +81,10 @@ export function mountEndpoint(app: FastifyInstance, ctx: Context, endpoint: Endp
         endpoint.handle(within, { params, query, body, user, file, request, reply } as never);
 
       const key = route.idempotent && request.headers['idempotency-key'];
+      const theirs = { ...ctx, accountId: user?.id };
       const answer = await (user && typeof key === 'string'
-        ? runOnce(ctx, { userId: user.id, key, request: [request.url, body] }, handle)
-        : handle(ctx));
+        ? runOnce(theirs, { userId: user.id, key, request: [request.url, body] }, handle)
+        : handle(theirs));
       if (route.response) return answer;
       return reply.sent ? reply : reply.code(204).send();
     },
