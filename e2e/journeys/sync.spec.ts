@@ -8,7 +8,7 @@ import { railside } from '../../apps/server/src/testing/cli.ts';
 import { newDatabase, temporaryFolder } from '../../apps/server/src/testing/cluster.ts';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { signInTab } from '../support/browser.ts';
+import { LAPTOP, signInTab } from '../support/browser.ts';
 import { expect, screenshot, test, type TestUser } from '../support/fixtures.ts';
 import { fieldsOnServer, loseSignal, press, write } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
@@ -61,9 +61,11 @@ test('two phones: the later values stand, the earlier are kept, and exercises me
   const [minutes, result] = ['Minutes', 'Result'].map((field) =>
     barn.getByRole('group', { name: `${field}: another version` }),
   ) as [ReturnType<Page['locator']>, ReturnType<Page['locator']>];
-  await expect(minutes).toContainText(/55.min.*Saved now.*1.h 10.min/);
-  await expect(result).toContainText(/61%.*Saved now.*66\.5%/);
+  await expect(minutes).toContainText(/saved1.h 10.min.*another version55.min/);
+  await expect(result).toContainText(/saved66\.5%.*another version61%/);
   await screenshot(barn, 'sync-clash');
+  await barn.setViewportSize(LAPTOP.viewport);
+  await screenshot(barn, 'sync-clash-wide');
   await minutes.getByRole('button', { name: 'Use this one' }).click();
   await result.getByRole('button', { name: 'Dismiss' }).click();
   await expect
@@ -190,6 +192,23 @@ test('signing out erases the copy in every tab, and unsent work goes on the next
     fieldsOnServer({ ...rider, ...clientFor(server.url, again.accessToken) }, 'ride');
   await expect.poll(onServer).toMatchObject([{ note: 'Not sent yet' }]);
   await expect.poll(() => stored(page)).toContain('Juniper');
+});
+
+test('a new phone with no signal does not say that the journal is empty', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  await createRecord(rider, 'horse', { name: 'Juniper' });
+  let regainSignal = (): Promise<void> => Promise.resolve();
+  const page = await open(rider, '/app/horses', {
+    ...SMALL,
+    prepare: async (opening) => (regainSignal = await loseSignal(opening)),
+  });
+  await expect(page.getByText("Your journal hasn't loaded yet")).toBeVisible();
+  await screenshot(page, 'sync-not-loaded');
+  await regainSignal();
+  await expect(page.getByText('Juniper')).toBeVisible();
 });
 
 test.describe('a restore', () => {

@@ -38,8 +38,8 @@ async function signOutOfThisTab(): Promise<void> {
   const session = sessions.current();
   if (!session) return;
   await sessions.set(null);
-  await signOuts.keep({ origin: serverAddress.get(), refreshToken: session.refreshToken });
-  await Promise.all([signOuts.deliver(), eraseCopy(session.user.id)]);
+  const ended = { origin: serverAddress.get(), refreshToken: session.refreshToken };
+  await Promise.all([signOuts.keep(ended).then(signOuts.deliver), eraseCopy(session.user.id)]);
 }
 
 /** The user's own choice to leave. In a browser it reaches every tab of theirs, as those share a copy. */

@@ -6,6 +6,7 @@ import {
   type KeptText,
 } from '@railside/domain/records';
 import type { ReactElement } from 'react';
+import { useEntry } from '../../api/journal';
 import { useTranslation } from '../../i18n';
 import type { Entry } from '../../lib/journal/types';
 import { makeStyles } from '../../theme';
@@ -21,7 +22,7 @@ const PROSE = ['note', 'notes', 'cautions'];
 interface Props {
   entry: Entry;
   /** Called when the rider has changed a field, which a form around this would show stale. */
-  onSettled?: () => void;
+  onChanged?: () => void;
 }
 
 /** Both versions as one text, the earlier first, where the field is prose and has room for them. */
@@ -33,7 +34,7 @@ function joined(entry: Entry, { field, text }: KeptText): string | undefined {
   return fits ? both : undefined;
 }
 
-function KeptValue({ entry, kept, onSettled }: Props & { kept: KeptText }): ReactElement {
+function KeptValue({ entry, kept, onChanged }: Props & { kept: KeptText }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { write } = useWrite();
@@ -41,20 +42,20 @@ function KeptValue({ entry, kept, onSettled }: Props & { kept: KeptText }): Reac
   const title = t('sync.kept.title', { field: fieldLabel(field) });
   const both = joined(entry, kept);
   const take = (value: unknown) => () =>
-    write((journal) => journal.resolve(entry, [kept], { [field]: value }).then(onSettled));
+    write((journal) => journal.resolve(entry, [kept], { [field]: value }).then(onChanged));
   return (
     <Column role="group" aria-label={title} gap="sm" style={styles.kept}>
+      <Column gap="xxs">
+        <Text variant="caption" color="secondary">
+          {t('sync.kept.current', { field: fieldLabel(field) })}
+        </Text>
+        <FieldValue brief kind={entry.kind} field={field} value={(entry as AnyFields)[field]} />
+      </Column>
       <Column gap="xxs">
         <Text variant="caption" color="secondary">
           {title}
         </Text>
         <FieldValue kind={entry.kind} field={field} value={keptValue(kept)} />
-      </Column>
-      <Column gap="xxs">
-        <Text variant="caption" color="secondary">
-          {t('sync.kept.current')}
-        </Text>
-        <FieldValue brief kind={entry.kind} field={field} value={(entry as AnyFields)[field]} />
       </Column>
       <Row wrap gap="sm">
         {!!both && <Button small grow label={t('sync.kept.both')} onPress={take(both)} />}
@@ -78,10 +79,11 @@ function KeptValue({ entry, kept, onSettled }: Props & { kept: KeptText }): Reac
 }
 
 /** The values that lost to a later edit on another phone, for the rider to use or let go. */
-export function KeptTextNotice(props: Props): ReactElement | null {
+export function KeptTextNotice({ entry: given, onChanged }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const all = props.entry.keptText ?? [];
-  if (all.length === 0) return null;
+  // A form holds its record as it was when it opened.
+  const entry = useEntry(given.kind, given.id);
+  if (!entry?.keptText?.length) return null;
   return (
     <Notice
       tone="waiting"
@@ -89,8 +91,8 @@ export function KeptTextNotice(props: Props): ReactElement | null {
       title={t('sync.kept.heading')}
       message={t('sync.kept.hint')}
     >
-      {all.map((kept) => (
-        <KeptValue key={keptKey(kept)} {...props} kept={kept} />
+      {entry.keptText.map((kept) => (
+        <KeptValue key={keptKey(kept)} entry={entry} onChanged={onChanged} kept={kept} />
       ))}
     </Notice>
   );

@@ -93,7 +93,7 @@ export const account = {
       'They tell you when a ride is in, a critique is ready or a lesson is about to start.',
     signOutTitle: 'Sign out?',
     signOutMessage:
-      'What is saved in your account is removed from this device. Anything not yet sent stays here for your next sign-in.',
+      'Your data stays in your account, and is removed from this device. Anything not yet sent stays here for your next sign-in.',
   },
   changePassword: {
     current: 'Current password',

@@ -4,6 +4,8 @@ export const sync = {
   waiting_one: '{{count}} change is saved on this device, and will sync when there is signal.',
   waiting_other: '{{count}} changes are saved on this device, and will sync when there is signal.',
   notDownloaded: 'Records from your other devices will arrive when there is signal.',
+  notLoaded: "Your journal hasn't loaded yet",
+  notLoadedHint: 'Railside keeps trying. You can add to it meanwhile.',
   problems_one: '{{count}} change needs your attention',
   problems_other: '{{count}} changes need your attention',
   review: 'Review',
@@ -27,8 +29,8 @@ export const sync = {
   restoring: 'The server was restored from a backup. This device will send it what is missing.',
   videoLost:
     "This ride's video was lost when the server was restored from a backup. If you still have it, add it again.",
-  deleteTitle: 'Delete {{record}}?',
-  discardTitle: 'Discard your change to {{record}}?',
+  deleteTitle: 'Delete it anyway?',
+  discardTitle: 'Discard your change?',
   discardMessage: "It is saved only on this device, so this can't be undone.",
   discardConfirm: 'Discard',
   fields: {
@@ -43,8 +45,8 @@ export const sync = {
   kept: {
     title: '{{field}}: another version',
     heading: 'Changed on two devices',
-    hint: 'The later change was saved. Nothing is lost until you choose.',
-    current: 'Saved now',
+    hint: 'The later change was saved. The other is kept until you choose.',
+    current: '{{field}}: saved',
     pill: 'Two versions',
     both: 'Keep both',
     use: 'Use this one',

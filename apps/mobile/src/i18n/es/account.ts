@@ -95,7 +95,7 @@ export const account: typeof english = {
       'Te avisan cuando se sube una monta, un análisis está listo o una clase va a empezar.',
     signOutTitle: '¿Cerrar sesión?',
     signOutMessage:
-      'Lo que ya está en tu cuenta se borra de este dispositivo. Lo que falte por enviar se queda aquí hasta que vuelvas a iniciar sesión.',
+      'Tus datos siguen en tu cuenta y se borran de este dispositivo. Lo que falte por enviar se queda aquí hasta que vuelvas a iniciar sesión.',
   },
   changePassword: {
     current: 'Contraseña actual',

@@ -7,6 +7,8 @@ export const sync: typeof english = {
   waiting_other:
     '{{count}} cambios están guardados en este dispositivo y se enviarán al haber señal.',
   notDownloaded: 'Los registros de tus otros dispositivos llegarán cuando haya señal.',
+  notLoaded: 'Tu diario aún no se ha cargado',
+  notLoadedHint: 'Railside sigue intentándolo. Mientras tanto, puedes añadir registros.',
   problems_one: '{{count}} cambio necesita tu atención',
   problems_other: '{{count}} cambios necesitan tu atención',
   review: 'Revisar',
@@ -31,8 +33,8 @@ export const sync: typeof english = {
     'El servidor se restauró desde una copia de seguridad. Este dispositivo le enviará lo que falte.',
   videoLost:
     'El video de esta monta se perdió al restaurar el servidor desde una copia de seguridad. Si aún lo tienes, vuelve a añadirlo.',
-  deleteTitle: '¿Eliminar {{record}}?',
-  discardTitle: '¿Descartar tu cambio en {{record}}?',
+  deleteTitle: '¿Eliminar igualmente?',
+  discardTitle: '¿Descartar tu cambio?',
   discardMessage: 'Solo está guardado en este dispositivo, así que no se puede deshacer.',
   discardConfirm: 'Descartar',
   fields: {
@@ -47,8 +49,8 @@ export const sync: typeof english = {
   kept: {
     title: '{{field}}: otra versión',
     heading: 'Se cambió en dos dispositivos',
-    hint: 'Se guardó el cambio más reciente. No se pierde nada hasta que elijas.',
-    current: 'Guardado ahora',
+    hint: 'Se guardó el cambio más reciente. El otro se conserva hasta que elijas.',
+    current: '{{field}}: versión guardada',
     pill: 'Dos versiones',
     both: 'Conservar ambas',
     use: 'Usar esta',

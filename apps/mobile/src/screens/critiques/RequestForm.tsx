@@ -13,7 +13,6 @@ import { useProvider } from '../../api/providers';
 import { useWallet } from '../../api/wallet';
 import {
   Button,
-  EmptyState,
   ErrorNotice,
   GradientFrame,
   LoadingState,
@@ -28,6 +27,7 @@ import {
   useFormDraft,
   useZodForm,
 } from '../../components';
+import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ProviderPicker, RidePicker } from './pickers';
@@ -63,14 +63,14 @@ function NoRides({ uploading }: { uploading: boolean }): ReactElement {
   if (uploading)
     return <Notice icon="cloud-upload-outline" message={t('critiques.request.uploading')} />;
   return (
-    <EmptyState compact icon="videocam-outline" title={t('critiques.request.noRides')}>
+    <EmptyJournal compact icon="videocam-outline" title={t('critiques.request.noRides')}>
       <Button
         small
         variant="secondary"
         label={t('critiques.request.upload')}
         onPress={() => navigation.navigate('RideForm', { withVideo: true })}
       />
-    </EmptyState>
+    </EmptyJournal>
   );
 }
 

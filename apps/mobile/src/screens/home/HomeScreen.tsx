@@ -1,16 +1,8 @@
 import type { ReactElement } from 'react';
 import { useHorses, useJournalLoaded, useRides } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Entrance,
-  ListRow,
-  Row,
-  Screen,
-  Section,
-} from '../../components';
+import { Button, Column, Entrance, ListRow, Row, Screen, Section } from '../../components';
+import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { CritiquesSection } from '../../components/critiques';
 import { UploadsSection } from '../../components/media';
 import { CareDueSection, RideRow, SyncNotice, WorkOnNextSection } from '../../components/records';
@@ -68,7 +60,7 @@ export function HomeScreen(): ReactElement {
               />
             </Row>
           ) : (
-            <EmptyState
+            <EmptyJournal
               icon="horse"
               title={t('home.firstHorse')}
               message={t('home.firstHorseHint')}
@@ -79,7 +71,7 @@ export function HomeScreen(): ReactElement {
                 label={t('home.importRides')}
                 onPress={() => navigation.navigate('ImportRides')}
               />
-            </EmptyState>
+            </EmptyJournal>
           )}
         </Column>
       </Entrance>

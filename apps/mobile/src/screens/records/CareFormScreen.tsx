@@ -75,7 +75,7 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         }
       }
     >
-      {live && <KeptTextNotice entry={live} onSettled={navigation.goBack} />}
+      {live && <KeptTextNotice entry={live} onChanged={navigation.goBack} />}
       <Field label={t('records.fields.type')}>
         <ChipGroup
           label={t('records.fields.type')}

@@ -43,7 +43,7 @@ export function ChecklistItemSheet({
   return (
     // Leaving in any way saves, and text that can't be saved keeps the sheet open.
     <Sheet visible keepsText title={t('records.checklist.editTitle')} onClose={save}>
-      <KeptTextNotice entry={item} onSettled={onClose} />
+      <KeptTextNotice entry={item} onChanged={onClose} />
       <TextField multiline control={form.control} name="text" label={t('records.fields.text')} />
       {!horse && (
         <Controller

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useHorses, useJournalLoaded, useRemovedHorseRideCount, useRides } from '../../api/journal';
 import {
   Button,
-  EmptyState,
   IconButton,
   ListRow,
   LoadingState,
@@ -11,6 +10,7 @@ import {
   Section,
   Text,
 } from '../../components';
+import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { RideRow, SyncNotice } from '../../components/records';
 import { CareDuePill } from '../../components/records/CareDue';
 import { HorsePortrait } from '../../components/records/HorsePortrait';
@@ -98,7 +98,7 @@ export function HorsesScreen(): ReactElement {
       <SyncNotice />
       {horses.length === 0 && !loaded && <LoadingState />}
       {horses.length === 0 && loaded && (
-        <EmptyState
+        <EmptyJournal
           compact={rides.length > 0}
           icon="horse"
           title={t('records.horses.empty')}
@@ -108,7 +108,7 @@ export function HorsesScreen(): ReactElement {
           {rides.length === 0 && (
             <Button variant="plain" label={t('records.horses.importFirst')} onPress={importRides} />
           )}
-        </EmptyState>
+        </EmptyJournal>
       )}
       {horses.map((horse) => !horse.retired && <HorseRow key={horse.id} horse={horse} />)}
       {orphans > 0 && (

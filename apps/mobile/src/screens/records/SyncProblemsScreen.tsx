@@ -101,13 +101,13 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
   // One of each card's two choices destroys something, and that one asks first.
   const question = change.deleted
     ? {
-        title: t('sync.deleteTitle', { record }),
+        title: t('sync.deleteTitle'),
         message: warning,
         confirmLabel: t('common.delete'),
         onConfirm: retry,
       }
     : {
-        title: t('sync.discardTitle', { record }),
+        title: t('sync.discardTitle'),
         message: t('sync.discardMessage'),
         confirmLabel: t('sync.discardConfirm'),
         onConfirm: discard,
@@ -135,11 +135,11 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
           <Button
             small
             grow
-            variant="danger"
+            variant="plainDanger"
             label={t(rejection.code === 'ride_in_use' ? 'common.retry' : 'sync.deleteAnyway')}
             onPress={ask}
           />
-          <Button small grow variant="secondary" label={t('sync.keepRide')} onPress={discard} />
+          <Button small grow label={t('sync.keepRide')} onPress={discard} />
         </Row>
       ) : (
         <Row wrap gap="sm">
@@ -158,7 +158,11 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
         busy={busy}
         onClose={() => setAsking(false)}
         {...question}
-      />
+      >
+        <Text variant="row" center>
+          {record}
+        </Text>
+      </Dialog>
     </Card>
   );
 }
