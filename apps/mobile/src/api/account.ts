@@ -7,7 +7,7 @@ import {
 import { SECOND, type Route, type RouteInput, type RouteResponse } from '@railside/domain/core';
 import { statusApi, type ServerInfo } from '@railside/domain/status';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { serverAddress } from '../device/serverAddress';
 import { call, http, isRefused, request, sessions } from './client';
 import { useAction, useRouteQuery, type Action } from './hooks';

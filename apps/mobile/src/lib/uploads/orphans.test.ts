@@ -44,6 +44,18 @@ test.each([
   expect(world.arrived).toEqual([]);
 });
 
+test('an upload outlasts a sign-out, though its ride is erased until the next download', async () => {
+  const [world, server] = [new UploadWorld(), new MemoryServer()];
+  const [queue, tray] = [await world.launch(), await openTray(new MemoryStorage())];
+  const before = await openJournal({ server });
+  const rideId = await before.create('ride', { rideDate: '2027-01-05' });
+  await before.sync();
+  await queue.add(rideId, videoOf('first'));
+
+  await settleOrphans({ queue, tray }, await openJournal({ server }));
+  expect(queue.get().uploads).toMatchObject([{ rideId }]);
+});
+
 test('a second video in the tray waits behind the first, over a restart too', async () => {
   const storage = new MemoryStorage();
   const tray = await openTray(storage);

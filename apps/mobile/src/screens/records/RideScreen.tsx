@@ -18,15 +18,15 @@ import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
 import { useJournal } from '../../context/JournalContext';
-import { uploadOf, useUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { formatFullDate } from '../../i18n/format';
-import { critiquesOf, hasCritiqueReady, isUnderCritique } from '../../lib/journal/coaching';
+import { critiquesOf, isUnderCritique } from '../../lib/journal/coaching';
 import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { MissingRecord } from './gates';
 import { DeleteButton } from './RecordForm';
 import { RideFigures, RideWork } from './ride/RideFacts';
+import { useDeletionWarning } from './useDeletionWarning';
 
 function Coaching({ ride }: { ride: RideEntry }): ReactElement {
   const { t } = useTranslation();
@@ -66,17 +66,12 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
   const journal = useJournal();
   const ride = useRide(rideId);
   const horse = useHorse(ride?.horseId);
-  const videoOnItsWay = useUploads((queue) => !!uploadOf(queue, rideId));
+  const deletionWarning = useDeletionWarning(ride);
   if (!ride) return <MissingRecord />;
 
   const edit = (): void => navigation.navigate('RideForm', { rideId });
   const [title, type] = [rideTitle(ride), rideTypeName(typeOfRide(ride))];
   const underCritique = isUnderCritique(ride);
-  const warnings = [
-    (ride.videoKey ?? videoOnItsWay) && t('records.ride.deleteVideo'),
-    hasCritiqueReady(ride) && t('records.ride.deleteCritique'),
-    t('records.ride.deleteMessage'),
-  ];
   return (
     <Screen
       title={horseLabel(ride.horseId, horse)}
@@ -128,7 +123,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
             entry={ride}
             label={t('records.ride.delete')}
             title={t('records.ride.deleteTitle')}
-            message={warnings.filter(Boolean).join(' ')}
+            message={deletionWarning}
             onDeleted={navigation.goBack}
           />
         )}

@@ -1,3 +1,4 @@
+import { ApiError } from '@railside/client/api';
 import {
   isBlank,
   keptOf,
@@ -24,13 +25,12 @@ import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { unsyncedText } from '../../components/records/SyncNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useJournal } from '../../context/JournalContext';
-import { uploadOf, useUploads } from '../../context/uploads';
 import { i18n, useTranslation } from '../../i18n';
 import { errorMessage } from '../../i18n/errors';
 import { formatClock, formatDate, joinDetails } from '../../i18n/format';
-import { ApiError } from '@railside/client/api';
 import type { Entry, Problem } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
+import { useDeletionWarning } from './useDeletionWarning';
 
 /** No rider types these. */
 const UNLISTED = ['createdAt', 'keptText', 'rideId'];
@@ -69,20 +69,6 @@ function ChangedValues({ problem: { change, before } }: { problem: Problem }): R
       ))}
     </>
   );
-}
-
-/** What else goes with a record, for the question before it is deleted. */
-function useDeletionWarning(entry: Entry | undefined): string {
-  const { t } = useTranslation();
-  const uploading = useUploads((queue) => !!entry && !!uploadOf(queue, entry.id));
-  if (entry?.kind === 'horse') return t('records.horseForm.deleteMessage');
-  const ride = entry?.kind === 'ride' ? entry : undefined;
-  const warnings = [
-    (ride?.videoKey ?? uploading) && t('records.ride.deleteVideo'),
-    ride?.critiqueId && t('records.ride.deleteCritique'),
-    t('records.ride.deleteMessage'),
-  ];
-  return warnings.filter(Boolean).join(' ');
 }
 
 function ProblemCard({ problem }: { problem: Problem }): ReactElement {
