@@ -3,6 +3,7 @@ export { Button, IconButton } from './Button';
 export { Card, GradientFrame } from './Card';
 export { Chip, ChipGroup, type Option } from './Chips';
 export { DateInput } from './DateInput';
+export { DeleteInSheet } from './DeleteInSheet';
 export { Dialog } from './Dialog';
 export { Entrance } from './Entrance';
 export { Crashed, ErrorBoundary } from './ErrorBoundary';

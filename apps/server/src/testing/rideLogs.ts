@@ -16,8 +16,15 @@ const links = (...targets: [type: string, path: string][]): string =>
     )
     .join('')}</Relationships>`;
 
+type RawParts = Partial<Record<'rows' | 'sharedTexts' | 'styles' | 'settings', string>>;
+
 /** A one-sheet workbook from the XML inside each of its parts, for shapes that no writer makes. */
-export function rawWorkbook({ rows = '', sharedTexts = '', styles = '', settings = '' }): Buffer {
+export function rawWorkbook({
+  rows = '',
+  sharedTexts = '',
+  styles = '',
+  settings = '',
+}: RawParts): Buffer {
   const parts = {
     '_rels/.rels': links(['officeDocument', 'xl/workbook.xml']),
     'xl/_rels/workbook.xml.rels': links(

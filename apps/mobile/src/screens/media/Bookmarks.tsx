@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Column,
+  DeleteInSheet,
   IconButton,
   Row,
   Section,
@@ -16,7 +17,6 @@ import {
   useZodForm,
 } from '../../components';
 import type { TimelineMark } from '../../components/player';
-import { DeleteInSheet } from '../../components/records/DeleteInSheet';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
@@ -49,7 +49,12 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
       write((journal) => journal.update(opened, { note: note || null }).then(onClose)),
     )();
   return (
-    <Sheet visible keepsText title={t('media.player.bookmarkAt', { time: formatClock(bookmark.atSec) })} onClose={save}>
+    <Sheet
+      visible
+      keepsText
+      title={t('media.player.bookmarkAt', { time: formatClock(bookmark.atSec) })}
+      onClose={save}
+    >
       <TextField
         optional
         multiline
@@ -60,7 +65,10 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
         limit={RECORD_LIMITS.itemText}
       />
       <Button label={t('common.done')} busy={busy} onPress={save} />
-      <DeleteInSheet entry={opened} question={t('records.deleteBookmark')} onDeleted={onClose} />
+      <DeleteInSheet
+        question={t('records.deleteBookmark')}
+        onDelete={() => write((journal) => journal.remove(opened).then(onClose))}
+      />
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useHorse } from '../../api/journal';
-import { Button, Sheet, SwitchRow, TextField, useZodForm } from '../../components';
+import { Button, DeleteInSheet, Sheet, SwitchRow, TextField, useZodForm } from '../../components';
 import { HorsePicker } from '../../components/records';
-import { DeleteInSheet } from '../../components/records/DeleteInSheet';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
@@ -75,9 +74,8 @@ export function ChecklistItemSheet({
         />
       )}
       <DeleteInSheet
-        entry={item}
         question={t('records.checklist.deleteTitle')}
-        onDeleted={onClose}
+        onDelete={() => write((journal) => journal.remove(item).then(onClose))}
       />
     </Sheet>
   );

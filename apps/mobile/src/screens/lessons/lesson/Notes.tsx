@@ -13,6 +13,7 @@ import { useLesson } from '../../../api/lessons';
 import {
   Button,
   ChoiceField,
+  DeleteInSheet,
   ErrorNotice,
   ListRow,
   Section,
@@ -55,7 +56,7 @@ function NoteEditor({ note, onSave, onDelete }: EditorProps): ReactElement {
         limit={LESSON_LIMITS.note}
       />
       <Button label={t('common.save')} onPress={handleSubmit((changed) => onSave(changed))} />
-      <Button small variant="plainDanger" label={t('common.delete')} onPress={onDelete} />
+      <DeleteInSheet question={t('call.panel.deleteNote')} onDelete={onDelete} />
     </>
   );
 }

@@ -1,21 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from '../../i18n';
-import type { Entry } from '../../lib/journal/types';
-import { Button } from '../Button';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
-import { useWrite } from './useWrite';
+import { useTranslation } from '../i18n';
+import { Button } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 interface Props {
-  entry: Entry;
   question: string;
-  onDeleted: () => void;
+  onDelete: () => unknown;
 }
 
 /** A sheet's Delete. It asks in place, as iOS can leave a modal stuck when two close together. */
-export function DeleteInSheet({ entry, question, onDeleted }: Props): ReactElement {
+export function DeleteInSheet({ question, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
-  const { busy, write } = useWrite();
   const [asking, setAsking] = useState(false);
   const label = t('common.delete');
   if (!asking) {
@@ -40,13 +36,7 @@ export function DeleteInSheet({ entry, question, onDeleted }: Props): ReactEleme
           label={t('common.cancel')}
           onPress={() => setAsking(false)}
         />
-        <Button
-          grow
-          variant="danger"
-          label={label}
-          busy={busy}
-          onPress={() => write((journal) => journal.remove(entry).then(onDeleted))}
-        />
+        <Button grow variant="danger" label={label} onPress={onDelete} />
       </Row>
     </Column>
   );
