@@ -76,7 +76,7 @@ test('two rides of one horse and day have their own labels in Compare', async ({
   await playableRide(server, rider, { horseId });
   const second = await playableRide(server, rider, { horseId });
   const page = await open(rider, `/app/rides/${second.id}/compare`, small);
-  await page.getByTestId('ride-row').click();
+  await page.getByTestId('ride-row').filter({ visible: true }).click();
   await expect(page.getByRole('group', { name: /Juniper/ })).toHaveText([
     /Later ride/,
     /Earlier ride/,

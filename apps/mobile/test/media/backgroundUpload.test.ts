@@ -9,6 +9,7 @@ import { uploadsOf } from '../../src/context/riderUploads';
 import { releaseForeground } from '../../src/device/foregroundService';
 import { serverAddress } from '../../src/device/serverAddress';
 import { stageAndSend, transport } from '../../src/device/uploadTransport';
+import { keptVideos } from '../../src/lib/uploads/kept';
 import { sendInLanes } from '../../src/lib/uploads/senders';
 import type { UploadPhase } from '../../src/lib/uploads/types';
 import { backgroundService } from '../fakes/backgroundService';
@@ -32,7 +33,7 @@ afterAll(() => server.stop());
 beforeEach(() => sessions.set(server.session));
 afterEach(async () => {
   await phoneSystem.unlock();
-  for (const { rideId } of uploads().queue.get().uploads) await uploads().queue.cancel(rideId);
+  for (const { rideId } of keptVideos(uploads().queue.get())) await uploads().queue.cancel(rideId);
   await phoneSystem.carry();
   await sessions.set(null);
   notificationCentre.reset();
@@ -76,7 +77,8 @@ test('check 3: the upload completes behind a locked screen, and "Your ride is in
 
   await phoneSystem.unlock();
   expect(alerts()).toHaveLength(1);
-  expect([...disk.files.keys()]).toEqual([]);
+  // Its slices have gone. The video itself stays until the ride is seen to play.
+  expect([...disk.files.keys()]).toEqual([expect.stringMatching(/\.videos\/[\w-]+\.mov$/)]);
   expect(backgroundService.running).toBeNull();
   expect(scheduledTasks.registered.size).toBe(0);
 });
