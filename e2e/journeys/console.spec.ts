@@ -40,7 +40,7 @@ test('an operator signs in, finds a rider, grants credits and issues a reset cod
   await page.keyboard.press('Escape');
   await expect(grant).toBeFocused();
   await act(page, 'Grant credits', '30', 'Paid by cheque');
-  await expect(page.getByRole('row', { name: 'Topup Grant 30' })).toBeVisible();
+  await expect(page.getByRole('row', { name: 'Added Grant 30' })).toBeVisible();
   expect(await rider.call(walletApi.wallet)).toMatchObject({ available: 30 });
 
   await act(page, 'Issue reset code', 'Rang them back');

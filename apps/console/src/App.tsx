@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
-import { signOut } from './api/auth.ts';
-import { useSession } from './api/session.ts';
+import { signOut, useSession } from './api/auth.ts';
 import { ActionLog } from './pages/ActionLog.tsx';
+import { ItemPage } from './pages/ItemPage.tsx';
 import { PayoutBatchPage } from './pages/PayoutBatchPage.tsx';
 import { PayoutBatches } from './pages/PayoutBatches.tsx';
 import { Providers } from './pages/Providers.tsx';
@@ -20,9 +20,10 @@ const SECTIONS = [
   { path: '/log', label: 'Log' },
 ];
 
-export function App(): ReactElement {
+export function App(): ReactElement | null {
   const session = useSession();
   const [location] = useLocation();
+  if (session === undefined) return null;
   if (!session) return <SignIn />;
 
   return (
@@ -40,18 +41,26 @@ export function App(): ReactElement {
         </nav>
         <div className="row">
           <span className="quiet">{session.user.displayName}</span>
-          <button onClick={() => signOut(session)}>Sign out</button>
+          <button onClick={() => void signOut(session)}>Sign out</button>
         </div>
       </header>
       <main>
         <Switch>
           <Route path="/providers" component={Providers} />
           <Route path="/reports" component={Reports} />
-          <Route path="/reports/:id">{({ id }) => <ReportPage id={id} />}</Route>
+          <Route path="/reports/:id">{({ id }) => <ReportPage key={id} id={id} />}</Route>
           <Route path="/payouts" component={PayoutBatches} />
-          <Route path="/payouts/:week">{({ week }) => <PayoutBatchPage week={week} />}</Route>
+          <Route path="/payouts/:week">
+            {({ week }) => <PayoutBatchPage key={week} week={week} />}
+          </Route>
           <Route path="/users" component={Users} />
           <Route path="/users/:id">{({ id }) => <UserPage key={id} id={id} />}</Route>
+          <Route path="/critiques/:id">
+            {({ id }) => <ItemPage key={id} kind="critique" id={id} />}
+          </Route>
+          <Route path="/lessons/:id">
+            {({ id }) => <ItemPage key={id} kind="lesson" id={id} />}
+          </Route>
           <Route path="/log" component={ActionLog} />
           <Redirect to="/providers" replace />
         </Switch>

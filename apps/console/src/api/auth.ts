@@ -1,16 +1,23 @@
 import { accountsApi, type Session, type SignIn } from '@railside/domain/accounts';
-import { call } from './client.ts';
-import { setSession } from './session.ts';
+import { Refusal } from '@railside/domain/core';
+import { useSyncExternalStore } from 'react';
+import { request, sessions } from './client.ts';
 
-export async function signIn(body: SignIn): Promise<void> {
-  const session = await call(accountsApi.signIn, { body });
-  if (session.user.role === 'admin') return setSession(session);
-  signOut(session);
-  throw new Error('This account is not an operator. Riders and providers use the app.');
+/** Null when signed out, and undefined until the tab's storage has been read. */
+export function useSession(): Session | null | undefined {
+  return useSyncExternalStore(sessions.subscribe, sessions.current);
 }
 
-export function signOut({ refreshToken }: Session): void {
-  setSession(null);
+export async function signIn(body: SignIn): Promise<void> {
+  const session = await request(accountsApi.signIn, { body });
+  if (session.user.role === 'admin') return sessions.set(session);
+  await signOut(session);
+  const message = 'This account is not an operator. Riders and providers use the app.';
+  throw new Refusal(403, 'not_an_operator', message);
+}
+
+export async function signOut({ refreshToken }: Session): Promise<void> {
+  await sessions.set(null);
   // The tab has forgotten the token either way, so being offline does not hold up signing out.
-  call(accountsApi.signOut, { body: { refreshToken } }).catch(reportError);
+  request(accountsApi.signOut, { body: { refreshToken } }).catch(reportError);
 }

@@ -1,3 +1,4 @@
+import { isOffline } from '@railside/client/api';
 import type { Page, Route, RouteInput, RouteResponse } from '@railside/domain/core';
 import {
   MutationCache,
@@ -7,14 +8,13 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { call, statusOf } from './client.ts';
-import { currentSession, watchSession } from './session.ts';
+import { call, sessions } from './client.ts';
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && statusOf(error) === undefined,
+      retry: (failures, error) => failures < 1 && isOffline(error),
     },
     mutations: { networkMode: 'always' },
   },
@@ -22,8 +22,8 @@ export const queryClient: QueryClient = new QueryClient({
   mutationCache: new MutationCache({ onSettled: () => void queryClient.invalidateQueries() }),
 });
 
-watchSession(() => {
-  if (!currentSession()) queryClient.removeQueries();
+sessions.subscribe(() => {
+  if (!sessions.current()) queryClient.removeQueries();
 });
 
 export function useRoute<R extends Route>(

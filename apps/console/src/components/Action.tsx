@@ -1,15 +1,28 @@
+import { repeatSafely } from '@railside/client/api';
+import { MINUTE, type Route, type RouteInput, type RouteResponse } from '@railside/domain/core';
 import { MAX_NOTE } from '@railside/domain/operator';
 import { useMutation } from '@tanstack/react-query';
 import { nanoid } from 'nanoid';
-import { useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useId,
+  useRef,
+  useState,
+  type ChangeEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { call } from '../api/client.ts';
 import { fieldText } from '../format.ts';
 import { Problem } from './Problem.tsx';
+
+/** Suspending a busy provider, or running a large batch, takes longer than loading a page. */
+const TIMEOUT = MINUTE;
 
 export interface Confirmation {
   note: string;
   form: FormData;
-  /** The same until the action succeeds, so that sending it again moves no credits twice. */
-  key: string;
+  /** Makes the request, so that sending it again after a lost answer takes effect once. */
+  send: <R extends Route>(route: R, input: RouteInput<R>) => Promise<RouteResponse<R>>;
 }
 
 interface ActionProps {
@@ -25,16 +38,23 @@ interface ActionProps {
   perform: (confirmation: Confirmation) => Promise<unknown>;
 }
 
+/** `required` alone takes spaces for an answer. */
+function refuseBlank({ currentTarget: field }: ChangeEvent<HTMLTextAreaElement>): void {
+  field.setCustomValidity(field.value.trim() ? '' : 'Write a few words.');
+}
+
 /** A button that asks for confirmation in a dialog. What was typed survives a refusal or Escape. */
 export function Action(props: ActionProps): ReactElement {
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
-  const [key, setKey] = useState(() => nanoid());
+  const [callOnce] = useState(() => repeatSafely(call, nanoid));
+  const send: Confirmation['send'] = (route, input) => callOnce(route, input, { timeout: TIMEOUT });
   const action = useMutation({
-    mutationFn: (form: FormData) => props.perform({ note: fieldText(form, 'note'), form, key }),
-    onSuccess: () => {
+    async mutationFn(element: HTMLFormElement) {
+      const form = new FormData(element);
+      await props.perform({ note: fieldText(form, 'note'), form, send });
+      element.reset();
       dialog.current?.close();
-      setKey(nanoid());
     },
   });
 
@@ -45,11 +65,10 @@ export function Action(props: ActionProps): ReactElement {
       </button>
       <dialog ref={dialog} aria-labelledby={titleId} onClose={() => action.reset()}>
         <form
-          key={key}
           className="stack"
           onSubmit={(event) => {
             event.preventDefault();
-            if (!action.isPending) action.mutate(new FormData(event.currentTarget));
+            if (!action.isPending) action.mutate(event.currentTarget);
           }}
         >
           <h2 id={titleId}>{props.title}</h2>
@@ -58,10 +77,10 @@ export function Action(props: ActionProps): ReactElement {
           {props.noteLabel && (
             <label>
               {props.noteLabel}
-              <textarea name="note" required maxLength={MAX_NOTE} rows={3} />
+              <textarea name="note" required maxLength={MAX_NOTE} rows={3} onChange={refuseBlank} />
             </label>
           )}
-          <Problem error={action.error} />
+          <Problem error={action.error} attempt="action" />
           <div className="row end">
             <button type="button" onClick={() => dialog.current?.close()}>
               Cancel

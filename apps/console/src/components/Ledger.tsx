@@ -1,45 +1,67 @@
 import { operatorApi, type AccountEntry } from '@railside/domain/operator';
-import type { ReactElement } from 'react';
-import { call } from '../api/client.ts';
+import type { LedgerRefKind, LedgerType } from '@railside/domain/wallet';
+import type { ReactElement, ReactNode } from 'react';
+import { Link } from 'wouter';
+import { request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
-import { formatInstant, humanize } from '../format.ts';
-import { Action } from './Action.tsx';
+import { formatInstant } from '../format.ts';
 import { LoadedPages } from './Loaded.tsx';
+import { PersonLink } from './PersonLink.tsx';
 import { Table } from './Table.tsx';
 
-function RefundCharge({ entry }: { entry: AccountEntry }): ReactElement | null {
-  const { refKind: kind, refId: itemId } = entry;
-  if (!entry.refundable || (kind !== 'critique' && kind !== 'lesson')) return null;
+const ENTRY_NAMES: Record<LedgerType, string> = {
+  topup: 'Added',
+  hold: 'Held',
+  release: 'Released',
+  capture: 'Charged',
+  earning: 'Earned',
+  refund: 'Refunded',
+  reversal: 'Earning reversed',
+  payout: 'Paid out',
+  payout_returned: 'Payout returned',
+};
+
+const PURPOSES: Record<LedgerRefKind, string> = {
+  receipt: 'Purchase',
+  grant: 'Grant',
+  critique: 'Critique requested',
+  lesson: 'Lesson of',
+  payout: 'Weekly payout',
+};
+
+function purpose({ refKind, refId, item }: AccountEntry): ReactNode {
+  if (!item) return PURPOSES[refKind];
   return (
-    <Action
-      label="Refund"
-      title={`Refund ${entry.credits} credits for this ${kind}?`}
-      effect="The provider's earning is reversed, even if it has been paid out."
-      noteLabel="Reason, which the rider may read"
-      perform={({ note, key }) => call(operatorApi.refund, { body: { kind, itemId, note } }, key)}
-    />
+    <Link href={`/${refKind}s/${refId}`}>
+      {PURPOSES[refKind]} {formatInstant(item.at)}
+    </Link>
   );
 }
 
 export function Ledger({ userId }: { userId: string }): ReactElement {
   const query = usePages(['ledger', userId], (cursor) =>
-    call(operatorApi.ledger, { params: { id: userId }, query: { cursor } }),
+    request(operatorApi.ledger, { params: { id: userId }, query: { cursor } }),
   );
   return (
     <LoadedPages query={query} empty="No credits have moved yet.">
       {(entries) => (
-        <Table
-          label="Ledger"
-          rows={entries}
-          rowKey={({ id }) => id}
-          columns={{
-            When: ({ createdAt }) => formatInstant(createdAt),
-            Entry: ({ type }) => humanize(type),
-            For: ({ refKind }) => humanize(refKind),
-            Credits: ({ credits }) => credits,
-            Action: (entry) => <RefundCharge entry={entry} />,
-          }}
-        />
+        <>
+          {entries.some(({ refundable }) => refundable) && (
+            <p className="quiet">To refund a charge, open its critique or lesson.</p>
+          )}
+          <Table
+            label="Ledger"
+            rows={entries}
+            rowKey={({ id }) => id}
+            columns={{
+              When: ({ createdAt }) => formatInstant(createdAt),
+              Entry: ({ type }) => ENTRY_NAMES[type],
+              For: purpose,
+              With: ({ item }) => item && <PersonLink person={item.other} />,
+              Credits: ({ credits }) => credits,
+            }}
+          />
+        </>
       )}
     </LoadedPages>
   );

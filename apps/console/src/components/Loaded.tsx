@@ -1,3 +1,4 @@
+import { isRefused } from '@railside/client/api';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Problem } from './Problem.tsx';
@@ -12,8 +13,8 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactElement {
     <>
       {query.error && (
         <div className="card row spread">
-          <Problem error={query.error} />
-          <button onClick={() => query.refetch()}>Retry</button>
+          <Problem error={query.error} attempt="load" />
+          {!isRefused(query.error) && <button onClick={() => query.refetch()}>Retry</button>}
         </div>
       )}
       {query.data !== undefined && children(query.data)}

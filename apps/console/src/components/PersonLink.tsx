@@ -1,4 +1,4 @@
-import type { Person } from '@railside/domain/operator';
+import type { Person } from '@railside/domain/accounts';
 import type { ReactElement } from 'react';
 import { Link } from 'wouter';
 

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
-import { describeError } from '../api/client.ts';
+import { describeProblem, type Attempt } from '../api/problems.ts';
 
-export function Problem({ error }: { error: Error | null }): ReactElement | null {
+interface Props {
+  error: Error | null;
+  attempt: Attempt;
+}
+
+export function Problem({ error, attempt }: Props): ReactElement | null {
   return (
     error && (
       <p role="alert" className="problem">
-        {describeError(error)}
+        {describeProblem(error, attempt)}
       </p>
     )
   );

@@ -1,7 +1,6 @@
 import { operatorApi, type Applicant } from '@railside/domain/operator';
 import { PROVIDER_DECISIONS, type ProviderDecision } from '@railside/domain/providers';
 import type { ComponentProps, ReactElement } from 'react';
-import { call } from '../api/client.ts';
 import { useRoute } from '../api/queries.ts';
 import { formatInstant, humanize } from '../format.ts';
 import { Action } from './Action.tsx';
@@ -39,8 +38,29 @@ const DECISIONS: ({ decision: ProviderDecision } & Wording)[] = [
   },
 ];
 
+const DECIDED: Record<ProviderDecision, string> = {
+  approve: 'Approved',
+  reject: 'Rejected',
+  suspend: 'Suspended',
+  reinstate: 'Reinstated',
+};
+
+function Decisions({ decisions }: Pick<Applicant, 'decisions'>): ReactElement[] {
+  return decisions.map(({ decision, note, operatorName, createdAt }, index) => (
+    <p key={index}>
+      <span className="quiet">
+        {DECIDED[decision]} by {operatorName}, {formatInstant(createdAt)}:
+      </span>{' '}
+      {note}
+    </p>
+  ));
+}
+
 export function ProviderCard({ provider }: { provider: Applicant }): ReactElement {
-  const { id, displayName, photoUrl, status } = provider;
+  const { id, displayName, photoUrl, status, checks, statusReason, decisions } = provider;
+  const earlier = decisions.filter(({ note }) => note !== checks && note !== statusReason);
+  const rejectedBefore =
+    status === 'pending' && decisions.some(({ decision }) => decision === 'reject');
   return (
     <article className="card provider" aria-label={displayName}>
       {photoUrl ? (
@@ -56,6 +76,7 @@ export function ProviderCard({ provider }: { provider: Applicant }): ReactElemen
             <PersonLink person={provider} />
           </h2>
           <Status status={status} />
+          {rejectedBefore && <Status status="rejected_before" />}
         </div>
         <p className="quiet">
           {humanize(provider.kind)} · {provider.disciplines.map(humanize).join(', ')} ·{' '}
@@ -65,8 +86,9 @@ export function ProviderCard({ provider }: { provider: Applicant }): ReactElemen
           facts={{
             Background: provider.background,
             Credentials: provider.credentials,
-            Checked: provider.checks,
-            Reason: provider.statusReason,
+            Checked: checks,
+            Reason: statusReason,
+            'Earlier decisions': earlier.length > 0 ? <Decisions decisions={earlier} /> : null,
           }}
         />
         <div className="row">
@@ -77,8 +99,8 @@ export function ProviderCard({ provider }: { provider: Applicant }): ReactElemen
                 {...wording}
                 label={humanize(decision)}
                 title={`${humanize(decision)} ${displayName}?`}
-                perform={({ note }) =>
-                  call(operatorApi.decideProvider, { params: { id }, body: { decision, note } })
+                perform={({ note, send }) =>
+                  send(operatorApi.decideProvider, { params: { id }, body: { decision, note } })
                 }
               />
             ),

@@ -9,6 +9,7 @@ const TONES: Record<string, 'good' | 'waiting' | 'fault'> = {
   pending: 'waiting',
   open: 'waiting',
   rejected: 'fault',
+  rejected_before: 'fault',
   suspended: 'fault',
   failed: 'fault',
   no_show: 'fault',

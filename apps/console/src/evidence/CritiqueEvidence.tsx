@@ -22,10 +22,14 @@ export function CritiqueEvidence({ id }: { id: string }): ReactElement {
     <Loaded query={query}>
       {(critique) => (
         <section className="card split">
-          {critique.video ? (
+          {critique.video && critique.deliveredAt ? (
             <Narrated id={id} video={critique.video} />
           ) : (
-            <p className="empty">The ride has been deleted, so there is no playback.</p>
+            <p className="empty">
+              {critique.deliveredAt
+                ? 'The ride has been deleted, so there is no playback.'
+                : 'No critique has been delivered, so there is no playback.'}
+            </p>
           )}
           <Facts
             facts={{

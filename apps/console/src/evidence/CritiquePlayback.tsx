@@ -1,81 +1,136 @@
-import { MINUTE } from '@railside/domain/core';
+import { deviceOver, Replay, systemTimers, type MediaLink } from '@railside/client/player';
 import {
+  rideSecAt,
   strokePath,
   strokeWidth,
-  strokesAt,
   type CritiqueVideo,
   type DeliveredNarration,
 } from '@railside/domain/critiques';
-import { MEDIA_LINK_LIFE, mediaApi } from '@railside/domain/media';
+import { mediaApi } from '@railside/domain/media';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { call } from '../api/client.ts';
-import { Problem } from '../components/Problem.tsx';
-import { createFollower } from './follower.ts';
-
-/** Keeps a media element on a signed link that has not expired, without losing its place. */
-function useLinked<Media extends HTMLMediaElement>(
-  key: string,
-): [RefObject<Media | null>, Error | null] {
-  const element = useRef<Media>(null);
-  const renewAfter = MEDIA_LINK_LIFE - 2 * MINUTE;
-  const { data: url, error } = useQuery({
-    queryKey: ['link', key],
-    queryFn: async () => (await call(mediaApi.link, { params: { key }, query: {} })).url,
-    staleTime: renewAfter,
-    refetchInterval: renewAfter,
-    refetchIntervalInBackground: true,
-    gcTime: 0,
-  });
-  useEffect(() => {
-    const media = element.current;
-    if (!media || !url) return;
-    const { currentTime, paused } = media;
-    Object.assign(media, { autoplay: !paused, src: url, currentTime });
-  }, [url]);
-  return [element, error];
-}
+import { useEffect, useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { request } from '../api/client.ts';
+import { Loaded } from '../components/Loaded.tsx';
+import { formatClock } from '../format.ts';
 
 interface Props {
   video: CritiqueVideo;
   narration: DeliveredNarration;
 }
 
-/** The voice leads, under the browser's own controls; the ride and the drawings follow it. */
+function linkTo(key: string): MediaLink {
+  return async () => (await request(mediaApi.link, { params: { key }, query: {} })).url;
+}
+
+function Drawings({ replay, video }: { replay: Replay; video: CritiqueVideo }): ReactElement {
+  useSyncExternalStore(replay.state.subscribe, replay.state.get);
+  return (
+    <svg
+      role="img"
+      aria-label="The ride, with the provider's drawings"
+      viewBox={`0 0 ${video.width} ${video.height}`}
+      strokeWidth={strokeWidth(video)}
+    >
+      {replay.strokes().map((stroke, index) => (
+        <path key={index} d={strokePath(stroke, video)} stroke={stroke.color} />
+      ))}
+    </svg>
+  );
+}
+
+/** The voice is still evidence when the picture will not load. */
+function VoiceAlone({ audioKey }: { audioKey: string }): ReactElement {
+  const query = useQuery({
+    queryKey: ['voice link', audioKey],
+    queryFn: linkTo(audioKey),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  return (
+    <Loaded query={query}>{(url) => <audio src={url} controls aria-label="Voice alone" />}</Loaded>
+  );
+}
+
+function Controls({
+  replay,
+  narration,
+}: { replay: Replay } & Pick<Props, 'narration'>): ReactElement {
+  const { status, playing, positionSec } = useSyncExternalStore(
+    replay.state.subscribe,
+    replay.state.get,
+  );
+  if (status === 'failed') {
+    return (
+      <>
+        <div className="row spread">
+          <p role="alert" className="problem">
+            The critique would not play. Try again, or listen to the voice alone.
+          </p>
+          <button onClick={() => replay.retry()}>Retry</button>
+        </div>
+        <VoiceAlone audioKey={narration.audioKey} />
+      </>
+    );
+  }
+  const clock = `${formatClock(positionSec)} / ${formatClock(replay.durationSec)}`;
+  return (
+    <>
+      <input
+        type="range"
+        aria-label="Narration"
+        aria-valuetext={clock}
+        max={replay.durationSec}
+        step={0.1}
+        value={positionSec}
+        onChange={(event) => replay.seek(event.currentTarget.valueAsNumber)}
+      />
+      <div className="row">
+        <button className="play" onClick={() => (playing ? replay.pause() : replay.play())}>
+          {playing ? 'Pause' : 'Play'}
+        </button>
+        {replay.moments.length > 0 && (
+          <>
+            <button onClick={() => replay.skip(-1)}>Previous drawing</button>
+            <button onClick={() => replay.skip(1)}>Next drawing</button>
+          </>
+        )}
+        <span className="quiet clock">
+          {status === 'loading'
+            ? 'Loading…'
+            : `${clock} · ride ${formatClock(rideSecAt(narration.playback, positionSec))}`}
+        </span>
+      </div>
+    </>
+  );
+}
+
+/** Plays a critique with the app's own engine, so the operator sees what the rider saw. */
 export function CritiquePlayback({ video, narration }: Props): ReactElement {
-  const [picture, pictureError] = useLinked<HTMLVideoElement>(video.key);
-  const [voice, voiceError] = useLinked<HTMLAudioElement>(narration.audioKey);
-  const [t, setT] = useState(0);
+  const stage = useRef<HTMLDivElement>(null);
+  const [replay, setReplay] = useState<Replay>();
 
   useEffect(() => {
-    const follow = createFollower(narration.playback, video);
-    let frame = requestAnimationFrame(function tick(now) {
-      if (picture.current && voice.current) {
-        follow(picture.current, voice.current, now);
-        setT(voice.current.currentTime);
-      }
-      frame = requestAnimationFrame(tick);
+    const picture = document.createElement('video');
+    const voice = document.createElement('audio');
+    Object.assign(picture, { muted: true, playsInline: true, ariaHidden: 'true' });
+    stage.current?.prepend(picture, voice);
+    const { audioKey, durationSec } = narration;
+    const engine = new Replay({
+      narration,
+      video: { device: deviceOver(picture), link: linkTo(video.key), footage: video },
+      voice: { device: deviceOver(voice), parts: [{ durationSec, link: linkTo(audioKey) }] },
+      timers: systemTimers,
     });
-    return () => cancelAnimationFrame(frame);
-  }, [picture, voice, narration, video]);
+    setReplay(engine);
+    return () => engine.release();
+  }, [video, narration]);
 
   return (
     <div className="stack">
-      <div className="stage">
-        <video ref={picture} muted playsInline preload="auto" aria-hidden />
-        <svg
-          role="img"
-          aria-label="The ride, with the provider's drawings"
-          viewBox={`0 0 ${video.width} ${video.height}`}
-          strokeWidth={strokeWidth(video)}
-        >
-          {strokesAt(narration.annotations, t).map((stroke, index) => (
-            <path key={index} d={strokePath(stroke, video)} stroke={stroke.color} />
-          ))}
-        </svg>
+      <div ref={stage} className="stage">
+        {replay && <Drawings replay={replay} video={video} />}
       </div>
-      <audio ref={voice} controls aria-label="Narration" />
-      <Problem error={pictureError ?? voiceError} />
+      {replay && <Controls replay={replay} narration={narration} />}
     </div>
   );
 }

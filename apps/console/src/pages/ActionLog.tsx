@@ -1,6 +1,6 @@
 import { operatorApi } from '@railside/domain/operator';
 import type { ReactElement } from 'react';
-import { call } from '../api/client.ts';
+import { request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
 import { LoadedPages } from '../components/Loaded.tsx';
 import { Page } from '../components/Page.tsx';
@@ -9,7 +9,9 @@ import { Table } from '../components/Table.tsx';
 import { formatInstant, humanize } from '../format.ts';
 
 export function ActionLog(): ReactElement {
-  const query = usePages(['actions'], (cursor) => call(operatorApi.actions, { query: { cursor } }));
+  const query = usePages(['actions'], (cursor) =>
+    request(operatorApi.actions, { query: { cursor } }),
+  );
   return (
     <Page title="Log">
       <LoadedPages query={query} empty="Every operator action will be listed here.">

@@ -3,7 +3,7 @@ import { operatorApi } from '@railside/domain/operator';
 import { majorUnits, type PayeePayout } from '@railside/domain/payouts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { call, download } from '../api/client.ts';
+import { download, request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
 import { Action } from '../components/Action.tsx';
 import { LoadedPages } from '../components/Loaded.tsx';
@@ -33,8 +33,8 @@ function Outcome({ payout }: { payout: PayeePayout }): ReactElement {
           label={`Mark ${status}`}
           title={`Mark ${amount(payout)} to ${payout.displayName} as ${status}?`}
           effect={effect}
-          perform={({ key }) =>
-            call(operatorApi.settlePayout, { params: { id: payout.id }, body: { status } }, key)
+          perform={({ send }) =>
+            send(operatorApi.settlePayout, { params: { id: payout.id }, body: { status } })
           }
         />
       ))}
@@ -45,7 +45,7 @@ function Outcome({ payout }: { payout: PayeePayout }): ReactElement {
 export function PayoutBatchPage({ week }: { week: string }): ReactElement {
   const params = { week };
   const query = usePages(['payouts', week], (cursor) =>
-    call(operatorApi.payouts, { params, query: { cursor } }),
+    request(operatorApi.payouts, { params, query: { cursor } }),
   );
   const csv = useMutation({
     mutationFn: () => download(operatorApi.exportBatch, { params }, `payouts-${week}.csv`),
@@ -54,9 +54,13 @@ export function PayoutBatchPage({ week }: { week: string }): ReactElement {
   return (
     <Page
       title={calendarDateSchema.safeParse(week).success ? formatWeek(week) : 'Payouts'}
-      tools={<button onClick={() => csv.mutate()}>Export CSV</button>}
+      tools={
+        <button aria-disabled={csv.isPending} onClick={() => csv.isPending || csv.mutate()}>
+          Export CSV
+        </button>
+      }
     >
-      <Problem error={csv.error} />
+      <Problem error={csv.error} attempt="load" />
       <LoadedPages query={query} empty="There is no batch for this week.">
         {(payouts) => (
           <Table

@@ -2,7 +2,7 @@ import { operatorApi } from '@railside/domain/operator';
 import { MIN_PAYOUT_CREDITS } from '@railside/domain/payouts';
 import type { ReactElement } from 'react';
 import { Link, useLocation } from 'wouter';
-import { call } from '../api/client.ts';
+import { request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
 import { Action } from '../components/Action.tsx';
 import { LoadedPages } from '../components/Loaded.tsx';
@@ -12,7 +12,9 @@ import { formatWeek } from '../format.ts';
 
 export function PayoutBatches(): ReactElement {
   const [, navigate] = useLocation();
-  const query = usePages(['batches'], (cursor) => call(operatorApi.batches, { query: { cursor } }));
+  const query = usePages(['batches'], (cursor) =>
+    request(operatorApi.batches, { query: { cursor } }),
+  );
 
   return (
     <Page
@@ -22,9 +24,9 @@ export function PayoutBatches(): ReactElement {
           label="Run batch"
           tone="primary"
           title="Run this week's batch?"
-          effect={`It lists a payout for each provider who is owed ${MIN_PAYOUT_CREDITS} credits or more, leaving out reported items. If this week's batch has been run, it opens that one.`}
-          perform={async ({ key }) => {
-            const { week } = await call(operatorApi.runBatch, {}, key);
+          effect={`It lists a payout for each provider who is owed ${MIN_PAYOUT_CREDITS} credits or more, leaving out reported items, and tells them that it is on its way. If this week's batch has been run, it opens that one.`}
+          perform={async ({ send }) => {
+            const { week } = await send(operatorApi.runBatch, {});
             navigate(`/payouts/${week}`);
           }}
         />

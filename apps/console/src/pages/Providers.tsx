@@ -1,7 +1,7 @@
 import { operatorApi } from '@railside/domain/operator';
 import { PROVIDER_STATUSES, type ProviderStatus } from '@railside/domain/providers';
 import { useState, type ReactElement } from 'react';
-import { call } from '../api/client.ts';
+import { request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
 import { LoadedPages } from '../components/Loaded.tsx';
 import { Page } from '../components/Page.tsx';
@@ -11,7 +11,7 @@ import { Segments } from '../components/Segments.tsx';
 export function Providers(): ReactElement {
   const [status, setStatus] = useState<ProviderStatus>('pending');
   const query = usePages(['providers', status], (cursor) =>
-    call(operatorApi.providers, { query: { status, cursor } }),
+    request(operatorApi.providers, { query: { status, cursor } }),
   );
 
   return (

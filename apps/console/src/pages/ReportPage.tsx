@@ -4,8 +4,8 @@ import {
   type ReportCase,
   type ReportOutcome,
 } from '@railside/domain/operator';
+import { isItemKind } from '@railside/domain/wallet';
 import type { ReactElement } from 'react';
-import { call } from '../api/client.ts';
 import { useRoute } from '../api/queries.ts';
 import { Action } from '../components/Action.tsx';
 import { Facts } from '../components/Facts.tsx';
@@ -14,15 +14,15 @@ import { Page } from '../components/Page.tsx';
 import { PersonLink } from '../components/PersonLink.tsx';
 import { ProviderById } from '../components/ProviderCard.tsx';
 import { Status } from '../components/Status.tsx';
-import { CritiqueEvidence } from '../evidence/CritiqueEvidence.tsx';
-import { LessonEvidence } from '../evidence/LessonEvidence.tsx';
+import { ItemEvidence } from '../evidence/ItemEvidence.tsx';
 import { formatInstant } from '../format.ts';
 
 const OUTCOMES: Record<ReportOutcome, { label: string; effect: string; tone?: 'primary' }> = {
   refunded: {
     label: 'Refund',
     tone: 'primary',
-    effect: "The rider gets the full price back, and the provider's earning is reversed.",
+    effect:
+      "The rider gets the full price back, and the provider's earning is reversed. A review stays.",
   },
   hidden: {
     label: 'Hide review',
@@ -42,8 +42,8 @@ function Outcomes({ report }: { report: ReportCase }): ReactElement[] {
       {...OUTCOMES[outcome]}
       title={`${OUTCOMES[outcome].label}?`}
       noteLabel={`Your answer to ${report.reporter.displayName}`}
-      perform={({ note, key }) =>
-        call(operatorApi.decideReport, { params: { id: report.id }, body: { outcome, note } }, key)
+      perform={({ note, send }) =>
+        send(operatorApi.decideReport, { params: { id: report.id }, body: { outcome, note } })
       }
     />
   ));
@@ -73,8 +73,7 @@ export function ReportPage({ id }: { id: string }): ReactElement {
                 }}
               />
             </section>
-            {report.kind === 'critique' && <CritiqueEvidence id={report.targetId} />}
-            {report.kind === 'lesson' && <LessonEvidence id={report.targetId} />}
+            {isItemKind(report.kind) && <ItemEvidence kind={report.kind} id={report.targetId} />}
             {report.kind === 'profile' && <ProviderById id={report.targetId} />}
           </>
         )}

@@ -1,7 +1,7 @@
 import { operatorApi } from '@railside/domain/operator';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'wouter';
-import { call } from '../api/client.ts';
+import { request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
 import { LoadedPages } from '../components/Loaded.tsx';
 import { Page } from '../components/Page.tsx';
@@ -16,7 +16,7 @@ const STATES = ['open', 'closed'] as const;
 export function Reports(): ReactElement {
   const [state, setState] = useState<(typeof STATES)[number]>('open');
   const query = usePages(['reports', state], (cursor) =>
-    call(operatorApi.reports, { query: { state, cursor } }),
+    request(operatorApi.reports, { query: { state, cursor } }),
   );
 
   return (

@@ -19,7 +19,7 @@ export function SignIn(): ReactElement {
         className="card stack"
         onSubmit={(event) => {
           event.preventDefault();
-          attempt.mutate(new FormData(event.currentTarget));
+          if (!attempt.isPending) attempt.mutate(new FormData(event.currentTarget));
         }}
       >
         <label>
@@ -30,7 +30,7 @@ export function SignIn(): ReactElement {
           Password
           <input name="password" type="password" autoComplete="current-password" required />
         </label>
-        <Problem error={attempt.error} />
+        <Problem error={attempt.error} attempt="form" />
         <button className="primary" aria-disabled={attempt.isPending}>
           Sign in
         </button>

@@ -1,6 +1,5 @@
 import { MAX_GRANT, operatorApi, type Account } from '@railside/domain/operator';
 import { useState, type ReactElement } from 'react';
-import { call } from '../api/client.ts';
 import { useRoute } from '../api/queries.ts';
 import { Action } from '../components/Action.tsx';
 import { Facts } from '../components/Facts.tsx';
@@ -18,9 +17,9 @@ function GrantCredits({ user }: { user: Account }): ReactElement {
       title={`Grant credits to ${user.displayName}`}
       effect="They can spend them at once. A grant cannot be taken back."
       noteLabel="Reason"
-      perform={({ note, form, key }) => {
+      perform={({ note, form, send }) => {
         const body = { credits: Number(form.get('credits')), note };
-        return call(operatorApi.grant, { params: { id: user.id }, body }, key);
+        return send(operatorApi.grant, { params: { id: user.id }, body });
       }}
     >
       <label>
@@ -57,8 +56,8 @@ function AccountCard({ user }: { user: Account }): ReactElement {
             title={`Issue a reset code for ${user.displayName}?`}
             effect="Whoever has the code can take over the account, so be sure who is asking."
             noteLabel="How you confirmed who is asking"
-            perform={({ note }) =>
-              call(operatorApi.issueResetCode, { params: { id: user.id }, body: { note } }).then(
+            perform={({ note, send }) =>
+              send(operatorApi.issueResetCode, { params: { id: user.id }, body: { note } }).then(
                 setReset,
               )
             }

@@ -1,6 +1,6 @@
-import { operatorApi } from '@railside/domain/operator';
+import { MAX_USER_QUERY, operatorApi } from '@railside/domain/operator';
 import { useState, type ReactElement } from 'react';
-import { call } from '../api/client.ts';
+import { request } from '../api/client.ts';
 import { usePages } from '../api/queries.ts';
 import { LoadedPages } from '../components/Loaded.tsx';
 import { Page } from '../components/Page.tsx';
@@ -11,7 +11,7 @@ import { fieldText, formatInstant, roleName } from '../format.ts';
 export function Users(): ReactElement {
   const [q, setQ] = useState('');
   const query = usePages(['users', q], (cursor) =>
-    call(operatorApi.findUsers, { query: { q, cursor } }),
+    request(operatorApi.findUsers, { query: { q, cursor } }),
   );
 
   return (
@@ -26,7 +26,7 @@ export function Users(): ReactElement {
       >
         <label>
           Start of an email or name
-          <input name="q" type="search" />
+          <input name="q" type="search" maxLength={MAX_USER_QUERY} />
         </label>
         <button className="primary">Find</button>
       </form>

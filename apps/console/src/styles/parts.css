@@ -231,3 +231,20 @@ td > .row {
 audio {
   width: 100%;
 }
+
+input[type='range'] {
+  min-height: 28px;
+  margin: 0;
+  padding: 0;
+  accent-color: var(--accent);
+  cursor: pointer;
+}
+
+.play {
+  min-width: 84px;
+}
+
+.clock {
+  margin-inline-start: auto;
+  font-variant-numeric: tabular-nums;
+}

@@ -1,3 +1,4 @@
+import { repeatSafely, type AnyInput, type RequestArguments } from '@railside/client/api';
 import type { Page, Route, RouteInput, RouteResponse, Topic } from '@railside/domain/core';
 import {
   useInfiniteQuery,
@@ -9,10 +10,9 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef, useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { newId } from '../device/ids';
 import { network } from '../device/network';
-import type { AnyInput, RequestArguments } from '../lib/apiClient';
 import { call } from './client';
 import { invalidate } from './queryClient';
 
@@ -68,22 +68,11 @@ interface ActionOptions<R extends Route> {
   onError?: (error: Error) => void;
 }
 
-/**
- * A route that changes something. Sending the same input again after a lost answer repeats the
- * same `Idempotency-Key`, so a rider on one bar of signal is never charged twice.
- */
+/** A route that changes something. Trying again after a lost answer never charges twice. */
 export function useAction<R extends Route>(route: R, options: ActionOptions<R> = {}): Action<R> {
-  const unanswered = useRef(new Map<string, string>());
+  const [send] = useState(() => repeatSafely(call, newId));
   return useMutation({
-    async mutationFn(input: RouteInput<R>) {
-      const attempt = JSON.stringify(input);
-      const idempotencyKey = route.idempotent && (unanswered.current.get(attempt) ?? newId());
-      if (idempotencyKey) unanswered.current.set(attempt, idempotencyKey);
-      const answer = await call(route, input as AnyInput, { idempotencyKey });
-      // Only success retires a key. A refusal leaves it unused, and says nothing of an earlier try.
-      unanswered.current.delete(attempt);
-      return answer;
-    },
+    mutationFn: (input: RouteInput<R>) => send(route, input as AnyInput),
     onSuccess: options.onSuccess,
     onError: options.onError,
     // A refusal often means that the screen was out of date, so it refetches too.

@@ -50,7 +50,7 @@ export function useBuyPack(): UseMutationResult<PurchaseOutcome, Error, string> 
 export function useWaitingReceipts(): number {
   const { data } = useQuery({
     queryKey: ['wallet', 'receipts'],
-    queryFn: usePurchases().settle,
+    queryFn: usePurchases().handInKept,
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data ? RETRY_MS : false),
   });

@@ -1,4 +1,10 @@
-import { walletApi, type Earnings, type LedgerLine, type Wallet } from '@railside/domain/wallet';
+import {
+  walletApi,
+  type Charge,
+  type Earnings,
+  type LedgerLine,
+  type Wallet,
+} from '@railside/domain/wallet';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, useRouteQuery, type PagedQuery } from './hooks';
 
@@ -12,4 +18,9 @@ export function useEarnings(): UseQueryResult<Earnings> {
 
 export function useLedger(): PagedQuery<LedgerLine> {
   return usePagedQuery('wallet', walletApi.history, { query: {} });
+}
+
+/** What the rider paid for a critique or lesson, and its refund. */
+export function useCharge(itemId: string): UseQueryResult<{ charge: Charge | null }> {
+  return useRouteQuery('wallet', walletApi.charge, { params: { id: itemId } });
 }

@@ -1,6 +1,6 @@
+import { isSecondTap, type Tap } from '@railside/client/taps';
 import type { GestureResponderEvent } from 'react-native';
 import { shieldAfter } from '../device/tapShield';
-import { isSecondTap, type Tap } from '../lib/doubleTap';
 
 type PressHandler = (event: GestureResponderEvent) => void;
 

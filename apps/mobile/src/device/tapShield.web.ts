@@ -1,4 +1,4 @@
-import { DOUBLE_TAP, type Tap } from '../lib/doubleTap';
+import { DOUBLE_TAP, type Tap } from '@railside/client/taps';
 
 /**
  * Covers a tapped spot for as long as a second tap there is dropped. This keeps that tap from the

@@ -1,5 +1,5 @@
+import { hasCode } from '@railside/client/api';
 import type { Pack } from '@railside/domain/wallet';
-import { hasCode } from './apiError';
 import type { KeyValueStore } from './keyValueStore';
 
 export interface PackOffer extends Pack {
@@ -19,7 +19,7 @@ export type PurchaseOutcome = 'credited' | 'waiting' | 'cancelled';
 export interface Purchases {
   buy: (packId: string) => Promise<PurchaseOutcome>;
   /** Hands in every receipt still kept, and says how many remain. */
-  settle: () => Promise<number>;
+  handInKept: () => Promise<number>;
 }
 
 interface Dependencies {
@@ -57,7 +57,7 @@ export function createPurchases({ billing, store, redeem, newId }: Dependencies)
       await store.set(key, receipt);
       return handIn(key, receipt);
     },
-    async settle() {
+    async handInKept() {
       const kept = await store.entries(PREFIX);
       await Promise.allSettled(kept.map(([key, receipt]) => handIn(key, receipt)));
       return (await store.entries(PREFIX)).length;

@@ -1,6 +1,6 @@
 import { Refusal } from '@railside/domain/core';
 import { statusApi } from '@railside/domain/status';
-import { CREDIT_PACKS, walletApi } from '@railside/domain/wallet';
+import { CREDIT_PACKS, walletApi, type Earnings, type LedgerLine } from '@railside/domain/wallet';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EarningsScreen } from '../../src/screens/wallet/EarningsScreen';
 import { WalletScreen } from '../../src/screens/wallet/WalletScreen';
@@ -61,28 +61,43 @@ test('no packs are offered where billing is off', async () => {
   expect(screen.queryByRole('button', { name: 'Buy 50 credits' })).toBeNull();
 });
 
-test('earnings show their worth, and a line opens its lesson', async () => {
-  fakeServer.on(walletApi.earnings, {
-    pending: 32,
-    onTheWay: 0,
-    paidOut: 64,
-    creditValueMinor: 100,
-    currency: 'USD',
-  });
-  const line = {
+function showEarnings(totals: Partial<Earnings>): ReturnType<typeof renderScreen> {
+  const nothing = { pending: 0, disputed: 0, onTheWay: 0, paidOut: 0 };
+  const terms = { creditValueMinor: 100, currency: 'USD' };
+  fakeServer.on(walletApi.earnings, { ...nothing, ...terms, ...totals });
+  const line: LedgerLine = {
     id: '1',
     userId: LESSON_ID,
+    type: 'earning',
     credits: 32,
+    refKind: 'lesson',
     refId: LESSON_ID,
     withName: 'Test rider',
+    disputed: !!totals.disputed,
     createdAt: '2027-01-05T10:00:00.000Z',
   };
-  fakeServer.on(walletApi.history, {
-    items: [{ ...line, type: 'earning', refKind: 'lesson' }],
-    nextCursor: null,
-  });
-  const { navigated } = await renderScreen(EarningsScreen, { name: 'Earnings', role: 'provider' });
-  await screen.findByText('credits · $32.00');
+  fakeServer.on(walletApi.history, { items: [line], nextCursor: null });
+  return renderScreen(EarningsScreen, { name: 'Earnings', role: 'provider' });
+}
+
+test('earnings show their worth, and a line opens its lesson', async () => {
+  const { navigated } = await showEarnings({ pending: 64 });
+  await screen.findByText('credits · $64.00');
+  expect(screen.getByText('Your next weekly payout will be 64 credits.')).toBeOnTheScreen();
   fireEvent.press(await screen.findByText('Lesson · Test rider'));
   expect(navigated).toEqual([['Lesson', { lessonId: LESSON_ID }]]);
+});
+
+test('earnings promise no payout that a report holds back', async () => {
+  await showEarnings({ pending: 64, disputed: 32 });
+  await screen.findByText('32 credits are held back');
+  await screen.findByText('Reported');
+  expect(screen.getByText(/Earn 18 more for the next one/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Your next weekly payout/)).toBeNull();
+});
+
+test('earnings below zero are explained', async () => {
+  await showEarnings({ pending: -32, paidOut: 64 });
+  await screen.findByText(/32 credits come out of your next earnings/);
+  expect(screen.getByText(/Earn 82 more for the next one/)).toBeOnTheScreen();
 });

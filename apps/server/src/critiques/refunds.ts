@@ -2,13 +2,11 @@ import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { refundCapture } from '../wallet/ledger.ts';
 import { lockCritique, move } from './moves.ts';
-import { tellOf } from './notices.ts';
 
 /** The operator's move. The rider keeps the critique, and the provider's access ends. */
 export function refundCritique(ctx: Context, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    const row = await move(tx, await lockCritique(tx, id), 'refund', { closedAt: tx.clock.now() });
+    await move(tx, await lockCritique(tx, id), 'refund', { closedAt: tx.clock.now() });
     await refundCapture(tx, id);
-    await tellOf(tx, 'refunded', row);
   });
 }

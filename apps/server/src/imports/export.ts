@@ -9,9 +9,9 @@ import type { RideFields } from '@railside/domain/records';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
+import { guardFormula } from '../platform/formulas.ts';
 import { recordsOf } from '../records/index.ts';
 import { records } from '../records/tables.ts';
-import { guardFormula } from './formulas.ts';
 import { labelHorses } from './identity.ts';
 import { oldestFirst, rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
 

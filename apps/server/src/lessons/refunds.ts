@@ -1,7 +1,6 @@
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
 import { refundCapture } from '../wallet/ledger.ts';
-import { tell } from './notices.ts';
 import { changeLesson, lockLesson } from './reading.ts';
 
 /** The ledger refuses a lesson that was never charged, or is already refunded. */
@@ -10,8 +9,5 @@ export function refundLesson(ctx: Context, id: string): Promise<void> {
     const lesson = await lockLesson(tx, id);
     await refundCapture(tx, id);
     await changeLesson(tx, lesson, { refunded: true });
-    const title = { en: 'Lesson refunded', es: 'Clase reembolsada' };
-    await tell(tx, lesson, 'rider', { title });
-    await tell(tx, lesson, 'provider', { title });
   });
 }

@@ -6,6 +6,7 @@ import {
   type ReportCase,
   type ReportOutcome,
 } from '@railside/domain/operator';
+import { isItemKind } from '@railside/domain/wallet';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { refundCritique } from '../critiques/index.ts';
@@ -16,9 +17,10 @@ import type { Answer } from '../platform/endpoint.ts';
 import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
 import { hideReview } from '../reviews/service.ts';
+import { tellOfEarning } from '../safety/notices.ts';
 import type { ReportRow } from '../safety/reports.ts';
 import { reports } from '../safety/tables.ts';
-import { findEntry } from '../wallet/ledger.ts';
+import { findCharge, tellOfRefund } from './charges.ts';
 import { subjects, type Deed } from './log.ts';
 
 function selectCases({ db }: Context) {
@@ -52,25 +54,25 @@ export async function caseOf(ctx: Context, id: string): Promise<Answer<ReportCas
 }
 
 function targetOf({ kind, targetId }: ReportRow): NotificationTarget {
-  return {
-    kind: kind === 'critique' || kind === 'lesson' ? kind : `reported_${kind}`,
-    id: targetId,
-  };
+  return { kind: isItemKind(kind) ? kind : `reported_${kind}`, id: targetId };
 }
 
-/** Closes the open reports that match, and gives each reporter the answer. */
-async function closeReports(
+/** Closes the open reports that match, and returns them. */
+function closeReports(
   tx: Context,
   which: { id: string } | { targetId: string },
   status: ReportOutcome,
   answer: string,
-): Promise<void> {
+): Promise<ReportRow[]> {
   const match = 'id' in which ? eq(reports.id, which.id) : eq(reports.targetId, which.targetId);
-  const closed = await tx.db
+  return tx.db
     .update(reports)
     .set({ status, answer })
     .where(and(match, eq(reports.status, 'open')))
     .returning();
+}
+
+async function answerReporters(tx: Context, closed: ReportRow[], answer: string): Promise<void> {
   for (const report of closed) {
     await notify(tx, report.reporterId, {
       data: targetOf(report),
@@ -83,16 +85,17 @@ async function closeReports(
   }
 }
 
+/** The refund's notice also answers the rider's report, if they made one. */
 export async function refund(tx: Context, { kind, itemId, note }: Refund): Promise<Deed> {
-  const capture = await findEntry(tx, itemId, 'capture');
-  if (capture?.refKind !== kind) throw notFound(`charged ${kind}`);
-  if (await findEntry(tx, itemId, 'refund')) {
-    throw new Refusal(409, 'already_refunded', 'This has already been refunded.');
-  }
+  const charge = await findCharge(tx, itemId);
+  if (charge?.kind !== kind) throw notFound(`charged ${kind}`);
+  if (charge.refund) throw new Refusal(409, 'already_refunded', 'This has already been refunded.');
   await (kind === 'critique' ? refundCritique : refundLesson)(tx, itemId);
   await closeReports(tx, { targetId: itemId }, 'refunded', note);
-  const { userId: subjectId, credits } = capture;
-  return { action: 'refund', subjectId, refId: itemId, credits, note };
+  await tellOfRefund(tx, charge, note);
+  const { rider, credits } = charge;
+  await announce(tx, [rider.id], 'reports');
+  return { action: 'refund', subjectId: rider.id, refId: itemId, credits, note };
 }
 
 export async function decideReport(
@@ -110,11 +113,12 @@ export async function decideReport(
   }
 
   if (outcome === 'dismissed') {
-    await closeReports(tx, { id }, outcome, note);
+    await answerReporters(tx, await closeReports(tx, { id }, outcome, note), note);
+    await tellOfEarning(tx, report, outcome);
     return { action: 'dismiss_report', subjectId, refId: id, note };
   }
-  if (kind === 'critique' || kind === 'lesson') return refund(tx, { kind, itemId: targetId, note });
+  if (isItemKind(kind)) return refund(tx, { kind, itemId: targetId, note });
   await hideReview(tx, targetId);
-  await closeReports(tx, { targetId }, outcome, note);
+  await answerReporters(tx, await closeReports(tx, { targetId }, outcome, note), note);
   return { action: 'hide_review', subjectId, refId: targetId, note };
 }

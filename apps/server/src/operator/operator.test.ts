@@ -1,7 +1,16 @@
 import { accountsApi } from '@railside/domain/accounts';
+import { HOUR, later } from '@railside/domain/core';
 import { operatorApi } from '@railside/domain/operator';
+import { providersApi } from '@railside/domain/providers';
 import { expect, it } from 'vitest';
-import { AWKWARD_TEXT, REASON, chargedLesson, decideOn, withKey } from '../testing/market.ts';
+import {
+  AWKWARD_TEXT,
+  REASON,
+  applicationOf,
+  chargedLesson,
+  decideOn,
+  withKey,
+} from '../testing/market.ts';
 import { testProvider } from '../testing/providers.ts';
 import { startTestServer } from '../testing/server.ts';
 
@@ -89,4 +98,33 @@ it('logs each action that took effect, with who, whom and why', async () => {
     },
     { action: 'refund', subject: { id: rider.id }, refId: itemId, credits: 40, note: 'Goodwill' },
   ]);
+});
+
+it('tells two charges of one price apart by their provider and time', async () => {
+  const rider = await server.user('rider', { credits: 80 });
+  const charges = [];
+  for (const displayName of ['First Coach', 'Second Coach']) {
+    const provider = await testProvider(server, { displayName });
+    const refId = await chargedLesson(server, rider, provider);
+    const at = later(server.clock.now(), HOUR).toISOString();
+    charges.unshift({ refId, item: { other: { id: provider.id, displayName }, at } });
+    await server.advance(HOUR);
+  }
+  const { items } = await operator.call(operatorApi.ledger, { params: rider, query: {} });
+  expect(items.filter(({ refundable }) => refundable)).toMatchObject(charges);
+});
+
+it('shows an earlier rejection beside a new application', async () => {
+  const applicant = await server.user('provider');
+  const body = await applicationOf(applicant);
+  await applicant.call(providersApi.apply, { body });
+  await decideOn(operator, applicant, 'reject');
+  await applicant.call(providersApi.apply, { body });
+
+  const expected = {
+    status: 'pending',
+    decisions: [{ decision: 'reject', note: REASON, operatorName: 'Operator' }],
+  };
+  expect((await operator.call(operatorApi.providers)).items).toMatchObject([expected]);
+  expect(await operator.call(operatorApi.provider, { params: applicant })).toMatchObject(expected);
 });

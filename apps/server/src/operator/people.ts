@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, notFound, type Page, type PageQuery } from '@railside/domain/core';
 import type { Account, AccountEntry, Grant } from '@railside/domain/operator';
-import type { ProviderStatus } from '@railside/domain/providers';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { issueResetCode } from '../accounts/passwords.ts';
@@ -10,26 +9,11 @@ import { notify } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/endpoint.ts';
 import { pageBy } from '../platform/paging.ts';
-import { described, findProfile, profileColumns, type Profile } from '../providers/profiles.ts';
-import { providerProfiles } from '../providers/tables.ts';
+import { findProfile } from '../providers/profiles.ts';
+import { itemsOf } from '../wallet/items.ts';
 import { appendEntry, balancesOf } from '../wallet/ledger.ts';
 import { ledgerEntries } from '../wallet/tables.ts';
 import type { Deed } from './log.ts';
-
-export async function listProviders(
-  ctx: Context,
-  query: PageQuery & { status: ProviderStatus },
-): Promise<Page<Profile>> {
-  const pager = pageBy(query, 'asc', providerProfiles.appliedAt, providerProfiles.userId);
-  const rows = await ctx.db
-    .select(profileColumns)
-    .from(providerProfiles)
-    .innerJoin(users, eq(users.id, providerProfiles.userId))
-    .where(and(eq(providerProfiles.status, query.status), pager.after))
-    .orderBy(...pager.orderBy)
-    .limit(pager.limit);
-  return pager.page(rows.map(described), (row) => [row.appliedAt, row.userId]);
-}
 
 export async function accountOf(ctx: Context, id: string): Promise<Answer<Account>> {
   const [user] = await ctx.db.select().from(users).where(eq(users.id, id));
@@ -59,7 +43,9 @@ export async function ledgerOf(
     .where(and(eq(ledgerEntries.userId, userId), pager.after))
     .orderBy(...pager.orderBy)
     .limit(pager.limit);
-  return pager.page(rows, ({ id }) => [id]);
+  const work = await itemsOf(ctx, userId, rows);
+  const entries = rows.map((row) => ({ ...row, item: work.get(row.refId) ?? null }));
+  return pager.page(entries, ({ id }) => [id]);
 }
 
 export async function grantCredits(tx: Context, id: string, grant: Grant): Promise<Deed> {

@@ -1,18 +1,21 @@
 import { operatorApi as api } from '@railside/domain/operator';
+import { walletApi } from '@railside/domain/wallet';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
-import { decide, profileOf } from '../providers/profiles.ts';
+import { decide } from '../providers/profiles.ts';
 import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';
+import { applicantOf, listApplicants } from './applicants.ts';
+import { chargeFor } from './charges.ts';
 import { findUsers } from './find-users.ts';
 import { caseOf, decideReport, listCases, refund } from './disputes.ts';
 import { eraseNotes, listActions, logged } from './log.ts';
 import { markPayout, runPayouts } from './payouts.ts';
-import { accountOf, grantCredits, ledgerOf, listProviders, resetCodeFor } from './people.ts';
+import { accountOf, grantCredits, ledgerOf, resetCodeFor } from './people.ts';
 
 export const operator: Subject = {
   routes: [
-    serve(api.providers, (ctx, { query }) => listProviders(ctx, query)),
-    serve(api.provider, (ctx, { params }) => profileOf(ctx, params.id)),
+    serve(api.providers, (ctx, { query }) => listApplicants(ctx, query)),
+    serve(api.provider, (ctx, { params }) => applicantOf(ctx, params.id)),
     serve(api.decideProvider, async (ctx, { user, params, body: { decision, note } }) => {
       await logged(ctx, user.id, async (tx) => {
         await decide(tx, params.id, decision, note);
@@ -25,6 +28,9 @@ export const operator: Subject = {
     serve(api.decideReport, async (ctx, { user, params, body }) => {
       await logged(ctx, user.id, (tx) => decideReport(tx, params.id, body));
     }),
+    serve(walletApi.charge, async (ctx, { user, params }) => ({
+      charge: await chargeFor(ctx, user, params.id),
+    })),
     serve(api.refund, async (ctx, { user, body }) => {
       await logged(ctx, user.id, (tx) => refund(tx, body));
     }),

@@ -5,9 +5,10 @@ import { critiqueRequests } from '../critiques/tables.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 
+/** A refund undoes the charge, not the work: the rider can still tell others how it went. */
 const ITEMS = [
-  { itemKind: 'critique', table: critiqueRequests, done: 'delivered' },
-  { itemKind: 'lesson', table: lessons, done: 'completed' },
+  { itemKind: 'critique', table: critiqueRequests, done: ['delivered', 'refunded'] },
+  { itemKind: 'lesson', table: lessons, done: ['completed'] },
 ] as const;
 
 /** The rider's own delivered critique or completed lesson. Anything else is refused. */
@@ -22,8 +23,9 @@ export async function reviewableItem(
       .from(table)
       .where(and(eq(table.id, itemId), eq(table.riderId, riderId)));
     if (!item) continue;
-    if (item.status === done) return { itemKind, providerId: item.providerId };
-    throw new Refusal(409, 'not_reviewable', `Only a ${done} ${itemKind} can be reviewed.`);
+    if (done.some((status) => status === item.status))
+      return { itemKind, providerId: item.providerId };
+    throw new Refusal(409, 'not_reviewable', `Only a ${done[0]} ${itemKind} can be reviewed.`);
   }
   throw notFound('critique or lesson');
 }

@@ -8,6 +8,7 @@ import { throttle } from '../platform/throttle.ts';
 import { findProfile } from '../providers/profiles.ts';
 import { reviews } from '../reviews/tables.ts';
 import { findEntry, lockBalances } from '../wallet/ledger.ts';
+import { tellOfEarning } from './notices.ts';
 import { reports } from './tables.ts';
 
 export type ReportRow = typeof reports.$inferSelect;
@@ -64,6 +65,7 @@ export function fileReport(
       .onConflictDoNothing()
       .returning();
     if (!filed) throw new Refusal(409, 'already_reported', 'You have already reported this.');
+    await tellOfEarning(tx, filed, 'open');
     await announce(tx, [reporterId], 'reports');
     return filed;
   });

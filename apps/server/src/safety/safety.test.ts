@@ -70,7 +70,10 @@ it('refunds a reported item once, and tells the rider', async () => {
   });
   expect(await provider.call(safetyApi.myReport, { params: { id } })).toEqual({ report: null });
   const [latest] = (await rider.call(notificationsApi.list)).items;
-  expect(latest).toMatchObject({ body: 'An answer.', target: { kind: 'lesson', id } });
+  expect(latest).toMatchObject({
+    body: 'Credits returned: 40. An answer.',
+    target: { kind: 'lesson', id },
+  });
 });
 
 it('hides a reported review from the profile and the rating, closing each report of it', async () => {

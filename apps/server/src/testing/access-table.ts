@@ -291,6 +291,7 @@ export const ACCESS_TABLE: Entry[] = [
     }),
     'owner',
   ),
+  entry(wallet.charge, users(), (w) => ({ params: { id: w.pastLessonId } })),
   entry(safety.myReport, users(), (w) => ({ params: { id: w.pastLessonId } })),
   entry(safety.block, users(), ofCoach),
   entry(safety.unblock, users(), ofCoach),

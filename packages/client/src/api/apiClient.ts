@@ -18,7 +18,7 @@ export interface RequestOptions extends Pick<
   AxiosRequestConfig,
   'signal' | 'timeout' | 'responseType' | 'onUploadProgress'
 > {
-  /** Pass the same key when repeating one action. `useAction` does so. */
+  /** Pass the same key when repeating one action. `repeatSafely` does so. */
   idempotencyKey?: string;
   /** The body of a route that takes a file. */
   file?: Blob | ArrayBuffer | Uint8Array;

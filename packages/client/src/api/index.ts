@@ -1,3 +1,4 @@
 export * from './apiClient.ts';
 export * from './apiError.ts';
+export * from './repeatSafely.ts';
 export * from './sessionStore.ts';

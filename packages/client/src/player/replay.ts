@@ -1,4 +1,10 @@
-import { markedMoments, type Moment, type Narration } from '@railside/domain/critiques';
+import {
+  markedMoments,
+  strokesAt,
+  type Moment,
+  type Narration,
+  type Stroke,
+} from '@railside/domain/critiques';
 import { SECOND } from '@railside/domain/core';
 import { clamp, type Footage } from './frames.ts';
 import { LinkedMedia } from './linkedMedia.ts';
@@ -14,6 +20,8 @@ const VOICE_STALL = 150;
 const VOICE_TAKEN = 3 * SECOND;
 /** "Previous" goes past a moment that has only just been shown. */
 const JUST_SHOWN_SEC = 1;
+/** What is drawn this close to the end stays on screen after it. */
+const LAST_MOMENT_SEC = 0.01;
 
 export interface ReplaySetup {
   narration: Narration;
@@ -37,6 +45,7 @@ export class Replay implements Playhead {
     positionSec: 0,
     pictureReady: false,
   });
+  private readonly annotations: Narration['annotations'];
   private readonly voice: VoiceTrack;
   private readonly video: LinkedMedia;
   private readonly picture: PictureFollower;
@@ -48,6 +57,7 @@ export class Replay implements Playhead {
   constructor({ narration, video, voice, timers }: ReplaySetup) {
     const now = (): number => timers.now();
     this.timers = timers;
+    this.annotations = narration.annotations;
     this.voice = new VoiceTrack(voice.device, voice.parts, now);
     this.video = new LinkedMedia(video.device, video.link, now);
     this.picture = new PictureFollower(this.video, narration.playback, video.footage, now);
@@ -55,6 +65,13 @@ export class Replay implements Playhead {
     this.moments = markedMoments(narration);
     this.ticker = new Ticker(timers, () => this.tick());
     this.ticker.wake();
+  }
+
+  /** What to draw over the picture now. Nothing, while it may show a frame from elsewhere. */
+  strokes(): Stroke[] {
+    const { positionSec, pictureReady } = this.state.get();
+    const t = Math.min(positionSec, this.durationSec - LAST_MOMENT_SEC);
+    return pictureReady ? strokesAt(this.annotations, t) : [];
   }
 
   play(): void {

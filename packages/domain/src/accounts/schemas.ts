@@ -67,3 +67,7 @@ export const passwordResetSchema = z.object({
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 
 export const accountDeletionSchema = signInSchema.pick({ password: true });
+
+/** Someone as others see them named. */
+export const personSchema = userSchema.pick({ id: true, displayName: true });
+export type Person = z.infer<typeof personSchema>;

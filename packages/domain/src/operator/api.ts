@@ -10,6 +10,8 @@ import {
 import { payeePayoutSchema, payoutBatchSchema } from '../payouts/index.ts';
 import { PROVIDER_STATUSES } from '../providers/index.ts';
 import {
+  DECISIONS,
+  MAX_USER_QUERY,
   REPORT_OUTCOMES,
   accountDetailSchema,
   accountEntrySchema,
@@ -48,7 +50,7 @@ export const operatorApi = {
     access: 'admin',
     params: idParams,
     body: z.object({
-      decision: z.enum(['approve', 'reject', 'suspend', 'reinstate']),
+      decision: z.enum(DECISIONS),
       note: noteSchema,
     }),
   }),
@@ -131,7 +133,7 @@ export const operatorApi = {
     path: '/operator/users',
     summary: 'Users whose email or name starts with the given text',
     access: 'admin',
-    query: pageQuery.extend({ q: z.string().trim().max(254).default('') }),
+    query: pageQuery.extend({ q: z.string().trim().max(MAX_USER_QUERY).default('') }),
     response: pageOf(accountSchema),
   }),
   user: route({

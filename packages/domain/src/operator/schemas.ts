@@ -1,15 +1,14 @@
 import { z } from 'zod';
-import { userSchema } from '../accounts/index.ts';
+import { personSchema, userSchema } from '../accounts/index.ts';
 import { idSchema, instantSchema } from '../core/index.ts';
 import { providerProfileSchema } from '../providers/index.ts';
 import { reportSchema, type ReportKind, type ReportStatus } from '../safety/index.ts';
-import { LEDGER_REF_KINDS, LEDGER_TYPES } from '../wallet/index.ts';
+import { ITEM_KINDS, LEDGER_REF_KINDS, LEDGER_TYPES } from '../wallet/index.ts';
+
+export const DECISIONS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
 
 export const OPERATOR_ACTIONS = [
-  'approve',
-  'reject',
-  'suspend',
-  'reinstate',
+  ...DECISIONS,
   'refund',
   'hide_review',
   'dismiss_report',
@@ -24,6 +23,8 @@ export type OperatorActionKind = (typeof OPERATOR_ACTIONS)[number];
 
 export const MAX_NOTE = 1000;
 export const MAX_GRANT = 10_000;
+/** The longest email. */
+export const MAX_USER_QUERY = 254;
 
 /** Why the operator acted; for an approval, what they checked. */
 export const noteSchema = z.string().trim().min(1).max(MAX_NOTE);
@@ -39,13 +40,19 @@ export const OUTCOMES_BY_KIND: Record<ReportKind, ReportOutcome[]> = {
   profile: ['dismissed'],
 };
 
-const personSchema = z.object({ id: idSchema, displayName: z.string() });
-export type Person = z.infer<typeof personSchema>;
-
 export const applicantSchema = providerProfileSchema.extend({
   email: z.string(),
   /** What the operator checked before approving. */
   checks: z.string().nullable(),
+  /** Every decision made about them, newest first, those on earlier applications included. */
+  decisions: z.array(
+    z.object({
+      decision: z.enum(DECISIONS),
+      note: z.string().nullable(),
+      operatorName: z.string(),
+      createdAt: instantSchema,
+    }),
+  ),
 });
 export type Applicant = z.infer<typeof applicantSchema>;
 
@@ -82,6 +89,8 @@ export const accountEntrySchema = z.object({
   credits: z.int(),
   refKind: z.enum(LEDGER_REF_KINDS),
   refId: z.string(),
+  /** For a critique or lesson: the other person, and when it was requested or was to start. */
+  item: z.object({ other: personSchema, at: instantSchema }).nullable(),
   /** A charge that has not been refunded. */
   refundable: z.boolean(),
   createdAt: instantSchema,
@@ -89,7 +98,7 @@ export const accountEntrySchema = z.object({
 export type AccountEntry = z.infer<typeof accountEntrySchema>;
 
 export const refundSchema = z.object({
-  kind: z.enum(['critique', 'lesson']),
+  kind: z.enum(ITEM_KINDS),
   itemId: idSchema,
   note: noteSchema,
 });

@@ -19,6 +19,11 @@ export function payableCredits({ pending, disputed, accountDeleted }: Owed): num
   return credits >= (accountDeleted ? 1 : MIN_PAYOUT_CREDITS) ? credits : 0;
 }
 
+/** How much more a provider must earn before a batch pays them. 0 once they are due. */
+export function creditsToNextPayout({ pending, disputed }: Omit<Owed, 'accountDeleted'>): number {
+  return Math.max(0, MIN_PAYOUT_CREDITS - (pending - disputed));
+}
+
 /** A batch is named for the Monday, in UTC, that starts its week. */
 export function payoutWeek(now: Date): string {
   const daysSinceMonday = (now.getUTCDay() + 6) % 7;

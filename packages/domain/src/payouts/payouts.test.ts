@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { majorUnits, payableCredits, payoutWeek } from './index.ts';
+import { creditsToNextPayout, majorUnits, payableCredits, payoutWeek } from './index.ts';
 
 it.each([
   { pending: 49, disputed: 0, accountDeleted: false, paid: 0 },
@@ -11,6 +11,15 @@ it.each([
   { pending: -16, disputed: 0, accountDeleted: true, paid: 0 },
 ])('pays $paid of $pending with $disputed disputed (deleted: $accountDeleted)', (owed) => {
   expect(payableCredits(owed)).toBe(owed.paid);
+});
+
+it.each([
+  { pending: 50, disputed: 0, needed: 0 },
+  { pending: 49, disputed: 0, needed: 1 },
+  { pending: 64, disputed: 32, needed: 18 },
+  { pending: -32, disputed: 0, needed: 82 },
+])('needs $needed more on $pending with $disputed disputed', (owed) => {
+  expect(creditsToNextPayout(owed)).toBe(owed.needed);
 });
 
 it('starts a week at midnight UTC on Monday', () => {

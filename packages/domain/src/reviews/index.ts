@@ -49,7 +49,7 @@ export const reviewsApi = {
   post: route({
     method: 'POST',
     path: '/reviews',
-    summary: 'Review a delivered critique or a completed lesson, once',
+    summary: 'Review a delivered critique or a completed lesson, once, refunded or not',
     access: 'rider',
     idempotent: true,
     body: reviewInputSchema.extend({ itemId: idSchema }),

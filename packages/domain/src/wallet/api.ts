@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageOf, pageQuery, route } from '../core/index.ts';
-import { LEDGER_REF_KINDS, LEDGER_TYPES } from './ledger.ts';
+import { personSchema } from '../accounts/index.ts';
+import { idParams, idSchema, instantSchema, pageOf, pageQuery, route } from '../core/index.ts';
+import { ITEM_KINDS, LEDGER_REF_KINDS, LEDGER_TYPES } from './ledger.ts';
 
 export const walletSchema = z.object({ balance: z.int(), held: z.int(), available: z.int() });
 export type Wallet = z.infer<typeof walletSchema>;
@@ -25,6 +26,8 @@ export const ledgerLineSchema = z.object({
   refId: z.string(),
   /** The other person in a critique or lesson. */
   withName: z.string().nullable(),
+  /** An earning that stays out of payouts, because its rider's report is open. */
+  disputed: z.boolean(),
   createdAt: instantSchema,
 });
 export type LedgerLine = z.infer<typeof ledgerLineSchema>;
@@ -32,6 +35,8 @@ export type LedgerLine = z.infer<typeof ledgerLineSchema>;
 export const earningsSchema = z.object({
   /** Owed and not yet in a payout. A refund after a payout can take it below zero. */
   pending: z.int(),
+  /** Earnings under an open report. This much of `pending` stays out of payouts. */
+  disputed: z.int(),
   /** In a payout that the operator has yet to send. */
   onTheWay: z.int(),
   paidOut: z.int(),
@@ -40,6 +45,19 @@ export const earningsSchema = z.object({
   currency: z.string(),
 });
 export type Earnings = z.infer<typeof earningsSchema>;
+
+/** What a rider paid for a critique or lesson. */
+export const chargeSchema = z.object({
+  kind: z.enum(ITEM_KINDS),
+  itemId: idSchema,
+  credits: z.int(),
+  chargedAt: instantSchema,
+  rider: personSchema,
+  provider: personSchema,
+  /** `reason` is what the operator wrote. It is erased when either person deletes their account. */
+  refund: z.object({ reason: z.string().nullable(), refundedAt: instantSchema }).nullable(),
+});
+export type Charge = z.infer<typeof chargeSchema>;
 
 export const walletApi = {
   wallet: route({
@@ -72,6 +90,14 @@ export const walletApi = {
     access: 'user',
     query: pageQuery,
     response: pageOf(ledgerLineSchema),
+  }),
+  charge: route({
+    method: 'GET',
+    path: '/charges/:id',
+    summary: "A critique's or lesson's charge and refund, for its rider or an operator; else null",
+    access: 'user',
+    params: idParams,
+    response: z.object({ charge: chargeSchema.nullable() }),
   }),
   earnings: route({
     method: 'GET',

@@ -13,8 +13,16 @@ export const LEDGER_TYPES = [
 ] as const;
 export type LedgerType = (typeof LEDGER_TYPES)[number];
 
+/** The work that riders pay for. */
+export const ITEM_KINDS = ['critique', 'lesson'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
+export function isItemKind(kind: string): kind is ItemKind {
+  return ITEM_KINDS.some((itemKind) => itemKind === kind);
+}
+
 /** What a ledger entry's `refId` names. */
-export const LEDGER_REF_KINDS = ['receipt', 'grant', 'critique', 'lesson', 'payout'] as const;
+export const LEDGER_REF_KINDS = ['receipt', 'grant', ...ITEM_KINDS, 'payout'] as const;
 export type LedgerRefKind = (typeof LEDGER_REF_KINDS)[number];
 
 /** A rider spends `available`, and has `held` set aside for open work. A provider is owed `pending`. */

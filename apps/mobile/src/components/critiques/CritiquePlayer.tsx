@@ -1,7 +1,5 @@
 import {
   rideSecAt,
-  strokesAt,
-  type Annotation,
   type CritiqueVideo,
   type Narration,
   type Size,
@@ -34,8 +32,6 @@ import { useInk } from './useInk';
 
 /** More than this are still reached by the timeline and the skip buttons. */
 const MOST_MOMENT_CHIPS = 60;
-/** What is drawn this close to the end stays on screen after it. */
-const LAST_MOMENT_SEC = 0.01;
 
 interface Props {
   video: CritiqueVideo;
@@ -63,16 +59,12 @@ function useReplay({ video, narration, voice }: Props): Pictured<Replay> {
 interface DrawingsProps {
   ink: Ink;
   replay: Replay;
-  annotations: Annotation[];
   picture: Size;
 }
 
-function Drawings({ ink, replay, annotations, picture }: DrawingsProps): ReactElement {
+function Drawings({ ink, replay, picture }: DrawingsProps): ReactElement {
   // Skia redraws only when what is drawn changes, and not at every tick of the voice.
-  const drawn = useEngineState(replay.state, ({ positionSec, pictureReady }) => {
-    const t = Math.min(positionSec, replay.durationSec - LAST_MOMENT_SEC);
-    return JSON.stringify(pictureReady ? strokesAt(annotations, t) : []);
-  });
+  const drawn = useEngineState(replay.state, () => JSON.stringify(replay.strokes()));
   return <ink.InkLayer strokes={JSON.parse(drawn) as Stroke[]} picture={picture} />;
 }
 
@@ -140,14 +132,7 @@ function LoadedPlayer({ ink, ...props }: Props & { ink: Ink }): ReactElement {
           <VideoSurface
             player={replay}
             video={video}
-            overlay={(picture) => (
-              <Drawings
-                ink={ink}
-                replay={replay}
-                annotations={narration.annotations}
-                picture={picture}
-              />
-            )}
+            overlay={(picture) => <Drawings ink={ink} replay={replay} picture={picture} />}
           />
         }
         timeline={

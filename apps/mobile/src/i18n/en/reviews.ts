@@ -12,6 +12,7 @@ export const reviews = {
   posted: 'Review posted',
   editReview: 'Edit review',
   editableUntil: 'You can edit it until {{date}}.',
+  staysAfterRefund: 'The refund does not remove your review. It still counts.',
   edited: 'edited',
   hidden: 'An operator has hidden this review.',
   kinds: { critique: 'Critique', lesson: 'Live lesson' },

@@ -1,5 +1,5 @@
 const aboutItem =
-  "You can report a problem for {{days}} days after the charge. A person looks into it and can refund you. Until then the provider isn't paid for it.";
+  "You can report a problem for {{days}} days after the charge. A person looks into it and can refund you. Until then the provider isn't paid for it. They are told that you reported it, but not what you wrote.";
 
 export const safety = {
   report: {
@@ -24,6 +24,7 @@ export const safety = {
     waiting: "You'll get a notification with our answer.",
     status: { open: 'Open', refunded: 'Refunded', hidden: 'Review hidden', dismissed: 'Closed' },
   },
+  refunded: 'Refunded on {{date}}',
   block: {
     open: 'Block {{name}}',
     title: 'Block {{name}}?',

@@ -32,7 +32,18 @@ export const wallet = {
     pending: 'Pending',
     onTheWay: 'On its way',
     paidOut: 'Paid out',
-    schedule: 'Paid weekly, once {{count}} credits or more are pending.',
+    due: 'Your next weekly payout will be {{count}} credits.',
+    notDue: 'Payouts are weekly, from {{minimum}} credits. Earn {{count}} more for the next one.',
+    belowZero: 'Why is this below zero?',
+    belowZeroHint_one:
+      'Work was refunded after its payout. You have nothing to pay back: {{count}} credit comes out of your next earnings.',
+    belowZeroHint_other:
+      'Work was refunded after its payout. You have nothing to pay back: {{count}} credits come out of your next earnings.',
+    disputed_one: '{{count}} credit is held back',
+    disputed_other: '{{count}} credits are held back',
+    disputedHint:
+      'The work marked below was reported. That amount stays out of your payouts until we decide.',
+    reported: 'Reported',
     history: 'Completed work and payouts',
     empty: 'Nothing earned yet',
     emptyHint: 'Each critique you deliver and lesson you give is listed here.',

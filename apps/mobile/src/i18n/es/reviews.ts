@@ -14,6 +14,7 @@ export const reviews: typeof english = {
   posted: 'Reseña publicada',
   editReview: 'Editar reseña',
   editableUntil: 'Puedes editarla hasta: {{date}}.',
+  staysAfterRefund: 'El reembolso no elimina tu reseña. Sigue contando.',
   edited: 'editada',
   hidden: 'Un operador ha ocultado esta reseña.',
   kinds: { critique: 'Análisis', lesson: 'Clase en vivo' },

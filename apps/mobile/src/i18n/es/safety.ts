@@ -1,7 +1,7 @@
 import type { safety as english } from '../en/safety';
 
 const aboutItem =
-  'Puedes reportar un problema durante {{days}} días tras el cobro. Una persona lo revisa y puede reembolsarte. Hasta entonces el profesional no lo cobra.';
+  'Puedes reportar un problema durante {{days}} días tras el cobro. Una persona lo revisa y puede reembolsarte. Hasta entonces el profesional no lo cobra. Sabrá que lo reportaste, pero no lo que escribiste.';
 
 export const safety: typeof english = {
   report: {
@@ -31,6 +31,7 @@ export const safety: typeof english = {
       dismissed: 'Cerrado',
     },
   },
+  refunded: 'Reembolsado: {{date}}',
   block: {
     open: 'Bloquear a {{name}}',
     title: '¿Bloquear a {{name}}?',

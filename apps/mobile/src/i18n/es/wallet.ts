@@ -34,7 +34,19 @@ export const wallet: typeof english = {
     pending: 'Pendiente',
     onTheWay: 'En camino',
     paidOut: 'Pagado',
-    schedule: 'Se paga cada semana, a partir de {{count}} créditos pendientes.',
+    due: 'Tu próximo pago semanal será de {{count}} créditos.',
+    notDue:
+      'Los pagos son semanales, a partir de {{minimum}} créditos. Gana {{count}} más para el próximo.',
+    belowZero: '¿Por qué es negativo?',
+    belowZeroHint_one:
+      'Se reembolsó un trabajo después de pagártelo. No tienes que devolver nada: se descontará {{count}} crédito de tus próximas ganancias.',
+    belowZeroHint_other:
+      'Se reembolsó un trabajo después de pagártelo. No tienes que devolver nada: se descontarán {{count}} créditos de tus próximas ganancias.',
+    disputed_one: '{{count}} crédito retenido',
+    disputed_other: '{{count}} créditos retenidos',
+    disputedHint:
+      'Se reportó el trabajo marcado abajo. Ese importe no entra en tus pagos hasta que decidamos.',
+    reported: 'Reportado',
     history: 'Trabajos completados y pagos',
     empty: 'Aún no hay ingresos',
     emptyHint: 'Aquí aparece cada análisis que entregas y cada clase que das.',

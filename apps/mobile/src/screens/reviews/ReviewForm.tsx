@@ -9,9 +9,11 @@ import { useController } from 'react-hook-form';
 import { useAction } from '../../api/hooks';
 import { invalidate } from '../../api/queryClient';
 import { useItemReview } from '../../api/reviews';
+import { useCharge } from '../../api/wallet';
 import {
   Button,
   Card,
+  Dialog,
   ErrorNotice,
   Field,
   QueryView,
@@ -20,8 +22,10 @@ import {
   TextField,
   toast,
   useDiscardGuard,
+  useFormDraft,
   useZodForm,
 } from '../../components';
+import { useDiscardQuestion } from '../../components/Question';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { formatDate } from '../../i18n/format';
@@ -37,12 +41,20 @@ interface EditorProps {
 
 function ReviewEditor({ itemId, review, onDone }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useZodForm(reviewInputSchema, {
+  const form = useZodForm(reviewInputSchema, {
     stars: review?.stars,
     text: review?.text ?? '',
   });
+  const { control, handleSubmit, formState } = form;
   const { field: stars, fieldState } = useController({ control, name: 'stars' });
-  const guard = useDiscardGuard(!!formState.dirtyFields.text);
+  const typed = !!formState.dirtyFields.text;
+  const guard = useDiscardGuard(typed, useFormDraft(`review/${itemId}`, form));
+  const question = useDiscardQuestion();
+  const [asking, setAsking] = useState(false);
+  const discard = (): void => {
+    guard.release();
+    onDone();
+  };
   const options = {
     invalidates: ['providers' as const, 'reviews' as const],
     async onSuccess() {
@@ -79,34 +91,48 @@ function ReviewEditor({ itemId, review, onDone }: EditorProps): ReactElement {
         busy={action.isPending}
         onPress={submit}
       />
-      {review && <Button small variant="plain" label={t('common.cancel')} onPress={onDone} />}
+      {review && (
+        <Button
+          small
+          variant="plain"
+          label={t('common.cancel')}
+          onPress={typed ? () => setAsking(true) : discard}
+        />
+      )}
+      <Dialog visible={asking} {...question} onClose={() => setAsking(false)} onConfirm={discard} />
       {guard.dialog}
     </Card>
   );
 }
 
-/** The review of a delivered critique or completed lesson: a form for its rider, read-only for its provider. */
-export function ReviewForm({ itemId }: { itemId: string }): ReactElement | null {
+function TheirReview({ itemId }: { itemId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const review = useItemReview(itemId).data?.items[0];
+  return review ? (
+    <Section title={t('reviews.theirs')}>
+      <ReviewCard review={review} />
+    </Section>
+  ) : null;
+}
+
+function OwnReview({ itemId }: { itemId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useItemReview(itemId);
-  const isRider = useUser().role === 'rider';
+  const refunded = !!useCharge(itemId).data?.charge?.refund;
   const now = useNow();
   const [editing, setEditing] = useState(false);
   const review = query.data?.items[0];
-
-  if (!isRider) {
-    return review ? (
-      <Section title={t('reviews.theirs')}>
-        <ReviewCard review={review} />
-      </Section>
-    ) : null;
-  }
   return (
     <Section title={t(review ? 'reviews.yours' : 'reviews.ask')}>
       <QueryView compact query={query}>
         {() =>
           review && !editing ? (
             <ReviewCard review={review}>
+              {refunded && !review.hidden && (
+                <Text variant="detail" color="secondary">
+                  {t('reviews.staysAfterRefund')}
+                </Text>
+              )}
               {now <= Date.parse(review.editableUntil) && (
                 <>
                   <Text variant="detail" color="secondary">
@@ -127,5 +153,14 @@ export function ReviewForm({ itemId }: { itemId: string }): ReactElement | null 
         }
       </QueryView>
     </Section>
+  );
+}
+
+/** The review of a delivered critique or completed lesson: its rider writes it, its provider reads it. */
+export function ReviewForm({ itemId }: { itemId: string }): ReactElement {
+  return useUser().role === 'rider' ? (
+    <OwnReview key={itemId} itemId={itemId} />
+  ) : (
+    <TheirReview itemId={itemId} />
   );
 }

@@ -19,6 +19,7 @@ import {
   TextField,
   toast,
   useDiscardGuard,
+  useFormDraft,
   useZodForm,
 } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -43,16 +44,25 @@ function FiledReport({ report }: { report: Report }): ReactElement {
   );
 }
 
-function ReportForm({ kind, targetId }: { kind: ReportKind; targetId: string }): ReactElement {
+interface FormProps {
+  kind: ReportKind;
+  targetId: string;
+  /** An earlier report of the same thing. Its draft outlives it if its answer was lost. */
+  earlierId: string | undefined;
+}
+
+function ReportForm({ kind, targetId, earlierId = 'first' }: FormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useZodForm(newReportSchema, { kind, targetId, reason: '' });
-  const guard = useDiscardGuard(form.formState.isDirty);
+  const draft = useFormDraft(`report/${targetId}/${earlierId}`, form);
+  const guard = useDiscardGuard(form.formState.isDirty, draft);
   const file = useFileReport(() => {
     toast.success(t('safety.report.sent'), t('safety.report.waiting'));
     guard.release();
     navigation.goBack();
   });
+  const send = form.handleSubmit((body) => file.mutate({ body }));
   return (
     <>
       <Text color="secondary">
@@ -65,12 +75,8 @@ function ReportForm({ kind, targetId }: { kind: ReportKind; targetId: string }):
         multiline
         limit={MAX_REPORT_REASON}
       />
-      <ErrorNotice error={file.error} />
-      <Button
-        label={t('safety.report.send')}
-        busy={file.isPending}
-        onPress={form.handleSubmit((body) => file.mutate({ body }))}
-      />
+      <ErrorNotice error={file.error} onRetry={send} />
+      <Button label={t('safety.report.send')} busy={file.isPending} onPress={send} />
       {guard.dialog}
     </>
   );
@@ -88,7 +94,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
           <>
             {report && <FiledReport report={report} />}
             {(!report || (canRepeat && report.status === 'dismissed')) && (
-              <ReportForm kind={kind} targetId={id} />
+              <ReportForm kind={kind} targetId={id} earlierId={report?.id} />
             )}
           </>
         )}

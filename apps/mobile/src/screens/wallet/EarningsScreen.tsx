@@ -1,11 +1,63 @@
-import { majorUnits, MIN_PAYOUT_CREDITS } from '@railside/domain/payouts';
+import {
+  creditsToNextPayout,
+  majorUnits,
+  MIN_PAYOUT_CREDITS,
+  payableCredits,
+} from '@railside/domain/payouts';
+import type { Earnings } from '@railside/domain/wallet';
 import type { ReactElement } from 'react';
 import { useEarnings } from '../../api/wallet';
-import { QueryView, Text } from '../../components';
+import { Notice, QueryView, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 import { LedgerPage } from './LedgerPage';
 import { Totals } from './parts';
+
+function EarningTotals({ earnings }: { earnings: Earnings }): ReactElement {
+  const { t } = useTranslation();
+  const { pending, disputed, onTheWay, paidOut, creditValueMinor, currency } = earnings;
+  const payable = payableCredits({ pending, disputed, accountDeleted: false });
+  const credits = (count: number): string => t('common.credits', { count });
+  return (
+    <>
+      <Totals
+        label={t('wallet.earnings.pending')}
+        credits={pending}
+        worth={formatNumber(Number(majorUnits(pending * creditValueMinor, currency)), {
+          style: 'currency',
+          currency,
+        })}
+        lines={[
+          { label: t('wallet.earnings.onTheWay'), value: credits(onTheWay) },
+          { label: t('wallet.earnings.paidOut'), value: credits(paidOut) },
+        ]}
+      >
+        <Text variant="detail" color="secondary">
+          {payable > 0
+            ? t('wallet.earnings.due', { count: payable })
+            : t('wallet.earnings.notDue', {
+                count: creditsToNextPayout(earnings),
+                minimum: MIN_PAYOUT_CREDITS,
+              })}
+        </Text>
+      </Totals>
+      {pending < 0 && (
+        <Notice
+          title={t('wallet.earnings.belowZero')}
+          message={t('wallet.earnings.belowZeroHint', { count: -pending })}
+        />
+      )}
+      {disputed > 0 && (
+        <Notice
+          tone="waiting"
+          icon="flag-outline"
+          title={t('wallet.earnings.disputed', { count: disputed })}
+          message={t('wallet.earnings.disputedHint')}
+        />
+      )}
+    </>
+  );
+}
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,30 +71,7 @@ export function EarningsScreen(): ReactElement {
       }}
     >
       <QueryView compact query={useEarnings()}>
-        {({ pending, onTheWay, paidOut, creditValueMinor, currency }) => (
-          <Totals
-            label={t('wallet.earnings.pending')}
-            credits={pending}
-            worth={formatNumber(Number(majorUnits(pending * creditValueMinor, currency)), {
-              style: 'currency',
-              currency,
-            })}
-            lines={[
-              {
-                label: t('wallet.earnings.onTheWay'),
-                value: t('common.credits', { count: onTheWay }),
-              },
-              {
-                label: t('wallet.earnings.paidOut'),
-                value: t('common.credits', { count: paidOut }),
-              },
-            ]}
-          >
-            <Text variant="detail" color="secondary">
-              {t('wallet.earnings.schedule', { count: MIN_PAYOUT_CREDITS })}
-            </Text>
-          </Totals>
-        )}
+        {(earnings) => <EarningTotals earnings={earnings} />}
       </QueryView>
     </LedgerPage>
   );

@@ -1,6 +1,6 @@
-import { LEDGER_EFFECTS, type LedgerLine } from '@railside/domain/wallet';
+import { isItemKind, LEDGER_EFFECTS, type LedgerLine } from '@railside/domain/wallet';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Column, GradientFrame, ListRow, Row, Text, type IconName } from '../../components';
+import { Column, GradientFrame, ListRow, Pill, Row, Text, type IconName } from '../../components';
 import { useTranslation } from '../../i18n';
 import { formatDayTime, formatNumber, joinDetails } from '../../i18n/format';
 import { openTarget } from '../../navigation/openTarget';
@@ -56,8 +56,8 @@ const ICONS: Record<LedgerLine['refKind'], IconName> = {
 export function LedgerRow({ line }: { line: LedgerLine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { type, refKind, refId, credits, withName } = line;
-  const item = refKind === 'critique' || refKind === 'lesson' ? refKind : undefined;
+  const { type, refKind, refId, credits, withName, disputed } = line;
+  const item = isItemKind(refKind) ? refKind : undefined;
   const event = refKind === 'grant' ? t('wallet.grant') : t(`wallet.types.${type}`);
   // A capture spends credits that had already left the available figure, so it has no sign.
   const change = (LEDGER_EFFECTS[type].available + LEDGER_EFFECTS[type].pending) * credits;
@@ -74,7 +74,13 @@ export function LedgerRow({ line }: { line: LedgerLine }): ReactElement {
           {`${sign}${formatNumber(credits)}`}
         </Text>
       }
-    />
+    >
+      {disputed && (
+        <Row>
+          <Pill tone="waiting" label={t('wallet.earnings.reported')} />
+        </Row>
+      )}
+    </ListRow>
   );
 }
 

@@ -3,7 +3,7 @@ import { MAX_IMPORT_ROWS } from '@railside/domain/imports';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { unguardFormula } from '../formulas.ts';
+import { unguardFormula } from '../../platform/formulas.ts';
 import { HEADER_SEARCH_ROWS, findHeader, knownColumns } from './columns.ts';
 import { tooManyRows, unreadable } from './refusals.ts';
 import { tidy, type Sheet, type SheetRow } from './sheet.ts';

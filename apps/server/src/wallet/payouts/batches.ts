@@ -1,30 +1,19 @@
 import { Refusal, notFound } from '@railside/domain/core';
 import { payableCredits, payoutWeek, type PayoutStatus } from '@railside/domain/payouts';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { eq, gt } from 'drizzle-orm';
 import { users } from '../../accounts/tables.ts';
 import { notify } from '../../notifications/notify.ts';
 import type { Context } from '../../platform/context.ts';
 import { only, transact } from '../../platform/database.ts';
 import { announce } from '../../platform/events.ts';
-import { reports } from '../../safety/tables.ts';
+import { disputedEarnings, totalCredits } from '../disputed.ts';
 import { appendEntry } from '../ledger.ts';
-import { ledgerEntries, wallets } from '../tables.ts';
+import { wallets } from '../tables.ts';
 import { payoutNotice } from './notices.ts';
 import { forgetPaidPayees } from './payees.ts';
 import { payoutBatches, payouts } from './tables.ts';
 
 type PayoutRow = typeof payouts.$inferSelect;
-
-/** By provider, the earnings of items with an open report. */
-async function disputedCredits(ctx: Context): Promise<Map<string, number>> {
-  const rows = await ctx.db
-    .select({ userId: ledgerEntries.userId, sum: sql<number>`sum(${ledgerEntries.credits})::int` })
-    .from(reports)
-    .innerJoin(ledgerEntries, eq(ledgerEntries.refId, sql`${reports.targetId}::text`))
-    .where(and(eq(reports.status, 'open'), eq(ledgerEntries.type, 'earning')))
-    .groupBy(ledgerEntries.userId);
-  return new Map(rows.map(({ userId, sum }) => [userId, sum]));
-}
 
 async function dueNow(tx: Context): Promise<{ providerId: string; credits: number }[]> {
   const owed = await tx.db
@@ -34,13 +23,13 @@ async function dueNow(tx: Context): Promise<{ providerId: string; credits: numbe
     .where(gt(wallets.pending, 0))
     .orderBy(wallets.userId)
     .for('update', { of: wallets });
-  const disputed = await disputedCredits(tx);
+  const disputed = Map.groupBy(await disputedEarnings(tx), ({ userId }) => userId);
   return owed
     .map(({ providerId, pending, deletedAt }) => ({
       providerId,
       credits: payableCredits({
         pending,
-        disputed: disputed.get(providerId) ?? 0,
+        disputed: totalCredits(disputed.get(providerId) ?? []),
         accountDeleted: deletedAt !== null,
       }),
     }))
@@ -71,8 +60,9 @@ export function runBatch(ctx: Context): Promise<{ week: string; credits: number 
       const terms = { creditValueMinor, currency, amountMinor: owed.credits * creditValueMinor };
       const payout = tx.db.insert(payouts).values({ ...owed, ...terms, week, createdAt });
       await postToLedger(tx, 'payout', only(await payout.returning()));
+      await notify(tx, owed.providerId, payoutNotice('pending', owed.credits));
     }
-    const credits = due.reduce((sum, owed) => sum + owed.credits, 0);
+    const credits = totalCredits(due);
     await tx.db
       .update(payoutBatches)
       .set({ payouts: due.length, credits })

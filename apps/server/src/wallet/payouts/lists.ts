@@ -5,6 +5,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Answer } from '../../platform/endpoint.ts';
+import { guardFormula } from '../../platform/formulas.ts';
 import { pageBy } from '../../platform/paging.ts';
 import { departedPayees, payoutBatches, payouts } from './tables.ts';
 
@@ -71,6 +72,6 @@ export async function batchCsv(ctx: Context, week: string): Promise<string> {
       status: payout.status,
     })),
     // Quoting keeps a `;` or a tab in a name from starting a new cell, where those separate cells.
-    { header: true, bom: true, escape_formulas: true, quoted_string: true },
+    { header: true, bom: true, cast: { string: guardFormula }, quoted_string: true },
   );
 }

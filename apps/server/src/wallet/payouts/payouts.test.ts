@@ -1,6 +1,8 @@
 import { DAY } from '@railside/domain/core';
+import { notificationsApi } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
 import { safetyApi } from '@railside/domain/safety';
+import { walletApi } from '@railside/domain/wallet';
 import { afterEach, expect, it } from 'vitest';
 import { removeAccount } from '../../accounts/deletion.ts';
 import { AWKWARD_TEXT, REASON, chargedLesson } from '../../testing/market.ts';
@@ -24,7 +26,8 @@ async function earner(lessons: number, displayName?: string) {
   const items: string[] = [];
   while (items.length < lessons) items.push(await chargedLesson(server, rider, provider));
   const owed = async () => (await balancesOf(server.ctx, provider.id)).pending;
-  return { ...provider, items: items as [string, ...string[]], owed };
+  const lastTold = async () => (await provider.call(notificationsApi.list)).items[0]?.title;
+  return { ...provider, items: items as [string, ...string[]], owed, lastTold };
 }
 
 async function nextBatch() {
@@ -75,6 +78,37 @@ it('leaves a reported earning out until the operator decides', async () => {
   const dismissal = { outcome: 'dismissed', note: REASON } as const;
   await operator.call(operatorApi.decideReport, { params: { id }, body: dismissal });
   expect((await nextBatch()).to(provider)?.credits).toBe(64);
+});
+
+it('shows and tells a provider what a report holds back, until it is decided', async () => {
+  const provider = await earner(2);
+  const marked = async () =>
+    (await provider.call(walletApi.history)).items.filter((line) => line.disputed);
+  await server.advance(1);
+  const body = { kind: 'lesson', targetId: provider.items[0], reason: REASON } as const;
+  const { id } = await rider.call(safetyApi.report, { body });
+  expect(await provider.call(walletApi.earnings)).toMatchObject({ pending: 64, disputed: 32 });
+  expect(await marked()).toMatchObject([{ type: 'earning', refId: provider.items[0] }]);
+  expect(await provider.lastTold()).toBe('An earning is held back');
+  expect(JSON.stringify(await provider.call(notificationsApi.list))).not.toContain(REASON);
+
+  await server.advance(1);
+  const dismissal = { outcome: 'dismissed', note: REASON } as const;
+  await operator.call(operatorApi.decideReport, { params: { id }, body: dismissal });
+  expect(await provider.call(walletApi.earnings)).toMatchObject({ pending: 64, disputed: 0 });
+  expect(await marked()).toEqual([]);
+  expect(await provider.lastTold()).toBe('You keep your earning');
+});
+
+it('says that a payout is on its way until it is paid, and then that it is paid', async () => {
+  const provider = await earner(2);
+  const payout = (await nextBatch()).to(provider);
+  expect(await provider.lastTold()).toBe('Your payout is on its way');
+  expect(await provider.call(walletApi.earnings)).toMatchObject({ onTheWay: 64, paidOut: 0 });
+  await server.advance(1);
+  await mark(payout, 'sent');
+  expect(await provider.lastTold()).toBe('You have been paid');
+  expect(await provider.call(walletApi.earnings)).toMatchObject({ onTheWay: 0, paidOut: 64 });
 });
 
 it('takes a refund after payout from later earnings', async () => {

@@ -1,5 +1,5 @@
-/** What a spreadsheet would run as a formula, behind any apostrophes. */
-const FORMULA = /^'*[=+\-@\t\r]/;
+/** What a spreadsheet would run as a formula, behind any apostrophes. Numbers reads wide signs too. */
+const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 
 /** A leading apostrophe keeps a cell text. Text that looks guarded gets one more, to read back whole. */
 export function guardFormula(text: string): string {

@@ -1,0 +1,86 @@
+import { DAY } from '@railside/domain/core';
+import { notificationsApi } from '@railside/domain/notifications';
+import { operatorApi } from '@railside/domain/operator';
+import { providersApi } from '@railside/domain/providers';
+import { reviewsApi } from '@railside/domain/reviews';
+import { safetyApi } from '@railside/domain/safety';
+import { ITEM_KINDS, walletApi } from '@railside/domain/wallet';
+import { describe, expect, it } from 'vitest';
+import { testCritique } from '../testing/critiques.ts';
+import { completedLesson } from '../testing/lessons.ts';
+import { REASON } from '../testing/market.ts';
+import { playableRide } from '../testing/media.ts';
+import { testProvider } from '../testing/providers.ts';
+import { startTestServer } from '../testing/server.ts';
+
+const server = await startTestServer();
+const operator = await server.user('admin');
+const NOTE = 'The sound was missing.';
+
+describe.each(ITEM_KINDS)('a refunded %s', (kind) => {
+  async function paidFor() {
+    const rider = await server.user('rider', { credits: 40 });
+    const provider = await testProvider(server, { displayName: 'Coach', critiquePrice: 40 });
+    const itemId =
+      kind === 'lesson'
+        ? (await completedLesson(server, rider, provider)).id
+        : await testCritique(
+            { rider, provider, rideId: (await playableRide(server, rider)).id },
+            'delivered',
+          );
+    await server.advance(DAY);
+    return {
+      rider,
+      provider,
+      itemId,
+      refund: () => operator.call(operatorApi.refund, { body: { kind, itemId, note: NOTE } }),
+      review: () => rider.call(reviewsApi.post, { body: { itemId, stars: 4 } }),
+      report: () =>
+        rider.call(safetyApi.report, { body: { kind, targetId: itemId, reason: REASON } }),
+      profile: () => rider.call(providersApi.get, { params: provider }),
+    };
+  }
+
+  it('keeps its review, which counts and can be edited', async () => {
+    const { rider, review, refund, profile } = await paidFor();
+    const { id } = await review();
+    await refund();
+    expect(await profile()).toMatchObject({ ratingCount: 1, ratingAvg: 4 });
+    await rider.call(reviewsApi.edit, { params: { id }, body: { stars: 2 } });
+    expect(await profile()).toMatchObject({ ratingCount: 1, ratingAvg: 2 });
+  });
+
+  it('can still be reviewed, but not reported', async () => {
+    const { review, report, refund, profile } = await paidFor();
+    await refund();
+    await review();
+    expect(await profile()).toMatchObject({ ratingCount: 1, ratingAvg: 4 });
+    await expect(report()).rejects.toMatchObject({ code: 'already_refunded' });
+  });
+
+  it.each([false, true])(
+    'gives only its rider the reason, once (reported: %s)',
+    async (reported) => {
+      const { rider, provider, itemId: id, report, refund } = await paidFor();
+      if (reported) await report();
+      await refund();
+
+      const { items } = await rider.call(notificationsApi.list);
+      expect(items.filter(({ body }) => body.includes(NOTE))).toMatchObject([
+        { title: `Your ${kind} with Coach was refunded`, target: { kind, id } },
+      ]);
+      const refundedAt = server.clock.now().toISOString();
+      for (const reader of [rider, operator]) {
+        const { charge } = await reader.call(walletApi.charge, { params: { id } });
+        expect(charge).toMatchObject({ kind, credits: 40, refund: { reason: NOTE, refundedAt } });
+        expect(charge?.provider).toEqual({ id: provider.id, displayName: 'Coach' });
+      }
+      for (const other of [provider, await server.user('rider')]) {
+        expect(await other.call(walletApi.charge, { params: { id } })).toEqual({ charge: null });
+      }
+      const told = JSON.stringify(await provider.call(notificationsApi.list));
+      expect(told).toContain(`A ${kind} was refunded`);
+      expect(told).not.toContain(NOTE);
+    },
+  );
+});
