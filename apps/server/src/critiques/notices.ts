@@ -141,16 +141,6 @@ const WORDING = {
       es: ['Se canceló un análisis', 'El jinete cerró su cuenta.'],
     }),
   },
-  refunded: {
-    rider: (facts) => ({
-      en: ['Your critique was refunded', returned(facts).en],
-      es: ['Se reembolsó tu análisis', returned(facts).es],
-    }),
-    provider: ({ rider }) => ({
-      en: ['A critique was refunded', `The earning for ${rider}'s critique was taken back.`],
-      es: ['Se reembolsó un análisis', `Se retiró la ganancia del análisis de ${rider}.`],
-    }),
-  },
 } satisfies Record<string, { rider?: Wording; provider?: Wording }>;
 
 type CritiqueEvent = keyof typeof WORDING;
