@@ -38,7 +38,7 @@ export function CritiqueRow({ critique, now }: Props): ReactElement {
       )}
       <Row wrap gap="xs">
         <Pill {...statusPill(critique)} />
-        <DraftPill critiqueId={id} />
+        <DraftPill critique={critique} />
         {!!now && !!expiresAt && <Pill {...timeLeftPill(expiresAt, now)} />}
       </Row>
       {!coaching && !!expiresAt && (

@@ -1,3 +1,4 @@
+import { isOpenCritique, type Critique } from '@railside/domain/critiques';
 import type { ReactElement } from 'react';
 import { useDraftSummaries } from '../../context/CritiqueDrafts';
 import { useTranslation } from '../../i18n';
@@ -5,10 +6,10 @@ import { sendStanding } from '../../lib/narration/outbox';
 import { Pill } from '../Pill';
 
 /** Says that this device has a draft of a critique, and whether it is on its way. */
-export function DraftPill({ critiqueId }: { critiqueId: string }): ReactElement | null {
+export function DraftPill({ critique }: { critique: Critique }): ReactElement | null {
   const { t } = useTranslation();
-  const draft = useDraftSummaries().drafts[critiqueId];
-  if (!draft) return null;
+  const draft = useDraftSummaries().drafts[critique.id];
+  if (!draft || !isOpenCritique(critique.status)) return null;
   const standing = sendStanding(draft);
   if (standing === 'unsent') return <Pill tone="neutral" label={t('studio.draft.pill')} />;
   if (standing === 'waiting') return <Pill tone="waiting" label={t('studio.waiting.title')} />;

@@ -1,7 +1,7 @@
 import type { RefusalDetails } from '@railside/domain/core';
 import { MAX_HOMEWORK_LENGTH, writeUpSchema, type VoiceSegment } from '@railside/domain/critiques';
-import { z } from 'zod';
 import { Store } from '../store';
+import { writtenLines } from '../writtenLines';
 import type { DraftFiles } from './ports';
 import { closeSegment, EMPTY_TAKE, type Loss, type Take } from './take';
 
@@ -15,11 +15,7 @@ export interface DraftNotes {
 }
 
 /** Makes a write-up of the notes. Lines of homework left blank are simply not sent. */
-export const notesSchema = writeUpSchema.extend({
-  homework: z
-    .array(z.string().trim().max(MAX_HOMEWORK_LENGTH))
-    .transform((lines) => lines.filter(Boolean)),
-});
+export const notesSchema = writeUpSchema.extend({ homework: writtenLines(MAX_HOMEWORK_LENGTH) });
 
 export type SendStatus =
   | { kind: 'waiting' | 'withdrawn' }

@@ -62,7 +62,10 @@ export function SendStep({
       formState: { values: true },
       callback({ values }) {
         if (JSON.stringify(values) === JSON.stringify(draft.state.get().notes)) return;
-        outbox.type(id, draft, { summary: values.summary, homework: [...values.homework] });
+        outbox.type(id, draft, {
+          summary: values.summary,
+          homework: Array.from(values.homework, (line) => line ?? ''),
+        });
       },
     });
     return () => {

@@ -7,7 +7,6 @@ import {
   type WrapUp,
 } from '@railside/domain/lessons';
 import { useEffect, useState, type ReactElement } from 'react';
-import { z } from 'zod';
 import { useLessonAction } from '../../../api/lessons';
 import {
   Button,
@@ -29,14 +28,13 @@ import {
 import { useDiscardQuestion } from '../../../components/Question';
 import { useTranslation } from '../../../i18n';
 import { changedFields } from '../../../lib/formDrafts';
+import { writtenLines } from '../../../lib/writtenLines';
 import { useSide } from '../parts/labels';
 
 /** The form has blank lines for homework, which are dropped. */
 const formSchema = wrapUpSchema
   .extend({
-    homework: z
-      .array(z.literal('').or(wrapUpSchema.shape.homework.element).optional())
-      .transform((items) => items.flatMap((item) => item || [])),
+    homework: writtenLines(LESSON_LIMITS.homeworkItem),
   })
   .refine(({ summary, homework }) => summary !== '' || homework.length > 0, {
     path: ['summary'],
