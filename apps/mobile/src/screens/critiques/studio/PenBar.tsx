@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Row, Touchable } from '../../../components';
+import { Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { makeStyles, useTheme } from '../../../theme';
 
@@ -51,7 +51,7 @@ export function PenBar({
   const styles = useStyles();
   const icon = { width: size.icon, height: size.icon };
   return (
-    <Row wrap style={styles.bar}>
+    <View style={styles.bar}>
       <View role="radiogroup" aria-label={t('studio.shape')} style={[styles.group, styles.shapes]}>
         {SHAPES.map((shape) => {
           const chosen = shape === pen.shape;
@@ -99,12 +99,19 @@ export function PenBar({
           );
         })}
       </View>
-    </Row>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  bar: { marginTop: space.xs, rowGap: space.xs, columnGap: 0 },
+  // With no gap across, all seven fit on one line of a phone 375 points wide.
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: space.xs,
+    rowGap: space.xs,
+    marginHorizontal: -space.xxs,
+  },
   group: { flexDirection: 'row', flexGrow: 1 },
   shapes: { borderRadius: radius.field, backgroundColor: colors.field },
   tool: { flexGrow: 1, alignItems: 'center', borderRadius: radius.field },
