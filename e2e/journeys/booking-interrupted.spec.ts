@@ -238,6 +238,6 @@ test('an application outlasts a reload and a double tap, and each decision shows
   await expect(text(page, /^Reason$/).locator('..')).toContainText('A report is being checked.');
   await decide(server.ctx, provider.id, 'reinstate', 'Cleared');
   await openNotification(/Your profile is active again/);
-  await expect(text(page, 'Your profile is active. Riders can find you.')).toBeVisible();
+  await expect(text(page, 'Active: riders can find you')).toBeVisible();
   await screenshot(page, 'you-active');
 });

@@ -106,7 +106,7 @@ export const providers = {
     noHours: 'No hours set yet',
     editHint: 'Photo, disciplines and background',
     preview: 'See your public profile',
-    active: 'Your profile is active. Riders can find you.',
+    active: 'Active: riders can find you',
   },
   errors: {
     provider_unavailable: "This provider isn't taking work now.",

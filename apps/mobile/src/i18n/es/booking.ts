@@ -64,6 +64,7 @@ export const booking: typeof english = {
     empty: 'Escribe un resumen o algo para trabajar.',
     unsent: 'Resumen sin enviar',
     closed: 'El plazo para enviar el resumen terminó',
+    notTaught: 'Esta clase terminó sin impartirse',
     refunded: 'Esta clase se reembolsó',
     accessEnded: 'Tu acceso a esta clase ha terminado',
     alreadySent: 'Ya se envió otro resumen',
@@ -97,6 +98,7 @@ export const booking: typeof english = {
     daysOffHint:
       'Toca un día para tomarlo libre o para devolverlo. Los días sombreados tienen clases reservadas.',
     daysOffList: 'Libres: {{days}}',
+    allDay: 'Todo el día',
     toNextDay: 'Hasta, al día siguiente',
     removeTicked: 'Quitar de los días marcados',
     stillBooked: 'Siguen reservadas en tus días libres',

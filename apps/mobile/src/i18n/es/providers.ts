@@ -111,7 +111,7 @@ export const providers: typeof english = {
     noHours: 'Aún sin horario',
     editHint: 'Foto, disciplinas y trayectoria',
     preview: 'Ver tu perfil público',
-    active: 'Tu perfil está activo. Los jinetes pueden encontrarte.',
+    active: 'Activo: pueden encontrarte',
   },
   errors: {
     provider_unavailable: 'Este profesional no acepta trabajo ahora.',

@@ -119,7 +119,7 @@ function AvailabilityForm({ saved }: { saved: Availability }): ReactElement {
   const submit = (): void => save.mutate({ body: value });
   const footer = (
     <>
-      <ClashNotice count={booked.clashes.length} />
+      {isDirty && <ClashNotice count={booked.clashes.length} />}
       <ErrorNotice error={save.error} onRetry={submit} />
       <Button label={t('common.save')} disabled={!isDirty} busy={save.isPending} onPress={submit} />
     </>

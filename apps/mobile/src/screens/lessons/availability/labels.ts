@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@railside/domain/core';
 import { MINUTES_A_DAY } from '@railside/domain/lessons';
+import { i18n } from '../../../i18n';
 import { formatTime, formatWith } from '../../../i18n/format';
 import type { DayHours } from '../../../lib/lessons/hours';
 
@@ -18,6 +19,7 @@ export function clockTime(minute: number): string {
 
 /** "9:00 AM – 5:00 PM", or "10:30 PM – Tue 2:00 AM" for a night. */
 export function hoursLabel({ weekday, from, to }: DayHours): string {
+  if (from === 0 && to === MINUTES_A_DAY) return i18n.t('booking.availability.allDay');
   const nextDay = to > MINUTES_A_DAY ? `${weekdayName(weekday + 1, 'short')} ` : '';
   return `${clockTime(from)} – ${nextDay}${clockTime(to)}`;
 }

@@ -2,6 +2,7 @@ import {
   canWrapUp,
   LESSON_LIMITS,
   lessonsApi,
+  wasTaught,
   wrapUpSchema,
   type Lesson,
   type WrapUp,
@@ -53,7 +54,8 @@ function obstacle(lesson: Lesson, now: number) {
   if (lesson.wrapUp) return 'alreadySent';
   if (lesson.refunded) return 'refunded';
   if (lesson.accessEnded) return 'accessEnded';
-  return canWrapUp(lesson, now) ? undefined : 'closed';
+  if (canWrapUp(lesson, now)) return undefined;
+  return wasTaught(lesson) ? 'closed' : 'notTaught';
 }
 
 /** What was typed stays, with the reason, once it can no longer be sent. */
