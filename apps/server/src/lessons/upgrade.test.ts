@@ -98,7 +98,8 @@ const lessons = {
 
 const server = await startFromFormat(
   5,
-  `insert into ledger_entries (user_id, type, credits, ref_kind, ref_id, created_at)
+  `delete from due_work where kind not like 'lessons.%';
+  insert into ledger_entries (user_id, type, credits, ref_kind, ref_id, created_at)
     values (${person('reviewer')}, 'topup', 100, 'grant', 'upgrade', now());
   ${Object.values(lessons)
     .map(({ sql }) => sql)

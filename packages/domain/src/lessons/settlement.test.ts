@@ -260,6 +260,8 @@ describe('a phone that loses its socket under a working call', () => {
     const call = [hears('coach', 0, 6), stay('coach', 0, 6), stay('camera', 0, 3, 'heartbeat')];
     const report = reports('camera', 20, [between(0, 6)], at(6));
     expect(givenMin(...call, report)).toBe(30);
+    const evening = [...call, reports('camera', 200, [between(0, 6)], at(6))];
+    expect([outcome(evening), outcome(evening, at(200))]).toEqual([null, 'given']);
     expect(givenMin(...call, stay('camera', 8, 9), report)).toBe(6);
   });
 });

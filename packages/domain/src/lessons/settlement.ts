@@ -3,6 +3,7 @@ import {
   callsOf,
   endedBy,
   HEARTBEAT_MS,
+  PRESENCE_LAPSE_MS,
   SEATS,
   type AttendanceEntry,
   type AttendanceLog,
@@ -54,10 +55,10 @@ function unfinishedStays(log: AttendanceLog): AttendanceEntry[] {
 }
 
 /**
- * The talk that a rider's phone may yet report, having lost its socket: while the provider's phone
- * says that the call went on, or since every phone fell silent in the middle of a working call.
+ * The most that a rider's phone may yet report, having lost its socket: talk while the provider's
+ * phone says that the call went on, or since every phone fell silent in the middle of a call.
  */
-function unreportedTalk(lesson: Scheduled, log: AttendanceLog, now: number): AttendanceEntry[] {
+function unreported(lesson: Scheduled, log: AttendanceLog, now: number): AttendanceEntry[] {
   const { end } = lessonTimes(lesson);
   if (now >= end + REPORTS_WITHIN_MS) return [];
   const stays = unfinishedStays(log);
@@ -71,13 +72,14 @@ function unreportedTalk(lesson: Scheduled, log: AttendanceLog, now: number): Att
   }
   return stays
     .filter(({ seat }) => seat !== 'coach')
-    .flatMap(({ seat, to }) =>
-      clipSpans(mayHaveTalked, { from: to + HEARTBEAT_MS, to: end }).map((span) => ({
-        ...span,
-        kind: 'voice' as const,
-        seat,
-      })),
-    );
+    .flatMap(({ seat, to: silentSince }) => {
+      const talk = clipSpans(mayHaveTalked, { from: silentSince + HEARTBEAT_MS, to: end });
+      const lines = talk.map((span): AttendanceEntry => ({ ...span, kind: 'voice', seat }));
+      // A phone whose call outlived its socket did not just die, so its rider may have pressed End.
+      const until = Math.max(...talk.map(({ to }) => to));
+      const outlived = until > silentSince + PRESENCE_LAPSE_MS;
+      return outlived ? [...lines, { kind: 'end' as const, seat, from: until, to: until }] : lines;
+    });
 }
 
 function isCatchingUp({ log, outages }: Evidence, now: number): boolean {
@@ -98,7 +100,7 @@ export function settlement(
 ): OutcomeReason | null {
   const reason = byTheTable(lesson, evidence, now);
   if (reason === null || isCatchingUp(evidence, now)) return null;
-  const log = [...evidence.log, ...unreportedTalk(lesson, evidence.log, now)];
+  const log = [...evidence.log, ...unreported(lesson, evidence.log, now)];
   return byTheTable(lesson, { ...evidence, log }, now) === reason ? reason : null;
 }
 
