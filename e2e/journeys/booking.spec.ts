@@ -91,7 +91,7 @@ test('after a lesson, the wrap-up and the reason reach the rider, who reviews it
   });
   await testLesson(server, rider, coach, { startsInMin: DAY / MINUTE });
   const lesson = await testLesson(server, rider, coach, {
-    startsInMin: -9,
+    startsInMin: -19,
     horseId,
     goal: 'Spins',
   });
@@ -99,7 +99,7 @@ test('after a lesson, the wrap-up and the reason reach the rider, who reviews it
   await attend(server, lesson, {
     seats: ['camera', 'coach'],
     from: 2,
-    to: 8,
+    to: 18,
     voice: true,
     exit: 'end',
   });
@@ -122,7 +122,7 @@ test('after a lesson, the wrap-up and the reason reach the rider, who reviews it
   await expect(coachPage.getByText('Wrap-up sent')).toBeVisible();
 
   const page = await open(rider, path);
-  await expect(page.getByText('Test Trainer gave 30 of the 30 minutes booked.')).toBeVisible();
+  await expect(page.getByText(/^You talked for 16 minutes\./)).toBeVisible();
   await expect(page.getByText('Much straighter today.', { exact: true })).toBeVisible();
   await screenshot(page, 'lesson-done');
   await expectAccessible(page);

@@ -14,30 +14,13 @@ import { formatTime } from '../../src/i18n/format';
 import { navigationRef } from '../../src/navigation/Navigation';
 import { AvailabilityScreen } from '../../src/screens/lessons/availability/AvailabilityScreen';
 import { BookLessonScreen } from '../../src/screens/lessons/booking/BookLessonScreen';
-import { LessonScreen } from '../../src/screens/lessons/lesson/LessonScreen';
 import { LessonsScreen } from '../../src/screens/lessons/LessonsScreen';
 import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
 import { fakeServer, renderScreen, SERVER_URL, testSession } from '../render';
-
-const LESSON_ID = '00000000-0000-4000-8000-0000000000aa';
-const providerId = testSession('provider').user.id;
+import { LESSON_ID, lessonIn, providerId, showLesson } from './lesson';
 
 const pageOf = <Item,>(...items: Item[]): Page<Item> => ({ items, nextCursor: null });
-
-function lessonIn(milliseconds: number, more: Partial<Lesson> = {}): Lesson {
-  return {
-    ...{ id: LESSON_ID, roomName: 'room', status: 'booked', durationMin: 30, priceCredits: 40 },
-    ...{ riderId: testSession('rider').user.id, riderName: 'Test rider', riderTimezone: 'UTC' },
-    ...{ providerId, providerName: 'Test provider', providerTimezone: 'UTC' },
-    ...{ horseId: null, horseName: null, goal: '', cancelMessage: '', refunded: false },
-    ...{ endedBy: [], talkedSec: 0, togetherSec: 0, waitedSec: 0, endedEarly: false },
-    ...{ metAt: null, reason: null, givenSec: null, settledAt: null, rideId: null, wrapUp: null },
-    accessEnded: false,
-    startAt: new Date(Date.now() + milliseconds).toISOString(),
-    ...more,
-  };
-}
 
 function RiderParts({ children }: PropsWithChildren): ReactElement {
   return (
@@ -49,12 +32,6 @@ function RiderParts({ children }: PropsWithChildren): ReactElement {
 
 const press = async (name: string | RegExp, role = 'button'): Promise<void> =>
   fireEvent.press(await screen.findByRole(role, { name }));
-
-function showLesson(lesson: Lesson, role: 'rider' | 'provider' = 'rider') {
-  fakeServer.on(lessonsApi.get, lesson);
-  const params = { lessonId: LESSON_ID };
-  return renderScreen(LessonScreen, { name: 'Lesson', params, role, wrapper: LessonsProvider });
-}
 
 test('a booking sends the price seen and the remembered arena, and outlasts no signal', async () => {
   const lesson = lessonIn(3 * DAY);

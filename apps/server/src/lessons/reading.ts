@@ -95,11 +95,11 @@ export async function listLessons(
   query: LessonsQuery,
 ): Promise<Page<LessonView>> {
   const now = ctx.clock.now();
-  // A settled lesson stays upcoming only where someone may still turn up late to its room.
+  // A settled lesson stays upcoming only where someone may still turn up late, or just has.
   const upcoming = sql`${and(
     gt(lessons.startAt, later(now, -Math.max(...LESSON_DURATIONS) * MINUTE)),
     gt(lessons.endAt, now),
-    or(isNull(lessons.reason), eq(lessons.status, 'no_show')),
+    or(isNull(lessons.reason), eq(lessons.status, 'no_show'), eq(lessons.reason, 'taught_late')),
   )}`;
   const pager = pageBy(query, query.when === 'past' ? 'desc' : 'asc', lessons.startAt, lessons.id);
   const rows = await selectViews(ctx)

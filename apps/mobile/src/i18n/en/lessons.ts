@@ -55,9 +55,9 @@ export const lessons = {
     backToRoom: 'Back to the room',
     youEnded: 'You ended this lesson',
     settlesAt: 'Its credits are settled at {{time}}. Until then you can go back to the room.',
-    awaitingReport: 'Waiting to hear from a phone',
+    awaitingReport: 'Not settled yet',
     awaitingReportHint:
-      'A phone lost touch with Railside during the call. The credits stay held until it reports how long you talked, for 24 hours at most.',
+      'If a phone lost touch with Railside during the call, the credits stay held until it reports how long you talked, for 24 hours at most.',
     emergency: 'Emergency details',
   },
   cancel: {
@@ -86,7 +86,7 @@ export const lessons = {
       rider_absent_provider_left:
         'You did not come in the first 10 minutes. {{name}} had left by then, so you don’t pay.',
       missed_provider_waited:
-        'You looked in, but left before you could talk. {{name}} came on time and waited, so the full price stands.',
+        'You both came, but did not get to talk. {{name}} came on time and waited, so the full price stands.',
       missed:
         'You and {{name}} both came, but missed each other. {{name}} did not wait through the first 10 minutes, so you don’t pay.',
       never_talked: 'You were both in the room, but {{name}}’s voice did not reach you.',
@@ -114,7 +114,7 @@ export const lessons = {
       rider_absent_provider_left:
         '{{name}} did not come in the first 10 minutes. You had left by then, so the lesson is unpaid.',
       missed_provider_waited:
-        '{{name}} looked in, but left before you could talk. You came on time and waited, so you are paid.',
+        'You and {{name}} both came, but did not get to talk. You came on time and waited, so you are paid.',
       missed:
         'You and {{name}} both came, but missed each other. You did not wait through the first 10 minutes, so the lesson is unpaid.',
       never_talked:

@@ -58,9 +58,9 @@ export const lessons: typeof english = {
     youEnded: 'Terminaste esta clase',
     settlesAt:
       'Los créditos se liquidan a esta hora: {{time}}. Hasta entonces puedes volver a la sala.',
-    awaitingReport: 'Falta el informe de un teléfono',
+    awaitingReport: 'Aún sin liquidar',
     awaitingReportHint:
-      'Un teléfono perdió el contacto con Railside durante la llamada. Los créditos siguen retenidos hasta que informe de cuánto hablaron, 24 horas como máximo.',
+      'Si un teléfono perdió el contacto con Railside durante la llamada, los créditos siguen retenidos hasta que informe de cuánto hablaron, 24 horas como máximo.',
     emergency: 'Datos de emergencia',
   },
   cancel: {
@@ -90,7 +90,7 @@ export const lessons: typeof english = {
       rider_absent_provider_left:
         'No te presentaste en los primeros 10 minutos. {{name}} ya se había ido, así que no pagas.',
       missed_provider_waited:
-        'Entraste, pero saliste antes de poder hablar. {{name}} llegó a tiempo y te esperó, así que se cobra el precio completo.',
+        'Los dos entraron, pero no llegaron a hablar. {{name}} llegó a tiempo y te esperó, así que se cobra el precio completo.',
       missed:
         '{{name}} y tú entraron, pero no coincidieron. {{name}} no esperó durante los primeros 10 minutos, así que no pagas.',
       never_talked: 'Los dos estuvieron en la sala, pero la voz de {{name}} no te llegó.',
@@ -120,7 +120,7 @@ export const lessons: typeof english = {
       rider_absent_provider_left:
         '{{name}} no se presentó en los primeros 10 minutos. Ya te habías ido, así que no cobras esta clase.',
       missed_provider_waited:
-        '{{name}} entró, pero salió antes de poder hablar. Llegaste a tiempo y esperaste, así que cobras.',
+        '{{name}} y tú entraron, pero no llegaron a hablar. Llegaste a tiempo y esperaste, así que cobras.',
       missed:
         '{{name}} y tú entraron, pero no coincidieron. No esperaste durante los primeros 10 minutos, así que no cobras esta clase.',
       never_talked:

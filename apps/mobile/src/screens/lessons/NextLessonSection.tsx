@@ -1,15 +1,19 @@
-import { lessonTimes } from '@railside/domain/lessons';
+import { isFinishedFor, lessonTimes } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
 import { useLessons } from '../../api/lessons';
 import { DemoLessonButton } from './parts/DemoLessonButton';
+import { useSide } from './parts/labels';
 import { LessonRow } from './parts/LessonRow';
 import { useNow } from './parts/useNow';
 
 /** The next lesson with its way in, and the one after. With none booked it takes no room. */
 export function NextLessonSection(): ReactElement {
   const now = useNow();
+  const side = useSide();
   // A list remembered from a run with signal may start with lessons that are over.
-  const [lesson, ...later] = useLessons().data?.filter((one) => lessonTimes(one).end > now) ?? [];
+  const [lesson, ...later] =
+    useLessons().data?.filter((one) => lessonTimes(one).end > now && !isFinishedFor(one, side)) ??
+    [];
   const roomOpen = lesson && lessonTimes(lesson).opens <= now;
   return (
     <>
