@@ -83,7 +83,11 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
   if (ride.uploadFault === NOT_CONVERTED) {
     return (
       <Framed ride={ride} video={video}>
-        <Notice tone="waiting" icon="hourglass-outline" message={t('media.video.notConverted')} />
+        <Notice
+          tone="waiting"
+          icon="hourglass-outline"
+          message={t(video?.shape ? 'media.video.playsOnlyHere' : 'media.video.notConverted')}
+        />
       </Framed>
     );
   }

@@ -24,6 +24,8 @@ export const media = {
     play: 'Play the ride',
     processing: 'Your ride is in. Getting it ready to play.',
     notConverted: "This video isn't ready to play yet. It is saved, and Railside will keep trying.",
+    playsOnlyHere:
+      'For now this video plays only on this device. It is saved, and Railside will keep trying to convert it.',
     elsewhere: 'Another device has started uploading a video for this ride.',
     libraryReason: "Without it, you can't choose a video or photo that is already on this phone.",
   },

@@ -26,6 +26,8 @@ export const media: typeof english = {
     play: 'Reproducir la monta',
     processing: 'Tu monta ya llegó. La estamos preparando.',
     notConverted: 'Este video aún no se puede ver. Está guardado, y Railside seguirá intentándolo.',
+    playsOnlyHere:
+      'Por ahora este video solo se ve en este dispositivo. Está guardado, y Railside seguirá intentando convertirlo.',
     elsewhere: 'Otro dispositivo empezó a subir un video de esta monta.',
     libraryReason: 'Sin ella no puedes elegir un video o una foto que ya estén en este teléfono.',
   },

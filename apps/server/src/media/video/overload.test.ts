@@ -11,7 +11,7 @@ import { startTestServer } from '../../testing/server.ts';
 import * as ffmpeg from './ffmpeg.ts';
 
 const { MediaTimeout, UnreadableMedia } = ffmpeg;
-const server = await startTestServer();
+const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const clip = await testClip({ seconds: 1 });
 afterEach(() => vi.restoreAllMocks());
 
