@@ -7,6 +7,7 @@ import { critiquesApi as api, type Delivery } from '@railside/domain/critiques';
 import { mediaApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
 import { safetyApi } from '@railside/domain/safety';
+import { walletApi } from '@railside/domain/wallet';
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it } from 'vitest';
 import { transact } from '../platform/database.ts';
@@ -185,6 +186,8 @@ describe('giving up', () => {
       const answers = await Promise.all([1, 2].map(() => rider.call(api.withdraw, { params })));
       const withdrawn = { status: 'expired', expiryCause: 'withdrawn' };
       expect(answers).toMatchObject([withdrawn, withdrawn]);
+      const { items } = await rider.call(walletApi.history, { query: { limit: 2 } });
+      expect(items.map(({ type, ending }) => ending ?? type)).toEqual(['withdrawn', 'hold']);
       expect([await entriesOf(id), await sees(provider, videoKey)]).toEqual([RELEASED, false]);
       expect(
         (await noticesOf(provider, id)).filter((title) => /withdrew/.test(title)),

@@ -1,4 +1,5 @@
 import type { Person } from '@railside/domain/accounts';
+import { critiqueEnding, type CritiqueEnding } from '@railside/domain/critiques';
 import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { critiqueRequests } from '../critiques/tables.ts';
@@ -36,4 +37,27 @@ export async function itemsOf(
     for (const row of rows) items.set(row.id, { other: row.other, at: row.at.toISOString() });
   }
   return items;
+}
+
+/** Why each critique's hold among these entries was released, by the entry's id. */
+export async function endingsOf(
+  ctx: Context,
+  entries: LedgerEntry[],
+): Promise<Map<number, CritiqueEnding | null>> {
+  const releases = entries.filter(
+    ({ type, refKind }) => type === 'release' && refKind === 'critique',
+  );
+  if (releases.length === 0) return new Map();
+  const { id, status, expiryCause } = critiqueRequests;
+  const rows = await ctx.db
+    .select({ id, status, expiryCause })
+    .from(critiqueRequests)
+    .where(
+      inArray(
+        id,
+        releases.map(({ refId }) => refId),
+      ),
+    );
+  const endings = new Map(rows.map((row) => [row.id, critiqueEnding(row)]));
+  return new Map(releases.map((entry) => [entry.id, endings.get(entry.refId) ?? null]));
 }

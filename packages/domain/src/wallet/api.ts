@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/index.ts';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, route } from '../core/index.ts';
+import { CRITIQUE_ENDINGS } from '../critiques/status.ts';
 import { ITEM_KINDS, LEDGER_REF_KINDS, LEDGER_TYPES } from './ledger.ts';
 
 export const walletSchema = z.object({ balance: z.int(), held: z.int(), available: z.int() });
@@ -26,6 +27,8 @@ export const ledgerLineSchema = z.object({
   refId: z.string(),
   /** The other person in a critique or lesson. */
   withName: z.string().nullable(),
+  /** On the release of a critique's hold: why the critique ended. */
+  ending: z.enum(CRITIQUE_ENDINGS).nullish(),
   /** An earning that stays out of payouts, because its rider's report is open. */
   disputed: z.boolean(),
   createdAt: instantSchema,

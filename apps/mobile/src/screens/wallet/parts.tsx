@@ -56,7 +56,7 @@ const ICONS: Record<LedgerLine['refKind'], IconName> = {
 export function LedgerRow({ line }: { line: LedgerLine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { type, refKind, refId, credits, withName, disputed } = line;
+  const { type, refKind, refId, credits, withName, ending, disputed } = line;
   const item = isItemKind(refKind) ? refKind : undefined;
   const event = refKind === 'grant' ? t('wallet.grant') : t(`wallet.types.${type}`);
   // A capture spends credits that had already left the available figure, so it has no sign.
@@ -67,7 +67,11 @@ export function LedgerRow({ line }: { line: LedgerLine }): ReactElement {
       variant="ruled"
       icon={ICONS[refKind]}
       title={item ? joinDetails(t(`wallet.items.${item}`), withName) : event}
-      subtitle={joinDetails(item && event, formatDayTime(line.createdAt))}
+      subtitle={joinDetails(
+        item && event,
+        ending && t(`critiques.endings.${ending}.wallet`),
+        formatDayTime(line.createdAt),
+      )}
       onPress={item && (() => openTarget(navigation, { kind: item, id: refId }))}
       trailing={
         <Text variant="button" color={change > 0 ? 'good' : change < 0 ? 'ink' : 'secondary'}>
