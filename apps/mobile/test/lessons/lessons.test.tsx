@@ -17,7 +17,7 @@ import { BookLessonScreen } from '../../src/screens/lessons/booking/BookLessonSc
 import { LessonsScreen } from '../../src/screens/lessons/LessonsScreen';
 import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
-import { fakeServer, renderScreen, SERVER_URL, testSession } from '../render';
+import { fakeServer, renderScreen, SERVER_URL } from '../render';
 import { LESSON_ID, lessonIn, providerId, showLesson } from './lesson';
 
 const pageOf = <Item,>(...items: Item[]): Page<Item> => ({ items, nextCursor: null });

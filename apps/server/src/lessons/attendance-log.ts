@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { firstJoin, type AttendanceEntry, type AttendanceLog } from '@railside/domain/lessons';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { attendance } from './tables.ts';
 
@@ -26,7 +26,7 @@ export async function readLog(ctx: Context, lessonId: string): Promise<Attendanc
     .select()
     .from(attendance)
     .where(eq(attendance.lessonId, lessonId))
-    .orderBy(attendance.fromAt, attendance.toAt, attendance.seat, attendance.kind);
+    .orderBy(attendance.fromAt, desc(attendance.toAt), attendance.seat, attendance.kind);
   return rows.map(entryOf);
 }
 

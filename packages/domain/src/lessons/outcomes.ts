@@ -100,8 +100,12 @@ export function canJoin(lesson: Standing, now: number): boolean {
 }
 
 /** Whether the lesson is over for this side, even though its room may still be open. */
-export function isFinishedFor(lesson: Talked & { endedBy: Side[] }, side: Side): boolean {
-  return lesson.reason === 'given' || (lesson.talkedSec > 0 && lesson.endedBy.includes(side));
+export function isFinishedFor(
+  lesson: Talked & { endedBy: Side[]; wrapUp: object | null },
+  side: Side,
+): boolean {
+  if (lesson.reason === 'given' || lesson.wrapUp !== null) return true;
+  return lesson.talkedSec > 0 && lesson.endedBy.includes(side);
 }
 
 export function canReschedule(lesson: Standing, now: number): boolean {

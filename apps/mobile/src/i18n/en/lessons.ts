@@ -54,7 +54,7 @@ export const lessons = {
     roomStillOpen: 'The room stays open until {{time}}.',
     backToRoom: 'Back to the room',
     youEnded: 'You ended this lesson',
-    settlesAt: 'Its credits are settled at {{time}}. Until then you can go back to the room.',
+    settlesAt: 'The credits are settled at {{time}}. Until then you can go back to the room.',
     awaitingReport: 'Not settled yet',
     awaitingReportHint:
       'If a phone lost touch with Railside during the call, the credits stay held until it reports how long you talked, for 24 hours at most.',

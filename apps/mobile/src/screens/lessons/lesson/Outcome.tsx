@@ -87,7 +87,7 @@ export function Unsettled({ lesson, now }: { lesson: Lesson; now: number }): Rea
   if (now >= end || !isFinishedFor(lesson, side)) return null;
   return (
     <Notice
-      title={t('lessons.page.youEnded')}
+      title={lesson.endedBy.includes(side) ? t('lessons.page.youEnded') : undefined}
       message={`${talkIn(lesson)} ${t('lessons.page.settlesAt', { time: formatTime(end) })}`}
     />
   );
