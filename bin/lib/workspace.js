@@ -39,5 +39,7 @@ export function runScript(path, args = []) {
 export function runServer(path, args) {
   // One upload's chunks, each waiting for the disk, would take all four of Node's usual threads.
   process.env.UV_THREADPOOL_SIZE ??= '16';
+  // Left to itself, glibc keeps the largest photo or import that each of those threads has held.
+  process.env.MALLOC_MMAP_THRESHOLD_ ??= String(512 * 1024);
   return run('node', [join(ROOT, path), ...args], { stdio: [0, 1, 2, 'ipc'] });
 }

@@ -1,11 +1,14 @@
 import { accountsApi, type Session } from '@railside/domain/accounts';
+import { networkOf } from '../platform/addresses.ts';
 import type { Context } from '../platform/context.ts';
 import { serve } from '../platform/endpoint.ts';
+import { limitPerKey } from '../platform/limit-per-key.ts';
 import type { Subject } from '../platform/subject.ts';
 import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';
 import { rememberAddress } from './guessing.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
 import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
+import { countSignUp } from './sign-ups.ts';
 import {
   changeProfile,
   chooseRole,
@@ -15,21 +18,30 @@ import {
   type UserRow,
 } from './users.ts';
 
-async function welcome(ctx: Context, user: UserRow, address: string): Promise<Session> {
-  await rememberAddress(ctx, user.id, address);
-  return openSession(ctx, user);
+/** Hashing a password is slow on purpose, so a burst from one address waits only for itself. */
+const inTurn = limitPerKey(2);
+
+function welcome(ctx: Context, address: string, admit: () => Promise<UserRow>): Promise<Session> {
+  return inTurn(networkOf(address), async () => {
+    const user = await admit();
+    await rememberAddress(ctx, user.id, address);
+    return openSession(ctx, user);
+  });
 }
 
 export const accounts: Subject = {
   routes: [
-    serve(accountsApi.signUp, async (ctx, { body, request }) =>
-      welcome(ctx, await createUser(ctx, body), request.ip),
+    serve(accountsApi.signUp, (ctx, { body, request }) =>
+      welcome(ctx, request.ip, async () => {
+        await countSignUp(ctx, request.ip);
+        return createUser(ctx, body);
+      }),
     ),
-    serve(accountsApi.signIn, async (ctx, { body, request }) =>
-      welcome(ctx, await checkSignIn(ctx, body, request.ip), request.ip),
+    serve(accountsApi.signIn, (ctx, { body, request }) =>
+      welcome(ctx, request.ip, () => checkSignIn(ctx, body, request.ip)),
     ),
-    serve(accountsApi.resetPassword, async (ctx, { body, request }) =>
-      welcome(ctx, await resetPassword(ctx, body, request.ip), request.ip),
+    serve(accountsApi.resetPassword, (ctx, { body, request }) =>
+      welcome(ctx, request.ip, () => resetPassword(ctx, body, request.ip)),
     ),
     serve(accountsApi.refresh, (ctx, { body }) => refreshSession(ctx, body.refreshToken)),
     serve(accountsApi.signOut, (ctx, { body, reply }) => {

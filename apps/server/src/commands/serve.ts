@@ -3,6 +3,7 @@ import { users } from '../accounts/tables.ts';
 import { claimStore } from '../platform/blobs/claim.ts';
 import { readConfig, type Config } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
+import { trustedProxies } from '../platform/edge.ts';
 import { serveMetrics } from '../platform/metrics.ts';
 import { allJobs, startSweeping } from '../platform/sweep.ts';
 import { openContext, startServer } from '../server.ts';
@@ -19,7 +20,7 @@ async function whatIsMissing({ db, config }: Context): Promise<string[]> {
       'There is no TURN relay, so lessons will fail on many mobile networks. See docs/turn.md.',
     !receiptVerifier(config) &&
       'No billing adapter is installed, so riders cannot buy credits. An operator can grant them.',
-    !config.RAILSIDE_TRUSTED_PROXIES &&
+    !trustedProxies(config) &&
       'Railside speaks plain HTTP. Put a TLS proxy in front, and name it in RAILSIDE_TRUSTED_PROXIES.',
     !config.RAILSIDE_VIDEO_WORK && 'Videos wait for a `railside worker` process.',
   ].filter((line) => line !== false);

@@ -60,7 +60,7 @@ export const critiqueFlow: Subject = {
       nextCursor: null,
     })),
     serve(api.putVoice, (ctx, { user, params, query, file }) =>
-      receiveVoice(ctx, user.id, { ...params, ...query }, file),
+      receiveVoice(ctx, user.id, { ...params, ...query }, ctx.blobs.disk.guard(file)),
     ),
     serve(api.deleteVoice, (ctx, { user, params }) => discardVoice(ctx, user.id, params)),
     serve(api.deliver, async (ctx, { user, params: { id }, body }) => {

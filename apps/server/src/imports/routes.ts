@@ -1,4 +1,5 @@
-import { buffer } from 'node:stream/consumers';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { importsApi } from '@railside/domain/imports';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
@@ -13,11 +14,15 @@ export const rideLogs: Subject = {
       importsApi.importRides,
       async (ctx, { user, file, query: { preview, dateOrder, limit } }) => {
         const save = preview ? previewImport : importRides;
-        const report = await takeTurn(
-          user.id,
-          () => buffer(file),
-          async (bytes) => save(ctx, user.id, await readOffThread({ bytes, dateOrder })),
-        );
+        const report = await ctx.blobs.withScratch((folder) => {
+          // A file waits for its turn on disk, so that a queue of them takes no memory.
+          const path = join(folder, 'log');
+          return takeTurn(
+            user.id,
+            () => writeFile(path, ctx.blobs.disk.guard(file)),
+            async () => save(ctx, user.id, await readOffThread({ path, dateOrder })),
+          );
+        });
         return {
           ...report,
           rides: report.rides.slice(0, limit),

@@ -1,9 +1,18 @@
-import { MAX_IMPORT_BYTES, importsApi } from '@railside/domain/imports';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, importsApi } from '@railside/domain/imports';
+import { CHUNK_BYTES, uploadsApi } from '@railside/domain/media';
 import pg from 'pg';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { transact } from '../platform/database.ts';
 import { lockJournal } from '../records/store.ts';
-import { addLongRides, sharedNoteWorkbook, strayCellWorkbook } from '../testing/rideLogs.ts';
+import { clientFor } from '../testing/client.ts';
+import { openEmptyUpload } from '../testing/media.ts';
+import { createRecord } from '../testing/records.ts';
+import {
+  addLongRides,
+  rideLogOf,
+  sharedNoteWorkbook,
+  strayCellWorkbook,
+} from '../testing/rideLogs.ts';
 import { startTestServer } from '../testing/server.ts';
 import { exportRides } from './export.ts';
 
@@ -25,6 +34,13 @@ function countRides(): () => Promise<number> {
     const answers = await Promise.all(calls.map(({ value }) => value));
     return answers.flatMap((answer) => answer?.rows ?? []).filter(holdsNote).length;
   };
+}
+
+async function waitingForLocks(): Promise<number> {
+  const { rows } = await server.ctx.db.execute(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rows.length;
 }
 
 const holdsNote = (row: object): boolean => Object.values(row).some((value) => value?.note);
@@ -57,13 +73,7 @@ it("one rider's imports wait for each other, a fourth is refused, and others go 
   const imports = [1, 2, 3, 4].map(() => send(rider, ONE_ROW).catch((error) => error));
   expect(await Promise.race(imports)).toMatchObject({ status: 429, code: 'import_busy' });
   expect(await send(other, ONE_ROW)).toMatchObject({ newRides: 1 });
-  const waiting = async () => {
-    const { rows } = await server.ctx.db.execute(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
-    return rows.length;
-  };
-  await expect.poll(waiting).toBe(1);
+  await expect.poll(waitingForLocks).toBe(1);
 
   release.resolve();
   await holding;
@@ -71,6 +81,36 @@ it("one rider's imports wait for each other, a fourth is refused, and others go 
   expect(added.sort()).toEqual([0, 0, 1]);
   expect(await send(rider, ONE_ROW)).toMatchObject({ duplicates: 1 });
 });
+
+it("twenty chunks during one's own 50,000-row import leave the pool to others", async () => {
+  const [rider, other] = [await server.user('rider'), await server.user('rider')];
+  const { id, token } = await openEmptyUpload(rider, 21 * CHUNK_BYTES);
+  const phone = clientFor(server.url, token);
+  const file = new Uint8Array(CHUNK_BYTES);
+  const patiently = { timeout: 60_000 };
+
+  let importing, cancels;
+  // The import takes this lock for as long as it runs. Taking it first keeps the import under way.
+  await transact(server.ctx, async (tx) => {
+    await lockJournal(tx, rider.id);
+    importing = send(rider, rideLogOf(MAX_IMPORT_ROWS), { limit: 0 });
+    await expect.poll(waitingForLocks, patiently).toBe(1);
+    await Promise.all(
+      Array.from({ length: 20 }, (_, n) =>
+        phone.call(uploadsApi.putChunk, { params: { id, n }, file }),
+      ),
+    );
+    expect((await phone.call(uploadsApi.status, { params: { id } })).chunks).toHaveLength(20);
+
+    // What does need the journal waits in the account's turns, though it comes with the upload's token.
+    cancels = Array.from({ length: 20 }, () => phone.send(uploadsApi.cancel, { params: { id } }));
+    await expect.poll(waitingForLocks, patiently).toBe(3);
+    await createRecord(other, 'horse', { name: 'Juniper' });
+    expect(await waitingForLocks()).toBe(3);
+  });
+  expect(await importing).toMatchObject({ newRides: MAX_IMPORT_ROWS });
+  await Promise.all(cancels);
+}, 120_000);
 
 it("a one-row preview reads only that day's rides", async () => {
   const ridesRead = countRides();

@@ -9,10 +9,10 @@ const lines = new Map<string, { count: number; inTurn: LimitFunction }>();
  * Runs one account's imports one after another, so that they hold one reader and one database
  * connection between them. A file arrives before its turn, so a stalled upload holds up no other.
  */
-export async function takeTurn<File, Result>(
+export async function takeTurn<Result>(
   ownerId: string,
-  receive: () => Promise<File>,
-  work: (file: File) => Promise<Result>,
+  receive: () => Promise<void>,
+  work: () => Promise<Result>,
 ): Promise<Result> {
   const line = lines.get(ownerId) ?? { count: 0, inTurn: pLimit(1) };
   if (line.count >= MAX_IMPORTS_AT_ONCE) {
@@ -22,7 +22,8 @@ export async function takeTurn<File, Result>(
   lines.set(ownerId, line);
   line.count++;
   try {
-    return await line.inTurn(work, await receive());
+    await receive();
+    return await line.inTurn(work);
   } finally {
     if (--line.count === 0) lines.delete(ownerId);
   }

@@ -9,6 +9,7 @@ import { deleteBlob, deleteMediaWhere, deleteReplacedPhotos } from './library.ts
 import { fileBehindLink, signLink } from './links.ts';
 import { storePhoto } from './photos.ts';
 import { sendFile } from './send.ts';
+import { storageUse } from './storage.ts';
 import { media } from './tables.ts';
 
 const PHOTO_ALLOWANCE = { tries: 120, windowMs: HOUR };
@@ -28,9 +29,11 @@ export const mediaLibrary: Subject = {
       if (file.kind === 'original') void reply.header('cache-control', 'no-store');
       return sendFile(ctx, file, request, reply);
     }),
+    serve(mediaApi.storage, (ctx, { user }) => storageUse(ctx, user.id)),
     serve(mediaApi.addPhoto, async (ctx, { user, query, file }) => {
       await throttle(ctx, `photos:${user.id}`, PHOTO_ALLOWANCE);
-      return { key: await storePhoto(ctx, { ...query, ownerId: user.id, bytes: file }) };
+      const bytes = ctx.blobs.disk.guard(file);
+      return { key: await storePhoto(ctx, { ...query, ownerId: user.id, bytes }) };
     }),
   ],
   jobs: [deleteBlob],

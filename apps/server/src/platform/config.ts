@@ -1,10 +1,12 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { STORAGE_GB } from '@railside/domain/media';
 import { z } from 'zod';
 import { checkIceEnvironment, iceEnvironment } from '../rooms/settings.ts';
 import { StartupError } from './startup-error.ts';
 
 const port = z.coerce.number().int().min(0).max(65535);
+const gigabytes = z.coerce.number().min(0).max(1_000_000);
 
 function commaList<Item extends z.ZodType<unknown, string>>(item: Item) {
   return z
@@ -14,8 +16,8 @@ function commaList<Item extends z.ZodType<unknown, string>>(item: Item) {
 }
 
 const proxyAddress = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
-  'Expected addresses, ranges such as 10.0.0.0/8, or "loopback"',
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'none'])],
+  'Expected addresses, ranges such as 10.0.0.0/8, "loopback" or "none"',
 );
 const webAddress = z.url({ protocol: /^https?$/ });
 
@@ -45,6 +47,10 @@ const environmentSchema = z.object({
   RAILSIDE_METRICS_HOST: z.string().default('127.0.0.1'),
   RAILSIDE_METRICS_PORT: port.optional(),
   RAILSIDE_VIDEO_WORK: z.stringbool().default(true),
+  RAILSIDE_STORAGE_GB: gigabytes.default(STORAGE_GB.basic),
+  RAILSIDE_STORAGE_WITH_CREDITS_GB: gigabytes.default(STORAGE_GB.withCredits),
+  /** PostgreSQL's write-ahead log alone grows to 1 GB. */
+  RAILSIDE_DISK_RESERVE_GB: gigabytes.default(2),
   RAILSIDE_S3_BUCKET: z.string().optional(),
   RAILSIDE_S3_ENDPOINT: webAddress.optional(),
   RAILSIDE_S3_REGION: z.string().default('us-east-1'),

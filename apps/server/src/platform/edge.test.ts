@@ -6,11 +6,11 @@ import { describe, expect, test } from 'vitest';
 import { knownAddresses } from '../accounts/tables.ts';
 import { startTestServer, type TestServer } from '../testing/server.ts';
 import { readConfig } from './config.ts';
+import { trustedProxies } from './edge.ts';
 
-const plain = await startTestServer();
+const plain = await startTestServer({ environment: { RAILSIDE_TRUSTED_PROXIES: 'none' } });
 const proxied = await startTestServer({
   environment: {
-    RAILSIDE_TRUSTED_PROXIES: 'loopback',
     RAILSIDE_METRICS_PORT: '0',
     RAILSIDE_ALLOWED_ORIGINS: 'http://localhost:8081',
   },
@@ -93,6 +93,19 @@ describe('settings', () => {
   });
 
   test.each([
+    [{}, ['loopback']],
+    [{ HOST: '::1' }, ['loopback']],
+    [{ HOST: 'localhost' }, ['loopback']],
+    [{ HOST: '0.0.0.0' }, false],
+    [{ HOST: 'railside.example' }, false],
+    [{ RAILSIDE_TRUSTED_PROXIES: 'none' }, false],
+    [{ RAILSIDE_TRUSTED_PROXIES: '10.0.0.0/8' }, ['10.0.0.0/8']],
+  ])('%o trusts the proxies %o', (environment, proxies) => {
+    expect(trustedProxies(read(environment))).toEqual(proxies);
+  });
+
+  test.each([
+    [{ RAILSIDE_STORAGE_GB: 'plenty' }, 'RAILSIDE_STORAGE_GB'],
     [{ PORT: 'eighty' }, 'PORT'],
     [{ DATABASE_URL: 'mysql://localhost' }, 'DATABASE_URL'],
     [{ RAILSIDE_TRUSTED_PROXIES: 'true' }, 'RAILSIDE_TRUSTED_PROXIES'],

@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { MINUTE, SECOND } from '@railside/domain/core';
 import type { FastifyInstance } from 'fastify';
+import { isLoopback } from './addresses.ts';
 import type { Config } from './config.ts';
 
 const SELF = "'self'";
@@ -18,12 +19,18 @@ const DATA_HEADERS = {
   'cache-control': 'no-store',
 };
 
+/** Only this machine can reach a server that listens on loopback, so what calls it is its proxy. */
+export function trustedProxies({ RAILSIDE_TRUSTED_PROXIES, HOST }: Config): string[] | false {
+  const named = RAILSIDE_TRUSTED_PROXIES ?? (isLoopback(HOST) ? ['loopback'] : ['none']);
+  return !named.includes('none') && named;
+}
+
 export function edgeOptions(config: Config): {
   trustProxy: string[] | false;
   requestTimeout: number;
 } {
   return {
-    trustProxy: config.RAILSIDE_TRUSTED_PROXIES ?? false,
+    trustProxy: trustedProxies(config),
     // Enough for an upload's chunk at 40 kbit/s.
     requestTimeout: 30 * MINUTE,
   };

@@ -12,13 +12,16 @@ import type { FastifyInstance } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import { authenticate, sessionEndedTopic } from '../accounts/callers.ts';
+import { networkOf } from './addresses.ts';
 import type { Context } from './context.ts';
 import { checked, errorBody, refusalFor } from './errors.ts';
 import { userTopic } from './events.ts';
+import { socketLimits, type CountedSocket, type SocketLimits } from './socket-limits.ts';
 import type { Caller } from './subject.ts';
 
 const AUTH_DEADLINE_MS = 10 * SECOND;
 const PING_MS = 20 * SECOND;
+const PROBE_MS = 5 * SECOND;
 const MAX_BACKLOG = 500;
 const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
@@ -63,7 +66,9 @@ function readMessage(data: RawData): unknown {
 function accept(
   ctx: Context,
   socket: WebSocket,
+  address: string,
   handlers: Map<string, MessageHandler>,
+  limits: SocketLimits,
 ): () => Promise<void> {
   const closeListeners: (() => unknown)[] = [];
   const send = (message: { type: string }): void => socket.send(JSON.stringify(message));
@@ -71,17 +76,40 @@ function accept(
   let connection: Connection | undefined;
   let inOrder = Promise.resolve();
   let backlog = 0;
-  let answered = true;
+  /** Set once it is refused. A closing socket is not counted, so it may not linger. */
+  let closeDeadline: NodeJS.Timeout | undefined;
+  let pongDeadline: NodeJS.Timeout | undefined;
+  let probeDeadline: NodeJS.Timeout | undefined;
 
-  const authDeadline = setTimeout(turnAway, AUTH_DEADLINE_MS);
-  const pings = setInterval(() => {
-    if (!answered) return socket.terminate();
-    answered = false;
+  function pingWithin(ms: number): NodeJS.Timeout {
     socket.ping();
-  }, PING_MS);
+    return setTimeout(() => socket.terminate(), ms);
+  }
+
+  function stopWaitingForPong(): void {
+    clearTimeout(pongDeadline);
+    clearTimeout(probeDeadline);
+    pongDeadline = probeDeadline = undefined;
+  }
+
+  function refuse(refusal: Refusal | undefined): void {
+    send({ type: 'error', ...errorBody(refusal) });
+    if (connection) return;
+    closeDeadline ??= setTimeout(() => socket.terminate(), PROBE_MS);
+    const badSignIn = refusal && refusal.status < 500 && refusal.status !== 429;
+    socket.close(badSignIn ? SOCKET_UNAUTHORIZED : TRY_AGAIN_LATER);
+  }
+
+  const counted: CountedSocket = { refuse, probe: () => (probeDeadline ??= pingWithin(PROBE_MS)) };
+  const stopCountingUnsigned = limits.opened(address, counted);
+  closeListeners.push(stopCountingUnsigned);
+  const authDeadline = setTimeout(turnAway, AUTH_DEADLINE_MS);
+  const pings = setInterval(() => (pongDeadline ??= pingWithin(PING_MS)), PING_MS);
 
   async function signIn(message: unknown): Promise<void> {
     const user = await authenticate(ctx, checked(socketAuthSchema, message).token);
+    closeListeners.push(limits.signedIn(user.id, counted));
+    stopCountingUnsigned();
     clearTimeout(authDeadline);
     connection = {
       id: randomUUID(),
@@ -95,6 +123,7 @@ function accept(
   }
 
   async function receive(data: RawData): Promise<void> {
+    if (closeDeadline) return;
     const message = readMessage(data);
     if (!connection) return signIn(message);
     const handler = handlers.get(checked(envelopeSchema, message).type);
@@ -110,16 +139,14 @@ function accept(
       } catch (error) {
         const refusal = refusalFor(error);
         if (!refusal) ctx.log.error({ err: error }, 'a socket message failed');
-        send({ type: 'error', ...errorBody(refusal) });
-        const callersFault = refusal && refusal.status < 500;
-        if (!connection) socket.close(callersFault ? SOCKET_UNAUTHORIZED : TRY_AGAIN_LATER);
+        refuse(refusal);
       } finally {
         backlog--;
       }
     });
   }
 
-  socket.on('pong', () => (answered = true));
+  socket.on('pong', stopWaitingForPong);
   socket.on('message', (data) => {
     if (backlog < MAX_BACKLOG) enqueue(() => receive(data));
     else socket.close(POLICY_VIOLATION, 'Too many messages');
@@ -127,7 +154,9 @@ function accept(
   const closed = new Promise<void>((resolve) => {
     socket.once('close', () => {
       clearTimeout(authDeadline);
+      clearTimeout(closeDeadline);
       clearInterval(pings);
+      stopWaitingForPong();
       enqueue(() => Promise.all(closeListeners.map((listener) => listener())));
       resolve(inOrder);
     });
@@ -145,6 +174,7 @@ export async function mountSockets(app: FastifyInstance, ctx: Context): Promise<
       handler,
     ]),
   );
+  const limits = socketLimits();
   const closers = new Set<() => Promise<void>>();
   await app.register(websocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
@@ -152,8 +182,8 @@ export async function mountSockets(app: FastifyInstance, ctx: Context): Promise<
     errorHandler: (error) => ctx.log.debug({ err: error }, 'a socket broke the protocol'),
     preClose: async () => void (await Promise.all([...closers].map((close) => close()))),
   });
-  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
-    const close = accept(ctx, socket, handlers);
+  app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket, request) => {
+    const close = accept(ctx, socket, networkOf(request.ip), handlers, limits);
     closers.add(close);
     socket.once('close', () => void close().then(() => closers.delete(close)));
   });

@@ -7,13 +7,20 @@ import { throttles } from './tables.ts';
 export interface Allowance {
   tries: number;
   windowMs: number;
+  /** Words the refusal, given the minutes until the next try is allowed. */
+  refusal?: (minutes: number) => Refusal;
+}
+
+function tooManyAttempts(minutes: number): Refusal {
+  const message = `Too many attempts. Try again in ${minutes} min.`;
+  return new Refusal(429, 'too_many_attempts', message, { minutes });
 }
 
 /** Counts a try against `key`, across all processes, and refuses once the allowance is spent. */
 export async function throttle(
   ctx: Context,
   key: string,
-  { tries, windowMs }: Allowance,
+  { tries, windowMs, refusal = tooManyAttempts }: Allowance,
 ): Promise<void> {
   const now = ctx.clock.now();
   const lapsed = sql`${throttles.resetAt} <= ${now}`;
@@ -31,10 +38,7 @@ export async function throttle(
       .returning(),
   );
   if (count <= tries) return;
-  const minutes = Math.ceil((resetAt.getTime() - now.getTime()) / MINUTE);
-  throw new Refusal(429, 'too_many_attempts', `Too many attempts. Try again in ${minutes} min.`, {
-    minutes,
-  });
+  throw refusal(Math.ceil((resetAt.getTime() - now.getTime()) / MINUTE));
 }
 
 /** Takes back one counted try, for limits that only count failures. */

@@ -39,6 +39,13 @@ test('only a deployment has a public STUN server, and it can turn that off', () 
   expect(settings({ STUN_URLS: '' }).iceServers).toEqual([]);
 });
 
+test('a deployment with a relay uses only the STUN servers that it names', () => {
+  const urls = (environment: object) => settings(environment).iceServers.map((each) => each.urls);
+  expect(urls(TURN)).toEqual([[TURN.TURN_URLS]]);
+  const STUN_URLS = 'stun:127.0.0.1:3478';
+  expect(urls({ ...TURN, STUN_URLS })).toEqual([[STUN_URLS], [TURN.TURN_URLS]]);
+});
+
 test('settings that could not carry a call are refused at start', () => {
   expect(() => settings({ TURN_URLS: TURN.TURN_URLS })).toThrow('TURN_URLS needs TURN_SECRET');
   expect(() => settings({ TURN_ONLY: 'true' })).toThrow('TURN_ONLY needs TURN_URLS');

@@ -17,8 +17,9 @@ export function relayFor(config: Config, userId: string, lifeMs: number): IceSer
 }
 
 export function iceSettingsFor(config: Config, userId: string, lifeMs: number): IceSettings {
-  const stun = config.STUN_URLS ?? (config.demo ? [] : [PUBLIC_STUN]);
   const relay = relayFor(config, userId, lifeMs);
+  // A relay also tells a phone its public address, so no outside server need hear of the call.
+  const stun = config.STUN_URLS ?? (config.demo || relay ? [] : [PUBLIC_STUN]);
   return {
     iceServers: [...(stun.length > 0 ? [{ urls: stun }] : []), ...(relay ? [relay] : [])],
     iceTransportPolicy: config.TURN_ONLY ? 'relay' : 'all',

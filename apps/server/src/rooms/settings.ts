@@ -11,7 +11,7 @@ function urlList(scheme: string): z.ZodType<string[], string> {
 
 /** The settings of a lesson's media path. */
 export const iceEnvironment = {
-  /** Left out, a deployment uses a public server and the demo uses none. Empty means none. */
+  /** Left out, only a deployment with no relay uses a public server. Empty means none. */
   STUN_URLS: urlList('stun').optional(),
   TURN_URLS: urlList('turn').default([]),
   /** coturn's `static-auth-secret`. */

@@ -129,6 +129,7 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ query: { key: w.photoKey }, file: w.photo }),
     'owner',
   ),
+  entry(mediaApi.storage, users()),
   entry(mediaApi.link, users(404), (w) => ({ params: { key: w.videoKey }, query: {} }), 'owner'),
   entry(mediaApi.file, every(403), (w) => ({
     params: { key: w.videoKey },

@@ -65,3 +65,8 @@ export function clientFor(url: string, token?: string): Client {
     },
   };
 }
+
+/** As the proxy of a server that listens on loopback reports a caller's address. */
+export function fromAddress(address: string): { headers: Record<string, string> } {
+  return { headers: { 'x-forwarded-for': address } };
+}

@@ -27,6 +27,8 @@ export interface ClipOptions {
 }
 
 const CACHE = join(tmpdir(), `railside-clips-${userInfo().uid}`);
+/** For `encode`: the codec that iPhones record in. */
+export const HEVC = ['-c:v', 'libx265', '-preset', 'ultrafast', '-x265-params', 'log-level=none'];
 const PLAIN = ['-c:v', 'libx264', '-preset', 'ultrafast', '-g', '30', '-c:a', 'aac'];
 
 /** Sky over sand with a moving block, in dull colours that no drawing can be mistaken for. */

@@ -58,3 +58,9 @@ export async function storedHash(rider: Client, rideId: string): Promise<string>
   if (!videoKey) throw new Error('The ride has no video.');
   return sha256(await download(rider, videoKey, 'original'));
 }
+
+/** Opens an upload for a new ride, and sends none of it. */
+export async function openEmptyUpload(rider: Client, sizeBytes: number): Promise<UploadTicket> {
+  const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
+  return rider.call(uploadsApi.open, { params: { id }, body: { sizeBytes } });
+}

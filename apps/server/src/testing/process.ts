@@ -10,6 +10,9 @@ import { newDatabase, startCluster, temporaryFolder } from './cluster.ts';
 import { newUser, type TestUser, type UserOptions } from './people.ts';
 import type { Launch, Question } from './process-main.ts';
 
+/** What the launcher, in bin/lib/workspace.js, gives a server. */
+const AS_LAUNCHED = { UV_THREADPOOL_SIZE: '16', MALLOC_MMAP_THRESHOLD_: String(512 * 1024) };
+
 export interface LaunchOptions {
   /** Settings. Without DATABASE_URL and RAILSIDE_DATA the server gets new, temporary ones. */
   environment?: Record<string, string>;
@@ -74,8 +77,7 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
   async function start(): Promise<void> {
     if (child) return;
     child = fork(main, [JSON.stringify(launch)], {
-      // As many threads as the launcher gives a server.
-      env: { PATH: process.env.PATH, UV_THREADPOOL_SIZE: '16', PORT: port, ...environment },
+      env: { PATH: process.env.PATH, ...AS_LAUNCHED, PORT: port, ...environment },
       execArgv: nodeOptions,
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     }).once('exit', () => (child = undefined));

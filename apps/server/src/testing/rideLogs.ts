@@ -45,6 +45,17 @@ export function rawWorkbook({
 export const textRow = (...cells: string[]): string =>
   `<row>${cells.map((cell) => `<c t="inlineStr"><is><t>${cell}</t></is></c>`).join('')}</row>`;
 
+const TYPES = ['Schooling', 'Trail', 'Lesson', 'Groundwork'];
+
+/** An ordinary CSV log, three rides a day. */
+export function rideLogOf(rides: number): string {
+  const rows = Array.from({ length: rides }, (_, n) => {
+    const date = shiftDate('2026-12-31', -Math.floor(n / 3), 'day');
+    return `${date},Horse ${n % 3},${TYPES[n % TYPES.length]},${20 + (n % 60)},"Ride ${n}, más suave on the left rein"`;
+  });
+  return ['Date,Horse,Type,Minutes,Notes', ...rows].join('\r\n');
+}
+
 const LONG_NOTE = 'Steady in the contact, "late" behind. '
   .repeat(300)
   .slice(0, RECORD_LIMITS.note - 20);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { SOCKET_PATH } from '@railside/domain/core';
-import { WebSocket } from 'ws';
+import { WebSocket, type ClientOptions } from 'ws';
 
 type Message = { type: string } & Record<string, unknown>;
 
@@ -16,8 +16,12 @@ export interface TestSocket {
 }
 
 /** Opens the server's socket and, given a token, signs in on it. */
-export async function openSocket(url: string, token?: string): Promise<TestSocket> {
-  const raw = new WebSocket(new URL(SOCKET_PATH, url));
+export async function openSocket(
+  url: string,
+  token?: string,
+  options?: ClientOptions,
+): Promise<TestSocket> {
+  const raw = new WebSocket(new URL(SOCKET_PATH, url), options);
   const inbox: Message[] = [];
   raw.on('message', (data: Buffer) => inbox.push(JSON.parse(data.toString()) as Message));
   const socket: TestSocket = {

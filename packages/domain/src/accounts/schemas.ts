@@ -34,6 +34,9 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+/** From one address. */
+export const MAX_SIGN_UPS_AN_HOUR = 100;
+
 export const signUpSchema = z.object({
   email: emailSchema,
   password: passwordSchema,

@@ -4,6 +4,10 @@ import { KIB } from './units.ts';
 
 export const SOCKET_PATH = '/ws';
 export const MAX_SOCKET_MESSAGE_BYTES = 64 * KIB;
+/** On each server process. A phone has one, and a second during a lesson. */
+export const MAX_SOCKETS_AN_ACCOUNT = 32;
+/** On each server process. Sockets that have signed in do not count. */
+export const MAX_UNSIGNED_SOCKETS_AN_ADDRESS = 200;
 
 /** The close code for a missing, expired or revoked token: refresh, then connect again. */
 export const SOCKET_UNAUTHORIZED = 4401;

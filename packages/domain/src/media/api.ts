@@ -9,6 +9,7 @@ import {
   uploadStatusSchema,
   uploadTicketSchema,
 } from './schemas.ts';
+import { storageUseSchema } from './storage.ts';
 
 const keyParams = z.object({ key: idSchema });
 
@@ -82,6 +83,13 @@ export const mediaApi = {
     access: 'public',
     params: keyParams,
     query: z.object({ token: z.string().max(200) }),
+  }),
+  storage: route({
+    method: 'GET',
+    path: '/me/storage',
+    summary: 'How much media the account has stored, and how much it may',
+    access: 'user',
+    response: storageUseSchema,
   }),
   addPhoto: route({
     method: 'POST',

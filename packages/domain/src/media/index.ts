@@ -3,3 +3,4 @@ export * from './chunks.ts';
 export * from './containers.ts';
 export * from './limits.ts';
 export * from './schemas.ts';
+export * from './storage.ts';

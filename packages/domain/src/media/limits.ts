@@ -5,6 +5,12 @@ export const MAX_VIDEO_SECONDS = 600;
 export const VIDEO_SLACK_SECONDS = 2;
 export const MAX_VIDEO_BYTES = 4 * GIB;
 export const MAX_PHOTO_BYTES = 25 * MIB;
+/** Above the largest phone sensor. Kinds of image that take more memory to read have lower limits. */
+export const MAX_PHOTO_MEGAPIXELS = 210;
+/** Above the widest phone panorama. */
+export const MAX_PHOTO_SIDE = 32_768;
+/** Why a file can't be a photo. Sending the same file again would not help. */
+export const PHOTO_FAULTS = ['not_a_photo', 'photo_too_large', 'photo_too_long'] as const;
 export const MEDIA_LINK_LIFE = 10 * MINUTE;
 
 /** An upload that receives nothing for this long is removed. Its token lasts until then. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MIB, notFound, Refusal, type RouteRequest } from '@railside/domain/core';
+import { notFound, Refusal, type RouteRequest } from '@railside/domain/core';
 import {
   brokenVideoLimit,
   CHUNK_BYTES,
@@ -10,18 +10,15 @@ import {
 } from '@railside/domain/media';
 import { and, eq } from 'drizzle-orm';
 import { authenticate } from '../../accounts/callers.ts';
-import { BlobStoreFull } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
 import { only, transact } from '../../platform/database.ts';
 import { keyedHash } from '../../platform/signing.ts';
 import { lockRide } from '../../records/index.ts';
+import { assertAccountHasRoom, assertStoreHasRoom } from '../storage.ts';
 import { uploads, type UploadRow } from '../tables.ts';
 import { sameToken } from '../tokens.ts';
 import { discardUploads, rideHasVideo } from './discard.ts';
 import { existing, findUpload, writeRide } from './rows.ts';
-
-/** Left free for the database and the playback copy. */
-const SPARE_BYTES = 512 * MIB;
 
 type NewUpload = RouteRequest<typeof uploadsApi.open>['body'];
 
@@ -48,9 +45,8 @@ async function assertRoom(tx: Context, ownerId: string, sizeBytes: number): Prom
     const message = `The limit is ${MAX_OPEN_UPLOADS} unfinished uploads. Finish or cancel one.`;
     throw new Refusal(429, 'too_many_uploads', message, { limit: MAX_OPEN_UPLOADS });
   }
-  if ((await tx.blobs.freeBytes()) < sizeBytes + SPARE_BYTES) {
-    throw new BlobStoreFull('There is no room for the video');
-  }
+  await assertAccountHasRoom(tx, ownerId, sizeBytes);
+  await assertStoreHasRoom(tx, sizeBytes);
 }
 
 export function openUpload(

@@ -19,11 +19,14 @@ import { completeUpload, finishAfterCrash } from './finish.ts';
 import { admittedUpload, openUpload, ticketFor } from './open.ts';
 import { rideWithProgress, statusOf } from './rows.ts';
 
-function admitted(
+/** These routes sign nobody in, so this names the owner: their transactions take that account's turns. */
+async function asOwner<T>(
   ctx: Context,
   { params, request }: { params: { id: string }; request: FastifyRequest },
-): Promise<UploadRow> {
-  return admittedUpload(ctx, params.id, bearerToken(request));
+  work: (theirs: Context, upload: UploadRow) => Promise<T>,
+): Promise<T> {
+  const upload = await admittedUpload(ctx, params.id, bearerToken(request));
+  return work({ ...ctx, accountId: upload.ownerId }, upload);
 }
 
 export const rideUploads: Subject = {
@@ -32,19 +35,21 @@ export const rideUploads: Subject = {
     serve(uploadsApi.open, async (ctx, { user, params, body }) =>
       ticketFor(ctx, await openUpload(ctx, user.id, params.id, body)),
     ),
-    serve(uploadsApi.putChunk, async (ctx, call) => {
+    serve(uploadsApi.putChunk, (ctx, call) => {
       const stated = call.request.headers['content-length'];
-      return receiveChunk(ctx, await admitted(ctx, call), {
-        index: call.params.n,
-        statedLength: stated === undefined ? undefined : Number(stated),
-        body: call.file,
-      });
+      return asOwner(ctx, call, (theirs, upload) =>
+        receiveChunk(theirs, upload, {
+          index: call.params.n,
+          statedLength: stated === undefined ? undefined : Number(stated),
+          body: call.file,
+        }),
+      );
     }),
-    serve(uploadsApi.status, async (ctx, call) => statusOf(ctx, await admitted(ctx, call))),
+    serve(uploadsApi.status, (ctx, call) => asOwner(ctx, call, statusOf)),
     serve(uploadsApi.complete, async (ctx, call) =>
-      statusOf(ctx, await completeUpload(ctx, await admitted(ctx, call))),
+      statusOf(ctx, await asOwner(ctx, call, completeUpload)),
     ),
-    serve(uploadsApi.cancel, async (ctx, call) => cancelUpload(ctx, await admitted(ctx, call))),
+    serve(uploadsApi.cancel, (ctx, call) => asOwner(ctx, call, cancelUpload)),
   ],
   jobs: [finishAfterCrash, dropParts, ...COPY_JOBS],
   tidy: clearAbandonedUploads,

@@ -181,7 +181,7 @@ describe('opening', () => {
 
   test('is refused before any byte is sent if the server has no room', async () => {
     const { open } = await begin();
-    spyOnStore('freeBytes').mockResolvedValue(SIZE);
+    spyOnStore('freeBytes').mockResolvedValue(SIZE - 1);
     await expect(open()).rejects.toMatchObject({ code: 'server_full' });
   });
 

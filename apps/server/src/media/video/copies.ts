@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { DAY, HOUR, later, MINUTE, SECOND } from '@railside/domain/core';
 import { videoShapeSchema, type VideoShape } from '@railside/domain/media';
 import { and, eq, not } from 'drizzle-orm';
+import { BlobStoreFull } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule, type Job } from '../../platform/jobs.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
@@ -12,7 +13,14 @@ import { markStalled, uploadedFields } from '../uploads/outcomes.ts';
 import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
 import type { VideoFacts } from './facts.ts';
 import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
-import { leanArgs, leanShape, remuxArgs, thumbnailArgs, thumbnailSecond } from './recipes.ts';
+import {
+  leanArgs,
+  leanBytes,
+  leanShape,
+  remuxArgs,
+  thumbnailArgs,
+  thumbnailSecond,
+} from './recipes.ts';
 
 const QUICK_TIMEOUT = 10 * MINUTE;
 /** 4K HDR on one busy core fits in this, for each second of video. */
@@ -103,12 +111,14 @@ async function remux(work: Work): Promise<void> {
   const shape = videoShapeSchema.parse(facts);
   try {
     const steps = [
-      runFfmpeg({
-        inputs: [original],
-        args: remuxArgs(facts, path),
-        timeoutMs: QUICK_TIMEOUT,
-        signal,
-      }),
+      ctx.blobs.disk.hold(work.upload.sizeBytes, () =>
+        runFfmpeg({
+          inputs: [original],
+          args: remuxArgs(facts, path),
+          timeoutMs: QUICK_TIMEOUT,
+          signal,
+        }),
+      ),
       makeThumbnail(work, original, shape),
     ];
     // Both must have ended before a failure of either removes their folder.
@@ -139,16 +149,19 @@ async function transcode(work: Work, { playable }: { playable: boolean }): Promi
   const attempt = upload.stalledAt ? TRANSCODE_TRIES : work.attempt;
   const usualTime = Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND);
   try {
-    await runFfmpeg({
-      inputs: [original],
-      args: leanArgs(facts, TRANSCODE_THREADS, path),
-      timeoutMs: usualTime * Math.min(attempt, TRANSCODE_TRIES),
-      idle: playable,
-      signal,
-    });
+    await ctx.blobs.disk.hold(leanBytes(facts), () =>
+      runFfmpeg({
+        inputs: [original],
+        args: leanArgs(facts, TRANSCODE_THREADS, path),
+        timeoutMs: usualTime * Math.min(attempt, TRANSCODE_TRIES),
+        idle: playable,
+        signal,
+      }),
+    );
     if (!playable) await makeThumbnail(work, path, shape);
   } catch (error) {
-    if (!(error instanceof UnreadableMedia) || attempt < TRANSCODE_TRIES) throw error;
+    const outOfTries = error instanceof UnreadableMedia && attempt >= TRANSCODE_TRIES;
+    if (!outOfTries && !(error instanceof BlobStoreFull && !playable)) throw error;
     ctx.log.warn({ err: error, uploadId: upload.id }, 'a video could not be transcoded');
     if (!playable) await withUpload(ctx, upload, postpone);
     return;

@@ -54,6 +54,13 @@ export function leanShape(facts: VideoFacts): VideoShape {
   return { ...fitted(facts, LEAN_BOX), fps, durationSec: facts.durationSec };
 }
 
+const leanKilobits = (facts: VideoFacts): number => (leanShape(facts).fps > 30 ? 4000 : 2800);
+
+/** The most that a lean copy can come to, with a fifth more for its sound and index. */
+export function leanBytes(facts: VideoFacts): number {
+  return ((leanKilobits(facts) * 1000) / 8) * facts.durationSec * 1.2;
+}
+
 /** The camera's own frames in a clean MP4. */
 export function remuxArgs(facts: VideoFacts, output: string): string[] {
   // Room for the index at the front spares the second pass over the file that `+faststart` makes.
@@ -70,7 +77,7 @@ export function remuxArgs(facts: VideoFacts, output: string): string[] {
 /** 8-bit BT.709 H.264 at a steady rate, with keyframes close enough to step backwards. */
 export function leanArgs(facts: VideoFacts, threads: number, output: string): string[] {
   const { fps } = leanShape(facts);
-  const kilobits = fps > 30 ? 4000 : 2800;
+  const kilobits = leanKilobits(facts);
   const filters = [
     ...(facts.interlaced ? ['bwdif=mode=send_frame'] : []),
     `fps=${fps}:start_time=0`,

@@ -7,7 +7,7 @@ import { recordsApi } from '@railside/domain/records';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { sweepNow } from '../../platform/sweep.ts';
-import { frameNumber, testClip, type ClipOptions } from '../../testing/clips.ts';
+import { HEVC, frameNumber, testClip, type ClipOptions } from '../../testing/clips.ts';
 import { download, playableRide, uploadVideo } from '../../testing/media.ts';
 import { createRecord } from '../../testing/records.ts';
 import { startTestServer } from '../../testing/server.ts';
@@ -69,11 +69,9 @@ function colourError(colour: number[]): number {
   return Math.max(...colour.map((value, channel) => Math.abs(value - (SAND[channel] ?? 0))));
 }
 
-const x265 = ['-c:v', 'libx265', '-preset', 'ultrafast', '-x265-params', 'log-level=none'];
-
 describe('whatever a camera makes comes out as upright 8-bit H.264', () => {
   test.each<[string, () => Promise<string>, string[]]>([
-    ['rotated HEVC with a location', () => sidewaysClip(x265), ['h264', 'aac']],
+    ['rotated HEVC with a location', () => sidewaysClip(HEVC), ['h264', 'aac']],
     [
       'full-range H.264 without sound',
       () => clip({ silent: true, filters: ['scale=out_range=pc'] }),
@@ -120,7 +118,7 @@ describe('whatever a camera makes comes out as upright 8-bit H.264', () => {
       'format=rgb24,drawbox=c=0x9B3C27:t=fill,scale=out_color_matrix=bt2020nc,format=yuv420p10le',
       'setparams=color_trc=arib-std-b67:color_primaries=bt2020:colorspace=bt2020nc',
     ];
-    const ride = await playableRide(server, rider, { path: await clip({ filters, encode: x265 }) });
+    const ride = await playableRide(server, rider, { path: await clip({ filters, encode: HEVC }) });
     const copy = await watch(ride.videoKey ?? '');
     expect(copy.streams[0]).toMatchObject({ pix_fmt: 'yuv420p', color_transfer: 'bt709' });
     const [red = 0, green = 0] = copy.at(0.5, 0.5);

@@ -1,8 +1,8 @@
-import { access, mkdir, open, rename, rm, statfs, type FileHandle } from 'node:fs/promises';
+import { access, mkdir, open, rename, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { KIB, MIB } from '@railside/domain/core';
 import { scratchUnder } from './scratch.ts';
-import { BlobMissing, BlobStoreFull, type BlobStore } from './store.ts';
+import { BlobMissing, BlobStoreFull, type BlobStore, type DiskRoom } from './store.ts';
 
 const KEY_PATTERN = /^[\w-]{2,100}$/;
 const READ_BYTES = 256 * KIB;
@@ -74,7 +74,7 @@ async function writeAt(
  * Blobs as files under `root`. Parts are written in place in one sparse file, so finishing is a
  * rename and copies nothing.
  */
-export function diskBlobStore(root: string): BlobStore {
+export function diskBlobStore(root: string, disk: DiskRoom): BlobStore {
   const pathIn = (folder: string, key: string): string => {
     if (!KEY_PATTERN.test(key)) throw new Error(`Not a blob key: ${key}`);
     return join(root, folder, key);
@@ -102,11 +102,9 @@ export function diskBlobStore(root: string): BlobStore {
 
     withScratch: scratchUnder(join(root, 'scratch')),
 
-    async freeBytes() {
-      await mkdir(root, { recursive: true, mode: 0o700 });
-      const { bavail, bsize } = await statfs(root);
-      return bavail * bsize;
-    },
+    disk,
+
+    freeBytes: () => disk.freeBytes(),
 
     async beginParts(key) {
       const path = partialPath(key);
@@ -118,7 +116,7 @@ export function diskBlobStore(root: string): BlobStore {
 
     async writePart({ key }, part, body) {
       await withOpen(partialPath(key), 'r+', async (file) => {
-        await writeAt(file, part.offset, body);
+        await writeAt(file, part.offset, disk.guard(body));
         await file.datasync();
       });
       return String(part.index);

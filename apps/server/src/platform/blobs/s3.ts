@@ -7,7 +7,13 @@ import { S3, S3ServiceException } from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@railside/domain/core';
 import { StartupError } from '../startup-error.ts';
 import { scratchUnder } from './scratch.ts';
-import { BlobMissing, BlobStoreDown, BlobStoreFull, type BlobStore } from './store.ts';
+import {
+  BlobMissing,
+  BlobStoreDown,
+  BlobStoreFull,
+  type BlobStore,
+  type DiskRoom,
+} from './store.ts';
 
 export interface S3Settings {
   bucket: string;
@@ -67,6 +73,7 @@ async function sendStream<T>(
 export async function openS3BlobStore(
   { bucket, ...connection }: S3Settings,
   scratchRoot: string,
+  disk: DiskRoom,
 ): Promise<BlobStore> {
   const s3 = new S3({
     ...connection,
@@ -105,6 +112,7 @@ export async function openS3BlobStore(
   return {
     read,
     withScratch,
+    disk,
 
     async putFile(key, path) {
       const { size } = await stat(path);
@@ -121,7 +129,7 @@ export async function openS3BlobStore(
     withLocalFile: (key, use) =>
       withScratch(async (folder) => {
         const path = join(folder, 'blob');
-        await pipeline(await read(key), createWriteStream(path));
+        await pipeline(disk.guard<Buffer>(await read(key)), createWriteStream(path));
         return use(path);
       }),
 

@@ -28,6 +28,16 @@ export class BlobStoreFull extends Error {}
 /** The store failed or did not answer, and may work if it is asked again. */
 export class BlobStoreDown extends Error {}
 
+/** Keeps writes to the local disk out of its reserve. Past that, they fail with `BlobStoreFull`. */
+export interface DiskRoom {
+  /** What is neither reserved nor held. It can be below zero. */
+  freeBytes(): Promise<number>;
+  /** Holds space while `work` runs, for a program that writes by itself. */
+  hold<T>(bytes: number, work: () => Promise<T>): Promise<T>;
+  /** Passes on a body that is being written, for as long as there is room. */
+  guard<Bytes extends Uint8Array>(body: AsyncIterable<Bytes>): AsyncIterable<Bytes>;
+}
+
 /** Where files live. A write has reached durable storage by the time it resolves. */
 export interface BlobStore {
   /** Stores a file from a `withScratch` folder. The file may be gone afterwards. */
@@ -41,7 +51,9 @@ export interface BlobStore {
   withLocalFile<T>(key: string, use: (path: string) => Promise<T>): Promise<T>;
   /** Lends an empty local folder, and removes it afterwards. */
   withScratch<T>(use: (folder: string) => Promise<T>): Promise<T>;
-  /** `Infinity` where the store has no limit that it can report. */
+  /** The disk that those folders are on. */
+  disk: DiskRoom;
+  /** Room for more blobs. `Infinity` where the store has no limit that it can report. */
   freeBytes(): Promise<number>;
 
   /** Returns the `handle` of a new partial blob. */

@@ -38,7 +38,11 @@ export async function runFaults({
   const videoPath = join(await temporaryFolder(cleanup), 'ride.mp4');
   const video = await readFile(await writePaddedClip(videoPath, TWO_CHUNKS));
   await using cluster = await startCluster({ durable: true });
-  await using server = await launchServer({ clusterUrl: cluster.url });
+  await using server = await launchServer({
+    clusterUrl: cluster.url,
+    // The long run's whole disk is no larger than the usual reserve.
+    environment: { RAILSIDE_DISK_RESERVE_GB: '0.25' },
+  });
   const tally: Tally = { records: 0, chunks: 0, payments: 0, retries: {} };
   const pairs = await Promise.all(
     Array.from({ length: riders }, (_, n) =>
