@@ -13,6 +13,7 @@ import {
 import { portraitBytes } from '../../apps/server/src/testing/market.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test, type ServerProcess } from '../support/fixtures.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
 import { expectAccessible, providerCards } from '../support/market.ts';
@@ -54,7 +55,7 @@ test('hours change on each ticked day, cross midnight and outlast a reload; a da
   await screenshot(page, 'hours-night');
   await button(page, 'Done').click();
 
-  await page.reload();
+  await reloadAfterTyping(page, '22:30');
   await expect(button(page, /^Saturday, 10:30\sPM – Sun 2:00\sAM/)).toBeVisible();
   await screenshot(page, 'hours-restored');
   if (lesson.startAt.getUTCDate() === 1) await button(page, 'Next month').click();
@@ -93,7 +94,7 @@ test('a booking outlasts a reload and lost answers, and a block ends reschedulin
   await page.goto(`/app/providers/${coach.id}/book`);
   const goal = page.getByLabel('What do you want to work on?');
   await goal.fill('She drops her shoulder.');
-  await page.reload();
+  await reloadAfterTyping(page, 'She drops her shoulder.');
   await expect(goal).toHaveValue('She drops her shoulder.');
   const times = page.getByRole('radio', { name: /^\d+:\d\d/ }).filter({ visible: true });
   await times.first().click();
@@ -107,7 +108,7 @@ test('a booking outlasts a reload and lost answers, and a block ends reschedulin
 
   await button(page, 'Edit').click();
   await goal.fill('Spins instead.');
-  await page.reload();
+  await reloadAfterTyping(page, 'Spins instead.');
   await button(page, 'Edit').click();
   await expect(goal).toHaveValue('Spins instead.');
   await button(page, 'Save').click();
@@ -163,7 +164,7 @@ test('a corrected horse reaches the coach, whose wrap-up stays when its time run
   await page.clock.setFixedTime(lessonTimes(lesson).end + 15 * DAY);
   await expect(text(page, 'The time to send a wrap-up is over')).toBeVisible();
   await expect(page.getByLabel('Work on next, item 2')).toBeFocused();
-  await page.reload();
+  await reloadAfterTyping(page, 'Halt square');
   await expect(page.getByLabel('How it went')).toHaveValue('Much straighter today.');
   await expect(page.getByLabel('Work on next, item 2')).toHaveValue('Halt square');
   await expect(button(page, 'Send to Test Rider')).toBeHidden();
@@ -199,7 +200,7 @@ test('an application outlasts a reload and a double tap, and each decision shows
   await page.getByLabel('Background').fill('Starts young horses on cattle.');
   await button(page, 'Continue').click();
   await page.getByLabel('Credentials').fill('A licence, somewhere.');
-  await page.reload();
+  await reloadAfterTyping(page, 'A licence, somewhere.');
   await expect(page.getByRole('checkbox', { name: 'Cutting' })).toBeChecked();
   await button(page, 'Continue').click();
   await expect(page.getByLabel('Background')).toHaveValue('Starts young horses on cattle.');

@@ -12,7 +12,8 @@ export function useOpeningValues<In extends FieldValues, Out>(
 ): void {
   const follow = useEffectEvent(() => {
     const changes = changedFields(getValues(), formState.defaultValues ?? {});
-    reset(values);
+    // The fields keep their text meanwhile, so the stored draft is never empty in between.
+    reset(values, { keepValues: true });
     reset({ ...values, ...changes }, { keepDefaultValues: true });
   });
   const version = JSON.stringify(values);
