@@ -14,7 +14,7 @@ interface News {
 }
 
 /** Tells one side something about a lesson, naming the other person and the lesson's time. */
-export async function tell(
+async function tell(
   ctx: Context,
   lesson: LessonRow,
   side: Side,
