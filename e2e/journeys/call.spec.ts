@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
 import { MINUTE } from '@railside/domain/core';
 import { lessonsApi } from '@railside/domain/lessons';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { bookedPair } from '../../apps/server/src/testing/rooms.ts';
 import {
+  button,
   expectDevicesReleased,
   expectSpoken,
   expectVoice,
@@ -11,22 +11,9 @@ import {
   holdToEnd,
   openSeat,
   SIDEWAYS,
+  sound,
 } from '../support/call.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
-
-/** Whether a page's microphone is open, and whether it plays each voice that it is sent. */
-function sound(page: Page): Promise<{ speaks: boolean; hears: boolean[] }> {
-  return page.evaluate(() => ({
-    speaks: callProbe.tracks.some(({ kind, enabled }) => kind === 'audio' && enabled),
-    hears: [...callProbe.peers]
-      .flatMap((peer) => peer.getReceivers())
-      .filter(({ track }) => track.kind === 'audio')
-      .map(({ track }) => track.enabled),
-  }));
-}
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 test('a lesson from the arena check to the last note', async ({ server, open }) => {
   const booked = await bookedPair(server, { startsInMin: 0 });
@@ -113,16 +100,16 @@ test('a lesson from the arena check to the last note', async ({ server, open }) 
     await expectVoice(rider);
   });
 
-  await test.step('ending takes a hold, releases the devices and settles the lesson', async () => {
+  await test.step('ending takes a hold, releases the devices and is logged', async () => {
     await button(rider, 'Hold to end').click();
     await expectVoice(rider);
     await holdToEnd(rider);
-    await expect(coach.getByText('Test Rider has ended the lesson')).toBeVisible();
+    await expect(coach.getByText('Test Rider has hung up')).toBeVisible();
     await holdToEnd(coach);
     await Promise.all([rider, coach].map(expectDevicesReleased));
     await expect
       .poll(() => booked.rider.call(lessonsApi.get, { params }))
-      .toMatchObject({ status: 'completed' });
+      .toMatchObject({ endedBy: ['rider', 'provider'] });
     const { items } = await booked.rider.call(lessonsApi.notes, { params });
     expect(items.map(({ kind, text }) => `${kind} ${text}`).sort()).toEqual([
       'good ',

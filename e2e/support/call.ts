@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Seat } from '@railside/domain/lessons';
 import type { Booked } from '../../apps/server/src/testing/rooms.ts';
 import { installCallProbe, received, type Received } from './callProbe.ts';
@@ -6,6 +6,9 @@ import type { Open } from './fixtures.ts';
 import type { Arena } from './network/arena.ts';
 
 export const SIDEWAYS = { width: 844, height: 390 };
+
+export const SMALL = { width: 375, height: 667 };
+export const SMALL_SIDEWAYS = { width: 667, height: 375 };
 
 export function roomPath({ lesson }: Booked, seat: Seat): string {
   return `/app/lessons/${lesson.id}/room${seat === 'pocket' ? '?seat=pocket' : ''}`;
@@ -27,6 +30,20 @@ export function openSeat(open: Open, booked: Booked, seat: Seat, way: Way = {}):
     prepare: (page) => installCallProbe(page, { turnUrl: arena?.turnUrl, smallPicture: true }),
   });
 }
+
+/** Whether a page's microphone is open, and whether it plays each voice that it is sent. */
+export function sound(page: Page): Promise<{ speaks: boolean; hears: boolean[] }> {
+  return page.evaluate(() => ({
+    speaks: callProbe.tracks.some(({ kind, enabled }) => kind === 'audio' && enabled),
+    hears: [...callProbe.peers]
+      .flatMap((peer) => peer.getReceivers())
+      .filter(({ track }) => track.kind === 'audio')
+      .map(({ track }) => track.enabled),
+  }));
+}
+
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
 
 async function expectMore(page: Page, counts: (keyof Received)[]): Promise<void> {
   const before = await received(page);
@@ -69,9 +86,9 @@ export async function expectDevicesReleased(page: Page): Promise<void> {
 }
 
 export async function holdToEnd(page: Page): Promise<void> {
-  const button = page.getByRole('button', { name: 'Hold to end' });
-  await button.hover();
+  const end = button(page, 'Hold to end');
+  await end.hover();
   await page.mouse.down();
-  await expect(button).toBeHidden();
+  await expect(end).toBeHidden();
   await page.mouse.up();
 }

@@ -1,1 +1,2 @@
-SELECT 1;
+ALTER TABLE "room_stays" ADD COLUMN "devices" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "room_stays" ADD COLUMN "mute" jsonb;

@@ -4,15 +4,17 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { NoteOutboxContext, sendNoteChange } from '../api/lessonNotes';
 import { useLessons } from '../api/lessons';
 import { useNotificationPermission } from '../api/notifications';
+import { ReportOutboxContext, sendAttendanceReport } from '../api/rooms';
 import { toast } from '../components';
 import { notifications } from '../device/notifications';
 import { i18n, useTranslation } from '../i18n';
 import { formatTime } from '../i18n/format';
+import { ReportOutbox } from '../lib/call/reportOutbox';
 import { NoteOutbox } from '../lib/lessons/noteOutbox';
 import { planLessonReminders } from '../lib/lessons/reminders';
 import { useAccountStorage, useUser } from './session';
 
-const RESEND_NOTES_MS = 5 * SECOND;
+const RESEND_MS = 5 * SECOND;
 
 /** Makes the phone's scheduled reminders match these lessons. Each names the time: Android's run late. */
 async function scheduleReminders(lessons: Lesson[], userId: string): Promise<void> {
@@ -55,10 +57,20 @@ export function LessonsProvider({ children }: PropsWithChildren): ReactElement {
   const [outbox] = useState(
     () => new NoteOutbox({ storage, send: sendNoteChange, onRefused: toast.error }),
   );
+  const [reports] = useState(() => new ReportOutbox({ storage, send: sendAttendanceReport }));
   useEffect(() => {
-    const timer = setInterval(() => void outbox.flush(), RESEND_NOTES_MS);
+    const timer = setInterval(() => {
+      void outbox.flush();
+      void reports.flush();
+    }, RESEND_MS);
+    // What an earlier run of the app left unreported may be holding up a lesson's settlement.
+    void reports.flush();
     return () => clearInterval(timer);
-  }, [outbox]);
+  }, [outbox, reports]);
   useLessonReminders();
-  return <NoteOutboxContext value={outbox}>{children}</NoteOutboxContext>;
+  return (
+    <NoteOutboxContext value={outbox}>
+      <ReportOutboxContext value={reports}>{children}</ReportOutboxContext>
+    </NoteOutboxContext>
+  );
 }

@@ -64,8 +64,8 @@ export type StackParams = {
   Lesson: { lessonId: string };
   Availability: undefined;
 
-  ArenaCheck: { lessonId?: string; joined?: 'yes' } | undefined;
-  Room: { lessonId: string; seat?: string };
+  ArenaCheck: { lessonId?: string; joined?: 'yes'; ended?: string } | undefined;
+  Room: { lessonId: string; seat?: string; ended?: string };
 };
 
 export type AppNavigation = NativeStackNavigationProp<StackParams>;

@@ -1,6 +1,6 @@
 import { MINUTE } from '@railside/domain/core';
 import { lessonsApi, type Lesson, type Seat } from '@railside/domain/lessons';
-import { roomsApi, type SeatStatus } from '@railside/domain/rooms';
+import { NEVER_MUTED, roomsApi, UNDECIDED, type SeatStatus } from '@railside/domain/rooms';
 import { accountsApi } from '@railside/domain/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
@@ -32,6 +32,8 @@ const lesson = {
 } as Lesson;
 const status: SeatStatus = {
   muted: false,
+  muteSetAt: 0,
+  riderMute: NEVER_MUTED,
   picture: 'full',
   voiceOnly: false,
   paused: false,
@@ -88,6 +90,8 @@ async function goLive(seat: Seat): Promise<void> {
       type: 'joined',
       seat,
       clock,
+      mute: NEVER_MUTED,
+      standing: UNDECIDED,
       ice: { iceServers: [], iceTransportPolicy: 'relay' },
     });
     socket().deliver({
@@ -107,6 +111,7 @@ beforeEach(() => {
   answerAndroidPrompts();
   setAppState('active');
   fakeServer.on(lessonsApi.get, lesson);
+  fakeServer.on(lessonsApi.reportAttendance, undefined);
 });
 
 test("the rider's phone films sideways with its rear camera, and lets go of everything on leaving", async () => {
@@ -141,12 +146,17 @@ test("the rider's phone films sideways with its rear camera, and lets go of ever
   );
   press('Mute');
   expect(track('audio')?.enabled).toBe(false);
+  expect(hardware.spoken.at(-1)).toBe('You are muted.');
 
   fireEvent(screen.getByRole('button', { name: 'Hold to end' }), 'longPress');
   await expectSent({ type: 'leave', ended: true });
   await waitFor(() => expect([webrtc.tracks.size, webrtc.peers.size]).toEqual([0, 0]));
   expect(hardware).toMatchObject({ orientation: 'any', audioSession: null });
   expect(backgroundService.running).toBeNull();
+  await screen.findByRole('button', { name: 'Call again' });
+  expect(fakeServer.calls(lessonsApi.reportAttendance)).toMatchObject([
+    { body: { seat: 'camera', endedAt: expect.any(Number) } },
+  ]);
 });
 
 test('sound follows earbuds, falls back to the loudspeaker, and is never sent to the earpiece', async () => {
@@ -190,7 +200,13 @@ test('an iPhone that waits for the coach keeps its sound running, so that lockin
 test('the screen stays on for Rejoin', async () => {
   const stayAwake = jest.spyOn(keepAwake, 'useScreenAwake');
   const Lost = () => (
-    <CallEnded {...{ lesson, onRejoin: jest.fn(), onLeave: jest.fn() }} ending="lost" />
+    <CallEnded
+      {...{ lesson, onRejoin: jest.fn(), onLeave: jest.fn() }}
+      seat="camera"
+      device="stand"
+      ending="lost"
+      endingCost={false}
+    />
   );
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   try {
@@ -242,6 +258,35 @@ test('the provider answers, pinches to zoom, and flips the far camera', async ()
   press("Flip the rider's camera");
   await expectSent({ type: 'state', to: 'camera', status: expect.objectContaining({ flips: 1 }) });
   expect(hardware.spoken).toEqual([]);
+});
+
+test('a late provider opens neither the camera nor a socket until they accept teaching unpaid', async () => {
+  fakeServer.on(lessonsApi.get, { ...lesson, reason: 'provider_absent' });
+  await renderScreen(RoomScreen, {
+    name: 'Room',
+    params: { lessonId: lesson.id },
+    role: 'provider',
+    wrapper: LessonsProvider,
+  });
+  await screen.findByText('This lesson is now unpaid');
+  expect([webrtc.tracks.size, FakeWebSocket.all.length]).toEqual([0, 0]);
+  press('Join unpaid');
+  await waitFor(socket);
+});
+
+test('a phone that finds the stand taken offers the pocket, and takes over only when told to', async () => {
+  fakeServer.on(roomsApi.seats, { taken: ['camera'] });
+  await openRoom('camera');
+  act(() => socket().accept());
+  await expectSent({ type: 'join', takeOver: false });
+  act(() => socket().deliver({ type: 'error', error: { code: 'seat_taken' } }));
+  await screen.findByRole('button', { name: 'Use this as the pocket phone' });
+
+  press('Film with this phone instead');
+  press('Take over');
+  await waitFor(() => expect(FakeWebSocket.all).toHaveLength(2));
+  act(() => socket().accept());
+  await expectSent({ type: 'join', takeOver: true });
 });
 
 test('the arena check hears the microphone, plays its voice and warns of the battery', async () => {

@@ -3,10 +3,10 @@ import { lessonsApi, type Lesson } from '@railside/domain/lessons';
 import { describe, expect, test } from 'vitest';
 import { attend, testLesson } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
-import { bookedPair, description, knock, sitDown, type Booked } from '../testing/rooms.ts';
+import { bookedPair, description, drained, knock, sitDown, type Booked } from '../testing/rooms.ts';
 import { startTestServer } from '../testing/server.ts';
 import { openSocket, type TestSocket } from '../testing/socket.ts';
-import { LOG_EVERY_MS, TRAFFIC_LIMIT } from './service.ts';
+import { TRAFFIC_LIMIT } from './service.ts';
 
 const server = await startTestServer();
 const second = await server.another();
@@ -16,12 +16,6 @@ const offer = description('offer', 'camera', 'coach');
 
 async function refusal(socket: TestSocket): Promise<unknown> {
   return ((await socket.next('error')).error as { code: string }).code;
-}
-
-/** Resolves once the server has handled everything that the socket has sent. */
-async function drained(socket: TestSocket): Promise<void> {
-  socket.send({ type: 'ping' });
-  await socket.next('pong');
 }
 
 function read({ lesson, rider }: Booked): Promise<Lesson> {
@@ -283,14 +277,6 @@ describe('attendance', () => {
       clock: { closesAt: +call.lesson.endAt },
     });
     await server.advance(SECOND);
-    await beat(call.camera);
-    expect(await call.camera.next('closed')).toMatchObject({ reason: 'over' });
-  });
-
-  test('closes the room of a lesson that is called off', async () => {
-    const call = await inCall();
-    await call.provider.call(lessonsApi.cancel, { params: { id: call.lesson.id }, body: {} });
-    await server.advance(LOG_EVERY_MS);
     await beat(call.camera);
     expect(await call.camera.next('closed')).toMatchObject({ reason: 'over' });
   });

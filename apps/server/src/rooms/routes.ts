@@ -7,6 +7,7 @@ import { serve } from '../platform/endpoint.ts';
 import { onMessage } from '../platform/sockets.ts';
 import type { Subject } from '../platform/subject.ts';
 import { throttle } from '../platform/throttle.ts';
+import { takenSeats } from './claims.ts';
 import { relayFor } from './ice.ts';
 import { heartbeat, join, leave, lessonIce, relay } from './service.ts';
 import { roomStays } from './tables.ts';
@@ -24,6 +25,10 @@ export const rooms: Subject = {
     serve(roomsApi.ice, async (ctx, { user, params }) => {
       const { lesson } = await admitToRoom(ctx, user, params.roomName);
       return lessonIce(ctx, user.id, lessonTimes(lesson));
+    }),
+    serve(roomsApi.seats, async (ctx, { user, params, query }) => {
+      const admission = await admitToRoom(ctx, user, params.roomName);
+      return { taken: await takenSeats(ctx, admission, user.id, query.device) };
     }),
     serve(roomsApi.testRelay, async (ctx, { user }) => {
       const server = relayFor(ctx.config, user.id, MINUTE);

@@ -1,26 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, SECOND } from '@railside/domain/core';
 import {
+  isCalledOff,
   lessonTimes,
   OVERRUN_MS,
   PRESENCE_LAPSE_MS,
   sideOfSeat,
+  type HeardSpan,
   type LessonTimes,
-  type Span,
+  type OutcomeReason,
 } from '@railside/domain/lessons';
 import {
   assertInTurn,
+  muteOf,
   outOfTurn,
+  roomStanding,
+  UNDECIDED,
   type IceSettings,
   type JoinRequest,
   type RoomClock,
   type RoomEvent,
+  type RoomStanding,
   type Signal,
 } from '@railside/domain/rooms';
-import { admitToRoom, closingTime, recordAttendance } from '../lessons/index.ts';
+import {
+  admitToRoom,
+  closingTime,
+  evidenceOf,
+  recordAttendance,
+  type Admission,
+} from '../lessons/index.ts';
 import type { Context } from '../platform/context.ts';
 import type { Connection } from '../platform/sockets.ts';
-import { claimSeat, reclaimSeat, type Claim } from './claims.ts';
+import { claimSeat, reclaimSeat, saveMute, takenSeats, type Claim } from './claims.ts';
 import { iceSettingsFor } from './ice.ts';
 import { switchboardOf, type Member } from './switchboard.ts';
 
@@ -36,6 +48,19 @@ function tell(connection: Connection, event: RoomEvent): void {
 
 function clockOf(ctx: Context, { times, closesAt }: Member): RoomClock {
   return { now: ctx.clock.now().getTime(), startAt: times.start, endAt: times.end, closesAt };
+}
+
+/** Only someone who hears nobody after the first 10 minutes needs the evidence read for them. */
+async function standingOf(
+  ctx: Context,
+  lesson: Admission['lesson'],
+  inCall: boolean,
+): Promise<RoomStanding> {
+  const { reason } = lesson;
+  const now = ctx.clock.now().getTime();
+  if (inCall || reason !== null || now < lessonTimes(lesson).noShow)
+    return { ...UNDECIDED, reason };
+  return roomStanding(lesson, await evidenceOf(ctx, lesson), now);
 }
 
 /** The credential lasts as long as the call could, and no longer. */
@@ -76,15 +101,31 @@ async function giveWay(ctx: Context, member: Member, newer: Claim): Promise<void
   else await vacate(ctx, member, false);
 }
 
+function closeRoomFor(ctx: Context, connection: Connection): void {
+  switchboardOf(ctx).disconnect(connection);
+  tell(connection, { type: 'closed', reason: 'over' });
+}
+
+function tellOutcome(ctx: Context, member: Member, reason: OutcomeReason): void {
+  member.standing = { ...UNDECIDED, reason };
+  tell(member.connection, { type: 'standing', standing: member.standing });
+  if (isCalledOff(member.standing)) closeRoomFor(ctx, member.connection);
+}
+
 export async function join(
   ctx: Context,
   connection: Connection,
   asked: JoinRequest,
 ): Promise<void> {
   const { user } = connection;
-  const { lesson, side, closesAt } = await admitToRoom(ctx, user, asked.roomName);
+  const admission = await admitToRoom(ctx, user, asked.roomName);
+  const { lesson, side, closesAt } = admission;
   const seat = asked.seat ?? (side === 'provider' ? 'coach' : 'camera');
   if (sideOfSeat(seat) !== side) throw new Refusal(403, 'wrong_seat', 'That seat is not yours.');
+  const yields = !asked.takeOver && !asked.resume;
+  if (yields && (await takenSeats(ctx, admission, user.id, asked.device)).includes(seat)) {
+    throw new Refusal(409, 'seat_taken', 'Another of your devices is in that seat.');
+  }
 
   const switchboard = switchboardOf(ctx);
   const before = switchboard.memberOn(connection);
@@ -94,10 +135,12 @@ export async function join(
 
   const session = asked.session ?? randomUUID();
   const stay = { userId: user.id, lessonId: lesson.id, seat, session };
-  const claim = await (asked.resume ? reclaimSeat(ctx, stay) : claimSeat(ctx, stay));
+  const claim = await (asked.resume ? reclaimSeat(ctx, stay) : claimSeat(ctx, stay, asked.device));
   if (!claim) return tell(connection, { type: 'closed', reason: 'replaced' });
   // A reconnect is in a hurry, and its next heartbeat will say that it is here.
-  if (!asked.resume) await recordAttendance(ctx, lesson.id, { kind: 'join', seat });
+  const current = asked.resume
+    ? lesson
+    : await recordAttendance(ctx, lesson.id, { kind: 'join', seat });
 
   const times = lessonTimes(lesson);
   const member: Member = {
@@ -105,18 +148,23 @@ export async function join(
     connection,
     times,
     closesAt: closesAt.getTime(),
+    standing: await standingOf(ctx, current, asked.resume),
     loggedAt: asked.resume ? 0 : ctx.clock.now().getTime(),
     unlogged: [],
     voiceLogged: false,
     traffic: { since: 0, count: 0 },
   };
-  switchboard.connect(ctx, member, (newer) => {
-    giveWay(ctx, member, newer).catch((error: unknown) =>
-      ctx.log.error({ err: error }, 'a seat was not given up'),
-    );
+  switchboard.connect(ctx, member, {
+    onClaim(newer) {
+      giveWay(ctx, member, newer).catch((error: unknown) =>
+        ctx.log.error({ err: error }, 'a seat was not given up'),
+      );
+    },
+    onOutcome: (reason) => tellOutcome(ctx, member, reason),
   });
-  const clock = clockOf(ctx, member);
-  tell(connection, { type: 'joined', seat, clock, ice: lessonIce(ctx, user.id, times) });
+  const { mute, standing } = member;
+  const [clock, ice] = [clockOf(ctx, member), lessonIce(ctx, user.id, times)];
+  tell(connection, { type: 'joined', seat, clock, ice, mute, standing });
   await Promise.all([
     switchboard.tellOthers(ctx, member, { type: 'join', from: seat, session }),
     switchboard.announceClaim(ctx, claim),
@@ -134,36 +182,42 @@ export async function leave(ctx: Context, connection: Connection, ended: boolean
 export async function heartbeat(
   ctx: Context,
   connection: Connection,
-  voice: Span[],
+  voice: HeardSpan[],
 ): Promise<void> {
   const member = seatedMember(ctx, connection);
   const now = ctx.clock.now().getTime();
   const nearTheEnd = now >= member.times.end - LOG_EVERY_MS;
   // Whether voice ever arrived decides if waiting is paid, so it must not die with the phone.
-  const firstVoice = voice.length > 0 && !member.voiceLogged;
+  const firstVoice = voice.some(({ muted }) => !muted) && !member.voiceLogged;
   let loggedUntil = 0;
   member.unlogged = voice;
   if (nearTheEnd || firstVoice || now - member.loggedAt >= LOG_EVERY_MS) {
     const { lessonId, seat } = member;
     const lesson = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
     member.closesAt = (await closingTime(ctx, lesson)).getTime();
+    const standing = await standingOf(ctx, lesson, voice.length > 0);
+    // An outcome may have been announced since the lesson was read.
+    if (standing.reason !== null || member.standing.reason === null) member.standing = standing;
     member.loggedAt = now;
     member.unlogged = [];
     member.voiceLogged ||= firstVoice;
     loggedUntil = Math.max(0, ...voice.map(({ to }) => to));
   }
-  if (now < member.closesAt) {
-    return tell(connection, { type: 'beat', clock: clockOf(ctx, member), loggedUntil });
-  }
-  switchboardOf(ctx).disconnect(connection);
-  tell(connection, { type: 'closed', reason: 'over' });
+  if (now >= member.closesAt) return closeRoomFor(ctx, connection);
+  const { standing } = member;
+  tell(connection, { type: 'beat', clock: clockOf(ctx, member), loggedUntil, standing });
 }
 
 export async function relay(ctx: Context, connection: Connection, signal: Signal): Promise<void> {
-  const { lessonId, seat, session, closesAt } = seatedMember(ctx, connection);
+  const member = seatedMember(ctx, connection);
+  const { lessonId, seat, session, closesAt } = member;
   assertInTurn(signal, seat);
   if (ctx.clock.now().getTime() >= closesAt) {
     throw new Refusal(410, 'room_closed', 'This lesson is over.');
   }
   await switchboardOf(ctx).send(ctx, lessonId, signal.to, { ...signal, session });
+  if (signal.type === 'state' && signal.status.muteSetAt > member.mute.at) {
+    member.mute = muteOf(signal.status);
+    await saveMute(ctx, member, member.mute);
+  }
 }

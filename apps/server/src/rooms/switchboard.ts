@@ -1,5 +1,12 @@
-import { SEATS, type LessonTimes, type Seat, type Span } from '@railside/domain/lessons';
-import type { RoomEvent } from '@railside/domain/rooms';
+import {
+  SEATS,
+  type LessonTimes,
+  type HeardSpan,
+  type OutcomeReason,
+  type Seat,
+} from '@railside/domain/lessons';
+import type { RoomEvent, RoomStanding } from '@railside/domain/rooms';
+import { onOutcome } from '../lessons/index.ts';
 import { publish, type Bus } from '../platform/bus.ts';
 import type { Context } from '../platform/context.ts';
 import type { Connection } from '../platform/sockets.ts';
@@ -10,13 +17,20 @@ export interface Member extends Claim {
   connection: Connection;
   times: LessonTimes;
   closesAt: number;
+  standing: RoomStanding;
   /** When the attendance log was last written, and the voice reported since. */
   loggedAt: number;
-  unlogged: Span[];
-  /** Some voice that this socket reported is in the log. */
+  unlogged: HeardSpan[];
+  /** Some unmuted voice that this socket reported is in the log. */
   voiceLogged: boolean;
   /** How many messages it has sent since `since`. */
   traffic: { since: number; count: number };
+}
+
+export interface MemberListener {
+  /** Hears of each of this person's joins, on any process. */
+  onClaim(claim: Claim): void;
+  onOutcome(reason: OutcomeReason): void;
 }
 
 interface Line {
@@ -37,8 +51,7 @@ class Switchboard {
     return this.byConnection.get(connection)?.member;
   }
 
-  /** `onClaim` hears of each of this person's joins, on any process. */
-  connect(ctx: Context, member: Member, onClaim: (claim: Claim) => void): void {
+  connect(ctx: Context, member: Member, listener: MemberListener): void {
     const { connection, lessonId, seat, userId } = member;
     const topic = seatTopic(lessonId, seat);
     this.disconnect(connection);
@@ -47,7 +60,8 @@ class Switchboard {
       member,
       unsubscribe: [
         ctx.bus.subscribe<RoomEvent>(topic, (event) => connection.send(event)),
-        ctx.bus.subscribe(claimsTopic(userId), onClaim),
+        ctx.bus.subscribe(claimsTopic(userId), listener.onClaim),
+        onOutcome(ctx, lessonId, listener.onOutcome),
       ],
     });
     if (!this.watched.has(connection)) connection.onClose(() => this.disconnect(connection));

@@ -266,6 +266,12 @@ export const ACCESS_TABLE: Entry[] = [
   entry(lessons.calendarFile, every(403), (w) => ({ ...ofLesson(w), query: { token: 'guess' } })),
 
   entry(rooms.ice, users(404), (w) => ({ params: { roomName: w.lesson.roomName } }), 'owner'),
+  entry(
+    rooms.seats,
+    users(404),
+    (w) => ({ params: { roomName: w.lesson.roomName }, query: {} }),
+    'owner',
+  ),
   entry(rooms.testRelay, users()),
   entry(rooms.testSpeed, users(), () => ({ body: { filler: '' } })),
 

@@ -46,3 +46,9 @@ export async function sitDown(url: string, booked: Booked, seat: Seat): Promise<
 export function description(type: 'offer' | 'answer', from: Seat, to: Seat, sdp = 'v=0'): object {
   return { type, from, to, session: from, negotiation: 1, connection: 1, sdp };
 }
+
+/** Resolves once the server has handled everything that the socket has sent. */
+export async function drained(socket: TestSocket): Promise<void> {
+  socket.send({ type: 'ping' });
+  await socket.next('pong');
+}

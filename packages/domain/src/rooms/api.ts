@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { KIB, route } from '../core/index.ts';
+import { seatSchema } from '../lessons/index.ts';
+
+/** An id that a phone makes up. */
+export const nameSchema = z.string().regex(/^[\w-]{1,64}$/);
+const roomParams = z.object({ roomName: z.string().min(1).max(100) });
 
 export const iceSettingsSchema = z.object({
   iceServers: z.array(
@@ -29,8 +34,17 @@ export const roomsApi = {
     path: '/rooms/:roomName/ice',
     summary: "An open room's STUN and TURN settings, to prepare a call before joining",
     access: 'user',
-    params: z.object({ roomName: z.string().min(1).max(100) }),
+    params: roomParams,
     response: iceSettingsSchema,
+  }),
+  seats: route({
+    method: 'GET',
+    path: '/rooms/:roomName/seats',
+    summary: "The seats of an open room that the caller's other devices are in",
+    access: 'user',
+    params: roomParams,
+    query: z.object({ device: nameSchema.optional() }),
+    response: z.object({ taken: z.array(seatSchema) }),
   }),
   testRelay: route({
     method: 'POST',

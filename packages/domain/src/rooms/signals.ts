@@ -1,20 +1,23 @@
 import { z } from 'zod';
 import { KIB, Refusal } from '../core/index.ts';
-import { seatSchema, type Seat } from '../lessons/index.ts';
-import type { IceSettings } from './api.ts';
+import { heardSpansSchema, seatSchema, type Seat } from '../lessons/index.ts';
+import { nameSchema, type IceSettings } from './api.ts';
+import { muteSchema, NEVER_MUTED, type Mute } from './mute.ts';
+import type { RoomStanding } from './standing.ts';
 
 /** What a phone sends of its camera, from the most to the least. */
 export const PICTURES = ['full', 'sharp', 'soft', 'small', 'off'] as const;
 export type Picture = (typeof PICTURES)[number];
 
-export const MAX_VOICE_SPANS = 100;
-
-const nameSchema = z.string().regex(/^[\w-]{1,64}$/);
 const countSchema = z.int().min(0).max(1_000_000_000);
 
 /** All that one phone tells another about itself. The newest one replaces the rest. */
 export const seatStatusSchema = z.object({
   muted: z.boolean(),
+  /** When the person last muted or unmuted, on any of their devices. */
+  muteSetAt: muteSchema.shape.at.default(0),
+  /** From the coach: the rider's mute, which so reaches their other phone with no server. */
+  riderMute: muteSchema.default(NEVER_MUTED),
   picture: z.enum(PICTURES),
   /** It stays true through a try at the picture, until that has held. */
   voiceOnly: z.boolean(),
@@ -32,6 +35,10 @@ export const seatStatusSchema = z.object({
   flips: countSchema,
 });
 export type SeatStatus = z.infer<typeof seatStatusSchema>;
+
+export function muteOf({ muted, muteSetAt }: SeatStatus): Mute {
+  return { muted, at: muteSetAt };
+}
 
 const envelope = {
   from: seatSchema,
@@ -81,6 +88,10 @@ export const ROOM_MESSAGES = {
     session: nameSchema.optional(),
     /** A reconnect, which must not take the seat back from a device that has sat down since. */
     resume: z.boolean().default(false),
+    /** Names this phone or browser tab, and stays the same across a reload. */
+    device: nameSchema.optional(),
+    /** False asks to be refused with `seat_taken` if another device is in the seat. */
+    takeOver: z.boolean().default(true),
   }),
   leave: z.object({
     type: z.literal('leave'),
@@ -89,11 +100,8 @@ export const ROOM_MESSAGES = {
   }),
   heartbeat: z.object({
     type: z.literal('heartbeat'),
-    /** When voice arrived, on the server's clock, since the last heartbeat that was answered. */
-    voice: z
-      .array(z.object({ from: z.int().min(0), to: z.int().min(0) }))
-      .max(MAX_VOICE_SPANS)
-      .default([]),
+    /** When the other side's sound arrived, on the server's clock, and is not yet logged. */
+    voice: heardSpansSchema.default([]),
   }),
   offer: offerSchema,
   answer: answerSchema,
@@ -121,11 +129,20 @@ export interface RoomClock {
 
 export type RoomEvent =
   | Signal
-  | { type: 'joined'; seat: Seat; clock: RoomClock; ice: IceSettings }
+  | {
+      type: 'joined';
+      seat: Seat;
+      clock: RoomClock;
+      ice: IceSettings;
+      mute: Mute;
+      standing: RoomStanding;
+    }
   | { type: 'join'; from: Seat; session: string }
   | { type: 'leave'; from: Seat; session: string; ended: boolean }
   /** The answer to a heartbeat. Voice up to `loggedUntil` is in the attendance log. */
-  | { type: 'beat'; clock: RoomClock; loggedUntil: number }
+  | { type: 'beat'; clock: RoomClock; loggedUntil: number; standing: RoomStanding }
+  /** The lesson has just been settled, or called off. */
+  | { type: 'standing'; standing: RoomStanding }
   /** The seat is gone: the room has closed, or the person has sat down on another device. */
   | { type: 'closed'; reason: 'over' | 'replaced' };
 

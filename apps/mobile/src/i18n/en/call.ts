@@ -57,10 +57,37 @@ export const call = {
       why: 'Keeps earbuds in range in a big arena',
       stand: 'Join the lesson on the phone that films, and leave it on its stand.',
       pair: 'Sign in to your account on a second phone, and connect your earbuds to that one.',
-      join: 'On the second phone, open the lesson, come back to this page and choose “Use this as the pocket phone”.',
+      join: 'On the second phone, open the lesson, tap Join and choose “Use this as the pocket phone”.',
       fallback: "If the pocket phone drops, your coach's voice goes back to the stand by itself.",
       useThis: 'Use this as the pocket phone',
     },
+  },
+  seat: {
+    camera: {
+      title: 'Your other phone is on the stand',
+      message: 'It is filming this lesson. This one can carry the voice in your pocket.',
+    },
+    pocket: {
+      title: 'Another phone is your pocket phone',
+      message: 'If you use this one instead, the other leaves the lesson.',
+    },
+    coach: {
+      title: 'You are in this lesson on another device',
+      message: 'If you use this one instead, the other leaves the lesson.',
+    },
+    useThis: 'Use this device instead',
+    film: 'Film with this phone instead',
+    takeOver: {
+      title: 'Take over the stand?',
+      message: 'Your other phone leaves the lesson, and your coach sees what this one films.',
+      confirm: 'Take over',
+    },
+  },
+  unpaid: {
+    title: 'This lesson is now unpaid',
+    late: "You didn't join in the first 10 minutes, so {{name}} has their credits back. You can still teach, for free.",
+    released: '{{name}} has their credits back. You can still teach, for free.',
+    join: 'Join unpaid',
   },
   room: {
     title: 'Live lesson',
@@ -74,6 +101,9 @@ export const call = {
     useSpeaker: 'Use the loudspeaker',
     useEarbuds: 'Use earbuds',
     holdToEnd: 'Hold to end',
+    endingCosts_one: 'If you end now, the rest counts: you pay the full {{count}} credit',
+    endingCosts_other: 'If you end now, the rest counts: you pay the full {{count}} credits',
+    youAreMuted: { rider: 'You are muted', provider: "You are muted. This time isn't counted" },
     holdHint: 'To leave, hold the red button.',
   },
   time: {
@@ -86,6 +116,7 @@ export const call = {
   rider: {
     connecting: { headline: 'Connecting', detail: 'Lesson with {{coach}}' },
     waiting: { headline: 'Warm up', detail: 'Waiting for {{coach}}' },
+    hungUp: { headline: 'Stay on', detail: '{{coach}} hung up, and may call again' },
     finished: { headline: 'All done', detail: '{{coach}} has ended the lesson' },
     reconnecting: { headline: 'Reconnecting', detail: 'Keep riding' },
     ended: { headline: 'Call ended', detail: 'Lesson with {{coach}}' },
@@ -105,6 +136,10 @@ export const call = {
   coach: {
     connecting: { headline: 'Connecting', detail: 'This takes a moment.' },
     waiting: { headline: 'Waiting for {{rider}}', detail: 'The call starts as soon as they join.' },
+    hungUp: {
+      headline: '{{rider}} has hung up',
+      detail: 'They may call again. The room stays open until the end.',
+    },
     finished: {
       headline: '{{rider}} has ended the lesson',
       detail: 'End it too, and write up your notes.',
@@ -129,6 +164,71 @@ export const call = {
     flipRider: "Flip the rider's camera",
     zoom: 'Zoom, now {{times}}',
   },
+  notice: {
+    rider: {
+      charged: 'No-show: {{credits}} charged',
+      free: 'This lesson is not charged',
+      providerAbsent: {
+        headline: 'No coach',
+        detail:
+          "{{name}} didn't come in time. You have your {{credits}} back. The room stays open.",
+      },
+      riderAbsentCharged: {
+        headline: 'You were late',
+        detail:
+          'You missed the first 10 minutes, so you paid {{credits}}. You can still ride if {{name}} is here.',
+      },
+      riderAbsentReleased: {
+        headline: 'You were late',
+        detail: "{{name}} didn't stay, so you have your {{credits}} back. The room stays open.",
+      },
+      missedCharged: {
+        headline: 'Missed',
+        detail: '{{name}} waited for you, so you paid {{credits}}.',
+      },
+      released: { headline: 'Not charged', detail: 'You have your {{credits}} back.' },
+      aloneCharged: {
+        headline: 'No coach',
+        detail: '{{name}} has left. You pay {{credits}} even if they do not come back.',
+      },
+      aloneReleased: {
+        headline: 'No coach',
+        detail: "{{name}} has left. If they don't come back, you get your {{credits}} back.",
+      },
+    },
+    provider: {
+      charged: 'Paid: {{credits}}',
+      free: 'This lesson is unpaid',
+      providerAbsent: {
+        headline: 'This lesson is unpaid',
+        detail: 'You missed the first 10 minutes, so {{name}} has their credits back.',
+      },
+      riderAbsentCharged: {
+        headline: 'No-show: you are paid',
+        detail:
+          "{{name}} didn't come in time. You earn {{credits}}, and may leave. The room stays open.",
+      },
+      riderAbsentReleased: {
+        headline: 'No-show: unpaid',
+        detail:
+          "{{name}} didn't come in time, but you weren't in the room at 10 minutes, so it is unpaid.",
+      },
+      missedCharged: {
+        headline: 'No-show: you are paid',
+        detail: 'You waited for {{name}}, so you earn {{credits}}.',
+      },
+      released: { headline: 'This lesson is unpaid', detail: '{{name}} has their credits back.' },
+      aloneCharged: {
+        headline: 'You are paid for waiting',
+        detail:
+          "{{name}} has left. Stay to the end, and you earn {{credits}} even if they don't come back.",
+      },
+      aloneReleased: {
+        headline: 'Unpaid so far',
+        detail: "{{name}} has left. If they don't come back, this lesson is unpaid.",
+      },
+    },
+  },
   panel: {
     caution: 'Caution: {{caution}}',
     goal: 'Goal',
@@ -145,7 +245,17 @@ export const call = {
   },
   ended: {
     rejoin: 'Rejoin',
+    callAgain: 'Call again',
     leave: 'Back to the lesson',
+    restCounts_one: 'Unless you call again, the rest counts and you pay the full {{count}} credit.',
+    restCounts_other:
+      'Unless you call again, the rest counts and you pay the full {{count}} credits.',
+    finished: { title: 'You hung up', message: 'The room stays open until {{time}}.' },
+    taken: { title: 'Your other device has left', message: 'The room stays open until {{time}}.' },
+    cancelled: {
+      title: 'The lesson was cancelled',
+      message: 'Its page says why, and what became of the credits.',
+    },
     lost: {
       title: 'The call dropped',
       message: "It couldn't reconnect within 2 minutes. The room is still open.",
@@ -165,6 +275,13 @@ export const call = {
     test: 'This is where you will hear your coach.',
     coachJoined: 'Your coach has joined.',
     coachLeft: 'Your coach has left the room. Waiting for them.',
+    coachHungUp: 'Your coach has hung up. The room stays open.',
+    coachMuted: 'Your coach is muted.',
+    coachUnmuted: 'Your coach is unmuted.',
+    muted: 'You are muted.',
+    unmuted: 'Your microphone is on.',
+    replaced: 'You joined somewhere else, so this device has left the lesson.',
+    lessonCancelled: 'The lesson has been cancelled.',
     coachFinished: 'Your coach has ended the lesson.',
     linkLost: 'Link lost. Keep riding, reconnecting.',
     linkBack: 'Link is back.',

@@ -59,10 +59,37 @@ export const call: typeof english = {
       why: 'Los auriculares no pierden alcance en una pista grande',
       stand: 'Entra a la clase con el teléfono que filma y déjalo en su soporte.',
       pair: 'Inicia sesión con tu cuenta en un segundo teléfono y conecta a él los auriculares.',
-      join: 'En el segundo teléfono, abre la clase, vuelve a esta página y elige «Usar este como teléfono de bolsillo».',
+      join: 'En el segundo teléfono, abre la clase, toca Entrar y elige «Usar este como teléfono de bolsillo».',
       fallback: 'Si el teléfono de bolsillo se desconecta, la voz vuelve sola al del soporte.',
       useThis: 'Usar este como teléfono de bolsillo',
     },
+  },
+  seat: {
+    camera: {
+      title: 'Tu otro teléfono está en el soporte',
+      message: 'Está filmando esta clase. Este puede llevar la voz en tu bolsillo.',
+    },
+    pocket: {
+      title: 'Ya tienes otro teléfono de bolsillo',
+      message: 'Si usas este en su lugar, el otro sale de la clase.',
+    },
+    coach: {
+      title: 'Estás en esta clase con otro dispositivo',
+      message: 'Si usas este en su lugar, el otro sale de la clase.',
+    },
+    useThis: 'Usar este dispositivo',
+    film: 'Filmar con este teléfono',
+    takeOver: {
+      title: '¿Sustituir al teléfono del soporte?',
+      message: 'Tu otro teléfono sale de la clase y tu entrenador ve lo que filma este.',
+      confirm: 'Sustituir',
+    },
+  },
+  unpaid: {
+    title: 'Esta clase ya no se paga',
+    late: 'No entraste en los primeros 10 minutos, así que {{name}} recuperó sus créditos. Aún puedes dar la clase, gratis.',
+    released: '{{name}} recuperó sus créditos. Aún puedes dar la clase, gratis.',
+    join: 'Entrar sin cobrar',
   },
   room: {
     title: 'Clase en vivo',
@@ -76,6 +103,12 @@ export const call: typeof english = {
     useSpeaker: 'Usar el altavoz',
     useEarbuds: 'Usar los auriculares',
     holdToEnd: 'Mantén para salir',
+    endingCosts_one: 'Si sales ahora, el resto cuenta: pagas {{count}} crédito',
+    endingCosts_other: 'Si sales ahora, el resto cuenta: pagas los {{count}} créditos',
+    youAreMuted: {
+      rider: 'Tu micrófono está apagado',
+      provider: 'Micrófono apagado. Este tiempo no cuenta',
+    },
     holdHint: 'Para salir, mantén pulsado el botón rojo.',
   },
   time: {
@@ -88,6 +121,7 @@ export const call: typeof english = {
   rider: {
     connecting: { headline: 'Conectando', detail: 'Clase con {{coach}}' },
     waiting: { headline: 'Calienta', detail: 'Esperando a {{coach}}' },
+    hungUp: { headline: 'Espera', detail: '{{coach}} colgó y puede volver a llamar' },
     finished: { headline: 'Terminado', detail: '{{coach}} terminó la clase' },
     reconnecting: { headline: 'Reconectando', detail: 'Sigue montando' },
     ended: { headline: 'Fin de llamada', detail: 'Clase con {{coach}}' },
@@ -107,6 +141,10 @@ export const call: typeof english = {
   coach: {
     connecting: { headline: 'Conectando', detail: 'Es solo un momento.' },
     waiting: { headline: 'Esperando a {{rider}}', detail: 'La llamada empieza en cuanto entre.' },
+    hungUp: {
+      headline: '{{rider}} colgó',
+      detail: 'Puede volver a llamar. La sala sigue abierta hasta el final.',
+    },
     finished: {
       headline: '{{rider}} terminó la clase',
       detail: 'Termínala tú también y completa tus notas.',
@@ -131,6 +169,69 @@ export const call: typeof english = {
     flipRider: 'Cambiar la cámara del jinete',
     zoom: 'Zoom, ahora {{times}}',
   },
+  notice: {
+    rider: {
+      charged: 'Ausencia: se cobraron {{credits}}',
+      free: 'Esta clase no se cobra',
+      providerAbsent: {
+        headline: 'Sin entrenador',
+        detail: '{{name}} no llegó a tiempo. Recuperaste {{credits}}. La sala sigue abierta.',
+      },
+      riderAbsentCharged: {
+        headline: 'Llegaste tarde',
+        detail:
+          'Faltaste los primeros 10 minutos y pagaste {{credits}}. Aún puedes montar si {{name}} está.',
+      },
+      riderAbsentReleased: {
+        headline: 'Llegaste tarde',
+        detail: '{{name}} no se quedó, así que recuperaste {{credits}}. La sala sigue abierta.',
+      },
+      missedCharged: {
+        headline: 'Clase perdida',
+        detail: '{{name}} te esperó, así que pagaste {{credits}}.',
+      },
+      released: { headline: 'Sin cobro', detail: 'Recuperaste {{credits}}.' },
+      aloneCharged: {
+        headline: 'Sin entrenador',
+        detail: '{{name}} salió. Pagas {{credits}} aunque no vuelva.',
+      },
+      aloneReleased: {
+        headline: 'Sin entrenador',
+        detail: '{{name}} salió. Si no vuelve, recuperas {{credits}}.',
+      },
+    },
+    provider: {
+      charged: 'Cobras {{credits}}',
+      free: 'Esta clase no se paga',
+      providerAbsent: {
+        headline: 'Esta clase no se paga',
+        detail: 'Faltaste los primeros 10 minutos, así que {{name}} recuperó sus créditos.',
+      },
+      riderAbsentCharged: {
+        headline: 'Ausencia: cobras la clase',
+        detail:
+          '{{name}} no llegó a tiempo. Ganas {{credits}} y puedes salir. La sala sigue abierta.',
+      },
+      riderAbsentReleased: {
+        headline: 'Ausencia: no se paga',
+        detail:
+          '{{name}} no llegó a tiempo, pero no estabas en la sala a los 10 minutos, así que no se paga.',
+      },
+      missedCharged: {
+        headline: 'Ausencia: cobras la clase',
+        detail: 'Esperaste a {{name}}, así que ganas {{credits}}.',
+      },
+      released: { headline: 'Esta clase no se paga', detail: '{{name}} recuperó sus créditos.' },
+      aloneCharged: {
+        headline: 'La espera se paga',
+        detail: '{{name}} salió. Si te quedas hasta el final, ganas {{credits}} aunque no vuelva.',
+      },
+      aloneReleased: {
+        headline: 'Por ahora no se paga',
+        detail: '{{name}} salió. Si no vuelve, esta clase no se paga.',
+      },
+    },
+  },
   panel: {
     caution: 'Precaución: {{caution}}',
     goal: 'Objetivo',
@@ -147,7 +248,19 @@ export const call: typeof english = {
   },
   ended: {
     rejoin: 'Reconectar',
+    callAgain: 'Volver a llamar',
     leave: 'Volver a la clase',
+    restCounts_one: 'Si no vuelves a llamar, el resto cuenta y pagas {{count}} crédito.',
+    restCounts_other: 'Si no vuelves a llamar, el resto cuenta y pagas los {{count}} créditos.',
+    finished: { title: 'Colgaste', message: 'La sala sigue abierta (cierra: {{time}}).' },
+    taken: {
+      title: 'Tu otro dispositivo salió',
+      message: 'La sala sigue abierta (cierra: {{time}}).',
+    },
+    cancelled: {
+      title: 'La clase se canceló',
+      message: 'Su página dice por qué y qué pasó con los créditos.',
+    },
     lost: {
       title: 'Se cortó la llamada',
       message: 'No pudo reconectarse en 2 minutos. La sala sigue abierta.',
@@ -167,6 +280,13 @@ export const call: typeof english = {
     test: 'Aquí es donde oirás a tu entrenador.',
     coachJoined: 'Tu entrenador ha entrado.',
     coachLeft: 'Tu entrenador salió de la sala. Seguimos esperando.',
+    coachHungUp: 'Tu entrenador colgó. La sala sigue abierta.',
+    coachMuted: 'Tu entrenador apagó su micrófono.',
+    coachUnmuted: 'Tu entrenador activó su micrófono.',
+    muted: 'Tu micrófono está apagado.',
+    unmuted: 'Tu micrófono está activo.',
+    replaced: 'Entraste desde otro lugar, así que este dispositivo salió de la clase.',
+    lessonCancelled: 'La clase se canceló.',
     coachFinished: 'Tu entrenador terminó la clase.',
     linkLost: 'Se perdió la conexión. Sigue montando, estamos reconectando.',
     linkBack: 'Volvió la conexión.',

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@railside/domain/core';
-import { coveredMs, REJOIN_WINDOW_MS, type Seat } from '@railside/domain/lessons';
+import { coveredMs, REJOIN_WINDOW_MS } from '@railside/domain/lessons';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { enter, lesson, pass, phases, withPocket } from './testing/lesson';
 import { LoopbackRoom, NO_ICE } from './testing/loopbackRoom';
 import { Phone } from './testing/phone';
 import { VoiceLog } from './voiceLog';
@@ -13,24 +14,6 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-const pass = (milliseconds: number): Promise<unknown> => vi.advanceTimersByTimeAsync(milliseconds);
-
-function enter(seat: Seat, voiceLog?: VoiceLog): Phone {
-  const phone = new Phone(room, seat, voiceLog);
-  phone.call.join();
-  return phone;
-}
-
-const phases = (...phones: Phone[]): string[] => phones.map(({ call }) => call.view.phase);
-
-async function lesson(voiceLog?: VoiceLog): Promise<Record<'coach' | 'rider', Phone>> {
-  const [coach, rider] = [enter('coach'), enter('camera', voiceLog)];
-  await pass(3 * SECOND);
-  expect(phases(coach, rider)).toEqual(['live', 'live']);
-  expect(rider.spoken.splice(0)).toEqual(['coachJoined']);
-  return { coach, rider };
-}
-
 describe('joining', () => {
   test.each([0, 20, 60, 100, 10 * SECOND])(
     'connects once, %i ms apart in either order',
@@ -40,9 +23,9 @@ describe('joining', () => {
         ['camera', 'coach'],
       ] as const) {
         room = new LoopbackRoom();
-        const first = enter(seats[0]);
+        const first = enter(room, seats[0]);
         await pass(gap);
-        const second = enter(seats[1]);
+        const second = enter(room, seats[1]);
         await pass(SECOND);
         expect(phases(first, second)).toEqual(['live', 'live']);
         expect([first.peers.length, second.peers.length]).toEqual([1, 1]);
@@ -51,7 +34,7 @@ describe('joining', () => {
   );
 
   test('is made ready in the lobby, where the coach learns nothing of it', async () => {
-    const coach = enter('coach');
+    const coach = enter(room, 'coach');
     const rider = new Phone(room, 'camera');
     rider.call.prepare(NO_ICE);
     await pass(30 * SECOND);
@@ -64,7 +47,7 @@ describe('joining', () => {
 
   test('that is slow is not announced as a lost link', async () => {
     room.stop();
-    const rider = enter('camera');
+    const rider = enter(room, 'camera');
     await pass(3 * SECOND);
     room.start();
     await pass(5 * SECOND);
@@ -74,14 +57,14 @@ describe('joining', () => {
 
   test('that is refused ends the call with the reason', async () => {
     room.refusal = 'room_not_open';
-    const rider = enter('camera');
+    const rider = enter(room, 'camera');
     await pass(SECOND);
     expect(rider.call.view).toMatchObject({ phase: 'ended', ending: 'early' });
   });
 
   test('goes on with a new token when the old one is refused', async () => {
     room.validToken = 'newer';
-    const [coach, rider] = [enter('coach'), enter('camera')];
+    const [coach, rider] = [enter(room, 'coach'), enter(room, 'camera')];
     await pass(2 * SECOND);
     expect(phases(coach, rider)).toEqual(['live', 'live']);
   });
@@ -91,7 +74,7 @@ describe('a broken link', () => {
   test.each(['rider', 'coach'] as const)(
     "is mended unnoticed when the %s's network changes",
     async (who) => {
-      const phones = await lesson();
+      const phones = await lesson(room);
       const { coach, rider } = phones;
       phones[who].network.address += 1;
       await pass(10 * SECOND);
@@ -102,7 +85,7 @@ describe('a broken link', () => {
   );
 
   test('is rebuilt when restarting ICE stalls', async () => {
-    const { coach, rider } = await lesson();
+    const { coach, rider } = await lesson(room);
     Object.assign(rider.network, { address: 1, restartsStall: true });
     await pass(6 * SECOND);
     expect(phases(coach, rider)).toEqual(['live', 'live']);
@@ -114,7 +97,7 @@ describe('a broken link', () => {
   test.each([25 * SECOND, REJOIN_WINDOW_MS - 3 * SECOND])(
     'comes back after an outage of %i ms',
     async (outage) => {
-      const { coach, rider } = await lesson();
+      const { coach, rider } = await lesson(room);
       rider.network.up = false;
       await pass(outage);
       expect(phases(coach, rider)).toEqual(['reconnecting', 'reconnecting']);
@@ -127,7 +110,7 @@ describe('a broken link', () => {
 
   test('ends the call after 2 minutes, aloud, and the coach is still there for Rejoin', async () => {
     const voiceLog = new VoiceLog();
-    const { coach, rider } = await lesson(voiceLog);
+    const { coach, rider } = await lesson(room, { voiceLog });
     rider.network.up = false;
     await pass(REJOIN_WINDOW_MS - SECOND);
     expect(phases(rider)).toEqual(['reconnecting']);
@@ -138,24 +121,24 @@ describe('a broken link', () => {
     expect([rider.openPeers, coach.peers[0]?.closed]).toEqual([[], true]);
 
     expect(room.voice.camera).toEqual([]);
-    const again = enter('camera', voiceLog);
+    const again = enter(room, 'camera', { voiceLog });
     await pass(SECOND);
     expect(phases(coach, again)).toEqual(['live', 'live']);
     expect(coveredMs(room.voice.camera)).toBeGreaterThan(2 * SECOND);
   });
 
   test("keeps the rider in the saddle when it is the coach's that stays down", async () => {
-    const { coach, rider } = await lesson();
+    const { coach, rider } = await lesson(room);
     coach.network.up = false;
     await pass(3 * MINUTE);
     expect(phases(coach, rider)).toEqual(['ended', 'waiting']);
-    enter('coach');
+    enter(room, 'coach');
     await pass(SECOND);
     expect(rider.spoken).toEqual(['linkLost', 'coachLeft', 'coachJoined']);
   });
 
   test('ends for both when signals pass and media never does', async () => {
-    const [coach, rider] = [enter('coach'), enter('camera')];
+    const [coach, rider] = [enter(room, 'coach'), enter(room, 'camera')];
     rider.network.blocksMedia = true;
     await pass(REJOIN_WINDOW_MS + 2 * SECOND);
     expect(rider.call.view.ending ?? coach.call.view.ending).toBe('lost');
@@ -163,7 +146,7 @@ describe('a broken link', () => {
   });
 
   test('is not what a moment of crowding is taken for', async () => {
-    const { rider } = await lesson();
+    const { rider } = await lesson(room);
     rider.network.loss = 1;
     await pass(2 * SECOND);
     rider.network.loss = 0;
@@ -172,7 +155,7 @@ describe('a broken link', () => {
   });
 
   test('is not what loss alone is taken for', async () => {
-    const { rider } = await lesson();
+    const { rider } = await lesson(room);
     const { socketsOpened } = room;
     rider.network.loss = 0.25;
     await pass(MINUTE);
@@ -182,11 +165,11 @@ describe('a broken link', () => {
   });
 
   test.each(['coach', 'camera'] as const)('follows a reload in the %s seat', async (seat) => {
-    const { coach, rider } = await lesson();
+    const { coach, rider } = await lesson(room);
     const [gone, stayed] = seat === 'coach' ? [coach, rider] : [rider, coach];
     gone.network.up = false;
     await pass(SECOND);
-    const reloaded = enter(seat);
+    const reloaded = enter(room, seat);
     await pass(SECOND);
     expect(phases(stayed, reloaded)).toEqual(['live', 'live']);
     expect(stayed.openPeers).toHaveLength(1);
@@ -194,20 +177,20 @@ describe('a broken link', () => {
 });
 
 test('a call outlasts its server, controls and all, and its voice is logged afterwards', async () => {
-  const { coach, rider } = await lesson();
+  const { coach, rider } = await lesson(room);
   room.stop();
-  rider.call.set({ muted: true });
+  rider.call.setMuted(true);
   await pass(3 * MINUTE);
   expect(coach.call.view).toMatchObject({ phase: 'live', camera: { muted: true } });
   room.start();
   await pass(10 * SECOND);
   expect(coveredMs(room.voice.camera)).toBeGreaterThan(3 * MINUTE);
   expect(rider.peers.map(({ offers }) => offers)).toEqual([1]);
-  expect(rider.spoken).toEqual([]);
+  expect(rider.spoken).toEqual(['muted']);
 });
 
 test("a weakening link gives up the coach's picture, then the rider's detail, then all but voice", async () => {
-  const { coach, rider } = await lesson();
+  const { coach, rider } = await lesson(room);
   const sending = (phone: Phone): unknown => phone.peers[0]?.picture.encodings[0];
   const directions = (): unknown[] =>
     [coach, rider].map(({ peers }) => /a=send\w+/.exec(peers[0]?.remoteSdp ?? '')?.[0]);
@@ -241,7 +224,7 @@ test("a weakening link gives up the coach's picture, then the rider's detail, th
 });
 
 test("the coach's picture is not blamed for the time in which it was held back", async () => {
-  const { coach, rider } = await lesson();
+  const { coach, rider } = await lesson(room);
   rider.network.uplinkKbps = 300;
   await pass(3 * SECOND);
   coach.network.uplinkKbps = 80;
@@ -252,23 +235,15 @@ test("the coach's picture is not blamed for the time in which it was held back",
 });
 
 test('a link that stays thin is called voice only once, however often the picture is tried', async () => {
-  const { rider } = await lesson();
+  const { rider } = await lesson(room);
   rider.network.uplinkKbps = 100;
   await pass(5 * MINUTE);
   expect(rider.spoken).toEqual(['voiceOnly']);
 });
 
 describe('the pocket phone', () => {
-  async function withPocket(): Promise<Record<'coach' | 'rider' | 'pocket', Phone>> {
-    const phones = await lesson();
-    const pocket = enter('pocket');
-    await pass(3 * SECOND);
-    expect(pocket.spoken.splice(0)).toEqual(['coachJoined', 'voiceOnPocket']);
-    return { ...phones, pocket };
-  }
-
   test('takes the voice both ways, leaves the stand to film, and speaks for it', async () => {
-    const { coach, rider, pocket } = await withPocket();
+    const { coach, rider, pocket } = await withPocket(room);
     expect([rider.microphoneOn, ...rider.hears]).toEqual([false, false]);
     expect([pocket.microphoneOn, ...pocket.hears]).toEqual([true, true]);
     expect(coach.hears).toEqual([false, true]);
@@ -282,7 +257,7 @@ describe('the pocket phone', () => {
   });
 
   test('hands the voice back when it drops, and takes it again when it returns', async () => {
-    const { coach, rider, pocket } = await withPocket();
+    const { coach, rider, pocket } = await withPocket(room);
     pocket.network.up = false;
     await pass(2 * SECOND);
     expect([rider.microphoneOn, ...rider.hears, ...coach.hears]).toEqual([true, true, true, false]);
@@ -294,7 +269,7 @@ describe('the pocket phone', () => {
   });
 
   test('keeps the lesson going when the stand drops', async () => {
-    const { coach, rider, pocket } = await withPocket();
+    const { coach, rider, pocket } = await withPocket(room);
     rider.network.up = false;
     await pass(3 * MINUTE);
     expect(phases(coach, pocket)).toEqual(['live', 'live']);
@@ -302,7 +277,7 @@ describe('the pocket phone', () => {
   });
 
   test('is not waited for once the stand has ended the lesson', async () => {
-    const { coach, rider, pocket } = await withPocket();
+    const { coach, rider, pocket } = await withPocket(room);
     pocket.network.up = false;
     await pass(5 * SECOND);
     rider.call.hangUp();
@@ -311,7 +286,7 @@ describe('the pocket phone', () => {
   });
 
   test('ends the lesson for the stand too', async () => {
-    const { coach, rider, pocket } = await withPocket();
+    const { coach, rider, pocket } = await withPocket(room);
     pocket.call.hangUp();
     await pass(SECOND);
     expect(rider.call.view.ending).toBe('finished');
@@ -320,7 +295,7 @@ describe('the pocket phone', () => {
 });
 
 test("the coach flips the rider's camera once a press, and the rider is told", async () => {
-  const { coach, rider } = await lesson();
+  const { coach, rider } = await lesson(room);
   coach.call.flipRiderCamera();
   await pass(10 * SECOND);
   expect(rider.call.view.facing).toBe('user');
@@ -328,22 +303,10 @@ test("the coach flips the rider's camera once a press, and the rider is told", a
 });
 
 test('a rider hears of a low battery and the last five minutes once, and the room closes itself', async () => {
-  const { coach, rider } = await lesson();
+  const { coach, rider } = await lesson(room);
   for (const battery of [0.14, 0.15, 0.13]) rider.call.set({ battery });
   await pass(35 * MINUTE);
   expect(rider.spoken).toEqual(['batteryLow', 'fiveMinutes', 'lessonOver']);
   expect(coach.spoken).toEqual([]);
   expect(vi.getTimerCount()).toBe(0);
-});
-
-test('hanging up ends the lesson only once the two have met', async () => {
-  const early = enter('coach');
-  await pass(SECOND);
-  early.call.hangUp();
-  const { coach, rider } = await lesson();
-  expect(room.ends).toEqual([]);
-  coach.call.hangUp();
-  await pass(SECOND);
-  expect(room.ends).toEqual(['coach']);
-  expect(rider.spoken).toEqual(['coachFinished']);
 });

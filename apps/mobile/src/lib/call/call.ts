@@ -1,30 +1,42 @@
-import { SECOND } from '@railside/domain/core';
-import { REJOIN_WINDOW_MS } from '@railside/domain/lessons';
+import { isCalledOff, REJOIN_WINDOW_MS } from '@railside/domain/lessons';
 import {
   BATTERY_LOW,
   isBatteryBelow,
+  laterMute,
+  muteOf,
+  NEVER_MUTED,
   stateSchema,
   type Battery,
   type IceSettings,
   type SeatStatus,
 } from '@railside/domain/rooms';
 import { createListeners } from '../listeners';
+import { lessonView } from './lessonView';
 import type { Link, LinkHost } from './link';
 import { Links } from './links';
 import { Membership, type MembershipOptions, type PeerEvent } from './membership';
+import type { MuteSwitch } from './muteSwitch';
 import { ADMIT_DROP_AFTER_MS, TICK_MS } from './policy';
 import { trackOf, type Cancel, type Capture, type Rtc } from './ports';
 import { StatusSender } from './statusSender';
-import { isSameView, LOBBY_VIEW, type CallView, type Ending, type Phase } from './view';
+import {
+  isNearTheEnd,
+  isSameView,
+  LOBBY_VIEW,
+  type CallView,
+  type Ending,
+  type Phase,
+} from './view';
 
 export interface CallOptions extends MembershipOptions {
   rtc: Rtc;
   capture: Capture;
+  mute: MuteSwitch;
   /** Something failed that the call will get over by itself. */
   onFault(error: unknown): void;
 }
 
-type Own = Battery & Pick<SeatStatus, 'muted' | 'paused' | 'flips'>;
+type Own = Battery & Pick<SeatStatus, 'paused' | 'flips'>;
 
 /**
  * One stay in a lesson's room, from any of its three seats. Events only record what happened; then
@@ -37,10 +49,12 @@ export class Call {
   private readonly links: Links;
   private readonly statuses: StatusSender;
   private readonly changes = createListeners();
-  private own: Own = { muted: false, paused: false, flips: 0, battery: null, charging: false };
+  private own: Own = { paused: false, flips: 0, battery: null, charging: false };
   private ice: IceSettings | null = null;
   /** What the stand phone tells the pocket phone, which speaks for it. */
   private standStatus: SeatStatus | null = null;
+  /** The coach remembers it for a phone of the rider's that missed the change. */
+  private riderMute = NEVER_MUTED;
   private flipsByCoach = 0;
   private otherFinished = false;
   private everLive = false;
@@ -52,10 +66,14 @@ export class Call {
     this.options = options;
     this.membership = new Membership(options, {
       onJoining: (again) => this.catchUp(again),
-      onJoined: (ice) => this.prepare(ice),
+      onJoined: (ice, mute) => {
+        options.mute.adopt(mute);
+        this.prepare(ice);
+      },
+      onStanding: () => this.settle(),
       onPeer: (event) => this.onPeer(event),
       onNetworkBack: () => this.links.main.onNetworkBack(),
-      onEnd: (ending) => this.end(ending),
+      onEnd: (ending) => this.end(isCalledOff(this.membership.standing) ? 'cancelled' : ending),
       isVoiceLost: () => this.links.broken.length > 0,
     });
     const host: LinkHost = {
@@ -80,14 +98,20 @@ export class Call {
     this.settle();
   }
 
-  join(): void {
+  /** Without `takeOver`, it ends as `taken` if another of the person's devices is in the seat. */
+  join(takeOver = false): void {
     if (this.membership.wanted || this.ending) return;
     this.inTouchAt = this.options.timers.now();
-    this.membership.join();
+    this.membership.join(takeOver);
     this.settle();
   }
 
-  /** Takes the mute button, the battery, or whether the camera has been paused. */
+  setMuted(muted: boolean): void {
+    this.options.mute.set(muted, this.membership.serverNow() ?? Date.now());
+    this.settle();
+  }
+
+  /** Takes the battery, or whether the camera has been paused. */
   set(change: Partial<Omit<Own, 'flips'>>): void {
     this.own = { ...this.own, ...change };
     this.settle();
@@ -102,16 +126,16 @@ export class Call {
     this.settle();
   }
 
-  /** Hanging up before the two have met is only stepping out: it must not settle the lesson. */
+  /** The person has pressed End, on this phone or their other one. */
   hangUp(): void {
-    this.end(this.everLive ? 'finished' : 'left');
+    this.end(this.everLive && this.membership.hasStarted ? 'finished' : 'left', true);
   }
 
-  end(ending: Ending): void {
+  end(ending: Ending, pressedEnd = false): void {
     if (this.ending) return;
     this.ending = ending;
     this.stopTicking();
-    this.membership.leave(ending === 'finished');
+    this.membership.leave(pressedEnd);
     for (const link of this.links.all) link.close();
     this.publish();
   }
@@ -124,10 +148,11 @@ export class Call {
     membership.tick();
     if (!membership.wanted) return;
 
-    const flowing = links.all.some((link) => link.flowing);
-    if (flowing || membership.inTouch) this.inTouchAt = timers.now();
+    if (links.flowing || membership.inTouch) this.inTouchAt = timers.now();
     const serverNow = membership.serverNow();
-    if (serverNow !== null && flowing && links.hasVoice) voiceLog.hear(serverNow);
+    // Sound from someone who has not yet said that they are unmuted is not counted as talk.
+    const muted = links.otherMute?.muted ?? true;
+    if (serverNow !== null && links.flowing) voiceLog.hear(serverNow, muted);
 
     if (serverNow !== null && serverNow >= (membership.clock?.closesAt ?? 0)) this.end('over');
     else if (links.abandonDead() || timers.now() - this.inTouchAt >= REJOIN_WINDOW_MS)
@@ -152,7 +177,7 @@ export class Call {
     } else if (event.type === 'leave') {
       // A leave that crossed between servers can arrive after the same seat's next join.
       if (link.peerSession !== null && link.peerSession !== event.session) return;
-      this.otherFinished = event.ended;
+      this.otherFinished = event.ended && link.met && this.membership.hasStarted;
       // A person who has ended the lesson is not waited for on their other phone.
       for (const gone of event.ended ? this.links.all : [link]) gone.forgetPeer();
     } else {
@@ -163,6 +188,8 @@ export class Call {
       } else if (event.type === 'state') {
         const flipsBefore = link.status?.flips ?? event.status.flips;
         if (link.takeState(event) && event.status.flips > flipsBefore) this.obeyFlip();
+        if (event.from === 'coach') this.options.mute.adopt(event.status.riderMute);
+        else this.riderMute = laterMute(this.riderMute, muteOf(event.status));
       } else if (this.ice) {
         link.receive(event, this.ice);
       }
@@ -172,10 +199,11 @@ export class Call {
 
   private onOwnOtherPhone(event: PeerEvent): void {
     if (event.type === 'join') this.statuses.startOver();
+    if (event.type === 'state') this.options.mute.adopt(muteOf(event.status));
     if (event.type === 'state' && event.from === 'camera') this.standStatus = event.status;
     if (event.type !== 'leave') return;
     this.standStatus = null;
-    if (event.ended) this.end('finished');
+    if (event.ended) this.hangUp();
   }
 
   private obeyFlip(): void {
@@ -186,14 +214,14 @@ export class Call {
 
   private settle(): void {
     if (this.ending) return;
-    const { links, ice, own } = this;
-    const { seat, capture } = this.options;
+    const { links, ice } = this;
+    const { seat, capture, mute } = this.options;
     links.review();
-    this.everLive ||= links.all.some((link) => link.flowing);
+    this.everLive ||= links.flowing;
 
     // Only one of the rider's phones is open to the voice at a time, so there is no echo.
     const microphone = trackOf(capture.stream, 'audio');
-    if (microphone) microphone.enabled = links.hasVoice && !own.muted;
+    if (microphone) microphone.enabled = links.hasVoice && !mute.value.muted;
     const camera = trackOf(capture.stream, 'video');
     for (const link of links.all) {
       if (ice) link.mend(ice);
@@ -202,14 +230,26 @@ export class Call {
       if (voice) voice.enabled = seat === 'coach' ? link.to === links.ear : links.hasVoice;
       this.statuses.tell(link.to, this.statusFor(link), link);
     }
-    if (seat === 'camera') this.statuses.tell('pocket', this.statusFor(links.main));
+    if (seat !== 'coach') {
+      this.statuses.tell(seat === 'camera' ? 'pocket' : 'camera', this.statusFor(links.main));
+    }
     this.publish();
   }
 
   private statusFor(link: Link): SeatStatus {
     const { rung, ear } = this.links;
     const { signal, voiceOnly } = link.governor;
-    return { ...this.own, picture: rung.picture, voiceOnly, signal, deaf: link.deaf, ear };
+    const { muted, at: muteSetAt } = this.options.mute.value;
+    const mutes = { muted, muteSetAt, riderMute: this.riderMute };
+    return {
+      ...this.own,
+      ...mutes,
+      picture: rung.picture,
+      voiceOnly,
+      signal,
+      deaf: link.deaf,
+      ear,
+    };
   }
 
   private phase(): Phase {
@@ -225,36 +265,35 @@ export class Call {
   }
 
   private publish(): void {
-    const { links, membership, own } = this;
-    const { seat, capture } = this.options;
+    const { links, membership, own, otherFinished } = this;
+    const { seat, capture, mute } = this.options;
     const statusOf = (link?: Link): SeatStatus | null =>
       (link && links.isUp(link) && link.status) || null;
     const { main } = links;
     const hidden = main.status?.picture === 'off' || main.status?.paused;
     const camera = seat === 'coach' ? statusOf(main) : this.standStatus;
-    const { clock } = membership;
-    const secondsUntil = (moment = 0): number =>
-      Math.ceil((moment - (membership.serverNow() ?? 0)) / SECOND);
+    const coach = statusOf(links.to('coach'));
+    const phase = this.phase();
+    const hearingCoach = coach?.muted === false;
+    const waiting = phase === 'waiting' && !(otherFinished && isNearTheEnd(this.view));
 
     const view: CallView = {
-      phase: this.phase(),
+      ...lessonView(membership, { waiting, hearingCoach }),
+      phase,
       ending: this.ending,
-      muted: own.muted,
+      muted: mute.value.muted,
       facing: capture.facing,
       picture: links.rung.picture,
       voiceOnly: (seat === 'camera' ? main.governor : camera)?.voiceOnly ?? false,
       ear: links.ear,
       hasVoice: links.hasVoice,
       remote: hidden ? null : (main.connection?.remote ?? null),
-      coach: statusOf(links.to('coach')),
+      coach,
       camera,
       pocket: statusOf(links.to('pocket')),
-      otherFinished: this.otherFinished,
+      otherFinished,
       batteryLow: isBatteryBelow(own, BATTERY_LOW),
       flipsByCoach: this.flipsByCoach,
-      secondsToStart: Math.max(0, secondsUntil(clock?.startAt)),
-      secondsLeft: clock && secondsUntil(clock.endAt),
-      secondsIn: Math.max(0, -secondsUntil(clock?.startAt)),
     };
     if (isSameView(view, this.view)) return;
     this.view = view;

@@ -1,13 +1,17 @@
-import { MINUTE, SECOND } from '@railside/domain/core';
 import type { Seat } from '@railside/domain/lessons';
-import { BATTERY_LOW, isBatteryBelow } from '@railside/domain/rooms';
-import type { CallView, Ending } from './view';
+import { BATTERY_LOW, isBatteryBelow, type CreditNotice } from '@railside/domain/rooms';
+import { isNearTheEnd, type CallView, type Ending } from './view';
 
-/** Something that the app says aloud to a rider, who can't see the screen. */
+/** Something that the app says aloud, above all to a rider, who can't see the screen. */
 export type Cue =
   | 'coachJoined'
   | 'coachLeft'
+  | 'coachHungUp'
   | 'coachFinished'
+  | 'coachMuted'
+  | 'coachUnmuted'
+  | 'muted'
+  | 'unmuted'
   | 'linkLost'
   | 'linkBack'
   | 'voiceOnly'
@@ -19,19 +23,39 @@ export type Cue =
   | 'voiceOnPocket'
   | 'voiceOnStand'
   | 'callLost'
-  | 'lessonOver';
+  | 'replaced'
+  | 'lessonCancelled'
+  | 'lessonOver'
+  /** The words are those of the view's `notice`. */
+  | 'notice';
 
-const WARN_AT_SECONDS = (5 * MINUTE) / SECOND;
-const ENDING_CUES: Partial<Record<Ending, Cue>> = { lost: 'callLost', over: 'lessonOver' };
+const ENDING_CUES: Partial<Record<Ending, Cue>> = {
+  lost: 'callLost',
+  replaced: 'replaced',
+  cancelled: 'lessonCancelled',
+  over: 'lessonOver',
+};
 /** Said once in a stay: a battery that hovers at the limit must not nag. */
 const ONCE: ReadonlySet<Cue> = new Set(['batteryLow', 'standBatteryLow', 'fiveMinutes']);
+/** A coach is looking at the screen while they teach, and may not be while they wait. */
+const FOR_COACH: ReadonlySet<Cue> = new Set([
+  'muted',
+  'unmuted',
+  'notice',
+  'callLost',
+  'replaced',
+  'lessonCancelled',
+]);
 
-/** Turns changes in a rider's call into cues. Only the phone that carries the voice speaks. */
+/** Turns changes in a call into cues. Of the rider's phones, the one that carries the voice speaks. */
 export class Announcer {
   private readonly seat: Seat;
   private readonly said = new Set<Cue>();
+  private readonly noticed = new Set<CreditNotice>();
   private before: CallView;
   private coachHere = false;
+  private coachMuted = false;
+  private muted = false;
   private voiceOnly = false;
 
   constructor(seat: Seat, view: CallView) {
@@ -40,31 +64,57 @@ export class Announcer {
   }
 
   cuesFor(view: CallView): Cue[] {
-    if (this.seat === 'coach' || view.phase === 'lobby') return [];
-    const cues = [...this.linkCues(view), ...(view.ending ? [] : this.lessonCues(view))];
+    if (view.phase === 'lobby') return [];
+    const cues = view.ending
+      ? this.endingCues(view.ending)
+      : [...this.linkCues(view), ...this.lessonCues(view), ...this.muteCues(view)];
+    if (view.notice && !this.noticed.has(view.notice)) {
+      this.noticed.add(view.notice);
+      cues.push('notice');
+    }
     this.before = view;
-    if (!view.hasVoice) return [];
-    const fresh = cues.filter((cue) => !this.said.has(cue));
+    const fresh = cues.filter((cue) => this.isMine(cue, view) && !this.said.has(cue));
     for (const cue of fresh) if (ONCE.has(cue)) this.said.add(cue);
     return fresh;
   }
 
-  private linkCues({ phase, ending, otherFinished }: CallView): Cue[] {
+  private isMine(cue: Cue, { hasVoice }: CallView): boolean {
+    // No other phone will say that this one has been put out.
+    return this.seat === 'coach' ? FOR_COACH.has(cue) : hasVoice || cue === 'replaced';
+  }
+
+  private endingCues(ending: Ending): Cue[] {
+    const cue = ENDING_CUES[ending];
+    const wasInRoom = !this.before.ending && this.before.secondsLeft !== null;
+    return cue && wasInRoom ? [cue] : [];
+  }
+
+  private linkCues(view: CallView): Cue[] {
     const { before, coachHere } = this;
+    const { phase, otherFinished } = view;
     if (phase === before.phase) return [];
-    if (ending) {
-      const cue = ENDING_CUES[ending];
-      return cue && before.secondsLeft !== null ? [cue] : [];
-    }
     if (phase === 'reconnecting') return ['linkLost'];
     if (phase === 'live') {
       this.coachHere = true;
       return [coachHere ? 'linkBack' : 'coachJoined'];
     }
     if (phase !== 'waiting') return [];
-    this.coachHere = false;
-    if (coachHere) return [otherFinished ? 'coachFinished' : 'coachLeft'];
-    return before.phase === 'reconnecting' ? ['linkBack'] : [];
+    this.coachHere = this.coachMuted = false;
+    if (!coachHere) return before.phase === 'reconnecting' ? ['linkBack'] : [];
+    if (!otherFinished) return ['coachLeft'];
+    return [isNearTheEnd(view) ? 'coachFinished' : 'coachHungUp'];
+  }
+
+  /** A phone that joins muted, or takes the voice over muted, says so too. */
+  private muteCues({ muted, hasVoice, coach }: CallView): Cue[] {
+    const cues: Cue[] = [];
+    if (muted !== this.muted) cues.push(muted ? 'muted' : 'unmuted');
+    this.muted = muted && hasVoice;
+    if (coach && coach.muted !== this.coachMuted) {
+      this.coachMuted = coach.muted;
+      cues.push(coach.muted ? 'coachMuted' : 'coachUnmuted');
+    }
+    return cues;
   }
 
   private lessonCues(view: CallView): Cue[] {
@@ -80,8 +130,8 @@ export class Announcer {
     if (view.flipsByCoach > before.flipsByCoach) cues.push('cameraFlipped');
     if (view.batteryLow) cues.push('batteryLow');
     if (view.camera && isBatteryBelow(view.camera, BATTERY_LOW)) cues.push('standBatteryLow');
-    const wasEarlier = (before.secondsLeft ?? 0) > WARN_AT_SECONDS;
-    if (wasEarlier && (view.secondsLeft ?? 0) <= WARN_AT_SECONDS) cues.push('fiveMinutes');
+    const wasEarlier = before.secondsLeft !== null && !isNearTheEnd(before);
+    if (wasEarlier && isNearTheEnd(view)) cues.push('fiveMinutes');
     return cues;
   }
 }

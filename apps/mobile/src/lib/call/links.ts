@@ -1,6 +1,6 @@
 import { SECOND } from '@railside/domain/core';
 import { REJOIN_WINDOW_MS, type Seat } from '@railside/domain/lessons';
-import type { SeatStatus } from '@railside/domain/rooms';
+import { laterMute, muteOf, NEVER_MUTED, type Mute, type SeatStatus } from '@railside/domain/rooms';
 import { CoachLink } from './coachLink';
 import { COACH_LADDER, Governor, NO_PICTURE, RIDER_LADDER, type Rung } from './ladder';
 import type { Link, LinkHost } from './link';
@@ -52,6 +52,16 @@ export class Links {
     return this.host.seat !== 'camera' || this.ear === 'camera';
   }
 
+  /** The other side's mute, by the latest word from any of their devices. Null until one has said. */
+  get otherMute(): Mute | null {
+    const mutes = this.all.flatMap(({ status }) => (status ? [muteOf(status)] : []));
+    return mutes.length > 0 ? mutes.reduce(laterMute, NEVER_MUTED) : null;
+  }
+
+  get flowing(): boolean {
+    return this.all.some((link) => link.flowing);
+  }
+
   /** The link works, or stopped so lately that it may be mended before anyone notices. */
   isUp(link: Link): boolean {
     return link.flowing || (link.met && this.age(link) < ADMIT_DROP_AFTER_MS);
@@ -85,8 +95,7 @@ export class Links {
     const dead = this.broken.filter((link) => this.age(link) >= REJOIN_WINDOW_MS);
     const now = this.host.timers.now();
     const blocked = dead.some((link) => now - link.signalledAt < STILL_THERE_MS);
-    const anotherWorks = this.all.some((link) => link.flowing);
-    if (dead.length > 0 && !anotherWorks && (blocked || !this.host.canSignal())) return true;
+    if (dead.length > 0 && !this.flowing && (blocked || !this.host.canSignal())) return true;
     for (const link of dead) link.forgetPeer();
     return false;
   }

@@ -1,6 +1,14 @@
 import { SECOND, type ServerEvent } from '@railside/domain/core';
 import { HEARTBEAT_MS, type Seat } from '@railside/domain/lessons';
-import type { IceSettings, RoomClock, RoomEvent, Signal } from '@railside/domain/rooms';
+import {
+  UNDECIDED,
+  type IceSettings,
+  type Mute,
+  type RoomClock,
+  type RoomEvent,
+  type RoomStanding,
+  type Signal,
+} from '@railside/domain/rooms';
 import type { RoomServer, Timers } from './ports';
 import { RoomSocket } from './roomSocket';
 import type { Ending } from './view';
@@ -12,6 +20,7 @@ export interface MembershipOptions {
   roomName: string;
   seat: Seat;
   session: string;
+  device: string;
   server: RoomServer;
   timers: Timers;
   voiceLog: VoiceLog;
@@ -20,7 +29,8 @@ export interface MembershipOptions {
 export interface MembershipListener {
   /** The join is on its way, and signals may follow it without waiting for the answer. */
   onJoining(again: boolean): void;
-  onJoined(ice: IceSettings): void;
+  onJoined(ice: IceSettings, mute: Mute): void;
+  onStanding(): void;
   onPeer(event: PeerEvent): void;
   onNetworkBack(): void;
   onEnd(ending: Ending): void;
@@ -33,6 +43,7 @@ const FINAL_REFUSALS: Record<string, Ending> = {
   room_closed: 'over',
   not_found: 'refused',
   wrong_seat: 'refused',
+  seat_taken: 'taken',
 };
 
 /** A heartbeat or a join that has had no answer for this long went down a dead socket. */
@@ -44,9 +55,11 @@ export class Membership {
   wanted = false;
   /** The lesson's times, once the server has let us in. */
   clock: RoomClock | null = null;
+  standing: RoomStanding = UNDECIDED;
   private readonly options: MembershipOptions;
   private readonly listener: MembershipListener;
   private readonly socket: RoomSocket;
+  private takeOver = false;
   private seated = false;
   private clockReadAt = 0;
   private beatAt = 0;
@@ -76,12 +89,17 @@ export class Membership {
     return this.clock && Math.round(this.clock.now + this.options.timers.now() - this.clockReadAt);
   }
 
+  get hasStarted(): boolean {
+    return this.clock !== null && (this.serverNow() ?? 0) >= this.clock.startAt;
+  }
+
   reopen(): void {
     this.socket.reopen();
   }
 
-  join(): void {
+  join(takeOver: boolean): void {
     this.wanted = true;
+    this.takeOver = takeOver;
     this.sendJoin();
   }
 
@@ -101,14 +119,17 @@ export class Membership {
       this.beat();
       this.socket.send({ type: 'leave', ended });
     }
+    const now = this.serverNow();
+    if (now !== null) this.options.voiceLog.close(ended ? now : undefined);
     this.socket.close();
   }
 
   private sendJoin(): void {
-    const { roomName, seat, session, timers } = this.options;
+    const { roomName, seat, session, device, timers } = this.options;
+    const { takeOver } = this;
     const resume = this.clock !== null;
     this.askedAt = this.beatAt = timers.now();
-    this.socket.send({ type: 'join', roomName, seat, session, resume });
+    this.socket.send({ type: 'join', roomName, seat, session, resume, device, takeOver });
     this.listener.onJoining(resume);
   }
 
@@ -121,23 +142,32 @@ export class Membership {
     );
   }
 
-  private takeClock(clock: RoomClock): void {
+  private takeAnswer({ clock, standing }: { clock: RoomClock; standing: RoomStanding }): void {
     this.clock = clock;
+    this.standing = standing;
     this.clockReadAt = this.options.timers.now();
     this.askedAt = null;
   }
 
   private onEvent(event: RoomEvent | ServerEvent): void {
     switch (event.type) {
-      case 'joined':
+      case 'joined': {
+        // The server logs a reconnect only at its first heartbeat.
+        const resumed = this.clock !== null;
+        if (!resumed) this.options.voiceLog.open();
         this.seated = true;
-        this.takeClock(event.clock);
-        this.listener.onJoined(event.ice);
-        if (this.options.voiceLog.unlogged().length > 0) this.beat();
+        this.takeAnswer(event);
+        this.listener.onJoined(event.ice, event.mute);
+        if (resumed || this.options.voiceLog.unlogged().length > 0) this.beat();
         return;
+      }
       case 'beat':
-        this.takeClock(event.clock);
-        return this.options.voiceLog.confirm(event.loggedUntil);
+        this.takeAnswer(event);
+        this.options.voiceLog.confirm(event.loggedUntil);
+        return this.listener.onStanding();
+      case 'standing':
+        this.standing = event.standing;
+        return this.listener.onStanding();
       case 'pong':
         if (!this.wanted) this.askedAt = null;
         return;

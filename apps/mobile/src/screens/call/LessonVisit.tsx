@@ -1,14 +1,16 @@
-import type { Seat } from '@railside/domain/lessons';
+import { isCalledOff, isUnpaid, type Seat } from '@railside/domain/lessons';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useLesson } from '../../api/lessons';
 import { ErrorState, LoadingState, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
-import type { Ending } from '../../lib/call/view';
-import { VoiceLog } from '../../lib/call/voiceLog';
 import { useAppNavigation } from '../../navigation/routes';
+import type { WayIn } from './hooks/useCall';
+import { useEnding } from './hooks/useEnding';
+import { useSeatMemory } from './hooks/useSeatMemory';
 import { LessonCall } from './LessonCall';
 import { CallEnded } from './room/CallEnded';
 import { NoteEditorHost } from './room/NoteEditor';
+import { UnpaidWarning } from './UnpaidWarning';
 import { WithDevices } from './WithDevices';
 
 interface Props {
@@ -22,50 +24,59 @@ interface Props {
 function Stages({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: lesson, error, refetch } = useLesson(lessonId);
-  // It outlives each call, so that voice heard before an outage is still logged after Rejoin.
-  const [voiceLog] = useState(() => new VoiceLog());
-  const [rejoined, setRejoined] = useState(false);
-  const [ending, setEnding] = useState<Ending | null>(null);
+  const { data: lesson, error, isFetching, refetch } = useLesson(lessonId);
+  const memory = useSeatMemory(lessonId, seat);
+  const [wayIn, setWayIn] = useState<WayIn>(checkFirst ? 'check' : 'join');
+  const [ending, setEnding] = useEnding();
+  const [endingCost, setEndingCost] = useState(false);
+  // A provider goes in only once a fresh copy of the lesson says that it pays, or they know otherwise.
+  const [cleared, setCleared] = useState(seat !== 'coach');
+  const unpaid = !!lesson && isUnpaid(lesson) && !isCalledOff(lesson);
+  if (!cleared && lesson && !isFetching && !unpaid && wayIn !== 'check') setCleared(true);
   const title = t(checkFirst ? 'call.check.title' : 'call.room.title');
 
-  const walkedOut = ending === 'finished' || ending === 'left';
+  const leave = (): void => setEnding('left');
   useEffect(() => {
-    if (walkedOut) navigation.popTo('Lesson', { lessonId });
-  }, [walkedOut, navigation, lessonId]);
+    if (ending === 'left') navigation.popTo('Lesson', { lessonId });
+  }, [ending, navigation, lessonId]);
 
-  if (!lesson || walkedOut) {
-    return (
-      <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-      </Screen>
-    );
-  }
+  const waiting = (
+    <Screen title={title}>
+      {error && !lesson ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  );
+  if (!lesson || !memory || ending === 'left') return waiting;
   if (ending) {
-    const rejoin = (): void => {
-      setRejoined(true);
+    const rejoin = (takeOver: boolean): void => {
+      setWayIn(takeOver ? 'takeOver' : 'join');
       setEnding(null);
     };
     return (
       <CallEnded
-        lesson={lesson}
-        ending={ending}
+        {...{ lesson, seat, ending, endingCost }}
+        device={memory.device}
         onRejoin={rejoin}
-        onLeave={() => setEnding('left')}
+        onLeave={leave}
       />
     );
   }
+  if (!cleared && unpaid) {
+    return <UnpaidWarning lesson={lesson} onJoin={() => setCleared(true)} onLeave={leave} />;
+  }
+  if (!cleared && wayIn !== 'check') return waiting;
   return (
     <WithDevices seat={seat} title={title}>
       {(devices) => (
         <LessonCall
-          lesson={lesson}
-          seat={seat}
-          devices={devices}
-          voiceLog={voiceLog}
-          checkFirst={checkFirst && !rejoined}
-          onJoin={onJoin}
-          onEnded={setEnding}
+          {...{ lesson, seat, devices, memory, wayIn }}
+          onJoin={() => {
+            setCleared(true);
+            onJoin?.();
+          }}
+          onEnded={(last) => {
+            setEndingCost(last.endingCosts);
+            setEnding(last.ending);
+          }}
         />
       )}
     </WithDevices>

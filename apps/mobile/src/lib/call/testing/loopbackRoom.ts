@@ -1,8 +1,11 @@
 import { MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
-import { OVERRUN_MS, SEATS, type Seat, type Span } from '@railside/domain/lessons';
+import { OVERRUN_MS, SEATS, type HeardSpan, type Seat, type Span } from '@railside/domain/lessons';
 import {
   assertInTurn,
+  NEVER_MUTED,
   ROOM_MESSAGES,
+  UNDECIDED,
+  type RoomStanding,
   type RoomClock,
   type RoomMessage,
 } from '@railside/domain/rooms';
@@ -21,18 +24,40 @@ interface Line {
   close(code?: number): void;
 }
 
-/** The server's part of one 30-minute lesson that starts now, in memory. */
+/** The server's part of one 30-minute lesson in memory. */
 export class LoopbackRoom {
-  readonly startAt = Date.now();
-  readonly voice: Record<Seat, Span[]> = { coach: [], camera: [], pocket: [] };
+  readonly startAt: number;
+  readonly voice: Record<Seat, HeardSpan[]> = { coach: [], camera: [], pocket: [] };
   readonly ends: Seat[] = [];
   /** Refuses every join with this code. */
   refusal: string | null = null;
+  /** What the server has kept of a person's mute. */
+  mute = NEVER_MUTED;
+  standing = UNDECIDED;
   validToken = 'token';
   socketsOpened = 0;
   private running = true;
   private readonly lines = new Set<Line>();
   private readonly seats = new Map<Seat, Line>();
+
+  constructor(startsInMs = 0) {
+    this.startAt = Date.now() + startsInMs;
+  }
+
+  /** The unmuted voice that a seat has reported. */
+  talked(seat: Seat): Span[] {
+    return this.voice[seat].filter(({ muted }) => !muted);
+  }
+
+  decide(reason: RoomStanding['reason']): void {
+    this.standing = { ...UNDECIDED, reason };
+    for (const line of this.seats.values())
+      line.send({ type: 'standing', standing: this.standing });
+  }
+
+  closeSeat(seat: Seat, reason: 'over' | 'replaced'): void {
+    this.seats.get(seat)?.send({ type: 'closed', reason });
+  }
 
   stop(): void {
     this.running = false;
@@ -92,7 +117,8 @@ export class LoopbackRoom {
   private join(line: Line, seat: Seat, session?: string): void {
     if (this.refusal) return line.send({ type: 'error', error: { code: this.refusal } });
     this.seats.set(seat, Object.assign(line, { seat, session }));
-    line.send({ type: 'joined', seat, clock: this.clock(), ice: NO_ICE });
+    const { mute, standing } = this;
+    line.send({ type: 'joined', seat, clock: this.clock(), ice: NO_ICE, mute, standing });
     this.tellOthers(line, { type: 'join' });
   }
 
@@ -109,7 +135,8 @@ export class LoopbackRoom {
 
     if (checked.type === 'heartbeat') {
       this.voice[seat].push(...checked.voice);
-      line.send({ type: 'beat', clock: this.clock(), loggedUntil: checked.voice.at(-1)?.to ?? 0 });
+      const loggedUntil = checked.voice.at(-1)?.to ?? 0;
+      line.send({ type: 'beat', clock: this.clock(), loggedUntil, standing: this.standing });
     } else if (checked.type === 'leave') {
       this.seats.delete(seat);
       if (checked.ended) this.ends.push(seat);

@@ -1,12 +1,16 @@
 import type { Seat } from '@railside/domain/lessons';
-import { Call } from '../call';
+import { Call, type CallOptions } from '../call';
 import { Announcer, type Cue } from '../cues';
+import { MuteSwitch } from '../muteSwitch';
 import { systemTimers, trackOf, type Capture, type Facing } from '../ports';
 import { VoiceLog } from '../voiceLog';
 import { FakePeer, fakeStream, goodNetwork, type Network } from './fakePeer';
 import type { LoopbackRoom } from './loopbackRoom';
 
 let sessions = 0;
+
+/** What a phone keeps from an earlier call. */
+export type Kept = Partial<Pick<CallOptions, 'voiceLog' | 'mute'>>;
 
 /** A real call on fake devices, with a note of what it says aloud. */
 export class Phone {
@@ -16,7 +20,11 @@ export class Phone {
   readonly call: Call;
   private readonly capture: Capture;
 
-  constructor(room: LoopbackRoom, seat: Seat, voiceLog = new VoiceLog()) {
+  constructor(
+    room: LoopbackRoom,
+    seat: Seat,
+    { voiceLog = new VoiceLog(), mute = new MuteSwitch() }: Kept = {},
+  ) {
     const capture = {
       stream: seat === 'pocket' ? fakeStream('audio') : fakeStream('audio', 'video'),
       facing: 'environment' as Facing,
@@ -28,9 +36,11 @@ export class Phone {
       roomName: 'room',
       seat,
       session: `session-${++sessions}`,
+      device: seat,
       server: room.reachedOver(this.network),
       timers: systemTimers,
       voiceLog,
+      mute,
       capture,
       rtc: {
         createPeer: () => {

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Button, ListRow, Row, Sheet, Text } from '../../../components';
+import { ListRow, Row, Sheet, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/routes';
+import { PocketButton } from '../SeatChoice';
 
 const STEPS = ['stand', 'pair', 'join'] as const;
 
 export function PocketPhoneRow({ lessonId }: { lessonId?: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
   const title = t('call.check.pocket.title');
   return (
@@ -30,12 +29,7 @@ export function PocketPhoneRow({ lessonId }: { lessonId?: string }): ReactElemen
         <Text variant="detail" color="secondary">
           {t('call.check.pocket.fallback')}
         </Text>
-        {lessonId && (
-          <Button
-            label={t('call.check.pocket.useThis')}
-            onPress={() => navigation.replace('Room', { lessonId, seat: 'pocket' })}
-          />
-        )}
+        {lessonId && <PocketButton lessonId={lessonId} />}
       </Sheet>
     </>
   );

@@ -9,22 +9,24 @@ import { cameraStopsOutOfSight, rtc } from '../../../device/webrtc';
 import { Call } from '../../../lib/call/call';
 import { systemTimers, type Capture } from '../../../lib/call/ports';
 import { LOBBY_VIEW, type CallView } from '../../../lib/call/view';
-import type { VoiceLog } from '../../../lib/call/voiceLog';
+import type { SeatMemory } from './useSeatMemory';
 
 /** Far inside a token's life, so that a reconnect never has to stop and refresh one. */
 const RENEW_TOKEN_EVERY_MS = 10 * MINUTE;
+
+/** Stop in the lobby, join at once, or join at once in place of the person's other device. */
+export type WayIn = 'check' | 'join' | 'takeOver';
 
 interface Options {
   roomName: string;
   seat: Seat;
   capture: Capture;
-  voiceLog: VoiceLog;
-  /** Joins at once, with no stop in the lobby. */
-  join: boolean;
+  memory: SeatMemory;
+  wayIn: WayIn;
 }
 
 /** A call that lasts as long as the calling component. It is null for the first render. */
-export function useCall({ roomName, seat, capture, voiceLog, join }: Options): {
+export function useCall({ roomName, seat, capture, memory, wayIn }: Options): {
   call: Call | null;
   view: CallView;
 } {
@@ -36,7 +38,7 @@ export function useCall({ roomName, seat, capture, voiceLog, join }: Options): {
       roomName,
       seat,
       capture,
-      voiceLog,
+      ...memory,
       session: newId(),
       rtc,
       server: roomServer,
@@ -45,7 +47,7 @@ export function useCall({ roomName, seat, capture, voiceLog, join }: Options): {
     });
     const unsubscribe = made.subscribe(() => setView(made.view));
     setCall(made);
-    if (join) made.join();
+    if (wayIn !== 'check') made.join(wayIn === 'takeOver');
     // Only a head start: joining brings the same settings, or the reason why not.
     else
       fetchRoomIce(roomName).then(
@@ -60,7 +62,7 @@ export function useCall({ roomName, seat, capture, voiceLog, join }: Options): {
       unsubscribe();
       made.end('left');
     };
-  }, [roomName, seat, capture, voiceLog, join]);
+  }, [roomName, seat, capture, memory, wayIn]);
 
   const { battery, charging } = useBattery();
   useEffect(() => call?.set({ battery, charging }), [call, battery, charging]);

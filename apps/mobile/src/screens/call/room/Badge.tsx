@@ -4,9 +4,9 @@ import { Icon, Row, Text, type IconName } from '../../../components';
 import { makeStyles, useTheme, type ColorName } from '../../../theme';
 
 /** A dark pill that floats over a picture. */
-export function Badge({ children }: PropsWithChildren): ReactElement {
+export function Badge({ small, children }: PropsWithChildren<{ small?: boolean }>): ReactElement {
   const styles = useStyles();
-  return <View style={styles.badge}>{children}</View>;
+  return <View style={[styles.badge, small && styles.small]}>{children}</View>;
 }
 
 interface FactProps {
@@ -19,15 +19,11 @@ interface FactProps {
 
 export function Fact({ icon, color = 'ink', text, label }: FactProps): ReactElement {
   const { size } = useTheme();
+  const styles = useStyles();
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.shrink}>
       {icon && <Icon name={icon} color={color} size={size.iconSmall} />}
-      <Text
-        variant="row"
-        color={icon ? 'ink' : color}
-        aria-label={label}
-        style={{ fontVariant: ['tabular-nums'] }}
-      >
+      <Text variant="row" color={icon ? 'ink' : color} aria-label={label} style={styles.fact}>
         {text}
       </Text>
     </Row>
@@ -49,4 +45,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.overlay,
   },
+  shrink: { flexShrink: 1 },
+  fact: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  small: { minHeight: 0 },
 }));

@@ -1,59 +1,106 @@
 import { SECOND } from '@railside/domain/core';
-import { canJoin, type Lesson } from '@railside/domain/lessons';
-import { useState, type ReactElement } from 'react';
+import { canJoin, lessonTimes, type Lesson, type Seat } from '@railside/domain/lessons';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useTakenSeats } from '../../../api/rooms';
 import { Button, Column, Screen, Text, Touchable } from '../../../components';
 import { useScreenAwake } from '../../../device/keepAwake';
 import { useNow } from '../../lessons/parts/useNow';
 import { useTranslation } from '../../../i18n';
-import type { Ending } from '../../../lib/call/view';
+import { formatTime } from '../../../i18n/format';
+import { isNearTheEnd, type Ending } from '../../../lib/call/view';
 import { makeStyles } from '../../../theme';
+import { SeatChoice } from '../SeatChoice';
 
 interface Props {
   lesson: Lesson;
-  ending: Exclude<Ending, 'finished' | 'left'>;
-  onRejoin: () => void;
+  seat: Seat;
+  device: string;
+  ending: Exclude<Ending, 'left'>;
+  /** The rider hung up on a working call, so the rest of the lesson counts. */
+  endingCost: boolean;
+  onRejoin: (takeOver: boolean) => void;
   onLeave: () => void;
 }
 
 /** Closing the call's audio session lets the screen sleep, whoever else has asked it not to. */
 const AUDIO_CLOSED_AFTER_MS = 2 * SECOND;
 
+/** After these, the room takes nobody. */
+const FINAL: readonly Ending[] = ['over', 'cancelled', 'refused'];
+
 function StayAwake(): null {
   useScreenAwake();
   return null;
 }
 
-/** Why the call stopped and, for as long as the room is open, a button too large to miss. */
-export function CallEnded({ lesson, ending, onRejoin, onLeave }: Props): ReactElement {
+/** The stand is across the arena, so it comes back by itself when the pocket phone calls again. */
+function useFollowPocket(taken: Seat[] | undefined, rejoin: () => void): void {
+  const pocketIn = taken?.includes('pocket');
+  const wasOut = useRef(false);
+  const follow = useEffectEvent(rejoin);
+  useEffect(() => {
+    if (pocketIn && wasOut.current) follow();
+    wasOut.current = pocketIn === false;
+  }, [pocketIn]);
+}
+
+/** Why the call stopped and, for as long as the room is open, a way back in that is hard to miss. */
+export function CallEnded(props: Props): ReactElement {
+  const { lesson, seat, device, ending, endingCost, onRejoin, onLeave } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow(SECOND);
   const [endedAt] = useState(now);
-  const mayRejoin = ending !== 'over' && ending !== 'refused' && canJoin(lesson, now);
-  const told = ending === 'lost' && !mayRejoin ? 'over' : ending;
+  const { end } = lessonTimes(lesson);
+  const open = !FINAL.includes(ending) && canJoin(lesson, now);
+  const taken = useTakenSeats(lesson.roomName, device, open);
+  const seatTaken = open && (taken?.includes(seat) ?? ending === 'taken');
+  const hungUp = ending === 'finished';
+  const followsPocket = open && hungUp && seat === 'camera' && !seatTaken;
+  useFollowPocket(followsPocket ? taken : undefined, () => onRejoin(false));
+
+  // After hanging up at the close of a lesson, the way out is what is wanted.
+  const done =
+    hungUp &&
+    (lesson.status === 'completed' || isNearTheEnd({ secondsLeft: (end - now) / SECOND }));
+  const way = !open ? 'none' : seatTaken ? 'choose' : done ? 'small' : 'large';
+  const closed = !open && !FINAL.includes(ending) && ending !== 'early';
+  const words = seatTaken
+    ? (`call.seat.${seat}` as const)
+    : (`call.ended.${closed ? 'over' : ending}` as const);
+  const label = t(hungUp ? 'call.ended.callAgain' : 'call.ended.rejoin');
   return (
     <Screen header={false}>
-      {told === 'lost' && now - endedAt >= AUDIO_CLOSED_AFTER_MS && <StayAwake />}
-      <Column gap="xs" grow={!mayRejoin} justify="center" role="alert">
+      {way === 'large' && now - endedAt >= AUDIO_CLOSED_AFTER_MS && <StayAwake />}
+      <Column gap="xs" grow={way !== 'large'} justify="center" role="alert">
         <Text variant="title" center>
-          {t(`call.ended.${told}.title`)}
+          {t(`${words}.title`)}
         </Text>
         <Text color="secondary" center>
-          {t(`call.ended.${told}.message`)}
+          {t(`${words}.message`, { time: formatTime(end) })}
         </Text>
+        {way === 'large' && hungUp && endingCost && (
+          <Text color="waiting" center>
+            {t('call.ended.restCounts', { count: lesson.priceCredits })}
+          </Text>
+        )}
       </Column>
-      {mayRejoin && (
-        <Touchable aria-label={t('call.ended.rejoin')} onPress={onRejoin} style={styles.rejoin}>
+      {way === 'choose' && (
+        <SeatChoice lessonId={lesson.id} seat={seat} onTakeOver={() => onRejoin(true)} />
+      )}
+      {way === 'large' && (
+        <Touchable aria-label={label} onPress={() => onRejoin(false)} style={styles.rejoin}>
           <Text variant="figure" center>
-            {t('call.ended.rejoin')}
+            {label}
           </Text>
         </Touchable>
       )}
       <Button
-        variant={mayRejoin ? 'plain' : 'primary'}
+        variant={way === 'none' || way === 'small' ? 'primary' : 'plain'}
         label={t('call.ended.leave')}
         onPress={onLeave}
       />
+      {way === 'small' && <Button variant="plain" label={label} onPress={() => onRejoin(false)} />}
     </Screen>
   );
 }

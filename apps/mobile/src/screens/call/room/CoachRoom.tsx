@@ -11,11 +11,12 @@ import { Badge, Fact } from './Badge';
 import { CoachPanel } from './CoachPanel';
 import { Controls } from './Controls';
 import { Inset } from './Inset';
+import { Reminders } from './Reminders';
 import { RiderFacts } from './RiderFacts';
 import type { RoomProps } from './types';
 import { useShots } from './useShots';
 import { useZoom } from './useZoom';
-import { coachState } from './wording';
+import { coachStanding } from './wording';
 
 function Stage(props: RoomProps & { wide: boolean }): ReactElement {
   const { lesson, call, view, wide } = props;
@@ -23,7 +24,7 @@ function Stage(props: RoomProps & { wide: boolean }): ReactElement {
   const styles = useStyles();
   const { large, small, swap } = useShots(props);
   const { zoom, step, surface } = useZoom();
-  const state = coachState(view);
+  const standing = coachStanding(view, lesson);
   const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
   const times = `${formatNumber(zoom.scale, { minimumFractionDigits: 1, maximumFractionDigits: 1 })}×`;
 
@@ -38,19 +39,22 @@ function Stage(props: RoomProps & { wide: boolean }): ReactElement {
           />
         )}
       </View>
-      {state && (
+      {standing && (
         <Column gap="xs" role="alert" style={styles.message}>
-          <Text variant="headline" center color={state === 'reconnecting' ? 'waiting' : 'ink'}>
-            {t(`call.coach.${state}.headline`, { rider: lesson.riderName })}
+          <Text variant="headline" center color={standing.color}>
+            {standing.headline}
           </Text>
           <Text center color="secondary">
-            {t(`call.coach.${state}.detail`)}
+            {standing.detail}
           </Text>
         </Column>
       )}
       <SafeAreaView edges={wide ? ['top', 'left', 'bottom'] : ['top']} style={styles.overlay}>
         <Row align="flex-start" justify="space-between" gap="sm" style={styles.passThrough}>
-          <RiderFacts view={view} />
+          <Column gap="sm" align="flex-start" style={styles.shrink}>
+            <RiderFacts view={view} />
+            <Reminders {...props} />
+          </Column>
           {view.camera && (
             <Row gap="sm">
               <IconButton
@@ -60,7 +64,7 @@ function Stage(props: RoomProps & { wide: boolean }): ReactElement {
                 label={t('call.coach.flipRider')}
                 onPress={() => call.flipRiderCamera()}
               />
-              <Touchable aria-label={t('call.coach.zoom', { times })} onPress={step}>
+              <Touchable repeatable aria-label={t('call.coach.zoom', { times })} onPress={step}>
                 <Badge>
                   <Fact text={times} />
                 </Badge>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { IconButton, Row, type IconName } from '../../../components';
+import { Column, IconButton, Row, Text, type IconName } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { Badge } from './Badge';
 import { HoldToEnd } from './HoldToEnd';
 import type { RoomProps } from './types';
 
@@ -18,39 +19,49 @@ function Control({ on, ...props }: ControlProps): ReactElement {
 }
 
 /** Mute, flip, loudspeaker and end, sized for gloves. */
-export function Controls({ seat, devices: { audio }, call, view }: RoomProps): ReactElement {
+export function Controls({ lesson, seat, devices, call, view }: RoomProps): ReactElement {
+  const { audio } = devices;
   const { t } = useTranslation();
   const [speaker, setSpeaker] = useState(false);
   const { muted, phase, hasVoice } = view;
   // WebRTC resets the audio session as it connects, so the route is set again each time.
   useEffect(() => audio.route(speaker), [audio, speaker, phase]);
 
+  const cost = view.endingCosts ? t('call.room.endingCosts', { count: lesson.priceCredits }) : '';
+
   return (
-    <Row wrap justify="center" gap="sm">
-      {hasVoice && (
+    <Column gap="sm" align="center">
+      {!!cost && (
+        <Badge small>
+          <Text variant="detail" center>
+            {cost}
+          </Text>
+        </Badge>
+      )}
+      <Row wrap justify="center" gap="sm">
         <Control
           icon={muted ? 'mic-off' : 'mic-outline'}
           label={t(muted ? 'call.room.unmute' : 'call.room.mute')}
           on={muted}
-          onPress={() => call.set({ muted: !muted })}
+          onPress={() => call.setMuted(!muted)}
         />
-      )}
-      {seat !== 'pocket' && (
-        <Control
-          icon="camera-reverse-outline"
-          label={t('call.room.flip')}
-          onPress={() => call.flipCamera()}
-        />
-      )}
-      {hasVoice && audio.canForceSpeaker && (
-        <Control
-          icon={speaker ? 'volume-high' : 'volume-high-outline'}
-          label={t(speaker ? 'call.room.useEarbuds' : 'call.room.useSpeaker')}
-          on={speaker}
-          onPress={() => setSpeaker(!speaker)}
-        />
-      )}
-      <HoldToEnd onEnd={() => call.hangUp()} />
-    </Row>
+        {seat !== 'pocket' && (
+          <Control
+            icon="camera-reverse-outline"
+            label={t('call.room.flip')}
+            onPress={() => call.flipCamera()}
+          />
+        )}
+        {hasVoice && audio.canForceSpeaker && (
+          <Control
+            icon={speaker ? 'volume-high' : 'volume-high-outline'}
+            label={t(speaker ? 'call.room.useEarbuds' : 'call.room.useSpeaker')}
+            on={speaker}
+            onPress={() => setSpeaker(!speaker)}
+          />
+        )}
+        <HoldToEnd hint={cost} onEnd={() => call.hangUp()} />
+      </Row>
+    </Column>
   );
 }

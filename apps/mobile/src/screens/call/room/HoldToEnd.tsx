@@ -7,7 +7,7 @@ import { makeStyles } from '../../../theme';
 export const HOLD_MS = 1200;
 
 /** A brush of a glove or a muzzle can't end a lesson. A screen reader's double tap can. */
-export function HoldToEnd({ onEnd }: { onEnd: () => void }): ReactElement {
+export function HoldToEnd({ hint, onEnd }: { hint: string; onEnd: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [held] = useState(() => new Animated.Value(0));
@@ -21,6 +21,7 @@ export function HoldToEnd({ onEnd }: { onEnd: () => void }): ReactElement {
   return (
     <Touchable
       aria-label={t('call.room.holdToEnd')}
+      accessibilityHint={hint}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onEnd}
       delayLongPress={HOLD_MS}

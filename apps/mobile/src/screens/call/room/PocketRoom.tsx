@@ -4,6 +4,7 @@ import { useTranslation } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import { Controls } from './Controls';
 import { Headline } from './Headline';
+import { Reminders } from './Reminders';
 import type { RoomProps } from './types';
 import { riderStanding } from './wording';
 
@@ -12,7 +13,7 @@ export function PocketRoom(props: RoomProps): ReactElement {
   const { lesson, call, view } = props;
   const { t } = useTranslation();
   const { size } = useTheme();
-  const standing = riderStanding(view, lesson.providerName);
+  const standing = riderStanding(view, lesson);
   return (
     <Screen header={false}>
       <Text variant="section" center>
@@ -21,6 +22,7 @@ export function PocketRoom(props: RoomProps): ReactElement {
       <Column grow align="center" justify="center" gap="form">
         <Icon name="headset-outline" color={standing.color} size={size.thumbnail} />
         <Headline {...standing} />
+        <Reminders {...props} />
         <Text color="secondary" center>
           {t(view.camera ? 'call.pocket.lock' : 'call.pocket.noStand')}
         </Text>

@@ -11,6 +11,7 @@ import { Badge, Fact } from './Badge';
 import { Controls } from './Controls';
 import { Headline } from './Headline';
 import { Inset } from './Inset';
+import { Reminders } from './Reminders';
 import type { RoomProps } from './types';
 import { useShots } from './useShots';
 import { riderStanding, roughTimeLeft } from './wording';
@@ -24,7 +25,7 @@ export function RiderRoom(props: RoomProps): ReactElement {
   useScreenAwake();
   useLandscape();
   const { large, small, swap } = useShots(props);
-  const standing = riderStanding(view, lesson.providerName);
+  const standing = riderStanding(view, lesson);
 
   return (
     <View style={styles.room}>
@@ -56,11 +57,7 @@ export function RiderRoom(props: RoomProps): ReactElement {
                 <Fact icon="headset-outline" text={t('call.rider.voiceOnPocket')} />
               </Badge>
             )}
-            {view.coach?.muted && (
-              <Badge>
-                <Fact icon="mic-off" color="faultInk" text={t('call.rider.coachMuted')} />
-              </Badge>
-            )}
+            <Reminders {...props} />
             {view.batteryLow && (
               <Badge>
                 <Fact

@@ -1,6 +1,9 @@
+import type { Lesson, Side } from '@railside/domain/lessons';
+import { CHARGED_NOTICES } from '@railside/domain/rooms';
+import { providerEarning } from '@railside/domain/wallet';
 import { i18n } from '../../../i18n';
 import { formatClock } from '../../../i18n/format';
-import type { CallView } from '../../../lib/call/view';
+import { isNearTheEnd, type CallView } from '../../../lib/call/view';
 import type { ColorName } from '../../../theme';
 
 /** To the second, for a coach who is pacing the lesson. */
@@ -22,6 +25,38 @@ export function roughTimeLeft({ secondsToStart, secondsLeft }: CallView): string
   return i18n.t(secondsToStart > 0 ? 'call.time.startsIn' : 'call.time.left', { time });
 }
 
+interface Words {
+  headline: string;
+  detail: string;
+}
+
+/** What has become of the credits, or will if nobody comes, as this side is told it. */
+export function noticeWords(
+  { notice }: CallView,
+  lesson: Lesson,
+  side: Side,
+): (Words & { credits: string }) | null {
+  if (!notice) return null;
+  const rider = side === 'rider';
+  const count = rider ? lesson.priceCredits : providerEarning(lesson.priceCredits);
+  const outcome = CHARGED_NOTICES.includes(notice) ? 'charged' : 'free';
+  const credits = i18n.t('common.credits', { count });
+  return {
+    credits: i18n.t(`call.notice.${side}.${outcome}`, { credits }),
+    headline: i18n.t(`call.notice.${side}.${notice}.headline`),
+    detail: i18n.t(`call.notice.${side}.${notice}.detail`, {
+      name: rider ? lesson.providerName : lesson.riderName,
+      credits,
+    }),
+  };
+}
+
+/** Why nobody else is in the room. */
+function absence(view: CallView): 'waiting' | 'hungUp' | 'finished' {
+  if (!view.otherFinished) return 'waiting';
+  return isNearTheEnd(view) ? 'finished' : 'hungUp';
+}
+
 export interface Standing {
   /** A colour carries further than any word. */
   color: ColorName;
@@ -32,7 +67,9 @@ export interface Standing {
 }
 
 /** The one thing that a rider most needs to know about the call. */
-export function riderStanding(view: CallView, coach: string): Standing {
+export function riderStanding(view: CallView, lesson: Lesson): Standing {
+  const coach = lesson.providerName;
+  const notice = noticeWords(view, lesson, 'rider');
   const time = roughTimeLeft(view);
   const standing = (color: ColorName, key: RiderState): Standing => ({
     color,
@@ -46,39 +83,53 @@ export function riderStanding(view: CallView, coach: string): Standing {
     case 'connecting':
       return standing('accent', 'connecting');
     case 'waiting':
-      return standing('accent', view.otherFinished ? 'finished' : 'waiting');
+      return notice
+        ? { ...notice, color: 'fault', quiet: false }
+        : standing('accent', absence(view));
     case 'reconnecting':
       return standing('waiting', 'reconnecting');
     case 'ended':
       return standing('fault', 'ended');
     case 'live':
-      if (view.muted && view.hasVoice) return standing('fault', 'muted');
+      if (view.muted) return standing('fault', 'muted');
       return view.voiceOnly ? standing('accent', 'voiceOnly') : standing('good', 'live');
   }
 }
 
 type RiderState =
-  'connecting' | 'waiting' | 'finished' | 'reconnecting' | 'ended' | 'muted' | 'voiceOnly' | 'live';
-
-/** Why the coach can't see the rider, or null where they can. */
-export function coachState({
-  phase,
-  camera,
-  otherFinished,
-}: CallView):
   | 'connecting'
   | 'waiting'
+  | 'hungUp'
   | 'finished'
   | 'reconnecting'
   | 'ended'
-  | 'noCamera'
-  | 'paused'
+  | 'muted'
   | 'voiceOnly'
-  | null {
+  | 'live';
+
+function coachState(view: CallView) {
+  const { phase, camera } = view;
   if (phase === 'lobby' || phase === 'joining') return 'connecting';
-  if (phase === 'waiting' && otherFinished) return 'finished';
+  if (phase === 'waiting') return absence(view);
   if (phase !== 'live') return phase;
   if (!camera) return 'noCamera';
   if (camera.paused) return 'paused';
   return camera.picture === 'off' ? 'voiceOnly' : null;
+}
+
+/** Why the coach can't see the rider, or null where they can. */
+export function coachStanding(
+  view: CallView,
+  lesson: Lesson,
+): (Words & { color: ColorName }) | null {
+  const notice = view.phase === 'waiting' && noticeWords(view, lesson, 'provider');
+  if (notice) return { ...notice, color: 'waiting' };
+  const state = coachState(view);
+  return (
+    state && {
+      color: state === 'reconnecting' ? 'waiting' : 'ink',
+      headline: i18n.t(`call.coach.${state}.headline`, { rider: lesson.riderName }),
+      detail: i18n.t(`call.coach.${state}.detail`),
+    }
+  );
 }

@@ -1,0 +1,34 @@
+import { sideOfSeat } from '@railside/domain/lessons';
+import type { ReactElement } from 'react';
+import { useTranslation } from '../../../i18n';
+import { Badge, Fact } from './Badge';
+import type { RoomProps } from './types';
+import { noticeWords } from './wording';
+
+/** What stays true behind the room's main message: who is muted, and what became of the credits. */
+export function Reminders({ lesson, seat, view }: RoomProps): ReactElement {
+  const { t } = useTranslation();
+  const side = sideOfSeat(seat);
+  // Each of these is the main message itself, in one phase.
+  const notice = view.phase !== 'waiting' && noticeWords(view, lesson, side);
+  const muted = view.muted && (side === 'provider' || view.phase !== 'live');
+  return (
+    <>
+      {muted && (
+        <Badge>
+          <Fact icon="mic-off" color="faultInk" text={t(`call.room.youAreMuted.${side}`)} />
+        </Badge>
+      )}
+      {view.coach?.muted && (
+        <Badge>
+          <Fact icon="mic-off" color="faultInk" text={t('call.rider.coachMuted')} />
+        </Badge>
+      )}
+      {notice && (
+        <Badge>
+          <Fact icon="wallet-outline" color="waiting" text={notice.credits} />
+        </Badge>
+      )}
+    </>
+  );
+}
