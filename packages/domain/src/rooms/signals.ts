@@ -36,6 +36,9 @@ export const seatStatusSchema = z.object({
 });
 export type SeatStatus = z.infer<typeof seatStatusSchema>;
 
+/** The one of the rider's phones that carries the voice. */
+export type VoiceSeat = SeatStatus['ear'];
+
 export function muteOf({ muted, muteSetAt }: SeatStatus): Mute {
   return { muted, at: muteSetAt };
 }

@@ -72,7 +72,7 @@ describe('joining', () => {
 
 describe('a broken link', () => {
   test.each(['rider', 'coach'] as const)(
-    "is mended unnoticed when the %s's network changes",
+    "is reconnected unnoticed when the %s's network changes",
     async (who) => {
       const phones = await lesson(room);
       const { coach, rider } = phones;
@@ -264,7 +264,7 @@ describe('the pocket phone', () => {
     expect(rider.spoken).toEqual(['voiceOnStand']);
     pocket.network.up = true;
     await pass(4 * SECOND);
-    expect(coach.call.view).toMatchObject({ phase: 'live', ear: 'pocket' });
+    expect(coach.call.view).toMatchObject({ phase: 'live', voiceSeat: 'pocket' });
     expect(rider.hears).toEqual([false]);
   });
 

@@ -40,7 +40,7 @@ type Own = Battery & Pick<SeatStatus, 'paused' | 'flips'>;
 
 /**
  * One stay in a lesson's room, from any of its three seats. Events only record what happened; then
- * `settle` works out from the whole state what to mend, send, tell and show.
+ * `update` works out from the whole state what to reconnect, send, tell and show.
  */
 export class Call {
   view: CallView = LOBBY_VIEW;
@@ -70,7 +70,7 @@ export class Call {
         options.mute.adopt(mute);
         this.prepare(ice);
       },
-      onStanding: () => this.settle(),
+      onStanding: () => this.update(),
       onPeer: (event) => this.onPeer(event),
       onNetworkBack: () => this.links.main.onNetworkBack(),
       onEnd: (ending) => this.end(isCalledOff(this.membership.standing) ? 'cancelled' : ending),
@@ -95,7 +95,7 @@ export class Call {
   /** With the settings in hand before Join, the offer and its candidates are ready to go. */
   prepare(ice: IceSettings): void {
     this.ice = ice;
-    this.settle();
+    this.update();
   }
 
   /** Without `takeOver`, it ends as `taken` if another of the person's devices is in the seat. */
@@ -103,27 +103,27 @@ export class Call {
     if (this.membership.wanted || this.ending) return;
     this.inTouchAt = this.options.timers.now();
     this.membership.join(takeOver);
-    this.settle();
+    this.update();
   }
 
   setMuted(muted: boolean): void {
     this.options.mute.set(muted, this.membership.serverNow() ?? Date.now());
-    this.settle();
+    this.update();
   }
 
   /** Takes the battery, or whether the camera has been paused. */
   set(change: Partial<Omit<Own, 'flips'>>): void {
     this.own = { ...this.own, ...change };
-    this.settle();
+    this.update();
   }
 
   flipCamera(): void {
-    this.options.capture.flip().then(() => this.settle(), this.options.onFault);
+    this.options.capture.flip().then(() => this.update(), this.options.onFault);
   }
 
   flipRiderCamera(): void {
     this.own.flips += 1;
-    this.settle();
+    this.update();
   }
 
   /** The person has pressed End, on this phone or their other one. */
@@ -144,7 +144,7 @@ export class Call {
     const { timers, voiceLog, onFault } = this.options;
     this.stopTicking = timers.after(TICK_MS, () => this.tick());
     const { membership, links } = this;
-    for (const link of links.all) link.listen().then(() => this.settle(), onFault);
+    for (const link of links.all) link.listen().then(() => this.update(), onFault);
     membership.tick();
     if (!membership.wanted) return;
 
@@ -194,7 +194,7 @@ export class Call {
         link.receive(event, this.ice);
       }
     }
-    this.settle();
+    this.update();
   }
 
   private onOwnOtherPhone(event: PeerEvent): void {
@@ -212,7 +212,7 @@ export class Call {
     if (this.options.seat === 'camera') this.flipCamera();
   }
 
-  private settle(): void {
+  private update(): void {
     if (this.ending) return;
     const { links, ice } = this;
     const { seat, capture, mute } = this.options;
@@ -224,10 +224,10 @@ export class Call {
     if (microphone) microphone.enabled = links.hasVoice && !mute.value.muted;
     const camera = trackOf(capture.stream, 'video');
     for (const link of links.all) {
-      if (ice) link.mend(ice);
+      if (ice) link.attemptReconnect(ice);
       if (camera) link.connection?.sendPicture(camera, links.rung);
       const voice = trackOf(link.connection?.remote ?? null, 'audio');
-      if (voice) voice.enabled = seat === 'coach' ? link.to === links.ear : links.hasVoice;
+      if (voice) voice.enabled = seat === 'coach' ? link.to === links.voiceSeat : links.hasVoice;
       this.statuses.tell(link.to, this.statusFor(link), link);
     }
     if (seat !== 'coach') {
@@ -237,7 +237,7 @@ export class Call {
   }
 
   private statusFor(link: Link): SeatStatus {
-    const { rung, ear } = this.links;
+    const { rung, voiceSeat } = this.links;
     const { signal, voiceOnly } = link.governor;
     const { muted, at: muteSetAt } = this.options.mute.value;
     const mutes = { muted, muteSetAt, riderMute: this.riderMute };
@@ -247,8 +247,8 @@ export class Call {
       picture: rung.picture,
       voiceOnly,
       signal,
-      deaf: link.deaf,
-      ear,
+      deaf: link.inboundStalled,
+      ear: voiceSeat,
     };
   }
 
@@ -285,7 +285,7 @@ export class Call {
       facing: capture.facing,
       picture: links.rung.picture,
       voiceOnly: (seat === 'camera' ? main.governor : camera)?.voiceOnly ?? false,
-      ear: links.ear,
+      voiceSeat: links.voiceSeat,
       hasVoice: links.hasVoice,
       remote: hidden ? null : (main.connection?.remote ?? null),
       coach,

@@ -19,7 +19,7 @@ export class CoachLink extends Link {
   onNetworkBack(): void {}
 
   /** A connection waits ready for the stand phone, so that its first offer is answered at once. */
-  mend(ice: IceSettings): void {
+  attemptReconnect(ice: IceSettings): void {
     if (!this.connection && this.to === 'camera') this.build(ice);
   }
 

@@ -124,7 +124,7 @@ export class Announcer {
       this.voiceOnly = view.voiceOnly;
       cues.push(this.voiceOnly ? 'voiceOnly' : 'pictureBack');
     }
-    if (view.phase === 'live' && view.ear !== before.ear && view.ear === seat) {
+    if (view.phase === 'live' && view.voiceSeat !== before.voiceSeat && view.voiceSeat === seat) {
       cues.push(seat === 'pocket' ? 'voiceOnPocket' : 'voiceOnStand');
     }
     if (view.flipsByCoach > before.flipsByCoach) cues.push('cameraFlipped');

@@ -52,7 +52,7 @@ test('a collapse goes straight to voice only, and the way back is a rung at a ti
   expect(pictures[1]?.[1]).toBeLessThan(6.5);
 });
 
-test('a link that wavers about a floor settles below it', () => {
+test('a link that wavers about a floor comes to rest below it', () => {
   const wavering = (at: number): { kbps: number } => ({
     kbps: Math.floor(at / 4000) % 2 ? 400 : 520,
   });

@@ -70,13 +70,13 @@ export abstract class Link {
   }
 
   /** Voice has been missing for so long that the other end, which may hear us well, should know. */
-  get deaf(): boolean {
+  get inboundStalled(): boolean {
     const missing = this.peerSession !== null && !this.flowing;
     return missing && this.host.timers.now() - this.changedAt >= SLOWEST_ALARM_MS;
   }
 
   /** The other end says that it can't hear us on the current negotiation. */
-  get unheard(): boolean {
+  get outboundStalled(): boolean {
     const fresh = this.host.timers.now() - this.signalledAt < STATUS_LASTS_MS;
     return fresh && this.statusNegotiation === this.negotiation && this.status?.deaf === true;
   }
@@ -86,8 +86,8 @@ export abstract class Link {
   /** Our socket or the other end's has just joined the room, and may have missed something. */
   abstract catchUp(): void;
 
-  /** Does whatever the link's state calls for. It runs after every look and every signal. */
-  abstract mend(ice: IceSettings): void;
+  /** Connects, restarts ICE or rebuilds, if the link needs it. It runs after every look and signal. */
+  abstract attemptReconnect(ice: IceSettings): void;
 
   /** The network is back after an outage, and the socket is about to open. */
   abstract onNetworkBack(): void;

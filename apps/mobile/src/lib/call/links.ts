@@ -1,6 +1,6 @@
 import { SECOND } from '@railside/domain/core';
 import { REJOIN_WINDOW_MS, type Seat } from '@railside/domain/lessons';
-import { laterMute, muteOf, NEVER_MUTED, type Mute, type SeatStatus } from '@railside/domain/rooms';
+import { laterMute, muteOf, NEVER_MUTED, type Mute, type VoiceSeat } from '@railside/domain/rooms';
 import { CoachLink } from './coachLink';
 import { COACH_LADDER, Governor, NO_PICTURE, RIDER_LADDER, type Rung } from './ladder';
 import type { Link, LinkHost } from './link';
@@ -8,7 +8,7 @@ import { ADMIT_DROP_AFTER_MS } from './policy';
 import { RiderLink } from './riderLink';
 
 /** The pocket phone must hold its link this long to take the voice, and lose it this long to yield. */
-const EAR_SETTLES_MS = SECOND;
+const VOICE_SWITCH_AFTER_MS = SECOND;
 /** Someone who has signalled this lately is still in the room, whatever the media says. */
 const STILL_THERE_MS = 30 * SECOND;
 
@@ -17,7 +17,7 @@ export class Links {
   readonly all: readonly Link[];
   /** The link that carries pictures, or the pocket phone's only one. */
   readonly main: Link;
-  ear: SeatStatus['ear'] = 'camera';
+  voiceSeat: VoiceSeat = 'camera';
   private readonly host: LinkHost;
 
   constructor(host: LinkHost) {
@@ -45,11 +45,11 @@ export class Links {
   review(): void {
     // A picture that is held back can't be judged: its estimate stands still, and every try would fail.
     if (this.yielding) this.main.governor.forget();
-    this.chooseEar();
+    this.chooseVoiceSeat();
   }
 
   get hasVoice(): boolean {
-    return this.host.seat !== 'camera' || this.ear === 'camera';
+    return this.host.seat !== 'camera' || this.voiceSeat === 'camera';
   }
 
   /** The other side's mute, by the latest word from any of their devices. Null until one has said. */
@@ -62,7 +62,7 @@ export class Links {
     return this.all.some((link) => link.flowing);
   }
 
-  /** The link works, or stopped so lately that it may be mended before anyone notices. */
+  /** The link works, or stopped so lately that it may be reconnected before anyone notices. */
   isUp(link: Link): boolean {
     return link.flowing || (link.met && this.age(link) < ADMIT_DROP_AFTER_MS);
   }
@@ -72,17 +72,18 @@ export class Links {
     return this.all.filter((link) => link.peerSession !== null && !link.flowing);
   }
 
-  /** The coach chooses the ear, since only the coach can tell whether both phones are reached. */
-  private chooseEar(): void {
+  /** The coach chooses which phone has the voice, since only the coach can tell whether both phones are reached. */
+  private chooseVoiceSeat(): void {
     const pocket = this.to('pocket');
     if (!pocket) {
-      this.ear = this.main.status?.ear ?? 'camera';
+      this.voiceSeat = this.main.status?.ear ?? 'camera';
     } else if (pocket.peerSession === null) {
-      this.ear = 'camera';
-    } else if (pocket.flowing && !pocket.unheard) {
-      if (this.age(pocket) >= EAR_SETTLES_MS || !this.main.flowing) this.ear = 'pocket';
-    } else if (this.age(pocket) >= EAR_SETTLES_MS) {
-      this.ear = 'camera';
+      this.voiceSeat = 'camera';
+    } else if (pocket.flowing && !pocket.outboundStalled) {
+      if (this.age(pocket) >= VOICE_SWITCH_AFTER_MS || !this.main.flowing)
+        this.voiceSeat = 'pocket';
+    } else if (this.age(pocket) >= VOICE_SWITCH_AFTER_MS) {
+      this.voiceSeat = 'camera';
     }
   }
 

@@ -21,7 +21,7 @@ test('a mute made on the stand holds when the pocket phone takes the voice, whic
     await pass(100);
     expect(pocket.microphoneOn && coach.hears[1] === true).toBe(false);
   }
-  expect(coach.call.view).toMatchObject({ ear: 'pocket', pocket: { muted: true } });
+  expect(coach.call.view).toMatchObject({ voiceSeat: 'pocket', pocket: { muted: true } });
   expect(rider.spoken).toEqual(['muted']);
   expect(pocket.spoken).toEqual(['muted', 'coachJoined', 'voiceOnPocket']);
 });

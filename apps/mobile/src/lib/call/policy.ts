@@ -3,7 +3,7 @@ import { SECOND } from '@railside/domain/core';
 /** How often a call looks at its connections. */
 export const TICK_MS = 200;
 
-/** A drop is shown and spoken only after this long: most are mended sooner, unnoticed. */
+/** A drop is shown and spoken only after this long: most are reconnected sooner, unnoticed. */
 export const ADMIT_DROP_AFTER_MS = 2 * SECOND;
 
 export const SLOWEST_ALARM_MS = 1500;

@@ -37,17 +37,17 @@ export class RiderLink extends Link {
 
   onNetworkBack(): void {
     const stale = this.host.timers.now() - this.offeredAt > OFFER_FRESH_MS;
-    if (this.connection && !this.flowing && stale) this.offer(this.connection, true);
+    if (this.connection && !this.flowing && stale) this.triggerIceRestart(this.connection);
   }
 
-  mend(ice: IceSettings): void {
+  attemptReconnect(ice: IceSettings): void {
     if (!this.connection) {
       this.rebuild(ice);
-    } else if (this.flowing && !this.unheard) {
+    } else if (this.flowing && !this.outboundStalled) {
       if (this.stage === 'answered') this.stage = 'working';
       this.failures = 0;
     } else if (this.stage === 'working') {
-      this.offer(this.connection, true);
+      this.triggerIceRestart(this.connection);
     } else if (this.isOverdue()) {
       this.failures += 1;
       this.wait();
@@ -60,6 +60,11 @@ export class RiderLink extends Link {
   private isOverdue(): boolean {
     const answerable = this.peerSession !== null && this.host.canSignal();
     return answerable && this.host.timers.now() >= this.giveUpAt;
+  }
+
+  /** Looks for a new path on the same connection, which keeps using the old one meanwhile. */
+  private triggerIceRestart(connection: Connection): void {
+    this.offer(connection, true);
   }
 
   private rebuild(ice: IceSettings): void {

@@ -1,4 +1,4 @@
-import type { CreditNotice, Picture, SeatStatus } from '@railside/domain/rooms';
+import type { CreditNotice, Picture, SeatStatus, VoiceSeat } from '@railside/domain/rooms';
 import type { Facing, Stream } from './ports';
 
 export type Phase =
@@ -42,7 +42,7 @@ export interface CallView {
   /** The link is too thin for the rider's picture. */
   voiceOnly: boolean;
   /** Which of the rider's phones carries the voice. */
-  ear: SeatStatus['ear'];
+  voiceSeat: VoiceSeat;
   /** This device plays the other side's voice. The stand phone doesn't while a pocket phone does. */
   hasVoice: boolean;
   /** The other side's picture, while one is arriving. */
@@ -75,7 +75,7 @@ export const LOBBY_VIEW: CallView = {
   facing: 'user',
   picture: 'full',
   voiceOnly: false,
-  ear: 'camera',
+  voiceSeat: 'camera',
   hasVoice: true,
   remote: null,
   coach: null,

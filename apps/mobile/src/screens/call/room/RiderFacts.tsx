@@ -25,7 +25,7 @@ function BatteryFact({ status }: { status: SeatStatus }): ReactElement | null {
 /** What the coach can't see in the picture: the rider's signal, battery and microphone, and the time. */
 export function RiderFacts({ view }: { view: CallView }): ReactElement | null {
   const { t } = useTranslation();
-  const { camera, pocket, ear } = view;
+  const { camera, pocket, voiceSeat } = view;
   const phone = camera ?? pocket;
   const time = exactTimeLeft(view);
   if (!time) return null;
@@ -39,9 +39,9 @@ export function RiderFacts({ view }: { view: CallView }): ReactElement | null {
         />
       )}
       {phone && <BatteryFact status={phone} />}
-      {ear === 'pocket' && <Fact icon="headset-outline" text={t('call.pocket.title')} />}
+      {voiceSeat === 'pocket' && <Fact icon="headset-outline" text={t('call.pocket.title')} />}
       {camera && pocket && isBatteryBelow(pocket, BATTERY_LOW) && <BatteryFact status={pocket} />}
-      {view[ear]?.muted && (
+      {view[voiceSeat]?.muted && (
         <Fact icon="mic-off" color="faultInk" text={t('call.coach.riderMuted')} />
       )}
       <Fact color="accent" text={time} />
