@@ -1,4 +1,4 @@
 export { recordAttendance } from './attendance.ts';
 export { refundLesson } from './refunds.ts';
-export { admitToRoom, closingTime } from './room.ts';
+export { admitToRoom, closingTime, type Admission } from './room.ts';
 export { evidenceOf, onOutcome } from './settling.ts';

@@ -177,7 +177,7 @@ export class Call {
     } else if (event.type === 'leave') {
       // A leave that crossed between servers can arrive after the same seat's next join.
       if (link.peerSession !== null && link.peerSession !== event.session) return;
-      this.otherFinished = event.ended && link.met && this.membership.hasStarted;
+      this.otherFinished = event.ended && this.everLive && this.membership.hasStarted;
       // A person who has ended the lesson is not waited for on their other phone.
       for (const gone of event.ended ? this.links.all : [link]) gone.forgetPeer();
     } else {
