@@ -1,7 +1,7 @@
 import { MINUTE } from '@railside/domain/core';
 import { lessonsApi } from '@railside/domain/lessons';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { bookedPair } from '../../apps/server/src/testing/rooms.ts';
+import { bookedPair, onSecondPhone } from '../../apps/server/src/testing/rooms.ts';
 import {
   button,
   expectSpoken,
@@ -39,7 +39,10 @@ test('mute follows the rider over two phones and a reload, and no phone is put o
   });
 
   const path = `/app/arena-check?lessonId=${booked.lesson.id}`;
-  const second = await openSeat(open, booked, 'camera', { path, viewport: SMALL });
+  const second = await openSeat(open, await onSecondPhone(server, booked), 'camera', {
+    path,
+    viewport: SMALL,
+  });
 
   await test.step("a second phone's main button is the pocket seat, where the mute holds", async () => {
     await expect(second.getByText('Your other phone is on the stand')).toBeVisible();

@@ -16,9 +16,13 @@ function read({ rider, lesson }: Booked): Promise<Lesson> {
   return rider.call(lessonsApi.get, { params: { id: lesson.id } });
 }
 
-async function logged({ rider, lesson }: Booked, kind: AttendanceEntry['kind']): Promise<number> {
-  const { items } = await rider.call(lessonsApi.attendance, { params: { id: lesson.id } });
-  return items.filter((entry) => entry.kind === kind && entry.seat === 'camera').length;
+async function log({ rider, lesson }: Booked): Promise<AttendanceEntry[]> {
+  return (await rider.call(lessonsApi.attendance, { params: { id: lesson.id } })).items;
+}
+
+async function logged(booked: Booked, kind: AttendanceEntry['kind']): Promise<number> {
+  return (await log(booked)).filter((entry) => entry.kind === kind && entry.seat === 'camera')
+    .length;
 }
 
 const at = ({ lesson }: Booked, ms: number): Date => new Date(lesson.startAt.getTime() + ms);
@@ -52,10 +56,13 @@ test('a no-show is spoken and shown, the late coach is warned, and the room stay
 });
 
 test('a coach who waits alone hears that the lesson is paid', async ({ server, open }) => {
-  const booked = await bookedPair(server, { startsInMin: -9 });
+  const booked = await bookedPair(server, { startsInMin: 0 });
   const coach = await openSeat(open, booked, 'coach', { viewport: SMALL });
   await expect(coach.getByText('Waiting for Test Rider')).toBeVisible();
-  await server.setClock(at(booked, 10 * MINUTE - 8 * SECOND));
+  const justBefore = at(booked, 10 * MINUTE - 20 * SECOND);
+  await server.setClock(justBefore);
+  await expect.poll(async () => (await log(booked)).at(-1)?.to).toBeGreaterThan(+justBefore);
+  await server.setClock(at(booked, 10 * MINUTE + SECOND));
   await expectSpoken(
     coach,
     "Test Rider didn't come in time. You earn 32 credits, and may leave. The room stays open.",

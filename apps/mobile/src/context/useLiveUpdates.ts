@@ -6,10 +6,13 @@ import { invalidate, refetchFrom } from '../api/queryClient';
 import { appSocket } from '../api/socket';
 import { network } from '../device/network';
 import { notifications } from '../device/notifications';
+import { openRooms } from '../lib/call/openRooms';
 
 function showPush({ title, body, data }: Extract<ServerEvent, { type: 'push' }>): void {
   // The upload queue announces a finished ride itself, so that it shows once.
   if (data.id && data.once === arrivalKey(data.id)) return;
+  // A banner would cover the words that a rider is reading from across the arena.
+  if (data.id && openRooms.has(data.id)) return;
   void notifications.show({ id: data.once ?? data.notificationId ?? title, title, body, data });
 }
 

@@ -1,7 +1,11 @@
 import type { Seat } from '@railside/domain/lessons';
 import type { JoinRequest } from '@railside/domain/rooms';
+import { eq } from 'drizzle-orm';
+import { openSession } from '../accounts/sessions.ts';
+import { users } from '../accounts/tables.ts';
 import type { LessonRow } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
+import { only } from '../platform/database.ts';
 import { testLesson } from './lessons.ts';
 import { newUser, type TestUser } from './people.ts';
 import { testProvider } from './providers.ts';
@@ -21,6 +25,12 @@ export async function bookedPair(
   const rider = await newUser(server, 'rider', { credits: 200, displayName: 'Test Rider' });
   const provider = await testProvider(server, { displayName: 'Test Trainer' });
   return { rider, provider, lesson: await testLesson(server, rider, provider, plan) };
+}
+
+/** The same lesson, with the rider signed in afresh as on a second phone. */
+export async function onSecondPhone({ ctx }: { ctx: Context }, booked: Booked): Promise<Booked> {
+  const user = only(await ctx.db.select().from(users).where(eq(users.id, booked.rider.id)));
+  return { ...booked, rider: { ...booked.rider, session: await openSession(ctx, user) } };
 }
 
 /** Opens a socket and asks for a seat. The answer is left in its inbox. */

@@ -189,11 +189,11 @@ export const call = {
       released: { headline: 'Not charged', detail: 'You have your {{credits}} back.' },
       aloneCharged: {
         headline: 'No coach',
-        detail: '{{name}} has left. You pay {{credits}} even if they do not come back.',
+        detail: '{{name}} is not here. You pay {{credits}} even if they do not come.',
       },
       aloneReleased: {
         headline: 'No coach',
-        detail: "{{name}} has left. If they don't come back, you get your {{credits}} back.",
+        detail: "{{name}} is not here. If they don't come, you get your {{credits}} back.",
       },
     },
     provider: {
@@ -221,11 +221,11 @@ export const call = {
       aloneCharged: {
         headline: 'You are paid for waiting',
         detail:
-          "{{name}} has left. Stay to the end, and you earn {{credits}} even if they don't come back.",
+          "{{name}} is not here. Stay to the end, and you earn {{credits}} even if they don't come.",
       },
       aloneReleased: {
         headline: 'Unpaid so far',
-        detail: "{{name}} has left. If they don't come back, this lesson is unpaid.",
+        detail: "{{name}} is not here. If they don't come, this lesson is unpaid.",
       },
     },
   },

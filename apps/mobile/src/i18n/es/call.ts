@@ -193,11 +193,11 @@ export const call: typeof english = {
       released: { headline: 'Sin cobro', detail: 'Recuperaste {{credits}}.' },
       aloneCharged: {
         headline: 'Sin entrenador',
-        detail: '{{name}} salió. Pagas {{credits}} aunque no vuelva.',
+        detail: '{{name}} no está. Pagas {{credits}} aunque no venga.',
       },
       aloneReleased: {
         headline: 'Sin entrenador',
-        detail: '{{name}} salió. Si no vuelve, recuperas {{credits}}.',
+        detail: '{{name}} no está. Si no viene, recuperas {{credits}}.',
       },
     },
     provider: {
@@ -224,11 +224,11 @@ export const call: typeof english = {
       released: { headline: 'Esta clase no se paga', detail: '{{name}} recuperó sus créditos.' },
       aloneCharged: {
         headline: 'La espera se paga',
-        detail: '{{name}} salió. Si te quedas hasta el final, ganas {{credits}} aunque no vuelva.',
+        detail: '{{name}} no está. Si te quedas hasta el final, ganas {{credits}} aunque no venga.',
       },
       aloneReleased: {
         headline: 'Por ahora no se paga',
-        detail: '{{name}} salió. Si no vuelve, esta clase no se paga.',
+        detail: '{{name}} no está. Si no viene, esta clase no se paga.',
       },
     },
   },

@@ -133,6 +133,8 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     inset: 0,
     justifyContent: 'center',
     padding: space.xl,
+    // Keeps a long message clear of the inset.
+    paddingBottom: size.glove,
     backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },

@@ -15,17 +15,17 @@ export function Reminders({ lesson, seat, view }: RoomProps): ReactElement {
   return (
     <>
       {muted && (
-        <Badge>
+        <Badge small>
           <Fact icon="mic-off" color="faultInk" text={t(`call.room.youAreMuted.${side}`)} />
         </Badge>
       )}
       {view.coach?.muted && (
-        <Badge>
+        <Badge small>
           <Fact icon="mic-off" color="faultInk" text={t('call.rider.coachMuted')} />
         </Badge>
       )}
       {notice && (
-        <Badge>
+        <Badge small>
           <Fact icon="wallet-outline" color="waiting" text={notice.credits} />
         </Badge>
       )}

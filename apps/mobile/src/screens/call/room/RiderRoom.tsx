@@ -40,7 +40,7 @@ export function RiderRoom(props: RoomProps): ReactElement {
         ]}
       />
       <SafeAreaView style={styles.content}>
-        <Row align="flex-start" justify="space-between">
+        <Row align="flex-start" justify="space-between" style={styles.badges}>
           <Column gap="sm" align="flex-start" grow>
             {standing.quiet && (
               <Badge>
@@ -81,5 +81,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   room: { flex: 1, backgroundColor: colors.video },
   frame: { position: 'absolute', inset: 0, borderWidth: space.sm },
   dimmed: { borderWidth: space.gap, backgroundColor: colors.veil },
+  // However many there are, they must not push the controls off a small screen.
+  badges: { flexShrink: 1, minHeight: 0 },
   content: { flex: 1, padding: space.form, justifyContent: 'space-between' },
 }));

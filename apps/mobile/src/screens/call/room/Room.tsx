@@ -5,6 +5,7 @@ import { toast } from '../../../components';
 import { holdForeground, releaseForeground } from '../../../device/foregroundService';
 import { keepSoundRunning } from '../../../device/webrtc';
 import { useTranslation } from '../../../i18n';
+import { openRooms } from '../../../lib/call/openRooms';
 import { CoachRoom } from './CoachRoom';
 import { PocketRoom } from './PocketRoom';
 import { RiderRoom } from './RiderRoom';
@@ -15,13 +16,18 @@ const ROOMS = { coach: CoachRoom, camera: RiderRoom, pocket: PocketRoom };
 /** What every seat needs while it is in a call. */
 export function Room(props: RoomProps): ReactElement {
   const { t } = useTranslation();
-  const { seat, view } = props;
+  const { lesson, seat, view } = props;
 
   useEffect(() => {
     const notice = { title: t('call.room.title'), body: t('call.room.ongoing') };
     holdForeground('lesson', notice).catch(console.warn);
     return () => void releaseForeground('lesson').catch(console.warn);
   }, [t]);
+
+  useEffect(() => {
+    openRooms.add(lesson.id);
+    return () => void openRooms.delete(lesson.id);
+  }, [lesson.id]);
 
   const { stream } = props.devices.capture;
   useEffect(() => keepSoundRunning(stream), [stream]);
