@@ -124,6 +124,19 @@ test('an earlier block takes effect, and an earlier correction of the horse is f
   expect((await auditBooks(server.ctx.db)).faults).toEqual([]);
 });
 
+test('a lesson’s ride gets back the coach’s name that a critique had replaced', async () => {
+  const { server, ride } = await upgraded(`
+    update critique_requests request set ride_id = (
+      select ride_id from lessons where rider_id = request.rider_id and ride_id is not null limit 1)
+    where questions = 'requested';
+    update records set fields = fields || jsonb_build_object('critiqueId', request.id, 'coachName', 'A judge')
+    from critique_requests request where questions = 'requested' and records.id = ride_id;`);
+  await server.advance();
+  // In the demo, one trainer does both.
+  const { coachName, critiques } = await ride('requested');
+  expect(critiques).toMatchObject([{ providerName: coachName }]);
+});
+
 test('a video that was called damaged after failed transcodes is kept, and made to play', async () => {
   const refused = {
     uploadState: 'failed',

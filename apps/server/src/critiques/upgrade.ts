@@ -1,11 +1,9 @@
-import { and, eq, not } from 'drizzle-orm';
 import { defineJob } from '../platform/jobs.ts';
-import { notBlocked } from '../safety/index.ts';
+import { eitherHasBlocked } from '../safety/index.ts';
 import { followStatus, lockCritique } from './moves.ts';
 import { tellOf } from './notices.ts';
 import { endWorkBetween } from './removal.ts';
 import { followRide } from './ride.ts';
-import { critiqueRequests as requests } from './tables.ts';
 
 /**
  * The migration to format 6 schedules this for each stored critique. It does what SQL can't: it
@@ -18,8 +16,8 @@ export const upgradeCritique = defineJob({
     await followRide(tx, row);
     await followStatus(tx, row);
     if (row.expiryCause === 'duplicate') await tellOf(tx, 'duplicate', row);
-    const blocked = and(eq(requests.id, id), not(notBlocked(row.riderId, requests.providerId)));
-    if (await tx.db.$count(requests, blocked))
-      await endWorkBetween(tx, row.riderId, row.providerId);
+    const { riderId, providerId } = row;
+    if (await eitherHasBlocked(tx, riderId, providerId))
+      await endWorkBetween(tx, riderId, providerId);
   },
 });

@@ -1,2 +1,2 @@
-export { notBlocked } from './blocks.ts';
+export { eitherHasBlocked, notBlocked } from './blocks.ts';
 export { hasOpenReport } from './open.ts';
