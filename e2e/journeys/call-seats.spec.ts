@@ -112,8 +112,13 @@ test("a coach's marks answer under a long caution, and a half-typed note is kept
   expect(await layoutFaults(coach)).toEqual([]);
 
   const field = coach.getByRole('textbox', { name: 'What happened' });
+  // No note reaches the server, so what comes back after the reload is the device's own copy.
+  await coach.route('**/notes/*', (route) => route.abort());
   await button(coach, 'Mark this moment: Note').click();
   await field.fill('Inside rein');
+  await expect
+    .poll(async () => JSON.stringify(await coach.context().storageState({ indexedDB: true })))
+    .toContain('Inside rein');
   await coach.reload();
   await coach.getByText('Inside rein').click();
   await field.fill('Inside rein higher in');

@@ -110,7 +110,7 @@ test('a lesson from the arena check to the last note', async ({ server, open }) 
     await expect
       .poll(() => booked.rider.call(lessonsApi.get, { params }))
       .toMatchObject({ endedBy: ['rider', 'provider'] });
-    const { items } = await booked.rider.call(lessonsApi.notes, { params });
+    const { items } = await booked.provider.call(lessonsApi.notes, { params });
     expect(items.map(({ kind, text }) => `${kind} ${text}`).sort()).toEqual([
       'good ',
       'note Inside rein higher',
