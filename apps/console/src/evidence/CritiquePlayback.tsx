@@ -79,6 +79,7 @@ function Controls({
         type="range"
         aria-label="Narration"
         aria-valuetext={clock}
+        min={0}
         max={replay.durationSec}
         step={0.1}
         value={positionSec}

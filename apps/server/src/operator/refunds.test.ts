@@ -5,13 +5,20 @@ import { providersApi } from '@railside/domain/providers';
 import { reviewsApi } from '@railside/domain/reviews';
 import { safetyApi } from '@railside/domain/safety';
 import { ITEM_KINDS, walletApi } from '@railside/domain/wallet';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { only } from '../platform/database.ts';
+import { profileOf } from '../providers/profiles.ts';
+import { editReview } from '../reviews/service.ts';
+import { reviews } from '../reviews/tables.ts';
 import { testCritique } from '../testing/critiques.ts';
+import { startFromFormat } from '../testing/earlier-format.ts';
 import { completedLesson } from '../testing/lessons.ts';
 import { REASON } from '../testing/market.ts';
 import { playableRide } from '../testing/media.ts';
 import { testProvider } from '../testing/providers.ts';
 import { startTestServer } from '../testing/server.ts';
+import { findCharge } from './charges.ts';
 
 const server = await startTestServer();
 const operator = await server.user('admin');
@@ -83,4 +90,27 @@ describe.each(ITEM_KINDS)('a refunded %s', (kind) => {
       expect(told).not.toContain(NOTE);
     },
   );
+});
+
+it('shows the reason of a refund from format 5, whose review counts and can be edited', async () => {
+  const { ctx } = await startFromFormat(
+    5,
+    `update reviews set text = 'Refunded', stars = 5, created_at = '2100-01-01'
+       where id = (select id from reviews where item_kind = 'critique' and not hidden limit 1);
+     create temp view item as select item_id, rider_id from reviews where text = 'Refunded';
+     update critique_requests set status = 'refunded', closed_at = now() from item where id = item_id;
+     insert into ledger_entries (user_id, type, credits, ref_kind, ref_id, created_at)
+       select user_id, case type when 'capture' then 'refund' else 'reversal' end, credits, ref_kind, ref_id, now()
+       from ledger_entries join item on ref_id = item_id::text
+       where type in ('capture', 'earning') order by id;
+     insert into operator_actions (operator_id, action, subject_id, ref_id, note, created_at)
+       select id, 'refund', rider_id, item_id, '${NOTE}', now() from users, item where role = 'admin' limit 1`,
+  );
+  const { id, itemId, riderId, providerId } = only(
+    await ctx.db.select().from(reviews).where(eq(reviews.text, 'Refunded')),
+  );
+  expect(await findCharge(ctx, itemId)).toMatchObject({ refund: { reason: NOTE } });
+  const { ratingSum, ratingCount } = await profileOf(ctx, providerId);
+  await editReview(ctx, riderId, id, { stars: 2 });
+  expect(await profileOf(ctx, providerId)).toMatchObject({ ratingSum: ratingSum - 3, ratingCount });
 });
