@@ -1,9 +1,8 @@
+import { createApiClient, createSessionStore } from '@railside/client/api';
 import { create } from 'axios';
 import { newId } from '../device/ids';
 import { serverAddress } from '../device/serverAddress';
 import { vault } from '../device/vault';
-import { createApiClient } from '../lib/apiClient';
-import { createSessionStore } from '../lib/sessionStore';
 
 export const http = create();
 
@@ -29,4 +28,4 @@ export function serverUrl(path: string): string {
   return path.startsWith('/') ? serverAddress.get() + path : path;
 }
 
-export { ApiError, hasCode, isOffline, isRefused } from '../lib/apiError';
+export { ApiError, hasCode, isOffline, isRefused } from '@railside/client/api';

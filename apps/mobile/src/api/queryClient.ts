@@ -1,8 +1,8 @@
+import { isRefused } from '@railside/client/api';
 import { DAY, SECOND, type Topic } from '@railside/domain/core';
 import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { network } from '../device/network';
-import { isRefused } from '../lib/apiError';
 import { sessions } from './client';
 
 onlineManager.setEventListener((setOnline) =>

@@ -1,7 +1,7 @@
+import { isOffline } from '@railside/client/api';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { errorMessage } from '../i18n/errors';
 import { useTranslation } from '../i18n';
-import { isOffline } from '../lib/apiError';
 import { makeStyles, tint, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -1,8 +1,8 @@
+import { isOffline, isRefused } from '@railside/client/api';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTranslation } from '../i18n';
 import { errorMessage } from '../i18n/errors';
-import { isOffline, isRefused } from '../lib/apiError';
 import { makeStyles, useTheme } from '../theme';
 import { Button } from './Button';
 import { GradientFrame } from './Card';

@@ -1,3 +1,4 @@
+import { systemTimers } from '@railside/client/player';
 import {
   createContext,
   use,
@@ -18,7 +19,6 @@ import { useUnloadWarning } from '../device/unloadWarning';
 import { i18n } from '../i18n';
 import { isWaiting, Outbox } from '../lib/narration/outbox';
 import { DraftShelf, NOTHING_READ, type ShelfState } from '../lib/narration/shelf';
-import { systemTimers } from '../lib/player/ticker';
 import { useUser } from './session';
 
 interface CritiqueDrafts {

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@railside/client/api';
 import {
   createContext,
   use,
@@ -12,7 +13,6 @@ import { journalPeers } from '../api/journalPeers';
 import { appSocket } from '../api/socket';
 import { newId } from '../device/ids';
 import { network } from '../device/network';
-import type { ApiClient } from '../lib/apiClient';
 import { Journal } from '../lib/journal/journal';
 import { journalServer } from '../lib/journal/server';
 import { accountStorage, useUser } from './session';

@@ -1,3 +1,4 @@
+import { systemTimers, type Timers } from '@railside/client/player';
 import { MINUTE } from '@railside/domain/core';
 import { arrivalKey } from '@railside/domain/media';
 import { request, sessions } from '../api/client';
@@ -13,7 +14,6 @@ import { probeVideo } from '../device/videoProbe';
 import { i18n } from '../i18n';
 import { failureText, uploadText } from '../i18n/uploadText';
 import type { Journal } from '../lib/journal/journal';
-import { systemTimers, type Timers } from '../lib/player/ticker';
 import { takeInVideo, type LooseFile } from '../lib/uploads/intake';
 import { keepRunning, needingTheApp, type AppKeeper } from '../lib/uploads/keepRunning';
 import { keptVideos } from '../lib/uploads/kept';

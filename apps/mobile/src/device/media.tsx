@@ -1,7 +1,7 @@
+import type { MediaDevice } from '@railside/client/player';
 import { createAudioPlayer } from 'expo-audio';
 import { createVideoPlayer, VideoView } from 'expo-video';
 import { Platform, StyleSheet } from 'react-native';
-import type { MediaDevice } from '../lib/player/ports';
 import { setAudioUse } from './audioMode';
 import type { VideoDevice, VideoOptions } from './media.types';
 

@@ -1,5 +1,5 @@
+import type { MediaDevice } from '@railside/client/player';
 import type { ReactElement } from 'react';
-import type { MediaDevice } from '../lib/player/ports';
 
 export interface VideoDevice extends MediaDevice {
   /** Fills its parent. Only one may be mounted at a time. */

@@ -1,6 +1,6 @@
+import { createListeners } from '@railside/client/state';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import type { NetworkState } from 'expo-network';
-import { createListeners } from '../lib/listeners';
 
 export interface Network {
   /** Whether the device has a network at all. The server may still be out of reach. */

@@ -1,4 +1,4 @@
-import { createListeners } from '../lib/listeners';
+import { createListeners } from '@railside/client/state';
 import type { Network } from './network';
 
 const changes = createListeners();

@@ -1,5 +1,5 @@
+import { createListeners } from '@railside/client/state';
 import Toast from 'react-native-toast-message';
-import { createListeners } from '../lib/listeners';
 import type { DeviceNotifications, LocalNotification } from './notifications';
 
 /** A longer delay overflows `setTimeout`, which then fires at once. */

@@ -1,5 +1,5 @@
+import type { Vault } from '@railside/client/api';
 import * as SecureStore from 'expo-secure-store';
-import type { Vault } from '../lib/sessionStore';
 
 // Uploads finish while the phone is locked, when the default keychain class cannot be read.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,4 +1,4 @@
-import type { Vault } from '../lib/sessionStore';
+import type { Vault } from '@railside/client/api';
 
 /** Session storage is per tab, so two tabs can be two people. */
 export function vaultFor(name: string): Vault {

@@ -1,6 +1,6 @@
+import { ApiError } from '@railside/client/api';
 import { Refusal } from '@railside/domain/core';
 import type { core } from 'zod';
-import { ApiError } from '../lib/apiError';
 import { en } from './en';
 import { i18n } from './index';
 

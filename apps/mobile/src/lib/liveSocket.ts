@@ -1,5 +1,5 @@
+import { createListeners } from '@railside/client/state';
 import { SECOND, SOCKET_UNAUTHORIZED, type ServerEvent } from '@railside/domain/core';
-import { createListeners } from './listeners';
 
 const PING_MS = 20 * SECOND;
 const ANSWER_MS = 10 * SECOND;

@@ -1,5 +1,5 @@
+import type { Vault } from '@railside/client/api';
 import { expect, it } from 'vitest';
-import type { Vault } from './sessionStore';
 import { createSignOuts, type SignOut } from './signOuts';
 
 it('keeps sign-outs over a restart until their servers have been told, once each', async () => {

@@ -1,4 +1,4 @@
-import type { Vault } from './sessionStore';
+import type { Vault } from '@railside/client/api';
 
 export interface SignOut {
   /** The server that issued the token. The app may be pointed at another before it is sent. */

@@ -1,4 +1,4 @@
-import { createListeners } from '../../src/lib/listeners';
+import { createListeners } from '@railside/client/state';
 
 export const NetworkStateType = { NONE: 'NONE', WIFI: 'WIFI', CELLULAR: 'CELLULAR' } as const;
 

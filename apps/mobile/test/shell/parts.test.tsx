@@ -1,3 +1,4 @@
+import { ApiError } from '@railside/client/api';
 import { Refusal } from '@railside/domain/core';
 import { walletApi } from '@railside/domain/wallet';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -20,7 +21,6 @@ import { i18n } from '../../src/i18n';
 import { en } from '../../src/i18n/en';
 import { errorMessage } from '../../src/i18n/errors';
 import { es } from '../../src/i18n/es';
-import { ApiError } from '../../src/lib/apiError';
 import { fakeServer, renderScreen } from '../render';
 
 test('an action keeps its Idempotency-Key until it has succeeded', async () => {

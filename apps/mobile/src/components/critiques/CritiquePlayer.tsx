@@ -1,3 +1,4 @@
+import { Replay, systemTimers, type VoicePart } from '@railside/client/player';
 import {
   rideSecAt,
   type CritiqueVideo,
@@ -11,9 +12,6 @@ import type { Ink } from '../../device/ink';
 import { createVideoDevice, createVoiceDevice } from '../../device/media';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
-import { Replay } from '../../lib/narration/replay';
-import type { VoicePart } from '../../lib/narration/voiceTrack';
-import { systemTimers } from '../../lib/player/ticker';
 import { makeStyles } from '../../theme';
 import {
   FullScreenButton,

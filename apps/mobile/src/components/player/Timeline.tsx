@@ -1,9 +1,8 @@
+import { clamp, type Playhead } from '@railside/client/player';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
-import { clamp } from '../../lib/player/frames';
-import type { Playhead } from '../../lib/player/ports';
 import { makeStyles, useTheme } from '../../theme';
 import { Row } from '../Layout';
 import { Text } from '../Text';

@@ -1,8 +1,8 @@
+import type { Playhead } from '@railside/client/player';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
-import type { Playhead } from '../../lib/player/ports';
 import { PLAYBACK_RATES, type RidePlayer } from '../../lib/player/ridePlayer';
 import { makeStyles } from '../../theme';
 import { IconButton } from '../Button';

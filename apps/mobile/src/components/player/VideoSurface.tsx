@@ -1,9 +1,9 @@
+import type { Playhead } from '@railside/client/player';
 import type { Size } from '@railside/domain/critiques';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useOnline } from '../../api/hooks';
 import { useTranslation } from '../../i18n';
-import type { Playhead } from '../../lib/player/ports';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';

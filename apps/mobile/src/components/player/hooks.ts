@@ -1,3 +1,5 @@
+import { systemTimers, type Footage, type MediaLink, type Playhead } from '@railside/client/player';
+import type { Readable } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
@@ -5,11 +7,7 @@ import { AppState } from 'react-native';
 import { mediaLink } from '../../api/media';
 import { createVideoDevice } from '../../device/media';
 import type { VideoDevice } from '../../device/media.types';
-import type { Footage } from '../../lib/player/frames';
-import type { MediaLink, Playhead } from '../../lib/player/ports';
 import { RidePlayer } from '../../lib/player/ridePlayer';
-import { systemTimers } from '../../lib/player/ticker';
-import type { Readable } from '../../lib/store';
 
 /** One part of an engine's state. `select` must return a primitive, or something that it holds. */
 export function useEngineState<State, Part>(

@@ -1,3 +1,4 @@
+import { createListeners } from '@railside/client/state';
 import {
   checkedFields,
   keptKey,
@@ -7,7 +8,6 @@ import {
   type RecordKind,
   type RiderFields,
 } from '@railside/domain/records';
-import { createListeners } from '../listeners';
 import { changedFields, changeTo, fieldsBefore, listsBefore } from './changes';
 import { NewerFormatError, readJournal, readKeys, readProgress, writeUpdate } from './disk';
 import { exchangeChanges } from './exchange';

@@ -1,6 +1,5 @@
+import { ApiError, type AnyInput, type ApiClient } from '@railside/client/api';
 import { expect, test } from 'vitest';
-import type { AnyInput, ApiClient } from '../apiClient';
-import { ApiError } from '../apiError';
 import { journalServer } from './server';
 
 const failingWith = (status: number, code: string) =>

@@ -1,6 +1,5 @@
+import { isRefused, type ApiClient } from '@railside/client/api';
 import { JOURNAL_RESTORED, MAX_RECORDS_PER_PULL, recordsApi } from '@railside/domain/records';
-import type { ApiClient } from '../apiClient';
-import { isRefused } from '../apiError';
 import type { JournalServer } from './types';
 
 const FEWEST_PER_PULL = 25;

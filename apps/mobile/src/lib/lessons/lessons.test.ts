@@ -1,5 +1,5 @@
+import { ApiError } from '@railside/client/api';
 import { describe, expect, it } from 'vitest';
-import { ApiError } from '../apiError';
 import { MemoryStorage } from '../journal/testing/memory';
 import { changeHours, shownHours } from './hours';
 import { NoteOutbox, withChanges, type NoteChange } from './noteOutbox';

@@ -1,7 +1,7 @@
+import { isRefused } from '@railside/client/api';
+import { Store } from '@railside/client/state';
 import type { LessonNote, NoteInput } from '@railside/domain/lessons';
-import { isRefused } from '../apiError';
 import type { KeyValueStore } from '../keyValueStore';
-import { Store } from '../store';
 
 const STORAGE_KEY = 'lessons/unsent-notes';
 

@@ -1,5 +1,5 @@
+import { Store } from '@railside/client/state';
 import type { CritiqueDetail, Delivery, WriteUp } from '@railside/domain/critiques';
-import { Store } from '../store';
 import { notesSchema, type Draft, type DraftState } from './draft';
 import { dropSegment, finishTake, recordedSec } from './take';
 

@@ -1,3 +1,5 @@
+import { Ticker, type Timers } from '@railside/client/player';
+import { Store } from '@railside/client/state';
 import {
   MAX_NARRATION_SEC,
   MAX_VOICE_SEGMENTS,
@@ -6,8 +8,6 @@ import {
   type Stroke,
 } from '@railside/domain/critiques';
 import type { RidePlayer } from '../player/ridePlayer';
-import { Ticker, type Timers } from '../player/ticker';
-import { Store } from '../store';
 import { CHECKPOINT_SEC, type Draft } from './draft';
 import { SILENT_DB, type RecorderStatus, type VoiceRecorder } from './ports';
 import { SilenceDetector } from './silence';

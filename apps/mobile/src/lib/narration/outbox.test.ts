@@ -1,11 +1,12 @@
+import { ApiError } from '@railside/client/api';
+import { FakeTimers } from '@railside/client/testing';
 import { rideSecAt, type Delivery } from '@railside/domain/critiques';
 import { describe, expect, it, vi } from 'vitest';
-import { ApiError } from '../apiError';
 import { NO_PEERS } from '../journal/peers';
 import type { CritiqueStanding, DeliveryLine } from './courier';
 import { Outbox, sendStanding, TYPING_PAUSE } from './outbox';
 import { DraftShelf } from './shelf';
-import { FakeTimers, memoryFiles } from './testing/devices';
+import { memoryFiles } from './testing/devices';
 import { openStudio, WRITE_UP } from './testing/studio';
 
 const ID = 'critique';

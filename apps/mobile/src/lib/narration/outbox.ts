@@ -1,7 +1,7 @@
+import { ApiError, isRefused } from '@railside/client/api';
+import type { Timers } from '@railside/client/player';
 import { SECOND } from '@railside/domain/core';
 import { isOpenCritique, type WriteUp } from '@railside/domain/critiques';
-import { ApiError, isRefused } from '../apiError';
-import type { Timers } from '../player/ticker';
 import { draftVersion, VoiceDamaged, type CritiqueStanding } from './courier';
 import { notesSchema, SEND_OUTCOMES, type Draft, type DraftNotes, type Send } from './draft';
 import type { DraftShelf, DraftSummary, HeldDraft } from './shelf';

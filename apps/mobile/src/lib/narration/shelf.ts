@@ -1,5 +1,5 @@
+import { Store } from '@railside/client/state';
 import type { JournalPeers } from '../journal/types';
-import { Store } from '../store';
 import { Courier, type DeliveryLine } from './courier';
 import { Draft, type DraftState } from './draft';
 import type { DraftFiles } from './ports';

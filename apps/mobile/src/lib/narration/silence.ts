@@ -1,4 +1,4 @@
-import { clamp } from '../player/frames';
+import { clamp } from '@railside/client/player';
 import { SILENT_DB } from './ports';
 
 /** The gap between two words is shorter than this; the breath between two sentences is not. */

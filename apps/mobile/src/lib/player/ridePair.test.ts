@@ -1,8 +1,7 @@
+import { systemTimers, type MediaDevice } from '@railside/client/player';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import type { MediaDevice } from './ports';
 import { MAX_DRIFT_SEC, RidePair } from './ridePair';
 import { RidePlayer } from './ridePlayer';
-import { systemTimers } from './ticker';
 
 const TICK = 10;
 

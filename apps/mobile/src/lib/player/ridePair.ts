@@ -1,5 +1,5 @@
-import { Store } from '../store';
-import type { Playhead } from './ports';
+import type { Playhead } from '@railside/client/player';
+import { Store } from '@railside/client/state';
 import type { RidePlayer, RidePlayerState } from './ridePlayer';
 
 /** Beyond this the two are visibly out of stride: about a third of a canter's. */

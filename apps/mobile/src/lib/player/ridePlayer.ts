@@ -1,8 +1,16 @@
-import { Store } from '../store';
-import { frameAt, frameMiddle, type Footage } from './frames';
-import { LinkedMedia } from './linkedMedia';
-import type { MediaDevice, MediaLink, Playhead, PlayheadState } from './ports';
-import { Ticker, type Timers } from './ticker';
+import {
+  frameAt,
+  frameMiddle,
+  LinkedMedia,
+  Ticker,
+  type Footage,
+  type MediaDevice,
+  type MediaLink,
+  type Playhead,
+  type PlayheadState,
+  type Timers,
+} from '@railside/client/player';
+import { Store } from '@railside/client/state';
 
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
 

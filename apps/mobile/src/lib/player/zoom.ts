@@ -1,4 +1,4 @@
-import { clamp } from './frames';
+import { clamp } from '@railside/client/player';
 
 export const MAX_ZOOM = 6;
 const BUTTON_ZOOMS = [2, 4];

@@ -1,5 +1,5 @@
+import type { Timers } from '@railside/client/player';
 import { HOUR, MINUTE } from '@railside/domain/core';
-import type { Timers } from '../player/ticker';
 import type { UploadPhase, UploadView } from './types';
 
 /** Long enough to drive out of a dead spot. The service holds a wake lock, so not for ever. */

@@ -1,5 +1,5 @@
+import { createListeners } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
-import { createListeners } from '../listeners';
 import { Attempt, UNREACHABLE } from './attempt';
 import { codeOf, NO_ANSWER } from './errors';
 import { isOnlyCopy } from './kept';

@@ -1,7 +1,6 @@
+import { ApiError, isOffline, type ApiClient, type RequestOptions } from '@railside/client/api';
 import { MINUTE, routePath } from '@railside/domain/core';
 import { uploadsApi, type Chunk, type UploadTicket } from '@railside/domain/media';
-import type { ApiClient, RequestOptions } from '../apiClient';
-import { ApiError, isOffline } from '../apiError';
 import { NO_ANSWER, UploadError } from './errors';
 import type { UploadServer } from './types';
 

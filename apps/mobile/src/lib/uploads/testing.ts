@@ -1,7 +1,7 @@
+import { systemTimers } from '@railside/client/player';
 import { chunkCount, type UploadStatus } from '@railside/domain/media';
 import { vi } from 'vitest';
 import { MemoryStorage } from '../journal/testing/memory';
-import { systemTimers } from '../player/ticker';
 import { NO_ANSWER, UploadError } from './errors';
 import { UploadQueue } from './queue';
 import { handOverAll, sendInLanes, type PutChunk } from './senders';

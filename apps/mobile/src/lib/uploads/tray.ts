@@ -1,5 +1,5 @@
+import { Store } from '@railside/client/state';
 import type { KeyValueStore } from '../keyValueStore';
-import { Store } from '../store';
 import type { LocalVideo } from './types';
 
 const KEY = 'uploads/tray';

@@ -1,3 +1,4 @@
+import type { Timers } from '@railside/client/player';
 import type {
   Chunk,
   UploadOutcome,
@@ -8,7 +9,6 @@ import type {
 } from '@railside/domain/media';
 import type { RideFields } from '@railside/domain/records';
 import type { KeyValueStore } from '../keyValueStore';
-import type { Timers } from '../player/ticker';
 
 /** A video in the app's own storage, where the system will not purge it. */
 export interface LocalVideo {

@@ -1,3 +1,4 @@
+import type { Playhead } from '@railside/client/player';
 import type { Size } from '@railside/domain/critiques';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -5,7 +6,6 @@ import { Icon, Text, Touchable } from '../../components';
 import { useEngineState, VideoSurface, type Pictured } from '../../components/player';
 import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
-import type { Playhead } from '../../lib/player/ports';
 import { followFingers, keptInView, nextZoom, NO_ZOOM, type Point } from '../../lib/player/zoom';
 import { makeStyles, useTheme } from '../../theme';
 

@@ -1,4 +1,4 @@
-import type { Timers } from '../../player/ticker';
+import type { Timers } from '@railside/client/player';
 import { SILENT_DB, type DraftFiles, type RecorderStatus, type VoiceRecorder } from '../ports';
 
 export { FakeMedia, FakeTimers, type Habits } from '@railside/client/testing';

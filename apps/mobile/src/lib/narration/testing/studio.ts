@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { FakeMedia, FakeTimers } from '@railside/client/testing';
 import type { Stroke } from '@railside/domain/critiques';
 import { RidePlayer } from '../../player/ridePlayer';
 import { Draft } from '../draft';
 import { Narrator } from '../narrator';
 import type { Take } from '../take';
-import { FakeMedia, FakeRecorder, FakeTimers, memoryFiles, type MemoryFiles } from './devices';
+import { FakeRecorder, memoryFiles, type MemoryFiles } from './devices';
 
 const FOOTAGE = { fps: 30, durationSec: 120 };
 const ARROW: Stroke = {

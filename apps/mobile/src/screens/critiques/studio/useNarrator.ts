@@ -1,3 +1,4 @@
+import { systemTimers as timers } from '@railside/client/player';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useOnLeaving } from '../../../components/player/hooks';
 import { useUser } from '../../../context/session';
@@ -6,7 +7,6 @@ import { createVoiceRecorder } from '../../../device/voiceRecorder';
 import type { Draft } from '../../../lib/narration/draft';
 import { Narrator } from '../../../lib/narration/narrator';
 import type { RidePlayer } from '../../../lib/player/ridePlayer';
-import { systemTimers as timers } from '../../../lib/player/ticker';
 
 /** Records over `player` into `draft`. Leaving, in any way, saves what has been said. */
 export function useNarrator(critiqueId: string, draft: Draft, player: RidePlayer): Narrator {
