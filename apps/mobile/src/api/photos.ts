@@ -1,5 +1,5 @@
 import { MIB, MINUTE, Refusal } from '@railside/domain/core';
-import { MAX_PHOTO_BYTES, mediaApi, type Audience } from '@railside/domain/media';
+import { MAX_PHOTO_BYTES, mediaApi, PHOTO_FAULTS, type Audience } from '@railside/domain/media';
 import { toast } from '../components/Toast';
 import { newId } from '../device/ids';
 import { localFiles } from '../device/localFiles';
@@ -19,12 +19,24 @@ async function sendPhoto(
   await request(mediaApi.addPhoto, { query }, { file, timeout: PHOTO_TIMEOUT });
 }
 
+const explained = new Set<string>();
+
+/** A photo that has no room is tried again at every return to the app, but the reason is given once. */
+function explainWait(key: string, error: unknown): void {
+  if (!hasCode(error, 'storage_full') || explained.has(key)) return;
+  explained.add(key);
+  toast.error(error);
+}
+
 async function sendWaitingPhotos(userId: string): Promise<void> {
   for (const name of await localFiles.list(photoFolder(userId))) {
     if (sessions.current()?.user.id !== userId) return;
     const key = name.slice(name.lastIndexOf('/') + 1);
     await sendPhoto(name, { key }).catch((error: unknown) => {
-      if (!hasCode(error, 'not_a_photo')) throw error;
+      if (!PHOTO_FAULTS.some((fault) => hasCode(error, fault))) {
+        explainWait(key, error);
+        throw error;
+      }
       toast.error(error);
     });
     await localFiles.remove(name);

@@ -6,12 +6,12 @@ import { i18n } from './index';
 /** `bytes` in the unit that suits `scale`, so that "0.4 of 1.2 GB" has only one. */
 function inUnits(bytes: number, scale: number): { amount: string; unit: string } {
   const [unit, size] = scale >= GIB ? ['GB', GIB] : ['MB', MIB];
-  const maximumFractionDigits = scale / size < 10 ? 1 : 0;
+  const maximumFractionDigits = scale / size < 10 || size === GIB ? 1 : 0;
   return { amount: formatNumber(bytes / size, { maximumFractionDigits }), unit };
 }
 
-function formatSize(bytes: number): string {
-  const { amount, unit } = inUnits(Math.max(bytes, MIB / 10), bytes);
+export function formatSize(bytes: number): string {
+  const { amount, unit } = inUnits(bytes && Math.max(bytes, MIB / 10), bytes);
   return `${amount}\u00a0${unit}`;
 }
 

@@ -4,7 +4,9 @@ import { transport } from '../../device/uploadTransport';
 import { useTranslation } from '../../i18n';
 import { Section } from '../Section';
 import { SwitchRow } from '../SwitchRow';
+import { Text } from '../Text';
 import { toast } from '../Toast';
+import { StorageMeter } from './StorageMeter';
 
 export function UploadSettings(): ReactElement {
   const { t } = useTranslation();
@@ -13,13 +15,21 @@ export function UploadSettings(): ReactElement {
   // Chunks that the system holds can be called back only while the app is running.
   const caveat = transport.handsOver ? ` ${t('media.settings.wifiOnlyLocked')}` : '';
   return (
-    <Section title={t('media.settings.title')}>
-      <SwitchRow
-        label={t('media.settings.wifiOnly')}
-        hint={t('media.settings.wifiOnlyHint') + caveat}
-        value={wifiOnly}
-        onChange={(value) => void queue.setWifiOnly(value).catch(toast.error)}
-      />
-    </Section>
+    <>
+      <Section title={t('media.settings.title')}>
+        <SwitchRow
+          label={t('media.settings.wifiOnly')}
+          hint={t('media.settings.wifiOnlyHint') + caveat}
+          value={wifiOnly}
+          onChange={(value) => void queue.setWifiOnly(value).catch(toast.error)}
+        />
+      </Section>
+      <Section title={t('media.storage.title')}>
+        <StorageMeter />
+        <Text variant="detail" color="secondary">
+          {t('media.storage.hint')}
+        </Text>
+      </Section>
+    </>
   );
 }

@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme';
 import { Pill } from '../Pill';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
+import { StorageMeter } from './StorageMeter';
 
 const BAR_COLORS: Partial<Record<UploadPhase['name'], ColorName>> = {
   waiting: 'waiting',
@@ -24,6 +25,7 @@ export function UploadStatus({ upload }: { upload: UploadView }): ReactElement {
         <Text variant="detail" role="alert">
           {uploadText(upload)}
         </Text>
+        {upload.phase.cause === 'storage_full' && <StorageMeter />}
       </>
     );
   }

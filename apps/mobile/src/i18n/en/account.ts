@@ -130,6 +130,8 @@ export const account = {
     wrong_credentials: 'Wrong email or password.',
     wrong_password: 'That is not your current password.',
     wrong_reset_code: 'That code is wrong or has expired.',
+    too_many_sign_ups:
+      'This network has reached its limit of {{limit}} sign-ups an hour. Try again in {{minutes}} min, or use mobile data.',
     too_many_attempts: 'Too many attempts. Try again in {{minutes}} min.',
   },
 };

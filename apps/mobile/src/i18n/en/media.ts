@@ -56,6 +56,8 @@ export const media = {
     ...faults,
     phone_full: 'This phone is out of space. Free some up, then retry.',
     server_full: 'The server has no space left. Your video is safe here; retry later.',
+    storage_full:
+      "This video doesn't fit in your storage. It is safe here: delete rides that you no longer need, then retry.",
     file_missing: 'The video is no longer on this device. Choose it again.',
     ride_missing: "This ride hasn't reached the server. Check what has not synced, then retry.",
     ride_has_video: 'This ride already has a video, sent from another device.',
@@ -68,6 +70,12 @@ export const media = {
     wifiOnly: 'Upload on Wi-Fi only',
     wifiOnlyHint: 'Videos wait for Wi-Fi. Your journal still syncs on mobile data.',
     wifiOnlyLocked: 'A video that has started may finish on mobile data while the phone is locked.',
+  },
+  storage: {
+    title: 'Storage',
+    used: '{{used}} of {{limit}} used',
+    withCredits: 'Your first credits raise the limit to {{limit}}, for good.',
+    hint: 'Videos, photos and critiques count. Deleting a ride frees the space of its video.',
   },
   photo: {
     add: 'Add a photo',
@@ -124,6 +132,11 @@ export const media = {
     phone_full: 'This phone is short of space. Free up {{megabytes}} MB, then try again.',
     pick_failed: "The library couldn't hand it over. Check your signal and free space.",
     not_a_photo: "This file isn't a photo that Railside can read. Use a JPEG, PNG or WebP.",
+    photo_too_large:
+      'This kind of image can have up to {{megapixels}} megapixels. Choose a smaller copy.',
+    photo_too_long: 'This image is over {{pixels, number}} pixels long. Choose a smaller copy.',
+    storage_full:
+      'Your {{gigabytes, number}} GB of storage is full. Delete rides that you no longer need to make room.',
     not_playable_yet: 'The video is still being prepared.',
   },
 };

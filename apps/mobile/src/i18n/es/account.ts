@@ -132,6 +132,8 @@ export const account: typeof english = {
     wrong_credentials: 'Correo o contraseña incorrectos.',
     wrong_password: 'Esa no es tu contraseña actual.',
     wrong_reset_code: 'El código es incorrecto o ha caducado.',
+    too_many_sign_ups:
+      'Esta red llegó a su límite de {{limit}} registros por hora. Vuelve a probar en {{minutes}} min o usa datos móviles.',
     too_many_attempts: 'Demasiados intentos. Vuelve a probar en {{minutes}} min.',
   },
 };

@@ -58,6 +58,8 @@ export const media: typeof english = {
     ...faults,
     phone_full: 'Este teléfono se quedó sin espacio. Libera un poco y reintenta.',
     server_full: 'El servidor no tiene espacio. Tu video sigue aquí; reintenta más tarde.',
+    storage_full:
+      'Este video no cabe en tu almacenamiento. Sigue aquí: elimina montas que ya no necesites y reintenta.',
     file_missing: 'El video ya no está en este dispositivo. Vuelve a elegirlo.',
     ride_missing: 'Esta monta no llegó al servidor. Revisa lo que falta sincronizar y reintenta.',
     ride_has_video: 'Esta monta ya tiene un video, enviado desde otro dispositivo.',
@@ -70,6 +72,12 @@ export const media: typeof english = {
     wifiOnly: 'Subir solo con wifi',
     wifiOnlyHint: 'Los videos esperan al wifi. Tu diario se sincroniza igual con datos móviles.',
     wifiOnlyLocked: 'Un video ya empezado puede terminar con datos si el teléfono está bloqueado.',
+  },
+  storage: {
+    title: 'Almacenamiento',
+    used: '{{used}} de {{limit}} en uso',
+    withCredits: 'Tus primeros créditos suben el límite a {{limit}}, para siempre.',
+    hint: 'Cuentan los videos, las fotos y los análisis. Al eliminar una monta se libera el espacio de su video.',
   },
   photo: {
     add: 'Añadir una foto',
@@ -126,6 +134,12 @@ export const media: typeof english = {
     phone_full: 'A este teléfono le falta espacio. Libera {{megabytes}} MB y vuelve a intentarlo.',
     pick_failed: 'La galería no pudo entregarlo. Revisa tu señal y el espacio libre.',
     not_a_photo: 'Railside no puede leer esta foto. Usa un JPEG, PNG o WebP.',
+    photo_too_large:
+      'Este tipo de imagen puede tener hasta {{megapixels}} megapíxeles. Elige una copia más pequeña.',
+    photo_too_long:
+      'Esta imagen mide más de {{pixels, number}} píxeles de largo. Elige una copia más pequeña.',
+    storage_full:
+      'Tus {{gigabytes, number}} GB de almacenamiento están llenos. Elimina montas que ya no necesites para hacer sitio.',
     not_playable_yet: 'El video aún se está preparando.',
   },
 };

@@ -24,6 +24,7 @@ export function codeOf(error: unknown): string {
 const FINAL_CAUSES = [
   'phone_full',
   'server_full',
+  'storage_full',
   'file_missing',
   'ride_missing',
   'ride_has_video',

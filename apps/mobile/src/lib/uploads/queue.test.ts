@@ -142,7 +142,7 @@ describe('retries', () => {
     expect(world.arrived).toEqual(['a']);
   });
 
-  test.each(['video_damaged', 'server_full', 'phone_full'])(
+  test.each(['video_damaged', 'server_full', 'storage_full', 'phone_full'])(
     'are skipped for %s, which keeps the video and blocks no other ride',
     async (cause) => {
       world.faults.set(1, [cause]);

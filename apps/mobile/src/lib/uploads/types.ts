@@ -26,6 +26,7 @@ export type FailureCause =
   | VideoFault
   | 'phone_full'
   | 'server_full'
+  | 'storage_full'
   | 'file_missing'
   | 'ride_missing'
   | 'ride_has_video'
