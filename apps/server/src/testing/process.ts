@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Role } from '@railside/domain/accounts';
+import getPort from 'get-port';
 import { bundleServer } from '../../../../scripts/lib/bundle.ts';
 import { readConfig } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
@@ -21,6 +22,8 @@ export interface LaunchOptions {
   /** False runs as `railside serve` does. */
   demo?: boolean;
   demoData?: boolean;
+  /** Serves metrics on a free port, which `environment` then names. */
+  metrics?: boolean;
   nodeOptions?: string[];
 }
 
@@ -54,6 +57,8 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
   const main = await bundleServer('testing');
   await using starting = new AsyncDisposableStack();
   const environment: Record<string, string> = { LOG_LEVEL: 'warn', ...options.environment };
+  if (options.metrics)
+    environment.RAILSIDE_METRICS_PORT = `${await getPort({ host: '127.0.0.1' })}`;
   environment.RAILSIDE_DATA ??= await temporaryFolder(starting);
   environment.DATABASE_URL ??= await newDatabase(
     options.clusterUrl ?? starting.use(await startCluster({ durable: true })).url,
