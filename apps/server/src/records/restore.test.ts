@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { accountsApi } from '@railside/domain/accounts';
+import { later } from '@railside/domain/core';
 import {
   changeFromCopy,
   recordsApi,
@@ -21,6 +22,7 @@ import { FIXTURE_PASSWORD, startFromFormat } from '../testing/earlier-format.ts'
 import { playableRide } from '../testing/media.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer } from '../testing/server.ts';
+import { EARLIER_MARK_LIFE, forgetOldMarks } from './marks.ts';
 
 const cleanup = new AsyncDisposableStack();
 afterAll(() => cleanup.disposeAsync());
@@ -99,6 +101,25 @@ test.each(Object.entries(WAYS))(
     });
   },
 );
+
+test('a mark is forgotten 90 days after it was replaced, and the latest never is', async () => {
+  const server = await startTestServer();
+  const rider = await server.user('rider');
+  await createRecord(rider, 'ride', { rideDate });
+  const away = await pull(rider);
+  await createRecord(rider, 'ride', { rideDate });
+  const latest = await pull(rider);
+  const tidyAfter = (ms: number): Promise<void> => {
+    const then = later(server.ctx.clock.now(), ms);
+    return forgetOldMarks({ ...server.ctx, clock: { ...server.ctx.clock, now: () => then } });
+  };
+
+  await tidyAfter(EARLIER_MARK_LIFE);
+  expect((await pull(rider, away.mark)).mark).toBe(latest.mark);
+  await tidyAfter(EARLIER_MARK_LIFE + 1);
+  await expect(pull(rider, away.mark)).rejects.toMatchObject({ code: 'journal_restored' });
+  expect((await pull(rider, latest.mark)).records.size).toBe(2);
+});
 
 test('a record stored by release 0.1.0 keeps its other text, and merges by the new rules', async () => {
   const [recordId, changeId] = [randomUUID(), randomUUID()];

@@ -2,6 +2,7 @@ import { recordsApi } from '@railside/domain/records';
 import { serve } from '../platform/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { eraseRecords } from './erasure.ts';
+import { forgetOldMarks } from './marks.ts';
 import { pullChanges } from './pull.ts';
 import { pushChanges } from './push.ts';
 
@@ -11,4 +12,5 @@ export const journal: Subject = {
     serve(recordsApi.pull, (ctx, { user, query }) => pullChanges(ctx, user.id, query)),
   ],
   eraseUser: eraseRecords,
+  tidy: forgetOldMarks,
 };

@@ -4,7 +4,8 @@ import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/database.ts';
 import { announce } from '../platform/events.ts';
-import { earlierMarks, journals, records } from './tables.ts';
+import { retireMark } from './marks.ts';
+import { journals, records } from './tables.ts';
 
 export const syncedColumns = {
   kind: records.kind,
@@ -54,17 +55,12 @@ export async function saveRecords(
   saved: StampedRecord[],
 ): Promise<void> {
   if (saved.length === 0) return;
-  const owned = eq(journals.ownerId, ownerId);
-  await tx.db
-    .insert(earlierMarks)
-    .select(
-      tx.db.select({ ownerId: journals.ownerId, mark: journals.mark }).from(journals).where(owned),
-    );
+  await retireMark(tx, ownerId);
   const journal = only(
     await tx.db
       .update(journals)
       .set({ position: sql`${journals.position} + ${saved.length}`, mark: sql`default` })
-      .where(owned)
+      .where(eq(journals.ownerId, ownerId))
       .returning(),
   );
   const rows = saved.map((record, index) => ({

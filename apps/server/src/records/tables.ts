@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
+import { instant } from '../platform/columns.ts';
 
 /** One row a rider. Every writer locks it, so positions are handed out in the order of commits. */
 export const journals = pgTable('journals', {
@@ -22,11 +23,11 @@ export const journals = pgTable('journals', {
   mark: uuid().notNull().defaultRandom(),
 });
 
-/** The marks that each journal has had. A phone that holds any other has seen writes since lost. */
+/** The marks that each journal has had lately. A phone that holds any other may have seen writes since lost. */
 export const earlierMarks = pgTable(
   'earlier_marks',
-  { ownerId: userId(), mark: uuid().notNull() },
-  (t) => [primaryKey({ columns: [t.ownerId, t.mark] })],
+  { ownerId: userId(), mark: uuid().notNull(), replacedAt: instant().notNull() },
+  (t) => [primaryKey({ columns: [t.ownerId, t.mark] }), index().on(t.replacedAt)],
 );
 
 /** Every kind of record, as it now stands. A deleted one keeps its row, emptied, for phones to pull. */

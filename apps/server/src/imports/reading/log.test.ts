@@ -146,6 +146,14 @@ describe('a workbook', () => {
     ]);
   });
 
+  it('reads a cell that has both a value and its own text once', async () => {
+    const both = (value, text) => `<c t="inlineStr"><v>${value}</v><is><t>${text}</t></is></c>`;
+    const rows = `${textRow('Date', 'Minutes')}<row>${both(46095, '2026-03-14')}${both(4, 4)}</row>`;
+    expect((await read(rawWorkbook({ rows }))).rides).toMatchObject([
+      { rideDate: '2026-03-14', minutes: 4 },
+    ]);
+  });
+
   it('is not made huge by a stray cell', async () => {
     expect(await read(strayCellWorkbook())).toMatchObject({
       rides: [{ minutes: 45 }],

@@ -29,7 +29,8 @@ function textsOf(container: string, onText: (text: string) => void): Required<Xm
   let [runs, inGuide] = ['', false];
   return {
     open(tag) {
-      if (tag === container) runs = '';
+      // Some writers give a cell both a value and its own text, `is`. The text is what shows.
+      if (tag === container || tag === 'is') runs = '';
       if (tag === 'rPh') inGuide = true;
     },
     close(tag, text) {
