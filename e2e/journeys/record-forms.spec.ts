@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { recordsApi } from '@railside/domain/records';
+import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { choose, fieldsOnServer, press, write } from '../support/records.ts';
@@ -108,4 +109,35 @@ test('homework for a deleted horse is on Home, can move to another, and asks bef
   await screenshot(page, 'homework-delete');
   await press(page, 'Delete');
   await expect.poll(() => fieldsOnServer(rider, 'checklist')).toEqual([]);
+});
+
+test('a bookmark and checklist items keep drafts until they are saved', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  const { id: rideId } = await playableRide(server, rider);
+  await createRecord(rider, 'bookmark', { rideId, atSec: 0 });
+  await createRecord(rider, 'checklist', { text: 'Halts' });
+  const page = await open(rider);
+  const drafts = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+  for (const [path, opener, name, save] of [
+    [`/app/rides/${rideId}/play`, /^Edit.*0:00/, 'Note', 'Done'],
+    ['/app/checklist', /^Halts/, 'What to work on', 'Save'],
+    ['/app/checklist', null, 'Add something to work on', 'Add'],
+  ] as const) {
+    await page.goto(path);
+    if (opener) await press(page, opener);
+    await write(page, name, 'Square and straight');
+    await expect.poll(drafts).toContain('form-drafts/');
+    await page.reload();
+    if (opener) await press(page, opener);
+    await expect(field(page, name)).toHaveValue('Square and straight');
+    await press(page, save);
+    await expect.poll(drafts).not.toContain('form-drafts/');
+  }
+  const text = 'Square and straight';
+  await expect.poll(() => fieldsOnServer(rider, 'checklist')).toMatchObject([{ text }, { text }]);
+  expect(await fieldsOnServer(rider, 'bookmark')).toMatchObject([{ note: text }]);
 });

@@ -9,8 +9,14 @@ import { newDatabase, temporaryFolder } from '../../apps/server/src/testing/clus
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { LAPTOP, signInTab } from '../support/browser.ts';
-import { expect, screenshot, test, type TestUser } from '../support/fixtures.ts';
-import { fieldsOnServer, loseSignal, press, write } from '../support/records.ts';
+import {
+  expect,
+  screenshot,
+  test,
+  type ServerProcess,
+  type TestUser,
+} from '../support/fixtures.ts';
+import { fieldsOnServer, isApi, loseSignal, press, write } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
 
 const rideDate = '2027-01-05';
@@ -103,6 +109,11 @@ test('a bookmark note that syncs in under an open sheet is kept, and shown', asy
   await press(page, 'Review');
   await expect(page.getByText(/^Bookmark · 0:00/)).toBeVisible();
   await screenshot(page, 'sync-clash-listed');
+  for (const choice of ['Dismiss', 'Use this one']) {
+    await doubleTap(page.getByRole('button', { name: choice }));
+    await expect(page.getByRole('alert')).toHaveText(/^Delete (this|the saved) version/);
+    await press(page, 'Cancel');
+  }
   await press(page, 'Keep both');
   await expect
     .poll(() => fieldsOnServer(rider, 'bookmark'))
@@ -177,6 +188,7 @@ test('signing out erases the copy in every tab, and unsent work goes on the next
 
   await page.goto('/app/settings');
   await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText("The server can't be reached");
   await screenshot(page, 'sync-sign-out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(otherTab.getByRole('button', { name: 'Create account' })).toBeVisible();
@@ -214,32 +226,71 @@ test('a new phone with no signal does not say that the journal is empty', async 
 test.describe('a restore', () => {
   test.use({ ownServer: { demo: false } });
 
+  /** Returns a function that restores the backup, and starts the server on it. */
+  async function backUp(server: ServerProcess, clusterUrl: string, scratch: string) {
+    async function run(command: string): Promise<void> {
+      const ended = railside([command, join(scratch, 'backup')], server.environment).ended;
+      expect(await ended).toMatchObject({ code: 0 });
+    }
+    await run('backup');
+    return async (): Promise<void> => {
+      await server.kill('SIGTERM');
+      server.environment.DATABASE_URL = await newDatabase(clusterUrl, { empty: true });
+      server.environment.RAILSIDE_DATA = join(scratch, 'restored');
+      await run('restore');
+      await server.start();
+    };
+  }
+
+  test('signing out first gives back what was lost, and a lost photo says so', async ({
+    server,
+    cluster,
+    open,
+  }) => {
+    await using cleanup = new AsyncDisposableStack();
+    const rider = await server.user('rider');
+    const restore = await backUp(server, cluster.url, await temporaryFolder(cleanup));
+    const horseId = await createRecord(rider, 'horse', { name: 'Atlas', photoKey: randomUUID() });
+    const phone = await open(rider, '/app/settings', {
+      ...SMALL,
+      // With no socket, nothing tells the app that the server is back.
+      prepare: (page) => page.routeWebSocket(isApi, () => undefined),
+    });
+    await expect.poll(() => stored(phone)).toContain('Atlas');
+    await restore();
+    expect(await fieldsOnServer(rider, 'horse')).toEqual([]);
+
+    await press(phone, 'Sign out');
+    const question = phone.getByRole('dialog');
+    await expect(question.getByRole('button', { name: 'Sign out' })).toBeEnabled();
+    await expect(question).toContainText('Your data stays in your account');
+    expect(await fieldsOnServer(rider, 'horse')).toMatchObject([{ name: 'Atlas' }]);
+
+    await phone.goto(`/app/horses/${horseId}`);
+    await expect(phone.getByText("The photo isn't on the server")).toBeVisible();
+    await screenshot(phone, 'sync-photo-lost');
+    await press(phone, 'Add it again');
+    await expect(phone.getByRole('button', { name: 'Change photo' })).toBeVisible();
+    await server.kill('SIGTERM');
+  });
+
   test('a tablet gives back the rides that were lost, and gets those saved since', async ({
     server,
     cluster,
     open,
   }) => {
     await using cleanup = new AsyncDisposableStack();
-    const scratch = await temporaryFolder(cleanup);
-    async function run(command: string): Promise<void> {
-      const ended = railside([command, join(scratch, 'backup')], server.environment).ended;
-      expect(await ended).toMatchObject({ code: 0 });
-    }
     const rider = await server.user('rider');
     const horseId = await createRecord(rider, 'horse', { name: 'Juniper' });
     const log = (title: string) => createRecord(rider, 'ride', { horseId, rideDate, title });
-    await run('backup');
+    const restore = await backUp(server, cluster.url, await temporaryFolder(cleanup));
     for (const title of ['Lost 1', 'Lost 2']) await log(title);
     const filmed = await playableRide(server, rider, { horseId, title: 'Lost 3' });
     const tablet = await open(rider, `/app/rides/${filmed.id}`);
     await expect(tablet.getByRole('button', { name: /^Play/ })).toBeVisible();
     const regainSignal = await loseSignal(tablet);
 
-    await server.kill('SIGTERM');
-    server.environment.DATABASE_URL = await newDatabase(cluster.url, { empty: true });
-    server.environment.RAILSIDE_DATA = join(scratch, 'restored');
-    await run('restore');
-    await server.start();
+    await restore();
     for (const count of [1, 2, 3, 4, 5]) await log(`Since ${count}`);
     await regainSignal();
 

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { recordsApi, type SyncedRecord } from '@railside/domain/records';
 import type { TestUser } from './fixtures.ts';
 
+export const isApi = (url: URL): boolean => !url.pathname.startsWith('/app');
+
 /** Cuts the app off from its server. Its own files still load, as an installed app's do. */
 export async function loseSignal(page: Page): Promise<() => Promise<void>> {
-  const isApi = (url: URL): boolean => !url.pathname.startsWith('/app');
   await page.route(isApi, (route) => route.abort('internetdisconnected'));
   return async () => {
     await page.unroute(isApi);

@@ -9,35 +9,34 @@ interface Props {
   onDelete: () => unknown;
 }
 
-/** A sheet's Delete. It asks in place, as iOS can leave a modal stuck when two close together. */
-export function DeleteInSheet({ question, onDelete }: Props): ReactElement {
+/** Asks in place, as iOS can leave a modal stuck when two close together. */
+export function DeleteQuestion(props: Props & { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const label = t('common.delete');
-  if (!asking) {
-    return (
-      <Button
-        variant="plainDanger"
-        icon="trash-outline"
-        label={label}
-        onPress={() => setAsking(true)}
-      />
-    );
-  }
   return (
     <Column>
       <Text variant="row" center role="alert">
-        {question}
+        {props.question}
       </Text>
       <Row gap="sm">
-        <Button
-          grow
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => setAsking(false)}
-        />
-        <Button grow variant="danger" label={label} onPress={onDelete} />
+        <Button grow variant="secondary" label={t('common.cancel')} onPress={props.onCancel} />
+        <Button grow variant="danger" label={t('common.delete')} onPress={props.onDelete} />
       </Row>
     </Column>
+  );
+}
+
+/** A sheet's Delete, which asks first. */
+export function DeleteInSheet(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return asking ? (
+    <DeleteQuestion {...props} onCancel={() => setAsking(false)} />
+  ) : (
+    <Button
+      variant="plainDanger"
+      icon="trash-outline"
+      label={t('common.delete')}
+      onPress={() => setAsking(true)}
+    />
   );
 }

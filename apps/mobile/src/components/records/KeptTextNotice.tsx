@@ -5,12 +5,13 @@ import {
   type AnyFields,
   type KeptText,
 } from '@railside/domain/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useEntry } from '../../api/journal';
 import { useTranslation } from '../../i18n';
 import type { Entry } from '../../lib/journal/types';
 import { makeStyles } from '../../theme';
 import { Button } from '../Button';
+import { DeleteQuestion } from '../DeleteInSheet';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -18,6 +19,7 @@ import { fieldLabel, FieldValue } from './FieldValue';
 import { useWrite } from './useWrite';
 
 const PROSE = ['note', 'notes', 'cautions'];
+const CHOICES = ['use', 'dismiss'] as const;
 
 interface Props {
   entry: Entry;
@@ -38,18 +40,24 @@ function KeptValue({ entry, kept, onChanged }: Props & { kept: KeptText }): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { write } = useWrite();
+  const [asking, setAsking] = useState<(typeof CHOICES)[number]>();
   const { field } = kept;
   const title = t('sync.kept.title', { field: fieldLabel(field) });
   const both = joined(entry, kept);
   const take = (value: unknown) => () =>
     write((journal) => journal.resolve(entry, [kept], { [field]: value }).then(onChanged));
+  const saved = (entry as AnyFields)[field];
+  const choices = {
+    use: { choose: take(keptValue(kept)), loses: saved },
+    dismiss: { choose: () => write((journal) => journal.resolve(entry, [kept])), loses: kept.text },
+  };
   return (
     <Column role="group" aria-label={title} gap="sm" style={styles.kept}>
       <Column gap="xxs">
         <Text variant="caption" color="secondary">
           {t('sync.kept.current', { field: fieldLabel(field) })}
         </Text>
-        <FieldValue brief kind={entry.kind} field={field} value={(entry as AnyFields)[field]} />
+        <FieldValue brief kind={entry.kind} field={field} value={saved} />
       </Column>
       <Column gap="xxs">
         <Text variant="caption" color="secondary">
@@ -57,23 +65,31 @@ function KeptValue({ entry, kept, onChanged }: Props & { kept: KeptText }): Reac
         </Text>
         <FieldValue kind={entry.kind} field={field} value={keptValue(kept)} />
       </Column>
-      <Row wrap gap="sm">
-        {!!both && <Button small grow label={t('sync.kept.both')} onPress={take(both)} />}
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('sync.kept.use')}
-          onPress={take(keptValue(kept))}
+      {asking ? (
+        <DeleteQuestion
+          question={t(`sync.kept.${asking}Question`)}
+          onDelete={choices[asking].choose}
+          onCancel={() => setAsking(undefined)}
         />
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('sync.kept.dismiss')}
-          onPress={() => write((journal) => journal.resolve(entry, [kept]))}
-        />
-      </Row>
+      ) : (
+        <Row wrap gap="sm">
+          {!!both && <Button small grow label={t('sync.kept.both')} onPress={take(both)} />}
+          {CHOICES.map((name) => {
+            const { choose, loses } = choices[name];
+            const losesProse = PROSE.includes(field) && !!loses;
+            return (
+              <Button
+                key={name}
+                small
+                grow
+                variant="secondary"
+                label={t(`sync.kept.${name}`)}
+                onPress={losesProse ? () => setAsking(name) : choose}
+              />
+            );
+          })}
+        </Row>
+      )}
     </Column>
   );
 }

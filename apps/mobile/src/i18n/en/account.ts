@@ -92,6 +92,9 @@ export const account = {
     notificationsReason:
       'They tell you when a ride is in, a critique is ready or a lesson is about to start.',
     signOutTitle: 'Sign out?',
+    signOutUnchecked:
+      "The server can't be reached, so Railside couldn't check that it has your whole journal. Signing out erases this device's copy, apart from anything not yet sent. It is safer to wait for a connection.",
+    staySignedIn: 'Stay signed in',
     signOutMessage:
       'Your data stays in your account, and is removed from this device. Anything not yet sent stays here for your next sign-in.',
   },

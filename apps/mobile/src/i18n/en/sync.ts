@@ -26,7 +26,10 @@ export const sync = {
   unreadableHint: 'Nothing has been changed. Free some space on this device, then try again.',
   clashes_one: '{{count}} record was changed on two devices',
   clashes_other: '{{count}} records were changed on two devices',
-  restoring: 'The server was restored from a backup. This device will send it what is missing.',
+  restoring: 'Checking your journal against the server. This device will send it anything missing.',
+  photoMissing:
+    "The photo isn't on the server. Another device may still be sending it, or a restore from a backup lost it.",
+  addPhotoAgain: 'Add it again',
   videoLost:
     "This ride's video was lost when the server was restored from a backup. If you still have it, add it again.",
   deleteTitle: 'Delete it anyway?',
@@ -51,6 +54,8 @@ export const sync = {
     both: 'Keep both',
     use: 'Use this one',
     dismiss: 'Dismiss',
+    dismissQuestion: 'Delete this version for good?',
+    useQuestion: 'Delete the saved version, and use this one?',
   },
   errors: {
     ride_changed: 'This ride changed on another device, or gained a video or critique.',

@@ -94,6 +94,9 @@ export const account: typeof english = {
     notificationsReason:
       'Te avisan cuando se sube una monta, un análisis está listo o una clase va a empezar.',
     signOutTitle: '¿Cerrar sesión?',
+    signOutUnchecked:
+      'No hay conexión con el servidor, así que Railside no pudo comprobar que tiene todo tu diario. Al cerrar sesión se borra la copia de este dispositivo, salvo lo que falte por enviar. Es más seguro esperar a tener conexión.',
+    staySignedIn: 'No cerrar sesión',
     signOutMessage:
       'Tus datos siguen en tu cuenta y se borran de este dispositivo. Lo que falte por enviar se queda aquí hasta que vuelvas a iniciar sesión.',
   },

@@ -29,8 +29,10 @@ export const sync: typeof english = {
   unreadableHint: 'No se ha cambiado nada. Libera espacio e inténtalo de nuevo.',
   clashes_one: '{{count}} registro se cambió en dos dispositivos',
   clashes_other: '{{count}} registros se cambiaron en dos dispositivos',
-  restoring:
-    'El servidor se restauró desde una copia de seguridad. Este dispositivo le enviará lo que falte.',
+  restoring: 'Comparando tu diario con el del servidor. Este dispositivo le enviará lo que falte.',
+  photoMissing:
+    'La foto no está en el servidor. Puede que otro dispositivo aún la esté enviando, o que se perdiera al restaurar una copia de seguridad.',
+  addPhotoAgain: 'Añadirla de nuevo',
   videoLost:
     'El video de esta monta se perdió al restaurar el servidor desde una copia de seguridad. Si aún lo tienes, vuelve a añadirlo.',
   deleteTitle: '¿Eliminar igualmente?',
@@ -55,6 +57,8 @@ export const sync: typeof english = {
     both: 'Conservar ambas',
     use: 'Usar esta',
     dismiss: 'Descartar',
+    dismissQuestion: '¿Eliminar esta versión para siempre?',
+    useQuestion: '¿Eliminar la versión guardada y usar esta?',
   },
   errors: {
     ride_changed: 'Esta monta cambió en otro dispositivo, o recibió un video o un análisis.',

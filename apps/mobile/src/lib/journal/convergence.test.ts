@@ -48,7 +48,7 @@ const NEW: Record<RecordKind, AnyFields> = {
 const ACTIONS = [
   ...(['log', 'edit', 'edit', 'edit', 'edit', 'edit', 'edit', 'delete', 'dismiss', 'use'] as const),
   ...(['open form', 'sync', 'sync', 'sync', 'signal', 'crash', 'replay', 'sign out'] as const),
-  ...(['back up', 'restore'] as const),
+  ...(['back up', 'restore', 'forget marks', 'check and sign out'] as const),
 ];
 type Action = (typeof ACTIONS)[number];
 
@@ -109,6 +109,8 @@ class Run {
     else if (action === 'sync') await phone.sync();
     else if (action === 'crash') await phone.crashAfter(pick % 8);
     else if (action === 'sign out') await phone.signOutAndIn();
+    else if (action === 'check and sign out') await this.signOutAfterCheck(phone);
+    else if (action === 'forget marks') world.server.forgetEarlierMarks();
     else if (action === 'back up') world.backUp();
     else if (action === 'restore') world.restore();
     else if (action === 'replay') {
@@ -117,6 +119,13 @@ class Run {
         .catch(() => undefined);
     }
     await phone.journal.sync();
+  }
+
+  /** As the app does with signal. The backup is because no later restore could draw on this phone. */
+  private async signOutAfterCheck(phone: Phone): Promise<void> {
+    await phone.sync();
+    await phone.signOutAndIn();
+    this.world.backUp();
   }
 
   private async log({ journal }: Phone, kind: RecordKind): Promise<void> {

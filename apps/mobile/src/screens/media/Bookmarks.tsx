@@ -14,6 +14,7 @@ import {
   Text,
   TextField,
   Touchable,
+  useFormDraft,
   useZodForm,
 } from '../../components';
 import type { TimelineMark } from '../../components/player';
@@ -21,6 +22,7 @@ import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
+import { editBasis } from '../../lib/journal/editBasis';
 import type { BookmarkEntry } from '../../lib/journal/types';
 import { makeStyles, useTheme } from '../../theme';
 
@@ -43,11 +45,18 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
   const { write, busy } = useWrite();
   // Saving against the bookmark as it opened keeps a note that another phone syncs in meanwhile.
   const [opened] = useState(bookmark);
-  const { control, handleSubmit } = useZodForm(noteSchema, { note: bookmark.note ?? '' });
+  const form = useZodForm(noteSchema, { note: bookmark.note ?? '' });
+  const draft = useFormDraft(`bookmark/${opened.id}`, form, { original: opened });
+  const close = (): void => {
+    draft.clear();
+    onClose();
+  };
   const save = (): void =>
-    void handleSubmit(({ note }) =>
-      write((journal) => journal.update(opened, { note: note || null }).then(onClose)),
-    )();
+    void form.handleSubmit(({ note }) => {
+      const fields = { note: note || null };
+      const seen = editBasis(draft.original ?? opened, opened, fields);
+      return write((journal) => journal.update(seen, fields).then(close));
+    })();
   return (
     <Sheet
       visible
@@ -58,7 +67,7 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
       <TextField
         optional
         multiline
-        control={control}
+        control={form.control}
         name="note"
         label={t('media.player.note')}
         placeholder={t('media.player.notePlaceholder')}
@@ -67,7 +76,7 @@ export function BookmarkSheet({ bookmark, onClose }: SheetProps): ReactElement {
       <Button label={t('common.done')} busy={busy} onPress={save} />
       <DeleteInSheet
         question={t('records.deleteBookmark')}
-        onDelete={() => write((journal) => journal.remove(opened).then(onClose))}
+        onDelete={() => write((journal) => journal.remove(opened).then(close))}
       />
     </Sheet>
   );

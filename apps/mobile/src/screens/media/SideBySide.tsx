@@ -57,6 +57,7 @@ function Side({ ride, footage, name, pair, player }: SideProps): ReactElement {
       </View>
       <Row gap="xxs">
         <IconButton
+          repeatable
           icon="chevron-back"
           label={t('media.compare.earlier', { ride: name })}
           onPress={() => side.step(-1)}
@@ -65,6 +66,7 @@ function Side({ ride, footage, name, pair, player }: SideProps): ReactElement {
           <Timeline source={side} marks={marks} />
         </Column>
         <IconButton
+          repeatable
           icon="chevron-forward"
           label={t('media.compare.later', { ride: name })}
           onPress={() => side.step(1)}

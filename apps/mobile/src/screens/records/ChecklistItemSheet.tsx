@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useHorse } from '../../api/journal';
-import { Button, DeleteInSheet, Sheet, SwitchRow, TextField, useZodForm } from '../../components';
+import {
+  Button,
+  DeleteInSheet,
+  Sheet,
+  SwitchRow,
+  TextField,
+  useFormDraft,
+  useZodForm,
+} from '../../components';
 import { HorsePicker } from '../../components/records';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
+import { editBasis } from '../../lib/journal/editBasis';
 import { checklistFormSchema } from '../../lib/journal/forms';
 import type { ChecklistEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,16 +34,22 @@ export function ChecklistItemSheet({
     shared: item.shared ?? false,
     horseId: item.horseId ?? null,
   });
+  const draft = useFormDraft(`checklist/${item.id}`, form, { original: item });
+  const close = (): void => {
+    draft.clear();
+    onClose();
+  };
   const horse = useHorse(item.horseId);
   const { lessonId, critiqueId } = item;
   const saveThen = (next: () => void): void =>
-    void form.handleSubmit((fields) =>
-      write((journal) => journal.update(item, fields).then(next)),
-    )();
-  const save = (): void => saveThen(onClose);
+    void form.handleSubmit((fields) => {
+      const seen = editBasis(draft.original ?? item, item, fields);
+      return write((journal) => journal.update(seen, fields).then(next));
+    })();
+  const save = (): void => saveThen(close);
 
   function openSource(): void {
-    onClose();
+    close();
     if (lessonId) navigation.navigate('Lesson', { lessonId });
     else if (critiqueId) navigation.navigate('Critique', { critiqueId });
   }
@@ -75,7 +90,7 @@ export function ChecklistItemSheet({
       )}
       <DeleteInSheet
         question={t('records.checklist.deleteTitle')}
-        onDelete={() => write((journal) => journal.remove(item).then(onClose))}
+        onDelete={() => write((journal) => journal.remove(item).then(close))}
       />
     </Sheet>
   );

@@ -9,6 +9,7 @@ import {
   Section,
   TextField,
   useDiscardGuard,
+  useFormDraft,
   useZodForm,
 } from '../../components';
 import { HorsePicker } from '../../components/records';
@@ -33,7 +34,7 @@ function NewItem({ horseId }: { horseId?: string }): ReactElement {
   const [picked, setPicked] = useState<string | null>(null);
   const form = useZodForm(checklistFormSchema, { text: '' });
   const typing = form.formState.isDirty;
-  const guard = useDiscardGuard(typing);
+  const guard = useDiscardGuard(typing, useFormDraft(`checklist/new/${horseId ?? ''}`, form));
   const forHorse = horseId ?? picked ?? firstHorse?.id;
   const add = form.handleSubmit(({ text }) =>
     write(async (journal) => {

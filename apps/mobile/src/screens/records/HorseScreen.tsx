@@ -28,6 +28,7 @@ import { MissingRecord } from './gates';
 import { CalendarTab } from './horse/CalendarTab';
 import { CareTab } from './horse/CareTab';
 import { HorseHero } from './horse/HorseHero';
+import { MissingPhoto } from './horse/MissingPhoto';
 import { TrendsTab } from './horse/TrendsTab';
 
 const TABS = ['timeline', 'calendar', 'trends', 'care'] as const;
@@ -119,6 +120,7 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
               <Column>
                 <SyncNotice />
                 <KeptTextNotice entry={horse} />
+                <MissingPhoto horse={horse} />
                 <Segments
                   label={t('records.horse.sections')}
                   options={TABS.map((value) => ({

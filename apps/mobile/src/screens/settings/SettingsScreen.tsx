@@ -2,12 +2,10 @@ import { displayNameSchema } from '@railside/domain/accounts';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useChangeProfile } from '../../api/account';
-import { signOut } from '../../api/signOut';
 import {
   Avatar,
   Button,
   Column,
-  Dialog,
   ErrorNotice,
   ListRow,
   Screen,
@@ -23,6 +21,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Contact, INPUTS } from '../account/parts';
 import { LanguageSettings } from './LanguageSettings';
 import { NotificationPermission } from './NotificationPermission';
+import { SignOutDialog } from './SignOutDialog';
 
 const nameSchema = z.object({ displayName: displayNameSchema });
 
@@ -100,14 +99,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       />
       <Contact />
       {open === 'name' && <NameSheet onClose={close} />}
-      <Dialog
-        visible={open === 'signOut'}
-        title={t('account.settings.signOutTitle')}
-        message={t('account.settings.signOutMessage')}
-        confirmLabel={t('account.signOut')}
-        onConfirm={signOut}
-        onClose={close}
-      />
+      {open === 'signOut' && <SignOutDialog onClose={close} />}
     </Screen>
   );
 }

@@ -83,6 +83,11 @@ export class MemoryServer implements JournalServer {
     return () => (this.database = structuredClone(backup));
   }
 
+  /** As the real server does with marks that were replaced long ago. */
+  forgetEarlierMarks(): void {
+    this.database.marks.splice(0, this.database.marks.length - 1);
+  }
+
   /** A write of the server's own, such as a video's arrival. */
   write(recordId: string, fields: AnyFields): void {
     const record = this.records.get(recordId) as StampedRecord;

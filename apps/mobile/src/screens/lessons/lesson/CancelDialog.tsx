@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { hasCode } from '../../../api/client';
 import { useLessonAction } from '../../../api/lessons';
-import { Dialog, TextField, useZodForm } from '../../../components';
+import { Dialog, TextField, useFormDraft, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { credits, otherPerson, useSide } from '../parts/labels';
 import { useNow } from '../parts/useNow';
@@ -20,8 +20,13 @@ export function CancelDialog(props: { lesson: Lesson; onClose: () => void }): Re
   const { lesson, onClose } = props;
   const side = useSide();
   const now = useNow(SECOND);
-  const { control, handleSubmit } = useZodForm(cancelSchema, { message: '' });
-  const cancel = useLessonAction(lessonsApi.cancel, onClose);
+  const form = useZodForm(cancelSchema, { message: '' });
+  const draft = useFormDraft(`cancellation/${lesson.id}`, form);
+  const close = (): void => {
+    draft.clear();
+    onClose();
+  };
+  const cancel = useLessonAction(lessonsApi.cancel, close);
   // Where this phone's clock is behind, it is the server that says the free time has passed.
   const late =
     cancellation(lesson, side, now) === 'rider_cancelled_late' ||
@@ -40,14 +45,14 @@ export function CancelDialog(props: { lesson: Lesson; onClose: () => void }): Re
       cancelLabel={t('lessons.cancel.keep')}
       busy={cancel.isPending}
       error={cancel.error}
-      onClose={onClose}
-      onConfirm={handleSubmit(({ message }) =>
+      onClose={close}
+      onConfirm={form.handleSubmit(({ message }) =>
         cancel.mutate({ params: { id: lesson.id }, body: { message, costCredits } }),
       )}
     >
       <TextField
         optional
-        control={control}
+        control={form.control}
         name="message"
         label={t('lessons.cancel.message', words)}
         limit={LESSON_LIMITS.cancelMessage}
