@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { audit } from './commands/audit.ts';
 import { backup, restore } from './commands/backup.ts';
 import { demo } from './commands/demo.ts';
+import { listDeadJobs, retryJobs } from './commands/jobs.ts';
 import { tell } from './commands/lifetime.ts';
 import { operator } from './commands/operator.ts';
 import { serve, worker } from './commands/serve.ts';
@@ -68,6 +69,14 @@ dataCommand(program, 'restore <folder>', 'make a new installation from a backup'
 
 dataCommand(program, 'audit', 'check that the books balance').action((options) =>
   audit(configOf(options)),
+);
+
+const jobs = program.command('jobs').description('manage background work that keeps failing');
+dataCommand(jobs, 'dead', 'list the jobs that have failed all their tries').action((options) =>
+  listDeadJobs(configOf(options)),
+);
+dataCommand(jobs, 'retry [kind]', 'run dead jobs again').action((kind: string | undefined, options) =>
+  retryJobs(configOf(options), kind),
 );
 
 function explain(error: unknown): string | undefined {

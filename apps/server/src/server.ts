@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
-import { localPushSender } from './notifications/push.ts';
 import { openBlobStore } from './platform/blobs/open.ts';
 import { openBus } from './platform/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
@@ -14,6 +13,7 @@ import type { Job } from './platform/jobs.ts';
 import { createLog } from './platform/log.ts';
 import { serveMetrics } from './platform/metrics.ts';
 import { startPostgres } from './platform/postgres.ts';
+import { localPushSender } from './platform/push-sender.ts';
 import { allJobs, startSweeping } from './platform/sweep.ts';
 import { SUBJECTS } from './subjects.ts';
 
@@ -65,14 +65,14 @@ export async function openContext(
     bus,
     log,
     secret,
-    pushSender: localPushSender,
+    pushSender: localPushSender(log),
     subjects: SUBJECTS,
   };
 }
 
-/** A server leaves the long jobs, which are the video work, to workers if it is told to. */
+/** A server leaves the video work to workers if it is told to. */
 export function jobsOfServer(ctx: Context): Job[] {
-  return allJobs(ctx).filter((job) => ctx.config.RAILSIDE_VIDEO_WORK || !job.slots);
+  return allJobs(ctx).filter((job) => ctx.config.RAILSIDE_VIDEO_WORK || !job.queue.forWorkers);
 }
 
 export async function startServer(

@@ -1,8 +1,9 @@
-import { HOUR, Refusal, later } from '@railside/domain/core';
+import { HOUR, Refusal, later, idSchema } from '@railside/domain/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
-import { defineJob, schedule } from '../platform/jobs.ts';
+import { defineJob, schedule, UPKEEP } from '../platform/jobs.ts';
 import type { Caller } from '../platform/subject.ts';
 import { idempotencyKeys } from '../platform/tables.ts';
 import { dealingsOf } from './dealings.ts';
@@ -23,7 +24,9 @@ const SECOND_PASS_AFTER = HOUR;
 /** Erases whatever was saved by a request or job that was under way during the deletion. */
 export const secondErasure = defineJob({
   kind: 'accounts.erase-again',
-  run: async (tx, id) => erase(tx, await userById(tx, id)),
+  queue: UPKEEP,
+  payload: z.object({ userId: idSchema }),
+  run: async (tx, { userId }) => erase(tx, await userById(tx, userId)),
 });
 
 /** Has every subject erase what it holds of the user: all of it, or none. */
@@ -39,7 +42,8 @@ export function removeAccount(ctx: Context, user: Pick<Caller, 'id' | 'role'>): 
     if (row?.deletedAt) return;
     for (const subject of tx.subjects) await subject.beforeErasure?.(tx, user);
     await erase(tx, user);
-    await schedule(tx, secondErasure, user.id, later(tx.clock.now(), SECOND_PASS_AFTER));
+    const dueAt = later(tx.clock.now(), SECOND_PASS_AFTER);
+    await schedule(tx, secondErasure, { userId: user.id }, { dueAt });
   });
 }
 

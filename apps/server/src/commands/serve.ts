@@ -42,7 +42,7 @@ export async function serve(): Promise<void> {
   ctx.log.info('Stopping');
 }
 
-/** Runs only the long jobs, which are the video work, and serves no one. */
+/** Runs only the video work, and serves no one. */
 export async function worker(config: Config): Promise<void> {
   assertInstalled(config);
   const stop = stopRequested();
@@ -50,8 +50,8 @@ export async function worker(config: Config): Promise<void> {
   const ctx = await openContext(config, cleanup);
   await claimStore(ctx);
   const metricsUrl = await serveMetrics(ctx, cleanup);
-  const longJobs = allJobs(ctx).filter((job) => job.slots);
-  cleanup.defer(startSweeping(ctx, longJobs));
+  const videoJobs = allJobs(ctx).filter((job) => job.queue.forWorkers);
+  cleanup.defer(startSweeping(ctx, videoJobs));
   ctx.log.info({ metricsUrl }, 'Railside is doing video work');
   await stop;
   ctx.log.info('Stopping');

@@ -1,4 +1,4 @@
-import { notFound } from '@railside/domain/core';
+import { notFound, idSchema } from '@railside/domain/core';
 import {
   critiqueDeadline,
   critiqueStatusAfter,
@@ -8,10 +8,11 @@ import {
   type ExpiryCause,
 } from '@railside/domain/critiques';
 import { eq } from 'drizzle-orm';
+import { z } from 'zod';
 import { endGrants, grantMedia } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/events.ts';
-import { defineJob, schedule, unschedule } from '../platform/jobs.ts';
+import { DEADLINES, defineJob, schedule, unschedule } from '../platform/jobs.ts';
 import { assertActiveProvider } from '../providers/index.ts';
 import { releaseHold } from '../wallet/ledger.ts';
 import { tellOf } from './notices.ts';
@@ -70,9 +71,9 @@ export async function shareWithProvider(
 /** Brings everything that follows from a critique's status into line with it. */
 export async function followStatus(tx: Context, row: CritiqueRow): Promise<void> {
   const deadline = critiqueDeadline(row);
-  if (deadline) await schedule(tx, expiry, row.id, deadline);
+  if (deadline) await schedule(tx, expiry, { critiqueId: row.id }, { dueAt: deadline, accountId: row.riderId });
   else {
-    await unschedule(tx, expiry, row.id);
+    await unschedule(tx, expiry, { critiqueId: row.id });
     await tx.db.delete(voiceSegments).where(eq(voiceSegments.requestId, row.id));
   }
   await shareWithProvider(tx, row, row.videoKey);
@@ -107,10 +108,14 @@ export async function expire(
   await tellOf(tx, expiryCause, expired);
 }
 
+export const ofCritique = z.object({ critiqueId: idSchema });
+
 export const expiry = defineJob({
   kind: 'expire-critique',
-  async run(tx, id) {
-    const row = await lockCritique(tx, id);
+  queue: DEADLINES,
+  payload: ofCritique,
+  async run(tx, { critiqueId }) {
+    const row = await lockCritique(tx, critiqueId);
     if (!isOverdue(row, tx.clock.now())) return;
     await expire(tx, row, row.acceptedAt ? 'undelivered' : 'unanswered');
   },

@@ -1,15 +1,18 @@
 import { later } from '@railside/domain/core';
 import {
   ACCESS_AFTER_DELIVERY,
+  EXPIRY_CAUSES,
   isOpenCritique,
   type ExpiryCause,
 } from '@railside/domain/critiques';
 import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import { deleteMedia, endGrants } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/events.ts';
+import { defineJob, runForEach, UPKEEP } from '../platform/jobs.ts';
 import { hasOpenReport } from '../safety/index.ts';
-import { expire } from './moves.ts';
+import { expire, lockCritique, ofCritique } from './moves.ts';
 import { involving, isOpen, type Viewer } from './read.ts';
 import { linkRide } from './ride.ts';
 import { critiqueRequests as requests, critiques } from './tables.ts';
@@ -59,14 +62,24 @@ export async function deleteCritiquePlayback(
   await announce(tx, [riderId, ...new Set(rows.map((row) => row.providerId))], 'critiques');
 }
 
+export const endCritique = defineJob({
+  kind: 'end-critique',
+  queue: UPKEEP,
+  payload: ofCritique.extend({ cause: z.enum(EXPIRY_CAUSES) }),
+  async run(tx, { critiqueId, cause }) {
+    const row = await lockCritique(tx, critiqueId);
+    if (isOpenCritique(row.status)) await expire(tx, row, cause);
+  },
+});
+
 async function expireOpenWork(tx: Context, which: SQL, cause: ExpiryCause): Promise<void> {
   const open = await tx.db
-    .select()
+    .select({ critiqueId: requests.id })
     .from(requests)
     .where(and(which, isOpen))
     .orderBy(requests.id)
     .for('no key update');
-  for (const row of open) await expire(tx, row, cause);
+  await runForEach(tx, endCritique, open.map((row) => ({ ...row, cause })));
 }
 
 /** Expires the open work among `which`, and ends its provider's access to what was delivered. */

@@ -5,7 +5,7 @@ import { deletedIds } from '../records/index.ts';
 import { deliverCritique } from './delivery.ts';
 import { expiry } from './moves.ts';
 import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
-import {
+import { endCritique, 
   deleteCritiquePlayback,
   endSuspendedWork,
   endWorkBetween,
@@ -68,7 +68,7 @@ export const critiqueFlow: Subject = {
       return critiqueDetail(ctx, user, id);
     }),
   ],
-  jobs: [expiry, upgradeCritique],
+  jobs: [expiry, endCritique, upgradeCritique],
   eraseUser: eraseCritiquesOf,
   suspendProvider: endSuspendedWork,
   blockPerson: endWorkBetween,

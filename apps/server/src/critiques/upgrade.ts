@@ -1,6 +1,6 @@
-import { defineJob } from '../platform/jobs.ts';
+import { defineJob, UPKEEP } from '../platform/jobs.ts';
 import { eitherHasBlocked } from '../safety/index.ts';
-import { followStatus, lockCritique } from './moves.ts';
+import { followStatus, lockCritique, ofCritique } from './moves.ts';
 import { tellOf } from './notices.ts';
 import { endWorkBetween } from './removal.ts';
 import { followRide } from './ride.ts';
@@ -11,7 +11,9 @@ import { followRide } from './ride.ts';
  */
 export const upgradeCritique = defineJob({
   kind: 'upgrade-critique',
-  async run(tx, id) {
+  queue: UPKEEP,
+  payload: ofCritique,
+  async run(tx, { critiqueId: id }) {
     const row = await lockCritique(tx, id);
     await followRide(tx, row);
     await followStatus(tx, row);

@@ -1,15 +1,18 @@
-import { Refusal } from '@railside/domain/core';
+import { Refusal, idSchema } from '@railside/domain/core';
 import {
   cancellation,
   isCalledOff,
+  outcomeReasonSchema,
   OUTCOMES,
   type CancelRequest,
   type OutcomeReason,
   type Side,
 } from '@railside/domain/lessons';
 import { and, eq, isNull } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
+import { defineJob, runForEach, UPKEEP } from '../platform/jobs.ts';
 import { lessonOver } from './booking.ts';
 import { columnFor, lockLesson, sideOf, viewOf, type LessonView, type Person } from './reading.ts';
 import { conclude } from './settling.ts';
@@ -47,7 +50,17 @@ export function cancel(
   });
 }
 
-/** Calls off each of a person's open lessons for which `why` gives a reason. */
+export const callOff = defineJob({
+  kind: 'lessons.call-off',
+  queue: UPKEEP,
+  payload: z.object({ lessonId: idSchema, reason: outcomeReasonSchema }),
+  async run(tx, { lessonId, reason }) {
+    const lesson = await lockLesson(tx, lessonId);
+    if (lesson.reason === null) await conclude(tx, lesson, reason);
+  },
+});
+
+/** Calls off each of a person's open lessons for which `why` gives a reason, soonest first. */
 async function callOffAll(
   tx: Context,
   person: Person,
@@ -59,10 +72,11 @@ async function callOffAll(
     .where(and(eq(columnFor(person), person.id), isNull(lessons.reason)))
     .orderBy(lessons.startAt)
     .for('no key update');
-  for (const lesson of open) {
+  const payloads = open.flatMap((lesson) => {
     const reason = why(lesson, tx.clock.now().getTime());
-    if (reason) await conclude(tx, lesson, reason);
-  }
+    return reason ? [{ lessonId: lesson.id, reason }] : [];
+  });
+  await runForEach(tx, callOff, payloads);
 }
 
 /** A suspension stops even a lesson under way. One whose time is up settles as usual. */

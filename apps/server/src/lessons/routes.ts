@@ -7,7 +7,7 @@ import { reportAttendance } from './attendance.ts';
 import { availabilityOf, setAvailability } from './availability.ts';
 import { book, changePlan, lastPlan, reschedule } from './booking.ts';
 import { calendarBehindLink, calendarLink } from './calendar.ts';
-import { cancel, eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
+import { callOff, cancel, eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
 import { startDemoLesson } from './demo.ts';
 import { followHorses } from './horse.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
@@ -79,7 +79,7 @@ export const liveLessons: Subject = {
     ),
   ],
   demoRoutes: [startDemoLesson],
-  jobs: lessonJobs,
+  jobs: [...lessonJobs, callOff],
   start: recordUptime,
   tidy: forgetOldRuns,
   eraseUser: eraseFromLessons,

@@ -1,4 +1,4 @@
-import { SECOND } from '@railside/domain/core';
+import { SECOND, idSchema } from '@railside/domain/core';
 import {
   completesLate,
   lessonTimes,
@@ -10,9 +10,10 @@ import {
   type Evidence,
   type OutcomeReason,
 } from '@railside/domain/lessons';
+import { z } from 'zod';
 import { publish } from '../platform/bus.ts';
 import type { Context } from '../platform/context.ts';
-import { defineJob, schedule, unschedule, type Job } from '../platform/jobs.ts';
+import { DEADLINES, defineJob, schedule, unschedule, type Job } from '../platform/jobs.ts';
 import { captureHold, releaseHold } from '../wallet/ledger.ts';
 import { readLog } from './attendance-log.ts';
 import { tellOutcome, tellReminder } from './notices.ts';
@@ -74,8 +75,8 @@ export async function conclude(
   });
   if (credits === 'captured') await captureHold(tx, lesson.id, lesson.providerId);
   else await releaseHold(tx, lesson.id);
-  await unschedule(tx, remind, lesson.id);
-  await unschedule(tx, settle, lesson.id);
+  await unschedule(tx, remind, { lessonId: lesson.id });
+  await unschedule(tx, settle, { lessonId: lesson.id });
   if (lesson.rideId) await writeRide(tx, lesson, open);
   await announceOutcome(tx, lesson, reason);
   return followTeaching(tx, lesson);
@@ -105,22 +106,29 @@ export async function settleIfDecided(
   return reason ? conclude(tx, lesson, reason) : lesson;
 }
 
-const settle: Job = defineJob({
+const ofLesson = z.object({ lessonId: idSchema });
+
+const settle: Job<z.infer<typeof ofLesson>> = defineJob({
   kind: 'lessons.settle',
-  async run(tx, id) {
-    const open = await lockLesson(tx, id);
+  queue: DEADLINES,
+  payload: ofLesson,
+  async run(tx, { lessonId }) {
+    const open = await lockLesson(tx, lessonId);
     // Read first, so that a deadline which passes while the table is applied is not skipped.
     const now = tx.clock.now().getTime();
     const evidence = await evidenceOf(tx, open);
     if ((await settleIfDecided(tx, open, evidence)).reason !== null) return;
-    await schedule(tx, settle, id, new Date(nextDeadline(open, evidence.outages, now)));
+    const dueAt = new Date(nextDeadline(open, evidence.outages, now));
+    await schedule(tx, settle, { lessonId }, { dueAt });
   },
 });
 
 const remind = defineJob({
   kind: 'lessons.remind',
-  async run(tx, id) {
-    const lesson = await lockLesson(tx, id);
+  queue: DEADLINES,
+  payload: ofLesson,
+  async run(tx, { lessonId }) {
+    const lesson = await lockLesson(tx, lessonId);
     const { reminder, noShow } = lessonTimes(lesson);
     const now = tx.clock.now().getTime();
     if (lesson.status !== 'booked' || now < reminder || now >= noShow) return;
@@ -133,10 +141,11 @@ export const lessonJobs = [settle, remind];
 /** Sets a lesson's reminder and deadline, replacing those of any earlier time. */
 export async function scheduleLesson(tx: Context, lesson: LessonRow): Promise<void> {
   const { reminder, noShow } = lessonTimes(lesson);
+  const payload = { lessonId: lesson.id };
   if (reminder >= tx.clock.now().getTime()) {
-    await schedule(tx, remind, lesson.id, new Date(reminder));
+    await schedule(tx, remind, payload, { dueAt: new Date(reminder) });
   } else {
-    await unschedule(tx, remind, lesson.id);
+    await unschedule(tx, remind, payload);
   }
-  await schedule(tx, settle, lesson.id, new Date(noShow));
+  await schedule(tx, settle, payload, { dueAt: new Date(noShow) });
 }

@@ -4,17 +4,21 @@ import { DAY, idSchema, later } from '@railside/domain/core';
 import type { VideoShape } from '@railside/domain/media';
 import { photoKeysOf } from '@railside/domain/records';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/database.ts';
-import { defineJob, schedule, unschedule } from '../platform/jobs.ts';
+import { defineJob, schedule, unschedule, type Queue } from '../platform/jobs.ts';
 import type { RecordEdit } from '../platform/subject.ts';
 import { media, type MediaRow } from './tables.ts';
+
+export const BLOB_CLEANUP: Queue = { name: 'blob-cleanup', slots: 2, forWorkers: true };
 
 /** Blobs go only after the transaction that forgot them has committed. */
 export const deleteBlob = defineJob({
   kind: 'delete-blob',
-  slots: 1,
-  run: (ctx, blobKey) => ctx.blobs.delete(blobKey),
+  queue: BLOB_CLEANUP,
+  payload: z.object({ blobKey: z.string() }),
+  run: (ctx, { blobKey }) => ctx.blobs.delete(blobKey),
 });
 
 export type NewMedia = Pick<MediaRow, 'ownerId' | 'contentType'> &
@@ -34,7 +38,7 @@ export async function storeFile<T>(
 ): Promise<T> {
   const blobKey = randomUUID();
   const { size } = await stat(path);
-  await schedule(ctx, deleteBlob, blobKey, later(ctx.clock.now(), DAY));
+  await schedule(ctx, deleteBlob, { blobKey }, { dueAt: later(ctx.clock.now(), DAY) });
   await ctx.blobs.putFile(blobKey, path);
   return transact(ctx, async (tx) => {
     let listed: MediaRow | undefined;
@@ -54,7 +58,7 @@ export async function storeFile<T>(
         .returning();
       return listed;
     });
-    await (listed ? unschedule : schedule)(tx, deleteBlob, blobKey);
+    await (listed ? unschedule : schedule)(tx, deleteBlob, { blobKey });
     return result;
   });
 }
@@ -78,8 +82,8 @@ export async function ownsMedia(ctx: Context, ownerId: string, key: string): Pro
 
 export async function deleteMediaWhere(ctx: Context, which: SQL | undefined): Promise<void> {
   await transact(ctx, async (tx) => {
-    const gone = await tx.db.delete(media).where(which).returning({ blobKey: media.blobKey });
-    for (const { blobKey } of gone) await schedule(tx, deleteBlob, blobKey);
+    const gone = await tx.db.delete(media).where(which).returning();
+    for (const { blobKey, ownerId } of gone) await schedule(tx, deleteBlob, { blobKey }, { accountId: ownerId });
   });
 }
 

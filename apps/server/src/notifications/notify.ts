@@ -1,16 +1,32 @@
 import type { Language } from '@railside/domain/core';
+import type { NotificationTarget } from '@railside/domain/notifications';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
-import type { PushData } from './push.ts';
+import { transact } from '../platform/database.ts';
+import { announce, sendToUser } from '../platform/events.ts';
+import { defineEvent, emit } from '../platform/listeners.ts';
+import type { PushData } from '../platform/push-sender.ts';
+import { notifications } from './tables.ts';
+
+type NotificationRow = typeof notifications.$inferSelect;
+
+/** Each way of reaching a closed app listens for this, and schedules its own delivery. */
+export const notificationAdded = defineEvent<NotificationRow>('notifications.added');
+
+export function pushDataOf({ id, target, onceKey }: NotificationRow): PushData {
+  return { ...target, once: onceKey ?? undefined, notificationId: id };
+}
 
 /** Writes an instant as its reader would: in their language and time zone. */
 type When = (instant: Date) => string;
 
 export interface Notice {
-  data: PushData;
+  /** What it opens. Notices that share `once` are one event, however many paths announce it. */
+  data: NotificationTarget & { once?: string };
   text: (when: When) => Record<Language, [title: string, body: string]>;
 }
 
+/** Adds to a user's notification list. It commits with `ctx`, and nothing is sent before that. */
 export async function notify(ctx: Context, userId: string, { data, text }: Notice): Promise<void> {
   const { language, timezone, deletedAt } = await userById(ctx, userId);
   if (deletedAt) return;
@@ -25,5 +41,16 @@ export async function notify(ctx: Context, userId: string, { data, text }: Notic
       timeZoneName: 'short',
     });
   const [title, body] = text(when)[language];
-  await ctx.pushSender(ctx).send(userId, title, body, data);
+  const { once: onceKey, ...target } = data;
+  await transact(ctx, async (tx) => {
+    const [added] = await tx.db
+      .insert(notifications)
+      .values({ userId, title, body, target, onceKey, createdAt: tx.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!added) return;
+    await sendToUser(tx, userId, { type: 'push', title, body, data: pushDataOf(added) });
+    await announce(tx, [userId], 'notifications');
+    await emit(tx, notificationAdded, added);
+  });
 }

@@ -1,34 +1,31 @@
-import type { NotificationTarget } from '@railside/domain/notifications';
-import type { Context } from '../platform/context.ts';
-import { announce, sendToUser } from '../platform/events.ts';
+import { SECOND, idSchema } from '@railside/domain/core';
+import { eq } from 'drizzle-orm';
+import pTimeout from 'p-timeout';
+import { z } from 'zod';
+import { defineJob, schedule } from '../platform/jobs.ts';
+import { on } from '../platform/listeners.ts';
+import { notificationAdded, pushDataOf } from './notify.ts';
 import { notifications } from './tables.ts';
 
-/** What a push opens. Pushes that share `once` are one event, however many paths announce it. */
-export type PushData = NotificationTarget & { once?: string };
+const SEND_LIMIT = 30 * SECOND;
 
-export interface PushSender {
-  send(userId: string, title: string, body: string, data: PushData): Promise<void>;
-}
+export const sendPush = defineJob({
+  kind: 'notifications.push',
+  queue: { name: 'deliveries', slots: 4 },
+  payload: z.object({ notificationId: idSchema }),
+  // About half an hour: a later push would mislead.
+  tries: 11,
+  async run(ctx, { notificationId }, { signal }) {
+    const [row] = await ctx.db
+      .select()
+      .from(notifications)
+      .where(eq(notifications.id, notificationId));
+    if (!row || row.read) return;
+    const sending = ctx.pushSender.send(row.userId, row.title, row.body, pushDataOf(row));
+    await pTimeout(sending, { milliseconds: SEND_LIMIT, signal });
+  },
+});
 
-/** Logs a push, adds it to the notification list and shows it in the user's open apps. */
-export function localPushSender(ctx: Context): PushSender {
-  return {
-    async send(userId, title, body, data) {
-      const { once: onceKey, ...target } = data;
-      const [added] = await ctx.db
-        .insert(notifications)
-        .values({ userId, title, body, target, onceKey, createdAt: ctx.clock.now() })
-        .onConflictDoNothing()
-        .returning({ id: notifications.id });
-      if (!added) return;
-      ctx.log.info({ userId, target }, 'push');
-      await sendToUser(ctx, userId, {
-        type: 'push',
-        title,
-        body,
-        data: { ...data, notificationId: added.id },
-      });
-      await announce(ctx, [userId], 'notifications');
-    },
-  };
-}
+export const pushAfterCommit = on(notificationAdded, (tx, { id, userId }) =>
+  schedule(tx, sendPush, { notificationId: id }, { accountId: userId }),
+);

@@ -5,6 +5,7 @@ import { announce } from '../platform/events.ts';
 import { pageBy } from '../platform/paging.ts';
 import type { Subject } from '../platform/subject.ts';
 import { eraseMentions, eraseNotifications } from './erasure.ts';
+import { pushAfterCommit, sendPush } from './push.ts';
 import { deviceTokens, notifications } from './tables.ts';
 
 const unreadOf = (userId: string): SQL | undefined =>
@@ -40,6 +41,8 @@ export const notificationList: Subject = {
         .onConflictDoUpdate({ target: deviceTokens.token, set: owner });
     }),
   ],
+  jobs: [sendPush],
+  listeners: [pushAfterCommit],
   beforeErasure: eraseMentions,
   eraseUser: eraseNotifications,
 };

@@ -1,14 +1,17 @@
 import { DAY, HOUR, later } from '@railside/domain/core';
 import { lt, sql } from 'drizzle-orm';
-import { defineJob, schedule, type Job } from './jobs.ts';
+import { z } from 'zod';
+import { defineJob, schedule, UPKEEP, type Job } from './jobs.ts';
 import type { Subject } from './subject.ts';
 import { busMessages, idempotencyKeys, throttles } from './tables.ts';
 
 const IDEMPOTENCY_KEY_LIFE = 30 * DAY;
 
-const tidy: Job = defineJob({
+const tidy: Job<object> = defineJob({
   kind: 'platform.tidy',
-  async run(ctx, key) {
+  queue: UPKEEP,
+  payload: z.object({}),
+  async run(ctx) {
     const now = ctx.clock.now();
     await ctx.db.delete(throttles).where(lt(throttles.resetAt, now));
     await ctx.db
@@ -18,12 +21,12 @@ const tidy: Job = defineJob({
       .delete(idempotencyKeys)
       .where(lt(idempotencyKeys.createdAt, later(now, -IDEMPOTENCY_KEY_LIFE)));
     for (const subject of ctx.subjects) await subject.tidy?.(ctx);
-    await schedule(ctx, tidy, key, later(now, HOUR));
+    await schedule(ctx, tidy, {}, { dueAt: later(now, HOUR) });
   },
 });
 
 /** Removes rows that have outlived their use, once an hour. */
 export const housekeeping: Subject = {
   jobs: [tidy],
-  start: (ctx) => schedule(ctx, tidy, 'all'),
+  start: (ctx) => schedule(ctx, tidy, {}),
 };

@@ -1,8 +1,9 @@
 import { SECOND } from '@railside/domain/core';
-import { count, lte, min } from 'drizzle-orm';
+import { count, lte, min, or } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
 import type { Context } from './context.ts';
+import { isDead } from './jobs.ts';
 import { dueWork } from './tables.ts';
 
 const REQUEST_BUCKETS = [0.005, 0.025, 0.1, 0.25, 1, 5, 30];
@@ -37,19 +38,20 @@ function measureDueWork(ctx: Context, registry: Registry): () => Promise<void> {
   const up = gauge('railside_database_up', '1 if the database answered this scrape');
   const waiting = gauge('railside_due_work', 'Jobs that are due, over all processes', ['kind']);
   const delay = gauge('railside_due_work_delay_seconds', 'Age of the oldest due job', ['kind']);
+  const dead = gauge('railside_dead_jobs', 'Jobs that have failed all their tries', ['kind']);
   return async () => {
     const now = ctx.clock.now();
     const rows = await ctx.db
-      .select({ kind: dueWork.kind, jobs: count(), oldest: min(dueWork.dueAt) })
+      .select({ kind: dueWork.kind, isDead, jobs: count(), oldest: min(dueWork.dueAt) })
       .from(dueWork)
-      .where(lte(dueWork.dueAt, now))
-      .groupBy(dueWork.kind)
+      .where(or(isDead, lte(dueWork.dueAt, now)))
+      .groupBy(dueWork.kind, isDead)
       .catch(() => undefined);
     up.set(rows ? 1 : 0);
-    waiting.reset();
-    delay.reset();
-    for (const { kind, jobs, oldest } of rows ?? []) {
-      waiting.set({ kind }, jobs);
+    for (const each of [waiting, delay, dead]) each.reset();
+    for (const { kind, jobs, oldest, ...group } of rows ?? []) {
+      (group.isDead ? dead : waiting).set({ kind }, jobs);
+      if (group.isDead) continue;
       delay.set({ kind }, (now.getTime() - (oldest ?? now).getTime()) / SECOND);
     }
   };

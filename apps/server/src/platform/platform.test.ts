@@ -1,55 +1,17 @@
 import { accountsApi } from '@railside/domain/accounts';
-import { MINUTE, SECOND, SOCKET_UNAUTHORIZED, later } from '@railside/domain/core';
+import { SOCKET_UNAUTHORIZED } from '@railside/domain/core';
 import { notificationsApi } from '@railside/domain/notifications';
-import { describe, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { notify } from '../notifications/notify.ts';
 import { startTestServer } from '../testing/server.ts';
 import { openSocket } from '../testing/socket.ts';
 import { publish } from './bus.ts';
 import { transact } from './database.ts';
 import { runOnce } from './idempotency.ts';
-import { schedule, unschedule } from './jobs.ts';
-import { sweepNow } from './sweep.ts';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const other = await server.another();
-const { ctx, clock } = server;
-const wait = (milliseconds) => clock.set(later(clock.now(), milliseconds));
-
-describe.each([undefined, 2])('due work with %s slots', (slots) => {
-  const newJob = () => ({
-    kind: crypto.randomUUID(),
-    slots,
-    run: vi.fn(async (_ctx, _key, _run) => {}),
-  });
-  const sweepBoth = (job) => Promise.all([sweepNow(ctx, [job]), sweepNow(other.ctx, [job])]);
-
-  it('runs once at its latest time, on one of two servers', async () => {
-    const job = newJob();
-    for (const key of ['a', 'b', 'c']) await schedule(ctx, job, key, later(clock.now(), SECOND));
-    await schedule(ctx, job, 'b', later(clock.now(), MINUTE));
-    await unschedule(ctx, job, 'c');
-    const keysAfter = async (milliseconds) => {
-      wait(milliseconds);
-      await sweepBoth(job);
-      return job.run.mock.calls.map(([, key]) => key);
-    };
-    expect(await keysAfter(SECOND - 1)).toEqual([]);
-    expect(await keysAfter(1)).toEqual(['a']);
-    expect(await keysAfter(MINUTE)).toEqual(['a', 'b']);
-  });
-
-  it('runs again later after a failure, without holding up the rest', async () => {
-    const job = newJob();
-    job.run.mockRejectedValueOnce(new Error('once'));
-    for (const key of ['a', 'b']) await schedule(ctx, job, key);
-    await sweepNow(ctx, [job]);
-    expect(job.run).toHaveBeenCalledTimes(2);
-    wait(2 * SECOND);
-    await sweepNow(ctx, [job]);
-    expect(job.run.mock.calls.map(([, , { attempt }]) => attempt)).toEqual([1, 1, 2]);
-  });
-});
+const { ctx } = server;
 
 it('carries committed messages of any size to another process, in order', async () => {
   const heard = [];

@@ -3,6 +3,7 @@ import type { AnyFields, RecordKind } from '@railside/domain/records';
 import type { Context } from './context.ts';
 import type { Endpoint } from './endpoint.ts';
 import type { Job } from './jobs.ts';
+import type { Listener } from './listeners.ts';
 import type { MessageHandler } from './sockets.ts';
 
 export interface Caller {
@@ -27,6 +28,8 @@ export interface Subject {
   demoRoutes?: Endpoint[];
   messages?: MessageHandler[];
   jobs?: Job[];
+  /** What it does when a subject below it announces something. */
+  listeners?: Listener[];
   /** Runs once as a process starts. `stopped` aborts when the process stops. */
   start?(ctx: Context, stopped: AbortSignal): Promise<void> | void;
   /** Runs hourly, to remove what has expired. */

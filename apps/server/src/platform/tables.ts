@@ -1,8 +1,10 @@
+import { sql } from 'drizzle-orm';
 import {
   bigserial,
   index,
   integer,
   json,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -16,17 +18,21 @@ export const installation = pgTable('installation', {
   value: text().notNull(),
 });
 
+/** A job that is waiting, running or dead. A finished one has no row. */
 export const dueWork = pgTable(
   'due_work',
   {
     id: bigserial({ mode: 'number' }).primaryKey(),
     kind: text().notNull(),
-    key: text().notNull(),
+    payload: jsonb().notNull(),
+    accountId: uuid(),
     dueAt: instant().notNull(),
     attempts: integer().notNull().default(0),
     leasedUntil: instant(),
+    deadAt: instant(),
+    lastError: text(),
   },
-  (t) => [index().on(t.dueAt), index().on(t.kind, t.key)],
+  (t) => [index('due_work_waiting').on(t.dueAt, t.id).where(sql`${t.deadAt} is null`), index().on(t.kind, t.payload)],
 );
 
 export const idempotencyKeys = pgTable(

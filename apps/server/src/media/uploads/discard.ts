@@ -1,28 +1,28 @@
 import { later, Refusal } from '@railside/domain/core';
 import { UPLOAD_IDLE_LIMIT } from '@railside/domain/media';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule } from '../../platform/jobs.ts';
 import type { RecordEdit } from '../../platform/subject.ts';
 import { deletedIds } from '../../records/index.ts';
 import { isAnyOf } from '../../records/store.ts';
-import { deleteMedia } from '../library.ts';
+import { BLOB_CLEANUP, deleteMedia } from '../library.ts';
 import { uploads, type UploadRow } from '../tables.ts';
 import { withUpload, writeRide } from './rows.ts';
 
-/** Its key is the blob's key and its handle, with a space between. */
 export const dropParts = defineJob({
   kind: 'drop-parts',
-  slots: 1,
-  async run(ctx, both) {
-    const [key = '', handle = ''] = both.split(' ');
+  queue: BLOB_CLEANUP,
+  payload: z.object({ key: z.string(), handle: z.string() }),
+  async run(ctx, { key, handle }) {
     await ctx.blobs.abortParts({ key, handle });
     await ctx.blobs.delete(key);
   },
 });
 
 export function freeParts(tx: Context, upload: UploadRow): Promise<void> {
-  return schedule(tx, dropParts, `${upload.videoKey} ${upload.handle}`);
+  return schedule(tx, dropParts, { key: upload.videoKey, handle: upload.handle }, { accountId: upload.ownerId });
 }
 
 /** Removes uploads with all that they stored: parts, or an original and its copies. */

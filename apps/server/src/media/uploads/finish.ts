@@ -2,7 +2,7 @@ import { later, Refusal, SECOND } from '@railside/domain/core';
 import { chunkCount, videoRefusal } from '@railside/domain/media';
 import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
-import { defineJob, schedule, unschedule } from '../../platform/jobs.ts';
+import { defineJob, unschedule } from '../../platform/jobs.ts';
 import { media, type UploadRow } from '../tables.ts';
 import { startCopying } from '../video/copies.ts';
 import type { VideoFacts } from '../video/facts.ts';
@@ -10,6 +10,7 @@ import { MediaTimeout, serverBusy } from '../video/ffmpeg.ts';
 import { inspectVideo, type Inspection } from '../video/inspect.ts';
 import { freeParts } from './discard.ts';
 import { notifyArrival, refuseVideo, uploadedFields } from './outcomes.ts';
+import { ofUpload, scheduleFor } from './jobs.ts';
 import { changeUpload, existing, findUpload, storedChunks, withUpload, writeRide } from './rows.ts';
 
 const RECOVERY_DELAY = 15 * SECOND;
@@ -38,7 +39,7 @@ async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promis
 
 async function conclude(tx: Context, upload: UploadRow, found: Inspection): Promise<UploadRow> {
   if (upload.state !== 'uploading') return upload;
-  await unschedule(tx, finishAfterCrash, upload.id);
+  await unschedule(tx, finishAfterCrash, { uploadId: upload.id });
   if ('facts' in found) return accept(tx, upload, found.facts);
   await freeParts(tx, upload);
   return refuseVideo(tx, upload, found.fault);
@@ -86,13 +87,14 @@ export async function completeUpload(ctx: Context, upload: UploadRow): Promise<U
 /** Finishes an upload whose server died, or ran out of time, before it had judged the file. */
 export const finishAfterCrash = defineJob({
   kind: 'finish-upload',
-  slots: 1,
-  async run(ctx, id) {
-    const upload = await findUpload(ctx, id);
+  queue: { name: 'upload-checks', slots: 1, forWorkers: true },
+  payload: ofUpload,
+  async run(ctx, { uploadId }) {
+    const upload = await findUpload(ctx, uploadId);
     if (upload && upload.storedBytes === upload.sizeBytes) await finishUpload(ctx, upload);
   },
 });
 
 export function finishUploadLater(tx: Context, upload: UploadRow): Promise<void> {
-  return schedule(tx, finishAfterCrash, upload.id, later(tx.clock.now(), RECOVERY_DELAY));
+  return scheduleFor(tx, finishAfterCrash, upload, later(tx.clock.now(), RECOVERY_DELAY));
 }

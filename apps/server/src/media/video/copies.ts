@@ -1,14 +1,16 @@
 import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { DAY, HOUR, later, MINUTE, SECOND } from '@railside/domain/core';
+import { DAY, HOUR, later, MINUTE, SECOND, idSchema } from '@railside/domain/core';
 import { videoShapeSchema, type VideoShape } from '@railside/domain/media';
 import { and, eq, not } from 'drizzle-orm';
+import { z } from 'zod';
 import { BlobStoreFull } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
-import { defineJob, schedule, type Job } from '../../platform/jobs.ts';
+import { defineJob, schedule, UPKEEP } from '../../platform/jobs.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
 import { media, type MediaRow, type UploadRow } from '../tables.ts';
+import { ofUpload, scheduleFor, type UploadJob } from '../uploads/jobs.ts';
 import { markStalled, uploadedFields } from '../uploads/outcomes.ts';
 import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
 import type { VideoFacts } from './facts.ts';
@@ -44,11 +46,12 @@ interface Work {
   signal: AbortSignal;
 }
 
-function videoJob(kind: string, slots: number, make: (work: Work) => Promise<void>): Job {
+function videoJob(kind: string, slots: number, make: (work: Work) => Promise<void>): UploadJob {
   return defineJob({
     kind,
-    slots,
-    async run(ctx, uploadId, run) {
+    queue: { name: kind, slots, forWorkers: true },
+    payload: ofUpload,
+    async run(ctx, { uploadId }, run) {
       const upload = await findUpload(ctx, uploadId);
       if (!upload?.facts || upload.state !== 'uploaded') return;
       if ((await bestCopy(ctx, upload.videoKey))?.kind === 'lean') return;
@@ -100,8 +103,9 @@ function keepCopy(
   const { upload } = work;
   return keep(work, { path, kind, shape, contentType: 'video/mp4' }, async (tx) => {
     await writeRide(tx, upload, { ...uploadedFields(upload), playable: true });
-    if (kind === 'quick') return schedule(tx, leanAfterQuick, upload.id);
-    await schedule(tx, dropQuickCopy, upload.videoKey, later(tx.clock.now(), QUICK_COPY_AFTERLIFE));
+    if (kind === 'quick') return scheduleFor(tx, leanAfterQuick, upload);
+    const dueAt = later(tx.clock.now(), QUICK_COPY_AFTERLIFE);
+    await schedule(tx, dropQuickCopy, { videoKey: upload.videoKey }, { dueAt });
   });
 }
 
@@ -129,7 +133,7 @@ async function remux(work: Work): Promise<void> {
     signal.throwIfAborted();
     // A transcode forgives a flawed stream, and needs far less space.
     ctx.log.warn({ err: error, uploadId: work.upload.id }, 'a video could not be remuxed');
-    await schedule(ctx, firstTranscode, work.upload.id);
+    await scheduleFor(ctx, firstTranscode, work.upload);
   }
 }
 
@@ -139,7 +143,7 @@ async function postpone(tx: Context, upload: UploadRow): Promise<void> {
   if (!upload.stalledAt) await markStalled(tx, upload);
   const stalledFor = now.getTime() - (upload.stalledAt ?? now).getTime();
   const wait = Math.min(Math.max(stalledFor, STALLED_WAIT.least), STALLED_WAIT.most);
-  await schedule(tx, firstTranscode, upload.id, later(now, wait));
+  await scheduleFor(tx, firstTranscode, upload, later(now, wait));
 }
 
 async function transcode(work: Work, { playable }: { playable: boolean }): Promise<void> {
@@ -170,15 +174,17 @@ async function transcode(work: Work, { playable }: { playable: boolean }): Promi
 }
 
 // Three queues, so that a rider who is waiting to watch is never behind one who already can.
-export const quickCopy: Job = videoJob('quick-copy', 2, remux);
-const firstTranscode: Job = videoJob('first-transcode', 2, (work) =>
+export const quickCopy: UploadJob = videoJob('quick-copy', 2, remux);
+const firstTranscode: UploadJob = videoJob('first-transcode', 2, (work) =>
   transcode(work, { playable: false }),
 );
-const leanAfterQuick: Job = videoJob('lean-copy', 1, (work) => transcode(work, { playable: true }));
+const leanAfterQuick: UploadJob = videoJob('lean-copy', 1, (work) => transcode(work, { playable: true }));
 
-const dropQuickCopy: Job = defineJob({
+const dropQuickCopy = defineJob({
   kind: 'drop-quick-copy',
-  run: (ctx, videoKey) =>
+  queue: UPKEEP,
+  payload: z.object({ videoKey: idSchema }),
+  run: (ctx, { videoKey }) =>
     deleteMediaWhere(
       ctx,
       and(eq(media.rootKey, videoKey), eq(media.kind, 'quick'), not(media.pinned)),
@@ -188,5 +194,5 @@ const dropQuickCopy: Job = defineJob({
 export const COPY_JOBS = [quickCopy, firstTranscode, leanAfterQuick, dropQuickCopy];
 
 export function startCopying(tx: Context, upload: UploadRow, facts: VideoFacts): Promise<void> {
-  return schedule(tx, facts.plainVideo ? quickCopy : firstTranscode, upload.id);
+  return scheduleFor(tx, facts.plainVideo ? quickCopy : firstTranscode, upload);
 }

@@ -1,0 +1,27 @@
+import { count, max } from 'drizzle-orm';
+import type { Config } from '../platform/config.ts';
+import { isDead, retryDeadJobs } from '../platform/jobs.ts';
+import { dueWork } from '../platform/tables.ts';
+import { openContext } from '../server.ts';
+import { assertInstalled } from './data.ts';
+
+export async function listDeadJobs(config: Config): Promise<void> {
+  assertInstalled(config);
+  await using cleanup = new AsyncDisposableStack();
+  const { db } = await openContext(config, cleanup);
+  const kinds = await db
+    .select({ kind: dueWork.kind, jobs: count(), error: max(dueWork.lastError) })
+    .from(dueWork)
+    .where(isDead)
+    .groupBy(dueWork.kind)
+    .orderBy(dueWork.kind);
+  for (const { kind, jobs, error } of kinds) console.log(`${kind}: ${jobs} dead. ${error}`);
+  if (kinds.length === 0) console.log('No job is dead.');
+}
+
+export async function retryJobs(config: Config, kind?: string): Promise<void> {
+  assertInstalled(config);
+  await using cleanup = new AsyncDisposableStack();
+  const jobs = await retryDeadJobs(await openContext(config, cleanup), kind);
+  console.log(`Dead jobs that will run again: ${jobs}.`);
+}
