@@ -1,1 +1,0 @@
-ALTER TABLE "voice_segments" ADD COLUMN "recorded_on" text;
