@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { lanAddresses } from '../apps/server/src/platform/lan.ts';
+import { lanAddresses } from '../apps/server/src/platform/http/lan.ts';
 import { ROOT } from './lib/root.ts';
 
 const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;

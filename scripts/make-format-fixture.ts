@@ -4,7 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { runClient } from '../apps/server/src/backup/programs.ts';
-import { currentFormat } from '../apps/server/src/platform/format.ts';
+import { currentFormat } from '../apps/server/src/platform/db/format.ts';
 import { launchServer } from '../apps/server/src/testing/process.ts';
 import { ROOT } from './lib/root.ts';
 

@@ -6,7 +6,7 @@ import { onAccountDeleted } from './src/api/client';
 import { queryClient } from './src/api/queryClient';
 import { ErrorBoundary, ToastHost } from './src/components';
 import { forgetAccount } from './src/context/forgetAccount';
-import { NativeRoot } from './src/device/nativeRoot';
+import { NativeRoot } from './src/device/ui/nativeRoot';
 import { Gate } from './src/navigation/Gate';
 import { ThemeProvider } from './src/theme';
 

@@ -5,7 +5,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { critiqueRequests } from '../../apps/server/src/critiques/tables.ts';
 import { DEMO_HORSE_IDS } from '../../apps/server/src/demo/journal.ts';
 import { lessons } from '../../apps/server/src/lessons/tables.ts';
-import { only } from '../../apps/server/src/platform/database.ts';
+import { only } from '../../apps/server/src/platform/db/database.ts';
 import { records } from '../../apps/server/src/records/tables.ts';
 import { testLesson } from '../../apps/server/src/testing/lessons.ts';
 import { accessibilityFaults } from '../support/axe.ts';

@@ -1,4 +1,4 @@
 import { recoverUploads } from './context/riderUploads';
-import { defineRecoveryTask } from './device/recoveryTask';
+import { defineRecoveryTask } from './device/background/recoveryTask';
 
 defineRecoveryTask(recoverUploads);

@@ -8,7 +8,7 @@ import { http, sessions } from '../src/api/client';
 import { queryClient } from '../src/api/queryClient';
 import { ToastHost } from '../src/components';
 import { UserContext } from '../src/context/session';
-import { serverAddress } from '../src/device/serverAddress';
+import { serverAddress } from '../src/device/system/serverAddress';
 import { i18n } from '../src/i18n';
 import { navigationRef, Stack } from '../src/navigation/Navigation';
 import type { StackParams, TabName } from '../src/navigation/routes';

@@ -75,8 +75,8 @@ const jobs = program.command('jobs').description('manage background work that ke
 dataCommand(jobs, 'dead', 'list the jobs that have failed all their tries').action((options) =>
   listDeadJobs(configOf(options)),
 );
-dataCommand(jobs, 'retry [kind]', 'run dead jobs again').action((kind: string | undefined, options) =>
-  retryJobs(configOf(options), kind),
+dataCommand(jobs, 'retry [kind]', 'run dead jobs again').action(
+  (kind: string | undefined, options) => retryJobs(configOf(options), kind),
 );
 
 function explain(error: unknown): string | undefined {

@@ -1,20 +1,20 @@
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { openBlobStore } from './platform/blobs/open.ts';
-import { openBus } from './platform/bus.ts';
+import { openBus } from './platform/realtime/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import type { Context } from './platform/context.ts';
-import { migrateDatabase, openDatabase } from './platform/database.ts';
-import { closeGracefully } from './platform/edge.ts';
-import { buildHttp } from './platform/http.ts';
-import { installationSecret } from './platform/installation.ts';
-import type { Job } from './platform/jobs.ts';
+import { migrateDatabase, openDatabase } from './platform/db/database.ts';
+import { closeGracefully } from './platform/http/edge.ts';
+import { buildHttp } from './platform/http/app.ts';
+import { installationSecret } from './platform/db/installation.ts';
+import type { Job } from './platform/jobs/jobs.ts';
 import { createLog } from './platform/log.ts';
-import { serveMetrics } from './platform/metrics.ts';
-import { startPostgres } from './platform/postgres.ts';
+import { serveMetrics } from './platform/http/metrics.ts';
+import { startPostgres } from './platform/db/postgres.ts';
 import { localPushSender } from './platform/push-sender.ts';
-import { allJobs, startSweeping } from './platform/sweep.ts';
+import { allJobs, startSweeping } from './platform/jobs/sweep.ts';
 import { SUBJECTS } from './subjects.ts';
 
 export interface ServerOptions {

@@ -9,7 +9,7 @@ import { notificationList } from './notifications/routes.ts';
 import { safety } from './safety/routes.ts';
 import { finalPayouts } from './wallet/payouts/payees.ts';
 import { operator } from './operator/routes.ts';
-import { housekeeping } from './platform/housekeeping.ts';
+import { housekeeping } from './platform/jobs/housekeeping.ts';
 import { status } from './platform/status.ts';
 import type { Subject } from './platform/subject.ts';
 import { journal } from './records/routes.ts';

@@ -8,7 +8,7 @@ import { SECOND, type Route, type RouteInput, type RouteResponse } from '@railsi
 import { statusApi, type ServerInfo } from '@railside/domain/status';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { serverAddress } from '../device/serverAddress';
+import { serverAddress } from '../device/system/serverAddress';
 import { call, http, isRefused, request, sessions } from './client';
 import { useAction, useRouteQuery, type Action } from './hooks';
 import { queryClient } from './queryClient';

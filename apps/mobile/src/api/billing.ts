@@ -1,5 +1,5 @@
 import { walletApi } from '@railside/domain/wallet';
-import { newId } from '../device/ids';
+import { newId } from '../device/system/ids';
 import type { Billing } from '../lib/purchases';
 import { request } from './client';
 

@@ -1,8 +1,8 @@
 import { createApiClient, createSessionStore } from '@railside/client/api';
 import { create } from 'axios';
-import { newId } from '../device/ids';
-import { serverAddress } from '../device/serverAddress';
-import { vault } from '../device/vault';
+import { newId } from '../device/system/ids';
+import { serverAddress } from '../device/system/serverAddress';
+import { vault } from '../device/storage/vault';
 
 export const http = create();
 

@@ -11,8 +11,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
-import { newId } from '../device/ids';
-import { network } from '../device/network';
+import { newId } from '../device/system/ids';
+import { network } from '../device/system/network';
 import { call } from './client';
 import { invalidate } from './queryClient';
 

@@ -7,8 +7,8 @@ import {
 } from '@railside/domain/imports';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useJournal } from '../context/JournalContext';
-import type { PickedDocument } from '../device/documents';
-import { saveFile } from '../device/share';
+import type { PickedDocument } from '../device/system/documents';
+import { saveFile } from '../device/system/share';
 import { calendarDate } from '../i18n/format';
 import { ApiError, request } from './client';
 

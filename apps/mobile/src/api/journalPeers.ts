@@ -1,4 +1,4 @@
-import { otherTabs } from '../device/tabs';
+import { otherTabs } from '../device/system/tabs';
 import type { JournalPeers } from '../lib/journal/types';
 
 let lastTurn: Promise<unknown> = Promise.resolve();

@@ -1,7 +1,7 @@
 import type { Page } from '@railside/domain/core';
 import { lessonsApi, type LessonNote, type NoteInput } from '@railside/domain/lessons';
 import { createContext, use, useMemo, useSyncExternalStore } from 'react';
-import { newId } from '../device/ids';
+import { newId } from '../device/system/ids';
 import { withChanges, type NoteChange, type NoteOutbox } from '../lib/lessons/noteOutbox';
 import { call } from './client';
 import { useRouteQuery } from './hooks';

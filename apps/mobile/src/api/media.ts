@@ -1,10 +1,10 @@
 import { MEDIA_LINK_LIFE, mediaApi, type MediaLink } from '@railside/domain/media';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useUser } from '../context/session';
-import { cachedImage } from '../device/imageCache';
-import { localFiles } from '../device/localFiles';
-import { probeVideo } from '../device/videoProbe';
-import type { ProbedVideo } from '../device/videoProbe.types';
+import { cachedImage } from '../device/media/imageCache';
+import { localFiles } from '../device/storage/localFiles';
+import { probeVideo } from '../device/media/videoProbe';
+import type { ProbedVideo } from '../device/media/videoProbe.types';
 import type { LocalVideo } from '../lib/uploads/types';
 import { request, serverUrl } from './client';
 

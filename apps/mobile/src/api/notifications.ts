@@ -1,6 +1,6 @@
 import { notificationsApi, type AppNotification } from '@railside/domain/notifications';
 import { useQuery } from '@tanstack/react-query';
-import { notifications, type NotificationPermission } from '../device/notifications';
+import { notifications, type NotificationPermission } from '../device/system/notifications';
 import { useAction, usePagedQuery, useRouteQuery, type Action, type PagedQuery } from './hooks';
 import { invalidate } from './queryClient';
 

@@ -1,8 +1,8 @@
 import { MIB, MINUTE, Refusal } from '@railside/domain/core';
 import { MAX_PHOTO_BYTES, mediaApi, PHOTO_FAULTS, type Audience } from '@railside/domain/media';
-import { toast } from '../components/Toast';
-import { newId } from '../device/ids';
-import { localFiles } from '../device/localFiles';
+import { toast } from '../components/overlays/Toast';
+import { newId } from '../device/system/ids';
+import { localFiles } from '../device/storage/localFiles';
 import type { LooseFile } from '../lib/uploads/intake';
 import { hasCode, isOffline, request, sessions } from './client';
 import { photoFolder } from './media';

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccountStorage } from '../context/session';
-import { newId } from '../device/ids';
+import { newId } from '../device/system/ids';
 import {
   createPurchases,
   type PackOffer,

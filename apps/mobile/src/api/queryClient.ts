@@ -2,7 +2,7 @@ import { isRefused } from '@railside/client/api';
 import { DAY, SECOND, type Topic } from '@railside/domain/core';
 import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { network } from '../device/network';
+import { network } from '../device/system/network';
 import { sessions } from './client';
 
 onlineManager.setEventListener((setOnline) =>

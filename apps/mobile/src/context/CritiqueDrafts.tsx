@@ -11,11 +11,11 @@ import {
 import { AppState } from 'react-native';
 import { deliveryLine, fetchCritique } from '../api/drafts';
 import { invalidate } from '../api/queryClient';
-import { toast } from '../components/Toast';
-import { draftedCritiques, draftFiles } from '../device/draftFiles';
-import { network } from '../device/network';
-import { otherTabs } from '../device/tabs';
-import { useUnloadWarning } from '../device/unloadWarning';
+import { toast } from '../components/overlays/Toast';
+import { draftedCritiques, draftFiles } from '../device/storage/draftFiles';
+import { network } from '../device/system/network';
+import { otherTabs } from '../device/system/tabs';
+import { useUnloadWarning } from '../device/system/unloadWarning';
 import { i18n } from '../i18n';
 import { isWaiting, Outbox } from '../lib/narration/outbox';
 import { DraftShelf, NOTHING_READ, type ShelfState } from '../lib/narration/shelf';

@@ -6,7 +6,7 @@ import { useLessons } from '../api/lessons';
 import { useNotificationPermission } from '../api/notifications';
 import { ReportOutboxContext, sendAttendanceReport } from '../api/rooms';
 import { toast } from '../components';
-import { notifications } from '../device/notifications';
+import { notifications } from '../device/system/notifications';
 import { i18n, useTranslation } from '../i18n';
 import { formatTime } from '../i18n/format';
 import { ReportOutbox } from '../lib/call/reportOutbox';

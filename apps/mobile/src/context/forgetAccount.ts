@@ -1,7 +1,7 @@
 import { sessions } from '../api/client';
 import { eraseUnsentMedia } from '../api/media';
-import { eraseCaches } from '../device/caches';
-import { draftedCritiques, draftFiles } from '../device/draftFiles';
+import { eraseCaches } from '../device/storage/caches';
+import { draftedCritiques, draftFiles } from '../device/storage/draftFiles';
 import { accountStorage } from './session';
 
 /** Removes what this device holds of an account that has been deleted. */

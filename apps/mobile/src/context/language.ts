@@ -1,6 +1,6 @@
 import { languageSchema, type Language } from '@railside/domain/core';
-import { setDocumentLanguage } from '../device/documentLanguage';
-import { storage } from '../device/storage';
+import { setDocumentLanguage } from '../device/ui/documentLanguage';
+import { storage } from '../device/storage/storage';
 import { i18n } from '../i18n';
 
 const KEY = 'language';

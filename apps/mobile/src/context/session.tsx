@@ -1,6 +1,6 @@
 import type { User } from '@railside/domain/accounts';
 import { createContext, use, useMemo } from 'react';
-import { storage } from '../device/storage';
+import { storage } from '../device/storage/storage';
 import { storeOfAccount, type KeyValueStore } from '../lib/keyValueStore';
 
 /** Null on the screens that come before sign-in. */

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { request, sessions } from '../api/client';
 import { useRouteQuery } from '../api/hooks';
-import { notifications } from '../device/notifications';
+import { notifications } from '../device/system/notifications';
 import { useNotificationLocale } from './useNotificationLocale';
 
 async function registerDevice(): Promise<boolean> {

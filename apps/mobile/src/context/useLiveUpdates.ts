@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { invalidate, refetchFrom } from '../api/queryClient';
 import { appSocket } from '../api/socket';
-import { network } from '../device/network';
-import { notifications } from '../device/notifications';
+import { network } from '../device/system/network';
+import { notifications } from '../device/system/notifications';
 import { openRooms } from '../lib/call/openRooms';
 
 function showPush({ title, body, data }: Extract<ServerEvent, { type: 'push' }>): void {

@@ -10,8 +10,8 @@ import {
 } from 'react';
 import { sessions } from '../api/client';
 import { useSignOuts } from '../api/signOut';
-import { Crashed } from '../components/ErrorBoundary';
-import { LoadingState } from '../components/States';
+import { Crashed } from '../components/feedback/ErrorBoundary';
+import { LoadingState } from '../components/feedback/States';
 import { restoreLanguage } from '../context/language';
 import { UserContext } from '../context/session';
 import { fontFiles } from '../theme/fonts';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { serverAddress } from '../device/serverAddress';
+import { serverAddress } from '../device/system/serverAddress';
 import { ChooseRoleScreen } from '../screens/account/ChooseRoleScreen';
 import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';

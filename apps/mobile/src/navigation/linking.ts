@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { linkRoot } from '../device/links';
+import { linkRoot } from '../device/system/links';
 import type { StackParams } from './routes';
 
 /** Every screen's address. Parameters that a path does not name go in the query string. */

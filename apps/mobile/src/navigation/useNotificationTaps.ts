@@ -2,7 +2,7 @@ import { notificationTargetSchema } from '@railside/domain/notifications';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { useMarkRead } from '../api/notifications';
-import { notifications } from '../device/notifications';
+import { notifications } from '../device/system/notifications';
 import { navigationRef } from './Navigation';
 import { openTarget } from './openTarget';
 

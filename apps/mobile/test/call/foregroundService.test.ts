@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { holdForeground, releaseForeground } from '../../src/device/foregroundService';
+import { holdForeground, releaseForeground } from '../../src/device/background/foregroundService';
 import { setAppState } from '../fakes/appState';
 import { backgroundService } from '../fakes/backgroundService';
 

@@ -5,7 +5,7 @@ import { accountsApi } from '@railside/domain/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { LessonsProvider } from '../../src/context/LessonsProvider';
-import * as keepAwake from '../../src/device/keepAwake';
+import * as keepAwake from '../../src/device/background/keepAwake';
 import { ArenaCheckScreen } from '../../src/screens/call/ArenaCheckScreen';
 import { CallEnded } from '../../src/screens/call/room/CallEnded';
 import { RoomScreen } from '../../src/screens/call/RoomScreen';

@@ -7,7 +7,7 @@ import { Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { queryClient, refetchFrom } from '../../src/api/queryClient';
 import { CritiqueDraftsProvider } from '../../src/context/CritiqueDrafts';
-import { draftedCritiques, draftFiles } from '../../src/device/draftFiles';
+import { draftedCritiques, draftFiles } from '../../src/device/storage/draftFiles';
 import { NO_PEERS } from '../../src/lib/journal/peers';
 import { Draft } from '../../src/lib/narration/draft';
 import { navigationRef, Stack } from '../../src/navigation/Navigation';

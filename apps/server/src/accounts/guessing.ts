@@ -2,7 +2,7 @@ import { MINUTE } from '@railside/domain/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
-import { forgetTries, forgiveTry, throttle, type Allowance } from '../platform/throttle.ts';
+import { forgetTries, forgiveTry, throttle, type Allowance } from '../platform/http/throttle.ts';
 import { knownAddresses, users } from './tables.ts';
 
 const BY_ACCOUNT: Allowance = { tries: 10, windowMs: 15 * MINUTE };

@@ -3,7 +3,7 @@ import type { PasswordChange, PasswordReset, SignIn } from '@railside/domain/acc
 import { DAY, Refusal, later } from '@railside/domain/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { only, transact } from '../platform/database.ts';
+import { only, transact } from '../platform/db/database.ts';
 import { keyedHash } from '../platform/signing.ts';
 import type { Caller } from '../platform/subject.ts';
 import { liftSignInLock, limitGuesses } from './guessing.ts';

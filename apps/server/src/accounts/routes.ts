@@ -1,7 +1,7 @@
 import { accountsApi, type Session } from '@railside/domain/accounts';
-import { networkOf } from '../platform/addresses.ts';
+import { networkOf } from '../platform/http/addresses.ts';
 import type { Context } from '../platform/context.ts';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import { limitPerKey } from '../platform/limit-per-key.ts';
 import type { Subject } from '../platform/subject.ts';
 import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';

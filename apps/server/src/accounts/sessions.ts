@@ -3,7 +3,7 @@ import type { Session } from '@railside/domain/accounts';
 import { DAY, Refusal, later } from '@railside/domain/core';
 import { and, eq, gt, isNotNull, lt, ne, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { keyedHash } from '../platform/signing.ts';
 import { accessTokenFor, revokeAccess, signedOut } from './callers.ts';
 import { sessions, users } from './tables.ts';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@railside/domain/accounts';
 import { HOUR } from '@railside/domain/core';
 import { expect, test } from 'vitest';
-import { networkOf } from '../platform/addresses.ts';
+import { networkOf } from '../platform/http/addresses.ts';
 import { fromAddress } from '../testing/client.ts';
 import { startTestServer } from '../testing/server.ts';
 

@@ -1,9 +1,9 @@
 import { MAX_SIGN_UPS_AN_HOUR } from '@railside/domain/accounts';
 import { HOUR, Refusal } from '@railside/domain/core';
-import { networkOf } from '../platform/addresses.ts';
+import { networkOf } from '../platform/http/addresses.ts';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
-import { throttle, type Allowance } from '../platform/throttle.ts';
+import { throttle, type Allowance } from '../platform/http/throttle.ts';
 
 const SIGN_UPS: Allowance = {
   tries: MAX_SIGN_UPS_AN_HOUR,

@@ -2,7 +2,7 @@ import type { Role } from '@railside/domain/accounts';
 import type { Language } from '@railside/domain/core';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, type IdColumn } from '../platform/columns.ts';
+import { instant, primaryId, type IdColumn } from '../platform/db/columns.ts';
 
 /** A deleted account keeps its row, without personal details, for the ledger to refer to. */
 export const users = pgTable(

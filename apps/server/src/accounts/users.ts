@@ -2,8 +2,8 @@ import type { ProfileChange, Role, SignUp, User } from '@railside/domain/account
 import { Refusal } from '@railside/domain/core';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
-import { announce } from '../platform/events.ts';
+import { only } from '../platform/db/database.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import { hashPassword } from './hashing.ts';
 import { users } from './tables.ts';
 

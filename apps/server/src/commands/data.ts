@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Config } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
-import { installationValue } from '../platform/installation.ts';
+import { installationValue } from '../platform/db/installation.ts';
 import { StartupError } from '../platform/startup-error.ts';
 
 /** A mistyped folder must not become a new, empty installation that then passes every check. */

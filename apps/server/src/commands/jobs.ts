@@ -1,6 +1,6 @@
 import { count, max } from 'drizzle-orm';
 import type { Config } from '../platform/config.ts';
-import { isDead, retryDeadJobs } from '../platform/jobs.ts';
+import { isDead, retryDeadJobs } from '../platform/jobs/jobs.ts';
 import { dueWork } from '../platform/tables.ts';
 import { openContext } from '../server.ts';
 import { assertInstalled } from './data.ts';

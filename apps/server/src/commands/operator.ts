@@ -4,7 +4,7 @@ import { signUpSchema } from '@railside/domain/accounts';
 import { setPassword } from '../accounts/passwords.ts';
 import { createUser, userByEmail } from '../accounts/users.ts';
 import type { Config } from '../platform/config.ts';
-import { checked } from '../platform/errors.ts';
+import { checked } from '../platform/http/errors.ts';
 import { StartupError } from '../platform/startup-error.ts';
 import { openContext } from '../server.ts';
 import { assertInstalled, holdsDemo } from './data.ts';

@@ -10,7 +10,7 @@ import { safetyApi } from '@railside/domain/safety';
 import { walletApi } from '@railside/domain/wallet';
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it } from 'vitest';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { recordsOf } from '../records/index.ts';
 import { clientFor } from '../testing/client.ts';
 import { readyDelivery, TEST_SUMMARY, testCritique, testVoice } from '../testing/critiques.ts';

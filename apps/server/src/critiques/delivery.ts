@@ -11,7 +11,7 @@ import { and, eq } from 'drizzle-orm';
 import { userById } from '../accounts/users.ts';
 import { storeMedia } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { findRecord, writeRecords } from '../records/index.ts';
 import { captureHold } from '../wallet/ledger.ts';
 import { joinVoice, type EncodedVoice } from './aac.ts';

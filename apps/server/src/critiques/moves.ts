@@ -11,8 +11,8 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { endGrants, grantMedia } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
-import { announce } from '../platform/events.ts';
-import { DEADLINES, defineJob, schedule, unschedule } from '../platform/jobs.ts';
+import { announce } from '../platform/realtime/announce.ts';
+import { DEADLINES, defineJob, schedule, unschedule } from '../platform/jobs/jobs.ts';
 import { assertActiveProvider } from '../providers/index.ts';
 import { releaseHold } from '../wallet/ledger.ts';
 import { tellOf } from './notices.ts';
@@ -71,7 +71,8 @@ export async function shareWithProvider(
 /** Brings everything that follows from a critique's status into line with it. */
 export async function followStatus(tx: Context, row: CritiqueRow): Promise<void> {
   const deadline = critiqueDeadline(row);
-  if (deadline) await schedule(tx, expiry, { critiqueId: row.id }, { dueAt: deadline, accountId: row.riderId });
+  if (deadline)
+    await schedule(tx, expiry, { critiqueId: row.id }, { dueAt: deadline, accountId: row.riderId });
   else {
     await unschedule(tx, expiry, { critiqueId: row.id });
     await tx.db.delete(voiceSegments).where(eq(voiceSegments.requestId, row.id));

@@ -1,5 +1,5 @@
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { refundCapture } from '../wallet/ledger.ts';
 import { lockCritique, move } from './moves.ts';
 

@@ -9,8 +9,8 @@ import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-
 import { z } from 'zod';
 import { deleteMedia, endGrants } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
-import { announce } from '../platform/events.ts';
-import { defineJob, runForEach, UPKEEP } from '../platform/jobs.ts';
+import { announce } from '../platform/realtime/announce.ts';
+import { defineJob, runForEach, UPKEEP } from '../platform/jobs/jobs.ts';
 import { hasOpenReport } from '../safety/index.ts';
 import { expire, lockCritique, ofCritique } from './moves.ts';
 import { involving, isOpen, type Viewer } from './read.ts';
@@ -79,7 +79,11 @@ async function expireOpenWork(tx: Context, which: SQL, cause: ExpiryCause): Prom
     .where(and(which, isOpen))
     .orderBy(requests.id)
     .for('no key update');
-  await runForEach(tx, endCritique, open.map((row) => ({ ...row, cause })));
+  await runForEach(
+    tx,
+    endCritique,
+    open.map((row) => ({ ...row, cause })),
+  );
 }
 
 /** Expires the open work among `which`, and ends its provider's access to what was delivered. */

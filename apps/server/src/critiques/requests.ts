@@ -4,7 +4,7 @@ import { assertPriceUnchanged } from '@railside/domain/wallet';
 import { and, eq } from 'drizzle-orm';
 import { playbackCopy } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { bookableProvider } from '../providers/index.ts';
 import { findRecord, lockRide } from '../records/index.ts';
 import { holdCredits, releaseHold } from '../wallet/ledger.ts';

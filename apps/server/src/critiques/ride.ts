@@ -3,7 +3,7 @@ import type { RideCritique } from '@railside/domain/records';
 import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { announce } from '../platform/events.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import type { RecordEdit } from '../platform/subject.ts';
 import { findRecord, moveHomework, writeRecords } from '../records/index.ts';
 import { isAnyOf, lockJournal } from '../records/store.ts';

@@ -1,11 +1,12 @@
 import { critiquesApi as api } from '@railside/domain/critiques';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { deletedIds } from '../records/index.ts';
 import { deliverCritique } from './delivery.ts';
 import { expiry } from './moves.ts';
 import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
-import { endCritique, 
+import {
+  endCritique,
   deleteCritiquePlayback,
   endSuspendedWork,
   endWorkBetween,

@@ -10,7 +10,7 @@ import { expect, test } from 'vitest';
 import { DEMO_HORSE_IDS } from '../demo/journal.ts';
 import { DEMO_EMAILS } from '../demo/people.ts';
 import { uploads } from '../media/tables.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { clientFor } from '../testing/client.ts';
 import { testClip } from '../testing/clips.ts';
 import { FIXTURE_PASSWORD, startFromFormat } from '../testing/earlier-format.ts';

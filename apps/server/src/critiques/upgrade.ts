@@ -1,4 +1,4 @@
-import { defineJob, UPKEEP } from '../platform/jobs.ts';
+import { defineJob, UPKEEP } from '../platform/jobs/jobs.ts';
 import { eitherHasBlocked } from '../safety/index.ts';
 import { followStatus, lockCritique, ofCritique } from './moves.ts';
 import { tellOf } from './notices.ts';

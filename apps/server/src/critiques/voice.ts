@@ -11,7 +11,7 @@ import {
 } from '@railside/domain/critiques';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { encodeVoice } from './aac.ts';
 import { lockOwnWork } from './moves.ts';
 import { voiceSegments } from './tables.ts';

@@ -4,7 +4,7 @@ import { Refusal } from '@railside/domain/core';
 import type { ImportReport, LoggedRide } from '@railside/domain/imports';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { recordsOf, writeRecords, type RecordWrite, type Stored } from '../records/index.ts';
 import { isAnyOf, lockJournal } from '../records/store.ts';
 import { records } from '../records/tables.ts';

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { importsApi } from '@railside/domain/imports';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { exportParts, exportRides } from './export.ts';
 import { importRides, previewImport } from './import.ts';

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, importsApi } from '@railside/domain/
 import { CHUNK_BYTES, uploadsApi } from '@railside/domain/media';
 import pg from 'pg';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { lockJournal } from '../records/store.ts';
 import { clientFor } from '../testing/client.ts';
 import { openEmptyUpload } from '../testing/media.ts';

@@ -19,7 +19,7 @@ import {
 } from '@railside/domain/lessons';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { readLog, saveLog } from './attendance-log.ts';
 import { tellEntered } from './notices.ts';
 import { changeLesson, lockLesson, readLesson, sideOf, type Person } from './reading.ts';

@@ -8,8 +8,8 @@ import { eq } from 'drizzle-orm';
 import { lockAccounts } from '../accounts/locking.ts';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
-import { only, transact } from '../platform/database.ts';
-import { announce } from '../platform/events.ts';
+import { only, transact } from '../platform/db/database.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import { availabilities } from './tables.ts';
 
 const DEFAULTS = { slots: [], noticeMin: DEFAULT_NOTICE_MIN, gapMin: 0, daysOff: [] };

@@ -11,8 +11,8 @@ import {
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
-import { defineJob, runForEach, UPKEEP } from '../platform/jobs.ts';
+import { transact } from '../platform/db/database.ts';
+import { defineJob, runForEach, UPKEEP } from '../platform/jobs/jobs.ts';
 import { lessonOver } from './booking.ts';
 import { columnFor, lockLesson, sideOf, viewOf, type LessonView, type Person } from './reading.ts';
 import { conclude } from './settling.ts';

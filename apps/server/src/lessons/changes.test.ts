@@ -10,7 +10,7 @@ import { describe, expect, it } from 'vitest';
 import { removeAccount } from '../accounts/deletion.ts';
 import { critiqueRequests } from '../critiques/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { decide } from '../providers/profiles.ts';
 import { findRecord, recordsOf } from '../records/index.ts';
 import { block } from '../safety/blocks.ts';

@@ -11,7 +11,7 @@ import {
 } from '@railside/domain/lessons';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { assertActiveProvider } from '../providers/index.ts';
 import { findRecord, horseCard } from '../records/index.ts';
 import { eitherHasBlocked } from '../safety/blocks.ts';

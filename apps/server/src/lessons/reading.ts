@@ -9,10 +9,10 @@ import { and, eq, getTableColumns, gt, gte, isNull, lt, not, or, sql, type SQL }
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
-import type { Answer } from '../platform/endpoint.ts';
-import { announce } from '../platform/events.ts';
-import { pageBy } from '../platform/paging.ts';
+import { only } from '../platform/db/database.ts';
+import type { Answer } from '../platform/http/endpoint.ts';
+import { announce } from '../platform/realtime/announce.ts';
+import { pageBy } from '../platform/db/paging.ts';
 import type { Caller } from '../platform/subject.ts';
 import { blockedWith } from '../safety/blocks.ts';
 import { availabilities, lessons, type LessonRow } from './tables.ts';

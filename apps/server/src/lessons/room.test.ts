@@ -10,7 +10,7 @@ import {
 import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { describe, expect, it } from 'vitest';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { decide } from '../providers/profiles.ts';
 import { recordsOf, writeRecords } from '../records/index.ts';
 import { attend, testLesson, type Stay } from '../testing/lessons.ts';

@@ -1,5 +1,5 @@
 import { lessonsApi } from '@railside/domain/lessons';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { listedProvider } from '../providers/index.ts';
 import { readLog } from './attendance-log.ts';

@@ -11,9 +11,9 @@ import {
   type OutcomeReason,
 } from '@railside/domain/lessons';
 import { z } from 'zod';
-import { publish } from '../platform/bus.ts';
+import { publish } from '../platform/realtime/bus.ts';
 import type { Context } from '../platform/context.ts';
-import { DEADLINES, defineJob, schedule, unschedule, type Job } from '../platform/jobs.ts';
+import { DEADLINES, defineJob, schedule, unschedule, type Job } from '../platform/jobs/jobs.ts';
 import { captureHold, releaseHold } from '../wallet/ledger.ts';
 import { readLog } from './attendance-log.ts';
 import { tellOutcome, tellReminder } from './notices.ts';

@@ -20,7 +20,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant, primaryId } from '../platform/columns.ts';
+import { instant, primaryId } from '../platform/db/columns.ts';
 
 export const availabilities = pgTable('availabilities', {
   providerId: userId().primaryKey(),

@@ -6,8 +6,8 @@ import { photoKeysOf } from '@railside/domain/records';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
-import { defineJob, schedule, unschedule, type Queue } from '../platform/jobs.ts';
+import { transact } from '../platform/db/database.ts';
+import { defineJob, schedule, unschedule, type Queue } from '../platform/jobs/jobs.ts';
 import type { RecordEdit } from '../platform/subject.ts';
 import { media, type MediaRow } from './tables.ts';
 
@@ -83,7 +83,8 @@ export async function ownsMedia(ctx: Context, ownerId: string, key: string): Pro
 export async function deleteMediaWhere(ctx: Context, which: SQL | undefined): Promise<void> {
   await transact(ctx, async (tx) => {
     const gone = await tx.db.delete(media).where(which).returning();
-    for (const { blobKey, ownerId } of gone) await schedule(tx, deleteBlob, { blobKey }, { accountId: ownerId });
+    for (const { blobKey, ownerId } of gone)
+      await schedule(tx, deleteBlob, { blobKey }, { accountId: ownerId });
   });
 }
 

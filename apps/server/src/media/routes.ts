@@ -1,9 +1,9 @@
 import { HOUR } from '@railside/domain/core';
 import { mediaApi } from '@railside/domain/media';
 import { eq } from 'drizzle-orm';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
-import { throttle } from '../platform/throttle.ts';
+import { throttle } from '../platform/http/throttle.ts';
 import { dropGrantsTo } from './grants.ts';
 import { deleteBlob, deleteMediaWhere, deleteReplacedPhotos } from './library.ts';
 import { fileBehindLink, signLink } from './links.ts';

@@ -3,7 +3,7 @@ import { assertFits, type StorageUse } from '@railside/domain/media';
 import { and, eq, gt, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { BlobStoreFull } from '../platform/blobs/store.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { wallets } from '../wallet/tables.ts';
 import { media, uploads } from './tables.ts';
 

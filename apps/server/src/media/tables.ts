@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant, primaryId } from '../platform/columns.ts';
+import { instant, primaryId } from '../platform/db/columns.ts';
 import type { VideoFacts } from './video/facts.ts';
 
 /** A ride's video is its `original`, and the `quick` and `lean` copies and `thumbnail` made of it. */

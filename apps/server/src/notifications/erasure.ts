@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { dealingsOf } from '../accounts/dealings.ts';
 import type { Context } from '../platform/context.ts';
-import { announce } from '../platform/events.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import type { Caller } from '../platform/subject.ts';
 import { notifications } from './tables.ts';
 

@@ -2,9 +2,9 @@ import type { Language } from '@railside/domain/core';
 import type { NotificationTarget } from '@railside/domain/notifications';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
-import { announce, sendToUser } from '../platform/events.ts';
-import { defineEvent, emit } from '../platform/listeners.ts';
+import { transact } from '../platform/db/database.ts';
+import { announce, sendToUser } from '../platform/realtime/announce.ts';
+import { defineEvent, emit } from '../platform/events.ts';
 import type { PushData } from '../platform/push-sender.ts';
 import { notifications } from './tables.ts';
 

@@ -2,8 +2,8 @@ import { SECOND, idSchema } from '@railside/domain/core';
 import { eq } from 'drizzle-orm';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
-import { defineJob, schedule } from '../platform/jobs.ts';
-import { on } from '../platform/listeners.ts';
+import { defineJob, schedule } from '../platform/jobs/jobs.ts';
+import { on } from '../platform/events.ts';
 import { notificationAdded, pushDataOf } from './notify.ts';
 import { notifications } from './tables.ts';
 

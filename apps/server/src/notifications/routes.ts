@@ -1,8 +1,8 @@
 import { notificationsApi } from '@railside/domain/notifications';
 import { and, eq, not, type SQL } from 'drizzle-orm';
-import { serve } from '../platform/endpoint.ts';
-import { announce } from '../platform/events.ts';
-import { pageBy } from '../platform/paging.ts';
+import { serve } from '../platform/http/endpoint.ts';
+import { announce } from '../platform/realtime/announce.ts';
+import { pageBy } from '../platform/db/paging.ts';
 import type { Subject } from '../platform/subject.ts';
 import { eraseMentions, eraseNotifications } from './erasure.ts';
 import { pushAfterCommit, sendPush } from './push.ts';

@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { sessions, userId } from '../accounts/tables.ts';
-import { instant, primaryId } from '../platform/columns.ts';
+import { instant, primaryId } from '../platform/db/columns.ts';
 
 export const notifications = pgTable(
   'notifications',

@@ -4,9 +4,9 @@ import type { ProviderDecision, ProviderStatus } from '@railside/domain/provider
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
-import type { Answer } from '../platform/endpoint.ts';
-import { pageBy } from '../platform/paging.ts';
+import { only } from '../platform/db/database.ts';
+import type { Answer } from '../platform/http/endpoint.ts';
+import { pageBy } from '../platform/db/paging.ts';
 import { described, profileColumns, profileOf, type Profile } from '../providers/profiles.ts';
 import { providerProfiles } from '../providers/tables.ts';
 import { operatorActions } from './tables.ts';

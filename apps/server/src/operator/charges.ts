@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { userById } from '../accounts/users.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
-import type { Answer } from '../platform/endpoint.ts';
+import type { Answer } from '../platform/http/endpoint.ts';
 import type { Caller } from '../platform/subject.ts';
 import { findEntry } from '../wallet/ledger.ts';
 import { operatorActions } from './tables.ts';

@@ -3,7 +3,7 @@ import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { UserRow } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
-import { decodeCursor, pageBy } from '../platform/paging.ts';
+import { decodeCursor, pageBy } from '../platform/db/paging.ts';
 
 const EMAIL = sql`${users.email}`;
 const NAME = sql`lower(${users.displayName})`;

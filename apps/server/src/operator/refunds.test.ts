@@ -7,7 +7,7 @@ import { safetyApi } from '@railside/domain/safety';
 import { ITEM_KINDS, walletApi } from '@railside/domain/wallet';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { profileOf } from '../providers/profiles.ts';
 import { editReview } from '../reviews/service.ts';
 import { reviews } from '../reviews/tables.ts';

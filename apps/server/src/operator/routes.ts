@@ -1,6 +1,6 @@
 import { operatorApi as api } from '@railside/domain/operator';
 import { walletApi } from '@railside/domain/wallet';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { decide } from '../providers/profiles.ts';
 import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';

@@ -1,7 +1,7 @@
 import type { OperatorActionKind } from '@railside/domain/operator';
 import { bigserial, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userId, users } from '../accounts/tables.ts';
-import { instant } from '../platform/columns.ts';
+import { instant } from '../platform/db/columns.ts';
 
 export const operatorActions = pgTable(
   'operator_actions',

@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 import type { BlobStore } from './blobs/store.ts';
-import type { Bus } from './bus.ts';
+import type { Bus } from './realtime/bus.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
-import type { Database } from './database.ts';
+import type { Database } from './db/database.ts';
 import type { PushSender } from './push-sender.ts';
 import type { Subject } from './subject.ts';
 

@@ -5,9 +5,9 @@ import { expect, it, vi } from 'vitest';
 import { notify } from '../notifications/notify.ts';
 import { startTestServer } from '../testing/server.ts';
 import { openSocket } from '../testing/socket.ts';
-import { publish } from './bus.ts';
-import { transact } from './database.ts';
-import { runOnce } from './idempotency.ts';
+import { publish } from './realtime/bus.ts';
+import { transact } from './db/database.ts';
+import { runOnce } from './http/idempotency.ts';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const other = await server.another();

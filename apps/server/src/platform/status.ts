@@ -1,7 +1,7 @@
 import { statusApi } from '@railside/domain/status';
 import { receiptVerifier } from '../wallet/billing.ts';
 import { sql } from 'drizzle-orm';
-import { serve } from './endpoint.ts';
+import { serve } from './http/endpoint.ts';
 import type { Subject } from './subject.ts';
 
 export const status: Subject = {

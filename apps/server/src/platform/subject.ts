@@ -1,10 +1,10 @@
 import type { Role } from '@railside/domain/accounts';
 import type { AnyFields, RecordKind } from '@railside/domain/records';
 import type { Context } from './context.ts';
-import type { Endpoint } from './endpoint.ts';
-import type { Job } from './jobs.ts';
-import type { Listener } from './listeners.ts';
-import type { MessageHandler } from './sockets.ts';
+import type { Endpoint } from './http/endpoint.ts';
+import type { Job } from './jobs/jobs.ts';
+import type { Listener } from './events.ts';
+import type { MessageHandler } from './realtime/sockets.ts';
 
 export interface Caller {
   id: string;

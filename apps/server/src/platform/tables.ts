@@ -10,7 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns.ts';
+import { instant, primaryId } from './db/columns.ts';
 
 /** Values made at first start and shared by every server process. */
 export const installation = pgTable('installation', {
@@ -32,7 +32,12 @@ export const dueWork = pgTable(
     deadAt: instant(),
     lastError: text(),
   },
-  (t) => [index('due_work_waiting').on(t.dueAt, t.id).where(sql`${t.deadAt} is null`), index().on(t.kind, t.payload)],
+  (t) => [
+    index('due_work_waiting')
+      .on(t.dueAt, t.id)
+      .where(sql`${t.deadAt} is null`),
+    index().on(t.kind, t.payload),
+  ],
 );
 
 export const idempotencyKeys = pgTable(

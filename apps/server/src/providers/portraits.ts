@@ -6,7 +6,7 @@ import { deleteMedia, sendFile, storePhotoThumbnail } from '../media/index.ts';
 import { findMedia } from '../media/library.ts';
 import { media } from '../media/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { findProfile } from './profiles.ts';
 import { providerProfiles } from './tables.ts';
 

@@ -13,8 +13,8 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
-import { announce } from '../platform/events.ts';
+import { transact } from '../platform/db/database.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import { decisionNotice } from './notices.ts';
 import { providerProfiles } from './tables.ts';
 

@@ -1,6 +1,6 @@
 import { providersApi } from '@railside/domain/providers';
 import { eq } from 'drizzle-orm';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { sendPortrait, withPortrait } from './portraits.ts';
 import { apply, changeApproved, findProfile } from './profiles.ts';

@@ -2,7 +2,7 @@ import { accountsApi } from '@railside/domain/accounts';
 import { providersApi, type ProviderSearch } from '@railside/domain/providers';
 import { safetyApi } from '@railside/domain/safety';
 import { expect, it } from 'vitest';
-import { encodeCursor } from '../platform/paging.ts';
+import { encodeCursor } from '../platform/db/paging.ts';
 import { decideOn } from '../testing/market.ts';
 import { testProvider } from '../testing/providers.ts';
 import { startTestServer } from '../testing/server.ts';

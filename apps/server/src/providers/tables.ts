@@ -3,7 +3,7 @@ import type { ProviderKind, ProviderStatus } from '@railside/domain/providers';
 import { sql, type SQL } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant } from '../platform/columns.ts';
+import { instant } from '../platform/db/columns.ts';
 
 /**
  * The condition for appearing in search. It is written without parameters, so that a prepared

@@ -2,7 +2,7 @@ import { DAY, later, Refusal } from '@railside/domain/core';
 import { JOURNAL_RESTORED } from '@railside/domain/records';
 import { and, eq, exists, lt, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { prepared } from '../platform/database.ts';
+import { prepared } from '../platform/db/database.ts';
 import { earlierMarks, journals } from './tables.ts';
 
 /** A phone that has been away for longer compares its whole journal, as after a restore. */

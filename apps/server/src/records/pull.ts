@@ -1,7 +1,7 @@
 import { MAX_RECORDS_PER_PULL, type PullAnswer } from '@railside/domain/records';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { prepared } from '../platform/database.ts';
+import { prepared } from '../platform/db/database.ts';
 import { currentMark } from './marks.ts';
 import { syncedColumns } from './store.ts';
 import { journals, records } from './tables.ts';

@@ -3,7 +3,7 @@ import { CRITIQUE_ANSWER_WINDOW } from '@railside/domain/critiques';
 import { recordsApi, type Change } from '@railside/domain/records';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { testCritique } from '../testing/critiques.ts';
 import { playableRide } from '../testing/media.ts';
 import { testProvider } from '../testing/providers.ts';

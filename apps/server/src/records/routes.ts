@@ -1,5 +1,5 @@
 import { recordsApi } from '@railside/domain/records';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { eraseRecords } from './erasure.ts';
 import { forgetOldMarks } from './marks.ts';

@@ -2,8 +2,8 @@ import { Refusal } from '@railside/domain/core';
 import { parentOf, type StampedRecord } from '@railside/domain/records';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
-import { announce } from '../platform/events.ts';
+import { only } from '../platform/db/database.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import { retireMark } from './marks.ts';
 import { journals, records } from './tables.ts';
 

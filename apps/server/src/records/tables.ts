@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant } from '../platform/columns.ts';
+import { instant } from '../platform/db/columns.ts';
 
 /** One row a rider. Every writer locks it, so positions are handed out in the order of commits. */
 export const journals = pgTable('journals', {

@@ -7,7 +7,7 @@ import {
   type StampedRecord,
 } from '@railside/domain/records';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import { announceRecords, loadRecords, lockJournal, saveRecords } from './store.ts';
 
 /** Bounds the size of a statement, and how long other requests wait for the event loop. */

@@ -1,5 +1,5 @@
 import { reviewsApi } from '@railside/domain/reviews';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import {
   editReview,

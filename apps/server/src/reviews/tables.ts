@@ -2,7 +2,7 @@ import type { ReviewItemKind } from '@railside/domain/reviews';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant, primaryId } from '../platform/columns.ts';
+import { instant, primaryId } from '../platform/db/columns.ts';
 
 export const reviews = pgTable(
   'reviews',

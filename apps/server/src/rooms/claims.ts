@@ -4,7 +4,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { evidenceOf, type Admission } from '../lessons/index.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { roomStays } from './tables.ts';
 
 export interface Stay {

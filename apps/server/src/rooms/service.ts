@@ -31,7 +31,7 @@ import {
   type Admission,
 } from '../lessons/index.ts';
 import type { Context } from '../platform/context.ts';
-import type { Connection } from '../platform/sockets.ts';
+import type { Connection } from '../platform/realtime/sockets.ts';
 import { claimSeat, reclaimSeat, saveMute, takenSeats, type Claim } from './claims.ts';
 import { iceSettingsFor } from './ice.ts';
 import { switchboardOf, type Member } from './switchboard.ts';

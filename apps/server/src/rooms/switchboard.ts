@@ -7,9 +7,9 @@ import {
 } from '@railside/domain/lessons';
 import type { RoomEvent, RoomStanding } from '@railside/domain/rooms';
 import { onOutcome } from '../lessons/index.ts';
-import { publish, type Bus } from '../platform/bus.ts';
+import { publish, type Bus } from '../platform/realtime/bus.ts';
 import type { Context } from '../platform/context.ts';
-import type { Connection } from '../platform/sockets.ts';
+import type { Connection } from '../platform/realtime/sockets.ts';
 import type { Claim } from './claims.ts';
 
 /** A socket of this process that holds a seat. It is lost with the process, and the phone rejoins. */

@@ -4,10 +4,10 @@ import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
-import type { Answer } from '../platform/endpoint.ts';
-import { announce } from '../platform/events.ts';
-import { pageBy } from '../platform/paging.ts';
+import { transact } from '../platform/db/database.ts';
+import type { Answer } from '../platform/http/endpoint.ts';
+import { announce } from '../platform/realtime/announce.ts';
+import { pageBy } from '../platform/db/paging.ts';
 import { blocks } from './tables.ts';
 
 /** The ids of those whom the viewer has blocked, or who have blocked the viewer. */

@@ -2,7 +2,7 @@ import { isItemKind, type ItemKind } from '@railside/domain/wallet';
 import { userById } from '../accounts/users.ts';
 import { notify, type Notice } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
-import { announce } from '../platform/events.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import type { reports } from './tables.ts';
 
 type Wording = (rider: string, kind: ItemKind) => ReturnType<Notice['text']>;

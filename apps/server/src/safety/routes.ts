@@ -1,6 +1,6 @@
 import { safetyApi } from '@railside/domain/safety';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { block, blockedBy, unblock } from './blocks.ts';
 import { fileReport, latestReport } from './reports.ts';

@@ -2,7 +2,7 @@ import type { ReportKind, ReportStatus } from '@railside/domain/safety';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant, primaryId } from '../platform/columns.ts';
+import { instant, primaryId } from '../platform/db/columns.ts';
 
 export const reports = pgTable(
   'reports',

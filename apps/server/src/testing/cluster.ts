@@ -4,8 +4,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { migrateDatabase } from '../platform/database.ts';
-import { startPostgres } from '../platform/postgres.ts';
+import { migrateDatabase } from '../platform/db/database.ts';
+import { startPostgres } from '../platform/db/postgres.ts';
 
 export interface Cluster extends AsyncDisposable {
   url: string;

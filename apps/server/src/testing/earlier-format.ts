@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { inject } from 'vitest';
 import { runClient } from '../backup/programs.ts';
-import { connectOnce } from '../platform/database.ts';
+import { connectOnce } from '../platform/db/database.ts';
 import { newDatabase } from './cluster.ts';
 import { startTestServer, type TestServer } from './server.ts';
 

@@ -9,7 +9,7 @@ import { attend, type Stay } from '../demo/attendance.ts';
 import { openLesson } from '../lessons/booking.ts';
 import type { LessonRow } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
+import { transact } from '../platform/db/database.ts';
 import type { Client } from './client.ts';
 
 export { attend, type Stay };

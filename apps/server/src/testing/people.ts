@@ -3,7 +3,7 @@ import type { Role, Session } from '@railside/domain/accounts';
 import { openSession } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { appendEntry } from '../wallet/ledger.ts';
 import { clientFor, type Client } from './client.ts';
 

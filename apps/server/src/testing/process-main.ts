@@ -2,7 +2,7 @@
 import { KIB } from '@railside/domain/core';
 import { seedDemo } from '../demo/seed.ts';
 import { readConfig } from '../platform/config.ts';
-import { sweepNow } from '../platform/sweep.ts';
+import { sweepNow } from '../platform/jobs/sweep.ts';
 import { jobsOfServer, startServer } from '../server.ts';
 
 export interface Launch {

@@ -5,7 +5,7 @@ import { openSession } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
 import type { LessonRow } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { testLesson } from './lessons.ts';
 import { newUser, type TestUser } from './people.ts';
 import { testProvider } from './providers.ts';

@@ -3,7 +3,7 @@ import { later } from '@railside/domain/core';
 import { inject } from 'vitest';
 import type { Clock } from '../platform/clock.ts';
 import { readConfig } from '../platform/config.ts';
-import { sweepNow } from '../platform/sweep.ts';
+import { sweepNow } from '../platform/jobs/sweep.ts';
 import { startServer, type Server } from '../server.ts';
 import { clientFor, type Client } from './client.ts';
 import { newDatabase, temporaryFolder } from './cluster.ts';

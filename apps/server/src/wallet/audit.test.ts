@@ -9,7 +9,7 @@ import { gt, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { sessions } from '../accounts/tables.ts';
-import { only } from '../platform/database.ts';
+import { only } from '../platform/db/database.ts';
 import { RefusedError } from '../testing/client.ts';
 import { testCritique } from '../testing/critiques.ts';
 import { openAllHours } from '../testing/lessons.ts';

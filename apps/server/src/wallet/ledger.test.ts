@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LEDGER_EFFECTS, providerEarning } from '@railside/domain/wallet';
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { databaseError } from '../platform/database.ts';
+import { databaseError } from '../platform/db/database.ts';
 import { startTestServer } from '../testing/server.ts';
 import {
   appendEntry,

@@ -7,8 +7,8 @@ import {
 } from '@railside/domain/wallet';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
-import { transact } from '../platform/database.ts';
-import { announce } from '../platform/events.ts';
+import { transact } from '../platform/db/database.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import { ledgerEntries, wallets } from './tables.ts';
 
 export type LedgerEntry = typeof ledgerEntries.$inferSelect;

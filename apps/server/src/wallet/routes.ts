@@ -1,5 +1,5 @@
 import { CREDIT_PACKS, walletApi } from '@railside/domain/wallet';
-import { serve } from '../platform/endpoint.ts';
+import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { redeemReceipt } from './billing.ts';
 import { earningsOf, historyOf, walletOf } from './statements.ts';

@@ -2,7 +2,7 @@ import type { LedgerRefKind, LedgerType } from '@railside/domain/wallet';
 import { sql } from 'drizzle-orm';
 import { bigserial, check, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
-import { instant } from '../platform/columns.ts';
+import { instant } from '../platform/db/columns.ts';
 
 /** Append-only. The triggers of the wallet guards migration check each entry and keep `wallets`. */
 export const ledgerEntries = pgTable(

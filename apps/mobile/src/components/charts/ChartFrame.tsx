@@ -4,8 +4,8 @@ import Svg, { Line } from 'react-native-svg';
 import { formatNumber } from '../../i18n/format';
 import type { Scale } from '../../lib/chartScale';
 import { makeStyles, useTheme } from '../../theme';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Column, Row } from '../layout/Layout';
+import { Text } from '../display/Text';
 
 export interface Plot {
   width: number;

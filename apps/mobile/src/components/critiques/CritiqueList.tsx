@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useCritiques } from '../../api/critiques';
 import { useTranslation } from '../../i18n';
 import { openTab, useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { PagedList } from '../PagedList';
-import { Section } from '../Section';
-import { EmptyState } from '../States';
+import { Button } from '../controls/Button';
+import { PagedList } from '../layout/PagedList';
+import { Section } from '../layout/Section';
+import { EmptyState } from '../feedback/States';
 import { CritiqueRow } from './CritiqueRow';
 
 const MOST_ON_HOME = 3;

@@ -8,8 +8,8 @@ import {
 } from '@railside/domain/critiques';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Ink } from '../../device/ink';
-import { createVideoDevice, createVoiceDevice } from '../../device/media';
+import type { Ink } from '../../device/ui/ink';
+import { createVideoDevice, createVoiceDevice } from '../../device/media/media';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { makeStyles } from '../../theme';
@@ -23,9 +23,9 @@ import {
   type Pictured,
 } from '../player';
 import { linkTo, usePlayheadLife } from '../player/hooks';
-import { QueryView } from '../States';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { QueryView } from '../feedback/States';
+import { Text } from '../display/Text';
+import { Touchable } from '../controls/Touchable';
 import { useInk } from './useInk';
 
 /** More than this are still reached by the timeline and the skip buttons. */

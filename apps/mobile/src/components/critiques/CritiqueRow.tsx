@@ -4,11 +4,11 @@ import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
-import { Row } from '../Layout';
-import { ListRow } from '../ListRow';
+import { Row } from '../layout/Layout';
+import { ListRow } from '../layout/ListRow';
 import { RideThumbnail } from '../media/RideThumbnail';
-import { Pill } from '../Pill';
-import { Text } from '../Text';
+import { Pill } from '../display/Pill';
+import { Text } from '../display/Text';
 import { DraftPill } from './DraftPill';
 import { critiqueTitle, statusPill, timeLeftPill } from './labels';
 

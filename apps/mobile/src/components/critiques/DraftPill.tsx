@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDraftSummaries } from '../../context/CritiqueDrafts';
 import { useTranslation } from '../../i18n';
 import { sendStanding } from '../../lib/narration/outbox';
-import { Pill } from '../Pill';
+import { Pill } from '../display/Pill';
 
 /** Says that this device has a draft of a critique, and whether it is on its way. */
 export function DraftPill({ critique }: { critique: Critique }): ReactElement | null {

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '@railside/domain/core';
 import type { Critique, CritiqueStatus, ExpiryCause } from '@railside/domain/critiques';
 import { i18n } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/format';
-import type { Tone } from '../Pill';
+import type { Tone } from '../display/Pill';
 
 const { t } = i18n;
 

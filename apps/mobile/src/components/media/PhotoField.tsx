@@ -5,10 +5,10 @@ import { addPhoto, sendPhotosSoon } from '../../api/photos';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
-import { Button, IconButton } from '../Button';
-import { Field } from '../Field';
-import { Icon } from '../Icon';
-import { Row } from '../Layout';
+import { Button, IconButton } from '../controls/Button';
+import { Field } from '../forms/Field';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Layout';
 import { MediaImage } from './MediaImage';
 import { usePicking } from './usePicking';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLocalVideo } from '../../api/media';
 import type { LocalVideo } from '../../lib/uploads/types';
-import { Icon } from '../Icon';
+import { Icon } from '../display/Icon';
 import { Cover, MediaImage } from './MediaImage';
 
 interface Props {

@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useHeldVideo, useRiderUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { videoText } from '../../i18n/uploadText';
-import { IconButton } from '../Button';
-import { Dialog } from '../Dialog';
-import { Field } from '../Field';
-import { ListRow } from '../ListRow';
-import { toast } from '../Toast';
+import { IconButton } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
+import { Field } from '../forms/Field';
+import { ListRow } from '../layout/ListRow';
+import { toast } from '../overlays/Toast';
 import { RideThumbnail } from './RideThumbnail';
 import { VideoChooser } from './VideoChooser';
 

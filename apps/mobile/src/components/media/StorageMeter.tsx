@@ -4,9 +4,9 @@ import { useRouteQuery } from '../../api/hooks';
 import { useTranslation } from '../../i18n';
 import { errorMessage } from '../../i18n/errors';
 import { formatSize } from '../../i18n/uploadText';
-import { Column } from '../Layout';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { Column } from '../layout/Layout';
+import { ProgressBar } from '../feedback/ProgressBar';
+import { Text } from '../display/Text';
 
 const NEARLY_FULL = 0.9;
 

@@ -3,10 +3,10 @@ import { useRiderUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { canRetry } from '../../lib/uploads/errors';
 import type { UploadView } from '../../lib/uploads/types';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { Row } from '../Layout';
-import { toast } from '../Toast';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
+import { Row } from '../layout/Layout';
+import { toast } from '../overlays/Toast';
 
 export function UploadControls({ upload }: { upload: UploadView }): ReactElement {
   const { t } = useTranslation();

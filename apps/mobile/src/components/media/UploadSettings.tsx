@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useRiderUploads, useUploads } from '../../context/uploads';
-import { transport } from '../../device/uploadTransport';
+import { transport } from '../../device/background/uploadTransport';
 import { useTranslation } from '../../i18n';
-import { Section } from '../Section';
-import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
-import { toast } from '../Toast';
+import { Section } from '../layout/Section';
+import { SwitchRow } from '../controls/SwitchRow';
+import { Text } from '../display/Text';
+import { toast } from '../overlays/Toast';
 import { StorageMeter } from './StorageMeter';
 
 export function UploadSettings(): ReactElement {

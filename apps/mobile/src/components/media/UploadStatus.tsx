@@ -3,9 +3,9 @@ import { useTranslation } from '../../i18n';
 import { uploadText } from '../../i18n/uploadText';
 import type { UploadPhase, UploadView } from '../../lib/uploads/types';
 import type { ColorName } from '../../theme';
-import { Pill } from '../Pill';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { Pill } from '../display/Pill';
+import { ProgressBar } from '../feedback/ProgressBar';
+import { Text } from '../display/Text';
 import { StorageMeter } from './StorageMeter';
 
 const BAR_COLORS: Partial<Record<UploadPhase['name'], ColorName>> = {

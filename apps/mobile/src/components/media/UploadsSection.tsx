@@ -6,7 +6,7 @@ import { joinDetails } from '../../i18n/format';
 import { videoText } from '../../i18n/uploadText';
 import type { UploadView } from '../../lib/uploads/types';
 import { useAppNavigation } from '../../navigation/routes';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../layout/ListRow';
 import { rideTitle } from '../records/labels';
 import { RideThumbnail } from './RideThumbnail';
 import { UploadStatus } from './UploadStatus';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useRiderUploads } from '../../context/uploads';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Button } from '../controls/Button';
+import { Column, Row } from '../layout/Layout';
+import { Text } from '../display/Text';
 import { usePicking } from './usePicking';
 
 /** Picks or records a video. With a `rideId` it starts uploading; without, it waits in the tray. */

@@ -1,10 +1,10 @@
 import { Refusal } from '@railside/domain/core';
 import { useState, type ReactElement } from 'react';
-import { pickFromLibrary } from '../../device/library';
+import { pickFromLibrary } from '../../device/media/library';
 import { useTranslation } from '../../i18n';
 import type { LooseFile } from '../../lib/uploads/intake';
-import { ErrorNotice } from '../Notice';
-import { PermissionNotice } from '../PermissionNotice';
+import { ErrorNotice } from '../feedback/Notice';
+import { PermissionNotice } from '../feedback/PermissionNotice';
 
 interface Picking {
   /** Resolves with the error that `notice` shows, if there was one. */

@@ -2,10 +2,10 @@ import type { Size } from '@railside/domain/critiques';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLandscape } from '../../device/orientation';
+import { useLandscape } from '../../device/ui/orientation';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
-import { GradientFrame } from '../Card';
+import { GradientFrame } from '../layout/Card';
 
 /** In a page, a tall video takes no more of the window than this, so that its controls show too. */
 const TALLEST_SHARE = 0.46;

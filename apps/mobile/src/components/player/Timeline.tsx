@@ -4,8 +4,8 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { makeStyles, useTheme } from '../../theme';
-import { Row } from '../Layout';
-import { Text } from '../Text';
+import { Row } from '../layout/Layout';
+import { Text } from '../display/Text';
 import { useEngineState } from './hooks';
 
 /** How far a screen reader's swipe moves. */

@@ -5,10 +5,10 @@ import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 import { PLAYBACK_RATES, type RidePlayer } from '../../lib/player/ridePlayer';
 import { makeStyles } from '../../theme';
-import { IconButton } from '../Button';
-import { Row } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { IconButton } from '../controls/Button';
+import { Row } from '../layout/Layout';
+import { Text } from '../display/Text';
+import { Touchable } from '../controls/Touchable';
 import { useEngineState } from './hooks';
 
 interface Step {

@@ -5,8 +5,8 @@ import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-nativ
 import { useOnline } from '../../api/hooks';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
-import { Button } from '../Button';
-import { Text } from '../Text';
+import { Button } from '../controls/Button';
+import { Text } from '../display/Text';
 import { useEngineState, useKeptWaiting, type Pictured } from './hooks';
 
 function Trouble({ player }: { player: Playhead }): ReactElement | null {

@@ -5,8 +5,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { mediaLink } from '../../api/media';
-import { createVideoDevice } from '../../device/media';
-import type { VideoDevice } from '../../device/media.types';
+import { createVideoDevice } from '../../device/media/media';
+import type { VideoDevice } from '../../device/media/media.types';
 import { RidePlayer } from '../../lib/player/ridePlayer';
 
 /** One part of an engine's state. `select` must return a primitive, or something that it holds. */

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { makeStyles, type ColorName } from '../../theme';
-import { Card } from '../Card';
-import { Icon, type IconName } from '../Icon';
-import { Column } from '../Layout';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Card } from '../layout/Card';
+import { Icon, type IconName } from '../display/Icon';
+import { Column } from '../layout/Layout';
+import { Text } from '../display/Text';
+import { Touchable } from '../controls/Touchable';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useCareDue, useHorses, useJournalValue } from '../../api/journal';
 import { useNotificationPermission } from '../../api/notifications';
-import { notifications } from '../../device/notifications';
+import { notifications } from '../../device/system/notifications';
 import { useTranslation } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/format';
 import { CARE_REMINDER_PREFIX, planCareReminders } from '../../lib/journal/reminders';

@@ -3,7 +3,7 @@ import { useHorse } from '../../api/journal';
 import { useTranslation } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import type { ChecklistEntry } from '../../lib/journal/types';
-import { IconButton } from '../Button';
+import { IconButton } from '../controls/Button';
 import { ActionRow } from './ActionRow';
 import { horseLabel } from './labels';
 import { useWrite } from './useWrite';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useJournalValue } from '../../api/journal';
 import { useTranslation } from '../../i18n';
-import { EmptyState } from '../States';
+import { EmptyState } from '../feedback/States';
 
 /** An empty list of records. Until the journal has been downloaded, it does not say there are none. */
 export function EmptyJournal(props: ComponentProps<typeof EmptyState>): ReactElement {

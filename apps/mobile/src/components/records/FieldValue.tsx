@@ -21,9 +21,9 @@ import {
 import { heightText } from '../../lib/journal/forms';
 import type { Journal } from '../../lib/journal/journal';
 import { makeStyles } from '../../theme';
-import { Icon } from '../Icon';
+import { Icon } from '../display/Icon';
 import { MediaImage } from '../media/MediaImage';
-import { Text } from '../Text';
+import { Text } from '../display/Text';
 import { exerciseName, feelName, fieldName, horseLabel, repeatText, resultText } from './labels';
 
 const { t } = i18n;

@@ -1,12 +1,12 @@
 import type { HorseCard as Card, HorseFields } from '@railside/domain/records';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from '../../i18n';
-import { Card as Surface } from '../Card';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { Notice } from '../Notice';
-import { Pill } from '../Pill';
-import { Text } from '../Text';
+import { Card as Surface } from '../layout/Card';
+import { Icon } from '../display/Icon';
+import { Column, Row } from '../layout/Layout';
+import { Notice } from '../feedback/Notice';
+import { Pill } from '../display/Pill';
+import { Text } from '../display/Text';
 import { horseDetails } from './labels';
 
 /** A horse's particulars, under its name. Children are further pills. */

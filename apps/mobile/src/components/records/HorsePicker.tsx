@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useHorses } from '../../api/journal';
 import { useTranslation } from '../../i18n';
-import { ChipGroup } from '../Chips';
-import { Field } from '../Field';
+import { ChipGroup } from '../controls/Chips';
+import { Field } from '../forms/Field';
 
 interface Props {
   value: string | null | undefined;

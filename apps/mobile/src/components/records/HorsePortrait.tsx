@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import type { HorseEntry } from '../../lib/journal/types';
 import { makeStyles, useTheme } from '../../theme';
-import { HorseMark } from '../HorseMark';
+import { HorseMark } from '../display/HorseMark';
 import { MediaImage } from '../media/MediaImage';
 
 /** Fills its parent with the horse's photo, or with the horse mark while there is none to show. */

@@ -10,11 +10,11 @@ import { useEntry } from '../../api/journal';
 import { useTranslation } from '../../i18n';
 import type { Entry } from '../../lib/journal/types';
 import { makeStyles } from '../../theme';
-import { Button } from '../Button';
-import { DeleteQuestion } from '../DeleteInSheet';
-import { Column, Row } from '../Layout';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Button } from '../controls/Button';
+import { DeleteQuestion } from '../overlays/DeleteInSheet';
+import { Column, Row } from '../layout/Layout';
+import { Notice } from '../feedback/Notice';
+import { Text } from '../display/Text';
 import { fieldLabel, FieldValue } from './FieldValue';
 import { useWrite } from './useWrite';
 

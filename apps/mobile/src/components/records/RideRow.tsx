@@ -7,12 +7,12 @@ import { formatDay, formatMinutes, joinDetails } from '../../i18n/format';
 import { hasCritiqueReady, isUnderCritique } from '../../lib/journal/coaching';
 import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
-import { Row } from '../Layout';
-import { ListRow } from '../ListRow';
+import { Row } from '../layout/Layout';
+import { ListRow } from '../layout/ListRow';
 import { RideThumbnail } from '../media/RideThumbnail';
 import { UploadPill } from '../media/UploadStatus';
-import { Pill } from '../Pill';
-import { Text } from '../Text';
+import { Pill } from '../display/Pill';
+import { Text } from '../display/Text';
 import { horseLabel, resultText, RIDE_LOOKS, rideTitle } from './labels';
 import { syncPills } from './SyncNotice';
 

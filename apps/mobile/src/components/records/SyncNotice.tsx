@@ -3,10 +3,10 @@ import { useJournalStatus } from '../../api/journal';
 import { i18n, useTranslation } from '../../i18n';
 import type { Entry, JournalStatus, RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Pill } from '../Pill';
-import { Touchable } from '../Touchable';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
+import { Pill } from '../display/Pill';
+import { Touchable } from '../controls/Touchable';
 
 /** What is yet to sync, if anything is. */
 export function unsyncedText({ restoring, waiting, caughtUp }: JournalStatus): string | undefined {

@@ -5,7 +5,7 @@ import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
 import { isLeavingWithHorse } from '../../lib/journal/checklist';
 import { useAppNavigation } from '../../navigation/routes';
-import { Section } from '../Section';
+import { Section } from '../layout/Section';
 import { ChecklistRow } from './ChecklistRow';
 
 const SHOWN = 3;

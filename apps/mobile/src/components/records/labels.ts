@@ -19,8 +19,8 @@ import { i18n } from '../../i18n';
 import { formatMinutes, formatNumber, joinDetails } from '../../i18n/format';
 import { heightText } from '../../lib/journal/forms';
 import type { ColorName } from '../../theme';
-import type { Option } from '../Chips';
-import type { IconName } from '../Icon';
+import type { Option } from '../controls/Chips';
+import type { IconName } from '../display/Icon';
 
 const { t } = i18n;
 

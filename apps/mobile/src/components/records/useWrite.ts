@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useJournal } from '../../context/JournalContext';
 import { useTranslation } from '../../i18n';
 import type { Journal } from '../../lib/journal/journal';
-import { toast } from '../Toast';
+import { toast } from '../overlays/Toast';
 
 interface Writer {
   busy: boolean;

@@ -2,9 +2,9 @@ import { safetyApi } from '@railside/domain/safety';
 import { useState, type ReactElement } from 'react';
 import { useBlockChange } from '../../api/safety';
 import { useTranslation } from '../../i18n';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { toast } from '../Toast';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
+import { toast } from '../overlays/Toast';
 
 interface Props {
   id: string;

@@ -2,7 +2,7 @@ import type { Charge } from '@railside/domain/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../i18n';
 import { formatDate } from '../../i18n/format';
-import { Notice } from '../Notice';
+import { Notice } from '../feedback/Notice';
 
 /** Tells a rider when an item was refunded, and why. */
 export function RefundNotice({ refund }: { refund: NonNullable<Charge['refund']> }): ReactElement {

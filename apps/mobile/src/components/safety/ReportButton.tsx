@@ -4,7 +4,7 @@ import { useOwnReport } from '../../api/safety';
 import { useCharge } from '../../api/wallet';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { RefundNotice } from './RefundNotice';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { connectTo } from '../../api/account';
 import { Button, TextField, useZodForm } from '../../components';
-import { serverAddress } from '../../device/serverAddress';
+import { serverAddress } from '../../device/system/serverAddress';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountPage } from './parts';

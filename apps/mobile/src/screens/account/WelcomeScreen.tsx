@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components';
 import { chooseLanguage, LANGUAGE_NAMES } from '../../context/language';
-import { serverAddress } from '../../device/serverAddress';
+import { serverAddress } from '../../device/system/serverAddress';
 import { currentLanguage, useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme';

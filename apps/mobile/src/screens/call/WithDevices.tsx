@@ -1,7 +1,7 @@
 import type { Seat } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, LoadingState, PermissionNotice, Screen } from '../../components';
-import { CaptureDenied } from '../../device/webrtc.types';
+import { CaptureDenied } from '../../device/call/webrtc.types';
 import { useTranslation } from '../../i18n';
 import { useDevices, type Devices } from './hooks/useDevices';
 

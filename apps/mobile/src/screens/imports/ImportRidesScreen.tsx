@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRideImport } from '../../api/imports';
 import { Button, Card, Column, ErrorNotice, Screen, Text, toast } from '../../components';
-import { pickDocument } from '../../device/documents';
+import { pickDocument } from '../../device/system/documents';
 import { useTranslation } from '../../i18n';
 import { openTab, type ScreenProps } from '../../navigation/routes';
 import { DateOrderQuestion } from './DateOrderQuestion';

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, EmptyState, LoadingState, PermissionNotice, Screen } from '../../components';
 import { useRiderUploads } from '../../context/uploads';
-import { askToRecord } from '../../device/rideCamera';
+import { askToRecord } from '../../device/media/rideCamera';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecording } from './useRecording';

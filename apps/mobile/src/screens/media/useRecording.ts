@@ -1,7 +1,7 @@
 import { SECOND } from '@railside/domain/core';
 import { MAX_VIDEO_SECONDS } from '@railside/domain/media';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import type { RideRecorder } from '../../device/rideCamera.types';
+import type { RideRecorder } from '../../device/media/rideCamera.types';
 import type { LooseFile } from '../../lib/uploads/intake';
 
 const CLOCK_TICK = SECOND / 4;

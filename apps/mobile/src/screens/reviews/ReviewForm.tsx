@@ -25,7 +25,7 @@ import {
   useFormDraft,
   useZodForm,
 } from '../../components';
-import { useDiscardQuestion } from '../../components/Question';
+import { useDiscardQuestion } from '../../components/overlays/Question';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { formatDate } from '../../i18n/format';

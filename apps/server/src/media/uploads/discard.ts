@@ -3,7 +3,7 @@ import { UPLOAD_IDLE_LIMIT } from '@railside/domain/media';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { defineJob, schedule } from '../../platform/jobs.ts';
+import { defineJob, schedule } from '../../platform/jobs/jobs.ts';
 import type { RecordEdit } from '../../platform/subject.ts';
 import { deletedIds } from '../../records/index.ts';
 import { isAnyOf } from '../../records/store.ts';
@@ -22,7 +22,12 @@ export const dropParts = defineJob({
 });
 
 export function freeParts(tx: Context, upload: UploadRow): Promise<void> {
-  return schedule(tx, dropParts, { key: upload.videoKey, handle: upload.handle }, { accountId: upload.ownerId });
+  return schedule(
+    tx,
+    dropParts,
+    { key: upload.videoKey, handle: upload.handle },
+    { accountId: upload.ownerId },
+  );
 }
 
 /** Removes uploads with all that they stored: parts, or an original and its copies. */

@@ -2,7 +2,7 @@ import { later, Refusal, SECOND } from '@railside/domain/core';
 import { chunkCount, videoRefusal } from '@railside/domain/media';
 import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
-import { defineJob, unschedule } from '../../platform/jobs.ts';
+import { defineJob, unschedule } from '../../platform/jobs/jobs.ts';
 import { media, type UploadRow } from '../tables.ts';
 import { startCopying } from '../video/copies.ts';
 import type { VideoFacts } from '../video/facts.ts';

@@ -11,7 +11,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import { authenticate } from '../../accounts/callers.ts';
 import type { Context } from '../../platform/context.ts';
-import { only, transact } from '../../platform/database.ts';
+import { only, transact } from '../../platform/db/database.ts';
 import { keyedHash } from '../../platform/signing.ts';
 import { lockRide } from '../../records/index.ts';
 import { assertAccountHasRoom, assertStoreHasRoom } from '../storage.ts';

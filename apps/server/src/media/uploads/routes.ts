@@ -3,7 +3,7 @@ import { recordsApi } from '@railside/domain/records';
 import type { FastifyRequest } from 'fastify';
 import { bearerToken } from '../../accounts/callers.ts';
 import type { Context } from '../../platform/context.ts';
-import { serve } from '../../platform/endpoint.ts';
+import { serve } from '../../platform/http/endpoint.ts';
 import type { Subject } from '../../platform/subject.ts';
 import type { UploadRow } from '../tables.ts';
 import { COPY_JOBS } from '../video/copies.ts';

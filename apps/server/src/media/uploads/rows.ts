@@ -3,7 +3,7 @@ import type { UploadStatus } from '@railside/domain/media';
 import type { Ride, RideFields } from '@railside/domain/records';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
-import { prepared, transact } from '../../platform/database.ts';
+import { prepared, transact } from '../../platform/db/database.ts';
 import { lockRide, ownedRide, writeRecords } from '../../records/index.ts';
 import { uploadChunks, uploads, type UploadRow } from '../tables.ts';
 

@@ -14,7 +14,7 @@ import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { BlobStoreFull } from '../../platform/blobs/store.ts';
-import { transact } from '../../platform/database.ts';
+import { transact } from '../../platform/db/database.ts';
 import { lockJournal } from '../../records/store.ts';
 import { clientFor, type Client } from '../../testing/client.ts';
 import { writePaddedClip } from '../../testing/clips.ts';

@@ -7,7 +7,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
 import { BlobStoreFull } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
-import { defineJob, schedule, UPKEEP } from '../../platform/jobs.ts';
+import { defineJob, schedule, UPKEEP } from '../../platform/jobs/jobs.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
 import { media, type MediaRow, type UploadRow } from '../tables.ts';
 import { ofUpload, scheduleFor, type UploadJob } from '../uploads/jobs.ts';
@@ -178,7 +178,9 @@ export const quickCopy: UploadJob = videoJob('quick-copy', 2, remux);
 const firstTranscode: UploadJob = videoJob('first-transcode', 2, (work) =>
   transcode(work, { playable: false }),
 );
-const leanAfterQuick: UploadJob = videoJob('lean-copy', 1, (work) => transcode(work, { playable: true }));
+const leanAfterQuick: UploadJob = videoJob('lean-copy', 1, (work) =>
+  transcode(work, { playable: true }),
+);
 
 const dropQuickCopy = defineJob({
   kind: 'drop-quick-copy',

@@ -6,7 +6,7 @@ import { mediaApi, uploadsApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { sweepNow } from '../../platform/sweep.ts';
+import { sweepNow } from '../../platform/jobs/sweep.ts';
 import { HEVC, frameNumber, testClip, type ClipOptions } from '../../testing/clips.ts';
 import { download, playableRide, uploadVideo } from '../../testing/media.ts';
 import { createRecord } from '../../testing/records.ts';

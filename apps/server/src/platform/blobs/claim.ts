@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { installationValue } from '../installation.ts';
+import { installationValue } from '../db/installation.ts';
 import { StartupError } from '../startup-error.ts';
 import { installation } from '../tables.ts';
 import { BlobMissing, type BlobStore } from './store.ts';

@@ -11,7 +11,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { temporaryFolder } from '../../testing/cluster.ts';
 import { startS3 } from '../../testing/s3.ts';
 import { readConfig } from '../config.ts';
-import { refusalFor } from '../errors.ts';
+import { refusalFor } from '../http/errors.ts';
 import { openBlobStore } from './open.ts';
 import { BlobMissing, type BlobStore, type Part, type PartialBlob } from './store.ts';
 

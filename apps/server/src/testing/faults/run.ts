@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MIB } from '@railside/domain/core';
-import { runOnCluster } from '../../platform/postgres.ts';
+import { runOnCluster } from '../../platform/db/postgres.ts';
 import { auditBooks } from '../../wallet/audit.ts';
 import { writePaddedClip } from '../clips.ts';
 import { startCluster, temporaryFolder } from '../cluster.ts';

@@ -4,9 +4,9 @@ import { stringify } from 'csv-stringify/sync';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Answer } from '../../platform/endpoint.ts';
+import type { Answer } from '../../platform/http/endpoint.ts';
 import { guardFormula } from '../../platform/formulas.ts';
-import { pageBy } from '../../platform/paging.ts';
+import { pageBy } from '../../platform/db/paging.ts';
 import { departedPayees, payoutBatches, payouts } from './tables.ts';
 
 function selectBatches({ db }: Context) {

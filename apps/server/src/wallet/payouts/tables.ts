@@ -2,7 +2,7 @@ import type { PayoutStatus } from '@railside/domain/payouts';
 import { sql } from 'drizzle-orm';
 import { bigint, date, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { userId } from '../../accounts/tables.ts';
-import { instant, primaryId } from '../../platform/columns.ts';
+import { instant, primaryId } from '../../platform/db/columns.ts';
 
 export const payoutBatches = pgTable('payout_batches', {
   week: date().primaryKey(),

@@ -1,6 +1,6 @@
 import { BATTERY_FOR_LESSON, isBatteryBelow } from '@railside/domain/rooms';
 import type { ReactElement } from 'react';
-import { useBattery } from '../../../device/battery';
+import { useBattery } from '../../../device/call/battery';
 import { useTranslation } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
 import { CheckRow } from './CheckRow';

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { isOffline } from '../../../api/client';
 import { arenaCheckServer } from '../../../api/rooms';
 import { IconButton } from '../../../components';
-import { rtc } from '../../../device/webrtc';
+import { rtc } from '../../../device/call/webrtc';
 import { useTranslation } from '../../../i18n';
 import { errorMessage } from '../../../i18n/errors';
 import { testConnection, type ConnectionResult } from '../../../lib/call/connectionTest';

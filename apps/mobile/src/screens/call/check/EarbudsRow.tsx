@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton, Row } from '../../../components';
-import type { CallAudio } from '../../../device/callAudio';
-import { say } from '../../../device/speech';
+import type { CallAudio } from '../../../device/call/callAudio';
+import { say } from '../../../device/call/speech';
 import { currentLocale, useTranslation } from '../../../i18n';
 import { CheckRow } from './CheckRow';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '../../../components';
-import { rtc } from '../../../device/webrtc';
+import { rtc } from '../../../device/call/webrtc';
 import { useTranslation } from '../../../i18n';
 import { TICK_MS } from '../../../lib/call/policy';
 import type { Stream } from '../../../lib/call/ports';

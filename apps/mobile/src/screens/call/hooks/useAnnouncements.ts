@@ -1,6 +1,6 @@
 import { sideOfSeat, type Lesson, type Seat } from '@railside/domain/lessons';
 import { useEffect, useEffectEvent } from 'react';
-import { say } from '../../../device/speech';
+import { say } from '../../../device/call/speech';
 import { currentLocale, i18n } from '../../../i18n';
 import type { Call } from '../../../lib/call/call';
 import { Announcer, type Cue } from '../../../lib/call/cues';

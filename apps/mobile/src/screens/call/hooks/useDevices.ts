@@ -1,7 +1,7 @@
 import type { Seat } from '@railside/domain/lessons';
 import { useEffect, useState } from 'react';
-import { startCallAudio, type CallAudio } from '../../../device/callAudio';
-import { openCapture } from '../../../device/webrtc';
+import { startCallAudio, type CallAudio } from '../../../device/call/callAudio';
+import { openCapture } from '../../../device/call/webrtc';
 import type { Capture, Facing } from '../../../lib/call/ports';
 
 export interface Devices {

@@ -3,7 +3,7 @@ import { canJoin, lessonTimes, type Lesson, type Seat } from '@railside/domain/l
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTakenSeats } from '../../../api/rooms';
 import { Button, Column, Screen, Text, Touchable } from '../../../components';
-import { useScreenAwake } from '../../../device/keepAwake';
+import { useScreenAwake } from '../../../device/background/keepAwake';
 import { useNow } from '../../lessons/parts/useNow';
 import { useTranslation } from '../../../i18n';
 import { formatTime } from '../../../i18n/format';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Touchable } from '../../../components';
-import { LiveVideo } from '../../../device/webrtc';
+import { LiveVideo } from '../../../device/call/webrtc';
 import { useTranslation } from '../../../i18n';
 import type { Stream } from '../../../lib/call/ports';
 import { makeStyles } from '../../../theme';

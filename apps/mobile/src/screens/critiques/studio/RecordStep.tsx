@@ -16,10 +16,10 @@ import {
   VideoSurface,
 } from '../../../components/player';
 import { HorseCard } from '../../../components/records';
-import { usePageStyle } from '../../../components/Screen';
-import { useScreenAwake } from '../../../device/keepAwake';
-import { useLandscape } from '../../../device/orientation';
-import { useShortcuts } from '../../../device/shortcuts';
+import { usePageStyle } from '../../../components/layout/Screen';
+import { useScreenAwake } from '../../../device/background/keepAwake';
+import { useLandscape } from '../../../device/ui/orientation';
+import { useShortcuts } from '../../../device/ui/shortcuts';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';

@@ -10,7 +10,7 @@ import { Button, Notice, Screen, Section, Text, TextField, useZodForm } from '..
 import { CritiquePlayer } from '../../../components/critiques/CritiquePlayer';
 import { useEngineState } from '../../../components/player';
 import { useCritiqueDrafts } from '../../../context/CritiqueDrafts';
-import { useScreenAwake } from '../../../device/keepAwake';
+import { useScreenAwake } from '../../../device/background/keepAwake';
 import { useTranslation } from '../../../i18n';
 import { notesSchema } from '../../../lib/narration/draft';
 import { finishTake, recordedSec } from '../../../lib/narration/take';

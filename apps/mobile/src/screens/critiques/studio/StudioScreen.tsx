@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useEngineState } from '../../../components/player';
-import { useUnloadWarning } from '../../../device/unloadWarning';
+import { useUnloadWarning } from '../../../device/system/unloadWarning';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { RecordStep } from './RecordStep';
 import { SendStep } from './SendStep';

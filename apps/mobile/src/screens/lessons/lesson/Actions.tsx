@@ -15,7 +15,7 @@ import { request, serverUrl } from '../../../api/client';
 import { Button, Column, ListRow, toast } from '../../../components';
 import { BlockButton } from '../../../components/safety/BlockButton';
 import { ReportButton } from '../../../components/safety/ReportButton';
-import { openInSystem } from '../../../device/openInSystem';
+import { openInSystem } from '../../../device/system/openInSystem';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CancelTerms } from '../booking/CostCard';

@@ -26,7 +26,7 @@ import {
   useFormDraft,
   useZodForm,
 } from '../../../components';
-import { useDiscardQuestion } from '../../../components/Question';
+import { useDiscardQuestion } from '../../../components/overlays/Question';
 import { useTranslation } from '../../../i18n';
 import { changedFields } from '../../../lib/formDrafts';
 import { writtenLines } from '../../../lib/writtenLines';

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { makeStyles } from '../../theme';
+import { guardTaps } from './tapGuard';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: ViewProps['style'];
+  /** Meant to be tapped in quick succession, like a stepper. Other controls drop a second tap. */
+  repeatable?: boolean;
+}
+
+/** Anything that can be pressed: a button by role, thumb-sized, and dimmed under the thumb. */
+export function Touchable({
+  style,
+  disabled,
+  repeatable,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={onPress && guardTaps(onPress, repeatable)}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ size, opacity }) => ({
+  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+}));

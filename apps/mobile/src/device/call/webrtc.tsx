@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { AppState, Platform } from 'react-native';
+import {
+  mediaDevices,
+  permissions,
+  RTCPeerConnection,
+  RTCView,
+  type MediaStream,
+} from 'react-native-webrtc';
+import type { Cancel, Capture, Facing, Peer, Rtc, Stream } from '../../lib/call/ports';
+import { callSelfByVoice } from '../../lib/call/selfCall';
+import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
+
+/** Both systems take the camera from an app that is locked away or out of sight. */
+export const cameraStopsOutOfSight = true;
+
+export const rtc: Rtc = {
+  createPeer({ iceServers, iceTransportPolicy }) {
+    // The library rewrites the server list that it is given, so it gets a copy.
+    const servers = iceServers.map((server) => ({ ...server }));
+    const peer = new RTCPeerConnection({
+      iceServers: servers,
+      iceTransportPolicy,
+      bundlePolicy: 'max-bundle',
+    });
+    return peer as Peer;
+  },
+  // Native WebRTC plays every remote audio track by itself.
+  playVoice: () => () => undefined,
+};
+
+/**
+ * iOS suspends a locked app in which no sound is running, and WebRTC runs none while a call waits
+ * for the other side or is being rebuilt. A silent call to itself keeps it running.
+ */
+export function keepSoundRunning(stream: Stream): Cancel {
+  if (Platform.OS !== 'ios') return () => undefined;
+  const call = callSelfByVoice({ rtc, stream, onFault: console.warn });
+  return () => call.close();
+}
+
+/** Opens the microphone, and the camera that faces `facing` unless that is null. */
+export async function openCapture(facing: Facing | null): Promise<Capture> {
+  // Left to itself, getUserMedia quietly goes ahead with whichever one was allowed.
+  for (const name of facing ? ['microphone', 'camera'] : ['microphone']) {
+    if (!(await permissions.request({ name }))) throw new CaptureDenied(name);
+  }
+  const stream = await mediaDevices.getUserMedia({
+    audio: true,
+    video: facing ? cameraConstraints(facing) : false,
+  });
+  // The library never reopens a camera that Android has taken, unless its track is enabled anew.
+  const sight = AppState.addEventListener('change', (state) => {
+    for (const camera of stream.getVideoTracks()) camera.enabled = state !== 'background';
+  });
+  const capture = {
+    stream,
+    facing: facing ?? 'user',
+    async flip() {
+      const next = opposite(capture.facing);
+      await stream.getVideoTracks()[0]?.applyConstraints(cameraConstraints(next));
+      capture.facing = next;
+    },
+    release() {
+      sight.remove();
+      for (const track of stream.getTracks()) track.stop();
+      stream.release();
+    },
+  };
+  return capture;
+}
+
+export function LiveVideo({ stream, label, mirror, inset, style }: LiveVideoProps): ReactElement {
+  return (
+    <RTCView
+      accessible
+      role="img"
+      aria-label={label}
+      streamURL={(stream as MediaStream).toURL()}
+      objectFit="contain"
+      mirror={mirror}
+      zOrder={inset ? 1 : 0}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { IntakeDevices } from '../../lib/uploads/intake';
+
+/** Videos and photos on their way to the server. A name is `<folder>/<file>`. */
+export interface LocalFiles extends Pick<IntakeDevices, 'inspect' | 'keep'> {
+  /** An address that a player or an image can show. Null if the file is gone. */
+  uri(name: string): Promise<string | null>;
+  /** All of a small file. */
+  bytes(name: string): Promise<ArrayBuffer>;
+  list(folder: string): Promise<string[]>;
+  remove(name: string): Promise<void>;
+  /** Deletes a picker's copy of a file that was turned down. */
+  drop(uri: string): void;
+}

@@ -1,0 +1,46 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type { LooseFile } from '../../lib/uploads/intake';
+import type { LocalFiles } from './localFiles.types';
+
+const store = createStore('railside-outgoing', 'files');
+const opened = new Map<string, { blob: Blob; uri: string }>();
+
+async function blobOf({ blob, uri }: LooseFile): Promise<Blob> {
+  return blob ?? (await fetch(uri)).blob();
+}
+
+async function open(name: string): Promise<{ blob: Blob; uri: string } | undefined> {
+  const blob = opened.has(name) ? undefined : await get<Blob>(name, store);
+  if (blob) opened.set(name, { blob, uri: URL.createObjectURL(blob) });
+  return opened.get(name);
+}
+
+export async function localBlob(name: string): Promise<Blob | undefined> {
+  return (await open(name))?.blob;
+}
+
+export const localFiles: LocalFiles = {
+  async inspect(file, headBytes) {
+    const blob = await blobOf(file);
+    const head = new Uint8Array(await blob.slice(0, headBytes).arrayBuffer());
+    return { sizeBytes: blob.size, head };
+  },
+  async keep(file, name) {
+    const blob = await blobOf(file);
+    opened.set(name, { blob, uri: file.uri });
+    // A file over the browser's quota still uploads, for as long as this page stays open.
+    await set(name, blob, store).catch(console.warn);
+  },
+  uri: async (name) => (await open(name))?.uri ?? null,
+  bytes: async (name) => new Response(await localBlob(name)).arrayBuffer(),
+  async list(folder) {
+    const names = new Set([...opened.keys(), ...(await keys<string>(store))]);
+    return [...names].filter((name) => name.startsWith(`${folder}/`));
+  },
+  async remove(name) {
+    URL.revokeObjectURL(opened.get(name)?.uri ?? '');
+    opened.delete(name);
+    await del(name, store);
+  },
+  drop: (uri) => URL.revokeObjectURL(uri),
+};

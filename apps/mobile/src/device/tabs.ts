@@ -1,5 +1,0 @@
-import { NO_PEERS } from '../lib/journal/peers';
-import type { JournalPeers } from '../lib/journal/types';
-
-/** A phone runs one copy of the app. */
-export const otherTabs: (name: string) => JournalPeers = () => NO_PEERS;
