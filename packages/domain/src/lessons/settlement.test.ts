@@ -280,6 +280,15 @@ describe('an outage', () => {
     expect(outcome([call(4, 30)], at(30), [between(0, 4)])).toBe('given');
   });
 
+  it('makes no no-show of those whom it kept out, who are settled on what they then do', () => {
+    const down = [between(0, 12)];
+    expect(outcome([call(12, 13)], at(13), down)).toBeNull();
+    expect(outcome([call(12, 30)], at(30), down)).toBe('given');
+    expect(outcome([call(12, 20)], at(30), down)).toBe('too_little_given');
+    const coachWasIn = [stay('coach', 0, 1, 'heartbeat'), call(12, 30)];
+    expect(outcome(coachWasIn, at(30), [between(1, 12)])).toBe('given');
+  });
+
   it('does not make a waiting provider absent when it is only a restart', () => {
     const restart = [between(9.4, 10.2)];
     const events = [stay('coach', 0, 9.2, 'heartbeat'), stay('coach', 10.4, 12)];

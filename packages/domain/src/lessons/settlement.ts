@@ -28,12 +28,14 @@ function byTheTable(lesson: Scheduled, evidence: Evidence, now: number): Outcome
   const half = (end - start) / 2;
   const talked = tally.talkedMs > 0;
 
-  const downMs = coveredMs(clipSpans(evidence.outages, { from: start, to: noShow }));
-  if (downMs > RESTART_MS && !talked) return over ? 'server_down' : null;
-
-  if (now >= noShow && !tally.came.provider) return 'provider_absent';
-  if (now >= noShow && !tally.came.rider) {
-    return tally.providerThereAtNoShow ? 'rider_absent' : 'rider_absent_provider_left';
+  // An outage may have kept either of them out, so after one nobody is a no-show.
+  if (coveredMs(clipSpans(evidence.outages, { from: start, to: noShow })) > RESTART_MS) {
+    if (!talked) return over ? 'server_down' : null;
+  } else if (now >= noShow) {
+    if (!tally.came.provider) return 'provider_absent';
+    if (!tally.came.rider) {
+      return tally.providerThereAtNoShow ? 'rider_absent' : 'rider_absent_provider_left';
+    }
   }
 
   const finishedEarly = endedBy(evidence.log).length === 2 && tally.talkedMs >= half;

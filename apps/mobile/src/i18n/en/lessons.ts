@@ -79,7 +79,8 @@ export const lessons = {
       rider_cancelled_late: 'You cancelled less than 24 hours ahead, so the full price stands.',
       rider_deleted: 'You deleted your account 24 hours or more ahead.',
       rider_deleted_late: 'You deleted your account less than 24 hours ahead.',
-      server_down: 'Railside was down at the start, and kept you apart. We’re sorry.',
+      server_down:
+        'Railside was down in the first 10 minutes, and you did not get to talk. We’re sorry.',
       provider_absent: '{{name}} did not come in the first 10 minutes.',
       rider_absent:
         'You did not come in the first 10 minutes. {{name}} was waiting, so the full price stands.',
@@ -107,7 +108,8 @@ export const lessons = {
       rider_deleted: 'Your rider deleted their account 24 hours or more ahead.',
       rider_deleted_late:
         'Your rider deleted their account less than 24 hours ahead, so you are paid.',
-      server_down: 'Railside was down at the start, and kept you apart. We’re sorry.',
+      server_down:
+        'Railside was down in the first 10 minutes, and you did not get to talk. We’re sorry.',
       provider_absent: 'You did not come in the first 10 minutes, so the lesson is unpaid.',
       rider_absent:
         '{{name}} did not come in the first 10 minutes. You were waiting, so you are paid.',

@@ -83,7 +83,7 @@ export const lessons: typeof english = {
         'Cancelaste con menos de 24 horas de antelación, así que se cobra el precio completo.',
       rider_deleted: 'Eliminaste tu cuenta con 24 horas o más de antelación.',
       rider_deleted_late: 'Eliminaste tu cuenta con menos de 24 horas de antelación.',
-      server_down: 'Railside no funcionaba al inicio y no pudieron conectar. Lo sentimos.',
+      server_down: 'Railside falló en los primeros 10 minutos y no llegaron a hablar. Lo sentimos.',
       provider_absent: '{{name}} no se presentó en los primeros 10 minutos.',
       rider_absent:
         'No te presentaste en los primeros 10 minutos. {{name}} te esperaba, así que se cobra el precio completo.',
@@ -112,7 +112,7 @@ export const lessons: typeof english = {
       rider_deleted: 'Tu jinete eliminó su cuenta con 24 horas o más de antelación.',
       rider_deleted_late:
         'Tu jinete eliminó su cuenta con menos de 24 horas de antelación, así que cobras.',
-      server_down: 'Railside no funcionaba al inicio y no pudieron conectar. Lo sentimos.',
+      server_down: 'Railside falló en los primeros 10 minutos y no llegaron a hablar. Lo sentimos.',
       provider_absent:
         'No te presentaste en los primeros 10 minutos, así que no cobras esta clase.',
       rider_absent:
