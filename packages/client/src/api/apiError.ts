@@ -26,3 +26,11 @@ export function isOffline(error: unknown): boolean {
 export function isRefused(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
+
+/** A sign-in that has run out, a request that was too slow, and a rate limit. */
+const PASSING_STATUSES = [401, 408, 429];
+
+/** The server said no, and would say it again. Work that waits to be sent outlasts any other failure. */
+export function isRefusedForGood(error: unknown): error is ApiError {
+  return isRefused(error) && !PASSING_STATUSES.includes(error.status);
+}

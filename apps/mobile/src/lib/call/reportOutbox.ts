@@ -1,12 +1,9 @@
-import { isRefused } from '@railside/client/api';
+import { isRefusedForGood } from '@railside/client/api';
 import type { AttendanceReport, Seat } from '@railside/domain/lessons';
 import type { KeyValueStore } from '../keyValueStore';
 import { VoiceLog, type Unreported } from './voiceLog';
 
 const REPORTS_PREFIX = 'call/reports/';
-
-/** Refusals that pass: a sign-in that has run out, and a rate limit. */
-const TRY_AGAIN = [401, 429];
 
 interface Ports {
   storage: KeyValueStore;
@@ -58,7 +55,7 @@ export class ReportOutbox {
     const { lessonId, seat, log } = entry;
     const { stays } = log;
     await this.ports.send(lessonId, { seat, ...log.unreported() }).catch((error: unknown) => {
-      if (!isRefused(error) || TRY_AGAIN.includes(error.status)) throw error;
+      if (!isRefusedForGood(error)) throw error;
     });
     if (log.stays !== stays) return;
     entry.owed = false;

@@ -57,6 +57,14 @@ describe('the note outbox', () => {
     expect([sent, refused.length]).toEqual([[change('b', null)], 1]);
   });
 
+  it.each([401, 429])('keeps a note through a %i, which passes', async (status) => {
+    const { outbox, refused } = outboxOver(new MemoryStorage(), () =>
+      Promise.reject(new ApiError(status, 'passing', '')),
+    );
+    await outbox.add(change('a', 'Halt'));
+    expect([outbox.state.get().unsent, refused]).toEqual([[change('a', 'Halt')], []]);
+  });
+
   it('lays unsent changes over the saved notes, in order of time', () => {
     const saved = ['a', 'b'].map((id) => ({ id, atSec: 20, kind: 'good' as const, text: id }));
     const shown = withChanges(saved, [change('a', null), change('c', 'New', 5)]);

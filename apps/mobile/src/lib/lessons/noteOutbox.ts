@@ -1,4 +1,4 @@
-import { isRefused } from '@railside/client/api';
+import { isRefusedForGood } from '@railside/client/api';
 import { Store } from '@railside/client/state';
 import type { LessonNote, NoteInput } from '@railside/domain/lessons';
 import type { KeyValueStore } from '../keyValueStore';
@@ -42,14 +42,14 @@ export class NoteOutbox {
     await this.flush();
   }
 
-  /** Sends what it can, in order, and stops at the first change that gets no answer. */
+  /** Sends what it can, in order, and stops at the first change that has to be tried again. */
   flush(): Promise<void> {
     this.turn = this.turn.then(async () => {
       for (const change of this.state.get().unsent) {
         try {
           await this.ports.send(change);
         } catch (error) {
-          if (!isRefused(error)) return;
+          if (!isRefusedForGood(error)) return;
           this.ports.onRefused(error);
         }
         await this.keep(this.without((other) => other === change));
