@@ -54,7 +54,9 @@ test.describe('on a server whose ffmpeg is broken', () => {
     await expect.poll(() => rideAfter(MINUTE)).toMatchObject({ uploadFault: 'not_converted' });
 
     await page.reload();
-    await expect(shown(page, /It is saved, and Railside will keep trying/)).toBeVisible();
+    await expect(
+      shown(page, /It is saved, but Railside hasn't been able to convert it/),
+    ).toBeVisible();
     await screenshot(page, 'video-not-converted');
     await press(page, /^Play the ride/);
     await expect(picture(page).locator('video')).toHaveAttribute('src', /^blob:/);

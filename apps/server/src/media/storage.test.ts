@@ -140,7 +140,7 @@ describe('the disk', () => {
     const path = await testClip({ seconds: 1, encode: HEVC });
     await uploadVideo(rider, params.id, path);
     leaveFree(RESERVE);
-    await server.advance();
+    for (const wait of [0, HOUR, HOUR, HOUR]) await server.advance(wait);
     expect(await rider.call(recordsApi.ride, { params })).toMatchObject({
       uploadState: 'uploaded',
       uploadFault: 'not_converted',

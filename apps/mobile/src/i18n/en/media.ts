@@ -23,9 +23,9 @@ export const media = {
     unsavedHint: 'Log the ride to upload it',
     play: 'Play the ride',
     processing: 'Your ride is in. Getting it ready to play.',
-    notConverted: "This video isn't ready to play yet. It is saved, and Railside will keep trying.",
+    notConverted: "This video is saved, but Railside hasn't been able to convert it for playing.",
     playsOnlyHere:
-      'For now this video plays only on this device. It is saved, and Railside will keep trying to convert it.',
+      "For now this video plays only on this device. It is saved, but Railside hasn't been able to convert it.",
     elsewhere: 'Another device has started uploading a video for this ride.',
     libraryReason: "Without it, you can't choose a video or photo that is already on this phone.",
   },

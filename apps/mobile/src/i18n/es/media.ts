@@ -25,9 +25,9 @@ export const media: typeof english = {
     unsavedHint: 'Anota la monta para subirlo',
     play: 'Reproducir la monta',
     processing: 'Tu monta ya llegó. La estamos preparando.',
-    notConverted: 'Este video aún no se puede ver. Está guardado, y Railside seguirá intentándolo.',
+    notConverted: 'Este video está guardado, pero Railside no ha podido convertirlo para verlo.',
     playsOnlyHere:
-      'Por ahora este video solo se ve en este dispositivo. Está guardado, y Railside seguirá intentando convertirlo.',
+      'Por ahora este video solo se ve en este dispositivo. Está guardado, pero Railside no ha podido convertirlo.',
     elsewhere: 'Otro dispositivo empezó a subir un video de esta monta.',
     libraryReason: 'Sin ella no puedes elegir un video o una foto que ya estén en este teléfono.',
   },

@@ -44,14 +44,21 @@ export async function refuseVideo(
   return changeUpload(tx, upload, { state: 'failed', fault });
 }
 
-/** Says that a video is safe but doesn't play yet. The fault may be the server's, so it is not refused. */
+/** Says, once, that a video is safe but doesn't play. The fault may be the server's, so it is not refused. */
 export async function markStalled(tx: Context, upload: UploadRow): Promise<void> {
+  if (upload.stalledAt) return;
   await writeRide(tx, upload, { ...uploadedFields(upload), uploadFault: NOT_CONVERTED });
   await notify(tx, upload.ownerId, {
     data: { kind: 'ride', id: upload.rideId },
     text: () => ({
-      en: ["Your video isn't ready to play yet", 'It is saved, and Railside will keep trying.'],
-      es: ['Tu video aún no se puede ver', 'Está guardado, y Railside seguirá intentándolo.'],
+      en: [
+        "Your video isn't ready to play yet",
+        "It is saved, but Railside hasn't been able to convert it.",
+      ],
+      es: [
+        'Tu video aún no se puede ver',
+        'Está guardado, pero Railside no ha podido convertirlo.',
+      ],
     }),
   });
   await changeUpload(tx, upload, { stalledAt: tx.clock.now() });

@@ -1,11 +1,10 @@
 import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { DAY, HOUR, later, MINUTE, SECOND, idSchema } from '@railside/domain/core';
+import { HOUR, later, MINUTE, SECOND, idSchema } from '@railside/domain/core';
 import { videoShapeSchema, type VideoShape } from '@railside/domain/media';
 import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
-import { BlobStoreFull } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule, UPKEEP } from '../../platform/jobs/jobs.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
@@ -28,10 +27,11 @@ const QUICK_TIMEOUT = 10 * MINUTE;
 /** 4K HDR on one busy core fits in this, for each second of video. */
 const TRANSCODE_TIME_PER_SECOND = 15 * SECOND;
 const TRANSCODE_THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
-/** Each try gets more time than the one before, since the server may only be overloaded. */
-const TRANSCODE_TRIES = 3;
-/** After those tries, the wait for the next doubles between these bounds. */
-const STALLED_WAIT = { least: HOUR, most: 7 * DAY };
+/**
+ * Each of the first tries gets more time than the one before, since the server may only be
+ * overloaded. After them, a rider who still has nothing to play is told so.
+ */
+const FIRST_TRIES = 3;
 /** Long after every link to the quick copy has been renewed into one to the lean copy. */
 const QUICK_COPY_AFTERLIFE = HOUR;
 
@@ -54,7 +54,10 @@ function videoJob(kind: string, slots: number, make: (work: Work) => Promise<voi
     async run(ctx, { uploadId }, run) {
       const upload = await findUpload(ctx, uploadId);
       if (!upload?.facts || upload.state !== 'uploaded') return;
-      if ((await bestCopy(ctx, upload.videoKey))?.kind === 'lean') return;
+      const copy = await bestCopy(ctx, upload.videoKey);
+      if (copy?.kind === 'lean') return;
+      // Done before the work, because some failures, such as a killed process, run no handler.
+      if (!copy && run.attempt > FIRST_TRIES) await withUpload(ctx, upload, markStalled);
       const { facts, videoKey } = upload;
       await ctx.blobs.withLocalFile(videoKey, (original) =>
         ctx.blobs.withScratch((folder) => make({ ctx, upload, facts, original, folder, ...run })),
@@ -137,37 +140,26 @@ async function remux(work: Work): Promise<void> {
   }
 }
 
-/** Keeps the original and tries again later: a repaired or idler server may yet manage it. */
-async function postpone(tx: Context, upload: UploadRow): Promise<void> {
-  const now = tx.clock.now();
-  if (!upload.stalledAt) await markStalled(tx, upload);
-  const stalledFor = now.getTime() - (upload.stalledAt ?? now).getTime();
-  const wait = Math.min(Math.max(stalledFor, STALLED_WAIT.least), STALLED_WAIT.most);
-  await scheduleFor(tx, firstTranscode, upload, later(now, wait));
-}
-
 async function transcode(work: Work, { playable }: { playable: boolean }): Promise<void> {
-  const { ctx, upload, facts, original, signal } = work;
+  const { ctx, upload, facts, original, attempt, signal } = work;
   const path = join(work.folder, 'lean.mp4');
   const shape = leanShape(facts);
-  const attempt = upload.stalledAt ? TRANSCODE_TRIES : work.attempt;
   const usualTime = Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND);
   try {
     await ctx.blobs.disk.hold(leanBytes(facts), () =>
       runFfmpeg({
         inputs: [original],
         args: leanArgs(facts, TRANSCODE_THREADS, path),
-        timeoutMs: usualTime * Math.min(attempt, TRANSCODE_TRIES),
+        timeoutMs: usualTime * Math.min(attempt, FIRST_TRIES),
         idle: playable,
         signal,
       }),
     );
     if (!playable) await makeThumbnail(work, path, shape);
   } catch (error) {
-    const outOfTries = error instanceof UnreadableMedia && attempt >= TRANSCODE_TRIES;
-    if (!outOfTries && !(error instanceof BlobStoreFull && !playable)) throw error;
+    const keepQuickCopy = playable && error instanceof UnreadableMedia && attempt >= FIRST_TRIES;
+    if (!keepQuickCopy) throw error;
     ctx.log.warn({ err: error, uploadId: upload.id }, 'a video could not be transcoded');
-    if (!playable) await withUpload(ctx, upload, postpone);
     return;
   }
   await keepCopy(work, 'lean', path, shape);

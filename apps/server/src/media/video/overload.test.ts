@@ -4,6 +4,7 @@ import { NOT_CONVERTED, uploadsApi } from '@railside/domain/media';
 import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { afterEach, expect, test, vi } from 'vitest';
+import { retryDeadJobs } from '../../platform/jobs/jobs.ts';
 import { testClip } from '../../testing/clips.ts';
 import { sha256, storedHash, uploadVideo } from '../../testing/media.ts';
 import { createRecord } from '../../testing/records.ts';
@@ -24,6 +25,7 @@ async function newRide() {
 test.each([
   ['time out', new MediaTimeout()],
   ['fail', new UnreadableMedia()],
+  ['cannot start', new Error('spawn ffmpeg ENOENT')],
 ])('when transcodes %s, the original is kept, and plays once the server can', async (_, fault) => {
   const { rider, id, ride } = await newRide();
   vi.spyOn(ffmpeg, 'runFfmpeg').mockRejectedValue(fault);
@@ -45,6 +47,23 @@ test.each([
 
   vi.restoreAllMocks();
   await server.advance(7 * DAY);
+  expect(await ride()).toMatchObject({ uploadFault: null, playable: true });
+});
+
+test('a video that never converts is set aside after its tries, until the operator retries it', async () => {
+  const { rider, id, ride } = await newRide();
+  const tries = vi.spyOn(ffmpeg, 'runFfmpeg').mockRejectedValue(new UnreadableMedia());
+  await uploadVideo(rider, id, clip);
+  for (let day = 0; day < 25; day += 1) await server.advance(DAY);
+
+  tries.mockClear();
+  await server.advance(30 * DAY);
+  expect(tries).not.toHaveBeenCalled();
+  expect(await ride()).toMatchObject({ uploadFault: NOT_CONVERTED, playable: false });
+
+  vi.restoreAllMocks();
+  expect(await retryDeadJobs(server.ctx, 'first-transcode')).toBe(1);
+  await server.advance();
   expect(await ride()).toMatchObject({ uploadFault: null, playable: true });
 });
 
