@@ -249,3 +249,14 @@ DROP INDEX due_work_due_at_index;
 CREATE INDEX due_work_waiting ON due_work USING btree (due_at, id) WHERE dead_at IS NULL;
 --> statement-breakpoint
 CREATE INDEX due_work_kind_payload_index ON due_work USING btree (kind, payload);
+--> statement-breakpoint
+CREATE TABLE upload_pieces (
+  blob_key uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+  upload_id uuid CONSTRAINT upload_pieces_upload_id_uploads_id_fk
+    REFERENCES uploads (id) ON DELETE SET NULL,
+  index integer NOT NULL,
+  starts_at integer NOT NULL,
+  ends_at integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX upload_pieces_upload_id_index_index ON upload_pieces USING btree (upload_id, index);

@@ -104,3 +104,18 @@ export const uploadChunks = pgTable(
   },
   (t) => [primaryKey({ columns: [t.uploadId, t.index] })],
 );
+
+/** Bytes of a chunk that was cut, each run in a blob of its own. They join up from byte 0. */
+export const uploadPieces = pgTable(
+  'upload_pieces',
+  {
+    blobKey: primaryId(),
+    /** Null once the piece is no longer needed, until its blob has been deleted. */
+    uploadId: uuid().references(() => uploads.id, { onDelete: 'set null' }),
+    index: integer().notNull(),
+    /** Within the chunk. `endsAt` is the first byte that the piece does not hold. */
+    startsAt: integer().notNull(),
+    endsAt: integer().notNull(),
+  },
+  (t) => [index().on(t.uploadId, t.index)],
+);
