@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
+import { authenticate } from './accounts/callers.ts';
 import { openBlobStore } from './platform/blobs/open.ts';
 import { openBus } from './platform/realtime/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
@@ -66,6 +67,7 @@ export async function openContext(
     log,
     secret,
     pushSender: localPushSender(log),
+    authenticate,
     subjects: SUBJECTS,
   };
 }

@@ -1,8 +1,8 @@
 import { MINUTE, Refusal, SECOND } from '@railside/domain/core';
 import { eq, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { sessionEndedTopic } from '../platform/realtime/announce.ts';
 import { BUS_RESUMED, publish, type Bus } from '../platform/realtime/bus.ts';
 import type { Context } from '../platform/context.ts';
 import { prepared } from '../platform/db/database.ts';
@@ -64,14 +64,8 @@ export async function callerOfSession(ctx: Context, sid: string): Promise<Caller
   return caller;
 }
 
-export const sessionEndedTopic = (sessionId: string): string => `session-ended:${sessionId}`;
-
 export function signedOut(): Refusal {
   return new Refusal(401, 'unauthorized', 'Sign in to continue.');
-}
-
-export function bearerToken(request: FastifyRequest): string {
-  return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
 export function accessTokenFor(ctx: Context, sessionId: string): string {

@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { critiqueRequests } from '../critiques/tables.ts';
-import { lessons } from '../lessons/tables.ts';
-import type { Caller } from '../platform/subject.ts';
-import { reports } from '../safety/tables.ts';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Context } from '../platform/context.ts';
+import { emit, on, type Listener } from '../platform/events.ts';
+import { dealingsAsked, type Account } from './events.ts';
 
 export interface Dealings {
   /** The ids, as text, of the user's critiques and lessons, and of what they were reported for. */
@@ -12,20 +12,22 @@ export interface Dealings {
 }
 
 /** Subqueries that find where a user's details may have been copied into other people's data. */
-export function dealingsOf({ id, role }: Pick<Caller, 'id' | 'role'>): Dealings {
-  const [own, other] =
-    role === 'provider'
-      ? (['providerId', 'riderId'] as const)
-      : (['riderId', 'providerId'] as const);
-  const sources = [
-    ...[critiqueRequests, lessons].map(
-      (table) => sql`select ${table.id}, ${table[other]} from ${table} where ${table[own]} = ${id}`,
-    ),
-    sql`select ${reports.targetId}, ${reports.reporterId} from ${reports} where ${reports.subjectId} = ${id}`,
-  ];
+export async function dealingsOf(ctx: Context, user: Account): Promise<Dealings> {
+  const sources = await emit(ctx, dealingsAsked, user);
   const dealings = sql`(${sql.join(sources, sql` union all `)}) dealings (item, person)`;
   return {
     items: sql`(select item::text from ${dealings})`,
     people: sql`(select person from ${dealings})`,
   };
+}
+
+/** Counts each row of a table of work between a rider and a provider among their dealings. */
+export function dealingsIn(
+  table: PgTable & Record<'id' | 'riderId' | 'providerId', PgColumn>,
+): Listener {
+  return on(dealingsAsked, (_ctx, { id, role }) => {
+    const { riderId, providerId } = table;
+    const [own, other] = role === 'provider' ? [providerId, riderId] : [riderId, providerId];
+    return sql`select ${table.id}, ${other} from ${table} where ${own} = ${id}`;
+  });
 }

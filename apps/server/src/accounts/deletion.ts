@@ -3,20 +3,18 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { defineJob, schedule, UPKEEP } from '../platform/jobs/jobs.ts';
 import type { Caller } from '../platform/subject.ts';
 import { idempotencyKeys } from '../platform/tables.ts';
 import { dealingsOf } from './dealings.ts';
+import { type Account, deletionStarted, erasureDue } from './events.ts';
 import { confirmPassword } from './passwords.ts';
 import { endSessionsOf } from './sessions.ts';
 import { knownAddresses, resetCodes, users } from './tables.ts';
 import { userById } from './users.ts';
 
 export const DELETED_NAME = 'Deleted account';
-
-async function erase(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
-  for (const subject of tx.subjects) await subject.eraseUser?.(tx, user);
-}
 
 /** Longer than any request may take. */
 const SECOND_PASS_AFTER = HOUR;
@@ -26,11 +24,13 @@ export const secondErasure = defineJob({
   kind: 'accounts.erase-again',
   queue: UPKEEP,
   payload: z.object({ userId: idSchema }),
-  run: async (tx, { userId }) => erase(tx, await userById(tx, userId)),
+  async run(tx, { userId }) {
+    await emit(tx, erasureDue, await userById(tx, userId));
+  },
 });
 
 /** Has every subject erase what it holds of the user: all of it, or none. */
-export function removeAccount(ctx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+export function removeAccount(ctx: Context, user: Account): Promise<void> {
   return transact(ctx, async (tx) => {
     // The lock makes a second request wait, and then find nothing left to do. It also waits for
     // work under way in this person's name: see `lockAccounts`.
@@ -40,8 +40,8 @@ export function removeAccount(ctx: Context, user: Pick<Caller, 'id' | 'role'>): 
       .where(eq(users.id, user.id))
       .for('update');
     if (row?.deletedAt) return;
-    for (const subject of tx.subjects) await subject.beforeErasure?.(tx, user);
-    await erase(tx, user);
+    await emit(tx, deletionStarted, user);
+    await emit(tx, erasureDue, user);
     const dueAt = later(tx.clock.now(), SECOND_PASS_AFTER);
     await schedule(tx, secondErasure, { userId: user.id }, { dueAt });
   });
@@ -60,10 +60,10 @@ export async function deleteAccount(
 }
 
 /** The answers kept for repeated requests: the user's own, and other people's that describe them. */
-async function eraseKeptAnswers(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+async function eraseKeptAnswers(tx: Context, user: Account): Promise<void> {
   const { userId, answer } = idempotencyKeys;
   const describing = and(
-    inArray(userId, dealingsOf(user).people),
+    inArray(userId, (await dealingsOf(tx, user)).people),
     sql`strpos(${answer}::text, ${user.id}) > 0`,
   );
   for (const which of [eq(userId, user.id), describing]) {
@@ -72,7 +72,7 @@ async function eraseKeptAnswers(tx: Context, user: Pick<Caller, 'id' | 'role'>):
 }
 
 /** Leaves a row for the ledger to refer to, with nothing personal in it, and frees the email. */
-export async function eraseAccount(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+export async function eraseAccount(tx: Context, user: Account): Promise<void> {
   const { id } = user;
   await eraseKeptAnswers(tx, user);
   await endSessionsOf(tx, id);

@@ -1,10 +1,12 @@
 import { accountsApi, type Session } from '@railside/domain/accounts';
+import { on } from '../platform/events.ts';
 import { networkOf } from '../platform/http/addresses.ts';
 import type { Context } from '../platform/context.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import { limitPerKey } from '../platform/limit-per-key.ts';
 import type { Subject } from '../platform/subject.ts';
 import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';
+import { erasureDue } from './events.ts';
 import { rememberAddress } from './guessing.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
 import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
@@ -64,6 +66,6 @@ export const accounts: Subject = {
     ),
   ],
   jobs: [secondErasure],
-  eraseUser: eraseAccount,
+  listeners: [on(erasureDue, eraseAccount)],
   tidy: endIdleSessions,
 };

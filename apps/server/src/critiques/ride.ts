@@ -4,7 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/realtime/announce.ts';
-import type { RecordEdit } from '../platform/subject.ts';
+import type { RecordEdit } from '../records/events.ts';
 import { findRecord, moveHomework, writeRecords } from '../records/index.ts';
 import { isAnyOf, lockJournal } from '../records/store.ts';
 import { critiqueRequests as requests, type CritiqueRow } from './tables.ts';

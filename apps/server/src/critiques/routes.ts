@@ -1,8 +1,16 @@
 import { critiquesApi as api } from '@railside/domain/critiques';
+import { dealingsIn } from '../accounts/dealings.ts';
+import { erasureDue } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { providerSuspended } from '../providers/events.ts';
+import { recordsEdited, rideUseAsked } from '../records/events.ts';
 import { deletedIds } from '../records/index.ts';
+import { personBlocked } from '../safety/events.ts';
+import { itemsAsked } from '../wallet/items.ts';
 import { deliverCritique } from './delivery.ts';
+import { critiqueItems } from './items.ts';
 import { expiry } from './moves.ts';
 import { critiqueDetail, deliveredNarration, listCritiques } from './read.ts';
 import {
@@ -22,6 +30,7 @@ import {
   withdrawCritique,
 } from './requests.ts';
 import { followEdits } from './ride.ts';
+import { critiqueRequests } from './tables.ts';
 import { upgradeCritique } from './upgrade.ts';
 import { discardVoice, heldVoice, receiveVoice } from './voice.ts';
 
@@ -70,12 +79,16 @@ export const critiqueFlow: Subject = {
     }),
   ],
   jobs: [expiry, endCritique, upgradeCritique],
-  eraseUser: eraseCritiquesOf,
-  suspendProvider: endSuspendedWork,
-  blockPerson: endWorkBetween,
-  needsRide: rideIsUnderCritique,
-  async recordsEdited(ctx, riderId, edits) {
-    await deleteCritiquePlayback(ctx, riderId, deletedIds(edits, 'ride'));
-    await followEdits(ctx, riderId, edits);
-  },
+  listeners: [
+    dealingsIn(critiqueRequests),
+    on(itemsAsked, critiqueItems),
+    on(erasureDue, eraseCritiquesOf),
+    on(providerSuspended, endSuspendedWork),
+    on(personBlocked, (tx, { blockerId, blockedId }) => endWorkBetween(tx, blockerId, blockedId)),
+    on(rideUseAsked, rideIsUnderCritique),
+    on(recordsEdited, async (tx, { ownerId, edits }) => {
+      await deleteCritiquePlayback(tx, ownerId, deletedIds(edits, 'ride'));
+      await followEdits(tx, ownerId, edits);
+    }),
+  ],
 };

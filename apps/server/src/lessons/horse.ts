@@ -2,7 +2,7 @@ import { notFound } from '@railside/domain/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/realtime/announce.ts';
-import type { RecordEdit } from '../platform/subject.ts';
+import type { RecordEdit } from '../records/events.ts';
 import { findRecord, moveHomework, moveRide, ridesWithNewHorse } from '../records/index.ts';
 import { changeLesson } from './reading.ts';
 import { lessons, type LessonRow } from './tables.ts';

@@ -18,9 +18,9 @@ import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer } from '../testing/server.ts';
 import { readLog } from './attendance-log.ts';
+import { eraseFromLessons } from './cancelling.ts';
 import { admitToRoom, recordAttendance, refundLesson } from './index.ts';
 import { lockLesson } from './reading.ts';
-import { liveLessons } from './routes.ts';
 
 const server = await startTestServer();
 const { ctx } = server;
@@ -225,7 +225,7 @@ describe('what the provider sees', () => {
     await attend(server, lesson, WHOLE_CALL);
     await goTo(30);
     await note({ atSec: 5, kind: 'note', text: 'Private' });
-    await transact(ctx, async (tx) => liveLessons.eraseUser?.(tx, { id: rider.id, role: 'rider' }));
+    await transact(ctx, async (tx) => eraseFromLessons(tx, { id: rider.id, role: 'rider' }));
     const stored = JSON.stringify(await lockLesson(ctx, lesson.id));
     expect(stored).not.toMatch(/North arena|Barn office|Private|Juniper|Spins/);
   });

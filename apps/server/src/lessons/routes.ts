@@ -1,19 +1,26 @@
 import { lessonsApi } from '@railside/domain/lessons';
+import { dealingsIn } from '../accounts/dealings.ts';
+import { erasureDue } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { providerSuspended } from '../providers/events.ts';
 import { listedProvider } from '../providers/index.ts';
+import { recordsEdited } from '../records/events.ts';
+import { itemsAsked } from '../wallet/items.ts';
 import { readLog } from './attendance-log.ts';
 import { reportAttendance } from './attendance.ts';
 import { availabilityOf, setAvailability } from './availability.ts';
 import { book, changePlan, lastPlan, reschedule } from './booking.ts';
 import { calendarBehindLink, calendarLink } from './calendar.ts';
 import { callOff, cancel, eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
-import { startDemoLesson } from './demo.ts';
 import { followHorses } from './horse.ts';
+import { lessonItems } from './items.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
 import { listLessons, readLesson, viewOf } from './reading.ts';
 import { lessonJobs } from './settling.ts';
 import { listSlots, nextFreeSlots } from './slots.ts';
+import { lessons } from './tables.ts';
 import { forgetOldRuns, recordUptime } from './uptime.ts';
 import { namedZones } from './zones.ts';
 
@@ -78,11 +85,14 @@ export const liveLessons: Subject = {
       sendWrapUp(ctx, user, params.id, body),
     ),
   ],
-  demoRoutes: [startDemoLesson],
   jobs: [...lessonJobs, callOff],
   start: recordUptime,
   tidy: forgetOldRuns,
-  eraseUser: eraseFromLessons,
-  suspendProvider: withdrawFromLessons,
-  recordsEdited: followHorses,
+  listeners: [
+    dealingsIn(lessons),
+    on(itemsAsked, lessonItems),
+    on(erasureDue, eraseFromLessons),
+    on(providerSuspended, withdrawFromLessons),
+    on(recordsEdited, (tx, { ownerId, edits }) => followHorses(tx, ownerId, edits)),
+  ],
 };

@@ -11,9 +11,9 @@ import { testProvider } from '../testing/providers.ts';
 import { startTestServer, type TestServer } from '../testing/server.ts';
 import { auditBooks } from '../wallet/audit.ts';
 import { balancesOf } from '../wallet/ledger.ts';
+import { eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
 import { onOutcome, refundLesson } from './index.ts';
 import { viewOf } from './reading.ts';
-import { liveLessons } from './routes.ts';
 
 const server = await startTestServer();
 
@@ -111,11 +111,11 @@ describe('cancelling', () => {
     const [early, late, taught] = [await booked(48 * 60), await booked(60), await booked()];
     await attend(server, taught.lesson, call(0, 20));
     await transact(server.ctx, async (tx) => {
-      await liveLessons.suspendProvider?.(tx, suspended.coach.id);
+      await withdrawFromLessons(tx, suspended.coach.id);
       for (const { coach } of [gone, taught])
-        await liveLessons.eraseUser?.(tx, { ...coach, role: 'provider' });
+        await eraseFromLessons(tx, { ...coach, role: 'provider' });
       for (const { rider } of [early, late])
-        await liveLessons.eraseUser?.(tx, { ...rider, role: 'rider' });
+        await eraseFromLessons(tx, { ...rider, role: 'rider' });
     });
     expect(await suspended.state()).toMatchObject({ reason: 'provider_suspended', ...RELEASED });
     expect(await suspended.news(suspended.rider)).toBe(

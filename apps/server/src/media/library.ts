@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { defineJob, schedule, unschedule, type Queue } from '../platform/jobs/jobs.ts';
-import type { RecordEdit } from '../platform/subject.ts';
+import type { RecordEdit } from '../records/events.ts';
 import { media, type MediaRow } from './tables.ts';
 
 export const BLOB_CLEANUP: Queue = { name: 'blob-cleanup', slots: 2, forWorkers: true };

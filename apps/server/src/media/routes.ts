@@ -1,9 +1,12 @@
 import { HOUR } from '@railside/domain/core';
 import { mediaApi } from '@railside/domain/media';
 import { eq } from 'drizzle-orm';
+import { erasureDue } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { throttle } from '../platform/http/throttle.ts';
+import { recordsEdited } from '../records/events.ts';
 import { dropGrantsTo } from './grants.ts';
 import { deleteBlob, deleteMediaWhere, deleteReplacedPhotos } from './library.ts';
 import { fileBehindLink, signLink } from './links.ts';
@@ -37,10 +40,11 @@ export const mediaLibrary: Subject = {
     }),
   ],
   jobs: [deleteBlob],
-  recordsEdited: deleteReplacedPhotos,
-  suspendProvider: dropGrantsTo,
-  async eraseUser(ctx, user) {
-    await dropGrantsTo(ctx, user.id);
-    await deleteMediaWhere(ctx, eq(media.ownerId, user.id));
-  },
+  listeners: [
+    on(recordsEdited, (tx, { ownerId, edits }) => deleteReplacedPhotos(tx, ownerId, edits)),
+    on(erasureDue, async (tx, { id }) => {
+      await dropGrantsTo(tx, id);
+      await deleteMediaWhere(tx, eq(media.ownerId, id));
+    }),
+  ],
 };

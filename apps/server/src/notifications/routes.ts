@@ -1,5 +1,7 @@
 import { notificationsApi } from '@railside/domain/notifications';
 import { and, eq, not, type SQL } from 'drizzle-orm';
+import { erasureDue, deletionStarted } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { pageBy } from '../platform/db/paging.ts';
@@ -42,7 +44,9 @@ export const notificationList: Subject = {
     }),
   ],
   jobs: [sendPush],
-  listeners: [pushAfterCommit],
-  beforeErasure: eraseMentions,
-  eraseUser: eraseNotifications,
+  listeners: [
+    pushAfterCommit,
+    on(deletionStarted, eraseMentions),
+    on(erasureDue, eraseNotifications),
+  ],
 };

@@ -3,12 +3,12 @@ import type { OperatorAction } from '@railside/domain/operator';
 import { eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { dealingsOf } from '../accounts/dealings.ts';
+import type { Account } from '../accounts/events.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { pageBy } from '../platform/db/paging.ts';
-import type { Caller } from '../platform/subject.ts';
 import { reports } from '../safety/tables.ts';
 import { operatorActions } from './tables.ts';
 
@@ -50,10 +50,9 @@ export async function listActions(
 }
 
 /** The log keeps what was done. Notes about a person, their work or their reports may describe them. */
-export async function eraseNotes(
-  { db }: Context,
-  user: Pick<Caller, 'id' | 'role'>,
-): Promise<void> {
+export async function eraseNotes(tx: Context, user: Account): Promise<void> {
+  const { db } = tx;
+  const { items } = await dealingsOf(tx, user);
   const { subjectId, refId } = operatorActions;
   const reported = db
     .select({ id: sql`unnest(array[${reports.id}, ${reports.targetId}])::text` })
@@ -62,7 +61,5 @@ export async function eraseNotes(
   await db
     .update(operatorActions)
     .set({ note: null })
-    .where(
-      or(eq(subjectId, user.id), inArray(refId, dealingsOf(user).items), inArray(refId, reported)),
-    );
+    .where(or(eq(subjectId, user.id), inArray(refId, items), inArray(refId, reported)));
 }

@@ -1,5 +1,7 @@
 import { operatorApi as api } from '@railside/domain/operator';
 import { walletApi } from '@railside/domain/wallet';
+import { deletionStarted } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { decide } from '../providers/profiles.ts';
@@ -73,5 +75,5 @@ export const operator: Subject = {
 
     serve(api.actions, (ctx, { query }) => listActions(ctx, query)),
   ],
-  beforeErasure: eraseNotes,
+  listeners: [on(deletionStarted, eraseNotes)],
 };

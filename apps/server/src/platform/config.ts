@@ -2,7 +2,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { STORAGE_GB } from '@railside/domain/media';
 import { z } from 'zod';
-import { checkIceEnvironment, iceEnvironment } from '../rooms/settings.ts';
+import { checkIceEnvironment, iceEnvironment } from './ice-settings.ts';
 import { StartupError } from './startup-error.ts';
 
 const port = z.coerce.number().int().min(0).max(65535);

@@ -5,7 +5,7 @@ import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { PushSender } from './push-sender.ts';
-import type { Subject } from './subject.ts';
+import { type Subject, type Caller } from './subject.ts';
 
 /** What every service is handed. Inside `transact`, `db` is the open transaction. */
 export interface Context {
@@ -18,6 +18,8 @@ export interface Context {
   /** Signs tokens and links. Made at first start. */
   secret: string;
   pushSender: PushSender;
+  /** The caller behind an access token. It refuses any other token. */
+  authenticate(ctx: Context, token: string): Promise<Caller>;
   /** The account whose request is being handled, if any. */
   accountId?: string;
   subjects: readonly Subject[];

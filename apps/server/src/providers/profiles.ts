@@ -14,7 +14,9 @@ import { users } from '../accounts/tables.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
+import { providerSuspended } from './events.ts';
 import { decisionNotice } from './notices.ts';
 import { providerProfiles } from './tables.ts';
 
@@ -118,9 +120,7 @@ export function decide(
         checks: decision === 'approve' ? note : undefined,
       })
       .where(row);
-    if (decision === 'suspend') {
-      for (const subject of tx.subjects) await subject.suspendProvider?.(tx, userId);
-    }
+    if (decision === 'suspend') await emit(tx, providerSuspended, userId);
     await notify(tx, userId, decisionNotice(decision, note));
     await announce(tx, [userId], 'providers');
   });

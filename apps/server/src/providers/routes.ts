@@ -1,9 +1,15 @@
 import { providersApi } from '@railside/domain/providers';
 import { eq } from 'drizzle-orm';
+import { erasureDue } from '../accounts/events.ts';
+import { dropGrantsTo } from '../media/grants.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { reportTargetAsked } from '../safety/events.ts';
+import { providerSuspended } from './events.ts';
 import { sendPortrait, withPortrait } from './portraits.ts';
 import { apply, changeApproved, findProfile } from './profiles.ts';
+import { reportedProfile } from './reported.ts';
 import { listedProvider, searchProviders } from './search.ts';
 import { providerProfiles } from './tables.ts';
 
@@ -25,7 +31,11 @@ export const providers: Subject = {
     ),
     serve(providersApi.setPrices, (ctx, { user, body }) => changeApproved(ctx, user.id, body)),
   ],
-  async eraseUser(ctx, user) {
-    await ctx.db.delete(providerProfiles).where(eq(providerProfiles.userId, user.id));
-  },
+  listeners: [
+    on(reportTargetAsked, reportedProfile),
+    on(providerSuspended, dropGrantsTo),
+    on(erasureDue, async ({ db }, { id }) => {
+      await db.delete(providerProfiles).where(eq(providerProfiles.userId, id));
+    }),
+  ],
 };

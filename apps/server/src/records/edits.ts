@@ -1,4 +1,4 @@
-import type { RecordEdit } from '../platform/subject.ts';
+import type { RecordEdit } from './events.ts';
 
 /** The ids of the rides or horses that these edits deleted. */
 export function deletedIds(edits: readonly RecordEdit[], kind: 'ride' | 'horse'): string[] {

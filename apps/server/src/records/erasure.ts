@@ -1,14 +1,14 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { dealingsOf } from '../accounts/dealings.ts';
 import { DELETED_NAME } from '../accounts/deletion.ts';
+import type { Account } from '../accounts/events.ts';
 import type { Context } from '../platform/context.ts';
-import type { Caller } from '../platform/subject.ts';
 import { appliedChanges, earlierMarks, journals, records } from './tables.ts';
 import { writeRecords } from './write.ts';
 
 /** Takes a provider's name off their riders' rides and homework, on the riders' phones too. */
-async function unnameCoach(tx: Context, provider: Pick<Caller, 'id' | 'role'>): Promise<void> {
-  const { items, people } = dealingsOf(provider);
+async function unnameCoach(tx: Context, provider: Account): Promise<void> {
+  const { items, people } = await dealingsOf(tx, provider);
   // A lesson's ride keeps its coach's name when it is sent for a critique.
   const origin = sql`coalesce(${records.fields}->>'lessonId', ${records.fields}->>'critiqueId')`;
   const named = await tx.db
@@ -36,7 +36,7 @@ async function unnameCoach(tx: Context, provider: Pick<Caller, 'id' | 'role'>): 
   }
 }
 
-export async function eraseRecords(tx: Context, user: Pick<Caller, 'id' | 'role'>): Promise<void> {
+export async function eraseRecords(tx: Context, user: Account): Promise<void> {
   if (user.role === 'provider') await unnameCoach(tx, user);
   for (const table of [journals, earlierMarks, records, appliedChanges]) {
     await tx.db.delete(table).where(eq(table.ownerId, user.id));

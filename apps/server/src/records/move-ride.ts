@@ -1,4 +1,6 @@
 import type { Context } from '../platform/context.ts';
+import { emit } from '../platform/events.ts';
+import { recordsEdited } from './events.ts';
 import { findRecord } from './read.ts';
 import { writeRecords } from './write.ts';
 
@@ -13,5 +15,5 @@ export async function moveRide(
   if (!before || before.horseId === horseId) return;
   await writeRecords(tx, ownerId, [{ kind: 'ride', recordId, fields: { horseId } }]);
   const edit = { kind: 'ride' as const, recordId, before, after: { ...before, horseId } };
-  for (const subject of tx.subjects) await subject.recordsEdited?.(tx, ownerId, [edit]);
+  await emit(tx, recordsEdited, { ownerId, edits: [edit] });
 }

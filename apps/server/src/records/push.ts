@@ -13,7 +13,9 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { dropRepeatedVisits } from './care.ts';
+import { recordsEdited, rideUseAsked } from './events.ts';
 import { currentMark } from './marks.ts';
 import {
   announceRecords,
@@ -28,8 +30,7 @@ import { appliedChanges, records } from './tables.ts';
 const uuid = z.uuid();
 
 async function isInUse(tx: Context, rideId: string): Promise<boolean> {
-  for (const subject of tx.subjects) if (await subject.needsRide?.(tx, rideId)) return true;
-  return false;
+  return (await emit(tx, rideUseAsked, rideId)).includes(true);
 }
 
 async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Promise<JournalFacts> {
@@ -80,8 +81,7 @@ async function announceEdits(
     const before = stored.get(recordId)?.fields;
     return before ? [{ kind, recordId, before, after: deleted ? null : fields }] : [];
   });
-  if (edits.length === 0) return;
-  for (const subject of tx.subjects) await subject.recordsEdited?.(tx, ownerId, edits);
+  if (edits.length > 0) await emit(tx, recordsEdited, { ownerId, edits });
 }
 
 /** Applies a phone's changes in one transaction. If none can be applied, the first refusal is thrown. */

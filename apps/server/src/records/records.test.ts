@@ -9,8 +9,8 @@ import { playableRide } from '../testing/media.ts';
 import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer, type TestUser } from '../testing/server.ts';
+import { eraseRecords } from './erasure.ts';
 import { horseCard, writeRecords, type RecordWrite } from './index.ts';
-import { journal } from './routes.ts';
 
 const server = await startTestServer();
 const { ctx } = server;
@@ -197,6 +197,6 @@ test("the server's writes merge, skip what exists if asked, and revive nothing",
   expect(await writeRecords(ctx, rider.id, writes)).toBe(1);
   expect(await getRide(rider, kept)).toMatchObject({ note: 'Mine', playable: true, version: 2 });
 
-  await journal.eraseUser?.(ctx, { id: rider.id, role: 'rider' });
+  await eraseRecords(ctx, { id: rider.id, role: 'rider' });
   expect((await pull(rider)).items).toEqual([]);
 });

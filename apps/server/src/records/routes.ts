@@ -1,4 +1,6 @@
 import { recordsApi } from '@railside/domain/records';
+import { erasureDue } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { eraseRecords } from './erasure.ts';
@@ -11,6 +13,6 @@ export const journal: Subject = {
     serve(recordsApi.push, (ctx, { user, body }) => pushChanges(ctx, user.id, body)),
     serve(recordsApi.pull, (ctx, { user, query }) => pullChanges(ctx, user.id, query)),
   ],
-  eraseUser: eraseRecords,
+  listeners: [on(erasureDue, eraseRecords)],
   tidy: forgetOldMarks,
 };

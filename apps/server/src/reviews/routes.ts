@@ -1,6 +1,10 @@
 import { reviewsApi } from '@railside/domain/reviews';
+import { erasureDue } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { reportTargetAsked } from '../safety/events.ts';
+import { reportedReview } from './reported.ts';
 import {
   editReview,
   eraseReviews,
@@ -20,5 +24,8 @@ export const providerReviews: Subject = {
       reviewsOfProvider(ctx, user.id, params.id, query),
     ),
   ],
-  eraseUser: (ctx, user) => eraseReviews(ctx, user.id),
+  listeners: [
+    on(reportTargetAsked, reportedReview),
+    on(erasureDue, (tx, { id }) => eraseReviews(tx, id)),
+  ],
 };

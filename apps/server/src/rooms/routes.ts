@@ -2,7 +2,9 @@ import { MINUTE } from '@railside/domain/core';
 import { lessonTimes } from '@railside/domain/lessons';
 import { ROOM_MESSAGES, roomsApi } from '@railside/domain/rooms';
 import { eq } from 'drizzle-orm';
+import { erasureDue } from '../accounts/events.ts';
 import { admitToRoom } from '../lessons/index.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import { onMessage } from '../platform/realtime/sockets.ts';
 import type { Subject } from '../platform/subject.ts';
@@ -51,7 +53,9 @@ export const rooms: Subject = {
     onMessage('ice', ROOM_MESSAGES.ice, relay),
     onMessage('state', ROOM_MESSAGES.state, relay),
   ],
-  async eraseUser(ctx, user) {
-    await ctx.db.delete(roomStays).where(eq(roomStays.userId, user.id));
-  },
+  listeners: [
+    on(erasureDue, async ({ db }, { id }) => {
+      await db.delete(roomStays).where(eq(roomStays.userId, id));
+    }),
+  ],
 };

@@ -5,9 +5,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { pageBy } from '../platform/db/paging.ts';
+import { personBlocked } from './events.ts';
 import { blocks } from './tables.ts';
 
 /** The ids of those whom the viewer has blocked, or who have blocked the viewer. */
@@ -51,7 +53,7 @@ export async function block(ctx: Context, blockerId: string, blockedId: string):
       .insert(blocks)
       .values({ blockerId, blockedId, createdAt: tx.clock.now() })
       .onConflictDoNothing();
-    for (const subject of tx.subjects) await subject.blockPerson?.(tx, blockerId, blockedId);
+    await emit(tx, personBlocked, { blockerId, blockedId });
     await announceBlock(tx, blockerId, blockedId);
   });
 }

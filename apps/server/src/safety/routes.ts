@@ -1,5 +1,7 @@
 import { safetyApi } from '@railside/domain/safety';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { erasureDue, dealingsAsked } from '../accounts/events.ts';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { block, blockedBy, unblock } from './blocks.ts';
@@ -16,13 +18,19 @@ export const safety: Subject = {
     serve(safetyApi.block, (ctx, { user, params }) => block(ctx, user.id, params.id)),
     serve(safetyApi.unblock, (ctx, { user, params }) => unblock(ctx, user.id, params.id)),
   ],
-  async eraseUser({ db }, { id }) {
-    await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
-    // Their own reports go, which frees any earning that one held back.
-    await db.delete(reports).where(eq(reports.reporterId, id));
-    // So do reports of their profile and reviews, which are gone. A dispute over money stays.
-    await db
-      .delete(reports)
-      .where(and(eq(reports.subjectId, id), inArray(reports.kind, ['profile', 'review'])));
-  },
+  listeners: [
+    on(dealingsAsked, (_ctx, { id }) => {
+      const { targetId, reporterId, subjectId } = reports;
+      return sql`select ${targetId}, ${reporterId} from ${reports} where ${subjectId} = ${id}`;
+    }),
+    on(erasureDue, async ({ db }, { id }) => {
+      await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
+      // Their own reports go, which frees any earning that one held back.
+      await db.delete(reports).where(eq(reports.reporterId, id));
+      // So do reports of their profile and reviews, which are gone. A dispute over money stays.
+      await db
+        .delete(reports)
+        .where(and(eq(reports.subjectId, id), inArray(reports.kind, ['profile', 'review'])));
+    }),
+  ],
 };

@@ -1,7 +1,10 @@
 import { CREDIT_PACKS, walletApi } from '@railside/domain/wallet';
+import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
+import { reportTargetAsked } from '../safety/events.ts';
 import { redeemReceipt } from './billing.ts';
+import { reportedCharge } from './reported.ts';
 import { earningsOf, historyOf, walletOf } from './statements.ts';
 
 export const wallet: Subject = {
@@ -15,4 +18,5 @@ export const wallet: Subject = {
     serve(walletApi.history, (ctx, { user, query }) => historyOf(ctx, user, query)),
     serve(walletApi.earnings, (ctx, { user }) => earningsOf(ctx, user.id)),
   ],
+  listeners: [on(reportTargetAsked, reportedCharge)],
 };

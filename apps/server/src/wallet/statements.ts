@@ -6,7 +6,7 @@ import type { Answer } from '../platform/http/endpoint.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Caller } from '../platform/subject.ts';
 import { disputedEarnings, totalCredits } from './disputed.ts';
-import { endingsOf, itemsOf } from './items.ts';
+import { itemsOf } from './items.ts';
 import { balancesOf } from './ledger.ts';
 import { payouts } from './payouts/tables.ts';
 import { ledgerEntries } from './tables.ts';
@@ -48,14 +48,13 @@ export async function historyOf(
     .limit(pager.limit);
   const { items, nextCursor } = pager.page(rows, ({ id }) => [id]);
   const work = await itemsOf(ctx, user.id, items);
-  const endings = await endingsOf(ctx, items);
   const disputed = new Set((await disputedEarnings(ctx, user.id)).map(({ id }) => id));
   return {
     items: items.map((entry) => ({
       ...entry,
       id: String(entry.id),
       withName: work.get(entry.refId)?.other.displayName ?? null,
-      ending: endings.get(entry.id),
+      ending: entry.type === 'release' ? work.get(entry.refId)?.ending : undefined,
       disputed: disputed.has(entry.id),
     })),
     nextCursor,

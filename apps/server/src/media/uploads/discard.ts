@@ -4,7 +4,7 @@ import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule } from '../../platform/jobs/jobs.ts';
-import type { RecordEdit } from '../../platform/subject.ts';
+import type { RecordEdit } from '../../records/events.ts';
 import { deletedIds } from '../../records/index.ts';
 import { isAnyOf } from '../../records/store.ts';
 import { BLOB_CLEANUP, deleteMedia } from '../library.ts';

@@ -1,10 +1,13 @@
 import { uploadsApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
 import type { FastifyRequest } from 'fastify';
-import { bearerToken } from '../../accounts/callers.ts';
+import { erasureDue } from '../../accounts/events.ts';
 import type { Context } from '../../platform/context.ts';
+import { on } from '../../platform/events.ts';
+import { bearerToken } from '../../platform/http/bearer.ts';
 import { serve } from '../../platform/http/endpoint.ts';
 import type { Subject } from '../../platform/subject.ts';
+import { recordsEdited } from '../../records/events.ts';
 import type { UploadRow } from '../tables.ts';
 import { COPY_JOBS } from '../video/copies.ts';
 import { receiveChunk } from './chunks.ts';
@@ -53,6 +56,8 @@ export const rideUploads: Subject = {
   ],
   jobs: [finishAfterCrash, dropParts, ...COPY_JOBS],
   tidy: clearAbandonedUploads,
-  recordsEdited: deleteRideMedia,
-  eraseUser: (ctx, user) => discardUploads(ctx, user.id),
+  listeners: [
+    on(recordsEdited, (tx, { ownerId, edits }) => deleteRideMedia(tx, ownerId, edits)),
+    on(erasureDue, (tx, { id }) => discardUploads(tx, id)),
+  ],
 };

@@ -1,8 +1,8 @@
 import { MIB, Refusal, errorSchema, type Access } from '@railside/domain/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { authenticate, bearerToken } from '../../accounts/callers.ts';
 import type { Context } from '../context.ts';
+import { bearerToken } from './bearer.ts';
 import type { Endpoint } from './endpoint.ts';
 import { tooLarge } from './errors.ts';
 import { runOnce } from './idempotency.ts';
@@ -22,7 +22,7 @@ async function admit(
   request: FastifyRequest,
 ): Promise<Caller | undefined> {
   if (access === 'public') return undefined;
-  const caller = await authenticate(ctx, bearerToken(request));
+  const caller = await ctx.authenticate(ctx, bearerToken(request));
   if (access === 'user' || caller.role === access) return caller;
   throw new Refusal(403, 'forbidden', `Only ${ROLE_NAMES[access]} can do that.`);
 }

@@ -3,6 +3,7 @@ import { publish } from './bus.ts';
 import type { Context } from '../context.ts';
 
 export const userTopic = (userId: string): string => `user:${userId}`;
+export const sessionEndedTopic = (sessionId: string): string => `session-ended:${sessionId}`;
 
 /** Sends an event to each of a user's open apps, once the transaction commits. */
 export function sendToUser(ctx: Context, userId: string, event: ServerEvent): Promise<void> {

@@ -9,13 +9,13 @@ import {
   socketAuthSchema,
 } from '@railside/domain/core';
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
-import { authenticate, sessionEndedTopic } from '../../accounts/callers.ts';
 import { networkOf } from '../http/addresses.ts';
 import type { Context } from '../context.ts';
 import { checked, errorBody, refusalFor } from '../http/errors.ts';
-import { userTopic } from './announce.ts';
+import { userTopic, sessionEndedTopic } from './announce.ts';
 import { socketLimits, type CountedSocket, type SocketLimits } from './socket-limits.ts';
 import type { Caller } from '../subject.ts';
 
@@ -74,8 +74,7 @@ function accept(
   const send = (message: { type: string }): void => socket.send(JSON.stringify(message));
   const turnAway = (): void => socket.close(SOCKET_UNAUTHORIZED, 'Sign in first');
   let connection: Connection | undefined;
-  let inOrder = Promise.resolve();
-  let backlog = 0;
+  const inOrder = pLimit(1);
   /** Set once it is refused. A closing socket is not counted, so it may not linger. */
   let closeDeadline: NodeJS.Timeout | undefined;
   let pongDeadline: NodeJS.Timeout | undefined;
@@ -107,7 +106,7 @@ function accept(
   const pings = setInterval(() => (pongDeadline ??= pingWithin(PING_MS)), PING_MS);
 
   async function signIn(message: unknown): Promise<void> {
-    const user = await authenticate(ctx, checked(socketAuthSchema, message).token);
+    const user = await ctx.authenticate(ctx, checked(socketAuthSchema, message).token);
     closeListeners.push(limits.signedIn(user.id, counted));
     stopCountingUnsigned();
     clearTimeout(authDeadline);
@@ -131,24 +130,21 @@ function accept(
     await handler.handle(ctx, connection, checked(handler.schema, message) as never);
   }
 
-  function enqueue(step: () => unknown): void {
-    backlog++;
-    inOrder = inOrder.then(async () => {
+  function enqueue(step: () => unknown): Promise<void> {
+    return inOrder(async () => {
       try {
         await step();
       } catch (error) {
         const refusal = refusalFor(error);
         if (!refusal) ctx.log.error({ err: error }, 'a socket message failed');
         refuse(refusal);
-      } finally {
-        backlog--;
       }
     });
   }
 
   socket.on('pong', stopWaitingForPong);
   socket.on('message', (data) => {
-    if (backlog < MAX_BACKLOG) enqueue(() => receive(data));
+    if (inOrder.pendingCount < MAX_BACKLOG) void enqueue(() => receive(data));
     else socket.close(POLICY_VIOLATION, 'Too many messages');
   });
   const closed = new Promise<void>((resolve) => {
@@ -157,8 +153,7 @@ function accept(
       clearTimeout(closeDeadline);
       clearInterval(pings);
       stopWaitingForPong();
-      enqueue(() => Promise.all(closeListeners.map((listener) => listener())));
-      resolve(inOrder);
+      resolve(enqueue(() => Promise.all(closeListeners.map((listener) => listener()))));
     });
   });
   return () => {

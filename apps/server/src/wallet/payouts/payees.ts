@@ -1,6 +1,8 @@
 import { and, eq, gt, notExists } from 'drizzle-orm';
+import { erasureDue, deletionStarted, type Account } from '../../accounts/events.ts';
 import { userById } from '../../accounts/users.ts';
 import type { Context } from '../../platform/context.ts';
+import { on } from '../../platform/events.ts';
 import type { Subject } from '../../platform/subject.ts';
 import { wallets } from '../tables.ts';
 import { departedPayees, payouts } from './tables.ts';
@@ -20,12 +22,16 @@ export async function forgetPaidPayees({ db }: Context, userId?: string): Promis
     );
 }
 
+async function keepPayee(tx: Context, { id, role }: Account): Promise<void> {
+  if (role !== 'provider') return;
+  const { displayName, email } = await userById(tx, id);
+  await tx.db.insert(departedPayees).values({ userId: id, displayName, email });
+}
+
 export const finalPayouts: Subject = {
-  async beforeErasure(ctx, { id, role }) {
-    if (role !== 'provider') return;
-    const { displayName, email } = await userById(ctx, id);
-    await ctx.db.insert(departedPayees).values({ userId: id, displayName, email });
-  },
-  eraseUser: (ctx, { id }) => forgetPaidPayees(ctx, id),
+  listeners: [
+    on(deletionStarted, keepPayee),
+    on(erasureDue, (tx, { id }) => forgetPaidPayees(tx, id)),
+  ],
   tidy: (ctx) => forgetPaidPayees(ctx),
 };

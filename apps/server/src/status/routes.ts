@@ -1,8 +1,8 @@
 import { statusApi } from '@railside/domain/status';
 import { receiptVerifier } from '../wallet/billing.ts';
 import { sql } from 'drizzle-orm';
-import { serve } from './http/endpoint.ts';
-import type { Subject } from './subject.ts';
+import { serve } from '../platform/http/endpoint.ts';
+import type { Subject } from '../platform/subject.ts';
 
 export const status: Subject = {
   routes: [

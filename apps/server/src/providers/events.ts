@@ -1,0 +1,4 @@
+import { defineEvent } from '../platform/events.ts';
+
+/** Carries the provider's id. */
+export const providerSuspended = defineEvent<string>('providers.suspended');
