@@ -50,7 +50,7 @@ it('adds nothing the second time, even at once or after an edit, but brings back
   expect(await ridesOf(rider)).toHaveLength(3);
 });
 
-it('saves nothing until an ambiguous date is settled', async () => {
+it('saves nothing until the order of an ambiguous date is chosen', async () => {
   const rider = await server.user('rider');
   const log = 'Date\n2026-03-14\n01/02/2026';
   await expect(send(rider, log)).rejects.toMatchObject({

@@ -36,7 +36,7 @@ export const imports = {
     no_year: '"{{value}}" has no year.',
     ambiguous_date: '"{{value}}" could be day first or month first.',
     bad_duration: '"{{value}}" is not a duration of up to 24 hours.',
-    no_unit: '"{{value}}" could be hours or minutes. Name its column Hours or Minutes.',
+    no_unit: '"{{value}}" needs a unit. Write it like 45 min, or name its column Hours or Minutes.',
     long_horse_name: '"{{value}}" is too long for a horse\'s name.',
     long_note: 'The note is too long.',
     extra_cells: '"{{value}}" stands beyond the last column.',

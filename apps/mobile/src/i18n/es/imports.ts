@@ -41,7 +41,8 @@ export const imports: typeof english = {
     no_year: '«{{value}}» no tiene año.',
     ambiguous_date: 'En «{{value}}» puede ir primero el día o el mes.',
     bad_duration: '«{{value}}» no es una duración de hasta 24 horas.',
-    no_unit: '«{{value}}» pueden ser horas o minutos. Llama a su columna Horas o Minutos.',
+    no_unit:
+      'A «{{value}}» le falta la unidad. Escríbelo como 45 min, o llama a su columna Horas o Minutos.',
     long_horse_name: '«{{value}}» es demasiado largo para el nombre de un caballo.',
     long_note: 'La nota es demasiado larga.',
     extra_cells: '«{{value}}» queda más allá de la última columna.',

@@ -1,4 +1,5 @@
 import type { DateOrder } from '@railside/domain/imports';
+import { UNIT_NAMES } from './durations.ts';
 import { fold, vocabulary } from './words.ts';
 
 const columnNamed = vocabulary({
@@ -35,11 +36,20 @@ export interface Header {
 /** Title rows may push the header down this far. */
 export const HEADER_SEARCH_ROWS = 100;
 
+/** What a label's brackets may say of a length, as in "Ride time (hrs)" or "Length (km)". */
+const lengthIn = vocabulary({
+  hours: UNIT_NAMES.hours,
+  minutes: UNIT_NAMES.minutes,
+  duration: 'h mm,hh mm,h mm ss,hh mm ss,mm ss',
+  unread: `seconds,${UNIT_NAMES.seconds},km,kms,mi,miles,millas`,
+});
+
 function columnOf(label: string): Column | undefined {
-  const unitless = label.replace(/[([].*/s, '');
-  if (fold(unitless) === 'time' && unitless !== label)
-    return columnOf(label.replace(/time/i, 'duration'));
-  return columnNamed(label) ?? columnNamed(unitless);
+  const name = label.replace(/[([].*/s, '');
+  const column = columnNamed(label) ?? columnNamed(name);
+  if (column !== 'duration' && column !== 'time') return column;
+  const stated = lengthIn(label.slice(name.length).replace(/\b(in|en)\b/i, '')) ?? column;
+  return stated === 'unread' ? undefined : stated;
 }
 
 function statedOrder(label: string): DateOrder | undefined {

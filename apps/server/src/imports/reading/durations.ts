@@ -4,14 +4,15 @@ import { vocabulary } from './words.ts';
 export type DurationColumn = 'minutes' | 'hours' | 'duration';
 
 const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60 };
-const unitNamed = vocabulary({
+export const UNIT_NAMES = {
   hours: 'h,hr,hrs,hour,hora,horas',
   minutes: 'm,mn,min,mins,minute,minuto,minutos',
   seconds: 's,sec,secs,second,seg,segundos',
-});
+};
+const unitNamed = vocabulary(UNIT_NAMES);
 
-/** Under a header with no unit, a bare number below this may as well be hours as minutes. */
-const SURELY_MINUTES = 5;
+/** Under a header with no unit, a smaller bare number may be hours, and a larger one seconds. */
+const SURELY_MINUTES = { from: 5, to: 480 };
 /** In `a:bb`, an `a` below this is hours; from here on it is minutes, as a stopwatch shows them. */
 const STOPWATCH_MINUTES = 10;
 
@@ -59,7 +60,8 @@ export function readDuration(
   if (column !== 'hours' && /^1[.,]\d{3}$/.test(cell) && !cell.endsWith('.000'))
     return 'bad_duration';
   const bare = readNumber(cell);
-  if (bare && bare < SURELY_MINUTES && column === 'duration') return 'no_unit';
+  if (bare && column === 'duration' && (bare < SURELY_MINUTES.from || bare > SURELY_MINUTES.to))
+    return 'no_unit';
   const minutes =
     bare === undefined
       ? (readClock(cell, column) ?? readAmounts(cell))

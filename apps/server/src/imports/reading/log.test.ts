@@ -236,13 +236,32 @@ it.each([
   ['Duration', '1.5', 'no_unit'],
   ['Duration', 'a while', 'bad_duration'],
   ['Duration (hours)', '1.5', 90],
+  ['Ride time (in hrs)', '6', 360],
+  ['Duration', '480', 480],
+  ['Elapsed time', '1200', 'no_unit'],
+  ['Duration (s)', '300', null],
+  ['Length (km)', '12', null],
   ['Time (min)', '3', 3],
+  ['Time (h:mm)', '1:30', 90],
+  ['Time (UTC)', '16:30', null],
+  ['Time', '0900', null],
   ['Time', '45', 45],
   ['Time', '16:30', null],
   ['Hours;Minutes', '1;30', 90],
   ['Hours;Minutes', '1.5;90', 90],
 ])('reads %s of "%s" as %s', async (label, cell, minutes) => {
   expect(await column(label, cell)).toBe(minutes);
+});
+
+it.each([
+  ['Dressage', '0.685', 68.5],
+  ['Dressage', '0,57', 57],
+  ['Dressage', '68.5 %', 68.5],
+  ['Dressage', '0', 0],
+  ['Reining', '0.5', 0.5],
+])('reads a %s score of "%s" as %d', async (discipline, cell, value) => {
+  const { rides } = await read(`Date;Discipline;Score\n2026-03-14;${discipline};${cell}`);
+  expect(rides[0].result.value).toBe(value);
 });
 
 it("cleans a horse's name of what cannot be seen", async () => {

@@ -76,7 +76,7 @@ function rowsOf(sheet: Sheet, header: Header, oneOfSeveral: boolean): LogRow[] {
     .filter(holdsRide);
 }
 
-/** Reads a file's rides. `chosenOrder` settles the dates that could be read either way. */
+/** Reads a file's rides. `chosenOrder` decides the dates that could be read either way. */
 export function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): RideLog {
   const sheets = isWorkbook(bytes) ? readWorkbook(bytes) : [readCsv(bytes)];
   const tables = sheets.flatMap((sheet) => {

@@ -51,9 +51,11 @@ export function readNumberKinds(parts: WorkbookParts, stylesPath: string): Numbe
 
 const digitsOf = (value: number): string => String(Number(value.toPrecision(SIGNIFICANT_DIGITS)));
 
+export const asPercent = (fraction: number): number => Number(digitsOf(fraction * 100));
+
 /** A number as its owner sees it, in a form that the readers of dates and durations know. */
 export function numberText(value: number, kind: NumberKind, countsFrom1904: boolean): string {
-  if (kind === 'percent') return `${digitsOf(value * 100)}%`;
+  if (kind === 'percent') return `${asPercent(value)}%`;
   if (kind === 'plain' || value < 0) return digitsOf(value);
   if (value <= LAST_DURATION) {
     const minutes = Math.round((value * DAY) / MINUTE);

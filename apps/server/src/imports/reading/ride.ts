@@ -3,6 +3,7 @@ import type { LoggedRide, Problem } from '@railside/domain/imports';
 import {
   EXERCISES,
   RECORD_LIMITS,
+  RESULT_SCALES,
   resultSchema,
   rideFieldsSchema,
   type Exercise,
@@ -10,6 +11,7 @@ import {
 } from '@railside/domain/records';
 import type { Column, Header } from './columns.ts';
 import { readDuration, readNumber } from './durations.ts';
+import { asPercent } from './numberCells.ts';
 import { problemAt, type Place } from './problems.ts';
 import { vocabulary } from './words.ts';
 
@@ -55,9 +57,12 @@ function readResult(row: LogRow): LoggedRide['result'] {
   if (!cellOf(row, 'result')) return undefined;
   const figure = (column: Column): number =>
     readNumber(cellOf(row, column).replace(/\s*(%|s|sec)$/, '')) ?? NaN;
+  const [discipline, value] = [disciplineNamed(cellOf(row, 'discipline')), figure('result')];
+  // A spreadsheet holds 68.5% as 0.685, which shows once the cell has lost its format.
+  const isFraction = discipline && RESULT_SCALES[discipline].unit === 'percent' && value <= 1;
   return resultSchema.safeParse({
-    discipline: disciplineNamed(cellOf(row, 'discipline')),
-    value: figure('result'),
+    discipline,
+    value: isFraction ? asPercent(value) : value,
     ...(cellOf(row, 'penalty') && { penaltySec: figure('penalty') }),
   }).data;
 }
