@@ -70,6 +70,6 @@ test('a second phone leaves notifications in Spanish, and says so', async ({ ope
 test('a double tap opens a question without answering or closing it', async ({ open, server }) => {
   const page = await open(await server.user('rider'), '/app/settings');
   await doubleTap(button(page, 'Sign out'));
-  await button(page, 'Cancel').click();
+  await button(page, 'Stay signed in').click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

@@ -1,11 +1,11 @@
-import { isRefused, type ApiClient } from '@railside/client/api';
+import { isRefusedForGood, type ApiClient } from '@railside/client/api';
 import { JOURNAL_RESTORED, MAX_RECORDS_PER_PULL, recordsApi } from '@railside/domain/records';
 import type { JournalServer } from './types';
 
 const FEWEST_PER_PULL = 25;
 
-/** These pass with time, or with signing in again, and say nothing about the changes themselves. */
-const PASSING_STATUSES = [401, 403, 408, 429];
+/** Neither these nor a 403 judge the changes. `unexpected` is an answer from something in between. */
+const NO_VERDICT = ['unexpected', JOURNAL_RESTORED];
 
 export function journalServer(call: ApiClient['call']): JournalServer {
   let limit = MAX_RECORDS_PER_PULL / 4;
@@ -14,9 +14,8 @@ export function journalServer(call: ApiClient['call']): JournalServer {
       try {
         return await call(recordsApi.push, { body });
       } catch (error) {
-        // An answer that is not in the API's own form came from something in between.
-        if (!isRefused(error) || error.code === 'unexpected') throw error;
-        if (PASSING_STATUSES.includes(error.status) || error.code === JOURNAL_RESTORED) throw error;
+        if (!isRefusedForGood(error) || error.status === 403 || NO_VERDICT.includes(error.code))
+          throw error;
         return { refused: { code: error.code, message: error.message, details: error.details } };
       }
     },
