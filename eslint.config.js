@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -6,6 +7,21 @@ import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**'];
 const APP = 'apps/mobile/src';
+
+/** The app's folders, lowest first. Each imports only from those before it. */
+const APP_LAYERS = [
+  'lib',
+  'i18n',
+  'theme',
+  'device',
+  'context',
+  'api',
+  'services',
+  'navigation',
+  'components',
+  'screens',
+  'shell',
+];
 
 /** Packages that throw or silently do nothing in the web build. */
 const NATIVE_ONLY = [
@@ -45,19 +61,26 @@ const outsideDomain = {
   message: 'The domain is pure: no I/O and no framework.',
 };
 
-function layers(...names) {
-  return {
-    regex: `^(\\.\\./)+(${names.join('|')})(/|$)`,
-    message: 'Imports run one way: screens, then components, api, lib and device, then domain.',
-    allowTypeImports: true,
-  };
-}
-
 function forbidImports(files, ...patterns) {
   return {
     files: [files],
     ignores: TESTS,
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+/** Refuses an import, even of a type, from a folder that comes later in `order`. */
+function importInOrder(root, order) {
+  const zones = order.slice(0, -1).map((folder, place) => ({
+    target: folder,
+    from: order.slice(place + 1),
+    message: `A folder imports only from those before it: ${order.join(', ')}.`,
+  }));
+  const basePath = `${import.meta.dirname}/${root}`;
+  return {
+    files: [`${root}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'import-x/no-restricted-paths': ['error', { basePath, zones }] },
   };
 }
 
@@ -123,14 +146,19 @@ export default defineConfig(
   forbidImports('apps/server/src/**/*.ts', otherApps, clientPackage),
   forbidImports('apps/console/src/**/*.{ts,tsx}', otherApps),
   forbidImports(`${APP}/**/*.{ts,tsx}`, otherApps, nativeOnly),
-  forbidImports(`${APP}/{components,api}/**/*.{ts,tsx}`, otherApps, nativeOnly, layers('screens')),
-  forbidImports(`${APP}/device/**/*.{ts,tsx}`, otherApps, layers('screens', 'navigation')),
-  forbidImports(
-    `${APP}/lib/**/*.{ts,tsx}`,
-    otherApps,
-    framework,
-    layers('screens', 'components', 'navigation', 'context', 'api', 'device'),
-  ),
+  forbidImports(`${APP}/device/**/*.{ts,tsx}`, otherApps),
+  forbidImports(`${APP}/lib/**/*.{ts,tsx}`, otherApps, framework),
+  {
+    files: ['{apps/mobile,apps/console,packages/*}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx'] })],
+    },
+    rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }] },
+  },
+  importInOrder(APP, APP_LAYERS),
   {
     files: ['apps/server/src/**/*.ts'],
     ignores: [...TESTS, 'apps/server/src/{testing/**,platform/paths.ts}'],

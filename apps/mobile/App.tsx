@@ -5,13 +5,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { onAccountDeleted } from './src/api/client';
 import { queryClient } from './src/api/queryClient';
 import { ErrorBoundary, ToastHost } from './src/components';
-import { forgetAccount } from './src/context/forgetAccount';
+import { eraseAccount } from './src/services/account/eraseAccount';
 import { NativeRoot } from './src/device/ui/nativeRoot';
-import { Gate } from './src/navigation/Gate';
+import { Gate } from './src/shell/Gate';
 import { ThemeProvider } from './src/theme';
 
 // Outside React, because a background task may be the one to hear of it.
-onAccountDeleted((userId) => void forgetAccount(userId).catch(console.warn));
+onAccountDeleted((userId) => void eraseAccount(userId).catch(console.warn));
 
 export function App(): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import { recoverUploads } from './context/riderUploads';
+import { recoverUploads } from './services/uploads/riderUploads';
 import { defineRecoveryTask } from './device/background/recoveryTask';
 
 defineRecoveryTask(recoverUploads);

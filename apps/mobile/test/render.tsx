@@ -10,7 +10,7 @@ import { ToastHost } from '../src/components';
 import { UserContext } from '../src/context/session';
 import { serverAddress } from '../src/device/system/serverAddress';
 import { i18n } from '../src/i18n';
-import { navigationRef, Stack } from '../src/navigation/Navigation';
+import { navigationRef, Stack } from '../src/shell/Navigation';
 import type { StackParams, TabName } from '../src/navigation/routes';
 import { setNetwork } from './fakes/network';
 import { notificationCentre } from './fakes/notifications';

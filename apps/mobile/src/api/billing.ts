@@ -1,6 +1,6 @@
 import { walletApi } from '@railside/domain/wallet';
 import { newId } from '../device/system/ids';
-import type { Billing } from '../lib/purchases';
+import type { Billing } from '../lib/account/purchases';
 import { request } from './client';
 
 /** The local billing: it charges nothing, and only a demo server accepts its receipts. */

@@ -6,7 +6,7 @@ import {
   type ImportReport,
 } from '@railside/domain/imports';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useJournal } from '../context/JournalContext';
+import { useJournal } from '../context/journal';
 import type { PickedDocument } from '../device/system/documents';
 import { saveFile } from '../device/system/share';
 import { calendarDate } from '../i18n/format';

@@ -1,6 +1,6 @@
 import { careDue, type CareDue, type RecordKind } from '@railside/domain/records';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useJournal } from '../context/JournalContext';
+import { useJournal } from '../context/journal';
 import type { Journal } from '../lib/journal/journal';
 import type {
   BookmarkEntry,

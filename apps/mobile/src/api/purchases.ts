@@ -14,7 +14,7 @@ import {
   type PackOffer,
   type PurchaseOutcome,
   type Purchases,
-} from '../lib/purchases';
+} from '../lib/account/purchases';
 import { billing } from './billing';
 import { request } from './client';
 import { invalidate } from './queryClient';

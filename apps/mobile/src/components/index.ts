@@ -27,7 +27,8 @@ export { EmptyState, ErrorState, LoadingState, QueryView } from './feedback/Stat
 export { StepBars } from './forms/StepBars';
 export { SwitchRow } from './controls/SwitchRow';
 export { Text } from './display/Text';
-export { toast, ToastHost } from './overlays/Toast';
+export { ToastHost } from './overlays/Toast';
+export { toast } from '../device/ui/toast';
 export { Touchable } from './controls/Touchable';
 export { useDiscardGuard } from './forms/useDiscardGuard';
 export { useFormDraft, type FormDraft } from './forms/useFormDraft';

@@ -4,7 +4,7 @@ import { NEVER_MUTED, roomsApi, UNDECIDED, type SeatStatus } from '@railside/dom
 import { accountsApi } from '@railside/domain/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
-import { LessonsProvider } from '../../src/context/LessonsProvider';
+import { LessonsProvider } from '../../src/services/lessons/LessonsProvider';
 import * as keepAwake from '../../src/device/background/keepAwake';
 import { ArenaCheckScreen } from '../../src/screens/call/ArenaCheckScreen';
 import { CallEnded } from '../../src/screens/call/room/CallEnded';

@@ -5,7 +5,7 @@ import { recordsApi } from '@railside/domain/records';
 import { walletApi } from '@railside/domain/wallet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { invalidate } from '../../src/api/queryClient';
-import { JournalProvider } from '../../src/context/JournalContext';
+import { JournalProvider } from '../../src/services/journal/JournalProvider';
 import { CritiqueScreen } from '../../src/screens/critiques/CritiqueScreen';
 import { QueueScreen } from '../../src/screens/critiques/QueueScreen';
 import { RequestCritiqueScreen } from '../../src/screens/critiques/RequestCritiqueScreen';

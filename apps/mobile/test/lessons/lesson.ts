@@ -1,5 +1,5 @@
 import { lessonsApi, type Lesson } from '@railside/domain/lessons';
-import { LessonsProvider } from '../../src/context/LessonsProvider';
+import { LessonsProvider } from '../../src/services/lessons/LessonsProvider';
 import { LessonScreen } from '../../src/screens/lessons/lesson/LessonScreen';
 import { fakeServer, renderScreen, testSession } from '../render';
 

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { CareReminders } from '../../src/components/records/CareReminders';
-import { JournalProvider } from '../../src/context/JournalContext';
+import { JournalProvider } from '../../src/services/journal/JournalProvider';
 import { accountStorage } from '../../src/context/session';
 import { calendarDate, formatDay } from '../../src/i18n/format';
 import type { OutboxItem } from '../../src/lib/journal/types';

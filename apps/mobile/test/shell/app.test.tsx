@@ -11,7 +11,7 @@ import { queryClient } from '../../src/api/queryClient';
 import { accountStorage } from '../../src/context/session';
 import { serverAddress } from '../../src/device/system/serverAddress';
 import { vault } from '../../src/device/storage/vault';
-import { navigationRef } from '../../src/navigation/Navigation';
+import { navigationRef } from '../../src/shell/Navigation';
 import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
 import { keychain } from '../fakes/secureStore';

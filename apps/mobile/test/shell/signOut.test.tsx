@@ -7,7 +7,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { App } from '../../App';
 import { sessions } from '../../src/api/client';
-import { signOut } from '../../src/api/signOut';
+import { signOut } from '../../src/services/account/signOut';
 import { accountStorage } from '../../src/context/session';
 import { saveFile } from '../../src/device/system/share';
 import { storage } from '../../src/device/storage/storage';

@@ -8,7 +8,7 @@ import {
 } from '@railside/domain/critiques';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Ink } from '../../device/ui/ink';
+import type { Ink } from './loadInk';
 import { createVideoDevice, createVoiceDevice } from '../../device/media/media';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';

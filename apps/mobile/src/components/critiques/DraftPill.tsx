@@ -1,6 +1,6 @@
 import { isOpenCritique, type Critique } from '@railside/domain/critiques';
 import type { ReactElement } from 'react';
-import { useDraftSummaries } from '../../context/CritiqueDrafts';
+import { useDraftSummaries } from '../../services/critiques/CritiqueDrafts';
 import { useTranslation } from '../../i18n';
 import { sendStanding } from '../../lib/narration/outbox';
 import { Pill } from '../display/Pill';

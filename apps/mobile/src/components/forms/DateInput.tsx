@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { DatePicker } from '../../device/ui/datePicker';
+import { DatePicker } from './DatePicker';
 import { useTranslation } from '../../i18n';
 import { calendarDate, formatDate } from '../../i18n/format';
 import { makeStyles } from '../../theme';

@@ -2,8 +2,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccountStorage } from '../../context/session';
 import { i18n } from '../../i18n';
-import { changedFields, NO_DRAFT, readDraft, writeDraft, type Fields } from '../../lib/formDrafts';
-import { toast } from '../overlays/Toast';
+import {
+  changedFields,
+  NO_DRAFT,
+  readDraft,
+  writeDraft,
+  type Fields,
+} from '../../lib/forms/formDrafts';
+import { toast } from '../../device/ui/toast';
 
 interface Options<In, Original> {
   /** Fields that join any draft even if left alone, as their default will move: today's date. */

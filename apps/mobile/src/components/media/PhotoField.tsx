@@ -1,7 +1,7 @@
 import type { Audience } from '@railside/domain/media';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { addPhoto, sendPhotosSoon } from '../../api/photos';
+import { addPhoto, sendPhotosSoon } from '../../services/uploads/photos';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useHeldVideo, useRiderUploads } from '../../context/uploads';
+import { useHeldVideo, useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { videoText } from '../../i18n/uploadText';
 import { IconButton } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
 import { Field } from '../forms/Field';
 import { ListRow } from '../layout/ListRow';
-import { toast } from '../overlays/Toast';
+import { toast } from '../../device/ui/toast';
 import { RideThumbnail } from './RideThumbnail';
 import { VideoChooser } from './VideoChooser';
 

@@ -1,7 +1,7 @@
 import { isVideoFault, NOT_CONVERTED } from '@railside/domain/media';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { uploadOf, useKeptVideo, useUploads } from '../../context/uploads';
+import { uploadOf, useKeptVideo, useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { failureText } from '../../i18n/uploadText';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useRiderUploads } from '../../context/uploads';
+import { useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { canRetry } from '../../lib/uploads/errors';
 import type { UploadView } from '../../lib/uploads/types';
 import { Button } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
 import { Row } from '../layout/Layout';
-import { toast } from '../overlays/Toast';
+import { toast } from '../../device/ui/toast';
 
 export function UploadControls({ upload }: { upload: UploadView }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useRiderUploads, useUploads } from '../../context/uploads';
+import { useRiderUploads, useUploads } from '../../services/uploads/hooks';
 import { transport } from '../../device/background/uploadTransport';
 import { useTranslation } from '../../i18n';
 import { Section } from '../layout/Section';
 import { SwitchRow } from '../controls/SwitchRow';
 import { Text } from '../display/Text';
-import { toast } from '../overlays/Toast';
+import { toast } from '../../device/ui/toast';
 import { StorageMeter } from './StorageMeter';
 
 export function UploadSettings(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useHorse, useRide } from '../../api/journal';
-import { useHeldVideo, useUploads } from '../../context/uploads';
+import { useHeldVideo, useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { videoText } from '../../i18n/uploadText';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useRiderUploads } from '../../context/uploads';
+import { useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../controls/Button';

@@ -2,37 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import type { ToastExtras, ToastKind } from '../../device/ui/toast';
 import { useTranslation } from '../../i18n';
-import { errorMessage } from '../../i18n/errors';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../controls/Button';
 import { Icon } from '../display/Icon';
 import { Column, Row } from '../layout/Layout';
 import { Text } from '../display/Text';
 import { Touchable } from '../controls/Touchable';
-
-/** Long enough to read it, see the slip and reach the button in gloves. */
-const UNDO_MS = 10_000;
-
-interface Extras {
-  onUndo?: () => unknown;
-}
-
-function show(type: keyof typeof LOOKS, text1: string, text2?: string, props: Extras = {}): void {
-  const visibilityTime = props.onUndo && UNDO_MS;
-  Toast.show({ type, text1, text2, props, visibilityTime, onPress: () => Toast.hide() });
-}
-
-export const toast = {
-  success: (title: string, detail?: string): void => show('success', title, detail),
-  info: (title: string, detail?: string): void => show('info', title, detail),
-  /** A success that can be taken back, for an action that asks no question first. */
-  undoable: (title: string, detail: string, onUndo: () => unknown): void =>
-    show('success', title, detail, { onUndo }),
-  /** Takes words, or an error to put into words. */
-  error: (error: unknown): void =>
-    show('error', typeof error === 'string' ? error : errorMessage(error)),
-};
 
 const LOOKS = {
   success: { name: 'checkmark-circle', color: 'good' },
@@ -47,7 +24,7 @@ function ToastCard({
   isVisible,
   onPress,
   props: { onUndo },
-}: ToastConfigParams<Extras>): ReactElement | null {
+}: ToastConfigParams<ToastExtras>): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!isVisible) return null;
@@ -55,7 +32,7 @@ function ToastCard({
     <View style={styles.card}>
       <Touchable role="alert" onPress={onPress} style={styles.message}>
         <Row>
-          {!onUndo && <Icon {...LOOKS[type as keyof typeof LOOKS]} />}
+          {!onUndo && <Icon {...LOOKS[type as ToastKind]} />}
           <Column grow gap="xxs">
             <Text variant="row">{text1}</Text>
             {!!text2 && (
@@ -82,7 +59,9 @@ function ToastCard({
   );
 }
 
-const renderCard = (params: ToastConfigParams<Extras>): ReactElement => <ToastCard {...params} />;
+const renderCard = (params: ToastConfigParams<ToastExtras>): ReactElement => (
+  <ToastCard {...params} />
+);
 const config: ToastConfig = { success: renderCard, info: renderCard, error: renderCard };
 
 export function ToastHost(): ReactElement {

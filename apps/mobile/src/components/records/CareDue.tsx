@@ -17,7 +17,7 @@ import { Button } from '../controls/Button';
 import type { IconName } from '../display/Icon';
 import { Pill, TONE_COLORS, type Tone } from '../display/Pill';
 import { Section } from '../layout/Section';
-import { toast } from '../overlays/Toast';
+import { toast } from '../../device/ui/toast';
 import { ActionRow } from './ActionRow';
 import { careName, dueText } from './labels';
 import { useToday } from './useToday';

@@ -1,7 +1,7 @@
 import { typeOfRide } from '@railside/domain/records';
 import { memo, type ReactElement } from 'react';
 import { useHorse } from '../../api/journal';
-import { uploadOf, useKeptVideo, useUploads } from '../../context/uploads';
+import { uploadOf, useKeptVideo, useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { formatDay, formatMinutes, joinDetails } from '../../i18n/format';
 import { hasCritiqueReady, isUnderCritique } from '../../lib/journal/coaching';

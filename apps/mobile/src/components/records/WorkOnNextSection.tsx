@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useChecklist, useHorses } from '../../api/journal';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { isLeavingWithHorse } from '../../lib/journal/checklist';
 import { useAppNavigation } from '../../navigation/routes';

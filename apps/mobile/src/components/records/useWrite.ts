@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import type { Journal } from '../../lib/journal/journal';
-import { toast } from '../overlays/Toast';
+import { toast } from '../../device/ui/toast';
 
 interface Writer {
   busy: boolean;

@@ -4,7 +4,7 @@ import { useBlockChange } from '../../api/safety';
 import { useTranslation } from '../../i18n';
 import { Button } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
-import { toast } from '../overlays/Toast';
+import { toast } from '../../device/ui/toast';
 
 interface Props {
   id: string;

@@ -10,7 +10,7 @@ import {
   type IceSettings,
   type SeatStatus,
 } from '@railside/domain/rooms';
-import { createListeners } from '../listeners';
+import { createListeners } from '@railside/client/state';
 import { lessonView } from './lessonView';
 import type { Link, LinkHost } from './link';
 import { Links } from './links';

@@ -1,7 +1,7 @@
 import { Store } from '@railside/client/state';
 import type { RefusalDetails } from '@railside/domain/core';
 import { MAX_HOMEWORK_LENGTH, writeUpSchema, type VoiceSegment } from '@railside/domain/critiques';
-import { writtenLines } from '../writtenLines';
+import { writtenLines } from '../forms/writtenLines';
 import type { DraftFiles } from './ports';
 import { closeSegment, EMPTY_TAKE, type Loss, type Take } from './take';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useChooseRole } from '../../api/account';
-import { signOut } from '../../api/signOut';
+import { signOut } from '../../services/account/signOut';
 import { serverUrl } from '../../api/client';
 import { Button, Card, Column, ErrorNotice, Icon, Row, Text } from '../../components';
 import { useUser } from '../../context/session';

@@ -12,7 +12,7 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { chooseLanguage, LANGUAGE_NAMES } from '../../context/language';
+import { chooseLanguage, LANGUAGE_NAMES } from '../../services/account/language';
 import { serverAddress } from '../../device/system/serverAddress';
 import { currentLanguage, useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';

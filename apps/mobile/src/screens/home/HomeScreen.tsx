@@ -6,7 +6,7 @@ import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { CritiquesSection } from '../../components/critiques';
 import { UploadsSection } from '../../components/media';
 import { CareDueSection, RideRow, SyncNotice, WorkOnNextSection } from '../../components/records';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { openTab, useAppNavigation } from '../../navigation/routes';
 import { NextLessonSection } from '../lessons';

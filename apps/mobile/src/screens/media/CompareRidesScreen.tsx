@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useRide, useRides } from '../../api/journal';
 import { EmptyState, IconButton, Screen, usePageStyle } from '../../components';
 import { RideRow } from '../../components/records';
-import { useUploads } from '../../context/uploads';
+import { useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import type { RideEntry } from '../../lib/journal/types';
 import { keptVideos } from '../../lib/uploads/kept';

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, EmptyState, LoadingState, PermissionNotice, Screen } from '../../components';
-import { useRiderUploads } from '../../context/uploads';
+import { useRiderUploads } from '../../services/uploads/hooks';
 import { askToRecord } from '../../device/media/rideCamera';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';

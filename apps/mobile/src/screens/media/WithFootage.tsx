@@ -2,7 +2,7 @@ import type { VideoShape } from '@railside/domain/media';
 import type { ReactNode } from 'react';
 import { useLocalVideo, useVideoLink } from '../../api/media';
 import { EmptyState, LoadingState, QueryView } from '../../components';
-import { useKeptVideo } from '../../context/uploads';
+import { useKeptVideo } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import type { RideEntry } from '../../lib/journal/types';
 

@@ -6,7 +6,7 @@ import { CARE_ICONS } from '../../components/records/CareDue';
 import { careName, repeatText } from '../../components/records/labels';
 import { RideRow } from '../../components/records/RideRow';
 import { syncPills } from '../../components/records/SyncNotice';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { formatDay, formatMonth, joinDetails } from '../../i18n/format';
 import { dateOfEntry } from '../../lib/journal/lists';

@@ -16,7 +16,7 @@ import { CareDuePill } from '../../components/records/CareDue';
 import { HorsePortrait } from '../../components/records/HorsePortrait';
 import { horseDetails } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { REMOVED_HORSES } from '../../lib/journal/search';

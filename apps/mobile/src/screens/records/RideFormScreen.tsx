@@ -15,8 +15,8 @@ import {
 import { RideVideoField } from '../../components/media';
 import { HorsePicker } from '../../components/records';
 import { exerciseName, rideTypeOptions } from '../../components/records/labels';
-import { useJournal } from '../../context/JournalContext';
-import { useHeldVideo, useRiderUploads } from '../../context/uploads';
+import { useJournal } from '../../context/journal';
+import { useHeldVideo, useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { calendarDate } from '../../i18n/format';
 import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';

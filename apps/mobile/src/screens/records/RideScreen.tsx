@@ -17,7 +17,7 @@ import { RideVideoPanel } from '../../components/media';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { formatFullDate } from '../../i18n/format';
 import { critiquesOf, isUnderCritique } from '../../lib/journal/coaching';

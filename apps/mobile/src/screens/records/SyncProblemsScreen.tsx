@@ -24,7 +24,7 @@ import { fieldLabel, FieldValue } from '../../components/records/FieldValue';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { unsyncedText } from '../../components/records/SyncNotice';
 import { useWrite } from '../../components/records/useWrite';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { i18n, useTranslation } from '../../i18n';
 import { errorMessage } from '../../i18n/errors';
 import { formatClock, formatDate, joinDetails } from '../../i18n/format';

@@ -2,7 +2,7 @@ import type { RecordKind } from '@railside/domain/records';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useEntry, useJournalLoaded, useJournalValue } from '../../api/journal';
 import { Button, EmptyState, LoadingState, Screen } from '../../components';
-import { useJournal } from '../../context/JournalContext';
+import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import type { Entry } from '../../lib/journal/types';
 import { openTab, useAppNavigation } from '../../navigation/routes';

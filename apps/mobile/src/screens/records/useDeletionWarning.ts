@@ -1,4 +1,4 @@
-import { uploadOf, useUploads } from '../../context/uploads';
+import { uploadOf, useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { hasCritiqueReady } from '../../lib/journal/coaching';
 import type { Entry } from '../../lib/journal/types';

@@ -14,7 +14,7 @@ import {
   toast,
   useZodForm,
 } from '../../components';
-import { forgetAccount } from '../../context/forgetAccount';
+import { eraseAccount } from '../../services/account/eraseAccount';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { INPUTS } from '../account/parts';
@@ -29,7 +29,7 @@ function DeletionForm({ stake }: { stake: string | false }): ReactElement {
     onError: () => setAsking(false),
     async onSuccess() {
       toast.success(t('account.deletion.done'));
-      await forgetAccount(id);
+      await eraseAccount(id);
     },
   });
   return (

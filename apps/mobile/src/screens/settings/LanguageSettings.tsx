@@ -3,7 +3,7 @@ import { useIsFetching } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useChangeProfile } from '../../api/account';
 import { Button, ErrorNotice, Section, Segments, Text } from '../../components';
-import { chooseLanguage, LANGUAGE_NAMES } from '../../context/language';
+import { chooseLanguage, LANGUAGE_NAMES } from '../../services/account/language';
 import { useUser } from '../../context/session';
 import { currentLanguage, useTranslation } from '../../i18n';
 

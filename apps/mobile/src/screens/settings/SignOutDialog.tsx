@@ -1,8 +1,8 @@
 import { SECOND } from '@railside/domain/core';
 import { use, useEffect, useState, type ReactElement } from 'react';
-import { signOut } from '../../api/signOut';
+import { signOut } from '../../services/account/signOut';
 import { Dialog } from '../../components';
-import { JournalContext } from '../../context/JournalContext';
+import { JournalContext } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 
 /** A request in a dead spot must not hold up a sign-out for longer. */

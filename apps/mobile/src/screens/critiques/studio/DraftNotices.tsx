@@ -3,7 +3,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { ApiError } from '../../../api/client';
 import { useVoiceSentAhead } from '../../../api/drafts';
 import { Button, Dialog, Notice, Text } from '../../../components';
-import { useCritiqueDrafts, useDraftSummaries } from '../../../context/CritiqueDrafts';
+import { useCritiqueDrafts, useDraftSummaries } from '../../../services/critiques/CritiqueDrafts';
 import { useTranslation } from '../../../i18n';
 import { errorMessage } from '../../../i18n/errors';
 import { formatClock } from '../../../i18n/format';

@@ -9,7 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { Button, Notice, Screen, Section, Text, TextField, useZodForm } from '../../../components';
 import { CritiquePlayer } from '../../../components/critiques/CritiquePlayer';
 import { useEngineState } from '../../../components/player';
-import { useCritiqueDrafts } from '../../../context/CritiqueDrafts';
+import { useCritiqueDrafts } from '../../../services/critiques/CritiqueDrafts';
 import { useScreenAwake } from '../../../device/background/keepAwake';
 import { useTranslation } from '../../../i18n';
 import { notesSchema } from '../../../lib/narration/draft';

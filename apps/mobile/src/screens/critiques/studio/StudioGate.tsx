@@ -9,7 +9,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useCritique, useCritiqueAction } from '../../../api/critiques';
 import { EmptyState, ErrorState, LoadingState, QueryView, Screen } from '../../../components';
 import { useInk } from '../../../components/critiques/useInk';
-import type { Ink } from '../../../device/ui/ink';
+import type { Ink } from '../../../components/critiques/loadInk';
 import { useTranslation } from '../../../i18n';
 import type { HeldDraft } from '../../../lib/narration/shelf';
 import { useAppNavigation } from '../../../navigation/routes';

@@ -1,6 +1,6 @@
 import { SECOND } from '@railside/domain/core';
 import { useEffect, useState } from 'react';
-import { useCritiqueDrafts } from '../../../context/CritiqueDrafts';
+import { useCritiqueDrafts } from '../../../services/critiques/CritiqueDrafts';
 import type { HeldDraft } from '../../../lib/narration/shelf';
 
 interface Holding {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { Icon, ListRow, TextField } from '../../../components';
 import { HorsePicker } from '../../../components/records';
-import { useJournal } from '../../../context/JournalContext';
+import { useJournal } from '../../../context/journal';
 import { useTranslation } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 

@@ -20,7 +20,7 @@ import {
 } from '../../../components';
 import { HorseCard, HorsePicker } from '../../../components/records';
 import { useTranslation } from '../../../i18n';
-import { changedFields } from '../../../lib/formDrafts';
+import { changedFields } from '../../../lib/forms/formDrafts';
 import { PlanFields, useHorseSync } from '../booking/PlanFields';
 
 function Goal({ goal }: { goal: string }): ReactElement {

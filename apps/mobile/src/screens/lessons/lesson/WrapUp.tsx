@@ -28,8 +28,8 @@ import {
 } from '../../../components';
 import { useDiscardQuestion } from '../../../components/overlays/Question';
 import { useTranslation } from '../../../i18n';
-import { changedFields } from '../../../lib/formDrafts';
-import { writtenLines } from '../../../lib/writtenLines';
+import { changedFields } from '../../../lib/forms/formDrafts';
+import { writtenLines } from '../../../lib/forms/writtenLines';
 import { useSide } from '../parts/labels';
 
 /** The form has blank lines for homework, which are dropped. */

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { changedFields } from '../../../lib/formDrafts';
+import { changedFields } from '../../../lib/forms/formDrafts';
 
 /**
  * Opens a form on values that can arrive or change after it is on screen. What the user has changed

@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { Chip, Field, IconButton, NumberField, Row, Text, Touchable } from '../../../components';
 import { feelName, FEELS } from '../../../components/records/labels';
 import { useToday } from '../../../components/records/useToday';
-import { DatePicker } from '../../../device/ui/datePicker';
+import { DatePicker } from '../../../components/forms/DatePicker';
 import { useTranslation } from '../../../i18n';
 import { formatDate, formatDay } from '../../../i18n/format';
 import type { RideFormResult, RideFormValues } from '../../../lib/journal/forms';

@@ -1,8 +1,0 @@
-import * as ink from '../../components/critiques/ink';
-
-export type Ink = typeof ink;
-
-/** A phone has Skia built in. */
-export function loadInk(): Promise<Ink> {
-  return Promise.resolve({ ...ink });
-}

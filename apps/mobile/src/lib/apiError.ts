@@ -1,1 +1,0 @@
-export * from '@railside/client/api';

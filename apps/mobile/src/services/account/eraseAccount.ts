@@ -1,0 +1,15 @@
+import { sessions } from '../../api/client';
+import { eraseUnsentMedia } from '../../api/media';
+import { eraseCaches } from '../../device/storage/caches';
+import { draftedCritiques, draftFiles } from '../../device/storage/draftFiles';
+import { accountStorage } from '../../context/session';
+
+/** Removes what this device holds of an account that has been deleted. */
+export async function eraseAccount(userId: string): Promise<void> {
+  await sessions.set(null);
+  const store = accountStorage(userId);
+  await store.removeMany((await store.entries('')).map(([key]) => key));
+  for (const id of await draftedCritiques(userId)) await draftFiles(userId, id).removeAll();
+  await eraseUnsentMedia(userId);
+  await eraseCaches();
+}

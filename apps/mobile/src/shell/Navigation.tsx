@@ -1,0 +1,53 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from '../i18n';
+import { useTheme } from '../theme';
+import { itemOf, screenPerItem } from './items';
+import { linkingFrom } from './linking';
+import type { StackParams } from '../navigation/routes';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+interface Props extends PropsWithChildren {
+  first: keyof StackParams;
+  onReady?: () => void;
+}
+
+/** A stack of `Stack.Screen`s. Screens draw their own headers. */
+export function Navigation({ first, onReady, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const linking = useMemo(() => linkingFrom(first), [first]);
+  const theme = useMemo(
+    () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } }),
+    [colors],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={onReady}
+    >
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={{ headerShown: false }}
+        UNSTABLE_router={screenPerItem}
+        // However a screen comes to another item, nothing typed for the last one stays in it.
+        screenLayout={({ route, children: screen }) => (
+          <Fragment key={itemOf(route.params)}>{screen}</Fragment>
+        )}
+      >
+        {children}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { AccountProviders, RiderProviders } from './AccountProviders';
+import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
+import { RememberedQueries } from '../services/account/RememberedQueries';
+import { useUser } from '../context/session';
+import { areas } from './areas';
+import { Navigation, Stack } from './Navigation';
+import type { StackParams } from '../navigation/routes';
+import { ProviderTabs, RiderTabs } from './Tabs';
+import { useNotificationTaps } from './useNotificationTaps';
+
+const screens = areas.flatMap((area) => Object.entries(area.screens ?? {}));
+
+export function SignedIn(): ReactElement {
+  const { role } = useUser();
+  const [ready, setReady] = useState(false);
+  useNotificationTaps(ready);
+  const RoleProviders = role === 'rider' ? RiderProviders : CritiqueDraftsProvider;
+  return (
+    <RememberedQueries>
+      <AccountProviders>
+        <RoleProviders>
+          <Navigation first="Tabs" onReady={() => setReady(true)}>
+            <Stack.Screen name="Tabs" component={role === 'rider' ? RiderTabs : ProviderTabs} />
+            {screens
+              .filter(([, { only }]) => !only || only === role)
+              .map(([name, { component, options }]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof StackParams}
+                  component={component as ComponentType}
+                  options={options}
+                />
+              ))}
+          </Navigation>
+        </RoleProviders>
+      </AccountProviders>
+    </RememberedQueries>
+  );
+}

@@ -1,0 +1,27 @@
+import { callArea } from '../screens/call';
+import { critiquesArea } from '../screens/critiques';
+import { homeArea } from '../screens/home';
+import { importsArea } from '../screens/imports';
+import { lessonsArea } from '../screens/lessons';
+import { mediaArea } from '../screens/media';
+import { providersArea } from '../screens/providers';
+import { recordsArea } from '../screens/records';
+import { safetyArea } from '../screens/safety';
+import { settingsArea } from '../screens/settings';
+import { walletArea } from '../screens/wallet';
+import type { Area } from '../navigation/routes';
+
+/** Each folder of `screens/` lists its own screens; this gathers them. */
+export const areas: Area[] = [
+  homeArea,
+  callArea,
+  lessonsArea,
+  recordsArea,
+  critiquesArea,
+  mediaArea,
+  settingsArea,
+  walletArea,
+  providersArea,
+  safetyArea,
+  importsArea,
+];

@@ -1,0 +1,73 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { linkRoot } from '../device/system/links';
+import type { StackParams } from '../navigation/routes';
+
+/** Every screen's address. Parameters that a path does not name go in the query string. */
+const screens = {
+  Welcome: 'welcome',
+  SignIn: 'sign-in',
+  SignUp: 'sign-up',
+  ResetPassword: 'reset-password',
+  ServerAddress: 'server',
+  Terms: 'terms',
+  ChooseRole: 'role',
+
+  Tabs: {
+    screens: {
+      Home: 'home',
+      Horses: 'horses',
+      Find: 'find',
+      Coaching: 'coaching',
+      Wallet: 'wallet',
+      Queue: 'queue',
+      Lessons: 'lessons',
+      Earnings: 'earnings',
+      You: 'you',
+    },
+  },
+  Settings: 'settings',
+  ChangePassword: 'settings/password',
+  DeleteAccount: 'delete-account',
+  Notifications: 'notifications',
+  BuyCredits: 'buy-credits',
+
+  Horse: 'horses/:horseId',
+  HorseForm: 'horse-form',
+  Ride: 'rides/:rideId',
+  RideForm: { path: 'ride-form', parse: { withVideo: (text: string) => text === 'true' } },
+  RideSearch: 'ride-search',
+  Checklist: 'checklist',
+  CareForm: 'horses/:horseId/care',
+  SyncProblems: 'sync-problems',
+  ImportRides: 'import',
+
+  RidePlayer: 'rides/:rideId/play',
+  CompareRides: 'rides/:rideId/compare',
+  RecordRide: 'record',
+
+  Provider: 'providers/:providerId',
+  Application: 'application',
+  Pricing: 'pricing',
+  Report: 'report/:kind/:id',
+  BlockedPeople: 'blocked',
+
+  RequestCritique: 'request-critique',
+  Critique: 'critiques/:critiqueId',
+  Studio: 'critiques/:critiqueId/studio',
+  StudioSend: 'critiques/:critiqueId/studio/send',
+
+  BookLesson: 'providers/:providerId/book',
+  Lesson: 'lessons/:lessonId',
+  Availability: 'availability',
+
+  ArenaCheck: 'arena-check',
+  Room: 'lessons/:lessonId/room',
+} satisfies Record<keyof StackParams, unknown>;
+
+/** `first` goes under a screen opened by its address, so that Back leads somewhere. */
+export function linkingFrom(first: keyof StackParams): LinkingOptions<StackParams> {
+  return {
+    prefixes: ['railside://'],
+    config: { path: linkRoot, initialRouteName: first, screens },
+  };
+}
