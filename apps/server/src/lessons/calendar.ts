@@ -1,4 +1,4 @@
-import { MINUTE, Refusal, routePath, SECOND, type Language } from '@railside/domain/core';
+import { MINUTE, Refusal, routePath, SECOND } from '@railside/domain/core';
 import {
   isCalledOff,
   lessonsApi,
@@ -11,27 +11,17 @@ import { userById } from '../accounts/users.ts';
 import { sameToken } from '../media/tokens.ts';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
+import { translatorFor, type Translate } from '../texts/translate.ts';
 import { sideOf, viewOf, type LessonView, type Person } from './reading.ts';
 
 const LINK_LIFE_MS = 10 * MINUTE;
-
-const WORDS: Record<Language, { title: string; howToJoin: string }> = {
-  en: {
-    title: 'Riding lesson with',
-    howToJoin: 'Join in the Railside app. The room opens 5 minutes before the start.',
-  },
-  es: {
-    title: 'Clase de equitación con',
-    howToJoin: 'Entra desde la app de Railside. La sala abre 5 minutos antes del inicio.',
-  },
-};
 
 /** iCalendar has an escape for line breaks, and none for the other control characters. */
 const printable = (text: string): string => text.replace(/[^\P{Cc}\n\t]/gu, '');
 
 /** The lesson as one side's calendar event. Its id is stable, so a later copy replaces it. */
-function calendarFile(lesson: LessonView, side: Side, language: Language, now: Date): string {
-  const { title, howToJoin } = WORDS[language];
+function calendarFile(lesson: LessonView, side: Side, t: Translate, now: Date): string {
+  const howToJoin = t('lessons.calendar.howToJoin');
   const { start, end } = lessonTimes(lesson);
   const other = side === 'rider' ? lesson.providerName : lesson.riderName;
   const calendar = ical({ prodId: { company: 'Railside', product: 'Lessons' } });
@@ -42,7 +32,7 @@ function calendarFile(lesson: LessonView, side: Side, language: Language, now: D
     start: new Date(start),
     end: new Date(end),
     status: isCalledOff(lesson) ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    summary: printable(`${title} ${other}`),
+    summary: printable(t('lessons.calendar.title', { name: other })),
     description: printable([lesson.horseName, lesson.goal, howToJoin].filter(Boolean).join('\n\n')),
     alarms: [
       { type: ICalAlarmType.display, trigger: REMINDER_BEFORE_MS / SECOND, description: howToJoin },
@@ -70,6 +60,6 @@ export async function calendarBehindLink(ctx: Context, id: string, token: string
     throw new Refusal(403, 'link_expired', 'This link is not valid, or has expired.');
   }
   const lesson = await viewOf(ctx, id);
-  const { language } = await userById(ctx, lesson[`${side}Id`]);
-  return calendarFile(lesson, side, language, now);
+  const reader = await userById(ctx, lesson[`${side}Id`]);
+  return calendarFile(lesson, side, translatorFor(reader), now);
 }

@@ -16,7 +16,7 @@ import { assertActiveProvider } from '../providers/index.ts';
 import { findRecord, horseCard } from '../records/index.ts';
 import { eitherHasBlocked } from '../safety/blocks.ts';
 import { riderHasJoined } from './attendance-log.ts';
-import { tellWrapUp } from './booking-notices.ts';
+import { tellWrapUp } from './notices.ts';
 import {
   changeLesson,
   lockLesson,

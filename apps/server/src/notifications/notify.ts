@@ -1,4 +1,3 @@
-import type { Language } from '@railside/domain/core';
 import type { NotificationTarget } from '@railside/domain/notifications';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
@@ -6,6 +5,7 @@ import { transact } from '../platform/db/database.ts';
 import { announce, sendToUser } from '../platform/realtime/announce.ts';
 import { defineEvent, emit } from '../platform/events.ts';
 import type { PushData } from '../platform/push-sender.ts';
+import { translatorFor, type NoticeKey, type Translate, type Values } from '../texts/translate.ts';
 import { notifications } from './tables.ts';
 
 type NotificationRow = typeof notifications.$inferSelect;
@@ -17,30 +17,22 @@ export function pushDataOf({ id, target, onceKey }: NotificationRow): PushData {
   return { ...target, once: onceKey ?? undefined, notificationId: id };
 }
 
-/** Writes an instant as its reader would: in their language and time zone. */
-type When = (instant: Date) => string;
-
 export interface Notice {
   /** What it opens. Notices that share `once` are one event, however many paths announce it. */
   data: NotificationTarget & { once?: string };
-  text: (when: When) => Record<Language, [title: string, body: string]>;
+  text: (t: Translate) => [title: string, body: string];
+}
+
+/** The text of a notice whose title and body are one entry of the catalogue. */
+export function worded(key: NoticeKey, values?: Values): Notice['text'] {
+  return (t) => [t(`${key}.title`, values), t(`${key}.body`, values)];
 }
 
 /** Adds to a user's notification list. It commits with `ctx`, and nothing is sent before that. */
 export async function notify(ctx: Context, userId: string, { data, text }: Notice): Promise<void> {
-  const { language, timezone, deletedAt } = await userById(ctx, userId);
-  if (deletedAt) return;
-  const when: When = (instant) =>
-    instant.toLocaleString(language, {
-      timeZone: timezone,
-      weekday: 'short',
-      month: 'short',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZoneName: 'short',
-    });
-  const [title, body] = text(when)[language];
+  const reader = await userById(ctx, userId);
+  if (reader.deletedAt) return;
+  const [title, body] = text(translatorFor(reader));
   const { once: onceKey, ...target } = data;
   await transact(ctx, async (tx) => {
     const [added] = await tx.db

@@ -1,7 +1,7 @@
 import { isItemKind, type Charge } from '@railside/domain/wallet';
 import { and, eq } from 'drizzle-orm';
 import { userById } from '../accounts/users.ts';
-import { notify } from '../notifications/notify.ts';
+import { notify, worded } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import type { Caller } from '../platform/subject.ts';
@@ -47,42 +47,18 @@ export async function chargeFor(
   return caller.role === 'admin' || charge?.rider.id === caller.id ? charge : null;
 }
 
-const IN_SPANISH = {
-  critique: { your: 'tu análisis', a: 'un análisis' },
-  lesson: { your: 'tu clase', a: 'una clase' },
-};
-
 export async function tellOfRefund(
   tx: Context,
   { kind, itemId, credits, rider, provider }: FoundCharge,
   reason: string,
 ): Promise<void> {
   const data = { kind, id: itemId };
-  const es = IN_SPANISH[kind];
   await notify(tx, rider.id, {
     data,
-    text: () => ({
-      en: [
-        `Your ${kind} with ${provider.displayName} was refunded`,
-        `Credits returned: ${credits}. ${reason}`,
-      ],
-      es: [
-        `Se reembolsó ${es.your} con ${provider.displayName}`,
-        `Créditos devueltos: ${credits}. ${reason}`,
-      ],
-    }),
+    text: worded(`money.${kind}.refunded`, { provider: provider.displayName, credits, reason }),
   });
   await notify(tx, provider.id, {
     data,
-    text: () => ({
-      en: [
-        `A ${kind} was refunded`,
-        `${rider.displayName} has the credits back, and your earning for it was taken back.`,
-      ],
-      es: [
-        `Se reembolsó ${es.a}`,
-        `${rider.displayName} recuperó los créditos, y se retiró tu ganancia.`,
-      ],
-    }),
+    text: worded(`money.${kind}.reversed`, { rider: rider.displayName }),
   });
 }

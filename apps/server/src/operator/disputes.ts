@@ -11,7 +11,7 @@ import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { refundCritique } from '../critiques/index.ts';
 import { refundLesson } from '../lessons/index.ts';
-import { notify } from '../notifications/notify.ts';
+import { notify, worded } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { announce } from '../platform/realtime/announce.ts';
@@ -76,10 +76,7 @@ async function answerReporters(tx: Context, closed: ReportRow[], answer: string)
   for (const report of closed) {
     await notify(tx, report.reporterId, {
       data: targetOf(report),
-      text: () => ({
-        en: ['We answered your report', answer],
-        es: ['Respondimos a tu reporte', answer],
-      }),
+      text: worded('people.reportAnswered', { answer }),
     });
     await announce(tx, [report.reporterId], 'reports');
   }

@@ -5,7 +5,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { issueResetCode } from '../accounts/passwords.ts';
 import { users } from '../accounts/tables.ts';
-import { notify } from '../notifications/notify.ts';
+import { notify, worded } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { pageBy } from '../platform/db/paging.ts';
@@ -58,10 +58,7 @@ export async function grantCredits(tx: Context, id: string, grant: Grant): Promi
   await appendEntry(tx, { userId: id, type: 'topup', credits, refKind: 'grant', refId });
   await notify(tx, id, {
     data: { kind: 'wallet' },
-    text: () => ({
-      en: ['Credits added', `Railside added ${credits} to your wallet.`],
-      es: ['Créditos añadidos', `Railside añadió ${credits} a tu cartera.`],
-    }),
+    text: worded('money.granted', { credits }),
   });
   return { action: 'grant_credits', subjectId: id, refId, ...grant };
 }

@@ -47,7 +47,10 @@ it('pages notifications, shows one event once, and reaches an open app', async (
   for (const once of ['a', 'b', 'a', 'c']) {
     await notify(ctx, rider.id, {
       data: { kind: 'wallet', once },
-      text: (when) => ({ en: ['', ''], es: [once, when(new Date('2027-01-06T15:30Z'))] }),
+      text: (t) => [
+        once,
+        t('outcomes.opening', { name: '', start: new Date('2027-01-06T15:30Z') }),
+      ],
     });
   }
   expect(await socket.next('push')).toMatchObject({

@@ -2,7 +2,7 @@ import { notFound, Refusal, type Page, type PageQuery } from '@railside/domain/c
 import { reviewEditableUntil, type Review, type ReviewInput } from '@railside/domain/reviews';
 import { and, eq, getTableColumns, not, or, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
-import { notify } from '../notifications/notify.ts';
+import { notify, worded } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
@@ -80,10 +80,7 @@ export function postReview(
     const review = await changed(tx, posted.id);
     await notify(tx, item.providerId, {
       data: { kind: item.itemKind, id: itemId },
-      text: () => ({
-        en: ['New review', `${review.riderName} gave you ${stars} out of 5.`],
-        es: ['Nueva reseña', `${review.riderName} te dio ${stars} de 5.`],
-      }),
+      text: worded('people.reviewed', { rider: review.riderName, stars }),
     });
     return review;
   });

@@ -29,7 +29,7 @@ export function fileReport(
       .onConflictDoNothing()
       .returning();
     if (!filed) throw new Refusal(409, 'already_reported', 'You have already reported this.');
-    await tellOfEarning(tx, filed, 'open');
+    await tellOfEarning(tx, filed, 'reported');
     await announce(tx, [reporterId], 'reports');
     return filed;
   });

@@ -1,0 +1,32 @@
+export const lessons = {
+  booked: {
+    title: 'Lesson booked',
+    body: 'With {{name}}, {{start}}.',
+  },
+  moved: {
+    title: 'Lesson moved',
+    body: 'With {{name}}, now {{start}}. It was {{from}}.',
+  },
+  reminder: {
+    title: 'Your lesson starts soon',
+    body: 'With {{name}}, {{start}}.',
+  },
+  entered: {
+    rider: {
+      title: 'Your coach is in the room',
+      body: 'With {{name}}, {{start}}.',
+    },
+    provider: {
+      title: 'Your rider is in the room',
+      body: 'With {{name}}, {{start}}.',
+    },
+  },
+  wrapUp: {
+    title: 'Your lesson notes are in',
+    body: 'With {{name}}, {{start}}.',
+  },
+  calendar: {
+    title: 'Riding lesson with {{name}}',
+    howToJoin: 'Join in the Railside app. The room opens 5 minutes before the start.',
+  },
+};

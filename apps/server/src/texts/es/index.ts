@@ -1,0 +1,8 @@
+import { critiques } from './critiques.ts';
+import { lessons } from './lessons.ts';
+import { money } from './money.ts';
+import { outcomes } from './outcomes.ts';
+import { people } from './people.ts';
+import { video } from './video.ts';
+
+export const es = { critiques, lessons, money, outcomes, people, video };
