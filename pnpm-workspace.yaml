@@ -12,3 +12,10 @@ onlyBuiltDependencies:
 
 ignoredBuiltDependencies:
   - '@parcel/watcher'
+
+# docs/phone.md says what each is for. A patched Expo module also needs `buildFromSource`, in
+# apps/mobile/package.json.
+patchedDependencies:
+  expo-file-system: patches/expo-file-system.patch
+  expo-speech: patches/expo-speech.patch
+  react-native-incall-manager: patches/react-native-incall-manager.patch
