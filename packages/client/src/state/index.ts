@@ -1,2 +1,3 @@
 export * from './listeners.ts';
 export * from './store.ts';
+export * from './turns.ts';

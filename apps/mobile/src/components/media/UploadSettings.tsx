@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useRiderUploads, useUploads } from '../../services/uploads/hooks';
-import { transport } from '../../device/background/uploadTransport';
 import { useTranslation } from '../../i18n';
 import { Section } from '../layout/Section';
 import { SwitchRow } from '../controls/SwitchRow';
@@ -12,14 +11,12 @@ export function UploadSettings(): ReactElement {
   const { t } = useTranslation();
   const { queue } = useRiderUploads();
   const wifiOnly = useUploads((snapshot) => snapshot.wifiOnly);
-  // Chunks that the system holds can be called back only while the app is running.
-  const caveat = transport.handsOver ? ` ${t('media.settings.wifiOnlyLocked')}` : '';
   return (
     <>
       <Section title={t('media.settings.title')}>
         <SwitchRow
           label={t('media.settings.wifiOnly')}
-          hint={t('media.settings.wifiOnlyHint') + caveat}
+          hint={t('media.settings.wifiOnlyHint')}
           value={wifiOnly}
           onChange={(value) => void queue.setWifiOnly(value).catch(toast.error)}
         />

@@ -1,3 +1,4 @@
+import { createTurns } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
@@ -14,7 +15,7 @@ const START_DEADLINE = 10 * SECOND;
 
 const held = new Map<ForegroundJob, ForegroundNotice>();
 let startedFor: ForegroundJob[] = [];
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 function notification({ title, body, progress }: ForegroundNotice) {
   return {
@@ -66,14 +67,8 @@ async function reconcile(): Promise<void> {
   }
 }
 
-function reconcileInTurn(): Promise<void> {
-  const change = lastChange.then(reconcile);
-  lastChange = change.catch(() => undefined);
-  return change;
-}
-
 AppState.addEventListener('change', (state) => {
-  if (state === 'active' && held.size > 0) reconcileInTurn().catch(console.warn);
+  if (state === 'active' && held.size > 0) inTurn(reconcile).catch(console.warn);
 });
 
 // iOS has ended the grace period, and the library has ended its task.
@@ -89,9 +84,9 @@ BackgroundService.on('expiration', () => {
 export async function holdForeground(job: ForegroundJob, notice: ForegroundNotice): Promise<void> {
   if (Platform.OS === 'ios' && job === 'lesson') return;
   held.set(job, notice);
-  await reconcileInTurn();
+  await inTurn(reconcile);
 }
 
 export async function releaseForeground(job: ForegroundJob): Promise<void> {
-  if (held.delete(job)) await reconcileInTurn();
+  if (held.delete(job)) await inTurn(reconcile);
 }

@@ -38,6 +38,7 @@ async function upload(slice: File, transfer: Transfer, chunk: Chunk): Promise<Up
     httpMethod: 'PUT',
     headers,
     sessionType: 'background',
+    allowsCellularAccess: !transfer.wifiOnly,
     signal: transfer.signal,
     onProgress: ({ bytesSent }) => transfer.onProgress(chunk, bytesSent),
   });

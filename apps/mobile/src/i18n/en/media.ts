@@ -69,7 +69,6 @@ export const media = {
     title: 'Uploads',
     wifiOnly: 'Upload on Wi-Fi only',
     wifiOnlyHint: 'Videos wait for Wi-Fi. Your journal still syncs on mobile data.',
-    wifiOnlyLocked: 'A video that has started may finish on mobile data while the phone is locked.',
   },
   storage: {
     title: 'Storage',

@@ -71,7 +71,6 @@ export const media: typeof english = {
     title: 'Subidas',
     wifiOnly: 'Subir solo con wifi',
     wifiOnlyHint: 'Los videos esperan al wifi. Tu diario se sincroniza igual con datos móviles.',
-    wifiOnlyLocked: 'Un video ya empezado puede terminar con datos si el teléfono está bloqueado.',
   },
   storage: {
     title: 'Almacenamiento',

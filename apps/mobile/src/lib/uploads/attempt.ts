@@ -7,7 +7,7 @@ import {
 } from '@railside/domain/media';
 import { codeOf, NO_ANSWER, UploadError } from './errors';
 import { Pace } from './pace';
-import type { StoredUpload, UploadDevices, UploadPhase } from './types';
+import type { StoredUpload, Transfer, UploadDevices, UploadPhase } from './types';
 
 /** The server cannot be reached at all, which is being offline and spends no retry. */
 export const UNREACHABLE = 'unreachable';
@@ -63,13 +63,13 @@ export class Attempt {
   }
 
   /** Resolves once the server has the whole video. */
-  async run(): Promise<void> {
+  async run({ wifiOnly }: Pick<Transfer, 'wifiOnly'>): Promise<void> {
     const { server } = this.devices;
     const { signal } = this.stopper;
     const { ticket, status } = await reachable(this.locate());
     if (status.state === 'uploaded') return;
     try {
-      if (status.state === 'uploading') await this.send(ticket, status);
+      if (status.state === 'uploading') await this.send(ticket, status, wifiOnly);
       await server.complete(ticket, signal);
     } catch (error) {
       // A chunk also dies when the signal goes. Only a server that still answers makes it a failure.
@@ -102,12 +102,13 @@ export class Attempt {
     }
   }
 
-  private async send(ticket: UploadTicket, status: UploadStatus): Promise<void> {
+  private async send(ticket: UploadTicket, status: UploadStatus, wifiOnly: boolean): Promise<void> {
     this.storedBytes = bytesIn(status, status.chunks);
     this.events.onStoredBytes(this.storedBytes);
     await this.devices.transport.send({
       video: this.upload.video,
       ticket,
+      wifiOnly,
       chunks: missingChunks(status, status.chunks),
       signal: this.stopper.signal,
       onProgress: (chunk, sentBytes) => this.count(chunk, sentBytes),

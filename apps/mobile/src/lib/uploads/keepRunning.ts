@@ -7,17 +7,20 @@ export const LONGEST_WAIT = 30 * MINUTE;
 /** Android 15 kills an app whose data service runs for six hours in a day. */
 export const LONGEST_RUN = 5.5 * HOUR;
 
-const WORKING: UploadPhase['name'][] = ['preparing', 'uploading', 'finishing', 'retrying'];
+/** The uploads that should end with no help from the rider. */
+export function underWay(uploads: readonly UploadView[]): UploadView[] {
+  return uploads.filter(({ phase }) => phase.name !== 'paused' && phase.name !== 'failed');
+}
 
 /** The upload that would stall if JavaScript stopped now. */
 export function needingTheApp(
   uploads: readonly UploadView[],
   handsOver: boolean,
 ): UploadView | undefined {
-  const working = uploads.filter(({ phase }) => WORKING.includes(phase.name));
-  const withTheSystem = handsOver && working.some(({ phase }) => phase.name === 'uploading');
-  if (withTheSystem) return undefined;
-  return working[0] ?? uploads.find(({ phase }) => phase.name === 'queued');
+  const first = (names: UploadPhase['name'][]): UploadView | undefined =>
+    uploads.find(({ phase }) => names.includes(phase.name));
+  if (handsOver) return first(['preparing', 'finishing', 'retrying']);
+  return first(['uploading', 'finishing', 'retrying']) ?? first(['queued']);
 }
 
 export interface AppKeeper {

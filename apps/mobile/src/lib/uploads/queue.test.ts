@@ -203,6 +203,40 @@ test('chunks that the system holds are left with it when the signal goes', async
   expect(world.arrived).toEqual(['a']);
 });
 
+describe('where the system does the sending', () => {
+  beforeEach(async () => {
+    world.handsOver = true;
+    queue = await world.launch();
+  });
+
+  test('a second ride is handed over without waiting for the first to be sent', async () => {
+    await queue.add('a', videoOf('first', 2));
+    await queue.add('b', videoOf('second', 1));
+    await world.pass(CHUNK_MS / 2);
+    expect(world.tries).toEqual(['a:0', 'a:1', 'b:0']);
+    await queue.pause('a');
+    await world.pass(MINUTE);
+    expect(world.arrived).toEqual(['b']);
+  });
+
+  test('a ride that finds the phone full of another’s slices waits for them to go', async () => {
+    world.roomForSlices = 2;
+    for (const id of ['a', 'b', 'c']) await queue.add(id, videoOf(id, 2));
+    await world.pass(CHUNK_MS / 2);
+    expect(queue.get().uploads[2]?.phase).toEqual({ name: 'queued' });
+    await world.pass(MINUTE);
+    expect(world).toMatchObject({ arrived: ['a', 'b', 'c'], failed: [] });
+  });
+});
+
+test('an announcement that failed is made by the next path that hears of the ride', async () => {
+  vi.spyOn(world.arrived, 'push').mockImplementationOnce(() => {
+    throw new Error('The notification was refused.');
+  });
+  await Promise.allSettled([queue.announce('a'), queue.announce('a'), queue.announce('a')]);
+  expect([...world.arrived]).toEqual(['a']);
+});
+
 test.each([
   { slices: 2, arrived: ['a'], failed: [] },
   { slices: 0, arrived: [], failed: ['phone_full'] },

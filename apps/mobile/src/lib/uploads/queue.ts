@@ -17,7 +17,14 @@ import type {
 /** Progress arrives far more often than a screen needs to hear of it. */
 const PROGRESS_GAP = SECOND / 4;
 
-/** One account's videos on their way to the server, one ride at a time, oldest first. */
+/** What is being done for one ride. A cancellation that is being reported has no attempt. */
+interface Work {
+  attempt?: Attempt;
+  /** The system holds its chunks, so the app is free to start on the next ride. */
+  handedOver: boolean;
+}
+
+/** One account's videos on their way to the server, oldest first. The app works on one at a time. */
 export class UploadQueue {
   private snapshot: UploadsSnapshot = { uploads: [], sent: [], wifiOnly: false };
   private readonly devices: UploadDevices;
@@ -26,12 +33,13 @@ export class UploadQueue {
   private readonly setbacks = new Map<string, Setback>();
   /** Sent since the app started, to rides that have not yet heard of it. */
   private readonly justSent = new Set<string>();
+  private readonly working = new Map<string, Work>();
+  /** The rides that found the phone full of other rides' slices, and wait for those to go. */
+  private readonly crowdedOut = new Set<string>();
   private readonly listeners = createListeners();
   private connection: Connection = 'none';
   private wifiOnly = false;
   private running = false;
-  private working = false;
-  private attempt: Attempt | undefined;
   private cancelTimer: (() => void) | undefined;
   private publishedAt = 0;
 
@@ -51,7 +59,7 @@ export class UploadQueue {
   /** Stops sending. The queue stays in storage for this account's next sign-in. */
   close(): void {
     this.running = false;
-    this.attempt?.stop();
+    this.stopAttempts();
     this.cancelTimer?.();
   }
 
@@ -61,7 +69,9 @@ export class UploadQueue {
 
   /** An upload that shows as waiting for signal is asking for the server right now. */
   get probing(): boolean {
-    return !!this.attempt && !!this.setbacks.get(this.attempt.rideId)?.unreachable;
+    return [...this.working].some(
+      ([rideId, { attempt }]) => attempt && this.setbacks.get(rideId)?.unreachable,
+    );
   }
 
   /** Resolves once the upload is in storage. It takes the place of the ride's unfinished one. */
@@ -119,6 +129,8 @@ export class UploadQueue {
 
   async setWifiOnly(wifiOnly: boolean): Promise<void> {
     await this.shelf.saveWifiOnly(wifiOnly);
+    // The system keeps to the setting that it was given, so its chunks are handed over again.
+    if (wifiOnly !== this.wifiOnly && this.devices.transport.handsOver) this.stopAttempts();
     this.wifiOnly = wifiOnly;
     this.wake();
   }
@@ -130,8 +142,7 @@ export class UploadQueue {
 
   /** Looks for the server now, without waiting out a delay that being offline began. */
   wake(): void {
-    const systemWaits = this.connection === 'none' && this.devices.transport.handsOver;
-    if (this.blocker() && !systemWaits) this.attempt?.stop();
+    if (this.blocker() && !this.devices.transport.handsOver) this.stopAttempts();
     for (const setback of this.setbacks.values()) if (setback.unreachable) setback.notBefore = 0;
     this.advance();
   }
@@ -146,13 +157,25 @@ export class UploadQueue {
     return this.wifiOnly && this.connection === 'metered' ? 'wifi' : null;
   }
 
+  /** The system waits for Wi-Fi by itself, even after the app has ended, so it is handed rides early. */
+  private mayStart(): boolean {
+    if (!this.running || [...this.working.values()].some((work) => !work.handedOver)) return false;
+    const blocker = this.blocker();
+    return !blocker || (blocker === 'wifi' && this.devices.transport.handsOver);
+  }
+
+  private stopAttempts(): void {
+    for (const { attempt } of this.working.values()) attempt?.stop();
+  }
+
   private async restand(rideId: string, standing: StoredUpload['standing']): Promise<void> {
     const upload = this.uploads.get(rideId);
     if (upload) await this.change({ ...upload, standing });
   }
 
   private async change(upload: StoredUpload): Promise<void> {
-    if (this.attempt?.rideId === upload.rideId) this.attempt.stop();
+    this.attemptAt(upload.rideId)?.stop();
+    this.crowdedOut.delete(upload.rideId);
     this.setbacks.delete(upload.rideId);
     this.uploads.set(upload.rideId, upload);
     try {
@@ -164,16 +187,17 @@ export class UploadQueue {
 
   private advance(): void {
     this.cancelTimer?.();
-    if (this.running && !this.working && !this.blocker()) this.startNext();
+    if (this.mayStart()) this.startNext();
     this.publish();
   }
 
   private startNext(): void {
     const wait = ({ rideId }: StoredUpload): number =>
       (this.setbacks.get(rideId)?.notBefore ?? 0) - this.devices.timers.now();
-    const due = [...this.uploads.values()].filter(
-      ({ standing }) => standing === 'active' || standing === 'cancelled',
-    );
+    if (this.working.size === 0) this.crowdedOut.clear();
+    const due = [...this.uploads.values()]
+      .filter(({ standing }) => standing === 'active' || standing === 'cancelled')
+      .filter(({ rideId }) => !this.working.has(rideId) && !this.crowdedOut.has(rideId));
     const next = due.find((upload) => wait(upload) <= 0);
     if (next) void this.work(next);
     else if (due.length > 0) {
@@ -184,14 +208,14 @@ export class UploadQueue {
   }
 
   private async work(upload: StoredUpload): Promise<void> {
-    this.working = true;
+    const work: Work = { handedOver: false };
+    this.working.set(upload.rideId, work);
     try {
-      await (upload.standing === 'cancelled' ? this.withdraw(upload) : this.send(upload));
+      await (upload.standing === 'cancelled' ? this.withdraw(upload) : this.send(upload, work));
     } catch (error) {
-      if (!this.attempt?.stopped) this.stumble(upload, codeOf(error));
+      if (!work.attempt?.stopped) this.stumble(upload, codeOf(error));
     }
-    this.attempt = undefined;
-    this.working = false;
+    this.working.delete(upload.rideId);
     this.advance();
   }
 
@@ -205,10 +229,10 @@ export class UploadQueue {
     await this.forget(upload);
   }
 
-  private async send(upload: StoredUpload): Promise<void> {
+  private async send(upload: StoredUpload, work: Work): Promise<void> {
     const { rideId } = upload;
     const announce = (): Promise<void> => this.announce(rideId).catch(console.warn);
-    this.attempt = new Attempt(upload, this.devices, {
+    work.attempt = new Attempt(upload, this.devices, {
       onTicket: (ticket) => this.note(upload, { ticket }),
       onStoredBytes: (storedBytes) => {
         const setback = this.setbacks.get(rideId);
@@ -221,9 +245,12 @@ export class UploadQueue {
       onProgress: () => {
         if (Math.abs(this.devices.timers.now() - this.publishedAt) >= PROGRESS_GAP) this.publish();
       },
-      onHandedOver: () => this.publish(),
+      onHandedOver: () => {
+        work.handedOver = true;
+        this.advance();
+      },
     });
-    await this.attempt.run();
+    await work.attempt.run({ wifiOnly: this.wifiOnly });
     await announce();
     // Until its ride knows of the video, the upload is all that shows there is one.
     await this.devices.refreshRides();
@@ -260,6 +287,7 @@ export class UploadQueue {
   private stumble(upload: StoredUpload, code: string): void {
     if (!this.current(upload)) return;
     const { rideId } = upload;
+    if (code === 'phone_full' && this.working.size > 1) return void this.crowdedOut.add(rideId);
     const next = afterError(
       code,
       this.setbacks.get(rideId)?.retriesUsed ?? 0,
@@ -277,13 +305,17 @@ export class UploadQueue {
     if (typeof standing === 'object') return { name: 'failed', cause: standing.failed };
     if (standing === 'paused') return { name: 'paused' };
     const setback = this.setbacks.get(rideId);
+    const phase = this.attemptAt(rideId)?.phase;
     const on = this.blocker() ?? (setback?.unreachable ? 'signal' : null);
+    // Handing over needs no Wi-Fi, but it does need the app to stay open.
+    if (on === 'wifi' && phase?.name === 'preparing' && !setback?.unreachable) return phase;
     if (on) return { name: 'waiting', on };
-    return this.attemptAt(rideId)?.phase ?? { name: setback ? 'retrying' : 'queued' };
+    return phase ?? { name: setback ? 'retrying' : 'queued' };
   }
 
   private attemptAt(rideId: string): Attempt | undefined {
-    return this.attempt?.rideId === rideId && !this.attempt.stopped ? this.attempt : undefined;
+    const attempt = this.working.get(rideId)?.attempt;
+    return attempt?.stopped ? undefined : attempt;
   }
 
   private publish(): void {

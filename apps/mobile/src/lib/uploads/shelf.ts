@@ -1,3 +1,4 @@
+import { createTurns } from '@railside/client/state';
 import type { KeyValueStore } from '../keyValueStore';
 import type { StoredUpload } from './types';
 
@@ -8,8 +9,9 @@ const ANNOUNCED = 'uploads/announced/';
 /** The queue as it rests in storage. Writes land in the order they were made. */
 export class UploadShelf {
   private readonly storage: KeyValueStore;
-  private readonly announced = new Set<string>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createTurns();
+  /** Apart from the writes, so that an announcement never waits behind hundreds of chunks' notes. */
+  private readonly announceInTurn = createTurns();
 
   constructor(storage: KeyValueStore) {
     this.storage = storage;
@@ -34,18 +36,12 @@ export class UploadShelf {
     return this.inTurn(() => this.storage.set(WIFI_ONLY, String(wifiOnly)));
   }
 
-  /** Runs `announce` the first time that a ride is named, and never again, restarts included. */
-  async once(rideId: string, announce: () => Promise<void>): Promise<void> {
-    if (this.announced.has(rideId)) return;
-    this.announced.add(rideId);
-    if (await this.storage.get(ANNOUNCED + rideId)) return;
-    await announce();
-    await this.storage.set(ANNOUNCED + rideId, 'true');
-  }
-
-  private inTurn(write: () => Promise<void>): Promise<void> {
-    const done = this.lastWrite.then(write);
-    this.lastWrite = done.catch(() => undefined);
-    return done;
+  /** Runs `announce` for a ride until it has once succeeded, restarts included. */
+  once(rideId: string, announce: () => Promise<void>): Promise<void> {
+    return this.announceInTurn(async () => {
+      if (await this.storage.get(ANNOUNCED + rideId)) return;
+      await announce();
+      await this.storage.set(ANNOUNCED + rideId, 'true');
+    });
   }
 }

@@ -74,6 +74,8 @@ export interface UploadsSnapshot {
 export interface Transfer {
   video: LocalVideo;
   ticket: UploadTicket;
+  /** For a system that sends while the app sleeps. Elsewhere the queue stops the transfer itself. */
+  wifiOnly: boolean;
   chunks: Chunk[];
   signal: AbortSignal;
   onProgress(chunk: Chunk, sentBytes: number): void;
@@ -83,7 +85,7 @@ export interface Transfer {
 }
 
 export interface Transport {
-  /** The system does the sending, and itself waits out a loss of signal. */
+  /** The system does the sending, and itself waits for signal or for Wi-Fi. */
   handsOver: boolean;
   /** Resolves once every chunk is stored. Nothing of it is still running when it settles. */
   send(transfer: Transfer): Promise<void>;
