@@ -11,7 +11,7 @@ import { QueueScreen } from '../../src/screens/critiques/QueueScreen';
 import { RequestCritiqueScreen } from '../../src/screens/critiques/RequestCritiqueScreen';
 import { audio } from '../fakes/audio';
 import { videoPlayers } from '../fakes/video';
-import { listed } from '../providers/fixtures';
+import { listed, profile } from '../providers/fixtures';
 import { fakeServer, renderScreen } from '../render';
 import { CRITIQUE_ID, layOutPicture, pass, press, testCritique, withFreshPhone } from './data';
 
@@ -60,6 +60,40 @@ it('leads a rider short of credits to buy more, and keeps their questions', asyn
   await act(() => invalidate('wallet'));
   await press('Send request');
   expect(fakeServer.calls(critiquesApi.request)[1]?.body).toMatchObject({ rideId, questions });
+});
+
+it('offers the other rides when the one chosen has since been deleted', async () => {
+  const fields = { rideDate: '2026-05-04', uploadState: 'uploaded' } as const;
+  const recordId = String(testCritique().rideId);
+  fakeServer.on(recordsApi.pull, {
+    items: [{ kind: 'ride', recordId, fields, version: 1, deleted: false }],
+    nextCursor: '1',
+    more: false,
+  });
+  fakeServer.on(providersApi.get, listed);
+  fakeServer.on(critiquesApi.list, { items: [], nextCursor: null });
+  fakeServer.on(critiquesApi.request, testCritique());
+  await renderScreen(RequestCritiqueScreen, {
+    name: 'RequestCritique',
+    params: { providerId: listed.id, rideId: CRITIQUE_ID },
+    wrapper: JournalProvider,
+  });
+  await pass(500);
+  await press('Choose a ride');
+  fireEvent.press(screen.getByText(/May 4/));
+  await pass(1000);
+  await press('Send request');
+  expect(fakeServer.calls(critiquesApi.request)).toMatchObject([{ body: { rideId: recordId } }]);
+});
+
+it('tells a suspended provider why their queue is empty', async () => {
+  fakeServer.on(critiquesApi.queue, { items: [], nextCursor: null });
+  fakeServer.on(providersApi.mine, {
+    profile: { ...profile, status: 'suspended', statusReason: 'Your licence has lapsed.' },
+  });
+  await renderScreen(QueueScreen, { name: 'Queue', role: 'provider' });
+  expect(await screen.findByText('Your licence has lapsed.')).toBeOnTheScreen();
+  expect(screen.queryByText('Your queue is clear')).toBeNull();
 });
 
 it('lists the queue with each request’s questions and time left', async () => {

@@ -73,9 +73,9 @@ it('keeps the picture within 100 ms of the voice, and on the exact frame at ever
         await timers.pass(end * 1000 + stretches.length * 600, () => {
           const t = voice.position();
           const event = playback[eventIndexAt(playback, t - 0.1)];
-          const settled =
+          const steady =
             voice.playing && t > 0.1 && event === playback[eventIndexAt(playback, t + 0.1)];
-          if (!event || !settled) return;
+          if (!event || !steady) return;
           if (video.state() === 'loading') wrongFrames += 1;
           // In slow motion one frame lasts longer than the whole allowance.
           const offFrame = gap() - (event.rate < 1 ? 1 / FOOTAGE.fps : 0);

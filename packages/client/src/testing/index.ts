@@ -61,13 +61,13 @@ export class FakeMedia implements MediaDevice {
   }
 
   play(): void {
-    this.settle();
+    this.catchUp();
     this.playing = true;
     this.since = Math.max(this.since, this.timers.now() + (this.habits.startMs ?? 0));
   }
 
   pause(): void {
-    this.settle();
+    this.catchUp();
     this.playing = false;
   }
 
@@ -77,12 +77,12 @@ export class FakeMedia implements MediaDevice {
   }
 
   setRate(rate: number): void {
-    this.settle();
+    this.catchUp();
     this.rate = rate;
   }
 
   buffer(milliseconds: number): void {
-    this.settle();
+    this.catchUp();
     this.loadingUntil = Math.max(this.loadingUntil, this.timers.now() + milliseconds);
     this.since = this.loadingUntil;
   }
@@ -103,7 +103,7 @@ export class FakeMedia implements MediaDevice {
     this.pause();
   }
 
-  private settle(): void {
+  private catchUp(): void {
     this.at = this.position();
     this.since = Math.max(this.since, this.timers.now());
   }

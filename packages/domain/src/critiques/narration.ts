@@ -145,14 +145,14 @@ export interface Moment {
 }
 
 /** A seek lands near its target, not on it, so a moment is shown a little inside its span. */
-const SETTLE_SEC = 0.1;
+const SEEK_MARGIN_SEC = 0.1;
 
 export function markedMoments({ annotations, playback }: Narration): Moment[] {
   const moments: Moment[] = [];
   let shownUntil = -1;
   for (const drawing of [...annotations].sort((a, b) => a.tStart - b.tStart)) {
     const drawnAt = Math.min(drawing.tEnd, drawing.tStart + (drawing.drawSec ?? 0));
-    const shownAt = Math.min(drawnAt + SETTLE_SEC, (drawnAt + drawing.tEnd) / 2);
+    const shownAt = Math.min(drawnAt + SEEK_MARGIN_SEC, (drawnAt + drawing.tEnd) / 2);
     const current = moments.at(-1);
     if (current && drawing.tStart < shownUntil) {
       current.shownAt = Math.max(current.shownAt, shownAt);

@@ -179,7 +179,7 @@ export const critiques = {
     already_requested: 'This provider already has this ride',
     critique_status: "This critique isn't open for that.",
     ride_not_uploaded: "This ride's video hasn't finished uploading.",
-    video_not_ready: 'The video is being prepared. It will appear here in a moment.',
+    video_not_ready: "The video isn't ready to play yet. It will appear here once it is.",
     voice_missing: "Some of the voice didn't arrive. Send it again.",
     narration_too_short: 'Record your voice before sending.',
     narration_too_long: 'A narration lasts at most {{minutes}} minutes.',

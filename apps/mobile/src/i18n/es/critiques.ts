@@ -181,7 +181,7 @@ export const critiques: typeof english = {
     already_requested: 'Este profesional ya tiene esta monta',
     critique_status: 'Este análisis no está abierto para eso.',
     ride_not_uploaded: 'El video de esta monta no ha terminado de subirse.',
-    video_not_ready: 'El video se está preparando. Aparecerá aquí en un momento.',
+    video_not_ready: 'El video aún no está listo. Aparecerá aquí cuando lo esté.',
     voice_missing: 'Parte de la voz no llegó. Envíalo de nuevo.',
     narration_too_short: 'Graba tu voz antes de enviar.',
     narration_too_long: 'Una narración dura como máximo {{minutes}} minutos.',

@@ -3,7 +3,10 @@ import type { CritiqueDetail, Delivery, WriteUp } from '@railside/domain/critiqu
 import { notesSchema, type Draft, type DraftState } from './draft';
 import { dropSegment, finishTake, recordedSec } from './take';
 
-export type CritiqueStanding = Pick<CritiqueDetail, 'status' | 'deliveredAt' | 'summary'>;
+export type CritiqueStanding = Pick<
+  CritiqueDetail,
+  'status' | 'expiryCause' | 'deliveredAt' | 'summary' | 'riderName'
+>;
 
 /** The server's side of one critique. Every call is safe to repeat. */
 export interface DeliveryLine {

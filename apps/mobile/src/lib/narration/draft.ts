@@ -14,6 +14,11 @@ export interface DraftNotes {
   homework: string[];
 }
 
+/** All that the provider has typed, as one text. */
+export function notesText({ summary, homework }: DraftNotes): string {
+  return [summary, ...homework].filter((line) => line.trim()).join('\n');
+}
+
 /** Makes a write-up of the notes. Lines of homework left blank are simply not sent. */
 export const notesSchema = writeUpSchema.extend({ homework: writtenLines(MAX_HOMEWORK_LENGTH) });
 

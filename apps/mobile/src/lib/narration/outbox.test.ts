@@ -22,9 +22,18 @@ function fakeServer() {
     puts: 0,
     held: new Set(['from-a-discarded-draft']),
     delivered: [] as Delivery[],
-    critique: { status: 'in_review', deliveredAt: null, summary: null } as CritiqueStanding,
+    critique: {
+      status: 'in_review',
+      deliveredAt: null,
+      summary: null,
+      riderName: 'Test Rider',
+    } as CritiqueStanding,
     deliverAs(summary: string) {
-      server.critique = { status: 'delivered', deliveredAt: '2027-01-01T00:00:00Z', summary };
+      Object.assign(server.critique, {
+        status: 'delivered',
+        deliveredAt: '2027-01-01T00:00:00Z',
+        summary,
+      });
     },
   };
   function reach(): void {
@@ -230,14 +239,34 @@ describe('a send whose critique has closed', () => {
     expect([standing(), files.texts.size, server.delivered]).toEqual([undefined, 0, []]);
   });
 
-  it('frees a draft that was never sent, but only on the server’s word', async () => {
-    const { server, outbox, draft, standing } = await waitingSend();
-    draft.withdrawSend();
-    server.critique.status = 'expired';
+  it('goes with a ride that the provider hands back', async () => {
+    const { server, standing, regainSignal, onStopped } = await waitingSend();
+    Object.assign(server.critique, { status: 'expired', expiryCause: 'handed_back' });
+    await regainSignal();
+    expect([standing(), onStopped.mock.calls]).toEqual([undefined, []]);
+  });
+});
+
+describe('a draft that was never sent, once the server says that its critique has closed,', () => {
+  const expired = { status: 'expired', expiryCause: 'undelivered' };
+  const delivered = { status: 'delivered', deliveredAt: '2027-01-01T00:00:00Z' };
+
+  it.each([
+    ['keeps a summary that was being typed', 'Sit dee', expired, 'lapsed'],
+    ['goes if nothing was typed', ' ', expired, undefined],
+    ['goes if the provider delivered from another device', 'Sit dee', delivered, undefined],
+  ])('%s', async (_, summary, closed, expected) => {
+    const server = fakeServer();
+    const { shelf, outbox, standing } = await launch(server);
+    const { draft } = await shelf.hold(ID).ready;
+    await draft.saveNotes({ summary, homework: [''] });
+    Object.assign(server.critique, closed);
     await outbox.review();
     expect(standing()).toBe('unsent');
+
     server.online = true;
     await outbox.review();
-    expect(standing()).toBeUndefined();
+    expect(standing()).toBe(expected);
+    expect(shelf.state.get().drafts[ID]?.send?.riderName).toBe(expected && 'Test Rider');
   });
 });

@@ -1,17 +1,22 @@
-import { ApiError, isRefused } from '@railside/client/api';
+import { ApiError, isRefused, isRefusedForGood } from '@railside/client/api';
 import type { Timers } from '@railside/client/player';
 import { SECOND } from '@railside/domain/core';
 import { isOpenCritique, type WriteUp } from '@railside/domain/critiques';
 import { draftVersion, VoiceDamaged, type CritiqueStanding } from './courier';
-import { notesSchema, SEND_OUTCOMES, type Draft, type DraftNotes, type Send } from './draft';
+import {
+  notesSchema,
+  notesText,
+  SEND_OUTCOMES,
+  type Draft,
+  type DraftNotes,
+  type Send,
+} from './draft';
 import type { DraftShelf, DraftSummary, HeldDraft } from './shelf';
 
 const FIRST_RETRY = 3 * SECOND;
 const SLOWEST_RETRY = 30 * SECOND;
 /** A waiting send holds off for this long after a key, so that half a correction is not sent. */
 export const TYPING_PAUSE = 10 * SECOND;
-/** Signed out, too slow, and too many requests: none says anything about the critique. */
-const PASSING_STATUSES = [401, 408, 429];
 
 export interface OutboxSetup {
   shelf: DraftShelf;
@@ -41,9 +46,19 @@ export function isLeftOver(draft: DraftSummary | undefined): boolean {
 }
 
 function isPassing(error: unknown): boolean {
-  if (!isRefused(error)) return error instanceof ApiError;
+  if (!(error instanceof ApiError)) return false;
   // Another device's draft of the same critique clears this one's voice, and the next try restores it.
-  return PASSING_STATUSES.includes(error.status) || error.code === 'voice_missing';
+  return error.code === 'voice_missing' || !isRefusedForGood(error);
+}
+
+/**
+ * Whether a draft outlives its critique, until the provider has read why. It does if they meant it
+ * to go, or had written in it, unless they closed the critique themselves.
+ */
+function outlives({ send, notes }: DraftSummary, critique: CritiqueStanding): boolean {
+  if (critique.expiryCause === 'handed_back') return false;
+  const sent = !!send && send.status.kind !== 'withdrawn';
+  return sent || (!critique.deliveredAt && notesText(notes) !== '');
 }
 
 function statusAfter(error: unknown): Send['status'] {
@@ -177,7 +192,7 @@ export class Outbox {
         if (isPassing(failure)) throw failure;
       });
       if (critique && !isOpenCritique(critique.status)) await this.conclude(draft, critique);
-      else await this.stop(draft, statusAfter(error));
+      else await this.stop(draft, { status: statusAfter(error) });
     }
   }
 
@@ -186,16 +201,18 @@ export class Outbox {
     if (draft.removed || isLeftOver(state)) return;
     const offered = state.send?.offered;
     if (critique.deliveredAt && offered?.summary === critique.summary) {
-      if (offered.version !== draftVersion(state)) return this.stop(draft, { kind: 'uncorrected' });
+      if (offered.version !== draftVersion(state))
+        return this.stop(draft, { status: { kind: 'uncorrected' } });
       this.setup.onSent();
-    } else if (state.send && state.send.status.kind !== 'withdrawn') {
-      return this.stop(draft, { kind: critique.deliveredAt ? 'deliveredElsewhere' : 'lapsed' });
+    } else if (outlives(state, critique)) {
+      const kind = critique.deliveredAt ? 'deliveredElsewhere' : 'lapsed';
+      return this.stop(draft, { status: { kind }, riderName: critique.riderName });
     }
     await draft.remove();
   }
 
-  private async stop(draft: Draft, status: Send['status']): Promise<void> {
-    await draft.saveSend({ status });
+  private async stop(draft: Draft, why: Partial<Send>): Promise<void> {
+    await draft.saveSend(why);
     const { send } = draft.state.get();
     if (send) this.setup.onStopped(send);
   }

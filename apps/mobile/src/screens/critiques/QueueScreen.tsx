@@ -1,10 +1,12 @@
 import { SECOND } from '@railside/domain/core';
 import { useState, type ReactElement } from 'react';
 import { useCritiques, useQueue } from '../../api/critiques';
+import { useOwnProfile } from '../../api/providers';
 import { EmptyState, PagedList, PageTitle, Screen, Segments } from '../../components';
 import { CritiqueRow } from '../../components/critiques';
 import { useTranslation } from '../../i18n';
 import { useNow } from '../lessons/parts/useNow';
+import { Standing } from '../providers/Standing';
 import { LeftOverDrafts } from './studio/DraftNotices';
 
 const VIEWS = ['open', 'closed'] as const;
@@ -14,6 +16,7 @@ export function QueueScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('open');
   const lists = { open: useQueue(), closed: useCritiques({ state: 'closed' }) };
   const now = useNow(15 * SECOND);
+  const profile = useOwnProfile().data?.profile;
   return (
     <Screen scroll={false}>
       <PagedList
@@ -33,11 +36,15 @@ export function QueueScreen(): ReactElement {
           </>
         }
         empty={
-          <EmptyState
-            icon="film-outline"
-            title={t(`critiques.queue.${view}.empty`)}
-            message={t(`critiques.queue.${view}.hint`)}
-          />
+          view === 'open' && profile?.status === 'suspended' ? (
+            <Standing profile={profile} />
+          ) : (
+            <EmptyState
+              icon="film-outline"
+              title={t(`critiques.queue.${view}.empty`)}
+              message={t(`critiques.queue.${view}.hint`)}
+            />
+          )
         }
       />
     </Screen>

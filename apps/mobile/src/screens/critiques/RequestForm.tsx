@@ -29,6 +29,7 @@ import {
 } from '../../components';
 import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { useTranslation } from '../../i18n';
+import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { ProviderPicker, RidePicker } from './pickers';
 
@@ -54,6 +55,10 @@ function Cost({ price, available }: { price: number; available?: number }): Reac
       </Text>
     </GradientFrame>
   );
+}
+
+function isOnItsWay(ride: RideEntry | undefined): boolean {
+  return ride?.uploadState === 'queued' || ride?.uploadState === 'uploading';
 }
 
 function NoRides({ uploading }: { uploading: boolean }): ReactElement {
@@ -131,6 +136,7 @@ export function RequestForm({ start, providerId, onProvider }: FormProps): React
   );
   const form = useZodForm(formSchema, { rideId: start.rideId ?? '', questions: start.questions });
   const [rideId, typed] = useWatch({ control: form.control, name: ['rideId', 'questions'] });
+  const chosen = allRides.find(({ id }) => id === rideId);
   const ride = rideId ? rides.find(({ id }) => id === rideId) : rides[0];
   const draft = useFormDraft(`critique-request/${start.rideId ?? start.providerId ?? ''}`, form);
   const guard = useDiscardGuard(form.formState.isDirty, draft);
@@ -191,18 +197,14 @@ export function RequestForm({ start, providerId, onProvider }: FormProps): React
         )}
       </QueryView>
       <Section title={t('critiques.ride')}>
-        {ride ? (
+        {ride || (rides.length > 0 && !isOnItsWay(chosen)) ? (
           <RidePicker
             rides={rides}
             value={ride}
             onChange={(id) => form.setValue('rideId', id, { shouldDirty: true })}
           />
         ) : (
-          <NoRides
-            uploading={allRides.some(
-              ({ uploadState }) => uploadState === 'queued' || uploadState === 'uploading',
-            )}
-          />
+          <NoRides uploading={allRides.some(isOnItsWay)} />
         )}
       </Section>
       <TextField

@@ -43,17 +43,23 @@ function VideoRow({ ride, ...props }: Pressable & { ride: RideEntry }): ReactEle
 
 interface RidePickerProps {
   rides: RideEntry[];
-  value: RideEntry;
+  /** Left out when the ride that was chosen can no longer be sent. */
+  value: RideEntry | undefined;
   onChange: (rideId: string) => void;
 }
 
 export function RidePicker({ rides, value, onChange }: RidePickerProps): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(0);
-  if (rides.length === 1) return <VideoRow ride={value} />;
+  const open = (): void => setShown(RIDES_AT_ONCE);
+  if (value && rides.length === 1) return <VideoRow ride={value} />;
   return (
     <>
-      <VideoRow ride={value} trailing={<Change />} onPress={() => setShown(RIDES_AT_ONCE)} />
+      {value ? (
+        <VideoRow ride={value} trailing={<Change />} onPress={open} />
+      ) : (
+        <ListRow icon="videocam-outline" title={t('critiques.request.pickRide')} onPress={open} />
+      )}
       <Sheet
         visible={shown > 0}
         title={t('critiques.request.pickRide')}

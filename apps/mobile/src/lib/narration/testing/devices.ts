@@ -1,8 +1,6 @@
 import type { Timers } from '@railside/client/player';
 import { SILENT_DB, type DraftFiles, type RecorderStatus, type VoiceRecorder } from '../ports';
 
-export { FakeMedia, FakeTimers, type Habits } from '@railside/client/testing';
-
 /** A draft's files, with each segment's voice as the seconds of it that have been written. */
 export interface MemoryFiles extends DraftFiles {
   texts: Map<string, string>;

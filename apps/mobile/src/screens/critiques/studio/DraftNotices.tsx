@@ -7,6 +7,7 @@ import { useCritiqueDrafts, useDraftSummaries } from '../../../services/critique
 import { useTranslation } from '../../../i18n';
 import { errorMessage } from '../../../i18n/errors';
 import { formatClock } from '../../../i18n/format';
+import { notesText } from '../../../lib/narration/draft';
 import { isLeftOver, sendStanding } from '../../../lib/narration/outbox';
 import type { DraftSummary } from '../../../lib/narration/shelf';
 
@@ -49,11 +50,10 @@ function LeftOver({ id, draft }: { id: string; draft: DraftSummary }): ReactElem
   const { t } = useTranslation();
   const { outbox } = useCritiqueDrafts();
   const [asking, setAsking] = useState(false);
-  const { summary, homework } = draft.notes;
   return (
     <SendNotice draft={draft}>
       <Text variant="detail" color="secondary" selectable>
-        {[summary, ...homework].filter(Boolean).join('\n')}
+        {notesText(draft.notes)}
       </Text>
       <Button
         small
@@ -74,7 +74,7 @@ function LeftOver({ id, draft }: { id: string; draft: DraftSummary }): ReactElem
   );
 }
 
-/** For the queue: sends whose critique closed first, and so is no longer on its list. */
+/** For the queue: drafts whose critique closed first, and so is no longer on its list. */
 export function LeftOverDrafts(): ReactElement[] {
   return Object.entries(useDraftSummaries().drafts).flatMap(([id, draft]) =>
     draft && isLeftOver(draft) ? [<LeftOver key={id} id={id} draft={draft} />] : [],
