@@ -7,6 +7,30 @@ import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**'];
 const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
+
+/** The server's folders, lowest first. A lower one announces events, and a higher one listens. */
+const SERVER_LAYERS = [
+  'platform',
+  'texts',
+  'accounts',
+  'notifications',
+  'safety',
+  'wallet',
+  'records',
+  'media',
+  'providers',
+  'imports',
+  'lessons',
+  'rooms',
+  'critiques',
+  'reviews',
+  'operator',
+  'status',
+  'backup',
+  'demo',
+  'commands',
+];
 
 /** The app's folders, lowest first. Each imports only from those before it. */
 const APP_LAYERS = [
@@ -149,7 +173,7 @@ export default defineConfig(
   forbidImports(`${APP}/device/**/*.{ts,tsx}`, otherApps),
   forbidImports(`${APP}/lib/**/*.{ts,tsx}`, otherApps, framework),
   {
-    files: ['{apps/mobile,apps/console,packages/*}/src/**/*.{ts,tsx}'],
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
     ignores: TESTS,
     plugins: { 'import-x': importX },
     settings: {
@@ -158,7 +182,14 @@ export default defineConfig(
     },
     rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }] },
   },
+  {
+    // `Context` has a field for each of the platform's parts, and each part takes a `Context`.
+    files: [`${SERVER}/platform/**/*.ts`],
+    ignores: TESTS,
+    rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   importInOrder(APP, APP_LAYERS),
+  importInOrder(SERVER, SERVER_LAYERS),
   {
     files: ['apps/server/src/**/*.ts'],
     ignores: [...TESTS, 'apps/server/src/{testing/**,platform/paths.ts}'],
