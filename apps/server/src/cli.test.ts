@@ -12,6 +12,7 @@ import { afterAll, expect, inject, test } from 'vitest';
 import { backup, restore } from './commands/backup.ts';
 import { claimStore } from './platform/blobs/claim.ts';
 import { readConfig, type Config } from './platform/config.ts';
+import { dueWork } from './platform/tables.ts';
 import { startServer } from './server.ts';
 import { railside, type Command } from './testing/cli.ts';
 import { clientFor } from './testing/client.ts';
@@ -144,4 +145,20 @@ test('the audit passes sound books and fails on a planted error', async () => {
   });
   await server.ctx.db.update(wallets).set({ available: 71 }).where(eq(wallets.userId, rider.id));
   expect(await audit()).toMatchObject({ code: 1, output: expect.stringContaining(rider.id) });
+});
+
+test('dead jobs are listed by kind with their error, and can be retried', async () => {
+  const { ctx } = await startTestServer({ demo: false });
+  const settings = {
+    DATABASE_URL: ctx.config.DATABASE_URL,
+    RAILSIDE_DATA: ctx.config.RAILSIDE_DATA,
+  };
+  const jobs = async (...args: string[]) =>
+    (await railside(['jobs', ...args], settings).ended).output;
+  const dead = { payload: {}, dueAt: new Date(), deadAt: new Date(), lastError: 'Error: refused' };
+  await ctx.db.insert(dueWork).values(['a', 'a', 'b'].map((kind) => ({ ...dead, kind })));
+  expect(await jobs('dead')).toBe('a: 2 dead. Error: refused\nb: 1 dead. Error: refused\n');
+  expect(await jobs('retry', 'a')).toBe('Dead jobs that will run again: 2.\n');
+  expect(await jobs('retry')).toBe('Dead jobs that will run again: 1.\n');
+  expect(await jobs('dead')).toBe('No job is dead.\n');
 });

@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE } from '@railside/domain/core';
 import { critiquesApi } from '@railside/domain/critiques';
 import { lessonsApi } from '@railside/domain/lessons';
 import { mediaApi, missingChunks, uploadsApi } from '@railside/domain/media';
+import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi, type Change } from '@railside/domain/records';
 import { walletApi } from '@railside/domain/wallet';
 import { RefusedError, type Client } from '../client.ts';
@@ -52,6 +53,13 @@ async function persist<T>(tally: Tally, attempt: () => Promise<T>): Promise<T> {
   }
 }
 
+/** The item of each notification in an inbox. */
+async function notifiedItems(call: Client['call'], cursor?: string): Promise<unknown[]> {
+  const { items, nextCursor } = await call(notificationsApi.list, { query: { cursor } });
+  const rest = nextCursor ? await notifiedItems(call, nextCursor) : [];
+  return [...items.map(({ target }) => target.id), ...rest];
+}
+
 export async function startPair(
   server: ServerProcess,
   dice: Dice,
@@ -71,6 +79,8 @@ export async function startPair(
   const wallet = { available: 0, held: 0 };
   const notes = new Map<string, { note: string; version: number }>();
   const videos: string[] = [];
+  /** How many notifications the rider and the provider should have of each critique and lesson. */
+  const notices = new Map<string, [rider: number, provider: number]>();
 
   async function push(change: Omit<Change, 'id' | 'kind'>): Promise<number> {
     const changes = [{ id: randomUUID(), kind: 'ride' as const, ...change }];
@@ -110,6 +120,7 @@ export async function startPair(
       body: { reason: 'Away' },
       ...withKey(),
     });
+    notices.set(id, [1, 1]);
     tally.payments += 2;
   }
 
@@ -131,6 +142,7 @@ export async function startPair(
       await asRider(lessonsApi.cancel, { params: { id }, body: { costCredits }, ...withKey() });
     }
     if (fate !== 'released') wallet.available -= priceCredits;
+    notices.set(id, fate === 'kept' ? [0, 1] : [1, 2]);
     tally.payments += fate === 'kept' ? 1 : 2;
   }
 
@@ -175,6 +187,11 @@ export async function startPair(
       assert.equal((await asRider(recordsApi.ride, { params: { id } })).note, note);
     }
     for (const id of videos) await verifyVideo(id);
+    const inboxes = [await notifiedItems(asRider), await notifiedItems(asProvider)];
+    for (const [id, expected] of notices) {
+      const counts = inboxes.map((items) => items.filter((item) => item === id).length);
+      assert.deepEqual(counts, expected, 'a notification was lost or doubled');
+    }
   }
 
   const everyday = [writeRide, writeRide, writeRide, topUp, requestCritique, bookLesson];

@@ -1,0 +1,89 @@
+import { HOUR, MINUTE } from '@railside/domain/core';
+import { lessonsApi } from '@railside/domain/lessons';
+import { notificationsApi } from '@railside/domain/notifications';
+import { walletApi } from '@railside/domain/wallet';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { transact } from '../platform/db/database.ts';
+import { startSweeping } from '../platform/jobs/sweep.ts';
+import { testLesson } from '../testing/lessons.ts';
+import { testProvider } from '../testing/providers.ts';
+import { startTestServer } from '../testing/server.ts';
+import { notify, worded } from './notify.ts';
+
+const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
+const { ctx, clock } = server;
+const send = vi.spyOn(ctx.pushSender, 'send');
+const PATIENT = { timeout: 20_000 };
+
+const sentTo = ({ id }) => send.mock.calls.filter(([userId]) => userId === id);
+const inbox = async (user) => (await user.call(notificationsApi.list)).items;
+const granted = {
+  data: { kind: 'wallet' as const },
+  text: worded('money.granted', { credits: 5 }),
+};
+
+beforeEach(() => void send.mockReset());
+
+async function booked(startsInMin) {
+  const rider = await server.user('rider', { credits: 40 });
+  const coach = await testProvider(server);
+  return { rider, coach, lesson: await testLesson(server, rider, coach, { startsInMin }) };
+}
+
+it('sends a push only after its change has committed, and never if that rolls back', async () => {
+  const rider = await server.user('rider');
+  const undone = transact(ctx, async (tx) => {
+    await notify(tx, rider.id, granted);
+    throw new Error('undo');
+  });
+  await expect(undone).rejects.toThrow('undo');
+  await transact(ctx, async (tx) => {
+    await notify(tx, rider.id, granted);
+    await server.advance();
+    expect(sentTo(rider)).toEqual([]);
+  });
+  await server.advance();
+  const [{ id }] = await inbox(rider);
+  expect(sentTo(rider)).toEqual([
+    [
+      rider.id,
+      'Credits added',
+      'Railside added 5 to your wallet.',
+      { kind: 'wallet', notificationId: id },
+    ],
+  ]);
+});
+
+it('keeps a cancellation and its notice when the sender throws, and tries a bounded number of times', async () => {
+  send.mockRejectedValue(new Error('The push service is down.'));
+  const { rider, coach, lesson } = await booked(100 * 60);
+  await coach.call(lessonsApi.cancel, { params: { id: lesson.id }, body: {} });
+  for (let hours = 0; hours < 15; hours++) await server.advance(HOUR);
+  expect(await rider.call(walletApi.wallet)).toEqual({ balance: 40, available: 40, held: 0 });
+  expect(await inbox(rider)).toMatchObject([{ title: 'Your coach cancelled your lesson' }]);
+  expect(sentTo(rider)).toHaveLength(11);
+});
+
+it('does not try again once the notification has been read', async () => {
+  send.mockRejectedValue(new Error('The push service is down.'));
+  const rider = await server.user('rider');
+  await notify(ctx, rider.id, granted);
+  await server.advance();
+  await rider.call(notificationsApi.markRead, { body: {} });
+  await server.advance(HOUR);
+  expect(sentTo(rider)).toHaveLength(1);
+});
+
+it('settles a lesson on time, and stops, while every push hangs', async () => {
+  send.mockReturnValue(new Promise(() => {}));
+  const { rider, lesson } = await booked(4);
+  for (let people = 0; people < 8; people++)
+    await notify(ctx, (await server.user('rider')).id, granted);
+  const stop = startSweeping(ctx);
+  await expect.poll(() => send.mock.calls.length, PATIENT).toBe(4);
+
+  clock.set(new Date(+lesson.startAt + 11 * MINUTE));
+  await expect.poll(() => rider.call(walletApi.wallet), PATIENT).toMatchObject({ available: 40 });
+  expect((await inbox(rider))[0].title).toBe('Your coach did not come');
+  await stop();
+});
