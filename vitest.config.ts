@@ -14,6 +14,7 @@ export default defineConfig({
           include: [
             'packages/*/src/**/*.test.ts',
             'apps/console/src/**/*.test.ts',
+            'scripts/**/*.test.ts',
             'apps/mobile/{src/lib,plugins}/**/*.test.ts',
           ],
         },

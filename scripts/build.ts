@@ -1,10 +1,11 @@
-import { BUILD_NAMES, buildIfChanged } from './lib/builds.ts';
+import { buildIfChanged, PAGES } from './lib/builds.ts';
 import { bundleServer } from './lib/bundle.ts';
 
-const NAMES = ['server', ...BUILD_NAMES] as const;
+const SHIPPED = ['server', ...PAGES] as const;
+const NAMES = [...SHIPPED, 'phone'] as const;
 
 const asked = process.argv.slice(2);
-const names = NAMES.filter((name) => asked.length === 0 || asked.includes(name));
+const names = asked.length === 0 ? SHIPPED : NAMES.filter((name) => asked.includes(name));
 if (names.length < asked.length) {
   console.error(`Usage: npm run build -- [${NAMES.join('] [')}]`);
   process.exit(2);

@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { globSync } from 'node:fs';
 import { join } from 'node:path';
-import { BUILD_NAMES, buildIfChanged } from './lib/builds.ts';
+import { buildIfChanged, PAGES } from './lib/builds.ts';
 import { ROOT } from './lib/root.ts';
 
 const FOLDER = join(ROOT, 'e2e/soak');
@@ -19,7 +19,7 @@ const count = { passed: 0, failed: 0 };
 for (const file of files.filter((each) => asked.length === 0 || asked.includes(nameOf(each)))) {
   console.log(`\n== ${nameOf(file)}`);
   const inBrowser = file.endsWith('.spec.ts');
-  if (inBrowser) await Promise.all(BUILD_NAMES.map(buildIfChanged));
+  if (inBrowser) await Promise.all(PAGES.map(buildIfChanged));
   const [program, args] = inBrowser
     ? ['playwright', ['test', '--config', 'e2e', join(FOLDER, file)]]
     : ['node', [join(FOLDER, file)]];

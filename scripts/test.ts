@@ -50,17 +50,7 @@ const STEPS: Step[] = [
     command: (report) => ['jest', '--maxWorkers', halfTheCores, '--json', '--outputFile', report],
     count: jestCount,
   },
-  {
-    name: 'bundles',
-    patient: true,
-    folder: 'apps/mobile',
-    command: () => [
-      'expo',
-      ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', 'dist/phone'],
-      // The Hermes compiler has no Linux build for Arm.
-      ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
-    ],
-  },
+  { name: 'bundles', patient: true, command: () => ['node', 'scripts/build.ts', 'phone'] },
   { name: 'lint', patient: true, command: () => ['eslint', '--max-warnings', '0'] },
   { name: 'types', patient: true, command: () => ['tsc', '--build', ...PROJECTS] },
   { name: 'format', patient: true, command: () => ['prettier', '--check', '--cache', '.'] },

@@ -10,5 +10,5 @@ const usualCache = IS_ROOT_USER
   ? '/var/cache'
   : process.env.XDG_CACHE_HOME || join(homedir(), '.cache');
 
-/** Toolchains and Metro's cache, shared by all of one user's checkouts. Safe to delete. */
+/** Toolchains, builds and Metro's cache, shared by all of one user's checkouts. Safe to delete. */
 export const CACHE = resolve(process.env.RAILSIDE_CACHE || join(usualCache, 'railside'));

@@ -1,17 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { glob, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { glob, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { ifSourcesChanged } from './outputs.ts';
 import { ROOT } from './root.ts';
-import { ifSourcesChanged } from './sources.ts';
 
 interface Build {
   title: string;
   folder: string;
   output: string;
   command: (output: string) => [string, ...string[]];
+  /** The server serves its files. */
+  served?: true;
 }
 
 const BUILDS = {
@@ -19,18 +21,31 @@ const BUILDS = {
     title: 'the web app',
     folder: 'apps/mobile',
     output: 'dist/web',
+    served: true,
     command: (output) => ['expo', 'export', '--platform', 'web', '--output-dir', output],
   },
   console: {
     title: "the operator's console",
     folder: 'apps/console',
     output: 'dist',
+    served: true,
     command: (output) => ['vite', 'build', '--logLevel', 'warn', '--outDir', output],
+  },
+  phone: {
+    title: 'the iOS and Android bundles',
+    folder: 'apps/mobile',
+    output: 'dist/phone',
+    command: (output) => [
+      'expo',
+      ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output],
+      // The Hermes compiler has no Linux build for Arm.
+      ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+    ],
   },
 } satisfies Record<string, Build>;
 
 export type BuildName = keyof typeof BUILDS;
-export const BUILD_NAMES = Object.keys(BUILDS) as BuildName[];
+export const PAGES = ['web', 'console'] satisfies BuildName[];
 
 /** The server sends these in place of the plain files, so it never compresses as it runs. */
 async function compressFiles(cwd: string): Promise<void> {
@@ -43,27 +58,26 @@ async function compressFiles(cwd: string): Promise<void> {
   );
 }
 
-/** A failure keeps the last output. */
-async function runBuild(name: BuildName, output: string): Promise<void> {
-  const build: Build = BUILDS[name];
-  const cwd = join(ROOT, build.folder);
+async function runBuild(build: Build, output: string): Promise<void> {
   console.error(`• Building ${build.title}`);
-  const draft = join(cwd, '.cache', `${name}-draft`);
-  await rm(draft, { recursive: true, force: true });
-  const [program, ...args] = build.command(draft);
+  const [program, ...args] = build.command(output);
+  const cwd = join(ROOT, build.folder);
   const child = spawn(program, args, { cwd, stdio: ['ignore', 'pipe', 'pipe'] });
   const log: Buffer[] = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => log.push(data));
   const [code] = await once(child, 'close');
   if (code !== 0) throw new Error(`Building ${build.title} failed.\n${Buffer.concat(log)}`);
-
-  await compressFiles(draft);
-  await rm(output, { recursive: true, force: true });
-  await mkdir(join(output, '..'), { recursive: true });
-  await rename(draft, output);
+  if (build.served) await compressFiles(output);
 }
 
 export function buildIfChanged(name: BuildName): Promise<void> {
-  const { folder, output } = BUILDS[name];
-  return ifSourcesChanged(folder, output, (path) => runBuild(name, path));
+  const build: Build = BUILDS[name];
+  const { folder, output } = build;
+  const sources = {
+    patterns: [`${folder}/**`, `${folder}/.env*`, 'packages/*/**', 'scripts/lib/builds.ts'],
+    settings: Object.entries(process.env)
+      .filter(([key]) => /^(EXPO_PUBLIC_|VITE_|NODE_ENV$)/.test(key))
+      .sort(),
+  };
+  return ifSourcesChanged({ name, folder, output, sources }, (path) => runBuild(build, path));
 }

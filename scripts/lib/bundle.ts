@@ -1,14 +1,19 @@
 // The server runs as a bundle: loading its thousands of modules one by one more than doubles its
 // memory, and Node runs no TypeScript under node_modules, where the package is installed.
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { build } from 'esbuild';
 import { IMPORT_WORKER } from '../../apps/server/src/platform/paths.ts';
+import { ifSourcesChanged } from './outputs.ts';
 import { ROOT } from './root.ts';
-import { ifSourcesChanged } from './sources.ts';
 
 const SERVER = 'apps/server';
+const SOURCES = [
+  `${SERVER}/{src/**,*.json}`,
+  'packages/domain/**',
+  'package.json',
+  'scripts/lib/bundle.ts',
+];
 const BUNDLES = {
   shipped: { entry: 'src/cli.ts', output: 'dist/bundle' },
   testing: { entry: 'src/testing/process-main.ts', output: 'dist/testing' },
@@ -18,11 +23,10 @@ async function writeBundle(entry: string, outdir: string): Promise<void> {
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8')) as {
     dependencies: Record<string, string>;
   };
-  const { outputFiles } = await build({
+  await build({
     absWorkingDir: ROOT,
     entryPoints: { [parse(entry).name]: join(SERVER, entry), 'import-worker': IMPORT_WORKER },
     outdir,
-    write: false,
     bundle: true,
     platform: 'node',
     target: 'node24',
@@ -34,18 +38,13 @@ async function writeBundle(entry: string, outdir: string): Promise<void> {
     },
     logLevel: 'warning',
   });
-  await mkdir(outdir, { recursive: true });
-  // Each file stands alone and is swapped in whole, since others may be building or running it.
-  for (const { path, contents } of outputFiles) {
-    const draft = `${outdir}-${randomUUID()}`;
-    await writeFile(draft, contents);
-    await rename(draft, path);
-  }
 }
 
 /** The path of a program that runs the server as its sources are now. */
 export async function bundleServer(name: keyof typeof BUNDLES): Promise<string> {
   const { entry, output } = BUNDLES[name];
-  await ifSourcesChanged(SERVER, output, (outdir) => writeBundle(entry, outdir));
+  const sources = { patterns: SOURCES, testHelpers: name === 'testing' };
+  const bundle = { name: `server-${name}`, folder: SERVER, output, sources };
+  await ifSourcesChanged(bundle, (outdir) => writeBundle(entry, outdir));
   return join(ROOT, SERVER, output, `${parse(entry).name}.js`);
 }

@@ -1,37 +1,33 @@
 import { createHash } from 'node:crypto';
-import { existsSync, globSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { basename, dirname, join } from 'node:path';
+import { globSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
 import { ROOT } from './root.ts';
 
-const NOT_SOURCE = /^(node_modules|dist|test|android|ios)$|\.test\.tsx?$|\.tsbuildinfo$/;
-const SHARED_SOURCES = ['packages/*/src/**', 'scripts/lib/*', 'pnpm-lock.yaml'];
-
-function digestOfSources(folder: string): string {
-  const paths = globSync([`${folder}/**`, ...SHARED_SOURCES], {
-    cwd: ROOT,
-    withFileTypes: true,
-    exclude: (entry) => NOT_SOURCE.test(entry.name),
-  })
-    .filter((entry) => entry.isFile() && !NOT_SOURCE.test(entry.name))
-    .map((entry) => join(entry.parentPath, entry.name));
-  const hash = createHash('sha256');
-  for (const path of paths.sort()) hash.update(path).update(readFileSync(path));
-  // Expo writes these settings into the bundle.
-  const settings = Object.entries(process.env).filter(([key]) => key.startsWith('EXPO_PUBLIC_'));
-  return hash.update(JSON.stringify(settings.sort())).digest('hex');
+/** Everything that a build's output depends on. */
+export interface Sources {
+  /** Glob patterns, from the repository's root. */
+  patterns: string[];
+  /** Whether the build holds the tests' helpers, which are named `testing`. */
+  testHelpers?: boolean;
+  /** Settings that the bundler writes into its output. */
+  settings?: unknown;
+  root?: string;
 }
 
-/** Has `build` make `output` in a package's `folder`, unless it already comes from these sources. */
-export async function ifSourcesChanged(
-  folder: string,
-  output: string,
-  build: (path: string) => Promise<void>,
-): Promise<void> {
-  const path = join(ROOT, folder, output);
-  const stamp = join(ROOT, folder, '.cache', `${basename(output)}.sha256`);
-  const digest = digestOfSources(folder);
-  if (existsSync(path) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
-  await build(path);
-  mkdirSync(dirname(stamp), { recursive: true });
-  writeFileSync(stamp, digest);
+const NEVER_SOURCE = /^(node_modules|dist|test|android|ios)$|\.test\.tsx?$|\.tsbuildinfo$|^jest\./;
+const TEST_HELPERS = /^testing(\.ts)?$/;
+
+/** The same in every checkout that has the same sources, wherever it is. */
+export function digestOf({ patterns, testHelpers, settings, root = ROOT }: Sources): string {
+  const leftOut = ({ name }: { name: string }): boolean =>
+    NEVER_SOURCE.test(name) || (!testHelpers && TEST_HELPERS.test(name));
+  const paths = globSync(patterns, { cwd: root, withFileTypes: true, exclude: leftOut })
+    .filter((entry) => entry.isFile() && !leftOut(entry))
+    .map((entry) => relative(root, join(entry.parentPath, entry.name)));
+  const hash = createHash('sha256').update(JSON.stringify(settings ?? null));
+  for (const path of paths.sort()) {
+    const bytes = readFileSync(join(root, path));
+    hash.update(`${path}\0${bytes.length}\0`).update(bytes);
+  }
+  return hash.digest('hex');
 }

@@ -3,7 +3,7 @@ import { Refusal } from '@railside/domain/core';
 import { walletApi } from '@railside/domain/wallet';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Linking, Modal } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { z } from 'zod';
 import { useAction } from '../../src/api/hooks';
 import {
@@ -91,6 +91,9 @@ test("the system's date picker gives a calendar date", () => {
   expect(picker.props.value).toEqual(new Date(2027, 0, 5));
   fireEvent(picker, 'valueChange', {}, new Date(2027, 0, 3, 23, 30));
   expect(onChange).toHaveBeenCalledWith('2027-01-03');
+  // Android's dialog closes with the choice. The calendar of iOS stays in its sheet.
+  const stillOpen = screen.UNSAFE_queryByType('DateTimePicker' as never) !== null;
+  expect(stillOpen).toBe(Platform.OS === 'ios');
 });
 
 test('a denied permission leads to Settings', async () => {
