@@ -10,6 +10,8 @@ const TRANSFORMED = [
   '@react-navigation',
   'standard-navigation',
   '@shopify',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const TESTS = globSync('test/**/*.test.{ts,tsx}', { cwd: __dirname });
