@@ -95,8 +95,9 @@ describe.each(ITEM_KINDS)('a refunded %s', (kind) => {
 it('shows the reason of a refund from format 5, whose review counts and can be edited', async () => {
   const { ctx } = await startFromFormat(
     5,
-    `update reviews set text = 'Refunded', stars = 5, created_at = '2100-01-01'
-       where id = (select id from reviews where item_kind = 'critique' and not hidden limit 1);
+    `insert into reviews (rider_id, provider_id, item_id, item_kind, stars, text, created_at)
+       select rider_id, provider_id, id, 'critique', 5, 'Refunded', '2100-01-01'
+       from critique_requests where status = 'delivered' limit 1;
      create temp view item as select item_id, rider_id from reviews where text = 'Refunded';
      update critique_requests set status = 'refunded', closed_at = now() from item where id = item_id;
      insert into ledger_entries (user_id, type, credits, ref_kind, ref_id, created_at)

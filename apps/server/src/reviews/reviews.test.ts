@@ -1,4 +1,5 @@
 import { DAY } from '@railside/domain/core';
+import { notificationsApi } from '@railside/domain/notifications';
 import { providersApi } from '@railside/domain/providers';
 import { reviewsApi, type Review } from '@railside/domain/reviews';
 import { safetyApi } from '@railside/domain/safety';
@@ -100,6 +101,20 @@ describe('reviews', () => {
     const [average, count] = await rating(coach);
     expect(count).toBe(8);
     expect(average).toBeCloseTo(reviews.reduce((sum, { stars }) => sum + stars, 0) / 8, 1);
+  });
+
+  it('count across a block, and do not reach the provider who made it', async () => {
+    const coach = await testProvider(server);
+    const { rider, itemId, post } = await pupil(coach);
+    await coach.call(safetyApi.block, { params: { id: rider.id } });
+    const inbox = await coach.call(notificationsApi.list);
+    await post(1, 'Written after the block.');
+
+    const seenBy = async (user: TestUser) =>
+      (await user.call(reviewsApi.ofItem, { query: { itemId } })).items.length;
+    expect([await seenBy(rider), await seenBy(coach)]).toEqual([1, 0]);
+    expect(await coach.call(notificationsApi.list)).toEqual(inbox);
+    expect(await rating(coach)).toEqual([1, 1]);
   });
 
   it('leave with their author’s account, and are kept from someone who blocked the author', async () => {

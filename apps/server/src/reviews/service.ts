@@ -8,7 +8,7 @@ import { only, transact } from '../platform/db/database.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { pageBy } from '../platform/db/paging.ts';
-import { notBlocked } from '../safety/blocks.ts';
+import { eitherHasBlocked, notBlocked } from '../safety/blocks.ts';
 import { reviewableItem } from './items.ts';
 import { reviews } from './tables.ts';
 
@@ -44,7 +44,8 @@ export function reviewsOfItem(
   userId: string,
   itemId: string,
 ): Promise<Page<ReviewView>> {
-  return pageOfReviews(ctx, and(eq(reviews.itemId, itemId), involving(userId)));
+  const visible = and(involving(userId), notBlocked(userId, reviews.riderId));
+  return pageOfReviews(ctx, and(eq(reviews.itemId, itemId), visible));
 }
 
 export function reviewsOfProvider(
@@ -78,6 +79,8 @@ export function postReview(
       .returning({ id: reviews.id });
     if (!posted) throw new Refusal(409, 'already_reviewed', 'You have already reviewed this.');
     const review = await changed(tx, posted.id);
+    // The review stands, or a block would be a way to escape one. It just doesn't reach the provider.
+    if (await eitherHasBlocked(tx, riderId, item.providerId)) return review;
     await notify(tx, item.providerId, {
       data: { kind: item.itemKind, id: itemId },
       text: worded('people.reviewed', { rider: review.riderName, stars }),

@@ -41,3 +41,14 @@ export async function markStalled(tx: Context, upload: UploadRow): Promise<void>
   });
   await changeUpload(tx, upload, { stalledAt: tx.clock.now() });
 }
+
+/** Says that a video plays. A rider who had been told that it didn't is told so too. */
+export async function markPlayable(tx: Context, upload: UploadRow): Promise<void> {
+  await writeRide(tx, upload, { ...uploadedFields(upload), playable: true });
+  if (!upload.stalledAt) return;
+  await notify(tx, upload.ownerId, {
+    data: { kind: 'ride', id: upload.rideId },
+    text: worded('video.converted'),
+  });
+  await changeUpload(tx, upload, { stalledAt: null });
+}

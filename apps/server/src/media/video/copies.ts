@@ -10,7 +10,7 @@ import { defineJob, schedule, UPKEEP } from '../../platform/jobs/jobs.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
 import { media, type MediaRow, type UploadRow } from '../tables.ts';
 import { ofUpload, scheduleFor, type UploadJob } from '../uploads/jobs.ts';
-import { markStalled, uploadedFields } from '../uploads/outcomes.ts';
+import { markPlayable, markStalled } from '../uploads/outcomes.ts';
 import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
 import type { VideoFacts } from './facts.ts';
 import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
@@ -105,7 +105,7 @@ function keepCopy(
 ): Promise<void> {
   const { upload } = work;
   return keep(work, { path, kind, shape, contentType: 'video/mp4' }, async (tx) => {
-    await writeRide(tx, upload, { ...uploadedFields(upload), playable: true });
+    await withUpload(tx, upload, markPlayable);
     if (kind === 'quick') return scheduleFor(tx, leanAfterQuick, upload);
     const dueAt = later(tx.clock.now(), QUICK_COPY_AFTERLIFE);
     await schedule(tx, dropQuickCopy, { videoKey: upload.videoKey }, { dueAt });

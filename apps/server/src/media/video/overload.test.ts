@@ -39,15 +39,16 @@ test.each([
   });
   await expect(uploadVideo(rider, id, clip)).rejects.toMatchObject({ code: 'ride_has_video' });
   expect(await storedHash(rider, id)).toBe(sha256(await readFile(clip)));
-  const { items } = await rider.call(notificationsApi.list, { query: {} });
-  expect(items.map(({ title }) => title)).toEqual([
-    "Your video isn't ready to play yet",
-    'Your ride is in',
-  ]);
 
   vi.restoreAllMocks();
   await server.advance(7 * DAY);
   expect(await ride()).toMatchObject({ uploadFault: null, playable: true });
+  const { items } = await rider.call(notificationsApi.list, { query: {} });
+  expect(items.map(({ title }) => title)).toEqual([
+    'Your video now plays',
+    "Your video isn't ready to play yet",
+    'Your ride is in',
+  ]);
 });
 
 test('a video that never converts is set aside after its tries, until the operator retries it', async () => {

@@ -5,7 +5,11 @@ export const video = {
   },
   stalled: {
     title: "Your video isn't ready to play yet",
-    body: 'It is saved, and Railside will keep trying.',
+    body: "It is saved, but Railside hasn't been able to convert it.",
+  },
+  converted: {
+    title: 'Your video now plays',
+    body: 'Watch it back, or send it for a critique.',
   },
   refused: {
     video_too_long: {

@@ -7,7 +7,11 @@ export const video: typeof english = {
   },
   stalled: {
     title: 'Tu video aún no se puede ver',
-    body: 'Está guardado, y Railside seguirá intentándolo.',
+    body: 'Está guardado, pero Railside no ha podido convertirlo.',
+  },
+  converted: {
+    title: 'Tu video ya se puede ver',
+    body: 'Míralo o envíalo para un análisis.',
   },
   refused: {
     video_too_long: {
