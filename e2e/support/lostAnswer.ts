@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
-/** Lets the next request to `path` reach the server, and loses its answer on the way back. */
+/** Lets the next change sent to `path` reach the server, and loses its answer on the way back. */
 export async function loseNextAnswer(page: Page, path: string): Promise<void> {
-  await page.route(
-    `**${path}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    },
-    { times: 1 },
-  );
+  let lost = false;
+  await page.route(`**${path}`, async (route) => {
+    // A list often has the same address, and may be fetched at any moment.
+    if (lost || route.request().method() === 'GET') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
 }
