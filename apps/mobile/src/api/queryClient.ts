@@ -16,9 +16,6 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
-/** The key of the answers kept in an account's storage. Its number changes when one changes shape. */
-export const REMEMBERED_QUERIES = 'queries/1';
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     // 'always' makes a request fail with "You're offline" at once, where the default would hang.

@@ -51,7 +51,7 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-/** The first date that reads two ways, in a file where no other date settles the order. */
+/** The first date that reads two ways, in a file where no other date decides the order. */
 export const dateQuestionSchema = z.object({ value: z.string(), dmy: z.string(), mdy: z.string() });
 export type DateQuestion = z.infer<typeof dateQuestionSchema>;
 

@@ -1,12 +1,12 @@
-import { createTurns } from '@railside/client/state';
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
+import pLimit from 'p-limit';
 
 const TASK = 'railside-upload-recovery';
 const SHORTEST_INTERVAL_MINUTES = 15;
 
 /** Each of the library's calls first asks whether the task is registered, so two must not overlap. */
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 /**
  * Call it as the bundle loads: Android may start the app for this alone, with no screen. On iOS it

@@ -3,16 +3,16 @@ import { POSTER_WIDTH, PROBE_TIMEOUT, USUAL_FPS, type ProbedVideo } from './vide
 
 function loaded(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => settle('error'), PROBE_TIMEOUT);
-    const changes = player.addListener('statusChange', ({ status }) => settle(status));
-    function settle(status: VideoPlayer['status']): void {
+    const timer = setTimeout(() => onStatus('error'), PROBE_TIMEOUT);
+    const changes = player.addListener('statusChange', ({ status }) => onStatus(status));
+    function onStatus(status: VideoPlayer['status']): void {
       if (status !== 'readyToPlay' && status !== 'error') return;
       clearTimeout(timer);
       changes.remove();
       if (status === 'error') reject(new Error('The video did not load.'));
       else resolve();
     }
-    settle(player.status);
+    onStatus(player.status);
   });
 }
 

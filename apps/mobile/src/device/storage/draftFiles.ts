@@ -1,5 +1,6 @@
 import { readAdts } from '@railside/domain/critiques';
 import { Directory, File, Paths } from 'expo-file-system';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { wrapAsM4a } from '../../lib/narration/m4a';
 import type { DraftFiles } from '../../lib/narration/ports';
@@ -30,7 +31,7 @@ export function draftFiles(userId: string, critiqueId: string): DraftFiles {
     new File(recordings(), voiceFileName(critiqueId, segmentId) + VOICE_EXTENSION);
   /** Made when the segment is first previewed. Drafts from release 0.1.0 have only this. */
   const playable = (segmentId: string): File => new File(folder, `${segmentId}.m4a`);
-  let wrapping: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function write(name: string, content: string | Uint8Array): Promise<void> {
     folder.create({ intermediates: true, idempotent: true });
@@ -61,9 +62,7 @@ export function draftFiles(userId: string, critiqueId: string): DraftFiles {
     voiceSec: async (segmentId) => readAdts(await bytesOf(recorded(segmentId)))?.durationSec ?? 0,
     voiceUri(segmentId) {
       // One at a time, or two askings for one segment would write the same file.
-      const uri = wrapping.then(() => makePlayable(segmentId));
-      wrapping = uri.catch(() => undefined);
-      return uri;
+      return inTurn(() => makePlayable(segmentId));
     },
     async voiceBytes(segmentId) {
       const file = recorded(segmentId);

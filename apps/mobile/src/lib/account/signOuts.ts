@@ -1,4 +1,5 @@
 import type { Vault } from '@railside/client/api';
+import pLimit from 'p-limit';
 
 export interface SignOut {
   /** The server that issued the token. The app may be pointed at another before it is sent. */
@@ -19,16 +20,14 @@ export function createSignOuts(
 ): SignOuts {
   const read = async (): Promise<SignOut[]> =>
     JSON.parse((await vault.read()) ?? '[]') as SignOut[];
-  let lastChange: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   /** One at a time, so that none writes over another. */
   function change(edit: (kept: SignOut[]) => SignOut[]): Promise<void> {
-    const done = lastChange.then(async () => {
+    return inTurn(async () => {
       const kept = edit(await read());
       await (kept.length > 0 ? vault.write(JSON.stringify(kept)) : vault.clear());
     });
-    lastChange = Promise.allSettled([done]);
-    return done;
   }
 
   return {

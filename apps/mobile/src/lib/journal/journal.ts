@@ -8,6 +8,7 @@ import {
   type RecordKind,
   type RiderFields,
 } from '@railside/domain/records';
+import pLimit from 'p-limit';
 import { changedFields, changeTo, fieldsBefore, listsBefore } from './changes';
 import { NewerFormatError, readJournal, readKeys, readProgress, writeUpdate } from './disk';
 import { exchangeChanges } from './exchange';
@@ -24,7 +25,8 @@ export class Journal {
   private readonly listeners = createListeners();
   private readonly devices: JournalDevices;
   private readonly loop: SyncLoop;
-  private storageWork: Promise<unknown> = Promise.resolve();
+  /** Storage is read and written one step at a time, so memory always mirrors it. */
+  private readonly inTurn = pLimit(1);
   private phase: JournalStatus['phase'] = 'opening';
   private snapshot: JournalStatus;
   private stopListening: (() => void) | undefined;
@@ -166,14 +168,14 @@ export class Journal {
   }
 
   private async enqueue(change: Change, before: AnyFields | null): Promise<void> {
-    await this.storageWork;
+    await this.storageIdle();
     const item = { order: this.state.nextOrder(), change, before };
     await this.commit({ outbox: new Map([[change.id, item]]) });
     void this.sync();
   }
 
   private async exchange(): Promise<void> {
-    await this.storageWork;
+    await this.storageIdle();
     if (this.closed || this.phase !== 'ready') return;
     const { server, peers, newId, now } = this.devices;
     await peers.exclusive(async () => {
@@ -233,11 +235,9 @@ export class Journal {
     return work();
   }
 
-  /** Storage is read and written one step at a time, so memory always mirrors it. */
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const done = this.storageWork.then(work);
-    this.storageWork = done.catch(() => undefined);
-    return done;
+  /** Resolves once the reads and writes asked for so far have ended. */
+  private storageIdle(): Promise<void> {
+    return this.inTurn(() => undefined);
   }
 
   private describe(): JournalStatus {

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@railside/domain/core';
+import pLimit from 'p-limit';
 import type { JournalDevices } from './types';
 
 function retryDelay(failures: number): number {
@@ -13,7 +14,7 @@ export class SyncLoop {
   private readonly round: () => Promise<void>;
   private readonly setTimer: JournalDevices['setTimer'];
   private readonly onChange: () => void;
-  private running: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private queued: Promise<void> | null = null;
   private cancelRetry: (() => void) | null = null;
 
@@ -29,7 +30,7 @@ export class SyncLoop {
 
   /** Resolves when a round that began after this call has ended, well or badly. */
   request(): Promise<void> {
-    this.queued ??= this.running = this.running.then(() => {
+    this.queued ??= this.inTurn(() => {
       this.queued = null;
       return this.run();
     });

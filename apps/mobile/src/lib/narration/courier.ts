@@ -1,5 +1,6 @@
 import { Store } from '@railside/client/state';
 import type { CritiqueDetail, Delivery, WriteUp } from '@railside/domain/critiques';
+import pLimit from 'p-limit';
 import { notesSchema, type Draft, type DraftState } from './draft';
 import { dropSegment, finishTake, recordedSec } from './take';
 
@@ -43,7 +44,7 @@ export class Courier {
   private readonly draft: Draft;
   private readonly line: DeliveryLine;
   private readonly unreadable = new Set<string>();
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private aheadWaiting = false;
   private tried = false;
 
@@ -57,12 +58,10 @@ export class Courier {
     // On a dead link each try runs to its timeout, and a submit must not queue behind a pile.
     if (this.aheadWaiting) return;
     this.aheadWaiting = true;
-    this.turn = this.turn
-      .then(() => {
-        this.aheadWaiting = false;
-        return this.sendVoice();
-      })
-      .catch(() => undefined);
+    this.inTurn(() => {
+      this.aheadWaiting = false;
+      return this.sendVoice();
+    }).catch(() => undefined);
   }
 
   /**
@@ -75,17 +74,13 @@ export class Courier {
     // A retry shows as sending only once it has reached the server.
     if (!this.tried) upload();
     this.tried = true;
-    const submitted = this.turn
-      .then(async () => {
-        await this.sendVoice(upload);
-        const writeUp = writeUpNow();
-        if (!writeUp) return undefined;
-        await this.cutUnreadable();
-        return this.deliver(writeUp);
-      })
-      .finally(() => this.state.patch({ phase: 'idle' }));
-    this.turn = submitted.catch(() => undefined);
-    return submitted;
+    return this.inTurn(async () => {
+      await this.sendVoice(upload);
+      const writeUp = writeUpNow();
+      if (!writeUp) return undefined;
+      await this.cutUnreadable();
+      return this.deliver(writeUp);
+    }).finally(() => this.state.patch({ phase: 'idle' }));
   }
 
   private async deliver(writeUp: WriteUp): Promise<CritiqueStanding> {

@@ -1,6 +1,7 @@
 import { Store } from '@railside/client/state';
 import type { RefusalDetails } from '@railside/domain/core';
 import { MAX_HOMEWORK_LENGTH, writeUpSchema, type VoiceSegment } from '@railside/domain/critiques';
+import pLimit from 'p-limit';
 import { writtenLines } from '../forms/writtenLines';
 import type { DraftFiles } from './ports';
 import { closeSegment, EMPTY_TAKE, type Loss, type Take } from './take';
@@ -92,7 +93,7 @@ export class Draft {
   readonly files: DraftFiles;
   readonly state: Store<DraftState>;
   private readonly onDisk: Contents;
-  private writing: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   private constructor(files: DraftFiles, onDisk: Contents, state: DraftState) {
     this.files = files;
@@ -147,8 +148,7 @@ export class Draft {
   /** For good: nothing is saved after this. */
   async remove(): Promise<void> {
     this.state.patch({ storage: 'removed' });
-    await this.writing;
-    await this.files.removeAll();
+    await this.inTurn(() => this.files.removeAll());
   }
 
   /** Resolves once no segment is open and every write has been tried. */
@@ -158,7 +158,7 @@ export class Draft {
         const stop = this.state.subscribe(() => (stop(), resolve()));
       });
     }
-    await this.writing;
+    await this.inTurn(() => undefined);
   }
 
   get removed(): boolean {
@@ -166,11 +166,11 @@ export class Draft {
   }
 
   private save(change: Partial<DraftState>): Promise<void> {
-    if (this.removed) return this.writing;
+    if (this.removed) return this.inTurn(() => undefined);
     // A warning of failure stays up until a write has worked.
     const storage = this.state.get().storage === 'failed' ? 'failed' : 'saving';
     this.state.patch({ ...change, storage });
-    this.writing = this.writing.then(async () => {
+    return this.inTurn(async () => {
       const written = await this.write().then(
         () => true,
         () => false,
@@ -179,7 +179,6 @@ export class Draft {
       const behind = PARTS.some((part) => this.state.get()[part] !== this.onDisk[part]);
       this.state.patch({ storage: !written ? 'failed' : behind ? 'saving' : 'saved' });
     });
-    return this.writing;
   }
 
   /** What a failed write left unsaved goes out with the next one. */

@@ -7,6 +7,7 @@ import {
   roundSec,
   type Stroke,
 } from '@railside/domain/critiques';
+import pLimit from 'p-limit';
 import type { RidePlayer } from '../player/ridePlayer';
 import { CHECKPOINT_SEC, type Draft } from './draft';
 import { SILENT_DB, type RecorderStatus, type VoiceRecorder } from './ports';
@@ -72,7 +73,7 @@ export class Narrator {
   private loudestDb = SILENT_DB;
   private strokeBegan = 0;
   /** The recorder does one thing at a time. */
-  private turn: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(setup: NarratorSetup) {
     this.setup = setup;
@@ -93,7 +94,7 @@ export class Narrator {
   }
 
   record(): Promise<void> {
-    if (this.state.get().phase !== 'paused') return this.turn;
+    if (this.state.get().phase !== 'paused') return this.inTurn(() => undefined);
     if (this.isFull()) return this.pause('full');
     this.state.patch({ phase: 'starting', halt: null, loss: null });
     // A critique that is being added to is not ready to go.
@@ -146,11 +147,6 @@ export class Narrator {
     this.ticker.end();
     await this.inTurn(() => this.stop(null));
     this.setup.recorder.release();
-  }
-
-  private inTurn(step: () => Promise<void>): Promise<void> {
-    this.turn = this.turn.then(step);
-    return this.turn;
   }
 
   private readRecorder(): RecorderStatus {

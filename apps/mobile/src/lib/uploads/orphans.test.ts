@@ -2,7 +2,7 @@ import { MINUTE } from '@railside/domain/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { MemoryServer, MemoryStorage, openJournal } from '../journal/testing/memory';
 import type { RideEntry } from '../journal/types';
-import { settleOrphans } from './orphans';
+import { endOrphanedUploads } from './orphans';
 import { CHUNK_MS, UploadWorld, videoOf } from './testing';
 import { VideoTray } from './tray';
 
@@ -31,7 +31,7 @@ test.each([
   const video = { ...videoOf('first'), recorded };
   await queue.add(rideId, video);
   await world.pass(1.5 * CHUNK_MS);
-  phones.this.subscribe(() => void settleOrphans({ queue, tray }, phones.this));
+  phones.this.subscribe(() => void endOrphanedUploads({ queue, tray }, phones.this));
 
   await phones[deleter].remove(phones[deleter].get('ride', rideId) as RideEntry);
   await phones.other.sync();
@@ -52,7 +52,7 @@ test('an upload outlasts a sign-out, though its ride is erased until the next do
   await before.sync();
   await queue.add(rideId, videoOf('first'));
 
-  await settleOrphans({ queue, tray }, await openJournal({ server }));
+  await endOrphanedUploads({ queue, tray }, await openJournal({ server }));
   expect(queue.get().uploads).toMatchObject([{ rideId }]);
 });
 

@@ -7,7 +7,7 @@ import type { VideoTray } from './tray';
  * Ends the uploads whose ride has gone. A recording has no other copy, so it goes back to the tray,
  * unless the rider deleted its ride on this phone, where they were warned.
  */
-export async function settleOrphans(
+export async function endOrphanedUploads(
   { queue, tray }: { queue: UploadQueue; tray: VideoTray },
   journal: Journal,
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import { createTurns } from '@railside/client/state';
+import pLimit from 'p-limit';
 import type { KeyValueStore } from '../keyValueStore';
 import type { StoredUpload } from './types';
 
@@ -9,9 +9,9 @@ const ANNOUNCED = 'uploads/announced/';
 /** The queue as it rests in storage. Writes land in the order they were made. */
 export class UploadShelf {
   private readonly storage: KeyValueStore;
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
   /** Apart from the writes, so that an announcement never waits behind hundreds of chunks' notes. */
-  private readonly announceInTurn = createTurns();
+  private readonly announceInTurn = pLimit(1);
 
   constructor(storage: KeyValueStore) {
     this.storage = storage;

@@ -1,16 +1,21 @@
 import { DAY } from '@railside/domain/core';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import {
-  dehydrate,
-  hydrate,
-  IsRestoringProvider,
-  type DehydratedState,
-  type Query,
-} from '@tanstack/react-query';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { queryClient, REMEMBERED_QUERIES } from '../../api/queryClient';
-import type { KeyValueStore } from '../../lib/keyValueStore';
-import { useAccountStorage } from '../../context/session';
+  PersistQueryClientProvider,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { sessions } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { accountStorage, useUser } from '../../context/session';
 
+/** The key in an account's storage. It never changes, so no release leaves its answers behind. */
+export const REMEMBERED_QUERIES = 'queries/1';
+
+/** Raise this when a remembered answer changes shape. Answers of another shape are discarded. */
+const SHAPE = '2';
 const KEEP_MS = 30 * DAY;
 
 /** What is worth seeing with no signal. Signed links and emergency details are never written down. */
@@ -29,17 +34,30 @@ function isRemembered({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): b
   return PATHS.includes(queryKey[1]) && state.dataUpdatedAt > Date.now() - KEEP_MS;
 }
 
-function save(store: KeyValueStore): Promise<void> {
-  const saved = dehydrate(queryClient, { shouldDehydrateQuery: isRemembered });
-  // An answer outlasts a failed refetch, but the failure is not kept.
-  for (const query of saved.queries)
-    query.state = { ...query.state, status: 'success', error: null };
-  return store.set(REMEMBERED_QUERIES, JSON.stringify(saved));
+/** An answer outlasts a failed refetch, but the failure is not kept. */
+function withoutFailures(saved: PersistedClient): string {
+  const queries = saved.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...saved, clientState: { queries, mutations: [] } });
 }
 
-async function restore(store: KeyValueStore, wanted: AbortSignal): Promise<void> {
-  const saved = await store.get(REMEMBERED_QUERIES);
-  if (saved !== null && !wanted.aborted) hydrate(queryClient, JSON.parse(saved) as DehydratedState);
+function persisterOf(userId: string): Persister {
+  const store = accountStorage(userId);
+  // All accounts share one query client, and a read or write may land after its account has left.
+  const signedIn = (): boolean => sessions.current()?.user.id === userId;
+  return createAsyncStoragePersister({
+    key: REMEMBERED_QUERIES,
+    serialize: withoutFailures,
+    // The app may be closed at any moment. Changes made during a write still share the next one.
+    throttleTime: 0,
+    storage: {
+      getItem: (key) => store.get(key).then((saved) => (signedIn() ? saved : null)),
+      setItem: (key, saved) => (signedIn() ? store.set(key, saved) : undefined),
+      removeItem: store.remove,
+    },
+  });
 }
 
 /**
@@ -47,21 +65,19 @@ async function restore(store: KeyValueStore, wanted: AbortSignal): Promise<void>
  * only copies, so storage that fails costs nothing but that.
  */
 export function RememberedQueries({ children }: PropsWithChildren): ReactElement {
-  const store = useAccountStorage();
-  const [restoring, setRestoring] = useState(true);
-
-  useEffect(() => {
-    const mounted = new AbortController();
-    void Promise.allSettled([restore(store, mounted.signal)]).then(() => setRestoring(false));
-    const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-      const answered = event.type === 'updated' && event.action.type === 'success';
-      if (answered && isRemembered(event.query)) void Promise.allSettled([save(store)]);
-    });
-    return () => {
-      mounted.abort();
-      unsubscribe();
-    };
-  }, [store]);
-
-  return <IsRestoringProvider value={restoring}>{children}</IsRestoringProvider>;
+  const { id } = useUser();
+  const persister = useMemo(() => persisterOf(id), [id]);
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={{
+        persister,
+        buster: SHAPE,
+        maxAge: KEEP_MS,
+        dehydrateOptions: { shouldDehydrateQuery: isRemembered },
+      }}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
 }

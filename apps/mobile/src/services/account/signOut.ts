@@ -13,7 +13,7 @@ import { storeOfAccount } from '../../lib/keyValueStore';
 import { createSignOuts } from '../../lib/account/signOuts';
 import { http, sessions } from '../../api/client';
 import { journalPeers } from '../journal/journalPeers';
-import { REMEMBERED_QUERIES } from '../../api/queryClient';
+import { REMEMBERED_QUERIES } from './RememberedQueries';
 
 /** Holds a key for each account whose copy is being erased, in case the app is closed meanwhile. */
 const ERASING = 'erasing/';

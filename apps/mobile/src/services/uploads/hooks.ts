@@ -7,7 +7,7 @@ import { toast } from '../../device/ui/toast';
 import { videoPickedWhileAway } from '../../device/media/library';
 import { network } from '../../device/system/network';
 import { keptVideoOf } from '../../lib/uploads/kept';
-import { settleOrphans } from '../../lib/uploads/orphans';
+import { endOrphanedUploads } from '../../lib/uploads/orphans';
 import type { LocalVideo, UploadsSnapshot, UploadView } from '../../lib/uploads/types';
 import { useJournal } from '../../context/journal';
 import { uploadsOf, type RiderUploads } from './riderUploads';
@@ -51,7 +51,7 @@ export function UploadUpkeep(): null {
     };
     const followJournal = (): void => {
       uploads.opened
-        .then(() => Promise.all([settleOrphans(uploads, journal), queue.followRides()]))
+        .then(() => Promise.all([endOrphanedUploads(uploads, journal), queue.followRides()]))
         .catch(console.warn);
     };
     uploads.shareJournal(journal);

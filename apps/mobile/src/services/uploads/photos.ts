@@ -1,5 +1,6 @@
 import { MIB, MINUTE, Refusal } from '@railside/domain/core';
 import { MAX_PHOTO_BYTES, mediaApi, PHOTO_FAULTS, type Audience } from '@railside/domain/media';
+import pLimit from 'p-limit';
 import { toast } from '../../device/ui/toast';
 import { newId } from '../../device/system/ids';
 import { localFiles } from '../../device/storage/localFiles';
@@ -44,15 +45,13 @@ async function sendWaitingPhotos(userId: string): Promise<void> {
   }
 }
 
-let sending = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Sends the photos that wait on this device. One that does not get through stays for next time. */
 export function sendPhotosSoon(userId: string): void {
-  sending = sending
-    .then(() => sendWaitingPhotos(userId))
-    .catch((error: unknown) => {
-      if (!isOffline(error)) console.warn(error);
-    });
+  inTurn(() => sendWaitingPhotos(userId)).catch((error: unknown) => {
+    if (!isOffline(error)) console.warn(error);
+  });
 }
 
 /** Returns the photo's key. A private photo needs no signal: it is sent when there is some. */
