@@ -3,21 +3,19 @@ import { lessonsApi, type AttendanceReport, type Seat } from '@railside/domain/l
 import { MAX_SPEED_TEST_BYTES, roomsApi, type IceSettings } from '@railside/domain/rooms';
 import { createContext } from 'react';
 import { newId } from '../device/system/ids';
+import { LESSON_REDIAL_MS } from '../device/system/sockets';
 import { vaultFor } from '../device/storage/vault';
 import type { ConnectionTestOptions } from '../lib/call/connectionTest';
 import type { RoomServer } from '../lib/call/ports';
 import type { ReportOutbox } from '../lib/call/reportOutbox';
-import { hasCode, renew, request, sessions } from './client';
+import { hasCode, request } from './client';
 import { useRouteQuery } from './hooks';
-import { openSocket } from './socket';
-
-const token = (): string => sessions.current()?.accessToken ?? '';
+import { socketServer } from './socket';
 
 export const roomServer: RoomServer = {
-  openSocket,
+  ...socketServer,
+  redialMs: LESSON_REDIAL_MS,
   ping: (timeout) => request(roomsApi.ping, { query: { n: newId() } }, { timeout }),
-  token,
-  renewToken: () => renew(token()),
 };
 
 export function fetchRoomIce(roomName: string): Promise<IceSettings> {

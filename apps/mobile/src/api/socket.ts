@@ -1,27 +1,30 @@
-import { SOCKET_PATH } from '@railside/domain/core';
-import { createLiveSocket, type Connection, type SocketHandlers } from '../lib/liveSocket';
+import { systemTimers } from '@railside/client/player';
+import { SECOND, SOCKET_PATH } from '@railside/domain/core';
+import { ReconnectingSocket, type SocketServer } from '../lib/reconnectingSocket';
 import { renew, serverUrl, sessions } from './client';
 
-export function openSocket({ onOpen, onMessage, onClose }: SocketHandlers): Connection {
-  const socket = new WebSocket(serverUrl(SOCKET_PATH).replace(/^http/, 'ws'));
-  socket.onopen = onOpen;
-  socket.onmessage = (event) => onMessage(String(event.data));
-  socket.onclose = (event) => onClose(event.code);
-  return {
-    send(text) {
-      if (socket.readyState === WebSocket.OPEN) socket.send(text);
-    },
-    close: () => socket.close(),
-  };
-}
-
-export const appSocket = createLiveSocket({
-  connect: openSocket,
+export const socketServer: SocketServer = {
+  openSocket({ onOpen, onMessage, onClose }) {
+    const socket = new WebSocket(serverUrl(SOCKET_PATH).replace(/^http/, 'ws'));
+    socket.onopen = onOpen;
+    socket.onmessage = (event) => onMessage(String(event.data));
+    socket.onclose = (event) => onClose(event.code);
+    return {
+      send(text) {
+        if (socket.readyState === WebSocket.OPEN) socket.send(text);
+      },
+      close: () => socket.close(),
+    };
+  },
   token: () => sessions.current()?.accessToken ?? '',
   renewToken: renew,
-  after(ms, task) {
-    const timer = setTimeout(task, ms);
-    return () => clearTimeout(timer);
-  },
-  random: Math.random,
+};
+
+/** The app's standing connection, which brings notifications and word of what has changed. */
+export const appSocket = new ReconnectingSocket({
+  server: socketServer,
+  timers: systemTimers,
+  redialMs: 15 * SECOND,
+  pingAfterMs: 20 * SECOND,
+  answerMs: 10 * SECOND,
 });

@@ -37,6 +37,7 @@ const status: SeatStatus = {
   picture: 'full',
   voiceOnly: false,
   paused: false,
+  interrupted: false,
   battery: 0.64,
   charging: false,
   signal: 'good',

@@ -23,13 +23,14 @@ export const seatStatusSchema = z.object({
   voiceOnly: z.boolean(),
   /** The screen is locked or the app is out of sight, so the camera has stopped. */
   paused: z.boolean(),
+  /** A phone call, an alarm or an assistant has taken the device's sound. */
+  interrupted: z.boolean().default(false),
   /** From 0 to 1, where the device tells. */
   battery: z.number().min(0).max(1).nullable(),
   charging: z.boolean(),
   signal: z.enum(['good', 'fair', 'weak']),
-  /** No voice is arriving from the recipient. */
+  // These two are a `VoiceRouting`, under the names that the released protocol gave them.
   deaf: z.boolean(),
-  /** From the coach: which of the rider's phones carries the voice. */
   ear: z.enum(['camera', 'pocket']),
   /** From the coach: how many times they have asked to flip the rider's camera. */
   flips: countSchema,
@@ -38,6 +39,21 @@ export type SeatStatus = z.infer<typeof seatStatusSchema>;
 
 /** The one of the rider's phones that carries the voice. */
 export type VoiceSeat = SeatStatus['ear'];
+
+export interface VoiceRouting {
+  /** No voice is arriving from the recipient. */
+  inboundStalled: boolean;
+  /** From the coach: which of the rider's phones carries the voice. */
+  voiceSeat: VoiceSeat;
+}
+
+export function routingOf({ deaf, ear }: SeatStatus): VoiceRouting {
+  return { inboundStalled: deaf, voiceSeat: ear };
+}
+
+export function routingFields(routing: VoiceRouting): Pick<SeatStatus, 'deaf' | 'ear'> {
+  return { deaf: routing.inboundStalled, ear: routing.voiceSeat };
+}
 
 export function muteOf({ muted, muteSetAt }: SeatStatus): Mute {
   return { muted, at: muteSetAt };

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Cancel, Capture, Facing, Peer, Rtc } from '../../lib/call/ports';
@@ -31,7 +32,7 @@ export async function openCapture(facing: Facing | null): Promise<Capture> {
       throw error.name === 'NotAllowedError' ? new CaptureDenied(error.message) : error;
     });
   let released = false;
-  let lastFlip = Promise.resolve();
+  const oneAtATime = pLimit(1);
   const stop = (tracks: MediaStreamTrack[]): void => tracks.forEach((track) => track.stop());
 
   async function turnRound(): Promise<void> {
@@ -49,7 +50,7 @@ export async function openCapture(facing: Facing | null): Promise<Capture> {
   const capture = {
     stream,
     facing: facing ?? 'user',
-    flip: () => (lastFlip = lastFlip.then(turnRound, turnRound)),
+    flip: () => oneAtATime(turnRound),
     release() {
       released = true;
       stop(stream.getTracks());

@@ -108,6 +108,32 @@ describe('a broken link', () => {
     },
   );
 
+  test('comes back within seconds while every ping goes down one dead pooled connection', async () => {
+    const { coach, rider } = await lesson(room);
+    Object.assign(rider.network, { pooledOn: 0, up: false });
+    await pass(25 * SECOND);
+    Object.assign(rider.network, { up: true, address: 1 });
+    await pass(4 * SECOND);
+    expect(phases(coach, rider)).toEqual(['live', 'live']);
+  });
+
+  test('comes back at once when the system says that there is a network again', async () => {
+    const { coach, rider } = await lesson(room);
+    Object.assign(rider.network, { pooledOn: 0, up: false });
+    await pass(23 * SECOND);
+    Object.assign(rider.network, { up: true, address: 1 });
+    rider.call.networkChanged();
+    await pass(600);
+    expect(phases(coach, rider)).toEqual(['live', 'live']);
+  });
+
+  test('comes back over a link on which a socket takes longer to open than the next is waited for', async () => {
+    const { coach, rider } = await lesson(room);
+    Object.assign(rider.network, { address: 1, dialMs: 5 * SECOND });
+    await pass(8 * SECOND);
+    expect(phases(coach, rider)).toEqual(['live', 'live']);
+  });
+
   test('ends the call after 2 minutes, aloud, and the coach is still there for Rejoin', async () => {
     const voiceLog = new VoiceLog();
     const { coach, rider } = await lesson(room, { voiceLog });
@@ -239,6 +265,21 @@ test('a link that stays thin is called voice only once, however often the pictur
   rider.network.uplinkKbps = 100;
   await pass(5 * MINUTE);
   expect(rider.spoken).toEqual(['voiceOnly']);
+});
+
+test.each([
+  ['coach', 0],
+  ['rider', 20],
+] as const)("20 s of the %s's phone call count as %i s of talk", async (who, seconds) => {
+  const phones = await lesson(room);
+  const talked = (): number => coveredMs(room.talked('camera'));
+  phones[who].call.set({ interrupted: true });
+  await pass(10 * SECOND);
+  const before = talked();
+  await pass(20 * SECOND);
+  expect(Math.round((talked() - before) / (10 * SECOND)) * 10).toBe(seconds);
+  expect(phones.coach.call.view.camera?.interrupted).toBe(who === 'rider');
+  expect(phones.rider.call.view.coach?.interrupted).toBe(who === 'coach');
 });
 
 describe('the pocket phone', () => {

@@ -5,6 +5,7 @@ import {
   laterMute,
   muteOf,
   NEVER_MUTED,
+  routingFields,
   stateSchema,
   type Battery,
   type IceSettings,
@@ -36,7 +37,7 @@ export interface CallOptions extends MembershipOptions {
   onFault(error: unknown): void;
 }
 
-type Own = Battery & Pick<SeatStatus, 'paused' | 'flips'>;
+type Own = Battery & Pick<SeatStatus, 'paused' | 'interrupted' | 'flips'>;
 
 /**
  * One stay in a lesson's room, from any of its three seats. Events only record what happened; then
@@ -49,7 +50,13 @@ export class Call {
   private readonly links: Links;
   private readonly statuses: StatusSender;
   private readonly changes = createListeners();
-  private own: Own = { paused: false, flips: 0, battery: null, charging: false };
+  private own: Own = {
+    paused: false,
+    interrupted: false,
+    flips: 0,
+    battery: null,
+    charging: false,
+  };
   private ice: IceSettings | null = null;
   /** What the stand phone tells the pocket phone, which speaks for it. */
   private standStatus: SeatStatus | null = null;
@@ -81,12 +88,11 @@ export class Call {
       stream: options.capture.stream,
       canSignal: () => this.membership.inTouch,
       send: (signal) => this.membership.send(signal),
-      suspectSocket: () => this.membership.reopen(),
+      suspectSocket: () => this.membership.reconnect(),
       onText: (from, text) => this.onText(from, text),
     };
     this.links = new Links(host);
     this.statuses = new StatusSender(host);
-    this.membership.reopen();
     this.tick();
   }
 
@@ -111,10 +117,15 @@ export class Call {
     this.update();
   }
 
-  /** Takes the battery, or whether the camera has been paused. */
+  /** Takes the battery, whether the camera has been paused, or whether the sound is interrupted. */
   set(change: Partial<Omit<Own, 'flips'>>): void {
     this.own = { ...this.own, ...change };
     this.update();
+  }
+
+  /** The system says that the device has gained, lost or changed its network. */
+  networkChanged(): void {
+    this.membership.wake();
   }
 
   flipCamera(): void {
@@ -151,7 +162,7 @@ export class Call {
     if (links.flowing || membership.inTouch) this.inTouchAt = timers.now();
     const serverNow = membership.serverNow();
     // Sound from someone who has not yet said that they are unmuted is not counted as talk.
-    const muted = links.otherMute?.muted ?? true;
+    const muted = (links.otherMute?.muted ?? true) || links.coachInterrupted;
     if (serverNow !== null && links.flowing) voiceLog.hear(serverNow, muted);
 
     if (serverNow !== null && serverNow >= (membership.clock?.closesAt ?? 0)) this.end('over');
@@ -247,8 +258,7 @@ export class Call {
       picture: rung.picture,
       voiceOnly,
       signal,
-      deaf: link.inboundStalled,
-      ear: voiceSeat,
+      ...routingFields({ inboundStalled: link.inboundStalled, voiceSeat }),
     };
   }
 
@@ -274,7 +284,7 @@ export class Call {
     const camera = seat === 'coach' ? statusOf(main) : this.standStatus;
     const coach = statusOf(links.to('coach'));
     const phase = this.phase();
-    const hearingCoach = coach?.muted === false;
+    const hearingCoach = coach?.muted === false && !coach.interrupted;
     const waiting = phase === 'waiting' && !(otherFinished && isNearTheEnd(this.view));
 
     const view: CallView = {

@@ -1,4 +1,5 @@
 import type { IceSettings } from '@railside/domain/rooms';
+import pLimit from 'p-limit';
 import type { Rung } from './ladder';
 import type {
   Cancel,
@@ -35,7 +36,7 @@ export class Connection {
   private readonly channel: DataChannel;
   private readonly voiceSender: Sender | undefined;
   private readonly pictureSender: Sender | undefined;
-  private lastStep: Promise<void> = Promise.resolve();
+  private readonly oneAtATime = pLimit(1);
   private sending: { rung: Rung; track: Track } | null = null;
   /** The last negotiation, or null while one is under way. */
   private agreed: { remote: Description; pictureShut: boolean } | null = null;
@@ -182,10 +183,8 @@ export class Connection {
   }
 
   private inTurn(step: () => Promise<void>): void {
-    this.lastStep = this.lastStep
-      .then(() => (this.closed ? undefined : step()))
-      .catch((error: unknown) => {
-        if (!this.closed) this.options.onFault(error);
-      });
+    this.oneAtATime(() => (this.closed ? undefined : step())).catch((error: unknown) => {
+      if (!this.closed) this.options.onFault(error);
+    });
   }
 }

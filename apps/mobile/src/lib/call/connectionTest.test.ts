@@ -1,7 +1,8 @@
+import { systemTimers as timers } from '@railside/client/player';
 import { gradeConnection } from '@railside/domain/rooms';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { testConnection, type ConnectionResult } from './connectionTest';
-import { pause, systemTimers as timers } from './ports';
+import { pause } from './ports';
 import { FakePeer, fakeStream, goodNetwork, type Network } from './testing/fakePeer';
 import { NO_ICE } from './testing/loopbackRoom';
 

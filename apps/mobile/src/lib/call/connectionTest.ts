@@ -1,3 +1,4 @@
+import type { Timers } from '@railside/client/player';
 import { KIB, SECOND } from '@railside/domain/core';
 import {
   MAX_SPEED_TEST_BYTES,
@@ -6,7 +7,7 @@ import {
   type IceSettings,
 } from '@railside/domain/rooms';
 import { TICK_MS } from './policy';
-import { pause, type Rtc, type Stream, type Timers } from './ports';
+import { pause, type Rtc, type Stream } from './ports';
 import { callSelf } from './selfCall';
 import { lossBetween, type Sample } from './stats';
 

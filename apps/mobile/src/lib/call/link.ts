@@ -1,16 +1,19 @@
+import type { Timers } from '@railside/client/player';
 import { SECOND } from '@railside/domain/core';
 import type { Seat } from '@railside/domain/lessons';
-import type {
-  IceSettings,
-  IceSignal,
-  SeatStatus,
-  Signal,
-  StateSignal,
+import {
+  routingOf,
+  type IceSettings,
+  type IceSignal,
+  type SeatStatus,
+  type Signal,
+  type StateSignal,
+  type VoiceRouting,
 } from '@railside/domain/rooms';
 import { Connection } from './connection';
 import type { Governor } from './ladder';
 import { CROWDED_FOR_MS, deadAfterMs, SLOWEST_ALARM_MS } from './policy';
-import type { Rtc, Stream, Timers } from './ports';
+import type { Rtc, Stream } from './ports';
 import type { Sample } from './stats';
 
 /** What a link needs of the call that it belongs to. */
@@ -78,7 +81,12 @@ export abstract class Link {
   /** The other end says that it can't hear us on the current negotiation. */
   get outboundStalled(): boolean {
     const fresh = this.host.timers.now() - this.signalledAt < STATUS_LASTS_MS;
-    return fresh && this.statusNegotiation === this.negotiation && this.status?.deaf === true;
+    return fresh && this.statusNegotiation === this.negotiation && this.routing.inboundStalled;
+  }
+
+  /** What the other end last said of the voice's way. */
+  get routing(): VoiceRouting {
+    return this.status ? routingOf(this.status) : { inboundStalled: false, voiceSeat: 'camera' };
   }
 
   abstract receive(signal: Signal, ice: IceSettings): void;

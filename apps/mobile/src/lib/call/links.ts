@@ -58,6 +58,11 @@ export class Links {
     return mutes.length > 0 ? mutes.reduce(laterMute, NEVER_MUTED) : null;
   }
 
+  /** A phone call has the coach's microphone. A rider's own phone call does not stop the teaching. */
+  get coachInterrupted(): boolean {
+    return this.to('coach')?.status?.interrupted ?? false;
+  }
+
   get flowing(): boolean {
     return this.all.some((link) => link.flowing);
   }
@@ -76,7 +81,7 @@ export class Links {
   private chooseVoiceSeat(): void {
     const pocket = this.to('pocket');
     if (!pocket) {
-      this.voiceSeat = this.main.status?.ear ?? 'camera';
+      this.voiceSeat = this.main.routing.voiceSeat;
     } else if (pocket.peerSession === null) {
       this.voiceSeat = 'camera';
     } else if (pocket.flowing && !pocket.outboundStalled) {

@@ -1,3 +1,4 @@
+import type { Timers } from '@railside/client/player';
 import { SECOND, type ServerEvent } from '@railside/domain/core';
 import { HEARTBEAT_MS, type Seat } from '@railside/domain/lessons';
 import {
@@ -6,11 +7,13 @@ import {
   type Mute,
   type RoomClock,
   type RoomEvent,
+  type RoomMessage,
   type RoomStanding,
   type Signal,
 } from '@railside/domain/rooms';
-import type { RoomServer, Timers } from './ports';
-import { RoomSocket } from './roomSocket';
+import { ReconnectingSocket } from '../reconnectingSocket';
+import type { RoomServer } from './ports';
+import { ServerSearch } from './serverSearch';
 import type { Ending } from './view';
 import type { VoiceLog } from './voiceLog';
 
@@ -46,7 +49,7 @@ const FINAL_REFUSALS: Record<string, Ending> = {
   seat_taken: 'taken',
 };
 
-/** A heartbeat or a join that has had no answer for this long went down a dead socket. */
+/** A heartbeat, a join or a ping that has had no answer for this long went down a dead socket. */
 const ANSWER_WITHIN_MS = 4 * SECOND;
 
 /** This device's seat in the room: it joins, joins again, and keeps the attendance log informed. */
@@ -58,7 +61,8 @@ export class Membership {
   standing: RoomStanding = UNDECIDED;
   private readonly options: MembershipOptions;
   private readonly listener: MembershipListener;
-  private readonly socket: RoomSocket;
+  private readonly socket: ReconnectingSocket<RoomEvent | ServerEvent, RoomMessage>;
+  private readonly search: ServerSearch;
   private takeOver = false;
   private seated = false;
   private clockReadAt = 0;
@@ -68,16 +72,32 @@ export class Membership {
   constructor(options: MembershipOptions, listener: MembershipListener) {
     this.options = options;
     this.listener = listener;
-    this.socket = new RoomSocket(options.server, options.timers, {
+    const { server, timers } = options;
+    this.search = new ServerSearch({
+      server,
+      timers,
+      isVoiceLost: listener.isVoiceLost,
+      onFound: () => {
+        this.socket.redial();
+        listener.onNetworkBack();
+      },
+    });
+    this.socket = new ReconnectingSocket({
+      server,
+      timers,
+      redialMs: server.redialMs,
+      pingAfterMs: HEARTBEAT_MS + SECOND,
+      answerMs: ANSWER_WITHIN_MS,
+      onDial: () => this.search.start(),
       onOpen: () => {
+        this.search.stop();
         this.seated = false;
         this.askedAt = null;
         if (this.wanted) this.sendJoin();
       },
-      onEvent: (event) => this.onEvent(event),
-      onNetworkBack: listener.onNetworkBack,
-      isVoiceLost: listener.isVoiceLost,
     });
+    this.socket.onEvent((event) => this.onEvent(event));
+    this.socket.start();
   }
 
   get inTouch(): boolean {
@@ -93,8 +113,12 @@ export class Membership {
     return this.clock !== null && (this.serverNow() ?? 0) >= this.clock.startAt;
   }
 
-  reopen(): void {
-    this.socket.reopen();
+  reconnect(): void {
+    this.socket.reconnect();
+  }
+
+  wake(): void {
+    this.socket.wake();
   }
 
   join(takeOver: boolean): void {
@@ -109,8 +133,8 @@ export class Membership {
 
   tick(): void {
     const now = this.options.timers.now();
-    if (!this.socket.trusted) return;
-    if (this.askedAt !== null && now - this.askedAt >= ANSWER_WITHIN_MS) this.socket.reopen();
+    if (!this.wanted || !this.socket.trusted) return;
+    if (this.askedAt !== null && now - this.askedAt >= ANSWER_WITHIN_MS) this.reconnect();
     else if (now - this.beatAt >= HEARTBEAT_MS) this.beat();
   }
 
@@ -121,7 +145,8 @@ export class Membership {
     }
     const now = this.serverNow();
     if (now !== null) this.options.voiceLog.close(ended ? now : undefined);
-    this.socket.close();
+    this.socket.stop();
+    this.search.stop();
   }
 
   private sendJoin(): void {
@@ -137,9 +162,7 @@ export class Membership {
     const { timers, voiceLog } = this.options;
     this.beatAt = timers.now();
     this.askedAt ??= this.beatAt;
-    this.socket.send(
-      this.wanted ? { type: 'heartbeat', voice: voiceLog.unlogged() } : { type: 'ping' },
-    );
+    this.socket.send({ type: 'heartbeat', voice: voiceLog.unlogged() });
   }
 
   private takeAnswer({ clock, standing }: { clock: RoomClock; standing: RoomStanding }): void {
@@ -168,9 +191,6 @@ export class Membership {
       case 'standing':
         this.standing = event.standing;
         return this.listener.onStanding();
-      case 'pong':
-        if (!this.wanted) this.askedAt = null;
-        return;
       case 'closed':
         return this.listener.onEnd(event.reason);
       case 'error': {
@@ -178,6 +198,7 @@ export class Membership {
         return ending && this.listener.onEnd(ending);
       }
       case 'ready':
+      case 'pong':
       case 'changed':
       case 'push':
         return;

@@ -1,7 +1,6 @@
+import type { Timers } from '@railside/client/player';
 import type { IceSettings, IceSignal } from '@railside/domain/rooms';
-import type { Connection as Socket, SocketHandlers } from '../liveSocket';
-
-export type { Socket };
+import type { SocketPolicy, SocketServer } from '../reconnectingSocket';
 
 // The part of WebRTC that browsers and react-native-webrtc share, which is all that a call uses.
 
@@ -92,20 +91,9 @@ export interface Capture {
 
 export type Cancel = () => void;
 
-export interface Timers {
-  /** Milliseconds on a clock that never jumps. */
-  now(): number;
-  after(milliseconds: number, work: () => void): Cancel;
-}
-
-export interface RoomServer {
-  openSocket(handlers: SocketHandlers): Socket;
+export interface RoomServer extends SocketServer, Pick<SocketPolicy, 'redialMs'> {
   /** Resolves if the server answers in time. */
   ping(timeoutMs: number): Promise<unknown>;
-  /** The access token as it stands. It is read without waiting, so it never delays a reconnect. */
-  token(): string;
-  /** Trades the token for a new one. */
-  renewToken(): Promise<unknown>;
 }
 
 export function pause(timers: Timers, milliseconds: number): Promise<void> {
@@ -115,11 +103,3 @@ export function pause(timers: Timers, milliseconds: number): Promise<void> {
 export function trackOf(stream: Stream | null, kind: 'audio' | 'video'): Track | undefined {
   return stream?.getTracks().find((track) => track.kind === kind);
 }
-
-export const systemTimers: Timers = {
-  now: () => performance.now(),
-  after(milliseconds, work) {
-    const timer = setTimeout(work, milliseconds);
-    return () => clearTimeout(timer);
-  },
-};

@@ -25,7 +25,7 @@ export function useLiveUpdates(): void {
       if (event.type === 'changed') void invalidate(...event.topics);
       if (event.type === 'push') showPush(event);
     });
-    const stopNetwork = network.subscribe(appSocket.wake);
+    const stopNetwork = network.subscribe(() => appSocket.wake());
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') appSocket.wake();
     });

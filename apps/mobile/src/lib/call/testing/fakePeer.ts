@@ -21,6 +21,14 @@ export interface Network {
   blocksMedia: boolean;
   /** Only a new connection gets through: restarting ICE stalls. */
   restartsStall: boolean;
+  /**
+   * Requests share one pooled connection, which is never given up, as on Android over HTTP/2. React
+   * Native times a request out by cancelling it, and OkHttp tests a connection only after a read or
+   * write timeout, which React Native turns off. Each socket is a connection of its own.
+   */
+  pooledOn: number | null;
+  /** How long a socket takes to open. */
+  dialMs: number;
 }
 
 export function goodNetwork(): Network {
@@ -31,6 +39,8 @@ export function goodNetwork(): Network {
     uplinkKbps: 3000,
     blocksMedia: false,
     restartsStall: false,
+    pooledOn: null,
+    dialMs: 160,
   };
 }
 

@@ -1,4 +1,4 @@
-import { MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
+import { MINUTE, SECOND, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
 import { OVERRUN_MS, SEATS, type HeardSpan, type Seat, type Span } from '@railside/domain/lessons';
 import {
   assertInTurn,
@@ -72,11 +72,13 @@ export class LoopbackRoom {
   reachedOver(network: Network): RoomServer {
     let token = 'token';
     return {
+      redialMs: 3 * SECOND,
       token: () => token,
       renewToken: async () => (token = this.validToken),
       ping: (timeoutMs) =>
         new Promise((resolve, reject) => {
-          if (network.up && this.running) setTimeout(resolve, 4 * ONE_WAY_MS);
+          const alive = network.up && (network.pooledOn ?? network.address) === network.address;
+          if (alive && this.running) setTimeout(resolve, 4 * ONE_WAY_MS);
           setTimeout(reject, timeoutMs);
         }),
       openSocket: (handlers) => {
@@ -92,7 +94,7 @@ export class LoopbackRoom {
         };
         this.socketsOpened += 1;
         this.lines.add(line);
-        if (this.running) carry(handlers.onOpen, 4 * ONE_WAY_MS);
+        if (this.running) carry(handlers.onOpen, network.dialMs);
         else line.close();
         return {
           send: (text) =>
@@ -126,6 +128,7 @@ export class LoopbackRoom {
     if (message.type === 'ping') return line.send({ type: 'pong' });
     if (message.type === 'auth') {
       if (message.token !== this.validToken) line.close(SOCKET_UNAUTHORIZED);
+      else line.send({ type: 'ready' });
       return;
     }
     const checked = ROOM_MESSAGES[message.type].parse(message);

@@ -1,8 +1,9 @@
+import { systemTimers } from '@railside/client/player';
 import type { Seat } from '@railside/domain/lessons';
 import { Call, type CallOptions } from '../call';
 import { Announcer, type Cue } from '../cues';
 import { MuteSwitch } from '../muteSwitch';
-import { systemTimers, trackOf, type Capture, type Facing } from '../ports';
+import { trackOf, type Capture, type Facing } from '../ports';
 import { VoiceLog } from '../voiceLog';
 import { FakePeer, fakeStream, goodNetwork, type Network } from './fakePeer';
 import type { LoopbackRoom } from './loopbackRoom';

@@ -1,3 +1,4 @@
+import { systemTimers } from '@railside/client/player';
 import { gradeConnection } from '@railside/domain/rooms';
 import { useEffect, useState, type ReactElement } from 'react';
 import { isOffline } from '../../../api/client';
@@ -7,7 +8,7 @@ import { rtc } from '../../../device/call/webrtc';
 import { useTranslation } from '../../../i18n';
 import { errorMessage } from '../../../i18n/errors';
 import { testConnection, type ConnectionResult } from '../../../lib/call/connectionTest';
-import { systemTimers, type Stream } from '../../../lib/call/ports';
+import type { Stream } from '../../../lib/call/ports';
 import { CheckRow } from './CheckRow';
 
 const VERDICTS = { good: 'good', weak: 'warning', voiceOnly: 'warning', unusable: 'bad' } as const;

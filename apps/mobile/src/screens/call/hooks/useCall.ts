@@ -1,3 +1,4 @@
+import { systemTimers } from '@railside/client/player';
 import { MINUTE } from '@railside/domain/core';
 import type { Seat } from '@railside/domain/lessons';
 import { useEffect, useState } from 'react';
@@ -5,9 +6,10 @@ import { AppState } from 'react-native';
 import { fetchRoomIce, roomServer } from '../../../api/rooms';
 import { useBattery } from '../../../device/call/battery';
 import { newId } from '../../../device/system/ids';
+import { network } from '../../../device/system/network';
 import { cameraStopsOutOfSight, rtc } from '../../../device/call/webrtc';
 import { Call } from '../../../lib/call/call';
-import { systemTimers, type Capture } from '../../../lib/call/ports';
+import type { Capture } from '../../../lib/call/ports';
 import { LOBBY_VIEW, type CallView } from '../../../lib/call/view';
 import type { SeatMemory } from './useSeatMemory';
 
@@ -57,7 +59,9 @@ export function useCall({ roomName, seat, capture, memory, wayIn }: Options): {
     const appState = AppState.addEventListener('change', (state) =>
       made.set({ paused: cameraStopsOutOfSight && state === 'background' }),
     );
+    const stopNetwork = network.subscribe(() => made.networkChanged());
     return () => {
+      stopNetwork();
       appState.remove();
       unsubscribe();
       made.end('left');
@@ -69,7 +73,7 @@ export function useCall({ roomName, seat, capture, memory, wayIn }: Options): {
 
   useEffect(() => {
     // Offline, the token in hand serves until the next try.
-    const renew = (): void => void roomServer.renewToken().catch(() => undefined);
+    const renew = (): void => void roomServer.renewToken(roomServer.token()).catch(() => undefined);
     renew();
     const timer = setInterval(renew, RENEW_TOKEN_EVERY_MS);
     return () => clearInterval(timer);
