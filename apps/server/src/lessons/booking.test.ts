@@ -4,7 +4,7 @@ import { lessonsApi, type Booking, type Lesson } from '@railside/domain/lessons'
 import { notificationsApi } from '@railside/domain/notifications';
 import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
-import { openAllHours, testLesson } from '../testing/lessons.ts';
+import { attend, openAllHours, testLesson } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
 import { startTestServer, type TestUser } from '../testing/server.ts';
@@ -55,6 +55,20 @@ describe('availability and slots', () => {
     await openAllHours(coach);
     expect(await coach.call(lessonsApi.availability)).toMatchObject({ noticeMin: 120, gapMin: 15 });
     expect(await slots(rider, coach, 0, 2.5)).toEqual([inHours(2), inHours(2.25)]);
+  });
+
+  it('keeps a no-show’s time taken for its provider, and frees it for its rider', async () => {
+    const settings = { noticeMin: 0 };
+    const [late, other] = [await newRider(), await newRider()];
+    const [waiting, free] = [await newCoach(settings), await newCoach(settings)];
+    const lesson = await testLesson(server, late, waiting, { startsInMin: 24 * 60 - 11 });
+    await attend(server, lesson, { seats: ['coach'], from: 0, to: 11 });
+    await server.advance(DAY);
+    const params = { id: lesson.id };
+    expect(await late.call(lessonsApi.get, { params })).toMatchObject({ status: 'no_show' });
+    expect(await slots(other, waiting, 0.1, 0.6)).toEqual([inHours(0.5)]);
+    await expect(book(other, waiting, 0.25)).rejects.toMatchObject({ code: 'slot_unavailable' });
+    expect(await book(late, free, 0.25)).toMatchObject({ status: 'booked' });
   });
 
   it('lists zones by their everyday names, and takes any that it lists', async () => {

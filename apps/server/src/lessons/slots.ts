@@ -4,11 +4,12 @@ import {
   lessonTimes,
   MAX_GAP_MIN,
   type Availability,
+  type Side,
   type SlotsQuery,
   type Span,
 } from '@railside/domain/lessons';
 import { bookableRange, freeSlots } from '@railside/domain/slots';
-import { and, gt, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
+import { and, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context.ts';
 import { isListed } from '../providers/index.ts';
@@ -21,14 +22,24 @@ const REACH_MS = (Math.max(...LESSON_DURATIONS) + MAX_GAP_MIN) * MINUTE;
 /** Most providers are free within days, so the rest of the year is seldom read. */
 const LOOK_AHEAD_DAYS = [3, 30, Infinity];
 
-/** The unsettled lessons of some people that bear on `range`, by person. */
+/**
+ * The lessons that take up each side's time. A no-show's room stays open, so the provider may yet
+ * be teaching in it. Its rider is free to book someone else.
+ */
+const TAKEN: Record<Side, { column: PgColumn; by: SQL }> = {
+  provider: { column: lessons.providerId, by: ne(lessons.status, 'cancelled') },
+  rider: { column: lessons.riderId, by: isNull(lessons.reason) },
+};
+
+/** The lessons of some people that bear on `range`, by person. */
 async function busyTimes(
   ctx: Context,
-  column: PgColumn,
+  side: Side,
   userIds: string[],
   range: Span,
   exceptId?: string,
 ): Promise<Map<string, Span[]>> {
+  const { column, by } = TAKEN[side];
   const milliseconds = (instant: PgColumn) => sql<number>`date_part('epoch', ${instant}) * 1000`;
   const rows = await ctx.db
     .select({
@@ -40,7 +51,7 @@ async function busyTimes(
     .where(
       and(
         inArray(column, userIds),
-        isNull(lessons.reason),
+        by,
         gt(lessons.startAt, new Date(range.from - REACH_MS)),
         lt(lessons.startAt, new Date(range.to + REACH_MS)),
         exceptId ? ne(lessons.id, exceptId) : undefined,
@@ -73,8 +84,8 @@ async function searchSlots(
     const to = Math.min(range.to, bookable.to, from + days * DAY);
     if (wanting.length === 0 || to <= from) break;
     const ids = wanting.map(([providerId]) => providerId);
-    const providers = await busyTimes(ctx, lessons.providerId, ids, { from, to }, exceptId);
-    const rider = await busyTimes(ctx, lessons.riderId, [riderId], { from, to }, exceptId);
+    const providers = await busyTimes(ctx, 'provider', ids, { from, to }, exceptId);
+    const rider = await busyTimes(ctx, 'rider', [riderId], { from, to }, exceptId);
     const shared = { durationMin, now, range: { from, to }, riderBusy: rider.get(riderId) ?? [] };
     wanting = wanting.filter(([providerId, availability]) => {
       const providerBusy = providers.get(providerId) ?? [];
@@ -160,7 +171,7 @@ export async function claimSlot(
   const found = await searchSlots(tx, hours, { riderId, durationMin, range, exceptId });
   if (found.get(providerId)?.includes(start)) return;
 
-  const own = await busyTimes(tx, lessons.riderId, [riderId], range, exceptId);
+  const own = await busyTimes(tx, 'rider', [riderId], range, exceptId);
   const clashes = own.get(riderId)?.some(({ from, to }) => from < end && start < to);
   throw clashes ? riderBusy() : slotUnavailable();
 }
