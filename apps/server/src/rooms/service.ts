@@ -194,7 +194,10 @@ export async function heartbeat(
   if (nearTheEnd || firstVoice || now - member.loggedAt >= LOG_EVERY_MS) {
     const { lessonId, seat } = member;
     const lesson = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
-    member.closesAt = (await closingTime(ctx, lesson)).getTime();
+    // Until the end is near, only a cancellation can close the room.
+    if (nearTheEnd || isCalledOff(lesson)) {
+      member.closesAt = (await closingTime(ctx, lesson)).getTime();
+    }
     const standing = await standingOf(ctx, lesson, voice.length > 0);
     // An outcome may have been announced since the lesson was read.
     if (standing.reason !== null || member.standing.reason === null) member.standing = standing;
