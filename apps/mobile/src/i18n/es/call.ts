@@ -59,9 +59,9 @@ export const call: typeof english = {
       why: 'Los auriculares no pierden alcance en una pista grande',
       stand: 'Entra a la clase con el teléfono que filma y déjalo en su soporte.',
       pair: 'Inicia sesión con tu cuenta en un segundo teléfono y conecta a él los auriculares.',
-      join: 'En el segundo teléfono, abre la clase, toca Entrar y elige «Usar este como teléfono de bolsillo».',
+      join: 'En el segundo teléfono, abre la clase, toca Entrar y elige «Usar como teléfono de bolsillo».',
       fallback: 'Si el teléfono de bolsillo se desconecta, la voz vuelve sola al del soporte.',
-      useThis: 'Usar este como teléfono de bolsillo',
+      useThis: 'Usar como teléfono de bolsillo',
     },
   },
   seat: {

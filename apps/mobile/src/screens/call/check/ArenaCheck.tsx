@@ -1,12 +1,12 @@
 import type { Seat } from '@railside/domain/lessons';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GradientFrame, IconButton, Screen, Text } from '../../../components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column, GradientFrame, IconButton, Screen, Text } from '../../../components';
 import { useScreenAwake } from '../../../device/background/keepAwake';
 import { LiveVideo } from '../../../device/call/webrtc';
 import { useTranslation } from '../../../i18n';
 import type { Capture } from '../../../lib/call/ports';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useTheme } from '../../../theme';
 import type { Devices } from '../hooks/useDevices';
 import { BatteryRow } from './BatteryRow';
 import { ConnectionRow } from './ConnectionRow';
@@ -59,20 +59,35 @@ export function ArenaCheck({
 }: Props): ReactElement {
   const { t } = useTranslation();
   useScreenAwake();
+  const styles = useStyles();
+  const { size } = useTheme();
+  const { width, height } = useWindowDimensions();
+  // On its stand the phone is too low for a picture of the page's width, so the checks go beside it.
+  const sideways = width > height && height < size.column;
   const riding = seat !== 'coach';
   return (
     <Screen title={t('call.check.title')} footer={footer}>
-      <Framing capture={capture} tip={t(riding ? 'call.check.riderTip' : 'call.check.coachTip')} />
-      <MicrophoneRow stream={capture.stream} />
-      <EarbudsRow audio={audio} />
-      <ConnectionRow stream={capture.stream} />
-      <BatteryRow />
-      {riding && <PocketPhoneRow lessonId={lessonId} />}
+      <Column style={sideways && styles.beside}>
+        <Column grow={sideways}>
+          <Framing
+            capture={capture}
+            tip={t(riding ? 'call.check.riderTip' : 'call.check.coachTip')}
+          />
+        </Column>
+        <Column grow={sideways}>
+          <MicrophoneRow stream={capture.stream} />
+          <EarbudsRow audio={audio} />
+          <ConnectionRow stream={capture.stream} />
+          <BatteryRow />
+          {riding && <PocketPhoneRow lessonId={lessonId} />}
+        </Column>
+      </Column>
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
+  beside: { flexDirection: 'row' },
   framing: { aspectRatio: 16 / 9, backgroundColor: colors.video, justifyContent: 'space-between' },
   flip: { alignSelf: 'flex-end', margin: space.sm },
   tip: {

@@ -1,5 +1,11 @@
 import { SECOND } from '@railside/domain/core';
-import { canJoin, lessonTimes, type Lesson, type Seat } from '@railside/domain/lessons';
+import {
+  canJoin,
+  isCalledOff,
+  lessonTimes,
+  type Lesson,
+  type Seat,
+} from '@railside/domain/lessons';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTakenSeats } from '../../../api/rooms';
 import { Button, Column, Screen, Text, Touchable } from '../../../components';
@@ -46,7 +52,8 @@ function useFollowPocket(taken: Seat[] | undefined, rejoin: () => void): void {
 
 /** Why the call stopped and, for as long as the room is open, a way back in that is hard to miss. */
 export function CallEnded(props: Props): ReactElement {
-  const { lesson, seat, device, ending, endingCost, onRejoin, onLeave } = props;
+  const { lesson, seat, device, endingCost, onRejoin, onLeave } = props;
+  const ending = isCalledOff(lesson) ? 'cancelled' : props.ending;
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow(SECOND);
@@ -105,10 +112,11 @@ export function CallEnded(props: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   rejoin: {
     flex: 1,
     minHeight: size.emblem,
+    paddingHorizontal: space.gutter,
     borderRadius: radius.sheet,
     backgroundColor: colors.primary,
   },

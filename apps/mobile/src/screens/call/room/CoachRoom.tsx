@@ -72,13 +72,9 @@ function Stage(props: RoomProps & { wide: boolean }): ReactElement {
             </Row>
           )}
         </Row>
-        <Row
-          align="flex-end"
-          justify={wide ? 'space-between' : 'flex-end'}
-          style={styles.passThrough}
-        >
+        <Row align="flex-start" justify="flex-end" gap="sm" style={styles.bottom}>
           {wide && (
-            <View style={styles.shrink}>
+            <View style={styles.leading}>
               <Controls {...props} />
             </View>
           )}
@@ -128,6 +124,9 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   },
   passThrough: { pointerEvents: 'box-none' },
   shrink: { flexShrink: 1 },
+  // Where the two don't fit side by side, the inset moves up and the controls keep to one line.
+  bottom: { flexWrap: 'wrap-reverse', pointerEvents: 'box-none' },
+  leading: { flexShrink: 1, marginRight: 'auto' },
   message: {
     position: 'absolute',
     inset: 0,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, Column, Icon, Screen, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useTheme } from '../../../theme';
@@ -13,21 +14,23 @@ export function PocketRoom(props: RoomProps): ReactElement {
   const { lesson, call, view } = props;
   const { t } = useTranslation();
   const { size } = useTheme();
+  const { width, height } = useWindowDimensions();
   const standing = riderStanding(view, lesson);
   return (
-    <Screen header={false}>
+    <Screen header={false} footer={<Controls {...props} />}>
       <Text variant="section" center>
         {t('call.pocket.title')}
       </Text>
       <Column grow align="center" justify="center" gap="form">
-        <Icon name="headset-outline" color={standing.color} size={size.thumbnail} />
+        {height > width && (
+          <Icon name="headset-outline" color={standing.color} size={size.thumbnail} />
+        )}
         <Headline {...standing} />
         <Reminders {...props} />
         <Text color="secondary" center>
           {t(view.camera ? 'call.pocket.lock' : 'call.pocket.noStand')}
         </Text>
       </Column>
-      <Controls {...props} />
       <Button variant="plain" label={t('call.pocket.handBack')} onPress={() => call.end('left')} />
     </Screen>
   );
