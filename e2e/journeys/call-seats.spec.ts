@@ -1,5 +1,7 @@
 import { MINUTE } from '@railside/domain/core';
 import { lessonsApi } from '@railside/domain/lessons';
+import { safetyApi } from '@railside/domain/safety';
+import { attend } from '../../apps/server/src/testing/lessons.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { bookedPair, onSecondPhone } from '../../apps/server/src/testing/rooms.ts';
 import {
@@ -125,4 +127,19 @@ test("a coach's marks answer under a long caution, and a half-typed note is kept
   await server.advance(36 * MINUTE);
   await expect(coach.getByText('The lesson is over')).toBeVisible();
   await expect(field).toHaveValue('Inside rein higher in');
+});
+
+test('a block takes the emergency details off the screen of a coach in the room', async ({
+  server,
+  open,
+}) => {
+  const booked = await bookedPair(server, { startsInMin: 0, arenaAddress: 'North arena' });
+  await attend(server, booked.lesson, { seats: ['camera'], from: -2, to: -1 });
+  const coach = await openSeat(open, booked, 'coach', { viewport: SMALL });
+  await button(coach, 'Emergency details').click();
+  await expect(coach.getByText('North arena')).toBeVisible();
+  await booked.rider.call(safetyApi.block, { params: { id: booked.provider.id } });
+  await expect(coach.getByText('You can no longer see this rider’s horse')).toBeInViewport();
+  await expect(coach.getByText('North arena')).toBeHidden();
+  await expect(button(coach, 'Mark this moment: Good')).toBeHidden();
 });

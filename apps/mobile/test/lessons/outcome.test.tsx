@@ -1,7 +1,9 @@
 import { MINUTE } from '@railside/domain/core';
 import { OUTCOMES, type Lesson } from '@railside/domain/lessons';
+import { providersApi, type ListedProvider } from '@railside/domain/providers';
 import { screen } from '@testing-library/react-native';
-import { lessonIn, showLesson } from './lesson';
+import { fakeServer } from '../render';
+import { lessonIn, providerId, showLesson } from './lesson';
 
 function settled(reason: NonNullable<Lesson['reason']>, more: Partial<Lesson> = {}): Lesson {
   return lessonIn(-20 * MINUTE, { reason, status: OUTCOMES[reason].status, ...more });
@@ -51,6 +53,12 @@ test('a lesson that its rider ended does not lead with Join', async () => {
 test('a rider who is charged as a no-show is still led to Join', async () => {
   await showLesson(settled('rider_absent'));
   expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
+});
+
+test('a coach who was suspended and reinstated can be booked again', async () => {
+  fakeServer.on(providersApi.get, { userId: providerId } as ListedProvider);
+  await showLesson(settled('provider_suspended', { accessEnded: true }));
+  expect(await screen.findByRole('button', { name: 'Book again' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -8,7 +8,7 @@ import {
   type OutcomeReason,
   type Side,
 } from '@railside/domain/lessons';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
@@ -45,7 +45,9 @@ export function cancel(
       const warning = `Cancelling now costs ${cost} credits. Send that as costCredits to go ahead.`;
       throw new Refusal(409, 'cancel_costs', warning, { cost });
     }
-    await conclude(tx, lesson, reason, message);
+    // Nobody's words reach a person across a block.
+    const { accessEnded } = await viewOf(tx, id);
+    await conclude(tx, lesson, reason, accessEnded ? '' : message);
     return viewOf(tx, id);
   });
 }
@@ -85,6 +87,19 @@ export async function withdrawFromLessons(tx: Context, providerId: string): Prom
     now < lesson.endAt.getTime() ? 'provider_suspended' : null,
   );
   await tx.db.update(lessons).set({ accessEnded: true }).where(eq(lessons.providerId, providerId));
+}
+
+/** A block leaves booked lessons in place, since calling them off would get round the 24 hours. */
+export async function closePastLessons(
+  tx: Context,
+  { blockerId, blockedId }: { blockerId: string; blockedId: string },
+): Promise<void> {
+  const pair = [blockerId, blockedId];
+  const between = and(inArray(lessons.riderId, pair), inArray(lessons.providerId, pair));
+  await tx.db
+    .update(lessons)
+    .set({ accessEnded: true })
+    .where(and(between, isNotNull(lessons.reason)));
 }
 
 /** Deleting an account costs what cancelling would. What can't be cancelled settles as usual. */

@@ -14,7 +14,7 @@ import { transact } from '../platform/db/database.ts';
 import { decide } from '../providers/profiles.ts';
 import { findRecord, recordsOf } from '../records/index.ts';
 import { block } from '../safety/blocks.ts';
-import { completedLesson, openAllHours } from '../testing/lessons.ts';
+import { attend, completedLesson, openAllHours, testLesson } from '../testing/lessons.ts';
 import { playableRide } from '../testing/media.ts';
 import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
@@ -151,8 +151,10 @@ describe('a request sent twice', () => {
 });
 
 describe('a block', () => {
+  const ended = { code: 'lesson_access_ended' };
+
   it.each(['rider', 'coach'] as const)(
-    'by the %s ends the card, notes and wrap-up, until it is lifted',
+    'by the %s closes a booked lesson to the provider, until it is lifted',
     async (by) => {
       const people = await pair();
       const { rider, coach } = people;
@@ -161,12 +163,11 @@ describe('a block', () => {
       const other = { id: by === 'rider' ? coach.id : rider.id };
       await block(ctx, people[by].id, other.id);
 
-      expect(await coach.call(lessonsApi.brief, { params })).toMatchObject({ horse: null });
+      await expect(coach.call(lessonsApi.brief, { params })).rejects.toMatchObject(ended);
       expect(await rider.call(lessonsApi.get, { params })).toMatchObject({
         status: 'booked',
         accessEnded: true,
       });
-      const ended = { code: 'lesson_access_ended' };
       const body = { summary: 'Good', homework: [] };
       await expect(coach.call(lessonsApi.wrapUp, { params, body })).rejects.toMatchObject(ended);
       const note = {
@@ -182,6 +183,44 @@ describe('a block', () => {
       expect(await rider.call(lessonsApi.get, { params })).toMatchObject({ accessEnded: false });
     },
   );
+
+  it('takes the emergency details away in the middle of a lesson', async () => {
+    const { rider, coach } = await pair();
+    const plan = { startsInMin: -2, arenaAddress: 'North arena' };
+    const lesson = await testLesson(server, rider, coach, plan);
+    await attend(server, lesson, { seats: ['camera', 'coach'], from: 0, to: 2, voice: true });
+    const brief = () => coach.call(lessonsApi.brief, { params: { id: lesson.id } });
+    expect((await brief()).emergency).toMatchObject({ arenaAddress: 'North arena' });
+    await block(ctx, rider.id, coach.id);
+    await expect(brief()).rejects.toMatchObject(ended);
+  });
+
+  it('closes a past lesson for good, and no other rider’s', async () => {
+    const { rider, coach } = await pair();
+    const other = await server.user('rider', { credits: 200 });
+    const [closed, kept] = [
+      await completedLesson(server, rider, coach),
+      await completedLesson(server, other, coach),
+    ];
+    await block(ctx, coach.id, rider.id);
+    await coach.call(safetyApi.unblock, { params: { id: rider.id } });
+    const brief = ({ id }: { id: string }) => coach.call(lessonsApi.brief, { params: { id } });
+    await expect(brief(closed)).rejects.toMatchObject(ended);
+    expect(await brief(kept)).toMatchObject({ goal: '' });
+  });
+
+  it('lets a lesson be cancelled, but passes no message on', async () => {
+    const { rider, coach } = await pair();
+    const params = { id: (await bookLesson(rider, coach)).id };
+    await block(ctx, rider.id, coach.id);
+    await coach.call(lessonsApi.cancel, { params, body: { message: 'Unwanted words' } });
+    const seen = [
+      await rider.call(lessonsApi.get, { params }),
+      await rider.call(notificationsApi.list, { query: {} }),
+    ];
+    expect(seen[0]).toMatchObject({ status: 'cancelled' });
+    expect(JSON.stringify(seen)).not.toContain('Unwanted words');
+  });
 
   it('hides the next free time, as a suspension does', async () => {
     const { rider, coach: open } = await pair();

@@ -9,12 +9,9 @@ import {
   type LessonNote,
   type WrapUp,
 } from '@railside/domain/lessons';
-import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
-import { assertActiveProvider } from '../providers/index.ts';
 import { findRecord, horseCard } from '../records/index.ts';
-import { eitherHasBlocked } from '../safety/blocks.ts';
 import { riderHasJoined } from './attendance-log.ts';
 import { tellWrapUp } from './notices.ts';
 import {
@@ -30,23 +27,13 @@ import { writeHomework, writeRide } from './ride.ts';
 import { closingTime } from './room.ts';
 import type { LessonRow } from './tables.ts';
 
-function accessEnded(): Refusal {
-  return new Refusal(403, 'lesson_access_ended', 'Your access to this lesson has ended.');
-}
-
 async function assertAccess(ctx: Context, lesson: LessonRow): Promise<void> {
-  if (!providerHasAccess(lesson, ctx.clock.now().getTime())) throw accessEnded();
-  if ((await userById(ctx, lesson.riderId)).deletedAt) throw accessEnded();
-  await assertActiveProvider(ctx, lesson.providerId);
-  if (lesson.accessEnded) throw accessEnded();
+  const { accessEnded } = await viewOf(ctx, lesson.id);
+  if (!providerHasAccess({ ...lesson, accessEnded }, ctx.clock.now().getTime())) {
+    throw new Refusal(403, 'lesson_access_ended', 'Your access to this lesson has ended.');
+  }
 }
 
-async function assertMayWrite(ctx: Context, lesson: LessonRow): Promise<void> {
-  await assertAccess(ctx, lesson);
-  if (await eitherHasBlocked(ctx, lesson.riderId, lesson.providerId)) throw accessEnded();
-}
-
-/** A block takes away the horse's card. If the two still meet, the details for a fall still show. */
 export async function briefOf(ctx: Context, person: Person, id: string): Promise<LessonBrief> {
   const lesson = await readLesson(ctx, person, id);
   const { horseId, providerId, goal, arenaAddress, emergencyContact } = lesson;
@@ -55,9 +42,8 @@ export async function briefOf(ctx: Context, person: Person, id: string): Promise
   const shown =
     isRider ||
     ((await riderHasJoined(ctx, id)) && ctx.clock.now() < (await closingTime(ctx, lesson)));
-  const blocked = !isRider && (await eitherHasBlocked(ctx, lesson.riderId, providerId));
   return {
-    horse: blocked ? null : await horseCard(ctx, horseId, providerId),
+    horse: await horseCard(ctx, horseId, providerId),
     goal,
     emergency: shown ? { arenaAddress, emergencyContact } : null,
   };
@@ -77,7 +63,7 @@ export function changeNote(
 ): Promise<void> {
   return transact(ctx, async (tx) => {
     const lesson = await lockLesson(tx, id, provider);
-    await assertMayWrite(tx, lesson);
+    await assertAccess(tx, lesson);
     if (roomPhase(lesson, tx.clock.now().getTime()) === 'early') {
       throw new Refusal(409, 'room_not_open', 'Notes can be taken once the room opens.');
     }
@@ -100,16 +86,12 @@ export function sendWrapUp(
 ): Promise<LessonView> {
   return transact(ctx, async (tx) => {
     const lesson = await lockLesson(tx, id, provider);
-    await assertMayWrite(tx, lesson);
+    await assertAccess(tx, lesson);
     if (isDeepStrictEqual(lesson.wrapUp, wrapUp)) return viewOf(tx, id);
     if (!canWrapUp(lesson, tx.clock.now().getTime())) {
       throw lesson.wrapUp
         ? new Refusal(409, 'wrap_up_sent', 'You have already sent this wrap-up.')
-        : new Refusal(
-            409,
-            'lesson_not_held',
-            'A wrap-up follows a lesson that both of you joined.',
-          );
+        : new Refusal(409, 'lesson_not_held', 'A wrap-up follows a lesson in which you talked.');
     }
     const changed = await changeLesson(tx, lesson, { wrapUp });
     await writeRide(tx, changed, lesson);

@@ -24,11 +24,15 @@ const riders = alias(users, 'riders');
 const providers = alias(users, 'providers');
 const { notes, arenaAddress, emergencyContact, ...shownToBoth } = getTableColumns(lessons);
 
+/** A suspension or a block sets the column. A lesson that is still to come outlasts a lifted block. */
+const accessEnded = sql<boolean>`${lessons.accessEnded} or ${riders.deletedAt} is not null
+  or ${lessons.providerId} in ${blockedWith(lessons.riderId)}`;
+
 function selectViews(ctx: Context) {
   return ctx.db
     .select({
       ...shownToBoth,
-      accessEnded: sql<boolean>`${lessons.accessEnded} or ${lessons.providerId} in ${blockedWith(lessons.riderId)}`,
+      accessEnded,
       riderName: riders.displayName,
       riderTimezone: riders.timezone,
       providerName: providers.displayName,

@@ -7,13 +7,20 @@ import type { Subject } from '../platform/subject.ts';
 import { providerSuspended } from '../providers/events.ts';
 import { listedProvider } from '../providers/index.ts';
 import { recordsEdited } from '../records/events.ts';
+import { personBlocked } from '../safety/events.ts';
 import { itemsAsked } from '../wallet/items.ts';
 import { readLog } from './attendance-log.ts';
 import { reportAttendance } from './attendance.ts';
 import { availabilityOf, setAvailability } from './availability.ts';
 import { book, changePlan, lastPlan, reschedule } from './booking.ts';
 import { calendarBehindLink, calendarLink } from './calendar.ts';
-import { callOff, cancel, eraseFromLessons, withdrawFromLessons } from './cancelling.ts';
+import {
+  callOff,
+  cancel,
+  closePastLessons,
+  eraseFromLessons,
+  withdrawFromLessons,
+} from './cancelling.ts';
 import { followHorses } from './horse.ts';
 import { lessonItems } from './items.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
@@ -93,6 +100,7 @@ export const liveLessons: Subject = {
     on(itemsAsked, lessonItems),
     on(erasureDue, eraseFromLessons),
     on(providerSuspended, withdrawFromLessons),
+    on(personBlocked, closePastLessons),
     on(recordsEdited, (tx, { ownerId, edits }) => followHorses(tx, ownerId, edits)),
   ],
 };

@@ -66,7 +66,7 @@ export const lessons = pgTable(
     waitedSec: integer().notNull().default(0),
     endedEarly: boolean().notNull().default(false),
     settledAt: instant(),
-    /** A suspension ends the provider's access for good, even to a lesson already given. */
+    /** A suspension or a block ends the provider's access to a settled lesson for good. */
     accessEnded: boolean().notNull().default(false),
     refunded: boolean().notNull().default(false),
     rideId: uuid(),

@@ -8,12 +8,13 @@ const ACCESS_AFTER_MS = 14 * DAY;
 interface Work extends Scheduled {
   reason: OutcomeReason | null;
   refunded: boolean;
+  accessEnded: boolean;
   talkedSec: number;
 }
 
-/** Whether the provider may still see the horse's card, take notes and send a wrap-up. */
+/** Whether the provider may still see what the rider gave them, take notes and send a wrap-up. */
 export function providerHasAccess(lesson: Work, now: number): boolean {
-  if (lesson.refunded || isCalledOff(lesson)) return false;
+  if (lesson.accessEnded || lesson.refunded || isCalledOff(lesson)) return false;
   if (lesson.reason === null) return true;
   return now < lessonTimes(lesson).end + (wasTaught(lesson) ? ACCESS_AFTER_MS : OVERRUN_MS);
 }

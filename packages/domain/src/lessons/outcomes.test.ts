@@ -15,6 +15,7 @@ import {
 const START = Date.parse('2027-03-01T10:00:00Z');
 const lesson = {
   ...{ startAt: new Date(START), durationMin: 30, reason: null, refunded: false, wrapUp: null },
+  accessEnded: false,
   ...{ talkedSec: 0, waitedSec: 0, endedEarly: false },
 };
 const at = (minute: number): number => START + minute * MINUTE;

@@ -113,7 +113,7 @@ export const lessonSchema = z.object({
   endedEarly: z.boolean(),
   settledAt: instantSchema.nullable(),
   refunded: z.boolean(),
-  /** A suspension or a block has come between the two people. */
+  /** A suspension, a block or the rider's deleted account has come between the two people. */
   accessEnded: z.boolean(),
   /** The ride that the lesson became on the horse's record. */
   rideId: idSchema.nullable(),

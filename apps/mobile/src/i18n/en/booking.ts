@@ -48,7 +48,12 @@ export const booking = {
   plan: {
     changeHorse: 'Change horse',
     horseHint: 'The lesson’s ride and homework move to this horse.',
-    accessEnded: 'You can no longer see this rider’s horse, or send them notes.',
+    accessEnded: {
+      rider:
+        '{{name}} can no longer see your horse or your emergency details, and this lesson can’t be moved. It stays booked unless one of you cancels.',
+      provider:
+        'You can no longer see this rider’s horse or emergency details, or send them notes.',
+    },
   },
   wrapUp: {
     title: 'Wrap-up',
@@ -107,6 +112,6 @@ export const booking = {
     too_late_to_move: 'A lesson can be moved until 24 hours before it starts.',
     lesson_access_ended: 'Your access to this lesson has ended.',
     wrap_up_sent: 'You have already sent this wrap-up.',
-    lesson_not_held: 'A wrap-up follows a lesson that both of you joined.',
+    lesson_not_held: 'A wrap-up follows a lesson in which you talked.',
   },
 };

@@ -57,7 +57,7 @@ export const lessons = {
     settlesAt: 'The credits are settled at {{time}}. Until then you can go back to the room.',
     awaitingReport: 'Not settled yet',
     awaitingReportHint:
-      'If a phone lost touch with Railside during the call, the credits stay held until it reports how long you talked, for 24 hours at most.',
+      'If a phone lost touch during the call, the credits stay held until it reports how long you talked, for 24 hours at most. Opening Railside on it, with signal, sends that report.',
     emergency: 'Emergency details',
   },
   cancel: {

@@ -50,7 +50,12 @@ export const booking: typeof english = {
   plan: {
     changeHorse: 'Cambiar caballo',
     horseHint: 'La monta y las tareas de la clase pasan a este caballo.',
-    accessEnded: 'Ya no puedes ver el caballo de este jinete ni enviarle notas.',
+    accessEnded: {
+      rider:
+        '{{name}} ya no puede ver tu caballo ni tus datos de emergencia, y esta clase no se puede cambiar de hora. Sigue reservada salvo que uno de los dos la cancele.',
+      provider:
+        'Ya no puedes ver el caballo ni los datos de emergencia de este jinete, ni enviarle notas.',
+    },
   },
   wrapUp: {
     title: 'Resumen',
@@ -111,6 +116,6 @@ export const booking: typeof english = {
     too_late_to_move: 'Una clase se puede cambiar hasta 24 horas antes de su inicio.',
     lesson_access_ended: 'Tu acceso a esta clase ha terminado.',
     wrap_up_sent: 'Ya enviaste este resumen.',
-    lesson_not_held: 'El resumen es para una clase en la que entraron los dos.',
+    lesson_not_held: 'El resumen es para una clase en la que hablaron.',
   },
 };

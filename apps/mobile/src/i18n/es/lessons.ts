@@ -60,7 +60,7 @@ export const lessons: typeof english = {
       'Los créditos se liquidan a esta hora: {{time}}. Hasta entonces puedes volver a la sala.',
     awaitingReport: 'Aún sin liquidar',
     awaitingReportHint:
-      'Si un teléfono perdió el contacto con Railside durante la llamada, los créditos siguen retenidos hasta que informe de cuánto hablaron, 24 horas como máximo.',
+      'Si un teléfono perdió el contacto durante la llamada, los créditos siguen retenidos hasta que informe de cuánto hablaron, 24 horas como máximo. Para que lo haga, basta abrir Railside en él con señal.',
     emergency: 'Datos de emergencia',
   },
   cancel: {
@@ -161,7 +161,7 @@ export const lessons: typeof english = {
   notes: {
     title: 'Notas',
     good: 'Bien',
-    fix: 'A corregir',
+    fix: 'Corregir',
     note: 'Nota',
     kind: 'Tipo de nota',
     at: 'Nota en {{time}}',

@@ -6,6 +6,7 @@ import { Column, ErrorNotice, IconButton, Pill, Row, Sheet, Text } from '../../.
 import { HorseCard } from '../../../components/records';
 import { useTranslation } from '../../../i18n';
 import { makeStyles } from '../../../theme';
+import { AccessEnded } from '../../lessons/lesson/Plan';
 import { EmergencySheet } from './EmergencySheet';
 import { Labelled } from './Labelled';
 import { NoteMarks, Notes } from './Notes';
@@ -38,17 +39,17 @@ function Brief({ brief: { horse, goal } }: { brief: LessonBrief }): ReactElement
   );
 }
 
-/** The heading, with the way to help in an emergency, and the note buttons never scroll away. */
-export function CoachPanel({
-  lesson,
-  secondsIn,
-}: {
+interface Props {
   lesson: Lesson;
   secondsIn: number;
-}): ReactElement {
+}
+
+/** The heading, with the way to help in an emergency, and the note buttons never scroll away. */
+function OpenPanel({ lesson, secondsIn }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: brief, error, refetch } = useLessonBrief(lesson.id);
+  const query = useLessonBrief(lesson.id);
+  const { data: brief, error, refetch } = query;
   const [sheet, setSheet] = useState<'horse' | 'emergency' | null>(null);
   const close = (): void => setSheet(null);
   const horse = brief?.horse;
@@ -92,11 +93,17 @@ export function CoachPanel({
       <Sheet visible={sheet === 'horse'} title={aboutHorse} onClose={close}>
         {horse && <HorseCard card={horse} />}
       </Sheet>
-      <EmergencySheet
-        visible={sheet === 'emergency'}
-        details={brief?.emergency ?? null}
-        onClose={close}
-      />
+      <EmergencySheet visible={sheet === 'emergency'} brief={query} onClose={close} />
+    </Column>
+  );
+}
+
+export function CoachPanel(props: Props): ReactElement {
+  const styles = useStyles();
+  if (!props.lesson.accessEnded) return <OpenPanel {...props} />;
+  return (
+    <Column grow style={styles.panel}>
+      <AccessEnded lesson={props.lesson} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
-import type { EmergencyDetails } from '@railside/domain/lessons';
+import type { LessonBrief } from '@railside/domain/lessons';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Sheet, Text } from '../../../components';
+import { QueryView, Sheet, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { Labelled } from './Labelled';
 
@@ -8,26 +9,30 @@ const FIELDS = ['arenaAddress', 'emergencyContact'] as const;
 
 interface Props {
   visible: boolean;
-  details: EmergencyDetails | null;
+  brief: UseQueryResult<LessonBrief>;
   onClose: () => void;
 }
 
 /** In large type, to be read out to a dispatcher. */
-export function EmergencySheet({ visible, details, onClose }: Props): ReactElement {
+export function EmergencySheet({ visible, brief, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet visible={visible} title={t('call.panel.emergency')} onClose={onClose}>
-      {details ? (
-        FIELDS.map((field) => (
-          <Labelled key={field} label={t(`call.panel.${field}`)}>
-            <Text variant="headline" selectable color={details[field] ? 'ink' : 'secondary'}>
-              {details[field] || t('call.panel.notGiven')}
-            </Text>
-          </Labelled>
-        ))
-      ) : (
-        <Text color="secondary">{t('call.panel.notYet')}</Text>
-      )}
+      <QueryView compact query={brief}>
+        {({ emergency: details }) =>
+          details ? (
+            FIELDS.map((field) => (
+              <Labelled key={field} label={t(`call.panel.${field}`)}>
+                <Text variant="headline" selectable color={details[field] ? 'ink' : 'secondary'}>
+                  {details[field] || t('call.panel.notGiven')}
+                </Text>
+              </Labelled>
+            ))
+          ) : (
+            <Text color="secondary">{t('call.panel.notYet')}</Text>
+          )
+        }
+      </QueryView>
     </Sheet>
   );
 }

@@ -12,6 +12,8 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { request, serverUrl } from '../../../api/client';
+import { useEntry } from '../../../api/journal';
+import { useProvider } from '../../../api/providers';
 import { Button, Column, ListRow, toast } from '../../../components';
 import { BlockButton } from '../../../components/safety/BlockButton';
 import { ReportButton } from '../../../components/safety/ReportButton';
@@ -84,27 +86,41 @@ export function OpenActions({ lesson }: { lesson: Lesson }): ReactElement {
   );
 }
 
-export function SettledActions({ lesson }: { lesson: Lesson }): ReactElement {
+/** Only for a coach who can be booked today, whatever has come between them in the past. */
+function BookAgain({ providerId }: { providerId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  if (!useProvider(providerId).isSuccess) return null;
+  return (
+    <Button
+      variant="secondary"
+      label={t('lessons.page.bookAgain')}
+      onPress={() => navigation.navigate('BookLesson', { providerId })}
+    />
+  );
+}
+
+/** Draws nothing once the rider has deleted the ride. */
+function RideLink({ rideId }: { rideId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!useEntry('ride', rideId)) return null;
+  return (
+    <ListRow
+      icon="horse"
+      title={t('lessons.page.openRide')}
+      onPress={() => navigation.navigate('Ride', { rideId })}
+    />
+  );
+}
+
+export function SettledActions({ lesson }: { lesson: Lesson }): ReactElement {
   const { id, providerId, rideId, settledAt } = lesson;
   if (useSide() === 'provider') return <BlockButton id={lesson.riderId} name={lesson.riderName} />;
   return (
     <Column>
-      {!!rideId && (
-        <ListRow
-          icon="horse"
-          title={t('lessons.page.openRide')}
-          onPress={() => navigation.navigate('Ride', { rideId })}
-        />
-      )}
-      {!lesson.accessEnded && (
-        <Button
-          variant="secondary"
-          label={t('lessons.page.bookAgain')}
-          onPress={() => navigation.navigate('BookLesson', { providerId })}
-        />
-      )}
+      {!!rideId && <RideLink rideId={rideId} />}
+      <BookAgain providerId={providerId} />
       {isCharged(lesson) && !!settledAt && (
         <ReportButton kind="lesson" id={id} chargedAt={settledAt} />
       )}

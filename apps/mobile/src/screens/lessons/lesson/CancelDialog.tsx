@@ -50,13 +50,15 @@ export function CancelDialog(props: { lesson: Lesson; onClose: () => void }): Re
         cancel.mutate({ params: { id: lesson.id }, body: { message, costCredits } }),
       )}
     >
-      <TextField
-        optional
-        control={form.control}
-        name="message"
-        label={t('lessons.cancel.message', words)}
-        limit={LESSON_LIMITS.cancelMessage}
-      />
+      {!lesson.accessEnded && (
+        <TextField
+          optional
+          control={form.control}
+          name="message"
+          label={t('lessons.cancel.message', words)}
+          limit={LESSON_LIMITS.cancelMessage}
+        />
+      )}
     </Dialog>
   );
 }

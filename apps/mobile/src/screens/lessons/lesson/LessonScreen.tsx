@@ -20,7 +20,7 @@ import { BackToRoom, OpenActions, SettledActions } from './Actions';
 import { Attendance } from './Attendance';
 import { Notes } from './Notes';
 import { Outcome, Unsettled } from './Outcome';
-import { ProviderBrief, RiderPlan } from './Plan';
+import { AccessEnded, ProviderBrief, RiderPlan } from './Plan';
 import { WrapUpSection } from './WrapUp';
 
 function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
@@ -40,9 +40,10 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
       ) : (
         <Unsettled lesson={lesson} now={now} />
       )}
+      {lesson.accessEnded && !reason && <AccessEnded lesson={lesson} />}
       <BackToRoom lesson={lesson} />
       <WrapUpSection lesson={lesson} now={now} />
-      <Notes lessonId={id} editable={coaching && !lesson.accessEnded} />
+      <Notes lessonId={id} editable={coaching} />
       {isRider && <RiderPlan lesson={lesson} />}
       {coaching && (
         <ProviderBrief lesson={lesson} roomOpen={now < lessonTimes(lesson).end + OVERRUN_MS} />

@@ -22,6 +22,7 @@ import { HorseCard, HorsePicker } from '../../../components/records';
 import { useTranslation } from '../../../i18n';
 import { changedFields } from '../../../lib/forms/formDrafts';
 import { PlanFields, useHorseSync } from '../booking/PlanFields';
+import { otherPerson, useSide } from '../parts/labels';
 
 function Goal({ goal }: { goal: string }): ReactElement {
   const { t } = useTranslation();
@@ -114,6 +115,14 @@ export function RiderPlan({ lesson }: { lesson: Lesson }): ReactElement | null {
   );
 }
 
+/** What a lesson that goes ahead across a block has to do without. */
+export function AccessEnded({ lesson }: { lesson: Lesson }): ReactElement {
+  const { t } = useTranslation();
+  const side = useSide();
+  const { name } = otherPerson(lesson, side);
+  return <Notice tone="waiting" message={t(`booking.plan.accessEnded.${side}`, { name })} />;
+}
+
 /** What the provider needs to prepare. Emergency details show here too, for when the call is lost. */
 export function ProviderBrief(props: { lesson: Lesson; roomOpen: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -121,7 +130,6 @@ export function ProviderBrief(props: { lesson: Lesson; roomOpen: boolean }): Rea
   return (
     <Section title={t('lessons.page.goal')}>
       <Goal goal={lesson.goal} />
-      {lesson.accessEnded && <Notice tone="neutral" message={t('booking.plan.accessEnded')} />}
       <QueryView compact query={useLessonBrief(lesson.id)}>
         {({ horse, emergency }) => {
           const lines = [emergency?.arenaAddress, emergency?.emergencyContact].filter(Boolean);
