@@ -4,6 +4,7 @@ import { chromiumOptions, PHONE } from './support/browser.ts';
 
 export default defineConfig({
   testMatch: process.env.SOAK ? 'soak/*.spec.ts' : '{acceptance,journeys}/*.spec.ts',
+  globalSetup: './support/database.ts',
   outputDir: '../test-results',
   workers: Math.max(1, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,

@@ -79,14 +79,14 @@ async function visit(page: Page, path: string): Promise<void> {
   expect(page.url()).toContain(`/app/${path}`);
 }
 
-test('every screen fits the smallest phone in both languages, with no serious axe finding', async ({
-  open,
-  server,
-}) => {
-  test.slow();
-  const faults: string[] = [];
-  for (const [who, { session, paths }] of Object.entries(await tours(server))) {
-    for (const locale of LANGUAGES) {
+for (const locale of LANGUAGES) {
+  test(`every screen fits the smallest phone and is accessible, in ${locale}`, async ({
+    open,
+    server,
+  }) => {
+    test.slow();
+    const faults: string[] = [];
+    for (const [who, { session, paths }] of Object.entries(await tours(server))) {
       const page = await open(null, '/app/', {
         locale,
         viewport: SMALLEST_PHONE,
@@ -107,6 +107,6 @@ test('every screen fits the smallest phone in both languages, with no serious ax
       }
       await page.close();
     }
-  }
-  expect(faults).toEqual([]);
-});
+    expect(faults).toEqual([]);
+  });
+}

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { test as base, type BrowserContextOptions, type Page } from '@playwright/test';
-import { startCluster, type Cluster } from '../../apps/server/src/testing/cluster.ts';
+import { temporaryFolder } from '../../apps/server/src/testing/cluster.ts';
+import { copyOfDemo } from '../../apps/server/src/testing/demo.ts';
 import type { TestUser } from '../../apps/server/src/testing/people.ts';
 import {
   launchServer,
@@ -8,6 +9,7 @@ import {
   type ServerProcess,
 } from '../../apps/server/src/testing/process.ts';
 import { signInTab } from './browser.ts';
+import { clusterOfRun, type RunningCluster } from './database.ts';
 
 export { expect } from '@playwright/test';
 export type { ServerProcess, TestUser };
@@ -29,20 +31,14 @@ interface Fixtures {
 }
 
 interface WorkerFixtures {
-  cluster: Cluster;
+  cluster: RunningCluster;
   sharedServer: () => Promise<ServerProcess>;
 }
 
 const START_LIMIT_MS = 120_000;
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  cluster: [
-    async ({}, use) => {
-      await using cluster = await startCluster();
-      await use(cluster);
-    },
-    { scope: 'worker', timeout: START_LIMIT_MS },
-  ],
+  cluster: [({}, use) => use(clusterOfRun()), { scope: 'worker' }],
 
   sharedServer: [
     async ({ cluster }, use) => {
@@ -58,7 +54,13 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   ownServer: [undefined, { option: true }],
 
   async server({ cluster, sharedServer, ownServer }, use, testInfo) {
-    await using own = ownServer && (await launchServer({ clusterUrl: cluster.url, ...ownServer }));
+    await using cleanup = new AsyncDisposableStack();
+    const demo = ownServer?.demoData
+      ? await copyOfDemo(cluster, await temporaryFolder(cleanup))
+      : {};
+    const environment = { ...demo, ...ownServer?.environment };
+    await using own =
+      ownServer && (await launchServer({ clusterUrl: cluster.url, ...ownServer, environment }));
     const server = own ?? (await sharedServer());
     await server.resetClock();
     await server.start();

@@ -45,12 +45,15 @@ export async function startCluster({ durable = false } = {}): Promise<Cluster> {
   return { url, folder, [Symbol.asyncDispose]: () => running.disposeAsync() };
 }
 
-/** The address of a new database: migrated, unless it is to be `empty`. */
-export async function newDatabase(clusterUrl: string, { empty = false } = {}): Promise<string> {
+/** The address of a new database: a copy of a migrated `template`, unless it is to be `empty`. */
+export async function newDatabase(
+  clusterUrl: string,
+  { empty = false, template = 'template1' } = {},
+): Promise<string> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Client(clusterUrl);
   await admin.connect();
-  await admin.query(`create database ${name} template ${empty ? 'template0' : 'template1'}`);
+  await admin.query(`create database ${name} template ${empty ? 'template0' : template}`);
   await admin.end();
   return inDatabase(clusterUrl, name);
 }
