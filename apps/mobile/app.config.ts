@@ -10,6 +10,9 @@ const photosPermission = 'Railside opens your library so that you can pick a rid
 const localNetworkPermission =
   'Railside connects directly to phones and servers on your own network.';
 
+/** Apple's push service needs an entitlement that a free account cannot sign, so it is asked for. */
+const enableRemoteNotifications = process.env.RAILSIDE_IOS_PUSH === '1';
+
 const config: ExpoConfig = {
   name: 'Railside',
   slug: 'railside',
@@ -49,6 +52,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BLUE,
     },
+    // For lesson reminders. From Android 14 the user has to grant it, in the system's Settings.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
@@ -64,7 +69,10 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BLUE, enableRemoteNotifications },
+    ],
     'expo-background-task',
     'expo-video',
     '@react-native-community/datetimepicker',

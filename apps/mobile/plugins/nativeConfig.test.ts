@@ -1,26 +1,63 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 import { describe, expect, test } from 'vitest';
 
 interface Introspected {
   _internal: {
     modResults: {
-      ios: { infoPlist: InfoPlist };
+      ios: { infoPlist: InfoPlist; entitlements: object };
       android: { manifest: AndroidManifest; gradleProperties: object[] };
     };
   };
 }
 
-// What the app config and every plugin would write into the native projects.
-const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-const output = execFileSync(process.execPath, [expo, 'config', '--type', 'introspect', '--json'], {
-  cwd: join(import.meta.dirname, '..'),
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  encoding: 'utf8',
+function run(program: string, args: string[], env: Record<string, string> = {}): unknown {
+  const path = createRequire(import.meta.url).resolve(program);
+  const output = execFileSync(process.execPath, [path, ...args, '--json'], {
+    cwd: join(import.meta.dirname, '..'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    encoding: 'utf8',
+  });
+  return JSON.parse(output);
+}
+
+/** What the app config and every plugin would write into the native projects. */
+function introspect(push: '' | '1'): Introspected['_internal']['modResults'] {
+  const args = ['config', '--type', 'introspect'];
+  return (run('expo/bin/cli', args, { RAILSIDE_IOS_PUSH: push }) as Introspected)._internal
+    .modResults;
+}
+
+const { ios, android } = introspect('');
+const withPush = introspect('1');
+const linking = (platform: string): unknown =>
+  run('expo/bin/autolinking', ['resolve', '--platform', platform]);
+const linked = { ios: linking('apple'), android: linking('android') };
+
+describe('the entitlements', () => {
+  test('are none, so that a free Apple account can sign the build', () => {
+    expect(ios.entitlements).toEqual({});
+  });
+
+  test('include push once it is asked for', () => {
+    expect(withPush.ios.entitlements).toEqual({ 'aps-environment': 'development' });
+  });
 });
-const { ios, android } = (JSON.parse(output) as Introspected)._internal.modResults;
+
+test.each(['ios', 'android'] as const)(
+  'each Expo module whose %s code is patched is built from that source',
+  (platform) => {
+    const patches = join(import.meta.dirname, '../../../patches');
+    const patched = readdirSync(patches)
+      .filter((name) => name.startsWith('expo'))
+      .filter((name) => readFileSync(join(patches, name), 'utf8').includes(`+++ b/${platform}/`))
+      .map((name) => basename(name, '.patch'));
+    expect(linked[platform]).toMatchObject({ configuration: { buildFromSource: patched } });
+  },
+);
 
 describe('Info.plist', () => {
   test('gives a reason of our own for each permission, and asks for no other', () => {
@@ -68,6 +105,7 @@ describe('AndroidManifest.xml', () => {
         'RECORD_AUDIO',
         'BLUETOOTH_CONNECT',
         'WAKE_LOCK',
+        'SCHEDULE_EXACT_ALARM',
         'FOREGROUND_SERVICE_DATA_SYNC',
         'FOREGROUND_SERVICE_MICROPHONE',
       ]),
@@ -79,6 +117,11 @@ describe('AndroidManifest.xml', () => {
       expect.arrayContaining(['READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'SYSTEM_ALERT_WINDOW']),
     );
     expect(permissions(false)).not.toContain('FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+    expect(permissions(false)).not.toContain('USE_EXACT_ALARM');
+  });
+
+  test("has the icon that the service's notification names", () => {
+    expect(JSON.stringify(manifest.application)).toContain('"@drawable/notification_icon"');
   });
 
   test('declares one private foreground service, with both its types', () => {

@@ -35,7 +35,8 @@ async function start(jobs: ForegroundJob[], notice: ForegroundNotice): Promise<v
   const task = (): Promise<void> => new Promise(() => begin());
   await BackgroundService.start(task, {
     taskName: 'railside',
-    taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+    // The status bar shows only an icon's outline, and the launcher's is a filled shape.
+    taskIcon: { name: 'notification_icon', type: 'drawable' },
     foregroundServiceType: jobs.map((job) => SERVICE_TYPES[job]),
     ...notification(notice),
   });
