@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { RNBackgroundActions } from './fakes/backgroundService';
-import { InCallManager } from './fakes/callHardware';
+import { InCallManager } from './fakes/inCallManager';
 import { WebRTCModule } from './fakes/webrtcModule';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -34,7 +34,7 @@ jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-battery', () => require('./fakes/callHardware').expoBattery);
 jest.mock('expo-screen-orientation', () => require('./fakes/callHardware').expoScreenOrientation);
-jest.mock('expo-speech', () => require('./fakes/callHardware').expoSpeech);
+jest.mock('expo-speech', () => require('./fakes/speech'));
 
 // These libraries run their own JavaScript, over a fake of their native half.
 Object.assign(NativeModules, { InCallManager, RNBackgroundActions, WebRTCModule });

@@ -25,6 +25,19 @@ export function useNotificationPermission(): NotificationPermission | undefined 
   }).data;
 }
 
+/** Whether the system shows a scheduled reminder on time. Never fresh, for the same reason. */
+export function usePunctualReminders(): boolean | undefined {
+  return useQuery({
+    queryKey: ['me', 'punctual reminders'],
+    queryFn: notifications.punctual,
+    staleTime: 0,
+  }).data;
+}
+
+export function askForPunctualReminders(): Promise<void> {
+  return notifications.requestPunctuality().then(() => invalidate('me'));
+}
+
 export function askToNotify(): Promise<void> {
   return notifications.requestPermission().then(() => invalidate('me'));
 }

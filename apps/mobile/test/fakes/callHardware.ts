@@ -11,9 +11,18 @@ export const hardware = {
   keepScreenOn: false,
   orientation: 'any',
   battery: 0.78,
+  /** What the rider could hear the phone say. */
   spoken: [] as string[],
+  mediaVolume: 1,
   reset(): void {
-    Object.assign(this, { denied: new Set(), steps: [], routes: [], spoken: [], battery: 0.78 });
+    Object.assign(this, {
+      denied: new Set(),
+      steps: [],
+      routes: [],
+      spoken: [],
+      battery: 0.78,
+      mediaVolume: 1,
+    });
   },
 };
 
@@ -38,29 +47,6 @@ export function answerAndroidPrompts(): void {
     return granted ? 'granted' : 'denied';
   });
 }
-
-/** The native half of react-native-incall-manager. */
-export const InCallManager = {
-  start(media: string): void {
-    hardware.steps.push('audio session');
-    hardware.audioSession = media;
-    const holdScreen = (): void => void (hardware.keepScreenOn = true);
-    if (Platform.OS === 'android') void Promise.resolve().then(holdScreen);
-    else holdScreen();
-  },
-  stop: (): void => void Object.assign(hardware, { audioSession: null, keepScreenOn: false }),
-  setKeepScreenOn: (on: boolean): void => void (hardware.keepScreenOn = on),
-  setForceSpeakerphoneOn: (flag: number): void => void hardware.routes.push(flag),
-  addListener(): void {},
-  removeListeners(): void {},
-};
-
-export const expoSpeech = {
-  speak(text: string, { onDone }: { onDone: () => void }): void {
-    hardware.spoken.push(text);
-    onDone();
-  },
-};
 
 export const expoBattery = {
   BatteryState: { UNKNOWN: 0, UNPLUGGED: 1, CHARGING: 2, FULL: 3 },

@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, type Ref } from 'react';
+import { nativeCall } from './phoneSystem';
 
 type Executor = () => Promise<unknown>;
 
@@ -77,8 +78,14 @@ export const expoTaskManager = {
 
 export const expoBackgroundTask = {
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name: string): Promise<void> =>
-    void scheduledTasks.registered.add(name),
-  unregisterTaskAsync: async (name: string): Promise<void> =>
-    void scheduledTasks.registered.delete(name),
+  // Each first asks whether the task is registered, and registering has one more question before that.
+  async registerTaskAsync(name: string): Promise<void> {
+    await nativeCall(() => 'available');
+    if (await nativeCall(() => scheduledTasks.registered.has(name))) return;
+    await nativeCall(() => scheduledTasks.registered.add(name));
+  },
+  async unregisterTaskAsync(name: string): Promise<void> {
+    if (!(await nativeCall(() => scheduledTasks.registered.has(name)))) return;
+    await nativeCall(() => scheduledTasks.registered.delete(name));
+  },
 };

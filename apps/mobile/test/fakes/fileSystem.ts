@@ -1,9 +1,19 @@
 import type { UploadOptions } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { phoneRuns } from './nativeSource';
 import { nativeCall, phoneSystem, type HttpAnswer } from './phoneSystem';
 
 type Segment = string | Entry;
 
 const PLENTY = 64 * 1024 ** 3;
+const onIos = Platform.OS === 'ios';
+const countsPurgeable =
+  onIos && phoneRuns('expo-file-system', 'ios/FileSystemModule.swift', 'CapacityForImportantUsage');
+const canRefuseMobileData =
+  onIos &&
+  phoneRuns('expo-file-system', 'build/NetworkTasks.js', 'allowsCellularAccess') &&
+  phoneRuns('expo-file-system', 'ios/FileSystemUploadTask.swift', 'request.allowsCellularAccess');
+
 const files = new Map<string, Uint8Array>();
 const folders = new Set<string>();
 
@@ -11,6 +21,8 @@ const folders = new Set<string>();
 export const disk = {
   files,
   capacity: PLENTY,
+  /** The part of it that holds other apps' caches and iCloud's copies, which iOS clears on demand. */
+  purgeable: 0,
   /** Puts a file where a picker or the camera would, and returns its URI. */
   addToCache(name: string, bytes: Uint8Array): string {
     const { uri } = new File(Paths.cache, name);
@@ -21,6 +33,7 @@ export const disk = {
     files.clear();
     folders.clear();
     this.capacity = PLENTY;
+    this.purgeable = 0;
   },
 };
 
@@ -133,7 +146,12 @@ export class File extends Entry {
   /** As on iOS, the file is read when its turn comes, and releasing the task cancels it. */
   createUploadTask(
     url: string,
-    { httpMethod: method = 'POST', headers = {}, signal }: UploadOptions,
+    {
+      httpMethod: method = 'POST',
+      headers = {},
+      signal,
+      allowsCellularAccess = true,
+    }: UploadOptions,
   ): { uploadAsync(): Promise<HttpAnswer>; release(): void } {
     const task = new AbortController();
     signal?.addEventListener('abort', () => task.abort());
@@ -141,7 +159,9 @@ export class File extends Entry {
     return {
       uploadAsync: async () => {
         await nativeCall(() => undefined);
-        return phoneSystem.transfer(call, signal?.aborted ? signal : task.signal);
+        return phoneSystem.transfer(call, signal?.aborted ? signal : task.signal, {
+          wifiOnly: canRefuseMobileData && !allowsCellularAccess,
+        });
       },
       release: () => task.abort(),
     };
@@ -157,6 +177,7 @@ export const Paths = {
   cache: new Directory('file:///cache'),
   document: new Directory('file:///documents'),
   get availableDiskSpace(): number {
-    return [...files.values()].reduce((free, bytes) => free - bytes.length, disk.capacity);
+    const room = disk.capacity - (countsPurgeable ? 0 : disk.purgeable);
+    return [...files.values()].reduce((free, bytes) => free - bytes.length, room);
   },
 };

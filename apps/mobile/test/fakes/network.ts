@@ -18,4 +18,5 @@ export function setNetwork(type: keyof typeof NetworkStateType, { appHears = tru
   if (appHears) changes.emit(state);
 }
 
+export const onMobileData = (): boolean => state.type === 'CELLULAR';
 export const hasNetwork = (): boolean => state.isConnected;

@@ -1,4 +1,8 @@
 import { createListeners } from '@railside/client/state';
+import { HOUR } from '@railside/domain/core';
+import { Platform } from 'react-native';
+import appConfig from '../../app.config';
+import { nativeCall } from './phoneSystem';
 
 export interface FakeNotification {
   identifier: string;
@@ -15,9 +19,12 @@ let lastResponse: object | null = null;
 /** What the system holds. `shown` lists every alert, so that a test can count repeats. */
 export const notificationCentre = {
   permission: { granted: true, canAskAgain: true },
+  /** Android's "Alarms & reminders", which is off for a new install from Android 14. */
+  alarmsAllowed: false,
   channels: new Set<string>(),
   shown: [] as FakeNotification[],
-  scheduled: new Map<string, FakeNotification>(),
+  /** `latest` is when the system may get round to it. */
+  scheduled: new Map<string, FakeNotification & { latest?: number }>(),
   /** Before the app starts, this is a tap that launches it: no listener hears it. */
   tap(request: FakeNotification): void {
     lastResponse = { notification: { request, date: Date.now() } };
@@ -25,6 +32,7 @@ export const notificationCentre = {
   },
   reset(): void {
     this.permission = { granted: true, canAskAgain: true };
+    this.alarmsAllowed = false;
     this.shown = [];
     this.scheduled.clear();
     lastResponse = null;
@@ -52,17 +60,48 @@ export async function setNotificationChannelAsync(id: string): Promise<void> {
   notificationCentre.channels.add(id);
 }
 
-export async function scheduleNotificationAsync(request: FakeNotification): Promise<string> {
-  if (request.trigger?.date) notificationCentre.scheduled.set(request.identifier, request);
-  else notificationCentre.shown.push(request);
-  return request.identifier;
+const exactAlarms = (): boolean => Platform.OS !== 'android' || notificationCentre.alarmsAllowed;
+
+export const getExactAlarmPermissionsAsync = async (): Promise<object> => ({
+  granted: exactAlarms(),
+});
+
+export async function requestExactAlarmPermissionsAsync(): Promise<object> {
+  if (!appConfig.android?.permissions?.includes('android.permission.SCHEDULE_EXACT_ALARM')) {
+    throw new Error('ExactAlarmPermissionNotDeclaredException');
+  }
+  notificationCentre.alarmsAllowed = true;
+  return getExactAlarmPermissionsAsync();
+}
+
+/** Android may hold an inexact alarm for three quarters of its wait, and an hour at most. */
+function latestDelivery(at: number): number {
+  return exactAlarms() ? at : at + Math.min(HOUR, 0.75 * (at - Date.now()));
+}
+
+export function scheduleNotificationAsync(request: FakeNotification): Promise<string> {
+  return nativeCall(() => {
+    const { identifier, trigger } = request;
+    if (!trigger?.date) notificationCentre.shown.push(request);
+    else {
+      const latest = latestDelivery(trigger.date.getTime());
+      notificationCentre.scheduled.set(identifier, { ...request, latest });
+    }
+    return identifier;
+  });
 }
 
 export const getAllScheduledNotificationsAsync = async (): Promise<FakeNotification[]> => [
   ...notificationCentre.scheduled.values(),
 ];
-export const cancelScheduledNotificationAsync = async (id: string): Promise<void> =>
-  void notificationCentre.scheduled.delete(id);
+export const cancelScheduledNotificationAsync = (id: string): Promise<void> =>
+  nativeCall(() => void notificationCentre.scheduled.delete(id));
+export const dismissNotificationAsync = (id: string): Promise<void> =>
+  nativeCall(() => {
+    notificationCentre.shown = notificationCentre.shown.filter(
+      ({ identifier }) => identifier !== id,
+    );
+  });
 export const cancelAllScheduledNotificationsAsync = async (): Promise<void> =>
   notificationCentre.scheduled.clear();
 export const dismissAllNotificationsAsync = async (): Promise<void> =>

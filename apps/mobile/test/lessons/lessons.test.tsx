@@ -68,6 +68,7 @@ test('a booking sends the price seen and the remembered arena, and outlasts no s
 });
 
 test('the phone’s own reminder moves and cancels with the lesson', async () => {
+  notificationCentre.alarmsAllowed = true;
   const scheduled = (): unknown[] =>
     [...notificationCentre.scheduled.values()].map(({ trigger }) => trigger?.date?.getTime());
   async function serverLists(...lessons: Lesson[]): Promise<void> {

@@ -7,6 +7,7 @@ import '../../src/backgroundTasks';
 import { journalOf } from '../../src/services/journal/JournalProvider';
 import { uploadsOf } from '../../src/services/uploads/riderUploads';
 import { releaseForeground } from '../../src/device/background/foregroundService';
+import { wantRecovery } from '../../src/device/background/recoveryTask';
 import { serverAddress } from '../../src/device/system/serverAddress';
 import { stageAndSend, transport } from '../../src/device/background/uploadTransport';
 import { keptVideos } from '../../src/lib/uploads/kept';
@@ -34,10 +35,12 @@ beforeEach(() => sessions.set(server.session));
 afterEach(async () => {
   await phoneSystem.unlock();
   for (const { rideId } of keptVideos(uploads().queue.get())) await uploads().queue.cancel(rideId);
+  await uploads().queue.setWifiOnly(false);
   await phoneSystem.carry();
   await sessions.set(null);
   notificationCentre.reset();
   phoneSystem.sent = [];
+  phoneSystem.sentOnMobileData = [];
   disk.reset();
   setNetwork('WIFI');
 });
@@ -45,6 +48,8 @@ afterEach(async () => {
 const uploads = () => uploadsOf(server.session.user.id);
 const phase = (): UploadPhase | undefined => uploads().queue.get().uploads[0]?.phase;
 const alerts = () => notificationCentre.shown.map(({ content }) => content.title);
+const notices = () =>
+  [...notificationCentre.scheduled.values()].map(({ content }) => content.title);
 const chunksSent = () => phoneSystem.sent.map((url) => Number(url.split('/').at(-1))).sort();
 
 /** Logs a ride and picks its video, as the form does, and waits until the app is idle. */
@@ -63,6 +68,7 @@ async function startUpload(meanwhile = (): void => undefined): Promise<string> {
 
 async function expectArrived(rideId: string): Promise<void> {
   expect(alerts()).toEqual(['Your ride is in']);
+  expect(notices()).toEqual([]);
   expect(chunksSent()).toEqual([0, 1, 2, 3, 4]);
   expect(await server.storedHash(rideId)).toBe(server.video.sha256);
 }
@@ -135,3 +141,116 @@ test.each([
   await phoneSystem.lockFor(10 * MINUTE);
   await expectArrived(rideId);
 });
+
+test('two rides both go behind one lock, and neither waits for the app', async () => {
+  const rides = [await startUpload(), await startUpload()];
+  expect(phoneSystem.transfers.size > CHUNKS).toBe(onIos);
+  await phoneSystem.lockFor(MINUTE);
+
+  expect(alerts()).toEqual(['Your ride is in', 'Your ride is in']);
+  for (const id of rides) expect(await server.storedHash(id)).toBe(server.video.sha256);
+});
+
+describe('with "Upload on Wi-Fi only"', () => {
+  /** A sleeping iPhone app hears nothing. Android's service keeps it awake. */
+  async function carryLockedInto(network: 'WIFI' | 'CELLULAR'): Promise<void> {
+    await phoneSystem.lock();
+    setNetwork(network, { appHears: !onIos });
+    await phoneSystem.lockFor(10 * MINUTE);
+  }
+
+  test.each(['before', 'during'])(
+    'turned on %s the upload, a locked phone that leaves Wi-Fi sends nothing until it is back',
+    async (when) => {
+      await uploads().queue.setWifiOnly(when === 'before');
+      const rideId = await startUpload();
+      await phoneSystem.carry(2);
+      await uploads().queue.setWifiOnly(true);
+      await carryLockedInto('CELLULAR');
+      expect(phoneSystem.sentOnMobileData).toEqual([]);
+      await carryLockedInto('WIFI');
+      await expectArrived(rideId);
+    },
+  );
+
+  test('a ride added on mobile data goes once the locked phone reaches Wi-Fi', async () => {
+    await uploads().queue.setWifiOnly(true);
+    const rideId = await startUpload(() => setNetwork('CELLULAR'));
+    await phoneSystem.carry();
+    expect([phase(), chunksSent()]).toEqual([{ name: 'waiting', on: 'wifi' }, []]);
+    await carryLockedInto('WIFI');
+    await expectArrived(rideId);
+  });
+
+  test('"Allow mobile data" sends a ride that was waiting', async () => {
+    await uploads().queue.setWifiOnly(true);
+    const rideId = await startUpload(() => setNetwork('CELLULAR'));
+    await uploads().queue.setWifiOnly(false);
+    await phoneSystem.lockFor(10 * MINUTE);
+    await expectArrived(rideId);
+  });
+});
+
+test('a task that is dropped and wanted again at once stays registered', async () => {
+  await wantRecovery(true);
+  await Promise.all([
+    wantRecovery(false),
+    wantRecovery(true),
+    wantRecovery(false),
+    wantRecovery(true),
+  ]);
+  expect(scheduledTasks.registered.size).toBe(1);
+  await wantRecovery(false);
+  await Promise.all([wantRecovery(true), wantRecovery(false)]);
+  expect(scheduledTasks.registered.size).toBe(0);
+});
+
+if (onIos) {
+  test('space that iOS can purge counts as free', async () => {
+    disk.purgeable = disk.capacity;
+    const rideId = await startUpload();
+    await phoneSystem.lockFor(10 * MINUTE);
+    await expectArrived(rideId);
+  });
+
+  describe('once iOS has ended the app', () => {
+    /** Signing out and in stands for the launch: it makes a new queue from storage. */
+    async function openAgain(): Promise<void> {
+      await phoneSystem.unlock();
+      await sessions.set(null);
+      await sessions.set(server.session);
+      await uploads().opened;
+    }
+
+    test('a ride that had no signal asks for the app, which then sends it', async () => {
+      const rideId = await startUpload(() => setNetwork('NONE'));
+      expect(notices()).toEqual([]);
+      await phoneSystem.lock();
+      phoneSystem.endApp();
+      setNetwork('CELLULAR', { appHears: false });
+      await phoneSystem.runInBackground(() => scheduledTasks.run());
+      expect([phoneSystem.transfers.size, notices()]).toEqual([0, ['Open Railside to finish']]);
+      expect([...notificationCentre.scheduled.values()][0]?.content.data).toEqual({
+        kind: 'ride',
+        id: rideId,
+      });
+
+      await openAgain();
+      setNetwork('CELLULAR');
+      await phoneSystem.lockFor(10 * MINUTE);
+      await expectArrived(rideId);
+    });
+
+    test('its transfers go on, and the next launch sends none of them twice', async () => {
+      const rideId = await startUpload();
+      await phoneSystem.lock();
+      phoneSystem.endApp();
+      await phoneSystem.carry(2);
+      expect([chunksSent(), notices()]).toEqual([[0, 1], ['Open Railside to finish']]);
+
+      await openAgain();
+      await phoneSystem.lockFor(10 * MINUTE);
+      await expectArrived(rideId);
+    });
+  });
+}

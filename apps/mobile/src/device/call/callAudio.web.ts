@@ -1,6 +1,8 @@
+import { Store } from '@railside/client/state';
 import type { CallAudio } from './callAudio';
 
 /** A browser plays through whatever the system has chosen, earbuds included. */
 export async function startCallAudio(): Promise<CallAudio> {
-  return { canForceSpeaker: false, route: () => undefined, stop: () => undefined };
+  const state = new Store({ interrupted: false });
+  return { canForceSpeaker: false, state, route: () => undefined, stop: () => undefined };
 }

@@ -17,9 +17,15 @@ export interface DeviceNotifications {
   permission: () => Promise<NotificationPermission>;
   /** Asks if it has not been asked. Call it at a moment when the reason is plain. */
   requestPermission: () => Promise<boolean>;
+  /** Whether a scheduled notification comes on time. If not, Android may be up to an hour late. */
+  punctual: () => Promise<boolean>;
+  /** Opens Android's "Alarms & reminders" setting, and resolves on the way back. */
+  requestPunctuality: () => Promise<void>;
   show: (notification: LocalNotification) => Promise<void>;
   schedule: (notification: LocalNotification, at: Date) => Promise<void>;
   cancel: (id: string) => Promise<void>;
+  /** Removes one that has already been shown. */
+  dismiss: (id: string) => Promise<void>;
   scheduledIds: () => Promise<string[]>;
   /** Removes everything shown or scheduled. */
   clear: () => Promise<void>;
@@ -71,10 +77,13 @@ export const notifications: DeviceNotifications = {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
+  punctual: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+  requestPunctuality: async () => void (await Notifications.requestExactAlarmPermissionsAsync()),
   show: (notification) => post(notification, { channelId }),
   schedule: (notification, date) =>
     post(notification, { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }),
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
   scheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async clear() {

@@ -29,6 +29,8 @@ async function cancel(id: string): Promise<void> {
 export const notifications: DeviceNotifications = {
   permission: async () => 'granted',
   requestPermission: async () => true,
+  punctual: async () => true,
+  requestPunctuality: async () => undefined,
   show,
   async schedule(notification, at) {
     await cancel(notification.id);
@@ -38,6 +40,7 @@ export const notifications: DeviceNotifications = {
     timers.set(notification.id, setTimeout(fire, delay));
   },
   cancel,
+  dismiss: async () => undefined,
   scheduledIds: async () => [...timers.keys()],
   clear: async () => void (await Promise.all([...timers.keys()].map(cancel))),
   onTap: taps.add,

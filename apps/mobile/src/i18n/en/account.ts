@@ -89,6 +89,12 @@ export const account = {
     device: 'This device',
     about: 'About',
     allowNotifications: 'Turn on notifications',
+    punctual: {
+      title: 'Lesson reminders may come early',
+      reason:
+        'On this phone they can come up to an hour ahead. Allow alarms to get them 15 minutes before the lesson.',
+      allow: 'Allow alarms',
+    },
     notificationsReason:
       'They tell you when a ride is in, a critique is ready or a lesson is about to start.',
     signOutTitle: 'Sign out?',

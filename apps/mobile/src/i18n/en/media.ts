@@ -44,6 +44,8 @@ export const media = {
     paused: 'Paused',
     waiting: { signal: 'Waiting for signal', wifi: 'Waiting for Wi-Fi' },
     failed: 'Upload failed',
+    openToFinish: 'Open Railside to finish',
+    openToFinishHint: "Your ride's video may not have arrived yet.",
     pause: 'Pause',
     resume: 'Resume',
     useCellular: 'Allow mobile data',

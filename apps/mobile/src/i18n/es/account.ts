@@ -91,6 +91,12 @@ export const account: typeof english = {
     device: 'Este dispositivo',
     about: 'Acerca de',
     allowNotifications: 'Activar notificaciones',
+    punctual: {
+      title: 'Los recordatorios pueden adelantarse',
+      reason:
+        'En este teléfono pueden llegar hasta una hora antes. Permite las alarmas para recibirlos 15 minutos antes de la clase.',
+      allow: 'Permitir alarmas',
+    },
     notificationsReason:
       'Te avisan cuando se sube una monta, un análisis está listo o una clase va a empezar.',
     signOutTitle: '¿Cerrar sesión?',

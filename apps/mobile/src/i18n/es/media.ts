@@ -46,6 +46,8 @@ export const media: typeof english = {
     paused: 'En pausa',
     waiting: { signal: 'Esperando señal', wifi: 'Esperando wifi' },
     failed: 'Falló la subida',
+    openToFinish: 'Abre Railside para terminar',
+    openToFinishHint: 'Puede que el video de tu monta aún no haya llegado.',
     pause: 'Pausar',
     resume: 'Reanudar',
     useCellular: 'Permitir datos móviles',

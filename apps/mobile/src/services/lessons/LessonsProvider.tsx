@@ -1,9 +1,10 @@
+import { createTurns } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
 import { LESSON_REMINDER_PREFIX, type Lesson } from '@railside/domain/lessons';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { NoteOutboxContext, sendNoteChange } from '../../api/lessonNotes';
 import { useLessons } from '../../api/lessons';
-import { useNotificationPermission } from '../../api/notifications';
+import { useNotificationPermission, usePunctualReminders } from '../../api/notifications';
 import { ReportOutboxContext, sendAttendanceReport } from '../../api/rooms';
 import { toast } from '../../device/ui/toast';
 import { notifications } from '../../device/system/notifications';
@@ -16,9 +17,13 @@ import { useAccountStorage, useUser } from '../../context/session';
 
 const RESEND_MS = 5 * SECOND;
 
-/** Makes the phone's scheduled reminders match these lessons. Each names the time: Android's run late. */
-async function scheduleReminders(lessons: Lesson[], userId: string): Promise<void> {
-  const wanted = planLessonReminders(lessons, Date.now());
+/** Makes the phone's scheduled reminders match these lessons. Each names the lesson's time. */
+async function scheduleReminders(
+  lessons: Lesson[],
+  userId: string,
+  punctual: boolean,
+): Promise<void> {
+  const wanted = planLessonReminders(lessons, Date.now(), { punctual });
   for (const id of await notifications.scheduledIds()) {
     const stale = id.startsWith(LESSON_REMINDER_PREFIX) && !wanted.some((kept) => kept.id === id);
     if (stale) await notifications.cancel(id);
@@ -37,19 +42,20 @@ async function scheduleReminders(lessons: Lesson[], userId: string): Promise<voi
   }
 }
 
-let reminding = Promise.resolve();
+const inTurn = createTurns();
 
 /** The phone reminds by itself, since the arena may have no signal for the server's reminder. */
 function useLessonReminders(): void {
   const { id: userId } = useUser();
   const { data: lessons } = useLessons();
   const allowed = useNotificationPermission() === 'granted';
+  const punctual = usePunctualReminders();
   const { language } = useTranslation().i18n;
   useEffect(() => {
-    if (!lessons || !allowed) return;
+    if (!lessons || !allowed || punctual === undefined) return;
     // In turn, so that an older list never undoes a newer one.
-    reminding = reminding.then(() => scheduleReminders(lessons, userId)).catch(console.warn);
-  }, [lessons, allowed, userId, language]);
+    inTurn(() => scheduleReminders(lessons, userId, punctual)).catch(console.warn);
+  }, [lessons, allowed, punctual, userId, language]);
 }
 
 export function LessonsProvider({ children }: PropsWithChildren): ReactElement {

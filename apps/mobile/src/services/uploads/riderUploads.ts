@@ -15,12 +15,18 @@ import { i18n } from '../../i18n';
 import { failureText, uploadText } from '../../i18n/uploadText';
 import type { Journal } from '../../lib/journal/journal';
 import { takeInVideo, type LooseFile } from '../../lib/uploads/intake';
-import { keepRunning, needingTheApp, type AppKeeper } from '../../lib/uploads/keepRunning';
+import {
+  keepRunning,
+  needingTheApp,
+  underWay,
+  type AppKeeper,
+} from '../../lib/uploads/keepRunning';
 import { keptVideos } from '../../lib/uploads/kept';
 import { UploadQueue } from '../../lib/uploads/queue';
 import { uploadServer } from '../../lib/uploads/server';
 import { VideoTray } from '../../lib/uploads/tray';
 import type { Connection, LocalVideo } from '../../lib/uploads/types';
+import { keepFinishNotice } from './finishNotice';
 import { journalOf } from '../journal/JournalProvider';
 import { accountStorage } from '../../context/session';
 
@@ -88,6 +94,7 @@ export class RiderUploads {
     const connect = (): void => this.queue.setConnection(connection());
     connect();
     this.stops = [network.subscribe(connect), this.stayAlive()];
+    if (transport.handsOver) this.stops.push(keepFinishNotice(this.queue));
     this.opened = this.queue
       .open()
       .then(() => this.tray.open(keptVideos(this.queue.get()).map(({ video }) => video)));
@@ -154,7 +161,7 @@ export class RiderUploads {
     let recovering: boolean | undefined;
     const stop = this.queue.subscribe(() => {
       const { uploads } = this.queue.get();
-      const unfinished = uploads.some(({ phase }) => !['paused', 'failed'].includes(phase.name));
+      const unfinished = underWay(uploads).length > 0;
       if (unfinished !== recovering) wantRecovery(unfinished).catch(console.warn);
       recovering = unfinished;
       follow(uploads);
