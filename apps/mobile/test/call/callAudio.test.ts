@@ -2,6 +2,7 @@ import { SECOND } from '@railside/domain/core';
 import { Platform } from 'react-native';
 import { startCallAudio, type CallAudio } from '../../src/device/call/callAudio';
 import { say } from '../../src/device/call/speech';
+import { setAudioUse } from '../../src/device/media/audioMode';
 import { setAppState } from '../fakes/appState';
 import { answerAndroidPrompts, hardware } from '../fakes/callHardware';
 import { otherSound } from '../fakes/inCallManager';
@@ -74,6 +75,12 @@ if (Platform.OS === 'android') {
     expect([otherSound.heldOff, interrupted()]).toEqual([true, false]);
   });
 }
+
+test('a critique that is opened over the lesson leaves its audio session alone', async () => {
+  await startLesson();
+  await setAudioUse('listening');
+  expect(hardware.audioSession).toBe('video');
+});
 
 describe('a cue is heard', () => {
   test('with the media volume at zero', async () => {

@@ -1,6 +1,7 @@
 import type { AudioMode, RecorderState, RecordingOptions } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { hardware } from './callHardware';
 import { disk } from './fileSystem';
 import { FakePlayback } from './playback';
 
@@ -122,6 +123,8 @@ export async function requestRecordingPermissionsAsync(): Promise<{ granted: boo
 export async function setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
   if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('Impossible audio mode');
   audio.mode = mode;
+  // It sets Android's normal mode, and iOS's category, whoever else is using the sound.
+  hardware.audioSession = null;
 }
 
 export function createAudioPlayer(_source: null, options: object): FakeAudioPlayer {

@@ -21,6 +21,8 @@ const routing: { setForceSpeakerphoneOn(force: boolean | null): void } = InCallM
 /** The library has one session, and a call may start before the screen under it has let go. */
 let holders = 0;
 
+export const callHoldsAudio = (): boolean => holders > 0;
+
 /** In `audio` mode the fallback would be the earpiece, which nobody hears from a horse. */
 const startSession = (): void => InCallManager.start({ media: 'video' });
 
