@@ -12,6 +12,7 @@ import { RoomScreen } from '../../src/screens/call/RoomScreen';
 import { setAppState } from '../fakes/appState';
 import { backgroundService } from '../fakes/backgroundService';
 import { answerAndroidPrompts, hardware } from '../fakes/callHardware';
+import { otherSound } from '../fakes/inCallManager';
 import { SDP, webrtc } from '../fakes/webrtcModule';
 import { FakeWebSocket } from '../fakes/webSocket';
 import { fakeServer, renderScreen, testSession } from '../render';
@@ -189,6 +190,45 @@ test('behind a locked screen the voice goes on, and the coach is told that the c
   expect(track('video')?.enabled).toBe(false);
   act(() => setAppState('active'));
   expect(track('video')?.enabled).toBe(true);
+});
+
+describe('a phone call', () => {
+  /** The other end of the lesson reports a change. */
+  function otherSays(seat: Seat, sequence: number, change: Partial<SeatStatus>): void {
+    const ends = { from: seat === 'coach' ? 'camera' : 'coach', to: seat };
+    const state = { type: 'state', session: 'other', negotiation: 1, sequence };
+    act(() => socket().deliver({ ...ends, ...state, status: { ...status, ...change } }));
+  }
+
+  test('is reported to the other side, and so is its end', async () => {
+    await goLive('camera');
+    act(() => otherSound.startPhoneCall());
+    await expectSent({ type: 'state', status: expect.objectContaining({ interrupted: true }) });
+    socket().sent.length = 0;
+    await act(async () => otherSound.endPhoneCall());
+    await expectSent({ type: 'state', status: expect.objectContaining({ interrupted: false }) });
+  });
+
+  test("on the rider's phone tells the coach that they are not heard", async () => {
+    await goLive('coach');
+    otherSays('coach', 2, { interrupted: true, paused: true });
+    await screen.findByText("Another call: can't hear you");
+    expect(screen.getByText(/They will hear you again when it ends/)).toBeOnTheScreen();
+    otherSays('coach', 3, { paused: true });
+    await screen.findByText(/They can still hear you/);
+    expect(screen.queryByText("Another call: can't hear you")).toBeNull();
+  });
+
+  test("on the coach's phone is said aloud to the rider", async () => {
+    await goLive('camera');
+    otherSays('camera', 2, { interrupted: true });
+    await screen.findByText('Your coach has another call');
+    otherSays('camera', 3, {});
+    expect(hardware.spoken.slice(1)).toEqual([
+      'Your coach has another call.',
+      'Your coach is back.',
+    ]);
+  });
 });
 
 test('an iPhone that waits for the coach keeps its sound running, so that locking it is safe', async () => {

@@ -10,6 +10,8 @@ export type Cue =
   | 'coachFinished'
   | 'coachMuted'
   | 'coachUnmuted'
+  | 'coachInterrupted'
+  | 'coachBack'
   | 'muted'
   | 'unmuted'
   | 'linkLost'
@@ -55,6 +57,7 @@ export class Announcer {
   private before: CallView;
   private coachHere = false;
   private coachMuted = false;
+  private coachInterrupted = false;
   private muted = false;
   private voiceOnly = false;
 
@@ -99,7 +102,7 @@ export class Announcer {
       return [coachHere ? 'linkBack' : 'coachJoined'];
     }
     if (phase !== 'waiting') return [];
-    this.coachHere = this.coachMuted = false;
+    this.coachHere = this.coachMuted = this.coachInterrupted = false;
     if (!coachHere) return before.phase === 'reconnecting' ? ['linkBack'] : [];
     if (!otherFinished) return ['coachLeft'];
     return [isNearTheEnd(view) ? 'coachFinished' : 'coachHungUp'];
@@ -113,6 +116,10 @@ export class Announcer {
     if (coach && coach.muted !== this.coachMuted) {
       this.coachMuted = coach.muted;
       cues.push(coach.muted ? 'coachMuted' : 'coachUnmuted');
+    }
+    if (coach && coach.interrupted !== this.coachInterrupted) {
+      this.coachInterrupted = coach.interrupted;
+      cues.push(coach.interrupted ? 'coachInterrupted' : 'coachBack');
     }
     return cues;
   }

@@ -24,7 +24,7 @@ interface Props {
 export function LessonCall(props: Props): ReactElement | null {
   const { lesson, seat, devices, memory, wayIn, onJoin } = props;
   const { roomName } = lesson;
-  const { call, view } = useCall({ roomName, seat, capture: devices.capture, memory, wayIn });
+  const { call, view } = useCall({ roomName, seat, ...devices, memory, wayIn });
   useAnnouncements(call, props);
   if (!call) return null;
   if (wayIn === 'check' && view.phase === 'lobby') {

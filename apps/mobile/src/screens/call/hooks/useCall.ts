@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fetchRoomIce, roomServer } from '../../../api/rooms';
 import { useBattery } from '../../../device/call/battery';
+import type { CallAudio } from '../../../device/call/callAudio';
 import { newId } from '../../../device/system/ids';
 import { network } from '../../../device/system/network';
 import { cameraStopsOutOfSight, rtc } from '../../../device/call/webrtc';
@@ -23,12 +24,13 @@ interface Options {
   roomName: string;
   seat: Seat;
   capture: Capture;
+  audio: CallAudio;
   memory: SeatMemory;
   wayIn: WayIn;
 }
 
 /** A call that lasts as long as the calling component. It is null for the first render. */
-export function useCall({ roomName, seat, capture, memory, wayIn }: Options): {
+export function useCall({ roomName, seat, capture, audio, memory, wayIn }: Options): {
   call: Call | null;
   view: CallView;
 } {
@@ -70,6 +72,13 @@ export function useCall({ roomName, seat, capture, memory, wayIn }: Options): {
 
   const { battery, charging } = useBattery();
   useEffect(() => call?.set({ battery, charging }), [call, battery, charging]);
+
+  // Not through a render, which a phone that is showing a call may put off.
+  useEffect(() => {
+    const tell = (): void => call?.set(audio.state.get());
+    tell();
+    return audio.state.subscribe(tell);
+  }, [call, audio]);
 
   useEffect(() => {
     // Offline, the token in hand serves until the next try.

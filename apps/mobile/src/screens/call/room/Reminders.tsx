@@ -24,6 +24,11 @@ export function Reminders({ lesson, seat, view }: RoomProps): ReactElement {
           <Fact icon="mic-off" color="faultInk" text={t('call.rider.coachMuted')} />
         </Badge>
       )}
+      {view.coach?.interrupted && (
+        <Badge small>
+          <Fact icon="call" color="faultInk" text={t('call.rider.coachInterrupted')} />
+        </Badge>
+      )}
       {notice && (
         <Badge small>
           <Fact icon="wallet-outline" color="waiting" text={notice.credits} />

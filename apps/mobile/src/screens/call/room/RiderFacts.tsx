@@ -41,6 +41,9 @@ export function RiderFacts({ view }: { view: CallView }): ReactElement | null {
       {phone && <BatteryFact status={phone} />}
       {voiceSeat === 'pocket' && <Fact icon="headset-outline" text={t('call.pocket.title')} />}
       {camera && pocket && isBatteryBelow(pocket, BATTERY_LOW) && <BatteryFact status={pocket} />}
+      {view[voiceSeat]?.interrupted && (
+        <Fact icon="call" color="faultInk" text={t('call.coach.riderInterrupted')} />
+      )}
       {view[voiceSeat]?.muted && (
         <Fact icon="mic-off" color="faultInk" text={t('call.coach.riderMuted')} />
       )}

@@ -125,11 +125,13 @@ export function coachStanding(
   const notice = view.phase === 'waiting' && noticeWords(view, lesson, 'provider');
   if (notice) return { ...notice, color: 'waiting' };
   const state = coachState(view);
+  // Each reason for a missing picture otherwise says that the rider can still hear.
+  const unheard = view.phase === 'live' && view[view.voiceSeat]?.interrupted;
   return (
     state && {
       color: state === 'reconnecting' ? 'waiting' : 'ink',
       headline: i18n.t(`call.coach.${state}.headline`, { rider: lesson.riderName }),
-      detail: i18n.t(`call.coach.${state}.detail`),
+      detail: i18n.t(unheard ? 'call.coach.interrupted' : `call.coach.${state}.detail`),
     }
   );
 }
