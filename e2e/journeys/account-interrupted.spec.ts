@@ -69,6 +69,8 @@ test('a second phone leaves notifications in Spanish, and says so', async ({ ope
 
 test('a double tap opens a question without answering or closing it', async ({ open, server }) => {
   const page = await open(await server.user('rider'), '/app/settings');
+  // The storage meter moves the button down when it loads.
+  await expect(page.getByText(/of 20 GB used/)).toBeVisible();
   await doubleTap(button(page, 'Sign out'));
   await button(page, 'Stay signed in').click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();

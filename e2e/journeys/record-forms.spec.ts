@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { recordsApi } from '@railside/domain/records';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
-import { choose, fieldsOnServer, press, write } from '../support/records.ts';
+import { choose, fieldsOnServer, press, stored, write } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -23,7 +24,7 @@ test('new rides, horses and care come back after a restart, and hidden fields ar
   await write(page, 'Note', 'Scratched, and went for a hack');
   await choose(page, 'Trail');
   await doubleTap(page.getByRole('button', { name: '5 minutes more' }));
-  await page.reload();
+  await reloadAfterTyping(page, '"minutes":55');
   await expect(field(page, 'Note')).toHaveValue('Scratched, and went for a hack');
   await choose(page, 'Yesterday');
   await press(page, 'Save ride');
@@ -41,14 +42,33 @@ test('new rides, horses and care come back after a restart, and hidden fields ar
   ] as const) {
     await page.goto(path);
     await press(page, button);
-    await write(page, name, 'Kicks on the left');
-    await page.reload();
-    await expect(field(page, name)).toHaveValue('Kicks on the left');
+    const text = `${name}: kicks on the left`;
+    await write(page, name, text);
+    await reloadAfterTyping(page, text);
+    await expect(field(page, name)).toHaveValue(text);
   }
 
   await page.goto('/app/horses');
   await press(page, 'Log a ride');
   await expect(field(page, 'Note')).toHaveValue('');
+});
+
+test("a new ride's draft names its horse and day when it opens from another horse", async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider');
+  const juniper = await createRecord(rider, 'horse', { name: 'Juniper' });
+  const atlas = await createRecord(rider, 'horse', { name: 'Atlas' });
+  const page = await open(rider, `/app/horses/${juniper}`);
+  await press(page, 'Log a ride');
+  await choose(page, 'Yesterday');
+  await expect.poll(() => stored(page)).toContain('form-drafts/');
+
+  await page.goto(`/app/horses/${atlas}`);
+  await press(page, 'Log a ride');
+  await expect(page.getByRole('alert')).toHaveText(/Your draft is back\s*Juniper · Yesterday/);
+  await screenshot(page, 'draft-other-horse');
 });
 
 test("a draft of an edit leaves another phone's changes alone, and keeps one that it clashes with", async ({
@@ -65,6 +85,7 @@ test("a draft of an edit leaves another phone's changes alone, and keeps one tha
   await press(page, 'Add a note');
   await write(page, 'Note', 'Stiff to the left');
   await page.getByRole('checkbox', { name: 'Poles' }).click();
+  await expect.poll(() => stored(page)).toContain('poles');
 
   const fields = { minutes: 70, note: 'Call the farrier', exercises: ['circles', 'stretching'] };
   const change = { id: randomUUID(), kind: 'ride', recordId, baseVersion: 1, fields } as const;
@@ -120,7 +141,7 @@ test('a bookmark and checklist items keep drafts until they are saved', async ({
   await createRecord(rider, 'bookmark', { rideId, atSec: 0 });
   await createRecord(rider, 'checklist', { text: 'Halts' });
   const page = await open(rider);
-  const drafts = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  const drafts = () => stored(page);
 
   for (const [path, opener, name, save] of [
     [`/app/rides/${rideId}/play`, /^Edit.*0:00/, 'Note', 'Done'],

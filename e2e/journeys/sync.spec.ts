@@ -16,7 +16,7 @@ import {
   type ServerProcess,
   type TestUser,
 } from '../support/fixtures.ts';
-import { fieldsOnServer, isApi, loseSignal, press, write } from '../support/records.ts';
+import { fieldsOnServer, isApi, loseSignal, press, stored, write } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
 
 const rideDate = '2027-01-05';
@@ -33,11 +33,6 @@ async function editElsewhere(
   const baseVersion = items.find((item) => item.recordId === recordId)?.version;
   const changes = [{ id: randomUUID(), kind, recordId, baseVersion, fields }];
   await rider.call(recordsApi.push, { body: { changes } });
-}
-
-/** All that the app has stored in this browser, as text. */
-function stored(page: Page): Promise<string> {
-  return page.context().storageState({ indexedDB: true }).then(JSON.stringify);
 }
 
 test('two phones: the later values stand, the earlier are kept, and exercises merge', async ({

@@ -33,3 +33,8 @@ export function choose(page: Page, name: string | RegExp): Promise<void> {
 export function write(page: Page, name: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
+
+/** All that the app has stored in this browser, as text. */
+export function stored(page: Page): Promise<string> {
+  return page.context().storageState({ indexedDB: true }).then(JSON.stringify);
+}

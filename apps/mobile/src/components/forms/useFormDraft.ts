@@ -16,6 +16,8 @@ interface Options<In, Original> {
   alsoKeep?: readonly (keyof In & string)[];
   /** The thing being edited, as JSON, where saving has to say which version the user saw. */
   original?: Original;
+  /** Says what a restored draft is about, where that may not be what the form was opened for. */
+  describe?: (values: In) => string;
 }
 
 export interface FormDraft<Original = unknown> {
@@ -51,6 +53,10 @@ export function useFormDraft<In extends FieldValues, Out, Original = undefined>(
     writeDraft(store, name, { fields, original: began ?? options.original }).catch(reportFailure);
   });
 
+  const announce = useEffectEvent((): void =>
+    toast.info(i18n.t('common.draft.restored'), options.describe?.(getValues())),
+  );
+
   useEffect(() => {
     let open = true;
     let unsubscribe: (() => void) | undefined;
@@ -70,8 +76,7 @@ export function useFormDraft<In extends FieldValues, Out, Original = undefined>(
         const changes = { ...draft.fields, ...changedFields(now, before) };
         if (Object.keys(changes).length === 0) return;
         reset({ ...now, ...changes }, { keepDefaultValues: true });
-        const restored = Object.keys(changedFields(changes, now)).length > 0;
-        if (restored) toast.info(i18n.t('common.draft.restored'));
+        if (Object.keys(changedFields(changes, now)).length > 0) announce();
       });
     return () => {
       open = false;

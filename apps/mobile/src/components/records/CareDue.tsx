@@ -111,7 +111,7 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
           <Button
             small
             variant="secondary"
-            label={t('common.done')}
+            label={t('records.care.statuses.done')}
             aria-label={t('records.care.markDone', names)}
             onPress={() => write(markDone)}
           />

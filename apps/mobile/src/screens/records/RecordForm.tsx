@@ -62,6 +62,7 @@ interface Props<In extends FieldValues, Out, E extends Entry> extends PropsWithC
   entry: E | undefined;
   /** Fields of a new record whose defaults may differ by the time its draft is restored. */
   movingDefaults?: readonly (keyof In & string)[];
+  describeDraft?: (values: In) => string;
   title: string;
   saveLabel: string;
   form: UseFormReturn<In, unknown, Out>;
@@ -83,6 +84,7 @@ export function RecordForm<In extends FieldValues, Out extends AnyFields, E exte
   const draft = useFormDraft(props.draftName, form, {
     original: entry,
     alsoKeep: entry ? [] : props.movingDefaults,
+    describe: props.describeDraft,
   });
   const guard = useDiscardGuard(isDirty || dirty, draft);
   const { busy, write } = useWrite();

@@ -14,11 +14,11 @@ import {
 } from '../../components';
 import { RideVideoField } from '../../components/media';
 import { HorsePicker } from '../../components/records';
-import { exerciseName, rideTypeOptions } from '../../components/records/labels';
+import { exerciseName, horseLabel, rideTypeOptions } from '../../components/records/labels';
 import { useJournal } from '../../context/journal';
 import { useHeldVideo, useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
-import { calendarDate } from '../../i18n/format';
+import { calendarDate, formatDay, joinDetails } from '../../i18n/format';
 import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';
 import type { Journal } from '../../lib/journal/journal';
 import { followChoice, newRideValues, rideValues } from '../../lib/journal/rideDraft';
@@ -52,6 +52,11 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
     form.reset(followChoice(journal, form.getValues(), choice, !ride), { keepDefaultValues: true });
   }
 
+  /** A new ride has one draft, which may be of another horse or day than the one just asked for. */
+  function describeDraft({ horseId: id, rideDate }: RideFormValues): string {
+    return joinDetails(horseLabel(id, journal.get('horse', id ?? '')), formatDay(rideDate));
+  }
+
   async function save(
     _: Journal,
     { nextTime, ...fields }: RideFormResult,
@@ -74,6 +79,7 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
       entry={ride}
       draftName={`ride/${ride?.id ?? 'new'}`}
       movingDefaults={['horseId', 'rideDate', 'type', 'minutes', 'resultDiscipline']}
+      describeDraft={describeDraft}
       title={t(ride ? 'records.ride.edit' : 'records.logRide')}
       saveLabel={t('records.rideForm.save')}
       dirty={!ride && held?.recorded === false}
