@@ -81,7 +81,10 @@ export const account = {
   settings: {
     title: 'Settings',
     account: 'Account',
-    notifiedIn: 'Your notifications come in {{language}}.',
+    notifiedIn: {
+      en: 'Your notifications come in English.',
+      es: 'Your notifications come in Spanish.',
+    },
     notifyInThisLanguage: 'Send them in English',
     language: 'Language',
     changePassword: 'Change password',

@@ -83,7 +83,10 @@ export const account: typeof english = {
   settings: {
     title: 'Ajustes',
     account: 'Cuenta',
-    notifiedIn: 'Tus notificaciones llegan en {{language}}.',
+    notifiedIn: {
+      en: 'Tus notificaciones llegan en inglés.',
+      es: 'Tus notificaciones llegan en español.',
+    },
     notifyInThisLanguage: 'Recibirlas en español',
     language: 'Idioma',
     changePassword: 'Cambiar contraseña',

@@ -46,17 +46,14 @@ export function ImportRidesScreen({ navigation }: ScreenProps<'ImportRides'>): R
     );
   }
 
-  const footer = (
+  const footer = !report.dateQuestion && report.newRides > 0 && (
     <Column>
       <ErrorNotice error={commit.error} />
-      {!report.dateQuestion && report.newRides > 0 && (
-        <Button
-          label={t('imports.add', { count: report.newRides })}
-          busy={commit.isPending}
-          onPress={() => commit.mutate({ ...asked, preview: false }, { onSuccess: finish })}
-        />
-      )}
-      <Button label={t('imports.chooseAnother')} variant="secondary" onPress={choose} />
+      <Button
+        label={t('imports.add', { count: report.newRides })}
+        busy={commit.isPending}
+        onPress={() => commit.mutate({ ...asked, preview: false }, { onSuccess: finish })}
+      />
     </Column>
   );
   return (
@@ -69,6 +66,7 @@ export function ImportRidesScreen({ navigation }: ScreenProps<'ImportRides'>): R
       ) : (
         <ImportPreview report={report} />
       )}
+      <Button label={t('imports.chooseAnother')} variant="secondary" onPress={choose} />
     </Screen>
   );
 }

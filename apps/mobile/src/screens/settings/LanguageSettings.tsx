@@ -27,7 +27,7 @@ export function LanguageSettings(): ReactElement {
       {ofAccount !== language && !reporting && (
         <>
           <Text variant="detail" color="secondary">
-            {t('account.settings.notifiedIn', { language: LANGUAGE_NAMES[ofAccount] })}
+            {t(`account.settings.notifiedIn.${ofAccount}`)}
           </Text>
           <ErrorNotice error={change.error} />
           <Button
