@@ -13,7 +13,7 @@ import type { RideLog } from './reading/log.ts';
 import { rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
 
 /** How many rides are hashed before other requests get a turn. */
-const RIDES_AT_ONCE = 500;
+const RIDES_AT_ONCE = 100;
 
 interface Planned {
   ride: LoggedRide;

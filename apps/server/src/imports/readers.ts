@@ -1,8 +1,10 @@
+import { constants } from 'node:os';
 import { MINUTE, Refusal } from '@railside/domain/core';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { IMPORT_WORKER } from '../platform/paths.ts';
 import type { RideLog } from './reading/log.ts';
+import { unpackLog } from './reading/packing.ts';
 import type { Outcome, Task } from './reading/worker.ts';
 
 const TIME_LIMIT = MINUTE;
@@ -14,8 +16,10 @@ const readers = new Piscina<Task, Outcome>({
   filename: IMPORT_WORKER,
   minThreads: 0,
   maxThreads: READERS,
-  idleTimeout: 5 * MINUTE,
-  resourceLimits: { maxOldGenerationSizeMb: 512 },
+  // An idle thread collects no garbage, and would keep the 200 MB that a large file took.
+  idleTimeout: 0,
+  niceIncrement: constants.priority.PRIORITY_BELOW_NORMAL,
+  resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 },
 });
 
 /** Files wait here and not in the pool, so that waiting does not count against their time. */
@@ -33,5 +37,5 @@ export async function readOffThread(task: Task): Promise<RideLog> {
     );
   });
   if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
-  return outcome.log;
+  return unpackLog(outcome.log);
 }

@@ -4,8 +4,8 @@ import type { Context } from '../platform/context.ts';
 import { isAnyOf } from '../records/store.ts';
 import { records } from '../records/tables.ts';
 
-/** With the longest notes, about 2 MB. */
-const RIDES_A_PAGE = 200;
+/** With the longest notes, about 1 MB. */
+const RIDES_A_PAGE = 100;
 
 export const rideDate = sql<string>`(${records.fields} ->> 'rideDate')`;
 export const oldestFirst = [asc(rideDate), asc(records.id)];
