@@ -2,6 +2,7 @@ import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { CACHE, ROOT } from './places.js';
 import { prependToPath, run, runSetupStep } from './process.js';
+import { SERVER_ENVIRONMENT, SERVER_FLAGS } from './runtime.js';
 import { TO_BUILD, useToolchain } from './toolchain.js';
 
 const MODULES = join(ROOT, 'node_modules');
@@ -37,9 +38,9 @@ export function runScript(path, args = []) {
 
 /** Like `runScript`, with a channel whose closing tells the server that its launcher was killed. */
 export function runServer(path, args) {
-  // One upload's chunks, each waiting for the disk, would take all four of Node's usual threads.
-  process.env.UV_THREADPOOL_SIZE ??= '16';
-  // Left to itself, glibc keeps the largest photo or import that each of those threads has held.
-  process.env.MALLOC_MMAP_THRESHOLD_ ??= String(512 * 1024);
-  return run('node', [join(ROOT, path), ...args], { stdio: [0, 1, 2, 'ipc'] });
+  const env = { ...SERVER_ENVIRONMENT, ...process.env };
+  return run('node', [...SERVER_FLAGS, join(ROOT, path), ...args], {
+    env,
+    stdio: [0, 1, 2, 'ipc'],
+  });
 }

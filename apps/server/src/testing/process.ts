@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Role } from '@railside/domain/accounts';
 import getPort from 'get-port';
+import { SERVER_ENVIRONMENT, SERVER_FLAGS } from '../../../../bin/lib/runtime.js';
 import { bundleServer } from '../../../../scripts/lib/bundle.ts';
 import { readConfig } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
@@ -10,9 +11,6 @@ import { clientFor, type Client } from './client.ts';
 import { newDatabase, startCluster, temporaryFolder } from './cluster.ts';
 import { newUser, type TestUser, type UserOptions } from './people.ts';
 import type { Launch, Question } from './process-main.ts';
-
-/** What the launcher, in bin/lib/workspace.js, gives a server. */
-const AS_LAUNCHED = { UV_THREADPOOL_SIZE: '16', MALLOC_MMAP_THRESHOLD_: String(512 * 1024) };
 
 export interface LaunchOptions {
   /** Settings. Without DATABASE_URL and RAILSIDE_DATA the server gets new, temporary ones. */
@@ -82,8 +80,8 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
   async function start(): Promise<void> {
     if (child) return;
     child = fork(main, [JSON.stringify(launch)], {
-      env: { PATH: process.env.PATH, ...AS_LAUNCHED, PORT: port, ...environment },
-      execArgv: nodeOptions,
+      env: { PATH: process.env.PATH, ...SERVER_ENVIRONMENT, PORT: port, ...environment },
+      execArgv: [...SERVER_FLAGS, ...nodeOptions],
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     }).once('exit', () => (child = undefined));
     for (const stream of [child.stdout, child.stderr]) {
