@@ -15,18 +15,19 @@ import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
 import type { VideoFacts } from './facts.ts';
 import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
 import {
-  leanArgs,
-  leanBytes,
-  leanShape,
   remuxArgs,
   thumbnailArgs,
   thumbnailSecond,
+  transcodeArgs,
+  transcodedBytes,
+  transcodedShape,
+  type CopyKind,
 } from './recipes.ts';
 
 const QUICK_TIMEOUT = 10 * MINUTE;
 /** 4K HDR on one busy core fits in this, for each second of video. */
 const TRANSCODE_TIME_PER_SECOND = 15 * SECOND;
-const TRANSCODE_THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
+const TRANSCODE_THREADS = Math.min(8, availableParallelism());
 /**
  * Each of the first tries gets more time than the one before, since the server may only be
  * overloaded. After them, a rider who still has nothing to play is told so.
@@ -97,12 +98,7 @@ async function makeThumbnail(work: Work, source: string, shape: VideoShape): Pro
   );
 }
 
-function keepCopy(
-  work: Work,
-  kind: 'quick' | 'lean',
-  path: string,
-  shape: VideoShape,
-): Promise<void> {
+function keepCopy(work: Work, kind: CopyKind, path: string, shape: VideoShape): Promise<void> {
   const { upload } = work;
   return keep(work, { path, kind, shape, contentType: 'video/mp4' }, async (tx) => {
     await withUpload(tx, upload, markPlayable);
@@ -140,16 +136,17 @@ async function remux(work: Work): Promise<void> {
   }
 }
 
-async function transcode(work: Work, { playable }: { playable: boolean }): Promise<void> {
+async function transcode(work: Work, kind: CopyKind): Promise<void> {
   const { ctx, upload, facts, original, attempt, signal } = work;
-  const path = join(work.folder, 'lean.mp4');
-  const shape = leanShape(facts);
+  const playable = kind === 'lean';
+  const path = join(work.folder, `${kind}.mp4`);
+  const shape = transcodedShape(facts);
   const usualTime = Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND);
   try {
-    await ctx.blobs.disk.hold(leanBytes(facts), () =>
+    await ctx.blobs.disk.hold(transcodedBytes(facts, kind), () =>
       runFfmpeg({
         inputs: [original],
-        args: leanArgs(facts, TRANSCODE_THREADS, path),
+        args: transcodeArgs(facts, kind, TRANSCODE_THREADS, path),
         timeoutMs: usualTime * Math.min(attempt, FIRST_TRIES),
         idle: playable,
         signal,
@@ -162,17 +159,15 @@ async function transcode(work: Work, { playable }: { playable: boolean }): Promi
     ctx.log.warn({ err: error, uploadId: upload.id }, 'a video could not be transcoded');
     return;
   }
-  await keepCopy(work, 'lean', path, shape);
+  await keepCopy(work, kind, path, shape);
 }
 
 // Three queues, so that a rider who is waiting to watch is never behind one who already can.
 export const quickCopy: UploadJob = videoJob('quick-copy', 2, remux);
-const firstTranscode: UploadJob = videoJob('first-transcode', 2, (work) =>
-  transcode(work, { playable: false }),
+export const firstTranscode: UploadJob = videoJob('first-transcode', 2, (work) =>
+  transcode(work, 'quick'),
 );
-const leanAfterQuick: UploadJob = videoJob('lean-copy', 1, (work) =>
-  transcode(work, { playable: true }),
-);
+const leanAfterQuick: UploadJob = videoJob('lean-copy', 1, (work) => transcode(work, 'lean'));
 
 const dropQuickCopy = defineJob({
   kind: 'drop-quick-copy',

@@ -58,6 +58,8 @@ export interface VideoFacts extends VideoShape {
   plainVideo: boolean;
   /** Its transfer curve or gamut is not that of an ordinary screen. */
   wideColour: boolean;
+  /** It is HLG, the HDR that phones record. Facts stored by 0.1.0 do not say. */
+  hlg?: boolean;
   interlaced: boolean;
   /** No frame carries side information, so a remux has none to strip. */
   bareFrames: boolean;
@@ -65,7 +67,8 @@ export interface VideoFacts extends VideoShape {
   packets: number;
 }
 
-const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
+const HLG_TRANSFER = 'arib-std-b67';
+const HDR_TRANSFERS = ['smpte2084', HLG_TRANSFER];
 const WIDE_PRIMARIES = ['bt2020', 'smpte431', 'smpte432'];
 const INTERLACED_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 /** Cameras also write spatial-audio tracks, which ffmpeg lists and cannot decode. */
@@ -147,6 +150,7 @@ export function videoFacts(probe: Probe, picture: Stream, container: VideoContai
       !interlaced &&
       !wideColour,
     wideColour,
+    hlg: picture.color_transfer === HLG_TRANSFER && picture.color_primaries === 'bt2020',
     interlaced,
     bareFrames: false,
     packets: probe.packets.length,

@@ -8,7 +8,25 @@ interface Box {
   short: number;
 }
 
-const LEAN_BOX: Box = { long: 1280, short: 720 };
+/** The quick copy is made as fast as can be. The lean one takes longer, and is better and smaller. */
+export type CopyKind = 'quick' | 'lean';
+
+const TRANSCODES = {
+  quick: {
+    scaler: 'bilinear',
+    preset: 'ultrafast',
+    crf: 26,
+    kilobits: { usual: 5000, over30Fps: 7000 },
+  },
+  lean: {
+    scaler: 'bicubic',
+    preset: 'veryfast',
+    crf: 23,
+    kilobits: { usual: 2800, over30Fps: 4000 },
+  },
+};
+
+const TRANSCODE_BOX: Box = { long: 1280, short: 720 };
 const THUMBNAIL_BOX: Box = { long: 640, short: 640 };
 const STANDARD_RATES = [24000 / 1001, 24, 25, 30000 / 1001, 30, 48, 50, 60000 / 1001, 60];
 const KEYFRAMES_PER_SECOND = 2;
@@ -36,29 +54,40 @@ function bareTracks({ videoStream, audioStream }: VideoFacts): string[] {
   return [...maps, '-map_metadata', '-1', '-map_chapters', '-1', '-write_tmcd', '0', '-t', longest];
 }
 
-/** Shrinks first: tone-mapping costs by the pixel. ffmpeg has already turned the frame upright. */
-function colourFilters(facts: VideoFacts): string[] {
-  const { width, height } = fitted(facts, LEAN_BOX);
+/** Shrinks first: converting colour costs by the pixel. ffmpeg has already turned the frame upright. */
+function colourFilters(facts: VideoFacts, kind: CopyKind): string[] {
+  const { width, height } = fitted(facts, TRANSCODE_BOX);
+  const shrink = `scale=${width}:${height}:flags=${TRANSCODES[kind].scaler}`;
   const range = 'out_color_matrix=bt709:out_range=tv';
+  if (!facts.wideColour) return [`${shrink}:${range}`];
+  // HLG was designed to look right on an ordinary screen once its gamut is converted. Tone-mapping
+  // keeps more of its highlights, but takes seconds to start and is three times as slow.
+  if (facts.hlg && kind === 'quick') {
+    return [shrink, 'colorspace=iall=bt2020:all=bt709:range=tv:format=yuv420p'];
+  }
   const toneMap = 'out_transfer=bt709:out_primaries=bt709:intent=perceptual';
-  return facts.wideColour
-    ? [`scale=${width}:${height}`, 'format=yuv420p10le', `scale=${toneMap}:${range}`]
-    : [`scale=${width}:${height}:${range}`];
+  return [shrink, 'format=yuv420p10le', `scale=${toneMap}:${range}`];
 }
 
-export function leanShape(facts: VideoFacts): VideoShape {
+export function transcodedShape(facts: VideoFacts): VideoShape {
   const distance = (rate: number): number => Math.abs(rate - facts.fps);
   const fps = STANDARD_RATES.reduce((best, rate) =>
     distance(rate) < distance(best) ? rate : best,
   );
-  return { ...fitted(facts, LEAN_BOX), fps, durationSec: facts.durationSec };
+  return { ...fitted(facts, TRANSCODE_BOX), fps, durationSec: facts.durationSec };
 }
 
-const leanKilobits = (facts: VideoFacts): number => (leanShape(facts).fps > 30 ? 4000 : 2800);
+function topKilobits(facts: VideoFacts, kind: CopyKind): number {
+  return TRANSCODES[kind].kilobits[transcodedShape(facts).fps > 30 ? 'over30Fps' : 'usual'];
+}
 
-/** The most that a lean copy can come to, with a fifth more for its sound and index. */
-export function leanBytes(facts: VideoFacts): number {
-  return ((leanKilobits(facts) * 1000) / 8) * facts.durationSec * 1.2;
+/** The most that a transcode can come to, with a fifth more for its sound and index. */
+export function transcodedBytes(facts: VideoFacts, kind: CopyKind): number {
+  return ((topKilobits(facts, kind) * 1000) / 8) * facts.durationSec * 1.2;
+}
+
+function soundArgs(facts: VideoFacts, kind: CopyKind): string[] {
+  return facts.plainAudio && kind === 'quick' ? ['-c:a', 'copy'] : AAC;
 }
 
 /** The camera's own frames in a clean MP4. */
@@ -69,19 +98,25 @@ export function remuxArgs(facts: VideoFacts, output: string): string[] {
     ...bareTracks(facts),
     ...['-c:v', 'copy'],
     ...(facts.bareFrames ? [] : ['-bsf:v', `filter_units=remove_types=${SEI_UNIT}`]),
-    ...(facts.plainAudio ? ['-c:a', 'copy'] : AAC),
+    ...soundArgs(facts, 'quick'),
     ...['-moov_size', String(indexBytes), '-f', 'mp4', output],
   ];
 }
 
 /** 8-bit BT.709 H.264 at a steady rate, with keyframes close enough to step backwards. */
-export function leanArgs(facts: VideoFacts, threads: number, output: string): string[] {
-  const { fps } = leanShape(facts);
-  const kilobits = leanKilobits(facts);
+export function transcodeArgs(
+  facts: VideoFacts,
+  kind: CopyKind,
+  threads: number,
+  output: string,
+): string[] {
+  const { fps } = transcodedShape(facts);
+  const { preset, crf } = TRANSCODES[kind];
+  const kilobits = topKilobits(facts, kind);
   const filters = [
     ...(facts.interlaced ? ['bwdif=mode=send_frame'] : []),
     `fps=${fps}:start_time=0`,
-    ...colourFilters(facts),
+    ...colourFilters(facts, kind),
     'format=yuv420p',
     'setsar=1',
     'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709',
@@ -90,10 +125,10 @@ export function leanArgs(facts: VideoFacts, threads: number, output: string): st
   return [
     ...bareTracks(facts),
     ...['-vf', filters.join(','), '-threads', String(threads)],
-    ...['-c:v', 'libx264', '-preset', 'veryfast', '-profile:v', 'high', '-crf', '23'],
+    ...['-c:v', 'libx264', '-preset', preset, '-profile:v', 'high', '-crf', String(crf)],
     ...['-maxrate', `${kilobits}k`, '-bufsize', `${2 * kilobits}k`],
     ...['-g', String(Math.round(fps / KEYFRAMES_PER_SECOND)), '-bf', '0'],
-    ...AAC,
+    ...soundArgs(facts, kind),
     ...['-movflags', '+faststart', '-f', 'mp4', output],
   ];
 }

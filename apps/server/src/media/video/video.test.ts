@@ -8,11 +8,11 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { sweepNow } from '../../platform/jobs/sweep.ts';
 import { HEVC, frameNumber, testClip, type ClipOptions } from '../../testing/clips.ts';
-import { download, playableRide, uploadVideo } from '../../testing/media.ts';
+import { download, uploadVideo } from '../../testing/media.ts';
 import { createRecord } from '../../testing/records.ts';
 import { startTestServer } from '../../testing/server.ts';
-import { findMedia, playbackCopy } from '../library.ts';
-import { quickCopy } from './copies.ts';
+import { bestCopy, findMedia, playbackCopy } from '../library.ts';
+import { firstTranscode, quickCopy } from './copies.ts';
 import { MediaTimeout, runFfmpeg, runFfprobe } from './ffmpeg.ts';
 import { inspectVideo } from './inspect.ts';
 
@@ -69,6 +69,24 @@ function colourError(colour: number[]): number {
   return Math.max(...colour.map((value, channel) => Math.abs(value - (SAND[channel] ?? 0))));
 }
 
+async function sent(path: string) {
+  const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
+  const ticket = await uploadVideo(rider, id, path);
+  return { ticket, id, ride: () => rider.call(recordsApi.ride, { params: { id } }) };
+}
+
+/** A ride that has to be transcoded, with its quick copy and then its lean one as a viewer gets them. */
+async function transcoded(path: string) {
+  const { ride } = await sent(path);
+  const key = (await ride()).videoKey ?? '';
+  await sweepNow(ctx, [firstTranscode]);
+  const [playing, quick] = [await ride(), await watch(key)];
+  expect(playing.playable).toBe(true);
+  await server.advance();
+  expect(await bestCopy(ctx, key)).toMatchObject({ kind: 'lean' });
+  return { ride: playing, copies: [quick, await watch(key)] };
+}
+
 describe('whatever a camera makes comes out as upright 8-bit H.264', () => {
   test.each<[string, () => Promise<string>, string[]]>([
     ['rotated HEVC with a location', () => sidewaysClip(HEVC), ['h264', 'aac']],
@@ -96,17 +114,18 @@ describe('whatever a camera makes comes out as upright 8-bit H.264', () => {
       ['h264', 'aac'],
     ],
   ])('%s', async (_, make, codecs) => {
-    const ride = await playableRide(server, rider, { path: await make() });
-    const copy = await watch(ride.videoKey ?? '');
-    expect(copy.streams.map((stream) => stream.codec_name)).toEqual(codecs);
-    expect(copy.streams[0]).toMatchObject({
-      pix_fmt: 'yuv420p',
-      color_transfer: 'bt709',
-      avg_frame_rate: '30/1',
-    });
-    expect(copy).toMatchObject({ width: 320, height: 180, frame: 15 });
-    expect(colourError(copy.at(0.8, 0.9))).toBeLessThan(14);
-    expect(copy.bytes.includes(PLACE)).toBe(false);
+    const { ride, copies } = await transcoded(await make());
+    for (const copy of copies) {
+      expect(copy.streams.map((stream) => stream.codec_name)).toEqual(codecs);
+      expect(copy.streams[0]).toMatchObject({
+        pix_fmt: 'yuv420p',
+        color_transfer: 'bt709',
+        avg_frame_rate: '30/1',
+      });
+      expect(copy).toMatchObject({ width: 320, height: 180, frame: 15 });
+      expect(colourError(copy.at(0.8, 0.9))).toBeLessThan(14);
+      expect(copy.bytes.includes(PLACE)).toBe(false);
+    }
     const thumbnail = await pixelsOf(await download(rider, ride.thumbnailKey ?? ''));
     expect(colourError(thumbnail.at(0.8, 0.9))).toBeLessThan(14);
     expect(ride.durationSec).toBe(1);
@@ -118,20 +137,14 @@ describe('whatever a camera makes comes out as upright 8-bit H.264', () => {
       'format=rgb24,drawbox=c=0x9B3C27:t=fill,scale=out_color_matrix=bt2020nc,format=yuv420p10le',
       'setparams=color_trc=arib-std-b67:color_primaries=bt2020:colorspace=bt2020nc',
     ];
-    const ride = await playableRide(server, rider, { path: await clip({ filters, encode: HEVC }) });
-    const copy = await watch(ride.videoKey ?? '');
-    expect(copy.streams[0]).toMatchObject({ pix_fmt: 'yuv420p', color_transfer: 'bt709' });
-    const [red = 0, green = 0] = copy.at(0.5, 0.5);
-    expect(red).toBeGreaterThan(140);
-    expect(green / red).toBeLessThan(0.32);
+    for (const copy of (await transcoded(await clip({ filters, encode: HEVC }))).copies) {
+      expect(copy.streams[0]).toMatchObject({ pix_fmt: 'yuv420p', color_transfer: 'bt709' });
+      const [red = 0, green = 0] = copy.at(0.5, 0.5);
+      expect(red).toBeGreaterThan(140);
+      expect(green / red).toBeLessThan(0.32);
+    }
   });
 });
-
-async function sent(path: string) {
-  const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
-  const ticket = await uploadVideo(rider, id, path);
-  return { ticket, id, ride: () => rider.call(recordsApi.ride, { params: { id } }) };
-}
 
 describe('plain H.264', () => {
   async function remuxed(path: string): Promise<string> {
