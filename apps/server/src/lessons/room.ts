@@ -55,7 +55,10 @@ export async function admitToRoom(
   const side = sideOf(lesson, user);
   const now = ctx.clock.now();
   const closesAt = await closingTime(ctx, lesson);
-  if (now >= closesAt) throw new Refusal(410, 'room_closed', "This lesson's room has closed.");
+  // A suspension closes every room at once, though calling off thousands of lessons takes a while.
+  if (now >= closesAt || lesson.accessEnded) {
+    throw new Refusal(410, 'room_closed', "This lesson's room has closed.");
+  }
   if (roomPhase(lesson, now.getTime()) === 'early') {
     throw new Refusal(409, 'room_not_open', 'The room opens 5 minutes before the lesson.', {
       opensAt: new Date(lessonTimes(lesson).opens).toISOString(),
