@@ -7,7 +7,7 @@ import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { pageBy } from '../platform/db/paging.ts';
-import { described, profileColumns, profileOf, type Profile } from '../providers/profiles.ts';
+import { profileColumns, profileOf, type Profile } from '../providers/profiles.ts';
 import { providerProfiles } from '../providers/tables.ts';
 import { operatorActions } from './tables.ts';
 
@@ -49,9 +49,6 @@ export async function listApplicants(
     .where(and(eq(providerProfiles.status, query.status), pager.after))
     .orderBy(...pager.orderBy)
     .limit(pager.limit);
-  const { items, nextCursor } = pager.page(rows.map(described), (row) => [
-    row.appliedAt,
-    row.userId,
-  ]);
+  const { items, nextCursor } = pager.page(rows, (row) => [row.appliedAt, row.userId]);
   return { items: await withDecisions(ctx, items), nextCursor };
 }

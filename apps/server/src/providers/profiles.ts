@@ -1,15 +1,15 @@
-import { Refusal, notFound, routePath } from '@railside/domain/core';
+import { Refusal, notFound } from '@railside/domain/core';
 import {
-  averageRating,
   providerStage,
   providersApi,
   statusAfter,
   type Application,
+  type ListedProvider,
   type Pricing,
   type ProfileEdit,
   type ProviderDecision,
 } from '@railside/domain/providers';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import { notify } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
@@ -21,24 +21,25 @@ import { decisionNotice } from './notices.ts';
 import { providerProfiles } from './tables.ts';
 
 type ProfileRow = typeof providerProfiles.$inferSelect;
-type Shown = Pick<ProfileRow, 'userId' | 'photoKey' | 'ratingSum' | 'ratingCount'>;
+type Derived = Pick<ListedProvider, 'id' | 'displayName' | 'photoUrl' | 'ratingAvg'>;
+export type Profile = ProfileRow & Derived & { email: string };
 
-export type Described<Row> = Row & { id: string; photoUrl: string | null; ratingAvg: number };
-export type Profile = Described<ProfileRow & { displayName: string; email: string }>;
+const { userId: id, photoKey, ratingSum, ratingCount } = providerProfiles;
+const photoPath = sql.raw(`'${providersApi.photo.path}'`);
 
-/** Adds to a row the fields that are worked out from it. */
-export function described<Row extends Shown>(row: Row): Described<Row> {
-  const { userId: id, photoKey: key } = row;
-  return Object.assign(row, {
-    id,
-    photoUrl: key && routePath(providersApi.photo, { id, key }),
-    ratingAvg: averageRating(row.ratingSum, row.ratingCount),
-  });
-}
+/** What every view of a provider adds to their row. It needs a join with `users`. */
+export const derivedColumns = {
+  id,
+  displayName: users.displayName,
+  photoUrl: sql<
+    string | null
+  >`replace(replace(${photoPath}, ':id', ${id}::text), ':key', ${photoKey}::text)`,
+  ratingAvg: sql<number>`round(${ratingSum}::numeric / greatest(${ratingCount}, 1), 2)::float8`,
+};
 
 export const profileColumns = {
   ...getTableColumns(providerProfiles),
-  displayName: users.displayName,
+  ...derivedColumns,
   email: users.email,
 };
 
@@ -48,7 +49,7 @@ export async function findProfile(ctx: Context, userId: string): Promise<Profile
     .from(providerProfiles)
     .innerJoin(users, eq(users.id, providerProfiles.userId))
     .where(eq(providerProfiles.userId, userId));
-  return row ? described(row) : null;
+  return row ?? null;
 }
 
 export async function profileOf(ctx: Context, userId: string): Promise<Profile> {

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@railside/domain/accounts';
 import { providersApi, type ProviderSearch } from '@railside/domain/providers';
 import { safetyApi } from '@railside/domain/safety';
 import { expect, it } from 'vitest';
 import { encodeCursor } from '../platform/db/paging.ts';
-import { decideOn } from '../testing/market.ts';
+import { AWKWARD_TEXT, decideOn } from '../testing/market.ts';
 import { testProvider } from '../testing/providers.ts';
 import { startTestServer } from '../testing/server.ts';
 
@@ -61,6 +62,26 @@ it('shows a rider the public fields and no others', async () => {
   };
   expect(await rider.call(providersApi.get, { params: { id: veteran.id } })).toEqual(shown);
   expect((await rider.call(providersApi.search)).items[0]).toEqual(shown);
+});
+
+it("gives a provider's own words, photo and rounded rating alike in a list and alone", async () => {
+  const [displayName, photoKey] = [AWKWARD_TEXT, randomUUID()];
+  const background = `${AWKWARD_TEXT}\n\\ "},{"id":"\t`;
+  const profile = { displayName, background, photoKey, ratingSum: 14, ratingCount: 3 };
+  const awkward = await testProvider(server, { ...profile, disciplines: ['barrel_racing'] });
+  const { id } = awkward;
+  const { items } = await rider.call(providersApi.search, {
+    query: { discipline: 'barrel_racing' },
+  });
+  const photoUrl = `/providers/${id}/photo/${photoKey}`;
+  expect(items).toMatchObject([{ displayName, background, photoUrl, ratingAvg: 4.67 }]);
+  expect(items).toEqual([await rider.call(providersApi.get, { params: { id } })]);
+  await decideOn(await server.user('admin'), awkward, 'suspend');
+
+  const [unreviewed] = (
+    await rider.call(providersApi.search, { query: { discipline: 'dressage' } })
+  ).items;
+  expect(unreviewed).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
 });
 
 it.each<[Partial<ProviderSearch>, string[]]>([

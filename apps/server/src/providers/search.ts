@@ -5,10 +5,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { lockAccounts } from '../accounts/locking.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { prepared, type Database } from '../platform/db/database.ts';
+import { prepared } from '../platform/db/database.ts';
+import { jsonOf, jsonPage, type JsonText } from '../platform/db/json.ts';
 import { decodeCursor, pageBy } from '../platform/db/paging.ts';
 import { notBlocked } from '../safety/blocks.ts';
-import { described } from './profiles.ts';
+import { derivedColumns } from './profiles.ts';
 import { listedIn, providerProfiles as profiles } from './tables.ts';
 
 const { placeholder } = sql;
@@ -16,26 +17,21 @@ const { placeholder } = sql;
 /** Above every provider in the order of rank and id. */
 const TOP = [2 ** 31 - 1, '00000000-0000-0000-0000-000000000000'];
 
-function selectListed(db: Database) {
-  return db
-    .select({
-      userId: profiles.userId,
-      displayName: users.displayName,
-      kind: profiles.kind,
-      disciplines: profiles.disciplines,
-      background: profiles.background,
-      photoKey: profiles.photoKey,
-      status: profiles.status,
-      pricesSet: profiles.pricesSet,
-      critiquePrice: sql<number>`${profiles.critiquePrice}`,
-      livePricePer30: sql<number>`${profiles.livePricePer30}`,
-      ratingSum: profiles.ratingSum,
-      ratingCount: profiles.ratingCount,
-      rank: profiles.rank,
-    })
-    .from(profiles)
-    .innerJoin(users, eq(users.id, profiles.userId));
-}
+/** All that a rider sees of a provider. */
+const listedColumns = {
+  ...derivedColumns,
+  userId: profiles.userId,
+  kind: profiles.kind,
+  disciplines: profiles.disciplines,
+  background: profiles.background,
+  status: profiles.status,
+  pricesSet: profiles.pricesSet,
+  critiquePrice: sql<number>`${profiles.critiquePrice}`,
+  livePricePer30: sql<number>`${profiles.livePricePer30}`,
+  ratingCount: profiles.ratingCount,
+};
+
+const theirUser = eq(users.id, profiles.userId);
 
 const FILTERS = and(
   sql`${profiles.kind} = coalesce(${placeholder('kind')}, ${profiles.kind})`,
@@ -46,7 +42,14 @@ const FILTERS = and(
 
 function searchIn(discipline: Discipline | undefined) {
   return prepared((db) =>
-    selectListed(db)
+    db
+      .select({
+        json: jsonOf<ListedProvider>(listedColumns),
+        rank: profiles.rank,
+        id: profiles.userId,
+      })
+      .from(profiles)
+      .innerJoin(users, theirUser)
       .where(
         and(
           listedIn(discipline),
@@ -67,13 +70,13 @@ export async function searchProviders(
   ctx: Context,
   viewerId: string,
   query: ProviderSearch,
-): Promise<Page<ListedProvider>> {
+): Promise<JsonText<Page<ListedProvider>>> {
   const { discipline, kind = null, maxPrice = MAX_PRICE, maxLivePrice = MAX_PRICE } = query;
   const [rank, id] = query.cursor ? decodeCursor(query.cursor, TOP.length) : TOP;
   const { limit, page } = pageBy({ limit: query.limit }, 'desc');
   const search = (searches[discipline ?? 'any'] ??= searchIn(discipline))(ctx);
   const rows = await search.execute({ rank, id, kind, maxPrice, maxLivePrice, viewerId, limit });
-  return page(rows.map(described), (row) => [row.rank, row.userId]);
+  return jsonPage(page(rows, (row) => [row.rank, row.id]));
 }
 
 /** The condition that the provider in `column` is one whom this user's search would list. */
@@ -83,9 +86,11 @@ export function isListed(column: PgColumn, viewerId: string): SQL {
 }
 
 function selectOne(ctx: Context, providerId: string, viewerId: string) {
-  return selectListed(ctx.db).where(
-    and(eq(profiles.userId, providerId), listedIn(), notBlocked(viewerId, profiles.userId)),
-  );
+  return ctx.db
+    .select(listedColumns)
+    .from(profiles)
+    .innerJoin(users, theirUser)
+    .where(and(eq(profiles.userId, providerId), listedIn(), notBlocked(viewerId, profiles.userId)));
 }
 
 /** A provider whom this user's search would list. */
@@ -96,7 +101,7 @@ export async function listedProvider(
 ): Promise<ListedProvider> {
   const [row] = await selectOne(ctx, providerId, viewerId);
   if (!row) throw notFound('provider');
-  return described(row);
+  return row;
 }
 
 /**
@@ -111,5 +116,5 @@ export async function bookableProvider(
   await lockAccounts(tx, riderId, providerId);
   const [row] = await selectOne(tx, providerId, riderId).for('share', { of: profiles });
   if (!row) throw new Refusal(404, 'provider_unavailable', 'This provider is not taking work.');
-  return described(row);
+  return row;
 }

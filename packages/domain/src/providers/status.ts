@@ -25,7 +25,3 @@ export function providerStage(
   if (profile.status !== 'approved') return profile.status;
   return profile.pricesSet ? 'ready' : 'pricing';
 }
-
-export function averageRating(ratingSum: number, ratingCount: number): number {
-  return ratingCount === 0 ? 0 : Math.round((ratingSum / ratingCount) * 100) / 100;
-}

@@ -1,6 +1,7 @@
 import type { Route, RouteRequest, RouteResponse } from '@railside/domain/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
+import type { JsonText } from '../db/json.ts';
 import type { Caller } from '../subject.ts';
 
 /** An answer as a handler builds it: a field named `…At` may still be a `Date`. */
@@ -20,7 +21,9 @@ export type Call<R extends Route> = RouteRequest<R> & {
 
 /** A route with no `response` answers 204, unless its handler returns `reply.send(file)`. */
 type Result<R extends Route> =
-  undefined extends RouteResponse<R> ? unknown : Answer<RouteResponse<R>>;
+  undefined extends RouteResponse<R>
+    ? unknown
+    : Answer<RouteResponse<R>> | JsonText<RouteResponse<R>>;
 
 export interface Endpoint {
   route: Route;

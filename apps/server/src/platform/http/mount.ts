@@ -2,6 +2,7 @@ import { MIB, Refusal, errorSchema, type Access } from '@railside/domain/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { JsonText } from '../db/json.ts';
 import { bearerToken } from './bearer.ts';
 import type { Endpoint } from './endpoint.ts';
 import { tooLarge } from './errors.ts';
@@ -14,6 +15,7 @@ declare module 'fastify' {
   }
 }
 
+const JSON_TYPE = 'application/json; charset=utf-8';
 const ROLE_NAMES = { rider: 'riders', provider: 'providers', admin: 'operators' };
 
 async function admit(
@@ -85,6 +87,7 @@ export function mountEndpoint(app: FastifyInstance, ctx: Context, endpoint: Endp
       const answer = await (user && typeof key === 'string'
         ? runOnce(theirs, { userId: user.id, key, request: [request.url, body] }, handle)
         : handle(theirs));
+      if (answer instanceof JsonText) return reply.type(JSON_TYPE).send(answer.text);
       if (route.response) return answer;
       return reply.sent ? reply : reply.code(204).send();
     },
