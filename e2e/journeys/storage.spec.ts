@@ -30,8 +30,10 @@ test('a video that does not fit says why, and goes up once space is freed', asyn
   const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
   const page = await open(rider, `/app/rides/${id}`, small);
   await chooseVideo(page, await testClip({ seconds: 1 }));
-  await expect(shown(page, /doesn't fit in your storage/)).toBeVisible();
+  const reason = page.getByRole('alert').and(page.getByText(/doesn't fit in your storage/));
+  await expect(reason.first()).toBeVisible();
   await page.reload();
+  await expect(reason.first()).toBeVisible();
   await expect(shown(page, /^2\sGB of 2\sGB used$/)).toBeVisible();
   await screenshot(page, 'storage-full');
 
