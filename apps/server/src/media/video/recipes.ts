@@ -115,7 +115,8 @@ export function transcodeArgs(
   const kilobits = topKilobits(facts, kind);
   const filters = [
     ...(facts.interlaced ? ['bwdif=mode=send_frame'] : []),
-    `fps=${fps}:start_time=0`,
+    // `pass` keeps a last frame that is shorter than the new rate's, which may be the only one.
+    `fps=${fps}:start_time=0:eof_action=pass`,
     ...colourFilters(facts, kind),
     'format=yuv420p',
     'setsar=1',

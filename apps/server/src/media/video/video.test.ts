@@ -131,6 +131,19 @@ describe('whatever a camera makes comes out as upright 8-bit H.264', () => {
     expect(ride.durationSec).toBe(1);
   });
 
+  test('a recording that got only one frame, with no length of its own', async () => {
+    const encode = ['-c:v', 'libvpx', '-deadline', 'realtime', '-live', '1'];
+    const path = await clip({
+      fps: 1000,
+      filters: ['trim=end_frame=1'],
+      extension: 'webm',
+      encode,
+    });
+    const { ride } = await sent(path);
+    await sweepNow(ctx, [firstTranscode]);
+    expect(await ride()).toMatchObject({ playable: true, thumbnailKey: expect.any(String) });
+  });
+
   test('HDR, in natural colour', async () => {
     // A red jacket as HLG codes it. Shown without tone-mapping, it is this dull brown.
     const filters = [
