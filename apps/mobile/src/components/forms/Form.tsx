@@ -56,7 +56,7 @@ export function TextField<In extends FieldValues, Out>({
 }
 
 function parseNumber(text: string): number | null {
-  return text.trim() === '' ? null : Number(text.replace(',', '..'));
+  return text.trim() === '' ? null : Number(text.replace(',', '.'));
 }
 
 /** Holds a number, or null while it is blank. */
