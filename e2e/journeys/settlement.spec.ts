@@ -73,7 +73,7 @@ test('a late rider pays, is taught, and can then review the lesson', async ({ se
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByRole('button', { name: 'Post review' }).click();
   await page.getByRole('button', { name: 'See it on the horse’s record' }).click();
-  await expect(page.getByText(/17 min\b/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('17 min', { exact: true })).toBeVisible();
 });
 
 test('time on mute shows to the coach and the operator', async ({ server, open }) => {
