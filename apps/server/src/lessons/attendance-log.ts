@@ -30,7 +30,7 @@ export async function readLog(ctx: Context, lessonId: string): Promise<Attendanc
   return rows.map(entryOf);
 }
 
-/** Writes the lines of a locked lesson's log that differ. Only `recordEvents` calls this. */
+/** Writes the lines of a locked lesson's log that differ. */
 export async function saveLog(
   tx: Context,
   lessonId: string,

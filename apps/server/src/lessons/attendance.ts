@@ -75,7 +75,7 @@ function milestonesOf({ metAt, endedBy, talkedSec, togetherSec, reason }: Lesson
 }
 
 /**
- * The one way in which attendance is written. Answers the lesson as it then stands: live once both
+ * Adds events to a lesson's log. Answers the lesson as it then stands: live once both
  * people have been in the room together, and settled if these events decide it.
  */
 export function recordEvents(

@@ -27,6 +27,7 @@ import {
   admitToRoom,
   closingTime,
   evidenceOf,
+  logCallProgress,
   recordAttendance,
   type Admission,
 } from '../lessons/index.ts';
@@ -175,6 +176,16 @@ export async function leave(ctx: Context, connection: Connection, ended: boolean
   await vacate(ctx, seatedMember(ctx, connection), ended);
 }
 
+/** Logs a heartbeat that may change the lesson, and brings the seat up to date with it. */
+async function logHeartbeat(ctx: Context, member: Member, voice: HeardSpan[]): Promise<void> {
+  const { lessonId, seat } = member;
+  const lesson = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
+  member.closesAt = (await closingTime(ctx, lesson)).getTime();
+  const standing = await standingOf(ctx, lesson, voice.length > 0);
+  // An outcome may have been announced since the lesson was read.
+  if (standing.reason !== null || member.standing.reason === null) member.standing = standing;
+}
+
 /**
  * Logs presence and voice, and is how a seat learns that its room has closed. A phone repeats its
  * voice until it is told that it was logged, so a heartbeat that is not written loses nothing.
@@ -193,14 +204,8 @@ export async function heartbeat(
   member.unlogged = voice;
   if (nearTheEnd || firstVoice || now - member.loggedAt >= LOG_EVERY_MS) {
     const { lessonId, seat } = member;
-    const lesson = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
-    // Until the end is near, only a cancellation can close the room.
-    if (nearTheEnd || isCalledOff(lesson)) {
-      member.closesAt = (await closingTime(ctx, lesson)).getTime();
-    }
-    const standing = await standingOf(ctx, lesson, voice.length > 0);
-    // An outcome may have been announced since the lesson was read.
-    if (standing.reason !== null || member.standing.reason === null) member.standing = standing;
+    const routine = !nearTheEnd && (await logCallProgress(ctx, lessonId, seat, voice));
+    if (!routine) await logHeartbeat(ctx, member, voice);
     member.loggedAt = now;
     member.unlogged = [];
     member.voiceLogged ||= firstVoice;

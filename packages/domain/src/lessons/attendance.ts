@@ -26,7 +26,7 @@ export const HEARTBEAT_MS = 5 * SECOND;
 export const PRESENCE_LAPSE_MS = 30 * SECOND;
 
 /** Stretches closer than this are one line of the log, which also bounds its length. */
-const LOG_GRAIN_MS = 2 * SECOND;
+export const LOG_GRAIN_MS = 2 * SECOND;
 
 const momentSchema = z.int().min(0);
 
