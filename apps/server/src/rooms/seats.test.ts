@@ -104,19 +104,38 @@ describe('one who waits alone', () => {
   });
 
   test.each([
-    [0, true],
-    [9.5, false],
+    [0, 'chargedAnyway'],
+    [9.5, 'notCharged'],
   ])(
     'from minute %d, after the rider only looked in, learns if it pays',
-    async (from, chargedIfAlone) => {
+    async (from, forecast) => {
       const booked = await bookedPair(server, { startsInMin: 0 });
       await attend(server, booked.lesson, { seats: ['camera'], from: 8.8, to: 8.9 });
       await attend(server, booked.lesson, { seats: ['coach'], from, to: 10.5 });
       await server.advance(10.5 * MINUTE);
       const coach = await knock(server.url, booked.provider, { roomName: booked.lesson.roomName });
       expect(await coach.next('joined')).toMatchObject({
-        standing: { reason: null, chargedIfAlone },
+        standing: { reason: null, forecast },
       });
+    },
+  );
+
+  test.each([
+    [6, 'chargedForWaiting'],
+    [16, 'chargedAnyway'],
+  ])(
+    'after a call that the rider ended at minute %d, learns whether to stay',
+    async (to, forecast) => {
+      const booked = await bookedPair(server, { startsInMin: 0 });
+      await attend(
+        server,
+        booked.lesson,
+        { seats: ['camera'], from: 0, to, voice: true, exit: 'end' },
+        { seats: ['coach'], from: 0, to, voice: true },
+      );
+      await server.advance(17 * MINUTE);
+      const coach = await knock(server.url, booked.provider, { roomName: booked.lesson.roomName });
+      expect(await coach.next('joined')).toMatchObject({ standing: { reason: null, forecast } });
     },
   );
 

@@ -13,15 +13,21 @@ import {
   type Scheduled,
 } from '../lessons/index.ts';
 
+/**
+ * What becomes of the credits if nobody else comes: they are charged whether or not the one who is
+ * in the room stays, only if they wait to the end, or not at all.
+ */
+export type Forecast = 'chargedAnyway' | 'chargedForWaiting' | 'notCharged';
+
 /** What the people in a room are told about the lesson's credits. */
 export interface RoomStanding {
   /** How the lesson was settled, once it has been. */
   reason: OutcomeReason | null;
-  /** For one who waits alone after the first 10 minutes: is it charged if they wait to the end? */
-  chargedIfAlone: boolean | null;
+  /** For one who is alone in the room after the first 10 minutes. */
+  forecast: Forecast | null;
 }
 
-export const UNDECIDED: RoomStanding = { reason: null, chargedIfAlone: null };
+export const UNDECIDED: RoomStanding = { reason: null, forecast: null };
 
 export function roomStanding(
   lesson: Scheduled & Pick<RoomStanding, 'reason'>,
@@ -36,8 +42,12 @@ export function roomStanding(
   const waitedOut = log.map((entry) =>
     entry.open && now <= entry.to + PRESENCE_LAPSE_MS ? { ...entry, to: end } : entry,
   );
-  const outcome = settlement(lesson, { log: waitedOut, outages }, end + REPORTS_WITHIN_MS);
-  return { reason, chargedIfAlone: isCharged({ reason: outcome }) };
+  // A rider who has ended the lesson can take that back, so an end is nothing to rely on.
+  const certain = log.filter(({ kind }) => kind !== 'end');
+  const chargedOn = (lines: Evidence['log']): boolean =>
+    isCharged({ reason: settlement(lesson, { log: lines, outages }, end + REPORTS_WITHIN_MS) });
+  if (chargedOn(certain)) return { reason, forecast: 'chargedAnyway' };
+  return { reason, forecast: chargedOn(waitedOut) ? 'chargedForWaiting' : 'notCharged' };
 }
 
 export type CreditNotice =
@@ -46,13 +56,13 @@ export type CreditNotice =
   | 'riderAbsentReleased'
   | 'missedCharged'
   | 'released'
-  | 'aloneCharged'
-  | 'aloneReleased';
+  | Forecast;
 
 export const CHARGED_NOTICES: readonly CreditNotice[] = [
   'riderAbsentCharged',
   'missedCharged',
-  'aloneCharged',
+  'chargedAnyway',
+  'chargedForWaiting',
 ];
 
 /** What there is to say of the credits, or null for a lesson that is going as booked. */
@@ -65,6 +75,5 @@ export function creditNotice(standing: RoomStanding, waiting: boolean): CreditNo
   }
   if (noShow?.charged) return 'missedCharged';
   if (isUnpaid(standing)) return 'released';
-  if (!waiting || standing.chargedIfAlone === null) return null;
-  return standing.chargedIfAlone ? 'aloneCharged' : 'aloneReleased';
+  return waiting ? standing.forecast : null;
 }

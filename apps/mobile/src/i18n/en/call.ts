@@ -190,11 +190,15 @@ export const call = {
         detail: '{{name}} waited for you, so you paid {{credits}}.',
       },
       released: { headline: 'Not charged', detail: 'You have your {{credits}} back.' },
-      aloneCharged: {
+      chargedAnyway: {
+        headline: 'Coach has left',
+        detail: 'The price of {{credits}} stands, whether or not {{name}} comes back.',
+      },
+      chargedForWaiting: {
         headline: 'No coach',
         detail: '{{name}} is not here. You pay {{credits}} even if they do not come.',
       },
-      aloneReleased: {
+      notCharged: {
         headline: 'No coach',
         detail: "{{name}} is not here. If they don't come, you get your {{credits}} back.",
       },
@@ -221,12 +225,16 @@ export const call = {
         detail: 'You waited for {{name}}, so you earn {{credits}}.',
       },
       released: { headline: 'This lesson is unpaid', detail: '{{name}} has their credits back.' },
-      aloneCharged: {
+      chargedAnyway: {
+        headline: 'You are paid',
+        detail: '{{name}} has left. You earn {{credits}}, and may leave too. The room stays open.',
+      },
+      chargedForWaiting: {
         headline: 'You are paid for waiting',
         detail:
           "{{name}} is not here. Stay to the end, and you earn {{credits}} even if they don't come.",
       },
-      aloneReleased: {
+      notCharged: {
         headline: 'Unpaid so far',
         detail: "{{name}} is not here. If they don't come, this lesson is unpaid.",
       },

@@ -194,11 +194,15 @@ export const call: typeof english = {
         detail: '{{name}} te esperó, así que pagaste {{credits}}.',
       },
       released: { headline: 'Sin cobro', detail: 'Recuperaste {{credits}}.' },
-      aloneCharged: {
+      chargedAnyway: {
+        headline: 'Ya se fue',
+        detail: 'Se mantiene el precio de {{credits}}, vuelva o no {{name}}.',
+      },
+      chargedForWaiting: {
         headline: 'Sin entrenador',
         detail: '{{name}} no está. Pagas {{credits}} aunque no venga.',
       },
-      aloneReleased: {
+      notCharged: {
         headline: 'Sin entrenador',
         detail: '{{name}} no está. Si no viene, recuperas {{credits}}.',
       },
@@ -225,11 +229,15 @@ export const call: typeof english = {
         detail: 'Esperaste a {{name}}, así que ganas {{credits}}.',
       },
       released: { headline: 'Esta clase no se paga', detail: '{{name}} recuperó sus créditos.' },
-      aloneCharged: {
+      chargedAnyway: {
+        headline: 'Cobras la clase',
+        detail: '{{name}} se fue. Ganas {{credits}} y puedes salir. La sala sigue abierta.',
+      },
+      chargedForWaiting: {
         headline: 'La espera se paga',
         detail: '{{name}} no está. Si te quedas hasta el final, ganas {{credits}} aunque no venga.',
       },
-      aloneReleased: {
+      notCharged: {
         headline: 'Por ahora no se paga',
         detail: '{{name}} no está. Si no viene, esta clase no se paga.',
       },

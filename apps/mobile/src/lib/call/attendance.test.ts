@@ -174,9 +174,9 @@ describe('what becomes of the credits', () => {
 
   test('is forecast for one who waits on an open lesson, until the other comes', async () => {
     const coach = enter(room, 'coach');
-    room.standing = { reason: null, chargedIfAlone: false };
+    room.standing = { reason: null, forecast: 'notCharged' };
     await pass(MINUTE);
-    expect([coach.call.view.notice, coach.spoken]).toEqual(['aloneReleased', ['notice']]);
+    expect([coach.call.view.notice, coach.spoken]).toEqual(['notCharged', ['notice']]);
     enter(room, 'camera');
     await pass(SECOND);
     expect(coach.call.view.notice).toBeNull();
