@@ -68,6 +68,14 @@ test("a ride is logged from the rider's habits, and is in AsyncStorage with no s
   ]);
 });
 
+test('a score can be typed with a decimal comma', async () => {
+  await show('RideForm');
+  await press('Add a result');
+  fireEvent.changeText(await screen.findByLabelText('Score'), '70,5');
+  await press('Save ride');
+  await waitFor(async () => expect(await outbox()).toMatchObject([{ result: reining(70.5) }]));
+});
+
 test('the horse form names a bad height, then sends only what changed', async () => {
   await show('HorseForm', { horseId });
   fireEvent.changeText(await screen.findByLabelText('Height'), '15.7');
