@@ -1,3 +1,2 @@
 export * from './listeners.ts';
 export * from './store.ts';
-export * from './turns.ts';

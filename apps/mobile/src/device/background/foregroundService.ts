@@ -1,5 +1,5 @@
-import { createTurns } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
+import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type { ForegroundJob, ForegroundNotice } from './foregroundService.types';
@@ -15,7 +15,7 @@ const START_DEADLINE = 10 * SECOND;
 
 const held = new Map<ForegroundJob, ForegroundNotice>();
 let startedFor: ForegroundJob[] = [];
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 function notification({ title, body, progress }: ForegroundNotice) {
   return {

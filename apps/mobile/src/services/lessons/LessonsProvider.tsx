@@ -1,6 +1,6 @@
-import { createTurns } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
 import { LESSON_REMINDER_PREFIX, type Lesson } from '@railside/domain/lessons';
+import pLimit from 'p-limit';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { NoteOutboxContext, sendNoteChange } from '../../api/lessonNotes';
 import { useLessons } from '../../api/lessons';
@@ -42,7 +42,7 @@ async function scheduleReminders(
   }
 }
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 /** The phone reminds by itself, since the arena may have no signal for the server's reminder. */
 function useLessonReminders(): void {

@@ -1,5 +1,5 @@
-import { createTurns } from '@railside/client/state';
 import { MINUTE } from '@railside/domain/core';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { notifications } from '../../device/system/notifications';
 import { i18n } from '../../i18n';
@@ -10,7 +10,7 @@ const ID = 'upload-unfinished';
 /** A notice that would move by less than this is left where it is. */
 const CLOSE_ENOUGH = 5 * MINUTE;
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 async function withdraw(): Promise<void> {
   await Promise.all([notifications.cancel(ID), notifications.dismiss(ID)]);
