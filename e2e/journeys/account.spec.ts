@@ -5,6 +5,7 @@ import { walletApi } from '@railside/domain/wallet';
 import { issueResetCode } from '../../apps/server/src/accounts/passwords.ts';
 import { endSessionsOf } from '../../apps/server/src/accounts/sessions.ts';
 import { notify } from '../../apps/server/src/notifications/notify.ts';
+import { worded } from '../../apps/server/src/notifications/notify.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const PASSWORD = 'correct horse';
@@ -145,7 +146,7 @@ test('a notification arrives live, in the chosen language, and opens its item', 
 
   await notify(server.ctx, rider.id, {
     data: { kind: 'wallet' },
-    text: () => ({ en: ['Credits added', 'Enjoy'], es: ['Créditos añadidos', 'Disfruta'] }),
+    text: worded('money.granted', { credits: 10 }),
   });
   await press(page, 'Notificaciones, 1 sin leer');
   await page.getByRole('button', { name: /Créditos añadidos.*Nuevo/ }).press('Enter');
