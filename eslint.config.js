@@ -80,6 +80,10 @@ const framework = {
   message: 'Engines import no React or native code: they are handed their devices.',
   allowTypeImports: true,
 };
+const testHelpers = {
+  regex: '/testing(\\.ts$|/|$)',
+  message: 'Only tests import their helpers. A change to a helper rebuilds nothing that ships.',
+};
 const outsideDomain = {
   regex: '^(node:|@railside/|react|expo|fastify|drizzle|pg$)',
   message: 'The domain is pure: no I/O and no framework.',
@@ -187,6 +191,11 @@ export default defineConfig(
     files: [`${SERVER}/platform/**/*.ts`],
     ignores: TESTS,
     rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/testing/**', '**/testing.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [testHelpers] }] },
   },
   importInOrder(APP, APP_LAYERS),
   importInOrder(SERVER, SERVER_LAYERS),

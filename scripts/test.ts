@@ -1,4 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { availableParallelism } from 'node:os';
+import { ROOT } from './lib/root.ts';
 import { runSteps, type Count, type Step } from './lib/steps.ts';
 
 const cores = availableParallelism();
@@ -16,14 +18,21 @@ function playwrightCount(report: string): Count {
   return { passed: stats.expected + stats.flaky, failed: stats.unexpected };
 }
 
-const PROJECTS = [
-  'packages/domain',
-  'packages/client',
-  'apps/server',
-  'apps/console',
-  'apps/mobile',
-  '.',
-];
+const PROGRAMS = ['apps/server', 'apps/console', 'apps/mobile'];
+const PROJECTS = ['packages/domain', 'packages/client', ...PROGRAMS, '.'];
+
+/** The Vitest files whose paths hold one of `filters`, or all of them. */
+function unitTests(...filters: string[]): Step {
+  return {
+    name: 'unit',
+    command: (report) => [
+      'vitest',
+      ...['run', ...filters, '--maxWorkers', String(cores)],
+      ...['--reporter', 'dot', '--reporter', 'json', '--outputFile.json', report],
+    ],
+    count: jestCount,
+  };
+}
 
 // The browser tests take longest and wait for the build, so those two come first.
 const STEPS: Step[] = [
@@ -35,15 +44,7 @@ const STEPS: Step[] = [
     env: (report) => ({ PLAYWRIGHT_JSON_OUTPUT_FILE: report }),
     count: playwrightCount,
   },
-  {
-    name: 'unit',
-    command: (report) => [
-      'vitest',
-      ...['run', '--maxWorkers', String(cores), '--reporter', 'dot', '--reporter', 'json'],
-      ...['--outputFile.json', report],
-    ],
-    count: jestCount,
-  },
+  unitTests(),
   {
     name: 'phone',
     folder: 'apps/mobile',
@@ -56,15 +57,47 @@ const STEPS: Step[] = [
   { name: 'format', patient: true, command: () => ['prettier', '--check', '--cache', '.'] },
 ];
 
-const asked = process.argv.slice(2);
-if (!asked.every((name) => STEPS.some((step) => step.name === name))) {
-  console.error(`Usage: npm test -- [${STEPS.map((step) => step.name).join('] [')}]`);
-  process.exit(2);
+/** The server's subjects whose tests need little video work and few extra processes. */
+const QUICK_SUBJECTS = 'accounts lessons providers records reviews rooms safety wallet'.split(' ');
+
+/** For everyday work: no builds, no browser and no screens, and style only where there are edits. */
+function quickSteps(): Step[] {
+  const git = (...args: string[]): string[] =>
+    execFileSync('git', [...args, '-z'], { cwd: ROOT, encoding: 'utf8' }).split('\0');
+  const edited = [
+    ...git('diff', 'HEAD', '--name-only', '--diff-filter=d'),
+    ...git('ls-files', '--others', '--exclude-standard'),
+  ].filter(Boolean);
+  const code = edited.filter((path) => /\.[jt]sx?$/.test(path));
+  const subjects = QUICK_SUBJECTS.map((subject) => `apps/server/src/${subject}/`);
+  const steps: Step[] = [
+    { name: 'types', command: () => ['tsc', '--build', ...PROGRAMS] },
+    unitTests('packages/', 'scripts/', 'apps/mobile/', 'apps/console/', ...subjects),
+  ];
+  if (code.length > 0) {
+    const options = ['--max-warnings', '0', '--no-warn-ignored'];
+    steps.push({ name: 'lint', command: () => ['eslint', ...options, ...code] });
+  }
+  if (edited.length > 0) {
+    const options = ['--check', '--ignore-unknown'];
+    steps.push({ name: 'format', command: () => ['prettier', ...options, ...edited] });
+  }
+  return steps;
 }
-const chosen = STEPS.filter((step) => asked.length === 0 || asked.includes(step.name));
-const steps = STEPS.filter(
-  (step) => chosen.includes(step) || chosen.some(({ after }) => after === step.name),
-);
+
+function stepsNamed(names: string[]): Step[] {
+  if (!names.every((name) => STEPS.some((step) => step.name === name))) {
+    console.error(`Usage: npm test -- quick | [${STEPS.map((step) => step.name).join('] [')}]`);
+    process.exit(2);
+  }
+  const chosen = STEPS.filter((step) => names.length === 0 || names.includes(step.name));
+  return STEPS.filter(
+    (step) => chosen.includes(step) || chosen.some(({ after }) => after === step.name),
+  );
+}
+
+const asked = process.argv.slice(2);
+const steps = asked.join() === 'quick' ? quickSteps() : stepsNamed(asked);
 
 console.log(`Running ${steps.map((step) => step.name).join(', ')} on ${cores} cores`);
 const { passed, failed } = await runSteps(steps, Math.max(2, cores - 1));
