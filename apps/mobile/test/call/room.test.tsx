@@ -212,11 +212,11 @@ describe('a phone call', () => {
   test("on the rider's phone tells the coach that they are not heard", async () => {
     await goLive('coach');
     otherSays('coach', 2, { interrupted: true, paused: true });
-    await screen.findByText("Another call: can't hear you");
+    await screen.findByText('Rider on a call');
     expect(screen.getByText(/They will hear you again when it ends/)).toBeOnTheScreen();
     otherSays('coach', 3, { paused: true });
     await screen.findByText(/They can still hear you/);
-    expect(screen.queryByText("Another call: can't hear you")).toBeNull();
+    expect(screen.queryByText('Rider on a call')).toBeNull();
   });
 
   test("on the coach's phone is said aloud to the rider", async () => {

@@ -162,7 +162,7 @@ export const call = {
     signal: { good: 'Good', fair: 'Fair', weak: 'Weak' },
     battery: "Rider's battery {{level}}",
     riderMuted: 'Rider muted',
-    riderInterrupted: "Another call: can't hear you",
+    riderInterrupted: 'Rider on a call',
     interrupted: 'A call or another app has their sound. They will hear you again when it ends.',
     flipRider: "Flip the rider's camera",
     zoom: 'Zoom, now {{times}}',

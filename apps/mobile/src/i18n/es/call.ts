@@ -167,7 +167,7 @@ export const call: typeof english = {
     signal: { good: 'Buena', fair: 'Regular', weak: 'Débil' },
     battery: 'Batería del jinete: {{level}}',
     riderMuted: 'Jinete silenciado',
-    riderInterrupted: 'Otra llamada: no te oye',
+    riderInterrupted: 'Jinete en una llamada',
     interrupted: 'Una llamada u otra app tiene su sonido. Volverá a oírte cuando termine.',
     flipRider: 'Cambiar la cámara del jinete',
     zoom: 'Zoom, ahora {{times}}',
