@@ -5,7 +5,7 @@ import { accountsApi } from '@railside/domain/accounts';
 import { DAY, MIB, MINUTE } from '@railside/domain/core';
 import { critiquesApi } from '@railside/domain/critiques';
 import { lessonsApi } from '@railside/domain/lessons';
-import { mediaApi, missingChunks, uploadsApi } from '@railside/domain/media';
+import { contentRange, mediaApi, missingSlices, uploadsApi } from '@railside/domain/media';
 import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { walletApi } from '@railside/domain/wallet';
@@ -14,6 +14,7 @@ import { railside } from './testing/cli.ts';
 import { clientFor } from './testing/client.ts';
 import { writePaddedClip } from './testing/clips.ts';
 import { temporaryFolder } from './testing/cluster.ts';
+import { rawChunk } from './testing/media.ts';
 import { launchServer } from './testing/process.ts';
 import { testProvider } from './testing/providers.ts';
 import { createRecord } from './testing/records.ts';
@@ -68,10 +69,17 @@ test('chunks alternate between servers, a worker makes the copy, and each deadli
   );
   const body = { sizeBytes: video.length };
   const ticket = await rider.call(uploadsApi.open, { params: { id }, body });
-  const chunks = missingChunks({ ...ticket, ...body }, []);
+  // Chunk 0 goes silent on the first server, and the second is sent the rest of it.
+  const dead = rawChunk(one.url, ticket, 0, { 'content-length': ticket.chunkBytes }).sending;
+  dead.write(video.subarray(0, 3 * MIB));
+  const status = () => riderOnTwo.call(uploadsApi.status, { params: { id: ticket.id } });
+  await expect.poll(status, PATIENTLY).toMatchObject({ partial: [{ index: 0, bytes: 3 * MIB }] });
+  cleanup.defer(() => void dead.destroy());
+  const chunks = missingSlices(await status());
   expect(chunks).toHaveLength(3);
-  for (const { index, offset, length } of chunks) {
+  for (const { index, from, offset, length } of chunks) {
     await (index % 2 ? rider : riderOnTwo).call(uploadsApi.putChunk, {
+      headers: { 'content-range': contentRange({ from, length }) },
       params: { id: ticket.id, n: index },
       file: video.subarray(offset, offset + length),
     });

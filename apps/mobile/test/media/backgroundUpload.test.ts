@@ -92,7 +92,7 @@ test('check 3: the upload completes behind a locked screen, and "Your ride is in
 test('the same lock stops an uploader that sends one chunk after another, on iOS only', async () => {
   const chaining = jest
     .spyOn(transport, 'send')
-    .mockImplementation((transfer) => sendInLanes(transfer, 1, stageAndSend));
+    .mockImplementation((transfer) => sendInLanes({ ...transfer, lanes: () => 1 }, stageAndSend));
   await startUpload();
   await phoneSystem.lockFor(10 * MINUTE);
   chaining.mockRestore();

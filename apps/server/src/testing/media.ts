@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
+import { request, type ClientRequest, type OutgoingHttpHeaders } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
+import { routePath } from '@railside/domain/core';
 import { mediaApi, missingChunks, uploadsApi, type UploadTicket } from '@railside/domain/media';
 import { recordsApi, type Ride } from '@railside/domain/records';
 import type { Client } from './client.ts';
@@ -63,4 +65,23 @@ export async function storedHash(rider: Client, rideId: string): Promise<string>
 export async function openEmptyUpload(rider: Client, sizeBytes: number): Promise<UploadTicket> {
   const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
   return rider.call(uploadsApi.open, { params: { id }, body: { sizeBytes } });
+}
+
+/** A chunk request whose body the test writes by hand. Its status is undefined if it was cut. */
+export function rawChunk(
+  url: string,
+  { id, token }: UploadTicket,
+  n: number,
+  headers: OutgoingHttpHeaders = {},
+): { sending: ClientRequest; status: Promise<number | undefined> } {
+  const sending = request(url + routePath(uploadsApi.putChunk, { id, n }), {
+    method: 'PUT',
+    agent: false,
+    headers: { authorization: `Bearer ${token}`, ...headers },
+  });
+  const status = new Promise<number | undefined>((resolve) => {
+    sending.on('response', (answer) => resolve(answer.resume().statusCode));
+    sending.on('error', () => resolve(undefined));
+  });
+  return { sending, status };
 }

@@ -5,9 +5,9 @@ import { MAX_PHOTO_BYTES } from './limits.ts';
 import {
   audienceSchema,
   mediaLinkSchema,
+  openedUploadSchema,
   uploadOutcomeSchema,
   uploadStatusSchema,
-  uploadTicketSchema,
 } from './schemas.ts';
 import { storageUseSchema } from './storage.ts';
 
@@ -29,12 +29,13 @@ export const uploadsApi = {
       /** Refuses to take another upload's place, so that two phones never take turns at it. */
       unlessReplaced: z.boolean().optional(),
     }),
-    response: uploadTicketSchema,
+    response: openedUploadSchema,
   }),
   putChunk: route({
     method: 'PUT',
     path: '/uploads/:id/chunks/:n',
-    summary: 'Store one chunk. The last to arrive completes the upload',
+    summary:
+      'Store one chunk, or with a Content-Range header the rest of one that was cut. The last to arrive completes the upload',
     access: 'public',
     params: idParams.extend({ n: z.coerce.number<number>().int().min(0) }),
     fileBytes: CHUNK_BYTES,
@@ -43,7 +44,7 @@ export const uploadsApi = {
   status: route({
     method: 'GET',
     path: '/uploads/:id',
-    summary: 'The chunks received so far',
+    summary: 'The chunks received so far, whole and cut',
     access: 'public',
     params: idParams,
     response: uploadStatusSchema,

@@ -23,8 +23,14 @@ export const uploadStatusSchema = uploadOutcomeSchema.extend({
   chunkBytes: z.int(),
   /** The chunks that are safely stored, in order. */
   chunks: z.array(z.int()),
+  /** The chunks that were cut, each with how many of its first bytes were kept. */
+  partial: z.array(z.object({ index: z.int(), bytes: z.int() })),
 });
 export type UploadStatus = z.infer<typeof uploadStatusSchema>;
+
+/** The status comes with the ticket, so that sending can start a round trip sooner. */
+export const openedUploadSchema = uploadStatusSchema.extend(uploadTicketSchema.shape);
+export type OpenedUpload = z.infer<typeof openedUploadSchema>;
 
 /** A video as it is shown: upright, with square pixels. */
 export const videoShapeSchema = z.object({

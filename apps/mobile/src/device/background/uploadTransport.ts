@@ -1,7 +1,8 @@
-import { CHUNK_BYTES, type Chunk, type UploadOutcome } from '@railside/domain/media';
+import { CHUNK_BYTES, type Slice, type UploadOutcome } from '@railside/domain/media';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { NO_ANSWER, readChunkAnswer, UploadError } from '../../lib/uploads/errors';
+import { MOST_LANES } from '../../lib/uploads/lanes';
 import {
   handOverAll,
   sendInLanes,
@@ -13,7 +14,6 @@ import type { LocalVideo, Transfer, Transport } from '../../lib/uploads/types';
 import { deleteIfThere, localFile, readPart } from '../storage/localFiles';
 import { serverAddress } from '../system/serverAddress';
 
-const ANDROID_LANES = 2;
 const handsOver = Platform.OS === 'ios';
 
 /** Not the cache: iOS may purge that while the system is still sending from it. */
@@ -26,13 +26,13 @@ export function removeSlices(video: LocalVideo): void {
   deleteIfThere(slicesOf(video));
 }
 
-/** Free space, less the slices that sending a video needs: all of it on iOS, two chunks on Android. */
+/** Free space, less the slices that sending a video needs: all of it on iOS, a chunk for each lane on Android. */
 export function roomAfter(sizeBytes: number): number {
-  const borrowed = handsOver ? sizeBytes : Math.min(sizeBytes, ANDROID_LANES * CHUNK_BYTES);
+  const borrowed = handsOver ? sizeBytes : Math.min(sizeBytes, MOST_LANES * CHUNK_BYTES);
   return Paths.availableDiskSpace - borrowed;
 }
 
-async function upload(slice: File, transfer: Transfer, chunk: Chunk): Promise<UploadOutcome> {
+async function upload(slice: File, transfer: Transfer, chunk: Slice): Promise<UploadOutcome> {
   const { path, headers } = chunkRequest(transfer.ticket, chunk);
   const task = slice.createUploadTask(serverAddress.get() + path, {
     httpMethod: 'PUT',
@@ -59,7 +59,7 @@ const stageChunk: StageChunk = async (transfer, chunk) => {
   const bytes = await readPart(localFile(transfer.video.fileName), chunk.offset, chunk.length);
   if (bytes.length !== chunk.length) throw new UploadError('file_missing');
   if (Paths.availableDiskSpace < chunk.length) throw new UploadError('phone_full');
-  const slice = new File(slicesOf(transfer.video), String(chunk.index));
+  const slice = new File(slicesOf(transfer.video), `${chunk.index}-${chunk.from}`);
   slice.parentDirectory.create({ intermediates: true, idempotent: true });
   await slice.write(bytes);
   return () => upload(slice, transfer, chunk);
@@ -74,6 +74,6 @@ export const transport: Transport = {
     if (!localFile(transfer.video.fileName).exists) throw new UploadError('file_missing');
     removeSlices(transfer.video);
     if (handsOver) return handOverAll(transfer, stageChunk);
-    return sendInLanes(transfer, ANDROID_LANES, stageAndSend);
+    return sendInLanes(transfer, stageAndSend);
   },
 };

@@ -1,21 +1,21 @@
 import { MINUTE } from '@railside/domain/core';
-import type { Chunk, UploadOutcome } from '@railside/domain/media';
+import type { Slice, UploadOutcome } from '@railside/domain/media';
 import axios from 'axios';
 import { NO_ANSWER, readChunkAnswer, UploadError } from '../../lib/uploads/errors';
-import { BROWSER_LANES, sendInLanes } from '../../lib/uploads/senders';
+import { sendInLanes } from '../../lib/uploads/senders';
 import { chunkRequest } from '../../lib/uploads/server';
 import type { Transfer, Transport } from '../../lib/uploads/types';
 import { localBlob } from '../storage/localFiles.web';
 import { serverAddress } from '../system/serverAddress';
 
-/** A connection can die without closing, and a browser would wait on it for ever. */
+/** A browser would wait for ever on one dead connection. Android's client has this limit built in. */
 const LONGEST_SILENCE = MINUTE;
 
 /** A browser slices a file without copying it. */
 export const roomAfter = (): number => Infinity;
 export const removeSlices = (): void => undefined;
 
-async function put(video: Blob, transfer: Transfer, chunk: Chunk): Promise<UploadOutcome> {
+async function put(video: Blob, transfer: Transfer, chunk: Slice): Promise<UploadOutcome> {
   const { path, headers } = chunkRequest(transfer.ticket, chunk);
   const silence = new AbortController();
   const watch = (): ReturnType<typeof setTimeout> =>
@@ -49,6 +49,6 @@ export const transport: Transport = {
   async send(transfer) {
     const video = await localBlob(transfer.video.fileName);
     if (!video) throw new UploadError('file_missing');
-    await sendInLanes(transfer, BROWSER_LANES, (_, chunk) => put(video, transfer, chunk));
+    await sendInLanes(transfer, (lane, chunk) => put(video, lane, chunk));
   },
 };

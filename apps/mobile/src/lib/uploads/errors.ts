@@ -21,6 +21,11 @@ export function codeOf(error: unknown): string {
   return error.code === 'unavailable' ? NO_ANSWER : error.code;
 }
 
+/** Whether a chunk's connection broke or timed out, as told by the phone, the server or a proxy. */
+export function wasCut(code: string): boolean {
+  return [NO_ANSWER, 'interrupted', 'http_408', 'http_502', 'http_504'].includes(code);
+}
+
 const FINAL_CAUSES = [
   'phone_full',
   'server_full',

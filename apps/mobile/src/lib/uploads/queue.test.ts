@@ -87,7 +87,7 @@ describe('a video stays on the phone', () => {
 
 test('a queue that release 0.1.0 stored carries on where it stopped', async () => {
   const plan = { id: 'a', rideId: 'a', sizeBytes: 4 * CHUNK, chunkBytes: CHUNK };
-  world.uploads.set('a', { ...plan, chunks: [0, 1], state: 'uploading', fault: null });
+  world.uploads.set('a', { ...plan, chunks: [0, 1], partial: [], state: 'uploading', fault: null });
   const video = '{"fileId":"first","fileName":"first","sizeBytes":40,"shape":null,"recorded":true}';
   const ticket = '{"id":"a","chunkBytes":10,"token":"a"}';
   await world.storage.set(

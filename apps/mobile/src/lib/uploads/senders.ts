@@ -1,17 +1,14 @@
-import type { Chunk, UploadOutcome } from '@railside/domain/media';
+import type { Slice, UploadOutcome } from '@railside/domain/media';
 import { codeOf, UploadError } from './errors';
 import type { Transfer } from './types';
 
-/** A browser opens six connections to a server, and the app's own requests need one. */
-export const BROWSER_LANES = 5;
-
 /** Sends one chunk. It rejects with an `UploadError`, and soon after `transfer.signal` aborts. */
-export type PutChunk = (transfer: Transfer, chunk: Chunk) => Promise<UploadOutcome>;
+export type PutChunk = (transfer: Transfer, chunk: Slice) => Promise<UploadOutcome>;
 
 /** Copies a chunk to a file of its own, and returns the call that gives that file to the system. */
 export type StageChunk = (
   transfer: Transfer,
-  chunk: Chunk,
+  chunk: Slice,
 ) => Promise<() => Promise<UploadOutcome>>;
 
 function throwIfStopped(failures: unknown[], { aborted }: AbortSignal): void {
@@ -20,25 +17,81 @@ function throwIfStopped(failures: unknown[], { aborted }: AbortSignal): void {
 }
 
 /**
- * Keeps `lanes` chunks in flight, for as long as JavaScript runs. After a failure the other lanes
- * finish their chunks and take no more.
+ * Keeps as many chunks in flight as the transfer has lanes, for as long as JavaScript runs. After a
+ * failure the other lanes finish their chunks and take no more.
  */
-export async function sendInLanes(transfer: Transfer, lanes: number, put: PutChunk): Promise<void> {
+export async function sendInLanes(transfer: Transfer, put: PutChunk): Promise<void> {
   const waiting = [...transfer.chunks].reverse();
   const failures: unknown[] = [];
-  const lane = async (): Promise<void> => {
-    while (failures.length === 0 && !transfer.signal.aborted) {
+  const running = new Set<Promise<unknown>>();
+  const watched: Transfer = {
+    ...transfer,
+    onProgress(chunk, sentBytes) {
+      transfer.onProgress(chunk, sentBytes);
+      fillLanes();
+    },
+  };
+
+  function fillLanes(): void {
+    while (running.size < transfer.lanes() && failures.length === 0 && !transfer.signal.aborted) {
       const chunk = waiting.pop();
       if (!chunk) return;
-      try {
-        transfer.onStored(chunk, await put(transfer, chunk));
-      } catch (error) {
-        failures.push(error);
-      }
+      const sending: Promise<unknown> = put(watched, chunk)
+        .then((outcome) => transfer.onStored(chunk, outcome))
+        .catch((error: unknown) => failures.push(error))
+        .finally(() => {
+          running.delete(sending);
+          fillLanes();
+        });
+      running.add(sending);
     }
-  };
-  await Promise.all(Array.from({ length: lanes }, lane));
+  }
+
+  fillLanes();
+  while (running.size > 0) await Promise.all(running);
   throwIfStopped(failures, transfer.signal);
+}
+
+/**
+ * When a connection is lost, iOS sends the same file again from its first byte, and all that the app
+ * sees is progress going backwards. If the server has kept more than that, the rest of the chunk is
+ * handed over in its place. The old task goes only then, since JavaScript may stop at any moment.
+ */
+async function stageResumably(
+  stage: StageChunk,
+  transfer: Transfer,
+  chunk: Slice,
+): ReturnType<StageChunk> {
+  const replaced = new AbortController();
+  let sent = 0;
+  let checking = Promise.resolve();
+  let successor: Promise<UploadOutcome> | undefined;
+
+  async function skipAhead(): Promise<void> {
+    const rest = successor ? undefined : await transfer.restOf(chunk);
+    if (!rest || rest.from <= chunk.from + sent) return;
+    const startRest = await stageResumably(stage, transfer, rest);
+    successor = startRest();
+    replaced.abort();
+    await successor;
+  }
+
+  function onProgress(_: Slice, sentBytes: number): void {
+    if (successor) return;
+    // If the check fails, the old task simply carries on.
+    if (sentBytes < sent) checking = checking.then(skipAhead).catch(() => undefined);
+    sent = sentBytes;
+    transfer.onProgress(chunk, sentBytes);
+  }
+
+  const signal = AbortSignal.any([transfer.signal, replaced.signal]);
+  const start = await stage({ ...transfer, signal, onProgress }, chunk);
+  return async () => {
+    const first = start();
+    await Promise.allSettled([first]);
+    await checking;
+    return successor ?? first;
+  };
 }
 
 /**
@@ -52,7 +105,7 @@ export async function handOverAll(transfer: Transfer, stage: StageChunk): Promis
   try {
     for (const chunk of transfer.chunks) {
       if (transfer.signal.aborted) break;
-      const start = await stage(transfer, chunk);
+      const start = await stageResumably(stage, transfer, chunk);
       sending.push(
         start().then(
           (outcome) => transfer.onStored(chunk, outcome),

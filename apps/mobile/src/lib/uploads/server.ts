@@ -1,6 +1,6 @@
 import { ApiError, isOffline, type ApiClient, type RequestOptions } from '@railside/client/api';
 import { MINUTE, routePath } from '@railside/domain/core';
-import { uploadsApi, type Chunk, type UploadTicket } from '@railside/domain/media';
+import { contentRange, uploadsApi, type Slice, type UploadTicket } from '@railside/domain/media';
 import { NO_ANSWER, UploadError } from './errors';
 import type { UploadServer } from './types';
 
@@ -17,11 +17,15 @@ function bearer({ token }: UploadTicket): Record<string, string> {
 /** Where a chunk goes, for transports that make the request themselves. */
 export function chunkRequest(
   ticket: UploadTicket,
-  { index }: Chunk,
+  chunk: Slice,
 ): { path: string; headers: Record<string, string> } {
   return {
-    path: routePath(uploadsApi.putChunk, { id: ticket.id, n: index }),
-    headers: { ...bearer(ticket), 'Content-Type': 'application/octet-stream' },
+    path: routePath(uploadsApi.putChunk, { id: ticket.id, n: chunk.index }),
+    headers: {
+      ...bearer(ticket),
+      'Content-Type': 'application/octet-stream',
+      ...(chunk.from > 0 && { 'Content-Range': contentRange(chunk) }),
+    },
   };
 }
 

@@ -1,11 +1,11 @@
 import { systemTimers } from '@railside/client/player';
-import { chunkCount, type UploadStatus } from '@railside/domain/media';
+import { chunkCount, type Slice, type UploadStatus } from '@railside/domain/media';
 import { vi } from 'vitest';
 import { MemoryStorage } from '../journal/testing/memory';
 import { NO_ANSWER, UploadError } from './errors';
 import { UploadQueue } from './queue';
-import { handOverAll, sendInLanes, type PutChunk } from './senders';
-import type { FailureCause, LocalVideo, UploadDevices } from './types';
+import { handOverAll, sendInLanes } from './senders';
+import type { FailureCause, LocalVideo, Transfer, UploadDevices } from './types';
 
 export const CHUNK = 10;
 /** How long one chunk takes to send. */
@@ -18,7 +18,7 @@ export function videoOf(fileId: string, chunks = 4): LocalVideo {
 /** A phone and a server that keeps chunks in a map, on Vitest's fake clock. */
 export class UploadWorld {
   readonly uploads = new Map<string, UploadStatus>();
-  /** Each try at a chunk, as `<ride>:<chunk>`. */
+  /** Each try at a chunk, as `<ride>:<chunk>`, and `+<byte>` if it starts within the chunk. */
   readonly tries: string[] = [];
   readonly arrived: string[] = [];
   readonly failed: FailureCause[] = [];
@@ -29,6 +29,11 @@ export class UploadWorld {
   readonly unsentRides = new Set<string>();
   /** The codes that a chunk's next tries fail with, by chunk number. */
   readonly faults = new Map<number, string[]>();
+  /**
+   * What befalls a chunk's next tries, by chunk number: after so many bytes its connection is reset,
+   * goes silent, or is lost and made again by the system, which starts the request afresh.
+   */
+  readonly cuts = new Map<number, { after: number; how: 'reset' | 'silent' | 'restarted' }[]>();
   journalSync = Promise.resolve();
   reachable = true;
   handsOver = false;
@@ -54,12 +59,26 @@ export class UploadWorld {
     return upload;
   }
 
-  private async put(id: string, index: number, signal: AbortSignal): Promise<UploadStatus> {
-    this.tries.push(`${id}:${index}`);
-    await new Promise<void>((resolve, reject) => {
-      setTimeout(resolve, CHUNK_MS);
-      signal.addEventListener('abort', () => reject(new UploadError(NO_ANSWER)));
-    });
+  private async put(
+    { ticket: { id }, signal, onProgress }: Transfer,
+    chunk: Slice,
+  ): Promise<UploadStatus> {
+    const { index, from } = chunk;
+    const takes = (milliseconds?: number): Promise<void> =>
+      new Promise((resolve, reject) => {
+        if (milliseconds) setTimeout(resolve, milliseconds);
+        signal.addEventListener('abort', () => reject(new UploadError(NO_ANSWER)));
+      });
+    this.tries.push(`${id}:${index}${from ? `+${from}` : ''}`);
+    await takes(CHUNK_MS);
+    const cut = this.cuts.get(index)?.shift();
+    if (cut) {
+      onProgress(chunk, cut.after);
+      this.find(id).partial = [{ index, bytes: from + cut.after }];
+      if (cut.how === 'reset') throw new UploadError(NO_ANSWER);
+      if (cut.how === 'restarted') onProgress(chunk, 0);
+      await takes(cut.how === 'restarted' ? CHUNK_MS : undefined);
+    }
     const upload = this.find(id);
     const fault = this.faults.get(index)?.shift();
     if (fault) throw new UploadError(fault);
@@ -91,13 +110,12 @@ export class UploadWorld {
       transport: {
         handsOver: this.handsOver,
         send: (transfer) => {
-          const put: PutChunk = ({ ticket, signal }, { index }) =>
-            this.put(ticket.id, index, signal);
-          if (!this.handsOver) return sendInLanes(transfer, 1, put);
-          return handOverAll(transfer, async (_, chunk) => {
+          const put = this.put.bind(this);
+          if (!this.handsOver) return sendInLanes({ ...transfer, lanes: () => 1 }, put);
+          return handOverAll(transfer, async (task, chunk) => {
             if (this.roomForSlices === 0) throw new UploadError('phone_full');
             this.roomForSlices -= 1;
-            return () => put(transfer, chunk).finally(() => (this.roomForSlices += 1));
+            return () => put(task, chunk).finally(() => (this.roomForSlices += 1));
           });
         },
       },
@@ -105,10 +123,16 @@ export class UploadWorld {
         open: async ({ rideId: id, video: { sizeBytes } }) => {
           if (!this.reachable) throw new UploadError(NO_ANSWER);
           const plan = { id, rideId: id, sizeBytes, chunkBytes: CHUNK };
-          this.uploads.set(id, { ...plan, chunks: [], state: 'uploading', fault: null });
-          return { ...plan, token: id };
+          this.uploads.set(id, {
+            ...plan,
+            chunks: [],
+            partial: [],
+            state: 'uploading',
+            fault: null,
+          });
+          return { ...structuredClone(this.find(id)), token: id };
         },
-        status: async ({ id }) => ({ ...this.find(id), chunks: [...this.find(id).chunks] }),
+        status: async ({ id }) => structuredClone(this.find(id)),
         complete: async ({ id }) => this.find(id),
         cancel: async ({ id }) => void this.uploads.delete(this.find(id).id),
       },

@@ -1,6 +1,7 @@
 import type { Timers } from '@railside/client/player';
 import type {
-  Chunk,
+  OpenedUpload,
+  Slice,
   UploadOutcome,
   UploadStatus,
   UploadTicket,
@@ -76,10 +77,15 @@ export interface Transfer {
   ticket: UploadTicket;
   /** For a system that sends while the app sleeps. Elsewhere the queue stops the transfer itself. */
   wifiOnly: boolean;
-  chunks: Chunk[];
+  /** Of a chunk that was cut, only the bytes that the server lacks. */
+  chunks: Slice[];
   signal: AbortSignal;
-  onProgress(chunk: Chunk, sentBytes: number): void;
-  onStored(chunk: Chunk, outcome: UploadOutcome): void;
+  /** How many chunks to send at once, which changes with the link. */
+  lanes(): number;
+  /** Asks the server what it now lacks of a chunk. Undefined if it has all of it. */
+  restOf(chunk: Slice): Promise<Slice | undefined>;
+  onProgress(chunk: Slice, sentBytes: number): void;
+  onStored(chunk: Slice, outcome: UploadOutcome): void;
   /** The system holds every chunk and needs the app no longer. */
   onHandedOver(): void;
 }
@@ -93,7 +99,7 @@ export interface Transport {
 
 /** Each call rejects with an `UploadError`. */
 export interface UploadServer {
-  open(upload: StoredUpload, signal: AbortSignal): Promise<UploadTicket>;
+  open(upload: StoredUpload, signal: AbortSignal): Promise<OpenedUpload>;
   status(ticket: UploadTicket, signal: AbortSignal): Promise<UploadStatus>;
   complete(ticket: UploadTicket, signal: AbortSignal): Promise<UploadStatus>;
   cancel(ticket: UploadTicket): Promise<void>;

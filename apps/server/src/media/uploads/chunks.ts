@@ -1,64 +1,35 @@
-import { finished } from 'node:stream/promises';
-import { Readable } from 'node:stream';
-import { crc32 } from 'node:zlib';
 import { Refusal } from '@railside/domain/core';
-import { chunkAt, chunkCount, type Chunk } from '@railside/domain/media';
-import { and, eq, type SQL } from 'drizzle-orm';
+import type { Chunk } from '@railside/domain/media';
 import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
+import { limitPerKey } from '../../platform/limit-per-key.ts';
 import { uploadChunks, type UploadRow } from '../tables.ts';
 import { finishUpload, finishUploadLater } from './finish.ts';
-import { changeUpload, existing, findUpload, withUploadAlone } from './rows.ts';
+import { checkedRequest, spoolBody, type ChunkRequest, type Incoming } from './intake.ts';
+import { dropPieces, keptBytes, restorePieces } from './pieces.ts';
+import {
+  changeUpload,
+  existing,
+  findUpload,
+  isChunk,
+  storedChecksum,
+  withUploadAlone,
+} from './rows.ts';
+import { withSpool, type Spool } from './spool.ts';
 
-export interface ChunkRequest {
-  index: number;
-  /** Absent when the body's length was not stated. */
-  statedLength: number | undefined;
-  body: AsyncIterable<Uint8Array>;
-}
-
-function wrongLength({ index, length }: Chunk): Refusal {
-  return new Refusal(400, 'wrong_length', `Chunk ${index} must be ${length} bytes.`, { length });
-}
+/** Bounds the scratch space that one upload can take, with room for a few dead connections. */
+const spoolsOfChunk = limitPerKey(8);
 
 function differs({ index }: Chunk): Refusal {
   return new Refusal(409, 'chunk_differs', `Chunk ${index} was already sent with other bytes.`);
 }
 
-/** Passes a body on, never past the chunk's end, and sums it as it goes. */
-class MeasuredBody implements AsyncIterable<Uint8Array> {
-  checksum = 0;
-  private readonly chunk: Chunk;
-  private readonly body: AsyncIterable<Uint8Array>;
-
-  constructor(chunk: Chunk, body: AsyncIterable<Uint8Array>) {
-    this.chunk = chunk;
-    this.body = body;
-  }
-
-  async *[Symbol.asyncIterator](): AsyncIterator<Uint8Array> {
-    let length = 0;
-    for await (const bytes of this.body) {
-      length += bytes.length;
-      if (length > this.chunk.length) break;
-      this.checksum = crc32(bytes, this.checksum);
-      yield bytes;
-    }
-    if (length !== this.chunk.length) throw wrongLength(this.chunk);
-  }
-}
-
-function isChunk(upload: UploadRow, { index }: Chunk): SQL | undefined {
-  return and(eq(uploadChunks.uploadId, upload.id), eq(uploadChunks.index, index));
-}
-
-async function storedChecksum(
-  ctx: Context,
-  upload: UploadRow,
-  chunk: Chunk,
-): Promise<number | undefined> {
-  const [stored] = await ctx.db.select().from(uploadChunks).where(isChunk(upload, chunk));
-  return stored?.checksum;
+/** Refuses the rest of a chunk whose start is not kept, unless the whole of it has been stored. */
+async function refuseUnlessStored(ctx: Context, upload: UploadRow, chunk: Chunk): Promise<void> {
+  if ((await storedChecksum(ctx, upload, chunk)) !== undefined) return;
+  const from = await keptBytes(ctx, upload, chunk);
+  const message = `Chunk ${chunk.index} must be sent from its byte ${from}.`;
+  throw new Refusal(409, 'cannot_resume', message, { from });
 }
 
 async function countBytes(tx: Context, upload: UploadRow, added: number): Promise<UploadRow> {
@@ -79,7 +50,10 @@ async function acknowledge(
     .insert(uploadChunks)
     .values({ uploadId: upload.id, index: chunk.index, ...written })
     .onConflictDoNothing();
-  if (rowCount) return countBytes(tx, upload, chunk.length);
+  if (rowCount) {
+    await dropPieces(tx, upload, chunk);
+    return countBytes(tx, upload, chunk.length);
+  }
   if ((await storedChecksum(tx, upload, chunk)) === written.checksum) return upload;
   await tx.db.delete(uploadChunks).where(isChunk(upload, chunk));
   await countBytes(tx, upload, -chunk.length);
@@ -90,15 +64,18 @@ async function store(
   ctx: Context,
   upload: UploadRow,
   chunk: Chunk,
-  body: MeasuredBody,
+  spool: Spool,
 ): Promise<UploadRow> {
+  const checksum = await spool.checksum();
+  const earlier = await storedChecksum(ctx, upload, chunk);
+  // A repeat is compared and never written.
+  if (earlier === checksum) return existing(await findUpload(ctx, upload.id));
+  if (earlier !== undefined) throw differs(chunk);
+
   let receipt: string;
   try {
-    receipt = await ctx.blobs.writePart(
-      { key: upload.videoKey, handle: upload.handle },
-      chunk,
-      body,
-    );
+    const blob = { key: upload.videoKey, handle: upload.handle };
+    receipt = await ctx.blobs.writePart(blob, chunk, spool.path);
   } catch (error) {
     if (!(error instanceof BlobMissing)) throw error;
     // The upload was finished or cancelled while this chunk was on its way.
@@ -107,34 +84,39 @@ async function store(
     return current;
   }
   const acknowledged = await withUploadAlone(ctx, upload, (tx, current) =>
-    acknowledge(tx, current, chunk, { receipt, checksum: body.checksum }),
+    acknowledge(tx, current, chunk, { receipt, checksum }),
   );
   if (acknowledged === null) throw differs(chunk);
   return existing(acknowledged);
+}
+
+/** Only a chunk that is whole in its spool is stored, so requests that overlap can spoil nothing. */
+function spoolAndStore(ctx: Context, upload: UploadRow, incoming: Incoming): Promise<UploadRow> {
+  const { chunk, from } = incoming;
+  return withSpool(ctx.blobs, async (spool) => {
+    await spoolBody(ctx, upload, incoming, spool);
+    if (await restorePieces(ctx, upload, chunk, { spool, from })) {
+      return store(ctx, upload, chunk, spool);
+    }
+    const current = existing(await findUpload(ctx, upload.id));
+    await refuseUnlessStored(ctx, upload, chunk);
+    return current;
+  });
 }
 
 /** Stores a chunk durably, and completes the upload if it was the last one missing. */
 export async function receiveChunk(
   ctx: Context,
   upload: UploadRow,
-  { index, statedLength, body }: ChunkRequest,
+  request: ChunkRequest,
 ): Promise<UploadRow> {
-  const count = chunkCount(upload);
-  if (index >= count) {
-    throw new Refusal(400, 'no_such_chunk', `This upload's chunks are 0 to ${count - 1}.`);
+  const incoming = checkedRequest(upload, request);
+  const { chunk, from } = incoming;
+  if (from > 0 && from > (await keptBytes(ctx, upload, chunk))) {
+    await refuseUnlessStored(ctx, upload, chunk);
   }
-  const chunk = chunkAt(upload, index);
-  if ((statedLength ?? chunk.length) !== chunk.length) throw wrongLength(chunk);
-
-  const measured = new MeasuredBody(chunk, body);
-  const checksum = await storedChecksum(ctx, upload, chunk);
-  let current = upload;
-  if (checksum === undefined) {
-    current = await store(ctx, upload, chunk, measured);
-  } else {
-    // A repeat is compared and never written, so one that breaks off can spoil nothing.
-    await finished(Readable.from(measured).resume());
-    if (measured.checksum !== checksum) throw differs(chunk);
-  }
+  const current = await spoolsOfChunk(`${upload.id} ${chunk.index}`, () =>
+    spoolAndStore(ctx, upload, incoming),
+  );
   return current.storedBytes === current.sizeBytes ? finishUpload(ctx, current) : current;
 }

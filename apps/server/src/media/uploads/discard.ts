@@ -9,6 +9,7 @@ import { deletedIds } from '../../records/index.ts';
 import { isAnyOf } from '../../records/store.ts';
 import { BLOB_CLEANUP, deleteMedia } from '../library.ts';
 import { uploads, type UploadRow } from '../tables.ts';
+import { freeSpentPieces } from './pieces.ts';
 import { withUpload, writeRide } from './rows.ts';
 
 export const dropParts = defineJob({
@@ -21,8 +22,9 @@ export const dropParts = defineJob({
   },
 });
 
-export function freeParts(tx: Context, upload: UploadRow): Promise<void> {
-  return schedule(
+export async function freeParts(tx: Context, upload: UploadRow): Promise<void> {
+  await freeSpentPieces(tx, upload);
+  await schedule(
     tx,
     dropParts,
     { key: upload.videoKey, handle: upload.handle },

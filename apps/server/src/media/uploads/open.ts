@@ -5,8 +5,8 @@ import {
   CHUNK_BYTES,
   MAX_OPEN_UPLOADS,
   videoRefusal,
+  type OpenedUpload,
   type uploadsApi,
-  type UploadTicket,
 } from '@railside/domain/media';
 import { and, eq } from 'drizzle-orm';
 import { authenticate } from '../../accounts/callers.ts';
@@ -18,7 +18,7 @@ import { assertAccountHasRoom, assertStoreHasRoom } from '../storage.ts';
 import { uploads, type UploadRow } from '../tables.ts';
 import { sameToken } from '../tokens.ts';
 import { discardUploads, rideHasVideo } from './discard.ts';
-import { existing, findUpload, writeRide } from './rows.ts';
+import { existing, findUpload, statusOf, writeRide } from './rows.ts';
 
 type NewUpload = RouteRequest<typeof uploadsApi.open>['body'];
 
@@ -26,8 +26,8 @@ function uploadToken(ctx: Context, id: string): string {
   return keyedHash(ctx, 'upload', id);
 }
 
-export function ticketFor(ctx: Context, { id, chunkBytes }: UploadRow): UploadTicket {
-  return { id, chunkBytes, token: uploadToken(ctx, id) };
+export async function withTicket(ctx: Context, upload: UploadRow): Promise<OpenedUpload> {
+  return { ...(await statusOf(ctx, upload)), token: uploadToken(ctx, upload.id) };
 }
 
 /** The upload, for whoever holds its own token or its owner's access token. */

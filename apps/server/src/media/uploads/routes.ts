@@ -19,7 +19,8 @@ import {
   dropParts,
 } from './discard.ts';
 import { completeUpload, finishAfterCrash } from './finish.ts';
-import { admittedUpload, openUpload, ticketFor } from './open.ts';
+import { admittedUpload, openUpload, withTicket } from './open.ts';
+import { deleteSpentPieces } from './pieces.ts';
 import { rideWithProgress, statusOf } from './rows.ts';
 
 /** These routes sign nobody in, so this names the owner: their transactions take that account's turns. */
@@ -36,14 +37,15 @@ export const rideUploads: Subject = {
   routes: [
     serve(recordsApi.ride, (ctx, { user, params }) => rideWithProgress(ctx, user.id, params.id)),
     serve(uploadsApi.open, async (ctx, { user, params, body }) =>
-      ticketFor(ctx, await openUpload(ctx, user.id, params.id, body)),
+      withTicket(ctx, await openUpload(ctx, user.id, params.id, body)),
     ),
     serve(uploadsApi.putChunk, (ctx, call) => {
-      const stated = call.request.headers['content-length'];
+      const { 'content-length': statedLength, 'content-range': range } = call.request.headers;
       return asOwner(ctx, call, (theirs, upload) =>
         receiveChunk(theirs, upload, {
           index: call.params.n,
-          statedLength: stated === undefined ? undefined : Number(stated),
+          statedLength,
+          range,
           body: call.file,
         }),
       );
@@ -54,7 +56,7 @@ export const rideUploads: Subject = {
     ),
     serve(uploadsApi.cancel, (ctx, call) => asOwner(ctx, call, cancelUpload)),
   ],
-  jobs: [finishAfterCrash, dropParts, ...COPY_JOBS],
+  jobs: [finishAfterCrash, dropParts, deleteSpentPieces, ...COPY_JOBS],
   tidy: clearAbandonedUploads,
   listeners: [
     on(recordsEdited, (tx, { ownerId, edits }) => deleteRideMedia(tx, ownerId, edits)),

@@ -1,11 +1,11 @@
 import { notFound, Refusal } from '@railside/domain/core';
-import type { UploadStatus } from '@railside/domain/media';
+import type { Chunk, UploadStatus } from '@railside/domain/media';
 import type { Ride, RideFields } from '@railside/domain/records';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context.ts';
 import { prepared, transact } from '../../platform/db/database.ts';
 import { lockRide, ownedRide, writeRecords } from '../../records/index.ts';
-import { uploadChunks, uploads, type UploadRow } from '../tables.ts';
+import { uploadChunks, uploadPieces, uploads, type UploadRow } from '../tables.ts';
 
 const uploadQuery = prepared((db) =>
   db
@@ -99,6 +99,32 @@ export function storedChunks(
     .orderBy(uploadChunks.index);
 }
 
+export function isChunk(upload: UploadRow, { index }: Chunk): SQL | undefined {
+  return and(eq(uploadChunks.uploadId, upload.id), eq(uploadChunks.index, index));
+}
+
+/** Undefined for a chunk that has not been stored. */
+export async function storedChecksum(
+  ctx: Context,
+  upload: UploadRow,
+  chunk: Chunk,
+): Promise<number | undefined> {
+  const [stored] = await ctx.db.select().from(uploadChunks).where(isChunk(upload, chunk));
+  return stored?.checksum;
+}
+
+export function partialChunks(ctx: Context, uploadId: string): Promise<UploadStatus['partial']> {
+  return ctx.db
+    .select({ index: uploadPieces.index, bytes: sql<number>`max(${uploadPieces.endsAt})` })
+    .from(uploadPieces)
+    .where(eq(uploadPieces.uploadId, uploadId))
+    .groupBy(uploadPieces.index)
+    .orderBy(uploadPieces.index);
+}
+
 export async function statusOf(ctx: Context, upload: UploadRow): Promise<UploadStatus> {
-  return { ...upload, chunks: (await storedChunks(ctx, upload.id)).map(({ index }) => index) };
+  // In this order, a chunk that is stored between the two reads is still in one of the lists.
+  const partial = await partialChunks(ctx, upload.id);
+  const chunks = (await storedChunks(ctx, upload.id)).map(({ index }) => index);
+  return { ...upload, chunks, partial: partial.filter(({ index }) => !chunks.includes(index)) };
 }

@@ -1,15 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import { join } from 'node:path';
-import { DAY, HOUR, MINUTE, routePath } from '@railside/domain/core';
-import {
-  CHUNK_BYTES,
-  MAX_OPEN_UPLOADS,
-  MAX_VIDEO_BYTES,
-  uploadsApi,
-  type UploadTicket,
-} from '@railside/domain/media';
+import { DAY, HOUR, MINUTE } from '@railside/domain/core';
+import { CHUNK_BYTES, MAX_OPEN_UPLOADS, MAX_VIDEO_BYTES, uploadsApi } from '@railside/domain/media';
 import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -18,7 +11,7 @@ import { transact } from '../../platform/db/database.ts';
 import { lockJournal } from '../../records/store.ts';
 import { clientFor, type Client } from '../../testing/client.ts';
 import { writePaddedClip } from '../../testing/clips.ts';
-import { sha256, storedHash } from '../../testing/media.ts';
+import { rawChunk, sha256, storedHash } from '../../testing/media.ts';
 import { createRecord } from '../../testing/records.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { findUpload } from './rows.ts';
@@ -53,20 +46,6 @@ async function begin(body: { fileId?: string } = {}) {
     chunks: async () => (await phone.call(uploadsApi.status, { params })).chunks,
     ride: () => rider.call(recordsApi.ride, { params: { id: rideId } }),
   };
-}
-
-/** A chunk request whose body the test writes by hand. */
-function rawChunk({ id, token }: UploadTicket, n: number, headers = {}) {
-  const sending = request(server.url + routePath(uploadsApi.putChunk, { id, n }), {
-    method: 'PUT',
-    agent: false,
-    headers: { authorization: `Bearer ${token}`, ...headers },
-  });
-  const status = new Promise<number | undefined>((resolve) => {
-    sending.on('response', (answer) => resolve(answer.resume().statusCode));
-    sending.on('error', () => resolve(undefined));
-  });
-  return { sending, status };
 }
 
 async function isOnDisk(videoKey = ''): Promise<boolean> {
@@ -126,7 +105,9 @@ describe('chunks', () => {
     await expect(put(0, chunk(2))).rejects.toMatchObject({ status: 400, code: 'wrong_length' });
     await expect(put(3, chunk(2))).rejects.toMatchObject({ status: 400, code: 'no_such_chunk' });
     for (const length of [99, 101]) {
-      const { sending, status } = rawChunk(ticket, 2, { 'transfer-encoding': 'chunked' });
+      const { sending, status } = rawChunk(server.url, ticket, 2, {
+        'transfer-encoding': 'chunked',
+      });
       sending.end(Buffer.alloc(length));
       expect(await status).toBe(400);
     }
@@ -137,7 +118,9 @@ describe('chunks', () => {
     const { rider, rideId, ticket, put, chunks } = await begin();
     await put(2);
     for (const n of [1, 2]) {
-      const { sending, status } = rawChunk(ticket, n, { 'content-length': chunk(n).length });
+      const { sending, status } = rawChunk(server.url, ticket, n, {
+        'content-length': chunk(n).length,
+      });
       sending.write(Buffer.alloc(50, 'x'), () => sending.destroy());
       await status;
     }

@@ -6,8 +6,7 @@ import { BlobMissing, BlobStoreFull, type BlobStore, type DiskRoom } from './sto
 
 const KEY_PATTERN = /^[\w-]{2,100}$/;
 const READ_BYTES = 256 * KIB;
-/** A socket delivers 64 KiB at a time; gathering those saves most trips to the thread pool. */
-const WRITE_BYTES = MIB / 2;
+const COPY_BYTES = MIB;
 
 function errorCode(error: unknown): unknown {
   return error instanceof Error && 'code' in error ? error.code : undefined;
@@ -47,27 +46,26 @@ async function moveDurably(from: string, to: string): Promise<void> {
   await flush(dirname(to));
 }
 
+/** Reads a file through one buffer, so each run of bytes is good only until the next is asked for. */
+export async function* readThrough(path: string): AsyncIterable<Uint8Array> {
+  await using file = await open(path);
+  const buffer = Buffer.allocUnsafe(COPY_BYTES);
+  for (let read = await file.read(buffer); read.bytesRead > 0; read = await file.read(buffer)) {
+    yield buffer.subarray(0, read.bytesRead);
+  }
+}
+
 async function writeAt(
   file: FileHandle,
   offset: number,
   body: AsyncIterable<Uint8Array>,
 ): Promise<void> {
   let position = offset;
-  let gathered: Uint8Array[] = [];
-  let gatheredBytes = 0;
-  const writeGathered = async (): Promise<void> => {
-    const { bytesWritten } = await file.writev(gathered, position);
-    if (bytesWritten < gatheredBytes) throw new BlobStoreFull('The disk is full');
-    position += bytesWritten;
-    gathered = [];
-    gatheredBytes = 0;
-  };
   for await (const bytes of body) {
-    gathered.push(bytes);
-    gatheredBytes += bytes.length;
-    if (gatheredBytes >= WRITE_BYTES) await writeGathered();
+    const { bytesWritten } = await file.write(bytes, { position });
+    if (bytesWritten < bytes.length) throw new BlobStoreFull('The disk is full');
+    position += bytesWritten;
   }
-  await writeGathered();
 }
 
 /**
@@ -114,9 +112,9 @@ export function diskBlobStore(root: string, disk: DiskRoom): BlobStore {
       return key;
     },
 
-    async writePart({ key }, part, body) {
+    async writePart({ key }, part, path) {
       await withOpen(partialPath(key), 'r+', async (file) => {
-        await writeAt(file, part.offset, disk.guard(body));
+        await writeAt(file, part.offset, disk.guard(readThrough(path)));
         await file.datasync();
       });
       return String(part.index);

@@ -1,9 +1,15 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { S3, S3ServiceException } from '@aws-sdk/client-s3';
+import {
+  paginateListParts,
+  S3,
+  S3ServiceException,
+  type ListPartsRequest,
+  type Part,
+} from '@aws-sdk/client-s3';
 import { MINUTE, SECOND } from '@railside/domain/core';
 import { StartupError } from '../startup-error.ts';
 import { scratchUnder } from './scratch.ts';
@@ -42,16 +48,6 @@ function asStoreError(error: unknown): never {
   throw error;
 }
 
-/** Holds back the final bytes until `body` ends well, so that a refused part is never stored. */
-async function* onceSound(body: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
-  let held: Uint8Array | undefined;
-  for await (const bytes of body) {
-    if (held) yield held;
-    held = bytes;
-  }
-  if (held) yield held;
-}
-
 /** The SDK does not watch a body for errors, and would wait for the rest of it for ever. */
 async function sendStream<T>(
   body: Readable,
@@ -67,6 +63,17 @@ async function sendStream<T>(
     failure.signal.throwIfAborted();
     return asStoreError(error);
   }
+}
+
+/** The tag that the store now holds for each part, by its number. */
+async function storedTags(
+  client: S3,
+  upload: ListPartsRequest,
+): Promise<Map<Part['PartNumber'], Part['ETag']>> {
+  const parts: Part[] = [];
+  for await (const page of paginateListParts({ client }, { ...upload }))
+    parts.push(...(page.Parts ?? []));
+  return new Map(parts.map(({ PartNumber, ETag }) => [PartNumber, ETag]));
 }
 
 /** Blobs as objects in one S3-compatible bucket. ffmpeg works on local files under `scratchRoot`. */
@@ -141,8 +148,8 @@ export async function openS3BlobStore(
       return UploadId;
     },
 
-    async writePart({ key, handle }, { index, length }, body) {
-      const Body = Readable.from(onceSound(body), { objectMode: false });
+    async writePart({ key, handle }, { index, length }, path) {
+      const Body = createReadStream(path);
       const part = { UploadId: handle, PartNumber: index + 1, ContentLength: length, Body };
       const { ETag } = await sendStream(Body, (options) =>
         s3.uploadPart({ ...object(key), ...part }, options),
@@ -152,12 +159,17 @@ export async function openS3BlobStore(
     },
 
     async finishParts({ key, handle }, receipts) {
-      const Parts = receipts.map((ETag, index) => ({ ETag, PartNumber: index + 1 }));
+      const upload = { ...object(key), UploadId: handle };
+      const complete = (tags: string[]): Promise<unknown> => {
+        const Parts = tags.map((ETag, index) => ({ ETag, PartNumber: index + 1 }));
+        return s3.completeMultipartUpload({ ...upload, MultipartUpload: { Parts } });
+      };
       try {
-        await s3.completeMultipartUpload({
-          ...object(key),
-          UploadId: handle,
-          MultipartUpload: { Parts },
+        await complete(receipts).catch(async (error: unknown) => {
+          // Under KMS encryption a part that is written twice gets another tag for the same bytes.
+          if (!(error instanceof S3ServiceException && error.name === 'InvalidPart')) throw error;
+          const tags = await storedTags(s3, upload);
+          await complete(receipts.map((receipt, index) => tags.get(index + 1) ?? receipt));
         });
       } catch (error) {
         // Stores differ in how they refuse an upload that another process has just finished.

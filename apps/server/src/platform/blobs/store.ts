@@ -58,11 +58,8 @@ export interface BlobStore {
 
   /** Returns the `handle` of a new partial blob. */
   beginParts(key: string): Promise<string>;
-  /**
-   * Stores a part and returns its receipt. Parts may come in any order, at once, and again.
-   * `body` yields exactly `part.length` bytes or fails, and its error is passed on.
-   */
-  writePart(blob: PartialBlob, part: Part, body: AsyncIterable<Uint8Array>): Promise<string>;
+  /** Stores a local file as a part, and returns its receipt. Parts may come in any order, at once, and again. */
+  writePart(blob: PartialBlob, part: Part, path: string): Promise<string>;
   /** Makes the parts into the blob, given every receipt in order. Safe to repeat, even at once. */
   finishParts(blob: PartialBlob, receipts: string[]): Promise<void>;
   /** Frees the parts. Does nothing if they are finished or already gone. */

@@ -10,7 +10,7 @@ import Fastify, {
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
-import { edgeOptions, protectData } from './edge.ts';
+import { edgeOptions, endSilentRequests, protectData } from './edge.ts';
 import { checked, errorBody, refusalFor, tooLarge } from './errors.ts';
 import { mountEndpoint } from './mount.ts';
 import { mountSockets } from '../realtime/sockets.ts';
@@ -56,6 +56,7 @@ export async function buildHttp(ctx: Context): Promise<FastifyInstance> {
     frameworkErrors: answerError,
     routerOptions: { maxParamLength: 600 },
   });
+  endSilentRequests(app);
   await protectData(app, ctx.config);
   app.decorateRequest('caller');
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {

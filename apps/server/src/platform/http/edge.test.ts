@@ -1,11 +1,15 @@
 import { once } from 'node:events';
-import { request, type IncomingMessage } from 'node:http';
+import { request, type ClientRequest, type IncomingMessage } from 'node:http';
+import { finished } from 'node:stream/promises';
 import { accountsApi } from '@railside/domain/accounts';
+import { MINUTE } from '@railside/domain/core';
 import { statusApi } from '@railside/domain/status';
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { knownAddresses } from '../../accounts/tables.ts';
 import { startTestServer, type TestServer } from '../../testing/server.ts';
 import { readConfig } from '../config.ts';
+import { transact } from '../db/database.ts';
 import { trustedProxies } from './edge.ts';
 
 const plain = await startTestServer({ environment: { RAILSIDE_TRUSTED_PROXIES: 'none' } });
@@ -82,6 +86,43 @@ test('a stopping server finishes the request that it has begun', async () => {
   const [response] = (await once(slow.end(body), 'response')) as [IncomingMessage];
   expect(response.resume().statusCode).toBe(200);
   await stopped;
+});
+
+describe('a request is timed by its silence', async () => {
+  const server = await plain.another();
+  const http = server.app.server;
+  const limits = { request: http.requestTimeout, silence: http.timeout };
+  const signUp = (): ClientRequest =>
+    request(`${server.url}/auth/signup`, {
+      method: 'POST',
+      agent: false,
+      headers: { 'content-type': 'application/json' },
+    });
+
+  test('and never by its length', () => {
+    expect(limits).toEqual({ request: 0, silence: 2 * MINUTE });
+  });
+
+  test('which ends one whose body has stopped', async () => {
+    http.once('request', ({ socket }: IncomingMessage) => socket.setTimeout(20));
+    const stalled = signUp();
+    stalled.write('{');
+    await expect(once(stalled, 'response')).rejects.toMatchObject({ code: 'ECONNRESET' });
+  });
+
+  test('but not one that is waiting for the server', async () => {
+    const body = { email: 'patient@example.com', password: 'long enough', displayName: 'Pat' };
+    const waiting = signUp();
+    const answer = once(waiting, 'response') as Promise<[IncomingMessage]>;
+    await transact(server.ctx, async ({ db }) => {
+      await db.execute(sql`lock table users`);
+      waiting.end(JSON.stringify(body));
+      const [received] = (await once(http, 'request')) as [IncomingMessage];
+      await finished(received);
+      await once(received.socket.setTimeout(20), 'timeout');
+    });
+    expect((await answer)[0].resume().statusCode).toBe(200);
+  });
 });
 
 describe('settings', () => {

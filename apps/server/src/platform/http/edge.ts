@@ -9,6 +9,7 @@ import type { Config } from '../config.ts';
 const SELF = "'self'";
 const GRACE_MS = 10 * SECOND;
 const IDLE_CHECK_MS = 50;
+const LONGEST_SILENCE = 2 * MINUTE;
 
 /** For the API's answers and stored files: never run as a page, framed or kept by a shared cache. */
 const DATA_HEADERS = {
@@ -28,12 +29,28 @@ export function trustedProxies({ RAILSIDE_TRUSTED_PROXIES, HOST }: Config): stri
 export function edgeOptions(config: Config): {
   trustProxy: string[] | false;
   requestTimeout: number;
+  connectionTimeout: number;
 } {
   return {
     trustProxy: trustedProxies(config),
-    // Enough for an upload's chunk at 40 kbit/s.
-    requestTimeout: 30 * MINUTE,
+    // A request may take any time while its bytes keep coming. `endSilentRequests` ends the others.
+    requestTimeout: 0,
+    connectionTimeout: LONGEST_SILENCE,
   };
+}
+
+/** Closes a quiet connection only if its caller owes bytes, and not while it waits for the server. */
+export function endSilentRequests(app: FastifyInstance): void {
+  app.addHook('onRequest', ({ raw: request }, reply, done) => {
+    // Once this event has a listener, Node leaves the connection open.
+    reply.raw.on('timeout', () => {
+      if (request.complete) return;
+      // With bytes still unread, it may be the server that holds the caller up.
+      if (request.readableLength > 0) request.socket.setTimeout(app.server.timeout);
+      else request.socket.destroy();
+    });
+    done();
+  });
 }
 
 export async function protectData(app: FastifyInstance, config: Config): Promise<void> {
