@@ -256,7 +256,8 @@ CREATE TABLE upload_pieces (
     REFERENCES uploads (id) ON DELETE SET NULL,
   index integer NOT NULL,
   starts_at integer NOT NULL,
-  ends_at integer NOT NULL
+  ends_at integer NOT NULL,
+  restarts integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX upload_pieces_upload_id_index_index ON upload_pieces USING btree (upload_id, index);

@@ -116,6 +116,8 @@ export const uploadPieces = pgTable(
     /** Within the chunk. `endsAt` is the first byte that the piece does not hold. */
     startsAt: integer().notNull(),
     endsAt: integer().notNull(),
+    /** How many requests have set out to send these bytes again. */
+    restarts: integer().notNull().default(0),
   },
   (t) => [index().on(t.uploadId, t.index)],
 );

@@ -10,6 +10,17 @@ export const uploadTicketSchema = z.object({
 });
 export type UploadTicket = z.infer<typeof uploadTicketSchema>;
 
+export const chunkHeadersSchema = z.object({
+  'content-length': z.coerce.number<string>().optional(),
+  'content-range': z.string().optional(),
+  /**
+   * After a lost connection, browsers and phones may send a request again without telling the app.
+   * Past this many starts from before the kept bytes it is refused, so that the app can skip ahead.
+   */
+  'max-restarts': z.coerce.number<string>().int().min(0).optional(),
+});
+export type ChunkHeaders = z.infer<typeof chunkHeadersSchema>;
+
 export const uploadOutcomeSchema = z.object({
   state: z.enum(['uploading', 'uploaded', 'failed']),
   fault: z.enum(VIDEO_FAULTS).nullable(),

@@ -33,7 +33,7 @@ export function roomAfter(sizeBytes: number): number {
 }
 
 async function upload(slice: File, transfer: Transfer, chunk: Slice): Promise<UploadOutcome> {
-  const { path, headers } = chunkRequest(transfer.ticket, chunk);
+  const { path, headers } = chunkRequest(transfer.ticket, chunk, { handsOver });
   const task = slice.createUploadTask(serverAddress.get() + path, {
     httpMethod: 'PUT',
     headers,

@@ -23,7 +23,9 @@ export function codeOf(error: unknown): string {
 
 /** Whether a chunk's connection broke or timed out, as told by the phone, the server or a proxy. */
 export function wasCut(code: string): boolean {
-  return [NO_ANSWER, 'interrupted', 'http_408', 'http_502', 'http_504'].includes(code);
+  return [NO_ANSWER, 'interrupted', 'cannot_resume', 'http_408', 'http_502', 'http_504'].includes(
+    code,
+  );
 }
 
 const FINAL_CAUSES = [

@@ -10,6 +10,12 @@ const COMPLETE_TIMEOUT = 5 * MINUTE;
 /** What a proxy answers while the server behind it restarts. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
+/**
+ * A locked iPhone can send a cut chunk only from its start, which is the quickest way past a few
+ * drops. If they keep coming, a refusal ends the task, and the app is woken to send the rest.
+ */
+const RESTARTS_WHILE_ASLEEP = 2;
+
 function bearer({ token }: UploadTicket): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
@@ -18,12 +24,14 @@ function bearer({ token }: UploadTicket): Record<string, string> {
 export function chunkRequest(
   ticket: UploadTicket,
   chunk: Slice,
+  { handsOver } = { handsOver: false },
 ): { path: string; headers: Record<string, string> } {
   return {
     path: routePath(uploadsApi.putChunk, { id: ticket.id, n: chunk.index }),
     headers: {
       ...bearer(ticket),
       'Content-Type': 'application/octet-stream',
+      'Max-Restarts': String(handsOver ? RESTARTS_WHILE_ASLEEP : 0),
       ...(chunk.from > 0 && { 'Content-Range': contentRange(chunk) }),
     },
   };

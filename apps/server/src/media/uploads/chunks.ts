@@ -6,7 +6,7 @@ import { limitPerKey } from '../../platform/limit-per-key.ts';
 import { uploadChunks, type UploadRow } from '../tables.ts';
 import { finishUpload, finishUploadLater } from './finish.ts';
 import { checkedRequest, spoolBody, type ChunkRequest, type Incoming } from './intake.ts';
-import { dropPieces, keptBytes, restorePieces } from './pieces.ts';
+import { countRestart, dropPieces, keptBytes, restorePieces } from './pieces.ts';
 import {
   changeUpload,
   existing,
@@ -24,7 +24,7 @@ function differs({ index }: Chunk): Refusal {
   return new Refusal(409, 'chunk_differs', `Chunk ${index} was already sent with other bytes.`);
 }
 
-/** Refuses the rest of a chunk whose start is not kept, unless the whole of it has been stored. */
+/** Refuses a request for where it starts, unless the whole chunk has been stored meanwhile. */
 async function refuseUnlessStored(ctx: Context, upload: UploadRow, chunk: Chunk): Promise<void> {
   if ((await storedChecksum(ctx, upload, chunk)) !== undefined) return;
   const from = await keptBytes(ctx, upload, chunk);
@@ -112,7 +112,12 @@ export async function receiveChunk(
 ): Promise<UploadRow> {
   const incoming = checkedRequest(upload, request);
   const { chunk, from } = incoming;
-  if (from > 0 && from > (await keptBytes(ctx, upload, chunk))) {
+  const kept = await keptBytes(ctx, upload, chunk);
+  const maxRestarts = request.headers?.['max-restarts'] ?? Infinity;
+  if (
+    from > kept ||
+    (from < kept && (await countRestart(ctx, upload, chunk, from)) > maxRestarts)
+  ) {
     await refuseUnlessStored(ctx, upload, chunk);
   }
   const current = await spoolsOfChunk(`${upload.id} ${chunk.index}`, () =>

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { accountsApi } from '@railside/domain/accounts';
@@ -48,9 +50,9 @@ async function begin() {
       .where(eq(uploadPieces.uploadId, ticket.id))
       .orderBy(uploadPieces.startsAt);
 
-  function start(from: number) {
-    const headers = { 'content-length': CHUNK_BYTES - from, ...rangeFrom(from) };
-    const request = rawChunk(server.url, ticket, 0, headers);
+  function start(from: number, more = {}) {
+    const headers = { 'content-length': CHUNK_BYTES - from, ...rangeFrom(from), ...more };
+    const request = rawChunk(server.url, ticket, 0, { connection: 'keep-alive', ...headers });
     onTestFinished(() => void request.sending.destroy());
     return request;
   }
@@ -180,6 +182,24 @@ describe('the rest of a chunk is refused', () => {
     ).rejects.toMatchObject({ status: 400, code: 'wrong_range' });
     await expect(put(0, ten, rangeFrom(5))).rejects.toMatchObject({ code: 'wrong_length' });
     expect(await kept()).toBe(SMALLEST_PIECE);
+  });
+
+  test('if it starts before the kept bytes more often than its sender allows', async () => {
+    const { stall, start, kept } = await begin();
+    const from = CHUNK_BYTES - 2 * SMALLEST_PIECE;
+    await stall(0, from + SMALLEST_PIECE);
+    const refusal = async (allowed: number) => {
+      const { sending } = start(from, { 'max-restarts': allowed });
+      sending.flushHeaders();
+      const [{ statusCode, headers }] = (await once(sending, 'response')) as [IncomingMessage];
+      return [statusCode, headers.connection];
+    };
+    expect(await refusal(0)).toEqual([409, 'close']);
+    expect(await refusal(1)).toEqual([409, 'close']);
+    expect(await kept()).toBe(from + SMALLEST_PIECE);
+    const third = start(from, { 'max-restarts': 3 });
+    third.sending.end(video.subarray(from, CHUNK_BYTES));
+    expect(await third.status).toBe(200);
   });
 
   test('if the store has lost a piece, and it is then taken from before the loss', async () => {

@@ -1,6 +1,12 @@
 // Reading a chunk's request into its spool, on a link that may stall or die at any byte.
 import { Refusal, SECOND } from '@railside/domain/core';
-import { chunkAt, chunkCount, startOfRange, type Chunk } from '@railside/domain/media';
+import {
+  chunkAt,
+  chunkCount,
+  startOfRange,
+  type Chunk,
+  type ChunkHeaders,
+} from '@railside/domain/media';
 import type { Context } from '../../platform/context.ts';
 import type { UploadRow } from '../tables.ts';
 import { keepPiece } from './pieces.ts';
@@ -11,9 +17,7 @@ const KEPT_AFTER_PAUSE = SECOND / 2;
 
 export interface ChunkRequest {
   index: number;
-  /** The `Content-Length` and `Content-Range` headers, where they were sent. */
-  statedLength: string | undefined;
-  range: string | undefined;
+  headers?: ChunkHeaders;
   body: AsyncIterable<Uint8Array>;
 }
 
@@ -33,8 +37,9 @@ function wrongLength({ chunk, from }: Incoming): Refusal {
 /** Refuses a request whose number or headers do not fit the upload, before its body is read. */
 export function checkedRequest(
   upload: UploadRow,
-  { index, statedLength, range, body }: ChunkRequest,
+  { index, headers = {}, body }: ChunkRequest,
 ): Incoming {
+  const { 'content-length': statedLength, 'content-range': range } = headers;
   const count = chunkCount(upload);
   if (index >= count) {
     throw new Refusal(400, 'no_such_chunk', `This upload's chunks are 0 to ${count - 1}.`);
@@ -46,7 +51,7 @@ export function checkedRequest(
     throw new Refusal(400, 'wrong_range', `Content-Range for chunk ${index} must be "${form}".`);
   }
   const incoming = { chunk, from, body };
-  if (statedLength !== undefined && Number(statedLength) !== chunk.length - from) {
+  if (statedLength !== undefined && statedLength !== chunk.length - from) {
     throw wrongLength(incoming);
   }
   return incoming;

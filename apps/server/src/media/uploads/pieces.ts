@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { KIB, SECOND } from '@railside/domain/core';
 import type { Chunk } from '@railside/domain/media';
-import { and, eq, gte, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
@@ -71,6 +71,23 @@ async function dropLost(ctx: Context, upload: UploadRow, chunk: Chunk, lost: Pie
 export async function keptBytes(ctx: Context, upload: UploadRow, chunk: Chunk): Promise<number> {
   const partial = await partialChunks(ctx, upload.id);
   return partial.find(({ index }) => index === chunk.index)?.bytes ?? 0;
+}
+
+/** Notes a request that starts at `from`, and says how many have now started before the same kept bytes. */
+export async function countRestart(
+  ctx: Context,
+  upload: UploadRow,
+  chunk: Chunk,
+  from: number,
+): Promise<number> {
+  const repeated = await ctx.db
+    .update(uploadPieces)
+    .set({ restarts: sql`${uploadPieces.restarts} + 1` })
+    .where(
+      and(ofChunk(upload, chunk), lte(uploadPieces.startsAt, from), gt(uploadPieces.endsAt, from)),
+    )
+    .returning();
+  return repeated[0]?.restarts ?? 0;
 }
 
 /**

@@ -1,4 +1,5 @@
-import { uploadsApi } from '@railside/domain/media';
+import { Refusal } from '@railside/domain/core';
+import { chunkHeadersSchema, uploadsApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
 import type { FastifyRequest } from 'fastify';
 import { erasureDue } from '../../accounts/events.ts';
@@ -6,6 +7,7 @@ import type { Context } from '../../platform/context.ts';
 import { on } from '../../platform/events.ts';
 import { bearerToken } from '../../platform/http/bearer.ts';
 import { serve } from '../../platform/http/endpoint.ts';
+import { checked } from '../../platform/http/errors.ts';
 import type { Subject } from '../../platform/subject.ts';
 import { recordsEdited } from '../../records/events.ts';
 import type { UploadRow } from '../tables.ts';
@@ -39,17 +41,24 @@ export const rideUploads: Subject = {
     serve(uploadsApi.open, async (ctx, { user, params, body }) =>
       withTicket(ctx, await openUpload(ctx, user.id, params.id, body)),
     ),
-    serve(uploadsApi.putChunk, (ctx, call) => {
-      const { 'content-length': statedLength, 'content-range': range } = call.request.headers;
-      return asOwner(ctx, call, (theirs, upload) =>
-        receiveChunk(theirs, upload, {
-          index: call.params.n,
-          statedLength,
-          range,
-          body: call.file,
-        }),
-      );
-    }),
+    serve(uploadsApi.putChunk, (ctx, call) =>
+      asOwner(ctx, call, async (theirs, upload) => {
+        const headers = checked(chunkHeadersSchema, call.request.headers);
+        try {
+          return await receiveChunk(theirs, upload, {
+            index: call.params.n,
+            headers,
+            body: call.file,
+          });
+        } catch (error) {
+          // A browser reads no answer until it has sent the whole body, or the connection closes.
+          if (error instanceof Refusal && error.code === 'cannot_resume') {
+            call.reply.header('connection', 'close');
+          }
+          throw error;
+        }
+      }),
+    ),
     serve(uploadsApi.status, (ctx, call) => asOwner(ctx, call, statusOf)),
     serve(uploadsApi.complete, async (ctx, call) =>
       statusOf(ctx, await asOwner(ctx, call, completeUpload)),
