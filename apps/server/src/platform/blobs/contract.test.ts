@@ -101,13 +101,11 @@ describe.each([
     await expectWhole(blob);
   });
 
-  test('joins a part that was written again after its receipt was kept', async () => {
+  test('joins a part whose receipt is no longer the one that the store holds', async () => {
     const blob = await begin();
     const first = await store.writePart(blob, FIRST, await bytesOf(FIRST));
-    // Other bytes give another tag here, as the same bytes do under KMS encryption.
-    const stale = await store.writePart(blob, LAST, await bytesOf(LAST, randomBytes(FILE.length)));
     await other.writePart(blob, LAST, await bytesOf(LAST));
-    await store.finishParts(blob, [first, stale]);
+    await store.finishParts(blob, [first, `"${'0'.repeat(32)}"`]);
     await expectWhole(blob);
   });
 
