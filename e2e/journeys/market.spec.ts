@@ -107,7 +107,9 @@ test('a provider goes from application to first payout', async ({ server, open }
   await inspect(desk, 'console-log');
 
   await app.getByRole('tab', { name: 'Earnings' }).click();
-  await expect(app.getByText('Paid out').locator('..')).toContainText('56 credits');
+  await expect(app.getByText('Paid out', { exact: true }).locator('..')).toContainText(
+    '56 credits',
+  );
 });
 
 test('a critique is reported and refunded after its payout', async ({ server, open }) => {

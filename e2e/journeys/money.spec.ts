@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { notificationsApi } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
 import { providersApi } from '@railside/domain/providers';
 import { reviewsApi } from '@railside/domain/reviews';
@@ -8,6 +9,7 @@ import { testCritique } from '../../apps/server/src/testing/critiques.ts';
 import { REASON, chargedLesson } from '../../apps/server/src/testing/market.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { button, critiqueAt, shown } from '../support/critiques.ts';
+import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
@@ -60,8 +62,11 @@ test('a review stays with its critique through a tapped notification and a reloa
   await reviewText(page).fill('About the first one.');
 
   const provider = await testProvider(server, { displayName: 'Second Trainer' });
-  const second = await testCritique({ rider, provider, rideId }, 'delivered');
-  await page.getByText('Your critique is ready').click();
+  // The banner goes by itself, so the tap is waiting for it before it comes.
+  const [second] = await Promise.all([
+    testCritique({ rider, provider, rideId }, 'delivered'),
+    page.getByText('Your critique is ready').click(),
+  ]);
   await expect(page).toHaveURL(new RegExp(second));
   await expect(reviewText(page)).toHaveValue('');
   await page.getByRole('radio', { name: '5 stars' }).click();
@@ -92,8 +97,7 @@ test('a refund gives the rider its reason, ends reporting and leaves the review 
   await button(app, 'Report a problem').click();
   await app.getByLabel('What went wrong?').fill('Half of it has no s');
   await screenshot(app, 'money-report');
-  await app.goto(`/app/critiques/${id}`);
-  await button(app, 'Report a problem').click();
+  await reloadAfterTyping(app, 'Half of it has no s');
   await expect(app.getByLabel('What went wrong?')).toHaveValue('Half of it has no s');
   await app.goto(`/app/critiques/${id}`);
   await expect(button(app, 'Report a problem')).toBeVisible();
@@ -136,6 +140,7 @@ test.describe(() => {
     const itemId = await chargedLesson(server, rider, provider);
     await chargedLesson(server, rider, provider);
     const page = await open(provider, '/app/earnings', SMALL_PHONE);
+    const latestNotice = async () => (await provider.call(notificationsApi.list)).items[0]?.title;
     const line = (label: string) => shown(page, label).first().locator('..');
     await expect(shown(page, 'Your next weekly payout will be 64 credits.')).toBeVisible();
 
@@ -151,12 +156,12 @@ test.describe(() => {
     const body = { outcome: 'dismissed', note: REASON } as const;
     await operator.call(operatorApi.decideReport, { params: report, body });
     const { week } = await operator.call(operatorApi.runBatch);
-    await expect(shown(page, 'Your payout is on its way')).toBeVisible();
+    expect(await latestNotice()).toBe('Your payout is on its way');
     await expect(line('On its way')).toContainText('64 credits');
 
     const desk = await openConsole(open, operator, `/payouts/${week}`);
     await act(desk, 'Mark sent');
-    await expect(shown(page, 'You have been paid')).toBeVisible();
+    expect(await latestNotice()).toBe('You have been paid');
     await expect(line('Paid out')).toContainText('64 credits');
 
     await operator.call(operatorApi.refund, { body: { kind: 'lesson', itemId, note: REASON } });

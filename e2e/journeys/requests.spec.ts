@@ -6,6 +6,7 @@ import { testCritique } from '../../apps/server/src/testing/critiques.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord, editRecord } from '../../apps/server/src/testing/records.ts';
 import { button, critiqueAt, riderAndProvider, shown } from '../support/critiques.ts';
+import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
@@ -26,7 +27,7 @@ test('a request whose answer was lost is shown, held once, and can be withdrawn'
   const questions = page.getByRole('textbox', { name: 'Your questions' });
   await questions.fill('Is my leg too far back?');
   await expect(button(page, 'Send request')).toBeEnabled();
-  await page.reload();
+  await reloadAfterTyping(page, 'Is my leg too far back?');
   await expect(questions).toHaveValue('Is my leg too far back?');
 
   await loseNextAnswer(page, '/critiques');
@@ -63,7 +64,7 @@ test('a ride that is handed back goes to someone else with its questions', async
   await press(coach, 'Hand this ride back');
   await write(coach, 'Reason', 'I broke my wrist.');
   await screenshot(coach, 'request-hand-back');
-  await coach.reload();
+  await reloadAfterTyping(coach, 'I broke my wrist.');
   await press(coach, 'Hand this ride back');
   await expect(coach.getByRole('textbox', { name: 'Reason' })).toHaveValue('I broke my wrist.');
   await press(coach, 'Hand back');

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { DAY } from '@railside/domain/core';
 import { critiquesApi, rideSecAt } from '@railside/domain/critiques';
+import { safetyApi } from '@railside/domain/safety';
 import { TEST_SUMMARY, testVoice } from '../../apps/server/src/testing/critiques.ts';
 import { LAPTOP } from '../support/browser.ts';
 import {
@@ -200,4 +201,21 @@ test('a draft from release 0.1.0 opens whole, and the queue says if its send com
   await regainSignal();
   await expect(shown(page, 'The request closed before this device could send it.')).toBeVisible();
   await screenshot(page, 'studio-queue-lapsed');
+});
+
+test('a summary outlasts a request that closes while it is being typed', async ({
+  server,
+  open,
+}) => {
+  const { rider, provider, id } = await critiqueAt(server, 'in_review');
+  const page = await open(provider, `/app/critiques/${id}/studio`, SMALL_PHONE);
+  await button(page, 'Finish').click();
+  await write(page, 'Summary', 'Sit deeper into');
+  await rider.call(safetyApi.block, { params: { id: provider.id } });
+
+  await expect(shown(page, 'You and Test Rider can no longer work together')).toBeVisible();
+  await expect(shown(page, 'The request closed before this device could send it.')).toBeVisible();
+  await screenshot(page, 'studio-closed-while-typing');
+  await page.goto('/app/queue');
+  await expect(shown(page, 'Sit deeper into')).toBeVisible();
 });
