@@ -3,14 +3,18 @@ import { accessibilityFaults } from './axe.ts';
 import { LAPTOP } from './browser.ts';
 import { expect, type Open, type TestUser } from './fixtures.ts';
 
+/** Signs a tab in to the console before it first loads. */
+export async function signInConsole(tab: Page, operator: TestUser): Promise<void> {
+  await tab.addInitScript(
+    (session) => sessionStorage.setItem('railside.console.session', session),
+    JSON.stringify(operator.session),
+  );
+}
+
 export function openConsole(open: Open, operator: TestUser, page: string): Promise<Page> {
   return open(null, `/console/#${page}`, {
     ...LAPTOP,
-    prepare: (tab) =>
-      tab.addInitScript(
-        (session) => sessionStorage.setItem('railside.console.session', session),
-        JSON.stringify(operator.session),
-      ),
+    prepare: (tab) => signInConsole(tab, operator),
   });
 }
 
