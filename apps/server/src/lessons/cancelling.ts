@@ -2,6 +2,7 @@ import { Refusal, idSchema } from '@railside/domain/core';
 import {
   cancellation,
   isCalledOff,
+  lessonTimes,
   outcomeReasonSchema,
   OUTCOMES,
   type CancelRequest,
@@ -62,14 +63,23 @@ export const callOff = defineJob({
   },
 });
 
+/** Only what decides a lesson's fate: reading thousands of whole rows would hold up other requests. */
+const deciding = {
+  id: lessons.id,
+  startAt: lessons.startAt,
+  durationMin: lessons.durationMin,
+  reason: lessons.reason,
+  talkedSec: lessons.talkedSec,
+};
+
 /** Calls off each of a person's open lessons for which `why` gives a reason, soonest first. */
 async function callOffAll(
   tx: Context,
   person: Person,
-  why: (lesson: LessonRow, now: number) => OutcomeReason | null,
+  why: (lesson: Pick<LessonRow, keyof typeof deciding>, now: number) => OutcomeReason | null,
 ): Promise<void> {
   const open = await tx.db
-    .select()
+    .select(deciding)
     .from(lessons)
     .where(and(eq(columnFor(person), person.id), isNull(lessons.reason)))
     .orderBy(lessons.startAt)
@@ -84,7 +94,7 @@ async function callOffAll(
 /** A suspension stops even a lesson under way. One whose time is up settles as usual. */
 export async function withdrawFromLessons(tx: Context, providerId: string): Promise<void> {
   await callOffAll(tx, { id: providerId, role: 'provider' }, (lesson, now) =>
-    now < lesson.endAt.getTime() ? 'provider_suspended' : null,
+    now < lessonTimes(lesson).end ? 'provider_suspended' : null,
   );
   await tx.db.update(lessons).set({ accessEnded: true }).where(eq(lessons.providerId, providerId));
 }
@@ -112,7 +122,7 @@ const BY_DELETION = {
 /** The lessons stay, for the other person and the ledger, without anything said of the rider. */
 export async function eraseFromLessons(tx: Context, person: Person): Promise<void> {
   await callOffAll(tx, person, (lesson, now) => {
-    const reason = cancellation(lesson, sideOf(lesson, person), now);
+    const reason = cancellation(lesson, person.role === 'provider' ? 'provider' : 'rider', now);
     return reason && BY_DELETION[reason];
   });
   await tx.db.delete(availabilities).where(eq(availabilities.providerId, person.id));
