@@ -6,7 +6,8 @@ export default defineConfig({
   testMatch: process.env.SOAK ? 'soak/*.spec.ts' : '{acceptance,journeys}/*.spec.ts',
   globalSetup: './support/database.ts',
   outputDir: '../test-results',
-  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
+  // Even on two cores: calls and playback spend much of their time waiting on the real clock.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   reporter: 'list',
   // Generous: these bound a hang, and a busy machine must not fail a sound test.
