@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import { DAY, MINUTE } from '@railside/domain/core';
 import { lessonsApi, lessonTimes } from '@railside/domain/lessons';
@@ -173,6 +174,31 @@ test('a corrected horse reaches the coach, whose wrap-up stays when its time run
   await button(page, 'Discard').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByLabel('How it went')).toBeHidden();
+});
+
+test('words put to a note outlast a reload, and a block that refuses them', async ({
+  server,
+  open,
+}) => {
+  const { coach, rider } = await pair(server);
+  const { id } = await completedLesson(server, rider, coach);
+  const params = { id, noteId: randomUUID() };
+  await coach.call(lessonsApi.saveNote, { params, body: { atSec: 60, kind: 'good', text: '' } });
+  const page = await open(coach, `/app/lessons/${id}`);
+  await button(page, /^01:00/).click();
+  await page.getByLabel('What happened').fill('Best halt so far');
+  await reloadAfterTyping(page, 'Best halt so far');
+  await button(page, /^01:00/).click();
+  await expect(page.getByLabel('What happened')).toHaveValue('Best halt so far');
+
+  await rider.call(safetyApi.block, { params: { id: coach.id } });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Not sent: only on this device')).toBeVisible();
+  await expect(text(page, 'Best halt so far')).toBeVisible();
+  await screenshot(page, 'note-refused');
+  expect((await rider.call(lessonsApi.notes, { params: { id } })).items).toMatchObject([
+    { text: '' },
+  ]);
 });
 
 test('an application outlasts a reload and a double tap, and each decision shows its reason', async ({

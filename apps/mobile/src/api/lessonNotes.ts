@@ -28,6 +28,8 @@ export interface LessonNotes {
   refetch: () => unknown;
   /** How many changes the server has yet to confirm. */
   unsent: number;
+  /** The ids of the notes that it would not take. */
+  refused: string[];
   /** Adds a note, or changes the one with this id. Returns its id. */
   save: (note: NoteInput & { id?: string }) => string;
   /** Keeps a note that is still being typed. It is sent within a few seconds. */
@@ -48,7 +50,8 @@ export function useLessonNotes(lessonId: string): LessonNotes {
       notes: withChanges(data?.items ?? [], changes),
       error: data ? null : error,
       refetch,
-      unsent: changes.length,
+      unsent: changes.filter((change) => !change.refused).length,
+      refused: changes.filter((change) => change.refused).map((change) => change.noteId),
       save({ id: noteId = newId(), ...note }) {
         void outbox.add({ lessonId, noteId, note });
         return noteId;

@@ -161,6 +161,7 @@ export const lessons = {
     kind: 'Kind of note',
     at: 'Note at {{time}}',
     text: 'What happened',
+    refused: 'Not sent: only on this device',
     unsent: 'Saved on this phone. They are sent as soon as there is signal.',
   },
   errors: {

@@ -166,6 +166,7 @@ export const lessons: typeof english = {
     kind: 'Tipo de nota',
     at: 'Nota en {{time}}',
     text: 'Qué pasó',
+    refused: 'Sin enviar: solo en este dispositivo',
     unsent: 'Guardadas en este teléfono. Se envían en cuanto haya señal.',
   },
   errors: {

@@ -48,13 +48,14 @@ describe('the note outbox', () => {
     expect(sent).toEqual([change('a', ''), change('a', 'Edited')]);
   });
 
-  it('reports a refused note once, and carries on', async () => {
+  it('reports a refused note once, keeps its words, and carries on', async () => {
     const { outbox, sent, refused } = outboxOver(new MemoryStorage(), ({ noteId }) =>
       noteId === 'a' ? Promise.reject(new ApiError(409, 'too_many_notes', '')) : online(),
     );
-    await outbox.add(change('a', ''));
+    await outbox.add(change('a', 'Halt'));
     await outbox.add(change('b', null));
     expect([sent, refused.length]).toEqual([[change('b', null)], 1]);
+    expect(outbox.state.get().unsent).toEqual([{ ...change('a', 'Halt'), refused: true }]);
   });
 
   it.each([401, 429])('keeps a note through a %i, which passes', async (status) => {

@@ -10,6 +10,8 @@ export interface NoteChange {
   lessonId: string;
   noteId: string;
   note: NoteInput | null;
+  /** The server will not take it, so it stays on this device for its writer to read. */
+  refused?: true;
 }
 
 interface Ports {
@@ -34,7 +36,8 @@ export class NoteOutbox {
 
   /** Writes a change down and leaves it for the next flush, so that typing sends no request a key. */
   queue(change: NoteChange): Promise<void> {
-    return this.keep([...this.without((other) => other.noteId === change.noteId), change]);
+    const others = this.state.get().unsent.filter(({ noteId }) => noteId !== change.noteId);
+    return this.keep([...others, change]);
   }
 
   async add(change: NoteChange): Promise<void> {
@@ -46,20 +49,19 @@ export class NoteOutbox {
   flush(): Promise<void> {
     this.turn = this.turn.then(async () => {
       for (const change of this.state.get().unsent) {
+        if (change.refused) continue;
+        let left: NoteChange[] = [];
         try {
           await this.ports.send(change);
         } catch (error) {
           if (!isRefusedForGood(error)) return;
           this.ports.onRefused(error);
+          if (change.note) left = [{ ...change, refused: true }];
         }
-        await this.keep(this.without((other) => other === change));
+        await this.keep(this.state.get().unsent.flatMap((one) => (one === change ? left : one)));
       }
     });
     return this.turn;
-  }
-
-  private without(matches: (change: NoteChange) => boolean): NoteChange[] {
-    return this.state.get().unsent.filter((change) => !matches(change));
   }
 
   private async keep(unsent: NoteChange[]): Promise<void> {

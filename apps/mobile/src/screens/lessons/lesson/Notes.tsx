@@ -16,10 +16,12 @@ import {
   DeleteInSheet,
   ErrorNotice,
   ListRow,
+  Pill,
   Section,
   Sheet,
   Text,
   TextField,
+  useFormDraft,
   useZodForm,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -35,13 +37,21 @@ interface EditorProps {
   note: LessonNote;
   onSave: (note: NoteInput) => void;
   onDelete: () => void;
+  onClose: () => void;
 }
 
-function NoteEditor({ note, onSave, onDelete }: EditorProps): ReactElement {
+function NoteEditor({ note, onSave, onDelete, onClose }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(noteInputSchema, note);
+  const form = useZodForm(noteInputSchema, note);
+  const { control, handleSubmit } = form;
+  const draft = useFormDraft(`note/${note.id}`, form);
+  function close(): void {
+    draft.clear();
+    onClose();
+  }
+  const title = t('lessons.notes.at', { time: noteTime(note.atSec) });
   return (
-    <>
+    <Sheet visible title={title} onClose={onClose} onDiscard={draft.clear}>
       <ChoiceField
         hideLabel
         control={control}
@@ -55,21 +65,32 @@ function NoteEditor({ note, onSave, onDelete }: EditorProps): ReactElement {
         label={t('lessons.notes.text')}
         limit={LESSON_LIMITS.note}
       />
-      <Button label={t('common.save')} onPress={handleSubmit((changed) => onSave(changed))} />
-      <DeleteInSheet question={t('call.panel.deleteNote')} onDelete={onDelete} />
-    </>
+      <Button
+        label={t('common.save')}
+        onPress={handleSubmit((changed) => {
+          onSave(changed);
+          close();
+        })}
+      />
+      <DeleteInSheet
+        question={t('call.panel.deleteNote')}
+        onDelete={() => {
+          onDelete();
+          close();
+        }}
+      />
+    </Sheet>
   );
 }
 
 /** The provider's timestamped notes. An `editable` one opens, to put words to a bare mark. */
 export function Notes(props: { lessonId: string; editable: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const { notes, error, refetch, unsent, save, remove } = useLessonNotes(props.lessonId);
+  const { notes, error, refetch, unsent, refused, save, remove } = useLessonNotes(props.lessonId);
   // Before the two have met there is nothing to be missing.
   const missing = useLesson(props.lessonId).data?.metAt ? error : null;
   const styles = useStyles();
   const [editing, setEditing] = useState<LessonNote>();
-  const close = (): void => setEditing(undefined);
   if (notes.length === 0 && !missing) return null;
   return (
     <Section title={t('lessons.notes.title')}>
@@ -85,7 +106,9 @@ export function Notes(props: { lessonId: string; editable: boolean }): ReactElem
           title={note.text || t(`lessons.notes.${note.kind}`)}
           subtitle={note.text && note.kind !== 'note' ? t(`lessons.notes.${note.kind}`) : null}
           onPress={props.editable ? () => setEditing(note) : undefined}
-        />
+        >
+          {refused.includes(note.id) && <Pill tone="waiting" label={t('lessons.notes.refused')} />}
+        </ListRow>
       ))}
       {unsent > 0 && (
         <Text variant="detail" color="secondary">
@@ -93,23 +116,12 @@ export function Notes(props: { lessonId: string; editable: boolean }): ReactElem
         </Text>
       )}
       {editing && (
-        <Sheet
-          visible
-          title={t('lessons.notes.at', { time: noteTime(editing.atSec) })}
-          onClose={close}
-        >
-          <NoteEditor
-            note={editing}
-            onSave={(note) => {
-              save({ ...note, id: editing.id });
-              close();
-            }}
-            onDelete={() => {
-              remove(editing.id);
-              close();
-            }}
-          />
-        </Sheet>
+        <NoteEditor
+          note={editing}
+          onSave={(note) => save({ ...note, id: editing.id })}
+          onDelete={() => remove(editing.id)}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Section>
   );
