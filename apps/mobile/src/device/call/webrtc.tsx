@@ -7,7 +7,15 @@ import {
   RTCView,
   type MediaStream,
 } from 'react-native-webrtc';
-import type { Cancel, Capture, Facing, Peer, Rtc, Stream } from '../../lib/call/ports';
+import {
+  PEER_SETTINGS,
+  type Cancel,
+  type Capture,
+  type Facing,
+  type Peer,
+  type Rtc,
+  type Stream,
+} from '../../lib/call/ports';
 import { callSelfByVoice } from '../../lib/call/selfCall';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
@@ -21,7 +29,7 @@ export const rtc: Rtc = {
     const peer = new RTCPeerConnection({
       iceServers: servers,
       iceTransportPolicy,
-      bundlePolicy: 'max-bundle',
+      ...PEER_SETTINGS,
     });
     return peer as Peer;
   },

@@ -45,6 +45,32 @@ describe('joining', () => {
     expect(rider.peers.map(({ offers }) => offers)).toEqual([1]);
   });
 
+  test.each(['coach', 'camera'] as const)(
+    'finds a fresh connection in the %s seat, however long it has waited',
+    async (seat) => {
+      const first = enter(room, seat);
+      await pass(4 * MINUTE);
+      expect(first.peers.map(({ closed }) => closed)).toEqual([true, true, false]);
+      const second = enter(room, seat === 'coach' ? 'camera' : 'coach');
+      await pass(SECOND);
+      expect(phases(first, second)).toEqual(['live', 'live']);
+      await pass(4 * MINUTE);
+      expect(first.peers).toHaveLength(3);
+    },
+  );
+
+  test('is as quick for a rider who has walked off the Wi-Fi since the arena check opened', async () => {
+    const coach = enter(room, 'coach');
+    const rider = new Phone(room, 'camera');
+    rider.call.prepare(NO_ICE);
+    await pass(5 * SECOND);
+    rider.network.address += 1;
+    await pass(15 * SECOND);
+    rider.call.join();
+    await pass(400);
+    expect(phases(coach, rider)).toEqual(['live', 'live']);
+  });
+
   test('that is slow is not announced as a lost link', async () => {
     room.stop();
     const rider = enter(room, 'camera');

@@ -72,7 +72,7 @@ export class Call {
   constructor(options: CallOptions) {
     this.options = options;
     this.membership = new Membership(options, {
-      onJoining: (again) => this.catchUp(again),
+      onJoining: () => this.catchUp(),
       onJoined: (ice, mute) => {
         options.mute.adopt(mute);
         this.prepare(ice);
@@ -170,8 +170,7 @@ export class Call {
       this.end('lost');
   }
 
-  private catchUp(networkMayHaveChanged: boolean): void {
-    if (networkMayHaveChanged) this.links.main.onNetworkBack();
+  private catchUp(): void {
     for (const link of this.links.all) link.catchUp();
     this.statuses.startOver();
   }
@@ -195,7 +194,7 @@ export class Call {
       this.otherFinished = false;
       link.notice(event.session);
       if (event.type === 'join') {
-        this.catchUp(false);
+        this.catchUp();
       } else if (event.type === 'state') {
         const flipsBefore = link.status?.flips ?? event.status.flips;
         if (link.takeState(event) && event.status.flips > flipsBefore) this.obeyFlip();

@@ -7,7 +7,7 @@ import { TICK_MS } from './policy';
 /** Each picture that a link leads to, with the second at which it began. */
 function ride(
   duration: number,
-  link: (at: number) => { kbps: number; loss?: number; sentKbps?: number },
+  link: (at: number) => { kbps: number; loss?: number; sentKbps?: number; otherEnd?: 'weak' },
 ): [Picture, number][] {
   const governor = new Governor(RIDER_LADDER);
   const sample = {
@@ -20,11 +20,11 @@ function ride(
   };
   const pictures: [Picture, number][] = [];
   for (let at = 0; at < duration; at += TICK_MS) {
-    const { kbps, loss = 0, sentKbps = kbps } = link(at);
+    const { kbps, loss = 0, sentKbps = kbps, otherEnd } = link(at);
     sample.bytesSent += (sentKbps * TICK_MS) / 8;
     sample.voiceReceived += 10 * (1 - loss);
     sample.voiceLost += 10 * loss;
-    governor.observe({ ...sample, uplinkKbps: kbps }, at);
+    governor.observe({ ...sample, uplinkKbps: kbps }, at, otherEnd);
     const { picture } = governor.rung;
     if (pictures.at(-1)?.[0] !== picture) pictures.push([picture, at / SECOND]);
   }
@@ -50,6 +50,14 @@ test('a collapse goes straight to voice only, and the way back is a rung at a ti
   const pictures = ride(2 * MINUTE, (at) => ({ kbps: at >= 5000 && at < 15_000 ? 90 : 2000 }));
   expect(names(pictures)).toEqual(['full', 'off', 'small', 'soft', 'sharp', 'full']);
   expect(pictures[1]?.[1]).toBeLessThan(6.5);
+});
+
+test('an uplink that collapses by itself loses its picture as soon as the other end bears that out', () => {
+  const pictures = ride(10 * SECOND, (at) =>
+    at < 5000 ? { kbps: 2000 } : { kbps: 90, otherEnd: 'weak' },
+  );
+  expect(pictures.at(-1)).toEqual(['off', 5]);
+  expect(names(ride(MINUTE, () => ({ kbps: 2000, otherEnd: 'weak' })))).toEqual(['full']);
 });
 
 test('a link that wavers about a floor comes to rest below it', () => {

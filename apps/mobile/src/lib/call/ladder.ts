@@ -97,7 +97,11 @@ export class Governor {
     this.calmSince = null;
   }
 
-  observe(sample: Sample, now: number): void {
+  /**
+   * A low estimate is believed at once if either end is losing voice. Only the other end can tell
+   * when it is the uplink alone that has collapsed, as it does on one bar of signal.
+   */
+  observe(sample: Sample, now: number, otherEnd: SeatStatus['signal'] = 'good'): void {
     this.recent.push({ at: now, sample });
     while (now - (this.recent[1]?.at ?? now) >= WARM_UP_MS) this.recent.shift();
     const oldest = this.recent[0];
@@ -115,7 +119,8 @@ export class Governor {
     this.starvedSince = starved ? (this.starvedSince ?? now) : null;
 
     const fitting = this.ladder.findIndex(({ floorKbps }) => floorKbps <= uplink);
-    if (starved && (choking || now - (this.starvedSince ?? now) >= STARVED_FOR_MS)) {
+    const confirmed = choking || otherEnd === 'weak';
+    if (starved && (confirmed || now - (this.starvedSince ?? now) >= STARVED_FOR_MS)) {
       this.descend(fitting, now);
     } else if (choking && now - this.steppedAt >= LOSS_WINDOW_MS) {
       this.descend(this.step + 1, now);

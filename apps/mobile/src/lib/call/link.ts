@@ -12,7 +12,7 @@ import {
 } from '@railside/domain/rooms';
 import { Connection } from './connection';
 import type { Governor } from './ladder';
-import { CROWDED_FOR_MS, deadAfterMs, SLOWEST_ALARM_MS } from './policy';
+import { CROWDED_FOR_MS, deadAfterMs, SLOWEST_ALARM_MS, STANDBY_LASTS_MS } from './policy';
 import type { Rtc, Stream } from './ports';
 import type { Sample } from './stats';
 
@@ -58,6 +58,7 @@ export abstract class Link {
   protected roundTripMs = 0;
   /** Our half of the current negotiation, kept in case the other end missed it. */
   private sent: Signal[] = [];
+  private builtAt = 0;
   private heardAt = 0;
   private busyAt = 0;
   private alarmedAt = -Infinity;
@@ -97,7 +98,7 @@ export abstract class Link {
   /** Connects, restarts ICE or rebuilds, if the link needs it. It runs after every look and signal. */
   abstract attemptReconnect(ice: IceSettings): void;
 
-  /** The network is back after an outage, and the socket is about to open. */
+  /** The server has been reached anew, perhaps from another network. */
   abstract onNetworkBack(): void;
 
   /** Notes a sign of life. A session that is not the one we knew is a new start. */
@@ -150,7 +151,7 @@ export abstract class Link {
       this.setFlowing(false);
       this.host.suspectSocket();
     }
-    if (this.flowing) this.governor.observe(sample, now);
+    if (this.flowing) this.governor.observe(sample, now, this.status?.signal);
   }
 
   close(): void {
@@ -161,6 +162,12 @@ export abstract class Link {
     this.setFlowing(false);
   }
 
+  /** The connection has waited so long for the other end that its candidates may be dead. */
+  protected isStandbyStale(): boolean {
+    const waited = this.host.timers.now() - this.builtAt;
+    return this.peerSession === null && waited >= STANDBY_LASTS_MS;
+  }
+
   protected envelope(): Omit<IceSignal, 'type' | 'candidate'> {
     const { seat, session } = this.host;
     return { from: seat, to: this.to, session, negotiation: this.negotiation };
@@ -169,6 +176,7 @@ export abstract class Link {
   protected build(ice: IceSettings): Connection {
     this.close();
     const { seat, rtc, stream, onText, onFault } = this.host;
+    this.builtAt = this.host.timers.now();
     this.connection = new Connection({
       rtc,
       ice,

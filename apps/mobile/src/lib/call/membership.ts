@@ -31,7 +31,7 @@ export interface MembershipOptions {
 
 export interface MembershipListener {
   /** The join is on its way, and signals may follow it without waiting for the answer. */
-  onJoining(again: boolean): void;
+  onJoining(): void;
   onJoined(ice: IceSettings, mute: Mute): void;
   onStanding(): void;
   onPeer(event: PeerEvent): void;
@@ -93,6 +93,7 @@ export class Membership {
         this.search.stop();
         this.seated = false;
         this.askedAt = null;
+        listener.onNetworkBack();
         if (this.wanted) this.sendJoin();
       },
     });
@@ -155,7 +156,7 @@ export class Membership {
     const resume = this.clock !== null;
     this.askedAt = this.beatAt = timers.now();
     this.socket.send({ type: 'join', roomName, seat, session, resume, device, takeOver });
-    this.listener.onJoining(resume);
+    this.listener.onJoining();
   }
 
   private beat(): void {

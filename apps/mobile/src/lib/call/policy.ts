@@ -27,14 +27,23 @@ export function negotiationPatienceMs(failures: number, roundTripMs: number): nu
 }
 
 /**
- * While the server is out of reach it is pinged in lanes, each trying again at its own period.
- * The quick lane notices a link's return at once, and the slow one gets through a slow link. Lanes
- * back off as the outage lasts, and only the slow one runs while the voice is unharmed.
+ * A connection that waits for the other person is made anew this often. On mobile data WebRTC stops
+ * keeping its addresses alive after two minutes, and the carrier then forgets them.
  */
-export const PING_LANES_MS = [250, SECOND, 4 * SECOND] as const;
+export const STANDBY_LASTS_MS = 90 * SECOND;
 
-export function isLaneOpen(periodMs: number, outageMs: number, voiceLost: boolean): boolean {
-  if (periodMs >= 4 * SECOND) return true;
-  if (periodMs >= SECOND) return voiceLost || outageMs < 10 * SECOND;
-  return voiceLost && outageMs < 45 * SECOND;
+/**
+ * When the server is next pinged while it is out of reach, and how long this ping may take. Pings
+ * overlap, so that the link's return is noticed at once, and every eighth waits long enough for a
+ * slow link. That keeps at most five open, which is all that Android allows to one host. They thin
+ * out as the outage lasts, and while the voice is unharmed.
+ */
+export function pingPlan(
+  pingsSoFar: number,
+  outageMs: number,
+  voiceLost: boolean,
+): { nextInMs: number; timeoutMs: number } {
+  const [atFirst, later] = voiceLost ? [250, SECOND] : [SECOND, 4 * SECOND];
+  const nextInMs = outageMs < 45 * SECOND ? atFirst : later;
+  return { nextInMs, timeoutMs: pingsSoFar % 8 === 0 ? 4 * SECOND : 3 * nextInMs };
 }

@@ -41,7 +41,7 @@ export class RiderLink extends Link {
   }
 
   attemptReconnect(ice: IceSettings): void {
-    if (!this.connection) {
+    if (!this.connection || this.isStandbyStale()) {
       this.rebuild(ice);
     } else if (this.flowing && !this.outboundStalled) {
       if (this.stage === 'answered') this.stage = 'working';

@@ -1,7 +1,7 @@
 import type { Timers } from '@railside/client/player';
 import { SECOND } from '@railside/domain/core';
-import { isLaneOpen, PING_LANES_MS } from './policy';
-import { pause, type Cancel, type RoomServer } from './ports';
+import { pingPlan } from './policy';
+import type { Cancel, RoomServer } from './ports';
 
 interface Options {
   server: RoomServer;
@@ -23,8 +23,7 @@ const PATIENT_DIAL_MS = 6 * SECOND;
  */
 export class ServerSearch {
   private readonly options: Options;
-  private cancelWait: Cancel | null = null;
-  private search: { since: number } | null = null;
+  private search: { since: number; pings: number; cancel: Cancel } | null = null;
 
   constructor(options: Options) {
     this.options = options;
@@ -33,34 +32,32 @@ export class ServerSearch {
   /** A socket is being dialled. The pings begin if it does not open soon. */
   start(afterMs = QUICK_DIAL_MS): void {
     const { timers } = this.options;
-    this.cancelWait ??= timers.after(afterMs, () => {
-      const search = { since: timers.now() };
-      this.search = search;
-      for (const periodMs of PING_LANES_MS) void this.runLane(search, periodMs);
-    });
+    this.search ??= {
+      since: timers.now(),
+      pings: 0,
+      cancel: timers.after(afterMs, () => this.ping()),
+    };
   }
 
   stop(): void {
-    this.cancelWait?.();
-    this.cancelWait = this.search = null;
+    this.search?.cancel();
+    this.search = null;
   }
 
-  private async runLane(search: { since: number }, periodMs: number): Promise<void> {
+  private ping(): void {
+    const { search } = this;
+    if (!search) return;
     const { server, timers, isVoiceLost, onFound } = this.options;
-    while (this.search === search) {
-      const started = timers.now();
-      if (isLaneOpen(periodMs, started - search.since, isVoiceLost())) {
-        const answered = await server.ping(periodMs).then(
-          () => true,
-          () => false,
-        );
-        if (answered && this.search === search) {
-          this.stop();
-          this.start(PATIENT_DIAL_MS);
-          return onFound();
-        }
-      }
-      await pause(timers, Math.max(0, started + periodMs - timers.now()));
-    }
+    const plan = pingPlan(search.pings++, timers.now() - search.since, isVoiceLost());
+    search.cancel = timers.after(plan.nextInMs, () => this.ping());
+    server.ping(plan.timeoutMs).then(
+      () => {
+        if (search !== this.search) return;
+        this.stop();
+        this.start(PATIENT_DIAL_MS);
+        onFound();
+      },
+      () => undefined,
+    );
   }
 }
