@@ -111,6 +111,8 @@ export function sendHttp({ url, body, ...options }: HttpCall): Promise<HttpAnswe
 /** The phone around the app. File transfers wait in it until a test lets them through. */
 export const phoneSystem = {
   transfers: new Set<Transfer>(),
+  /** What carries a file request. A test can put a worse link in its place. */
+  link: sendHttp,
   /** Every file request that reached the server. */
   sent: [] as string[],
   /** Those of them that went over mobile data. */
@@ -196,7 +198,7 @@ export const phoneSystem = {
         run: async () => {
           try {
             const made = call();
-            const answer = await sendHttp(made);
+            const answer = await this.link(made);
             this.sent.push(made.url);
             if (onMobileData()) this.sentOnMobileData.push(made.url);
             if (!transfer.orphaned) resolve(answer);

@@ -19,6 +19,7 @@ import { disk } from '../fakes/fileSystem';
 import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
 import { phoneSystem } from '../fakes/phoneSystem';
+import { cuttingLink } from './cuttingLink';
 import { startRealServer, type RealServer } from './realServer';
 
 const CHUNKS = 5;
@@ -111,6 +112,19 @@ test('check 4: after airplane mode it resumes from the last chunk', async () => 
   setNetwork('CELLULAR');
   await phoneSystem.lockFor(10 * MINUTE);
   await expectArrived(rideId);
+});
+
+test('a locked phone finishes on a link that never carries a whole chunk', async () => {
+  const link = jest.spyOn(phoneSystem, 'link').mockImplementation(cuttingLink);
+  const rideId = await startUpload();
+  await phoneSystem.lockFor(10 * MINUTE);
+  const tails = link.mock.calls.flatMap(([{ headers }]) => headers['Content-Range'] ?? []);
+  expect(link.mock.calls[0]?.[0].headers['Max-Restarts']).toBe(onIos ? '2' : '0');
+  link.mockRestore();
+
+  expect(tails).toEqual(Array(CHUNKS - 1).fill('bytes 6291456-8388607/8388608'));
+  expect(alerts()).toEqual(['Your ride is in']);
+  expect(await server.storedHash(rideId)).toBe(server.video.sha256);
 });
 
 test('after the app is killed, the recovery task sends what is missing', async () => {
