@@ -45,7 +45,7 @@ export function chromiumOptions(moreFlags: string[] = []): LaunchOptions {
 /** Signs the tab in before the app first loads. Signing out, and reloading, then work as usual. */
 export async function signInTab(page: Page, session: Session): Promise<void> {
   await page.addInitScript((stored) => {
-    if (location.protocol !== 'http:' || sessionStorage.getItem('test.signedIn')) return;
+    if (!location.protocol.startsWith('http') || sessionStorage.getItem('test.signedIn')) return;
     sessionStorage.setItem('test.signedIn', 'yes');
     sessionStorage.setItem('railside.session', stored);
   }, JSON.stringify(session));

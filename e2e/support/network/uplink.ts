@@ -17,8 +17,6 @@ export interface UplinkConditions {
 export interface Uplink extends AsyncDisposable {
   /** Zero for a link that listens on a Unix socket. */
   port: number;
-  /** All that has been carried towards the server, bytes that were sent twice included. */
-  readonly carriedBytes: number;
   /** Resets every open connection. What they had in flight is lost, and both ends hear at once. */
   resetAll(): void;
 }
@@ -42,7 +40,6 @@ export async function startUplink(
   const segmentBytes = Math.min(LARGEST_SEGMENT, Math.ceil(bytesPerMs * TURN_MS));
   const resets = new Set<() => void>();
   let busyUntil = 0;
-  let carriedBytes = 0;
 
   /** Runs each step in order, and no sooner than its time. */
   function inOrder(): (at: number, step: () => unknown) => void {
@@ -68,7 +65,6 @@ export async function startUplink(
         const acknowledgedAt = busyUntil + roundTripMs;
         arrive(busyUntil + oneWay, () => {
           if (!target.writable) return;
-          carriedBytes += bytes.length;
           carried += bytes.length;
           if (carried > resetAfterBytes) return reset();
           // A server that does not read holds the sender back.
@@ -111,9 +107,6 @@ export async function startUplink(
 
   return {
     port: socketPath ? 0 : (server.address() as AddressInfo).port,
-    get carriedBytes() {
-      return carriedBytes;
-    },
     resetAll,
     async [Symbol.asyncDispose]() {
       resetAll();
