@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { request, type IncomingMessage } from 'node:http';
+import { Agent, request, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { createApiClient, createSessionStore } from '@railside/client/api';
 import { systemTimers } from '@railside/client/player';
@@ -18,13 +18,13 @@ import { chunkRequest, uploadServer } from '../../src/lib/uploads/server';
 /** The link is reached by its socket, so this only names the host. */
 const SERVER = 'http://127.0.0.1';
 
-function putOver(socketPath: string, file: string): PutChunk {
+function putOver(agent: Agent, file: string): PutChunk {
   return async (transfer, chunk) => {
     const { path, headers } = chunkRequest(transfer.ticket, chunk);
     const sending = request(SERVER + path, {
       method: 'PUT',
       headers: { ...headers, 'Content-Length': chunk.length },
-      socketPath,
+      agent,
       signal: transfer.signal,
     }).on('error', () => undefined);
     const body = createReadStream(file, {
@@ -52,13 +52,15 @@ export async function uploadRide(
 ): Promise<void> {
   const nothing = (): Promise<void> => Promise.resolve();
   const read = (): Promise<string> => Promise.resolve(JSON.stringify(session));
+  const connections = { keepAlive: true, socketPath };
+  const agent = new Agent(connections);
   const api = createApiClient({
-    http: axios.create({ socketPath, proxy: false }),
+    http: axios.create({ httpAgent: agent, proxy: false }),
     sessions: createSessionStore({ read, write: nothing, clear: nothing }),
     serverUrl: () => SERVER,
     newKey: randomUUID,
   });
-  const put = putOver(socketPath, file);
+  const put = putOver(agent, file);
   const outcome = Promise.withResolvers<void>();
   const queue = new UploadQueue({
     storage: new MemoryStorage(),
