@@ -57,10 +57,17 @@ const STEPS: Step[] = [
   { name: 'format', patient: true, command: () => ['prettier', '--check', '--cache', '.'] },
 ];
 
-/** The server's subjects whose tests need little video work and few extra processes. */
-const QUICK_SUBJECTS = 'accounts lessons providers records reviews rooms safety wallet'.split(' ');
+/** Tests that need no server, and the server's tests of money and of who may call each route. */
+const ALWAYS_QUICK = [
+  'packages/',
+  'scripts/',
+  'apps/mobile/',
+  'apps/console/',
+  'apps/server/src/wallet/',
+  'apps/server/src/access.test.ts',
+];
 
-/** For everyday work: no builds, no browser and no screens, and style only where there are edits. */
+/** For everyday work: no builds, no browser and no screens, and the rest only where there are edits. */
 function quickSteps(): Step[] {
   const git = (...args: string[]): string[] =>
     execFileSync('git', [...args, '-z'], { cwd: ROOT, encoding: 'utf8' }).split('\0');
@@ -69,10 +76,10 @@ function quickSteps(): Step[] {
     ...git('ls-files', '--others', '--exclude-standard'),
   ].filter(Boolean);
   const code = edited.filter((path) => /\.[jt]sx?$/.test(path));
-  const subjects = QUICK_SUBJECTS.map((subject) => `apps/server/src/${subject}/`);
+  const subjects = edited.flatMap((path) => /^apps\/server\/src\/[^/]+\//.exec(path)?.[0] ?? []);
   const steps: Step[] = [
     { name: 'types', command: () => ['tsc', '--build', ...PROGRAMS] },
-    unitTests('packages/', 'scripts/', 'apps/mobile/', 'apps/console/', ...subjects),
+    unitTests(...ALWAYS_QUICK, ...new Set(subjects)),
   ];
   if (code.length > 0) {
     const options = ['--max-warnings', '0', '--no-warn-ignored'];
