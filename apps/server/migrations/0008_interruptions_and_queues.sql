@@ -219,6 +219,7 @@ INSERT INTO due_work (kind, key, due_at) SELECT 'first-transcode', id::text, 'ep
 ALTER TABLE "voice_segments" ADD COLUMN "recorded_on" text;
 --> statement-breakpoint
 ALTER TABLE due_work
+  ADD COLUMN queue text,
   ADD COLUMN payload jsonb,
   ADD COLUMN account_id uuid,
   ADD COLUMN dead_at timestamp (3) with time zone,
@@ -237,18 +238,27 @@ UPDATE due_work SET attempts = least(attempts, 2), payload = CASE kind
   WHEN 'drop-parts' THEN
     jsonb_build_object('key', split_part(key, ' ', 1), 'handle', split_part(key, ' ', 2))
   ELSE jsonb_build_object('uploadId', key)
+END, queue = CASE
+  WHEN kind IN ('lessons.settle', 'lessons.remind', 'expire-critique') THEN 'deadlines'
+  WHEN kind IN ('delete-blob', 'drop-parts') THEN 'blob-cleanup'
+  WHEN kind = 'finish-upload' THEN 'upload-checks'
+  WHEN kind IN ('quick-copy', 'first-transcode', 'lean-copy') THEN kind
+  ELSE 'upkeep'
 END;
 --> statement-breakpoint
 UPDATE due_work SET account_id = uploads.owner_id
   FROM uploads WHERE uploads.id::text = due_work.key;
 --> statement-breakpoint
-ALTER TABLE due_work DROP COLUMN key, ALTER COLUMN payload SET NOT NULL;
+ALTER TABLE due_work
+  DROP COLUMN key,
+  ALTER COLUMN queue SET NOT NULL,
+  ALTER COLUMN payload SET NOT NULL;
 --> statement-breakpoint
 DROP INDEX due_work_due_at_index;
 --> statement-breakpoint
-CREATE INDEX due_work_waiting ON due_work USING btree (due_at, id) WHERE dead_at IS NULL;
+CREATE INDEX due_work_waiting ON due_work USING btree (queue, account_id, due_at, id) WHERE dead_at IS NULL;
 --> statement-breakpoint
-CREATE INDEX due_work_kind_payload_index ON due_work USING btree (kind, payload);
+CREATE INDEX due_work_payload_kind_index ON due_work USING btree (payload, kind);
 --> statement-breakpoint
 CREATE TABLE upload_pieces (
   blob_key uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,

@@ -156,7 +156,9 @@ test('dead jobs are listed by kind with their error, and can be retried', async 
   const jobs = async (...args: string[]) =>
     (await railside(['jobs', ...args], settings).ended).output;
   const dead = { payload: {}, dueAt: new Date(), deadAt: new Date(), lastError: 'Error: refused' };
-  await ctx.db.insert(dueWork).values(['a', 'a', 'b'].map((kind) => ({ ...dead, kind })));
+  await ctx.db
+    .insert(dueWork)
+    .values(['a', 'a', 'b'].map((kind) => ({ ...dead, queue: kind, kind })));
   expect(await jobs('dead')).toBe('a: 2 dead. Error: refused\nb: 1 dead. Error: refused\n');
   expect(await jobs('retry', 'a')).toBe('Dead jobs that will run again: 2.\n');
   expect(await jobs('retry')).toBe('Dead jobs that will run again: 1.\n');

@@ -6,7 +6,13 @@ import { openBus } from './platform/realtime/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import type { Context } from './platform/context.ts';
-import { migrateDatabase, openDatabase } from './platform/db/database.ts';
+import {
+  JOBS_POOL_SIZE,
+  migrateDatabase,
+  openDatabase,
+  POOL_SIZE,
+  type Database,
+} from './platform/db/database.ts';
 import { closeGracefully } from './platform/http/edge.ts';
 import { buildHttp } from './platform/http/app.ts';
 import { installationSecret } from './platform/db/installation.ts';
@@ -54,13 +60,16 @@ export async function openContext(
   const log = createLog(config);
   const databaseUrl = await reachDatabase(config, cleanup);
   await migrateDatabase(databaseUrl);
-  const { db } = cleanup.adopt(openDatabase(databaseUrl, log), (pool) => pool.close());
+  const poolOf = (size: number): Database =>
+    cleanup.adopt(openDatabase(databaseUrl, log, size), (pool) => pool.close()).db;
+  const [db, jobsDb] = [poolOf(POOL_SIZE), poolOf(JOBS_POOL_SIZE)];
   const bus = cleanup.adopt(await openBus(databaseUrl, log), (opened) => opened.close());
   const secret = await installationSecret(db, 'secret');
   const blobs = await openBlobStore(config);
   return {
     config,
     db,
+    jobsDb,
     blobs,
     clock,
     bus,

@@ -71,9 +71,9 @@ export async function shareWithProvider(
 /** Brings everything that follows from a critique's status into line with it. */
 export async function followStatus(tx: Context, row: CritiqueRow): Promise<void> {
   const deadline = critiqueDeadline(row);
-  if (deadline)
-    await schedule(tx, expiry, { critiqueId: row.id }, { dueAt: deadline, accountId: row.riderId });
-  else {
+  if (deadline) {
+    await schedule(tx, expiry, { critiqueId: row.id }, { dueAt: deadline });
+  } else {
     await unschedule(tx, expiry, { critiqueId: row.id });
     await tx.db.delete(voiceSegments).where(eq(voiceSegments.requestId, row.id));
   }

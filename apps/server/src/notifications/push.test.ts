@@ -1,9 +1,13 @@
-import { HOUR, MINUTE } from '@railside/domain/core';
+import { DAY, HOUR, MINUTE, SECOND } from '@railside/domain/core';
 import { lessonsApi } from '@railside/domain/lessons';
 import { notificationsApi } from '@railside/domain/notifications';
 import { walletApi } from '@railside/domain/wallet';
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it, vi } from 'vitest';
+import { users } from '../accounts/tables.ts';
 import { transact } from '../platform/db/database.ts';
+import { isDead, retryDeadJobs } from '../platform/jobs/jobs.ts';
+import { dueWork } from '../platform/tables.ts';
 import { startSweeping } from '../platform/jobs/sweep.ts';
 import { testLesson } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
@@ -23,6 +27,11 @@ const granted = {
 };
 
 beforeEach(() => void send.mockReset());
+
+async function spendAllTries() {
+  await server.advance();
+  for (let failures = 1; failures <= 11; failures++) await server.advance(2 ** failures * SECOND);
+}
 
 async function booked(startsInMin) {
   const rider = await server.user('rider', { credits: 40 });
@@ -58,10 +67,38 @@ it('keeps a cancellation and its notice when the sender throws, and tries a boun
   send.mockRejectedValue(new Error('The push service is down.'));
   const { rider, coach, lesson } = await booked(100 * 60);
   await coach.call(lessonsApi.cancel, { params: { id: lesson.id }, body: {} });
-  for (let hours = 0; hours < 15; hours++) await server.advance(HOUR);
+  await spendAllTries();
   expect(await rider.call(walletApi.wallet)).toEqual({ balance: 40, available: 40, held: 0 });
   expect(await inbox(rider)).toMatchObject([{ title: 'Your coach cancelled your lesson' }]);
   expect(sentTo(rider)).toHaveLength(11);
+});
+
+it('does not send a stale push when dead jobs are retried', async () => {
+  send.mockRejectedValue(new Error('The push service is down.'));
+  await notify(ctx, (await server.user('rider')).id, granted);
+  await spendAllTries();
+  send.mockReset();
+  expect(await retryDeadJobs(ctx)).toBeGreaterThan(0);
+  await server.advance();
+  expect(send).not.toHaveBeenCalled();
+});
+
+it('forgets a dead push after a day', async () => {
+  send.mockRejectedValue(new Error('The push service is down.'));
+  await notify(ctx, (await server.user('rider')).id, granted);
+  await spendAllTries();
+  await server.advance(DAY - 2 * HOUR);
+  expect(await ctx.db.$count(dueWork, isDead)).toBe(1);
+  await server.advance(2 * HOUR);
+  expect(await ctx.db.$count(dueWork, isDead)).toBe(0);
+});
+
+it('sends nothing to an account that was deleted while its notification was being saved', async () => {
+  const rider = await server.user('rider');
+  await notify(ctx, rider.id, granted);
+  await ctx.db.update(users).set({ deletedAt: clock.now() }).where(eq(users.id, rider.id));
+  await server.advance();
+  expect(sentTo(rider)).toEqual([]);
 });
 
 it('does not try again once the notification has been read', async () => {

@@ -7,7 +7,7 @@ import { announce } from '../platform/realtime/announce.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Subject } from '../platform/subject.ts';
 import { eraseMentions, eraseNotifications } from './erasure.ts';
-import { pushAfterCommit, sendPush } from './push.ts';
+import { forgetDeadPushes, pushAfterCommit, sendPush } from './push.ts';
 import { deviceTokens, notifications } from './tables.ts';
 
 const unreadOf = (userId: string): SQL | undefined =>
@@ -44,6 +44,7 @@ export const notificationList: Subject = {
     }),
   ],
   jobs: [sendPush],
+  tidy: forgetDeadPushes,
   listeners: [
     pushAfterCommit,
     on(deletionStarted, eraseMentions),

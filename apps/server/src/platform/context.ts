@@ -11,6 +11,8 @@ import { type Subject, type Caller } from './subject.ts';
 export interface Context {
   config: Config;
   db: Database;
+  /** Connections that only the job queues use, so that busy requests delay no deadline or lease. */
+  jobsDb: Database;
   blobs: BlobStore;
   clock: Clock;
   bus: Bus;

@@ -23,6 +23,7 @@ export const dueWork = pgTable(
   'due_work',
   {
     id: bigserial({ mode: 'number' }).primaryKey(),
+    queue: text().notNull(),
     kind: text().notNull(),
     payload: jsonb().notNull(),
     accountId: uuid(),
@@ -34,9 +35,10 @@ export const dueWork = pgTable(
   },
   (t) => [
     index('due_work_waiting')
-      .on(t.dueAt, t.id)
+      .on(t.queue, t.accountId, t.dueAt, t.id)
       .where(sql`${t.deadAt} is null`),
-    index().on(t.kind, t.payload),
+    // Payload first, so that a search for the next job is never planned on this one.
+    index().on(t.payload, t.kind),
   ],
 );
 

@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Role } from '@railside/domain/accounts';
 import getPort from 'get-port';
+import pLimit from 'p-limit';
 import { SERVER_ENVIRONMENT, SERVER_FLAGS } from '../../../../bin/lib/runtime.js';
 import { bundleServer } from '../../../../scripts/lib/bundle.ts';
 import { readConfig } from '../platform/config.ts';
@@ -95,10 +96,9 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
   }
 
   /** One at a time, so that each answer reaches its own asker. */
-  let asking: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   function ask(question: Question): Promise<unknown> {
-    const send = (): unknown => child?.send(question) && reply(child);
-    return (asking = asking.then(send, send));
+    return oneAtATime(() => child?.send(question) && reply(child));
   }
 
   async function setOffset(clockOffset: number): Promise<void> {

@@ -14,6 +14,8 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATION_LOCK = 1;
 export const POOL_SIZE = 20;
+/** One each for the two queues that run in transactions, and one for the others' leases. */
+export const JOBS_POOL_SIZE = 3;
 const CONNECT_MS = 15_000;
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 4;
@@ -32,10 +34,14 @@ function transactionsOn(pool: pg.Pool): Database['transaction'] {
   };
 }
 
-export function openDatabase(url: string, log: Logger): { db: Database; close(): Promise<void> } {
+export function openDatabase(
+  url: string,
+  log: Logger,
+  size: number,
+): { db: Database; close(): Promise<void> } {
   const pool = new pg.Pool({
     connectionString: url,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECT_MS,
   });
   // A dropped connection fails its query. Unheard, its error event would also end the process.

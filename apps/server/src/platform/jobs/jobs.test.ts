@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, SECOND, later } from '@railside/domain/core';
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { startFromFormat } from '../../testing/earlier-format.ts';
 import { startTestServer } from '../../testing/server.ts';
-import { transact } from '../db/database.ts';
-import { defineJob, retryDeadJobs, schedule, unschedule } from './jobs.ts';
+import { POOL_SIZE, transact } from '../db/database.ts';
+import { defineJob, enqueue, retryDeadJobs, schedule, unschedule } from './jobs.ts';
 import { allJobs, startSweeping, sweepNow } from './sweep.ts';
+import { workersOf } from './workers.ts';
 import { dueWork } from '../tables.ts';
 
 const environment = { LOG_LEVEL: 'silent', RAILSIDE_METRICS_PORT: '0' };
@@ -16,6 +17,9 @@ const other = await server.another();
 const { ctx, clock } = server;
 const wait = (milliseconds) => clock.set(later(clock.now(), milliseconds));
 const PATIENT = { timeout: 20_000 };
+
+const named = (name: string, length: number) =>
+  Array.from({ length }, (_, n) => ({ name: name + n }));
 
 function newJob(slots?: number, tries = 20) {
   const kind = randomUUID();
@@ -84,17 +88,14 @@ describe.each([undefined, 1, 2])('a queue with %s slots', (slots) => {
 
   it('gives accounts turns', async () => {
     const { job, ran } = newJob(slots);
-    for (const [name, jobs] of [
-      ['a', 16],
-      ['b', 2],
-      ['c', 1],
-    ] as const) {
-      const accountId = randomUUID();
-      for (let n = 0; n < jobs; n++) await schedule(ctx, job, { name: name + n }, { accountId });
-    }
+    const [a, b, c] = [randomUUID(), randomUUID(), randomUUID()].sort();
+    await enqueue(ctx, job, named('nobody', 16));
+    await enqueue(ctx, job, named('a', 16), { accountId: a });
+    await enqueue(ctx, job, named('b', 2), { accountId: b });
+    await enqueue(ctx, job, named('c', 1), { accountId: c });
     await sweepNow(ctx, [job]);
-    expect(ran().slice(0, 6)).toEqual(['a0', 'b0', 'c0', 'a1', 'b1', 'a2']);
-    expect(ran()).toHaveLength(19);
+    expect(ran().slice(0, 9).join(' ')).toBe('a0 b0 c0 nobody0 a1 b1 nobody1 a2 nobody2');
+    expect(ran()).toHaveLength(35);
   });
 });
 
@@ -111,6 +112,90 @@ it('keeps a slot for others while one account has long jobs', async () => {
   long.resolve();
   await expect.poll(ran, PATIENT).toEqual(['long', 'short', 'longer']);
   await stop();
+});
+
+it('reads a few rows to find the next job, however many are waiting', async () => {
+  const { ctx: own } = await startTestServer({ environment });
+  const [{ job, run, ran }, elsewhere] = [newJob(), newJob()];
+  const dueAt = own.clock.now();
+  await enqueue(own, elsewhere.job, named('elsewhere', 5000));
+  await enqueue(own, job, named('later', 5000), { dueAt: later(dueAt, HOUR) });
+  await enqueue(own, job, named('busy', 5000), { accountId: randomUUID() });
+  const rowsRead: number[] = [];
+  run.mockImplementation(async (tx) => {
+    const { rows } = await tx.db.execute(sql`
+      select seq_tup_read + idx_tup_fetch as read from pg_stat_xact_user_tables
+      where relname = 'due_work'`);
+    rowsRead.push(Number(rows[0].read));
+  });
+  const [work] = workersOf(own, job.queue, [job]);
+  // The planner has to choose well both before and after it has counted the rows.
+  for (const statement of ['select', 'analyze due_work']) {
+    await own.db.execute(statement);
+    for (let turn = 0; turn < 3; turn++) await work(new AbortController().signal);
+  }
+  expect(ran()).toHaveLength(6);
+  expect(Math.max(...rowsRead)).toBeLessThan(100);
+});
+
+it('runs a deadline while requests hold every connection', async () => {
+  const { job, ran } = newJob();
+  await schedule(ctx, job, { name: 'a' });
+  const swept = Promise.withResolvers<void>();
+  const requests = Array.from({ length: POOL_SIZE }, () => transact(ctx, () => swept.promise));
+  await sweepNow(ctx, [job]);
+  expect(ran()).toEqual(['a']);
+  swept.resolve();
+  await Promise.all(requests);
+});
+
+it('runs other deadlines while one waits for a lock, and spends none of its tries', async () => {
+  const { job, run } = newJob(undefined, 1);
+  const lock = sql`select pg_advisory_xact_lock(7)`;
+  const done: string[] = [];
+  run.mockImplementation(async (tx, { name }) => {
+    if (name === 'locked') await tx.db.execute(lock);
+    done.push(name);
+  });
+  const dueAt = later(clock.now(), -SECOND);
+  await enqueue(ctx, job, [{ name: 'locked' }, { name: 'free' }], { dueAt });
+  let sweeping;
+  await transact(ctx, async (tx) => {
+    await tx.db.execute(lock);
+    sweeping = sweepNow(ctx, [job]);
+    await expect.poll(() => done, PATIENT).toEqual(['free']);
+  });
+  await sweeping;
+  expect(done).toEqual(['free', 'locked']);
+});
+
+it('leaves a job with the worker that took it over, when the one before then fails', async () => {
+  const { job, run } = newJob(1);
+  const [first, second] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
+  run.mockReturnValueOnce(first.promise).mockReturnValueOnce(second.promise);
+  const own = eq(dueWork.kind, job.kind);
+  await schedule(ctx, job, { name: 'a' });
+  const cutOff = sweepNow(ctx, [job]);
+  await expect.poll(() => run.mock.calls.length, PATIENT).toBe(1);
+  const takingOver: Promise<void>[] = [];
+  // The first worker may renew its lease between these two steps.
+  await vi.waitUntil(async () => {
+    await ctx.db
+      .update(dueWork)
+      .set({ leasedUntil: new Date(0) })
+      .where(and(own, eq(dueWork.attempts, 0)));
+    takingOver.push(sweepNow(other.ctx, [job]));
+    return run.mock.calls.length === 2;
+  }, PATIENT);
+
+  first.reject(new Error('cut off'));
+  await cutOff;
+  expect(await ctx.db.select().from(dueWork).where(own)).toMatchObject([
+    { leasedUntil: expect.any(Date), lastError: null },
+  ]);
+  second.resolve();
+  await Promise.all(takingOver);
+  expect(run).toHaveBeenCalledTimes(2);
 });
 
 it('sets aside a job that ends its process on every try', async () => {
@@ -149,6 +234,9 @@ it('runs every kind of job that format 5 stored', async () => {
     5,
     `delete from due_work; insert into due_work (kind, key, due_at) values ${rows.join()}`,
   );
+  const queues = new Map(allJobs(old.ctx).map(({ kind, queue }) => [kind, queue.name]));
+  for (const { kind, queue } of await old.ctx.db.select().from(dueWork))
+    expect(queue).toBe(queues.get(kind));
   const jobs = allJobs(old.ctx).map((job) => ({ ...job, run: vi.fn(job.run) }));
   await sweepNow(old.ctx, jobs);
   const ran = jobs.filter(({ run }) => run.mock.calls.length > 0).map(({ kind }) => kind);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { publish } from '../realtime/bus.ts';
 import type { Context } from '../context.ts';
@@ -20,7 +20,10 @@ export interface Queue {
   forWorkers?: true;
 }
 
-/** Things that must happen on time, and take a moment: reminders, expiries and settlements. */
+/**
+ * Things that must happen on time, and take a moment: reminders, expiries and settlements. They are
+ * scheduled for no account, so they run in the order in which they fall due.
+ */
 export const DEADLINES: Queue = { name: 'deadlines' };
 /** Database work that may take a while, and can wait. */
 export const UPKEEP: Queue = { name: 'upkeep' };
@@ -42,7 +45,7 @@ export interface JobRun {
 export interface Job<Payload = unknown> {
   kind: string;
   queue: Queue;
-  /** Stored as JSON, so a change of its shape needs a migration. */
+  /** Stored as JSON. A change of its shape, or of the job's kind or queue, needs a migration. */
   payload: z.ZodType<Payload>;
   /** After this many failures the job is set aside as dead, until an operator retries it. */
   tries: number;
@@ -62,16 +65,30 @@ export interface Timing {
   accountId?: string;
 }
 
+/** Adds a job for each payload, in one statement. Unlike `schedule`, it replaces none. */
+export async function enqueue<Payload>(
+  ctx: Context,
+  { queue, kind }: Job<Payload>,
+  payloads: NoInfer<Payload>[],
+  { dueAt = ctx.clock.now(), accountId }: Timing = {},
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await ctx.db.execute(sql`
+    insert into ${dueWork} (queue, kind, account_id, due_at, payload)
+    select ${queue.name}, ${kind}, ${accountId ?? null}, ${dueAt}, value
+    from jsonb_array_elements(${JSON.stringify(payloads)})`);
+  if (dueAt <= ctx.clock.now()) await publish(ctx, workDueTopic(queue));
+}
+
 /** Sets when `job` runs for `payload`, replacing any earlier time. It commits with `ctx`. */
 export async function schedule<Payload>(
   ctx: Context,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { dueAt = ctx.clock.now(), accountId }: Timing = {},
+  timing?: Timing,
 ): Promise<void> {
   await unschedule(ctx, job, payload);
-  await ctx.db.insert(dueWork).values({ kind: job.kind, payload, accountId, dueAt });
-  if (dueAt <= ctx.clock.now()) await publish(ctx, workDueTopic(job.queue));
+  await enqueue(ctx, job, [payload], timing);
 }
 
 export async function unschedule<Payload>(
@@ -99,6 +116,13 @@ export async function retryDeadJobs(ctx: Context, kind?: string): Promise<number
   return rowCount ?? 0;
 }
 
+/** For a job that is of no use late: gives up on those that died before `diedBefore`. */
+export async function dropDeadJobs(ctx: Context, job: Job, diedBefore: Date): Promise<void> {
+  await ctx.db
+    .delete(dueWork)
+    .where(and(eq(dueWork.kind, job.kind), lt(dueWork.deadAt, diedBefore)));
+}
+
 /** Enough for nearly every real case, and for all of one provider's lessons in any 24 hours. */
 const AT_ONCE = 50;
 
@@ -113,10 +137,5 @@ export async function runForEach<Payload>(
 ): Promise<void> {
   const first = { attempt: 1, signal: new AbortController().signal };
   for (const payload of payloads.slice(0, AT_ONCE)) await job.run(tx, payload, first);
-  if (payloads.length <= AT_ONCE) return;
-  await tx.db.execute(sql`
-    insert into ${dueWork} (kind, account_id, due_at, payload)
-    select ${job.kind}, ${tx.accountId ?? null}, ${tx.clock.now()}, value
-    from jsonb_array_elements(${JSON.stringify(payloads.slice(AT_ONCE))})`);
-  await publish(tx, workDueTopic(job.queue));
+  await enqueue(tx, job, payloads.slice(AT_ONCE), { accountId: tx.accountId });
 }

@@ -1,44 +1,52 @@
-/** A round this long starts again, so that a stream of newcomers cannot starve those who wait. */
-const LONGEST_ROUND = 50;
+import { and, gt, isNotNull, isNull, lt, lte, type SQL } from 'drizzle-orm';
+import { dueWork } from '../tables.ts';
 
 type Owned = { accountId: string | null };
 
+/** A stretch of accounts. Each is one range of an index, so a search never reads another's backlog. */
+export type Accounts = SQL | undefined;
+
+const owner = dueWork.accountId;
+
 /**
- * Shares one queue's workers between accounts. In a round each account has one turn, and where there
- * are several slots no account takes them all. A process keeps its own rounds: none of this is lost
- * if it stops.
+ * Shares one queue's workers between accounts, round robin in the order of their ids. Work that is
+ * nobody's has one turn a round too. Where there are several slots, no account takes them all. Each
+ * process keeps its own place in the round.
  */
 export class Turns {
-  private readonly served = new Set<string>();
-  private readonly running = new Map<string, number>();
+  private lastServed: string | null = null;
+  private readonly running: Owned[] = [];
   private readonly slotsEach: number;
 
   constructor(slots: number) {
     this.slotsEach = Math.max(1, slots - 1);
   }
 
-  /** Has `take` find a job of any account but those it is given. Call `finish` after the job. */
+  /** Has `take` find a job in the first of these stretches that has one. Call `finish` after it. */
   async next<Job extends Owned>(
-    take: (passedOver: string[]) => Promise<Job | undefined>,
+    take: (inTurn: Accounts[]) => Promise<Job | undefined>,
   ): Promise<Job | undefined> {
-    const full = [...this.running].filter(([, jobs]) => jobs >= this.slotsEach).map(([id]) => id);
-    if (this.served.size >= LONGEST_ROUND) this.served.clear();
-    let job = await take([...full, ...this.served]);
-    if (!job && this.served.size > 0) {
-      this.served.clear();
-      job = await take(full);
-    }
-    if (job?.accountId) {
-      this.served.add(job.accountId);
-      this.running.set(job.accountId, (this.running.get(job.accountId) ?? 0) + 1);
+    const last = this.lastServed;
+    const job = await take(
+      last === null
+        ? [...this.withRoom(isNotNull(owner)), isNull(owner)]
+        : [...this.withRoom(gt(owner, last)), isNull(owner), ...this.withRoom(lte(owner, last))],
+    );
+    if (job) {
+      this.lastServed = job.accountId;
+      this.running.push(job);
     }
     return job;
   }
 
-  finish({ accountId }: Owned): void {
-    if (!accountId) return;
-    const left = (this.running.get(accountId) ?? 1) - 1;
-    if (left > 0) this.running.set(accountId, left);
-    else this.running.delete(accountId);
+  finish(job: Owned): void {
+    this.running.splice(this.running.indexOf(job), 1);
+  }
+
+  /** Cuts out an account that has all the slots it may. While a slot is free, only one can. */
+  private withRoom(accounts: Accounts): Accounts[] {
+    const byAccount = Map.groupBy(this.running, ({ accountId }) => accountId);
+    const [full] = [...byAccount].find(([id, jobs]) => id && jobs.length >= this.slotsEach) ?? [];
+    return full ? [and(accounts, lt(owner, full)), and(accounts, gt(owner, full))] : [accounts];
   }
 }

@@ -1,52 +1,58 @@
 import { HOUR, SECOND, later } from '@railside/domain/core';
-import {
-  DrizzleQueryError,
-  and,
-  eq,
-  inArray,
-  isNull,
-  lt,
-  lte,
-  notInArray,
-  or,
-  sql,
-} from 'drizzle-orm';
+import { DrizzleQueryError, and, eq, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
-import { transact } from '../db/database.ts';
+import { databaseError, transact } from '../db/database.ts';
 import type { Job, Queue } from './jobs.ts';
 import { dueWork } from '../tables.ts';
-import { Turns } from './turns.ts';
+import { Turns, type Accounts } from './turns.ts';
 
 const LEASE_RENEWAL_MS = 3 * SECOND;
 const leaseEnd = sql`now() + interval '15 seconds'`;
 
+/** Under PostgreSQL's second for finding a deadlock, so it is the job that gives way, not a request. */
+const limitLockWaits = sql`set local lock_timeout = '250ms'`;
+const LOCK_TIMED_OUT = '55P03';
+
 type Due = typeof dueWork.$inferSelect;
-type JobsByKind = ReadonlyMap<string, Job>;
+
+/** A queue, and those of its jobs that these workers run. */
+interface Line {
+  queue: Queue;
+  jobs: ReadonlyMap<string, Job>;
+}
 
 /** Takes and runs one due row. False when there was none. */
 export type Worker = (signal: AbortSignal) => Promise<boolean>;
 
-function isNextDue(ctx: Context, jobs: JobsByKind, passedOver: string[]) {
-  const next = ctx.db
-    .select({ id: dueWork.id })
-    .from(dueWork)
-    .where(
-      and(
-        inArray(dueWork.kind, [...jobs.keys()]),
-        lte(dueWork.dueAt, ctx.clock.now()),
-        isNull(dueWork.deadAt),
-        or(isNull(dueWork.leasedUntil), lt(dueWork.leasedUntil, sql`now()`)),
-        or(isNull(dueWork.accountId), notInArray(dueWork.accountId, passedOver)),
-      ),
-    )
-    .orderBy(dueWork.dueAt, dueWork.id)
-    .limit(1)
-    .for('update', { skipLocked: true });
-  return eq(dueWork.id, next);
+function isNextDue(ctx: Context, { queue, jobs }: Line, inTurn: Accounts[]): SQL {
+  const isDue = and(
+    eq(dueWork.queue, queue.name),
+    inArray(dueWork.kind, [...jobs.keys()]),
+    lte(dueWork.dueAt, ctx.clock.now()),
+    isNull(dueWork.deadAt),
+    or(isNull(dueWork.leasedUntil), lt(dueWork.leasedUntil, sql`now()`)),
+  );
+  const firsts = inTurn.map((accounts) =>
+    ctx.db
+      .select({ id: dueWork.id })
+      .from(dueWork)
+      .where(and(isDue, accounts))
+      .orderBy(dueWork.accountId, dueWork.dueAt, dueWork.id)
+      .limit(1)
+      .for('update', { skipLocked: true }),
+  );
+  // `coalesce` stops at the first search that finds a row, so only that row is locked.
+  return eq(dueWork.id, sql`coalesce(${sql.join(firsts, sql`, `)})`);
 }
 
-function jobOf(jobs: JobsByKind, { kind }: Due): Job {
+/** A job's row, unless a later try has it. So a worker whose lease has lapsed changes nothing. */
+function isThisTry({ id, attempts }: Due): SQL | undefined {
+  return and(eq(dueWork.id, id), eq(dueWork.attempts, attempts));
+}
+
+function jobOf({ jobs }: Line, { kind }: Due): Job {
   const job = jobs.get(kind);
   if (!job) throw new Error(`No job is named ${kind}.`);
   return job;
@@ -63,7 +69,7 @@ async function recordFailure(ctx: Context, job: Job, due: Due, error: unknown): 
   const dead = attempts >= job.tries;
   const { kind, id } = due;
   ctx.log.error({ err: error, kind, id, attempts }, dead ? 'a job is dead' : 'a job failed');
-  await ctx.db
+  await ctx.jobsDb
     .update(dueWork)
     .set({
       attempts,
@@ -73,26 +79,37 @@ async function recordFailure(ctx: Context, job: Job, due: Due, error: unknown): 
       lastError: String(error instanceof DrizzleQueryError ? error.cause : error),
       leasedUntil: null,
     })
-    .where(eq(dueWork.id, id));
+    .where(isThisTry(due));
 }
 
-function transactionWorker(ctx: Context, jobs: JobsByKind): Worker {
+/** A job that finds its rows locked has not failed. It lets the others that are due go first. */
+async function sendToBack(ctx: Context, due: Due): Promise<void> {
+  await ctx.jobsDb.update(dueWork).set({ dueAt: ctx.clock.now() }).where(isThisTry(due));
+}
+
+function transactionWorker(ctx: Context, line: Line): Worker {
   const turns = new Turns(1);
   return async (signal) => {
     let due: Due | undefined;
     try {
-      await transact(ctx, async (tx) => {
-        due = await turns.next(async (passedOver) => {
-          const next = isNextDue(tx, jobs, passedOver);
+      await transact({ ...ctx, db: ctx.jobsDb }, async (tx) => {
+        const taken = await turns.next(async (inTurn) => {
+          const next = isNextDue(tx, line, inTurn);
           return (await tx.db.delete(dueWork).where(next).returning())[0];
         });
-        const taken = due;
-        if (taken)
-          await run(tx, jobOf(jobs, taken), taken, signal).finally(() => turns.finish(taken));
+        due = taken;
+        if (!taken) return;
+        try {
+          await tx.db.execute(limitLockWaits);
+          await run(tx, jobOf(line, taken), taken, signal);
+        } finally {
+          turns.finish(taken);
+        }
       });
     } catch (error) {
       if (!due) throw error;
-      await recordFailure(ctx, jobOf(jobs, due), due, error);
+      if (databaseError(error)?.code === LOCK_TIMED_OUT) await sendToBack(ctx, due);
+      else await recordFailure(ctx, jobOf(line, due), due, error);
     }
     return due !== undefined;
   };
@@ -100,39 +117,36 @@ function transactionWorker(ctx: Context, jobs: JobsByKind): Worker {
 
 /** Long work holds a lease, not a lock: if its process dies, the lease lapses and another takes over. */
 async function runLeased(ctx: Context, job: Job, due: Due, signal: AbortSignal): Promise<void> {
-  const row = eq(dueWork.id, due.id);
+  const leaseUntil = (leasedUntil: SQL | null) =>
+    ctx.jobsDb.update(dueWork).set({ leasedUntil }).where(isThisTry(due));
   const renewal = setInterval(() => {
-    ctx.db
-      .update(dueWork)
-      .set({ leasedUntil: leaseEnd })
-      .where(row)
-      .catch((error: unknown) => ctx.log.warn({ err: error }, 'a lease was not renewed'));
+    leaseUntil(leaseEnd).catch((err: unknown) => ctx.log.warn({ err }, 'a lease was not renewed'));
   }, LEASE_RENEWAL_MS);
   try {
     if (due.attempts >= job.tries) throw new Error('Its process ended each time that it ran.');
     await run(ctx, job, due, signal);
-    await ctx.db.delete(dueWork).where(row);
+    await ctx.jobsDb.delete(dueWork).where(eq(dueWork.id, due.id));
   } catch (error) {
-    if (signal.aborted) await ctx.db.update(dueWork).set({ leasedUntil: null }).where(row);
+    if (signal.aborted) await leaseUntil(null);
     else await recordFailure(ctx, job, due, error);
   } finally {
     clearInterval(renewal);
   }
 }
 
-function leaseWorkers(ctx: Context, jobs: JobsByKind, slots: number): Worker[] {
+function leaseWorkers(ctx: Context, line: Line, slots: number): Worker[] {
   const turns = new Turns(slots);
   const oneAtATime = pLimit(1);
   // A lease that is still on a due row has lapsed, so the try that held it counts as failed.
   const attempts = sql`${dueWork.attempts} + (${dueWork.leasedUntil} is not null)::int`;
-  const take = async (passedOver: string[]): Promise<Due | undefined> => {
-    const next = isNextDue(ctx, jobs, passedOver);
+  const take = async (inTurn: Accounts[]): Promise<Due | undefined> => {
+    const next = isNextDue(ctx, line, inTurn);
     const lease = { leasedUntil: leaseEnd, attempts };
-    return (await ctx.db.update(dueWork).set(lease).where(next).returning())[0];
+    return (await ctx.jobsDb.update(dueWork).set(lease).where(next).returning())[0];
   };
   const work: Worker = async (signal) => {
     const due = await oneAtATime(() => turns.next(take));
-    if (due) await runLeased(ctx, jobOf(jobs, due), due, signal).finally(() => turns.finish(due));
+    if (due) await runLeased(ctx, jobOf(line, due), due, signal).finally(() => turns.finish(due));
     return due !== undefined;
   };
   return Array.from({ length: slots }, () => work);
@@ -140,6 +154,6 @@ function leaseWorkers(ctx: Context, jobs: JobsByKind, slots: number): Worker[] {
 
 /** One worker for each of the queue's slots. */
 export function workersOf(ctx: Context, queue: Queue, jobs: Job[]): Worker[] {
-  const byKind = new Map(jobs.map((job) => [job.kind, job]));
-  return queue.slots ? leaseWorkers(ctx, byKind, queue.slots) : [transactionWorker(ctx, byKind)];
+  const line = { queue, jobs: new Map(jobs.map((job) => [job.kind, job])) };
+  return queue.slots ? leaseWorkers(ctx, line, queue.slots) : [transactionWorker(ctx, line)];
 }

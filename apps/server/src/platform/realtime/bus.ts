@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Context } from '../context.ts';
@@ -39,7 +40,7 @@ export async function openBus(url: string, log: Logger): Promise<Bus> {
   const topics = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;
   let closed = false;
-  let inOrder = Promise.resolve();
+  const inOrder = pLimit(1);
 
   async function deliver({ channel, payload = '' }: pg.Notification): Promise<void> {
     if (channel === STORED_CHANNEL) {
@@ -57,9 +58,9 @@ export async function openBus(url: string, log: Logger): Promise<Bus> {
     client = new pg.Client({ connectionString: url, keepAlive: true });
     client.on('error', (error) => log.warn({ err: error }, 'the bus lost its connection'));
     client.on('notification', (notification) => {
-      inOrder = inOrder
-        .then(() => deliver(notification))
-        .catch((error: unknown) => log.error({ err: error }, 'a bus message was not delivered'));
+      inOrder(deliver, notification).catch((error: unknown) =>
+        log.error({ err: error }, 'a bus message was not delivered'),
+      );
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}; listen ${STORED_CHANNEL}`);
