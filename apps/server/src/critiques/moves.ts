@@ -2,6 +2,7 @@ import { notFound, idSchema } from '@railside/domain/core';
 import {
   critiqueDeadline,
   critiqueStatusAfter,
+  isOpenCritique,
   isOverdue,
   providerAccessUntil,
   type CritiqueMove,
@@ -53,6 +54,8 @@ export async function lockOwnWork(
   const row = await lockCritique(tx, id);
   if (row.providerId !== providerId) throw notFound('critique');
   await assertActiveProvider(tx, providerId);
+  // A block or deletion that ends many critiques takes away access first, and expires them after.
+  if (row.accessEndedAt && isOpenCritique(row.status)) return { ...row, status: 'expired' };
   return asOfNow(tx, row);
 }
 
@@ -63,7 +66,7 @@ export async function shareWithProvider(
   key: string | null,
 ): Promise<void> {
   const until = providerAccessUntil(row);
-  if (!until || !key) return endGrants(tx, row.id);
+  if (!until || !key) return endGrants(tx, [row.id]);
   const grant = { ownerId: row.riderId, userId: row.providerId, refId: row.id };
   await grantMedia(tx, { ...grant, keys: [key], until });
 }

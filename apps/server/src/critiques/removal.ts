@@ -1,11 +1,11 @@
-import { later } from '@railside/domain/core';
+import { idSchema, later } from '@railside/domain/core';
 import {
   ACCESS_AFTER_DELIVERY,
   EXPIRY_CAUSES,
   isOpenCritique,
   type ExpiryCause,
 } from '@railside/domain/critiques';
-import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { deleteMedia, endGrants } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
@@ -86,7 +86,7 @@ async function expireOpenWork(tx: Context, which: SQL, cause: ExpiryCause): Prom
   );
 }
 
-/** Expires the open work among `which`, and ends its provider's access to what was delivered. */
+/** Expires the open work among `which`, and ends its providers' access to all of it at once. */
 async function endWork(tx: Context, which: SQL, cause: ExpiryCause): Promise<void> {
   await expireOpenWork(tx, which, cause);
   const now = tx.clock.now();
@@ -94,10 +94,13 @@ async function endWork(tx: Context, which: SQL, cause: ExpiryCause): Promise<voi
   const ended = await tx.db
     .update(requests)
     .set({ accessEndedAt: now })
-    .where(and(which, stillSeen, isNull(requests.accessEndedAt)))
+    .where(and(which, or(isOpen, stillSeen), isNull(requests.accessEndedAt)))
     .returning({ id: requests.id, providerId: requests.providerId });
-  for (const { id } of ended) await endGrants(tx, id);
-  if (ended[0]) await announce(tx, [ended[0].providerId], 'critiques');
+  await endGrants(
+    tx,
+    ended.map(({ id }) => id),
+  );
+  await announce(tx, [...new Set(ended.map(({ providerId }) => providerId))], 'critiques');
 }
 
 export function endSuspendedWork(tx: Context, providerId: string): Promise<void> {
@@ -111,6 +114,13 @@ export function endWorkBetween(tx: Context, oneId: string, otherId: string): Pro
   return endWork(tx, between, 'blocked');
 }
 
+export const relinkRide = defineJob({
+  kind: 'relink-ride',
+  queue: UPKEEP,
+  payload: z.object({ riderId: idSchema, rideId: idSchema }),
+  run: linkRide,
+});
+
 /** A provider's critiques stay their riders', on rides that no longer name the provider. */
 async function eraseProvider(tx: Context, own: SQL): Promise<void> {
   await endWork(tx, own, 'provider_left');
@@ -119,14 +129,14 @@ async function eraseProvider(tx: Context, own: SQL): Promise<void> {
     .from(requests)
     .where(and(own, isNotNull(requests.deliveredAt), isNotNull(requests.videoKey)))
     .orderBy(requests.riderId);
-  for (const ride of rides) await linkRide(tx, ride);
+  await runForEach(tx, relinkRide, rides);
 }
 
 /** A rider's critiques go, leaving bare requests for the ledger. */
 export async function eraseCritiquesOf(tx: Context, user: Viewer): Promise<void> {
   const own = involving(user);
   if (user.role === 'provider') return eraseProvider(tx, own);
-  await expireOpenWork(tx, own, 'rider_left');
+  await endWork(tx, own, 'rider_left');
   await tx.db.delete(critiques).where(inArray(critiques.requestId, idsWhere(tx, own)));
   const unnamed = { horseId: null, horseName: null, videoKey: null, pinnedVideo: null };
   await tx.db

@@ -19,6 +19,7 @@ import {
   endSuspendedWork,
   endWorkBetween,
   eraseCritiquesOf,
+  relinkRide,
   rideIsUnderCritique,
 } from './removal.ts';
 import {
@@ -78,7 +79,7 @@ export const critiqueFlow: Subject = {
       return critiqueDetail(ctx, user, id);
     }),
   ],
-  jobs: [expiry, endCritique, upgradeCritique],
+  jobs: [expiry, endCritique, relinkRide, upgradeCritique],
   listeners: [
     dealingsIn(critiqueRequests),
     on(itemsAsked, critiqueItems),

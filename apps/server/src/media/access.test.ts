@@ -88,8 +88,8 @@ describe('a grant', () => {
     }
 
     const { url } = await link(provider);
-    await endGrants(ctx, refId, later(ctx.clock.now(), MINUTE));
-    await endGrants(ctx, refId, later(ctx.clock.now(), DAY));
+    await endGrants(ctx, [refId], later(ctx.clock.now(), MINUTE));
+    await endGrants(ctx, [refId], later(ctx.clock.now(), DAY));
     expect(await statusOf(url)).toBe(200);
     await server.advance(MINUTE);
     expect(await statusOf(url)).toBe(404);

@@ -1,6 +1,7 @@
 import type { Role } from '@railside/domain/accounts';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
+import { isAnyOf } from '../records/store.ts';
 import { ownedKeys } from './library.ts';
 import { media, mediaGrants, type MediaRow } from './tables.ts';
 
@@ -35,12 +36,16 @@ export async function grantMedia(ctx: Context, grant: Grant): Promise<void> {
     });
 }
 
-/** Makes an item's grants end by `at`. It never lengthens one. */
-export async function endGrants(ctx: Context, refId: string, at = ctx.clock.now()): Promise<void> {
+/** Makes these items' grants end by `at`. It never lengthens one. */
+export async function endGrants(
+  ctx: Context,
+  refIds: string[],
+  at = ctx.clock.now(),
+): Promise<void> {
   await ctx.db
     .update(mediaGrants)
     .set({ until: at })
-    .where(and(eq(mediaGrants.refId, refId), lastsPast(at)));
+    .where(and(isAnyOf(mediaGrants.refId, refIds), lastsPast(at)));
 }
 
 export async function dropGrantsTo(ctx: Context, userId: string): Promise<void> {

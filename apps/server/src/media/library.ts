@@ -7,7 +7,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
-import { defineJob, schedule, unschedule, type Queue } from '../platform/jobs/jobs.ts';
+import { defineJob, enqueue, schedule, unschedule, type Queue } from '../platform/jobs/jobs.ts';
 import type { RecordEdit } from '../records/events.ts';
 import { media, type MediaRow } from './tables.ts';
 
@@ -82,9 +82,14 @@ export async function ownsMedia(ctx: Context, ownerId: string, key: string): Pro
 
 export async function deleteMediaWhere(ctx: Context, which: SQL | undefined): Promise<void> {
   await transact(ctx, async (tx) => {
-    const gone = await tx.db.delete(media).where(which).returning();
-    for (const { blobKey, ownerId } of gone)
-      await schedule(tx, deleteBlob, { blobKey }, { accountId: ownerId });
+    const gone = await tx.db
+      .delete(media)
+      .where(which)
+      .returning({ blobKey: media.blobKey, ownerId: media.ownerId });
+    for (const [accountId, files] of Map.groupBy(gone, ({ ownerId }) => ownerId)) {
+      const payloads = files.map(({ blobKey }) => ({ blobKey }));
+      await enqueue(tx, deleteBlob, payloads, { accountId });
+    }
   });
 }
 
