@@ -13,6 +13,8 @@ const leaseEnd = sql`now() + interval '15 seconds'`;
 
 /** Under PostgreSQL's second for finding a deadlock, so it is the job that gives way, not a request. */
 const limitLockWaits = sql`set local lock_timeout = '250ms'`;
+/** A commit that notifies waits in line for one lock, and on a slow disk would never get through. */
+const allowLockWaits = sql`set local lock_timeout to default`;
 const LOCK_TIMED_OUT = '55P03';
 
 type Due = typeof dueWork.$inferSelect;
@@ -102,6 +104,7 @@ function transactionWorker(ctx: Context, line: Line): Worker {
         try {
           await tx.db.execute(limitLockWaits);
           await run(tx, jobOf(line, taken), taken, signal);
+          await tx.db.execute(allowLockWaits);
         } finally {
           turns.finish(taken);
         }
