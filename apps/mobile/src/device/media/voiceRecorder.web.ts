@@ -1,4 +1,5 @@
 import { SECOND } from '@railside/domain/core';
+import pLimit from 'p-limit';
 import { SILENT_DB, type DraftAddress, type VoiceRecorder } from '../../lib/narration/ports';
 import { saveVoicePiece, type VoicePiece } from '../storage/draftFiles.web';
 
@@ -31,15 +32,23 @@ function beginSegment({ stream }: Microphone, save: (piece: VoicePiece) => Promi
   const recorder = new MediaRecorder(stream, { audioBitsPerSecond: BITS_PER_SECOND });
   const startedAt = performance.now();
   let pieces = 0;
-  let saved = Promise.resolve();
+  const inOrder = pLimit(1);
+  let broken = false;
+  async function keep(piece: VoicePiece): Promise<void> {
+    try {
+      if (!broken) await save(piece);
+    } catch {
+      // Sound after a missing piece can't be decoded, so the first failure ends the segment.
+      broken = true;
+      recorder.stop();
+    }
+  }
   recorder.ondataavailable = ({ data }) => {
     const piece = { sound: data, index: pieces++, endSec: (performance.now() - startedAt) / 1000 };
-    // Sound after a missing piece can't be decoded, so the first failure ends the segment.
-    saved = saved.then(() => save(piece));
-    saved.catch(() => recorder.stop());
+    void inOrder(keep, piece);
   };
   const finished = new Promise<void>((resolve) => {
-    recorder.onstop = () => resolve(saved.catch(() => undefined));
+    recorder.onstop = () => void inOrder(() => resolve());
   });
   recorder.start(PIECE_MS);
   return { recorder, finished, startedAt };

@@ -93,7 +93,7 @@ export interface Transfer {
 export interface Transport {
   /** The system does the sending, and itself waits for signal or for Wi-Fi. */
   handsOver: boolean;
-  /** Resolves once every chunk is stored. Nothing of it is still running when it settles. */
+  /** Resolves once every chunk is stored. Nothing of it is still running when it ends. */
   send(transfer: Transfer): Promise<void>;
 }
 
