@@ -11,7 +11,7 @@ const SAMPLE = { bytes: 2 * MIB, time: 15 * SECOND };
 const FAST_SAMPLE = SECOND;
 /** Another lane stays only if it raises the rate by this much. */
 const WORTH_A_LANE = 1.1;
-const SETTLED_FOR = MINUTE;
+const HOLD_FOR = MINUTE;
 
 /**
  * Chooses how many chunks to send at once. Where each connection is held back, as by distance, more
@@ -25,7 +25,7 @@ export class Lanes {
   /** A new connection fills its buffer at once, which would pass for speed. */
   private warm = false;
   private rateWithOneFewer = 0;
-  private settledUntil: number | undefined;
+  private heldUntil: number | undefined;
 
   /** Forgets the sample under way, because the connections are new. */
   restart(): void {
@@ -43,29 +43,29 @@ export class Lanes {
     if (this.bytes < SAMPLE.bytes && elapsed < SAMPLE.time) return;
 
     const { count, warm } = this;
-    if (elapsed < FAST_SAMPLE) this.settle(MOST_LANES, now);
+    if (elapsed < FAST_SAMPLE) this.holdAt(MOST_LANES, now);
     else if (warm) this.judge(this.bytes / elapsed, now);
     [this.startedAt, this.bytes, this.warm] = [now, 0, this.count === count];
   }
 
   private judge(rate: number, now: number): void {
-    if (this.settledUntil !== undefined) {
-      if (now < this.settledUntil) return;
-      this.settledUntil = undefined;
+    if (this.heldUntil !== undefined) {
+      if (now < this.heldUntil) return;
+      this.heldUntil = undefined;
       this.count = Math.max(FEWEST_LANES, this.count - 1);
     } else if (rate < this.rateWithOneFewer * WORTH_A_LANE) {
-      this.settle(this.count - 1, now);
+      this.holdAt(this.count - 1, now);
     } else if (this.count === MOST_LANES) {
-      this.settle(MOST_LANES, now);
+      this.holdAt(MOST_LANES, now);
     } else {
       this.rateWithOneFewer = rate;
       this.count += 1;
     }
   }
 
-  private settle(count: number, now: number): void {
+  private holdAt(count: number, now: number): void {
     this.count = count;
     this.rateWithOneFewer = 0;
-    this.settledUntil = now + SETTLED_FOR;
+    this.heldUntil = now + HOLD_FOR;
   }
 }

@@ -1,4 +1,5 @@
 import type { Slice, UploadOutcome } from '@railside/domain/media';
+import pLimit from 'p-limit';
 import { codeOf, UploadError } from './errors';
 import type { Transfer } from './types';
 
@@ -64,7 +65,7 @@ async function stageResumably(
 ): ReturnType<StageChunk> {
   const replaced = new AbortController();
   let sent = 0;
-  let checking = Promise.resolve();
+  const inTurn = pLimit(1);
   let successor: Promise<UploadOutcome> | undefined;
 
   async function skipAhead(): Promise<void> {
@@ -79,7 +80,7 @@ async function stageResumably(
   function onProgress(_: Slice, sentBytes: number): void {
     if (successor) return;
     // If the check fails, the old task simply carries on.
-    if (sentBytes < sent) checking = checking.then(skipAhead).catch(() => undefined);
+    if (sentBytes < sent) inTurn(skipAhead).catch(() => undefined);
     sent = sentBytes;
     transfer.onProgress(chunk, sentBytes);
   }
@@ -89,7 +90,8 @@ async function stageResumably(
   return async () => {
     const first = start();
     await Promise.allSettled([first]);
-    await checking;
+    // A check that is under way may yet start a successor.
+    await inTurn(() => undefined);
     return successor ?? first;
   };
 }
