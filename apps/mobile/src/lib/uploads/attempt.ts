@@ -87,7 +87,7 @@ export class Attempt {
         if (this.stopped || !wasCut(codeOf(error))) throw error;
         const before = receivedBytes(status);
         status = await reachable(server.status(ticket, signal));
-        if (status.state === 'uploading' && receivedBytes(status) <= before) throw error;
+        if (status.state !== 'uploaded' && receivedBytes(status) <= before) throw error;
       }
     }
   }

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { KIB, SECOND } from '@railside/domain/core';
 import type { Chunk } from '@railside/domain/media';
-import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, lte, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
@@ -11,7 +11,7 @@ import { only } from '../../platform/db/database.ts';
 import { defineJob, schedule } from '../../platform/jobs/jobs.ts';
 import { BLOB_CLEANUP } from '../library.ts';
 import { uploadPieces, type UploadRow } from '../tables.ts';
-import { changeUpload, partialChunks, storedChecksum, withUploadAlone } from './rows.ts';
+import { changeUpload, storedChecksum, withUploadAlone } from './rows.ts';
 import type { Spool } from './spool.ts';
 
 type Piece = typeof uploadPieces.$inferSelect;
@@ -69,8 +69,8 @@ async function dropLost(ctx: Context, upload: UploadRow, chunk: Chunk, lost: Pie
 
 /** How many of a chunk's first bytes are kept. */
 export async function keptBytes(ctx: Context, upload: UploadRow, chunk: Chunk): Promise<number> {
-  const partial = await partialChunks(ctx, upload.id);
-  return partial.find(({ index }) => index === chunk.index)?.bytes ?? 0;
+  const last = ctx.db.select({ endsAt: max(uploadPieces.endsAt) }).from(uploadPieces);
+  return only(await last.where(ofChunk(upload, chunk))).endsAt ?? 0;
 }
 
 /** Notes a request that starts at `from`, and says how many have now started before the same kept bytes. */

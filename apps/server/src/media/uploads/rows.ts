@@ -113,7 +113,7 @@ export async function storedChecksum(
   return stored?.checksum;
 }
 
-export function partialChunks(ctx: Context, uploadId: string): Promise<UploadStatus['partial']> {
+function partialChunks(ctx: Context, uploadId: string): Promise<UploadStatus['partial']> {
   return ctx.db
     .select({ index: uploadPieces.index, bytes: sql<number>`max(${uploadPieces.endsAt})` })
     .from(uploadPieces)
