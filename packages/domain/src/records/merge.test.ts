@@ -232,6 +232,13 @@ describe('deleting a ride', () => {
     expect(send({ baseVersion: 3, deleted: true })).toBe('applied');
   });
 
+  test('is not held up by a request for a critique that has since been declined', () => {
+    const { send, serverWrites } = journalWithRide();
+    serverWrites({ critiqueId: randomUUID() });
+    serverWrites({ critiqueId: null });
+    expect(send({ baseVersion: 2, deleted: true })).toBe('applied');
+  });
+
   test("is refused when the deleter's own edit set aside text that they never read", () => {
     const { send } = journalWithRide();
     const id = randomUUID();

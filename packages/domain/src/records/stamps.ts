@@ -19,7 +19,7 @@ export interface Edit {
 export const CREATION = '*';
 
 /** Progress and thumbnails change by themselves. These are the server's fields that a rider would miss. */
-const NOTABLE_SERVER_FIELDS = [CREATION, 'videoKey', 'critiqueId'];
+const NOTABLE_SERVER_FIELDS = ['videoKey', 'critiqueId'];
 
 export function sameValue(a: unknown, b: unknown): boolean {
   return dequal(a ?? null, b ?? null);
@@ -61,13 +61,17 @@ export function stampOfKept({ version, editId, madeAt }: KeptText): Stamp {
   return [version, editId, madeAt];
 }
 
+function isNotable({ kind, fields }: StampedRecord, field: string): boolean {
+  // A video or critique that the server has taken off a ride leaves nothing there to miss.
+  if (NOTABLE_SERVER_FIELDS.includes(field)) return !isBlank(fields[field]);
+  return field === CREATION || (isRiderField(kind, field) && field !== 'keptText');
+}
+
 /** The stamps of all that a rider can see of a record, and would mind losing. */
 export function notableStamps(record: StampedRecord): Stamp[] {
-  const stamps = Object.entries(record.stamps).flatMap(([key, stamp]) => {
-    const field = fieldOf(key);
-    const notable = isRiderField(record.kind, field) || NOTABLE_SERVER_FIELDS.includes(field);
-    return notable && field !== 'keptText' ? [stamp] : [];
-  });
+  const stamps = Object.entries(record.stamps).flatMap(([key, stamp]) =>
+    isNotable(record, fieldOf(key)) ? [stamp] : [],
+  );
   return [...stamps, ...keptOf(record).map(stampOfKept)];
 }
 
