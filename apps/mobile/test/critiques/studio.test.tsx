@@ -195,6 +195,17 @@ it('keeps the voice through a silence, a call, a lock and leaving the screen', a
   expect(await savedVoice()).toEqual([20, 1, 1, 1]);
 });
 
+it("keeps the voice through a reset of iOS's media services, while recording or paused", async () => {
+  await openStudio();
+  await press('Record voice');
+  await pass(5500);
+  await audio.recorder?.resetMediaServices();
+  await pass(100);
+  expect(screen.getByText(/^Recording was interrupted/)).toBeOnTheScreen();
+  await audio.recorder?.resetMediaServices();
+  expect(await savedVoice()).toEqual([5]);
+});
+
 it('keeps recording when the signal returns and everything else is fetched again', async () => {
   await openStudio();
   await press('Record voice');

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { hardware } from './callHardware';
 import { disk } from './fileSystem';
+import { phoneRuns } from './nativeSource';
 import { FakePlayback } from './playback';
 
 export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
@@ -35,6 +36,12 @@ class FakeAudioPlayer extends FakePlayback {
     this.pause();
   }
 }
+
+const resetKeepsFile = phoneRuns(
+  'expo-audio',
+  'ios/AudioRecorder.swift',
+  'options.fileName == nil',
+);
 
 const FRAMES_PER_MS = 48 / 1024;
 /** One byte of sound under an ADTS header: AAC-LC, 48 kHz, mono. */
@@ -77,6 +84,12 @@ class FakeRecorder {
   pauseForSystem(): void {
     this.before = this.getStatus().durationMillis;
     this.state = 'paused';
+  }
+
+  /** iOS restarts its audio daemon. Unpatched, the library then prepares the last file again. */
+  async resetMediaServices(): Promise<void> {
+    await this.stop();
+    if (this.uri && !resetKeepsFile) disk.files.set(this.uri, Buffer.alloc(0));
   }
 
   async stop(): Promise<void> {
