@@ -150,18 +150,26 @@ export class File extends Entry {
       httpMethod: method = 'POST',
       headers = {},
       signal,
+      onProgress,
       allowsCellularAccess = true,
     }: UploadOptions,
-  ): { uploadAsync(): Promise<HttpAnswer>; release(): void } {
+  ): { state: string; uploadAsync(): Promise<HttpAnswer>; release(): void } {
     const task = new AbortController();
     signal?.addEventListener('abort', () => task.abort());
     const call = () => ({ method, url, headers, body: this.content });
+    const { size } = this;
     return {
-      uploadAsync: async () => {
+      state: 'idle',
+      async uploadAsync() {
+        this.state = 'active';
         await nativeCall(() => undefined);
-        return phoneSystem.transfer(call, signal?.aborted ? signal : task.signal, {
+        const answer = await phoneSystem.transfer(call, signal?.aborted ? signal : task.signal, {
           wifiOnly: canRefuseMobileData && !allowsCellularAccess,
         });
+        // The library reports this whatever the status, and however much was really sent.
+        this.state = 'completed';
+        onProgress?.({ bytesSent: size, totalBytes: size });
+        return answer;
       },
       release: () => task.abort(),
     };

@@ -127,6 +127,14 @@ test('a locked phone finishes on a link that never carries a whole chunk', async
   expect(await server.storedHash(rideId)).toBe(server.video.sha256);
 });
 
+test('a chunk that is refused does not show as sent', async () => {
+  const link = jest.spyOn(phoneSystem, 'link').mockResolvedValueOnce({ status: 502, body: '' });
+  await startUpload();
+  await phoneSystem.carry(2);
+  link.mockRestore();
+  expect(uploads().queue.get().uploads[0]?.sentBytes).toBe(CHUNK_BYTES);
+});
+
 test('after the app is killed, the recovery task sends what is missing', async () => {
   const rideId = await startUpload();
   await phoneSystem.carry(2);

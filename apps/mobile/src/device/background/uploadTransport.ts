@@ -40,7 +40,10 @@ async function upload(slice: File, transfer: Transfer, chunk: Slice): Promise<Up
     sessionType: 'background',
     allowsCellularAccess: !transfer.wifiOnly,
     signal: transfer.signal,
-    onProgress: ({ bytesSent }) => transfer.onProgress(chunk, bytesSent),
+    onProgress({ bytesSent }) {
+      // After any answer, even an early refusal, the library reports the whole file as sent.
+      if (task.state === 'active') transfer.onProgress(chunk, bytesSent);
+    },
   });
   try {
     const { status, body } = await task.uploadAsync().catch((error: unknown) => {
