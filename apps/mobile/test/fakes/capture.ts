@@ -12,6 +12,8 @@ export const capture = {
   copying: Promise.resolve(),
   pickedWhileAway: null as string | null,
   recording: null as object | null,
+  /** Ends the recording in an error. The library then names no file, whatever it has written. */
+  failRecording: (): void => undefined,
   reset(): void {
     this.allowed = { camera: true, microphone: true, library: true };
     this.next = this.pickedWhileAway = this.recording = null;
@@ -46,7 +48,10 @@ function CameraView({ ref, onCameraReady }: { ref: Ref<object>; onCameraReady():
     return {
       recordAsync(options: object) {
         capture.recording = options;
-        return new Promise((resolve) => (finish = resolve));
+        return new Promise((resolve, reject) => {
+          finish = resolve;
+          capture.failRecording = () => reject(new Error('Video recording failed'));
+        });
       },
       stopRecording: () => finish({ uri: capture.next }),
     };

@@ -2,6 +2,7 @@ import { GIB, MIB } from '@railside/domain/core';
 import { mediaApi } from '@railside/domain/media';
 import { recordsApi, type RideFields } from '@railside/domain/records';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { sessions } from '../../src/api/client';
@@ -37,10 +38,10 @@ function serveRide(fields: Partial<RideFields> = {}): void {
   fakeServer.on(recordsApi.pull, { items, nextCursor: '1', more: false });
 }
 
-function videoInCache(megabytes = 1): string {
+function videoInCache(megabytes = 1, name = 'ride.mov'): string {
   const bytes = Buffer.alloc(megabytes * MIB);
   bytes.write('ftypqt  ', 4);
-  return disk.addToCache('ride.mov', bytes);
+  return disk.addToCache(name, bytes);
 }
 
 async function press(name: string): Promise<void> {
@@ -152,7 +153,11 @@ describe('recording', () => {
     capture.next = videoInCache();
     const { navigated } = await renderScreen(RecordRideScreen, { name: 'RecordRide', wrapper });
     await press('Start recording');
-    expect(capture.recording).toEqual({ maxDuration: 600, codec: 'avc1' });
+    expect(capture.recording).toEqual({
+      maxDuration: 600,
+      maxFileSize: 2 ** 31 - 1,
+      codec: 'avc1',
+    });
     await press('Stop recording');
     await waitFor(() => expect(navigated).toEqual([['GO_BACK', undefined]]));
 
@@ -160,6 +165,41 @@ describe('recording', () => {
     await sessions.set(null);
     await renderScreen(UploadsSection, { wrapper });
     await screen.findByText('This video needs a ride');
+  });
+
+  test('says how little fits on a nearly full phone, and stops before it is full', async () => {
+    disk.capacity = 100 * MIB;
+    await renderScreen(RecordRideScreen, { name: 'RecordRide', wrapper });
+    await press('Start recording');
+    expect(screen.getByText(/^This phone is full/)).toBeOnTheScreen();
+    expect(capture.recording).toBeNull();
+
+    screen.unmount();
+    disk.capacity = 200 * MIB;
+    await renderScreen(RecordRideScreen, { name: 'RecordRide', wrapper });
+    await screen.findByText('This phone has room for only 1:35 of video.');
+    await press('Start recording');
+    expect(screen.getByText('Stops at 1:35')).toBeOnTheScreen();
+    expect(capture.recording).toMatchObject({ maxDuration: 95, maxFileSize: 100 * MIB });
+  });
+
+  test('keeps the footage of a recording that ends in an error, if it left any', async () => {
+    const folder = new Directory(Paths.cache, 'Camera');
+    folder.create();
+    videoInCache(1, 'Camera/earlier.mp4');
+    const { user, navigated } = await renderScreen(RecordRideScreen, {
+      name: 'RecordRide',
+      wrapper,
+    });
+    await press('Start recording');
+    await act(async () => capture.failRecording());
+    await screen.findByText(/^The recording couldn't be saved/);
+
+    await press('Start recording');
+    videoInCache(2, 'Camera/cut-short.mp4');
+    await act(async () => capture.failRecording());
+    await waitFor(() => expect(navigated).toEqual([['GO_BACK', undefined]]));
+    expect(uploadsOf(user.id).tray.state.get().held).toMatchObject({ sizeBytes: 2 * MIB });
   });
 });
 

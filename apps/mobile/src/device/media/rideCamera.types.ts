@@ -1,12 +1,10 @@
 import type { Ref } from 'react';
 import type { LooseFile } from '../../lib/uploads/intake';
-
-/** Ten minutes come to 600 MB, and a horse across the arena is still sharp. */
-export const RIDE_BITS_PER_SECOND = 8_000_000;
+import type { RecordingLimits } from '../../lib/uploads/recordingLimits';
 
 export interface RideRecorder {
-  /** Resolves when the recording ends: by `stop`, at the limit, or when the app is left. */
-  record(maxSeconds: number): Promise<LooseFile>;
+  /** Resolves when the recording ends: by `stop`, at a limit, or when the app is left. */
+  record(limits: RecordingLimits): Promise<LooseFile>;
   stop(): void;
 }
 

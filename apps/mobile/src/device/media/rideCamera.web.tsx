@@ -1,6 +1,7 @@
 import { SECOND } from '@railside/domain/core';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
-import { RIDE_BITS_PER_SECOND, type AskToRecord, type RideCameraProps } from './rideCamera.types';
+import { RIDE_BITS_PER_SECOND } from '../../lib/uploads/recordingLimits';
+import type { AskToRecord, RideCameraProps } from './rideCamera.types';
 
 function close(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
@@ -40,12 +41,12 @@ export function RideCamera({ ref, facing, onReady, onFailed }: RideCameraProps):
   }, [facing]);
 
   useImperativeHandle(ref, () => ({
-    record: (maxSeconds) =>
+    record: ({ seconds }) =>
       new Promise((resolve) => {
         const current = recorder.current;
         if (!current) throw new Error('The camera is not open.');
         const pieces: Blob[] = [];
-        const limit = setTimeout(() => current.stop(), maxSeconds * SECOND);
+        const limit = setTimeout(() => current.stop(), seconds * SECOND);
         current.ondataavailable = ({ data }) => pieces.push(data);
         current.onstop = () => {
           clearTimeout(limit);

@@ -94,6 +94,8 @@ export const media = {
     delayShort: '{{seconds}} s',
     skip: 'Cancel the countdown',
     limit: 'Stops at {{limit}}',
+    littleRoom: 'This phone has room for only {{limit}} of video.',
+    noRoom: 'This phone is full. Free some space to record.',
     untilStart: 'Until recording starts',
     saving: 'Saving',
     noCamera: "The camera didn't start. Close other apps that use it, then try again.",

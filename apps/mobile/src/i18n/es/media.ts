@@ -96,6 +96,8 @@ export const media: typeof english = {
     delayShort: '{{seconds}} s',
     skip: 'Cancelar la cuenta atrás',
     limit: 'Se detiene en {{limit}}',
+    littleRoom: 'En este teléfono solo caben {{limit}} de video.',
+    noRoom: 'Este teléfono está lleno. Libera espacio para grabar.',
     untilStart: 'Para empezar a grabar',
     saving: 'Guardando',
     noCamera: 'La cámara no arrancó. Cierra otras apps que la usen y vuelve a intentarlo.',

@@ -9,7 +9,7 @@ import {
 import type { LocalVideo } from './types';
 
 /** Left free for the journal and the system. */
-const SPARE_BYTES = 100 * MIB;
+export const SPARE_BYTES = 100 * MIB;
 
 /** What a picker or the camera gives: a file in a place that the system may purge. */
 export interface LooseFile {

@@ -14,7 +14,7 @@ import type { Recording } from './useRecording';
 const DELAYS_SEC = [0, 15, 45];
 
 /** Large enough to read from the saddle. */
-function Readout({ stage, seconds }: Recording): ReactElement {
+function Readout({ stage, seconds, longestSec }: Recording): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -22,6 +22,16 @@ function Readout({ stage, seconds }: Recording): ReactElement {
     return (
       <View style={styles.panel}>
         <Notice tone="fault" icon="alert-circle-outline" title={t('media.record.failed')} />
+      </View>
+    );
+  }
+  if (stage === 'idle' && longestSec < MAX_VIDEO_SECONDS) {
+    const title = longestSec
+      ? t('media.record.littleRoom', { limit: formatClock(longestSec) })
+      : t('media.record.noRoom');
+    return (
+      <View style={styles.panel}>
+        <Notice tone={longestSec ? 'waiting' : 'fault'} icon="alert-circle-outline" title={title} />
       </View>
     );
   }
@@ -46,7 +56,7 @@ function Readout({ stage, seconds }: Recording): ReactElement {
       <Text variant="label" color="secondary">
         {counting
           ? t('media.record.untilStart')
-          : t('media.record.limit', { limit: formatClock(MAX_VIDEO_SECONDS) })}
+          : t('media.record.limit', { limit: formatClock(longestSec) })}
       </Text>
     </View>
   );

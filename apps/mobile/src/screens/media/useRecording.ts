@@ -1,10 +1,13 @@
 import { SECOND } from '@railside/domain/core';
-import { MAX_VIDEO_SECONDS } from '@railside/domain/media';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { roomAfter } from '../../device/background/uploadTransport';
 import type { RideRecorder } from '../../device/media/rideCamera.types';
 import type { LooseFile } from '../../lib/uploads/intake';
+import { recordingLimits, type RecordingLimits } from '../../lib/uploads/recordingLimits';
 
 const CLOCK_TICK = SECOND / 4;
+
+const limitsNow = (): RecordingLimits => recordingLimits(roomAfter(0));
 
 export type Stage = 'idle' | 'countdown' | 'recording' | 'saving' | 'saved' | 'failed';
 
@@ -13,6 +16,8 @@ export interface Recording {
   stage: Stage;
   /** Left of the countdown, or recorded so far. */
   seconds: number;
+  /** The longest recording that is allowed and fits on the phone. */
+  longestSec: number;
   start: (delaySec: number) => void;
   /** Ends a recording and saves it, or calls off a countdown. */
   stop: () => void;
@@ -22,12 +27,13 @@ export function useRecording(save: (file: LooseFile) => Promise<void>): Recordin
   const camera = useRef<RideRecorder>(null);
   const [stage, setStage] = useState<Stage>('idle');
   const [clock, setClock] = useState({ zero: 0, now: 0 });
+  const [limits, setLimits] = useState(limitsNow);
 
-  async function record(): Promise<void> {
+  async function record(within: RecordingLimits): Promise<void> {
     setClock({ zero: Date.now(), now: Date.now() });
     setStage('recording');
     try {
-      const file = await camera.current?.record(MAX_VIDEO_SECONDS);
+      const file = await camera.current?.record(within);
       if (!file) throw new Error('The camera has gone.');
       setStage('saving');
       await save(file);
@@ -38,7 +44,7 @@ export function useRecording(save: (file: LooseFile) => Promise<void>): Recordin
   }
 
   const tick = useEffectEvent(() => {
-    if (stage === 'countdown' && Date.now() >= clock.zero) void record();
+    if (stage === 'countdown' && Date.now() >= clock.zero) void record(limits);
     else setClock(({ zero }) => ({ zero, now: Date.now() }));
   });
 
@@ -52,8 +58,13 @@ export function useRecording(save: (file: LooseFile) => Promise<void>): Recordin
     camera,
     stage,
     seconds: Math.abs(Math.floor((clock.now - clock.zero) / SECOND)),
+    longestSec: limits.seconds,
     start(delaySec) {
-      if (delaySec === 0) return void record();
+      // The rider may have made room since the screen opened.
+      const latest = limitsNow();
+      setLimits(latest);
+      if (latest.seconds === 0) return setStage('idle');
+      if (delaySec === 0) return void record(latest);
       const now = Date.now();
       setClock({ zero: now + delaySec * SECOND, now });
       setStage('countdown');
