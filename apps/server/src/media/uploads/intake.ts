@@ -7,6 +7,7 @@ import {
   type Chunk,
   type ChunkHeaders,
 } from '@railside/domain/media';
+import pLimit from 'p-limit';
 import type { Context } from '../../platform/context.ts';
 import type { UploadRow } from '../tables.ts';
 import { keepPiece } from './pieces.ts';
@@ -77,11 +78,11 @@ export async function spoolBody(
   spool: Spool,
 ): Promise<void> {
   const { chunk, from } = incoming;
-  let keeping = Promise.resolve();
+  const inOrder = pLimit(1);
   const keep = (): void => {
-    keeping = keeping
-      .then(() => keepPiece(ctx, upload, chunk, { spool, from }))
-      .catch((error: unknown) => ctx.log.warn({ err: error }, "a cut chunk's bytes were not kept"));
+    inOrder(() => keepPiece(ctx, upload, chunk, { spool, from })).catch((error: unknown) =>
+      ctx.log.warn({ err: error }, "a cut chunk's bytes were not kept"),
+    );
   };
   const pause = setTimeout(keep, KEPT_AFTER_PAUSE);
   try {
@@ -94,6 +95,7 @@ export async function spoolBody(
     throw error;
   } finally {
     clearTimeout(pause);
-    await keeping;
+    // The spool must outlast any piece that is still being kept.
+    await inOrder(() => undefined);
   }
 }
