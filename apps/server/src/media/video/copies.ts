@@ -14,6 +14,7 @@ import { markPlayable, markStalled } from '../uploads/outcomes.ts';
 import { findUpload, withUpload, writeRide } from '../uploads/rows.ts';
 import type { VideoFacts } from './facts.ts';
 import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
+import { allEnded, flushWhile } from './flushing.ts';
 import {
   remuxArgs,
   thumbnailArgs,
@@ -111,22 +112,17 @@ function keepCopy(work: Work, kind: CopyKind, path: string, shape: VideoShape): 
 async function remux(work: Work): Promise<void> {
   const { ctx, facts, original, signal } = work;
   const path = join(work.folder, 'quick.mp4');
-  const shape = videoShapeSchema.parse(facts);
+  const [shape, args] = [videoShapeSchema.parse(facts), remuxArgs(facts, path)];
   try {
-    const steps = [
+    // Both must have ended before a failure of either removes their folder.
+    await allEnded([
       ctx.blobs.disk.hold(work.upload.sizeBytes, () =>
-        runFfmpeg({
-          inputs: [original],
-          args: remuxArgs(facts, path),
-          timeoutMs: QUICK_TIMEOUT,
-          signal,
-        }),
+        flushWhile(path, () =>
+          runFfmpeg({ inputs: [original], args, timeoutMs: QUICK_TIMEOUT, signal }),
+        ),
       ),
       makeThumbnail(work, original, shape),
-    ];
-    // Both must have ended before a failure of either removes their folder.
-    await Promise.allSettled(steps);
-    await Promise.all(steps);
+    ]);
     await keepCopy(work, 'quick', path, shape);
   } catch (error) {
     signal.throwIfAborted();
