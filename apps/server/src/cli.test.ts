@@ -147,7 +147,7 @@ test('the audit passes sound books and fails on a planted error', async () => {
   expect(await audit()).toMatchObject({ code: 1, output: expect.stringContaining(rider.id) });
 });
 
-test('dead jobs are listed by kind with their error, and can be retried', async () => {
+test('dead jobs are listed by kind with their error, and can be retried or discarded', async () => {
   const { ctx } = await startTestServer({ demo: false });
   const settings = {
     DATABASE_URL: ctx.config.DATABASE_URL,
@@ -158,9 +158,13 @@ test('dead jobs are listed by kind with their error, and can be retried', async 
   const dead = { payload: {}, dueAt: new Date(), deadAt: new Date(), lastError: 'Error: refused' };
   await ctx.db
     .insert(dueWork)
-    .values(['a', 'a', 'b'].map((kind) => ({ ...dead, queue: kind, kind })));
-  expect(await jobs('dead')).toBe('a: 2 dead. Error: refused\nb: 1 dead. Error: refused\n');
+    .values(['a', 'a', 'b', 'c'].map((kind) => ({ ...dead, queue: kind, kind })));
+  expect(await jobs('dead')).toBe(
+    'a: 2 dead. Error: refused\nb: 1 dead. Error: refused\nc: 1 dead. Error: refused\n',
+  );
   expect(await jobs('retry', 'a')).toBe('Dead jobs that will run again: 2.\n');
+  expect(await jobs('discard', 'a')).toBe('Dead jobs discarded: 0.\n');
+  expect(await jobs('discard', 'c')).toBe('Dead jobs discarded: 1.\n');
   expect(await jobs('retry')).toBe('Dead jobs that will run again: 1.\n');
   expect(await jobs('dead')).toBe('No job is dead.\n');
 });

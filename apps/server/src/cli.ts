@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { audit } from './commands/audit.ts';
 import { backup, restore } from './commands/backup.ts';
 import { demo } from './commands/demo.ts';
-import { listDeadJobs, retryJobs } from './commands/jobs.ts';
+import { discardJobs, listDeadJobs, retryJobs } from './commands/jobs.ts';
 import { tell } from './commands/lifetime.ts';
 import { operator } from './commands/operator.ts';
 import { serve, worker } from './commands/serve.ts';
@@ -77,6 +77,9 @@ dataCommand(jobs, 'dead', 'list the jobs that have failed all their tries').acti
 );
 dataCommand(jobs, 'retry [kind]', 'run dead jobs again').action(
   (kind: string | undefined, options) => retryJobs(configOf(options), kind),
+);
+dataCommand(jobs, 'discard <kind>', 'give up on the dead jobs of one kind').action(
+  (kind: string, options) => discardJobs(configOf(options), kind),
 );
 
 function explain(error: unknown): string | undefined {

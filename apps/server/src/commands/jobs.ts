@@ -1,4 +1,4 @@
-import { count, max } from 'drizzle-orm';
+import { and, count, eq, max } from 'drizzle-orm';
 import type { Config } from '../platform/config.ts';
 import { isDead, retryDeadJobs } from '../platform/jobs/jobs.ts';
 import { dueWork } from '../platform/tables.ts';
@@ -24,4 +24,13 @@ export async function retryJobs(config: Config, kind?: string): Promise<void> {
   await using cleanup = new AsyncDisposableStack();
   const jobs = await retryDeadJobs(await openContext(config, cleanup), kind);
   console.log(`Dead jobs that will run again: ${jobs}.`);
+}
+
+/** For work that can never succeed. The kind must be named, since some kinds release credits. */
+export async function discardJobs(config: Config, kind: string): Promise<void> {
+  assertInstalled(config);
+  await using cleanup = new AsyncDisposableStack();
+  const { db } = await openContext(config, cleanup);
+  const { rowCount } = await db.delete(dueWork).where(and(isDead, eq(dueWork.kind, kind)));
+  console.log(`Dead jobs discarded: ${rowCount}.`);
 }
