@@ -32,6 +32,14 @@ async function refuseUnlessStored(ctx: Context, upload: UploadRow, chunk: Chunk)
   throw new Refusal(409, 'cannot_resume', message, { from });
 }
 
+/**
+ * Each refusal starts the count again. A sender that is still writing may miss the answer and take
+ * the closed connection for one more cut, and it must not be refused for ever.
+ */
+function isOneTooMany(restarts: number, allowed = Infinity): boolean {
+  return restarts > 0 && restarts % (allowed + 1) === 0;
+}
+
 async function countBytes(tx: Context, upload: UploadRow, added: number): Promise<UploadRow> {
   const storedBytes = upload.storedBytes + added;
   if (storedBytes === upload.sizeBytes) await finishUploadLater(tx, upload);
@@ -113,11 +121,8 @@ export async function receiveChunk(
   const incoming = checkedRequest(upload, request);
   const { chunk, from } = incoming;
   const kept = await keptBytes(ctx, upload, chunk);
-  const maxRestarts = request.headers?.['max-restarts'] ?? Infinity;
-  if (
-    from > kept ||
-    (from < kept && (await countRestart(ctx, upload, chunk, from)) > maxRestarts)
-  ) {
+  const restarts = from < kept ? await countRestart(ctx, upload, chunk, from) : 0;
+  if (from > kept || isOneTooMany(restarts, request.headers?.['max-restarts'])) {
     await refuseUnlessStored(ctx, upload, chunk);
   }
   const current = await spoolsOfChunk(`${upload.id} ${chunk.index}`, () =>

@@ -184,7 +184,7 @@ describe('the rest of a chunk is refused', () => {
     expect(await kept()).toBe(SMALLEST_PIECE);
   });
 
-  test('if it starts before the kept bytes more often than its sender allows', async () => {
+  test('if it starts before the kept bytes more often than its sender allows, but not for ever', async () => {
     const { stall, start, kept } = await begin();
     const from = CHUNK_BYTES - 2 * SMALLEST_PIECE;
     await stall(0, from + SMALLEST_PIECE);
@@ -197,7 +197,7 @@ describe('the rest of a chunk is refused', () => {
     expect(await refusal(0)).toEqual([409, 'close']);
     expect(await refusal(1)).toEqual([409, 'close']);
     expect(await kept()).toBe(from + SMALLEST_PIECE);
-    const third = start(from, { 'max-restarts': 3 });
+    const third = start(from, { 'max-restarts': 1 });
     third.sending.end(video.subarray(from, CHUNK_BYTES));
     expect(await third.status).toBe(200);
   });
