@@ -27,7 +27,9 @@ export function Table<T>({ label, rows, rowKey, columns }: TableProps<T>): React
           {rows.map((row) => (
             <tr key={rowKey(row)}>
               {entries.map(([heading, cell]) => (
-                <td key={heading}>{cell(row)}</td>
+                <td key={heading} data-heading={heading}>
+                  {cell(row)}
+                </td>
               ))}
             </tr>
           ))}

@@ -248,3 +248,61 @@ input[type='range'] {
   margin-inline-start: auto;
   font-variant-numeric: tabular-nums;
 }
+
+/* On a phone the sections fit one line, and each row of a table is a list of its cells. */
+@media (width < 600px) {
+  .masthead > nav {
+    flex-basis: 100%;
+    order: 1;
+  }
+
+  .masthead .quiet {
+    display: none;
+  }
+
+  .segments > * {
+    flex: auto;
+    padding: 0 8px;
+    font-size: 0.8125rem;
+  }
+
+  table,
+  tbody,
+  tr {
+    display: block;
+    min-width: 0;
+  }
+
+  thead,
+  td:empty {
+    display: none;
+  }
+
+  tr {
+    padding: 12px 16px;
+  }
+
+  tr + tr {
+    border-top: 1px solid var(--field);
+  }
+
+  td {
+    display: flow-root;
+    padding: 4px 0 4px 96px;
+    border: 0;
+  }
+
+  td::before {
+    content: attr(data-heading);
+    float: left;
+    width: 88px;
+    margin-left: -96px;
+    color: var(--quiet);
+    font-size: 0.8125rem;
+    line-height: 1.375rem;
+  }
+
+  td > .row {
+    flex-wrap: wrap;
+  }
+}

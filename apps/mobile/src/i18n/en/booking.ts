@@ -81,6 +81,7 @@ export const booking = {
     findZone: 'City or time zone',
     findZoneHint: 'Type a large city on your clock, or the zone’s name, such as “Mountain”.',
     otherZone: 'This phone is on {{zone}} time',
+    hoursZone: 'The hours below are in {{zone}} time.',
     useZone: 'Use {{zone}} time',
     closed: 'Not teaching',
     add: 'Add hours on {{day}}',

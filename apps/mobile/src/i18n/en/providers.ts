@@ -16,7 +16,7 @@ export const providers = {
   creditUnit_one: 'credit',
   creditUnit_other: 'credits',
   offers: {
-    critique: { name: 'Video critique', detail: 'Your ride, narrated and drawn on' },
+    critique: { name: 'Video critique', detail: 'Narrated and drawn on' },
     live: { name: 'Live lesson', detail: 'For 30 minutes' },
   },
   find: {

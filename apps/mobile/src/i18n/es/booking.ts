@@ -84,6 +84,7 @@ export const booking: typeof english = {
     findZoneHint:
       'Escribe una ciudad grande con tu misma hora, o el nombre de la zona, como “Pacífico”.',
     otherZone: 'Este teléfono usa la hora de {{zone}}',
+    hoursZone: 'El horario de abajo está en la hora de {{zone}}.',
     useZone: 'Usar la hora de {{zone}}',
     closed: 'Sin clases',
     add: 'Añadir horas: {{day}}',

@@ -18,7 +18,7 @@ export const providers: typeof english = {
   creditUnit_one: 'crédito',
   creditUnit_other: 'créditos',
   offers: {
-    critique: { name: 'Análisis en video', detail: 'Tu monta, con voz y dibujos' },
+    critique: { name: 'Análisis en video', detail: 'Con voz y dibujos' },
     live: { name: 'Clase en vivo', detail: 'Por 30 minutos' },
   },
   find: {

@@ -54,13 +54,13 @@ export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
           <Text variant="detail" color="secondaryOnLight" numberOfLines={2}>
             {joinDetails(t(`providers.kinds.${kind}`), ...provider.disciplines.map(disciplineName))}
           </Text>
+          <Row gap="xxs" role="img" aria-label={rating.spoken}>
+            <Icon name="star" color="starOnLight" size={size.iconSmall} />
+            <Text variant="detail" color="secondaryOnLight">
+              {rating.shown}
+            </Text>
+          </Row>
         </Column>
-        <Row gap="xxs" role="img" aria-label={rating.spoken}>
-          <Icon name="star" color="starOnLight" size={size.iconSmall} />
-          <Text variant="detail" color="secondaryOnLight">
-            {rating.shown}
-          </Text>
-        </Row>
       </Row>
       <Row wrap align="flex-start" style={styles.facts}>
         <Fact
@@ -87,6 +87,6 @@ export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: space.sm, padding: space.gap + space.xxs },
-  facts: { columnGap: space.card, rowGap: space.xs },
+  facts: { columnGap: space.gutter, rowGap: space.xs },
   shrink: { flexShrink: 1 },
 }));

@@ -64,7 +64,11 @@ function Editor({ value, onChange }: EditorProps): ReactElement {
   return (
     <>
       {timezone !== value.timezone && (
-        <Notice icon="globe-outline" title={t('booking.availability.otherZone', { zone })}>
+        <Notice
+          icon="globe-outline"
+          title={t('booking.availability.otherZone', { zone })}
+          message={t('booking.availability.hoursZone', { zone: zoneName(value.timezone) })}
+        >
           <Button
             small
             variant="secondary"
