@@ -1,5 +1,5 @@
 import { notFound, Refusal } from '@railside/domain/core';
-import type { ReviewItemKind } from '@railside/domain/reviews';
+import type { ItemKind } from '@railside/domain/wallet';
 import { and, eq } from 'drizzle-orm';
 import { critiqueRequests } from '../critiques/tables.ts';
 import { lessons } from '../lessons/tables.ts';
@@ -16,7 +16,7 @@ export async function reviewableItem(
   ctx: Context,
   riderId: string,
   itemId: string,
-): Promise<{ itemKind: ReviewItemKind; providerId: string }> {
+): Promise<{ itemKind: ItemKind; providerId: string }> {
   for (const { itemKind, table, done } of ITEMS) {
     const [item] = await ctx.db
       .select({ providerId: table.providerId, status: table.status })

@@ -1,4 +1,4 @@
-import type { ReviewItemKind } from '@railside/domain/reviews';
+import type { ItemKind } from '@railside/domain/wallet';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
@@ -11,7 +11,7 @@ export const reviews = pgTable(
     riderId: userId(),
     providerId: userId(),
     itemId: uuid().notNull().unique(),
-    itemKind: text().$type<ReviewItemKind>().notNull(),
+    itemKind: text().$type<ItemKind>().notNull(),
     stars: integer().notNull(),
     text: text().notNull(),
     edited: boolean().notNull().default(false),

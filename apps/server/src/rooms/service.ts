@@ -41,7 +41,7 @@ import { switchboardOf, type Member } from './switchboard.ts';
 export const TRAFFIC_LIMIT = { messages: 400, windowMs: 10 * SECOND };
 
 /** Heartbeats are answered at once and written this often, which keeps a seat well inside its lapse. */
-export const LOG_EVERY_MS = PRESENCE_LAPSE_MS / 2 - SECOND;
+const LOG_EVERY_MS = PRESENCE_LAPSE_MS / 2 - SECOND;
 
 function tell(connection: Connection, event: RoomEvent): void {
   connection.send(event);

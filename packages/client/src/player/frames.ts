@@ -1,10 +1,8 @@
+import { clamp } from '@railside/domain/core';
+
 export interface Footage {
   fps: number;
   durationSec: number;
-}
-
-export function clamp(value: number, low: number, high: number): number {
-  return Math.min(high, Math.max(low, value));
 }
 
 /** Keeps a time that names a frame's start from rounding down into the frame before. */

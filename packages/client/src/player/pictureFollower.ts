@@ -1,5 +1,6 @@
+import { clamp } from '@railside/domain/core';
 import { eventIndexAt, type PlaybackEvent } from '@railside/domain/critiques';
-import { clamp, frameMiddle, type Footage } from './frames.ts';
+import { frameMiddle, type Footage } from './frames.ts';
 import type { LinkedMedia } from './linkedMedia.ts';
 
 /** A player takes a moment to obey, so it is told this much ahead of the voice. */

@@ -5,8 +5,8 @@ import {
   type Narration,
   type Stroke,
 } from '@railside/domain/critiques';
-import { SECOND } from '@railside/domain/core';
-import { clamp, type Footage } from './frames.ts';
+import { clamp, SECOND } from '@railside/domain/core';
+import { type Footage } from './frames.ts';
 import { LinkedMedia } from './linkedMedia.ts';
 import type { MediaDevice, MediaLink, Playhead, PlayheadState } from './ports.ts';
 import { Ticker, type Timers } from './ticker.ts';

@@ -1,3 +1,4 @@
+export * from './clamp.ts';
 export * from './names.ts';
 export * from './refusal.ts';
 export * from './route.ts';

@@ -1,3 +1,4 @@
+import { clamp } from '../core/index.ts';
 import { MAX_STROKE_POINTS, type Annotation, type Point } from './narration.ts';
 
 export type Stroke = Pick<Annotation, 'shape' | 'points' | 'color'>;
@@ -14,7 +15,7 @@ const POINT_PRECISION = 10_000;
 /** Keeps a point on the picture, and short to store. */
 export function picturePoint(x: number, y: number, picture: Size): Point {
   const fraction = (value: number): number =>
-    Math.round(Math.min(1, Math.max(0, value)) * POINT_PRECISION) / POINT_PRECISION;
+    Math.round(clamp(value, 0, 1) * POINT_PRECISION) / POINT_PRECISION;
   return [fraction(x / picture.width), fraction(y / picture.height)];
 }
 

@@ -24,7 +24,6 @@ export const emergencyDetailsSchema = z.object({
   arenaAddress: z.string().trim().max(LESSON_LIMITS.arenaAddress),
   emergencyContact: z.string().trim().max(LESSON_LIMITS.emergencyContact),
 });
-export type EmergencyDetails = z.infer<typeof emergencyDetailsSchema>;
 
 export const lessonPlanSchema = emergencyDetailsSchema.extend({
   horseId: idSchema.nullable(),

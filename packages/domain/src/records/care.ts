@@ -12,7 +12,7 @@ export const USUAL_REPEAT: Record<CareType, Repeat | null> = {
 };
 
 /** Care shows on Home at most this many days before it is due. */
-export const CARE_SOON_DAYS = 14;
+const CARE_SOON_DAYS = 14;
 
 /** Reminders come this many days before the due date: in time to book, and on the day. */
 export const CARE_REMINDER_DAYS = [7, 0] as const;

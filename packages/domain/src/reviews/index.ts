@@ -9,6 +9,7 @@ import {
   pageQuery,
   route,
 } from '../core/index.ts';
+import { ITEM_KINDS } from '../wallet/index.ts';
 
 export const MAX_STARS = 5;
 export const MAX_REVIEW_TEXT = 1000;
@@ -18,9 +19,6 @@ const EDITABLE_FOR_MS = 14 * DAY;
 export function reviewEditableUntil(createdAt: Date): Date {
   return later(createdAt, EDITABLE_FOR_MS);
 }
-
-export const REVIEW_ITEM_KINDS = ['critique', 'lesson'] as const;
-export type ReviewItemKind = (typeof REVIEW_ITEM_KINDS)[number];
 
 export const reviewInputSchema = z.object({
   stars: z.int().min(1).max(MAX_STARS),
@@ -34,7 +32,7 @@ export const reviewSchema = z.object({
   riderName: z.string(),
   providerId: idSchema,
   itemId: idSchema,
-  itemKind: z.enum(REVIEW_ITEM_KINDS),
+  itemKind: z.enum(ITEM_KINDS),
   stars: z.int(),
   text: z.string(),
   edited: z.boolean(),

@@ -1,4 +1,5 @@
-import { clamp, type Playhead } from '@railside/client/player';
+import { type Playhead } from '@railside/client/player';
+import { clamp } from '@railside/domain/core';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useTranslation } from '../../i18n';

@@ -1,4 +1,3 @@
-import type { Discipline } from '@railside/domain/core';
 import {
   isBlank,
   itemsOf,
@@ -24,7 +23,15 @@ import { makeStyles } from '../../theme';
 import { Icon } from '../display/Icon';
 import { MediaImage } from '../media/MediaImage';
 import { Text } from '../display/Text';
-import { exerciseName, feelName, fieldName, horseLabel, repeatText, resultText } from './labels';
+import {
+  disciplineName,
+  exerciseName,
+  feelName,
+  fieldName,
+  horseLabel,
+  repeatText,
+  resultText,
+} from './labels';
 
 const { t } = i18n;
 
@@ -43,8 +50,6 @@ const CHOICES: Record<string, string | undefined> = {
   'horse.heightUnit': 'records.horseForm.units',
   'horse.discipline': 'common.disciplines',
 };
-
-const disciplineName = (discipline: Discipline): string => t(`common.disciplines.${discipline}`);
 
 function resultInFull(result: RideResult): string {
   const { discipline, penaltySec: seconds } = result;

@@ -7,14 +7,13 @@ import { Column, Row } from '../layout/Layout';
 import { Notice } from '../feedback/Notice';
 import { Pill } from '../display/Pill';
 import { Text } from '../display/Text';
-import { horseDetails } from './labels';
+import { disciplineName, horseDetails } from './labels';
 
 /** A horse's particulars, under its name. Children are further pills. */
 export function HorseFacts({
   horse,
   children,
 }: PropsWithChildren<{ horse: HorseFields }>): ReactElement {
-  const { t } = useTranslation();
   const details = horseDetails(horse);
   return (
     <Column gap="sm">
@@ -24,7 +23,7 @@ export function HorseFacts({
         </Text>
       )}
       <Row wrap gap="xs">
-        {horse.discipline && <Pill label={t(`common.disciplines.${horse.discipline}`)} />}
+        {horse.discipline && <Pill label={disciplineName(horse.discipline)} />}
         {!!horse.level && <Pill tone="neutral" label={horse.level} />}
         {children}
       </Row>

@@ -46,8 +46,12 @@ export function rideTypeOptions(): Option<RideType>[] {
   return RIDE_TYPES.map((value) => ({ value, label: rideTypeName(value) }));
 }
 
+export function disciplineName(discipline: Discipline): string {
+  return t(`common.disciplines.${discipline}`);
+}
+
 export function disciplineOptions(): Option<Discipline>[] {
-  return DISCIPLINES.map((value) => ({ value, label: t(`common.disciplines.${value}`) }));
+  return DISCIPLINES.map((value) => ({ value, label: disciplineName(value) }));
 }
 
 /** The most telling thing known about a ride, since most are saved without a title. */
@@ -85,7 +89,7 @@ export function resultText(result: RideResult): string {
 
 export function resultHeading(discipline: Discipline): string {
   return t(`records.result.heading.${RESULT_SCALES[discipline].unit}`, {
-    discipline: t(`common.disciplines.${discipline}`),
+    discipline: disciplineName(discipline),
   });
 }
 

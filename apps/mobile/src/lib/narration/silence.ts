@@ -1,4 +1,4 @@
-import { clamp } from '@railside/client/player';
+import { clamp } from '@railside/domain/core';
 import { SILENT_DB } from './ports';
 
 /** The gap between two words is shorter than this; the breath between two sentences is not. */

@@ -46,7 +46,7 @@ export function hasRoomToMove(take: Take): boolean {
 }
 
 /** Ends the drawings on screen. One made and cleared while the voice was paused leaves no trace. */
-export function clearDrawings(take: Take, t: number): Take {
+function clearDrawings(take: Take, t: number): Take {
   if (take.onScreen.length === 0) return take;
   const seen = take.onScreen.filter(({ tStart }) => tStart < t);
   const ended = seen.map((drawing) => ({ ...drawing, tEnd: t }));

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { followFingers, keptInView, MAX_ZOOM, nextZoom, NO_ZOOM } from './zoom';
+import { keptInView, NO_ZOOM } from '../zoom';
+import { followFingers, MAX_ZOOM, nextZoom } from './zoom';
 
 const fingers = (...xs: number[]) => xs.map((x) => ({ x, y: 0 }));
 

@@ -4,7 +4,7 @@ import { useHorse } from '../../api/journal';
 import { useProviders } from '../../api/providers';
 import { Avatar, Button, EmptyState, ListRow, QueryView, Sheet, Text } from '../../components';
 import { RideThumbnail } from '../../components/media/RideThumbnail';
-import { horseLabel, rideTitle } from '../../components/records/labels';
+import { disciplineName, horseLabel, rideTitle } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import { formatClock, formatDay, joinDetails } from '../../i18n/format';
 import type { RideEntry } from '../../lib/journal/types';
@@ -96,7 +96,7 @@ function ProviderRow({
     <ListRow
       title={provider.displayName}
       subtitle={joinDetails(
-        ...provider.disciplines.map((discipline) => t(`common.disciplines.${discipline}`)),
+        ...provider.disciplines.map(disciplineName),
         t('common.credits', { count: provider.critiquePrice }).replace(' ', '\u00a0'),
       )}
       leading={<Avatar name={provider.displayName} uri={smallPhotoUrl(provider)} />}

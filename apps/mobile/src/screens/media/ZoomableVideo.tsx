@@ -6,7 +6,8 @@ import { Icon, Text, Touchable } from '../../components';
 import { useEngineState, VideoSurface, type Pictured } from '../../components/player';
 import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
-import { followFingers, keptInView, nextZoom, NO_ZOOM, type Point } from '../../lib/player/zoom';
+import { followFingers, nextZoom } from '../../lib/player/zoom';
+import { keptInView, NO_ZOOM, type Point } from '../../lib/zoom';
 import { makeStyles, useTheme } from '../../theme';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { PROVIDER_KINDS, type ProviderFilters } from '@railside/domain/providers';
 import { useState, type ReactElement } from 'react';
 import { Button, Chip, ChipGroup, Field, Row, Segments, Sheet } from '../../components';
+import { disciplineOptions } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
-import { disciplineOptions } from './labels';
 
 const PRICE_CAPS = [20, 30, 50, 75, 100, 200];
 const NO_CAP = 0;

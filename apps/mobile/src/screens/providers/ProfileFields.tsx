@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { ChoiceField, TextField } from '../../components';
 import { PhotoField } from '../../components/media/PhotoField';
+import { disciplineOptions } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
-import { disciplineOptions } from './labels';
 
 interface Bound<In extends FieldValues, Out> {
   control: Control<In, unknown, Out>;

@@ -5,9 +5,10 @@ import {
 } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { Avatar, Column, Icon, Pill, Row, Text } from '../../components';
+import { disciplineName } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
-import { disciplineName, ratingLabels } from './labels';
+import { ratingLabels } from './labels';
 
 export function ProfileHero({
   provider,

@@ -2,11 +2,12 @@ import { smallPhotoUrl, type ListedProvider } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../components';
+import { disciplineName } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import { formatDayTime, joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { makeStyles, useTheme } from '../../theme';
-import { disciplineName, ratingLabels } from './labels';
+import { ratingLabels } from './labels';
 
 interface Props {
   provider: ListedProvider;

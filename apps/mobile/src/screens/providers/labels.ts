@@ -1,16 +1,6 @@
-import { DISCIPLINES, type Discipline } from '@railside/domain/core';
 import type { ListedProvider } from '@railside/domain/providers';
-import type { Option } from '../../components';
 import { i18n } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
-
-export function disciplineName(discipline: Discipline): string {
-  return i18n.t(`common.disciplines.${discipline}`);
-}
-
-export function disciplineOptions(): Option<Discipline>[] {
-  return DISCIPLINES.map((value) => ({ value, label: disciplineName(value) }));
-}
 
 type Rated = Pick<ListedProvider, 'ratingAvg' | 'ratingCount'>;
 

@@ -12,7 +12,7 @@ import {
 import type { RoomServer } from '../ports';
 import type { Network } from './fakePeer';
 
-export const ONE_WAY_MS = 40;
+const ONE_WAY_MS = 40;
 export const NO_ICE = { iceServers: [], iceTransportPolicy: 'all' as const };
 
 type Inbound = RoomMessage | { type: 'ping' } | { type: 'auth'; token: string };

@@ -4,7 +4,7 @@ import { Text, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { makeStyles } from '../../../theme';
 
-export const HOLD_MS = 1200;
+const HOLD_MS = 1200;
 
 /** A brush of a glove or a muzzle can't end a lesson. A screen reader's double tap can. */
 export function HoldToEnd({ hint, onEnd }: { hint: string; onEnd: () => void }): ReactElement {

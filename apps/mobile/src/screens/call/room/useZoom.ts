@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import { dragZoom, gripOf, nextZoom, UNZOOMED, type Grip, type Zoom } from '../../../lib/call/zoom';
+import { dragZoom, gripOf, nextZoom } from '../../../lib/call/zoom';
+import { NO_ZOOM, type Grip, type Zoom } from '../../../lib/zoom';
 
 interface Zooming {
   zoom: Zoom;
@@ -11,16 +12,16 @@ interface Zooming {
 
 /** Pinch to zoom and drag to pan. The picture is magnified here: the phone's camera has no zoom. */
 export function useZoom(): Zooming {
-  const [zoom, setZoom] = useState(UNZOOMED);
+  const [zoom, setZoom] = useState(NO_ZOOM);
   const size = useRef({ width: 0, height: 0 });
   const grip = useRef<Grip | null>(null);
 
   function readGrip({ nativeEvent }: GestureResponderEvent): Grip | null {
-    const [first, second] = Array.from(nativeEvent.touches, ({ pageX, pageY }) => ({
+    const fingers = Array.from(nativeEvent.touches, ({ pageX, pageY }) => ({
       x: pageX,
       y: pageY,
     }));
-    return first ? gripOf([first, second], size.current) : null;
+    return fingers.length > 0 ? gripOf(fingers, size.current) : null;
   }
   const regrip = (event: GestureResponderEvent): void => void (grip.current = readGrip(event));
 

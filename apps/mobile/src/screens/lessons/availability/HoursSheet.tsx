@@ -1,3 +1,4 @@
+import { clamp } from '@railside/domain/core';
 import {
   LESSON_DURATIONS,
   MINUTES_A_DAY,
@@ -14,9 +15,6 @@ import { clockTime, weekdayName } from './labels';
 
 const SHORTEST = LESSON_DURATIONS[0];
 const LATEST_START = MINUTES_A_DAY - SLOT_STEP_MIN;
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 
 interface StepperProps {
   label: string;
