@@ -1,5 +1,6 @@
 import { critiquesApi } from '@railside/domain/critiques';
-import { button, riderAndProvider, shown } from '../support/critiques.ts';
+import { button, shown } from '../support/controls.ts';
+import { riderAndProvider } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('check 1: with no credits, a request is blocked with "Not enough credits"', async ({

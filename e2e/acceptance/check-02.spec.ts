@@ -1,5 +1,6 @@
 import { walletApi } from '@railside/domain/wallet';
-import { button, riderAndProvider, shown } from '../support/critiques.ts';
+import { button, shown } from '../support/controls.ts';
+import { riderAndProvider } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('check 2: a 20-credit request leaves 30 of 50 available', async ({ server, open }) => {

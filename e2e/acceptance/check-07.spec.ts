@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { testClip } from '../../apps/server/src/testing/clips.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { LAPTOP } from '../support/browser.ts';
+import { button, choose, shown, write } from '../support/controls.ts';
 import {
-  button,
   critiqueAt,
   draw,
   finishAndSend,
@@ -12,13 +12,11 @@ import {
   narrateUntil,
   narrationSeconds,
   scrubTo,
-  shown,
   voicePeak,
   type Spot,
 } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { chooseVideo } from '../support/media.ts';
-import { choose, write } from '../support/records.ts';
 
 const SUMMARY = 'Sit deeper into the stop, and keep your eyes high.';
 const [TAIL, MIDDLE, TIP]: [Spot, Spot, Spot] = [

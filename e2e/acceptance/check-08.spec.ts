@@ -1,5 +1,6 @@
 import { critiquesApi } from '@railside/domain/critiques';
-import { button, critiqueAt, finishAndSend, narrateUntil, shown } from '../support/critiques.ts';
+import { button, shown } from '../support/controls.ts';
+import { critiqueAt, finishAndSend, narrateUntil } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('check 8: a 10-character summary is blocked with a length message', async ({

@@ -1,5 +1,6 @@
 import { HOUR } from '@railside/domain/core';
-import { button, critiqueAt, shown } from '../support/critiques.ts';
+import { button, shown } from '../support/controls.ts';
+import { critiqueAt } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('check 9: after 72 hours an unaccepted request expires and its credits return', async ({

@@ -1,6 +1,7 @@
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { press } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { fieldsOnServer, press } from '../support/records.ts';
+import { fieldsOnServer } from '../support/records.ts';
 
 test('check 11: a deleted horse\'s ride remains, labelled "Horse removed"', async ({
   server,

@@ -1,7 +1,8 @@
 import { providersApi } from '@railside/domain/providers';
 import { reviewsApi } from '@railside/domain/reviews';
 import { completedLesson } from '../../apps/server/src/testing/lessons.ts';
-import { button, critiqueAt } from '../support/critiques.ts';
+import { button } from '../support/controls.ts';
+import { critiqueAt } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('check 12: a 4-star review adds one to the count and updates the average', async ({

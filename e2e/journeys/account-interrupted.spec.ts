@@ -1,18 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { accountsApi } from '@railside/domain/accounts';
 import { issueResetCode } from '../../apps/server/src/accounts/passwords.ts';
+import { button, fill } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
 import { doubleTap } from '../support/taps.ts';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-async function fill(page: Page, fields: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(fields)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
-}
 
 test('signing up and changing the password both survive a lost answer', async ({
   open,

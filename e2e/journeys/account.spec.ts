@@ -6,18 +6,13 @@ import { issueResetCode } from '../../apps/server/src/accounts/passwords.ts';
 import { endSessionsOf } from '../../apps/server/src/accounts/sessions.ts';
 import { notify } from '../../apps/server/src/notifications/notify.ts';
 import { worded } from '../../apps/server/src/notifications/notify.ts';
+import { fill } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const PASSWORD = 'correct horse';
 
 const press = (page: Page, name: string): Promise<void> =>
   page.getByRole('button', { name, exact: true }).click();
-
-async function fill(page: Page, fields: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(fields)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
-}
 
 test('a rider signs up, buys credits, and is told what deleting the account loses', async ({
   open,

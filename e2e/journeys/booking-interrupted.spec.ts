@@ -14,16 +14,16 @@ import {
 import { portraitBytes } from '../../apps/server/src/testing/market.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { button } from '../support/controls.ts';
 import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test, type ServerProcess } from '../support/fixtures.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
 import { expectAccessible, providerCards } from '../support/market.ts';
 import { doubleTap } from '../support/taps.ts';
 
-test.use({ viewport: { width: 375, height: 667 }, timezoneId: 'UTC' });
+test.use({ ...SMALL_PHONE, timezoneId: 'UTC' });
 
-const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
 const text = (page: Page, words: string | RegExp): Locator =>
   page.getByText(words).filter({ visible: true });
 

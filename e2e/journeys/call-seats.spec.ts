@@ -4,16 +4,9 @@ import { safetyApi } from '@railside/domain/safety';
 import { attend } from '../../apps/server/src/testing/lessons.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { bookedPair, onSecondPhone } from '../../apps/server/src/testing/rooms.ts';
-import {
-  button,
-  expectSpoken,
-  expectVoice,
-  holdToEnd,
-  openSeat,
-  SMALL,
-  SMALL_SIDEWAYS,
-  sound,
-} from '../support/call.ts';
+import { SMALL_PHONE, SMALL_SIDEWAYS } from '../support/browser.ts';
+import { expectSpoken, expectVoice, holdToEnd, openSeat, sound } from '../support/call.ts';
+import { button } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
 import { doubleTap } from '../support/taps.ts';
@@ -24,8 +17,8 @@ test('mute follows the rider over two phones and a reload, and no phone is put o
 }) => {
   const booked = await bookedPair(server, { startsInMin: 0 });
   const [stand, coach] = await Promise.all([
-    openSeat(open, booked, 'camera', { viewport: SMALL_SIDEWAYS }),
-    openSeat(open, booked, 'coach', { viewport: SMALL }),
+    openSeat(open, booked, 'camera', SMALL_SIDEWAYS),
+    openSeat(open, booked, 'coach', SMALL_PHONE),
   ]);
   await expectSpoken(stand, 'Your coach has joined.');
 
@@ -43,7 +36,7 @@ test('mute follows the rider over two phones and a reload, and no phone is put o
   const path = `/app/arena-check?lessonId=${booked.lesson.id}`;
   const second = await openSeat(open, await onSecondPhone(server, booked), 'camera', {
     path,
-    viewport: SMALL,
+    ...SMALL_PHONE,
   });
 
   await test.step("a second phone's main button is the pocket seat, where the mute holds", async () => {
@@ -100,7 +93,7 @@ test("a coach's marks answer under a long caution, and a half-typed note is kept
   const horseId = await createRecord(booked.rider, 'horse', { name: 'Juniper', cautions });
   const body = { horseId, goal: '', arenaAddress: '', emergencyContact: '' };
   await booked.rider.call(lessonsApi.changePlan, { params, body });
-  const coach = await openSeat(open, booked, 'coach', { viewport: SMALL });
+  const coach = await openSeat(open, booked, 'coach', SMALL_PHONE);
   await expect(coach.getByText('Waiting for Test Rider')).toBeVisible();
 
   const [good, fix] = [
@@ -135,7 +128,7 @@ test('a block takes the emergency details off the screen of a coach in the room'
 }) => {
   const booked = await bookedPair(server, { startsInMin: 0, arenaAddress: 'North arena' });
   await attend(server, booked.lesson, { seats: ['camera'], from: -2, to: -1 });
-  const coach = await openSeat(open, booked, 'coach', { viewport: SMALL });
+  const coach = await openSeat(open, booked, 'coach', SMALL_PHONE);
   await button(coach, 'Emergency details').click();
   await expect(coach.getByText('North arena')).toBeVisible();
   await booked.rider.call(safetyApi.block, { params: { id: booked.provider.id } });

@@ -1,15 +1,9 @@
 import { MINUTE, SECOND } from '@railside/domain/core';
 import { lessonsApi, type AttendanceEntry, type Lesson } from '@railside/domain/lessons';
 import { bookedPair, type Booked } from '../../apps/server/src/testing/rooms.ts';
-import {
-  button,
-  expectSpoken,
-  expectVoice,
-  holdToEnd,
-  openSeat,
-  SMALL,
-  SMALL_SIDEWAYS,
-} from '../support/call.ts';
+import { SMALL_PHONE, SMALL_SIDEWAYS } from '../support/browser.ts';
+import { expectSpoken, expectVoice, holdToEnd, openSeat } from '../support/call.ts';
+import { button } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 
 function read({ rider, lesson }: Booked): Promise<Lesson> {
@@ -34,7 +28,7 @@ test('a no-show is spoken and shown, the late coach is warned, and the room stay
   open,
 }) => {
   const booked = await bookedPair(server, { startsInMin: 0 });
-  const rider = await openSeat(open, booked, 'camera', { viewport: SMALL_SIDEWAYS });
+  const rider = await openSeat(open, booked, 'camera', SMALL_SIDEWAYS);
   await expect(rider.getByText('Waiting for Test Trainer')).toBeVisible();
   await server.setClock(at(booked, 10 * MINUTE + SECOND));
   const told =
@@ -43,7 +37,7 @@ test('a no-show is spoken and shown, the late coach is warned, and the room stay
   await expect(rider.getByText(told)).toBeInViewport({ ratio: 1 });
   await screenshot(rider, 'call-rider-no-show');
 
-  const coach = await openSeat(open, booked, 'coach', { viewport: SMALL });
+  const coach = await openSeat(open, booked, 'coach', SMALL_PHONE);
   await expect(coach.getByText('This lesson is now unpaid')).toBeVisible();
   await screenshot(coach, 'call-coach-late');
   expect((await read(booked)).metAt).toBeNull();
@@ -57,7 +51,7 @@ test('a no-show is spoken and shown, the late coach is warned, and the room stay
 
 test('a coach who waits alone hears that the lesson is paid', async ({ server, open }) => {
   const booked = await bookedPair(server, { startsInMin: 0 });
-  const coach = await openSeat(open, booked, 'coach', { viewport: SMALL });
+  const coach = await openSeat(open, booked, 'coach', SMALL_PHONE);
   await expect(coach.getByText('Waiting for Test Rider')).toBeVisible();
   const justBefore = at(booked, 10 * MINUTE - 20 * SECOND);
   await server.setClock(justBefore);
@@ -78,8 +72,8 @@ test('a sound check settles nothing, nor does hanging up to call again', async (
   const booked = await bookedPair(server, { startsInMin: 4 });
   const params = { id: booked.lesson.id };
   const [rider, coach] = await Promise.all([
-    openSeat(open, booked, 'camera', { viewport: SMALL_SIDEWAYS }),
-    openSeat(open, booked, 'coach', { viewport: SMALL }),
+    openSeat(open, booked, 'camera', SMALL_SIDEWAYS),
+    openSeat(open, booked, 'coach', SMALL_PHONE),
   ]);
   const both = [rider, coach];
 

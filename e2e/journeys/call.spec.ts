@@ -3,7 +3,6 @@ import { lessonsApi } from '@railside/domain/lessons';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { bookedPair } from '../../apps/server/src/testing/rooms.ts';
 import {
-  button,
   expectDevicesReleased,
   expectSpoken,
   expectVoice,
@@ -13,6 +12,7 @@ import {
   SIDEWAYS,
   sound,
 } from '../support/call.ts';
+import { button } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 
 test('a lesson from the arena check to the last note', async ({ server, open }) => {

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { shiftDate, startOfWeek, type CareFields } from '@railside/domain/records';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { choose, press, write } from '../support/controls.ts';
 import { expect, screenshot, test, type TestUser } from '../support/fixtures.ts';
-import { choose, fieldsOnServer, loseSignal, press, write } from '../support/records.ts';
+import { fieldsOnServer, loseSignal } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
 
 const TODAY = new Date().toISOString().slice(0, 10);
@@ -11,7 +13,7 @@ const day = (offset: number): string => shiftDate(TODAY, offset, 'day');
 /** A small phone, whose clock stands at midday so that no test meets midnight by chance. */
 const PHONE = {
   timezoneId: 'UTC',
-  viewport: { width: 375, height: 667 },
+  ...SMALL_PHONE,
   prepare: (page: Page) => page.clock.setSystemTime(`${TODAY}T12:00:00Z`),
 };
 

@@ -4,7 +4,7 @@ import { walletApi } from '@railside/domain/wallet';
 import { createUser } from '../../apps/server/src/accounts/users.ts';
 import { REASON, applicationOf, decideOn } from '../../apps/server/src/testing/market.ts';
 import { LAPTOP } from '../support/browser.ts';
-import { button } from '../support/critiques.ts';
+import { button } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
 import { act, expectAccessible, openConsole } from '../support/market.ts';

@@ -1,4 +1,5 @@
-import { button, critiqueAt } from '../support/critiques.ts';
+import { button } from '../support/controls.ts';
+import { critiqueAt } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('links that are refused are renewed unnoticed, and the critique plays to its end', async ({

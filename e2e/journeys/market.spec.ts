@@ -16,6 +16,7 @@ import { attend, testLesson } from '../../apps/server/src/testing/lessons.ts';
 import { AWKWARD_TEXT, REASON, portraitBytes } from '../../apps/server/src/testing/market.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { auditBooks } from '../../apps/server/src/wallet/audit.ts';
+import { press } from '../support/controls.ts';
 import {
   expect,
   screenshot,
@@ -44,10 +45,6 @@ async function critiqueAt(
   provider: TestUser,
 ): Promise<string> {
   return testCritique({ rider, provider, rideId: (await playableRide(server, rider)).id }, stage);
-}
-
-function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('a provider goes from application to first payout', async ({ server, open }) => {

@@ -6,10 +6,11 @@ import sharp from 'sharp';
 import { testClip, writePaddedClip } from '../../apps/server/src/testing/clips.ts';
 import { playableRide, sha256, storedHash } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { button, drag, look, picture, scrubTo, shown } from '../support/critiques.ts';
+import { button, press, shown, write } from '../support/controls.ts';
+import { drag, look, picture, scrubTo } from '../support/critiques.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { chooseFile, chooseVideo, holdChunks } from '../support/media.ts';
-import { fieldsOnServer, loseSignal, press, write } from '../support/records.ts';
+import { fieldsOnServer, loseSignal } from '../support/records.ts';
 
 const rideDate = '2026-05-04';
 

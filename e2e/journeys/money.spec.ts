@@ -8,15 +8,15 @@ import { walletApi } from '@railside/domain/wallet';
 import { testCritique } from '../../apps/server/src/testing/critiques.ts';
 import { REASON, chargedLesson } from '../../apps/server/src/testing/market.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
-import { button, critiqueAt, shown } from '../support/critiques.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { button, shown } from '../support/controls.ts';
+import { critiqueAt } from '../support/critiques.ts';
 import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
 import { act, expectAccessible, openConsole } from '../support/market.ts';
 import { doubleTap } from '../support/taps.ts';
-
-const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
 
 const reviewText = (page: Page) =>
   page.getByLabel('What should other riders know?').filter({ visible: true });

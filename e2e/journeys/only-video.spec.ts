@@ -6,12 +6,11 @@ import { recordsApi } from '@railside/domain/records';
 import { testClip } from '../../apps/server/src/testing/clips.ts';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { picture, shown } from '../support/critiques.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { press, shown } from '../support/controls.ts';
+import { picture } from '../support/critiques.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { chooseVideo } from '../support/media.ts';
-import { press } from '../support/records.ts';
-
-const small = { viewport: { width: 375, height: 667 } };
 
 /** How many videos the browser holds for uploading. */
 function keptVideos(page: Page): Promise<number> {
@@ -48,7 +47,7 @@ test.describe('on a server whose ffmpeg is broken', () => {
       await server.advance(wait);
       return rider.call(recordsApi.ride, { params: { id } });
     };
-    const page = await open(rider, `/app/rides/${id}`, small);
+    const page = await open(rider, `/app/rides/${id}`, SMALL_PHONE);
     await chooseVideo(page, await testClip({ seconds: 1 }));
     await expect(shown(page, 'Your ride is in. Getting it ready to play.')).toBeVisible();
     await expect.poll(() => rideAfter(MINUTE)).toMatchObject({ uploadFault: 'not_converted' });
@@ -77,7 +76,7 @@ test('two rides of one horse and day have their own labels in Compare', async ({
   const horseId = await createRecord(rider, 'horse', { name: 'Juniper' });
   await playableRide(server, rider, { horseId });
   const second = await playableRide(server, rider, { horseId });
-  const page = await open(rider, `/app/rides/${second.id}/compare`, small);
+  const page = await open(rider, `/app/rides/${second.id}/compare`, SMALL_PHONE);
   await page.getByTestId('ride-row').filter({ visible: true }).click();
   await expect(page.getByRole('group', { name: /Juniper/ })).toHaveText([
     /Later ride/,

@@ -3,9 +3,11 @@ import type { Page } from '@playwright/test';
 import { recordsApi } from '@railside/domain/records';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { choose, press, write } from '../support/controls.ts';
 import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
-import { choose, fieldsOnServer, press, stored, write } from '../support/records.ts';
+import { fieldsOnServer, stored } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -116,7 +118,7 @@ test('homework for a deleted horse is on Home, can move to another, and asks bef
   const rider = await server.user('rider');
   const atlas = await createRecord(rider, 'horse', { name: 'Atlas' });
   await createRecord(rider, 'checklist', { horseId: randomUUID(), text: 'Sit deeper' });
-  const page = await open(rider, '/app/', { viewport: { width: 375, height: 667 } });
+  const page = await open(rider, '/app/', SMALL_PHONE);
   await press(page, /Sit deeper.*Horse removed/);
   await press(page, /Sit deeper.*Horse removed/);
   await choose(page, 'Atlas');

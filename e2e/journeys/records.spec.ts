@@ -1,7 +1,8 @@
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { signInTab } from '../support/browser.ts';
+import { choose, press, write } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { choose, fieldsOnServer, loseSignal, press, write } from '../support/records.ts';
+import { fieldsOnServer, loseSignal } from '../support/records.ts';
 
 test('the journal works with no signal from a cold start, in two tabs, and then syncs', async ({
   server,

@@ -5,14 +5,13 @@ import { walletApi } from '@railside/domain/wallet';
 import { testCritique } from '../../apps/server/src/testing/critiques.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord, editRecord } from '../../apps/server/src/testing/records.ts';
-import { button, critiqueAt, riderAndProvider, shown } from '../support/critiques.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { button, press, shown, write } from '../support/controls.ts';
+import { critiqueAt, riderAndProvider } from '../support/critiques.ts';
 import { reloadAfterTyping } from '../support/drafts.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';
-import { press, write } from '../support/records.ts';
-
-const small = { viewport: { width: 375, height: 667 } };
 
 test('a request whose answer was lost is shown, held once, and can be withdrawn', async ({
   server,
@@ -22,7 +21,7 @@ test('a request whose answer was lost is shown, held once, and can be withdrawn'
   const page = await open(
     rider,
     `/app/request-critique?providerId=${provider.id}&rideId=${rideId}`,
-    small,
+    SMALL_PHONE,
   );
   const questions = page.getByRole('textbox', { name: 'Your questions' });
   await questions.fill('Is my leg too far back?');
@@ -60,7 +59,7 @@ test('a ride that is handed back goes to someone else with its questions', async
 }) => {
   const { rider, provider, id } = await critiqueAt(server, 'in_review');
   const other = await testProvider(server, { displayName: `Other ${id.slice(0, 8)}` });
-  const coach = await open(provider, `/app/critiques/${id}`, small);
+  const coach = await open(provider, `/app/critiques/${id}`, SMALL_PHONE);
   await press(coach, 'Hand this ride back');
   await write(coach, 'Reason', 'I broke my wrist.');
   await screenshot(coach, 'request-hand-back');
@@ -73,7 +72,7 @@ test('a ride that is handed back goes to someone else with its questions', async
 
   // A shared server lists many providers, so the page is given only these two.
   const page = await open(rider, `/app/critiques/${id}`, {
-    ...small,
+    ...SMALL_PHONE,
     prepare: (tab) =>
       tab.route(/\/providers(\?|$)/, async (route) => {
         const items = await Promise.all(
@@ -111,7 +110,7 @@ test('a ride shows all its critiques, and its horse and a block reach the provid
   const params = { id: await testCritique({ rider, provider: busy, rideId }) };
   await busy.call(critiquesApi.decline, { params, body: { reason: 'Away.' } });
 
-  const page = await open(rider, `/app/rides/${rideId}`, small);
+  const page = await open(rider, `/app/rides/${rideId}`, SMALL_PHONE);
   await expect(button(page, /Critique ready.*Test Trainer/)).toBeVisible();
   await button(page, /Critique ready/).scrollIntoViewIfNeeded();
   await screenshot(page, 'request-ride');

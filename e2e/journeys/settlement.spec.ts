@@ -3,17 +3,16 @@ import { lessonsApi } from '@railside/domain/lessons';
 import { safetyApi } from '@railside/domain/safety';
 import { attend } from '../../apps/server/src/testing/lessons.ts';
 import { bookedPair, type Booked } from '../../apps/server/src/testing/rooms.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
 import { expectVoice, holdToEnd, openSeat } from '../support/call.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import type { Open, ServerProcess, TestUser } from '../support/fixtures.ts';
 import { expectAccessible, openConsole } from '../support/market.ts';
 
-const SMALL = { width: 375, height: 667 };
-
 /** Opens the lesson's page on a phone whose clock agrees with the server's. */
 function openLesson(server: ServerProcess, open: Open, { lesson }: Booked, user: TestUser) {
   return open(user, `/app/lessons/${lesson.id}`, {
-    viewport: SMALL,
+    ...SMALL_PHONE,
     prepare: (page) => page.clock.setSystemTime(server.ctx.clock.now()),
   });
 }

@@ -5,12 +5,11 @@ import { testClip } from '../../apps/server/src/testing/clips.ts';
 import { deepPng } from '../../apps/server/src/testing/images.ts';
 import { openEmptyUpload } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { shown } from '../support/critiques.ts';
+import { SMALL_PHONE } from '../support/browser.ts';
+import { press, shown } from '../support/controls.ts';
 import { expect, screenshot, test, type TestUser } from '../support/fixtures.ts';
 import { chooseFile, chooseVideo } from '../support/media.ts';
-import { press } from '../support/records.ts';
 
-const small = { viewport: { width: 375, height: 667 } };
 const png = (buffer: Buffer) => ({ name: 'juniper.png', mimeType: 'image/png', buffer });
 
 test.use({ ownServer: { environment: { RAILSIDE_STORAGE_GB: '2' } } });
@@ -28,7 +27,7 @@ test('a video that does not fit says why, and goes up once space is freed', asyn
   const rider = await server.user('rider');
   const free = await fillStorage(rider);
   const id = await createRecord(rider, 'ride', { rideDate: '2026-05-04' });
-  const page = await open(rider, `/app/rides/${id}`, small);
+  const page = await open(rider, `/app/rides/${id}`, SMALL_PHONE);
   await chooseVideo(page, await testClip({ seconds: 1 }));
   const reason = page.getByRole('alert').and(page.getByText(/doesn't fit in your storage/));
   await expect(reason.first()).toBeVisible();
@@ -37,7 +36,7 @@ test('a video that does not fit says why, and goes up once space is freed', asyn
   await expect(shown(page, /^2\sGB of 2\sGB used$/)).toBeVisible();
   await screenshot(page, 'storage-full');
 
-  const settings = await open(rider, '/app/settings', { ...small, locale: 'es' });
+  const settings = await open(rider, '/app/settings', { ...SMALL_PHONE, locale: 'es' });
   await shown(settings, /suben el límite a 500\sGB/).scrollIntoViewIfNeeded();
   await screenshot(settings, 'storage-settings-es');
 
@@ -55,7 +54,7 @@ test('a photo past its limit is told it, and one with no room waits for some', a
 }) => {
   const rider = await server.user('rider');
   const free = await fillStorage(rider);
-  const page = await open(rider, '/app/horse-form', small);
+  const page = await open(rider, '/app/horse-form', SMALL_PHONE);
   await chooseFile(page, 'Add a photo', png(deepPng(32_769, 8)));
   await expect(shown(page, /over 32,768 pixels long/)).toBeVisible();
   await chooseFile(page, 'Change photo', png(deepPng(64, 64)));

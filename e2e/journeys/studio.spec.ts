@@ -3,22 +3,19 @@ import { DAY } from '@railside/domain/core';
 import { critiquesApi, rideSecAt } from '@railside/domain/critiques';
 import { safetyApi } from '@railside/domain/safety';
 import { TEST_SUMMARY, testVoice } from '../../apps/server/src/testing/critiques.ts';
-import { LAPTOP } from '../support/browser.ts';
+import { LAPTOP, SMALL_PHONE, SMALL_SIDEWAYS } from '../support/browser.ts';
+import { button, choose, shown, write } from '../support/controls.ts';
 import {
-  button,
   crashAndReopen,
   critiqueAt,
   draw,
   finishAndSend,
   narrateUntil,
   narrationSeconds,
-  shown,
 } from '../support/critiques.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
-import { choose, loseSignal, write } from '../support/records.ts';
-
-const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
+import { loseSignal } from '../support/records.ts';
 
 function warnsBeforeUnload(page: Page): Promise<boolean> {
   return page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
@@ -56,7 +53,7 @@ test('a killed page keeps its voice, its drawings and its place in an upright ri
   const kept = await narrationSeconds(page);
   expect(spoken - kept).toBeLessThan(5);
   await screenshot(page, 'studio-reopened');
-  await page.setViewportSize({ width: 667, height: 375 });
+  await page.setViewportSize(SMALL_SIDEWAYS.viewport);
   await expectToolsInView(page, warning);
   await screenshot(page, 'studio-sideways');
   await page.setViewportSize(LAPTOP.viewport);

@@ -8,7 +8,8 @@ import { railside } from '../../apps/server/src/testing/cli.ts';
 import { newDatabase, temporaryFolder } from '../../apps/server/src/testing/cluster.ts';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { LAPTOP, signInTab } from '../support/browser.ts';
+import { LAPTOP, signInTab, SMALL_PHONE } from '../support/browser.ts';
+import { press, write } from '../support/controls.ts';
 import {
   expect,
   screenshot,
@@ -16,11 +17,10 @@ import {
   type ServerProcess,
   type TestUser,
 } from '../support/fixtures.ts';
-import { fieldsOnServer, isApi, loseSignal, press, stored, write } from '../support/records.ts';
+import { fieldsOnServer, isApi, loseSignal, stored } from '../support/records.ts';
 import { doubleTap } from '../support/taps.ts';
 
 const rideDate = '2027-01-05';
-const SMALL = { viewport: { width: 375, height: 667 } };
 
 /** An edit made just now on another phone, which has seen the record as it stands. */
 async function editElsewhere(
@@ -44,7 +44,7 @@ test('two phones: the later values stand, the earlier are kept, and exercises me
   const dressage = (value: number) => ({ discipline: 'dressage' as const, value });
   const ride = { horseId, rideDate, type: 'schooling' as const, minutes: 50, result: dressage(60) };
   const rideId = await createRecord(rider, 'ride', { ...ride, exercises: ['circles'] });
-  const barn = await open(rider, `/app/rides/${rideId}`, SMALL);
+  const barn = await open(rider, `/app/rides/${rideId}`, SMALL_PHONE);
   await press(barn, 'Edit ride');
   const regainSignal = await loseSignal(barn);
   await press(barn, '5 minutes more');
@@ -126,7 +126,7 @@ test('on the Sync screen a second tap deletes nothing, and deleting asks first',
     await createRecord(rider, 'ride', { horseId, rideDate: '2027-01-04' }),
     (await playableRide(server, rider, { horseId })).id,
   ];
-  const page = await open(rider, '/app/sync-problems', SMALL);
+  const page = await open(rider, '/app/sync-problems', SMALL_PHONE);
   await expect(page.getByText('Everything is synced')).toBeVisible();
   const regainSignal = await loseSignal(page);
   for (const id of ids) {
@@ -209,7 +209,7 @@ test('a new phone with no signal does not say that the journal is empty', async 
   await createRecord(rider, 'horse', { name: 'Juniper' });
   let regainSignal = (): Promise<void> => Promise.resolve();
   const page = await open(rider, '/app/horses', {
-    ...SMALL,
+    ...SMALL_PHONE,
     prepare: async (opening) => (regainSignal = await loseSignal(opening)),
   });
   await expect(page.getByText("Your journal hasn't loaded yet")).toBeVisible();
@@ -247,7 +247,7 @@ test.describe('a restore', () => {
     const restore = await backUp(server, cluster.url, await temporaryFolder(cleanup));
     const horseId = await createRecord(rider, 'horse', { name: 'Atlas', photoKey: randomUUID() });
     const phone = await open(rider, '/app/settings', {
-      ...SMALL,
+      ...SMALL_PHONE,
       // With no socket, nothing tells the app that the server is back.
       prepare: (page) => page.routeWebSocket(isApi, () => undefined),
     });

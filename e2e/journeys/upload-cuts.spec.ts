@@ -3,7 +3,7 @@ import { MIB } from '@railside/domain/core';
 import { writePaddedClip } from '../../apps/server/src/testing/clips.ts';
 import { sha256, storedHash } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { shown } from '../support/critiques.ts';
+import { shown } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { chooseVideo } from '../support/media.ts';
 import { startUplink } from '../support/network/uplink.ts';

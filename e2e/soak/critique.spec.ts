@@ -1,14 +1,13 @@
 import { critiquesApi } from '@railside/domain/critiques';
 import type { Page } from '@playwright/test';
 import { TEST_SUMMARY } from '../../apps/server/src/testing/critiques.ts';
+import { button, shown } from '../support/controls.ts';
 import {
-  button,
   crashAndReopen,
   critiqueAt,
   finishAndSend,
   narrateUntil,
   narrationSeconds,
-  shown,
 } from '../support/critiques.ts';
 import { expect, test } from '../support/fixtures.ts';
 

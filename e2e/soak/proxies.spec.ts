@@ -9,7 +9,7 @@ import { recordsApi } from '@railside/domain/records';
 import { writePaddedClip } from '../../apps/server/src/testing/clips.ts';
 import { openEmptyUpload, sha256, storedHash } from '../../apps/server/src/testing/media.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
-import { shown } from '../support/critiques.ts';
+import { shown } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { chooseVideo } from '../support/media.ts';
 import { LOOPBACK } from '../support/network/proxies.ts';

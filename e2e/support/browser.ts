@@ -12,6 +12,8 @@ export const PHONE = {
   permissions: ['camera', 'microphone', 'notifications'],
 } satisfies BrowserContextOptions;
 
+export const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
+export const SMALL_SIDEWAYS = { viewport: { width: 667, height: 375 } };
 export const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
 function chromiumPath(): string {

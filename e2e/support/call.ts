@@ -1,14 +1,12 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Seat } from '@railside/domain/lessons';
 import type { Booked } from '../../apps/server/src/testing/rooms.ts';
 import { installCallProbe, received, type Received } from './callProbe.ts';
+import { button } from './controls.ts';
 import type { Open } from './fixtures.ts';
 import type { Arena } from './network/arena.ts';
 
 export const SIDEWAYS = { width: 844, height: 390 };
-
-export const SMALL = { width: 375, height: 667 };
-export const SMALL_SIDEWAYS = { width: 667, height: 375 };
 
 export function roomPath({ lesson }: Booked, seat: Seat): string {
   return `/app/lessons/${lesson.id}/room${seat === 'pocket' ? '?seat=pocket' : ''}`;
@@ -41,9 +39,6 @@ export function sound(page: Page): Promise<{ speaks: boolean; hears: boolean[] }
       .map(({ track }) => track.enabled),
   }));
 }
-
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
 
 async function expectMore(page: Page, counts: (keyof Received)[]): Promise<void> {
   const before = await received(page);

@@ -6,6 +6,7 @@ import { playableRide } from '../../apps/server/src/testing/media.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
 import { signInTab } from './browser.ts';
+import { button, shown } from './controls.ts';
 import { expect, type ServerProcess, type TestUser } from './fixtures.ts';
 
 export interface Pair {
@@ -35,11 +36,6 @@ export async function critiqueAt(
   return { ...pair, id: await testCritique(pair, stage) };
 }
 
-/** Screens under the top one stay in the page, hidden, so these look only at what shows. */
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-export const shown = (page: Page, text: string | RegExp): Locator =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 export const picture = (page: Page): Locator =>
   page.getByTestId('video-picture').filter({ visible: true });
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { press } from './records.ts';
+import { press } from './controls.ts';
 
 type Chosen = string | { name: string; mimeType: string; buffer: Buffer };
 

@@ -22,18 +22,6 @@ export async function fieldsOnServer(
   return items.filter((item) => item.kind === kind && !item.deleted).map((item) => item.fields);
 }
 
-export function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function choose(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-export function write(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
 /** All that the app has stored in this browser, as text. */
 export function stored(page: Page): Promise<string> {
   return page.context().storageState({ indexedDB: true }).then(JSON.stringify);
