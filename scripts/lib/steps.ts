@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, existsSync, mkdirSync, openSync, readFileSync, rmSync } from 'node:fs';
-import { setPriority } from 'node:os';
+import { setPriority, getPriority } from 'node:os';
 import { join } from 'node:path';
 import { ROOT } from './root.ts';
 
@@ -26,6 +26,8 @@ export interface Step {
 const LOGS = join(ROOT, '.cache/test');
 const STEP_LIMIT_MS = 30 * 60 * 1000;
 const LOWEST_PRIORITY = 19;
+/** Just above the server's own ffmpeg, which would otherwise starve beside the other tests. */
+const TEST_PRIORITY = 9;
 
 /** A step that fails without a failed test (lint, a crashed runner) counts as one failure. */
 async function runStep(step: Step): Promise<Count> {
@@ -41,7 +43,8 @@ async function runStep(step: Step): Promise<Count> {
     stdio: ['ignore', log, log],
     timeout: STEP_LIMIT_MS,
   });
-  if (step.patient && child.pid) setPriority(child.pid, LOWEST_PRIORITY);
+  const priority = Math.max(getPriority(), step.patient ? LOWEST_PRIORITY : TEST_PRIORITY);
+  if (child.pid) setPriority(child.pid, priority);
   const [code] = await once(child, 'exit');
   closeSync(log);
 
