@@ -139,6 +139,7 @@ test('talk that a closed page never reported is sent when the app next opens', a
   expect(await logged(booked, 'voice')).toBe(0);
 
   await rider.goto('/app/');
-  await expect.poll(() => logged(booked, 'voice')).toBe(1);
-  expect([await logged(booked, 'muted'), await logged(booked, 'end')]).toEqual([1, 1]);
+  for (const kind of ['voice', 'muted', 'end'] as const) {
+    await expect.poll(() => logged(booked, kind)).toBe(1);
+  }
 });

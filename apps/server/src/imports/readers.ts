@@ -1,4 +1,4 @@
-import { constants } from 'node:os';
+import { constants, getPriority } from 'node:os';
 import { MINUTE, Refusal } from '@railside/domain/core';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
@@ -18,7 +18,7 @@ const readers = new Piscina<Task, Outcome>({
   maxThreads: READERS,
   // An idle thread collects no garbage, and would keep the 200 MB that a large file took.
   idleTimeout: 0,
-  niceIncrement: constants.priority.PRIORITY_BELOW_NORMAL,
+  niceIncrement: Math.max(0, constants.priority.PRIORITY_BELOW_NORMAL - getPriority()),
   resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 },
 });
 

@@ -76,8 +76,11 @@ test.each([
     stopping.abort();
     await running;
   });
-  const processes = execFileSync('ps', ['-A', '-ww', '-o', 'pid=,args='], { encoding: 'utf8' });
-  const pid = parseInt(processes.split('\n').find((line) => line.includes(marker)));
+  const pid = await vi.waitUntil(() => {
+    const processes = execFileSync('ps', ['-A', '-ww', '-o', 'pid=,args='], { encoding: 'utf8' });
+    return parseInt(processes.split('
+').find((line) => line.includes(marker)));
+  }, 30_000);
   // A higher number is a lower priority.
   expect(getPriority(pid)).toBeGreaterThanOrEqual(priority);
 });
