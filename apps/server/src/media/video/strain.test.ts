@@ -54,7 +54,7 @@ test("one rider's 16 HEVC clips do not hold up another's, however long they take
 test.each([
   ['below the server', false, constants.priority.PRIORITY_BELOW_NORMAL],
   ['last of all when nobody is waiting', true, constants.priority.PRIORITY_LOW],
-])('ffmpeg runs %s', (_, idle, priority) => {
+])('ffmpeg runs %s', async (_, idle, priority) => {
   const stopping = new AbortController();
   const marker = `title=${crypto.randomUUID()}`;
   const args = [
@@ -78,8 +78,7 @@ test.each([
   });
   const pid = await vi.waitUntil(() => {
     const processes = execFileSync('ps', ['-A', '-ww', '-o', 'pid=,args='], { encoding: 'utf8' });
-    return parseInt(processes.split('
-').find((line) => line.includes(marker)));
+    return parseInt(processes.split('\n').find((line) => line.includes(marker)));
   }, 30_000);
   // A higher number is a lower priority.
   expect(getPriority(pid)).toBeGreaterThanOrEqual(priority);
