@@ -9,7 +9,8 @@ import { contentRange, mediaApi, missingSlices, uploadsApi } from '@railside/dom
 import { notificationsApi } from '@railside/domain/notifications';
 import { recordsApi } from '@railside/domain/records';
 import { walletApi } from '@railside/domain/wallet';
-import { afterAll, expect, inject, test } from 'vitest';
+import { afterAll, expect, inject, test, vi } from 'vitest';
+import { uploadPieces } from './media/tables.ts';
 import { railside } from './testing/cli.ts';
 import { clientFor } from './testing/client.ts';
 import { writePaddedClip } from './testing/clips.ts';
@@ -75,6 +76,10 @@ test('chunks alternate between servers, a worker makes the copy, and each deadli
   const status = () => riderOnTwo.call(uploadsApi.status, { params: { id: ticket.id } });
   await expect.poll(status, PATIENTLY).toMatchObject({ partial: [{ index: 0, bytes: 3 * MIB }] });
   cleanup.defer(() => void dead.destroy());
+  // A piece is listed before it is stored, and a new bucket's first writes can be very slow.
+  for (const { blobKey } of await two.ctx.db.select().from(uploadPieces)) {
+    await vi.waitFor(async () => (await two.ctx.blobs.read(blobKey)).destroy(), PATIENTLY);
+  }
   const chunks = missingSlices(await status());
   expect(chunks).toHaveLength(3);
   for (const { index, from, offset, length } of chunks) {

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@railside/domain/core';
+import { HOUR, MINUTE, SECOND } from '@railside/domain/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { LONGEST_STALL } from './attempt';
 import type { UploadQueue } from './queue';
@@ -41,6 +41,22 @@ test('a connection that goes silent is given up, and its chunk carries on', asyn
   await world.pass(2 * CHUNK_MS + 1);
   expect([world.tries, world.arrived]).toEqual([['a:0', 'a:0+7', 'a:1'], ['a']]);
 });
+
+test.each([
+  { outage: SECOND, backWithin: SECOND },
+  { outage: HOUR, backWithin: 10 * SECOND },
+])(
+  'after $outage ms out of reach, it is back within $backWithin ms',
+  async ({ outage, backWithin }) => {
+    await sendTwoChunks();
+    await world.pass(CHUNK_MS - 1);
+    world.reachable = false;
+    await world.pass(outage);
+    world.reachable = true;
+    await world.pass(backWithin);
+    expect(world.tries.slice(0, 2)).toEqual(['a:0', 'a:0']);
+  },
+);
 
 test('the bytes of a cut chunk count as sent, over a pause and a restart', async () => {
   world.cuts.set(1, [{ after: 7, how: 'reset' }]);

@@ -288,11 +288,7 @@ export class UploadQueue {
     if (!this.current(upload)) return;
     const { rideId } = upload;
     if (code === 'phone_full' && this.working.size > 1) return void this.crowdedOut.add(rideId);
-    const next = afterError(
-      code,
-      this.setbacks.get(rideId)?.retriesUsed ?? 0,
-      this.devices.timers.now(),
-    );
+    const next = afterError(code, this.setbacks.get(rideId), this.devices.timers.now());
     if ('failed' in next) {
       this.note(upload, { standing: next }).catch(console.warn);
       this.devices.onFailed(rideId, next.failed);

@@ -4,26 +4,34 @@ import { UNREACHABLE } from './attempt';
 import { finalCause } from './errors';
 import type { FailureCause } from './types';
 
-/** How often to look for the server when the phone claims a connection that leads nowhere. */
-export const UNREACHABLE_DELAY = 10 * SECOND;
+/**
+ * How long to wait before looking again for a server that is out of reach. Most drops are over in
+ * a moment, so the wait is as long as the outage has been, within these bounds.
+ */
+const UNREACHABLE_DELAY = { least: SECOND / 10, most: 10 * SECOND };
 
 /** Where an upload stands since it last made progress. */
 export interface Setback {
   retriesUsed: number;
   unreachable: boolean;
+  /** When the server went out of reach, or else when the last try failed. */
+  since: number;
   notBefore: number;
 }
 
 export function afterError(
   code: string,
-  retriesUsed: number,
+  earlier: Setback | undefined,
   now: number,
 ): Setback | { failed: FailureCause } {
+  const retriesUsed = earlier?.retriesUsed ?? 0;
   if (code === UNREACHABLE) {
-    return { retriesUsed, unreachable: true, notBefore: now + UNREACHABLE_DELAY };
+    const since = earlier?.unreachable ? earlier.since : now;
+    const wait = Math.min(Math.max(now - since, UNREACHABLE_DELAY.least), UNREACHABLE_DELAY.most);
+    return { retriesUsed, unreachable: true, since, notBefore: now + wait };
   }
   const cause = finalCause(code);
   const delay = UPLOAD_RETRY_DELAYS[retriesUsed];
   if (cause || delay === undefined) return { failed: cause ?? 'retries_spent' };
-  return { retriesUsed: retriesUsed + 1, unreachable: false, notBefore: now + delay };
+  return { retriesUsed: retriesUsed + 1, unreachable: false, since: now, notBefore: now + delay };
 }
