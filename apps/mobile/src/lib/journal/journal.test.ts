@@ -69,6 +69,22 @@ test('a refused deletion brings the ride back, blocks nothing, and can be repeat
   expect(first.status.problems).toEqual([]);
 });
 
+test('a refused deletion is no longer shown once another phone has deleted the ride', async () => {
+  const { first, second } = await twoPhonesWithOneRide();
+  const stale = onlyRide(first);
+  await second.update(onlyRide(second), { feel: 5 });
+  await second.sync();
+  await first.remove(stale);
+  await first.sync();
+  expect(onlyProblem(first).rejection.code).toBe('ride_changed');
+
+  await second.remove(onlyRide(second));
+  await second.sync();
+  await first.sync();
+  expect(first.list('ride')).toEqual([]);
+  expect(first.status.problems).toEqual([]);
+});
+
 test('an edit to a ride deleted elsewhere is kept, and can be saved as a new ride', async () => {
   const { first, second } = await twoPhonesWithOneRide();
   await first.remove(onlyRide(first));

@@ -190,7 +190,16 @@ export class Journal {
         newId,
         now,
       });
+      await this.dropOvertakenDeletions();
     });
+  }
+
+  /** A refused deletion leaves nothing to decide once its record has been deleted after all. */
+  private async dropOvertakenDeletions(): Promise<void> {
+    const overtaken = this.state.problems.filter(
+      ({ change }) => change.deleted && this.state.record(change.recordId)?.deleted,
+    );
+    if (overtaken.length > 0) await this.discardAll(overtaken);
   }
 
   /** A sign-out may have erased the stored records, or another tab's news may still be on its way. */
