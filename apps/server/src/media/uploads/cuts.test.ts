@@ -5,19 +5,21 @@ import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { accountsApi } from '@railside/domain/accounts';
-import { DAY, HOUR, MIB } from '@railside/domain/core';
+import { DAY, HOUR, later, MIB } from '@railside/domain/core';
 import { CHUNK_BYTES, contentRange, uploadsApi } from '@railside/domain/media';
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DEMO_EMAILS } from '../../demo/people.ts';
 import { BlobMissing } from '../../platform/blobs/store.ts';
+import { sweepNow } from '../../platform/jobs/sweep.ts';
 import { clientFor } from '../../testing/client.ts';
 import { writePaddedClip } from '../../testing/clips.ts';
 import { FIXTURE_PASSWORD, startFromFormat } from '../../testing/earlier-format.ts';
 import { openEmptyUpload, rawChunk, sha256, storedHash } from '../../testing/media.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { uploadPieces } from '../tables.ts';
-import { SMALLEST_PIECE } from './pieces.ts';
+import { clearAbandonedUploads } from './discard.ts';
+import { deleteSpentPieces, SMALLEST_PIECE } from './pieces.ts';
 
 const PATIENTLY = { timeout: 30_000 };
 const server = await startTestServer();
@@ -74,6 +76,13 @@ async function begin() {
     expectWhole: async () =>
       expect(await storedHash(rider, (await status()).rideId)).toBe(sha256(video)),
   };
+}
+
+/** Moves the clock and cleans up. `server.advance` would also convert every video sent so far. */
+async function tidyAfter(milliseconds = 0): Promise<void> {
+  server.clock.set(later(server.clock.now(), milliseconds));
+  await clearAbandonedUploads(server.ctx);
+  await sweepNow(server.ctx, [deleteSpentPieces]);
 }
 
 async function isStored(blobKey: string): Promise<boolean> {
@@ -148,7 +157,7 @@ describe('a connection that was taken for dead spoils nothing', () => {
     const successor = await stall(MIB, 2 * MIB);
     old.sending.end(video.subarray(MIB, CHUNK_BYTES));
     expect(await old.status).toBe(200);
-    await server.advance();
+    await tidyAfter();
     successor.sending.end(video.subarray(2 * MIB, CHUNK_BYTES));
     expect(await successor.status).toBe(200);
     await expectWhole();
@@ -218,7 +227,7 @@ type Upload = Awaited<ReturnType<typeof begin>>;
 test.each<[string, (upload: Upload) => Promise<unknown>]>([
   ['its chunk is stored', ({ resume }) => resume(MIB)],
   ['its upload is cancelled', ({ rider, params }) => rider.call(uploadsApi.cancel, { params })],
-  ['its upload is abandoned', () => server.advance(8 * DAY)],
+  ['its upload is abandoned', () => tidyAfter(8 * DAY)],
 ])('a piece and its spool are deleted when %s', async (_, end) => {
   const upload = await begin();
   (await upload.stall(0, MIB)).sending.destroy();
@@ -227,16 +236,16 @@ test.each<[string, (upload: Upload) => Promise<unknown>]>([
   const scratch = () => readdir(join(config.RAILSIDE_DATA, 'blobs/scratch'));
   await expect.poll(scratch, PATIENTLY).toEqual([]);
   await end(upload);
-  await server.advance();
+  await tidyAfter();
   expect(await isStored(blobKey)).toBe(false);
   expect(await db.$count(uploadPieces, eq(uploadPieces.blobKey, blobKey))).toBe(0);
 });
 
 test('an upload that gets only part of a chunk in a week is not taken for abandoned', async () => {
   const { stall, kept } = await begin();
-  await server.advance(6 * DAY);
+  await tidyAfter(6 * DAY);
   await stall(0, MIB);
-  await server.advance(7 * DAY - HOUR);
+  await tidyAfter(7 * DAY - HOUR);
   expect(await kept()).toBe(MIB);
 });
 

@@ -79,12 +79,20 @@ export async function spoolBody(
 ): Promise<void> {
   const { chunk, from } = incoming;
   const inOrder = pLimit(1);
+  let offered = from;
+  async function keepWhatIsNew(): Promise<void> {
+    const end = await spool.end();
+    if (end <= offered) return;
+    offered = end;
+    await keepPiece(ctx, upload, chunk, { spool, from });
+  }
   const keep = (): void => {
-    inOrder(() => keepPiece(ctx, upload, chunk, { spool, from })).catch((error: unknown) =>
+    inOrder(keepWhatIsNew).catch((error: unknown) =>
       ctx.log.warn({ err: error }, "a cut chunk's bytes were not kept"),
     );
   };
-  const pause = setTimeout(keep, KEPT_AFTER_PAUSE);
+  // It repeats, because a busy disk may still be writing the last bytes when a pause is first seen.
+  const pause = setInterval(keep, KEPT_AFTER_PAUSE);
   try {
     await spool.write(
       from,
@@ -94,7 +102,7 @@ export async function spoolBody(
     if (error instanceof Refusal && error.code === 'interrupted') keep();
     throw error;
   } finally {
-    clearTimeout(pause);
+    clearInterval(pause);
     // The spool must outlast any piece that is still being kept.
     await inOrder(() => undefined);
   }
