@@ -7,15 +7,7 @@ import {
   RTCView,
   type MediaStream,
 } from 'react-native-webrtc';
-import {
-  PEER_SETTINGS,
-  type Cancel,
-  type Capture,
-  type Facing,
-  type Peer,
-  type Rtc,
-  type Stream,
-} from '../../lib/call/ports';
+import type { Cancel, Capture, Facing, Peer, Rtc, Stream } from '../../lib/call/ports';
 import { callSelfByVoice } from '../../lib/call/selfCall';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
@@ -29,7 +21,7 @@ export const rtc: Rtc = {
     const peer = new RTCPeerConnection({
       iceServers: servers,
       iceTransportPolicy,
-      ...PEER_SETTINGS,
+      bundlePolicy: 'max-bundle',
     });
     return peer as Peer;
   },

@@ -1,21 +1,14 @@
 import pLimit from 'p-limit';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  PEER_SETTINGS,
-  type Cancel,
-  type Capture,
-  type Facing,
-  type Peer,
-  type Rtc,
-} from '../../lib/call/ports';
+import type { Cancel, Capture, Facing, Peer, Rtc } from '../../lib/call/ports';
 import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
 
 /** A browser goes on filming from a tab that is behind another. */
 export const cameraStopsOutOfSight = false;
 
 export const rtc: Rtc = {
-  createPeer: (ice) => new RTCPeerConnection({ ...ice, ...PEER_SETTINGS }) as Peer,
+  createPeer: (ice) => new RTCPeerConnection({ ...ice, bundlePolicy: 'max-bundle' }) as Peer,
   playVoice(stream) {
     const audio = new Audio();
     audio.autoplay = true;

@@ -45,19 +45,16 @@ describe('joining', () => {
     expect(rider.peers.map(({ offers }) => offers)).toEqual([1]);
   });
 
-  test.each(['coach', 'camera'] as const)(
-    'finds a fresh connection in the %s seat, however long it has waited',
-    async (seat) => {
-      const first = enter(room, seat);
-      await pass(4 * MINUTE);
-      expect(first.peers.map(({ closed }) => closed)).toEqual([true, true, false]);
-      const second = enter(room, seat === 'coach' ? 'camera' : 'coach');
-      await pass(SECOND);
-      expect(phases(first, second)).toEqual(['live', 'live']);
-      await pass(4 * MINUTE);
-      expect(first.peers).toHaveLength(3);
-    },
-  );
+  test('has fresh candidates for the coach, however long the rider has waited', async () => {
+    const rider = enter(room, 'camera');
+    await pass(4 * MINUTE);
+    expect(rider.peers.map(({ closed }) => closed)).toEqual([true, true, false]);
+    const coach = enter(room, 'coach');
+    await pass(SECOND);
+    expect(phases(rider, coach)).toEqual(['live', 'live']);
+    await pass(2 * MINUTE);
+    expect(rider.peers).toHaveLength(3);
+  });
 
   test('is as quick for a rider who has walked off the Wi-Fi since the arena check opened', async () => {
     const coach = enter(room, 'coach');

@@ -16,13 +16,11 @@ export class CoachLink extends Link {
   // The rider's phone repeats its offer whenever either socket joins, and the answer follows that.
   catchUp(): void {}
 
-  onNetworkBack(): void {
-    if (this.negotiation === 0) this.close();
-  }
+  onNetworkBack(): void {}
 
-  /** A connection waits for the stand phone with its candidates gathered, to answer at once. */
+  /** A connection waits ready for the stand phone, so that its first offer is answered at once. */
   attemptReconnect(ice: IceSettings): void {
-    if (this.to === 'camera' && (!this.connection || this.isStandbyStale())) this.build(ice);
+    if (!this.connection && this.to === 'camera') this.build(ice);
   }
 
   override forgetPeer(): void {

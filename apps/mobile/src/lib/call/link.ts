@@ -12,7 +12,7 @@ import {
 } from '@railside/domain/rooms';
 import { Connection } from './connection';
 import type { Governor } from './ladder';
-import { CROWDED_FOR_MS, deadAfterMs, SLOWEST_ALARM_MS, STANDBY_LASTS_MS } from './policy';
+import { CROWDED_FOR_MS, deadAfterMs, SLOWEST_ALARM_MS } from './policy';
 import type { Rtc, Stream } from './ports';
 import type { Sample } from './stats';
 
@@ -58,7 +58,6 @@ export abstract class Link {
   protected roundTripMs = 0;
   /** Our half of the current negotiation, kept in case the other end missed it. */
   private sent: Signal[] = [];
-  private builtAt = 0;
   private heardAt = 0;
   private busyAt = 0;
   private alarmedAt = -Infinity;
@@ -162,12 +161,6 @@ export abstract class Link {
     this.setFlowing(false);
   }
 
-  /** The connection has waited so long for the other end that its candidates may be dead. */
-  protected isStandbyStale(): boolean {
-    const waited = this.host.timers.now() - this.builtAt;
-    return this.peerSession === null && waited >= STANDBY_LASTS_MS;
-  }
-
   protected envelope(): Omit<IceSignal, 'type' | 'candidate'> {
     const { seat, session } = this.host;
     return { from: seat, to: this.to, session, negotiation: this.negotiation };
@@ -176,7 +169,6 @@ export abstract class Link {
   protected build(ice: IceSettings): Connection {
     this.close();
     const { seat, rtc, stream, onText, onFault } = this.host;
-    this.builtAt = this.host.timers.now();
     this.connection = new Connection({
       rtc,
       ice,

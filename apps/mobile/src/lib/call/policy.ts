@@ -27,12 +27,6 @@ export function negotiationPatienceMs(failures: number, roundTripMs: number): nu
 }
 
 /**
- * A connection that waits for the other person is made anew this often. On mobile data WebRTC stops
- * keeping its addresses alive after two minutes, and the carrier then forgets them.
- */
-export const STANDBY_LASTS_MS = 90 * SECOND;
-
-/**
  * When the server is next pinged while it is out of reach, and how long this ping may take. Pings
  * overlap, so that the link's return is noticed at once, and every eighth waits long enough for a
  * slow link. That keeps at most five open, which is all that Android allows to one host. They thin

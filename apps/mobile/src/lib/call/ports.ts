@@ -72,12 +72,6 @@ export interface Peer {
   close(): void;
 }
 
-/**
- * One transport carries everything. Its candidates are gathered as soon as the connection is made, so
- * that an answer need not wait for the relay. react-native-webrtc does that on Android, and not on iOS.
- */
-export const PEER_SETTINGS = { bundlePolicy: 'max-bundle', iceCandidatePoolSize: 1 } as const;
-
 export interface Rtc {
   createPeer(ice: IceSettings): Peer;
   /** Plays a remote stream's sound until the returned function is called. */

@@ -6,6 +6,11 @@ import { negotiationPatienceMs } from './policy';
 
 /** An offer that is older than this may name addresses that the phone no longer has. */
 const OFFER_FRESH_MS = SECOND;
+/**
+ * An offer that waits for the coach is made anew this often. On mobile data WebRTC stops keeping its
+ * addresses alive after two minutes, and the carrier then forgets them.
+ */
+const OFFER_LASTS_MS = 90 * SECOND;
 
 /**
  * A rider's phone's link to the coach. This end makes every offer: it is the one whose network
@@ -41,7 +46,7 @@ export class RiderLink extends Link {
   }
 
   attemptReconnect(ice: IceSettings): void {
-    if (!this.connection || this.isStandbyStale()) {
+    if (!this.connection || this.hasWaitedTooLong()) {
       this.rebuild(ice);
     } else if (this.flowing && !this.outboundStalled) {
       if (this.stage === 'answered') this.stage = 'working';
@@ -54,6 +59,10 @@ export class RiderLink extends Link {
       if (this.stage === 'answered') this.rebuild(ice);
       else this.host.suspectSocket();
     }
+  }
+
+  private hasWaitedTooLong(): boolean {
+    return this.peerSession === null && this.host.timers.now() - this.offeredAt >= OFFER_LASTS_MS;
   }
 
   /** An offer can't be late while there is no socket to carry it, or no coach to answer it. */
