@@ -1,7 +1,7 @@
 import { systemTimers } from '@railside/client/player';
 import { MINUTE } from '@railside/domain/core';
 import type { Seat } from '@railside/domain/lessons';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fetchRoomIce, roomServer } from '../../../api/rooms';
 import { useBattery } from '../../../device/call/battery';
@@ -49,7 +49,11 @@ export function useCall({ roomName, seat, capture, audio, memory, wayIn }: Optio
       timers: systemTimers,
       onFault: console.warn,
     });
-    const unsubscribe = made.subscribe(() => setView(made.view));
+    const unsubscribe = made.subscribe(() => {
+      // Each step of connecting would otherwise wait for the render that the step before it caused.
+      if (made.view.phase === 'connecting') startTransition(() => setView(made.view));
+      else setView(made.view);
+    });
     setCall(made);
     if (wayIn !== 'check') made.join(wayIn === 'takeOver');
     // Only a head start: joining brings the same settings, or the reason why not.

@@ -1,5 +1,5 @@
 import type { Lesson, LessonBrief } from '@railside/domain/lessons';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useLessonBrief } from '../../../api/lessons';
 import { Column, ErrorNotice, IconButton, Pill, Row, Sheet, Text } from '../../../components';
@@ -98,7 +98,8 @@ function OpenPanel({ lesson, secondsIn }: Props): ReactElement {
   );
 }
 
-export function CoachPanel(props: Props): ReactElement {
+/** The call's view changes several times a second while it connects, and none of that shows here. */
+export const CoachPanel = memo(function CoachPanel(props: Props): ReactElement {
   const styles = useStyles();
   if (!props.lesson.accessEnded) return <OpenPanel {...props} />;
   return (
@@ -106,7 +107,7 @@ export function CoachPanel(props: Props): ReactElement {
       <AccessEnded lesson={props.lesson} />
     </Column>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   panel: { paddingHorizontal: space.card, paddingVertical: space.gap },
