@@ -1,4 +1,4 @@
-import type { ServerEvent } from '@railside/domain/core';
+import { SECOND, type ServerEvent } from '@railside/domain/core';
 import { arrivalKey } from '@railside/domain/media';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -7,6 +7,17 @@ import { appSocket } from '../../api/socket';
 import { network } from '../../device/system/network';
 import { notifications } from '../../device/system/notifications';
 import { openRooms } from '../../lib/call/openRooms';
+
+const CALL_CONNECTS_WITHIN_MS = 2 * SECOND;
+
+/**
+ * A lesson changes, and the socket returns, just as its call is connecting. Requests and the renders
+ * that follow them would hold that up, so in a room they wait a moment.
+ */
+function yieldingToCall(refetch: () => Promise<void>): void {
+  if (openRooms.size === 0) void refetch();
+  else setTimeout(() => void refetch(), CALL_CONNECTS_WITHIN_MS);
+}
 
 function showPush({ title, body, data }: Extract<ServerEvent, { type: 'push' }>): void {
   // The upload queue announces a finished ride itself, so that it shows once.
@@ -21,8 +32,8 @@ export function useLiveUpdates(): void {
   useEffect(() => {
     const stopEvents = appSocket.onEvent((event) => {
       // Whatever changed while the socket was down was never announced.
-      if (event.type === 'ready') void refetchFrom([]);
-      if (event.type === 'changed') void invalidate(...event.topics);
+      if (event.type === 'ready') yieldingToCall(() => refetchFrom([]));
+      if (event.type === 'changed') yieldingToCall(() => invalidate(...event.topics));
       if (event.type === 'push') showPush(event);
     });
     const stopNetwork = network.subscribe(() => appSocket.wake());
