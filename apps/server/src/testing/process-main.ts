@@ -1,4 +1,5 @@
 // The program behind `launchServer`: the real server, plus a clock that its parent can move.
+import { readFileSync } from 'node:fs';
 import { KIB } from '@railside/domain/core';
 import { seedDemo } from '../demo/seed.ts';
 import { readConfig } from '../platform/config.ts';
@@ -19,8 +20,14 @@ const server = await startServer(readConfig(process.env, { demo: launch.demo }),
   prepare: launch.demoData ? seedDemo : undefined,
 });
 
+/** On Linux, `maxRSS` starts from the size of the parent process. */
+function peakKibibytes(): number {
+  if (process.platform !== 'linux') return process.resourceUsage().maxRSS;
+  return Number(/VmHWM:\s*(\d+)/.exec(readFileSync('/proc/self/status', 'utf8'))?.[1]);
+}
+
 process.on('message', async (question: Question) => {
-  if (question === 'peak-memory') return process.send?.(process.resourceUsage().maxRSS * KIB);
+  if (question === 'peak-memory') return process.send?.(peakKibibytes() * KIB);
   launch.clockOffset = question.clockOffset;
   await sweepNow(server.ctx, jobsOfServer(server.ctx));
   return process.send?.('swept');
