@@ -43,7 +43,8 @@ export class Lanes {
     if (this.bytes < SAMPLE.bytes && elapsed < SAMPLE.time) return;
 
     const { count, warm } = this;
-    if (elapsed < FAST_SAMPLE) this.holdAt(MOST_LANES, now);
+    // One at a time, since chunks that start together all wait for their answers together.
+    if (elapsed < FAST_SAMPLE) this.holdAt(Math.min(MOST_LANES, count + 1), now);
     else if (warm) this.judge(this.bytes / elapsed, now);
     [this.startedAt, this.bytes, this.warm] = [now, 0, this.count === count];
   }
