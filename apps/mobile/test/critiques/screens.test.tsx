@@ -80,7 +80,7 @@ it('offers the other rides when the one chosen has since been deleted', async ()
   });
   await pass(500);
   await press('Choose a ride');
-  fireEvent.press(screen.getByText(/May 4/));
+  fireEvent.press(await screen.findByText(/May 4/));
   await pass(1000);
   await press('Send request');
   expect(fakeServer.calls(critiquesApi.request)).toMatchObject([{ body: { rideId: recordId } }]);

@@ -321,7 +321,7 @@ it('goes back from the preview to the studio, and sends the corrected text from 
   fireEvent.changeText(screen.getByLabelText('Summary'), SUMMARY);
   await press('Add an item');
   await press('Add an item');
-  fireEvent.changeText(screen.getByLabelText('Item 2'), 'Eyes up');
+  fireEvent.changeText(await screen.findByLabelText('Item 2'), 'Eyes up');
   await press('Back');
   expect(screen.getByText(/^Waiting to send. If you record more/)).toBeOnTheScreen();
   // What Android's own button does.

@@ -22,7 +22,10 @@ const rider = testSession('rider');
 const wallet = (available: number) => ({ available, balance: available, held: 0 });
 
 async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // A control can be found before the effects of its first render have run.
+  await act(async () => undefined);
+  fireEvent.press(control);
 }
 
 async function launchSignedIn(): Promise<void> {
@@ -40,11 +43,11 @@ test('a first launch asks for a server, then signs in and picks a role', async (
   render(<App />);
 
   await press('Continue');
-  fireEvent.changeText(screen.getByPlaceholderText(/^https/), 'http://127.0.0.1:2/');
+  fireEvent.changeText(await screen.findByPlaceholderText(/^https/), 'http://127.0.0.1:2/');
   await press('Connect');
   await press('Sign in');
   expect(serverAddress.get()).toBe('http://127.0.0.1:2');
-  fireEvent.changeText(screen.getByLabelText('Email'), 'rider@example.com');
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'rider@example.com');
   fireEvent.changeText(screen.getByLabelText('Password'), 'password');
   await press('Sign in');
   await press(/^Rider/, 'radio');
