@@ -1,7 +1,6 @@
 import { ApiError } from '@railside/client/api';
 import { Refusal } from '@railside/domain/core';
 import type { core } from 'zod';
-import { en } from './en';
 import { i18n } from './index';
 
 /** What to tell the user about a failure. Any area may word a code, under its `errors`. */
@@ -9,7 +8,8 @@ export function errorMessage(error: unknown): string {
   if (!(error instanceof ApiError || error instanceof Refusal)) {
     return i18n.t('common.errors.unexpected');
   }
-  const keys = Object.keys(en).map((area) => `${area}.errors.${error.code}`);
+  const areas = Object.keys(i18n.getResourceBundle('en', 'translation') as object);
+  const keys = areas.map((area) => `${area}.errors.${error.code}`);
   const serverText = error instanceof ApiError && error.code === 'unexpected' ? '' : error.message;
   return i18n.t(keys, { replace: error.details, defaultValue: serverText });
 }

@@ -2,8 +2,8 @@ import { languageSchema, type Language } from '@railside/domain/core';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './en';
-import { es } from './es';
+import type { en } from './en';
+import { firstTexts } from './firstTexts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,7 +16,7 @@ const deviceLocale = getLocales()[0];
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, es: { translation: es } },
+  resources: { en: { translation: firstTexts.en }, es: { translation: firstTexts.es } },
   lng: languageSchema.catch('en').parse(deviceLocale.languageCode),
   fallbackLng: 'en',
   initAsync: false,

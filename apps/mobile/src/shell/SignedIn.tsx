@@ -1,3 +1,4 @@
+import '../i18n/allTexts';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { AccountProviders, RiderProviders } from './AccountProviders';
 import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
