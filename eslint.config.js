@@ -25,6 +25,7 @@ const SERVER_LAYERS = [
   'rooms',
   'critiques',
   'reviews',
+  'students',
   'operator',
   'status',
   'backup',

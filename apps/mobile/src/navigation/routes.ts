@@ -64,6 +64,15 @@ export type StackParams = {
   Lesson: { lessonId: string };
   Availability: undefined;
 
+  Student: { userId: string };
+  Week: { date?: string } | undefined;
+  CalendarFeed: undefined;
+  ShareJournal: { horseId: string };
+  /** What one coach sees of the rider's journals. */
+  SharedJournal: { userId: string };
+  /** `userId` is the other person: the rider, or the coach with whom the ride is shared. */
+  JournalRide: { userId: string; rideId: string };
+
   ArenaCheck: { lessonId?: string; joined?: 'yes'; ended?: string } | undefined;
   Room: { lessonId: string; seat?: string; ended?: string };
 };

@@ -60,6 +60,13 @@ const screens = {
   Lesson: 'lessons/:lessonId',
   Availability: 'availability',
 
+  Student: 'students/:userId',
+  Week: 'week',
+  CalendarFeed: 'settings/calendar',
+  ShareJournal: 'horses/:horseId/share',
+  SharedJournal: 'shared/:userId',
+  JournalRide: 'shared/:userId/rides/:rideId',
+
   ArenaCheck: 'arena-check',
   Room: 'lessons/:lessonId/room',
 } satisfies Record<keyof StackParams, unknown>;

@@ -109,7 +109,7 @@ export async function deliveredNarration(
 export async function listCritiques(
   ctx: Context,
   viewer: Viewer,
-  { state, rideId, ...page }: PageQuery & CritiqueFilter,
+  { state, rideId, riderId, ...page }: PageQuery & CritiqueFilter,
   direction: 'asc' | 'desc',
 ): Promise<Page<Answer<Critique>>> {
   const pager = pageBy(page, direction, requests.requestedAt, requests.id);
@@ -119,6 +119,7 @@ export async function listCritiques(
         involving(viewer),
         state && (state === 'open' ? isOpen : not(isOpen)),
         rideId ? eq(requests.rideId, rideId) : undefined,
+        riderId ? eq(requests.riderId, riderId) : undefined,
         pager.after,
       ),
     )

@@ -111,6 +111,7 @@ export async function listLessons(
       and(
         eq(columnFor(person), person.id),
         { upcoming, past: not(upcoming), all: undefined }[query.when],
+        query.riderId ? eq(lessons.riderId, query.riderId) : undefined,
         query.from ? gte(lessons.startAt, new Date(query.from)) : undefined,
         query.to ? lt(lessons.startAt, new Date(query.to)) : undefined,
         pager.after,

@@ -1,7 +1,9 @@
 import type { Role } from '@railside/domain/accounts';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
+import { emit } from '../platform/events.ts';
 import { isAnyOf } from '../records/store.ts';
+import { mediaAccessAsked } from './events.ts';
 import { ownedKeys } from './library.ts';
 import { media, mediaGrants, type MediaRow } from './tables.ts';
 
@@ -64,5 +66,6 @@ export async function maySee(
     eq(mediaGrants.userId, viewer.id),
     lastsPast(ctx.clock.now()),
   );
-  return (await ctx.db.$count(mediaGrants, granted)) > 0;
+  if ((await ctx.db.$count(mediaGrants, granted)) > 0) return true;
+  return (await emit(ctx, mediaAccessAsked, { viewerId: viewer.id, file })).includes(true);
 }

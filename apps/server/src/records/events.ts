@@ -17,3 +17,6 @@ export const recordsEdited = defineEvent<{ ownerId: string; edits: readonly Reco
 
 /** Carries a ride's id. If any subject replies that its open work needs the ride, it cannot be deleted. */
 export const rideUseAsked = defineEvent<string, boolean>('records.ride-use-asked');
+
+/** Carries a rider's id. Something in their journal was added, changed or deleted, by anyone. */
+export const journalChanged = defineEvent<string>('records.journal-changed');

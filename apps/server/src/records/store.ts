@@ -3,7 +3,9 @@ import { parentOf, type StampedRecord } from '@railside/domain/records';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
+import { journalChanged } from './events.ts';
 import { retireMark } from './marks.ts';
 import { journals, records } from './tables.ts';
 
@@ -84,6 +86,7 @@ export async function saveRecords(
   }
 }
 
-export function announceRecords(ctx: Context, ownerId: string): Promise<void> {
-  return announce(ctx, [ownerId], 'records', 'rides');
+export async function announceRecords(ctx: Context, ownerId: string): Promise<void> {
+  await announce(ctx, [ownerId], 'records', 'rides');
+  await emit(ctx, journalChanged, ownerId);
 }

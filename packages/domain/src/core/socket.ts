@@ -23,6 +23,7 @@ export type Topic =
   | 'rides'
   | 'critiques'
   | 'lessons'
+  | 'students'
   | 'providers'
   | 'reviews'
   | 'reports'

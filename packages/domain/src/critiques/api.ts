@@ -18,6 +18,7 @@ const segmentParams = idParams.extend({ segmentId: idSchema });
 export const critiqueFilterSchema = z.object({
   state: z.enum(['open', 'closed']).optional(),
   rideId: idSchema.optional(),
+  riderId: idSchema.optional(),
 });
 export type CritiqueFilter = z.infer<typeof critiqueFilterSchema>;
 

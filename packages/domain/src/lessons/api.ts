@@ -47,6 +47,8 @@ export type SlotsQuery = z.output<typeof slotsQuery>;
 export const lessonsQuery = pageQuery.extend({
   /** `upcoming` runs soonest first and `past` latest first. `all` runs in order of time. */
   when: z.enum(['upcoming', 'past', 'all']).default('all'),
+  /** Only the lessons with this rider. */
+  riderId: idSchema.optional(),
   from: instantSchema.optional(),
   to: instantSchema.optional(),
 });

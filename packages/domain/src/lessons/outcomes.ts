@@ -57,7 +57,7 @@ export const OUTCOMES: Record<OutcomeReason, Outcome> = {
 };
 
 /** Talking for this long makes a lesson of one that was not completed. */
-const TAUGHT_AFTER_SEC = 5 * 60;
+export const TAUGHT_AFTER_SEC = 5 * 60;
 
 interface Decided {
   reason: OutcomeReason | null;
