@@ -64,7 +64,8 @@ const NATIVE_ONLY = [
 ];
 
 const otherApps = {
-  regex: '^@railside/(?!(domain|client)/)|^(\\.\\./)+(apps|packages|(server|mobile|console)/src)/',
+  regex:
+    '^@railside/(?!(domain|client|follow)(/|$))|^(\\.\\./)+(apps|packages|(server|mobile|console)/src)/',
   message: 'The server, the app and the console share code only through the packages.',
 };
 const clientPackage = {
@@ -87,7 +88,7 @@ const testHelpers = {
 };
 const outsideDomain = {
   regex: '^(node:|@railside/|react|expo|fastify|drizzle|pg$)',
-  message: 'The domain is pure: no I/O and no framework.',
+  message: 'The domain and the follow engine are pure: no I/O and no framework.',
 };
 
 function forbidImports(files, ...patterns) {
@@ -170,7 +171,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
-  forbidImports('packages/domain/src/**/*.ts', outsideDomain),
+  forbidImports('packages/{domain,follow}/src/**/*.ts', outsideDomain),
   forbidImports('packages/client/src/**/*.ts', otherApps, framework),
   forbidImports('apps/server/src/**/*.ts', otherApps, clientPackage),
   forbidImports('apps/console/src/**/*.{ts,tsx}', otherApps),

@@ -19,7 +19,7 @@ function playwrightCount(report: string): Count {
 }
 
 const PROGRAMS = ['apps/server', 'apps/console', 'apps/mobile'];
-const PROJECTS = ['packages/domain', 'packages/client', ...PROGRAMS, '.'];
+const PROJECTS = ['packages/domain', 'packages/client', 'packages/follow', ...PROGRAMS, '.'];
 
 /** The Vitest files whose paths hold one of `filters`, or all of them. */
 function unitTests(...filters: string[]): Step {

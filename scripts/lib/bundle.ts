@@ -10,7 +10,7 @@ import { ROOT } from './root.ts';
 const SERVER = 'apps/server';
 const SOURCES = [
   `${SERVER}/{src/**,*.json}`,
-  'packages/domain/**',
+  'packages/{domain,follow}/**',
   'package.json',
   'scripts/lib/bundle.ts',
 ];

@@ -73,8 +73,8 @@ export const mediaApi = {
     summary: "A short-lived link. For a ride's videoKey, to its best playback copy",
     access: 'user',
     params: keyParams,
-    /** `original` is the file as it was uploaded, and is its owner's alone. */
-    query: z.object({ copy: z.enum(['playback', 'original']).optional() }),
+    /** `original` is the file as it was uploaded, and is its owner's alone. `close` is the close-up. */
+    query: z.object({ copy: z.enum(['playback', 'close', 'original']).optional() }),
     response: mediaLinkSchema,
   }),
   file: route({
