@@ -22,6 +22,7 @@ const SERVER_LAYERS = [
   'providers',
   'imports',
   'lessons',
+  'series',
   'rooms',
   'critiques',
   'reviews',

@@ -19,6 +19,114 @@
 
 
 -- Standing lessons and proposals
+ALTER TABLE "lessons" ADD COLUMN "series_id" uuid;
+--> statement-breakpoint
+ALTER TABLE "lessons" ADD COLUMN "waived" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
+CREATE TABLE "lesson_series" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL CONSTRAINT "lesson_series_rider_id_users_id_fk" REFERENCES "users"("id"),
+	"provider_id" uuid NOT NULL CONSTRAINT "lesson_series_provider_id_users_id_fk" REFERENCES "users"("id"),
+	"first_wall" timestamp (3) with time zone NOT NULL,
+	"timezone" text NOT NULL,
+	"every_weeks" integer NOT NULL,
+	"duration_min" integer NOT NULL,
+	"price_credits" integer NOT NULL,
+	"plan" jsonb NOT NULL,
+	"ended_by" text,
+	"end_message" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "series_weeks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"series_id" uuid NOT NULL CONSTRAINT "series_weeks_series_id_lesson_series_id_fk" REFERENCES "lesson_series"("id"),
+	"number" integer NOT NULL,
+	"rider_id" uuid NOT NULL CONSTRAINT "series_weeks_rider_id_users_id_fk" REFERENCES "users"("id"),
+	"provider_id" uuid NOT NULL CONSTRAINT "series_weeks_provider_id_users_id_fk" REFERENCES "users"("id"),
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"state" text NOT NULL,
+	"moved" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "series_weeks_seriesId_number_unique" UNIQUE("series_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_proposals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL CONSTRAINT "lesson_proposals_rider_id_users_id_fk" REFERENCES "users"("id"),
+	"provider_id" uuid NOT NULL CONSTRAINT "lesson_proposals_provider_id_users_id_fk" REFERENCES "users"("id"),
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"message" text NOT NULL,
+	"price_credits" integer,
+	"from_at" timestamp (3) with time zone,
+	"lesson_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "taken_times" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"kept" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX "lesson_series_rider_id_created_at_index" ON "lesson_series" USING btree ("rider_id","created_at");
+--> statement-breakpoint
+CREATE INDEX "lesson_series_provider_id_created_at_index" ON "lesson_series" USING btree ("provider_id","created_at");
+--> statement-breakpoint
+CREATE INDEX "series_weeks_rider_id_start_at_id_index" ON "series_weeks" USING btree ("rider_id","start_at","id");
+--> statement-breakpoint
+CREATE INDEX "series_weeks_provider_id_start_at_id_index" ON "series_weeks" USING btree ("provider_id","start_at","id");
+--> statement-breakpoint
+CREATE INDEX "lesson_proposals_rider_id_start_at_id_index" ON "lesson_proposals" USING btree ("rider_id","start_at","id");
+--> statement-breakpoint
+CREATE INDEX "lesson_proposals_provider_id_start_at_id_index" ON "lesson_proposals" USING btree ("provider_id","start_at","id");
+--> statement-breakpoint
+CREATE INDEX "taken_times_rider_id_start_at_index" ON "taken_times" USING btree ("rider_id","start_at") WHERE kept;
+--> statement-breakpoint
+CREATE INDEX "taken_times_provider_id_start_at_index" ON "taken_times" USING btree ("provider_id","start_at") WHERE kept;
+--> statement-breakpoint
+INSERT INTO taken_times
+  SELECT id, rider_id, provider_id, start_at, end_at, false FROM lessons WHERE reason IS NULL;
+--> statement-breakpoint
+ALTER TABLE taken_times ADD CONSTRAINT taken_times_provider_overlap
+  EXCLUDE USING gist (provider_id WITH =, tstzrange(start_at, end_at) WITH &&);
+--> statement-breakpoint
+ALTER TABLE taken_times ADD CONSTRAINT taken_times_rider_overlap
+  EXCLUDE USING gist (rider_id WITH =, tstzrange(start_at, end_at) WITH &&);
+--> statement-breakpoint
+-- A constraint cannot span two tables, so lessons and kept weeks both copy their times into one.
+CREATE FUNCTION take_time() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  is_week boolean := TG_TABLE_NAME = 'series_weeks';
+  takes boolean;
+BEGIN
+  IF TG_OP <> 'INSERT' THEN
+    DELETE FROM taken_times WHERE id = OLD.id AND kept = is_week;
+  END IF;
+  IF is_week THEN
+    takes := NEW.state IN ('kept', 'needs_credits', 'needs_price');
+  ELSE
+    takes := NEW.reason IS NULL;
+  END IF;
+  IF takes AND TG_OP <> 'DELETE' THEN
+    INSERT INTO taken_times VALUES (NEW.id, NEW.rider_id, NEW.provider_id, NEW.start_at,
+      NEW.start_at + make_interval(mins => NEW.duration_min), is_week);
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER lessons_take_time
+  AFTER INSERT OR DELETE OR UPDATE OF rider_id, provider_id, start_at, duration_min, reason ON lessons
+  FOR EACH ROW EXECUTE FUNCTION take_time();
+--> statement-breakpoint
+CREATE TRIGGER series_weeks_take_time AFTER INSERT OR DELETE OR UPDATE ON series_weeks
+  FOR EACH ROW EXECUTE FUNCTION take_time();
 
 --> statement-breakpoint
 

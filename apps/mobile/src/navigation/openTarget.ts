@@ -15,6 +15,10 @@ export function openTarget(
       return navigation.navigate('Critique', { critiqueId: id });
     case 'lesson':
       return navigation.navigate('Lesson', { lessonId: id });
+    case 'series':
+      return navigation.navigate('Series', { seriesId: id });
+    case 'proposal':
+      return navigation.navigate('Proposal', { proposalId: id });
     case 'wallet':
       return openTab(navigation, 'Wallet');
     case 'earnings':

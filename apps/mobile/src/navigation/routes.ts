@@ -63,6 +63,11 @@ export type StackParams = {
   BookLesson: { providerId: string; lessonId?: string; startAt?: string };
   Lesson: { lessonId: string };
   Availability: undefined;
+  Series: { seriesId: string };
+  MoveWeek: { weekId: string };
+  /** With `lessonId`, which may name a week of a series, it proposes a new time for that. */
+  Propose: { riderId: string; lessonId?: string };
+  Proposal: { proposalId: string };
 
   Student: { userId: string };
   Week: { date?: string } | undefined;

@@ -59,6 +59,10 @@ const screens = {
   BookLesson: 'providers/:providerId/book',
   Lesson: 'lessons/:lessonId',
   Availability: 'availability',
+  Series: 'standing/:seriesId',
+  MoveWeek: 'weeks/:weekId/move',
+  Propose: 'students/:riderId/propose',
+  Proposal: 'proposals/:proposalId',
 
   Student: 'students/:userId',
   Week: 'week',

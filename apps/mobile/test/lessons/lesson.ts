@@ -14,6 +14,8 @@ export function lessonIn(milliseconds: number, more: Partial<Lesson> = {}): Less
     ...{ horseId: null, horseName: null, goal: '', cancelMessage: '', refunded: false },
     ...{ endedBy: [], talkedSec: 0, togetherSec: 0, waitedSec: 0, endedEarly: false },
     ...{ metAt: null, reason: null, givenSec: null, settledAt: null, rideId: null, wrapUp: null },
+    waived: false,
+    seriesId: null,
     accessEnded: false,
     startAt: new Date(Date.now() + milliseconds).toISOString(),
     ...more,

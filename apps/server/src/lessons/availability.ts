@@ -9,7 +9,9 @@ import { lockAccounts } from '../accounts/locking.ts';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
+import { availabilityChanged } from './events.ts';
 import { availabilities } from './tables.ts';
 
 const DEFAULTS = { slots: [], noticeMin: DEFAULT_NOTICE_MIN, gapMin: 0, daysOff: [] };
@@ -48,6 +50,7 @@ export function setAvailability(
       .values({ providerId, ...DEFAULTS, ...set })
       .onConflictDoUpdate({ target: availabilities.providerId, set })
       .returning();
+    await emit(tx, availabilityChanged, providerId);
     await announce(tx, [providerId], 'lessons');
     return only(saved);
   });

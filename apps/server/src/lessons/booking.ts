@@ -10,34 +10,28 @@ import { assertPriceUnchanged } from '@railside/domain/wallet';
 import { desc, eq } from 'drizzle-orm';
 import { lockAccounts } from '../accounts/locking.ts';
 import type { Context } from '../platform/context.ts';
-import { databaseError, only, transact } from '../platform/db/database.ts';
+import { only, transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { bookableProvider } from '../providers/index.ts';
 import { findRecord } from '../records/index.ts';
 import { holdCredits } from '../wallet/ledger.ts';
+import { lessonChanged } from './events.ts';
 import { chosenHorse, changeHorse } from './horse.ts';
 import { tellBooked, tellMoved } from './notices.ts';
 import { changeLesson, lockLesson, viewOf, type LessonView, type Person } from './reading.ts';
 import { scheduleLesson } from './settling.ts';
-import { claimSlot, riderBusy, slotUnavailable } from './slots.ts';
+import { claimSlot, refuseOverlap } from './slots.ts';
 import { lessons, type LessonRow } from './tables.ts';
 
-/** Turns the database's own refusal of an overlap into the rider's answer. */
-function refuseOverlap(error: unknown): never {
-  const constraint = databaseError(error)?.constraint;
-  if (constraint === 'lessons_rider_overlap') throw riderBusy();
-  if (constraint === 'lessons_provider_overlap') throw slotUnavailable();
-  throw error;
-}
-
-type NewLesson = Partial<LessonPlan> &
+type NewLesson = Partial<LessonPlan & Pick<LessonRow, 'id' | 'seriesId' | 'revision'>> &
   Pick<LessonRow, 'riderId' | 'providerId' | 'startAt' | 'durationMin' | 'priceCredits'>;
 
 /** Creates a lesson with its hold, whatever the provider's hours say. */
 export async function openLesson(tx: Context, wanted: NewLesson): Promise<LessonRow> {
   const { riderId, providerId, startAt, durationMin, priceCredits } = wanted;
   const { horseId, goal, arenaAddress, emergencyContact } = wanted;
-  const id = randomUUID();
+  const { id = randomUUID(), seriesId, revision } = wanted;
   const lesson = only(
     await tx.db
       .insert(lessons)
@@ -45,6 +39,7 @@ export async function openLesson(tx: Context, wanted: NewLesson): Promise<Lesson
         ...(await chosenHorse(tx, riderId, horseId)),
         ...{ goal, arenaAddress, emergencyContact },
         ...{ id, riderId, providerId, startAt, durationMin, priceCredits },
+        ...{ seriesId, revision },
         endAt: later(startAt, durationMin * MINUTE),
         roomName: `lesson-${id}`,
         createdAt: tx.clock.now(),
@@ -55,6 +50,7 @@ export async function openLesson(tx: Context, wanted: NewLesson): Promise<Lesson
   await holdCredits(tx, { userId: riderId, credits: priceCredits, refKind: 'lesson', refId: id });
   await scheduleLesson(tx, lesson);
   await announce(tx, [riderId, providerId], 'lessons');
+  await emit(tx, lessonChanged, { lesson, what: 'booked' });
   return lesson;
 }
 
@@ -69,6 +65,18 @@ export function book(ctx: Context, riderId: string, booking: Booking): Promise<L
     await tellBooked(tx, lesson);
     return viewOf(tx, lesson.id);
   });
+}
+
+/** Puts a locked lesson at another time, whatever the provider's hours say. */
+export async function moveLesson(tx: Context, lesson: LessonRow, startAt: Date): Promise<void> {
+  const moved = await changeLesson(tx, lesson, {
+    startAt,
+    endAt: later(startAt, lesson.durationMin * MINUTE),
+    revision: lesson.revision + 1,
+  }).catch(refuseOverlap);
+  await scheduleLesson(tx, moved);
+  await tellMoved(tx, moved, lesson.startAt);
+  await emit(tx, lessonChanged, { lesson: moved, what: 'moved', from: lesson.startAt });
 }
 
 export function reschedule(
@@ -86,13 +94,7 @@ export function reschedule(
     }
     await bookableProvider(tx, lesson.providerId, rider.id);
     await claimSlot(tx, { ...lesson, startAt });
-    const moved = await changeLesson(tx, lesson, {
-      startAt,
-      endAt: later(startAt, lesson.durationMin * MINUTE),
-      revision: lesson.revision + 1,
-    }).catch(refuseOverlap);
-    await scheduleLesson(tx, moved);
-    await tellMoved(tx, moved, lesson.startAt);
+    await moveLesson(tx, lesson, startAt);
     return viewOf(tx, id);
   });
 }

@@ -11,8 +11,10 @@ import {
 } from '@railside/domain/lessons';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { findRecord, horseCard } from '../records/index.ts';
 import { riderHasJoined } from './attendance-log.ts';
+import { lessonChanged } from './events.ts';
 import { tellWrapUp } from './notices.ts';
 import {
   changeLesson,
@@ -101,6 +103,7 @@ export function sendWrapUp(
       : undefined;
     await writeHomework(tx, { ...changed, horseId: horse?.id ?? null }, wrapUp.homework);
     await tellWrapUp(tx, changed);
+    await emit(tx, lessonChanged, { lesson: changed, what: 'wrapped_up' });
     return viewOf(tx, id);
   });
 }

@@ -13,9 +13,11 @@ import {
 import { z } from 'zod';
 import { publish } from '../platform/realtime/bus.ts';
 import type { Context } from '../platform/context.ts';
+import { emit } from '../platform/events.ts';
 import { DEADLINES, defineJob, schedule, unschedule, type Job } from '../platform/jobs/jobs.ts';
 import { captureHold, releaseHold } from '../wallet/ledger.ts';
 import { readLog } from './attendance-log.ts';
+import { lessonChanged } from './events.ts';
 import { tellOutcome, tellReminder } from './notices.ts';
 import { changeLesson, lockLesson } from './reading.ts';
 import { writeRide } from './ride.ts';
@@ -79,6 +81,7 @@ export async function conclude(
   await unschedule(tx, settle, { lessonId: lesson.id });
   if (lesson.rideId) await writeRide(tx, lesson, open);
   await announceOutcome(tx, lesson, reason);
+  await emit(tx, lessonChanged, { lesson, what: 'settled' });
   return followTeaching(tx, lesson);
 }
 

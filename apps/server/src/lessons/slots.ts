@@ -3,6 +3,7 @@ import {
   LESSON_DURATIONS,
   lessonTimes,
   MAX_GAP_MIN,
+  sideSchema,
   type Availability,
   type Side,
   type SlotsQuery,
@@ -12,9 +13,10 @@ import { bookableRange, freeSlots } from '@railside/domain/slots';
 import { and, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context.ts';
+import { databaseError } from '../platform/db/database.ts';
 import { isListed } from '../providers/index.ts';
 import { availabilityOf } from './availability.ts';
-import { availabilities, lessons, type LessonRow } from './tables.ts';
+import { availabilities, lessons, takenTimes, type LessonRow } from './tables.ts';
 
 /** How far outside a range a lesson can start and still take one of the range's slots. */
 const REACH_MS = (Math.max(...LESSON_DURATIONS) + MAX_GAP_MIN) * MINUTE;
@@ -26,37 +28,40 @@ const LOOK_AHEAD_DAYS = [3, 30, Infinity];
  * The lessons that take up each side's time. A no-show's room stays open, so the provider may yet
  * be teaching in it. Its rider is free to book someone else.
  */
-const TAKEN: Record<Side, { column: PgColumn; by: SQL }> = {
-  provider: { column: lessons.providerId, by: ne(lessons.status, 'cancelled') },
-  rider: { column: lessons.riderId, by: isNull(lessons.reason) },
+const TAKEN: Record<Side, SQL> = {
+  provider: ne(lessons.status, 'cancelled'),
+  rider: isNull(lessons.reason),
 };
 
-/** The lessons of some people that bear on `range`, by person. */
-async function busyTimes(
+/** The lessons and kept weeks of some people that bear on `range`, by person. */
+export async function busyTimes(
   ctx: Context,
   side: Side,
   userIds: string[],
   range: Span,
   exceptId?: string,
 ): Promise<Map<string, Span[]>> {
-  const { column, by } = TAKEN[side];
   const milliseconds = (instant: PgColumn) => sql<number>`date_part('epoch', ${instant}) * 1000`;
-  const rows = await ctx.db
-    .select({
-      userId: sql<string>`${column}`,
-      from: milliseconds(lessons.startAt).mapWith(Math.round),
-      to: milliseconds(lessons.endAt).mapWith(Math.round),
-    })
-    .from(lessons)
-    .where(
-      and(
-        inArray(column, userIds),
-        by,
-        gt(lessons.startAt, new Date(range.from - REACH_MS)),
-        lt(lessons.startAt, new Date(range.to + REACH_MS)),
-        exceptId ? ne(lessons.id, exceptId) : undefined,
-      ),
-    );
+  const spansIn = (table: typeof lessons | typeof takenTimes, which: SQL) =>
+    ctx.db
+      .select({
+        userId: sql<string>`${table[`${side}Id`]}`,
+        from: milliseconds(table.startAt).mapWith(Math.round),
+        to: milliseconds(table.endAt).mapWith(Math.round),
+      })
+      .from(table)
+      .where(
+        and(
+          inArray(table[`${side}Id`], userIds),
+          which,
+          gt(table.startAt, new Date(range.from - REACH_MS)),
+          lt(table.startAt, new Date(range.to + REACH_MS)),
+          exceptId ? ne(table.id, exceptId) : undefined,
+        ),
+      );
+  const rows = await spansIn(lessons, TAKEN[side]).unionAll(
+    spansIn(takenTimes, sql`${takenTimes.kept}`),
+  );
   return Map.groupBy(rows, (row) => row.userId);
 }
 
@@ -157,6 +162,18 @@ export function slotUnavailable(): Refusal {
 
 export function riderBusy(): Refusal {
   return new Refusal(409, 'rider_busy', 'You already have a lesson at that time.');
+}
+
+/** Whose time is taken, if this error is the database's own refusal of an overlap. */
+export function overlapIn(error: unknown): Side | undefined {
+  const constraint = databaseError(error)?.constraint;
+  return sideSchema.options.find((side) => constraint?.endsWith(`_${side}_overlap`));
+}
+
+export function refuseOverlap(error: unknown): never {
+  const side = overlapIn(error);
+  if (!side) throw error;
+  throw side === 'rider' ? riderBusy() : slotUnavailable();
 }
 
 /** Refuses a time that the provider does not offer. If it passes, it stays free until commit. */

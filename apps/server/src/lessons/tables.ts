@@ -9,6 +9,7 @@ import type {
   WeeklyWindow,
   WrapUp,
 } from '@railside/domain/lessons';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -69,7 +70,10 @@ export const lessons = pgTable(
     /** A suspension or a block ends the provider's access to a settled lesson for good. */
     accessEnded: boolean().notNull().default(false),
     refunded: boolean().notNull().default(false),
+    /** The refund was the provider's own doing. */
+    waived: boolean().notNull().default(false),
     rideId: uuid(),
+    seriesId: uuid(),
     /** Counts moves and the cancellation, so that a calendar replaces its copy of the event. */
     revision: integer().notNull().default(0),
     createdAt: instant().notNull(),
@@ -81,6 +85,31 @@ export const lessons = pgTable(
   ],
 );
 export type LessonRow = typeof lessons.$inferSelect;
+
+/**
+ * The times of unsettled lessons and of the weeks that standing lessons keep. Only triggers write
+ * it, and its two exclusion constraints refuse any overlap for a provider or for a rider.
+ */
+export const takenTimes = pgTable(
+  'taken_times',
+  {
+    id: uuid().primaryKey(),
+    riderId: uuid().notNull(),
+    providerId: uuid().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    /** A week that is not a lesson yet. */
+    kept: boolean().notNull(),
+  },
+  (t) => [
+    index()
+      .on(t.riderId, t.startAt)
+      .where(sql`kept`),
+    index()
+      .on(t.providerId, t.startAt)
+      .where(sql`kept`),
+  ],
+);
 
 /** One row for each line of a lesson's attendance log. */
 export const attendance = pgTable(

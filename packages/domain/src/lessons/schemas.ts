@@ -112,6 +112,10 @@ export const lessonSchema = z.object({
   endedEarly: z.boolean(),
   settledAt: instantSchema.nullable(),
   refunded: z.boolean(),
+  /** The provider gave back a late-cancellation fee. Such a lesson is `refunded` too. */
+  waived: z.boolean(),
+  /** The standing lesson that this is a week of. */
+  seriesId: idSchema.nullable(),
   /** A suspension, a block or the rider's deleted account has come between the two people. */
   accessEnded: z.boolean(),
   /** The ride that the lesson became on the horse's record. */

@@ -8,6 +8,8 @@ export const notificationTargetSchema = z.object({
     'horse',
     'critique',
     'lesson',
+    'series',
+    'proposal',
     'provider_status',
     'wallet',
     'earnings',
