@@ -3,7 +3,7 @@ import { callsOf, endedBy, entriesOf, type AttendanceLog, type Side } from './at
 import { isCalledOff, wasTaught, type OutcomeReason } from './outcomes.ts';
 import { lessonTimes, OVERRUN_MS, REJOIN_WINDOW_MS, type Scheduled } from './timing.ts';
 
-const ACCESS_AFTER_MS = 14 * DAY;
+export const ACCESS_AFTER_MS = 14 * DAY;
 
 interface Work extends Scheduled {
   reason: OutcomeReason | null;

@@ -37,6 +37,8 @@ export const bookingSchema = lessonPlanSchema.partial().extend({
   durationMin: durationSchema,
   /** The price that the rider saw. */
   priceCredits: z.int().optional(),
+  /** The rider asks for a replay. */
+  replay: z.boolean().optional(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

@@ -185,6 +185,8 @@ export const rideServerFieldsSchema = z.object({
   thumbnailKey: z.string().nullish(),
   /** The ride had a video that the backup lacked when the server was restored. */
   videoLost: z.boolean().optional(),
+  /** Its video is the replay of the lesson in `lessonId`. */
+  replay: z.boolean().optional(),
 });
 
 export const checklistServerFieldsSchema = z.object({

@@ -11,6 +11,14 @@ export type Picture = (typeof PICTURES)[number];
 
 const countSchema = z.int().min(0).max(1_000_000_000);
 
+const replayStatusSchema = z.object({
+  /** From the coach: what their device is doing about the lesson's replay. */
+  recorder: z.enum(['idle', 'recording', 'unable']),
+  /** When the person last pressed Stop on this device, on the server's clock, or 0. */
+  stoppedAt: muteSchema.shape.at,
+});
+export type ReplayStatus = z.infer<typeof replayStatusSchema>;
+
 /** All that one phone tells another about itself. The newest one replaces the rest. */
 export const seatStatusSchema = z.object({
   muted: z.boolean(),
@@ -34,6 +42,8 @@ export const seatStatusSchema = z.object({
   ear: z.enum(['camera', 'pocket']),
   /** From the coach: how many times they have asked to flip the rider's camera. */
   flips: countSchema,
+  /** Null from an app that cannot show or stop a recording, so that nothing is recorded beside it. */
+  replay: replayStatusSchema.nullable().default(null),
 });
 export type SeatStatus = z.infer<typeof seatStatusSchema>;
 
@@ -111,6 +121,8 @@ export const ROOM_MESSAGES = {
     device: nameSchema.optional(),
     /** False asks to be refused with `seat_taken` if another device is in the seat. */
     takeOver: z.boolean().default(true),
+    /** What this device can do about a replay. An app that does not say can neither show nor stop one. */
+    replay: z.enum(['shows', 'records']).optional(),
   }),
   leave: z.object({
     type: z.literal('leave'),
