@@ -42,6 +42,7 @@ const status: SeatStatus = {
   battery: 0.64,
   charging: false,
   signal: 'good',
+  replay: { recorder: 'idle', stoppedAt: 0 },
   deaf: false,
   ear: 'camera',
   flips: 0,

@@ -37,13 +37,13 @@ export const seatStatusSchema = z.object({
   battery: z.number().min(0).max(1).nullable(),
   charging: z.boolean(),
   signal: z.enum(['good', 'fair', 'weak']),
+  /** Null from an app that cannot show or stop a recording, so that nothing is recorded beside it. */
+  replay: replayStatusSchema.nullable().default(null),
   // These two are a `VoiceRouting`, under the names that the released protocol gave them.
   deaf: z.boolean(),
   ear: z.enum(['camera', 'pocket']),
   /** From the coach: how many times they have asked to flip the rider's camera. */
   flips: countSchema,
-  /** Null from an app that cannot show or stop a recording, so that nothing is recorded beside it. */
-  replay: replayStatusSchema.nullable().default(null),
 });
 export type SeatStatus = z.infer<typeof seatStatusSchema>;
 

@@ -18,7 +18,7 @@ import { Links } from './links';
 import { Membership, type MembershipOptions, type PeerEvent } from './membership';
 import type { MuteSwitch } from './muteSwitch';
 import { ADMIT_DROP_AFTER_MS, TICK_MS } from './policy';
-import { trackOf, type Cancel, type Capture, type Rtc } from './ports';
+import { trackOf, type Cancel, type Capture, type Rtc, type Track } from './ports';
 import { StatusSender } from './statusSender';
 import {
   isNearTheEnd,
@@ -37,7 +37,7 @@ export interface CallOptions extends MembershipOptions {
   onFault(error: unknown): void;
 }
 
-type Own = Battery & Pick<SeatStatus, 'paused' | 'interrupted' | 'flips'>;
+type Own = Battery & Pick<SeatStatus, 'paused' | 'interrupted' | 'flips' | 'replay'>;
 
 /**
  * One stay in a lesson's room, from any of its three seats. Events only record what happened; then
@@ -56,6 +56,7 @@ export class Call {
     flips: 0,
     battery: null,
     charging: false,
+    replay: { recorder: 'idle', stoppedAt: 0 },
   };
   private ice: IceSettings | null = null;
   /** What the stand phone tells the pocket phone, which speaks for it. */
@@ -117,7 +118,7 @@ export class Call {
     this.update();
   }
 
-  /** Takes the battery, whether the camera has been paused, or whether the sound is interrupted. */
+  /** Takes the battery, a paused camera, interrupted sound, or what is being done about a replay. */
   set(change: Partial<Omit<Own, 'flips'>>): void {
     this.own = { ...this.own, ...change };
     this.update();
@@ -126,6 +127,19 @@ export class Call {
   /** The system says that the device has gained, lost or changed its network. */
   networkChanged(): void {
     this.membership.wake();
+  }
+
+  /** The server's time, once it has let us in. */
+  serverNow(): number | null {
+    return this.membership.serverNow();
+  }
+
+  /** Our microphone and each voice that is arriving. One that is muted or not in use is silent. */
+  voices(): Track[] {
+    const remotes = this.links.all.map((link) => link.connection?.remote ?? null);
+    return [this.options.capture.stream, ...remotes].flatMap(
+      (stream) => trackOf(stream, 'audio') ?? [],
+    );
   }
 
   flipCamera(): void {

@@ -1,5 +1,10 @@
 import type { Seat } from '@railside/domain/lessons';
-import { BATTERY_LOW, isBatteryBelow, type CreditNotice } from '@railside/domain/rooms';
+import {
+  BATTERY_LOW,
+  isBatteryBelow,
+  type CreditNotice,
+  type ReplayStatus,
+} from '@railside/domain/rooms';
 import { isNearTheEnd, type CallView, type Ending } from './view';
 
 /** Something that the app says aloud, above all to a rider, who can't see the screen. */
@@ -14,6 +19,9 @@ export type Cue =
   | 'coachBack'
   | 'muted'
   | 'unmuted'
+  | 'recording'
+  | 'recordingStopped'
+  | 'cannotRecord'
   | 'linkLost'
   | 'linkBack'
   | 'voiceOnly'
@@ -37,8 +45,18 @@ const ENDING_CUES: Partial<Record<Ending, Cue>> = {
   cancelled: 'lessonCancelled',
   over: 'lessonOver',
 };
+const RECORDER_CUES: Record<ReplayStatus['recorder'], Cue> = {
+  idle: 'recordingStopped',
+  recording: 'recording',
+  unable: 'cannotRecord',
+};
 /** Said once in a stay: a battery that hovers at the limit must not nag. */
-const ONCE: ReadonlySet<Cue> = new Set(['batteryLow', 'standBatteryLow', 'fiveMinutes']);
+const ONCE: ReadonlySet<Cue> = new Set([
+  'batteryLow',
+  'standBatteryLow',
+  'fiveMinutes',
+  'cannotRecord',
+]);
 /** A coach is looking at the screen while they teach, and may not be while they wait. */
 const FOR_COACH: ReadonlySet<Cue> = new Set([
   'muted',
@@ -60,6 +78,7 @@ export class Announcer {
   private coachInterrupted = false;
   private muted = false;
   private voiceOnly = false;
+  private recorder: ReplayStatus['recorder'] = 'idle';
 
   constructor(seat: Seat, view: CallView) {
     this.seat = seat;
@@ -70,7 +89,12 @@ export class Announcer {
     if (view.phase === 'lobby') return [];
     const cues = view.ending
       ? this.endingCues(view.ending)
-      : [...this.linkCues(view), ...this.lessonCues(view), ...this.muteCues(view)];
+      : [
+          ...this.linkCues(view),
+          ...this.lessonCues(view),
+          ...this.muteCues(view),
+          ...this.replayCues(view),
+        ];
     if (view.notice && !this.noticed.has(view.notice)) {
       this.noticed.add(view.notice);
       cues.push('notice');
@@ -122,6 +146,14 @@ export class Announcer {
       cues.push(coach.interrupted ? 'coachInterrupted' : 'coachBack');
     }
     return cues;
+  }
+
+  /** A recording is announced afresh after each break, and by a phone that takes the voice over. */
+  private replayCues({ coach, hasVoice }: CallView): Cue[] {
+    const before = this.recorder;
+    this.recorder = (hasVoice && coach?.replay?.recorder) || 'idle';
+    const unsaid = this.recorder === before || (this.recorder === 'idle' && before === 'unable');
+    return coach && !unsaid ? [RECORDER_CUES[this.recorder]] : [];
   }
 
   private lessonCues(view: CallView): Cue[] {

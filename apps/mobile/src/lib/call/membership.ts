@@ -4,6 +4,7 @@ import { HEARTBEAT_MS, type Seat } from '@railside/domain/lessons';
 import {
   UNDECIDED,
   type IceSettings,
+  type JoinRequest,
   type Mute,
   type RoomClock,
   type RoomEvent,
@@ -24,6 +25,8 @@ export interface MembershipOptions {
   seat: Seat;
   session: string;
   device: string;
+  /** What this device can do about a replay. */
+  replay: JoinRequest['replay'];
   server: RoomServer;
   timers: Timers;
   voiceLog: VoiceLog;
@@ -151,11 +154,11 @@ export class Membership {
   }
 
   private sendJoin(): void {
-    const { roomName, seat, session, device, timers } = this.options;
+    const { roomName, seat, session, device, replay, timers } = this.options;
     const { takeOver } = this;
     const resume = this.clock !== null;
     this.askedAt = this.beatAt = timers.now();
-    this.socket.send({ type: 'join', roomName, seat, session, resume, device, takeOver });
+    this.socket.send({ type: 'join', roomName, seat, session, resume, device, takeOver, replay });
     this.listener.onJoining();
   }
 

@@ -38,6 +38,7 @@ export class Phone {
       seat,
       session: `session-${++sessions}`,
       device: seat,
+      replay: 'shows',
       server: room.reachedOver(this.network),
       timers: systemTimers,
       voiceLog,
