@@ -132,6 +132,85 @@ CREATE TRIGGER series_weeks_take_time AFTER INSERT OR DELETE OR UPDATE ON series
 
 
 -- Students, shared journals and calendar feeds
+CREATE TABLE "coachings" (
+	"provider_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"first_at" timestamp (3) with time zone NOT NULL,
+	"latest_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coachings_provider_id_rider_id_pk" PRIMARY KEY("provider_id","rider_id")
+);
+--> statement-breakpoint
+CREATE TABLE "private_notes" (
+	"provider_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"text" text,
+	"written_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "private_notes_provider_id_rider_id_id_pk" PRIMARY KEY("provider_id","rider_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "journal_shares" (
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"horse_id" uuid NOT NULL,
+	"shared_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "journal_shares_rider_id_provider_id_horse_id_pk" PRIMARY KEY("rider_id","provider_id","horse_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+ALTER TABLE "coachings" ADD CONSTRAINT "coachings_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "coachings" ADD CONSTRAINT "coachings_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "private_notes" ADD CONSTRAINT "private_notes_pair" FOREIGN KEY ("provider_id","rider_id") REFERENCES "public"."coachings"("provider_id","rider_id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "journal_shares" ADD CONSTRAINT "journal_shares_pair" FOREIGN KEY ("provider_id","rider_id") REFERENCES "public"."coachings"("provider_id","rider_id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "coachings_provider_id_latest_at_rider_id_index" ON "coachings" USING btree ("provider_id","latest_at","rider_id");
+--> statement-breakpoint
+CREATE INDEX "coachings_rider_id_latest_at_provider_id_index" ON "coachings" USING btree ("rider_id","latest_at","provider_id");
+--> statement-breakpoint
+CREATE INDEX "journal_shares_provider_id_index" ON "journal_shares" USING btree ("provider_id");
+--> statement-breakpoint
+CREATE INDEX "lessons_rider_id_provider_id_start_at_index" ON "lessons" USING btree ("rider_id","provider_id","start_at");
+--> statement-breakpoint
+CREATE INDEX "records_homework_index" ON "records" USING btree (("fields" ->> 'providerId'),"owner_id",("fields" @> '{"done": true}')) WHERE "records"."kind" = 'checklist';
+--> statement-breakpoint
+INSERT INTO coachings (provider_id, rider_id, first_at, latest_at)
+SELECT provider_id, rider_id, min(made_at), max(made_at)
+FROM (SELECT provider_id, rider_id, created_at AS made_at FROM lessons
+  UNION ALL SELECT provider_id, rider_id, requested_at FROM critique_requests) work
+WHERE NOT EXISTS (SELECT FROM users WHERE id IN (provider_id, rider_id) AND deleted_at IS NOT NULL)
+GROUP BY provider_id, rider_id;
+--> statement-breakpoint
+-- New work makes its rider one of its provider's students. The argument names the column of its time.
+CREATE FUNCTION coachings_follow() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO coachings (provider_id, rider_id, first_at, latest_at)
+  SELECT provider_id, rider_id, min(made_at), max(made_at)
+  FROM added, LATERAL (SELECT (to_jsonb(added) ->> TG_ARGV[0])::timestamptz AS made_at) made
+  GROUP BY provider_id, rider_id
+  ON CONFLICT (provider_id, rider_id) DO UPDATE SET
+    first_at = least(coachings.first_at, excluded.first_at),
+    latest_at = greatest(coachings.latest_at, excluded.latest_at);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER lessons_coaching AFTER INSERT ON lessons REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT EXECUTE FUNCTION coachings_follow('created_at');
+--> statement-breakpoint
+CREATE TRIGGER lesson_series_coaching AFTER INSERT ON lesson_series REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT EXECUTE FUNCTION coachings_follow('created_at');
+--> statement-breakpoint
+CREATE TRIGGER critique_requests_coaching AFTER INSERT ON critique_requests REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT EXECUTE FUNCTION coachings_follow('requested_at');
 
 --> statement-breakpoint
 

@@ -11,6 +11,7 @@ import { finalPayouts } from './wallet/payouts/payees.ts';
 import { operator } from './operator/routes.ts';
 import { housekeeping } from './platform/jobs/housekeeping.ts';
 import { status } from './status/routes.ts';
+import { students } from './students/routes.ts';
 import type { Subject } from './platform/subject.ts';
 import { journal } from './records/routes.ts';
 import { providers } from './providers/routes.ts';
@@ -30,6 +31,7 @@ export const SUBJECTS: readonly Subject[] = [
   rooms,
   providerReviews,
   critiqueFlow,
+  students,
   rideUploads,
   journal,
   rideLogs,

@@ -4,9 +4,15 @@ import {
   lessonsApi,
   lessonTimes,
   REMINDER_BEFORE_MS,
+  type Scheduled,
   type Side,
 } from '@railside/domain/lessons';
-import ical, { ICalAlarmType, ICalEventStatus } from 'ical-generator';
+import ical, {
+  ICalAlarmType,
+  ICalEventStatus,
+  type ICalCalendarData,
+  type ICalEventData,
+} from 'ical-generator';
 import { userById } from '../accounts/users.ts';
 import { sameToken } from '../media/tokens.ts';
 import type { Context } from '../platform/context.ts';
@@ -19,26 +25,51 @@ const LINK_LIFE_MS = 10 * MINUTE;
 /** iCalendar has an escape for line breaks, and none for the other control characters. */
 const printable = (text: string): string => text.replace(/[^\P{Cc}\n\t]/gu, '');
 
-/** The lesson as one side's calendar event. Its id is stable, so a later copy replaces it. */
-function calendarFile(lesson: LessonView, side: Side, t: Translate, now: Date): string {
-  const howToJoin = t('lessons.calendar.howToJoin');
+type Appointment = Scheduled & Pick<LessonView, 'id' | 'riderName' | 'providerName'>;
+
+/** When, and with whom. The event's id is stable, so a later copy replaces it. */
+export function timeEvent(lesson: Appointment, side: Side, t: Translate, now: Date): ICalEventData {
   const { start, end } = lessonTimes(lesson);
-  const other = side === 'rider' ? lesson.providerName : lesson.riderName;
-  const calendar = ical({ prodId: { company: 'Railside', product: 'Lessons' } });
-  calendar.createEvent({
+  const name = side === 'rider' ? lesson.providerName : lesson.riderName;
+  return {
     id: `${lesson.id}@railside`,
-    sequence: lesson.revision,
     stamp: now,
     start: new Date(start),
     end: new Date(end),
+    summary: printable(t('lessons.calendar.title', { name })),
+  };
+}
+
+/** A lesson as one side's event. It holds nothing that the rider wrote when booking. */
+export function lessonEvent(
+  lesson: LessonView,
+  side: Side,
+  t: Translate,
+  now: Date,
+): ICalEventData {
+  return {
+    ...timeEvent(lesson, side, t, now),
+    sequence: lesson.revision,
     status: isCalledOff(lesson) ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    summary: printable(t('lessons.calendar.title', { name: other })),
+    description: t('lessons.calendar.howToJoin'),
+  };
+}
+
+export function calendarText(calendar: ICalCalendarData): string {
+  return ical({ ...calendar, prodId: { company: 'Railside', product: 'Lessons' } }).toString();
+}
+
+/** A file for one lesson also names the horse and the goal, and sets a reminder. */
+function calendarFile(lesson: LessonView, side: Side, t: Translate, now: Date): string {
+  const howToJoin = t('lessons.calendar.howToJoin');
+  const event = {
+    ...lessonEvent(lesson, side, t, now),
     description: printable([lesson.horseName, lesson.goal, howToJoin].filter(Boolean).join('\n\n')),
     alarms: [
       { type: ICalAlarmType.display, trigger: REMINDER_BEFORE_MS / SECOND, description: howToJoin },
     ],
-  });
-  return calendar.toString();
+  };
+  return calendarText({ events: [event] });
 }
 
 function tokenFor(ctx: Context, id: string, side: Side, expiry: number): string {

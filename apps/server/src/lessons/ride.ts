@@ -14,7 +14,7 @@ function rideNote({ wrapUp, notes }: LessonRow): string {
 }
 
 /** The rider's calendar date at an instant. Swedish writes dates as ISO 8601 does. */
-function dateIn(timeZone: string, instant: Date): string {
+export function dateIn(timeZone: string, instant: Date): string {
   return instant.toLocaleDateString('sv', { timeZone });
 }
 

@@ -82,6 +82,7 @@ export const lessons = pgTable(
     index().on(t.riderId, t.startAt, t.id),
     index().on(t.providerId, t.startAt, t.id),
     index().on(t.riderId, t.createdAt),
+    index().on(t.riderId, t.providerId, t.startAt),
   ],
 );
 export type LessonRow = typeof lessons.$inferSelect;

@@ -52,6 +52,9 @@ export const records = pgTable(
     index('records_ride_date_index')
       .on(t.ownerId, sql`(${t.fields} ->> 'rideDate')`)
       .where(sql`${t.kind} = 'ride'`),
+    index('records_homework_index')
+      .on(sql`(${t.fields} ->> 'providerId')`, t.ownerId, sql`(${t.fields} @> '{"done": true}')`)
+      .where(sql`${t.kind} = 'checklist'`),
   ],
 );
 

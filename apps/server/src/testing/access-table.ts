@@ -13,6 +13,11 @@ import { reviewsApi as reviews } from '@railside/domain/reviews';
 import { roomsApi as rooms } from '@railside/domain/rooms';
 import { safetyApi as safety } from '@railside/domain/safety';
 import { statusApi } from '@railside/domain/status';
+import {
+  calendarFeedApi,
+  journalSharesApi as shares,
+  studentsApi as students,
+} from '@railside/domain/students';
 import { walletApi as wallet } from '@railside/domain/wallet';
 import type { World } from './access-world.ts';
 import type { Extras } from './client.ts';
@@ -57,6 +62,9 @@ const rideLog = 'Date,Horse,Minutes\n2026-05-04,Juniper,30\n';
 const ofCoach = (w: World) => ({ params: { id: w.coach.id }, query: {} });
 const ofLesson = (w: World) => ({ params: { id: w.lesson.id } });
 const ofNote = (w: World) => ({ params: { id: w.pastLessonId, noteId: w.partId } });
+const ofStudent = (w: World) => ({ params: { userId: w.owner.id }, query: {} });
+const ofPrivateNote = (w: World) => ({ params: { userId: w.owner.id, noteId: w.partId } });
+const ofShare = (w: World) => ({ params: { horseId: w.horseId, providerId: w.coach.id } });
 const ofUpload = (w: World) => ({ params: { id: w.uploadId } });
 const ofSegment = (w: World) => ({ params: { id: w.critiques.inReview, segmentId: w.partId } });
 const inReview = (w: World) => ({ params: { id: w.critiques.inReview } });
@@ -274,6 +282,31 @@ export const ACCESS_TABLE: Entry[] = [
   ),
   entry(rooms.testRelay, users()),
   entry(rooms.testSpeed, users(), () => ({ body: { filler: '' } })),
+
+  // The suspended provider once had the owner as a student, and keeps only their own words.
+  entry(students.list, providersOnly()),
+  entry(students.coaches, riders()),
+  entry(students.get, [401, 403, 404, 404, 200], ofStudent, 'coach'),
+  entry(students.homework, [401, 403, 404, 404, 403], ofStudent, 'coach'),
+  entry(students.notes, [401, 403, 404, 404, 200], ofStudent, 'coach'),
+  entry(
+    students.addNote,
+    [401, 403, 404, 404, 200],
+    (w) => ({ ...ofPrivateNote(w), body: { text: REASON, writtenAt: w.freeAt(0) } }),
+    'coach',
+  ),
+  entry(students.deleteNote, [401, 403, 404, 404, 200], ofPrivateNote, 'coach'),
+  entry(students.lastWrapUp, users(404), ofLesson, 'coach'),
+  entry(shares.list, riders()),
+  entry(shares.share, riders(404), ofShare, 'owner'),
+  entry(shares.journal, [401, 404, 404, 404, 200], ofStudent, 'coach'),
+  entry(shares.rides, [401, 404, 404, 404, 200], ofStudent, 'coach'),
+  entry(shares.ride, users(404), (w) => ({ params: { userId: w.owner.id, rideId: w.rideId } })),
+  entry(shares.takeBack, riders(), ofShare, 'owner'),
+  entry(calendarFeedApi.get, users()),
+  entry(calendarFeedApi.turnOn, users()),
+  entry(calendarFeedApi.revoke, users()),
+  entry(calendarFeedApi.file, every(404), () => ({ query: { token: 'guess' } })),
 
   entry(reviews.ofProvider, users(), ofCoach),
   entry(reviews.ofItem, users(), (w) => ({ query: { itemId: w.pastLessonId } })),

@@ -28,7 +28,11 @@ export interface Pager {
 }
 
 /** Keyset paging over `columns`, which must be unique together and should be indexed. */
-export function pageBy(query: PageQuery, direction: 'asc' | 'desc', ...columns: PgColumn[]): Pager {
+export function pageBy(
+  query: PageQuery,
+  direction: 'asc' | 'desc',
+  ...columns: (PgColumn | SQL)[]
+): Pager {
   const position = query.cursor ? decodeCursor(query.cursor, columns.length) : undefined;
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
   return {

@@ -26,7 +26,9 @@ export const lessons = {
     body: 'With {{name}}, {{start}}.',
   },
   calendar: {
+    feed: 'Railside lessons',
     title: 'Riding lesson with {{name}}',
+    kept: 'This time is kept for your standing lesson. It is not booked yet.',
     howToJoin: 'Join in the Railside app. The room opens 5 minutes before the start.',
   },
 };

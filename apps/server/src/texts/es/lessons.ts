@@ -28,6 +28,8 @@ export const lessons: typeof english = {
     body: 'Con {{name}}, {{start}}.',
   },
   calendar: {
+    feed: 'Clases de Railside',
+    kept: 'Esta hora está guardada para tu clase fija. Aún no está reservada.',
     title: 'Clase de equitación con {{name}}',
     howToJoin: 'Entra desde la app de Railside. La sala abre 5 minutos antes del inicio.',
   },
