@@ -4,6 +4,7 @@
 
 
 -- Zoom and clips
+ALTER TABLE "critiques" ADD COLUMN "zoom" jsonb DEFAULT '[]'::jsonb NOT NULL;
 
 --> statement-breakpoint
 

@@ -1,14 +1,23 @@
 import { deviceOver, Replay, systemTimers, type MediaLink } from '@railside/client/player';
 import {
+  framingShift,
   rideSecAt,
   strokePath,
   strokeWidth,
   type CritiqueVideo,
+  WHOLE_PICTURE,
   type DeliveredNarration,
 } from '@railside/domain/critiques';
 import { mediaApi } from '@railside/domain/media';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { request } from '../api/client.ts';
 import { Loaded } from '../components/Loaded.tsx';
 import { formatClock } from '../format.ts';
@@ -22,19 +31,37 @@ function linkTo(key: string): MediaLink {
   return async () => (await request(mediaApi.link, { params: { key }, query: {} })).url;
 }
 
-function Drawings({ replay, video }: { replay: Replay; video: CritiqueVideo }): ReactElement {
-  useSyncExternalStore(replay.state.subscribe, replay.state.get);
+interface PictureProps {
+  replay: Replay | undefined;
+  video: CritiqueVideo;
+  /** Takes the video element. */
+  holder: Ref<HTMLDivElement>;
+}
+
+const UNCHANGING = (): (() => void) => () => undefined;
+
+/** The ride as the provider framed it, under their drawings. */
+function Picture({ replay, video, holder }: PictureProps): ReactElement {
+  useSyncExternalStore(replay?.state.subscribe ?? UNCHANGING, () => replay?.state.get());
+  const framing = replay?.framing() ?? WHOLE_PICTURE;
+  const translate = framingShift(framing)
+    .map((share) => `${share * 100}%`)
+    .join(' ');
+  const aspectRatio = video.width / video.height;
   return (
-    <svg
-      role="img"
-      aria-label="The ride, with the provider's drawings"
-      viewBox={`0 0 ${video.width} ${video.height}`}
-      strokeWidth={strokeWidth(video)}
-    >
-      {replay.strokes().map((stroke, index) => (
-        <path key={index} d={strokePath(stroke, video)} stroke={stroke.color} />
-      ))}
-    </svg>
+    <div className="picture" style={{ aspectRatio, width: `min(100cqw, ${100 * aspectRatio}cqh)` }}>
+      <div ref={holder} style={{ translate, scale: String(framing.scale) }} />
+      <svg
+        role="img"
+        aria-label="The ride, with the provider's drawings"
+        viewBox={`0 0 ${video.width} ${video.height}`}
+        strokeWidth={strokeWidth(video)}
+      >
+        {replay?.strokes().map((stroke, index) => (
+          <path key={index} d={strokePath(stroke, video)} stroke={stroke.color} />
+        ))}
+      </svg>
+    </div>
   );
 }
 
@@ -107,14 +134,14 @@ function Controls({
 
 /** Plays a critique with the app's own engine, so the operator sees what the rider saw. */
 export function CritiquePlayback({ video, narration }: Props): ReactElement {
-  const stage = useRef<HTMLDivElement>(null);
+  const holder = useRef<HTMLDivElement>(null);
   const [replay, setReplay] = useState<Replay>();
 
   useEffect(() => {
     const picture = document.createElement('video');
     const voice = document.createElement('audio');
     Object.assign(picture, { muted: true, playsInline: true, ariaHidden: 'true' });
-    stage.current?.prepend(picture, voice);
+    holder.current?.prepend(picture, voice);
     const { audioKey, durationSec } = narration;
     const engine = new Replay({
       narration,
@@ -128,8 +155,8 @@ export function CritiquePlayback({ video, narration }: Props): ReactElement {
 
   return (
     <div className="stack">
-      <div ref={stage} className="stage">
-        {replay && <Drawings replay={replay} video={video} />}
+      <div className="stage">
+        <Picture replay={replay} video={video} holder={holder} />
       </div>
       {replay && <Controls replay={replay} narration={narration} />}
     </div>

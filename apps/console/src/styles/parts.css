@@ -212,14 +212,21 @@ td > .row {
 }
 
 .stage {
-  position: relative;
+  display: grid;
+  place-items: center;
+  container-type: size;
   aspect-ratio: 16 / 9;
   overflow: hidden;
   border-radius: var(--radius);
   background: black;
 }
 
-.stage > * {
+.stage .picture {
+  position: relative;
+  overflow: hidden;
+}
+
+.stage .picture :is(div, video, svg) {
   position: absolute;
   width: 100%;
   height: 100%;

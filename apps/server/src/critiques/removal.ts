@@ -57,7 +57,7 @@ export async function deleteCritiquePlayback(
   );
   await tx.db
     .update(critiques)
-    .set({ audioKey: null, annotations: [], playback: [] })
+    .set({ audioKey: null, annotations: [], playback: [], zoom: [] })
     .where(theirs);
   await announce(tx, [riderId, ...new Set(rows.map((row) => row.providerId))], 'critiques');
 }

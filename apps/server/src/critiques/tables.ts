@@ -5,6 +5,7 @@ import type {
   ExpiryCause,
   PlaybackEvent,
   RecordingDevice,
+  ZoomEvent,
 } from '@railside/domain/critiques';
 import { sql } from 'drizzle-orm';
 import {
@@ -83,6 +84,7 @@ export const critiques = pgTable('critiques', {
   audioKey: text(),
   annotations: jsonb().$type<Annotation[]>().notNull(),
   playback: jsonb().$type<PlaybackEvent[]>().notNull(),
+  zoom: jsonb().$type<ZoomEvent[]>().notNull().default([]),
   summary: text().notNull(),
   homework: text().array().notNull(),
   durationSec: doublePrecision().notNull(),

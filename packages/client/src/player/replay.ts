@@ -1,9 +1,13 @@
 import {
+  framedStroke,
+  framingAt,
   markedMoments,
   strokesAt,
+  type Framing,
   type Moment,
   type Narration,
   type Stroke,
+  type ZoomEvent,
 } from '@railside/domain/critiques';
 import { clamp, SECOND } from '@railside/domain/core';
 import { type Footage } from './frames.ts';
@@ -46,6 +50,7 @@ export class Replay implements Playhead {
     pictureReady: false,
   });
   private readonly annotations: Narration['annotations'];
+  private readonly zoom: readonly ZoomEvent[];
   private readonly voice: VoiceTrack;
   private readonly video: LinkedMedia;
   private readonly picture: PictureFollower;
@@ -58,6 +63,7 @@ export class Replay implements Playhead {
     const now = (): number => timers.now();
     this.timers = timers;
     this.annotations = narration.annotations;
+    this.zoom = narration.zoom ?? [];
     this.voice = new VoiceTrack(voice.device, voice.parts, now);
     this.video = new LinkedMedia(video.device, video.link, now);
     this.picture = new PictureFollower(this.video, narration.playback, video.footage, now);
@@ -67,11 +73,18 @@ export class Replay implements Playhead {
     this.ticker.wake();
   }
 
-  /** What to draw over the picture now. Nothing, while it may show a frame from elsewhere. */
+  /** The part of the picture that the provider was showing. */
+  framing(): Framing {
+    return framingAt(this.zoom, this.state.get().positionSec);
+  }
+
+  /** What to draw over that part now. Nothing, while it may show a frame from elsewhere. */
   strokes(): Stroke[] {
     const { positionSec, pictureReady } = this.state.get();
     const t = Math.min(positionSec, this.durationSec - LAST_MOMENT_SEC);
-    return pictureReady ? strokesAt(this.annotations, t) : [];
+    const framing = this.framing();
+    const drawn = pictureReady ? strokesAt(this.annotations, t) : [];
+    return drawn.map((stroke) => framedStroke(stroke, framing));
   }
 
   play(): void {

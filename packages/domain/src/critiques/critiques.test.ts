@@ -14,6 +14,7 @@ import {
   MAX_PLAYBACK_EVENTS,
   MAX_STROKE_POINTS,
   MAX_VOICE_SEGMENTS,
+  MAX_ZOOM_EVENTS,
   picturePoint,
   providerAccessUntil,
   retimeNarration,
@@ -136,6 +137,12 @@ describe('limits', () => {
         t,
         rideSec: 599.999,
         rate: 0.25,
+      })),
+      zoom: Array.from({ length: MAX_ZOOM_EVENTS }, () => ({
+        t,
+        x: 0.1234,
+        y: 0.5678,
+        scale: 5.678,
       })),
       segments: fc
         .sample(fc.uuid(), { seed: 1, numRuns: MAX_VOICE_SEGMENTS, unbiased: true })

@@ -4,3 +4,4 @@ export * from './narration.ts';
 export * from './schemas.ts';
 export * from './status.ts';
 export * from './strokes.ts';
+export * from './zoom.ts';

@@ -4,9 +4,11 @@ import { MIB } from '../core/index.ts';
 export const MAX_NARRATION_SEC = 60 * 60;
 export const MIN_NARRATION_SEC = 1;
 export const MAX_DRAWINGS = 2000;
-/** With these two, the largest narration still fits the body of one delivery. */
+/** With these three, the largest narration still fits the body of one delivery. */
 export const MAX_STROKE_POINTS = 100;
 export const MAX_PLAYBACK_EVENTS = 20_000;
+export const MAX_ZOOM_EVENTS = 12_000;
+export const MAX_ZOOM = 6;
 export const MAX_VOICE_SEGMENTS = 1000;
 export const MAX_VOICE_SEGMENT_BYTES = 40 * MIB;
 /** A recorder's samples may outlast its clock by a moment in each of an hour's 180 segments. */
@@ -51,16 +53,32 @@ export const playbackEventSchema = z.object({
 });
 export type PlaybackEvent = z.infer<typeof playbackEventSchema>;
 
+/** At narration time `t`, the picture is magnified by `scale`, with the place `x`, `y` in the middle. */
+export const zoomEventSchema = z.object({
+  t: seconds,
+  x: fraction,
+  y: fraction,
+  scale: z.number().min(1).max(MAX_ZOOM),
+});
+export type ZoomEvent = z.infer<typeof zoomEventSchema>;
+
+function inOrder(events: readonly { t: number }[]): boolean {
+  return events.every((event, index) => event.t >= (events[index - 1]?.t ?? 0));
+}
+
 export const narrationSchema = z.object({
   annotations: z.array(annotationSchema).max(MAX_DRAWINGS),
   playback: z
     .array(playbackEventSchema)
     .min(1)
     .max(MAX_PLAYBACK_EVENTS)
-    .refine(
-      (events) => events.every((event, index) => event.t >= (events[index - 1]?.t ?? 0)),
-      'Playback events must be in order of narration time',
-    ),
+    .refine(inOrder, 'Playback events must be in order of narration time'),
+  /** Without this, the whole picture shows throughout. */
+  zoom: z
+    .array(zoomEventSchema)
+    .max(MAX_ZOOM_EVENTS)
+    .refine(inOrder, 'Zoom events must be in order of narration time')
+    .optional(),
 });
 export type Narration = z.infer<typeof narrationSchema>;
 
@@ -86,8 +104,8 @@ function lastIndexAtMost(count: number, valueAt: (index: number) => number, valu
 }
 
 /** The index of the event in force at narration time `t`. */
-export function eventIndexAt(playback: readonly PlaybackEvent[], t: number): number {
-  return lastIndexAtMost(playback.length, (index) => playback[index]?.t ?? 0, t);
+export function eventIndexAt(events: readonly { t: number }[], t: number): number {
+  return lastIndexAtMost(events.length, (index) => events[index]?.t ?? 0, t);
 }
 
 export function rideSecAfter(event: PlaybackEvent, t: number): number {
@@ -124,6 +142,7 @@ export function retimeNarration(narration: Narration, lengths: SegmentLength[]):
   };
   return {
     playback: narration.playback.map((event) => ({ ...event, t: retime(event.t) })),
+    zoom: narration.zoom?.map((event) => ({ ...event, t: retime(event.t) })),
     annotations: narration.annotations
       .map((drawing) => ({
         ...drawing,

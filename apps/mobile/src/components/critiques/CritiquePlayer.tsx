@@ -2,8 +2,8 @@ import { Replay, systemTimers, type VoicePart } from '@railside/client/player';
 import {
   rideSecAt,
   type CritiqueVideo,
+  type Framing,
   type Narration,
-  type Size,
   type Stroke,
 } from '@railside/domain/critiques';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -54,16 +54,27 @@ function useReplay({ video, narration, voice }: Props): Pictured<Replay> {
   return replay;
 }
 
-interface DrawingsProps {
+interface PictureProps {
   ink: Ink;
-  replay: Replay;
-  picture: Size;
+  replay: Pictured<Replay>;
+  video: CritiqueVideo;
 }
 
-function Drawings({ ink, replay, picture }: DrawingsProps): ReactElement {
-  // Skia redraws only when what is drawn changes, and not at every tick of the voice.
+/** The ride as the provider framed it, under their drawings. */
+function Picture({ ink, replay, video }: PictureProps): ReactElement {
+  // Skia redraws only when what is shown changes, and not at every tick of the voice.
   const drawn = useEngineState(replay.state, () => JSON.stringify(replay.strokes()));
-  return <ink.InkLayer strokes={JSON.parse(drawn) as Stroke[]} picture={picture} />;
+  const framed = useEngineState(replay.state, () => JSON.stringify(replay.framing()));
+  return (
+    <VideoSurface
+      player={replay}
+      video={video}
+      framing={JSON.parse(framed) as Framing}
+      overlay={(picture) => (
+        <ink.InkLayer strokes={JSON.parse(drawn) as Stroke[]} picture={picture} />
+      )}
+    />
+  );
 }
 
 function Moments({ replay }: { replay: Replay }): ReactElement | null {
@@ -126,13 +137,7 @@ function LoadedPlayer({ ink, ...props }: Props & { ink: Ink }): ReactElement {
         video={video}
         fullScreen={fullScreen}
         onExitFullScreen={() => setFullScreen(false)}
-        picture={
-          <VideoSurface
-            player={replay}
-            video={video}
-            overlay={(picture) => <Drawings ink={ink} replay={replay} picture={picture} />}
-          />
-        }
+        picture={<Picture ink={ink} replay={replay} video={video} />}
         timeline={
           <Timeline source={replay} marks={marks} onMarkPress={(mark) => replay.showMoment(mark)} />
         }

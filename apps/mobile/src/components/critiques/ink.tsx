@@ -1,7 +1,10 @@
 import {
+  framedStroke,
   picturePoint,
+  pointUnder,
   strokePath,
   strokeWidth,
+  type Framing,
   type Point,
   type Size,
   type Stroke,
@@ -14,6 +17,9 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
+import { useWheel } from '../../device/ui/wheel';
+import { dragBy, growAt, type Move } from '../../lib/player/framing';
+import type { Point as Finger } from '../../lib/zoom';
 import { useTheme } from '../../theme';
 
 /** A dark edge keeps a bright line readable over sand and sky. */
@@ -21,6 +27,8 @@ const EDGE_WIDTHS = 1.6;
 const EDGE_OPACITY = 0.35;
 /** In points. A touch that goes no further than this is a tap, not a drawing. */
 const SHORTEST_STROKE = 8;
+/** The two fingers of a pinch land within this many milliseconds of each other. */
+const SECOND_FINGER = 100;
 
 interface LayerProps {
   strokes: readonly Stroke[];
@@ -55,56 +63,94 @@ export function InkLayer({ strokes, picture }: LayerProps): ReactElement {
 
 interface PadProps extends LayerProps {
   label: string;
+  framing: Framing;
   /** No stroke begins while this holds. One that is under way may finish. */
   disabled: boolean;
-  pen: Omit<Stroke, 'points'>;
+  /** With no pen, one finger pans. Two fingers always pinch and pan. */
+  pen: Omit<Stroke, 'points'> | null;
   onTouch: () => void;
   onStroke: (stroke: Stroke) => void;
+  onMove: (move: Move) => void;
 }
 
-export function DrawingPad({
-  strokes,
-  picture,
-  label,
-  disabled,
-  pen,
-  onTouch,
-  onStroke,
-}: PadProps): ReactElement {
-  const touch = useRef({ points: [] as Point[], long: false });
+/** A stroke that is being made. */
+interface Trace {
+  points: Point[];
+  long: boolean;
+  /** Holds back `onTouch` while this may yet be the first finger of a pinch. */
+  wait: ReturnType<typeof setTimeout> | null;
+}
+
+export function DrawingPad(props: PadProps): ReactElement {
+  const { strokes, picture, label, framing, disabled, pen, onTouch, onStroke, onMove } = props;
+  const trace = useRef<Trace | null>(null);
+  const fingers = useRef<{ at: Finger[]; pinched: boolean }>({ at: [], pinched: false });
   const [points, setPoints] = useState<Point[]>([]);
+  const wheelRef = useWheel((pointer, growth) => onMove(growAt(pointer, growth, picture)));
+
+  function pointAt(x: number, y: number): Point {
+    const onScreen = picturePoint(x, y, picture);
+    return picturePoint(...pointUnder(onScreen, framing), { width: 1, height: 1 });
+  }
+
+  function stopWaiting(): void {
+    if (!trace.current?.wait) return;
+    clearTimeout(trace.current.wait);
+    trace.current.wait = null;
+    onTouch();
+  }
+
+  function dropTrace(): void {
+    if (trace.current?.wait) clearTimeout(trace.current.wait);
+    trace.current = null;
+    setPoints([]);
+  }
 
   const pan = usePanGesture({
     testID: 'drawing',
     disableReanimated: true,
     minDistance: 0,
-    maxPointers: 1,
     onBegin({ x, y }) {
-      touch.current = { points: disabled ? [] : [picturePoint(x, y, picture)], long: false };
-      if (!disabled) onTouch();
+      if (disabled || !pen || fingers.current.pinched) return;
+      const wait = setTimeout(stopWaiting, SECOND_FINGER);
+      trace.current = { points: [pointAt(x, y)], long: false, wait };
     },
-    onUpdate({ x, y, translationX, translationY }) {
-      const { points: before, long } = touch.current;
-      if (before.length === 0) return;
-      const kept = pen.shape === 'freehand' ? before : before.slice(0, 1);
-      touch.current = {
-        points: [...kept, picturePoint(x, y, picture)],
-        long: long || Math.hypot(translationX, translationY) > SHORTEST_STROKE,
-      };
-      setPoints(touch.current.points);
+    onUpdate({ x, y, translationX, translationY, numberOfPointers }) {
+      if (!trace.current || numberOfPointers > 1) return;
+      const { points: before } = trace.current;
+      const kept = pen?.shape === 'freehand' ? before : before.slice(0, 1);
+      trace.current.points = [...kept, pointAt(x, y)];
+      trace.current.long ||= Math.hypot(translationX, translationY) > SHORTEST_STROKE;
+      if (trace.current.long) stopWaiting();
+      setPoints(trace.current.points);
+    },
+    onTouchesDown({ allTouches }) {
+      fingers.current = { at: allTouches, pinched: allTouches.length > 1 };
+      if (fingers.current.pinched) dropTrace();
+    },
+    onTouchesMove({ allTouches }) {
+      const { at, pinched } = fingers.current;
+      fingers.current.at = allTouches;
+      if (pinched || !pen) onMove(dragBy(at, allTouches, picture));
     },
     onFinalize({ canceled }) {
-      if (!canceled && touch.current.long) onStroke({ ...pen, points: touch.current.points });
-      setPoints([]);
+      stopWaiting();
+      if (pen && !canceled && trace.current?.long)
+        onStroke({ ...pen, points: trace.current.points });
+      fingers.current = { at: [], pinched: false };
+      dropTrace();
     },
   });
 
+  const shown = pen ? [...strokes, { ...pen, points }] : strokes;
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <InkLayer strokes={[...strokes, { ...pen, points }]} picture={picture} />
-      <GestureDetector gesture={pan}>
-        <View accessible role="img" aria-label={label} collapsable={false} style={picture} />
-      </GestureDetector>
+      <InkLayer strokes={shown.map((stroke) => framedStroke(stroke, framing))} picture={picture} />
+      <View ref={wheelRef}>
+        <GestureDetector gesture={pan}>
+          <View accessible role="img" aria-label={label} collapsable={false} style={picture} />
+        </GestureDetector>
+      </View>
     </GestureHandlerRootView>
   );
 }

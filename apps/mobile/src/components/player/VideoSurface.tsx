@@ -1,9 +1,10 @@
 import type { Playhead } from '@railside/client/player';
-import type { Size } from '@railside/domain/critiques';
+import { WHOLE_PICTURE, type Framing, type Size } from '@railside/domain/critiques';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useOnline } from '../../api/hooks';
 import { useTranslation } from '../../i18n';
+import { zoomOf } from '../../lib/player/framing';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
@@ -45,7 +46,9 @@ interface Props {
   video: Size;
   /** Drawn over the picture itself, and never over its letterbox. */
   overlay?: (picture: Size) => ReactNode;
-  /** A transform that magnifies the picture. */
+  /** The part of the video that fills the picture. The overlay is not magnified with it. */
+  framing?: Framing;
+  /** A transform that magnifies the picture, into its letterbox too. */
   pictureStyle?: ViewStyle;
   /** Drawn over the whole surface. */
   children?: ReactNode;
@@ -56,6 +59,7 @@ export function VideoSurface({
   player,
   video,
   overlay,
+  framing = WHOLE_PICTURE,
   pictureStyle,
   children,
 }: Props): ReactElement {
@@ -66,14 +70,18 @@ export function VideoSurface({
     width: Math.round(video.width * scale),
     height: Math.round(video.height * scale),
   };
+  const zoom = zoomOf(framing, picture);
+  const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
   return (
     <View
       testID="video-surface"
       style={[StyleSheet.absoluteFill, styles.surface]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}
     >
-      <View testID="video-picture" style={[picture, pictureStyle]}>
-        <player.Picture />
+      <View testID="video-picture" style={[styles.picture, picture, pictureStyle]}>
+        <View testID="video-frame" style={[StyleSheet.absoluteFill, { transform }]}>
+          <player.Picture />
+        </View>
         {scale > 0 && overlay?.(picture)}
       </View>
       <Trouble player={player} />
@@ -84,6 +92,7 @@ export function VideoSurface({
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   surface: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.video },
+  picture: { overflow: 'hidden' },
   loading: {
     position: 'absolute',
     flexDirection: 'row',

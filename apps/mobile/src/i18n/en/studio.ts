@@ -6,6 +6,12 @@ export const studio = {
   color: 'Colour',
   colors: { good: 'Green', fault: 'Red', highlight: 'Yellow' },
   undo: 'Undo',
+  zoom: {
+    in: 'Zoom in',
+    out: 'Zoom out',
+    pan: 'Move the picture',
+    pad: 'The ride. Drag to move it.',
+  },
   record: 'Record voice',
   pauseVoice: 'Pause voice',
   resumeVoice: 'Resume voice',
@@ -13,7 +19,7 @@ export const studio = {
   recording: 'Recording {{time}}',
   paused: 'Paused {{time}}',
   hints: {
-    begin: 'While you record, the rider sees all that you play, pause and draw.',
+    begin: 'While you record, the rider sees all that you play, zoom and draw.',
     whileRecording: 'Touch the picture to freeze it and draw. Playing on clears the drawing.',
     unvoicedDrawing: 'Record your voice now, or the rider will not see this drawing.',
     saving: 'Saving the draft',
@@ -24,7 +30,7 @@ export const studio = {
       'Recording was interrupted. All that you said is saved: resume when you are ready.',
     closed: 'The studio closed while you were recording.',
     failed: "Recording stopped. Check the microphone and this device's free space.",
-    full: 'This narration has reached its limit of 60 minutes or 20,000 moves. Tap Finish to send it.',
+    full: 'This narration has reached its limit of 60 minutes, or of moves and zooms. Tap Finish to send it.',
   },
   lost: {
     voice_one: 'Your voice is saved up to {{time}}. About a second was lost.',

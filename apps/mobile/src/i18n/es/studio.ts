@@ -8,6 +8,12 @@ export const studio: typeof english = {
   color: 'Color',
   colors: { good: 'Verde', fault: 'Rojo', highlight: 'Amarillo' },
   undo: 'Deshacer',
+  zoom: {
+    in: 'Acercar',
+    out: 'Alejar',
+    pan: 'Mover la imagen',
+    pad: 'La monta. Arrastra para moverla.',
+  },
   record: 'Grabar voz',
   pauseVoice: 'Pausar voz',
   resumeVoice: 'Reanudar voz',
@@ -15,7 +21,7 @@ export const studio: typeof english = {
   recording: 'Grabando {{time}}',
   paused: 'En pausa {{time}}',
   hints: {
-    begin: 'Mientras grabas, el jinete ve todo lo que reproduces, pausas y dibujas.',
+    begin: 'Mientras grabas, el jinete ve todo lo que reproduces, acercas y dibujas.',
     whileRecording: 'Toca la imagen para congelarla y dibujar. Al seguir, el dibujo se borra.',
     unvoicedDrawing: 'Graba tu voz ahora, o el jinete no verá este dibujo.',
     saving: 'Guardando el borrador',
@@ -26,7 +32,7 @@ export const studio: typeof english = {
       'La grabación se interrumpió. Todo lo que dijiste está guardado: reanuda cuando quieras.',
     closed: 'El estudio se cerró mientras grababas.',
     failed: 'La grabación se detuvo. Revisa el micrófono y el espacio libre.',
-    full: 'Esta narración llegó a su límite de 60 minutos o 20.000 movimientos. Toca Terminar para enviarla.',
+    full: 'Esta narración llegó a su límite de 60 minutos, o de movimientos y zooms. Toca Terminar para enviarla.',
   },
   lost: {
     voice_one: 'Tu voz está guardada hasta {{time}}. Se perdió cerca de un segundo.',

@@ -1,9 +1,16 @@
-import { deliverySchema, rideSecAt, strokesAt } from '@railside/domain/critiques';
+import {
+  deliverySchema,
+  framingAt,
+  MAX_ZOOM_EVENTS,
+  rideSecAt,
+  strokesAt,
+  WHOLE_PICTURE,
+} from '@railside/domain/critiques';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { PLAYBACK_RATES } from '../player/ridePlayer';
 import { Draft } from './draft';
-import { finishTake, recordedSec } from './take';
+import { EMPTY_TAKE, finishTake, framingOf, recordedSec } from './take';
 import { memoryFiles } from './testing/devices';
 import { openStudio, WRITE_UP, type Studio } from './testing/studio';
 
@@ -178,5 +185,83 @@ describe('segments', () => {
     await narrator.record();
     expect(narrator.state.get()).toMatchObject({ phase: 'paused', halt: 'full' });
     expect(recordedSec(await onDisk())).toBe(3600);
+  });
+});
+
+describe('zoom', () => {
+  const CORNER = { x: 0.25, y: 0.75, scale: 2 };
+
+  it('reaches the rider as it was made, in ten events a second, while the ride plays on', async () => {
+    const { timers, player, narrator, onDisk } = await openStudio();
+    const panned = (sec: number) => ({ x: 0.5 + 0.2 * Math.sin(sec), y: 0.5, scale: 3 });
+    await narrator.record();
+    player.play();
+    await timers.pass(1000);
+    let sec = 1;
+    await timers.pass(5000, () => narrator.zoom(() => panned((sec += 0.01))));
+    await timers.pass(1000);
+    expect(player.state.get().playing).toBe(true);
+    await narrator.pause();
+
+    const { zoom = [] } = finishTake(await onDisk());
+    expect(zoom.length).toBeLessThan(60);
+    expect(framingAt(zoom, 0.7)).toEqual(WHOLE_PICTURE);
+    for (let t = 1.1; t < 6; t += 0.07) expect(framingAt(zoom, t).x).toBeCloseTo(panned(t).x, 2);
+    expect(framingAt(zoom, 6.9).x).toBeCloseTo(panned(6).x, 3);
+  });
+
+  it('stays through an undo and a reopened draft, and is sent only once it has voice', async () => {
+    const { timers, narrator, draw, speak, files, onDisk } = await openStudio();
+    await speak(2);
+    draw();
+    narrator.zoom(() => ({ ...CORNER, scale: 4 }));
+    narrator.zoom(() => CORNER);
+    expect(narrator.state.get().take.onScreen).toHaveLength(1);
+    await timers.pass(300);
+    expect(framingOf(await onDisk())).toMatchObject(CORNER);
+    narrator.undo();
+    await timers.pass(10);
+    expect(finishTake(await onDisk()).zoom).toEqual([]);
+
+    const reopened = await openStudio(files);
+    await reopened.speak(1);
+    expect(finishTake(await onDisk()).zoom).toEqual([{ t: 2, ...CORNER }]);
+  });
+
+  it('comes back after a kill that lost the voice under it', async () => {
+    const { timers, recorder, narrator, onDisk } = await openStudio();
+    await narrator.record();
+    await timers.pass(2000);
+    recorder.broken = true;
+    await timers.pass(2000);
+    narrator.zoom(() => CORNER);
+    await timers.pass(300);
+    const take = await onDisk();
+    expect(take.zoom).toEqual([{ t: recordedSec(take), ...CORNER }]);
+  });
+
+  it('does not bring back a recording that was thrown away', async () => {
+    const { narrator, draft, speak, onDisk } = await openStudio();
+    await speak(2);
+    narrator.zoom(() => CORNER);
+    await draft.discardTake();
+    await narrator.close();
+    await draft.atRest();
+    expect(await onDisk()).toEqual(EMPTY_TAKE);
+  });
+
+  it('stops the voice at its limit, with a critique that can still be sent', async () => {
+    const files = memoryFiles();
+    const zoom = Array.from({ length: MAX_ZOOM_EVENTS - 1 }, () => ({ t: 0, ...CORNER }));
+    await (await Draft.open(files)).saveTake({ ...EMPTY_TAKE, zoom });
+    const { timers, narrator, onDisk } = await openStudio(files);
+    await narrator.record();
+    for (const scale of [3, 4]) {
+      await timers.pass(1000);
+      narrator.zoom(() => ({ ...CORNER, scale }));
+    }
+    expect(narrator.state.get()).toMatchObject({ phase: 'paused', halt: 'full' });
+    const delivery = { ...finishTake(await onDisk()), ...WRITE_UP };
+    expect(deliverySchema.safeParse(delivery).error).toBeUndefined();
   });
 });

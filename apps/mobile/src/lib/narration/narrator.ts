@@ -5,6 +5,7 @@ import {
   MAX_VOICE_SEGMENTS,
   rideSecAt,
   roundSec,
+  type Framing,
   type Stroke,
 } from '@railside/domain/critiques';
 import pLimit from 'p-limit';
@@ -15,9 +16,11 @@ import { SilenceDetector } from './silence';
 import {
   addDrawing,
   closeSegment,
+  framingOf,
   hasRoomToMove,
   observe,
   recordedSec,
+  reframe,
   undoDrawing,
   type Loss,
   type Take,
@@ -30,6 +33,8 @@ const OVERDUE_SEC = 2 * SEGMENT_SEC;
 /** A recorder's sound may fall this far short of its clock with nothing missing. */
 const CLOCK_SLACK_SEC = 1;
 const METER_INTERVAL = 50;
+/** A pinch changes the zoom many times a second, so it is saved once it has rested this long. */
+const ZOOM_REST = 250;
 
 /** Why the voice is not recording, when the provider did not stop it. */
 export type Halt = 'denied' | 'interrupted' | 'closed' | 'failed' | 'full';
@@ -63,6 +68,7 @@ export class Narrator {
   private readonly ticker: Ticker;
   private readonly unwatch: () => void;
   private silence = new SilenceDetector();
+  private readonly edition: number;
   private take: Take;
   /** Narration time at which the open segment began. */
   private openedAt: number;
@@ -72,12 +78,14 @@ export class Narrator {
   private clockRuns = false;
   private loudestDb = SILENT_DB;
   private strokeBegan = 0;
+  private cancelZoomSave: (() => void) | null = null;
   /** The recorder does one thing at a time. */
   private readonly inTurn = pLimit(1);
 
   constructor(setup: NarratorSetup) {
     this.setup = setup;
-    const { take, loss } = setup.draft.state.get();
+    const { take, loss, edition } = setup.draft.state.get();
+    this.edition = edition;
     this.take = take;
     this.openedAt = recordedSec(this.take);
     this.state = new Store<NarratorState>({
@@ -141,10 +149,20 @@ export class Narrator {
     this.edit(undoDrawing(this.take));
   }
 
+  /** Zooms or pans from what shows now. The picture plays on, and drawings stay. */
+  zoom(move: (framing: Framing) => Framing): void {
+    const take = reframe(this.take, this.now(), move(framingOf(this.take)));
+    if (take === this.take) return;
+    this.show(take);
+    this.cancelZoomSave?.();
+    this.cancelZoomSave = this.setup.timers.after(ZOOM_REST, () => void this.save());
+  }
+
   /** Saves the open segment, then lets go of the microphone. */
   async close(): Promise<void> {
     this.unwatch();
     this.ticker.end();
+    if (this.cancelZoomSave) void this.save();
     await this.inTurn(() => this.stop(null));
     this.setup.recorder.release();
   }
@@ -175,6 +193,10 @@ export class Narrator {
   }
 
   private save(): Promise<void> {
+    this.cancelZoomSave?.();
+    this.cancelZoomSave = null;
+    // After Start over, this narrator's take must not come back.
+    if (this.setup.draft.state.get().edition !== this.edition) return Promise.resolve();
     const { phase } = this.state.get();
     const open = phase === 'recording' || phase === 'stopping';
     this.savedSec = this.openSec;

@@ -2,15 +2,20 @@ import {
   MAX_DRAWINGS,
   MAX_NARRATION_SEC,
   MAX_PLAYBACK_EVENTS,
+  MAX_ZOOM_EVENTS,
   retimeNarration,
   rideSecAfter,
   roundSec,
   thinPoints,
   totalSec,
+  WHOLE_PICTURE,
+  withinPicture,
   type Annotation,
+  type Framing,
   type PlaybackEvent,
   type Stroke,
   type VoiceSegment,
+  type ZoomEvent,
 } from '@railside/domain/critiques';
 import type { RideView } from '../player/ridePlayer';
 
@@ -18,6 +23,9 @@ import type { RideView } from '../player/ridePlayer';
 const STRAY_SEC = 0.1;
 /** Less voice than this is a slip of the thumb, and too little to decode. */
 const SHORTEST_SEGMENT_SEC = 0.3;
+
+/** A pinch or a pan is noted this often. Playback glides from each event to the next. */
+const ZOOM_INTERVAL_SEC = 0.1;
 
 /** A drawing that is still on the screen, and so has no end yet. */
 export type OpenDrawing = Omit<Annotation, 'tEnd'>;
@@ -28,6 +36,8 @@ export interface Take {
   playback: PlaybackEvent[];
   annotations: Annotation[];
   onScreen: OpenDrawing[];
+  /** Left out until the provider first zooms. */
+  zoom?: ZoomEvent[];
 }
 
 export const EMPTY_TAKE: Take = { segments: [], playback: [], annotations: [], onScreen: [] };
@@ -42,7 +52,24 @@ export function hasRoomToDraw(take: Take): boolean {
 }
 
 export function hasRoomToMove(take: Take): boolean {
-  return take.playback.length < MAX_PLAYBACK_EVENTS;
+  return take.playback.length < MAX_PLAYBACK_EVENTS && (take.zoom?.length ?? 0) < MAX_ZOOM_EVENTS;
+}
+
+/** The part of the picture that the studio shows. */
+export function framingOf(take: Take): Framing {
+  return take.zoom?.at(-1) ?? WHOLE_PICTURE;
+}
+
+/** Zooms or pans at narration time `t`. Of the moves made while the voice is paused, the last counts. */
+export function reframe(take: Take, t: number, wanted: Framing): Take {
+  const { x, y, scale } = withinPicture(wanted);
+  const shown = framingOf(take);
+  if (x === shown.x && y === shown.y && scale === shown.scale) return take;
+  const { zoom = [] } = take;
+  const supersedes = zoom.at(-1)?.t === t || t - (zoom.at(-2)?.t ?? -Infinity) < ZOOM_INTERVAL_SEC;
+  const earlier = supersedes ? zoom.slice(0, -1) : zoom;
+  if (earlier.length >= MAX_ZOOM_EVENTS) return take;
+  return { ...take, zoom: [...earlier, { t, x, y, scale }] };
 }
 
 /** Ends the drawings on screen. One made and cleared while the voice was paused leaves no trace. */
@@ -95,6 +122,7 @@ function dropUnvoiced(take: Take): Take {
   return {
     segments: take.segments,
     playback: take.playback.filter(({ t }) => t <= end),
+    zoom: take.zoom?.filter(({ t }) => t <= end),
     annotations: take.annotations
       .filter(({ tStart }) => tStart < end)
       .map((drawing) => ({ ...drawing, tEnd: Math.min(drawing.tEnd, end) })),
@@ -112,7 +140,7 @@ export interface Loss {
 
 /**
  * Ends the take with as much of a segment as was kept, out of `spokenSec`. Drawings that are still
- * on screen stay, on their frame, for the voice to carry on over.
+ * on screen stay, on their frame, for the voice to carry on over. So does the zoom.
  */
 export function closeSegment(
   take: Take,
@@ -122,7 +150,7 @@ export function closeSegment(
   const fits = roundSec(Math.min(kept.durationSec, MAX_NARRATION_SEC - recordedSec(take)));
   const durationSec = fits < SHORTEST_SEGMENT_SEC ? 0 : fits;
   const segments = durationSec ? [...take.segments, { id: kept.id, durationSec }] : take.segments;
-  const closed = dropUnvoiced({ ...take, segments });
+  const closed = reframe(dropUnvoiced({ ...take, segments }), totalSec(segments), framingOf(take));
   const frame = take.onScreen.length > 0 && take.playback.at(-1);
   return {
     take: frame ? observe(closed, recordedSec(closed), frame) : closed,
@@ -147,9 +175,10 @@ export function dropSegment(take: Take, segmentId: string): Take {
 }
 
 /** The take as the rider will get it. */
-export function finishTake(take: Take): Pick<Take, 'segments' | 'playback' | 'annotations'> {
+export function finishTake(take: Take): Omit<Take, 'onScreen'> {
   const end = recordedSec(take);
-  const { segments, playback, annotations } = clearDrawings(take, end);
+  const { segments, playback, annotations, zoom } = clearDrawings(take, end);
   // Where the provider wandered after their last word is no part of it.
-  return { segments, annotations, playback: playback.filter(({ t }) => t < end) };
+  const voiced = ({ t }: { t: number }): boolean => t < end;
+  return { segments, annotations, playback: playback.filter(voiced), zoom: zoom?.filter(voiced) };
 }

@@ -1,6 +1,7 @@
+import { MAX_ZOOM } from '@railside/domain/critiques';
 import { expect, test } from 'vitest';
 import { keptInView, NO_ZOOM } from '../zoom';
-import { followFingers, MAX_ZOOM, nextZoom } from './zoom';
+import { followFingers, nextZoom } from './zoom';
 
 const fingers = (...xs: number[]) => xs.map((x) => ({ x, y: 0 }));
 

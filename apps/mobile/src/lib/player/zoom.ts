@@ -1,6 +1,6 @@
+import { MAX_ZOOM } from '@railside/domain/critiques';
 import { followGrip, gripBetween, NO_ZOOM, type Point, type Zoom } from '../zoom';
 
-export const MAX_ZOOM = 6;
 const BUTTON_ZOOMS = [2, 4];
 
 /** Follows one finger or two, given from the box's middle. What was under them stays under them. */

@@ -11,9 +11,7 @@ import {
   Timeline,
   Transport,
   useEngineState,
-  useKeptWaiting,
   useRidePlayer,
-  VideoSurface,
 } from '../../../components/player';
 import { HorseCard } from '../../../components/records';
 import { usePageStyle } from '../../../components/layout/Screen';
@@ -21,14 +19,16 @@ import { useScreenAwake } from '../../../device/background/keepAwake';
 import { useLandscape } from '../../../device/ui/orientation';
 import { useShortcuts } from '../../../device/ui/shortcuts';
 import { useTranslation } from '../../../i18n';
+import { framingOf } from '../../../lib/narration/take';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { Passage } from '../parts';
 import { PenBar, type Pen } from './PenBar';
 import type { StudioWork } from './StudioGate';
+import { StudioPicture, zoomShortcuts } from './StudioPicture';
 import { useNarrator } from './useNarrator';
 import { StartOver, VoiceButtons, type Finished } from './VoiceButtons';
-import { RecordingBadge, VoiceStatus } from './VoiceStatus';
+import { VoiceStatus } from './VoiceStatus';
 
 interface Props extends StudioWork {
   onFinish: (outcome: Finished) => void;
@@ -48,9 +48,10 @@ export function RecordStep({
   const navigation = useAppNavigation();
   const player = useRidePlayer(video, { muted: true });
   const narrator = useNarrator(critique.id, draft, player);
-  // The frame on screen is then not the one that the rider would see under a drawing.
-  const pictureLate = useKeptWaiting(player);
   const [pen, setPen] = useState<Pen>({ shape: 'arrow', color: colors.fault });
+  const [panning, setPanning] = useState(false);
+  const zoomed = useEngineState(narrator.state, ({ take }) => framingOf(take).scale > 1);
+  if (panning && !zoomed) setPanning(false);
   const [expanded, setExpanded] = useState(false);
   const [pageHeight, setPageHeight] = useState<number>();
   const pageStyle = usePageStyle();
@@ -62,6 +63,7 @@ export function RecordStep({
           ArrowLeft: () => player.step(-1),
           ArrowRight: () => player.step(1),
           z: () => narrator.undo(),
+          ...zoomShortcuts(narrator),
         }
       : {},
   );
@@ -77,23 +79,11 @@ export function RecordStep({
 
   const parts = {
     picture: (
-      <VideoSurface
-        player={player}
-        video={video}
-        overlay={(picture) => (
-          <ink.DrawingPad
-            label={t('studio.pad')}
-            disabled={pictureLate}
-            picture={picture}
-            strokes={onScreen}
-            pen={pen}
-            onTouch={() => narrator.beginStroke()}
-            onStroke={(stroke) => narrator.endStroke(stroke)}
-          />
-        )}
-      >
-        <RecordingBadge narrator={narrator} />
-      </VideoSurface>
+      <StudioPicture
+        {...{ player, video, narrator, ink, pen }}
+        panning={panning}
+        onPanning={setPanning}
+      />
     ),
     timeline: <Timeline source={player} marks={marks} />,
     transport: (
@@ -108,7 +98,15 @@ export function RecordStep({
       </Transport>
     ),
   };
-  const penBar = <PenBar pen={pen} onChange={setPen} />;
+  const penBar = (
+    <PenBar
+      pen={pen}
+      onChange={(chosen) => {
+        setPen(chosen);
+        setPanning(false);
+      }}
+    />
+  );
   const buttons = <VoiceButtons narrator={narrator} courier={courier} onFinish={onFinish} />;
   const status = <VoiceStatus critiqueId={critique.id} narrator={narrator} draft={draft} />;
   const brief = (
