@@ -16,6 +16,7 @@ test('check 10: both people tap Join, two-way video connects and the lesson is l
   ]);
 
   await coach.getByRole('button', { name: /^Join/ }).click();
+  await coach.getByRole('button', { name: 'Join lesson' }).click();
   await rider.getByRole('button', { name: /^Join/ }).click();
   await expect(rider.getByText('We can hear you')).toBeVisible();
   await rider.getByRole('button', { name: 'Join lesson' }).click();

@@ -83,11 +83,13 @@ function install({ turnUrl, smallPicture }: ProbeOptions): void {
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = async (asked) => {
     const small = smallPicture &&
-      asked?.video && { video: { width: 320, height: 180, frameRate: 10 } };
+      asked?.video && { video: { ...Object(asked.video), width: 320, height: 180, frameRate: 10 } };
     const stream = await getUserMedia({ ...asked, ...small });
     probe.tracks.push(...stream.getTracks());
     return stream;
   };
+
+  if (smallPicture) MediaStreamTrack.prototype.applyConstraints = async () => undefined;
 
   speechSynthesis.speak = (utterance) => {
     probe.spoken.push(utterance.text);

@@ -6,6 +6,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { LessonsProvider } from '../../src/services/lessons/LessonsProvider';
 import * as keepAwake from '../../src/device/background/keepAwake';
+import { CameraGovernor } from '../../src/lib/call/detail';
 import { ArenaCheckScreen } from '../../src/screens/call/ArenaCheckScreen';
 import { CallEnded } from '../../src/screens/call/room/CallEnded';
 import { RoomScreen } from '../../src/screens/call/RoomScreen';
@@ -46,6 +47,7 @@ const status: SeatStatus = {
   deaf: false,
   ear: 'camera',
   flips: 0,
+  wantsDetail: false,
 };
 
 const track = (kind: string) => [...webrtc.tracks.values()].find((open) => open.kind === kind);
@@ -160,6 +162,21 @@ test("the rider's phone films sideways with its rear camera, and lets go of ever
   expect(fakeServer.calls(lessonsApi.reportAttendance)).toMatchObject([
     { body: { seat: 'camera', endedAt: expect.any(Number) } },
   ]);
+});
+
+test("the rider's camera goes to 1080 lines for a coach who zooms, and keeps them through a flip", async () => {
+  const room = jest.spyOn(CameraGovernor.prototype, 'givesDetail').mockReturnValue(true);
+  await goLive('camera');
+  const sharp = { width: 1920, height: 1080, frameRate: 30 };
+  await waitFor(() =>
+    expect(track('video')?.settings).toEqual({ facingMode: 'environment', ...sharp }),
+  );
+  expect(peer()?.pictureParameters).toMatchObject({
+    encodings: [{ maxBitrate: 2_500_000, scaleResolutionDownBy: 1 }],
+  });
+  press('Flip camera');
+  await waitFor(() => expect(track('video')?.settings).toEqual({ facingMode: 'user', ...sharp }));
+  room.mockRestore();
 });
 
 test('sound follows earbuds, falls back to the loudspeaker, and is never sent to the earpiece', async () => {
@@ -353,4 +370,45 @@ test('a denied camera is explained, leads to Settings, and opens nothing', async
   hardware.denied.clear();
   press('Retry');
   await screen.findByLabelText('Your picture');
+});
+
+describe("the coach's check", () => {
+  const openCheck = () =>
+    renderScreen(ArenaCheckScreen, {
+      name: 'ArenaCheck',
+      params: { lessonId: lesson.id },
+      role: 'provider',
+      wrapper: LessonsProvider,
+    });
+  const pick = (list: string, name: string): void => {
+    press(list);
+    fireEvent.press(screen.getByRole('radio', { name }));
+  };
+
+  test('offers what a phone can choose between, and remembers it', async () => {
+    await openCheck();
+    await screen.findByText('We can hear you');
+    expect(screen.queryByRole('button', { name: /^Microphone:/ })).toBeNull();
+    pick('Headset: Headset, if one is connected', 'Loudspeaker');
+    pick('Camera: Front camera', 'Back camera');
+    await screen.findByRole('button', { name: 'Camera: Back camera' });
+    press('Play the test sound');
+    expect(hardware.spoken).toEqual(['This is where you will hear your rider.']);
+    expect(hardware.routes.at(-1)).toBe(1);
+
+    await screen.unmountAsync();
+    await waitFor(() => expect(webrtc.tracks.size).toBe(0));
+    await openCheck();
+    await screen.findByRole('button', { name: 'Headset: Loudspeaker' });
+    expect(track('video')?.settings).toMatchObject({ facingMode: 'environment' });
+  });
+
+  test('lets a coach who refuses the camera teach by voice', async () => {
+    hardware.denied.add('camera');
+    await openCheck();
+    await screen.findByText(/You can still teach/);
+    press('Join lesson');
+    await waitFor(socket);
+    expect([...webrtc.tracks.values()].map(({ kind }) => kind)).toEqual(['audio']);
+  });
 });

@@ -44,6 +44,8 @@ export const seatStatusSchema = z.object({
   ear: z.enum(['camera', 'pocket']),
   /** From the coach: how many times they have asked to flip the rider's camera. */
   flips: countSchema,
+  /** From the coach: they are following, zooming or recording, and would like 1080 lines. */
+  wantsDetail: z.boolean().default(false),
 });
 export type SeatStatus = z.infer<typeof seatStatusSchema>;
 

@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
-import { AppState, Platform } from 'react-native';
-import {
-  mediaDevices,
-  permissions,
-  RTCPeerConnection,
-  RTCView,
-  type MediaStream,
-} from 'react-native-webrtc';
-import type { Cancel, Capture, Facing, Peer, Rtc, Stream } from '../../lib/call/ports';
+import { Platform } from 'react-native';
+import { RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
+import type { Cancel, Peer, Rtc, Stream } from '../../lib/call/ports';
 import { callSelfByVoice } from '../../lib/call/selfCall';
-import { cameraConstraints, CaptureDenied, opposite, type LiveVideoProps } from './webrtc.types';
+import type { LiveVideoProps } from './webrtc.types';
 
 /** Both systems take the camera from an app that is locked away or out of sight. */
 export const cameraStopsOutOfSight = true;
@@ -37,37 +31,6 @@ export function keepSoundRunning(stream: Stream): Cancel {
   if (Platform.OS !== 'ios') return () => undefined;
   const call = callSelfByVoice({ rtc, stream, onFault: console.warn });
   return () => call.close();
-}
-
-/** Opens the microphone, and the camera that faces `facing` unless that is null. */
-export async function openCapture(facing: Facing | null): Promise<Capture> {
-  // Left to itself, getUserMedia quietly goes ahead with whichever one was allowed.
-  for (const name of facing ? ['microphone', 'camera'] : ['microphone']) {
-    if (!(await permissions.request({ name }))) throw new CaptureDenied(name);
-  }
-  const stream = await mediaDevices.getUserMedia({
-    audio: true,
-    video: facing ? cameraConstraints(facing) : false,
-  });
-  // The library never reopens a camera that Android has taken, unless its track is enabled anew.
-  const sight = AppState.addEventListener('change', (state) => {
-    for (const camera of stream.getVideoTracks()) camera.enabled = state !== 'background';
-  });
-  const capture = {
-    stream,
-    facing: facing ?? 'user',
-    async flip() {
-      const next = opposite(capture.facing);
-      await stream.getVideoTracks()[0]?.applyConstraints(cameraConstraints(next));
-      capture.facing = next;
-    },
-    release() {
-      sight.remove();
-      for (const track of stream.getTracks()) track.stop();
-      stream.release();
-    },
-  };
-  return capture;
 }
 
 export function LiveVideo({ stream, label, mirror, inset, style }: LiveVideoProps): ReactElement {

@@ -3,6 +3,37 @@ export const call = {
     denied: 'In a live lesson you need to see and hear each other.',
     failed: "The camera or microphone won't start",
     failedAdvice: 'Close any other app that is using them, then try again.',
+    microphoneDenied: 'In a live lesson you need to be heard.',
+    microphoneFailed: "The microphone won't start",
+    microphoneAdvice: 'Plug one in, or close any other app that is using it, then try again.',
+    title: 'Sound and camera',
+    kinds: { microphone: 'Microphone', speaker: 'Headset', camera: 'Camera' },
+    names: {
+      user: 'Front camera',
+      environment: 'Back camera',
+      earbuds: 'Headset, if one is connected',
+      loudspeaker: 'Loudspeaker',
+    },
+    choose: 'Choose one',
+    substitute: "The one you chose is unplugged or won't start, so this one is in use.",
+    changed: 'Your devices have changed',
+    trouble: {
+      microphone: {
+        denied: 'The microphone is blocked',
+        absent: 'No microphone is plugged in',
+        failed: "The microphone won't start",
+      },
+      camera: { absent: 'No camera', failed: "The camera won't start" },
+    },
+  },
+  coachCheck: {
+    title: 'Sound and camera',
+    open: 'Sound check',
+    play: 'Play the test sound',
+    unplayed: 'Play the test sound. A headset spares your rider an echo',
+    played: 'Heard nothing? Turn the volume up, or choose another',
+    seen: 'Your rider sees this picture',
+    unseen: 'You can still teach: you will see your rider, and they will hear you.',
   },
   check: {
     title: 'Arena check',
@@ -14,6 +45,7 @@ export const call = {
       level: 'Microphone level',
       speak: 'Say a few words',
       heard: 'We can hear you',
+      needed: 'Until you have one, you are muted',
     },
     earbuds: {
       title: 'Earbuds',
@@ -284,6 +316,7 @@ export const call = {
   },
   say: {
     test: 'This is where you will hear your coach.',
+    testForCoach: 'This is where you will hear your rider.',
     coachJoined: 'Your coach has joined.',
     coachLeft: 'Your coach has left the room. Waiting for them.',
     coachHungUp: 'Your coach has hung up. The room stays open.',

@@ -5,6 +5,37 @@ export const call: typeof english = {
     denied: 'Una clase en vivo necesita imagen y voz.',
     failed: 'La cámara o el micrófono no se inician',
     failedAdvice: 'Cierra cualquier otra app que los esté usando y vuelve a intentarlo.',
+    microphoneDenied: 'En una clase en vivo tienen que oírte.',
+    microphoneFailed: 'El micrófono no se inicia',
+    microphoneAdvice: 'Conecta uno o cierra cualquier otra app que lo use, y vuelve a intentarlo.',
+    title: 'Sonido y cámara',
+    kinds: { microphone: 'Micrófono', speaker: 'Auriculares', camera: 'Cámara' },
+    names: {
+      user: 'Cámara frontal',
+      environment: 'Cámara trasera',
+      earbuds: 'Auriculares, si hay conectados',
+      loudspeaker: 'Altavoz',
+    },
+    choose: 'Elige una opción',
+    substitute: 'Lo que elegiste está desconectado o no se inicia, así que se usa esto.',
+    changed: 'Tus dispositivos han cambiado',
+    trouble: {
+      microphone: {
+        denied: 'El micrófono está bloqueado',
+        absent: 'No hay ningún micrófono conectado',
+        failed: 'El micrófono no se inicia',
+      },
+      camera: { absent: 'No hay cámara', failed: 'La cámara no se inicia' },
+    },
+  },
+  coachCheck: {
+    title: 'Sonido y cámara',
+    open: 'Probar sonido',
+    play: 'Reproducir el sonido de prueba',
+    unplayed: 'Reproduce el sonido de prueba. Con auriculares, tu jinete no oirá eco',
+    played: '¿No oíste nada? Sube el volumen o elige otra salida',
+    seen: 'Tu jinete ve esta imagen',
+    unseen: 'Puedes dar la clase igual: verás a tu jinete, y te oirá.',
   },
   check: {
     title: 'Prueba de pista',
@@ -16,6 +47,7 @@ export const call: typeof english = {
       level: 'Nivel del micrófono',
       speak: 'Di unas palabras',
       heard: 'Te oímos',
+      needed: 'Hasta que tengas uno, estás en silencio',
     },
     earbuds: {
       title: 'Auriculares',
@@ -289,6 +321,7 @@ export const call: typeof english = {
   },
   say: {
     test: 'Aquí es donde oirás a tu entrenador.',
+    testForCoach: 'Aquí es donde oirás a tu jinete.',
     coachJoined: 'Tu entrenador ha entrado.',
     coachLeft: 'Tu entrenador salió de la sala. Seguimos esperando.',
     coachHungUp: 'Tu entrenador colgó. La sala sigue abierta.',

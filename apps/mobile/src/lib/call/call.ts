@@ -12,6 +12,7 @@ import {
   type SeatStatus,
 } from '@railside/domain/rooms';
 import { createListeners } from '@railside/client/state';
+import { DETAIL } from './detail';
 import { lessonView } from './lessonView';
 import type { Link, LinkHost } from './link';
 import { Links } from './links';
@@ -36,6 +37,8 @@ export interface CallOptions extends MembershipOptions {
   /** Something failed that the call will get over by itself. */
   onFault(error: unknown): void;
 }
+
+export type DetailReason = 'zoom' | 'replay';
 
 type Own = Battery & Pick<SeatStatus, 'paused' | 'interrupted' | 'flips' | 'replay'>;
 
@@ -63,12 +66,17 @@ export class Call {
   private standStatus: SeatStatus | null = null;
   /** The coach remembers it for a phone of the rider's that missed the change. */
   private riderMute = NEVER_MUTED;
+  private readonly detailReasons = new Set<DetailReason>();
+  private sharpened = false;
+  /** The person was unmuted when their last microphone went. */
+  private awaitingMicrophone = false;
   private flipsByCoach = 0;
   private otherFinished = false;
   private everLive = false;
   private inTouchAt = 0;
   private ending: Ending | null = null;
   private stopTicking: Cancel = () => undefined;
+  private readonly stopWatchingDevices: Cancel;
 
   constructor(options: CallOptions) {
     this.options = options;
@@ -94,6 +102,7 @@ export class Call {
     };
     this.links = new Links(host);
     this.statuses = new StatusSender(host);
+    this.stopWatchingDevices = options.capture.subscribe(() => this.update());
     this.tick();
   }
 
@@ -114,7 +123,14 @@ export class Call {
   }
 
   setMuted(muted: boolean): void {
-    this.options.mute.set(muted, this.membership.serverNow() ?? Date.now());
+    this.recordMute(muted);
+    this.update();
+  }
+
+  /** While the coach has any reason, the stand phone sends 1080 lines if its link has room. */
+  askForDetail(reason: DetailReason, wanted: boolean): void {
+    if (wanted) this.detailReasons.add(reason);
+    else this.detailReasons.delete(reason);
     this.update();
   }
 
@@ -160,6 +176,7 @@ export class Call {
     if (this.ending) return;
     this.ending = ending;
     this.stopTicking();
+    this.stopWatchingDevices();
     this.membership.leave(pressedEnd);
     for (const link of this.links.all) link.close();
     this.publish();
@@ -236,12 +253,39 @@ export class Call {
     if (this.options.seat === 'camera') this.flipCamera();
   }
 
+  private recordMute(muted: boolean): void {
+    this.options.mute.set(muted, this.membership.serverNow() ?? Date.now());
+  }
+
+  /** Someone with no microphone is muted, so the other side is told and silence is not charged for. */
+  private muteWithoutMicrophone(): void {
+    const { capture, mute } = this.options;
+    const missing = capture.slots.microphone.trouble !== null;
+    const carriesVoice = this.membership.wanted && this.links.hasVoice;
+    if (missing ? carriesVoice && !mute.value.muted : this.awaitingMicrophone) {
+      this.awaitingMicrophone = missing;
+      this.recordMute(missing);
+    }
+  }
+
+  /**
+   * Changing a camera's format interrupts its picture, so that is done once, and from then on the
+   * encoder scales down. Android would start a paused camera to do it.
+   */
+  private sharpenCamera(): void {
+    if (this.sharpened || this.links.rung !== DETAIL || this.own.paused) return;
+    this.sharpened = true;
+    this.options.capture.sharpen().then(() => this.update(), this.options.onFault);
+  }
+
   private update(): void {
     if (this.ending) return;
     const { links, ice } = this;
     const { seat, capture, mute } = this.options;
     links.review();
     this.everLive ||= links.flowing;
+    this.muteWithoutMicrophone();
+    this.sharpenCamera();
 
     // Only one of the rider's phones is open to the voice at a time, so there is no echo.
     const microphone = trackOf(capture.stream, 'audio');
@@ -249,6 +293,7 @@ export class Call {
     const camera = trackOf(capture.stream, 'video');
     for (const link of links.all) {
       if (ice) link.attemptReconnect(ice);
+      if (microphone) link.connection?.sendVoice(microphone);
       if (camera) link.connection?.sendPicture(camera, links.rung);
       const voice = trackOf(link.connection?.remote ?? null, 'audio');
       if (voice) voice.enabled = seat === 'coach' ? link.to === links.voiceSeat : links.hasVoice;
@@ -268,6 +313,8 @@ export class Call {
     return {
       ...this.own,
       ...mutes,
+      paused: this.own.paused || this.options.capture.slots.camera.trouble !== null,
+      wantsDetail: this.detailReasons.size > 0,
       picture: rung.picture,
       voiceOnly,
       signal,

@@ -1,18 +1,19 @@
 import type { IceSettings } from '@railside/domain/rooms';
 import pLimit from 'p-limit';
 import type { Rung } from './ladder';
-import type {
-  Cancel,
-  Candidate,
-  DataChannel,
-  Description,
-  Peer,
-  Rtc,
-  Sender,
-  Stream,
-  Track,
+import {
+  trackOf,
+  type Cancel,
+  type Candidate,
+  type DataChannel,
+  type Description,
+  type Peer,
+  type Rtc,
+  type Sender,
+  type Stream,
+  type Track,
 } from './ports';
-import { protectVoice, refusingPicture } from './sdp';
+import { allowDetail, protectVoice, refusingPicture } from './sdp';
 import { sampleVoice, type Sample } from './stats';
 
 export interface ConnectionOptions {
@@ -37,7 +38,8 @@ export class Connection {
   private readonly voiceSender: Sender | undefined;
   private readonly pictureSender: Sender | undefined;
   private readonly oneAtATime = pLimit(1);
-  private sending: { rung: Rung; track: Track } | null = null;
+  private sending: { rung: Rung; track: Track; scale: number } | null = null;
+  private voice: Track | undefined;
   /** The last negotiation, or null while one is under way. */
   private agreed: { remote: Description; pictureShut: boolean } | null = null;
   private stopVoice: Cancel | undefined;
@@ -52,6 +54,7 @@ export class Connection {
       if (track.kind === 'audio') this.voiceSender = this.peer.addTrack(track, stream);
       else if (withPicture) this.pictureSender = this.peer.addTrack(track, stream);
     }
+    this.voice = trackOf(stream, 'audio');
 
     // Each message replaces the last, so a lost one is never worth waiting for.
     this.channel = this.peer.createDataChannel('state', {
@@ -99,29 +102,39 @@ export class Connection {
   }
 
   acceptAnswer(sdp: string): void {
-    this.agree({ type: 'answer', sdp: protectVoice(sdp) });
+    this.agree({ type: 'answer', sdp: allowDetail(protectVoice(sdp)) });
   }
 
   addCandidate(candidate: Candidate): void {
     this.inTurn(() => this.peer.addIceCandidate(candidate));
   }
 
+  /** Takes the voice from another microphone. It does nothing if `track` is the one in use. */
+  sendVoice(track: Track): void {
+    const sender = this.voiceSender;
+    if (!sender || track === this.voice) return;
+    this.voice = track;
+    this.inTurn(() => sender.replaceTrack(track));
+  }
+
   /** Sends `track` within the rung's limits. It does nothing if that is already so. */
   sendPicture(track: Track, rung: Rung): void {
-    const sender = this.pictureSender;
-    if (!sender || (this.sending?.rung === rung && this.sending.track === track)) return;
-    this.sending = { rung, track };
+    const { pictureSender: sender, sending } = this;
+    if (!sender) return;
+    const { width = 0, height = 0 } = track.getSettings();
+    const scale = rung.lines && Math.max(1, Math.min(width, height) / rung.lines);
+    if (sending?.rung === rung && sending.track === track && sending.scale === scale) return;
+    this.sending = { rung, track, scale };
     this.inTurn(async () => {
       if (sender.track !== track) await sender.replaceTrack(track);
       const parameters = sender.getParameters();
-      const { width = 0, height = 0 } = track.getSettings();
       parameters.degradationPreference = 'maintain-framerate';
       for (const encoding of parameters.encodings) {
         encoding.active = rung.picture !== 'off';
         if (!encoding.active) continue;
         encoding.maxBitrate = rung.maxKbps * 1000;
         encoding.maxFramerate = rung.framesPerSecond;
-        encoding.scaleResolutionDownBy = Math.max(1, Math.min(width, height) / rung.lines);
+        encoding.scaleResolutionDownBy = scale;
       }
       await sender.setParameters(parameters);
       await this.shutOrOpenPicture();

@@ -60,6 +60,7 @@ const MAX_PATIENCE = 8;
 /** Chooses how much picture to send so that the voice always has room. Down fast, up slowly. */
 export class Governor {
   private readonly ladder: readonly Rung[];
+  private readonly maxPatience: number;
   private step = 0;
   private recent: { at: number; sample: Sample }[] = [];
   private loss = 0;
@@ -70,8 +71,9 @@ export class Governor {
   private patience = 1;
   private trying = false;
 
-  constructor(ladder: readonly Rung[]) {
+  constructor(ladder: readonly Rung[], maxPatience = MAX_PATIENCE) {
     this.ladder = ladder;
+    this.maxPatience = maxPatience;
   }
 
   get rung(): Rung {
@@ -95,6 +97,13 @@ export class Governor {
     this.recent = [];
     this.starvedSince = null;
     this.calmSince = null;
+  }
+
+  /** Every higher rung has to be earned again. */
+  startFromBottom(): void {
+    this.step = this.ladder.length - 1;
+    this.climbedAt = -Infinity;
+    this.forget();
   }
 
   /**
@@ -131,7 +140,7 @@ export class Governor {
 
   private descend(step: number, now: number): void {
     if (now - this.climbedAt < PROBATION_MS) {
-      this.patience = Math.min(this.patience * 2, MAX_PATIENCE);
+      this.patience = Math.min(this.patience * 2, this.maxPatience);
     }
     this.climbedAt = -Infinity;
     this.moveTo(Math.min(step, this.ladder.length - 1), now);

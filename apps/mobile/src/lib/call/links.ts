@@ -2,7 +2,8 @@ import { SECOND } from '@railside/domain/core';
 import { REJOIN_WINDOW_MS, type Seat } from '@railside/domain/lessons';
 import { laterMute, muteOf, NEVER_MUTED, type Mute, type VoiceSeat } from '@railside/domain/rooms';
 import { CoachLink } from './coachLink';
-import { COACH_LADDER, Governor, NO_PICTURE, RIDER_LADDER, type Rung } from './ladder';
+import { CameraGovernor, DETAIL } from './detail';
+import { COACH_LADDER, Governor, NO_PICTURE, type Rung } from './ladder';
 import type { Link, LinkHost } from './link';
 import { ADMIT_DROP_AFTER_MS } from './policy';
 import { RiderLink } from './riderLink';
@@ -19,6 +20,7 @@ export class Links {
   readonly main: Link;
   voiceSeat: VoiceSeat = 'camera';
   private readonly host: LinkHost;
+  private readonly camera: CameraGovernor | undefined;
 
   constructor(host: LinkHost) {
     this.host = host;
@@ -26,8 +28,8 @@ export class Links {
       this.main = new CoachLink(host, 'camera', new Governor(COACH_LADDER));
       this.all = [this.main, new CoachLink(host, 'pocket', new Governor([NO_PICTURE]))];
     } else {
-      const ladder = host.seat === 'camera' ? RIDER_LADDER : [NO_PICTURE];
-      this.main = new RiderLink(host, 'coach', new Governor(ladder));
+      if (host.seat === 'camera') this.camera = new CameraGovernor();
+      this.main = new RiderLink(host, 'coach', this.camera ?? new Governor([NO_PICTURE]));
       this.all = [this.main];
     }
   }
@@ -38,6 +40,7 @@ export class Links {
 
   /** The picture that this seat should send. The coach's is the first thing to go. */
   get rung(): Rung {
+    if (this.camera?.givesDetail(this.host.timers.now())) return DETAIL;
     return this.yielding ? NO_PICTURE : this.main.governor.rung;
   }
 
@@ -45,6 +48,7 @@ export class Links {
   review(): void {
     // A picture that is held back can't be judged: its estimate stands still, and every try would fail.
     if (this.yielding) this.main.governor.forget();
+    if (this.main.status?.wantsDetail) this.camera?.ask(this.host.timers.now());
     this.chooseVoiceSeat();
   }
 

@@ -1,6 +1,7 @@
 import type { Timers } from '@railside/client/player';
 import type { IceSettings, IceSignal } from '@railside/domain/rooms';
 import type { SocketPolicy, SocketServer } from '../reconnectingSocket';
+import type { Slots } from './devices';
 
 // The part of WebRTC that browsers and react-native-webrtc share, which is all that a call uses.
 
@@ -82,10 +83,16 @@ export type Facing = 'user' | 'environment';
 
 /** This device's microphone and, unless it is the pocket phone, its camera. */
 export interface Capture {
+  /** It stays the same for the whole call, but its tracks may not. */
   readonly stream: Stream;
   readonly facing: Facing;
-  /** Turns to the other camera. The stream stays the same, but its video track may not. */
+  readonly slots: Slots;
+  /** Tells of each change of a track or of `slots`, as when a headset is unplugged. */
+  subscribe(listener: () => void): Cancel;
+  /** Turns to the other camera. */
   flip(): Promise<void>;
+  /** Films in 1080 lines from now on, or as near to that as the camera can. */
+  sharpen(): Promise<void>;
   release(): void;
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { protectVoice } from './sdp';
+import { allowDetail, protectVoice } from './sdp';
 
 const sdp = (...lines: string[]): string => ['v=0', ...lines, ''].join('\r\n');
 const VIDEO = ['m=video 9 UDP/TLS/RTP/SAVPF 96 111', 'a=rtpmap:111 red/90000', 'a=fmtp:111 x=1'];
@@ -23,4 +23,12 @@ test('RED goes first and Opus is tuned, once, leaving video alone', () => {
 test('an end that has no RED still gets FEC', () => {
   const audio = ['m=audio 9 UDP/TLS/RTP/SAVPF 111 9', OPUS];
   expect(protectVoice(sdp(...audio, 'a=fmtp:111 minptime=10'))).toBe(sdp(...audio, TUNED));
+});
+
+test("H.264's level is raised to hold 1080 lines, and never lowered", () => {
+  const levels = (...ids: string[]): string =>
+    sdp(...ids.map((id) => `a=fmtp:96 packetization-mode=1;profile-level-id=${id}`));
+  expect(allowDetail(levels('42e01f', '640c1f', '640c34'))).toBe(
+    levels('42e028', '640c28', '640c34'),
+  );
 });

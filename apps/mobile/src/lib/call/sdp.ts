@@ -58,3 +58,16 @@ export function protectVoice(sdp: string): string {
     return red ? putFirst(tuned, red) : tuned;
   });
 }
+
+/** H.264's level 4.0, the lowest that holds 1080 lines at 30 frames a second. */
+const H264_LEVEL_4 = 0x28;
+
+/**
+ * Browsers answer with H.264's level 3.1 although they decode any level, and an iPhone's encoder
+ * takes them at their word: given 1080 lines, it sends 13 frames a second or none.
+ */
+export function allowDetail(sdp: string): string {
+  return sdp.replace(/(profile-level-id=[\da-f]{4})([\da-f]{2})\b/gi, (given, profile, level) =>
+    parseInt(String(level), 16) < H264_LEVEL_4 ? `${profile}${H264_LEVEL_4.toString(16)}` : given,
+  );
+}

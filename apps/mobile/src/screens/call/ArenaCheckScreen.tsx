@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { ArenaCheck } from './check/ArenaCheck';
+import { checkFor } from './check/checks';
 import { LessonVisit } from './LessonVisit';
 import { WithDevices } from './WithDevices';
 
@@ -25,9 +25,10 @@ export function ArenaCheckScreen({ route, navigation }: ScreenProps<'ArenaCheck'
       />
     );
   }
+  const { Check, title } = checkFor(seat);
   return (
-    <WithDevices seat={seat} title={t('call.check.title')}>
-      {(devices) => <ArenaCheck seat={seat} devices={devices} />}
+    <WithDevices seat={seat} title={t(title)}>
+      {(devices) => <Check devices={devices} />}
     </WithDevices>
   );
 }

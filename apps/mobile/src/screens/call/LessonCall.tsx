@@ -1,7 +1,7 @@
 import type { Lesson, Seat } from '@railside/domain/lessons';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { CallView } from '../../lib/call/view';
-import { ArenaCheck } from './check/ArenaCheck';
+import { checkFor } from './check/checks';
 import { JoinButton } from './check/JoinButton';
 import { useAnnouncements } from './hooks/useAnnouncements';
 import { useCall, type WayIn } from './hooks/useCall';
@@ -22,10 +22,17 @@ interface Props {
 
 /** The arena check and the room share one camera and one call, so Join has nothing left to start. */
 export function LessonCall(props: Props): ReactElement | null {
-  const { lesson, seat, devices, memory, wayIn, onJoin } = props;
+  const { lesson, seat, devices, memory, onJoin } = props;
+  const { preferences } = devices;
+  const [returning] = useState(seat === 'coach' && preferences.value.enteredLessonId === lesson.id);
+  const wayIn = returning && props.wayIn === 'check' ? 'join' : props.wayIn;
   const { roomName } = lesson;
   const { call, view } = useCall({ roomName, seat, ...devices, memory, wayIn });
   useAnnouncements(call, props);
+  const seated = view.secondsLeft !== null;
+  useEffect(() => {
+    if (seated) preferences.change({ enteredLessonId: lesson.id });
+  }, [seated, preferences, lesson.id]);
   if (!call) return null;
   if (wayIn === 'check' && view.phase === 'lobby') {
     const join = (takeOver: boolean): void => {
@@ -33,7 +40,8 @@ export function LessonCall(props: Props): ReactElement | null {
       onJoin();
     };
     const footer = <JoinButton lesson={lesson} seat={seat} device={memory.device} onJoin={join} />;
-    return <ArenaCheck seat={seat} devices={devices} lessonId={lesson.id} footer={footer} />;
+    const { Check } = checkFor(seat);
+    return <Check devices={devices} lessonId={lesson.id} footer={footer} />;
   }
   return <Room lesson={lesson} seat={seat} devices={devices} call={call} view={view} />;
 }

@@ -4,6 +4,7 @@ import { useLesson } from '../../api/lessons';
 import { ErrorState, LoadingState, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { checkFor } from './check/checks';
 import type { WayIn } from './hooks/useCall';
 import { useEnding } from './hooks/useEnding';
 import { useSeatMemory } from './hooks/useSeatMemory';
@@ -16,7 +17,7 @@ import { WithDevices } from './WithDevices';
 interface Props {
   lessonId: string;
   seat: Seat;
-  /** Stops at the arena check on the way in. */
+  /** Stops at the seat's check on the way in. */
   checkFirst?: boolean;
   onJoin?: () => void;
 }
@@ -33,7 +34,7 @@ function Stages({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactEle
   const [cleared, setCleared] = useState(seat !== 'coach');
   const unpaid = !!lesson && isUnpaid(lesson) && !isCalledOff(lesson);
   if (!cleared && lesson && !isFetching && !unpaid && wayIn !== 'check') setCleared(true);
-  const title = t(checkFirst ? 'call.check.title' : 'call.room.title');
+  const title = t(checkFirst ? checkFor(seat).title : 'call.room.title');
 
   const leave = (): void => setEnding('left');
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { Seat } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, LoadingState, PermissionNotice, Screen } from '../../components';
-import { CaptureDenied } from '../../device/call/webrtc.types';
+import { CaptureDenied } from '../../device/call/capture.types';
 import { useTranslation } from '../../i18n';
 import { useDevices, type Devices } from './hooks/useDevices';
 
@@ -20,15 +20,17 @@ export function WithDevices({ seat, title, children }: Props): ReactElement {
     <Screen title={title}>
       {error instanceof CaptureDenied ? (
         <PermissionNotice
-          permission={seat === 'pocket' ? 'microphone' : 'cameraAndMicrophone'}
-          reason={t('call.devices.denied')}
+          permission={seat === 'camera' ? 'cameraAndMicrophone' : 'microphone'}
+          reason={t(seat === 'camera' ? 'call.devices.denied' : 'call.devices.microphoneDenied')}
           onRetry={retry}
         />
       ) : error ? (
         <EmptyState
-          icon="videocam-off-outline"
-          title={t('call.devices.failed')}
-          message={t('call.devices.failedAdvice')}
+          icon={seat === 'camera' ? 'videocam-off-outline' : 'mic-off-outline'}
+          title={t(seat === 'camera' ? 'call.devices.failed' : 'call.devices.microphoneFailed')}
+          message={t(
+            seat === 'camera' ? 'call.devices.failedAdvice' : 'call.devices.microphoneAdvice',
+          )}
         >
           <Button label={t('common.retry')} onPress={retry} />
         </EmptyState>

@@ -67,6 +67,8 @@ export class FakePeer implements Peer {
   remoteSdp = '';
   remote: Stream | null = null;
   picture: SendParameters = { encodings: [{}] };
+  /** The track that is being sent, by its kind. */
+  readonly sending: Record<string, Track> = {};
   private readonly id = peers.push(this) - 1;
   private readonly listeners = new Map<string, Listener>();
   private other: FakePeer | undefined;
@@ -86,12 +88,13 @@ export class FakePeer implements Peer {
   }
 
   addTrack(track: Track): Sender {
+    this.sending[track.kind] = track;
     return {
       track,
       getStats: async () => this.pathStats(),
       getParameters: () => this.picture,
       setParameters: async (parameters) => void (this.picture = parameters),
-      replaceTrack: async () => undefined,
+      replaceTrack: async (next) => void (this.sending[next.kind] = next),
     };
   }
 

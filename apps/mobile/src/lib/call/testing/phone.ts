@@ -3,9 +3,10 @@ import type { Seat } from '@railside/domain/lessons';
 import { Call, type CallOptions } from '../call';
 import { Announcer, type Cue } from '../cues';
 import { MuteSwitch } from '../muteSwitch';
-import { trackOf, type Capture, type Facing } from '../ports';
+import { trackOf } from '../ports';
 import { VoiceLog } from '../voiceLog';
-import { FakePeer, fakeStream, goodNetwork, type Network } from './fakePeer';
+import { FakeCapture } from './fakeCapture';
+import { FakePeer, goodNetwork, type Network } from './fakePeer';
 import type { LoopbackRoom } from './loopbackRoom';
 
 let sessions = 0;
@@ -19,20 +20,14 @@ export class Phone {
   readonly peers: FakePeer[] = [];
   readonly spoken: Cue[] = [];
   readonly call: Call;
-  private readonly capture: Capture;
+  readonly capture: FakeCapture;
 
   constructor(
     room: LoopbackRoom,
     seat: Seat,
     { voiceLog = new VoiceLog(), mute = new MuteSwitch() }: Kept = {},
   ) {
-    const capture = {
-      stream: seat === 'pocket' ? fakeStream('audio') : fakeStream('audio', 'video'),
-      facing: 'environment' as Facing,
-      flip: async () => void (capture.facing = capture.facing === 'user' ? 'environment' : 'user'),
-      release: () => undefined,
-    };
-    this.capture = capture;
+    this.capture = new FakeCapture(seat !== 'pocket');
     this.call = new Call({
       roomName: 'room',
       seat,
@@ -43,7 +38,7 @@ export class Phone {
       timers: systemTimers,
       voiceLog,
       mute,
-      capture,
+      capture: this.capture,
       rtc: {
         createPeer: () => {
           const peer = new FakePeer(this.network);
@@ -62,6 +57,12 @@ export class Phone {
 
   get openPeers(): FakePeer[] {
     return this.peers.filter((peer) => !peer.closed);
+  }
+
+  /** The lines of the picture that leaves its encoder. */
+  get linesSent(): number {
+    const { active, scaleResolutionDownBy } = this.openPeers[0]?.picture.encodings[0] ?? {};
+    return active ? this.capture.lines / (scaleResolutionDownBy ?? 1) : 0;
   }
 
   get microphoneOn(): boolean {

@@ -14,12 +14,21 @@ export type Verdict = keyof typeof MARKS | 'working';
 
 interface Props extends PropsWithChildren {
   verdict: Verdict;
+  /** In place of the verdict's mark, for something that the app can't judge. */
+  icon?: IconName;
   title: string;
   advice: string;
   trailing?: ReactNode;
 }
 
-export function CheckRow({ verdict, title, advice, trailing, children }: Props): ReactElement {
+export function CheckRow({
+  verdict,
+  icon,
+  title,
+  advice,
+  trailing,
+  children,
+}: Props): ReactElement {
   const { colors, size } = useTheme();
   return (
     <Card>
@@ -27,7 +36,7 @@ export function CheckRow({ verdict, title, advice, trailing, children }: Props):
         {verdict === 'working' ? (
           <ActivityIndicator color={colors.accent} style={{ width: size.icon }} aria-hidden />
         ) : (
-          <Icon {...MARKS[verdict]} />
+          <Icon {...MARKS[verdict]} {...(icon && { name: icon })} />
         )}
         <Column gap="xxs" grow aria-live="polite">
           <Text variant="row">{title}</Text>

@@ -1,28 +1,43 @@
 import type { Seat } from '@railside/domain/lessons';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useAccountStorage } from '../../../context/session';
 import { startCallAudio, type CallAudio } from '../../../device/call/callAudio';
-import { openCapture } from '../../../device/call/webrtc';
+import { openCapture } from '../../../device/call/capture';
+import type { DeviceCapture } from '../../../device/call/capture.types';
+import type { Slots } from '../../../lib/call/devices';
 import type { Capture, Facing } from '../../../lib/call/ports';
+import { loadPreferences, type PreferenceStore } from '../../../lib/call/preferences';
+import type { KeyValueStore } from '../../../lib/keyValueStore';
 
 export interface Devices {
-  capture: Capture;
+  capture: DeviceCapture;
   audio: CallAudio;
+  preferences: PreferenceStore;
+  /** Lets go of everything and asks for it again. */
+  reopen: () => void;
 }
 
 /** The stand phone films with its better camera; the pocket phone films nothing. */
 const FACING: Record<Seat, Facing | null> = { coach: 'user', camera: 'environment', pocket: null };
 
-async function openDevices(seat: Seat): Promise<Devices> {
-  const capture = await openCapture(FACING[seat]);
+async function openDevices(seat: Seat, storage: KeyValueStore): Promise<Omit<Devices, 'reopen'>> {
+  const preferences = await loadPreferences(storage);
+  const capture = await openCapture({
+    facing: FACING[seat],
+    // A coach can teach unseen.
+    needsCamera: seat === 'camera',
+    choices: preferences.value.devices,
+  });
   try {
-    return { capture, audio: await startCallAudio({ keepScreenOn: seat !== 'pocket' }) };
+    const audio = await startCallAudio({ keepScreenOn: seat !== 'pocket' });
+    return { capture, audio, preferences };
   } catch (error) {
     capture.release();
     throw error;
   }
 }
 
-function closeDevices({ capture, audio }: Devices): void {
+function closeDevices({ capture, audio }: Omit<Devices, 'reopen'>): void {
   capture.release();
   audio.stop();
 }
@@ -35,13 +50,15 @@ interface DevicesState {
 
 /** Holds the camera, the microphone and the call's audio session for as long as it is mounted. */
 export function useDevices(seat: Seat): DevicesState {
+  const storage = useAccountStorage();
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState<Omit<DevicesState, 'retry'>>({});
   useEffect(() => {
     let mounted = true;
-    const opening = openDevices(seat);
+    const reopen = (): void => setAttempt(attempt + 1);
+    const opening = openDevices(seat, storage);
     opening.then(
-      (devices) => mounted && setState({ devices }),
+      (devices) => mounted && setState({ devices: { ...devices, reopen } }),
       (error: unknown) => mounted && setState({ error }),
     );
     return () => {
@@ -49,6 +66,11 @@ export function useDevices(seat: Seat): DevicesState {
       setState({});
       opening.then(closeDevices, () => undefined);
     };
-  }, [seat, attempt]);
+  }, [seat, storage, attempt]);
   return { ...state, retry: () => setAttempt(attempt + 1) };
+}
+
+/** Renders again whenever a device is chosen, plugged in or unplugged. */
+export function useSlots(capture: Capture): Slots {
+  return useSyncExternalStore(capture.subscribe, () => capture.slots);
 }

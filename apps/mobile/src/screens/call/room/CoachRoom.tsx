@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column, IconButton, Row, Text, Touchable } from '../../../components';
@@ -10,6 +10,7 @@ import { makeStyles } from '../../../theme';
 import { Badge, Fact } from './Badge';
 import { CoachPanel } from './CoachPanel';
 import { Controls } from './Controls';
+import { DeviceSettings, MicrophoneTrouble } from './DeviceSettings';
 import { Inset } from './Inset';
 import { Reminders } from './Reminders';
 import { RiderFacts } from './RiderFacts';
@@ -19,11 +20,13 @@ import { useZoom } from './useZoom';
 import { coachStanding } from './wording';
 
 function Stage(props: RoomProps & { wide: boolean }): ReactElement {
-  const { lesson, call, view, wide } = props;
+  const { lesson, devices, call, view, wide } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { large, small, swap } = useShots(props);
   const { zoom, step, surface } = useZoom();
+  const zoomed = zoom.scale > 1;
+  useEffect(() => call.askForDetail('zoom', zoomed), [call, zoomed]);
   const standing = coachStanding(view, lesson);
   const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
   const times = `${formatNumber(zoom.scale, { minimumFractionDigits: 1, maximumFractionDigits: 1 })}×`;
@@ -54,23 +57,27 @@ function Stage(props: RoomProps & { wide: boolean }): ReactElement {
           <Column gap="sm" align="flex-start" style={styles.shrink}>
             <RiderFacts view={view} />
             <Reminders {...props} />
+            <MicrophoneTrouble capture={devices.capture} />
           </Column>
-          {view.camera && (
-            <Row gap="sm">
-              <IconButton
-                icon="sync-outline"
-                color="ink"
-                fill="overlay"
-                label={t('call.coach.flipRider')}
-                onPress={() => call.flipRiderCamera()}
-              />
-              <Touchable repeatable aria-label={t('call.coach.zoom', { times })} onPress={step}>
-                <Badge>
-                  <Fact text={times} />
-                </Badge>
-              </Touchable>
-            </Row>
-          )}
+          <Row gap="sm">
+            <DeviceSettings devices={devices} />
+            {view.camera && (
+              <>
+                <IconButton
+                  icon="sync-outline"
+                  color="ink"
+                  fill="overlay"
+                  label={t('call.coach.flipRider')}
+                  onPress={() => call.flipRiderCamera()}
+                />
+                <Touchable repeatable aria-label={t('call.coach.zoom', { times })} onPress={step}>
+                  <Badge>
+                    <Fact text={times} />
+                  </Badge>
+                </Touchable>
+              </>
+            )}
+          </Row>
         </Row>
         <Row align="flex-start" justify="flex-end" gap="sm" style={styles.bottom}>
           {wide && (

@@ -1,6 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Column, IconButton, Row, Text, type IconName } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { FOLLOW_EARBUDS, LOUDSPEAKER } from '../../../lib/call/devices';
+import { useSlots } from '../hooks/useDevices';
 import { Badge } from './Badge';
 import { HoldToEnd } from './HoldToEnd';
 import type { RoomProps } from './types';
@@ -20,9 +22,10 @@ function Control({ on, ...props }: ControlProps): ReactElement {
 
 /** Mute, flip, loudspeaker and end, sized for gloves. */
 export function Controls({ lesson, seat, devices, call, view }: RoomProps): ReactElement {
-  const { audio } = devices;
+  const { audio, capture } = devices;
   const { t } = useTranslation();
-  const [speaker, setSpeaker] = useState(false);
+  const slots = useSlots(capture);
+  const speaker = slots.speaker.current === LOUDSPEAKER;
   const { muted, phase, hasVoice } = view;
   // WebRTC resets the audio session as it connects, so the route is set again each time.
   useEffect(() => audio.route(speaker), [audio, speaker, phase]);
@@ -45,7 +48,7 @@ export function Controls({ lesson, seat, devices, call, view }: RoomProps): Reac
           on={muted}
           onPress={() => call.setMuted(!muted)}
         />
-        {seat !== 'pocket' && (
+        {seat !== 'pocket' && !slots.camera.trouble && (
           <Control
             icon="camera-reverse-outline"
             label={t('call.room.flip')}
@@ -57,7 +60,7 @@ export function Controls({ lesson, seat, devices, call, view }: RoomProps): Reac
             icon={speaker ? 'volume-high' : 'volume-high-outline'}
             label={t(speaker ? 'call.room.useEarbuds' : 'call.room.useSpeaker')}
             on={speaker}
-            onPress={() => setSpeaker(!speaker)}
+            onPress={() => void capture.choose('speaker', speaker ? FOLLOW_EARBUDS : LOUDSPEAKER)}
           />
         )}
         <HoldToEnd hint={cost} onEnd={() => call.hangUp()} />

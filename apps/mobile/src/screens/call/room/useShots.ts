@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from '../../../i18n';
+import { useSlots } from '../hooks/useDevices';
 import type { Shot } from './Inset';
 import type { RoomProps } from './types';
 
@@ -13,7 +14,8 @@ export function useShots({ seat, lesson, devices, view }: RoomProps): {
   const [swapped, setSwapped] = useState(false);
   const name = seat === 'coach' ? lesson.riderName : lesson.providerName;
   const theirs = { stream: view.remote, label: t('call.room.pictureOf', { name }) };
-  const sent = seat === 'camera' || view.picture !== 'off';
+  const { trouble } = useSlots(devices.capture).camera;
+  const sent = !trouble && (seat === 'camera' || view.picture !== 'off');
   const own = {
     stream: sent ? devices.capture.stream : null,
     label: t('call.room.ownPicture'),

@@ -48,14 +48,12 @@ function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement |
   if (lesson.reason !== null || now >= opens || !(isRider || soon)) return null;
   return (
     <Row gap="sm" align="stretch">
-      {isRider && (
-        <Button
-          grow
-          variant="secondary"
-          label={t('lessons.arenaCheck')}
-          onPress={() => navigation.navigate('ArenaCheck', soon ? params : undefined)}
-        />
-      )}
+      <Button
+        grow
+        variant="secondary"
+        label={t(isRider ? 'lessons.arenaCheck' : 'call.coachCheck.open')}
+        onPress={() => navigation.navigate('ArenaCheck', soon ? params : undefined)}
+      />
       {soon && (
         <Button
           grow

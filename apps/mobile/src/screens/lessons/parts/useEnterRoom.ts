@@ -1,10 +1,8 @@
 import type { Lesson } from '@railside/domain/lessons';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useSide } from './labels';
 
-/** A rider goes in by way of the arena check. */
+/** The way in is by the rider's arena check, or the coach's check of their devices. */
 export function useEnterRoom({ id: lessonId }: Lesson): () => void {
   const navigation = useAppNavigation();
-  const isRider = useSide() === 'rider';
-  return () => navigation.navigate(isRider ? 'ArenaCheck' : 'Room', { lessonId });
+  return () => navigation.navigate('ArenaCheck', { lessonId });
 }
