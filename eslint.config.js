@@ -26,6 +26,7 @@ const SERVER_LAYERS = [
   'rooms',
   'critiques',
   'reviews',
+  'threads',
   'students',
   'operator',
   'status',

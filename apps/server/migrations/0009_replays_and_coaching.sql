@@ -15,6 +15,101 @@ ALTER TABLE "critiques" ADD COLUMN "zoom" jsonb DEFAULT '[]'::jsonb NOT NULL;
 
 
 -- Threads
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"established" boolean NOT NULL,
+	"last_position" integer NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"rider_read_position" integer DEFAULT 0 NOT NULL,
+	"provider_read_position" integer DEFAULT 0 NOT NULL,
+	"rider_unread" integer DEFAULT 0 NOT NULL,
+	"provider_unread" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"kind" text NOT NULL,
+	"sender_id" uuid,
+	"text" text DEFAULT '' NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"card_kind" text,
+	"card_id" uuid,
+	"at_sec" double precision,
+	"start_at" timestamp (3) with time zone,
+	"former_start_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ride_shares" (
+	"ride_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ride_shares_ride_id_provider_id_pk" PRIMARY KEY("ride_id","provider_id")
+);
+--> statement-breakpoint
+-- Earlier work becomes each pair's history. A past move left no record, so a booking shows the
+-- lesson's present time, and a wrap-up is dated by its lesson's end.
+WITH happened (rider_id, provider_id, kind, sender_id, card_kind, card_id, start_at, at, step) AS (
+  SELECT rider_id, provider_id, 'lesson_booked', rider_id, 'lesson', id, start_at, created_at, 1 FROM lessons
+  UNION ALL
+  SELECT rider_id, provider_id, 'lesson_cancelled',
+    CASE WHEN reason = 'provider_cancelled' THEN provider_id WHEN reason IN ('rider_cancelled', 'rider_cancelled_late') THEN rider_id END,
+    'lesson', id, NULL, greatest(settled_at, created_at), 2
+  FROM lessons WHERE reason IN ('provider_cancelled', 'provider_suspended', 'provider_deleted',
+    'rider_cancelled', 'rider_cancelled_late', 'rider_deleted', 'rider_deleted_late')
+  UNION ALL
+  SELECT rider_id, provider_id, 'lesson_wrapped_up', provider_id, 'lesson', id, NULL, greatest(coalesce(settled_at, end_at), created_at), 2
+  FROM lessons WHERE wrap_up IS NOT NULL
+  UNION ALL
+  SELECT rider_id, provider_id, 'critique_requested', rider_id, 'critique', id, NULL, requested_at, 1 FROM critique_requests
+  UNION ALL
+  SELECT rider_id, provider_id, 'critique_delivered', provider_id, 'critique', id, NULL, delivered_at, 2
+  FROM critique_requests WHERE delivered_at IS NOT NULL
+  UNION ALL
+  SELECT rider_id, provider_id, 'critique_ended',
+    CASE WHEN status = 'declined' OR expiry_cause = 'handed_back' THEN provider_id WHEN expiry_cause = 'withdrawn' THEN rider_id END,
+    'critique', id, NULL, greatest(closed_at, requested_at), 2
+  FROM critique_requests WHERE status IN ('declined', 'expired')
+), begun AS (
+  INSERT INTO threads (rider_id, provider_id, established, last_position, last_at)
+  SELECT rider_id, provider_id, true, count(*), max(at) FROM happened GROUP BY rider_id, provider_id
+  RETURNING id, rider_id, provider_id
+)
+INSERT INTO messages (thread_id, position, kind, sender_id, card_kind, card_id, start_at, created_at)
+SELECT begun.id, row_number() OVER (PARTITION BY begun.id ORDER BY at, step, card_id), kind, sender_id, card_kind, card_id, start_at, at
+FROM happened JOIN begun USING (rider_id, provider_id);
+--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "ride_shares" ADD CONSTRAINT "ride_shares_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "ride_shares" ADD CONSTRAINT "ride_shares_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_provider_id_rider_id_index" ON "threads" USING btree ("provider_id","rider_id");
+--> statement-breakpoint
+CREATE INDEX "threads_rider_id_last_at_id_index" ON "threads" USING btree ("rider_id","last_at","id");
+--> statement-breakpoint
+CREATE INDEX "threads_provider_id_last_at_id_index" ON "threads" USING btree ("provider_id","last_at","id");
+--> statement-breakpoint
+CREATE INDEX "threads_provider_unread" ON "threads" USING btree ("provider_id") WHERE "threads"."provider_unread" > 0;
+--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_position_index" ON "messages" USING btree ("thread_id","position");
+--> statement-breakpoint
+CREATE INDEX "ride_shares_rider_id_expires_at_index" ON "ride_shares" USING btree ("rider_id","expires_at");
+--> statement-breakpoint
+CREATE INDEX "ride_shares_provider_id_index" ON "ride_shares" USING btree ("provider_id");
 
 --> statement-breakpoint
 

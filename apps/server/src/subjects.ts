@@ -17,6 +17,7 @@ import { journal } from './records/routes.ts';
 import { providers } from './providers/routes.ts';
 import { providerReviews } from './reviews/routes.ts';
 import { rooms } from './rooms/routes.ts';
+import { messageThreads } from './threads/routes.ts';
 import { wallet } from './wallet/routes.ts';
 
 /**
@@ -31,6 +32,7 @@ export const SUBJECTS: readonly Subject[] = [
   rooms,
   providerReviews,
   critiqueFlow,
+  messageThreads,
   students,
   rideUploads,
   journal,

@@ -15,6 +15,7 @@ import { PersonLink } from '../components/PersonLink.tsx';
 import { ProviderById } from '../components/ProviderCard.tsx';
 import { Status } from '../components/Status.tsx';
 import { ItemEvidence } from '../evidence/ItemEvidence.tsx';
+import { MessageEvidence } from '../evidence/MessageEvidence.tsx';
 import { formatInstant } from '../format.ts';
 
 const OUTCOMES: Record<ReportOutcome, { label: string; effect: string; tone?: 'primary' }> = {
@@ -35,12 +36,19 @@ const OUTCOMES: Record<ReportOutcome, { label: string; effect: string; tone?: 'p
   },
 };
 
+const HIDE_MESSAGE = {
+  ...OUTCOMES.hidden,
+  label: 'Hide message',
+  effect: "The message's words leave the conversation, for both people. This report keeps them.",
+};
+
 function Outcomes({ report }: { report: ReportCase }): ReactElement[] {
+  const outcomes = report.kind === 'message' ? { ...OUTCOMES, hidden: HIDE_MESSAGE } : OUTCOMES;
   return OUTCOMES_BY_KIND[report.kind].map((outcome) => (
     <Action
       key={outcome}
-      {...OUTCOMES[outcome]}
-      title={`${OUTCOMES[outcome].label}?`}
+      {...outcomes[outcome]}
+      title={`${outcomes[outcome].label}?`}
       noteLabel={`Your answer to ${report.reporter.displayName}`}
       perform={({ note, send }) =>
         send(operatorApi.decideReport, { params: { id: report.id }, body: { outcome, note } })
@@ -74,6 +82,7 @@ export function ReportPage({ id }: { id: string }): ReactElement {
               />
             </section>
             {isItemKind(report.kind) && <ItemEvidence kind={report.kind} id={report.targetId} />}
+            {report.kind === 'message' && <MessageEvidence report={report} />}
             {report.kind === 'profile' && <ProviderById id={report.targetId} />}
           </>
         )}

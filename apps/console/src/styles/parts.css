@@ -313,3 +313,20 @@ input[type='range'] {
     flex-wrap: wrap;
   }
 }
+
+.quoted-messages {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+  white-space: pre-wrap;
+}
+
+.quoted-messages li {
+  padding: var(--gap);
+  border-radius: var(--radius);
+  background: var(--panel);
+}
+
+.quoted-messages li[aria-current='true'] {
+  outline: 2px solid var(--fault);
+}

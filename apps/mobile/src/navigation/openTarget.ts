@@ -28,6 +28,8 @@ export function openTarget(
       return openTab(navigation, 'You');
     case 'reported_review':
       return navigation.navigate('Report', { kind: 'review', id });
+    case 'reported_message':
+      return navigation.navigate('Report', { kind: 'message', id });
     case 'reported_profile':
       return navigation.navigate('Report', { kind: 'profile', id });
   }

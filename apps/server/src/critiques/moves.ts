@@ -12,10 +12,12 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { endGrants, grantMedia } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
+import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { DEADLINES, defineJob, schedule, unschedule } from '../platform/jobs/jobs.ts';
 import { assertActiveProvider } from '../providers/index.ts';
 import { releaseHold } from '../wallet/ledger.ts';
+import { critiqueMoved } from './events.ts';
 import { tellOf } from './notices.ts';
 import { linkRide } from './ride.ts';
 import { critiqueRequests, voiceSegments, type CritiqueRow } from './tables.ts';
@@ -96,6 +98,7 @@ export async function move(
   await tx.db.update(critiqueRequests).set(change).where(eq(critiqueRequests.id, row.id));
   const moved = { ...row, ...change };
   await followStatus(tx, moved);
+  await emit(tx, critiqueMoved, moved);
   return moved;
 }
 

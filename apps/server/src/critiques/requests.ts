@@ -5,9 +5,11 @@ import { and, eq } from 'drizzle-orm';
 import { playbackCopy } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { bookableProvider } from '../providers/index.ts';
 import { findRecord, lockRide } from '../records/index.ts';
 import { holdCredits, releaseHold } from '../wallet/ledger.ts';
+import { critiqueMoved } from './events.ts';
 import { expire, followStatus, lockOwnRequest, lockOwnWork, move } from './moves.ts';
 import { tellOf } from './notices.ts';
 import { isOpen } from './read.ts';
@@ -65,6 +67,7 @@ export function requestCritique(
       refId: row.id,
     });
     await followStatus(tx, row);
+    await emit(tx, critiqueMoved, row);
     await tellOf(tx, 'requested', row);
     return row.id;
   });

@@ -1,4 +1,5 @@
 import type { NotificationTarget } from '@railside/domain/notifications';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/users.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
@@ -20,6 +21,8 @@ export function pushDataOf({ id, target, onceKey }: NotificationRow): PushData {
 export interface Notice {
   /** What it opens. Notices that share `once` are one event, however many paths announce it. */
   data: NotificationTarget & { once?: string };
+  /** It takes the place of an earlier notice with the same `once`, and is announced afresh. */
+  replaces?: true;
   text: (t: Translate) => [title: string, body: string];
 }
 
@@ -28,13 +31,19 @@ export function worded(key: NoticeKey, values?: Values): Notice['text'] {
   return (t) => [t(`${key}.title`, values), t(`${key}.body`, values)];
 }
 
+function noticeOf(userId: string, once: string): SQL | undefined {
+  return and(eq(notifications.userId, userId), eq(notifications.onceKey, once));
+}
+
 /** Adds to a user's notification list. It commits with `ctx`, and nothing is sent before that. */
-export async function notify(ctx: Context, userId: string, { data, text }: Notice): Promise<void> {
+export async function notify(ctx: Context, userId: string, notice: Notice): Promise<void> {
+  const { data, text, replaces } = notice;
   const reader = await userById(ctx, userId);
   if (reader.deletedAt) return;
   const [title, body] = text(translatorFor(reader));
   const { once: onceKey, ...target } = data;
   await transact(ctx, async (tx) => {
+    if (replaces && onceKey) await tx.db.delete(notifications).where(noticeOf(userId, onceKey));
     const [added] = await tx.db
       .insert(notifications)
       .values({ userId, title, body, target, onceKey, createdAt: tx.clock.now() })
@@ -45,4 +54,10 @@ export async function notify(ctx: Context, userId: string, { data, text }: Notic
     await announce(tx, [userId], 'notifications');
     await emit(tx, notificationAdded, added);
   });
+}
+
+/** Takes a notice off a user's list. */
+export async function withdrawNotice(ctx: Context, userId: string, once: string): Promise<void> {
+  await ctx.db.delete(notifications).where(noticeOf(userId, once));
+  await announce(ctx, [userId], 'notifications');
 }

@@ -6,6 +6,7 @@ import {
   type ReportCase,
   type ReportOutcome,
 } from '@railside/domain/operator';
+import type { QuotedMessage } from '@railside/domain/threads';
 import { isItemKind } from '@railside/domain/wallet';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
@@ -20,6 +21,7 @@ import { hideReview } from '../reviews/service.ts';
 import { tellOfEarning } from '../safety/notices.ts';
 import type { ReportRow } from '../safety/reports.ts';
 import { reports } from '../safety/tables.ts';
+import { messageInContext, removeMessage } from '../threads/reported.ts';
 import { findCharge, tellOfRefund } from './charges.ts';
 import { subjects, type Deed } from './log.ts';
 
@@ -51,6 +53,17 @@ export async function caseOf(ctx: Context, id: string): Promise<Answer<ReportCas
   const [report] = await selectCases(ctx).where(eq(reports.id, id));
   if (!report) throw notFound('report');
   return report;
+}
+
+/** An operator reads messages only through a report of one. */
+export async function reportedMessages(
+  ctx: Context,
+  id: string,
+): Promise<Page<Answer<QuotedMessage>>> {
+  const ofMessage = and(eq(reports.id, id), eq(reports.kind, 'message'));
+  const [report] = await ctx.db.select().from(reports).where(ofMessage);
+  if (!report) throw notFound('report');
+  return { items: await messageInContext(ctx, report), nextCursor: null };
 }
 
 function targetOf({ kind, targetId }: ReportRow): NotificationTarget {
@@ -115,7 +128,8 @@ export async function decideReport(
     return { action: 'dismiss_report', subjectId, refId: id, note };
   }
   if (isItemKind(kind)) return refund(tx, { kind, itemId: targetId, note });
-  await hideReview(tx, targetId);
+  await (kind === 'message' ? removeMessage(tx, report) : hideReview(tx, targetId));
   await answerReporters(tx, await closeReports(tx, { targetId }, outcome, note), note);
-  return { action: 'hide_review', subjectId, refId: targetId, note };
+  const action = kind === 'message' ? 'hide_message' : 'hide_review';
+  return { action, subjectId, refId: targetId, note };
 }

@@ -9,7 +9,7 @@ import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/l
 import { applicantOf, listApplicants } from './applicants.ts';
 import { chargeFor } from './charges.ts';
 import { findUsers } from './find-users.ts';
-import { caseOf, decideReport, listCases, refund } from './disputes.ts';
+import { caseOf, decideReport, listCases, refund, reportedMessages } from './disputes.ts';
 import { eraseNotes, listActions, logged } from './log.ts';
 import { markPayout, runPayouts } from './payouts.ts';
 import { accountOf, grantCredits, ledgerOf, resetCodeFor } from './people.ts';
@@ -27,6 +27,7 @@ export const operator: Subject = {
 
     serve(api.reports, (ctx, { query }) => listCases(ctx, query)),
     serve(api.report, (ctx, { params }) => caseOf(ctx, params.id)),
+    serve(api.reportedMessages, (ctx, { params }) => reportedMessages(ctx, params.id)),
     serve(api.decideReport, async (ctx, { user, params, body }) => {
       await logged(ctx, user.id, (tx) => decideReport(tx, params.id, body));
     }),

@@ -35,7 +35,7 @@ export async function eitherHasBlocked(
 
 async function announceBlock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   await announce(ctx, [blockerId], 'providers', 'reviews');
-  await announce(ctx, [blockerId, blockedId], 'lessons');
+  await announce(ctx, [blockerId, blockedId], 'threads', 'lessons');
 }
 
 export async function block(ctx: Context, blockerId: string, blockedId: string): Promise<void> {

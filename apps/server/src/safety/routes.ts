@@ -27,10 +27,12 @@ export const safety: Subject = {
       await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
       // Their own reports go, which frees any earning that one held back.
       await db.delete(reports).where(eq(reports.reporterId, id));
-      // So do reports of their profile and reviews, which are gone. A dispute over money stays.
+      // So do reports of their profile, reviews and messages, which are gone. A dispute over money stays.
       await db
         .delete(reports)
-        .where(and(eq(reports.subjectId, id), inArray(reports.kind, ['profile', 'review'])));
+        .where(
+          and(eq(reports.subjectId, id), inArray(reports.kind, ['profile', 'review', 'message'])),
+        );
     }),
   ],
 };

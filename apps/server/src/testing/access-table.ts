@@ -18,6 +18,7 @@ import {
   journalSharesApi as shares,
   studentsApi as students,
 } from '@railside/domain/students';
+import { threadsApi as threads } from '@railside/domain/threads';
 import { walletApi as wallet } from '@railside/domain/wallet';
 import type { World } from './access-world.ts';
 import type { Extras } from './client.ts';
@@ -60,6 +61,9 @@ const email = 'nobody@example.com';
 const password = 'not the password';
 const rideLog = 'Date,Horse,Minutes\n2026-05-04,Juniper,30\n';
 const ofCoach = (w: World) => ({ params: { id: w.coach.id }, query: {} });
+const ofOwner = (w: World) => ({ params: { userId: w.owner.id }, query: {} });
+/** Only the suspended provider has a thread with the owner, from the work that they once had. */
+const withOwner: Answers = [401, 404, 404, 404, 200];
 const ofLesson = (w: World) => ({ params: { id: w.lesson.id } });
 const ofNote = (w: World) => ({ params: { id: w.pastLessonId, noteId: w.partId } });
 const ofStudent = (w: World) => ({ params: { userId: w.owner.id }, query: {} });
@@ -307,6 +311,28 @@ export const ACCESS_TABLE: Entry[] = [
   entry(calendarFeedApi.turnOn, users()),
   entry(calendarFeedApi.revoke, users()),
   entry(calendarFeedApi.file, every(404), () => ({ query: { token: 'guess' } })),
+  entry(threads.list, users()),
+  entry(threads.unread, users()),
+  ...[threads.get, threads.messages].map((route) => entry(route, withOwner, ofOwner, 'coach')),
+  entry(
+    threads.send,
+    [401, 404, 404, 404, 403],
+    (w) => ({ ...ofOwner(w), body: { id: randomUUID(), text: REASON } }),
+    'coach',
+  ),
+  entry(threads.markRead, users(), (w) => ({ ...ofOwner(w), body: { position: 1 } })),
+  entry(
+    threads.ride,
+    providersOnly(404),
+    (w) => ({ params: { userId: w.owner.id, rideId: w.rideId } }),
+    'coach',
+  ),
+  entry(
+    threads.takeBackRide,
+    riders(404),
+    (w) => ({ params: { userId: w.coach.id, rideId: w.rideId } }),
+    'owner',
+  ),
 
   entry(reviews.ofProvider, users(), ofCoach),
   entry(reviews.ofItem, users(), (w) => ({ query: { itemId: w.pastLessonId } })),

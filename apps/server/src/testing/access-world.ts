@@ -7,6 +7,7 @@ import { mediaApi, uploadsApi } from '@railside/domain/media';
 import type { Application } from '@railside/domain/providers';
 import { reviewsApi } from '@railside/domain/reviews';
 import { safetyApi } from '@railside/domain/safety';
+import { threadsApi } from '@railside/domain/threads';
 import { users } from '../accounts/tables.ts';
 import type { Client } from './client.ts';
 import { testClip } from './clips.ts';
@@ -101,6 +102,11 @@ export async function buildWorld(server: TestServer): Promise<World> {
   const review = await owner.call(reviewsApi.post, { body: { itemId: past.id, stars: 5 } });
   const report = { kind: 'lesson', targetId: past.id, reason: PRIVATE_TEXT } as const;
   await owner.call(safetyApi.report, { body: report });
+
+  await owner.call(threadsApi.send, {
+    params: { userId: coach.id },
+    body: { id: randomUUID(), text: PRIVATE_TEXT, attachment: { kind: 'ride', id: ride.id } },
+  });
 
   const strangers = {
     signedOut: server.anonymous,

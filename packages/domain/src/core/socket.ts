@@ -24,6 +24,8 @@ export type Topic =
   | 'critiques'
   | 'lessons'
   | 'students'
+  | 'threads'
+  | 'messages'
   | 'providers'
   | 'reviews'
   | 'reports'

@@ -16,6 +16,8 @@ export const notificationTargetSchema = z.object({
     'reviews',
     'reported_review',
     'reported_profile',
+    'reported_message',
+    'thread',
   ]),
   id: idSchema.optional(),
 });

@@ -9,6 +9,7 @@ import {
 } from '../core/index.ts';
 import { payeePayoutSchema, payoutBatchSchema } from '../payouts/index.ts';
 import { PROVIDER_STATUSES } from '../providers/index.ts';
+import { quotedMessageSchema } from '../threads/index.ts';
 import {
   DECISIONS,
   MAX_USER_QUERY,
@@ -70,10 +71,18 @@ export const operatorApi = {
     params: idParams,
     response: reportCaseSchema,
   }),
+  reportedMessages: route({
+    method: 'GET',
+    path: '/operator/reports/:id/messages',
+    summary: 'A reported message and the few around it, oldest first',
+    access: 'admin',
+    params: idParams,
+    response: pageOf(quotedMessageSchema),
+  }),
   decideReport: route({
     method: 'POST',
     path: '/operator/reports/:id/decision',
-    summary: 'Close a report: refund the item, hide the review, or dismiss it',
+    summary: 'Close a report: refund the item, hide the review or message, or dismiss it',
     access: 'admin',
     params: idParams,
     body: z.object({ outcome: z.enum(REPORT_OUTCOMES), note: noteSchema }),

@@ -11,6 +11,7 @@ export const OPERATOR_ACTIONS = [
   ...DECISIONS,
   'refund',
   'hide_review',
+  'hide_message',
   'dismiss_report',
   'run_payouts',
   'export_payouts',
@@ -38,6 +39,7 @@ export const OUTCOMES_BY_KIND: Record<ReportKind, ReportOutcome[]> = {
   lesson: ['refunded', 'dismissed'],
   review: ['hidden', 'dismissed'],
   profile: ['dismissed'],
+  message: ['hidden', 'dismissed'],
 };
 
 export const applicantSchema = providerProfileSchema.extend({

@@ -45,7 +45,7 @@ export const RECORD_LIMITS = {
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-const storable = z
+export const storable = z
   .string()
   .refine((value) => !UNSTORABLE.test(value), 'Holds a character that is not text');
 

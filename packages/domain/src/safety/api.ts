@@ -13,7 +13,7 @@ export const safetyApi = {
   report: route({
     method: 'POST',
     path: '/reports',
-    summary: 'Report a critique or lesson that you paid for, a review or a profile',
+    summary: 'Report a critique or lesson that you paid for, a review, a profile or a message',
     access: 'user',
     body: newReportSchema,
     response: reportSchema,
@@ -21,7 +21,7 @@ export const safetyApi = {
   myReport: route({
     method: 'GET',
     path: '/reports/about/:id',
-    summary: 'Your latest report about an item, review or profile, or null',
+    summary: 'Your latest report about an item, review, profile or message, or null',
     access: 'user',
     params: idParams,
     response: z.object({ report: reportSchema.nullable() }),
@@ -37,7 +37,7 @@ export const safetyApi = {
   block: route({
     method: 'PUT',
     path: '/me/blocks/:id',
-    summary: 'Block a person: neither of you can find or book the other',
+    summary: 'Block a person: neither of you can find, book or write to the other',
     access: 'user',
     params: idParams,
   }),

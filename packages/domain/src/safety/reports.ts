@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DAY, idSchema, instantSchema, later } from '../core/index.ts';
 
-export const REPORT_KINDS = ['critique', 'lesson', 'review', 'profile'] as const;
+export const REPORT_KINDS = ['critique', 'lesson', 'review', 'profile', 'message'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const REPORT_STATUSES = ['open', 'refunded', 'hidden', 'dismissed'] as const;
@@ -18,7 +18,7 @@ export function isReportable(capturedAt: Date, now: Date): boolean {
 
 export const newReportSchema = z.object({
   kind: z.enum(REPORT_KINDS),
-  /** The critique, lesson or review; for a profile, the provider. */
+  /** The critique, lesson, review or message; for a profile, the provider. */
   targetId: idSchema,
   reason: z.string().trim().min(MIN_REPORT_REASON).max(MAX_REPORT_REASON),
 });

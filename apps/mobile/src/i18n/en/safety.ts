@@ -8,6 +8,7 @@ export const safety = {
       lesson: 'Report a problem',
       review: 'Report review',
       profile: 'Report profile',
+      message: 'Report message',
     },
     about: {
       critique: aboutItem,
@@ -15,6 +16,8 @@ export const safety = {
       review:
         "A person reads your report and can hide the review. Its author isn't told who sent it.",
       profile: "A person reads your report. The provider isn't told who sent it.",
+      message:
+        "A person reads this message and a few on either side of it, and nothing else of your conversation. They can hide it. Its sender isn't told of your report.",
     },
     reason: 'What went wrong?',
     send: 'Send report',
@@ -22,14 +25,14 @@ export const safety = {
     see: 'See your report',
     filed: 'Your report of {{date}}',
     waiting: "You'll get a notification with our answer.",
-    status: { open: 'Open', refunded: 'Refunded', hidden: 'Review hidden', dismissed: 'Closed' },
+    status: { open: 'Open', refunded: 'Refunded', hidden: 'Hidden', dismissed: 'Closed' },
   },
   refunded: 'Refunded on {{date}}',
   block: {
     open: 'Block {{name}}',
     title: 'Block {{name}}?',
     message:
-      "You won't find each other, and no new work can be booked between you. Open critiques are cancelled, and their credits returned. Booked lessons stay. You can unblock them in Settings.",
+      "You won't find or write to each other, and no new work can be booked between you. Open critiques are cancelled, and their credits returned. Booked lessons stay. You can unblock them in Settings.",
     confirm: 'Block',
     done: '{{name}} is blocked',
   },
@@ -41,7 +44,7 @@ export const safety = {
     lifted: '{{name}} is no longer blocked',
     empty: "You haven't blocked anyone",
     emptyHint:
-      'You can block a provider from their profile, and a rider from their critique or lesson.',
+      'You can block a provider from their profile, and a rider from their messages, critique or lesson.',
   },
   errors: {
     already_reported: 'We already have your report.',

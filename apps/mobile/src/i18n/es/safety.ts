@@ -10,6 +10,7 @@ export const safety: typeof english = {
       lesson: 'Reportar un problema',
       review: 'Reportar reseña',
       profile: 'Reportar perfil',
+      message: 'Reportar mensaje',
     },
     about: {
       critique: aboutItem,
@@ -17,6 +18,8 @@ export const safety: typeof english = {
       review:
         'Una persona lee tu reporte y puede ocultar la reseña. Su autor no sabrá quién lo envió.',
       profile: 'Una persona lee tu reporte. El profesional no sabrá quién lo envió.',
+      message:
+        'Una persona lee este mensaje y unos pocos a su alrededor, y nada más de la conversación. Puede ocultarlo. No se avisa de tu reporte a quien lo envió.',
     },
     reason: '¿Qué pasó?',
     send: 'Enviar reporte',
@@ -27,7 +30,7 @@ export const safety: typeof english = {
     status: {
       open: 'Abierto',
       refunded: 'Reembolsado',
-      hidden: 'Reseña oculta',
+      hidden: 'Contenido oculto',
       dismissed: 'Cerrado',
     },
   },
@@ -36,7 +39,7 @@ export const safety: typeof english = {
     open: 'Bloquear a {{name}}',
     title: '¿Bloquear a {{name}}?',
     message:
-      'No se encontrarán ni podrán reservar nada nuevo entre ustedes. Los análisis abiertos se cancelan y sus créditos se devuelven. Las clases reservadas se mantienen. Puedes quitar el bloqueo en Ajustes.',
+      'No se encontrarán ni podrán escribirse ni reservar nada nuevo entre ustedes. Los análisis abiertos se cancelan y sus créditos se devuelven. Las clases reservadas se mantienen. Puedes quitar el bloqueo en Ajustes.',
     confirm: 'Bloquear',
     done: 'Bloqueaste a {{name}}',
   },
@@ -48,7 +51,7 @@ export const safety: typeof english = {
     lifted: 'Desbloqueaste a {{name}}',
     empty: 'No has bloqueado a nadie',
     emptyHint:
-      'Puedes bloquear a un profesional desde su perfil, y a un jinete desde su análisis o su clase.',
+      'Puedes bloquear a un profesional desde su perfil, y a un jinete desde sus mensajes, su análisis o su clase.',
   },
   errors: {
     already_reported: 'Ya tenemos tu reporte.',

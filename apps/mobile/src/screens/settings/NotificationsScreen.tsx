@@ -26,6 +26,8 @@ const ICONS: Record<NotificationTarget['kind'], IconName> = {
   lesson: 'headset-outline',
   reported_review: 'flag-outline',
   reported_profile: 'flag-outline',
+  reported_message: 'flag-outline',
+  thread: 'chatbubble-outline',
   provider_status: 'shield-checkmark-outline',
   wallet: 'wallet-outline',
   earnings: 'cash-outline',

@@ -82,6 +82,7 @@ export async function worldMaker(server: AnyServer, dice: Dice): Promise<() => P
       providerId: [providerId],
       providerIds: [providerId],
       withUserId: [providerId],
+      userId: [providerId, rider.id],
       rideId: [filmed.id, rideId],
       recordId: [rideId, randomUUID()],
       horseId: [horseId],

@@ -3,6 +3,7 @@ import { lessons } from './lessons.ts';
 import { money } from './money.ts';
 import { outcomes } from './outcomes.ts';
 import { people } from './people.ts';
+import { threads } from './threads.ts';
 import { video } from './video.ts';
 
-export const en = { critiques, lessons, money, outcomes, people, video };
+export const en = { critiques, lessons, money, outcomes, people, threads, video };

@@ -1,0 +1,1 @@
+export { unreadByPerson, unreadFromRider } from './unread.ts';

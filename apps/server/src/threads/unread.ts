@@ -1,0 +1,81 @@
+import type { Side } from '@railside/domain/lessons';
+import { and, eq, gt, inArray, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../platform/context.ts';
+import { only, transact } from '../platform/db/database.ts';
+import { announce } from '../platform/realtime/announce.ts';
+import { clearNotice } from './notices.ts';
+import { OTHER_SIDE, pairOf, sideOf, threadOfPair, threadsOf, type Person } from './sides.ts';
+import { messages, threads, type Pair } from './tables.ts';
+
+/** For a provider's list of riders: how many of this rider's messages they have not read. */
+export function unreadFromRider(providerId: string | SQLWrapper, riderId: SQLWrapper): SQL<number> {
+  return sql<number>`coalesce((select unread.provider_unread from threads unread
+    where unread.provider_id = ${providerId} and unread.rider_id = ${riderId}), 0)`;
+}
+
+/** How many unread messages a person has from each of these people. Those with none are left out. */
+export async function unreadByPerson(
+  ctx: Context,
+  person: Person,
+  otherIds: string[],
+): Promise<Map<string, number>> {
+  const side = sideOf(person);
+  const [otherId, unread] = [threads[`${OTHER_SIDE[side]}Id`], threads[`${side}Unread`]];
+  const rows = await ctx.db
+    .select({ otherId, unread })
+    .from(threads)
+    .where(and(threadsOf(person), inArray(otherId, otherIds), gt(unread, 0)));
+  return new Map(rows.map((row) => [row.otherId, row.unread]));
+}
+
+export async function unreadCount(ctx: Context, person: Person): Promise<number> {
+  const unread = threads[`${sideOf(person)}Unread`];
+  const rows = await ctx.db
+    .select({ count: sum(unread) })
+    .from(threads)
+    .where(and(threadsOf(person), sql`${unread} > 0`));
+  return Number(only(rows).count);
+}
+
+/** A place never moves back, so it does not matter in which order a person's devices report it. */
+export async function readUpTo(
+  tx: Context,
+  pair: Pair,
+  side: Side,
+  position = Infinity,
+): Promise<void> {
+  const [thread] = await tx.db
+    .select()
+    .from(threads)
+    .where(threadOfPair(pair))
+    .for('no key update');
+  if (!thread) return;
+  const read = Math.min(position, thread.lastPosition);
+  if (read <= thread[`${side}ReadPosition`]) return;
+  const [readerId, senderId] = [pair[`${side}Id`], pair[`${OTHER_SIDE[side]}Id`]];
+  const unread = await tx.db.$count(
+    messages,
+    and(
+      eq(messages.threadId, thread.id),
+      gt(messages.position, read),
+      eq(messages.kind, 'message'),
+      eq(messages.senderId, senderId),
+    ),
+  );
+  await tx.db
+    .update(threads)
+    .set({ [`${side}ReadPosition`]: read, [`${side}Unread`]: unread })
+    .where(eq(threads.id, thread.id));
+  if (unread === thread[`${side}Unread`]) return;
+  if (unread === 0) await clearNotice(tx, readerId, senderId);
+  await announce(tx, [readerId], 'threads');
+}
+
+export function markRead(
+  ctx: Context,
+  person: Person,
+  otherId: string,
+  position: number,
+): Promise<void> {
+  return transact(ctx, (tx) => readUpTo(tx, pairOf(person, otherId), sideOf(person), position));
+}
