@@ -55,24 +55,36 @@ function clipArgs(options: ClipOptions): string[] {
   ];
 }
 
-/** The path of a clip, a minute of plain H.264 unless told otherwise. It is cached: don't change it. */
-export async function testClip(options: ClipOptions = {}): Promise<string> {
-  const args = clipArgs(options);
-  const { extension = 'mp4' } = options;
-  const name = createHash('sha256').update(JSON.stringify(args)).digest('hex').slice(0, 16);
+/** The path of a file that `make` writes in the folder it is given, once for each `recipe`. */
+export async function cachedClip(
+  recipe: unknown,
+  extension: string,
+  make: (folder: string) => Promise<string>,
+): Promise<string> {
+  const name = createHash('sha256').update(JSON.stringify(recipe)).digest('hex').slice(0, 16);
   const path = join(CACHE, `${name}.${extension}`);
   if (existsSync(path)) return path;
 
-  await mkdir(CACHE, { recursive: true });
   // Test workers may make the same clip at once, so each renames a whole file into place.
-  const draft = join(CACHE, `${randomUUID()}.${extension}`);
+  const folder = join(CACHE, randomUUID());
+  await mkdir(folder, { recursive: true });
   try {
-    await runFfmpeg({ inputs: [], args: [...args, draft], timeoutMs: 10 * MINUTE });
-    await rename(draft, path);
+    await rename(await make(folder), path);
   } finally {
-    await rm(draft, { force: true });
+    await rm(folder, { force: true, recursive: true });
   }
   return path;
+}
+
+/** The path of a clip, a minute of plain H.264 unless told otherwise. It is cached: don't change it. */
+export function testClip(options: ClipOptions = {}): Promise<string> {
+  const args = clipArgs(options);
+  const { extension = 'mp4' } = options;
+  return cachedClip(args, extension, async (folder) => {
+    const draft = join(folder, `clip.${extension}`);
+    await runFfmpeg({ inputs: [], args: [...args, draft], timeoutMs: 10 * MINUTE });
+    return draft;
+  });
 }
 
 /** Reads a frame's number, given the brightness (0 to 255) at a point (0 to 1) of the picture. */

@@ -183,6 +183,8 @@ export const rideServerFieldsSchema = z.object({
   uploadFault: z.string().nullish(),
   playable: z.boolean().optional(),
   thumbnailKey: z.string().nullish(),
+  /** Absent until a close-up has been asked for. `none` is a video that has been looked at and has none. */
+  closeUp: z.enum(['pending', 'ready', 'none']).nullish(),
   /** The ride had a video that the backup lacked when the server was restored. */
   videoLost: z.boolean().optional(),
   /** Its video is the replay of the lesson in `lessonId`. */
