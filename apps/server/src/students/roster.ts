@@ -8,6 +8,7 @@ import type { Answer } from '../platform/http/endpoint.ts';
 import { derivedColumns } from '../providers/profiles.ts';
 import { listedIn, providerProfiles } from '../providers/tables.ts';
 import { blockedWith, notBlocked } from '../safety/blocks.ts';
+import { unreadFromRider } from '../threads/index.ts';
 import { lessonDates } from './history.ts';
 import { openHomeworkCounts } from './homework.ts';
 import { coachings, type Pair } from './tables.ts';
@@ -20,7 +21,7 @@ function selectStudents(ctx: Context, providerId: string, which: SQL | undefined
       firstAt: coachings.firstAt,
       latestAt: coachings.latestAt,
       ...lessonDates(ctx),
-      unread: sql<number>`0`,
+      unread: unreadFromRider(providerId, coachings.riderId),
       blocked: sql<boolean>`${coachings.riderId} in ${blockedWith(providerId)}`,
     })
     .from(coachings)

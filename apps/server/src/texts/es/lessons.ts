@@ -29,8 +29,8 @@ export const lessons: typeof english = {
   },
   calendar: {
     feed: 'Clases de Railside',
-    kept: 'Esta hora está guardada para tu clase fija. Aún no está reservada.',
     title: 'Clase de equitación con {{name}}',
+    kept: 'Esta hora está guardada para tu clase fija. Aún no está reservada.',
     howToJoin: 'Entra desde la app de Railside. La sala abre 5 minutos antes del inicio.',
   },
 };
