@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { AppState, NativeModules } from 'react-native';
+import { AppState, Dimensions, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { RNBackgroundActions } from './fakes/backgroundService';
 import { InCallManager } from './fakes/inCallManager';
@@ -39,6 +39,10 @@ jest.mock('expo-speech', () => require('./fakes/speech'));
 // These libraries run their own JavaScript, over a fake of their native half.
 Object.assign(NativeModules, { InCallManager, RNBackgroundActions, WebRTCModule });
 AppState.currentState = 'active';
+
+// React Native's own stand-in is the size of a tablet.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
 
 // Conditions are waited for patiently, so that a busy machine fails nothing.
 configure({ asyncUtilTimeout: 15_000 });

@@ -16,6 +16,7 @@ export { ListRow } from './layout/ListRow';
 export { MonthCalendar, PeriodBanner } from './calendar/MonthCalendar';
 export { ErrorNotice, Notice } from './feedback/Notice';
 export { PagedList } from './layout/PagedList';
+export { useIsSelected, usePane } from './layout/panes';
 export { PermissionNotice } from './feedback/PermissionNotice';
 export { Pill, type Tone } from './display/Pill';
 export { ProgressBar } from './feedback/ProgressBar';

@@ -10,8 +10,16 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-export const RIDER_TABS = ['Home', 'Horses', 'Find', 'Coaching', 'Wallet'] as const;
-export const PROVIDER_TABS = ['Queue', 'Lessons', 'Earnings', 'You'] as const;
+/** In the rail's order. A phone's bar holds five, and its header leads to Messages. */
+export const RIDER_TABS = ['Home', 'Horses', 'Find', 'Coaching', 'Messages', 'Wallet'] as const;
+export const PROVIDER_TABS = [
+  'Queue',
+  'Lessons',
+  'Students',
+  'Messages',
+  'Earnings',
+  'You',
+] as const;
 
 export type TabName = (typeof RIDER_TABS)[number] | (typeof PROVIDER_TABS)[number];
 export type TabParams = Record<Exclude<TabName, 'Coaching'>, undefined> & {
@@ -47,6 +55,8 @@ export type StackParams = {
   RidePlayer: { rideId: string };
   CompareRides: { rideId: string };
   RecordRide: { rideId?: string } | undefined;
+
+  Thread: { userId: string };
 
   Provider: { providerId: string };
   Application: undefined;

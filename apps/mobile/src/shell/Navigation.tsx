@@ -3,11 +3,21 @@ import {
   DarkTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigatorProps,
+} from '@react-navigation/native-stack';
+import {
+  Fragment,
+  useMemo,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { usePane } from '../components/layout/panes';
 import { useTranslation } from '../i18n';
 import { useTheme } from '../theme';
-import { itemOf, screenPerItem } from './items';
+import { itemOf, screenPerItem } from '../navigation/items';
 import { linkingFrom } from './linking';
 import type { StackParams } from '../navigation/routes';
 
@@ -17,13 +27,20 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 
 interface Props extends PropsWithChildren {
   first: keyof StackParams;
+  navigator?: ComponentType<NativeStackNavigatorProps>;
   onReady?: () => void;
 }
 
 /** A stack of `Stack.Screen`s. Screens draw their own headers. */
-export function Navigation({ first, onReady, children }: Props): ReactElement {
+export function Navigation({
+  first,
+  navigator: Navigator = Stack.Navigator as ComponentType<NativeStackNavigatorProps>,
+  onReady,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { wide } = usePane();
   const linking = useMemo(() => linkingFrom(first), [first]);
   const theme = useMemo(
     () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } }),
@@ -37,9 +54,9 @@ export function Navigation({ first, onReady, children }: Props): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={onReady}
     >
-      <Stack.Navigator
+      <Navigator
         initialRouteName={first}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
         UNSTABLE_router={screenPerItem}
         // However a screen comes to another item, nothing typed for the last one stays in it.
         screenLayout={({ route, children: screen }) => (
@@ -47,7 +64,7 @@ export function Navigation({ first, onReady, children }: Props): ReactElement {
         )}
       >
         {children}
-      </Stack.Navigator>
+      </Navigator>
     </NavigationContainer>
   );
 }

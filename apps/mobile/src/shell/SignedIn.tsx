@@ -5,6 +5,7 @@ import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
 import { RememberedQueries } from '../services/account/RememberedQueries';
 import { useUser } from '../context/session';
 import { areas } from './areas';
+import { DeskNavigator } from './DeskNavigator';
 import { Navigation, Stack } from './Navigation';
 import type { StackParams } from '../navigation/routes';
 import { ProviderTabs, RiderTabs } from './Tabs';
@@ -21,7 +22,7 @@ export function SignedIn(): ReactElement {
     <RememberedQueries>
       <AccountProviders>
         <RoleProviders>
-          <Navigation first="Tabs" onReady={() => setReady(true)}>
+          <Navigation first="Tabs" navigator={DeskNavigator} onReady={() => setReady(true)}>
             <Stack.Screen name="Tabs" component={role === 'rider' ? RiderTabs : ProviderTabs} />
             {screens
               .filter(([, { only }]) => !only || only === role)

@@ -2,22 +2,11 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '../components';
+import { Icon, Text, Touchable } from '../components';
 import { useTranslation } from '../i18n';
 import { makeStyles, useTheme } from '../theme';
 import type { TabName } from '../navigation/routes';
-
-const ICONS: Record<TabName, IconName> = {
-  Home: 'home-outline',
-  Horses: 'horse',
-  Find: 'search-outline',
-  Coaching: 'calendar-outline',
-  Wallet: 'wallet-outline',
-  Queue: 'film-outline',
-  Lessons: 'calendar-outline',
-  Earnings: 'stats-chart-outline',
-  You: 'person-outline',
-};
+import { TAB_ICONS } from './tabIcons';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +19,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
+          // The header leads to Messages, which leaves five tabs for the bar.
+          if (name === 'Messages') return null;
           const selected = index === state.index;
           const color = selected ? 'ink' : 'idleTab';
           const label = t(`common.tabs.${name as TabName}`);
@@ -45,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.navigate(name);
               }}
             >
-              <Icon name={ICONS[name as TabName]} color={color} />
+              <Icon name={TAB_ICONS[name as TabName]} color={color} />
               <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {label}
               </Text>

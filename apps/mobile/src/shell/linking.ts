@@ -21,6 +21,8 @@ const screens = {
       Wallet: 'wallet',
       Queue: 'queue',
       Lessons: 'lessons',
+      Students: 'students',
+      Messages: 'messages',
       Earnings: 'earnings',
       You: 'you',
     },
@@ -44,6 +46,8 @@ const screens = {
   RidePlayer: 'rides/:rideId/play',
   CompareRides: 'rides/:rideId/compare',
   RecordRide: 'record',
+
+  Thread: 'messages/:userId',
 
   Provider: 'providers/:providerId',
   Application: 'application',

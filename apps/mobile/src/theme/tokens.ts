@@ -13,6 +13,8 @@ const colors = {
   /** Dims a live picture under large words, and leaves it visible. */
   veil: 'rgba(3, 10, 23, 0.66)',
   video: '#000000',
+  /** Lies over whatever a pointer rests on. */
+  hover: 'rgba(91, 157, 255, 0.14)',
   clear: 'transparent',
 
   ink: '#FFFFFF',
@@ -98,8 +100,22 @@ export const theme = {
     dialog: 420,
     /** The widest that a page's column grows, on tablets and laptops. */
     column: 640,
+    /** The widest that a page of two columns grows. */
+    widePage: 1080,
+    /** A window this wide and this tall has the rail. */
+    tablet: 720,
+    tabletHeight: 500,
+    /** A window this wide has the rail at any height: no phone is as long. */
+    widerThanPhones: 1000,
+    /** From this width the rail has room for labels beside its icons. */
+    laptop: 1200,
+    rail: 84,
+    roomyRail: 224,
+    /** A list beside its detail takes this share of the room, up to `listPane`. */
+    listShare: 0.47,
+    listPane: 400,
   },
-  opacity: { pressed: 0.7, disabled: 0.45 },
+  opacity: { hovered: 0.92, pressed: 0.7, disabled: 0.45 },
   motion: { staggerMs: 70, rise: 14 },
 } as const;
 

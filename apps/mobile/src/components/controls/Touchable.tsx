@@ -9,7 +9,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   repeatable?: boolean;
 }
 
-/** Anything that can be pressed: a button by role, thumb-sized, and dimmed under the thumb. */
+/** Anything that can be pressed: a button by role, thumb-sized, lit under a pointer and dimmed under the thumb. */
 export function Touchable({
   style,
   disabled,
@@ -23,9 +23,10 @@ export function Touchable({
       role="button"
       disabled={disabled}
       onPress={onPress && guardTaps(onPress, repeatable)}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,
         style,
+        hovered && styles.hovered,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -34,8 +35,10 @@ export function Touchable({
   );
 }
 
-const useStyles = makeStyles(({ size, opacity }) => ({
+const useStyles = makeStyles(({ colors, radius, size, opacity }) => ({
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  // A shadow, since it tints any fill and follows any corner.
+  hovered: { opacity: opacity.hovered, boxShadow: `inset 0 0 0 ${radius.round}px ${colors.hover}` },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 }));

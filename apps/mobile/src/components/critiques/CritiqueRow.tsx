@@ -6,6 +6,7 @@ import { formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row } from '../layout/Layout';
 import { ListRow } from '../layout/ListRow';
+import { useIsSelected } from '../layout/panes';
 import { RideThumbnail } from '../media/RideThumbnail';
 import { Pill } from '../display/Pill';
 import { Text } from '../display/Text';
@@ -29,6 +30,7 @@ export function CritiqueRow({ critique, now }: Props): ReactElement {
       title={coaching ? critique.riderName : critique.providerName}
       subtitle={critiqueTitle(critique)}
       thumbnail={<RideThumbnail thumbnailKey={critique.posterKey} />}
+      selected={useIsSelected('Critique', { critiqueId: id })}
       onPress={() => navigation.navigate('Critique', { critiqueId: id })}
     >
       {coaching && !!expiresAt && !!questions && (

@@ -11,13 +11,29 @@ interface CardProps extends ViewProps {
   flush?: boolean;
   /** Near-white, for people. Its text takes `inkOnLight` and `secondaryOnLight`. */
   light?: boolean;
+  /** Its screen is open beside the list that it is in. */
+  selected?: boolean;
 }
 
-export function Card({ onPress, flush, light, style, ...props }: CardProps): ReactElement {
+export function Card({
+  onPress,
+  flush,
+  light,
+  selected,
+  style,
+  ...props
+}: CardProps): ReactElement {
   const styles = useStyles();
-  const look = [styles.card, flush && styles.flush, light && styles.light, style];
+  const look = [
+    styles.card,
+    flush && styles.flush,
+    light && styles.light,
+    style,
+    selected && styles.selected,
+    selected && !light && styles.lit,
+  ];
   return onPress ? (
-    <Touchable onPress={onPress} style={look} {...props} />
+    <Touchable onPress={onPress} aria-current={selected || undefined} style={look} {...props} />
   ) : (
     <View style={look} {...props} />
   );
@@ -52,6 +68,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   },
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
   light: { backgroundColor: colors.peopleCard },
+  selected: { boxShadow: `0 0 0 ${size.frame}px ${colors.accent}` },
+  lit: { backgroundColor: colors.field },
   frame: { padding: size.frame, borderRadius: radius.card },
   framed: { borderRadius: radius.card - size.frame, flexGrow: 1, flexShrink: 1 },
 }));

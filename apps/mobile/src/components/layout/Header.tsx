@@ -1,37 +1,34 @@
 import { useRoute } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../api/hooks';
 import { useUnreadCount } from '../../api/notifications';
-import { useWallet } from '../../api/wallet';
-import { UserContext, useUser } from '../../context/session';
+import { UserContext } from '../../context/session';
 import { useTranslation } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
-import { openTab, useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { makeStyles, useTheme } from '../../theme';
-import { Avatar } from '../display/Avatar';
 import { IconButton } from '../controls/Button';
-import { Column, Row } from './Layout';
 import { Text } from '../display/Text';
-import { Touchable } from '../controls/Touchable';
+import { DeskContext } from './panes';
+import { usePageWidth } from './pageWidth';
 
-function Bar({ children }: PropsWithChildren): ReactElement {
+export function HeaderBar({ children }: PropsWithChildren): ReactElement {
   const { gradients } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const maxWidth = usePageWidth();
   const styles = useStyles();
   return (
     <LinearGradient
       colors={gradients.chrome}
       style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, { maxWidth }]}>{children}</View>
     </LinearGradient>
   );
 }
 
-function Bell(): ReactElement {
+export function Bell(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const count = useUnreadCount();
@@ -48,67 +45,7 @@ function Bell(): ReactElement {
   );
 }
 
-function CreditPill(): ReactElement | null {
-  const { t } = useTranslation();
-  const { gradients, size } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const navigation = useAppNavigation();
-  const count = useWallet().data?.available;
-  const styles = useStyles();
-  if (count === undefined) return null;
-  const label = t('common.credits', { count });
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={() => openTab(navigation, 'Wallet')}
-      style={styles.credits}
-    >
-      <LinearGradient colors={gradients.primary} start={[0, 0]} end={[1, 1]} style={styles.pill}>
-        <Text variant="label" center maxFontSizeMultiplier={1.3}>
-          {width / fontScale < size.narrow ? formatNumber(count) : label}
-        </Text>
-      </LinearGradient>
-    </Touchable>
-  );
-}
-
-/** The header of the tabs: who is signed in, and what they have to spend. */
-export function AccountHeader(): ReactElement {
-  const { t } = useTranslation();
-  const { displayName, role } = useUser();
-  const navigation = useAppNavigation();
-  const online = useOnline();
-  const styles = useStyles();
-  return (
-    <Bar>
-      <Row grow gap="sm" style={styles.identity}>
-        <Avatar name={displayName} size="avatarSmall" />
-        <Column grow gap="xxs">
-          <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {displayName}
-          </Text>
-          <Text
-            variant="caption"
-            color={online ? 'accent' : 'waiting'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {online ? t(`common.roles.${role ?? 'rider'}`) : t('common.noSignal')}
-          </Text>
-        </Column>
-      </Row>
-      <Bell />
-      <IconButton
-        icon="settings-outline"
-        label={t('common.settings')}
-        onPress={() => navigation.navigate('Settings')}
-      />
-      {role === 'rider' && <CreditPill />}
-    </Bar>
-  );
-}
-
-/** The header of every other screen. `actions` take the bell's place. */
+/** The header of every screen but the tabs. `actions` take the bell's place. */
 export function BackHeader({
   title,
   actions,
@@ -118,18 +55,22 @@ export function BackHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { name } = useRoute();
-  const hasBell = !!use(UserContext)?.role && name !== 'Notifications';
+  const { key, name } = useRoute();
+  const { rail, first } = use(DeskContext);
+  const hasBell = !!use(UserContext)?.role && !rail && name !== 'Notifications';
+  const hasBack = first?.key !== key;
   const styles = useStyles();
   return (
-    <Bar>
-      <IconButton
-        icon="chevron-back"
-        color="ink"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <View style={styles.title}>
+    <HeaderBar>
+      {hasBack && (
+        <IconButton
+          icon="chevron-back"
+          color="ink"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <View style={[styles.title, !hasBack && styles.leading]}>
         {!!title && (
           <Text variant="button" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title}
@@ -137,7 +78,7 @@ export function BackHeader({
         )}
       </View>
       {actions ?? (hasBell && <Bell />)}
-    </Bar>
+    </HeaderBar>
   );
 }
 
@@ -148,12 +89,11 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: size.column,
     minHeight: size.header,
     paddingHorizontal: space.sm,
   },
-  identity: { paddingLeft: space.gap },
   title: { flex: 1, paddingHorizontal: space.xs },
+  leading: { paddingLeft: space.gap },
   unread: {
     position: 'absolute',
     top: space.sm,
@@ -163,11 +103,5 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.fault,
     pointerEvents: 'none',
-  },
-  credits: { marginLeft: space.xs, marginRight: space.gap },
-  pill: {
-    borderRadius: radius.round,
-    paddingHorizontal: space.gap,
-    paddingVertical: space.sm - space.xxs,
   },
 }));

@@ -19,6 +19,8 @@ interface Props extends PropsWithChildren {
   trailing?: ReactNode;
   /** `ruled` is unboxed, over a hairline; `light` is a person's card. */
   variant?: 'card' | 'ruled' | 'light';
+  /** Its screen is open beside the list: see `useIsSelected`. */
+  selected?: boolean;
   onPress?: () => void;
   testID?: string;
 }
@@ -33,6 +35,7 @@ export function ListRow({
   thumbnail,
   trailing,
   variant = 'card',
+  selected,
   onPress,
   testID,
   children,
@@ -44,6 +47,7 @@ export function ListRow({
     <Card
       flush
       light={light}
+      selected={selected}
       onPress={onPress}
       testID={testID}
       style={[styles.row, variant === 'ruled' && styles.ruled]}

@@ -1,11 +1,14 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardScrollView } from '../../device/ui/keyboard';
 import { PROVIDER_TABS, RIDER_TABS } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
-import { AccountHeader, BackHeader } from './Header';
+import { AccountHeader } from './AccountHeader';
+import { BackHeader } from './Header';
+import { PageWidthContext, usePageWidth, type PageWidth } from './pageWidth';
+import { DeskContext } from './panes';
 import { Row } from './Layout';
 import { Text } from '../display/Text';
 import { useRefreshControl } from './useRefreshControl';
@@ -27,7 +30,7 @@ interface Props extends PropsWithChildren {
 
 /** The padded, centred column that a page's content sits in. */
 export function usePageStyle(): ViewProps['style'] {
-  return useStyles().page;
+  return [useStyles().page, { maxWidth: usePageWidth() }];
 }
 
 /** A tab's large title. A tab made of a list puts this in the list's header. */
@@ -49,7 +52,7 @@ export function PageTitle({
   );
 }
 
-export function Screen({
+function Page({
   title,
   actions,
   scroll = true,
@@ -59,7 +62,8 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const { name } = useRoute();
-  const focused = useIsFocused();
+  const { rail, tab = name } = use(DeskContext);
+  const page = usePageStyle();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const styles = useStyles();
@@ -67,20 +71,27 @@ export function Screen({
   // A provider's set-up steps stand in for the tabs, and have nothing to go back to either.
   const root = inTabs || name === 'Tabs';
   const pageTitle = root && !!title && <PageTitle title={title} actions={actions} />;
+  // The rail holds all that the account's header does.
+  const bar = header && !(root && rail);
   const safe = {
-    paddingTop: header ? 0 : insets.top,
-    paddingBottom: inTabs ? 0 : insets.bottom,
+    paddingTop: bar ? 0 : insets.top,
+    paddingBottom: inTabs && !rail ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
   return (
     // A browser keeps other tabs' pages under this one, where the Tab key would still reach them.
-    <View style={[styles.screen, inTabs && !focused && styles.hidden]}>
-      {header && (root ? <AccountHeader /> : <BackHeader title={title} actions={actions} />)}
+    <View style={[styles.screen, inTabs && tab !== name && styles.hidden]}>
+      {bar &&
+        (root ? (
+          <AccountHeader messages={inTabs} />
+        ) : (
+          <BackHeader title={title} actions={actions} />
+        ))}
       <View style={[styles.fill, safe]}>
         {scroll ? (
           <KeyboardScrollView
-            contentContainerStyle={styles.page}
+            contentContainerStyle={page}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             tabIndex={0}
@@ -90,17 +101,28 @@ export function Screen({
           </KeyboardScrollView>
         ) : (
           <>
-            {pageTitle && <View style={[styles.page, styles.fixedTitle]}>{pageTitle}</View>}
+            {pageTitle && <View style={[page, styles.fixedTitle]}>{pageTitle}</View>}
             {children}
           </>
         )}
         {!!footer && (
           <View style={styles.rule}>
-            <View style={[styles.page, styles.footer]}>{footer}</View>
+            <View style={[page, styles.footer]}>{footer}</View>
           </View>
         )}
       </View>
     </View>
+  );
+}
+
+export function Screen({
+  width = 'column',
+  ...props
+}: Props & { width?: PageWidth }): ReactElement {
+  return (
+    <PageWidthContext value={width}>
+      <Page {...props} />
+    </PageWidthContext>
   );
 }
 
@@ -111,7 +133,6 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   page: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: size.column,
     alignSelf: 'center',
     paddingHorizontal: space.gutter,
     paddingTop: space.card,

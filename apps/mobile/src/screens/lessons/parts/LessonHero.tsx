@@ -68,11 +68,12 @@ function WayIn({ lesson, now }: { lesson: Lesson; now: number }): ReactElement |
 interface Props {
   lesson: Lesson;
   heading: string;
+  selected?: boolean;
   /** Makes the lesson's lines a link. */
   onOpen?: () => void;
 }
 
-export function LessonHero({ lesson, heading, onOpen }: Props): ReactElement {
+export function LessonHero({ lesson, heading, selected, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const side = useSide();
   const now = useNow(SECOND);
@@ -96,7 +97,7 @@ export function LessonHero({ lesson, heading, onOpen }: Props): ReactElement {
     </Row>
   );
   return (
-    <GradientFrame>
+    <GradientFrame selected={selected}>
       <Row wrap justify="space-between">
         <Text variant="label" color="accent">
           {heading}

@@ -1,6 +1,6 @@
 import { canJoin, isFinishedFor, type Lesson } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
-import { ListRow, Pill } from '../../../components';
+import { ListRow, Pill, useIsSelected } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -16,15 +16,19 @@ export function LessonRow({ lesson, next }: { lesson: Lesson; next?: boolean }):
   const side = useSide();
   const now = useNow();
   const open = (): void => navigation.navigate('Lesson', { lessonId: lesson.id });
+  const selected = useIsSelected('Lesson', { lessonId: lesson.id });
   const joinable = lesson.reason === null && canJoin(lesson, now);
   if ((next || joinable) && !isFinishedFor(lesson, side)) {
-    return <LessonHero lesson={lesson} heading={t('lessons.next')} onOpen={open} />;
+    return (
+      <LessonHero lesson={lesson} heading={t('lessons.next')} selected={selected} onOpen={open} />
+    );
   }
   return (
     <ListRow
       leading={<OtherAvatar lesson={lesson} />}
       title={formatDayTime(lesson.startAt)}
       subtitle={lessonDetails(lesson, side)}
+      selected={selected}
       onPress={open}
     >
       <Pill {...standing(lesson, side, now)} />
