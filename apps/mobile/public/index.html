@@ -20,6 +20,12 @@
         display: flex;
         flex-direction: column;
       }
+      /* The keyboard's place. It is drawn inside a control, since lists and cards clip their edges. */
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid #fff !important;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #0057ff !important;
+      }
     </style>
   </head>
   <body>

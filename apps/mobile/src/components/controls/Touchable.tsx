@@ -25,8 +25,8 @@ export function Touchable({
       onPress={onPress && guardTaps(onPress, repeatable)}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,
-        style,
         hovered && styles.hovered,
+        style,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -38,7 +38,11 @@ export function Touchable({
 const useStyles = makeStyles(({ colors, radius, size, opacity }) => ({
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
   // A shadow, since it tints any fill and follows any corner.
-  hovered: { opacity: opacity.hovered, boxShadow: `inset 0 0 0 ${radius.round}px ${colors.hover}` },
+  hovered: {
+    borderRadius: radius.sm,
+    opacity: opacity.hovered,
+    boxShadow: `inset 0 0 0 ${radius.round}px ${colors.hover}`,
+  },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 }));

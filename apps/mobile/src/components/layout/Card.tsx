@@ -68,8 +68,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   },
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
   light: { backgroundColor: colors.peopleCard },
-  selected: { boxShadow: `0 0 0 ${size.frame}px ${colors.accent}` },
-  lit: { backgroundColor: colors.field },
+  selected: { outlineWidth: size.frame, outlineStyle: 'solid', outlineColor: colors.accent },
+  lit: { backgroundColor: colors.panel },
   frame: { padding: size.frame, borderRadius: radius.card },
   framed: { borderRadius: radius.card - size.frame, flexGrow: 1, flexShrink: 1 },
 }));
