@@ -18,6 +18,7 @@ import { providers } from './providers/routes.ts';
 import { providerReviews } from './reviews/routes.ts';
 import { rooms } from './rooms/routes.ts';
 import { messageThreads } from './threads/routes.ts';
+import { standingLessons } from './series/routes.ts';
 import { wallet } from './wallet/routes.ts';
 
 /**
@@ -28,6 +29,7 @@ export const SUBJECTS: readonly Subject[] = [
   status,
   accounts,
   providers,
+  standingLessons,
   liveLessons,
   rooms,
   providerReviews,

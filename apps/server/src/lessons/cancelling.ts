@@ -2,9 +2,9 @@ import { Refusal, idSchema } from '@railside/domain/core';
 import {
   cancellation,
   isCalledOff,
+  isCharged,
   lessonTimes,
   outcomeReasonSchema,
-  OUTCOMES,
   type CancelRequest,
   type OutcomeReason,
   type Side,
@@ -28,6 +28,19 @@ function tooLate({ talkedSec }: LessonRow, side: Side): Refusal {
     : lessonOver();
 }
 
+/** Refuses cancellations that together cost more than the rider was warned of. */
+export function assertCostAgreed(
+  cancellations: { lesson: LessonRow; reason: OutcomeReason }[],
+  agreed = 0,
+): void {
+  const cost = cancellations
+    .filter(isCharged)
+    .reduce((sum, { lesson }) => sum + lesson.priceCredits, 0);
+  if (cost <= agreed) return;
+  const warning = `Cancelling now costs ${cost} credits. Send that as costCredits to go ahead.`;
+  throw new Refusal(409, 'cancel_costs', warning, { cost });
+}
+
 export function cancel(
   ctx: Context,
   person: Person,
@@ -41,11 +54,7 @@ export function cancel(
     const side = sideOf(lesson, person);
     const reason = cancellation(lesson, side, tx.clock.now().getTime());
     if (!reason) throw tooLate(lesson, side);
-    const cost = OUTCOMES[reason].credits === 'captured' ? lesson.priceCredits : 0;
-    if (cost > (costCredits ?? 0)) {
-      const warning = `Cancelling now costs ${cost} credits. Send that as costCredits to go ahead.`;
-      throw new Refusal(409, 'cancel_costs', warning, { cost });
-    }
+    assertCostAgreed([{ lesson, reason }], costCredits);
     // Nobody's words reach a person across a block.
     const { accessEnded } = await viewOf(tx, id);
     await conclude(tx, lesson, reason, accessEnded ? '' : message);

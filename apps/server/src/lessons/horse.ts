@@ -10,7 +10,11 @@ import { lessons, type LessonRow } from './tables.ts';
 type LessonHorse = Pick<LessonRow, 'horseId' | 'horseName'>;
 
 /** No horse, if this one is deleted or someone else's. */
-async function findHorse(tx: Context, riderId: string, id?: string | null): Promise<LessonHorse> {
+export async function findHorse(
+  tx: Context,
+  riderId: string,
+  id?: string | null,
+): Promise<LessonHorse> {
   const horse = id ? await findRecord(tx, riderId, 'horse', id) : undefined;
   return { horseId: horse?.id ?? null, horseName: horse?.name ?? null };
 }

@@ -6,17 +6,20 @@ import type { Values } from '../texts/translate.ts';
 import { outcomeWords } from './outcome-words.ts';
 import type { LessonRow } from './tables.ts';
 
-/** Tells one side something about a lesson. `text` is given the other person's name, and the start. */
-async function tell(
+/**
+ * Tells one side something about a lesson, or about a time that may become one. `text` is given the
+ * other person's name, and the start.
+ */
+export async function tell(
   ctx: Context,
-  lesson: LessonRow,
+  lesson: Pick<LessonRow, 'id' | 'riderId' | 'providerId' | 'startAt'>,
   side: Side,
   text: (about: Values) => Notice['text'],
-  once?: string,
+  data?: Partial<Notice['data']>,
 ): Promise<void> {
   const other = await userById(ctx, side === 'rider' ? lesson.providerId : lesson.riderId);
   await notify(ctx, lesson[`${side}Id`], {
-    data: { kind: 'lesson', id: lesson.id, once },
+    data: { kind: 'lesson', id: lesson.id, ...data },
     text: text({ side, name: other.displayName, start: lesson.startAt }),
   });
 }
@@ -31,7 +34,9 @@ export function tellMoved(ctx: Context, lesson: LessonRow, from: Date): Promise<
 
 export async function tellReminder(ctx: Context, lesson: LessonRow): Promise<void> {
   for (const side of sideSchema.options) {
-    await tell(ctx, lesson, side, (about) => worded('lessons.reminder', about), reminderId(lesson));
+    await tell(ctx, lesson, side, (about) => worded('lessons.reminder', about), {
+      once: reminderId(lesson),
+    });
   }
 }
 
@@ -52,4 +57,9 @@ export async function tellOutcome(
 
 export function tellWrapUp(ctx: Context, lesson: LessonRow): Promise<void> {
   return tell(ctx, lesson, 'rider', (about) => worded('lessons.wrapUp', about));
+}
+
+export function tellWaived(ctx: Context, lesson: LessonRow): Promise<void> {
+  const price = lesson.priceCredits;
+  return tell(ctx, lesson, 'rider', (about) => worded('lessons.waived', { ...about, price }));
 }

@@ -25,6 +25,7 @@ import { followHorses } from './horse.ts';
 import { lessonItems } from './items.ts';
 import { briefOf, changeNote, notesOf, sendWrapUp } from './notes.ts';
 import { listLessons, readLesson, viewOf } from './reading.ts';
+import { waiveFee } from './refunds.ts';
 import { lessonJobs } from './settling.ts';
 import { listSlots, nextFreeSlots } from './slots.ts';
 import { lessons } from './tables.ts';
@@ -60,6 +61,7 @@ export const liveLessons: Subject = {
     serve(lessonsApi.cancel, (ctx, { user, params, body }) =>
       cancel(ctx, user, params.id, body ?? {}),
     ),
+    serve(lessonsApi.waive, (ctx, { user, params }) => waiveFee(ctx, user, params.id)),
     serve(lessonsApi.calendarLink, async (ctx, { user, params }) => ({
       url: await calendarLink(ctx, user, params.id),
     })),

@@ -19,7 +19,7 @@ import { announce } from '../platform/realtime/announce.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import { hideReview } from '../reviews/service.ts';
 import { tellOfEarning } from '../safety/notices.ts';
-import type { ReportRow } from '../safety/reports.ts';
+import { closeReports, type ReportRow } from '../safety/reports.ts';
 import { reports } from '../safety/tables.ts';
 import { messageInContext, removeMessage } from '../threads/reported.ts';
 import { findCharge, tellOfRefund } from './charges.ts';
@@ -68,21 +68,6 @@ export async function reportedMessages(
 
 function targetOf({ kind, targetId }: ReportRow): NotificationTarget {
   return { kind: isItemKind(kind) ? kind : `reported_${kind}`, id: targetId };
-}
-
-/** Closes the open reports that match, and returns them. */
-function closeReports(
-  tx: Context,
-  which: { id: string } | { targetId: string },
-  status: ReportOutcome,
-  answer: string,
-): Promise<ReportRow[]> {
-  const match = 'id' in which ? eq(reports.id, which.id) : eq(reports.targetId, which.targetId);
-  return tx.db
-    .update(reports)
-    .set({ status, answer })
-    .where(and(match, eq(reports.status, 'open')))
-    .returning();
 }
 
 async function answerReporters(tx: Context, closed: ReportRow[], answer: string): Promise<void> {

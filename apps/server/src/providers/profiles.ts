@@ -16,7 +16,7 @@ import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
-import { providerSuspended } from './events.ts';
+import { pricesChanged, providerSuspended } from './events.ts';
 import { decisionNotice } from './notices.ts';
 import { providerProfiles } from './tables.ts';
 
@@ -99,6 +99,14 @@ export async function changeApproved(
     throw new Refusal(403, 'not_approved', 'Only approved providers can do that.');
   await announce(ctx, [userId], 'providers');
   return profileOf(ctx, userId);
+}
+
+export function setPrices(ctx: Context, userId: string, prices: Pricing): Promise<Profile> {
+  return transact(ctx, async (tx) => {
+    const profile = await changeApproved(tx, userId, prices);
+    await emit(tx, pricesChanged, userId);
+    return profile;
+  });
 }
 
 /** `note` is what was checked, for an approval, and otherwise the reason. */

@@ -8,7 +8,7 @@ import type { Subject } from '../platform/subject.ts';
 import { reportTargetAsked } from '../safety/events.ts';
 import { providerSuspended } from './events.ts';
 import { sendPortrait, withPortrait } from './portraits.ts';
-import { apply, changeApproved, findProfile } from './profiles.ts';
+import { apply, changeApproved, findProfile, setPrices } from './profiles.ts';
 import { reportedProfile } from './reported.ts';
 import { listedProvider, searchProviders } from './search.ts';
 import { providerProfiles } from './tables.ts';
@@ -29,7 +29,7 @@ export const providers: Subject = {
     serve(providersApi.edit, (ctx, { user, body }) =>
       withPortrait(ctx, user.id, body.photoKey, (tx) => changeApproved(tx, user.id, body)),
     ),
-    serve(providersApi.setPrices, (ctx, { user, body }) => changeApproved(ctx, user.id, body)),
+    serve(providersApi.setPrices, (ctx, { user, body }) => setPrices(ctx, user.id, body)),
   ],
   listeners: [
     on(reportTargetAsked, reportedProfile),

@@ -48,3 +48,18 @@ export async function latestReport(
     .limit(1);
   return report;
 }
+
+/** Closes the open reports that match, and returns them. */
+export function closeReports(
+  tx: Context,
+  which: { id: string } | { targetId: string },
+  status: Exclude<ReportRow['status'], 'open'>,
+  answer: string,
+): Promise<ReportRow[]> {
+  const match = 'id' in which ? eq(reports.id, which.id) : eq(reports.targetId, which.targetId);
+  return tx.db
+    .update(reports)
+    .set({ status, answer })
+    .where(and(match, eq(reports.status, 'open')))
+    .returning();
+}

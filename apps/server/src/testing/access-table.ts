@@ -12,6 +12,7 @@ import { recordsApi as records } from '@railside/domain/records';
 import { reviewsApi as reviews } from '@railside/domain/reviews';
 import { roomsApi as rooms } from '@railside/domain/rooms';
 import { safetyApi as safety } from '@railside/domain/safety';
+import { proposalsApi as proposals, seriesApi as series } from '@railside/domain/series';
 import { statusApi } from '@railside/domain/status';
 import {
   calendarFeedApi,
@@ -65,6 +66,11 @@ const ofOwner = (w: World) => ({ params: { userId: w.owner.id }, query: {} });
 /** Only the suspended provider has a thread with the owner, from the work that they once had. */
 const withOwner: Answers = [401, 404, 404, 404, 200];
 const ofLesson = (w: World) => ({ params: { id: w.lesson.id } });
+const ofSeries = (w: World) => ({ params: { id: w.standing.seriesId } });
+const ofWeek = (w: World) => ({ params: { id: w.standing.weekId } });
+const ofProposal = (n: number) => (w: World) => ({
+  params: { id: w.standing.proposalIds[n] ?? '' },
+});
 const ofNote = (w: World) => ({ params: { id: w.pastLessonId, noteId: w.partId } });
 const ofStudent = (w: World) => ({ params: { userId: w.owner.id }, query: {} });
 const ofPrivateNote = (w: World) => ({ params: { userId: w.owner.id, noteId: w.partId } });
@@ -274,6 +280,61 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ params: { id: w.pastLessonId }, body: { summary: REASON, homework: [] } }),
     'coach',
   ),
+
+  entry(lessons.waive, providersOnly(404), (w) => ({ params: { id: w.standing.lateId } }), 'coach'),
+
+  ...[series.list, series.keptWeeks, proposals.list].map((route) =>
+    entry(route, users(), (w) => ({ query: { withUserId: w.owner.id } })),
+  ),
+  entry(series.preview, riders(), (w) => ({
+    query: { providerId: w.coach.id, startAt: w.freeAt(9) },
+  })),
+  entry(
+    series.start,
+    riders(404),
+    (w) => ({
+      body: {
+        providerId: w.coach.id,
+        startAt: w.freeAt(9),
+        durationMin: 30 as const,
+        horseId: w.horseId,
+      },
+    }),
+    'owner',
+  ),
+  entry(series.get, users(404), ofSeries, 'coach'),
+  entry(series.plan, riders(404), ofSeries, 'owner'),
+  entry(
+    series.changePlan,
+    riders(404),
+    (w) => ({ ...ofSeries(w), body: { goal: 'Stops' } }),
+    'owner',
+  ),
+  entry(
+    series.acceptPrice,
+    riders(404),
+    (w) => ({ ...ofSeries(w), body: { priceCredits: 40 } }),
+    'owner',
+  ),
+  entry(series.week, users(404), ofWeek, 'coach'),
+  entry(
+    series.moveWeek,
+    riders(404),
+    (w) => ({ ...ofWeek(w), body: { startAt: w.freeAt(11) } }),
+    'owner',
+  ),
+  entry(series.skipWeek, users(404), (w) => ({ ...ofWeek(w), body: {} }), 'coach'),
+  entry(series.end, users(404), (w) => ({ ...ofSeries(w), body: {} }), 'owner'),
+  entry(
+    proposals.propose,
+    providersOnly(404, 403),
+    (w) => ({ body: { riderId: w.owner.id, startAt: w.freeAt(12), durationMin: 30 as const } }),
+    'coach',
+  ),
+  entry(proposals.get, users(404), ofProposal(0), 'owner'),
+  entry(proposals.accept, riders(404), ofProposal(0), 'owner'),
+  entry(proposals.decline, riders(404), ofProposal(1), 'owner'),
+  entry(proposals.withdraw, providersOnly(404), ofProposal(2), 'coach'),
 
   entry(lessons.calendarFile, every(403), (w) => ({ ...ofLesson(w), query: { token: 'guess' } })),
 

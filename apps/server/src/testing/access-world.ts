@@ -18,6 +18,7 @@ import { playableRide } from './media.ts';
 import type { TestUser } from './people.ts';
 import { testProvider } from './providers.ts';
 import { createRecord } from './records.ts';
+import { standingWork, type Standing } from './series.ts';
 import type { TestServer } from './server.ts';
 
 /** Written into the owner's things, and so never to be found in an answer to a stranger. */
@@ -46,6 +47,7 @@ export interface World {
   lesson: { id: string; roomName: string };
   pastLessonId: string;
   laterLessonId: string;
+  standing: Standing;
   reviewId: string;
   /** Names a voice segment and a lesson note. */
   partId: string;
@@ -134,6 +136,7 @@ export async function buildWorld(server: TestServer): Promise<World> {
     lesson: await testLesson(server, owner, coach, plan),
     pastLessonId: past.id,
     laterLessonId: (await testLesson(server, owner, coach, { startsInMin: 3 * 24 * 60 })).id,
+    standing: await standingWork(server, owner, coach, PRIVATE_TEXT),
     reviewId: review.id,
     application: await applicationOf(owner),
     freeAt: (days) => new Date((Math.floor(+server.clock.now() / DAY) + days) * DAY).toISOString(),

@@ -1,5 +1,6 @@
 import { Refusal } from '@railside/domain/core';
 import {
+  LEDGER_EFFECTS,
   notEnoughCredits,
   providerEarning,
   type Balances,
@@ -8,7 +9,9 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
+import { creditsFreed } from './events.ts';
 import { ledgerEntries, wallets } from './tables.ts';
 
 export type LedgerEntry = typeof ledgerEntries.$inferSelect;
@@ -58,6 +61,7 @@ export async function appendEntry(
     .onConflictDoNothing();
   if (rowCount !== 1) return false;
   await announce(ctx, [userId], 'wallet');
+  if (LEDGER_EFFECTS[type].available > 0) await emit(ctx, creditsFreed, userId);
   return true;
 }
 

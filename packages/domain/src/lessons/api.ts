@@ -161,6 +161,15 @@ export const lessonsApi = {
     body: cancelSchema.nullish(),
     response: lessonSchema,
   }),
+  waive: route({
+    method: 'POST',
+    path: '/lessons/:id/waive',
+    summary: "Give back the fee for a rider's late cancellation",
+    access: 'provider',
+    idempotent: true,
+    params: idParams,
+    response: lessonSchema,
+  }),
   calendarLink: route({
     method: 'GET',
     path: '/lessons/:id/calendar-link',

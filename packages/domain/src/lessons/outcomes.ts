@@ -125,6 +125,11 @@ export function cancellation(
   return now < start ? 'rider_cancelled_late' : null;
 }
 
+/** Whether the provider can give back the fee for a late cancellation. */
+export function canWaive(lesson: Decided & { refunded: boolean; accessEnded: boolean }): boolean {
+  return lesson.reason === 'rider_cancelled_late' && !lesson.refunded && !lesson.accessEnded;
+}
+
 /** Whether the rider, by ending now and staying away, would pay for the rest of the lesson. */
 export function endingCosts(lesson: Standing, now: number, hearingCoach: boolean): boolean {
   const { start, end } = lessonTimes(lesson);

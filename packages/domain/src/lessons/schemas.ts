@@ -31,6 +31,13 @@ export const lessonPlanSchema = emergencyDetailsSchema.extend({
 });
 export type LessonPlan = z.infer<typeof lessonPlanSchema>;
 
+export const BLANK_PLAN: LessonPlan = {
+  horseId: null,
+  goal: '',
+  arenaAddress: '',
+  emergencyContact: '',
+};
+
 export const bookingSchema = lessonPlanSchema.partial().extend({
   providerId: idSchema,
   startAt: instantSchema,

@@ -44,7 +44,7 @@ export const seriesSchema = people.extend({
   weekday: z.int(),
   time: z.string(),
   timezone: z.string(),
-  /** The next time that it falls due to start at the usual time. */
+  /** When that time next comes round. */
   usualAt: instantSchema,
   everyWeeks: intervalSchema,
   durationMin: durationSchema,

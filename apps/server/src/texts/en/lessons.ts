@@ -25,6 +25,10 @@ export const lessons = {
     title: 'Your lesson notes are in',
     body: 'With {{name}}, {{start}}.',
   },
+  waived: {
+    title: 'Your cancellation fee was waived',
+    body: 'With {{name}}, {{start}}. Credits returned: {{price}}.',
+  },
   calendar: {
     feed: 'Railside lessons',
     title: 'Riding lesson with {{name}}',

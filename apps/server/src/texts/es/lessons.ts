@@ -27,6 +27,10 @@ export const lessons: typeof english = {
     title: 'Ya tienes las notas de tu clase',
     body: 'Con {{name}}, {{start}}.',
   },
+  waived: {
+    title: 'Te perdonaron el cargo por cancelar',
+    body: 'Con {{name}}, {{start}}. Créditos devueltos: {{price}}.',
+  },
   calendar: {
     feed: 'Clases de Railside',
     title: 'Clase de equitación con {{name}}',
