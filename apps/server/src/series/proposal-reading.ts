@@ -1,7 +1,7 @@
 import { later, notFound, type Page } from '@railside/domain/core';
 import { ROOM_OPENS_BEFORE_MS } from '@railside/domain/lessons';
 import type { PairQuery, Proposal, ProposalStatus } from '@railside/domain/series';
-import { and, eq, getTableColumns, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Person } from '../lessons/reading.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
@@ -45,6 +45,10 @@ export async function proposalOf(ctx: Context, person: Person, id: string): Prom
   const [proposal] = await selectProposals(ctx).where(mine);
   if (!proposal) throw notFound('proposal');
   return proposal;
+}
+
+export async function proposalViews(ctx: Context, ids: string[]): Promise<ProposalView[]> {
+  return selectProposals(ctx).where(inArray(proposals.id, ids));
 }
 
 export async function openProposals(
