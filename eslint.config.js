@@ -24,6 +24,7 @@ const SERVER_LAYERS = [
   'lessons',
   'series',
   'rooms',
+  'replays',
   'critiques',
   'reviews',
   'threads',

@@ -10,6 +10,63 @@ ALTER TABLE "critiques" ADD COLUMN "zoom" jsonb DEFAULT '[]'::jsonb NOT NULL;
 
 
 -- Replays
+ALTER TABLE "lessons" ADD COLUMN "replay_asked" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
+CREATE TABLE "replay_choices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lesson_id" uuid,
+	"made_by" text NOT NULL,
+	"agrees" boolean NOT NULL,
+	"made_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "replay_recorders" (
+	"provider_id" uuid PRIMARY KEY NOT NULL,
+	"can_record" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "replays" (
+	"lesson_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"made_revision" integer DEFAULT 0 NOT NULL,
+	"quiet_at" timestamp (3) with time zone NOT NULL,
+	"ride_id" uuid,
+	"video_key" uuid,
+	"deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "replays_videoKey_unique" UNIQUE("video_key")
+);
+--> statement-breakpoint
+CREATE TABLE "replay_pieces" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"from_at" timestamp (3) with time zone NOT NULL,
+	"to_at" timestamp (3) with time zone NOT NULL,
+	"packets" integer NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"encoding" text NOT NULL,
+	"media_key" uuid,
+	"first_packet" integer
+);
+--> statement-breakpoint
+ALTER TABLE "replay_choices" ADD CONSTRAINT "replay_choices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "replay_choices" ADD CONSTRAINT "replay_choices_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "replay_recorders" ADD CONSTRAINT "replay_recorders_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "replays" ADD CONSTRAINT "replays_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "replays" ADD CONSTRAINT "replays_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "replay_pieces" ADD CONSTRAINT "replay_pieces_lesson_id_replays_lesson_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."replays"("lesson_id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "replay_choices_user_id_lesson_id_made_at_index" ON "replay_choices" USING btree ("user_id","lesson_id","made_at");
+--> statement-breakpoint
+CREATE INDEX "replays_owner_id_index" ON "replays" USING btree ("owner_id");
+--> statement-breakpoint
+CREATE INDEX "replay_pieces_lesson_id_from_at_index" ON "replay_pieces" USING btree ("lesson_id","from_at");
 
 --> statement-breakpoint
 

@@ -16,6 +16,7 @@ import type { Subject } from './platform/subject.ts';
 import { journal } from './records/routes.ts';
 import { providers } from './providers/routes.ts';
 import { providerReviews } from './reviews/routes.ts';
+import { lessonReplays } from './replays/routes.ts';
 import { rooms } from './rooms/routes.ts';
 import { messageThreads } from './threads/routes.ts';
 import { standingLessons } from './series/routes.ts';
@@ -32,6 +33,7 @@ export const SUBJECTS: readonly Subject[] = [
   standingLessons,
   liveLessons,
   rooms,
+  lessonReplays,
   providerReviews,
   critiqueFlow,
   messageThreads,

@@ -40,6 +40,7 @@ export async function openLesson(tx: Context, wanted: NewLesson): Promise<Lesson
         ...{ goal, arenaAddress, emergencyContact },
         ...{ id, riderId, providerId, startAt, durationMin, priceCredits },
         ...{ seriesId, revision },
+        replayAsked: wanted.replay,
         endAt: later(startAt, durationMin * MINUTE),
         roomName: `lesson-${id}`,
         createdAt: tx.clock.now(),
@@ -108,7 +109,7 @@ export function changePlan(
   ctx: Context,
   rider: Person,
   id: string,
-  { horseId, ...words }: Partial<LessonPlan>,
+  { horseId, ...words }: Partial<Omit<LessonPlan, 'replay'>>,
 ): Promise<LessonView> {
   return transact(ctx, async (tx) => {
     await lockAccounts(tx, rider.id);

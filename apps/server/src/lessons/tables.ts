@@ -50,6 +50,8 @@ export const lessons = pgTable(
     goal: text().notNull().default(''),
     arenaAddress: text().notNull().default(''),
     emergencyContact: text().notNull().default(''),
+    /** The rider asked for a replay when booking. What they have said since is in `replay_choices`. */
+    replayAsked: boolean().notNull().default(false),
     /** These four sum up the attendance log, so that a list of lessons need not read it. */
     metAt: instant(),
     endedBy: jsonb().$type<Side[]>().notNull().default([]),

@@ -36,7 +36,8 @@ export async function storeFile<T>(
   { path, key = randomUUID(), rootKey = key, kind = 'audio', ...rest }: NewMedia,
   record: (tx: Context, list: () => Promise<MediaRow | undefined>) => Promise<T>,
 ): Promise<T> {
-  const blobKey = randomUUID();
+  // The work on an upload finds its original by the video's key.
+  const blobKey = kind === 'original' ? key : randomUUID();
   const { size } = await stat(path);
   await schedule(ctx, deleteBlob, { blobKey }, { dueAt: later(ctx.clock.now(), DAY) });
   await ctx.blobs.putFile(blobKey, path);

@@ -17,7 +17,7 @@ import { instant, primaryId } from '../platform/db/columns.ts';
 import type { VideoFacts } from './video/facts.ts';
 
 /** A ride's video is its `original`, and the `quick` and `lean` copies and `thumbnail` made of it. */
-export type MediaKind = 'original' | 'quick' | 'lean' | 'thumbnail' | 'photo' | 'audio';
+export type MediaKind = 'original' | 'quick' | 'lean' | 'thumbnail' | 'photo' | 'audio' | 'piece';
 
 const byteCount = () => bigint({ mode: 'number' });
 

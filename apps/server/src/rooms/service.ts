@@ -32,8 +32,10 @@ import {
   type Admission,
 } from '../lessons/index.ts';
 import type { Context } from '../platform/context.ts';
+import { emit } from '../platform/events.ts';
 import type { Connection } from '../platform/realtime/sockets.ts';
 import { claimSeat, reclaimSeat, saveMute, takenSeats, type Claim } from './claims.ts';
+import { seatTaken } from './events.ts';
 import { iceSettingsFor } from './ice.ts';
 import { switchboardOf, type Member } from './switchboard.ts';
 
@@ -142,6 +144,8 @@ export async function join(
   const current = asked.resume
     ? lesson
     : await recordAttendance(ctx, lesson.id, { kind: 'join', seat });
+
+  if (!asked.resume) await emit(ctx, seatTaken, { lesson, side, replay: asked.replay });
 
   const times = lessonTimes(lesson);
   const member: Member = {

@@ -9,6 +9,7 @@ import { notificationsApi as notifications } from '@railside/domain/notification
 import { operatorApi } from '@railside/domain/operator';
 import { providersApi as providers } from '@railside/domain/providers';
 import { recordsApi as records } from '@railside/domain/records';
+import { replaysApi as replays } from '@railside/domain/replays';
 import { reviewsApi as reviews } from '@railside/domain/reviews';
 import { roomsApi as rooms } from '@railside/domain/rooms';
 import { safetyApi as safety } from '@railside/domain/safety';
@@ -274,6 +275,20 @@ export const ACCESS_TABLE: Entry[] = [
     'coach',
   ),
   entry(lessons.deleteNote, providersOnly(404), ofNote, 'coach'),
+  entry(replays.get, users(404), ofLesson, 'owner'),
+  entry(replays.agree, users(404), ofLesson, 'owner'),
+  entry(replays.stop, users(404), (w) => ({ ...ofLesson(w), body: {} }), 'coach'),
+  entry(replays.putPiece, providersOnly(404), (w) => ({
+    params: { id: w.lesson.id, pieceId: w.partId },
+    query: { from: 0, to: 3200 },
+    file: 'piece',
+  })),
+  entry(replays.remove, riders(404), ofLesson),
+  entry(replays.outlook, riders(), ofCoach),
+  entry(replays.settings, providersOnly()),
+  entry(replays.setSettings, providersOnly(), () => ({
+    body: { allowed: false, canRecord: false },
+  })),
   entry(
     lessons.wrapUp,
     providersOnly(404),

@@ -105,7 +105,7 @@ export const lessonsApi = {
     path: '/me/lesson-plan',
     summary: 'The horse, arena address and emergency contact of your last booking',
     access: 'rider',
-    response: lessonPlanSchema.omit({ goal: true }),
+    response: lessonPlanSchema.omit({ goal: true, replay: true }),
   }),
   book: route({
     method: 'POST',
@@ -138,7 +138,7 @@ export const lessonsApi = {
     summary: "Change a lesson's horse, goal, arena address or emergency contact",
     access: 'rider',
     params: idParams,
-    body: lessonPlanSchema.partial(),
+    body: lessonPlanSchema.omit({ replay: true }).partial(),
     response: lessonSchema,
   }),
   reschedule: route({

@@ -28,6 +28,8 @@ export const emergencyDetailsSchema = z.object({
 export const lessonPlanSchema = emergencyDetailsSchema.extend({
   horseId: idSchema.nullable(),
   goal: z.string().trim().max(LESSON_LIMITS.goal),
+  /** The rider asks for a replay. Once a lesson is booked, that is changed through its replay's routes. */
+  replay: z.boolean().optional(),
 });
 export type LessonPlan = z.infer<typeof lessonPlanSchema>;
 
@@ -44,8 +46,6 @@ export const bookingSchema = lessonPlanSchema.partial().extend({
   durationMin: durationSchema,
   /** The price that the rider saw. */
   priceCredits: z.int().optional(),
-  /** The rider asks for a replay. */
-  replay: z.boolean().optional(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

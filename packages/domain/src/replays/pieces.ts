@@ -18,6 +18,14 @@ export const REPLAY_FORMAT = {
 export const PACKET_SEC = REPLAY_FORMAT.samplesPerPacket / REPLAY_FORMAT.sampleRate;
 export const PIECE_SEC = REPLAY_FORMAT.packetsPerPiece * PACKET_SEC;
 
+/** A piece must span a frame's slot wherever it falls in the video. */
+export const FEWEST_PACKETS = 2;
+
+/** The frame's slot at which the picture of this packet of sound starts. */
+export function slotAt(packet: number): number {
+  return Math.round(packet * PACKET_SEC * REPLAY_FORMAT.fps);
+}
+
 /** The sizes that a replay can have, the largest first, with the rate at which each is encoded. */
 export const REPLAY_SIZES = [
   { width: 1920, height: 1080, bitsPerSecond: 3_500_000 },

@@ -13,15 +13,11 @@ export interface TimedPiece extends Stretch {
 /** A piece with the number of packets that come before it in the video. */
 export type Placed<Piece extends TimedPiece = TimedPiece> = Piece & { firstPacket: number };
 
-/**
- * Lays pieces end to end, in the order of their recording. Time in which nothing was recorded takes
- * no time in the video. Where two tabs recorded the same moment, the earlier piece is used.
- */
+/** Lays pieces end to end, in the order given. Time that was not recorded takes none in the video. */
 export function placePieces<Piece extends TimedPiece>(pieces: readonly Piece[]): Placed<Piece>[] {
   const placed: Placed<Piece>[] = [];
-  for (const piece of [...pieces].sort((a, b) => a.from - b.from)) {
+  for (const piece of pieces) {
     const last = placed.at(-1);
-    if (last && piece.from < last.to) continue;
     placed.push({ ...piece, firstPacket: last ? last.firstPacket + last.packets : 0 });
   }
   return placed;

@@ -2,6 +2,8 @@ import { arrivalKey, NOT_CONVERTED, type VideoFault } from '@railside/domain/med
 import type { RideFields } from '@railside/domain/records';
 import { notify, worded } from '../../notifications/notify.ts';
 import type { Context } from '../../platform/context.ts';
+import { emit } from '../../platform/events.ts';
+import { videoPlayable } from '../events.ts';
 import type { UploadRow } from '../tables.ts';
 import { changeUpload, writeRide } from './rows.ts';
 
@@ -45,6 +47,7 @@ export async function markStalled(tx: Context, upload: UploadRow): Promise<void>
 /** Says that a video plays. A rider who had been told that it didn't is told so too. */
 export async function markPlayable(tx: Context, upload: UploadRow): Promise<void> {
   await writeRide(tx, upload, { ...uploadedFields(upload), playable: true });
+  await emit(tx, videoPlayable, upload);
   if (!upload.stalledAt) return;
   await notify(tx, upload.ownerId, {
     data: { kind: 'ride', id: upload.rideId },

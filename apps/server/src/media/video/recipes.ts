@@ -48,9 +48,10 @@ function fitted({ width, height }: VideoShape, box: Box): { width: number; heigh
 }
 
 /** One picture and one sound track and no tags: location rides in tags and in data tracks. */
-function bareTracks({ videoStream, audioStream }: VideoFacts): string[] {
+function bareTracks({ videoStream, audioStream, durationSec }: VideoFacts): string[] {
   const maps = [videoStream, audioStream].flatMap((at) => (at === null ? [] : ['-map', `0:${at}`]));
-  const longest = String(MAX_VIDEO_SECONDS + VIDEO_SLACK_SECONDS);
+  // Only a lesson's replay is longer than an upload can be.
+  const longest = String(Math.max(MAX_VIDEO_SECONDS + VIDEO_SLACK_SECONDS, durationSec));
   return [...maps, '-map_metadata', '-1', '-map_chapters', '-1', '-write_tmcd', '0', '-t', longest];
 }
 

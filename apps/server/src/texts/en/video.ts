@@ -11,6 +11,10 @@ export const video = {
     title: 'Your video now plays',
     body: 'Watch it back, or send it for a critique.',
   },
+  replayReady: {
+    title: 'Your lesson replay is ready',
+    body: 'Watch it back, with your coach’s notes.',
+  },
   refused: {
     video_too_long: {
       title: "Your video couldn't be used",

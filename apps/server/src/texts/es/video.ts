@@ -13,6 +13,10 @@ export const video: typeof english = {
     title: 'Tu video ya se puede ver',
     body: 'Míralo o envíalo para un análisis.',
   },
+  replayReady: {
+    title: 'La repetición de tu clase está lista',
+    body: 'Vuelve a verla con las notas de tu entrenador.',
+  },
   refused: {
     video_too_long: {
       title: 'No se pudo usar tu video',
