@@ -313,6 +313,7 @@ test('the provider answers, pinches to zoom, and flips the far camera', async ()
   fireEvent(picture, 'responderStart', fingers(180, 220));
   fireEvent(picture, 'responderMove', fingers(150, 250));
   expect(screen.getByText('2.5×')).toBeOnTheScreen();
+  await expectSent({ type: 'state', status: expect.objectContaining({ wantsDetail: true }) });
 
   press("Flip the rider's camera");
   await expectSent({ type: 'state', to: 'camera', status: expect.objectContaining({ flips: 1 }) });
@@ -388,6 +389,7 @@ describe("the coach's check", () => {
   test('offers what a phone can choose between, and remembers it', async () => {
     await openCheck();
     await screen.findByText('We can hear you');
+    expect(screen.getByText(/^Follow .* from a browser/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Microphone:/ })).toBeNull();
     pick('Headset: Headset, if one is connected', 'Loudspeaker');
     pick('Camera: Front camera', 'Back camera');

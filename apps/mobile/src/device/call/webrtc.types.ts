@@ -1,5 +1,6 @@
 import type { ViewProps } from 'react-native';
 import type { Stream } from '../../lib/call/ports';
+import type { Size } from '../../lib/zoom';
 
 export interface LiveVideoProps {
   stream: Stream;
@@ -8,5 +9,7 @@ export interface LiveVideoProps {
   mirror?: boolean;
   /** It is drawn over another picture. */
   inset?: boolean;
+  /** In a browser, reports the picture's size in pixels, and each change of it. */
+  onSize?: (size: Size) => void;
   style?: ViewProps['style'];
 }

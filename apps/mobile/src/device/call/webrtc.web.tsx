@@ -17,7 +17,7 @@ export function keepSoundRunning(): Cancel {
   return () => undefined;
 }
 
-export function LiveVideo({ stream, label, mirror, style }: LiveVideoProps): ReactElement {
+export function LiveVideo({ stream, label, mirror, onSize, style }: LiveVideoProps): ReactElement {
   const attach = useCallback(
     (video: HTMLVideoElement) => {
       video.srcObject = stream as MediaStream;
@@ -32,6 +32,9 @@ export function LiveVideo({ stream, label, mirror, style }: LiveVideoProps): Rea
       <video
         ref={attach}
         aria-label={label}
+        onResize={({ currentTarget: { videoWidth: width, videoHeight: height } }) => {
+          if (width > 0 && height > 0) onSize?.({ width, height });
+        }}
         autoPlay
         muted
         playsInline

@@ -199,6 +199,19 @@ export const call = {
     flipRider: "Flip the rider's camera",
     zoom: 'Zoom, now {{times}}',
   },
+  follow: {
+    title: 'Follow',
+    overview: 'The whole arena',
+    hints: {
+      looking: 'Looking for a moving horse',
+      following: 'Drag or use the arrows to take over',
+      choose: 'Tap the horse to follow',
+      held: 'Press F to follow again',
+    },
+    failed: "Follow couldn't run. Check your connection, or use an up-to-date browser.",
+    needsBrowser:
+      'Follow keeps the horse close up by itself, but only when you teach from a browser. Here, pinch to zoom.',
+  },
   notice: {
     rider: {
       charged: 'No-show: {{credits}} charged',

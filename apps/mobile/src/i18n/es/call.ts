@@ -204,6 +204,19 @@ export const call: typeof english = {
     flipRider: 'Cambiar la cámara del jinete',
     zoom: 'Zoom, ahora {{times}}',
   },
+  follow: {
+    title: 'Seguir',
+    overview: 'Toda la pista',
+    hints: {
+      looking: 'Buscando un caballo',
+      following: 'Arrastra o usa las flechas para guiar',
+      choose: 'Toca el caballo que seguir',
+      held: 'Pulsa F para volver a seguir',
+    },
+    failed: 'No se pudo seguir al caballo. Revisa la conexión o usa un navegador actualizado.',
+    needsBrowser:
+      'Seguir mantiene al caballo de cerca por sí solo, pero solo si das la clase desde un navegador. Aquí, pellizca para ampliar.',
+  },
   notice: {
     rider: {
       charged: 'Ausencia: se cobraron {{credits}}',

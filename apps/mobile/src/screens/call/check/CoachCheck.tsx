@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { IconButton, PermissionNotice, toast } from '../../../components';
+import { IconButton, Notice, PermissionNotice, toast } from '../../../components';
 import { playTestSound } from '../../../device/call/testSound';
 import { useTranslation } from '../../../i18n';
 import { LOUDSPEAKER } from '../../../lib/call/devices';
 import { useSlots, type Devices } from '../hooks/useDevices';
+import { canFollow } from '../stage/useViewfinder';
 import { CheckPage } from './CheckPage';
 import { CheckRow } from './CheckRow';
 import { DevicePicker } from './DevicePicker';
@@ -87,6 +88,7 @@ export function CoachCheck({ devices, footer }: Props): ReactElement {
       </MicrophoneRow>
       <HeadsetRow devices={devices} />
       <CameraRow devices={devices} />
+      {!canFollow && <Notice icon="scan-outline" message={t('call.follow.needsBrowser')} />}
     </CheckPage>
   );
 }

@@ -8,6 +8,7 @@ import type { RoomProps } from './types';
 export function useShots({ seat, lesson, devices, view }: RoomProps): {
   large: Shot;
   small: Shot;
+  swapped: boolean;
   swap: () => void;
 } {
   const { t } = useTranslation();
@@ -24,5 +25,5 @@ export function useShots({ seat, lesson, devices, view }: RoomProps): {
   // With no coach to look at, the rider's screen is more use for checking the framing.
   const ownIsLarge = swapped || (seat === 'camera' && !theirs.stream);
   const [large, small] = ownIsLarge ? [own, theirs] : [theirs, own];
-  return { large, small, swap: () => setSwapped(!swapped) };
+  return { large, small, swapped, swap: () => setSwapped(!swapped) };
 }
