@@ -1,7 +1,7 @@
 // Draws the app's icons and splash mark into this folder: node apps/mobile/assets/draw.mjs
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { HORSE_PATH } from '../src/theme/horsePath.ts';
+import { HORSE_PATH } from '../../../packages/domain/src/core/horsePath.ts';
 import { theme } from '../src/theme/tokens.ts';
 
 const { colors, gradients } = theme;

@@ -369,6 +369,19 @@ CREATE TRIGGER critique_requests_coaching AFTER INSERT ON critique_requests REFE
 
 
 -- Search by name and public pages
+ALTER TABLE "users" ADD COLUMN "search_name" text;--> statement-breakpoint
+CREATE FUNCTION name_pieces(words text) RETURNS text[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 200
+RETURN ARRAY(
+  SELECT substr(word, place, size)
+  FROM string_to_table(words, ' ') word, generate_series(1, 3) size,
+    generate_series(1, length(word) - size + 1) place
+);--> statement-breakpoint
+CREATE INDEX "providers_by_name" ON "users" USING gin (name_pieces("search_name")) WHERE role = 'provider';--> statement-breakpoint
+CREATE INDEX "users_with_unfolded_names" ON "users" USING btree ("id") WHERE search_name is null;--> statement-breakpoint
+ALTER TABLE "provider_profiles" ADD COLUMN "page_on" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "provider_profiles" ADD COLUMN "page_slug" text;--> statement-breakpoint
+CREATE UNIQUE INDEX "providers_by_page" ON "provider_profiles" USING btree ("page_slug");
 
 --> statement-breakpoint
 

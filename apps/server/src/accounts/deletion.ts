@@ -10,6 +10,7 @@ import { idempotencyKeys } from '../platform/tables.ts';
 import { dealingsOf } from './dealings.ts';
 import { type Account, deletionStarted, erasureDue } from './events.ts';
 import { confirmPassword } from './passwords.ts';
+import { named } from './names.ts';
 import { endSessionsOf } from './sessions.ts';
 import { knownAddresses, resetCodes, users } from './tables.ts';
 import { userById } from './users.ts';
@@ -82,7 +83,7 @@ export async function eraseAccount(tx: Context, user: Account): Promise<void> {
     .update(users)
     .set({
       email: `deleted:${id}`,
-      displayName: DELETED_NAME,
+      ...named(DELETED_NAME),
       passwordHash: '',
       language: 'en',
       timezone: 'UTC',

@@ -8,6 +8,7 @@ import type { Subject } from '../platform/subject.ts';
 import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';
 import { erasureDue } from './events.ts';
 import { rememberAddress } from './guessing.ts';
+import { foldOldNames } from './names.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
 import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
 import { countSignUp } from './sign-ups.ts';
@@ -67,5 +68,6 @@ export const accounts: Subject = {
   ],
   jobs: [secondErasure],
   listeners: [on(erasureDue, eraseAccount)],
+  start: foldOldNames,
   tidy: endIdleSessions,
 };

@@ -12,6 +12,8 @@ export const users = pgTable(
     email: text().notNull().unique(),
     passwordHash: text().notNull(),
     displayName: text().notNull(),
+    /** Written by `named`. Null only until `foldOldNames` has run. */
+    searchName: text(),
     role: text().$type<Role>(),
     language: text().$type<Language>().notNull().default('en'),
     timezone: text().notNull().default('UTC'),
@@ -23,6 +25,13 @@ export const users = pgTable(
     // For the operator's search by the start of an email or a name.
     index('users_by_email_start').on(t.email.op('text_pattern_ops')),
     index('users_by_name_start').on(sql`lower(${t.displayName}) text_pattern_ops`),
+    // The migration's `name_pieces` gives each run of up to three letters in a name.
+    index('providers_by_name')
+      .using('gin', sql`name_pieces(${t.searchName})`)
+      .where(sql`role = 'provider'`),
+    index('users_with_unfolded_names')
+      .on(t.id)
+      .where(sql`search_name is null`),
   ],
 );
 

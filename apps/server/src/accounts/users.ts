@@ -5,6 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { hashPassword } from './hashing.ts';
+import { named } from './names.ts';
 import { users } from './tables.ts';
 
 export type UserRow = typeof users.$inferSelect;
@@ -52,7 +53,14 @@ export async function createUser(
   const termsAcceptedAt = acceptsTerms ? createdAt : null;
   const [user] = await ctx.db
     .insert(users)
-    .values({ ...details, role, passwordHash, createdAt, termsAcceptedAt })
+    .values({
+      ...details,
+      ...named(details.displayName),
+      role,
+      passwordHash,
+      createdAt,
+      termsAcceptedAt,
+    })
     .onConflictDoNothing()
     .returning();
   if (!user) throw new Refusal(409, 'email_taken', 'That email already has an account.');
@@ -80,7 +88,11 @@ export async function changeProfile(
   change: ProfileChange,
 ): Promise<UserRow> {
   if (Object.keys(change).length > 0) {
-    await ctx.db.update(users).set(change).where(eq(users.id, id));
+    const name = change.displayName === undefined ? {} : named(change.displayName);
+    await ctx.db
+      .update(users)
+      .set({ ...change, ...name })
+      .where(eq(users.id, id));
     await announce(ctx, [id], 'me');
   }
   return userById(ctx, id);

@@ -39,6 +39,7 @@ const environmentSchema = z.object({
     .regex(/^[A-Z]{3}$/, 'Expected a code such as USD')
     .default('USD'),
   RAILSIDE_CONTACT: z.string().optional(),
+  RAILSIDE_PUBLIC_URL: webAddress.transform((url) => new URL(url).origin).optional(),
   ...iceEnvironment,
   RAILSIDE_TRUSTED_PROXIES: commaList(proxyAddress).optional(),
   RAILSIDE_ALLOWED_ORIGINS: commaList(

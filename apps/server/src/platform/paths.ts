@@ -6,6 +6,7 @@ const ROOT = join(import.meta.dirname, '../../../..');
 export const PACKAGE_FILE = join(ROOT, 'package.json');
 export const MIGRATIONS = join(ROOT, 'apps/server/migrations');
 export const WEB_APP = join(ROOT, 'apps/mobile/dist/web');
+export const FONTS = join(ROOT, 'apps/mobile/assets/fonts');
 export const CONSOLE_APP = join(ROOT, 'apps/console/dist');
 
 /** A thread starts from a file of its own, which is the bundle's second entry. */

@@ -7,6 +7,7 @@ import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { reportTargetAsked } from '../safety/events.ts';
 import { providerSuspended } from './events.ts';
+import { pageRoutes } from './page/routes.ts';
 import { sendPortrait, withPortrait } from './portraits.ts';
 import { apply, changeApproved, findProfile, setPrices } from './profiles.ts';
 import { reportedProfile } from './reported.ts';
@@ -30,6 +31,7 @@ export const providers: Subject = {
       withPortrait(ctx, user.id, body.photoKey, (tx) => changeApproved(tx, user.id, body)),
     ),
     serve(providersApi.setPrices, (ctx, { user, body }) => setPrices(ctx, user.id, body)),
+    ...pageRoutes,
   ],
   listeners: [
     on(reportTargetAsked, reportedProfile),

@@ -3,6 +3,7 @@ import { MAX_PRICE, type ListedProvider, type ProviderSearch } from '@railside/d
 import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { lockAccounts } from '../accounts/locking.ts';
+import { nameMatches } from '../accounts/names.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { prepared } from '../platform/db/database.ts';
@@ -18,7 +19,7 @@ const { placeholder } = sql;
 const TOP = [2 ** 31 - 1, '00000000-0000-0000-0000-000000000000'];
 
 /** All that a rider sees of a provider. */
-const listedColumns = {
+export const listedColumns = {
   ...derivedColumns,
   userId: profiles.userId,
   kind: profiles.kind,
@@ -40,27 +41,31 @@ const FILTERS = and(
   notBlocked(placeholder('viewerId'), profiles.userId),
 );
 
+function selectPage(db: Context['db'], discipline: Discipline | undefined, name?: SQL) {
+  return db
+    .select({
+      json: jsonOf<ListedProvider>(listedColumns),
+      rank: profiles.rank,
+      id: profiles.userId,
+    })
+    .from(profiles)
+    .innerJoin(users, theirUser)
+    .where(
+      and(
+        listedIn(discipline),
+        name && and(sql`${users.role} = 'provider'`, name),
+        sql`(${profiles.rank}, ${profiles.userId}) < (${placeholder('rank')}, ${placeholder('id')})`,
+        // Shown these one by one, the planner expects few matches, and sorts every provider.
+        sql`coalesce(${FILTERS}, false)`,
+      ),
+    )
+    .orderBy(desc(profiles.rank), desc(profiles.userId))
+    .limit(placeholder('limit'));
+}
+
 function searchIn(discipline: Discipline | undefined) {
   return prepared((db) =>
-    db
-      .select({
-        json: jsonOf<ListedProvider>(listedColumns),
-        rank: profiles.rank,
-        id: profiles.userId,
-      })
-      .from(profiles)
-      .innerJoin(users, theirUser)
-      .where(
-        and(
-          listedIn(discipline),
-          sql`(${profiles.rank}, ${profiles.userId}) < (${placeholder('rank')}, ${placeholder('id')})`,
-          // Shown these one by one, the planner expects few matches, and sorts every provider.
-          sql`coalesce(${FILTERS}, false)`,
-        ),
-      )
-      .orderBy(desc(profiles.rank), desc(profiles.userId))
-      .limit(placeholder('limit'))
-      .prepare(`providers_in_${discipline ?? 'any'}`),
+    selectPage(db, discipline).prepare(`providers_in_${discipline ?? 'any'}`),
   );
 }
 
@@ -74,7 +79,11 @@ export async function searchProviders(
   const { discipline, kind = null, maxPrice = MAX_PRICE, maxLivePrice = MAX_PRICE } = query;
   const [rank, id] = query.cursor ? decodeCursor(query.cursor, TOP.length) : TOP;
   const { limit, page } = pageBy({ limit: query.limit }, 'desc');
-  const search = (searches[discipline ?? 'any'] ??= searchIn(discipline))(ctx);
+  const name = nameMatches(query.name ?? '');
+  // A name is planned each time: a rare one is found by its index, and a common one in rank order.
+  const search = name
+    ? selectPage(ctx.db, discipline, name)
+    : (searches[discipline ?? 'any'] ??= searchIn(discipline))(ctx);
   const rows = await search.execute({ rank, id, kind, maxPrice, maxLivePrice, viewerId, limit });
   return jsonPage(page(rows, (row) => [row.rank, row.id]));
 }

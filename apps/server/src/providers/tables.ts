@@ -1,7 +1,7 @@
 import { DISCIPLINES, type Discipline } from '@railside/domain/core';
 import type { ProviderKind, ProviderStatus } from '@railside/domain/providers';
 import { sql, type SQL } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
 import { instant } from '../platform/db/columns.ts';
 
@@ -37,10 +37,14 @@ export const providerProfiles = pgTable(
     rank: integer()
       .notNull()
       .generatedAlwaysAs(sql`(rating_sum + 12)::bigint * 10000 / (rating_count + 3)`),
+    pageOn: boolean().notNull().default(false),
+    /** The end of the public page's address, from when it is first turned on. */
+    pageSlug: text(),
     appliedAt: instant().notNull(),
   },
   (t) => [
     index().on(t.status, t.appliedAt, t.userId),
+    uniqueIndex('providers_by_page').on(t.pageSlug),
     ...[undefined, ...DISCIPLINES].map((discipline) =>
       index(`providers_listed_in_${discipline ?? 'any'}`)
         .on(t.rank, t.userId)

@@ -122,6 +122,11 @@ export const ACCESS_TABLE: Entry[] = [
     params: { id: w.coach.id, key: w.photoKey },
     query: {},
   })),
+  entry(providers.ownPage, providersOnly()),
+  entry(providers.turnPage, providersOnly(200, 403), () => ({ body: { on: true } })),
+  // The coach has turned this page off.
+  entry(providers.page, every(404), () => ({ params: { slug: 'coach' }, query: {} })),
+  entry(providers.pagePicture, every(404), () => ({ params: { slug: 'coach' } })),
   entry(providers.mine, providersOnly()),
   entry(providers.apply, providersOnly(422), (w) => ({ body: w.application })),
   entry(providers.edit, providersOnly(200, 403), (w) => ({

@@ -63,7 +63,7 @@ export interface World {
 
 export async function buildWorld(server: TestServer): Promise<World> {
   const owner = await server.user('rider', { credits: 1000 });
-  const coach = await testProvider(server);
+  const coach = await testProvider(server, { pageSlug: 'coach' });
   await openAllHours(coach);
   const horseId = await createRecord(owner, 'horse', {
     name: 'Test horse',

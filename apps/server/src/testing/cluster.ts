@@ -48,12 +48,14 @@ export async function startCluster({ durable = false } = {}): Promise<Cluster> {
 /** The address of a new database: a copy of a migrated `template`, unless it is to be `empty`. */
 export async function newDatabase(
   clusterUrl: string,
-  { empty = false, template = 'template1' } = {},
+  { empty = false, template = 'template1', settings = '' } = {},
 ): Promise<string> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Client(clusterUrl);
   await admin.connect();
-  await admin.query(`create database ${name} template ${empty ? 'template0' : template}`);
+  await admin.query(
+    `create database ${name} template ${empty ? 'template0' : template} ${settings}`,
+  );
   await admin.end();
   return inDatabase(clusterUrl, name);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role, Session } from '@railside/domain/accounts';
+import { named } from '../accounts/names.ts';
 import { openSession } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
@@ -29,7 +30,7 @@ export async function newUser(
   const user = only(
     await ctx.db
       .insert(users)
-      .values({ email, role, displayName, passwordHash: '', createdAt: ctx.clock.now() })
+      .values({ email, role, ...named(displayName), passwordHash: '', createdAt: ctx.clock.now() })
       .returning(),
   );
   if (credits) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, idSchema, pageOf, route } from '../core/index.ts';
+import { idParams, idSchema, LANGUAGES, pageOf, route } from '../core/index.ts';
 import {
   applicationSchema,
   listedProviderSchema,
@@ -7,7 +7,10 @@ import {
   profileEditSchema,
   providerProfileSchema,
   providerSearchSchema,
+  publicPageSchema,
 } from './schemas.ts';
+
+const slugParams = z.object({ slug: z.string() });
 
 export const providersApi = {
   search: route({
@@ -64,6 +67,36 @@ export const providersApi = {
     access: 'provider',
     body: pricingSchema,
     response: providerProfileSchema,
+  }),
+  ownPage: route({
+    method: 'GET',
+    path: '/me/public-page',
+    summary: "Your public page's address, if it is on",
+    access: 'provider',
+    response: publicPageSchema,
+  }),
+  turnPage: route({
+    method: 'PUT',
+    path: '/me/public-page',
+    summary: 'Turn your public page on or off',
+    access: 'provider',
+    body: z.object({ on: z.boolean() }),
+    response: publicPageSchema,
+  }),
+  page: route({
+    method: 'GET',
+    path: '/coach/:slug',
+    summary: "A provider's public page, as HTML",
+    access: 'public',
+    params: slugParams,
+    query: z.object({ lang: z.enum(LANGUAGES).optional() }),
+  }),
+  pagePicture: route({
+    method: 'GET',
+    path: '/coach/:slug/picture.jpg',
+    summary: "The picture of a provider's public page, and of its link preview",
+    access: 'public',
+    params: slugParams,
   }),
 };
 

@@ -80,9 +80,17 @@ export const providerProfileSchema = profileSchema.extend({
 });
 export type ProviderProfile = z.infer<typeof providerProfileSchema>;
 
+/** A provider's own public page. It has no `url` while it is off. */
+export const publicPageSchema = z.object({ url: z.string().nullable() });
+export type PublicPage = z.infer<typeof publicPageSchema>;
+
 const priceFilter = z.coerce.number<number>().int().min(MIN_PRICE).max(MAX_PRICE).optional();
 
+export const MAX_NAME_SEARCH = 100;
+
 export const providerSearchSchema = pageQuery.extend({
+  /** Parts of a name, in any order, whatever their case and accents. */
+  name: z.string().max(MAX_NAME_SEARCH).optional(),
   discipline: disciplineSchema.or(z.literal('').transform(() => undefined)).optional(),
   kind: z.enum(PROVIDER_KINDS).optional(),
   /** The most that a critique may cost. */

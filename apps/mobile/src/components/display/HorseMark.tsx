@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme, type ColorName } from '../../theme';
-import { HORSE_PATH } from '../../theme/horsePath';
+import { HORSE_PATH } from '@railside/domain/core';
 
 export function HorseMark({
   size,

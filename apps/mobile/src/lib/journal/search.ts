@@ -1,3 +1,4 @@
+import { fold } from '@railside/domain/core';
 import { ridesBetween, typeOfRide, type RideType } from '@railside/domain/records';
 import type { RideEntry } from './types';
 
@@ -22,14 +23,6 @@ const HAS_MARK: Record<RideMark, (ride: RideEntry) => unknown> = {
   result: (ride) => ride.result,
   coached: (ride) => ride.lessonId ?? ride.critiqueId,
 };
-
-/** Without case or accents, so that "canon" finds "Cañón". */
-export function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Finds rides by the words that the rider reads on them, in the app's language. */
 export class RideFinder {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
-import { HORSE_PATH } from '../../theme/horsePath';
+import { HORSE_PATH } from '@railside/domain/core';
 
 export type IntroTopic = 'live' | 'critique' | 'journal';
 

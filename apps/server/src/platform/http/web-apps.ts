@@ -2,7 +2,7 @@ import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { protectPages } from './edge.ts';
-import { CONSOLE_APP, WEB_APP } from '../paths.ts';
+import { CONSOLE_APP, FONTS, WEB_APP } from '../paths.ts';
 
 const WEB_APPS = { '/app': WEB_APP, '/console': CONSOLE_APP };
 const HIDDEN = { schema: { hide: true } };
@@ -24,6 +24,10 @@ export async function mountWebApps(app: FastifyInstance): Promise<void> {
     await protectPages(pages);
     await pages.register(fastifyStatic, { serve: false, preCompressed: true });
     pages.get('/', HIDDEN, (_request, reply) => reply.redirect('/app/'));
+    // For the pages that the server writes itself. The web app's own copies have digests for names.
+    pages.get<{ Params: { file: string } }>('/fonts/:file', HIDDEN, ({ params }, reply) =>
+      reply.sendFile(params.file, FONTS, { maxAge: '30d' }),
+    );
     for (const [prefix, root] of Object.entries(WEB_APPS)) {
       pages.get(prefix, HIDDEN, (_request, reply) => sendPath(reply, root, ''));
       pages.get<{ Params: { '*': string } }>(`${prefix}/*`, HIDDEN, ({ params }, reply) =>

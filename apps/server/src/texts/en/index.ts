@@ -2,9 +2,10 @@ import { critiques } from './critiques.ts';
 import { lessons } from './lessons.ts';
 import { money } from './money.ts';
 import { outcomes } from './outcomes.ts';
+import { page } from './page.ts';
 import { people } from './people.ts';
 import { series } from './series.ts';
 import { threads } from './threads.ts';
 import { video } from './video.ts';
 
-export const en = { critiques, lessons, money, outcomes, people, series, threads, video };
+export const en = { critiques, lessons, money, outcomes, page, people, series, threads, video };

@@ -1,9 +1,9 @@
+import { fold } from '@railside/domain/core';
 import type { NamedZone } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
 import { useTimeZones } from '../../../api/slots';
 import { Input, ListRow, QueryView, Sheet, Text } from '../../../components';
 import { currentLanguage, useTranslation } from '../../../i18n';
-import { fold } from '../../../lib/journal/search';
 import { zoneName } from '../parts/labels';
 
 const MOST_SHOWN = 40;

@@ -1,0 +1,28 @@
+export const page = {
+  title: 'Ride with {{name}}',
+  description:
+    '{{checked}}: {{disciplines}}. Live video lessons and narrated critiques, wherever you ride.',
+  checked: { trainer: 'Checked trainer', judge: 'Checked judge' },
+  disciplines: {
+    dressage: 'Dressage',
+    hunters: 'Hunters',
+    reining: 'Reining',
+    cutting: 'Cutting',
+    barrel_racing: 'Barrel racing',
+    ranch: 'Ranch work',
+  },
+  oneReview: '{{average}} from 1 review',
+  reviews: '{{average}} from {{count}} reviews',
+  live: { name: 'Live lesson', detail: 'For 30 minutes' },
+  critique: { name: 'Video critique', detail: 'Narrated and drawn on' },
+  oneCredit: '1 credit',
+  credits: '{{credits}} credits',
+  signUp: 'Create account',
+  signIn: 'Sign in',
+  how: 'An account is free. Then you can write to this coach, book a lesson in your own arena, or send a video of your ride.',
+  inApp: 'Open in the Railside app',
+  about: 'Background',
+  gone: "This page isn't available",
+  goneHint: 'Check the link, or ask your coach to send it again.',
+  find: 'Find a provider',
+};
