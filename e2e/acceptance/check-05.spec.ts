@@ -31,8 +31,12 @@ test('check 5: approval opens Pricing, and search waits for the prices', async (
   await app.getByLabel('Critique price').fill('25');
   await app.getByLabel('Live price per 30 minutes').fill('45');
   await expect(app.getByText('You take home 20 credits')).toBeVisible();
+  await expect(app.getByText('paid out as $1.00')).toBeVisible();
   await screenshot(app, 'pricing');
   await app.getByRole('button', { name: 'Save prices' }).click();
+  await expect(app.getByText('Riders can book live lessons only in the hours')).toBeVisible();
+  await screenshot(app, 'first-hours');
+  await app.getByRole('button', { name: 'Not now' }).click();
   await expect(app.getByRole('tab', { name: 'You' })).toBeVisible();
 
   await find.reload();

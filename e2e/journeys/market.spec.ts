@@ -77,6 +77,7 @@ test('a provider goes from application to first payout', async ({ server, open }
   await app.getByLabel('Critique price').fill('70');
   await app.getByLabel('Live price per 30 minutes').fill('90');
   await press(app, 'Save prices');
+  await press(app, 'Not now');
   await app.getByRole('tab', { name: 'You' }).click();
   await expect(app.getByRole('heading', { name: AWKWARD_TEXT })).toBeVisible();
   await screenshot(app, 'you');

@@ -5,12 +5,13 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type keepPreviousData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { newId } from '../device/system/ids';
 import { network } from '../device/system/network';
 import { call } from './client';
@@ -44,7 +45,7 @@ export function usePagedQuery<R extends Route>(
   topic: Topic,
   route: R,
   input: RouteInput<R>,
-  options?: { enabled?: boolean },
+  options?: { enabled?: boolean; gcTime?: number; placeholderData?: typeof keepPreviousData },
 ): PagedQuery<ItemOf<R>> {
   const given = input as AnyInput;
   return useInfiniteQuery({
@@ -58,6 +59,15 @@ export function usePagedQuery<R extends Route>(
     select: allItems,
     ...options,
   });
+}
+
+/** Loads one page after another, to the list's end. */
+export function useEveryPage<Item>(query: PagedQuery<Item>): PagedQuery<Item> {
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
 }
 
 export type Action<R extends Route> = UseMutationResult<RouteResponse<R>, Error, RouteInput<R>>;

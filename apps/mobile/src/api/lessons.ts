@@ -6,8 +6,14 @@ import {
   type LessonBrief,
 } from '@railside/domain/lessons';
 import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useAction, usePagedQuery, useRouteQuery, type Action, type PagedQuery } from './hooks';
+import {
+  useAction,
+  useEveryPage,
+  usePagedQuery,
+  useRouteQuery,
+  type Action,
+  type PagedQuery,
+} from './hooks';
 import { queryClient } from './queryClient';
 
 const PAGE = 30;
@@ -23,15 +29,14 @@ export function useLessons(when: When = 'upcoming'): PagedQuery<Lesson> {
   return usePagedQuery('lessons', lessonsApi.list, listInput(when));
 }
 
-/** Every lesson in a span of time: it loads one page after another. */
+export function useLessonsWith(riderId: string, when: When): PagedQuery<Lesson> {
+  return usePagedQuery('lessons', lessonsApi.list, { query: { when, riderId } });
+}
+
+/** Every lesson in a span of time. */
 export function useLessonsBetween(from: Date, to: Date): PagedQuery<Lesson> {
   const query = { from: from.toISOString(), to: to.toISOString(), limit: MOST_IN_A_PAGE };
-  const lessons = usePagedQuery('lessons', lessonsApi.list, { query });
-  const { hasNextPage, isFetching, isError, fetchNextPage } = lessons;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return lessons;
+  return useEveryPage(usePagedQuery('lessons', lessonsApi.list, { query }));
 }
 
 /** An upcoming lesson opens at once, from the list's copy, even with no signal. */

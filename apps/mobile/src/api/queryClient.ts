@@ -50,7 +50,12 @@ export async function refetchFrom(queryKey: QueryKey): Promise<void> {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+/** The lists of students and coaches sum up other kinds of data, and so change with them. */
+const SUMMED_UP: readonly Topic[] = ['lessons', 'critiques', 'threads', 'providers'];
+
 /** Refetches whatever is on screen of these kinds of data, and marks the rest as stale. */
 export async function invalidate(...topics: Topic[]): Promise<void> {
-  await Promise.all(topics.map((topic) => refetchFrom([topic])));
+  const changed = new Set(topics);
+  if (SUMMED_UP.some((topic) => changed.has(topic))) changed.add('students');
+  await Promise.all([...changed].map((topic) => refetchFrom([topic])));
 }

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useWaitingReceipts } from '../api/purchases';
 import { CareReminders } from '../components/records/CareReminders';
+import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
 import { JournalProvider } from '../services/journal/JournalProvider';
 import { LessonsProvider } from '../services/lessons/LessonsProvider';
+import { PrivateNotesProvider } from '../services/students/PrivateNotesProvider';
 import { UploadUpkeep } from '../services/uploads/hooks';
 import { useAccountUpkeep } from '../services/account/useAccountUpkeep';
 import { useLiveUpdates } from '../services/account/useLiveUpdates';
@@ -23,5 +25,14 @@ export function RiderProviders({ children }: PropsWithChildren): ReactElement {
       <UploadUpkeep />
       {children}
     </JournalProvider>
+  );
+}
+
+/** What runs for a trainer or judge only, inside `AccountProviders`. */
+export function CoachProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <CritiqueDraftsProvider>
+      <PrivateNotesProvider>{children}</PrivateNotesProvider>
+    </CritiqueDraftsProvider>
   );
 }

@@ -1,7 +1,6 @@
 import '../i18n/allTexts';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { AccountProviders, RiderProviders } from './AccountProviders';
-import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
+import { AccountProviders, CoachProviders, RiderProviders } from './AccountProviders';
 import { RememberedQueries } from '../services/account/RememberedQueries';
 import { useUser } from '../context/session';
 import { areas } from './areas';
@@ -17,7 +16,7 @@ export function SignedIn(): ReactElement {
   const { role } = useUser();
   const [ready, setReady] = useState(false);
   useNotificationTaps(ready);
-  const RoleProviders = role === 'rider' ? RiderProviders : CritiqueDraftsProvider;
+  const RoleProviders = role === 'rider' ? RiderProviders : CoachProviders;
   return (
     <RememberedQueries>
       <AccountProviders>

@@ -8,6 +8,7 @@ import { providersArea } from '../screens/providers';
 import { recordsArea } from '../screens/records';
 import { safetyArea } from '../screens/safety';
 import { settingsArea } from '../screens/settings';
+import { studentsArea } from '../screens/students';
 import { walletArea } from '../screens/wallet';
 import type { Area } from '../navigation/routes';
 
@@ -16,6 +17,7 @@ export const areas: Area[] = [
   homeArea,
   callArea,
   lessonsArea,
+  studentsArea,
   recordsArea,
   critiquesArea,
   mediaArea,

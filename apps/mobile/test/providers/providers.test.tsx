@@ -1,5 +1,6 @@
 import { providersApi, type ProviderProfile } from '@railside/domain/providers';
 import { safetyApi } from '@railside/domain/safety';
+import { walletApi } from '@railside/domain/wallet';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from '../../src/components';
 import { FindScreen } from '../../src/screens/providers/FindScreen';
@@ -65,7 +66,13 @@ it('shows both prices on a profile, and blocks only after asking', async () => {
 
 describe('the provider gate', () => {
   it('holds an approved provider at Pricing until valid prices are saved', async () => {
-    await showGate({ pricesSet: false, critiquePrice: null, livePricePer30: null });
+    const unpaid = { pending: 0, disputed: 0, onTheWay: 0, paidOut: 0 };
+    fakeServer.on(walletApi.earnings, { ...unpaid, creditValueMinor: 150, currency: 'EUR' });
+    const { navigated } = await showGate({
+      pricesSet: false,
+      critiquePrice: null,
+      livePricePer30: null,
+    });
     fireEvent.changeText(await screen.findByLabelText('Critique price'), '501');
     fireEvent.changeText(screen.getByLabelText('Live price per 30 minutes'), '45');
     expect(screen.getByText('45 minutes costs 68, and you take home 54.')).toBeOnTheScreen();
@@ -75,9 +82,11 @@ describe('the provider gate', () => {
     fakeServer.on(providersApi.setPrices, profile);
     fakeServer.on(providersApi.mine, { profile });
     fireEvent.changeText(screen.getByLabelText('Critique price'), '24');
-    expect(screen.getByText('You take home 19 credits')).toBeOnTheScreen();
+    expect(screen.getByText('You take home 19 credits · €28.50')).toBeOnTheScreen();
+    expect(screen.getByText(/is paid out as €1\.50/)).toBeOnTheScreen();
     await press('Save prices');
     expect(await screen.findByText('The tabs')).toBeOnTheScreen();
+    expect(navigated).toEqual([['Availability', undefined]]);
     expect(fakeServer.calls(providersApi.setPrices)).toMatchObject([
       { body: { critiquePrice: 24, livePricePer30: 45 } },
     ]);

@@ -25,14 +25,19 @@ const LINK_LIFE_MS = 10 * MINUTE;
 /** iCalendar has an escape for line breaks, and none for the other control characters. */
 const printable = (text: string): string => text.replace(/[^\P{Cc}\n\t]/gu, '');
 
-type Appointment = Scheduled & Pick<LessonView, 'id' | 'riderName' | 'providerName'>;
+type Appointment = Scheduled & Pick<LessonView, 'id' | 'revision'>;
 
 /** When, and with whom. The event's id is stable, so a later copy replaces it. */
-export function timeEvent(lesson: Appointment, side: Side, t: Translate, now: Date): ICalEventData {
+export function timeEvent(
+  lesson: Appointment,
+  name: string,
+  t: Translate,
+  now: Date,
+): ICalEventData {
   const { start, end } = lessonTimes(lesson);
-  const name = side === 'rider' ? lesson.providerName : lesson.riderName;
   return {
     id: `${lesson.id}@railside`,
+    sequence: lesson.revision,
     stamp: now,
     start: new Date(start),
     end: new Date(end),
@@ -48,8 +53,7 @@ export function lessonEvent(
   now: Date,
 ): ICalEventData {
   return {
-    ...timeEvent(lesson, side, t, now),
-    sequence: lesson.revision,
+    ...timeEvent(lesson, side === 'rider' ? lesson.providerName : lesson.riderName, t, now),
     status: isCalledOff(lesson) ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     description: t('lessons.calendar.howToJoin'),
   };

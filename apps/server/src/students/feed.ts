@@ -1,16 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, HOUR, later, notFound, SECOND } from '@railside/domain/core';
+import { KEEPING_STATES } from '@railside/domain/series';
 import { calendarFeedApi, FEED_PAST_DAYS, type CalendarFeed } from '@railside/domain/students';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { lockAccounts } from '../accounts/locking.ts';
-import { userById } from '../accounts/users.ts';
-import { calendarText, lessonEvent } from '../lessons/calendar.ts';
+import { users } from '../accounts/tables.ts';
+import { userById, type UserRow } from '../accounts/users.ts';
+import { calendarText, lessonEvent, timeEvent } from '../lessons/calendar.ts';
 import { listLessons, sideOf } from '../lessons/reading.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { throttle } from '../platform/http/throttle.ts';
 import { announce } from '../platform/realtime/announce.ts';
-import { translatorFor } from '../texts/translate.ts';
+import { seriesWeeks } from '../series/tables.ts';
+import { translatorFor, type Translate } from '../texts/translate.ts';
 import { calendarFeeds } from './tables.ts';
 
 /** Enough for several devices that each look every 5 minutes. */
@@ -40,6 +44,24 @@ export async function revokeFeed(ctx: Context, userId: string): Promise<void> {
   await announce(ctx, [userId], 'me');
 }
 
+/** A kept week has the id of the lesson that it will become, so its event carries on as that. */
+async function keptWeekEvents(ctx: Context, user: UserRow, t: Translate): Promise<ICalEventData[]> {
+  const { id, riderId, providerId, startAt, durationMin, state, revision } = seriesWeeks;
+  const [own, other] = user.role === 'provider' ? [providerId, riderId] : [riderId, providerId];
+  const now = ctx.clock.now();
+  const weeks = await ctx.db
+    .select({ id, startAt, durationMin, revision, name: users.displayName })
+    .from(seriesWeeks)
+    .innerJoin(users, eq(users.id, other))
+    .where(and(eq(own, user.id), gt(startAt, now), inArray(state, KEEPING_STATES)))
+    .orderBy(startAt);
+  return weeks.map((week) => ({
+    ...timeEvent(week, week.name, t, now),
+    status: ICalEventStatus.TENTATIVE,
+    description: t('lessons.calendar.kept'),
+  }));
+}
+
 /** A cancelled lesson stays in the feed, marked so, for calendars that never drop an event. */
 export async function feedBehindLink(ctx: Context, token: string): Promise<string> {
   const [feed] = await ctx.db.select().from(calendarFeeds).where(eq(calendarFeeds.token, token));
@@ -50,6 +72,7 @@ export async function feedBehindLink(ctx: Context, token: string): Promise<strin
   const now = ctx.clock.now();
   const from = later(now, -FEED_PAST_DAYS * DAY).toISOString();
   const { items } = await listLessons(ctx, user, { when: 'all', from, limit: MOST_LESSONS });
-  const events = items.map((lesson) => lessonEvent(lesson, sideOf(lesson, user), t, now));
+  const booked = items.map((lesson) => lessonEvent(lesson, sideOf(lesson, user), t, now));
+  const events = [...booked, ...(await keptWeekEvents(ctx, user, t))];
   return calendarText({ name: t('lessons.calendar.feed'), ttl: REFRESH_SEC, events });
 }

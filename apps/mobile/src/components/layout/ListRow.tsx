@@ -8,6 +8,8 @@ import { Text } from '../display/Text';
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** The title is shown in full, however long. */
+  wholeTitle?: boolean;
   subtitle?: string | null;
   icon?: IconName;
   iconColor?: ColorName;
@@ -28,6 +30,7 @@ interface Props extends PropsWithChildren {
 /** Children go under the subtitle: a pill, a progress bar. */
 export function ListRow({
   title,
+  wholeTitle,
   subtitle,
   icon,
   iconColor,
@@ -59,7 +62,11 @@ export function ListRow({
       >
         {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
         <Column grow gap="xxs">
-          <Text variant="row" color={light ? 'inkOnLight' : 'ink'} numberOfLines={2}>
+          <Text
+            variant="row"
+            color={light ? 'inkOnLight' : 'ink'}
+            numberOfLines={wholeTitle ? undefined : 2}
+          >
             {title}
           </Text>
           {!!subtitle && (

@@ -75,6 +75,8 @@ export const booking = {
   },
   availability: {
     title: 'Availability',
+    firstHint: 'Riders can book live lessons only in the hours that you set here.',
+    notNow: 'Not now',
     hours: 'Weekly hours',
     zone: 'Times are {{zone}} time. Lessons already booked never change.',
     timeZone: 'Time zone',

@@ -13,6 +13,7 @@ import { records } from './records';
 import { reviews } from './reviews';
 import { safety } from './safety';
 import { sync } from './sync';
+import { students } from './students';
 import { studio } from './studio';
 import { wallet } from './wallet';
 
@@ -32,6 +33,7 @@ export const en = {
   reviews,
   safety,
   sync,
+  students,
   studio,
   wallet,
 };

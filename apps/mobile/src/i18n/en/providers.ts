@@ -91,6 +91,7 @@ export const providers = {
     takeHome_one: 'You take home {{count}} credit',
     takeHome_other: 'You take home {{count}} credits',
     longLesson: '{{minutes}} minutes costs {{price}}, and you take home {{earning}}.',
+    creditPays: 'Each credit that you take home is paid out as {{money}}.',
     terms: 'You keep {{percent}}% of each price, rounded down. Changes apply only to new requests.',
     save: 'Save prices',
     listed: 'Riders can find you now',

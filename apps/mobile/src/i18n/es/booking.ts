@@ -77,6 +77,8 @@ export const booking: typeof english = {
   },
   availability: {
     title: 'Disponibilidad',
+    firstHint: 'Los jinetes solo pueden reservar clases en vivo en el horario que fijes aquí.',
+    notNow: 'Ahora no',
     hours: 'Horario semanal',
     zone: 'Las horas son de {{zone}}. Las clases ya reservadas nunca cambian.',
     timeZone: 'Zona horaria',

@@ -95,6 +95,7 @@ export const providers: typeof english = {
     takeHome_one: 'Recibes {{count}} crédito',
     takeHome_other: 'Recibes {{count}} créditos',
     longLesson: '{{minutes}} minutos cuestan {{price}} y tú recibes {{earning}}.',
+    creditPays: 'Cada crédito que recibes se paga a {{money}}.',
     terms:
       'Recibes el {{percent}} % de cada precio, redondeado hacia abajo. Los cambios solo valen para pedidos nuevos.',
     save: 'Guardar precios',

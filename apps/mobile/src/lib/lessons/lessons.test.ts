@@ -2,7 +2,7 @@ import { ApiError } from '@railside/client/api';
 import { describe, expect, it } from 'vitest';
 import { MemoryStorage } from '../journal/testing/memory';
 import { changeHours, shownHours } from './hours';
-import { NoteOutbox, withChanges, type NoteChange } from './noteOutbox';
+import { LESSON_NOTES_KEY, NoteOutbox, withChanges, type NoteChange } from './noteOutbox';
 
 const change = (noteId: string, text: string | null, atSec = 0): NoteChange => ({
   lessonId: 'lesson',
@@ -13,7 +13,7 @@ const change = (noteId: string, text: string | null, atSec = 0): NoteChange => (
 function outboxOver(storage: MemoryStorage, answer: (change: NoteChange) => Promise<void>) {
   const sent: NoteChange[] = [];
   const refused: unknown[] = [];
-  const outbox = new NoteOutbox({
+  const outbox = new NoteOutbox(LESSON_NOTES_KEY, {
     storage,
     send: (one) => answer(one).then(() => void sent.push(one)),
     onRefused: (error) => refused.push(error),
@@ -35,6 +35,17 @@ describe('the note outbox', () => {
     await outbox.flush();
     expect(sent).toEqual([change('b', 'Halt'), change('a', 'Good stop')]);
     expect(outbox.state.get().unsent).toEqual([]);
+  });
+
+  it('keeps the notes of two tabs that are both without signal', async () => {
+    const storage = new MemoryStorage();
+    const [one, other] = [outboxOver(storage, offline), outboxOver(storage, offline)];
+    await other.outbox.flush();
+    await one.outbox.add(change('a', 'Halt'));
+    await other.outbox.add(change('b', 'Trot'));
+    const { outbox, sent } = outboxOver(storage, online);
+    await outbox.flush();
+    expect(sent).toEqual([change('a', 'Halt'), change('b', 'Trot')]);
   });
 
   it('sends an edit made while the note was on its way', async () => {

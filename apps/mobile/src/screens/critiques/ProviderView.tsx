@@ -9,6 +9,7 @@ import { useTranslation } from '../../i18n';
 import { formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewForm } from '../reviews';
+import { StudentLink } from '../students/SinceLastLesson';
 import { Byline, Footage, Passage, WriteUp, type CritiqueProps } from './parts';
 import { ReasonDialog } from './ReasonDialog';
 import { DraftNotice } from './studio/DraftNotices';
@@ -111,6 +112,7 @@ export function ProviderView({ critique }: CritiqueProps): ReactElement {
       <WriteUp critique={critique} />
       {!!critique.deliveredAt && <ReviewForm itemId={critique.id} />}
       {horse && <HorseCard card={horse} />}
+      <StudentLink userId={riderId} name={riderName} />
       {canMove(status, 'hand back') && <HandBack critique={critique} />}
       <BlockButton id={riderId} name={riderName} />
     </>

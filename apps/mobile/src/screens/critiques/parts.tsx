@@ -84,7 +84,7 @@ export function WriteUp({ critique: { summary, homework } }: CritiqueProps): Rea
   );
 }
 
-function RidePreview({ video }: { video: CritiqueVideo }): ReactElement {
+export function RidePreview({ video }: { video: CritiqueVideo }): ReactElement {
   const player = useRidePlayer(video);
   const [fullScreen, setFullScreen] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAvailability } from '../../api/slots';
-import { Button, Notice, PageTitle, Screen } from '../../components';
+import { Button, ListRow, Notice, PageTitle, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { LessonList } from './LessonList';
@@ -32,6 +32,11 @@ export function LessonsScreen(): ReactElement {
           <Button small label={t('lessons.list.setHours')} onPress={editHours} />
         </Notice>
       )}
+      <ListRow
+        icon="calendar-outline"
+        title={t('students.week.title')}
+        onPress={() => navigation.navigate('Week')}
+      />
     </>
   );
   return (

@@ -12,6 +12,7 @@ import { providerEarning } from '@railside/domain/wallet';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useProfileAction } from '../../api/providers';
+import { useEarnings } from '../../api/wallet';
 import {
   Button,
   Card,
@@ -24,7 +25,9 @@ import {
   useZodForm,
 } from '../../components';
 import { useTranslation } from '../../i18n';
+import { joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
+import { inMoney } from '../wallet/money';
 import { OwnProfileScreen } from './OwnProfileScreen';
 
 const LONG_LESSON = 45;
@@ -38,6 +41,7 @@ function PriceCard({
 }): ReactElement {
   const { t } = useTranslation();
   const price = priceSchema.safeParse(useWatch({ control, name })).data;
+  const rate = useEarnings().data;
   const longPrice = price && name === 'livePricePer30' && lessonPrice(price, LONG_LESSON);
   return (
     <Card>
@@ -49,7 +53,10 @@ function PriceCard({
       />
       <Text variant="row" color={price ? 'good' : 'secondary'} aria-live="polite">
         {price
-          ? t('providers.pricing.takeHome', { count: providerEarning(price) })
+          ? joinDetails(
+              t('providers.pricing.takeHome', { count: providerEarning(price) }),
+              rate && inMoney(providerEarning(price), rate),
+            )
           : t('providers.pricing.range', { min: MIN_PRICE, max: MAX_PRICE })}
       </Text>
       {!!longPrice && (
@@ -69,6 +76,7 @@ function PricingForm({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const first = !profile.pricesSet;
+  const rate = useEarnings().data;
   const { control, formState, handleSubmit } = useZodForm<Pricing, Pricing>(pricingSchema, {
     critiquePrice: profile.critiquePrice ?? undefined,
     livePricePer30: profile.livePricePer30 ?? undefined,
@@ -77,7 +85,8 @@ function PricingForm({ profile }: { profile: ProviderProfile }): ReactElement {
   const save = useProfileAction(providersApi.setPrices, () => {
     toast.success(t(first ? 'providers.pricing.listed' : 'common.saved'));
     guard.release();
-    if (!first) navigation.goBack();
+    if (first) navigation.navigate('Availability');
+    else navigation.goBack();
   });
   return (
     <>
@@ -91,6 +100,7 @@ function PricingForm({ profile }: { profile: ProviderProfile }): ReactElement {
       )}
       <PriceCard control={control} name="critiquePrice" />
       <PriceCard control={control} name="livePricePer30" />
+      {rate && <Text>{t('providers.pricing.creditPays', { money: inMoney(1, rate) })}</Text>}
       <Text variant="detail" color="secondary">
         {t('providers.pricing.terms', { percent: providerEarning(100) })}
       </Text>

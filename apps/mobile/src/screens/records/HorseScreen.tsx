@@ -23,6 +23,7 @@ import { openItems } from '../../lib/journal/coaching';
 import { TIMELINE_PAGE, timelineOf } from '../../lib/journal/timeline';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { LessonRow } from '../lessons/parts/LessonRow';
+import { SharingRow } from '../students/journal/SharingRow';
 import { EntryList } from './EntryList';
 import { MissingRecord } from './gates';
 import { CalendarTab } from './horse/CalendarTab';
@@ -52,6 +53,7 @@ function TimelineHead({ horseId }: { horseId: string }): ReactElement {
         }
         onPress={() => navigation.navigate('Checklist', { horseId })}
       />
+      <SharingRow horseId={horseId} />
       {rides.length > 0 ? (
         <Text variant="label" color="secondary">
           {joinDetails(t('records.thisWeek'), workloadText(weekWorkload(rides, today, today)))}

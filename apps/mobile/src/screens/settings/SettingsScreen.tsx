@@ -61,6 +61,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       />
       <LanguageSettings />
       <NotificationPermission />
+      <ListRow
+        icon="calendar-outline"
+        title={t('students.feed.title')}
+        subtitle={t('students.feed.offTitle')}
+        onPress={() => navigation.navigate('CalendarFeed')}
+      />
       {user.role === 'rider' && <UploadSettings />}
       <Section title={t('account.settings.account')}>
         <Column gap="xxs">

@@ -1,21 +1,16 @@
-import {
-  creditsToNextPayout,
-  majorUnits,
-  MIN_PAYOUT_CREDITS,
-  payableCredits,
-} from '@railside/domain/payouts';
+import { creditsToNextPayout, MIN_PAYOUT_CREDITS, payableCredits } from '@railside/domain/payouts';
 import type { Earnings } from '@railside/domain/wallet';
 import type { ReactElement } from 'react';
 import { useEarnings } from '../../api/wallet';
 import { Notice, QueryView, Text } from '../../components';
 import { useTranslation } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
 import { LedgerPage } from './LedgerPage';
+import { inMoney } from './money';
 import { Totals } from './parts';
 
 function EarningTotals({ earnings }: { earnings: Earnings }): ReactElement {
   const { t } = useTranslation();
-  const { pending, disputed, onTheWay, paidOut, creditValueMinor, currency } = earnings;
+  const { pending, disputed, onTheWay, paidOut } = earnings;
   const payable = payableCredits({ pending, disputed, accountDeleted: false });
   const credits = (count: number): string => t('common.credits', { count });
   return (
@@ -23,10 +18,7 @@ function EarningTotals({ earnings }: { earnings: Earnings }): ReactElement {
       <Totals
         label={t('wallet.earnings.pending')}
         credits={pending}
-        worth={formatNumber(Number(majorUnits(pending * creditValueMinor, currency)), {
-          style: 'currency',
-          currency,
-        })}
+        worth={inMoney(pending, earnings)}
         lines={[
           { label: t('wallet.earnings.onTheWay'), value: credits(onTheWay) },
           { label: t('wallet.earnings.paidOut'), value: credits(paidOut) },

@@ -28,6 +28,11 @@ const PATHS: unknown[] = [
   '/critiques',
   '/critiques/:id',
   '/notifications',
+  '/lessons/:id/last-wrap-up',
+  '/me/coaches',
+  '/me/students',
+  '/me/students/:userId',
+  '/me/students/:userId/notes',
 ];
 
 function isRemembered({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): boolean {

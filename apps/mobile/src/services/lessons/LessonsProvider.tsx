@@ -11,7 +11,7 @@ import { notifications } from '../../device/system/notifications';
 import { i18n, useTranslation } from '../../i18n';
 import { formatTime } from '../../i18n/format';
 import { ReportOutbox } from '../../lib/call/reportOutbox';
-import { NoteOutbox } from '../../lib/lessons/noteOutbox';
+import { LESSON_NOTES_KEY, NoteOutbox } from '../../lib/lessons/noteOutbox';
 import { planLessonReminders } from '../../lib/lessons/reminders';
 import { useAccountStorage, useUser } from '../../context/session';
 
@@ -61,7 +61,8 @@ function useLessonReminders(): void {
 export function LessonsProvider({ children }: PropsWithChildren): ReactElement {
   const storage = useAccountStorage();
   const [outbox] = useState(
-    () => new NoteOutbox({ storage, send: sendNoteChange, onRefused: toast.error }),
+    () =>
+      new NoteOutbox(LESSON_NOTES_KEY, { storage, send: sendNoteChange, onRefused: toast.error }),
   );
   const [reports] = useState(() => new ReportOutbox({ storage, send: sendAttendanceReport }));
   useEffect(() => {

@@ -9,6 +9,7 @@ import { makeStyles } from '../../../theme';
 import { AccessEnded } from '../../lessons/lesson/Plan';
 import { EmergencySheet } from './EmergencySheet';
 import { Labelled } from './Labelled';
+import { LastWrapUpBrief } from './LastWrapUpBrief';
 import { NoteMarks, Notes } from './Notes';
 
 const HOMEWORK_SHOWN = 3;
@@ -86,6 +87,7 @@ function OpenPanel({ lesson, secondsIn }: Props): ReactElement {
       </Row>
       <ScrollView contentContainerStyle={styles.scroll} tabIndex={0}>
         {brief ? <Brief brief={brief} /> : <ErrorNotice error={error} onRetry={refetch} />}
+        <LastWrapUpBrief lessonId={lesson.id} />
         <Notes lessonId={lesson.id} />
       </ScrollView>
       <NoteMarks lessonId={lesson.id} secondsIn={secondsIn} />

@@ -102,7 +102,8 @@ function AvailabilityForm({ saved }: { saved: Availability }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   // A first week is set on this phone's clock, whatever zone the account was made in.
-  const opening = saved.slots.length === 0 ? { ...saved, timezone: deviceTimeZone() } : saved;
+  const first = saved.slots.length === 0;
+  const opening = first ? { ...saved, timezone: deviceTimeZone() } : saved;
   const form = useZodForm(availabilitySchema, opening);
   useOpeningValues(form, opening);
   const value = form.watch();
@@ -130,6 +131,20 @@ function AvailabilityForm({ saved }: { saved: Availability }): ReactElement {
   );
   return (
     <Screen title={t('booking.availability.title')} footer={footer}>
+      {first && (
+        <Notice
+          icon="calendar-outline"
+          title={t('lessons.list.setHours')}
+          message={t('booking.availability.firstHint')}
+        >
+          <Button
+            small
+            variant="secondary"
+            label={t('booking.availability.notNow')}
+            onPress={() => navigation.goBack()}
+          />
+        </Notice>
+      )}
       <Editor value={value} onChange={change} />
       <DaysOff days={value.daysOff} booked={booked} onChange={(daysOff) => change({ daysOff })} />
       {guard.dialog}

@@ -13,6 +13,7 @@ import { QueryView, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ReviewForm } from '../../reviews';
+import { SinceLastLesson } from '../../students/SinceLastLesson';
 import { credits, useSide } from '../parts/labels';
 import { LessonHero } from '../parts/LessonHero';
 import { useNow } from '../parts/useNow';
@@ -48,6 +49,7 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
       {coaching && (
         <ProviderBrief lesson={lesson} roomOpen={now < lessonTimes(lesson).end + OVERRUN_MS} />
       )}
+      <SinceLastLesson lesson={lesson} />
       {lesson.status === 'completed' && <ReviewForm itemId={id} />}
       {reason && !isCalledOff(lesson) && <Attendance lesson={lesson} />}
       {reason ? <SettledActions lesson={lesson} /> : <OpenActions lesson={lesson} />}

@@ -12,12 +12,9 @@ import { useLessonAction } from '../../../api/lessons';
 import {
   Button,
   Card,
-  Column,
   Dialog,
   ErrorNotice,
-  Icon,
   Notice,
-  Row,
   Section,
   Text,
   TextField,
@@ -31,6 +28,7 @@ import { useTranslation } from '../../../i18n';
 import { changedFields } from '../../../lib/forms/formDrafts';
 import { writtenLines } from '../../../lib/forms/writtenLines';
 import { useSide } from '../parts/labels';
+import { WrapUpText } from './WrapUpText';
 
 /** The form has blank lines for homework, which are dropped. */
 const formSchema = wrapUpSchema
@@ -166,25 +164,12 @@ function WrapUpForm({ lesson, now }: Props): ReactElement | null {
   );
 }
 
-function WrapUpCard({ wrapUp: { summary, homework } }: { wrapUp: WrapUp }): ReactElement {
+function WrapUpCard({ wrapUp }: { wrapUp: WrapUp }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('booking.wrapUp.title')}>
       <Card>
-        {!!summary && <Text selectable>{summary}</Text>}
-        {homework.length > 0 && (
-          <Text variant="label" color="accent">
-            {t('booking.wrapUp.homework')}
-          </Text>
-        )}
-        {homework.map((item, index) => (
-          <Row key={index} gap="sm" align="flex-start">
-            <Icon name="arrow-forward-circle-outline" />
-            <Column grow>
-              <Text>{item}</Text>
-            </Column>
-          </Row>
-        ))}
+        <WrapUpText wrapUp={wrapUp} />
       </Card>
     </Section>
   );

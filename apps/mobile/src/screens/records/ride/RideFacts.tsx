@@ -1,4 +1,4 @@
-import { isPersonalBest } from '@railside/domain/records';
+import { isPersonalBest, type Exercise, type RideFields } from '@railside/domain/records';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useChecklist, useRides } from '../../../api/journal';
 import { Card, Column, GradientFrame, Icon, Pill, Row, Section, Text } from '../../../components';
@@ -26,9 +26,8 @@ function Tile({ label, children }: PropsWithChildren<{ label: string }>): ReactE
 }
 
 /** A ride's figures: its result, its length and how it felt. */
-export function RideFigures({ ride }: { ride: RideEntry }): ReactElement {
+export function Figures({ ride, best }: { ride: RideFields; best?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const rides = useRides(ride.horseId ?? undefined);
   const { result, minutes, feel } = ride;
   return (
     <>
@@ -39,9 +38,7 @@ export function RideFigures({ ride }: { ride: RideEntry }): ReactElement {
               <Text variant="label" color="accent">
                 {resultHeading(result.discipline)}
               </Text>
-              {isPersonalBest(ride, rides) && (
-                <Pill tone="waiting" label={t('records.result.best')} />
-              )}
+              {best && <Pill tone="waiting" label={t('records.result.best')} />}
             </Row>
             <Text variant="figure" color="accent" maxFontSizeMultiplier={1.3}>
               {resultText(result)}
@@ -71,22 +68,27 @@ export function RideFigures({ ride }: { ride: RideEntry }): ReactElement {
   );
 }
 
+export function RideFigures({ ride }: { ride: RideEntry }): ReactElement {
+  const rides = useRides(ride.horseId ?? undefined);
+  return <Figures ride={ride} best={isPersonalBest(ride, rides)} />;
+}
+
 /** The exercises ridden, and the checklist items practised. */
-export function RideWork({ ride }: { ride: RideEntry }): ReactElement | null {
+export function Work(props: { exercises: Exercise[]; items: string[] }): ReactElement | null {
   const { t } = useTranslation();
-  const items = useChecklist().filter(({ id }) => ride.workedOn?.includes(id));
-  if (items.length === 0 && !ride.exercises?.length) return null;
+  const { exercises, items } = props;
+  if (items.length === 0 && exercises.length === 0) return null;
   return (
     <Section title={t('records.ride.practised')}>
-      {!!ride.exercises?.length && (
+      {exercises.length > 0 && (
         <Row wrap gap="sm">
-          {ride.exercises.map((exercise) => (
+          {exercises.map((exercise) => (
             <Pill key={exercise} label={exerciseName(exercise)} />
           ))}
         </Row>
       )}
-      {items.map(({ id, text }) => (
-        <Row key={id} gap="sm" align="flex-start">
+      {items.map((text, index) => (
+        <Row key={index} gap="sm" align="flex-start">
           <Icon name="flag-outline" />
           <Column grow>
             <Text>{text}</Text>
@@ -95,6 +97,11 @@ export function RideWork({ ride }: { ride: RideEntry }): ReactElement | null {
       ))}
     </Section>
   );
+}
+
+export function RideWork({ ride }: { ride: RideEntry }): ReactElement {
+  const items = useChecklist().filter(({ id }) => ride.workedOn?.includes(id));
+  return <Work exercises={ride.exercises ?? []} items={items.map(({ text }) => text)} />;
 }
 
 const useStyles = makeStyles(({ space }) => ({ tile: { flex: 1, gap: space.xxs } }));
