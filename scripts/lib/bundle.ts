@@ -3,7 +3,7 @@
 import { readFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { build } from 'esbuild';
-import { IMPORT_WORKER } from '../../apps/server/src/platform/paths.ts';
+import { FOLLOW_WORKER, IMPORT_WORKER } from '../../apps/server/src/platform/paths.ts';
 import { ifSourcesChanged } from './outputs.ts';
 import { ROOT } from './root.ts';
 
@@ -25,7 +25,11 @@ async function writeBundle(entry: string, outdir: string): Promise<void> {
   };
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { [parse(entry).name]: join(SERVER, entry), 'import-worker': IMPORT_WORKER },
+    entryPoints: {
+      [parse(entry).name]: join(SERVER, entry),
+      'import-worker': IMPORT_WORKER,
+      'follow-worker': FOLLOW_WORKER,
+    },
     outdir,
     bundle: true,
     platform: 'node',

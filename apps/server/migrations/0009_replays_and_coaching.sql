@@ -1,4 +1,19 @@
 -- Close-ups
+CREATE TABLE "close_ups" (
+	"video_key" uuid PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"reason" text,
+	"choice" jsonb,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"copy_key" uuid,
+	"views" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"several_horses" boolean DEFAULT false NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);--> statement-breakpoint
+ALTER TABLE "close_ups" ADD CONSTRAINT "close_ups_video_key_media_key_fk" FOREIGN KEY ("video_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+DROP INDEX "media_root_key_kind_index";--> statement-breakpoint
+CREATE UNIQUE INDEX "media_root_key_kind_index" ON "media" USING btree ("root_key","kind") WHERE "media"."kind" <> 'close';--> statement-breakpoint
+CREATE INDEX "media_root_key_index" ON "media" USING btree ("root_key");
 
 --> statement-breakpoint
 

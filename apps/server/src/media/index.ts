@@ -1,3 +1,5 @@
+export { requestCloseUp } from './closeups/requests.ts';
+export { closeUpCopy, pinCloseUp } from './closeups/rows.ts';
 export { endGrants, grantMedia } from './grants.ts';
 export {
   bestCopy,

@@ -4,10 +4,13 @@ import { callerOfSession } from '../accounts/callers.ts';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
 import type { Caller } from '../platform/subject.ts';
+import { closeUpCopy } from './closeups/rows.ts';
 import { maySee } from './grants.ts';
 import { bestCopy, findMedia } from './library.ts';
 import type { MediaRow } from './tables.ts';
 import { sameToken } from './tokens.ts';
+
+type Copy = 'playback' | 'close' | 'original';
 
 function linkToken(ctx: Context, key: string, sessionId: string, expiry: string): string {
   const claims = `${sessionId}.${expiry}`;
@@ -18,28 +21,30 @@ async function fileToLink(
   ctx: Context,
   viewer: Caller,
   key: string,
-  original: boolean,
+  copy: Copy,
 ): Promise<MediaRow> {
   const file = await findMedia(ctx, key);
   if (!file || !(await maySee(ctx, viewer, file))) throw notFound('file');
   if (file.kind !== 'original') return file;
-  if (original) {
+  if (copy === 'original') {
     // The original may say where it was filmed.
     if (file.ownerId === viewer.id) return file;
     throw new Refusal(403, 'forbidden', 'Only its owner can have the original of a video.');
   }
-  const copy = await bestCopy(ctx, key);
-  if (!copy) throw new Refusal(409, 'not_playable_yet', 'The video is still being prepared.');
-  return copy;
+  const made = await (copy === 'close' ? closeUpCopy : bestCopy)(ctx, key);
+  if (made) return made;
+  const missing =
+    copy === 'close' ? 'The video has no close-up yet.' : 'The video is still being prepared.';
+  throw new Refusal(409, 'not_playable_yet', missing);
 }
 
 /** A link names one copy, so the bytes behind it never change while a player reads them. */
 export async function signLink(
   ctx: Context,
   viewer: Caller,
-  { key, original, origin }: { key: string; original: boolean; origin: string },
+  { key, copy, origin }: { key: string; copy: Copy; origin: string },
 ): Promise<MediaLink> {
-  const file = await fileToLink(ctx, viewer, key, original);
+  const file = await fileToLink(ctx, viewer, key, copy);
   const expiresAt = later(ctx.clock.now(), MEDIA_LINK_LIFE);
   const token = linkToken(ctx, file.key, viewer.sessionId, String(expiresAt.getTime()));
   return {

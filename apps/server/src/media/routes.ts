@@ -22,7 +22,7 @@ export const mediaLibrary: Subject = {
     serve(mediaApi.link, (ctx, { user, params, query, request }) =>
       signLink(ctx, user, {
         key: params.key,
-        original: query.copy === 'original',
+        copy: query.copy ?? 'playback',
         origin: `${request.protocol}://${request.host}`,
       }),
     ),

@@ -1,4 +1,12 @@
-import type { Audience, UploadOutcome, VideoFault, VideoShape } from '@railside/domain/media';
+import type {
+  Audience,
+  CloseUp,
+  FollowView,
+  HorseChoice,
+  UploadOutcome,
+  VideoFault,
+  VideoShape,
+} from '@railside/domain/media';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -16,8 +24,9 @@ import { userId } from '../accounts/tables.ts';
 import { instant, primaryId } from '../platform/db/columns.ts';
 import type { VideoFacts } from './video/facts.ts';
 
-/** A ride's video is its `original`, and the `quick` and `lean` copies and `thumbnail` made of it. */
-export type MediaKind = 'original' | 'quick' | 'lean' | 'thumbnail' | 'photo' | 'audio' | 'piece';
+/** A ride's video is its `original`, and the `quick`, `lean` and `close` copies and `thumbnail` made of it. */
+export type MediaKind =
+  'original' | 'quick' | 'lean' | 'close' | 'thumbnail' | 'photo' | 'audio' | 'piece';
 
 const byteCount = () => bigint({ mode: 'number' });
 
@@ -39,9 +48,34 @@ export const media = pgTable(
     pinned: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (t) => [uniqueIndex().on(t.rootKey, t.kind), index().on(t.ownerId)],
+  (t) => [
+    // A video keeps each close-up that a critique was drawn on, so it may have several.
+    uniqueIndex()
+      .on(t.rootKey, t.kind)
+      .where(sql`${t.kind} <> 'close'`),
+    index().on(t.rootKey),
+    index().on(t.ownerId),
+  ],
 );
 export type MediaRow = typeof media.$inferSelect;
+
+/** The work on a video's close-up, and what came of it. */
+export const closeUps = pgTable('close_ups', {
+  videoKey: uuid()
+    .primaryKey()
+    .references(() => media.key, { onDelete: 'cascade' }),
+  state: text().$type<CloseUp['state']>().notNull(),
+  reason: text().$type<CloseUp['reason']>(),
+  choice: jsonb().$type<HorseChoice>(),
+  /** Counts the choices, so that work on an earlier one is thrown away. */
+  revision: integer().notNull().default(0),
+  /** The copy that `views` describes. */
+  copyKey: uuid(),
+  views: jsonb().$type<FollowView[]>().notNull().default([]),
+  severalHorses: boolean().notNull().default(false),
+  changedAt: instant().notNull(),
+});
+export type CloseUpRow = typeof closeUps.$inferSelect;
 
 export const mediaGrants = pgTable(
   'media_grants',

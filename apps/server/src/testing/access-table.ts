@@ -4,7 +4,7 @@ import type { Route, RouteInput } from '@railside/domain/core';
 import { critiquesApi as critiques } from '@railside/domain/critiques';
 import { importsApi } from '@railside/domain/imports';
 import { demoLessonsApi, lessonsApi as lessons } from '@railside/domain/lessons';
-import { mediaApi, uploadsApi as uploads } from '@railside/domain/media';
+import { followApi, mediaApi, uploadsApi as uploads } from '@railside/domain/media';
 import { notificationsApi as notifications } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
 import { providersApi as providers } from '@railside/domain/providers';
@@ -154,6 +154,13 @@ export const ACCESS_TABLE: Entry[] = [
     'owner',
   ),
   entry(mediaApi.storage, users()),
+  entry(followApi.closeUp, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
+  entry(
+    followApi.choose,
+    riders(404),
+    (w) => ({ params: { id: w.rideId }, body: { t: 0, x: 0.5, y: 0.5 } }),
+    'owner',
+  ),
   entry(mediaApi.link, users(404), (w) => ({ params: { key: w.videoKey }, query: {} }), 'owner'),
   entry(mediaApi.file, every(403), (w) => ({
     params: { key: w.videoKey },

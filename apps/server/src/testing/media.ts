@@ -48,8 +48,12 @@ export function sha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-/** The bytes behind a key: a video's best copy, or with `original`, the file as it was sent. */
-export async function download(viewer: Client, key: string, copy?: 'original'): Promise<Buffer> {
+/** The bytes behind a key: a video's best copy, its close-up, or the file as it was sent. */
+export async function download(
+  viewer: Client,
+  key: string,
+  copy?: 'original' | 'close',
+): Promise<Buffer> {
   const { url } = await viewer.call(mediaApi.link, { params: { key }, query: { copy } });
   return Buffer.from(await (await fetch(url)).arrayBuffer());
 }

@@ -24,7 +24,7 @@ export async function detachVideo(tx: Context, ownerId: string, rideId: string):
   await discardUploads(tx, ownerId, eq(uploads.rideId, rideId));
   const noUpload = { uploadState: null, uploadFault: null, sizeBytes: null, uploadedBytes: 0 };
   const noVideo = { videoKey: null, thumbnailKey: null, durationSec: null, playable: false };
-  await writeRide(tx, { ownerId, rideId }, { ...noUpload, ...noVideo });
+  await writeRide(tx, { ownerId, rideId }, { ...noUpload, ...noVideo, closeUp: null });
 }
 
 /**

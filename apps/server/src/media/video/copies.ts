@@ -1,12 +1,11 @@
-import { stat } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { HOUR, later, MINUTE, SECOND, idSchema } from '@railside/domain/core';
+import { HOUR, later, MINUTE, idSchema } from '@railside/domain/core';
 import { videoShapeSchema, type VideoShape } from '@railside/domain/media';
 import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, schedule, UPKEEP } from '../../platform/jobs/jobs.ts';
+import { afterCopy } from '../closeups/requests.ts';
 import { bestCopy, deleteMediaWhere, storeFile, type NewMedia } from '../library.ts';
 import { media, type MediaRow, type UploadRow } from '../tables.ts';
 import { ofUpload, scheduleFor, type UploadJob } from '../uploads/jobs.ts';
@@ -17,18 +16,16 @@ import { runFfmpeg, UnreadableMedia } from './ffmpeg.ts';
 import { allEnded, flushWhile } from './flushing.ts';
 import {
   remuxArgs,
-  thumbnailArgs,
   thumbnailSecond,
   transcodeArgs,
   transcodedBytes,
   transcodedShape,
+  transcodeTime,
   type CopyKind,
 } from './recipes.ts';
+import { takeThumbnail } from './thumbnail.ts';
 
 const QUICK_TIMEOUT = 10 * MINUTE;
-/** 4K HDR on one busy core fits in this, for each second of video. */
-const TRANSCODE_TIME_PER_SECOND = 15 * SECOND;
-const TRANSCODE_THREADS = Math.min(8, availableParallelism());
 /**
  * Each of the first tries gets more time than the one before, since the server may only be
  * overloaded. After them, a rider who still has nothing to play is told so.
@@ -84,25 +81,15 @@ async function keep(
 }
 
 async function makeThumbnail(work: Work, source: string, shape: VideoShape): Promise<void> {
-  const path = join(work.folder, 'thumbnail.jpg');
-  await runFfmpeg({
-    inputs: [source],
-    nearSec: thumbnailSecond(shape),
-    args: thumbnailArgs(shape, path),
-    timeoutMs: MINUTE,
-    signal: work.signal,
-  });
-  // ffmpeg ends well, with nothing written, when no frame could be decoded.
-  if (!(await stat(path).catch(() => null))) throw new UnreadableMedia('No frame could be shown');
-  await keep(work, { path, kind: 'thumbnail', contentType: 'image/jpeg' }, (tx, { key }) =>
-    writeRide(tx, work.upload, { thumbnailKey: key }),
-  );
+  const still = await takeThumbnail(source, shape, { ...work, atSec: thumbnailSecond(shape) });
+  await keep(work, still, (tx, { key }) => writeRide(tx, work.upload, { thumbnailKey: key }));
 }
 
 function keepCopy(work: Work, kind: CopyKind, path: string, shape: VideoShape): Promise<void> {
   const { upload } = work;
   return keep(work, { path, kind, shape, contentType: 'video/mp4' }, async (tx) => {
     await withUpload(tx, upload, markPlayable);
+    await afterCopy(tx, upload, kind);
     if (kind === 'quick') return scheduleFor(tx, leanAfterQuick, upload);
     const dueAt = later(tx.clock.now(), QUICK_COPY_AFTERLIFE);
     await schedule(tx, dropQuickCopy, { videoKey: upload.videoKey }, { dueAt });
@@ -137,13 +124,12 @@ async function transcode(work: Work, kind: CopyKind): Promise<void> {
   const playable = kind === 'lean';
   const path = join(work.folder, `${kind}.mp4`);
   const shape = transcodedShape(facts);
-  const usualTime = Math.ceil(5 * MINUTE + facts.durationSec * TRANSCODE_TIME_PER_SECOND);
   try {
     await ctx.blobs.disk.hold(transcodedBytes(facts, kind), () =>
       runFfmpeg({
         inputs: [original],
-        args: transcodeArgs(facts, kind, TRANSCODE_THREADS, path),
-        timeoutMs: usualTime * Math.min(attempt, FIRST_TRIES),
+        args: transcodeArgs(facts, kind, path),
+        timeoutMs: transcodeTime(facts) * Math.min(attempt, FIRST_TRIES),
         idle: playable,
         signal,
       }),

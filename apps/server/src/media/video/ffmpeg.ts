@@ -1,6 +1,7 @@
-import { execFile } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
-import { promisify } from 'node:util';
+import type { Readable } from 'node:stream';
 import { MIB, Refusal, SECOND } from '@railside/domain/core';
 import { VIDEO_CONTAINERS } from '@railside/domain/media';
 
@@ -24,6 +25,8 @@ export interface FfmpegRun {
   signal?: AbortSignal | undefined;
 }
 
+type ErrorClass = new (message: string) => Error;
+
 /** ffmpeg ran and could not make sense of its input, or ran past its limits doing so. */
 export class UnreadableMedia extends Error {}
 
@@ -35,62 +38,79 @@ export function serverBusy(): Refusal {
   return new Refusal(503, 'unavailable', 'The server is busy. Try again shortly.');
 }
 
-function timedOut(error: Error): boolean {
-  return 'killed' in error && error.killed === true;
-}
-
 function confined(path: string): string[] {
   return ['-protocol_whitelist', 'file', '-format_whitelist', INPUT_FORMATS, '-i', `file:${path}`];
 }
 
-/** Tells a bad file from a fault of ours, such as a missing program, a full disk or a shutdown. */
-function blamesTheFile(error: Error): boolean {
-  if (error.name === 'AbortError' || SERVER_SHORTAGES.test(error.message)) return false;
-  const exitCode = 'code' in error ? error.code : undefined;
-  // 255 is ffmpeg's answer to a termination signal.
-  const failed = typeof exitCode === 'number' && exitCode !== 255;
-  return failed || timedOut(error) || exitCode === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
+async function printed(stream: Readable): Promise<string> {
+  let text = '';
+  for await (const more of stream.setEncoding('utf8') as AsyncIterable<string>) {
+    text += more;
+    if (text.length > MAX_OUTPUT_BYTES) throw new UnreadableMedia('ffmpeg printed too much');
+  }
+  return text;
 }
 
-async function run(
-  program: 'ffmpeg' | 'ffprobe',
+/** Tells a bad file from a fault of ours, such as a full disk or a shutdown. */
+function faultOf(exitCode: number | null, timedOut: boolean, complaints: string): ErrorClass {
+  if (SERVER_SHORTAGES.test(complaints)) return Error;
+  if (timedOut) return MediaTimeout;
+  // 255 is ffmpeg's answer to a termination signal.
+  return exitCode === null || exitCode === 255 ? Error : UnreadableMedia;
+}
+
+async function run<T>(
+  [program, ...leading]: [program: 'ffmpeg' | 'ffprobe', ...leading: string[]],
   { inputs, args, timeoutMs, idle, signal }: FfmpegRun,
-  leading: string[] = [],
-): Promise<string> {
-  const running = promisify(execFile)(
-    program,
-    ['-v', 'error', ...leading, ...inputs.flatMap(confined), ...args],
-    { timeout: timeoutMs, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES, signal },
-  );
-  const { pid } = running.child;
+  read: (output: Readable) => Promise<T>,
+): Promise<T> {
+  const child = spawn(program, ['-v', 'error', ...leading, ...inputs.flatMap(confined), ...args], {
+    stdio: ['ignore', 'pipe', 'pipe'],
+    killSignal: 'SIGKILL',
+    signal,
+  });
+  const timer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
   const { PRIORITY_LOW, PRIORITY_BELOW_NORMAL } = constants.priority;
   try {
-    if (pid) setPriority(pid, idle ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL);
+    if (child.pid) setPriority(child.pid, idle ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL);
   } catch {
     // The server itself already runs at a lower priority, which the child inherits.
   }
   try {
-    return (await running).stdout;
-  } catch (error) {
-    if (!(error instanceof Error) || !blamesTheFile(error)) throw error;
-    const Fault = timedOut(error) ? MediaTimeout : UnreadableMedia;
-    throw new Fault(`${program}: ${error.message.slice(-REPORTED_CHARACTERS)}`);
+    const [output, complaints] = await Promise.all([
+      read(child.stdout),
+      printed(child.stderr),
+      once(child, 'close'),
+    ]);
+    if (child.exitCode === 0) return output;
+    const Fault = faultOf(child.exitCode, child.killed, complaints);
+    const ending = child.signalCode ?? child.exitCode;
+    throw new Fault(`${program} ended with ${ending}: ${complaints.slice(-REPORTED_CHARACTERS)}`);
   } finally {
-    // An abort only asks ffmpeg to end. At its priority that can take minutes, and a stop would wait.
-    running.child.kill('SIGKILL');
-    running.child.unref();
+    clearTimeout(timer);
+    // At its priority ffmpeg can take minutes to end, and a stop would wait for it.
+    child.kill('SIGKILL');
+    child.unref();
   }
+}
+
+/** Runs ffmpeg, and hands what it writes to `pipe:1` to `read` as it comes. */
+export function streamFfmpeg<T>(
+  job: FfmpegRun,
+  read: (output: Readable) => Promise<T>,
+): Promise<T> {
+  // The kernel enforces this one, so it also ends an ffmpeg whose server was killed.
+  const cpuSeconds = String(Math.ceil((job.timeoutMs / SECOND) * 8));
+  const seek = job.nearSec ? ['-noaccurate_seek', '-ss', job.nearSec.toFixed(3)] : [];
+  return run(['ffmpeg', '-nostdin', '-y', '-timelimit', cpuSeconds, ...seek], job, read);
 }
 
 /** Runs ffmpeg below the server's priority, so that video work never starves requests. */
 export function runFfmpeg(job: FfmpegRun): Promise<string> {
-  // The kernel enforces this one, so it also ends an ffmpeg whose server was killed.
-  const cpuSeconds = String(Math.ceil((job.timeoutMs / SECOND) * 8));
-  const seek = job.nearSec ? ['-noaccurate_seek', '-ss', job.nearSec.toFixed(3)] : [];
-  return run('ffmpeg', job, ['-nostdin', '-y', '-timelimit', cpuSeconds, ...seek]);
+  return streamFfmpeg(job, printed);
 }
 
 /** Runs ffprobe under the same confinement, and returns what it prints. */
 export function runFfprobe(job: FfmpegRun): Promise<string> {
-  return run('ffprobe', job);
+  return run(['ffprobe'], job, printed);
 }

@@ -1,4 +1,5 @@
-import { KIB } from '@railside/domain/core';
+import { availableParallelism } from 'node:os';
+import { KIB, MINUTE, SECOND } from '@railside/domain/core';
 import { MAX_VIDEO_SECONDS, VIDEO_SLACK_SECONDS, type VideoShape } from '@railside/domain/media';
 import type { VideoFacts } from './facts.ts';
 import { SEI_UNIT } from './sei.ts';
@@ -26,6 +27,9 @@ const TRANSCODES = {
   },
 };
 
+/** 4K HDR on one busy core fits in this, for each second of video. */
+const TRANSCODE_TIME_PER_SECOND = 15 * SECOND;
+const TRANSCODE_THREADS = Math.min(8, availableParallelism());
 const TRANSCODE_BOX: Box = { long: 1280, short: 720 };
 const THUMBNAIL_BOX: Box = { long: 640, short: 640 };
 const STANDARD_RATES = [24000 / 1001, 24, 25, 30000 / 1001, 30, 48, 50, 60000 / 1001, 60];
@@ -87,6 +91,11 @@ export function transcodedBytes(facts: VideoFacts, kind: CopyKind): number {
   return ((topKilobits(facts, kind) * 1000) / 8) * facts.durationSec * 1.2;
 }
 
+/** How long a run over the whole video may take, in milliseconds. */
+export function transcodeTime({ durationSec }: VideoFacts): number {
+  return Math.ceil(5 * MINUTE + durationSec * TRANSCODE_TIME_PER_SECOND);
+}
+
 function soundArgs(facts: VideoFacts, kind: CopyKind): string[] {
   return facts.plainAudio && kind === 'quick' ? ['-c:a', 'copy'] : AAC;
 }
@@ -104,12 +113,15 @@ export function remuxArgs(facts: VideoFacts, output: string): string[] {
   ];
 }
 
-/** 8-bit BT.709 H.264 at a steady rate, with keyframes close enough to step backwards. */
+/**
+ * 8-bit BT.709 H.264 at a steady rate, with keyframes close enough to step backwards. `reframing`
+ * is filters that get each upright frame at its full size.
+ */
 export function transcodeArgs(
   facts: VideoFacts,
   kind: CopyKind,
-  threads: number,
   output: string,
+  reframing: string[] = [],
 ): string[] {
   const { fps } = transcodedShape(facts);
   const { preset, crf } = TRANSCODES[kind];
@@ -118,6 +130,7 @@ export function transcodeArgs(
     ...(facts.interlaced ? ['bwdif=mode=send_frame'] : []),
     // `pass` keeps a last frame that is shorter than the new rate's, which may be the only one.
     `fps=${fps}:start_time=0:eof_action=pass`,
+    ...reframing,
     ...colourFilters(facts, kind),
     'format=yuv420p',
     'setsar=1',
@@ -126,7 +139,7 @@ export function transcodeArgs(
   ];
   return [
     ...bareTracks(facts),
-    ...['-vf', filters.join(','), '-threads', String(threads)],
+    ...['-vf', filters.join(','), '-threads', String(TRANSCODE_THREADS)],
     ...['-c:v', 'libx264', '-preset', preset, '-profile:v', 'high', '-crf', String(crf)],
     ...['-maxrate', `${kilobits}k`, '-bufsize', `${2 * kilobits}k`],
     ...['-g', String(Math.round(fps / KEYFRAMES_PER_SECOND)), '-bf', '0'],

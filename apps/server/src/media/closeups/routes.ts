@@ -1,0 +1,15 @@
+import { followApi } from '@railside/domain/media';
+import { serve } from '../../platform/http/endpoint.ts';
+import type { Subject } from '../../platform/subject.ts';
+import { makeCloseUp } from './making.ts';
+import { askForCloseUp, chooseHorse } from './requests.ts';
+
+export const rideCloseUps: Subject = {
+  routes: [
+    serve(followApi.closeUp, (ctx, { user, params }) => askForCloseUp(ctx, user, params.id)),
+    serve(followApi.choose, (ctx, { user, params, body }) =>
+      chooseHorse(ctx, user, params.id, body),
+    ),
+  ],
+  jobs: [makeCloseUp],
+};
