@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { followApi, mediaApi } from '@railside/domain/media';
 import { recordsApi, type Ride } from '@railside/domain/records';
@@ -12,7 +13,7 @@ import type { Client } from '../../testing/client.ts';
 import { testClip } from '../../testing/clips.ts';
 import { farClip } from '../../testing/farClip.ts';
 import { download, playableRide, uploadVideo } from '../../testing/media.ts';
-import { createRecord, deleteRecord } from '../../testing/records.ts';
+import { createRecord } from '../../testing/records.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { endGrants, grantMedia } from '../grants.ts';
 import { closeUps, media, uploads } from '../tables.ts';
@@ -36,6 +37,13 @@ const current = (rider: Client, { id }: Ride) => rider.call(recordsApi.ride, { p
 const linkTo = (viewer: Client, { videoKey }: Ride) =>
   viewer.call(mediaApi.link, { params: { key: videoKey }, query: { copy: 'close' } });
 const used = async (rider: Client) => (await rider.call(mediaApi.storage)).usedBytes;
+
+async function deleteRide(rider: Client, { id: recordId }: Ride) {
+  const { items } = await rider.call(recordsApi.pull, { query: {} });
+  const baseVersion = items.find((item) => item.recordId === recordId)?.version;
+  const change = { id: randomUUID(), kind: 'ride', recordId, baseVersion, deleted: true } as const;
+  await rider.call(recordsApi.push, { body: { changes: [change] } });
+}
 
 async function settled(rider: Client, ride: Ride) {
   await ask(rider, ride);
@@ -123,7 +131,7 @@ describe('a ride with a small horse', async () => {
   test('loses every copy when the ride is deleted', async () => {
     const files = await ctx.db.select().from(media).where(eq(media.ownerId, rider.id));
     expect(files.filter(({ kind }) => kind === 'close')).toHaveLength(2);
-    await deleteRecord(rider, 'ride', ride.id);
+    await deleteRide(rider, ride);
     await server.advance();
     expect(await used(rider)).toBe(0);
     expect(await ctx.db.$count(closeUps, eq(closeUps.videoKey, ride.videoKey))).toBe(0);
@@ -162,7 +170,7 @@ test('a full account gets its close-up once it has room', async () => {
   expect(await settled(rider, ride)).toMatchObject({ state: 'none', reason: 'storage_full' });
   restore();
   expect(await ask(rider, ride)).toMatchObject({ state: 'pending' });
-  await deleteRecord(rider, 'ride', ride.id);
+  await deleteRide(rider, ride);
 });
 
 test('work that keeps failing is given up, and tried again when asked an hour later', async () => {
