@@ -7,6 +7,7 @@ export interface Received {
   totalSamplesReceived: number;
   concealedSamples: number;
   framesDecoded: number;
+  framesDropped: number;
 }
 
 export interface CallProbe {
@@ -46,7 +47,8 @@ function install({ turnUrl, smallPicture }: ProbeOptions): void {
       for (const peer of [...probe.peers]) {
         (await peer.getStats()).forEach((entry: RTCInboundRtpStreamStats) => {
           if (entry.type !== 'inbound-rtp') return;
-          const counts = entry.kind === 'audio' ? entry : { framesDecoded: entry.framesDecoded };
+          const { framesDecoded, framesDropped } = entry;
+          const counts = entry.kind === 'audio' ? entry : { framesDecoded, framesDropped };
           lastSeen.set(`${numbers.get(peer)} ${entry.id}`, counts);
         });
       }
@@ -58,6 +60,7 @@ function install({ turnUrl, smallPicture }: ProbeOptions): void {
         totalSamplesReceived: sum('totalSamplesReceived'),
         concealedSamples: sum('concealedSamples'),
         framesDecoded: sum('framesDecoded'),
+        framesDropped: sum('framesDropped'),
       };
     },
   };

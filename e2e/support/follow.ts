@@ -31,7 +31,7 @@ export function openStand(
 }
 
 /** The moment of the clip at which its first horse, the bay, is nearest to `coat`. */
-function momentOf({ x, y }: Point, clip: FarClip): number {
+export function momentOf({ x, y }: Point, clip: FarClip): number {
   const moments = Array.from({ length: LAP_SECONDS * 30 }, (_, frame) => frame / 30);
   const distances = moments.map((t) => {
     const horse = clip.horseAt(t);

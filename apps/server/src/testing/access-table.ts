@@ -11,7 +11,7 @@ import { providersApi as providers } from '@railside/domain/providers';
 import { recordsApi as records } from '@railside/domain/records';
 import { replaysApi as replays } from '@railside/domain/replays';
 import { reviewsApi as reviews } from '@railside/domain/reviews';
-import { roomsApi as rooms } from '@railside/domain/rooms';
+import { demoCameraApi, roomsApi as rooms } from '@railside/domain/rooms';
 import { safetyApi as safety } from '@railside/domain/safety';
 import { proposalsApi as proposals, seriesApi as series } from '@railside/domain/series';
 import { statusApi } from '@railside/domain/status';
@@ -252,6 +252,7 @@ export const ACCESS_TABLE: Entry[] = [
     }),
     'owner',
   ),
+  entry(demoCameraApi.clip, every(404), () => ({})),
   entry(demoLessonsApi.start, users(404), () => ({ body: { withUserId: randomUUID() } })),
   ...[lessons.get, lessons.calendarLink, lessons.attendance, lessons.brief, lessons.notes].map(
     (route) => entry(route, users(404), ofLesson, 'owner'),

@@ -62,3 +62,12 @@ export const roomsApi = {
     body: z.object({ filler: z.string().max(MAX_SPEED_TEST_BYTES) }),
   }),
 };
+
+export const demoCameraApi = {
+  clip: route({
+    method: 'GET',
+    path: '/demo/camera',
+    summary: "A looping MP4 of a drawn horse far away, to stand in for a rider's camera",
+    access: 'public',
+  }),
+};

@@ -20,6 +20,9 @@ import {
   type DeviceCapture,
 } from './capture.types';
 
+/** react-native-webrtc can send only a real camera's picture. */
+export const hasDemoCamera: boolean = false;
+
 type Named = Facing | typeof FOLLOW_EARBUDS | typeof LOUDSPEAKER;
 
 function slotOf(ids: Named[], current: Named): Slot {

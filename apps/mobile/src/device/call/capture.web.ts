@@ -1,6 +1,7 @@
 import { createListeners } from '@railside/client/state';
 import pLimit from 'p-limit';
 import {
+  DEMO_CAMERA,
   NO_CHOICE,
   type DeviceChoices,
   type DeviceKind,
@@ -15,9 +16,12 @@ import {
   type CaptureRequest,
   type DeviceCapture,
 } from './capture.types';
+import { openDemoCamera } from './demoCamera.web';
 import { listDevices, type ListedDevice } from './deviceList.web';
 import { chooseSpeaker } from './speaker.web';
 import { blankPicture, firstTrack, silence, type Source } from './standIns.web';
+
+export const hasDemoCamera = true;
 
 type Input = 'microphone' | 'camera';
 
@@ -57,9 +61,11 @@ class BrowserCapture implements DeviceCapture {
   async start(needsCamera: boolean): Promise<void> {
     if (this.choices.microphone ?? this.choices.camera) this.listed = await listDevices();
     const asked = this.inputs.map((input) => this.constraints(input, this.chosen(input)));
-    const both = await navigator.mediaDevices
-      .getUserMedia(Object.assign({}, ...asked) as MediaStreamConstraints)
-      .catch(() => null);
+    const both = this.isDemo
+      ? null
+      : await navigator.mediaDevices
+          .getUserMedia(Object.assign({}, ...asked) as MediaStreamConstraints)
+          .catch(() => null);
     for (const track of both?.getTracks() ?? []) {
       this.use(track.kind === 'audio' ? 'microphone' : 'camera', { track });
     }
@@ -76,6 +82,7 @@ class BrowserCapture implements DeviceCapture {
 
   flip(): Promise<void> {
     return this.oneAtATime(async () => {
+      if (this.isDemo) return;
       this.facing = opposite(this.facing);
       this.choices.camera = undefined;
       await this.open('camera');
@@ -86,8 +93,9 @@ class BrowserCapture implements DeviceCapture {
   sharpen(): Promise<void> {
     return this.oneAtATime(async () => {
       this.sharp = true;
-      const { track, close, trouble } = this.opened.get('camera') ?? {};
-      if (!close && !trouble) await track?.applyConstraints(cameraConstraints(this.facing, true));
+      const { track, sharpen, trouble } = this.opened.get('camera') ?? {};
+      if (sharpen) sharpen();
+      else if (!trouble) await track?.applyConstraints(cameraConstraints(this.facing, true));
     });
   }
 
@@ -100,6 +108,10 @@ class BrowserCapture implements DeviceCapture {
     this.life.abort();
     for (const input of this.inputs) this.close(input);
     chooseSpeaker('');
+  }
+
+  private get isDemo(): boolean {
+    return this.choices.camera === DEMO_CAMERA;
   }
 
   private readonly onDeviceChange = (): void =>
@@ -125,12 +137,12 @@ class BrowserCapture implements DeviceCapture {
     const chosen = this.chosen(input);
     // A phone's browser can't hold two cameras open at once.
     this.close(input);
-    const opened = await (chosen ? ask(chosen).catch(() => ask()) : ask()).catch(
-      (error: Error) => ({
-        ...(input === 'camera' ? blankPicture() : silence()),
-        trouble: TROUBLES[error.name] ?? 'failed',
-      }),
-    );
+    const real = (): Promise<Opened> => (chosen ? ask(chosen).catch(() => ask()) : ask());
+    const opening = input === 'camera' && this.isDemo ? openDemoCamera() : real();
+    const opened = await opening.catch((error: Error) => ({
+      ...(input === 'camera' ? blankPicture() : silence()),
+      trouble: TROUBLES[error.name] ?? 'failed',
+    }));
     this.use(input, opened);
     return opened;
   }

@@ -26,6 +26,10 @@ export const call = {
       camera: { absent: 'No camera', failed: "The camera won't start" },
     },
   },
+  demoCamera: {
+    title: 'Demo camera',
+    hint: 'Sends a drawn horse, far away, in place of your camera. Try Follow and a replay on it.',
+  },
   coachCheck: {
     title: 'Sound and camera',
     open: 'Sound check',

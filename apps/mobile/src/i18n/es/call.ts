@@ -28,6 +28,10 @@ export const call: typeof english = {
       camera: { absent: 'No hay cámara', failed: 'La cámara no se inicia' },
     },
   },
+  demoCamera: {
+    title: 'Cámara de demostración',
+    hint: 'Envía un caballo dibujado, a lo lejos, en vez de tu cámara. Prueba con él Seguir y la grabación.',
+  },
   coachCheck: {
     title: 'Sonido y cámara',
     open: 'Probar sonido',

@@ -28,6 +28,9 @@ export const NO_CHOICE: Slot = { options: [], current: null, trouble: null, subs
 export const FOLLOW_EARBUDS = 'earbuds';
 export const LOUDSPEAKER = 'loudspeaker';
 
+/** The demo's drawn horse, which a browser can send in place of a camera. */
+export const DEMO_CAMERA = 'railside-demo';
+
 export function labelOf({ options, current }: Slot): string | undefined {
   return options.find(({ id }) => id === current)?.label;
 }

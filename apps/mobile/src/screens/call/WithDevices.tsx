@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, LoadingState, PermissionNotice, Screen } from '../../components';
 import { CaptureDenied } from '../../device/call/capture.types';
 import { useTranslation } from '../../i18n';
+import { DemoCameraRow } from './check/DemoCameraRow';
 import { useDevices, type Devices } from './hooks/useDevices';
 
 interface Props {
@@ -14,10 +15,13 @@ interface Props {
 /** Opens the camera and microphone for its children, or explains why it can't. */
 export function WithDevices({ seat, title, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { devices, error, retry } = useDevices(seat);
+  const { devices, error, preferences, retry } = useDevices(seat);
   if (devices) return children(devices);
   return (
     <Screen title={title}>
+      {seat === 'camera' && preferences && (
+        <DemoCameraRow preferences={preferences} reopen={retry} />
+      )}
       {error instanceof CaptureDenied ? (
         <PermissionNotice
           permission={seat === 'camera' ? 'cameraAndMicrophone' : 'microphone'}

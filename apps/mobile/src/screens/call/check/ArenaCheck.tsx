@@ -4,6 +4,7 @@ import type { Devices } from '../hooks/useDevices';
 import { BatteryRow } from './BatteryRow';
 import { CheckPage } from './CheckPage';
 import { ConnectionRow } from './ConnectionRow';
+import { DemoCameraRow } from './DemoCameraRow';
 import { EarbudsRow } from './EarbudsRow';
 import { Framing } from './Framing';
 import { MicrophoneRow } from './MicrophoneRow';
@@ -24,6 +25,7 @@ export function ArenaCheck({ devices, lessonId, footer }: Props): ReactElement {
       footer={footer}
       picture={<Framing flippable capture={capture} tip={t('call.check.riderTip')} />}
     >
+      <DemoCameraRow {...devices} />
       <MicrophoneRow capture={capture} />
       <EarbudsRow audio={audio} />
       <ConnectionRow stream={capture.stream} />

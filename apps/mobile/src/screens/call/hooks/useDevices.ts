@@ -7,7 +7,6 @@ import type { DeviceCapture } from '../../../device/call/capture.types';
 import type { Slots } from '../../../lib/call/devices';
 import type { Capture, Facing } from '../../../lib/call/ports';
 import { loadPreferences, type PreferenceStore } from '../../../lib/call/preferences';
-import type { KeyValueStore } from '../../../lib/keyValueStore';
 
 export interface Devices {
   capture: DeviceCapture;
@@ -20,8 +19,10 @@ export interface Devices {
 /** The stand phone films with its better camera; the pocket phone films nothing. */
 const FACING: Record<Seat, Facing | null> = { coach: 'user', camera: 'environment', pocket: null };
 
-async function openDevices(seat: Seat, storage: KeyValueStore): Promise<Omit<Devices, 'reopen'>> {
-  const preferences = await loadPreferences(storage);
+async function openDevices(
+  seat: Seat,
+  preferences: PreferenceStore,
+): Promise<Omit<Devices, 'reopen'>> {
   const capture = await openCapture({
     facing: FACING[seat],
     // A coach can teach unseen.
@@ -45,6 +46,7 @@ function closeDevices({ capture, audio }: Omit<Devices, 'reopen'>): void {
 interface DevicesState {
   devices?: Devices;
   error?: unknown;
+  preferences?: PreferenceStore;
   retry: () => void;
 }
 
@@ -56,10 +58,13 @@ export function useDevices(seat: Seat): DevicesState {
   useEffect(() => {
     let mounted = true;
     const reopen = (): void => setAttempt(attempt + 1);
-    const opening = openDevices(seat, storage);
+    let preferences: PreferenceStore | undefined;
+    const opening = loadPreferences(storage).then((kept) =>
+      openDevices(seat, (preferences = kept)),
+    );
     opening.then(
       (devices) => mounted && setState({ devices: { ...devices, reopen } }),
-      (error: unknown) => mounted && setState({ error }),
+      (error: unknown) => mounted && setState({ error, preferences }),
     );
     return () => {
       mounted = false;

@@ -76,7 +76,7 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
   frame: {
     position: 'absolute',
     borderWidth: size.frame,
-    borderColor: colors.ink,
+    borderColor: colors.primary,
     pointerEvents: 'none',
   },
   horse: { borderColor: colors.highlight },
