@@ -88,18 +88,15 @@ test('the phone’s own reminder moves and cancels with the lesson', async () =>
   await screen.findByText('No lessons booked');
 });
 
-test('Join counts down until the room opens, then leads each side its own way', async () => {
+test('Join counts down until the room opens, then leads each side to its check', async () => {
   await showLesson(lessonIn(30 * MINUTE));
   expect(await screen.findByRole('button', { name: /^Join in 2\d:\d\d$/ })).toBeDisabled();
-  for (const [role, next] of [
-    ['rider', 'ArenaCheck'],
-    ['provider', 'Room'],
-  ] as const) {
+  for (const role of ['rider', 'provider'] as const) {
     screen.unmount();
     const { navigated } = await showLesson(lessonIn(4 * MINUTE), role);
     await act(() => invalidate('lessons'));
     await press(/^Join$/);
-    expect(navigated).toEqual([[next, { lessonId: LESSON_ID }]]);
+    expect(navigated).toEqual([['ArenaCheck', { lessonId: LESSON_ID }]]);
   }
 });
 
