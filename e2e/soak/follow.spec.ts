@@ -100,7 +100,7 @@ test('a tap on the inset chooses between two horses', async ({ server, open }) =
       inset.x + (x + w / 2) * inset.width,
       inset.y + (y + h / 2) * inset.height,
     );
-    await expectFollowed(coach, clip, { actor });
+    await expectFollowed(coach, clip, actor);
   }
 });
 
