@@ -65,7 +65,8 @@ export function useAttendance(id: string): UseQueryResult<Page<AttendanceEntry>>
   return useRouteQuery('lessons', lessonsApi.attendance, { params: { id } });
 }
 
-type LessonRoute = (typeof lessonsApi)['book' | 'reschedule' | 'cancel' | 'changePlan' | 'wrapUp'];
+type LessonRoute = (typeof lessonsApi)[
+  'book' | 'reschedule' | 'cancel' | 'changePlan' | 'waive' | 'wrapUp'];
 
 /** A change that answers with its lesson, which shows at once. */
 export function useLessonAction<R extends LessonRoute>(

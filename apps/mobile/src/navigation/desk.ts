@@ -6,9 +6,9 @@ type ScreenName = keyof StackParams;
 const LISTS = {
   Horses: ['Horse'],
   Find: ['Provider'],
-  Coaching: ['Lesson', 'Critique'],
+  Coaching: ['Lesson', 'Series', 'Proposal', 'Critique'],
   Queue: ['Critique'],
-  Lessons: ['Lesson'],
+  Lessons: ['Lesson', 'Series', 'Proposal'],
   Students: ['Student'],
   Messages: ['Thread'],
 } satisfies Partial<Record<TabName, ScreenName[]>>;

@@ -70,7 +70,7 @@ export type StackParams = {
   Studio: { critiqueId: string };
   StudioSend: { critiqueId: string; microphone?: 'denied' };
 
-  BookLesson: { providerId: string; lessonId?: string; startAt?: string };
+  BookLesson: { providerId: string; lessonId?: string; startAt?: string; minutes?: string };
   Lesson: { lessonId: string };
   Availability: undefined;
   Series: { seriesId: string };

@@ -50,7 +50,6 @@ export function tellWaiting(
   return tellOfWeek(tx, week, 'rider', `series.waiting.${missing}`, values);
 }
 
-/** The coach is not told why: a rider's wallet is their own business. */
 export async function tellLetGo(
   tx: Context,
   week: WeekRow,

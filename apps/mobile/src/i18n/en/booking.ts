@@ -37,6 +37,8 @@ export const booking = {
     pickTime: 'Pick a time',
     confirm: 'Book {{when}}',
     move: 'Move to {{when}}',
+    start: 'Start {{when}}',
+    propose: 'Propose {{when}}',
     moving: 'Now {{when}}',
     moveFree: 'Moving is free. The length and price stay the same.',
     booked: 'Lesson booked',

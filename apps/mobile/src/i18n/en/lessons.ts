@@ -28,6 +28,7 @@ export const lessons = {
   },
   list: {
     upcoming: 'Upcoming',
+    standing: 'Standing',
     past: 'Past',
     calendar: 'Calendar',
     noUpcoming: 'No lessons booked',

@@ -39,6 +39,8 @@ export const booking: typeof english = {
     pickTime: 'Elige una hora',
     confirm: 'Reservar: {{when}}',
     move: 'Cambiar a: {{when}}',
+    start: 'Empezar: {{when}}',
+    propose: 'Proponer: {{when}}',
     moving: 'Ahora: {{when}}',
     moveFree: 'Cambiarla es gratis. La duración y el precio se mantienen.',
     booked: 'Clase reservada',

@@ -12,6 +12,7 @@ import { providers } from './providers';
 import { records } from './records';
 import { reviews } from './reviews';
 import { safety } from './safety';
+import { series } from './series';
 import { sync } from './sync';
 import { students } from './students';
 import { studio } from './studio';
@@ -32,6 +33,7 @@ export const es = {
   records,
   reviews,
   safety,
+  series,
   sync,
   students,
   studio,

@@ -30,6 +30,7 @@ export const lessons: typeof english = {
   },
   list: {
     upcoming: 'Próximas',
+    standing: 'Fijas',
     past: 'Pasadas',
     calendar: 'Calendario',
     noUpcoming: 'No hay clases reservadas',

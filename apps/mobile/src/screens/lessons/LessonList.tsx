@@ -2,9 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useLessons } from '../../api/lessons';
 import { invalidate } from '../../api/queryClient';
+import { useSeriesList } from '../../api/series';
 import {
   Button,
   ChipGroup,
+  Column,
   EmptyState,
   PagedList,
   usePageStyle,
@@ -16,8 +18,10 @@ import { LessonCalendar } from './LessonCalendar';
 import { DemoLessonButton } from './parts/DemoLessonButton';
 import { useSide } from './parts/labels';
 import { LessonRow } from './parts/LessonRow';
+import { SeriesRow } from './series/rows';
+import { AwaitingAnswer } from './series/sections';
 
-const VIEWS = ['upcoming', 'past', 'calendar'] as const;
+const VIEWS = ['upcoming', 'standing', 'past', 'calendar'] as const;
 type ListView = (typeof VIEWS)[number];
 
 const refresh = (): Promise<void> => invalidate('lessons');
@@ -39,31 +43,35 @@ function NothingBooked(): ReactElement {
   );
 }
 
-/** Upcoming lessons, past ones and a calendar. It scrolls, so it goes in a `<Screen scroll={false}>`. */
+/** Upcoming, standing and past lessons, and a calendar. It scrolls, so it goes in a `<Screen scroll={false}>`. */
 export function LessonList({ header }: { header?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const page = usePageStyle();
   const refreshControl = useRefreshControl(refresh);
-  const [view, setView] = useState<ListView>('upcoming');
+  const standing = useSeriesList().data?.map((one) => <SeriesRow key={one.id} series={one} />);
+  const views = VIEWS.filter((one) => one !== 'standing' || standing?.length);
+  const [chosen, setView] = useState<ListView>('upcoming');
+  const view = views.includes(chosen) ? chosen : 'upcoming';
   const query = useLessons(view === 'past' ? 'past' : 'upcoming');
   const top = (
     <>
       {header}
       <ChipGroup
         label={t('lessons.title')}
-        options={VIEWS.map((value) => ({ value, label: t(`lessons.list.${value}`) }))}
+        options={views.map((value) => ({ value, label: t(`lessons.list.${value}`) }))}
         selected={view}
         onPress={setView}
       />
       {view === 'upcoming' && <DemoLessonButton />}
+      {view === 'upcoming' && <AwaitingAnswer />}
     </>
   );
 
-  if (view === 'calendar') {
+  if (view === 'calendar' || view === 'standing') {
     return (
       <ScrollView contentContainerStyle={page} refreshControl={refreshControl}>
         {top}
-        <LessonCalendar />
+        {view === 'calendar' ? <LessonCalendar /> : standing}
       </ScrollView>
     );
   }
@@ -78,7 +86,7 @@ export function LessonList({ header }: { header?: ReactNode }): ReactElement {
       )}
       empty={
         view === 'upcoming' ? (
-          <NothingBooked />
+          <Column>{standing?.length ? standing : <NothingBooked />}</Column>
         ) : (
           <EmptyState
             icon="time-outline"

@@ -5,6 +5,7 @@ import { DemoLessonButton } from './parts/DemoLessonButton';
 import { useSide } from './parts/labels';
 import { LessonRow } from './parts/LessonRow';
 import { useNow } from './parts/useNow';
+import { AwaitingAnswer } from './series/sections';
 
 /** The next lesson with its way in, and the one after. With none booked it takes no room. */
 export function NextLessonSection(): ReactElement {
@@ -18,6 +19,7 @@ export function NextLessonSection(): ReactElement {
   return (
     <>
       {lesson && <LessonRow next lesson={lesson} />}
+      {side === 'rider' && <AwaitingAnswer />}
       {later.slice(0, 1).map((one) => (
         <LessonRow key={one.id} lesson={one} />
       ))}

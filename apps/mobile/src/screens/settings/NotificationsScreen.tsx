@@ -24,6 +24,8 @@ const ICONS: Record<NotificationTarget['kind'], IconName> = {
   horse: 'horse',
   critique: 'videocam-outline',
   lesson: 'headset-outline',
+  series: 'repeat-outline',
+  proposal: 'calendar-outline',
   reported_review: 'flag-outline',
   reported_profile: 'flag-outline',
   reported_message: 'flag-outline',

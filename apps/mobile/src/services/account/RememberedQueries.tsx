@@ -25,6 +25,8 @@ const PATHS: unknown[] = [
   '/me/provider',
   '/lessons',
   '/lessons/:id',
+  '/lesson-series',
+  '/lesson-series/:id',
   '/critiques',
   '/critiques/:id',
   '/notifications',

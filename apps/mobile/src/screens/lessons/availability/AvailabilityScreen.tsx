@@ -2,6 +2,7 @@ import { availabilitySchema, lessonsApi, type Availability } from '@railside/dom
 import type { ReactElement } from 'react';
 import { useAction } from '../../../api/hooks';
 import { askToNotify } from '../../../api/notifications';
+import { useSeriesList } from '../../../api/series';
 import { useAvailability } from '../../../api/slots';
 import {
   Button,
@@ -61,6 +62,7 @@ function Editor({ value, onChange }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const timezone = deviceTimeZone();
   const zone = zoneName(timezone);
+  const hasSeries = !!useSeriesList().data?.length;
   return (
     <>
       {timezone !== value.timezone && (
@@ -77,6 +79,7 @@ function Editor({ value, onChange }: EditorProps): ReactElement {
           />
         </Notice>
       )}
+      {hasSeries && <Notice icon="repeat-outline" message={t('series.availabilityHint')} />}
       <Section title={t('booking.availability.hours')}>
         <WeeklyHours windows={value.slots} onChange={(slots) => onChange({ slots })} />
         <ZoneField value={value.timezone} onChange={(chosen) => onChange({ timezone: chosen })} />

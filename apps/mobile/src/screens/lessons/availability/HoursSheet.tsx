@@ -26,7 +26,7 @@ interface StepperProps {
   onChange: (minute: number) => void;
 }
 
-function TimeStepper({
+export function TimeStepper({
   label,
   heading = label,
   value,

@@ -1,26 +1,26 @@
 import { hasCode } from '@railside/client/api';
 import {
+  BLANK_PLAN,
   LESSON_DURATIONS,
   lessonPlanSchema,
   lessonPrice,
   lessonsApi,
   type Lesson,
-  type LessonDuration,
-  type LessonPlan,
 } from '@railside/domain/lessons';
+import { seriesApi, type Series } from '@railside/domain/series';
 import { useState, type ReactElement } from 'react';
 import { useRouteQuery } from '../../../api/hooks';
 import { useHorses } from '../../../api/journal';
 import { useLessonAction, useLessons } from '../../../api/lessons';
 import { askToNotify } from '../../../api/notifications';
 import { useProvider } from '../../../api/providers';
+import { useSeriesAction, useSeriesList } from '../../../api/series';
 import {
   Button,
   EmptyState,
   Notice,
   QueryView,
   Screen,
-  Segments,
   toast,
   useDiscardGuard,
   useFormDraft,
@@ -32,19 +32,23 @@ import { openTab, type ScreenProps } from '../../../navigation/routes';
 import { useOpeningValues } from '../parts/useOpeningValues';
 import { Confirm, refreshBooking } from './Confirm';
 import { CostCard } from './CostCard';
+import { LengthField } from './LengthField';
 import { MoveLesson } from './MoveLesson';
 import { PlanFields, useHorseSync } from './PlanFields';
+import { RepeatField, WeeksPreview, type Repetition } from './Repeat';
 import { SlotPicker } from './SlotPicker';
 import { useLostAnswer } from './useLostAnswer';
 import { useSlotChoice } from './useSlotChoice';
-
-const BLANK_PLAN: LessonPlan = { horseId: null, goal: '', arenaAddress: '', emergencyContact: '' };
 
 function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactElement {
   const { t } = useTranslation();
   const { providerId } = route.params;
   const provider = useProvider(providerId);
-  const [durationMin, setDuration] = useState<LessonDuration>(LESSON_DURATIONS[0]);
+  const [durationMin, setDuration] = useState(
+    LESSON_DURATIONS.find((minutes) => `${minutes}` === route.params.minutes) ??
+      LESSON_DURATIONS[0],
+  );
+  const [everyWeeks, setRepetition] = useState<Repetition>(0);
   const choice = useSlotChoice({ providerId, durationMin }, route.params.startAt);
   const { startAt } = choice;
 
@@ -59,11 +63,14 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     useFormDraft(`booking/${providerId}`, form),
   );
 
-  function finish({ id }: Lesson): void {
+  function celebrate(news: string): void {
     guard.release();
-    toast.success(t('booking.book.booked'));
+    toast.success(news);
     // A reminder to come is the plainest reason to ask.
     void askToNotify();
+  }
+  function finish({ id }: Lesson): void {
+    celebrate(t('booking.book.booked'));
     navigation.replace('Lesson', { lessonId: id });
   }
   const book = useLessonAction(lessonsApi.book, finish);
@@ -76,12 +83,31 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     finish,
   );
 
+  function finishSeries({ id }: Series): void {
+    celebrate(t('series.started'));
+    navigation.replace('Series', { seriesId: id });
+  }
+  const start = useSeriesAction(seriesApi.start, finishSeries);
+  const started = useSeriesList().data?.find(
+    (one) =>
+      one.providerId === providerId && one.weeks[0]?.startAt === start.variables?.body.startAt,
+  );
+  useLostAnswer(start, started, finishSeries);
+  const preview = useRouteQuery(
+    'lessons',
+    seriesApi.preview,
+    { query: { providerId, startAt: startAt ?? '', durationMin, everyWeeks } },
+    { enabled: !!startAt && everyWeeks !== 0 },
+  );
+
   const syncHorse = useHorseSync();
   const price = provider.data && lessonPrice(provider.data.livePricePer30, durationMin);
   const submit = handleSubmit(async (plan) => {
     if (!startAt) return;
     await syncHorse(plan.horseId);
-    book.mutate({ body: { ...plan, providerId, startAt, durationMin, priceCredits: price } });
+    const body = { ...plan, providerId, startAt, durationMin, priceCredits: price };
+    if (everyWeeks === 0) book.mutate({ body });
+    else start.mutate({ body: { ...body, everyWeeks } });
   });
 
   if (hasCode(provider.error, 'not_found')) {
@@ -102,12 +128,17 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
   const footer = (
     <>
       {!!startAt && !!price && (
-        <CostCard price={price} startAt={startAt} durationMin={durationMin} />
+        <CostCard
+          standing={everyWeeks !== 0}
+          price={price}
+          startAt={startAt}
+          durationMin={durationMin}
+        />
       )}
       <Confirm
-        verb="confirm"
+        verb={everyWeeks ? 'start' : 'confirm'}
         startAt={startAt}
-        action={book}
+        action={everyWeeks ? start : book}
         busy={formState.isSubmitting}
         onPress={submit}
       />
@@ -131,19 +162,12 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
                 })}
               />
             )}
-            <Segments
-              label={t('booking.slots.length')}
-              options={LESSON_DURATIONS.map((minutes) => ({
-                value: minutes,
-                label: t('booking.slots.lengthPrice', {
-                  minutes,
-                  price: lessonPrice(livePricePer30, minutes),
-                }),
-              }))}
-              value={durationMin}
-              onChange={setDuration}
-            />
+            <LengthField pricePer30={livePricePer30} value={durationMin} onChange={setDuration} />
+            <RepeatField value={everyWeeks} onChange={setRepetition} />
             <SlotPicker choice={choice} name={displayName} />
+            {!!startAt && everyWeeks !== 0 && (
+              <WeeksPreview query={preview} {...{ startAt, everyWeeks }} coach={displayName} />
+            )}
             <PlanFields control={control} />
           </>
         )}

@@ -1,9 +1,10 @@
 import { lessonTimes, type LessonDuration } from '@railside/domain/lessons';
+import { weekTimes } from '@railside/domain/series';
 import type { ReactElement } from 'react';
 import { useWallet } from '../../../api/wallet';
 import { Button, GradientFrame, Row, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { formatDayTime } from '../../../i18n/format';
+import { formatDate, formatDayTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
 import { makeStyles } from '../../../theme';
 import { useNow } from '../parts/useNow';
@@ -31,12 +32,28 @@ export function CancelTerms({
   );
 }
 
-export function CostCard({ price, ...timing }: Timing & { price: number }): ReactElement {
+interface Cost extends Timing {
+  price: number;
+  /** It is a week of a standing lesson, whose credits are held only 7 days ahead. */
+  standing?: boolean;
+}
+
+export function CostCard({ price, standing, ...timing }: Cost): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles();
   const available = useWallet().data?.available;
   const short = available !== undefined && available < price;
+  const { due } = weekTimes(timing);
+  if (useNow() < due && standing) {
+    return (
+      <GradientFrame contentStyle={styles.card}>
+        <Text variant="row">
+          {t('series.repeat.heldOn', { count: price, date: formatDate(due) })}
+        </Text>
+      </GradientFrame>
+    );
+  }
   return (
     <GradientFrame contentStyle={styles.card}>
       <Row wrap gap="xs" justify="space-between">

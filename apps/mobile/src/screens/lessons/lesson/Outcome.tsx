@@ -43,6 +43,12 @@ function account(lesson: Lesson, reason: OutcomeReason, side: Side): string {
   return lesson.talkedSec > 0 ? `${cause} ${talkIn(lesson)}` : cause;
 }
 
+function afterRefund(lesson: Lesson, side: Side): string | undefined {
+  if (lesson.waived)
+    return i18n.t(`series.waive.${side}`, { name: otherPerson(lesson, side).name });
+  return lesson.talkedSec > 0 ? talkIn(lesson) : undefined;
+}
+
 /** What became of the credits, and why. */
 export function Outcome(props: { lesson: Lesson; reason: OutcomeReason }): ReactElement {
   const { t } = useTranslation();
@@ -57,13 +63,7 @@ export function Outcome(props: { lesson: Lesson; reason: OutcomeReason }): React
       tone={wentWell ? 'good' : 'accent'}
       icon={wentWell ? 'checkmark-circle-outline' : 'information-circle-outline'}
       title={t(`lessons.outcome.${money}`, { credits: credits(amount) })}
-      message={
-        refunded
-          ? lesson.talkedSec > 0
-            ? talkIn(lesson)
-            : undefined
-          : account(lesson, reason, side)
-      }
+      message={refunded ? afterRefund(lesson, side) : account(lesson, reason, side)}
     >
       {!!cancelMessage && <Text>“{cancelMessage}”</Text>}
     </Notice>

@@ -1,9 +1,4 @@
-import {
-  lessonPlanSchema,
-  lessonsApi,
-  type Lesson,
-  type LessonPlan,
-} from '@railside/domain/lessons';
+import { lessonsApi, type Lesson } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
 import { useLessonAction, useLessonBrief } from '../../../api/lessons';
 import {
@@ -15,13 +10,11 @@ import {
   Section,
   Sheet,
   Text,
-  useFormDraft,
-  useZodForm,
 } from '../../../components';
 import { HorseCard, HorsePicker } from '../../../components/records';
 import { useTranslation } from '../../../i18n';
-import { changedFields } from '../../../lib/forms/formDrafts';
-import { PlanFields, useHorseSync } from '../booking/PlanFields';
+import { useHorseSync } from '../booking/PlanFields';
+import { PlanForm } from '../booking/PlanForm';
 import { otherPerson, useSide } from '../parts/labels';
 
 function Goal({ goal }: { goal: string }): ReactElement {
@@ -36,30 +29,6 @@ function Goal({ goal }: { goal: string }): ReactElement {
 interface SheetProps {
   lesson: Lesson;
   onClose: () => void;
-}
-
-function PlanForm({ lesson, plan, onClose }: SheetProps & { plan: LessonPlan }): ReactElement {
-  const { t } = useTranslation();
-  const form = useZodForm(lessonPlanSchema, plan);
-  const draft = useFormDraft(`plan/${lesson.id}`, form);
-  const syncHorse = useHorseSync();
-  const change = useLessonAction(lessonsApi.changePlan, () => {
-    draft.clear();
-    onClose();
-  });
-  const submit = form.handleSubmit(async (entered) => {
-    await syncHorse(entered.horseId);
-    // Only what was changed here, so that a change from another phone is not undone.
-    const body = changedFields(entered, form.formState.defaultValues ?? {});
-    change.mutate({ params: { id: lesson.id }, body });
-  });
-  return (
-    <Sheet visible title={t('lessons.page.plan')} onClose={onClose} onDiscard={draft.clear}>
-      <PlanFields control={form.control} />
-      <ErrorNotice error={change.error} onRetry={submit} />
-      <Button label={t('common.save')} busy={change.isPending} onPress={submit} />
-    </Sheet>
-  );
 }
 
 /** Once a lesson is over, only its horse can be corrected. */
@@ -85,12 +54,15 @@ function HorseSheet({ lesson, onClose }: SheetProps): ReactElement {
 }
 
 /** The arena's details are not part of a lesson, so the sheet opens once they have loaded. */
-function PlanSheet(props: SheetProps): ReactElement {
-  const { id, horseId } = props.lesson;
+function PlanSheet({ lesson, onClose }: SheetProps): ReactElement {
+  const { id, horseId } = lesson;
+  const change = useLessonAction(lessonsApi.changePlan);
   return (
     <QueryView compact query={useLessonBrief(id)}>
       {({ goal, emergency }) =>
-        emergency && <PlanForm {...props} plan={{ ...emergency, horseId, goal }} />
+        emergency && (
+          <PlanForm {...{ id, change, onClose }} plan={{ ...emergency, horseId, goal }} />
+        )
       }
     </QueryView>
   );

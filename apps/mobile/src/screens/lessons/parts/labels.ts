@@ -56,6 +56,7 @@ const SETTLED_TONES = {
 /** A lesson's pill: how it ended, that its room is open, or how long until it starts. */
 export function standing(lesson: Lesson, side: Side, now: number): { label: string; tone: Tone } {
   const { t } = i18n;
+  if (lesson.waived) return { label: t('series.waive.status'), tone: 'neutral' };
   if (lesson.refunded) return { label: t('lessons.status.refunded'), tone: 'neutral' };
   const { status } = lesson;
   if (status !== 'booked' && status !== 'live') {
