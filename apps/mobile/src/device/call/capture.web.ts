@@ -21,7 +21,7 @@ import { listDevices, type ListedDevice } from './deviceList.web';
 import { chooseSpeaker } from './speaker.web';
 import { blankPicture, firstTrack, silence, type Source } from './standIns.web';
 
-export const hasDemoCamera = true;
+export { hasDemoCamera } from './demoCamera.web';
 
 type Input = 'microphone' | 'camera';
 
@@ -93,9 +93,9 @@ class BrowserCapture implements DeviceCapture {
   sharpen(): Promise<void> {
     return this.oneAtATime(async () => {
       this.sharp = true;
-      const { track, sharpen, trouble } = this.opened.get('camera') ?? {};
-      if (sharpen) sharpen();
-      else if (!trouble) await track?.applyConstraints(cameraConstraints(this.facing, true));
+      const { track, trouble } = this.opened.get('camera') ?? {};
+      if (!trouble && !this.isDemo)
+        await track?.applyConstraints(cameraConstraints(this.facing, true));
     });
   }
 
