@@ -38,7 +38,7 @@ export function settling(elapsed: number, seconds: number): number {
 }
 
 export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+  return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
 }
 
 export function centreOf({ x, y, w, h }: Box): Point {

@@ -68,11 +68,11 @@ export class LiveCamera {
     this.operator.maxZoom = zoom;
   }
 
-  aim({ t, sceneStart, shake, movers }: Sighting): void {
+  aim({ t, sceneStart, shake, crowded, movers }: Sighting): void {
     this.firstScene ??= sceneStart;
     const onAStand = sceneStart === this.firstScene || t - sceneStart >= STAND_SECONDS;
     this.horses = onAStand ? movers.filter((each): each is Horse => each.horse !== null) : [];
-    const wanted = this.wantedHorses(t);
+    const wanted = crowded && this.chosen === undefined ? [] : this.wantedHorses(t);
     const shown = this.horses.filter(({ horse }) => wanted.includes(horse));
     const followed = shown.map(({ horse }) => horse).join();
     if (followed !== this.followed) this.operator.cut();

@@ -1,10 +1,10 @@
 import { LOOKS_PER_SECOND, type Frame } from '../frames.ts';
-import { median, type Point, type TimedView, type View } from '../geometry.ts';
+import { median, union, type Point, type TimedView, type View } from '../geometry.ts';
 import { Watcher } from '../seeing/watcher.ts';
 import { glide } from './glide.ts';
 import { Operator } from './operator.ts';
 import { isFramedByHand, leadingHorses, STAND_SECONDS, tapDistance, together } from './subject.ts';
-import { pathOf, type Path, type Trail } from './trails.ts';
+import { pathOf, type Path, type Stir, type Trail } from './trails.ts';
 
 export interface CloseUpOptions {
   maxZoom: number;
@@ -21,7 +21,7 @@ export interface CloseUpPlan {
 }
 
 /** A close-up is worth having if it is this close for a share of the ride, or for long enough. */
-const WORTHWHILE = { span: 0.6, share: 0.2, seconds: 30 };
+const WORTHWHILE = { span: 0.62, share: 0.15, seconds: 30 };
 /** How much is kept of a track that is not yet known to be a horse. */
 const UNPROVEN_LOOKS = 120 * LOOKS_PER_SECOND;
 /** A horse that was in view this many seconds from a tap is as far as one a picture away. */
@@ -58,16 +58,19 @@ function tappedHorse(paths: Map<number, Path>, tap: Point & { t: number }): numb
 export class RideFollower {
   private readonly watcher = new Watcher();
   private readonly shakes: number[] = [];
+  private readonly crowdedLooks = new Set<number>();
   private readonly sceneLengths = new Map<number, number>();
+  private readonly stirs: Stir[] = [];
   private open = new Map<number, Trail>();
   private readonly horseTrails = new Map<Trail, number>();
 
   /** Takes the next frame. The first is at 0 seconds, and there are `LOOKS_PER_SECOND` a second. */
   see(frame: Frame): void {
     const look = this.shakes.length;
-    const { sceneStart, shake, movers } = this.watcher.see(frame, look / LOOKS_PER_SECOND);
+    const { sceneStart, shake, crowded, movers } = this.watcher.see(frame, look / LOOKS_PER_SECOND);
     const sceneFirst = Math.round(sceneStart * LOOKS_PER_SECOND);
     this.shakes.push(shake);
+    if (crowded) this.crowdedLooks.add(look);
     this.sceneLengths.set(sceneFirst, look - sceneFirst + 1);
     const open = new Map<number, Trail>();
     for (const mover of movers) {
@@ -79,6 +82,11 @@ export class RideFollower {
         trail.movers.shift();
         trail.first += 1;
       }
+    }
+    for (const [track, trail] of this.open) {
+      if (open.has(track) || this.horseTrails.has(trail)) continue;
+      const boxes = trail.movers.filter(({ seen }) => seen).map(({ box }) => box);
+      if (boxes.length > 1) this.stirs.push({ look, box: boxes.reduce(union) });
     }
     this.open = open;
   }
@@ -92,7 +100,9 @@ export class RideFollower {
     const severalHorses = paths.size > 1;
 
     const subjects = this.shakes.map((_, look) =>
-      together(horses.flatMap((horse) => paths.get(horse)?.[look] ?? [])),
+      !choice && this.crowdedLooks.has(look)
+        ? null
+        : together(horses.flatMap((horse) => paths.get(horse)?.[look] ?? [])),
     );
     const heights = subjects.flatMap((subject) => (subject ? [subject.size.height] : []));
     const byHand = isFramedByHand(median(this.shakes), median(heights));
@@ -127,6 +137,6 @@ export class RideFollower {
       if ((this.sceneLengths.get(trail.sceneFirst) ?? 0) < standing) continue;
       trails.set(horse, [...(trails.get(horse) ?? []), trail]);
     }
-    return new Map([...trails].map(([horse, its]) => [horse, pathOf(its, looks)]));
+    return new Map([...trails].map(([horse, its]) => [horse, pathOf(its, this.stirs, looks)]));
   }
 }

@@ -11,7 +11,7 @@ export interface Subject {
 export const STAND_SECONDS = 4;
 
 /** Someone who films by hand, with the horse this tall, has framed it already. */
-const HAND_HELD = { shake: 0.012, horseHeight: 0.2 };
+const HAND_HELD = { shake: 0.012, horseHeight: 0.26 };
 /** A horse with this share of the leading horse's claim may as well be the rider's. */
 const RIVAL_SHARE = 0.62;
 

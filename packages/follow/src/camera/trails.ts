@@ -12,19 +12,31 @@ export interface Trail {
   movers: Mover[];
 }
 
+/** A place where something moved without being known for a horse, and the look at which it ended. */
+export interface Stir {
+  look: number;
+  box: Box;
+}
+
 /** Where one horse is at each look of the recording, if that is known. */
 export type Path = (Subject | undefined)[];
 
 /** A horse that is out of sight for longer than this may have gone anywhere. */
 const LONGEST_GAP = 3 * LOOKS_PER_SECOND;
-const SIZE_REACH = LOOKS_PER_SECOND;
+/** Trees stir everywhere until the background has learnt them. */
+const SETTLING_LOOKS = 3 * LOOKS_PER_SECOND;
+const SIZE_REACH = 1.5 * LOOKS_PER_SECOND;
 
 function isAtTheEdge({ x, y, w, h }: Box): boolean {
   return Math.min(x, y, 1 - x - w, 1 - y - h) < 0.01;
 }
 
 /** Until it has walked clear of its own image in the background, only parts of a horse show. */
-function withItsStart({ first, sceneFirst, movers }: Trail, path: Path): void {
+function withItsStart(
+  { first, sceneFirst, movers }: Trail,
+  stirs: readonly Stir[],
+  path: Path,
+): void {
   const stoodAt = movers.at(-1)?.stoodAt;
   const known = movers.find(({ horse }) => horse !== null);
   if (!stoodAt || !known || area(stoodAt) < 0.25 * known.size.width * known.size.height) return;
@@ -39,7 +51,16 @@ function withItsStart({ first, sceneFirst, movers }: Trail, path: Path): void {
     const x = forwards ? both.x + both.w - w : both.x;
     path[first + at] = { box: { ...both, x, w }, size };
   }
-  for (let at = first - 1; at >= sceneFirst && !path[at]; at -= 1) path[at] = { box: stood, size };
+  // It may have shuffled about unrecognised before it set off.
+  const room = size.width * size.height;
+  const waited = stirs
+    .filter(({ look }) => look > sceneFirst + SETTLING_LOOKS && look <= first)
+    .map(({ box }) => box)
+    .filter(
+      (box) => gapBetween(box, stood) < size.width && area(box) > room / 4 && area(box) < 5 * room,
+    )
+    .reduce(union, stood);
+  for (let at = first - 1; at >= sceneFirst && !path[at]; at -= 1) path[at] = { box: waited, size };
 }
 
 function bridgeGaps(path: Path): void {
@@ -61,14 +82,14 @@ function bridgeGaps(path: Path): void {
 function withSteadySizes(path: Path): Path {
   return path.map((subject, at) => {
     if (!subject) return subject;
-    const near = path.slice(at, at + 2 * SIZE_REACH).flatMap((each) => (each ? [each.size] : []));
+    const near = path.slice(at, at + SIZE_REACH).flatMap((each) => (each ? [each.size] : []));
     const width = median(near.map((size) => size.width));
     return { ...subject, size: { width, height: median(near.map((size) => size.height)) } };
   });
 }
 
 /** Joins one horse's trails, in the order of their starts, into its path through `looks` looks. */
-export function pathOf(trails: readonly Trail[], looks: number): Path {
+export function pathOf(trails: readonly Trail[], stirs: readonly Stir[], looks: number): Path {
   const path: Path = Array.from({ length: looks });
   for (const [place, trail] of trails.entries()) {
     for (const [at, mover] of trail.movers.entries())
@@ -77,7 +98,7 @@ export function pathOf(trails: readonly Trail[], looks: number): Path {
     const earlier = trails[place - 1];
     const lastSeen = earlier?.sceneFirst === trail.sceneFirst ? earlier.movers.at(-1) : undefined;
     if (!lastSeen || gapBetween(lastSeen.box, trail.movers[0]!.box) === 0)
-      withItsStart(trail, path);
+      withItsStart(trail, stirs, path);
   }
   bridgeGaps(path);
   return withSteadySizes(path);

@@ -1,6 +1,6 @@
 // Joins the foreign pixels of a frame into things, and measures each.
 import { area, gapBetween, union, type Box } from '../geometry.ts';
-import { FOREIGN, SAME, type Background } from './background.ts';
+import { SAME, type Background } from './background.ts';
 import { unlikeness, type Colour, type Picture } from './picture.ts';
 
 /** Sums over a thing's pixels. They add up when two pieces are joined. */
@@ -38,7 +38,7 @@ const MOST_PIECES = 80;
 const SHADOW_WEIGHT = 0.1;
 
 /** Whether a pixel is the background, only dimmer. */
-function isShadow(seen: Float32Array, behind: Float32Array, at: number): boolean {
+function isShadow(seen: Uint8Array, behind: Uint8Array, at: number): boolean {
   const red = seen[at]! / (behind[at]! + 1);
   const green = seen[at + 1]! / (behind[at + 1]! + 1);
   const blue = seen[at + 2]! / (behind[at + 2]! + 1);
@@ -57,11 +57,12 @@ export class PieceFinder {
     this.queue = new Int32Array(background.verdicts.length);
   }
 
-  find(seen: Picture, before: Picture): Blob[] {
+  /** The pieces that are made of pixels with one verdict, largest first. */
+  find(verdict: number, seen: Picture, before: Picture): Blob[] {
     const { verdicts } = this.background;
     const pieces: Blob[] = [];
     this.visited.fill(0);
-    for (let at = verdicts.indexOf(FOREIGN); at >= 0; at = verdicts.indexOf(FOREIGN, at + 1)) {
+    for (let at = verdicts.indexOf(verdict); at >= 0; at = verdicts.indexOf(verdict, at + 1)) {
       if (this.visited[at]) continue;
       const count = this.flood(at);
       if (count >= SMALLEST_PIECE) pieces.push(this.measure(count, seen, before));
@@ -69,7 +70,7 @@ export class PieceFinder {
     return pieces.sort((a, b) => b.sums.pixels - a.sums.pixels).slice(0, MOST_PIECES);
   }
 
-  /** Queues the foreign pixels that are joined to `first`, across gaps of one, and counts them. */
+  /** Queues the pixels like `first` that are joined to it, across gaps of one, and counts them. */
   private flood(first: number): number {
     const { visited, queue } = this;
     const { verdicts, picture } = this.background;
@@ -83,7 +84,7 @@ export class PieceFinder {
       for (let row = Math.max(0, y - 2); row <= Math.min(height - 1, y + 2); row += 1) {
         const last = row * width + Math.min(width - 1, x + 2);
         for (let near = row * width + Math.max(0, x - 2); near <= last; near += 1) {
-          if (verdicts[near] !== FOREIGN || visited[near]) continue;
+          if (verdicts[near] !== verdicts[first] || visited[near]) continue;
           visited[near] = 1;
           queue[count++] = near;
         }
@@ -92,22 +93,22 @@ export class PieceFinder {
     return count;
   }
 
-  private measure(count: number, { rgb }: Picture, before: Picture): Blob {
+  private measure(count: number, { data: rgb }: Picture, before: Picture): Blob {
     const { verdicts, picture } = this.background;
-    const { width, height, rgb: behind } = picture;
+    const { width, height, data: behind } = picture;
     const sums = { ...NO_SUMS, pixels: count };
     const steps = [-2, 2, -2 * width, 2 * width];
     let [left, top, right, bottom] = [width, height, 0, 0];
     for (const pixel of this.queue.subarray(0, count)) {
       const x = pixel % width;
       const y = (pixel - x) / width;
-      const at = pixel * 3;
+      const at = pixel * 4;
       left = Math.min(left, x);
       right = Math.max(right, x);
       top = Math.min(top, y);
       bottom = Math.max(bottom, y);
       sums.difference += unlikeness(rgb, at, behind, at);
-      sums.change += unlikeness(rgb, at, before.rgb, at);
+      sums.change += unlikeness(rgb, at, before.data, at);
 
       const weight = isShadow(rgb, behind, at) ? SHADOW_WEIGHT : 1;
       sums.body += weight;
@@ -123,8 +124,8 @@ export class PieceFinder {
       for (const step of steps) {
         if (verdicts[pixel + step] !== SAME) continue;
         sums.outline += 1;
-        sums.outlineSeen += unlikeness(rgb, at, rgb, at + step * 3);
-        sums.outlineBehind += unlikeness(behind, at, behind, at + step * 3);
+        sums.outlineSeen += unlikeness(rgb, at, rgb, at + step * 4);
+        sums.outlineBehind += unlikeness(behind, at, behind, at + step * 4);
       }
     }
     return { box: { x: left, y: top, w: right - left + 1, h: bottom - top + 1 }, sums };
@@ -143,6 +144,11 @@ export function isSolid({ box, sums }: Blob): boolean {
   return outlined && sums.pixels > 0.15 * area(box);
 }
 
+/** Whether the frame shows anything there. It doesn't where only the background is wrong. */
+export function hasOutline({ sums }: Blob): boolean {
+  return sums.outlineSeen > sums.outlineBehind + 3 * sums.outline;
+}
+
 /** Width over height, from the spread of its pixels, so that an arm or a tail hardly counts. */
 export function breadthOf({ sums }: Blob): number {
   const spread = (squares: number, total: number): number =>
@@ -154,9 +160,12 @@ export function colourOf({ sums }: Blob): Colour {
   return [sums.red / sums.body, sums.green / sums.body, sums.blue / sums.body];
 }
 
+/** Two tall pieces side by side are more likely two things than one above another are. */
 function belongTogether(a: Box, b: Box): boolean {
   const [one, other] = [Math.max(a.w, a.h), Math.max(b.w, b.h)];
-  return gapBetween(a, b) <= 1 + Math.min(0.25 * Math.max(one, other), 0.7 * Math.min(one, other));
+  const abreast = Math.min(a.h, b.h) > 0.6 * union(a, b).h;
+  const reach = (abreast ? 0.12 : 0.25) * Math.max(one, other);
+  return gapBetween(a, b) <= 1 + Math.min(reach, 0.7 * Math.min(one, other));
 }
 
 function joined(a: Blob, b: Blob): Blob {
@@ -167,13 +176,12 @@ function joined(a: Blob, b: Blob): Blob {
 
 /** A rail, or breeches of the sand's colour, cuts a horse into pieces. This joins them again. */
 export function joinPieces(pieces: Blob[]): Blob[] {
-  const things: Blob[] = [];
-  for (let thing of pieces) {
-    const neighbour = (): number => things.findIndex(({ box }) => belongTogether(box, thing.box));
-    for (let at = neighbour(); at >= 0; at = neighbour()) {
-      thing = things.splice(at, 1).reduce(joined, thing);
-    }
-    things.push(thing);
+  let groups: Blob[][] = [];
+  for (const piece of pieces) {
+    const near = groups.filter((group) => group.some(({ box }) => belongTogether(box, piece.box)));
+    groups = [...groups.filter((group) => !near.includes(group)), [...near.flat(), piece]];
   }
-  return things.filter(({ sums }) => sums.pixels >= SMALLEST_THING);
+  return groups
+    .map((group) => group.reduce(joined))
+    .filter(({ sums }) => sums.pixels >= SMALLEST_THING);
 }

@@ -1,6 +1,6 @@
 import type { Frame } from '../frames.ts';
-import { grown, mix, settling, type Box, type Size } from '../geometry.ts';
-import { Background } from './background.ts';
+import { grown, mix, settling, type Size } from '../geometry.ts';
+import { Background, FOREIGN, SHIFTED } from './background.ts';
 import { isGhost, joinPieces, PieceFinder } from './blobs.ts';
 import { blankPicture, type Picture } from './picture.ts';
 import { findLandmarks, findPose, steady, type Landmark, type Pose } from './sway.ts';
@@ -21,11 +21,14 @@ export class Scene {
   pose: Pose = { x: 0, y: 0, roll: 0 };
   /** How fast the camera has lately been turning, in picture heights a second. */
   shake = 0;
+  /** How many things have lately been moving about. */
+  bustle = 0;
   tracks: Track[] = [];
 
   private readonly nextId: () => number;
   private readonly background: Background;
   private readonly pieces: PieceFinder;
+  private readonly frame: Picture;
   private seen: Picture;
   private before: Picture;
   private seenAt: number;
@@ -40,7 +43,8 @@ export class Scene {
     this.pieces = new PieceFinder(this.background);
     this.before = blankPicture(first);
     this.seen = blankPicture(first);
-    this.seen.rgb.set(this.background.picture.rgb);
+    this.seen.data.set(first.data);
+    this.frame = blankPicture(first);
   }
 
   /** Takes in the next frame. Returns false if it is of another scene. */
@@ -48,40 +52,37 @@ export class Scene {
     if (frame.width !== this.size.width || frame.height !== this.size.height) return false;
     if (t <= this.seenAt) return t === this.seenAt;
     const elapsed = Math.min(LONGEST_LESSON, t - this.seenAt);
-    const expected = this.movers((track) => grown(track.expectedAt(t), 3));
-    if (!this.findCamera(frame, t, expected)) return false;
+    this.frame.data.set(frame.data);
+    if (!this.findCamera(t)) return false;
 
     const { background, before: seen, seen: before } = this;
     [this.seen, this.before, this.seenAt] = [seen, before, t];
-    steady(frame, this.pose, background.picture, seen);
-    if (background.compare(seen, expected) > MOST_FOREIGN) return false;
+    steady(this.frame, this.pose, background.picture, seen);
+    if (background.compare(seen) > MOST_FOREIGN) return false;
 
-    const pieces = this.pieces.find(seen, before);
+    const pieces = this.pieces.find(FOREIGN, seen, before);
     const things = joinPieces(pieces.filter((piece) => !isGhost(piece)));
     this.tracks = followBlobs(this.tracks, things, t, { picture: this.size, nextId: this.nextId });
-    background.learn(
-      seen,
-      before,
-      elapsed,
-      this.movers((track) => track.bounds),
-    );
-    for (const { box } of pieces.filter(isGhost)) {
+    const held = this.tracks.filter((track) => track.isReal(t)).map(({ box }) => box);
+    const moving = this.tracks.filter((track) => track.travelled).length;
+    this.bustle = mix(this.bustle, moving, settling(elapsed, moving > this.bustle ? 0.5 : 5));
+    background.learn(seen, before, elapsed, held);
+    // A thin ghost is near enough to the ground around it to pass for a shifted edge.
+    const shifted = this.pieces.find(SHIFTED, seen, before);
+    for (const { box } of [...pieces, ...shifted].filter(isGhost)) {
       background.replace(seen, grown(box, 2));
       for (const track of this.tracks) track.claim(box);
     }
     return true;
   }
 
-  private movers(boxOf: (track: Track) => Box): Box[] {
-    return this.tracks.filter((track) => track.travelled).map(boxOf);
-  }
-
-  private findCamera(frame: Frame, t: number, movers: Box[]): boolean {
+  private findCamera(t: number): boolean {
     if (t - this.landmarksAt >= LANDMARKS_LAST_SECONDS) {
+      const movers = this.tracks.filter((track) => track.isReal(t)).map(({ box }) => box);
       this.landmarks = findLandmarks(this.background.picture, this.background.isCalm, movers);
       this.landmarksAt = t;
     }
-    const pose = findPose(frame, this.landmarks, this.pose);
+    const pose = findPose(this.frame, this.landmarks, this.pose);
     const { width, height } = this.size;
     if (!pose || Math.hypot(pose.x, pose.y) > MOST_DRIFT * Math.max(width, height)) return false;
     const elapsed = t - this.seenAt;

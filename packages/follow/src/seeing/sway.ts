@@ -1,5 +1,4 @@
 // Measures how far the camera has turned from where it first pointed, and takes that out.
-import type { Frame } from '../frames.ts';
 import { gapBetween, median, type Box, type Point } from '../geometry.ts';
 import type { Picture } from './picture.ts';
 
@@ -23,15 +22,17 @@ const FEWEST = 16;
 const SEARCH_REACH = 10;
 const MATCHED = { well: 0.85, atAll: 0.4 };
 const REFINEMENTS = 4;
+/** In pixels. A turn that moves nothing by more than this is left in. */
+const UNNOTICED = 0.2;
 
 /** The sharpest edge in each patch of the background, leaving out leaves and whatever moves. */
 export function findLandmarks(
-  { width, height, rgb }: Picture,
+  { width, height, data }: Picture,
   isCalm: (pixel: number) => boolean,
   movers: Box[],
 ): Landmark[] {
   const landmarks: Landmark[] = [];
-  const row = width * 3;
+  const row = width * 4;
   for (let top = SPACING / 3; top + SPACING < height; top += SPACING) {
     for (let left = SPACING / 3; left + SPACING < width; left += SPACING) {
       const patch = { x: left, y: top, w: SPACING, h: SPACING };
@@ -42,13 +43,13 @@ export function findLandmarks(
       let bestScore = 0;
       for (let y = top; y < top + SPACING; y += 1) {
         for (let x = left; x < left + SPACING; x += 1) {
-          const green = y * row + x * 3 + 1;
-          const across = (rgb[green + 3]! - rgb[green - 3]!) / 2;
-          const down = (rgb[green + row]! - rgb[green - row]!) / 2;
+          const green = y * row + x * 4 + 1;
+          const across = (data[green + 4]! - data[green - 4]!) / 2;
+          const down = (data[green + row]! - data[green - row]!) / 2;
           const score = across * across * upright + down * down * (1.2 - upright);
           if (score <= bestScore || !isCalm(y * width + x)) continue;
           bestScore = score;
-          best = { x, y, across, down, brightness: rgb[green]! };
+          best = { x, y, across, down, brightness: data[green]! };
         }
       }
       if (best && Math.hypot(best.across, best.down) >= FAINTEST_EDGE) landmarks.push(best);
@@ -57,7 +58,7 @@ export function findLandmarks(
   return landmarks;
 }
 
-function placed({ width, height }: Frame, pose: Pose, { x, y }: Point): Point {
+function placed({ width, height }: Picture, pose: Pose, { x, y }: Point): Point {
   return {
     x: x + pose.x - pose.roll * (y - height / 2),
     y: y + pose.y + pose.roll * (x - width / 2),
@@ -65,7 +66,7 @@ function placed({ width, height }: Frame, pose: Pose, { x, y }: Point): Point {
 }
 
 /** Green stands in for brightness. Outside the frame it is NaN. */
-function brightnessAt({ width, height, data }: Frame, x: number, y: number): number {
+function brightnessAt({ width, height, data }: Picture, x: number, y: number): number {
   if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) return NaN;
   const right = x - (x | 0);
   const at = ((y | 0) * width + (x | 0)) * 4 + 1;
@@ -76,7 +77,7 @@ function brightnessAt({ width, height, data }: Frame, x: number, y: number): num
 }
 
 /** The share of the landmarks whose edge is where `pose` says. Slopes outlast a change of light. */
-function matchedShare(frame: Frame, landmarks: Landmark[], pose: Pose): number {
+function matchedShare(frame: Picture, landmarks: Landmark[], pose: Pose): number {
   let matched = 0;
   for (const landmark of landmarks) {
     const { x, y } = placed(frame, pose, landmark);
@@ -89,7 +90,7 @@ function matchedShare(frame: Frame, landmarks: Landmark[], pose: Pose): number {
 }
 
 /** The best whole-pixel step from `from`. A longer step must match more to be believed. */
-function searched(frame: Frame, landmarks: Landmark[], from: Pose): Pose {
+function searched(frame: Picture, landmarks: Landmark[], from: Pose): Pose {
   const some = landmarks.filter((_, at) => at % Math.ceil(landmarks.length / 70) === 0);
   let best = from;
   let bestScore = matchedShare(frame, some, from) + FEWEST / 2 / landmarks.length;
@@ -104,7 +105,7 @@ function searched(frame: Frame, landmarks: Landmark[], from: Pose): Pose {
 }
 
 /** One step of Lucas and Kanade's method, in which landmarks that disagree count for little. */
-function refined(frame: Frame, landmarks: Landmark[], pose: Pose): Pose {
+function refined(frame: Picture, landmarks: Landmark[], pose: Pose): Pose {
   const seen = landmarks.flatMap((landmark) => {
     const { x, y } = placed(frame, pose, landmark);
     const brightness = brightnessAt(frame, x, y);
@@ -138,43 +139,52 @@ function refined(frame: Frame, landmarks: Landmark[], pose: Pose): Pose {
 }
 
 /** The camera's pose in this frame, or null if the background can't be found in it. */
-export function findPose(frame: Frame, landmarks: Landmark[], last: Pose): Pose | null {
+export function findPose(frame: Picture, landmarks: Landmark[], last: Pose): Pose | null {
   if (landmarks.length < FEWEST) return last;
   const near = matchedShare(frame, landmarks, last) >= MATCHED.well;
   let pose = near ? last : searched(frame, landmarks, last);
-  for (let step = 0; step < REFINEMENTS; step += 1) pose = refined(frame, landmarks, pose);
+  for (let step = 0, moved = Infinity; step < REFINEMENTS && moved > UNNOTICED / 4; step += 1) {
+    const next = refined(frame, landmarks, pose);
+    moved = Math.hypot(next.x - pose.x, next.y - pose.y, (next.roll - pose.roll) * frame.width);
+    pose = next;
+  }
   return matchedShare(frame, landmarks, pose) >= MATCHED.atAll ? pose : null;
 }
 
+/** Two of a pixel's four bytes, which can be multiplied together without running into each other. */
+const LANES = 0x00ff00ff;
+
+/** Mixes two pixels, with `share` 256ths of the second. */
+function blend(a: number, b: number, share: number): number {
+  const rest = 256 - share;
+  const even = (Math.imul(a & LANES, rest) + Math.imul(b & LANES, share) + 0x800080) | 0;
+  const odd =
+    (Math.imul((a >> 8) & LANES, rest) + Math.imul((b >> 8) & LANES, share) + 0x800080) | 0;
+  return ((even >> 8) & LANES) | (odd & ~LANES);
+}
+
 /** Redraws a frame as if the camera had not moved. What it no longer shows is the background's. */
-export function steady(frame: Frame, pose: Pose, background: Picture, into: Picture): void {
-  const { width, height, data } = frame;
-  const { rgb } = into;
-  const row = width * 4;
+export function steady(frame: Picture, pose: Pose, background: Picture, into: Picture): void {
+  const { width, height, pixels } = frame;
+  if (Math.hypot(pose.x, pose.y) + (Math.abs(pose.roll) * width) / 2 < UNNOTICED) {
+    into.pixels.set(pixels);
+    return;
+  }
   for (let y = 0, to = 0; y < height; y += 1) {
     const start = placed(frame, pose, { x: 0, y });
-    for (let x = 0; x < width; x += 1, to += 3) {
-      const fromX = start.x + x;
+    const left = Math.floor(start.x);
+    const across = Math.floor((start.x - left) * 256);
+    for (let x = 0; x < width; x += 1, to += 1) {
+      const fromX = left + x;
       const fromY = start.y + x * pose.roll;
       if (fromX < 0 || fromY < 0 || fromX >= width - 1 || fromY >= height - 1) {
-        rgb[to] = background.rgb[to]!;
-        rgb[to + 1] = background.rgb[to + 1]!;
-        rgb[to + 2] = background.rgb[to + 2]!;
+        into.pixels[to] = background.pixels[to]!;
         continue;
       }
-      const right = fromX - (fromX | 0);
-      const down = fromY - (fromY | 0);
-      const d = right * down;
-      const b = right - d;
-      const c = down - d;
-      const a = 1 - right - c;
-      const at = (fromY | 0) * row + (fromX | 0) * 4;
-      const under = at + row;
-      rgb[to] = data[at]! * a + data[at + 4]! * b + data[under]! * c + data[under + 4]! * d;
-      rgb[to + 1] =
-        data[at + 1]! * a + data[at + 5]! * b + data[under + 1]! * c + data[under + 5]! * d;
-      rgb[to + 2] =
-        data[at + 2]! * a + data[at + 6]! * b + data[under + 2]! * c + data[under + 6]! * d;
+      const at = (fromY | 0) * width + fromX;
+      const upper = blend(pixels[at]!, pixels[at + 1]!, across);
+      const lower = blend(pixels[at + width]!, pixels[at + width + 1]!, across);
+      into.pixels[to] = blend(upper, lower, (fromY * 256) & 255);
     }
   }
 }

@@ -13,17 +13,26 @@ import {
   type Point,
   type Size,
 } from '../geometry.ts';
-import { breadthOf, colourOf, isSolid, type Blob } from './blobs.ts';
+import { breadthOf, colourOf, hasOutline, isSolid, type Blob } from './blobs.ts';
 import type { Colour } from './picture.ts';
 
 /** From the side, a horse is about as wide as it is tall. A person is narrower, and a car wider. */
-const HORSE_BREADTH = { least: 0.58, most: 2.1 };
+const HORSE_BREADTH = { least: 0.68, most: 2.1 };
 /** In pixels of a frame. Anything smaller could as well be a bird. */
 const SMALLEST_HORSE = 8;
 /** A horse that comes straight at the camera is as narrow as a person, so a share will do. */
-const HORSE_EVIDENCE = { seconds: 0.9, share: 0.25 };
+const HORSE_EVIDENCE = { seconds: 0.9, share: 0.3, shareToStay: 0.12 };
 /** How long something may be out of sight, in seconds, before it is given up. */
-const PATIENCE = { unproven: 0.4, atTheEdge: 0.4, hidden: 2.5, inACrowd: 4 };
+const PATIENCE = {
+  unproven: 0.4,
+  atTheEdge: 0.4,
+  hidden: 2.5,
+  inACrowd: 4,
+  faded: 8,
+  toTravel: 20,
+};
+/** A horse's blob that is suddenly this many times its size has something else in it. */
+const SWOLLEN = 1.6;
 
 /** How unlike two coats are, from 0 for the same to about 1 for a bay and a grey. */
 export function coatDistance(a: Colour, b: Colour): number {
@@ -52,16 +61,22 @@ export class Track {
 
   private readonly picture: Size;
   private readonly start: Box;
+  /** Its length when it had first travelled. */
+  private firstLength: number | undefined;
   private velocity: Point = { x: 0, y: 0 };
   private updatedAt: number;
   private aloneAt: number;
+  private outlinedAt: number;
+  private solidAt = -Infinity;
+  /** Tracks that it has been well apart from, which are therefore no part of it. */
+  private readonly strangers = new WeakSet<Track>();
   private pixels: number;
   private seconds = { solid: 0, unsolid: 0, horseShaped: 0 };
 
   constructor(id: number, blob: Blob, t: number, picture: Size) {
     this.id = id;
     this.picture = picture;
-    this.bornAt = this.seenAt = this.updatedAt = this.aloneAt = t;
+    this.bornAt = this.seenAt = this.updatedAt = this.aloneAt = this.outlinedAt = t;
     this.box = this.bounds = this.start = blob.box;
     this.size = { width: blob.box.w, height: blob.box.h };
     this.coat = colourOf(blob);
@@ -75,6 +90,10 @@ export class Track {
   private get atTheEdge(): boolean {
     const { x, y, w, h } = this.box;
     return x < 3 || y < 3 || x + w > this.picture.width - 3 || y + h > this.picture.height - 3;
+  }
+
+  private get standing(): boolean {
+    return this.isHorse && Math.hypot(this.velocity.x, this.velocity.y) < this.length / 20;
   }
 
   expectedAt(t: number): Box {
@@ -104,8 +123,34 @@ export class Track {
     return area(intersection(expected, blob.box)) > 0.4 * area(expected);
   }
 
-  /** It was seen, by itself. */
+  /** Whether to keep it from being learnt as background. A slow horse needs a while to travel. */
+  isReal(t: number): boolean {
+    if (this.travelled) return t - this.outlinedAt < PATIENCE.faded;
+    return t - this.solidAt < PATIENCE.hidden && t - this.bornAt < PATIENCE.toTravel;
+  }
+
+  /** `bounds`, with whatever has always been beside it: legs can pass for a small horse. */
+  boundsWithParts(tracks: readonly Track[], t: number): Box {
+    let whole = this.bounds;
+    for (const other of tracks) {
+      if (other === this || this.strangers.has(other)) continue;
+      const gap = gapBetween(this.box, other.box) / Math.max(this.length, other.length);
+      if (gap > 1) this.strangers.add(other);
+      const substantial = other.seenAt === t && other.isReal(t) && other.pixels > this.pixels / 3;
+      if (gap < 0.5 && substantial) whole = union(whole, other.box);
+    }
+    return whole;
+  }
+
+  /** It was seen, in a blob that no other track claims. */
   see(blob: Blob, t: number): void {
+    if (hasOutline(blob)) this.outlinedAt = t;
+    const swollen = blob.box.w > SWOLLEN * this.length || blob.box.h > SWOLLEN * this.size.height;
+    if (this.isHorse && swollen && t - this.aloneAt < PATIENCE.inACrowd) this.seeInCrowd(blob, t);
+    else this.seeAlone(blob, t);
+  }
+
+  private seeAlone(blob: Blob, t: number): void {
     const elapsed = t - this.updatedAt;
     const last = this.box;
     const wasAlone = this.aloneAt === this.updatedAt;
@@ -114,12 +159,11 @@ export class Track {
     this.seenAt = this.aloneAt = t;
 
     const steady = Math.abs(Math.log(blob.box.h / last.h)) < 0.3;
-    this.weigh(blob, steady && isSolid(blob), Math.min(elapsed, 0.5));
+    if (isSolid(blob)) this.solidAt = t;
+    this.weigh(blob, steady && this.solidAt === t, Math.min(elapsed, 0.5));
     if (this.isHorse && this.atTheEdge && blob.sums.pixels < this.pixels) return;
     // A horse that stands can't change its size: it is being hidden, or joined by someone.
-    const standing =
-      this.isHorse && Math.hypot(this.velocity.x, this.velocity.y) < this.length / 20;
-    const share = settling(elapsed, standing ? 20 : this.isHorse ? 0.8 : 0.25);
+    const share = settling(elapsed, this.standing ? 20 : this.isHorse ? 0.8 : 0.25);
     const { width, height } = this.size;
     this.size = { width: mix(width, blob.box.w, share), height: mix(height, blob.box.h, share) };
     this.pixels = mix(this.pixels, blob.sums.pixels, share);
@@ -130,7 +174,9 @@ export class Track {
   }
 
   /** It is somewhere in a blob that it shares. It is taken to carry on as it was going. */
-  seeInCrowd({ box: crowd }: Blob, t: number): void {
+  seeInCrowd(blob: Blob, t: number): void {
+    if (hasOutline(blob)) this.outlinedAt = t;
+    const crowd = blob.box;
     const w = Math.min(this.size.width, crowd.w);
     const h = Math.min(this.size.height, crowd.h);
     const { x, y } = boxAround(centreOf(this.expectedAt(t)), w, h);
@@ -155,8 +201,10 @@ export class Track {
 
   /** Notes a ghost, if this is what left it. */
   claim(ghost: Box): void {
-    const near = (box: Box): boolean => gapBetween(box, ghost) < this.length / 2;
-    if (!near(this.start) || gapBetween(this.box, this.start) > 2 * this.length) return;
+    const reach = this.firstLength ?? this.length;
+    if (gapBetween(ghost, this.start) > reach / 2 || gapBetween(this.box, this.start) > 2 * reach)
+      return;
+    if (Math.max(ghost.w, ghost.h) > 1.5 * reach) return;
     this.stoodAt = union(this.stoodAt ?? ghost, ghost);
   }
 
@@ -181,6 +229,7 @@ export class Track {
   /** Gathers the evidence that it is a thing, and that the thing is a horse. */
   private weigh(blob: Blob, solid: boolean, elapsed: number): void {
     const { seconds, start, box } = this;
+    if (this.standing) return;
     if (!solid) {
       seconds.unsolid += elapsed;
       return;
@@ -188,7 +237,7 @@ export class Track {
     seconds.solid += elapsed;
     const breadth = breadthOf(blob);
     const shaped = breadth > HORSE_BREADTH.least && breadth < HORSE_BREADTH.most;
-    if (shaped && box.h >= SMALLEST_HORSE) seconds.horseShaped += elapsed;
+    if (shaped && box.h >= SMALLEST_HORSE && !this.atTheEdge) seconds.horseShaped += elapsed;
 
     // Both sides must have moved the same way, since a blob that only grows has gone nowhere.
     const moved = (near: number, far: number): number =>
@@ -199,8 +248,9 @@ export class Track {
     );
     const mostlySolid = seconds.solid > Math.min(2, 0.4 + seconds.unsolid / 2);
     this.travelled ||= mostlySolid && distance > Math.max(5, 0.3 * box.h);
-    this.isHorse ||=
-      this.travelled &&
-      seconds.horseShaped > Math.max(HORSE_EVIDENCE.seconds, HORSE_EVIDENCE.share * seconds.solid);
+    if (this.travelled) this.firstLength ??= this.length;
+    const share = this.isHorse ? HORSE_EVIDENCE.shareToStay : HORSE_EVIDENCE.share;
+    const enough = Math.max(HORSE_EVIDENCE.seconds, share * seconds.solid);
+    this.isHorse = this.travelled && seconds.horseShaped > enough;
   }
 }

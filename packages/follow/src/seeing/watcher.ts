@@ -25,11 +25,14 @@ export interface Sighting {
   sceneStart: number;
   /** How fast the camera has lately been turning, in picture heights a second. */
   shake: number;
+  /** So many things have lately been moving that two people may pass for a horse. */
+  crowded: boolean;
   movers: Mover[];
 }
 
 /** A horse that comes into view is one that left it, unless their coats differ by more than this. */
 const SAME_COAT = 0.45;
+const CROWD = 4.5;
 /** A rider who can't be told from the trees is still there, so a box is given these proportions. */
 const LEAST = { heightForWidth: 0.7, widthForHeight: 1 };
 
@@ -49,7 +52,13 @@ export class Watcher {
     const { scene } = this;
     for (const track of scene.tracks) if (track.isHorse) this.recognise(track);
     const movers = scene.tracks.map((track) => this.describe(track, scene, t));
-    return { t, sceneStart: scene.startedAt, shake: scene.shake, movers };
+    return {
+      t,
+      sceneStart: scene.startedAt,
+      shake: scene.shake,
+      crowded: scene.bustle > CROWD,
+      movers,
+    };
   }
 
   private horseOn(track: Track): number {
@@ -68,21 +77,21 @@ export class Watcher {
     this.horses[number] = { track: track.id, coat: track.coat, seenAt: track.seenAt };
   }
 
-  private describe(track: Track, { size, pose }: Scene, t: number): Mover {
+  private describe(track: Track, { size, pose, tracks }: Scene, t: number): Mover {
     const inFrame = ({ x, y, w, h }: Box): Box => ({
       x: (x + pose.x) / size.width,
       y: (y + pose.y) / size.height,
       w: w / size.width,
       h: h / size.height,
     });
-    const { bounds, stoodAt } = track;
+    const { stoodAt } = track;
+    const bounds = track.boundsWithParts(tracks, t);
     const height = Math.max(track.size.height, LEAST.heightForWidth * track.size.width);
     const width = Math.max(track.size.width, LEAST.widthForHeight * track.size.height);
     const unseenTop = Math.max(0, height - Math.max(bounds.h, track.size.height));
-    const horse = this.horseOn(track);
     return {
       track: track.id,
-      horse: horse < 0 ? null : horse,
+      horse: track.isHorse ? this.horseOn(track) : null,
       box: inFrame({ ...bounds, y: bounds.y - unseenTop, h: bounds.h + unseenTop }),
       size: { width: width / size.width, height: height / size.height },
       seen: track.seenAt === t,
