@@ -14,6 +14,7 @@ export const PHONE = {
 
 export const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
 export const SMALL_SIDEWAYS = { viewport: { width: 667, height: 375 } };
+export const TABLET = { viewport: { width: 820, height: 1180 } };
 export const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
 function chromiumPath(): string {

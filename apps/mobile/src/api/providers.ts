@@ -3,13 +3,20 @@ import {
   type ListedProvider,
   type ProviderFilters,
   type ProviderProfile,
+  type PublicPage,
 } from '@railside/domain/providers';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useAction, usePagedQuery, useRouteQuery, type Action, type PagedQuery } from './hooks';
 import { queryClient } from './queryClient';
 
+/** The last list stays on show while the next is fetched, so that typing a name doesn't blank it. */
 export function useProviders(query: ProviderFilters): PagedQuery<ListedProvider> {
-  return usePagedQuery('providers', providersApi.search, { query });
+  return usePagedQuery(
+    'providers',
+    providersApi.search,
+    { query },
+    { placeholderData: keepPreviousData },
+  );
 }
 
 export function useProvider(id: string): UseQueryResult<ListedProvider> {
@@ -18,6 +25,18 @@ export function useProvider(id: string): UseQueryResult<ListedProvider> {
 
 export function useOwnProfile(): UseQueryResult<{ profile: ProviderProfile | null }> {
   return useRouteQuery('providers', providersApi.mine);
+}
+
+export function useOwnPage(): UseQueryResult<PublicPage> {
+  return useRouteQuery('providers', providersApi.ownPage);
+}
+
+export function useTurnPage(): Action<typeof providersApi.turnPage> {
+  return useAction(providersApi.turnPage, {
+    invalidates: ['providers'],
+    onSuccess: (page) =>
+      queryClient.setQueriesData({ queryKey: ['providers', providersApi.ownPage.path] }, page),
+  });
 }
 
 type ProfileRoute = (typeof providersApi)['apply' | 'edit' | 'setPrices'];

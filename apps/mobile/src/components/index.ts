@@ -2,6 +2,7 @@ export { Avatar } from './display/Avatar';
 export { Button, IconButton } from './controls/Button';
 export { Card, GradientFrame } from './layout/Card';
 export { Chip, ChipGroup, type Option } from './controls/Chips';
+export { Columns, useTwoColumns } from './layout/Columns';
 export { DateInput } from './forms/DateInput';
 export { DeleteInSheet } from './overlays/DeleteInSheet';
 export { Dialog } from './overlays/Dialog';

@@ -4,7 +4,7 @@ type ScreenName = keyof StackParams;
 
 /** The tabs that are lists, each with the screens that open beside it in a wide window. */
 const LISTS = {
-  Horses: ['Horse'],
+  Horses: ['Horse', 'Ride'],
   Find: ['Provider'],
   Coaching: ['Lesson', 'Series', 'Proposal', 'Critique'],
   Queue: ['Critique'],
@@ -63,7 +63,9 @@ export function arrange(
   let panes: Omit<Arrangement, 'rail'> = { list: isList(tab) ? tab : undefined };
   for (const [place, screen] of screens.entries()) {
     const { list, selection } = panes;
-    if (list && isAmong(LISTS[list], screen)) panes = { list, selection: screen, first: screen };
+    // A horse's ride needs its way back to the horse. Another horse is only the next choice.
+    const first = (selection?.name ?? screen.name) === screen.name ? screen : undefined;
+    if (list && isAmong(LISTS[list], screen)) panes = { list, selection: screen, first };
     else if (isAmong(PAGES, screen)) panes = {};
     // What a selection leads to opens in its place, and the list stays.
     else if (!selection) {

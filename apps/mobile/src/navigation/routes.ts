@@ -60,6 +60,7 @@ export type StackParams = {
 
   Provider: { providerId: string };
   Application: undefined;
+  PublicPage: undefined;
   Pricing: undefined;
   Report: { kind: ReportKind; id: string };
   BlockedPeople: undefined;

@@ -15,6 +15,7 @@ import { LoadingState } from '../components/feedback/States';
 import { restoreLanguage } from '../services/account/language';
 import { UserContext } from '../context/session';
 import { fontFiles } from '../theme/fonts';
+import { restoreDestination, watchForLinks } from './destination';
 import { SignedIn } from './signedInApp';
 import { RoleChoice, SignedOut } from './SignedOut';
 
@@ -27,11 +28,12 @@ export function Gate(): ReactElement | null {
   const [unreadable, setUnreadable] = useState(false);
 
   const restore = useCallback(() => {
-    restoreLanguage()
+    Promise.all([restoreLanguage(), restoreDestination()])
       .then(sessions.restore)
       .catch(() => setUnreadable(true));
   }, []);
   useEffect(restore, [restore]);
+  useEffect(watchForLinks, []);
   useSignOuts();
 
   const ready = (fontsLoaded || !!fontFailure) && (session !== undefined || unreadable);

@@ -2,6 +2,7 @@ import {
   createNavigationContainerRef,
   DarkTheme,
   NavigationContainer,
+  type InitialState,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -28,6 +29,8 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 interface Props extends PropsWithChildren {
   first: keyof StackParams;
   navigator?: ComponentType<NativeStackNavigatorProps>;
+  /** The screens to start with, in place of those that the address names. */
+  opening?: InitialState;
   onReady?: () => void;
 }
 
@@ -35,6 +38,7 @@ interface Props extends PropsWithChildren {
 export function Navigation({
   first,
   navigator: Navigator = Stack.Navigator as ComponentType<NativeStackNavigatorProps>,
+  opening,
   onReady,
   children,
 }: Props): ReactElement {
@@ -50,6 +54,7 @@ export function Navigation({
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={opening}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={onReady}

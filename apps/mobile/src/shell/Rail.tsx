@@ -48,26 +48,30 @@ function Item({
   const styles = useStyles();
   const color = current ? 'ink' : 'idleTab';
   return (
-    <Touchable
-      role={role}
-      aria-label={spoken ?? label}
-      aria-selected={role === 'tab' ? current : undefined}
-      style={[styles.item, roomy ? styles.line : styles.stacked, current && styles.current]}
-      onPress={onPress}
-    >
-      <View>
+    <View>
+      <Touchable
+        role={role}
+        aria-label={spoken ?? label}
+        aria-selected={role === 'tab' ? current : undefined}
+        style={[styles.item, roomy ? styles.line : styles.stacked, current && styles.current]}
+        onPress={onPress}
+      >
         <Icon name={icon} color={color} />
+        {(roomy || role === 'tab') && (
+          <Text
+            variant={roomy ? 'row' : 'caption'}
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={roomy ? 1.3 : 1}
+          >
+            {label}
+          </Text>
+        )}
+      </Touchable>
+      <View style={[styles.count, roomy ? styles.afterLabel : styles.overIcon]}>
         <Badge count={count} />
       </View>
-      <Text
-        variant={roomy ? 'row' : 'caption'}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={roomy ? 1.3 : 1}
-      >
-        {label}
-      </Text>
-    </Touchable>
+    </View>
   );
 }
 
@@ -125,7 +129,7 @@ export function Rail({ tabs, current, roomy }: Props): ReactElement {
         <Item
           role="button"
           icon="notifications-outline"
-          label={t(roomy ? 'common.notifications' : 'common.notificationsShort')}
+          label={t('common.notifications')}
           spoken={
             count > 0 ? t('common.notificationsUnread', { count }) : t('common.notifications')
           }
@@ -171,6 +175,9 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     gap: space.card,
     paddingHorizontal: space.gap,
   },
+  count: { position: 'absolute' },
+  afterLabel: { top: space.form - size.hairline, right: space.form },
+  overIcon: { top: space.gap, right: space.form },
   current: { backgroundColor: colors.track },
   account: {
     marginTop: space.sm,

@@ -1,10 +1,11 @@
 import '../i18n/allTexts';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { AccountProviders, CoachProviders, RiderProviders } from './AccountProviders';
 import { RememberedQueries } from '../services/account/RememberedQueries';
 import { useUser } from '../context/session';
 import { areas } from './areas';
 import { DeskNavigator } from './DeskNavigator';
+import { forgetDestination, screensAtDestination } from './destination';
 import { Navigation, Stack } from './Navigation';
 import type { StackParams } from '../navigation/routes';
 import { ProviderTabs, RiderTabs } from './Tabs';
@@ -15,13 +16,20 @@ const screens = areas.flatMap((area) => Object.entries(area.screens ?? {}));
 export function SignedIn(): ReactElement {
   const { role } = useUser();
   const [ready, setReady] = useState(false);
+  const [opening] = useState(screensAtDestination);
+  useEffect(forgetDestination, []);
   useNotificationTaps(ready);
   const RoleProviders = role === 'rider' ? RiderProviders : CoachProviders;
   return (
     <RememberedQueries>
       <AccountProviders>
         <RoleProviders>
-          <Navigation first="Tabs" navigator={DeskNavigator} onReady={() => setReady(true)}>
+          <Navigation
+            first="Tabs"
+            navigator={DeskNavigator}
+            opening={opening}
+            onReady={() => setReady(true)}
+          >
             <Stack.Screen name="Tabs" component={role === 'rider' ? RiderTabs : ProviderTabs} />
             {screens
               .filter(([, { only }]) => !only || only === role)

@@ -51,6 +51,7 @@ const screens = {
 
   Provider: 'providers/:providerId',
   Application: 'application',
+  PublicPage: 'public-page',
   Pricing: 'pricing',
   Report: 'report/:kind/:id',
   BlockedPeople: 'blocked',

@@ -98,8 +98,11 @@ export const theme = {
     /** Below this width the header drops what it can. */
     narrow: 360,
     dialog: 420,
+    floatingSheet: 520,
     /** The widest that a page's column grows, on tablets and laptops. */
     column: 640,
+    /** A screen this wide has room for two columns. */
+    twoColumns: 880,
     /** The widest that a page of two columns grows. */
     widePage: 1080,
     /** A window this wide and this tall has the rail. */

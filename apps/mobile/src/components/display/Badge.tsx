@@ -24,6 +24,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     top: -space.sm,
     right: -space.sm - space.xxs,
     minWidth: size.iconSmall + space.xxs,
+    pointerEvents: 'none',
     alignItems: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: size.hairline,

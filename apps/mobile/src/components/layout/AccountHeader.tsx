@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../api/hooks';
 import { useWallet } from '../../api/wallet';
 import { useUser } from '../../context/session';
@@ -49,16 +49,19 @@ function SettingsButton(): ReactElement {
   const navigation = useAppNavigation();
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={t('common.settings')}
-      style={[styles.disc, styles.settings]}
-      onPress={() => navigation.navigate('Settings')}
-    >
+    <View style={styles.settings}>
       <Avatar name={useUser().displayName} size="avatarSmall" />
-      <View style={styles.cog}>
-        <Icon name="settings-outline" size={size.iconSmall} />
-      </View>
-    </Touchable>
+      {/* Over the avatar, so that its initials are no part of the button's name. */}
+      <Touchable
+        aria-label={t('common.settings')}
+        style={[styles.disc, StyleSheet.absoluteFill]}
+        onPress={() => navigation.navigate('Settings')}
+      >
+        <View style={styles.cog}>
+          <Icon name="settings-outline" size={size.iconSmall} />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
@@ -136,7 +139,7 @@ export function AccountHeader({ messages }: { messages: boolean }): ReactElement
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   disc: { alignItems: 'center', borderRadius: radius.round },
-  settings: { marginHorizontal: space.sm },
+  settings: { marginHorizontal: space.sm, padding: (size.touch - size.avatarSmall) / 2 },
   cog: {
     position: 'absolute',
     right: -space.xs,

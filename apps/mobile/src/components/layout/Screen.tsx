@@ -6,10 +6,11 @@ import { KeyboardScrollView } from '../../device/ui/keyboard';
 import { PROVIDER_TABS, RIDER_TABS } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
 import { AccountHeader } from './AccountHeader';
+import { useTwoColumns } from './Columns';
 import { BackHeader } from './Header';
 import { PageWidthContext, usePageWidth, type PageWidth } from './pageWidth';
 import { DeskContext } from './panes';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from '../display/Text';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -64,6 +65,8 @@ function Page({
   const { name } = useRoute();
   const { rail, tab = name } = use(DeskContext);
   const page = usePageStyle();
+  const width = use(PageWidthContext);
+  const twoColumns = useTwoColumns() && width !== 'column';
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const styles = useStyles();
@@ -107,7 +110,9 @@ function Page({
         )}
         {!!footer && (
           <View style={styles.rule}>
-            <View style={[page, styles.footer]}>{footer}</View>
+            <View style={[page, styles.footer]}>
+              <Column style={twoColumns && styles.mainButton}>{footer}</Column>
+            </View>
           </View>
         )}
       </View>
@@ -141,5 +146,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   },
   fixedTitle: { flexGrow: 0, paddingBottom: 0 },
   rule: { borderTopWidth: size.hairline, borderTopColor: colors.hairline },
+  // A button as wide as two columns no longer looks like one.
+  mainButton: { alignSelf: 'flex-end', width: size.sidePanel },
   footer: { flexGrow: 0, paddingTop: space.gap, paddingBottom: space.gap },
 }));

@@ -6,18 +6,20 @@ import { makeStyles } from '../../theme';
 import { IconButton } from '../controls/Button';
 import { Entrance } from '../layout/Entrance';
 import { Row } from '../layout/Layout';
+import { usePane } from '../layout/panes';
 import { Scrim, type ScrimProps } from './Scrim';
 import { Text } from '../display/Text';
 
-/** A bottom sheet as tall as its content, which scrolls if it must. */
+/** A bottom sheet as tall as its content, which scrolls if it must. A wide window centres it. */
 export function Sheet({ children, ...props }: PropsWithChildren<ScrimProps>): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { wide } = usePane();
   const styles = useStyles();
   return (
-    <Scrim place="bottom" {...props}>
+    <Scrim place={wide ? 'centre' : 'bottom'} {...props}>
       {(dismiss) => (
-        <Entrance style={[styles.sheet, { paddingBottom: bottom }]}>
+        <Entrance style={[styles.sheet, wide ? styles.floating : { paddingBottom: bottom }]}>
           <Row style={styles.heading}>
             <Text variant="section" style={styles.title}>
               {props.title}
@@ -43,6 +45,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  floating: { maxWidth: size.floatingSheet, marginBottom: space.xl, borderRadius: radius.sheet },
   heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.gap },
   title: { flex: 1 },
   content: { padding: space.gutter, paddingTop: space.sm, gap: space.gap },

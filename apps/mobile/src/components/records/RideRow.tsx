@@ -9,6 +9,7 @@ import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { Row } from '../layout/Layout';
 import { ListRow } from '../layout/ListRow';
+import { useIsSelected } from '../layout/panes';
 import { RideThumbnail } from '../media/RideThumbnail';
 import { UploadPill } from '../media/UploadStatus';
 import { Pill } from '../display/Pill';
@@ -59,6 +60,7 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
       icon={filmed ? undefined : icon}
       iconColor={color}
       trailing={result ?? (filmed ? false : undefined)}
+      selected={useIsSelected('Ride', { rideId: ride.id }) && !onPress}
       onPress={onPress ?? (() => navigation.navigate('Ride', { rideId: ride.id }))}
     >
       {(!!ride.note || critique || phase || sync) && (

@@ -31,7 +31,6 @@ export const common = {
   hidePassword: 'Hide password',
   notifications: 'Notifications',
   notificationsUnread: 'Notifications, {{count}} unread',
-  notificationsShort: 'Alerts',
   messagesUnread: 'Messages, {{count}} unread',
   settings: 'Settings',
   offline: "You're offline",

@@ -33,7 +33,6 @@ export const common: typeof english = {
   hidePassword: 'Ocultar contraseña',
   notifications: 'Notificaciones',
   notificationsUnread: 'Notificaciones, {{count}} sin leer',
-  notificationsShort: 'Avisos',
   messagesUnread: 'Mensajes, {{count}} sin leer',
   settings: 'Ajustes',
   offline: 'Sin conexión',

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 import { useHorses, useJournalLoaded, useRides } from '../../api/journal';
 import { invalidate } from '../../api/queryClient';
-import { Button, Column, Entrance, ListRow, Row, Screen, Section } from '../../components';
+import {
+  Button,
+  Column,
+  Columns,
+  Entrance,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  usePane,
+} from '../../components';
 import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { CritiquesSection } from '../../components/critiques';
 import { UploadsSection } from '../../components/media';
@@ -33,57 +43,63 @@ function LatestRide(): ReactElement | null {
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { wide } = usePane();
   const journal = useJournal();
   const hasHorses = useHorses().length > 0;
   const loaded = useJournalLoaded();
   const refresh = (): Promise<unknown> =>
     Promise.all([journal.sync(), invalidate('wallet', 'lessons', 'critiques')]);
   return (
-    <Screen onRefresh={refresh}>
-      <Entrance lit>
-        <Column>
-          <SyncNotice />
-          <NextLessonSection />
-          {hasHorses || !loaded ? (
-            <Row gap="sm" align="stretch">
-              <Button
-                grow
-                icon="cloud-upload-outline"
-                label={t('home.uploadRide')}
-                onPress={() => navigation.navigate('RideForm', { withVideo: true })}
-              />
-              <Button
-                grow
-                variant="secondary"
-                label={t('home.logRide')}
-                onPress={() => navigation.navigate('RideForm')}
-              />
-            </Row>
-          ) : (
-            <EmptyJournal
-              icon="horse"
-              title={t('home.firstHorse')}
-              message={t('home.firstHorseHint')}
-            >
-              <Button label={t('home.addHorse')} onPress={() => navigation.navigate('HorseForm')} />
-              <Button
-                variant="secondary"
-                label={t('home.importRides')}
-                onPress={() => navigation.navigate('ImportRides')}
-              />
-            </EmptyJournal>
-          )}
-        </Column>
-      </Entrance>
-      <Entrance lit order={1}>
-        <Column>
-          <UploadsSection />
-          <CritiquesSection />
-          <CareDueSection />
-          <WorkOnNextSection />
-          <LatestRide />
-        </Column>
-      </Entrance>
+    <Screen width="wide" title={wide ? t('common.tabs.Home') : undefined} onRefresh={refresh}>
+      <Columns>
+        <Entrance lit>
+          <Column>
+            <SyncNotice />
+            <NextLessonSection />
+            {hasHorses || !loaded ? (
+              <Row gap="sm" align="stretch">
+                <Button
+                  grow
+                  icon="cloud-upload-outline"
+                  label={t('home.uploadRide')}
+                  onPress={() => navigation.navigate('RideForm', { withVideo: true })}
+                />
+                <Button
+                  grow
+                  variant="secondary"
+                  label={t('home.logRide')}
+                  onPress={() => navigation.navigate('RideForm')}
+                />
+              </Row>
+            ) : (
+              <EmptyJournal
+                icon="horse"
+                title={t('home.firstHorse')}
+                message={t('home.firstHorseHint')}
+              >
+                <Button
+                  label={t('home.addHorse')}
+                  onPress={() => navigation.navigate('HorseForm')}
+                />
+                <Button
+                  variant="secondary"
+                  label={t('home.importRides')}
+                  onPress={() => navigation.navigate('ImportRides')}
+                />
+              </EmptyJournal>
+            )}
+            <UploadsSection />
+            <CritiquesSection />
+          </Column>
+        </Entrance>
+        <Entrance lit order={1}>
+          <Column>
+            <CareDueSection />
+            <WorkOnNextSection />
+            <LatestRide />
+          </Column>
+        </Entrance>
+      </Columns>
     </Screen>
   );
 }

@@ -1,20 +1,28 @@
-import type { ProviderFilters } from '@railside/domain/providers';
+import { MAX_NAME_SEARCH, type ProviderFilters } from '@railside/domain/providers';
 import { useState, type ReactElement } from 'react';
 import { useProviders } from '../../api/providers';
 import { useNextFreeTimes } from '../../api/slots';
-import { Button, EmptyState, PagedList, PageTitle, Screen } from '../../components';
+import { Button, EmptyState, Input, PagedList, PageTitle, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
+import { MyCoaches } from '../students/MyCoaches';
 import { Filters } from './Filters';
 import { ProviderCard } from './ProviderCard';
 
 export function FindScreen(): ReactElement {
   const { t } = useTranslation();
   const [filters, setFilters] = useState<ProviderFilters>({});
-  const query = useProviders(filters);
+  const [typed, setTyped] = useState('');
+  const name = typed.trim() || undefined;
+  const query = useProviders({ ...filters, name });
   const nextFree = useNextFreeTimes(query.data?.map(({ id }) => id) ?? []);
   const { discipline, ...others } = filters;
   const narrowed = Object.values(others).some(Boolean);
-  const empty = narrowed ? 'noMatch' : discipline ? 'noneInDiscipline' : 'none';
+  const unnamed = narrowed ? 'noMatch' : discipline ? 'noneInDiscipline' : 'none';
+  const empty = name ? (narrowed || discipline ? 'noMatch' : 'noName') : unnamed;
+  function showAll(): void {
+    setFilters({});
+    setTyped('');
+  }
   return (
     <Screen scroll={false}>
       <PagedList
@@ -26,17 +34,26 @@ export function FindScreen(): ReactElement {
         header={
           <>
             <PageTitle title={t('providers.find.title')} />
+            <Input
+              hideLabel
+              icon="search-outline"
+              label={t('providers.find.byName')}
+              placeholder={t('providers.find.byName')}
+              returnKeyType="search"
+              autoCorrect={false}
+              autoComplete="off"
+              maxLength={MAX_NAME_SEARCH}
+              value={typed}
+              onChangeText={setTyped}
+            />
+            {!name && <MyCoaches />}
             <Filters filters={filters} onChange={setFilters} />
           </>
         }
         empty={
           <EmptyState icon="search-outline" title={t(`providers.find.${empty}`)}>
             {empty !== 'none' && (
-              <Button
-                variant="secondary"
-                label={t('providers.find.showAll')}
-                onPress={() => setFilters({})}
-              />
+              <Button variant="secondary" label={t('providers.find.showAll')} onPress={showAll} />
             )}
           </EmptyState>
         }

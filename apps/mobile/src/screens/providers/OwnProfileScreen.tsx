@@ -6,13 +6,14 @@ import { QueryView, Screen } from '../../components';
 
 interface Props {
   title?: string;
+  width?: 'wide';
   children: (profile: ProviderProfile) => ReactNode;
 }
 
 /** A screen about the signed-in provider, once their profile is loaded. */
-export function OwnProfileScreen({ title, children }: Props): ReactElement {
+export function OwnProfileScreen({ title, width, children }: Props): ReactElement {
   return (
-    <Screen title={title} onRefresh={() => invalidate('providers', 'reviews')}>
+    <Screen title={title} width={width} onRefresh={() => invalidate('providers', 'reviews')}>
       <QueryView query={useOwnProfile()}>{({ profile }) => profile && children(profile)}</QueryView>
     </Screen>
   );

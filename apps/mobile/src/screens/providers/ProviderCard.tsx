@@ -1,7 +1,7 @@
 import { smallPhotoUrl, type ListedProvider } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Card, Column, Icon, Row, Text } from '../../components';
+import { Avatar, Card, Column, Icon, Row, Text, useIsSelected } from '../../components';
 import { disciplineName } from '../../components/records/labels';
 import { useTranslation } from '../../i18n';
 import { formatDayTime, joinDetails } from '../../i18n/format';
@@ -38,6 +38,7 @@ export function ProviderCard({ provider, nextFreeAt }: Props): ReactElement {
   return (
     <Card
       light
+      selected={useIsSelected('Provider', { providerId: id })}
       style={styles.card}
       onPress={() => navigation.navigate('Provider', { providerId: id })}
     >

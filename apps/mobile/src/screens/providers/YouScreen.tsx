@@ -1,7 +1,8 @@
 import type { ProviderProfile } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
+import { useOwnPage } from '../../api/providers';
 import { useAvailability } from '../../api/slots';
-import { ListRow, Notice, Pill, Section } from '../../components';
+import { Column, Columns, ListRow, Notice, Pill, Section } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewList } from '../reviews';
@@ -13,46 +14,55 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { critiquePrice: critique, livePricePer30: live } = profile;
+  const pageOn = !!useOwnPage().data?.url;
   const noHours = useAvailability().data?.slots.length === 0;
   return (
-    <>
-      <ProfileHero provider={profile} />
-      <Notice tone="good" icon="checkmark-circle-outline" message={t('providers.you.active')} />
-      <ListRow
-        icon="pricetag-outline"
-        title={t('providers.pricing.title')}
-        subtitle={t('providers.you.prices', { critique, live })}
-        onPress={() => navigation.navigate('Pricing')}
-      />
-      <ListRow
-        icon="calendar-outline"
-        title={t('providers.you.availability')}
-        subtitle={t('providers.you.availabilityHint')}
-        onPress={() => navigation.navigate('Availability')}
-      >
-        {noHours && <Pill tone="waiting" label={t('providers.you.noHours')} />}
-      </ListRow>
-      <ListRow
-        icon="create-outline"
-        title={t('providers.edit.title')}
-        subtitle={t('providers.you.editHint')}
-        onPress={() => navigation.navigate('Application')}
-      />
-      <ListRow
-        icon="eye-outline"
-        title={t('providers.you.preview')}
-        onPress={() => navigation.navigate('Provider', { providerId: profile.id })}
-      />
+    <Columns>
+      <Column>
+        <ProfileHero provider={profile} />
+        <Notice tone="good" icon="checkmark-circle-outline" message={t('providers.you.active')} />
+        <ListRow
+          icon="link-outline"
+          title={t('providers.page.title')}
+          subtitle={t(pageOn ? 'providers.page.on' : 'providers.page.off')}
+          onPress={() => navigation.navigate('PublicPage')}
+        />
+        <ListRow
+          icon="pricetag-outline"
+          title={t('providers.pricing.title')}
+          subtitle={t('providers.you.prices', { critique, live })}
+          onPress={() => navigation.navigate('Pricing')}
+        />
+        <ListRow
+          icon="calendar-outline"
+          title={t('providers.you.availability')}
+          subtitle={t('providers.you.availabilityHint')}
+          onPress={() => navigation.navigate('Availability')}
+        >
+          {noHours && <Pill tone="waiting" label={t('providers.you.noHours')} />}
+        </ListRow>
+        <ListRow
+          icon="create-outline"
+          title={t('providers.edit.title')}
+          subtitle={t('providers.you.editHint')}
+          onPress={() => navigation.navigate('Application')}
+        />
+        <ListRow
+          icon="eye-outline"
+          title={t('providers.you.preview')}
+          onPress={() => navigation.navigate('Provider', { providerId: profile.id })}
+        />
+      </Column>
       <Section title={t('reviews.title')}>
         <ReviewList providerId={profile.id} />
       </Section>
-    </>
+    </Columns>
   );
 }
 
 export function YouScreen(): ReactElement {
   return (
-    <OwnProfileScreen>
+    <OwnProfileScreen width="wide">
       {(profile) =>
         profile.status === 'approved' ? (
           <Overview profile={profile} />

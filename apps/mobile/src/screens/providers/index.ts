@@ -3,6 +3,7 @@ import { ApplicationScreen } from './ApplicationScreen';
 import { FindScreen } from './FindScreen';
 import { PricingScreen } from './PricingScreen';
 import { ProviderScreen } from './ProviderScreen';
+import { PublicPageScreen } from './PublicPageScreen';
 import { YouScreen } from './YouScreen';
 
 export const providersArea: Area = {
@@ -10,6 +11,7 @@ export const providersArea: Area = {
   screens: {
     Provider: { component: ProviderScreen },
     Application: { component: ApplicationScreen, only: 'provider' },
+    PublicPage: { component: PublicPageScreen, only: 'provider' },
     Pricing: { component: PricingScreen, only: 'provider' },
   },
 };

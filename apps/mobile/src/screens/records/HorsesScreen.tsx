@@ -9,6 +9,8 @@ import {
   Screen,
   Section,
   Text,
+  useIsSelected,
+  usePane,
 } from '../../components';
 import { EmptyJournal } from '../../components/records/EmptyJournal';
 import { RideRow, SyncNotice } from '../../components/records';
@@ -34,6 +36,7 @@ function HorseRow({ horse }: { horse: HorseEntry }): ReactElement {
       thumbnail={<HorsePortrait horse={horse} />}
       title={horse.name}
       trailing={false}
+      selected={useIsSelected('Horse', { horseId: horse.id })}
       subtitle={horseDetails({ ...horse, sex: null, heightCm: null })}
       onPress={() => navigation.navigate('Horse', { horseId: horse.id })}
     >
@@ -56,6 +59,7 @@ export function HorsesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const journal = useJournal();
+  const { wide } = usePane();
   const [horses, rides, loaded] = [useHorses(), useRides(), useJournalLoaded()];
   const retired = horses.filter((horse) => horse.retired);
   const orphans = useRemovedHorseRideCount();
@@ -89,6 +93,8 @@ export function HorsesScreen(): ReactElement {
         horses.length > retired.length && (
           <Button
             icon="add"
+            // Beside a horse's page, that page's own button is the main one.
+            variant={wide ? 'secondary' : 'primary'}
             label={t('records.logRide')}
             onPress={() => navigation.navigate('RideForm')}
           />

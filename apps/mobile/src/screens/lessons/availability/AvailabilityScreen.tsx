@@ -7,6 +7,8 @@ import { useAvailability } from '../../../api/slots';
 import {
   Button,
   ChipGroup,
+  Column,
+  Columns,
   ErrorNotice,
   Field,
   Notice,
@@ -133,7 +135,7 @@ function AvailabilityForm({ saved }: { saved: Availability }): ReactElement {
     </>
   );
   return (
-    <Screen title={t('booking.availability.title')} footer={footer}>
+    <Screen title={t('booking.availability.title')} width="wide" footer={footer}>
       {first && (
         <Notice
           icon="calendar-outline"
@@ -148,8 +150,12 @@ function AvailabilityForm({ saved }: { saved: Availability }): ReactElement {
           />
         </Notice>
       )}
-      <Editor value={value} onChange={change} />
-      <DaysOff days={value.daysOff} booked={booked} onChange={(daysOff) => change({ daysOff })} />
+      <Columns>
+        <Column>
+          <Editor value={value} onChange={change} />
+        </Column>
+        <DaysOff days={value.daysOff} booked={booked} onChange={(daysOff) => change({ daysOff })} />
+      </Columns>
       {guard.dialog}
     </Screen>
   );

@@ -1,0 +1,85 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useOwnPage, useTurnPage } from '../../api/providers';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  GradientFrame,
+  QueryView,
+  Row,
+  Screen,
+  SwitchRow,
+  Text,
+  toast,
+} from '../../components';
+import { openPage, shareLink } from '../../device/system/webPages';
+import { useTranslation } from '../../i18n';
+
+function Link({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  async function copy(): Promise<void> {
+    if (await setStringAsync(url)) toast.success(t('providers.page.copied'));
+    else toast.error(t('providers.page.notCopied'));
+  }
+  return (
+    <GradientFrame>
+      <Text variant="label" color="secondary">
+        {t('providers.page.link')}
+      </Text>
+      <Text selectable variant="row" testID="page-link">
+        {url}
+      </Text>
+      {shareLink && (
+        <Button
+          icon="share-outline"
+          label={t('providers.page.share')}
+          onPress={() => shareLink?.(url).catch(toast.error)}
+        />
+      )}
+      <Row wrap gap="sm">
+        <Button
+          grow
+          variant={shareLink ? 'secondary' : 'primary'}
+          icon="copy-outline"
+          label={t('providers.page.copy')}
+          onPress={() => copy().catch(toast.error)}
+        />
+        <Button
+          grow
+          variant="secondary"
+          icon="open-outline"
+          label={t('providers.page.open')}
+          onPress={() => openPage(url).catch(toast.error)}
+        />
+      </Row>
+    </GradientFrame>
+  );
+}
+
+export function PublicPageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useOwnPage();
+  const turn = useTurnPage();
+  return (
+    <Screen title={t('providers.page.title')} onRefresh={query.refetch}>
+      <Text color="secondary">{t('providers.page.explain')}</Text>
+      <QueryView query={query}>
+        {({ url }) => (
+          <>
+            <Card>
+              <SwitchRow
+                label={t('providers.page.show')}
+                hint={t('providers.page.shows')}
+                value={turn.isPending ? turn.variables.body.on : !!url}
+                onChange={(on) => !turn.isPending && turn.mutate({ body: { on } })}
+              />
+            </Card>
+            <ErrorNotice error={turn.error} />
+            {!!url && <Link url={url} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
