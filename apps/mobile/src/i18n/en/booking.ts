@@ -37,6 +37,7 @@ export const booking = {
     pickTime: 'Pick a time',
     confirm: 'Book {{when}}',
     move: 'Move to {{when}}',
+    preview: 'See the weeks',
     start: 'Start {{when}}',
     propose: 'Propose {{when}}',
     moving: 'Now {{when}}',

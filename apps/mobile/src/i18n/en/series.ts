@@ -23,7 +23,7 @@ export const series = {
     every2: 'Every 2 weeks',
     leftOut: 'No lesson on {{date}}: {{why}}',
     terms:
-      'The time is kept for you 12 weeks ahead, until one of you ends it. Each lesson’s credits are held 7 days before it. You are asked before any higher price.',
+      'The time stays yours until one of you ends it. Each lesson is {{price}}, held 7 days before it. You are asked before any higher price.',
     heldOn_one: '{{count}} credit, held on {{date}}',
     heldOn_other: '{{count}} credits, held on {{date}}',
   },

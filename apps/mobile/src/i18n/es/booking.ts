@@ -39,6 +39,7 @@ export const booking: typeof english = {
     pickTime: 'Elige una hora',
     confirm: 'Reservar: {{when}}',
     move: 'Cambiar a: {{when}}',
+    preview: 'Ver las semanas',
     start: 'Empezar: {{when}}',
     propose: 'Proponer: {{when}}',
     moving: 'Ahora: {{when}}',

@@ -25,7 +25,7 @@ export const series: typeof english = {
     every2: 'Quincenal',
     leftOut: 'Sin clase el {{date}}: {{why}}',
     terms:
-      'La hora queda apartada para ti con 12 semanas de antelación, hasta que uno de los dos la termine. Los créditos de cada clase se retienen 7 días antes. Si el precio sube, te preguntamos.',
+      'La hora es tuya hasta que uno de los dos lo deje. Cada clase cuesta {{price}}, que se retienen 7 días antes. Si el precio sube, te preguntamos.',
     heldOn_one: '{{count}} crédito, se retiene el {{date}}',
     heldOn_other: '{{count}} créditos, se retienen el {{date}}',
   },

@@ -46,6 +46,7 @@ function NothingBooked(): ReactElement {
 /** Upcoming, standing and past lessons, and a calendar. It scrolls, so it goes in a `<Screen scroll={false}>`. */
 export function LessonList({ header }: { header?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const isRider = useSide() === 'rider';
   const page = usePageStyle();
   const refreshControl = useRefreshControl(refresh);
   const standing = useSeriesList().data?.map((one) => <SeriesRow key={one.id} series={one} />);
@@ -56,14 +57,16 @@ export function LessonList({ header }: { header?: ReactNode }): ReactElement {
   const top = (
     <>
       {header}
-      <ChipGroup
-        label={t('lessons.title')}
-        options={views.map((value) => ({ value, label: t(`lessons.list.${value}`) }))}
-        selected={view}
-        onPress={setView}
-      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ChipGroup
+          label={t('lessons.title')}
+          options={views.map((value) => ({ value, label: t(`lessons.list.${value}`) }))}
+          selected={view}
+          onPress={setView}
+        />
+      </ScrollView>
       {view === 'upcoming' && <DemoLessonButton />}
-      {view === 'upcoming' && <AwaitingAnswer />}
+      {view === 'upcoming' && isRider && <AwaitingAnswer />}
     </>
   );
 

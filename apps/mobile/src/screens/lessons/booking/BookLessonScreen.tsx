@@ -7,14 +7,13 @@ import {
   lessonsApi,
   type Lesson,
 } from '@railside/domain/lessons';
-import { seriesApi, type Series } from '@railside/domain/series';
+import type { Series, SeriesBooking } from '@railside/domain/series';
 import { useState, type ReactElement } from 'react';
 import { useRouteQuery } from '../../../api/hooks';
 import { useHorses } from '../../../api/journal';
 import { useLessonAction, useLessons } from '../../../api/lessons';
 import { askToNotify } from '../../../api/notifications';
 import { useProvider } from '../../../api/providers';
-import { useSeriesAction, useSeriesList } from '../../../api/series';
 import {
   Button,
   EmptyState,
@@ -30,12 +29,13 @@ import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import { openTab, type ScreenProps } from '../../../navigation/routes';
 import { useOpeningValues } from '../parts/useOpeningValues';
+import { StartSheet } from '../series/StartSheet';
 import { Confirm, refreshBooking } from './Confirm';
 import { CostCard } from './CostCard';
 import { LengthField } from './LengthField';
 import { MoveLesson } from './MoveLesson';
 import { PlanFields, useHorseSync } from './PlanFields';
-import { RepeatField, WeeksPreview, type Repetition } from './Repeat';
+import { RepeatField, type Repetition } from './RepeatField';
 import { SlotPicker } from './SlotPicker';
 import { useLostAnswer } from './useLostAnswer';
 import { useSlotChoice } from './useSlotChoice';
@@ -83,22 +83,12 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     finish,
   );
 
+  const [standing, setStanding] = useState<SeriesBooking>();
   function finishSeries({ id }: Series): void {
+    setStanding(undefined);
     celebrate(t('series.started'));
     navigation.replace('Series', { seriesId: id });
   }
-  const start = useSeriesAction(seriesApi.start, finishSeries);
-  const started = useSeriesList().data?.find(
-    (one) =>
-      one.providerId === providerId && one.weeks[0]?.startAt === start.variables?.body.startAt,
-  );
-  useLostAnswer(start, started, finishSeries);
-  const preview = useRouteQuery(
-    'lessons',
-    seriesApi.preview,
-    { query: { providerId, startAt: startAt ?? '', durationMin, everyWeeks } },
-    { enabled: !!startAt && everyWeeks !== 0 },
-  );
 
   const syncHorse = useHorseSync();
   const price = provider.data && lessonPrice(provider.data.livePricePer30, durationMin);
@@ -107,7 +97,7 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
     await syncHorse(plan.horseId);
     const body = { ...plan, providerId, startAt, durationMin, priceCredits: price };
     if (everyWeeks === 0) book.mutate({ body });
-    else start.mutate({ body: { ...body, everyWeeks } });
+    else setStanding({ ...body, everyWeeks });
   });
 
   if (hasCode(provider.error, 'not_found')) {
@@ -136,9 +126,9 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
         />
       )}
       <Confirm
-        verb={everyWeeks ? 'start' : 'confirm'}
+        verb={everyWeeks ? 'preview' : 'confirm'}
         startAt={startAt}
-        action={everyWeeks ? start : book}
+        action={book}
         busy={formState.isSubmitting}
         onPress={submit}
       />
@@ -165,8 +155,13 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
             <LengthField pricePer30={livePricePer30} value={durationMin} onChange={setDuration} />
             <RepeatField value={everyWeeks} onChange={setRepetition} />
             <SlotPicker choice={choice} name={displayName} />
-            {!!startAt && everyWeeks !== 0 && (
-              <WeeksPreview query={preview} {...{ startAt, everyWeeks }} coach={displayName} />
+            {standing && (
+              <StartSheet
+                booking={standing}
+                coach={displayName}
+                onStarted={finishSeries}
+                onClose={() => setStanding(undefined)}
+              />
             )}
             <PlanFields control={control} />
           </>

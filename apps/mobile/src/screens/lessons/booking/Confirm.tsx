@@ -7,7 +7,7 @@ import { formatDayTime } from '../../../i18n/format';
 export const refreshBooking = (): Promise<void> => invalidate('lessons', 'providers', 'wallet');
 
 interface Props {
-  verb: 'confirm' | 'move' | 'start' | 'propose';
+  verb: 'confirm' | 'move' | 'preview' | 'start' | 'propose';
   startAt: string | undefined;
   action: { error: unknown; isPending: boolean };
   busy?: boolean;

@@ -17,6 +17,7 @@ import { SinceLastLesson } from '../../students/SinceLastLesson';
 import { credits, useSide } from '../parts/labels';
 import { LessonHero } from '../parts/LessonHero';
 import { useNow } from '../parts/useNow';
+import { NewTimes } from '../series/sections';
 import { BackToRoom, OpenActions, SettledActions } from './Actions';
 import { Attendance } from './Attendance';
 import { Notes } from './Notes';
@@ -42,6 +43,7 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
         <Unsettled lesson={lesson} now={now} />
       )}
       {lesson.accessEnded && !reason && <AccessEnded lesson={lesson} />}
+      {!reason && <NewTimes ids={[id]} />}
       <BackToRoom lesson={lesson} />
       <WrapUpSection lesson={lesson} now={now} />
       <Notes lessonId={id} editable={coaching} />

@@ -26,6 +26,7 @@ import { credits, timeInZone, useSide } from '../parts/labels';
 import { ClockShifts } from './ClockShifts';
 import { EndDialog } from './EndDialog';
 import { otherName, rhythm, weekStanding } from './labels';
+import { NewTimes } from './sections';
 import { Waiting } from './Waiting';
 import { WeekSheet } from './WeekSheet';
 
@@ -126,6 +127,7 @@ function SeriesPage({ series }: { series: Series }): ReactElement {
     <>
       <Hero series={series} />
       {side === 'rider' && <Waiting series={series} />}
+      <NewTimes ids={series.weeks.map(({ id }) => id)} />
       {side === 'rider' && <ClockShifts weeks={series.weeks} coach={name} />}
       {side === 'provider' && askedCredits > priceCredits && (
         <Notice tone="waiting" message={t('series.waiting.coachPrice', { name })} />

@@ -10,7 +10,9 @@ export function otherName(of: { riderName: string; providerName: string }, side:
 
 /** "Every Friday at 9:00 AM", on this device's clock. */
 export function rhythm({ everyWeeks, usualAt }: Pick<Series, 'everyWeeks' | 'usualAt'>): string {
-  const words = { day: formatWith(usualAt, { weekday: 'long' }), time: formatTime(usualAt) };
+  // A heading that wraps must not leave "PM" alone on a line.
+  const time = formatTime(usualAt).replaceAll(' ', '\u00a0');
+  const words = { day: formatWith(usualAt, { weekday: 'long' }), time };
   return i18n.t(everyWeeks === 1 ? 'series.weekly' : 'series.fortnightly', words);
 }
 

@@ -1,15 +1,13 @@
 import { isWaiting } from '@railside/domain/series';
 import type { ReactElement } from 'react';
 import { useOpenProposals, useSeriesList } from '../../../api/series';
-import { useSide } from '../parts/labels';
 import { ProposalCard } from '../proposals/ProposalCard';
 import { SeriesRow } from './rows';
 import { Waiting } from './Waiting';
 
-/** What waits for a rider's answer: weeks that cannot be booked yet, and proposals. A coach sees her own proposals. */
+/** What waits for a rider's answer: weeks that cannot be booked yet, and proposals. */
 export function AwaitingAnswer(): ReactElement {
-  const isRider = useSide() === 'rider';
-  const waiting = useSeriesList().data?.filter(({ weeks }) => isRider && weeks.some(isWaiting));
+  const waiting = useSeriesList().data?.filter(({ weeks }) => weeks.some(isWaiting));
   return (
     <>
       {waiting?.map((series) => (
@@ -30,6 +28,18 @@ export function StandingSection({ withUserId }: { withUserId: string }): ReactEl
         <SeriesRow key={series.id} series={series} />
       ))}
       {useOpenProposals(withUserId).data?.map((proposal) => (
+        <ProposalCard key={proposal.id} proposal={proposal} />
+      ))}
+    </>
+  );
+}
+
+/** The open proposals of a new time for any of these lessons or weeks. */
+export function NewTimes({ ids }: { ids: string[] }): ReactElement {
+  const proposals = useOpenProposals().data?.filter(({ lessonId }) => ids.includes(lessonId ?? ''));
+  return (
+    <>
+      {proposals?.map((proposal) => (
         <ProposalCard key={proposal.id} proposal={proposal} />
       ))}
     </>
