@@ -74,6 +74,8 @@ describe('starting', () => {
     await pair.book('2027-03-19T15:00:00.000Z', pair.rider);
     const query = { providerId: pair.coach.id, startAt: FRIDAY };
     const preview = await pair.rider.call(seriesApi.preview, { query });
+    const never = { ...query, startAt: '9999-12-31T00:00:00Z' };
+    expect((await pair.rider.send(seriesApi.preview, { query: never })).status).toBe(409);
     const rest = ['provider_busy', 'day_off', 'rider_busy', ...kept(8)];
     expect(preview.weeks.map(({ state }) => state)).toEqual(['kept', ...rest]);
     expect(await pair.states(await pair.start())).toEqual(['booked', ...rest]);

@@ -7,13 +7,19 @@ import {
   type SeriesBooking,
   type SeriesPreview,
 } from '@railside/domain/series';
-import { occurrencesAfter, patternsMeet, wallOf, type Pattern } from '@railside/domain/slots';
+import {
+  bookableRange,
+  occurrencesAfter,
+  patternsMeet,
+  wallOf,
+  type Pattern,
+} from '@railside/domain/slots';
 import { assertPriceUnchanged } from '@railside/domain/wallet';
 import { and, eq, or } from 'drizzle-orm';
 import { availabilityOf } from '../lessons/availability.ts';
 import { chosenHorse } from '../lessons/horse.ts';
 import type { Person } from '../lessons/reading.ts';
-import { claimSlot, riderBusy } from '../lessons/slots.ts';
+import { claimSlot, riderBusy, slotUnavailable } from '../lessons/slots.ts';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
 import { emit } from '../platform/events.ts';
@@ -66,6 +72,8 @@ export async function previewSeries(
 ): Promise<Answer<SeriesPreview>> {
   const provider = await listedProvider(ctx, query.providerId, riderId);
   const availability = await availabilityOf(ctx, provider.id);
+  const { from, to } = bookableRange(availability.noticeMin, +ctx.clock.now());
+  if (Date.parse(query.startAt) < from || Date.parse(query.startAt) >= to) throw slotUnavailable();
   const wanted = wantedFrom(riderId, query, availability);
   await assertRoomFor(ctx, wanted, availability.gapMin);
   const first = occurrencesAfter(wanted, +ctx.clock.now(), KEPT_WEEKS);
