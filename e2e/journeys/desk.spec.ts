@@ -40,7 +40,7 @@ test('a list stays beside its detail through a reload, Back and a resized window
   await page.setViewportSize(TABLET.viewport);
   await expect(bea).toBeVisible();
 
-  await tab('You').click();
+  await tab('You').press('Space');
   await press(page, /^Edit profile/);
   await write(page, 'Background', 'Typed on a tablet, and not saved yet.');
   await tab('Queue').click();

@@ -11,7 +11,27 @@ const LISTS = {
   Lessons: ['Lesson', 'Series', 'Proposal'],
   Students: ['Student'],
   Messages: ['Thread'],
+  You: ['PublicPage', 'Pricing', 'Application', 'Provider'],
 } satisfies Partial<Record<TabName, ScreenName[]>>;
+
+/** Other screens that belong to a tab. Its list stands beside them if no other list is on show. */
+const RELATED: Partial<Record<TabName, ScreenName[]>> = {
+  Horses: [
+    'HorseForm',
+    'RideForm',
+    'RideSearch',
+    'RidePlayer',
+    'CareForm',
+    'Checklist',
+    'ImportRides',
+    'ShareJournal',
+    'SharedJournal',
+  ],
+  Find: ['BookLesson', 'RequestCritique'],
+  Coaching: ['MoveWeek'],
+  Lessons: ['Availability', 'Week'],
+  Students: ['Propose', 'JournalRide'],
+};
 
 /** These take all the room beside the rail, from wherever they are opened. */
 const PAGES: readonly ScreenName[] = ['Settings', 'Notifications', 'Availability', 'Week'];
@@ -36,6 +56,8 @@ export interface OpenScreen {
 
 export interface Arrangement {
   rail: boolean;
+  /** What the rail marks: a tab, or one of its own screens. */
+  section?: string;
   /** The list on show, beside `selection` or beside an invitation to choose from it. */
   list?: ListName;
   selection?: OpenScreen;
@@ -60,19 +82,28 @@ export function arrange(
   tab: TabName,
   screens: readonly OpenScreen[],
 ): Arrangement {
-  let panes: Omit<Arrangement, 'rail'> = { list: isList(tab) ? tab : undefined };
+  // You is a whole page until one of its rows is chosen.
+  let panes: Omit<Arrangement, 'rail'> = {
+    section: tab,
+    list: isList(tab) && tab !== 'You' ? tab : undefined,
+  };
   for (const [place, screen] of screens.entries()) {
-    const { list, selection } = panes;
-    // A horse's ride needs its way back to the horse. Another horse is only the next choice.
-    const first = (selection?.name ?? screen.name) === screen.name ? screen : undefined;
-    if (list && isAmong(LISTS[list], screen)) panes = { list, selection: screen, first };
-    else if (isAmong(PAGES, screen)) panes = {};
-    // What a selection leads to opens in its place, and the list stays.
-    else if (!selection) {
-      const home = tabs.filter(isList).find((name) => isAmong(LISTS[name], screen));
-      panes = home
-        ? { list: home, selection: screen, first: place === 0 ? screen : undefined }
-        : {};
+    const { section, list, selection } = panes;
+    const lists = tabs.filter(isList);
+    const parent = lists.find((name) => isAmong(LISTS[name], screen));
+    const home = parent ?? lists.find((name) => isAmong(RELATED[name] ?? [], screen));
+    if (isAmong(PAGES, screen)) panes = { section: home ?? screen.name };
+    else if (list && isAmong(LISTS[list], screen)) {
+      // A horse's ride needs its way back to the horse. Another horse is only the next choice.
+      const next = (selection?.name ?? screen.name) === screen.name;
+      panes = { section, list, selection: screen, first: next ? screen : undefined };
+    }
+    // Whatever else a selection leads to opens in its place, and the list stays.
+    else if (selection) continue;
+    else if (!home) panes = { section };
+    else {
+      const first = parent && place === 0 ? screen : undefined;
+      panes = { section: home, list: home, selection: screen, first };
     }
   }
   return isAmong(FULL_WINDOW, screens.at(-1)) ? { rail: false } : { rail: true, ...panes };

@@ -28,9 +28,10 @@ import { TAB_ICONS } from './tabIcons';
 /** The tabs name themselves here once they show. Until then there is nothing for a rail to open. */
 export const AnnounceTabs = createContext<(tabs: readonly TabName[]) => void>(() => undefined);
 
-function NothingChosen({ list }: { list: ListName }): ReactElement {
+function NothingChosen({ list }: { list: ListName | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  if (!list || list === 'You') return null;
   return (
     <View style={styles.nothing}>
       <EmptyState icon={TAB_ICONS[list]} title={t(`common.choose.${list}`)} />
@@ -70,14 +71,13 @@ export function DeskNavigator(props: NativeStackNavigatorProps): ReactElement {
   const width = window.width - (rail ? (roomy ? size.roomyRail : size.rail) : 0);
   const listWidth = list ? Math.min(size.listPane, Math.round(width * size.listShare)) : 0;
   const stacked = screens.length > 0;
-  const standIn = { ...home, render: () => (list ? <NothingChosen list={list} /> : <View />) };
-  const page = screens.findLast(({ name }) => name === 'Settings' || name === 'Notifications');
+  const standIn = { ...home, render: () => <NothingChosen list={list} /> };
 
   return render(
     <AnnounceTabs value={setTabs}>
       <DeskContext value={desk}>
         <View style={styles.desk}>
-          {rail && <Rail tabs={tabs} current={list ?? page?.name ?? under} roomy={roomy} />}
+          {rail && <Rail tabs={tabs} current={desk.section} roomy={roomy} />}
           {apart && (
             <View
               style={

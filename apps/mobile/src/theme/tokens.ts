@@ -5,6 +5,7 @@ const colors = {
   field: '#0B1F57',
   track: '#07256D',
   peopleCard: '#F2F6FC',
+  chosenPeopleCard: '#C4E4FF',
   chrome: '#071D47',
   hairline: '#0E2A5C',
   scrim: 'rgba(1, 5, 14, 0.78)',

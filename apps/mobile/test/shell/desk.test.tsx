@@ -34,6 +34,10 @@ test.each<[TabName, string, string]>([
   ['Queue', 'Lesson', 'Lessons Lesson'],
   ['Students', 'Student Lesson', 'Students Student'],
   ['Lessons', 'Lesson Settings', ''],
+  ['You', '', ''],
+  ['Queue', 'Pricing', 'You Pricing'],
+  ['Lessons', 'Lesson Propose', 'Lessons Lesson'],
+  ['Queue', 'Propose', 'Students Propose'],
   ['Students', 'Student Notifications Critique', 'Queue Critique'],
   ['Lessons', 'Lesson Room', 'no rail'],
 ])('over %s, the screens "%s" have the list and selection "%s"', (tab, open, expected) => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { pressOnSpace } from '../../device/ui/spaceBar';
 import { makeStyles } from '../../theme';
 import { guardTaps } from './tapGuard';
 
@@ -30,6 +31,7 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...pressOnSpace}
       {...props}
     />
   );

@@ -30,7 +30,7 @@ export function Card({
     light && styles.light,
     style,
     selected && styles.selected,
-    selected && !light && styles.lit,
+    selected && (light ? styles.litLight : styles.lit),
   ];
   return onPress ? (
     <Touchable onPress={onPress} aria-current={selected || undefined} style={look} {...props} />
@@ -69,6 +69,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
   light: { backgroundColor: colors.peopleCard },
   selected: { outlineWidth: size.frame, outlineStyle: 'solid', outlineColor: colors.accent },
+  litLight: { backgroundColor: colors.chosenPeopleCard },
   lit: { backgroundColor: colors.panel },
   frame: { padding: size.frame, borderRadius: radius.card },
   framed: { borderRadius: radius.card - size.frame, flexGrow: 1, flexShrink: 1 },

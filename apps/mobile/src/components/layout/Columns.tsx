@@ -1,6 +1,7 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, use, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme';
+import { PageWidthContext } from './pageWidth';
 import { usePane } from './panes';
 
 /** Whether this screen has room for two columns. */
@@ -10,12 +11,18 @@ export function useTwoColumns(): boolean {
   return wide && width / fontScale >= size.twoColumns;
 }
 
+/** Whether the screen around this has asked for two columns, and has room for them. */
+export function useWidePage(): boolean {
+  const asked = use(PageWidthContext) !== 'column';
+  return useTwoColumns() && asked;
+}
+
 /**
  * Its children side by side where there is room, and otherwise one under the other. It goes in a
  * `<Screen width="wide">`.
  */
 export function Columns({ children }: PropsWithChildren): ReactElement {
-  const beside = useTwoColumns();
+  const beside = useWidePage();
   const styles = useStyles();
   return (
     <View style={beside ? styles.row : styles.stack}>

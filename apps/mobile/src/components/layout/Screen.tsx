@@ -6,7 +6,7 @@ import { KeyboardScrollView } from '../../device/ui/keyboard';
 import { PROVIDER_TABS, RIDER_TABS } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
 import { AccountHeader } from './AccountHeader';
-import { useTwoColumns } from './Columns';
+import { useWidePage } from './Columns';
 import { BackHeader } from './Header';
 import { PageWidthContext, usePageWidth, type PageWidth } from './pageWidth';
 import { DeskContext } from './panes';
@@ -65,8 +65,7 @@ function Page({
   const { name } = useRoute();
   const { rail, tab = name } = use(DeskContext);
   const page = usePageStyle();
-  const width = use(PageWidthContext);
-  const twoColumns = useTwoColumns() && width !== 'column';
+  const twoColumns = useWidePage();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import { accountsApi } from '@railside/domain/accounts';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useServerInfo, useSignInBy } from '../../api/account';
 import {
   Button,
@@ -11,12 +12,13 @@ import {
   Row,
   Screen,
   Text,
+  useTwoColumns,
 } from '../../components';
 import { chooseLanguage, LANGUAGE_NAMES } from '../../services/account/language';
 import { serverAddress } from '../../device/system/serverAddress';
 import { currentLanguage, useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { useTheme } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { Intro } from './Intro';
 
 function DemoSignIn(): ReactElement {
@@ -52,11 +54,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { size } = useTheme();
   // Draws again on the way back from naming a server.
   useIsFocused();
+  const beside = useTwoColumns();
+  const styles = useStyles();
   const info = useServerInfo();
   const otherLanguage = currentLanguage() === 'en' ? 'es' : 'en';
   const askForServer = (): void => navigation.navigate('ServerAddress');
   return (
-    <Screen header={false}>
+    <Screen header={false} width={beside ? 'wide' : 'column'}>
       <Row gap="xxs">
         <Row grow gap="sm">
           <HorseMark size={size.iconLarge} />
@@ -76,23 +80,36 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           />
         )}
       </Row>
-      <Intro />
-      {serverAddress.get() === '' ? (
-        <Button label={t('common.continue')} onPress={askForServer} />
-      ) : (
-        <>
-          <Button
-            label={t('account.welcome.signUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-          <Button
-            variant="secondary"
-            label={t('account.welcome.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </>
-      )}
-      {info.data?.demo && <DemoSignIn />}
+      <View style={[styles.stack, beside && styles.beside]}>
+        <View style={beside ? styles.half : styles.stack}>
+          <Intro />
+        </View>
+        <Column style={beside && styles.actions}>
+          {serverAddress.get() === '' ? (
+            <Button label={t('common.continue')} onPress={askForServer} />
+          ) : (
+            <>
+              <Button
+                label={t('account.welcome.signUp')}
+                onPress={() => navigation.navigate('SignUp')}
+              />
+              <Button
+                variant="secondary"
+                label={t('account.welcome.signIn')}
+                onPress={() => navigation.navigate('SignIn')}
+              />
+            </>
+          )}
+          {info.data?.demo && <DemoSignIn />}
+        </Column>
+      </View>
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ size, space }) => ({
+  stack: { flexGrow: 1, gap: space.gap },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: size.glove },
+  half: { flex: 1 },
+  actions: { width: size.sidePanel },
+}));

@@ -46,11 +46,17 @@ export function HomeScreen(): ReactElement {
   const { wide } = usePane();
   const journal = useJournal();
   const hasHorses = useHorses().length > 0;
+  // Until there is a ride, a second column would be empty.
+  const hasRides = useRides().length > 0;
   const loaded = useJournalLoaded();
   const refresh = (): Promise<unknown> =>
     Promise.all([journal.sync(), invalidate('wallet', 'lessons', 'critiques')]);
   return (
-    <Screen width="wide" title={wide ? t('common.tabs.Home') : undefined} onRefresh={refresh}>
+    <Screen
+      width={hasRides ? 'wide' : 'column'}
+      title={wide ? t('common.tabs.Home') : undefined}
+      onRefresh={refresh}
+    >
       <Columns>
         <Entrance lit>
           <Column>

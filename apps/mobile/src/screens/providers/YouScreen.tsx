@@ -2,7 +2,7 @@ import type { ProviderProfile } from '@railside/domain/providers';
 import type { ReactElement } from 'react';
 import { useOwnPage } from '../../api/providers';
 import { useAvailability } from '../../api/slots';
-import { Column, Columns, ListRow, Notice, Pill, Section } from '../../components';
+import { Column, Columns, ListRow, Notice, Pill, Section, useIsSelected } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewList } from '../reviews';
@@ -25,12 +25,14 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
           icon="link-outline"
           title={t('providers.page.title')}
           subtitle={t(pageOn ? 'providers.page.on' : 'providers.page.off')}
+          selected={useIsSelected('PublicPage', undefined)}
           onPress={() => navigation.navigate('PublicPage')}
         />
         <ListRow
           icon="pricetag-outline"
           title={t('providers.pricing.title')}
           subtitle={t('providers.you.prices', { critique, live })}
+          selected={useIsSelected('Pricing', undefined)}
           onPress={() => navigation.navigate('Pricing')}
         />
         <ListRow
@@ -45,11 +47,13 @@ function Overview({ profile }: { profile: ProviderProfile }): ReactElement {
           icon="create-outline"
           title={t('providers.edit.title')}
           subtitle={t('providers.you.editHint')}
+          selected={useIsSelected('Application', undefined)}
           onPress={() => navigation.navigate('Application')}
         />
         <ListRow
           icon="eye-outline"
           title={t('providers.you.preview')}
+          selected={useIsSelected('Provider', { providerId: profile.id })}
           onPress={() => navigation.navigate('Provider', { providerId: profile.id })}
         />
       </Column>

@@ -6,6 +6,7 @@ import {
   Avatar,
   Button,
   Column,
+  Columns,
   ErrorNotice,
   ListRow,
   Screen,
@@ -52,58 +53,64 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const [open, setOpen] = useState<'name' | 'signOut'>();
   const close = (): void => setOpen(undefined);
   return (
-    <Screen title={t('account.settings.title')}>
-      <ListRow
-        leading={<Avatar name={user.displayName} />}
-        title={user.displayName}
-        subtitle={user.email}
-        onPress={() => setOpen('name')}
-      />
-      <LanguageSettings />
-      <NotificationPermission />
-      <ListRow
-        icon="calendar-outline"
-        title={t('students.feed.title')}
-        subtitle={t('students.feed.offTitle')}
-        onPress={() => navigation.navigate('CalendarFeed')}
-      />
-      {user.role === 'rider' && <UploadSettings />}
-      <Section title={t('account.settings.account')}>
-        <Column gap="xxs">
+    <Screen title={t('account.settings.title')} width="wide">
+      <Columns>
+        <Column>
           <ListRow
-            variant="ruled"
-            icon="key-outline"
-            title={t('account.settings.changePassword')}
-            onPress={() => navigation.navigate('ChangePassword')}
+            leading={<Avatar name={user.displayName} />}
+            title={user.displayName}
+            subtitle={user.email}
+            onPress={() => setOpen('name')}
           />
+          <LanguageSettings />
+          <NotificationPermission />
           <ListRow
-            variant="ruled"
-            icon="ban-outline"
-            title={t('account.settings.blocked')}
-            onPress={() => navigation.navigate('BlockedPeople')}
+            icon="calendar-outline"
+            title={t('students.feed.title')}
+            subtitle={t('students.feed.offTitle')}
+            onPress={() => navigation.navigate('CalendarFeed')}
           />
-          <ListRow
-            variant="ruled"
-            icon="document-text-outline"
-            title={t('account.terms.title')}
-            onPress={() => navigation.navigate('Terms')}
-          />
-          <ListRow
-            variant="ruled"
-            icon="trash-outline"
-            iconColor="faultInk"
-            title={t('account.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
+          {user.role === 'rider' && <UploadSettings />}
         </Column>
-      </Section>
-      <Button
-        variant="secondary"
-        icon="log-out-outline"
-        label={t('account.signOut')}
-        onPress={() => setOpen('signOut')}
-      />
-      <Contact />
+        <Column>
+          <Section title={t('account.settings.account')}>
+            <Column gap="xxs">
+              <ListRow
+                variant="ruled"
+                icon="key-outline"
+                title={t('account.settings.changePassword')}
+                onPress={() => navigation.navigate('ChangePassword')}
+              />
+              <ListRow
+                variant="ruled"
+                icon="ban-outline"
+                title={t('account.settings.blocked')}
+                onPress={() => navigation.navigate('BlockedPeople')}
+              />
+              <ListRow
+                variant="ruled"
+                icon="document-text-outline"
+                title={t('account.terms.title')}
+                onPress={() => navigation.navigate('Terms')}
+              />
+              <ListRow
+                variant="ruled"
+                icon="trash-outline"
+                iconColor="faultInk"
+                title={t('account.deletion.title')}
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
+            </Column>
+          </Section>
+          <Button
+            variant="secondary"
+            icon="log-out-outline"
+            label={t('account.signOut')}
+            onPress={() => setOpen('signOut')}
+          />
+          <Contact />
+        </Column>
+      </Columns>
       {open === 'name' && <NameSheet onClose={close} />}
       {open === 'signOut' && <SignOutDialog onClose={close} />}
     </Screen>
