@@ -1,4 +1,4 @@
-import { createApiClient, createSessionStore } from '@railside/client/api';
+import { createApiClient, createSessionStore, type ApiClient } from '@railside/client/api';
 import { create } from 'axios';
 import { newId } from '../device/system/ids';
 import { serverAddress } from '../device/system/serverAddress';
@@ -22,6 +22,14 @@ export const { request, call, renew, onAccountDeleted } = createApiClient({
   serverUrl: serverAddress.get,
   newKey: newId,
 });
+
+/** `call`, for an engine that belongs to one account. The session changes a moment before React closes it. */
+export function callAs(userId: string): ApiClient['call'] {
+  return (route, input) =>
+    sessions.current()?.user.id === userId
+      ? call(route, input)
+      : Promise.reject(new Error('Another account is signed in.'));
+}
 
 /** A path on the server as a full URL. A URL that is already full is returned as it is. */
 export function serverUrl(path: string): string {

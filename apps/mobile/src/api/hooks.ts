@@ -6,6 +6,8 @@ import {
   useQuery,
   type InfiniteData,
   type keepPreviousData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -41,24 +43,39 @@ function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
+type PagedOptions<Item> = UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  Item[],
+  QueryKey,
+  string | null
+>;
+
+export function pagedQueryOptions<R extends Route>(
+  topic: Topic,
+  route: R,
+  input: RouteInput<R>,
+): PagedOptions<ItemOf<R>> {
+  const given = input as AnyInput;
+  return {
+    queryKey: [topic, route.path, given, 'pages'],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const query = { ...given.query, cursor: cursor ?? undefined };
+      return (await call(route, { ...given, query }, { signal })) as Page<ItemOf<R>>;
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems,
+  };
+}
+
 export function usePagedQuery<R extends Route>(
   topic: Topic,
   route: R,
   input: RouteInput<R>,
   options?: { enabled?: boolean; gcTime?: number; placeholderData?: typeof keepPreviousData },
 ): PagedQuery<ItemOf<R>> {
-  const given = input as AnyInput;
-  return useInfiniteQuery({
-    queryKey: [topic, route.path, given, 'pages'],
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = { ...given.query, cursor: cursor ?? undefined };
-      return (await call(route, { ...given, query }, { signal })) as Page<ItemOf<R>>;
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: allItems,
-    ...options,
-  });
+  return useInfiniteQuery({ ...pagedQueryOptions(topic, route, input), ...options });
 }
 
 /** Loads one page after another, to the list's end. */

@@ -50,12 +50,16 @@ export async function refetchFrom(queryKey: QueryKey): Promise<void> {
   await queryClient.invalidateQueries({ queryKey });
 }
 
-/** The lists of students and coaches sum up other kinds of data, and so change with them. */
-const SUMMED_UP: readonly Topic[] = ['lessons', 'critiques', 'threads', 'providers'];
+/** Where else a kind of data shows: the lists of students sum it up, and a thread has cards of it. */
+const ALSO_SHOWN_IN: Partial<Record<Topic, Topic[]>> = {
+  lessons: ['students', 'messages'],
+  critiques: ['students', 'messages'],
+  threads: ['students'],
+  providers: ['students'],
+};
 
 /** Refetches whatever is on screen of these kinds of data, and marks the rest as stale. */
 export async function invalidate(...topics: Topic[]): Promise<void> {
-  const changed = new Set(topics);
-  if (SUMMED_UP.some((topic) => changed.has(topic))) changed.add('students');
+  const changed = new Set(topics.flatMap((topic) => [topic, ...(ALSO_SHOWN_IN[topic] ?? [])]));
   await Promise.all([...changed].map((topic) => refetchFrom([topic])));
 }

@@ -1,5 +1,6 @@
 import { systemTimers } from '@railside/client/player';
-import { SECOND, SOCKET_PATH } from '@railside/domain/core';
+import { SECOND, SOCKET_PATH, type ServerEvent } from '@railside/domain/core';
+import type { MessageArrived } from '@railside/domain/threads';
 import { ReconnectingSocket, type SocketServer } from '../lib/reconnectingSocket';
 import { renew, serverUrl, sessions } from './client';
 
@@ -20,8 +21,8 @@ export const socketServer: SocketServer = {
   renewToken: renew,
 };
 
-/** The app's standing connection, which brings notifications and word of what has changed. */
-export const appSocket = new ReconnectingSocket({
+/** The app's standing connection, which brings messages, notifications and word of what has changed. */
+export const appSocket = new ReconnectingSocket<ServerEvent | MessageArrived>({
   server: socketServer,
   timers: systemTimers,
   redialMs: 15 * SECOND,

@@ -28,6 +28,8 @@ export function openTarget(
       return openTab(navigation, 'You');
     case 'reported_review':
       return navigation.navigate('Report', { kind: 'review', id });
+    case 'thread':
+      return navigation.navigate('Thread', { userId: id });
     case 'reported_message':
       return navigation.navigate('Report', { kind: 'message', id });
     case 'reported_profile':

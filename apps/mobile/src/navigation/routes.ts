@@ -57,6 +57,7 @@ export type StackParams = {
   RecordRide: { rideId?: string } | undefined;
 
   Thread: { userId: string };
+  SharedRide: { userId: string; rideId: string };
 
   Provider: { providerId: string };
   Application: undefined;
@@ -67,7 +68,8 @@ export type StackParams = {
 
   /** `insteadOf` is a critique that ended undelivered, whose ride and questions go to someone else. */
   RequestCritique: { providerId?: string; rideId?: string; insteadOf?: string } | undefined;
-  Critique: { critiqueId: string };
+  /** `atSec` is the moment of its narration to open at. */
+  Critique: { critiqueId: string; atSec?: string };
   Studio: { critiqueId: string };
   StudioSend: { critiqueId: string; microphone?: 'denied' };
 

@@ -1,6 +1,7 @@
 import '../i18n/allTexts';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { AccountProviders, CoachProviders, RiderProviders } from './AccountProviders';
+import { MessagesProvider } from '../services/threads/MessagesProvider';
 import { RememberedQueries } from '../services/account/RememberedQueries';
 import { useUser } from '../context/session';
 import { areas } from './areas';
@@ -24,24 +25,26 @@ export function SignedIn(): ReactElement {
     <RememberedQueries>
       <AccountProviders>
         <RoleProviders>
-          <Navigation
-            first="Tabs"
-            navigator={DeskNavigator}
-            opening={opening}
-            onReady={() => setReady(true)}
-          >
-            <Stack.Screen name="Tabs" component={role === 'rider' ? RiderTabs : ProviderTabs} />
-            {screens
-              .filter(([, { only }]) => !only || only === role)
-              .map(([name, { component, options }]) => (
-                <Stack.Screen
-                  key={name}
-                  name={name as keyof StackParams}
-                  component={component as ComponentType}
-                  options={options}
-                />
-              ))}
-          </Navigation>
+          <MessagesProvider>
+            <Navigation
+              first="Tabs"
+              navigator={DeskNavigator}
+              opening={opening}
+              onReady={() => setReady(true)}
+            >
+              <Stack.Screen name="Tabs" component={role === 'rider' ? RiderTabs : ProviderTabs} />
+              {screens
+                .filter(([, { only }]) => !only || only === role)
+                .map(([name, { component, options }]) => (
+                  <Stack.Screen
+                    key={name}
+                    name={name as keyof StackParams}
+                    component={component as ComponentType}
+                    options={options}
+                  />
+                ))}
+            </Navigation>
+          </MessagesProvider>
         </RoleProviders>
       </AccountProviders>
     </RememberedQueries>

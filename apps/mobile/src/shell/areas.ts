@@ -9,6 +9,7 @@ import { recordsArea } from '../screens/records';
 import { safetyArea } from '../screens/safety';
 import { settingsArea } from '../screens/settings';
 import { studentsArea } from '../screens/students';
+import { threadsArea } from '../screens/threads';
 import { walletArea } from '../screens/wallet';
 import type { Area } from '../navigation/routes';
 
@@ -24,6 +25,7 @@ export const areas: Area[] = [
   settingsArea,
   walletArea,
   providersArea,
+  threadsArea,
   safetyArea,
   importsArea,
 ];

@@ -48,6 +48,7 @@ const screens = {
   RecordRide: 'record',
 
   Thread: 'messages/:userId',
+  SharedRide: 'messages/:userId/rides/:rideId',
 
   Provider: 'providers/:providerId',
   Application: 'application',

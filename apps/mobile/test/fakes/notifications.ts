@@ -94,6 +94,8 @@ export function scheduleNotificationAsync(request: FakeNotification): Promise<st
 export const getAllScheduledNotificationsAsync = async (): Promise<FakeNotification[]> => [
   ...notificationCentre.scheduled.values(),
 ];
+export const getPresentedNotificationsAsync = async (): Promise<object[]> =>
+  notificationCentre.shown.map((request) => ({ request }));
 export const cancelScheduledNotificationAsync = (id: string): Promise<void> =>
   nativeCall(() => void notificationCentre.scheduled.delete(id));
 export const dismissNotificationAsync = (id: string): Promise<void> =>

@@ -18,7 +18,7 @@ import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { providerProfiles } from '../providers/tables.ts';
-import { lessonSeries, seriesWeeks } from './tables.ts';
+import { lessonSeries, seriesWeeks, type SeriesRow } from './tables.ts';
 
 export type SeriesView = Answer<Series>;
 export type WeekView = Answer<Week> & { startAt: Date };
@@ -103,6 +103,14 @@ function selectSeries(ctx: Context) {
     .leftJoin(providerProfiles, eq(providerProfiles.userId, lessonSeries.providerId));
 }
 
+export function nextUsualStart(
+  series: Pick<SeriesRow, 'firstWall' | 'timezone' | 'everyWeeks' | 'durationMin'>,
+  now: Date,
+): Date {
+  const [next] = occurrencesAfter(series, +now, series.everyWeeks);
+  return new Date(next?.start ?? now);
+}
+
 async function withWeeks(
   ctx: Context,
   rows: Awaited<ReturnType<typeof selectSeries>>,
@@ -122,12 +130,11 @@ async function withWeeks(
   const weeks = Map.groupBy(coming, (week) => week.seriesId);
   return rows.map((series) => {
     const { firstWall, pricePer30, durationMin, priceCredits } = series;
-    const [next] = occurrencesAfter(series, +now, series.everyWeeks);
     return {
       ...series,
       weekday: firstWall.getUTCDay(),
       time: firstWall.toISOString().slice(11, 16),
-      usualAt: new Date(next?.start ?? now),
+      usualAt: nextUsualStart(series, now),
       askedCredits: pricePer30 === null ? priceCredits : lessonPrice(pricePer30, durationMin),
       weeks: weeks.get(series.id) ?? [],
     };

@@ -5,6 +5,7 @@ import { lessonsApi } from '@railside/domain/lessons';
 import { mediaApi } from '@railside/domain/media';
 import { recordsApi } from '@railside/domain/records';
 import { safetyApi } from '@railside/domain/safety';
+import { proposalsApi, seriesApi } from '@railside/domain/series';
 import { RIDE_SHARE_MS, threadsApi } from '@railside/domain/threads';
 import { asc, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -23,6 +24,8 @@ import { acquainted, strangers, type People } from './testing.ts';
 
 const server = await startTestServer();
 
+const dayAhead = (days: number) =>
+  new Date((Math.floor(+server.clock.now() / DAY) + days) * DAY).toISOString();
 const lastCard = async ({ rider, coach }: People) => (await readThread(coach, rider)).at(-1)?.card;
 const openRide = ({ rider, coach }: People, rideId: string) =>
   coach.send(threadsApi.ride, { params: { userId: rider.id, rideId } });
@@ -61,12 +64,17 @@ describe('an attached ride', () => {
     await expect.poll(() => server.advance().then(ride)).toMatchObject({ playable: true });
     const { videoKey, thumbnailKey } = await ride();
     const horseId = await createRecord(rider, 'horse', { name: 'Juniper' });
-    await editRecord(rider, 'ride', rideId, { horseId });
+    await editRecord(rider, 'ride', rideId, {
+      horseId,
+      type: null,
+      title: null,
+      exercises: ['spins'],
+    });
 
     await server.advance(sentAt + RIDE_SHARE_MS - 1 - +server.clock.now());
     expect(await lastCard(people)).toMatchObject({
       state: 'shared',
-      ride: { horseName: 'Juniper', posterKey: thumbnailKey },
+      ride: { horseName: 'Juniper', thumbnailKey },
     });
     expect((await link(coach, videoKey, 'original')).status).toBe(403);
     expect((await link(await testProvider(server), videoKey)).status).toBe(404);
@@ -135,8 +143,6 @@ describe('the history', () => {
   it('has bookings, moves, cancellations and wrap-ups, on cards that show the present', async () => {
     const { rider, coach } = await strangers(server);
     await openAllHours(coach);
-    const dayAhead = (days: number) =>
-      new Date((Math.floor(+server.clock.now() / DAY) + days) * DAY).toISOString();
     const [first, second] = [dayAhead(3), dayAhead(4)];
     const { id } = await rider.call(lessonsApi.book, {
       body: { providerId: coach.id, startAt: first, durationMin: 30 },
@@ -159,6 +165,36 @@ describe('the history', () => {
       { kind: 'lesson_wrapped_up', senderId: coach.id, card: { wrapUp } },
     ]);
     expect(await coach.call(threadsApi.unread)).toEqual({ count: 0 });
+  });
+
+  it('has standing lessons and proposals, and an enquiry is enough for a proposal', async () => {
+    const { rider, coach } = await strangers(server);
+    await openAllHours(coach);
+    await write(rider, coach, 'When could you teach me?');
+    const offer = { riderId: rider.id, startAt: dayAhead(2), durationMin: 30 } as const;
+    const proposal = await coach.call(proposalsApi.propose, { body: offer });
+    expect(await lastCard({ rider, coach })).toEqual({ kind: 'proposal', ...proposal });
+    await rider.call(proposalsApi.accept, { params: { id: proposal.id } });
+
+    const { id, weeks } = await rider.call(seriesApi.start, {
+      body: { providerId: coach.id, startAt: dayAhead(3), durationMin: 30 },
+    });
+    const week = (index: number) => ({ id: weeks[index]?.id ?? '' });
+    await coach.call(seriesApi.skipWeek, { params: week(1), body: {} });
+    await rider.call(seriesApi.moveWeek, { params: week(2), body: { startAt: dayAhead(18) } });
+    await rider.call(seriesApi.end, { params: { id }, body: {} });
+    const card = { kind: 'series', id, usualAt: dayAhead(3), endedBy: 'rider' };
+    const entries = await readThread(rider, coach);
+    expect(entries.slice(1, 7)).toMatchObject([
+      { kind: 'proposal_made', senderId: coach.id, card: { status: 'accepted' } },
+      { kind: 'lesson_booked', senderId: rider.id, startAt: dayAhead(2) },
+      { kind: 'series_started', senderId: rider.id, card },
+      { kind: 'lesson_booked', senderId: null, startAt: dayAhead(3) },
+      { kind: 'week_skipped', senderId: coach.id, startAt: dayAhead(10), card },
+      { kind: 'lesson_moved', formerStartAt: dayAhead(17), startAt: dayAhead(18), card },
+    ]);
+    const ending = entries.slice(7).map(({ kind }) => kind);
+    expect(ending.toSorted()).toEqual(['lesson_cancelled', 'series_ended']);
   });
 
   it('has critiques, and a question keeps its moment', async () => {

@@ -1,20 +1,22 @@
-import { wallTime } from '@railside/domain/lessons';
 import type { CardKind, Message, MessageCard } from '@railside/domain/threads';
 import { inArray, isNull } from 'drizzle-orm';
 import { critiqueRequests } from '../critiques/tables.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
+import { proposalViews } from '../series/proposal-reading.ts';
+import { nextUsualStart } from '../series/reading.ts';
 import { lessonSeries } from '../series/tables.ts';
 import { rideCards } from './rides.ts';
 import type { MessageRow, Pair } from './tables.ts';
 
+/** A card holds its schema's fields and no others, since an answer's writer tells the kinds apart by that. */
 type Card = Answer<MessageCard>;
 
 async function lessonCards(ctx: Context, ids: string[]): Promise<Card[]> {
-  const { id, startAt, durationMin, status, horseName, wrapUp } = lessons;
+  const { id, startAt, durationMin, status, refunded, waived, horseName, wrapUp } = lessons;
   const rows = await ctx.db
-    .select({ id, startAt, durationMin, status, horseName, wrapUp })
+    .select({ id, startAt, durationMin, status, refunded, waived, horseName, wrapUp })
     .from(lessons)
     .where(inArray(id, ids));
   return rows.map((row) => ({ kind: 'lesson', ...row }));
@@ -31,17 +33,16 @@ async function critiqueCards(ctx: Context, ids: string[]): Promise<Card[]> {
 }
 
 async function seriesCards(ctx: Context, ids: string[]): Promise<Card[]> {
-  const { id, everyWeeks, durationMin, endedBy, firstWall, timezone } = lessonSeries;
-  const rows = await ctx.db
-    .select({ id, everyWeeks, durationMin, endedBy, firstWall, timezone })
-    .from(lessonSeries)
-    .where(inArray(id, ids));
-  return rows.map(({ firstWall: wall, ...row }) => ({
-    kind: 'series',
-    ...row,
-    weekday: wall.getUTCDay(),
-    time: wallTime(wall.getUTCHours() * 60 + wall.getUTCMinutes()),
-  }));
+  const rows = await ctx.db.select().from(lessonSeries).where(inArray(lessonSeries.id, ids));
+  return rows.map((series) => {
+    const { id, everyWeeks, durationMin, endedBy } = series;
+    const usualAt = nextUsualStart(series, ctx.clock.now());
+    return { kind: 'series', id, usualAt, everyWeeks, durationMin, endedBy };
+  });
+}
+
+async function proposalCards(ctx: Context, ids: string[]): Promise<Card[]> {
+  return (await proposalViews(ctx, ids)).map((proposal) => ({ kind: 'proposal', ...proposal }));
 }
 
 const READERS: Record<CardKind, (ctx: Context, ids: string[], pair: Pair) => Promise<Card[]>> = {
@@ -49,6 +50,7 @@ const READERS: Record<CardKind, (ctx: Context, ids: string[], pair: Pair) => Pro
   lesson: lessonCards,
   critique: critiqueCards,
   series: seriesCards,
+  proposal: proposalCards,
 };
 
 /** A thread's entries as both people see them. It makes one query for each kind of card. */

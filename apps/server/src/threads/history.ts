@@ -6,7 +6,7 @@ import type { LessonChange } from '../lessons/events.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import type { WeekChange } from '../series/events.ts';
-import type { SeriesRow } from '../series/tables.ts';
+import type { ProposalRow, SeriesRow } from '../series/tables.ts';
 import { append, type NewEntry } from './entries.ts';
 import type { Pair } from './tables.ts';
 
@@ -38,7 +38,8 @@ function lessonHappening({ lesson, what, from }: LessonChange): Happening | null
   const { startAt, reason } = lesson;
   switch (what) {
     case 'booked':
-      return { kind: 'lesson_booked', by: 'rider', startAt };
+      // The weeks of a standing lesson book themselves.
+      return { kind: 'lesson_booked', by: lesson.seriesId ? undefined : 'rider', startAt };
     case 'moved':
       return { kind: 'lesson_moved', by: 'rider', startAt, formerStartAt: from };
     case 'settled':
@@ -80,4 +81,10 @@ export function recordWeek(tx: Context, { week, by, from }: WeekChange): Promise
   const kind = from ? 'lesson_moved' : 'week_skipped';
   const happening = { kind, by, startAt: week.startAt, formerStartAt: from } as const;
   return record(tx, { ...week, id: week.seriesId }, 'series', happening);
+}
+
+/** The answer shows on the proposal's own card, and an accepted one also books or moves a lesson. */
+export function recordProposal(tx: Context, proposal: ProposalRow): Promise<void> {
+  const made = proposal.status === 'open';
+  return record(tx, proposal, 'proposal', made ? { kind: 'proposal_made', by: 'provider' } : null);
 }

@@ -123,8 +123,9 @@ export async function rideCards(
 ): Promise<Answer<RideCard>[]> {
   return (await readShares(ctx, pair, rideIds)).map(({ fields, horseName, ...share }) => {
     if (share.state !== 'shared') return { kind: 'ride', ...share, ride: null };
-    const { rideDate, title = null } = fields;
-    const ride = { rideDate, title, horseName, posterKey: videoOf(fields).thumbnailKey };
+    const { rideDate, type, title, exercises } = fields;
+    const { thumbnailKey } = videoOf(fields);
+    const ride = { rideDate, type, title, exercises, horseName, thumbnailKey };
     return { kind: 'ride', ...share, ride };
   });
 }

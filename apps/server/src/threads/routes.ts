@@ -10,9 +10,20 @@ import { providerSuspended } from '../providers/events.ts';
 import { journalChanged, recordsEdited } from '../records/events.ts';
 import { deletedIds } from '../records/index.ts';
 import { personBlocked, reportTargetAsked } from '../safety/events.ts';
-import { acquaintanceAsked, seriesChanged, weekChanged } from '../series/events.ts';
+import {
+  acquaintanceAsked,
+  proposalChanged,
+  seriesChanged,
+  weekChanged,
+} from '../series/events.ts';
 import { correspondentsOf, endSharesWith, endThread, eraseMessages } from './ending.ts';
-import { recordCritique, recordLesson, recordSeries, recordWeek } from './history.ts';
+import {
+  recordCritique,
+  recordLesson,
+  recordProposal,
+  recordSeries,
+  recordWeek,
+} from './history.ts';
 import { hasThread, listMessages, listThreads, threadWith } from './reading.ts';
 import { reportedMessage } from './reported.ts';
 import {
@@ -49,6 +60,7 @@ export const messageThreads: Subject = {
     on(lessonChanged, recordLesson),
     on(seriesChanged, recordSeries),
     on(weekChanged, recordWeek),
+    on(proposalChanged, recordProposal),
     on(acquaintanceAsked, hasThread),
     on(critiqueMoved, recordCritique),
     on(mediaAccessAsked, isSharedVideo),

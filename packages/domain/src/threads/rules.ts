@@ -70,7 +70,9 @@ export function rideShareState(
   return share.state === 'shared' && now >= +new Date(share.expiresAt) ? 'expired' : share.state;
 }
 
+export const THREAD_NOTICE_PREFIX = 'thread:';
+
 /** Names the one notification that a thread has, in the list and on the phone. */
 export function threadNoticeId(senderId: string): string {
-  return `thread:${senderId}`;
+  return THREAD_NOTICE_PREFIX + senderId;
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { calendarDateSchema, idSchema, instantSchema } from '../core/index.ts';
+import { idSchema, instantSchema } from '../core/index.ts';
 import { critiqueSchema, MAX_NARRATION_SEC, NARRATION_SLACK_SEC } from '../critiques/index.ts';
 import { lessonSchema } from '../lessons/index.ts';
 import { storable } from '../records/index.ts';
-import { seriesSchema } from '../series/index.ts';
+import { proposalSchema, seriesSchema } from '../series/index.ts';
 import { journalRideSchema } from '../students/index.ts';
 import { MAX_MESSAGE_LENGTH, RIDE_SHARE_STATES, THREAD_STANDINGS } from './rules.ts';
 
@@ -41,6 +41,7 @@ export const ENTRY_KINDS = [
   'lesson_cancelled',
   'lesson_wrapped_up',
   'fee_waived',
+  'proposal_made',
   'series_started',
   'week_skipped',
   'series_ended',
@@ -50,25 +51,42 @@ export const ENTRY_KINDS = [
 ] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
+/** All that a provider sees of a ride that was attached to a message. */
+export const sharedRideSchema = journalRideSchema
+  .omit({ practised: true })
+  .extend({ horseName: z.string().nullable(), expiresAt: instantSchema });
+export type SharedRide = z.infer<typeof sharedRideSchema>;
+
 const rideCardSchema = z.object({
   kind: z.literal('ride'),
   id: idSchema,
   state: z.enum(RIDE_SHARE_STATES),
   expiresAt: instantSchema,
   /** Null unless the ride is shared now. */
-  ride: z
-    .object({
-      rideDate: calendarDateSchema,
-      title: z.string().nullable(),
-      horseName: z.string().nullable(),
-      posterKey: z.string().nullable(),
+  ride: sharedRideSchema
+    .pick({
+      rideDate: true,
+      type: true,
+      title: true,
+      exercises: true,
+      horseName: true,
+      thumbnailKey: true,
     })
     .nullable(),
 });
 export type RideCard = z.infer<typeof rideCardSchema>;
 
 const lessonCardSchema = lessonSchema
-  .pick({ id: true, startAt: true, durationMin: true, status: true, horseName: true, wrapUp: true })
+  .pick({
+    id: true,
+    startAt: true,
+    durationMin: true,
+    status: true,
+    refunded: true,
+    waived: true,
+    horseName: true,
+    wrapUp: true,
+  })
   .extend({ kind: z.literal('lesson') });
 export type LessonCard = z.infer<typeof lessonCardSchema>;
 
@@ -78,15 +96,7 @@ const critiqueCardSchema = critiqueSchema
 export type CritiqueCard = z.infer<typeof critiqueCardSchema>;
 
 const seriesCardSchema = seriesSchema
-  .pick({
-    id: true,
-    weekday: true,
-    time: true,
-    timezone: true,
-    everyWeeks: true,
-    durationMin: true,
-    endedBy: true,
-  })
+  .pick({ id: true, usualAt: true, everyWeeks: true, durationMin: true, endedBy: true })
   .extend({ kind: z.literal('series') });
 export type SeriesCard = z.infer<typeof seriesCardSchema>;
 
@@ -96,6 +106,7 @@ export const cardSchema = z.discriminatedUnion('kind', [
   lessonCardSchema,
   critiqueCardSchema,
   seriesCardSchema,
+  proposalSchema.extend({ kind: z.literal('proposal') }),
 ]);
 export type MessageCard = z.infer<typeof cardSchema>;
 export type CardKind = MessageCard['kind'];
@@ -143,12 +154,6 @@ export const threadSchema = z.object({
     .nullable(),
 });
 export type Thread = z.infer<typeof threadSchema>;
-
-/** All that a provider sees of a ride that was attached to a message. */
-export const sharedRideSchema = journalRideSchema
-  .omit({ practised: true })
-  .extend({ horseName: z.string().nullable(), expiresAt: instantSchema });
-export type SharedRide = z.infer<typeof sharedRideSchema>;
 
 /** A message as the operator sees it. What was attached is named, and cannot be opened. */
 export const quotedMessageSchema = messageSchema

@@ -6,7 +6,7 @@ import {
   type Narration,
   type Stroke,
 } from '@railside/domain/critiques';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Ink } from './loadInk';
 import { createVideoDevice, createVoiceDevice } from '../../device/media/media';
@@ -36,9 +36,13 @@ interface Props {
   /** A change to this or to `voice` starts the player afresh, so keep both stable. */
   narration: Narration;
   voice: VoicePart[];
+  /** The moment of the narration to show first. */
+  startSec?: number;
+  /** Goes under the player. `stop` pauses it, and answers how far it had got. */
+  below?: (stop: () => number) => ReactNode;
 }
 
-function useReplay({ video, narration, voice }: Props): Pictured<Replay> {
+function useReplay({ video, narration, voice, startSec }: Props): Pictured<Replay> {
   const { key, fps, durationSec } = video;
   const replay = useMemo(() => {
     const device = createVideoDevice({ muted: true, fps });
@@ -51,6 +55,9 @@ function useReplay({ video, narration, voice }: Props): Pictured<Replay> {
     return Object.assign(engine, { Picture: device.Picture });
   }, [key, fps, durationSec, narration, voice]);
   usePlayheadLife(replay);
+  useEffect(() => {
+    if (startSec) replay.seek(startSec);
+  }, [replay, startSec]);
   return replay;
 }
 
@@ -152,6 +159,10 @@ function LoadedPlayer({ ink, ...props }: Props & { ink: Ink }): ReactElement {
         }
       />
       <Moments replay={replay} />
+      {props.below?.(() => {
+        replay.pause();
+        return replay.state.get().positionSec;
+      })}
     </>
   );
 }

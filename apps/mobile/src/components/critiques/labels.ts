@@ -29,13 +29,19 @@ const EXPIRY_LABELS = {
   duplicate: 'cancelled',
 } as const satisfies Record<ExpiryCause, string>;
 
-export function statusPill({ status, expiryCause }: Critique): { label: string; tone: Tone } {
+export function statusPill({ status, expiryCause }: Pick<Critique, 'status' | 'expiryCause'>): {
+  label: string;
+  tone: Tone;
+} {
   const label = expiryCause ? EXPIRY_LABELS[expiryCause] : status;
   return { label: t(`critiques.status.${label}`), tone: TONES[status] };
 }
 
 /** "Juniper · Tue, Jan 5" */
-export function critiqueTitle({ horseName, rideDate }: Critique): string {
+export function critiqueTitle({
+  horseName,
+  rideDate,
+}: Pick<Critique, 'horseName' | 'rideDate'>): string {
   return joinDetails(horseName ?? t('critiques.ride'), formatDate(rideDate));
 }
 

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../api/hooks';
+import { useUnreadMessages } from '../../api/threads';
 import { useWallet } from '../../api/wallet';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
@@ -20,7 +21,7 @@ import { usePane } from './panes';
 /** The way to Messages: its label, and the count that the label holds. */
 export function useMessagesLink(): { label: string; count: number } {
   const { t } = useTranslation();
-  const count = 0 as number;
+  const count = useUnreadMessages();
   const label = count > 0 ? t('common.messagesUnread', { count }) : t('common.tabs.Messages');
   return { label, count };
 }

@@ -26,6 +26,7 @@ export interface DeviceNotifications {
   cancel: (id: string) => Promise<void>;
   /** Removes one that has already been shown. */
   dismiss: (id: string) => Promise<void>;
+  shownIds: () => Promise<string[]>;
   scheduledIds: () => Promise<string[]>;
   /** Removes everything shown or scheduled. */
   clear: () => Promise<void>;
@@ -84,6 +85,8 @@ export const notifications: DeviceNotifications = {
     post(notification, { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }),
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  shownIds: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
   scheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async clear() {

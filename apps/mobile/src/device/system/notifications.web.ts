@@ -41,6 +41,7 @@ export const notifications: DeviceNotifications = {
   },
   cancel,
   dismiss: async () => undefined,
+  shownIds: async () => [],
   scheduledIds: async () => [...timers.keys()],
   clear: async () => void (await Promise.all([...timers.keys()].map(cancel))),
   onTap: taps.add,

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 
 /** Room under the focused field for its error and counter. */
 const CLEARANCE = 48;
@@ -17,6 +21,12 @@ export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
 }
 
 /** Shrinks to the space above the keyboard. */
-export function AboveKeyboard(props: ViewProps): ReactElement {
+export function AboveKeyboard(
+  props: ViewProps & { keyboardVerticalOffset?: number },
+): ReactElement {
   return <KeyboardAvoidingView behavior="padding" {...props} />;
+}
+
+export function useKeyboardOpen(): boolean {
+  return useKeyboardState(({ isVisible }) => isVisible);
 }

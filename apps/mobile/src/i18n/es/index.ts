@@ -16,6 +16,7 @@ import { series } from './series';
 import { sync } from './sync';
 import { students } from './students';
 import { studio } from './studio';
+import { threads } from './threads';
 import { wallet } from './wallet';
 
 export const es = {
@@ -37,5 +38,6 @@ export const es = {
   sync,
   students,
   studio,
+  threads,
   wallet,
 };

@@ -6,6 +6,11 @@ function retryDelay(failures: number): number {
   return Math.min(SECOND * 2 ** failures, MINUTE);
 }
 
+export const startTimer: JournalDevices['setTimer'] = (run, milliseconds) => {
+  const timer = setTimeout(run, milliseconds);
+  return () => clearTimeout(timer);
+};
+
 /** Runs one round at a time, once more if asked meanwhile, and again after a failure. */
 export class SyncLoop {
   syncing = false;

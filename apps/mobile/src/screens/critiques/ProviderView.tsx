@@ -5,6 +5,7 @@ import { useCritiqueAction } from '../../api/critiques';
 import { Button, ErrorNotice, Notice, Row } from '../../components';
 import { HorseCard } from '../../components/records';
 import { BlockButton } from '../../components/safety/BlockButton';
+import { MessageButton } from '../../components/threads/MessageButton';
 import { useTranslation } from '../../i18n';
 import { formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
@@ -110,6 +111,7 @@ export function ProviderView({ critique }: CritiqueProps): ReactElement {
       )}
       <Passage title={t('critiques.riderAsks')} text={critique.questions} />
       <WriteUp critique={critique} />
+      <MessageButton userId={riderId} name={riderName} />
       {!!critique.deliveredAt && <ReviewForm itemId={critique.id} />}
       {horse && <HorseCard card={horse} />}
       <StudentLink userId={riderId} name={riderName} />

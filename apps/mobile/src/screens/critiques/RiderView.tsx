@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useCritiqueAction } from '../../api/critiques';
 import { Button, Dialog, Notice } from '../../components';
 import { ReportButton } from '../../components/safety/ReportButton';
+import { MessageButton } from '../../components/threads/MessageButton';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { ReviewForm } from '../reviews';
@@ -84,6 +85,7 @@ export function RiderView({ critique }: CritiqueProps): ReactElement {
       <Ending critique={critique} />
       <WriteUp critique={critique} />
       <Passage title={t('critiques.youAsked')} text={critique.questions} />
+      <MessageButton userId={critique.providerId} name={critique.providerName} />
       {!!deliveredAt && <ReviewForm itemId={id} />}
       {!deliveredAt && <Footage critique={critique} />}
       <Withdraw critique={critique} />

@@ -1,4 +1,5 @@
 import type { CritiqueDetail, CritiqueVideo } from '@railside/domain/critiques';
+import { useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useNarration } from '../../api/critiques';
 import { Avatar, Card, Column, Icon, Notice, Pill, QueryView, Row, Text } from '../../components';
@@ -13,7 +14,9 @@ import {
   VideoSurface,
 } from '../../components/player';
 import { linkTo } from '../../components/player/hooks';
+import { AskButton } from '../../components/threads/AskButton';
 import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
 
 export interface CritiqueProps {
   critique: CritiqueDetail;
@@ -103,8 +106,9 @@ export function RidePreview({ video }: { video: CritiqueVideo }): ReactElement {
   );
 }
 
-function Playback({ id, video }: { id: string; video: CritiqueVideo }): ReactElement {
-  const narration = useNarration(id);
+function Playback({ critique, video }: CritiqueProps & { video: CritiqueVideo }): ReactElement {
+  const { params } = useRoute<ScreenProps<'Critique'>['route']>();
+  const narration = useNarration(critique.id);
   const { data } = narration;
   const voice = useMemo(
     () => (data ? [{ durationSec: data.durationSec, link: linkTo(data.audioKey) }] : []),
@@ -112,7 +116,15 @@ function Playback({ id, video }: { id: string; video: CritiqueVideo }): ReactEle
   );
   return (
     <QueryView compact query={narration}>
-      {(loaded) => <CritiquePlayer video={video} narration={loaded} voice={voice} />}
+      {(loaded) => (
+        <CritiquePlayer
+          video={video}
+          narration={loaded}
+          voice={voice}
+          startSec={Number(params.atSec)}
+          below={(stop) => <AskButton critique={critique} stop={stop} />}
+        />
+      )}
     </QueryView>
   );
 }
@@ -120,8 +132,8 @@ function Playback({ id, video }: { id: string; video: CritiqueVideo }): ReactEle
 /** The narrated critique once there is one, and until then the ride. Or why there is neither. */
 export function Footage({ critique }: CritiqueProps): ReactElement | null {
   const { t } = useTranslation();
-  const { id, video, deliveredAt, expiresAt, rideDeleted } = critique;
-  if (video && deliveredAt) return <Playback id={id} video={video} />;
+  const { video, deliveredAt, expiresAt, rideDeleted } = critique;
+  if (video && deliveredAt) return <Playback critique={critique} video={video} />;
   if (video && expiresAt) return <RidePreview video={video} />;
   if (expiresAt)
     return <Notice icon="hourglass-outline" message={t('critiques.errors.video_not_ready')} />;

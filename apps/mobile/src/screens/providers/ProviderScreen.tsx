@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { BlockButton } from '../../components/safety/BlockButton';
+import { MessageButton } from '../../components/threads/MessageButton';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -53,6 +54,7 @@ function Profile({ provider }: { provider: ListedProvider }): ReactElement {
   return (
     <>
       <ProfileHero provider={provider} />
+      {rider && <MessageButton userId={providerId} name={displayName} />}
       <GradientFrame>
         <Column gap="gutter">
           <Offer offer="critique" price={provider.critiquePrice}>

@@ -35,6 +35,9 @@ const PATHS: unknown[] = [
   '/me/students',
   '/me/students/:userId',
   '/me/students/:userId/notes',
+  '/threads',
+  '/threads/unread',
+  '/threads/:userId',
 ];
 
 function isRemembered({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): boolean {

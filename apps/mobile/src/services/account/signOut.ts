@@ -10,6 +10,7 @@ import { otherTabs } from '../../device/system/tabs';
 import { vaultFor } from '../../device/storage/vault';
 import { eraseSynced } from '../../lib/journal/disk';
 import { storeOfAccount } from '../../lib/keyValueStore';
+import { forgetSeen } from '../../lib/threads/kept';
 import { createSignOuts } from '../../lib/account/signOuts';
 import { http, sessions } from '../../api/client';
 import { journalPeers } from '../journal/journalPeers';
@@ -29,6 +30,7 @@ async function eraseCopy(userId: string): Promise<void> {
   const store = storeOfAccount(storage, userId);
   await storage.set(ERASING + userId, userId);
   await store.remove(REMEMBERED_QUERIES);
+  await forgetSeen(store);
   await journalPeers(userId).exclusive(() => eraseSynced(store, newId()));
   await eraseCaches();
   await storage.remove(ERASING + userId);

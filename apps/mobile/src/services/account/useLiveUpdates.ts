@@ -7,6 +7,7 @@ import { appSocket } from '../../api/socket';
 import { network } from '../../device/system/network';
 import { notifications } from '../../device/system/notifications';
 import { openRooms } from '../../lib/call/openRooms';
+import { openThreads } from '../../lib/threads/openThreads';
 
 const CALL_CONNECTS_WITHIN_MS = 2 * SECOND;
 
@@ -24,6 +25,7 @@ function showPush({ title, body, data }: Extract<ServerEvent, { type: 'push' }>)
   if (data.id && data.once === arrivalKey(data.id)) return;
   // A banner would cover the words that a rider is reading from across the arena.
   if (data.id && openRooms.has(data.id)) return;
+  if (data.kind === 'thread' && (openRooms.size > 0 || openThreads.has(data.id ?? ''))) return;
   void notifications.show({ id: data.once ?? data.notificationId ?? title, title, body, data });
 }
 
@@ -34,6 +36,7 @@ export function useLiveUpdates(): void {
       // Whatever changed while the socket was down was never announced.
       if (event.type === 'ready') yieldingToCall(() => refetchFrom([]));
       if (event.type === 'changed') yieldingToCall(() => invalidate(...event.topics));
+      if (event.type === 'message') yieldingToCall(() => invalidate('threads'));
       if (event.type === 'push') showPush(event);
     });
     const stopNetwork = network.subscribe(() => appSocket.wake());

@@ -1,32 +1,24 @@
-import type { ApiClient } from '@railside/client/api';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
-import { call, sessions } from '../../api/client';
+import { callAs } from '../../api/client';
 import { journalPeers } from './journalPeers';
 import { appSocket } from '../../api/socket';
 import { newId } from '../../device/system/ids';
 import { network } from '../../device/system/network';
 import { Journal } from '../../lib/journal/journal';
 import { journalServer } from '../../lib/journal/server';
+import { startTimer } from '../../lib/journal/syncLoop';
 import { JournalContext } from '../../context/journal';
 import { accountStorage, useUser } from '../../context/session';
 
 export function journalOf(userId: string): Journal {
-  // The session changes a moment before React closes the journal that it belonged to.
-  const requestAsOwner: ApiClient['call'] = (route, input) =>
-    sessions.current()?.user.id === userId
-      ? call(route, input)
-      : Promise.reject(new Error('Another account is signed in.'));
   return new Journal({
     storage: accountStorage(userId),
-    server: journalServer(requestAsOwner),
+    server: journalServer(callAs(userId)),
     peers: journalPeers(userId),
     newId,
     now: () => new Date(),
-    setTimer(run, milliseconds) {
-      const timer = setTimeout(run, milliseconds);
-      return () => clearTimeout(timer);
-    },
+    setTimer: startTimer,
   });
 }
 

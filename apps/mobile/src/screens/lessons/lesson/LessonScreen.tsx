@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useLesson } from '../../../api/lessons';
 import { invalidate } from '../../../api/queryClient';
 import { QueryView, Screen } from '../../../components';
+import { MessageButton } from '../../../components/threads/MessageButton';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ReviewForm } from '../../reviews';
@@ -45,6 +46,12 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
       {lesson.accessEnded && !reason && <AccessEnded lesson={lesson} />}
       {!reason && <NewTimes ids={[id]} />}
       <BackToRoom lesson={lesson} />
+      {!lesson.accessEnded && (
+        <MessageButton
+          userId={isRider ? lesson.providerId : lesson.riderId}
+          name={isRider ? lesson.providerName : lesson.riderName}
+        />
+      )}
       <WrapUpSection lesson={lesson} now={now} />
       <Notes lessonId={id} editable={coaching} />
       {isRider && <RiderPlan lesson={lesson} />}

@@ -53,8 +53,10 @@ const SETTLED_TONES = {
   no_show: 'waiting',
 } as const;
 
-/** A lesson's pill: how it ended, that its room is open, or how long until it starts. */
-export function standing(lesson: Lesson, side: Side, now: number): { label: string; tone: Tone } {
+/** How a lesson ended. Null if it has not. */
+export function settledPill(
+  lesson: Pick<Lesson, 'status' | 'refunded' | 'waived'>,
+): { label: string; tone: Tone } | null {
   const { t } = i18n;
   if (lesson.waived) return { label: t('series.waive.status'), tone: 'neutral' };
   if (lesson.refunded) return { label: t('lessons.status.refunded'), tone: 'neutral' };
@@ -62,6 +64,14 @@ export function standing(lesson: Lesson, side: Side, now: number): { label: stri
   if (status !== 'booked' && status !== 'live') {
     return { label: t(`lessons.status.${status}`), tone: SETTLED_TONES[status] };
   }
+  return null;
+}
+
+/** A lesson's pill: how it ended, that its room is open, or how long until it starts. */
+export function standing(lesson: Lesson, side: Side, now: number): { label: string; tone: Tone } {
+  const { t } = i18n;
+  const settled = settledPill(lesson);
+  if (settled) return settled;
   if (canJoin(lesson, now)) {
     if (isFinishedFor(lesson, side)) return { label: t('lessons.status.ended'), tone: 'neutral' };
     return {

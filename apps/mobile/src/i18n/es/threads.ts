@@ -1,0 +1,87 @@
+import type { threads as english } from '../en/threads';
+
+export const threads: typeof english = {
+  message: 'Escribir a {{name}}',
+  askAbout: 'Preguntar sobre esto',
+  commentOn: 'Escribir sobre esto',
+  field: 'Escribe un mensaje',
+  send: 'Enviar',
+  detach: 'Quitar el adjunto',
+  you: 'Tú: {{text}}',
+  byYou: 'Tú',
+  someone: 'Conversación nueva',
+  unread_one: '{{count}} sin leer',
+  unread_other: '{{count}} sin leer',
+  sending: 'Enviando',
+  waiting: 'Pendiente de envío',
+  notSent: 'No enviado',
+  refused: 'No se envió. {{reason}}',
+  removed: 'Este mensaje se ocultó tras un reporte.',
+  attachment: 'Adjunto',
+  atMoment: 'En el {{time}}',
+  booked: 'Reservada',
+  movedFrom: '{{from}} → {{to}}',
+  older: 'Buscar más atrás',
+  draftFailed: 'Este dispositivo no pudo guardar tu borrador.',
+  empty: {
+    title: 'Aún no hay mensajes',
+    rider:
+      'Escribe a un profesional desde su perfil. Aquí también verás sus clases y análisis contigo.',
+    provider:
+      'Una conversación empieza cuando un jinete te escribe, reserva una clase o pide un análisis.',
+    find: 'Buscar un profesional',
+  },
+  enquiry: {
+    title: 'Escribe a {{name}}',
+    hint: 'Puedes enviar un mensaje ahora, y más cuando te responda. Cuéntale qué montas y qué quieres trabajar.',
+  },
+  entries: {
+    lesson_booked: 'Clase reservada',
+    lesson_moved: 'Clase cambiada de hora',
+    lesson_cancelled: 'Clase cancelada',
+    lesson_wrapped_up: 'Resumen enviado',
+    fee_waived: 'Cargo perdonado',
+    proposal_made: 'Hora propuesta',
+    series_started: 'Clase fija acordada',
+    week_skipped: 'Semana omitida',
+    series_ended: 'Clase fija terminada',
+    critique_requested: 'Análisis solicitado',
+    critique_delivered: 'Análisis entregado',
+    critique_ended: 'Análisis cerrado',
+  },
+  kinds: { ride: 'Monta', lesson: 'Clase', critique: 'Análisis' },
+  attach: {
+    open: 'Adjuntar',
+    none: {
+      ride: 'Aún no has registrado ninguna monta',
+      lesson: 'Aún no tienen clases en común',
+      critique: 'Aún no tienen análisis en común',
+    },
+  },
+  ride: {
+    terms: 'Verá sus notas y su video durante {{days}} días, o hasta que la retires.',
+    shared: 'Compartida hasta el {{date}}',
+    takeBack: 'Retirar',
+    expired: 'Terminó el plazo para verla',
+    taken_back: 'Retirada',
+    ended: 'Ya no se comparte',
+    deleted: 'La monta se eliminó',
+  },
+  more: {
+    open: 'Más',
+    profile: 'Ver perfil',
+    student: 'Página del alumno',
+    report: 'Reportar un mensaje',
+    whichMessage: '¿Qué mensaje quieres reportar?',
+  },
+  errors: {
+    thread_awaiting_answer:
+      'Podrás volver a escribir cuando te responda, o cuando hagas una reserva.',
+    thread_unavailable:
+      'Los mensajes están en pausa mientras el perfil del profesional no esté activo.',
+    thread_ended: 'Esta conversación terminó.',
+    too_many_messages: 'Puedes enviar {{limit}} mensajes por minuto.',
+    too_many_messages_today: 'Puedes enviar {{limit}} mensajes al día.',
+    too_many_enquiries: 'Puedes escribir a {{limit}} profesionales nuevos al día.',
+  },
+};

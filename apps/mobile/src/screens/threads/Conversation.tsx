@@ -1,0 +1,91 @@
+import type { Message } from '@railside/domain/threads';
+import dayjs from 'dayjs';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import type { PagedQuery } from '../../api/hooks';
+import { Column, ErrorState, LoadingState, Text, usePageStyle } from '../../components';
+import { formatDay } from '../../i18n/format';
+import type { UnsentMessage } from '../../lib/threads/outbox';
+import { makeStyles, useTheme } from '../../theme';
+import { Entry, UnsentEntry } from './Entry';
+
+interface Props {
+  userId: string;
+  name: string;
+  messages: PagedQuery<Message>;
+  unsent: readonly UnsentMessage[];
+  onEdit?: (message: UnsentMessage) => void;
+}
+
+/** The thread, newest at the bottom. The list is inverted, so its end is the oldest entry. */
+export function Conversation({ userId, name, messages, unsent, onEdit }: Props): ReactElement {
+  const { size } = useTheme();
+  const page = usePageStyle();
+  const styles = useStyles();
+  const list = useRef<FlatList<Message | UnsentMessage>>(null);
+  const sent = messages.data ?? [];
+  const rows = [...[...unsent].reverse(), ...sent];
+  const lastWritten = unsent.at(-1)?.id;
+  useEffect(() => {
+    if (lastWritten) list.current?.scrollToOffset({ offset: 0 });
+  }, [lastWritten]);
+
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = messages;
+  // The end may be reached during a refetch, and is not reported again afterwards.
+  const [wantsOlderThan, setWantsOlderThan] = useState<number>();
+  const oldest = sent.at(-1)?.position;
+  const wantsOlder = hasNextPage && wantsOlderThan === oldest;
+  useEffect(() => {
+    if (wantsOlder && !isFetching && !isFetchNextPageError) void fetchNextPage();
+  }, [wantsOlder, isFetching, isFetchNextPageError, fetchNextPage]);
+
+  const failed = isFetchNextPageError || (messages.isError && !messages.data);
+  return (
+    <FlatList
+      inverted
+      ref={list}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => {
+        if (!('position' in item)) return <UnsentEntry message={item} onEdit={onEdit} />;
+        const before = sent[index - unsent.length + 1];
+        const opensDay = !before || !dayjs(before.createdAt).isSame(item.createdAt, 'day');
+        return (
+          <Column gap="sm">
+            {opensDay && (
+              <Text variant="label" color="idleTab" center style={styles.day}>
+                {formatDay(item.createdAt)}
+              </Text>
+            )}
+            <Entry message={item} userId={userId} name={name} />
+          </Column>
+        );
+      }}
+      contentContainerStyle={[page, styles.content]}
+      keyboardShouldPersistTaps="handled"
+      // A new message leaves the reader where they are, unless that is at the bottom.
+      maintainVisibleContentPosition={{
+        minIndexForVisible: 0,
+        autoscrollToTopThreshold: size.textArea,
+      }}
+      onEndReached={() => setWantsOlderThan(oldest)}
+      ListFooterComponent={
+        failed ? (
+          <ErrorState
+            compact
+            error={messages.error}
+            onRetry={messages.data ? fetchNextPage : messages.refetch}
+          />
+        ) : hasNextPage || !messages.data ? (
+          <LoadingState compact />
+        ) : undefined
+      }
+      tabIndex={0}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  content: { gap: space.sm, paddingTop: space.gap, paddingHorizontal: space.card },
+  day: { marginTop: space.gap },
+}));
