@@ -43,7 +43,7 @@ export function TimeStepper({
       <Chip
         repeatable
         style={styles.step}
-        label={`${minutes < 0 ? '−' : '+'}${Math.abs(minutes)}`}
+        label={`${minutes < 0 ? '−' : '+'}${minutes % 60 ? Math.abs(minutes) : words.step}`}
         aria-label={t(`booking.availability.${minutes < 0 ? 'earlier' : 'later'}`, words)}
         disabled={next === value}
         onPress={() => onChange(next)}

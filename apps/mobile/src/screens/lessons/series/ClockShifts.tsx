@@ -1,4 +1,4 @@
-import type { Week } from '@railside/domain/series';
+import { goesAhead, type Week } from '@railside/domain/series';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -13,7 +13,7 @@ interface Props {
 /** Says from which weeks the coach's usual time is another time for the rider. */
 export function ClockShifts({ weeks, coach }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const usual = weeks.filter(({ moved, state }) => !moved && ['kept', 'booked'].includes(state));
+  const usual = weeks.filter((week) => !week.moved && goesAhead(week));
   const lines = clockShifts(usual.map(({ startAt }) => startAt)).map((start) =>
     t('series.shift', { date: formatDate(start), time: formatTime(start) }),
   );
