@@ -25,11 +25,13 @@ const listQuery = pagedQueryOptions('threads', threadsApi.list, { query: {} });
 
 function messagesQuery(userId: string) {
   const input = { params: { userId }, query: { limit: PAGE } };
-  // Every page in memory is fetched again on a change, so a thread that was left lets them go.
   return {
     ...pagedQueryOptions('messages', threadsApi.messages, input),
     staleTime: 0,
+    // Every page in memory is fetched again on a change, so a thread that was left lets them go.
     gcTime: MINUTE,
+    // Sharing goes by place in the list, so one new message would have every row drawn again.
+    structuralSharing: false,
   };
 }
 

@@ -125,4 +125,5 @@ test('a closed outbox sends nothing, and a message that cannot be stored is not 
   expect(phone.texts()).toEqual([]);
   phone.storage.writesLeft = 0;
   await expect(outbox.add('coach', { text: 'b' })).rejects.toThrow('The disk stopped.');
+  await expect.poll(() => outbox.state.get().unsent).toMatchObject([{ text: 'a' }]);
 });

@@ -92,31 +92,34 @@ export class MessageOutbox {
 
   async discard({ id }: UnsentMessage): Promise<void> {
     await this.devices.storage.remove(PREFIX + id);
-    await this.changed();
+    this.devices.peers.tell([]);
+    await this.load();
   }
 
   private async queue(message: Omit<UnsentMessage, 'order'>): Promise<void> {
-    const waiting = this.state.get().unsent.at(-1)?.order ?? 0;
-    this.lastOrder = Math.max(+this.devices.now(), this.lastOrder + 1, waiting + 1);
-    await this.keep({ ...message, order: this.lastOrder });
-    void this.loop.request();
+    const others = this.state.get().unsent.filter(({ id }) => id !== message.id);
+    this.lastOrder = Math.max(
+      +this.devices.now(),
+      this.lastOrder + 1,
+      (others.at(-1)?.order ?? 0) + 1,
+    );
+    const queued = { ...message, order: this.lastOrder };
+    // It shows while it is being stored. If that fails, the round that follows takes it off again.
+    this.state.patch({ unsent: [...others, queued] });
+    await this.keep(queued).finally(() => void this.loop.request());
   }
 
   private async keep(message: UnsentMessage): Promise<void> {
     await this.devices.storage.set(PREFIX + message.id, JSON.stringify(message));
-    await this.changed();
-  }
-
-  private async changed(): Promise<void> {
     this.devices.peers.tell([]);
-    await this.load();
   }
 
   private async load(): Promise<UnsentMessage[]> {
     const unsent = (await this.devices.storage.entries(PREFIX))
       .map(([, stored]) => JSON.parse(stored) as UnsentMessage)
       .sort((a, b) => a.order - b.order);
-    if (unsent.length + this.state.get().unsent.length > 0) this.state.patch({ unsent });
+    if (JSON.stringify(unsent) !== JSON.stringify(this.state.get().unsent))
+      this.state.patch({ unsent });
     return unsent;
   }
 
@@ -133,6 +136,7 @@ export class MessageOutbox {
         if (isFinal(error)) {
           const { code, details } = error;
           await this.keep({ ...message, refusal: { code, details, message: error.message } });
+          await this.load();
         } else heldUp.add(message.userId);
       }
     }

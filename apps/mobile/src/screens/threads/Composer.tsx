@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_LENGTH, RIDE_SHARE_DAYS } from '@railside/domain/threads';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMessageOutbox } from '../../api/threads';
 import { Column, Icon, IconButton, Row, Text, toast } from '../../components';
@@ -27,20 +27,19 @@ export function Composer({ userId, draft, short, onAttach }: Props): ReactElemen
   const { colors } = useTheme();
   const styles = useStyles();
   const outbox = useMessageOutbox();
-  const { text, attached } = draft.value;
+  const composed = useSyncExternalStore(draft.subscribe, draft.get);
+  const { text, attached } = composed;
   const { length } = text.trim();
   const tooLong = length > MAX_MESSAGE_LENGTH;
 
   function send(): void {
-    if (tooLong) return;
-    void draft.change((held) => {
-      if (isBlank(held)) return held;
-      outbox.add(userId, { ...held, text: held.text.trim() }).catch((error: unknown) => {
-        toast.error(error);
-        void draft.change((since) => joined(held, since));
-      });
-      return { text: '' };
+    const held = draft.get();
+    if (tooLong || isBlank(held)) return;
+    outbox.add(userId, { ...held, text: held.text.trim() }).catch((error: unknown) => {
+      toast.error(error);
+      void draft.change(joined(held, draft.get()));
     });
+    void draft.change({ text: '', attached: undefined });
   }
 
   return (
@@ -62,7 +61,7 @@ export function Composer({ userId, draft, short, onAttach }: Props): ReactElemen
             icon="close"
             color="secondary"
             label={t('threads.detach')}
-            onPress={() => void draft.change((held) => ({ text: held.text }))}
+            onPress={() => void draft.change({ attached: undefined })}
           />
         </Row>
       )}
@@ -78,7 +77,7 @@ export function Composer({ userId, draft, short, onAttach }: Props): ReactElemen
             maxFontSizeMultiplier={1.6}
             disableFullscreenUI
             value={text}
-            onChangeText={(typed) => void draft.change((held) => ({ ...held, text: typed }))}
+            onChangeText={(typed) => void draft.change({ text: typed })}
             onSend={send}
             style={[styles.input, short && styles.short]}
           />
@@ -88,7 +87,7 @@ export function Composer({ userId, draft, short, onAttach }: Props): ReactElemen
           color="ink"
           fill="primary"
           label={t('threads.send')}
-          disabled={tooLong || isBlank(draft.value)}
+          disabled={tooLong || isBlank(composed)}
           onPress={send}
           style={styles.send}
         />

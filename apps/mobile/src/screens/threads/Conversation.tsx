@@ -1,13 +1,14 @@
 import type { Message } from '@railside/domain/threads';
-import dayjs from 'dayjs';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { PagedQuery } from '../../api/hooks';
-import { Column, ErrorState, LoadingState, Text, usePageStyle } from '../../components';
-import { formatDay } from '../../i18n/format';
+import { ErrorState, LoadingState, usePageStyle } from '../../components';
 import type { UnsentMessage } from '../../lib/threads/outbox';
 import { makeStyles, useTheme } from '../../theme';
 import { Entry, UnsentEntry } from './Entry';
+
+/** Each new message moves every row that is drawn, so few are kept beyond the screen. */
+const SCREENS_DRAWN = 7;
 
 interface Props {
   userId: string;
@@ -45,21 +46,12 @@ export function Conversation({ userId, name, messages, unsent, onEdit }: Props):
       inverted
       ref={list}
       data={rows}
+      windowSize={SCREENS_DRAWN}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => {
         if (!('position' in item)) return <UnsentEntry message={item} onEdit={onEdit} />;
         const before = sent[index - unsent.length + 1];
-        const opensDay = !before || !dayjs(before.createdAt).isSame(item.createdAt, 'day');
-        return (
-          <Column gap="sm">
-            {opensDay && (
-              <Text variant="label" color="idleTab" center style={styles.day}>
-                {formatDay(item.createdAt)}
-              </Text>
-            )}
-            <Entry message={item} userId={userId} name={name} />
-          </Column>
-        );
+        return <Entry message={item} before={before?.createdAt} userId={userId} name={name} />;
       }}
       contentContainerStyle={[page, styles.content]}
       keyboardShouldPersistTaps="handled"
@@ -87,5 +79,4 @@ export function Conversation({ userId, name, messages, unsent, onEdit }: Props):
 
 const useStyles = makeStyles(({ space }) => ({
   content: { gap: space.sm, paddingTop: space.gap, paddingHorizontal: space.card },
-  day: { marginTop: space.gap },
 }));

@@ -1,5 +1,6 @@
 import { Refusal } from '@railside/domain/core';
 import type { Message } from '@railside/domain/threads';
+import dayjs from 'dayjs';
 import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../api/hooks';
@@ -7,7 +8,7 @@ import { useMessageOutbox, useUnsent } from '../../api/threads';
 import { Button, Column, ListRow, Row, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { errorMessage } from '../../i18n/errors';
-import { formatDayTime, formatTime, joinDetails } from '../../i18n/format';
+import { formatDay, formatDayTime, formatTime, joinDetails } from '../../i18n/format';
 import type { UnsentMessage } from '../../lib/threads/outbox';
 import { makeStyles } from '../../theme';
 import { ItemCard } from './ItemCard';
@@ -96,12 +97,27 @@ function Happening({
   );
 }
 
-export const Entry = memo(function Entry({ message, ...other }: EntryProps): ReactElement {
-  const { kind } = message;
-  return kind === 'message' ? (
-    <Written message={message} {...other} />
-  ) : (
-    <Happening message={{ ...message, kind }} {...other} />
+/** `before` is when the entry above it was made. A day's first entry is headed by its date. */
+export const Entry = memo(function Entry({
+  message,
+  before,
+  ...other
+}: EntryProps & { before?: string }): ReactElement {
+  const styles = useStyles();
+  const { kind, createdAt } = message;
+  return (
+    <Column gap="sm">
+      {(!before || !dayjs(before).isSame(createdAt, 'day')) && (
+        <Text variant="label" color="idleTab" center style={styles.day}>
+          {formatDay(createdAt)}
+        </Text>
+      )}
+      {kind === 'message' ? (
+        <Written message={message} {...other} />
+      ) : (
+        <Happening message={{ ...message, kind }} {...other} />
+      )}
+    </Column>
   );
 });
 
@@ -183,6 +199,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderBottomLeftRadius: space.xs,
   },
   words: { gap: space.xxs, paddingHorizontal: space.sm + space.xxs, paddingVertical: space.xs },
+  day: { marginTop: space.gap },
   end: { alignItems: 'flex-end' },
   happening: {
     width: '100%',

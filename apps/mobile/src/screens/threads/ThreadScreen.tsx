@@ -55,7 +55,7 @@ function ThreadPage({ userId }: { userId: string }): ReactElement {
   if (standing === 'enquiry' && written) standing = 'awaiting_answer';
 
   async function edit(message: UnsentMessage): Promise<void> {
-    await draft.change((held) => joined(message, held));
+    await draft.change(joined(message, draft.get()));
     await outbox.discard(message);
   }
 
@@ -100,7 +100,7 @@ function ThreadPage({ userId }: { userId: string }): ReactElement {
           onClose={closeSheet}
           onPick={(attached) => {
             closeSheet();
-            void draft.change((held) => ({ ...held, attached }));
+            void draft.change({ attached });
           }}
         />
       )}

@@ -1,38 +1,39 @@
+import { Store, type Readable } from '@railside/client/state';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { toast } from '../../components';
 import { useAccountStorage } from '../../context/session';
 import { i18n } from '../../i18n';
 import { keepDraft, recallDraft } from '../../lib/threads/kept';
 import type { Composed } from '../../lib/threads/outbox';
 
-export interface Draft {
-  value: Composed;
+/** Only the composer subscribes to it, so that typing does not draw the thread again. */
+export interface Draft extends Readable<Composed> {
   /** Resolves once the change is on this device. */
-  change: (update: (held: Composed) => Composed) => Promise<void>;
+  change: (change: Partial<Composed>) => Promise<void>;
 }
 
 /** What is being written to a person. It is read again on coming back, as a critique may have added to it. */
 export function useDraft(userId: string): Draft {
-  const store = useAccountStorage();
-  const [value, setValue] = useState<Composed>({ text: '' });
-  const latest = useRef(value);
+  const storage = useAccountStorage();
+  const [held] = useState(() => new Store<Composed>({ text: '' }));
 
   useFocusEffect(
     useCallback(() => {
-      const before = latest.current;
-      recallDraft(store, userId).then((kept) => {
+      const before = held.get();
+      recallDraft(storage, userId).then(({ text, attached }) => {
         // What was typed while the draft was being read is newer than the draft.
-        if (latest.current === before) setValue((latest.current = kept));
+        if (held.get() === before) held.patch({ text, attached });
       }, console.warn);
-    }, [store, userId]),
+    }, [held, storage, userId]),
   );
 
   return {
-    value,
-    change(update) {
-      setValue((latest.current = update(latest.current)));
-      return keepDraft(store, userId, latest.current).catch(() =>
+    get: held.get,
+    subscribe: held.subscribe,
+    change(change) {
+      held.patch(change);
+      return keepDraft(storage, userId, held.get()).catch(() =>
         toast.error(i18n.t('threads.draftFailed')),
       );
     },
