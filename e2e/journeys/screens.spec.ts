@@ -59,7 +59,7 @@ async function tours(server: ServerProcess) {
     },
     coach: {
       session: coach,
-      paths: `queue lessons earnings you application pricing availability
+      paths: `queue lessons earnings you application pricing availability messages/${rider.user.id}
         critiques/${open} critiques/${open}/studio lessons/${room} lessons/${room}/room`,
     },
   };

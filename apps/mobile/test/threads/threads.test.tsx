@@ -1,18 +1,22 @@
 import { Refusal } from '@railside/domain/core';
+import { recordsApi, type Push, type PushAnswer } from '@railside/domain/records';
 import { threadsApi, type Message, type Thread } from '@railside/domain/threads';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { queryClient } from '../../src/api/queryClient';
+import { JournalContext } from '../../src/context/journal';
 import { accountStorage } from '../../src/context/session';
+import { MemoryServer } from '../../src/lib/journal/testing/memory';
 import { MessagesScreen } from '../../src/screens/threads/MessagesScreen';
 import { ThreadScreen } from '../../src/screens/threads/ThreadScreen';
 import { signOut } from '../../src/services/account/signOut';
 import { useLiveUpdates } from '../../src/services/account/useLiveUpdates';
+import { journalOf } from '../../src/services/journal/JournalProvider';
 import { MessagesProvider } from '../../src/services/threads/MessagesProvider';
 import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
 import { FakeWebSocket } from '../fakes/webSocket';
-import { fakeServer, renderScreen } from '../render';
+import { fakeServer, renderScreen, testSession } from '../render';
 
 const userId = '00000000-0000-4000-8000-0000000000aa';
 const thread: Thread = {
@@ -155,4 +159,37 @@ test('a text that is too long is not sent, and a refused one can be edited', asy
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Edit' })));
   expect(field()).toHaveDisplayValue('My words\nMore');
   await waitFor(() => expect(screen.queryByText(/^Not sent/)).toBeNull());
+});
+
+test('a ride that was logged with no signal reaches the server before the message that names it', async () => {
+  const server = new MemoryServer();
+  fakeServer.on(recordsApi.pull, ({ query }) =>
+    server.pull({ ...query, cursor: query.cursor ?? '0' }),
+  );
+  fakeServer.on(recordsApi.push, ({ body }) => server.push(body as Push) as Promise<PushAnswer>);
+  const held: boolean[] = [];
+  fakeServer.on(threadsApi.send, ({ body }) => {
+    held.push(server.records.has(body.attachment?.id ?? ''));
+    return { ...message(2, body.text), id: body.id };
+  });
+  server.online = false;
+  const journal = journalOf(testSession('rider').user.id);
+  await journal.open();
+  await journal.create('ride', { rideDate: '2027-01-05', title: 'Spins' });
+  const wrapper = ({ children }: PropsWithChildren) => (
+    <JournalContext value={journal}>
+      <Live>{children}</Live>
+    </JournalContext>
+  );
+  await renderScreen(ThreadScreen, { name: 'Thread', params: { userId }, wrapper });
+  fireEvent.press(screen.getByRole('button', { name: 'Attach' }));
+  fireEvent.press(await screen.findByText('Spins'));
+  await send('Look');
+  await screen.findByText('Waiting to send');
+  expect(held).toEqual([]);
+
+  server.online = true;
+  await connect();
+  await waitFor(() => expect(held).toEqual([true]));
+  journal.close();
 });

@@ -74,7 +74,7 @@ export const account = {
     },
     leaving: {
       title: 'Leaving',
-      text: 'Deleting your account in Settings removes your records and media. The ledger of credits is kept, without your personal details.',
+      text: 'Deleting your account in Settings removes your records, media and messages. The ledger of credits is kept, without your personal details.',
     },
   },
   contact: 'Contact: {{contact}}',
@@ -115,9 +115,9 @@ export const account = {
   deletion: {
     title: 'Delete account',
     rider:
-      'Your horses, rides, videos and critiques are removed for good. Open critiques are withdrawn and booked lessons cancelled. A lesson less than 24 hours away is still charged.',
+      'Your horses, rides, videos, critiques and messages are removed for good. Open critiques are withdrawn and booked lessons cancelled. A lesson less than 24 hours away is still charged.',
     provider:
-      'Your profile is removed for good. Open critiques and booked lessons are cancelled, and riders get their credits back. They keep the critiques that you delivered. If you are owed a payout, your name and email are kept until it is sent.',
+      'Your profile and messages are removed for good. Open critiques and booked lessons are cancelled, and riders get their credits back. They keep the critiques that you delivered. If you are owed a payout, your name and email are kept until it is sent.',
     ledger: 'The ledger of credits is kept, without your personal details.',
     creditsLost_one: 'You will lose {{count}} credit',
     creditsLost_other: 'You will lose {{count}} credits',

@@ -76,7 +76,7 @@ export const account: typeof english = {
     },
     leaving: {
       title: 'Darte de baja',
-      text: 'Al eliminar tu cuenta en Ajustes se borran tus registros y archivos. El libro de créditos se conserva, sin tus datos personales.',
+      text: 'Al eliminar tu cuenta en Ajustes se borran tus registros, archivos y mensajes. El libro de créditos se conserva, sin tus datos personales.',
     },
   },
   contact: 'Contacto: {{contact}}',
@@ -117,9 +117,9 @@ export const account: typeof english = {
   deletion: {
     title: 'Eliminar cuenta',
     rider:
-      'Tus caballos, montas, videos y análisis se borran para siempre. Los análisis abiertos se retiran y las clases reservadas se cancelan. Una clase a menos de 24 horas se cobra igualmente.',
+      'Tus caballos, montas, videos, análisis y mensajes se borran para siempre. Los análisis abiertos se retiran y las clases reservadas se cancelan. Una clase a menos de 24 horas se cobra igualmente.',
     provider:
-      'Tu perfil se borra para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste. Si se te debe un pago, tu nombre y tu correo se conservan hasta enviarlo.',
+      'Tu perfil y tus mensajes se borran para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste. Si se te debe un pago, tu nombre y tu correo se conservan hasta enviarlo.',
     ledger: 'El libro de créditos se conserva, sin tus datos personales.',
     creditsLost_one: 'Perderás {{count}} crédito',
     creditsLost_other: 'Perderás {{count}} créditos',
