@@ -12,7 +12,6 @@ export { LessonList } from './LessonList';
 export { NextLessonSection } from './NextLessonSection';
 export { NextSlots } from './NextSlots';
 export { ProposalCard } from './proposals/ProposalCard';
-export { StandingSection } from './series/sections';
 
 export const lessonsArea: Area = {
   tabs: { Lessons: LessonsScreen },

@@ -5,6 +5,7 @@ import { useHomework } from '../../../api/students';
 import { EmptyState, ListRow, Notice, PagedItems, Section } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatDay, joinDetails } from '../../../i18n/format';
+import { StandingSection } from '../../lessons/series/sections';
 import { SharedRides } from '../journal/SharedRides';
 import { LastWrapUp } from '../SinceLastLesson';
 
@@ -54,6 +55,7 @@ export function Overview({ student }: { student: Student }): ReactElement {
   const last = useLessonsWith(userId, 'past').data?.find((lesson) => lesson.wrapUp);
   return (
     <>
+      <StandingSection withUserId={userId} />
       {last?.wrapUp && <LastWrapUp wrapUp={{ ...last, ...last.wrapUp, lessonId: last.id }} />}
       {openHomework !== null && <HomeworkList userId={userId} />}
       {openHomework === null && !blocked && (

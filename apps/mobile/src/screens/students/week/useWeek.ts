@@ -1,8 +1,7 @@
 import { isCalledOff } from '@railside/domain/lessons';
-import { seriesApi } from '@railside/domain/series';
 import dayjs from 'dayjs';
-import { useEveryPage, usePagedQuery } from '../../../api/hooks';
 import { useLessonsBetween } from '../../../api/lessons';
+import { useKeptWeeksBetween } from '../../../api/series';
 import { useAvailability } from '../../../api/slots';
 import { daysFrom } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -39,8 +38,7 @@ export function useWeek(monday: string): Week {
   const navigation = useAppNavigation();
   const [from, to] = [dayjs(monday).toDate(), dayjs(monday).add(1, 'week').toDate()];
   const lessons = useLessonsBetween(from, to);
-  const query = { from: from.toISOString(), to: to.toISOString(), limit: 100 };
-  const weeks = useEveryPage(usePagedQuery('lessons', seriesApi.keptWeeks, { query }));
+  const weeks = useKeptWeeksBetween(from, to);
   const availability = useAvailability();
 
   const booked = (lessons.data ?? [])
