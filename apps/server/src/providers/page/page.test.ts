@@ -36,7 +36,8 @@ it('is off until it is turned on, and keeps its address through a change of name
   expect(path).toMatch(/^\/coach\/maria-nunez-[\da-f]{8}$/);
   expect(await turn(coach, false)).toBe('');
   expect(await statuses(path)).toEqual([404, 404]);
-  expect(await read(path)).not.toContain('María');
+  expect(await read(path, { accept: 'text/html,*/*;q=0.8' })).toContain('ask your coach');
+  expect(await (await get(path)).json()).toMatchObject({ error: { code: 'not_found' } });
 
   await coach.call(accountsApi.changeProfile, { body: { displayName: 'María Soto' } });
   expect(await turn(coach, true)).toBe(path);

@@ -1,4 +1,4 @@
-import { LANGUAGES, routePath, type Language } from '@railside/domain/core';
+import { LANGUAGES, notFound, routePath, type Language } from '@railside/domain/core';
 import { providersApi } from '@railside/domain/providers';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import Mustache from 'mustache';
@@ -64,6 +64,9 @@ export async function sendPage(
   reply: FastifyReply,
 ): Promise<FastifyReply> {
   const owner = await pageOwner(ctx, slug);
+  // A browser is told in words that a page is gone, and anything else gets the API's usual error.
+  const wanted = new Negotiator(request).mediaType(['application/json', 'text/html']);
+  if (!owner && wanted !== 'text/html') throw notFound('page');
   const language = lang ?? languageOf(request, owner?.language ?? 'en');
   const t = translatorFor({ language, timezone: 'UTC' });
   const picturePath = routePath(providersApi.pagePicture, { slug });
