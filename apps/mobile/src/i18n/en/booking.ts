@@ -12,6 +12,7 @@ export const booking = {
     evening: 'Evening',
     yourTime: 'Your time ({{zone}}).',
     theirZone: '{{name}} is on {{zone}} time.',
+    hoursZone: 'Your weekly hours are set in {{zone}} time.',
     none: 'No free times at the moment',
     noneHint: 'You can still send a ride for a critique.',
     noneThisWeek: 'Nothing free this week',

@@ -14,6 +14,7 @@ export const booking: typeof english = {
     evening: 'Noche',
     yourTime: 'Tu hora ({{zone}}).',
     theirZone: '{{name}} usa la hora de {{zone}}.',
+    hoursZone: 'Tu horario semanal usa la hora de {{zone}}.',
     none: 'No hay horas libres por ahora',
     noneHint: 'Aun así puedes pedir el análisis de una monta.',
     noneThisWeek: 'Nada libre esta semana',

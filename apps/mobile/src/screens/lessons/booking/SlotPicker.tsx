@@ -82,14 +82,18 @@ function EmptyWeek({ choice }: { choice: SlotChoice }): ReactElement {
   );
 }
 
-function ZoneNote(props: { startAt?: string; timezone: string; name: string }): ReactElement {
+function ZoneNote(props: { startAt?: string; timezone: string; name?: string }): ReactElement {
   const { t } = useTranslation();
   const { startAt, timezone, name } = props;
   const own = deviceTimeZone();
-  const time = startAt && timeInZone(startAt, timezone);
+  const time = name && startAt && timeInZone(startAt, timezone);
   const theirs = time
     ? `${t('lessons.theirTime', { time, name })}.`
-    : timezone !== own && t('booking.slots.theirZone', { name, zone: zoneName(timezone) });
+    : timezone !== own &&
+      t(name ? 'booking.slots.theirZone' : 'booking.slots.hoursZone', {
+        name,
+        zone: zoneName(timezone),
+      });
   return (
     <Text variant="detail" color="secondary" aria-live="polite">
       {t('booking.slots.yourTime', { zone: zoneName(own) })} {theirs}
@@ -97,7 +101,8 @@ function ZoneNote(props: { startAt?: string; timezone: string; name: string }): 
   );
 }
 
-export function SlotPicker({ choice, name }: { choice: SlotChoice; name: string }): ReactElement {
+/** `name` is the coach's. It is left out where a coach picks among their own times. */
+export function SlotPicker({ choice, name }: { choice: SlotChoice; name?: string }): ReactElement {
   const { t } = useTranslation();
   const [browsing, setBrowsing] = useState(false);
   const { earliest, week, weekSlots, day, startAt, showDay } = choice;

@@ -83,7 +83,13 @@ function Withdraw({ id }: { id: string }): ReactElement {
 }
 
 /** A coach's proposal as it now stands. While it is open, the rider accepts it with one tap. */
-export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
+export function ProposalCard({
+  proposal,
+  selected,
+}: {
+  proposal: Proposal;
+  selected?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const side = useSide();
@@ -94,7 +100,7 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactElement
     priceCredits !== null && credits(priceCredits),
   );
   return (
-    <Card>
+    <Card selected={selected}>
       <Row wrap gap="xs" justify="space-between">
         <Text variant="label" color="accent">
           {t(fromAt ? 'series.proposal.move' : 'series.proposal.lesson')}

@@ -127,11 +127,7 @@ function ProposeForm({ riderId, name, moving }: Props): ReactElement {
           onChange={(on) => setOwnTime(on ? suggested : undefined)}
         />
       )}
-      {anyTime ? (
-        <AnyTime value={anyTime} onChange={setOwnTime} />
-      ) : (
-        <SlotPicker choice={choice} name={coach.displayName} />
-      )}
+      {anyTime ? <AnyTime value={anyTime} onChange={setOwnTime} /> : <SlotPicker choice={choice} />}
       <TextField
         optional
         control={form.control}

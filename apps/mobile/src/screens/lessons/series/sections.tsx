@@ -1,9 +1,15 @@
-import { isWaiting } from '@railside/domain/series';
+import { isWaiting, type Proposal } from '@railside/domain/series';
 import type { ReactElement } from 'react';
 import { useOpenProposals, useSeriesList } from '../../../api/series';
+import { useIsSelected } from '../../../components';
 import { ProposalCard } from '../proposals/ProposalCard';
 import { SeriesRow } from './rows';
 import { Waiting } from './Waiting';
+
+function ListedProposal({ proposal }: { proposal: Proposal }): ReactElement {
+  const selected = useIsSelected('Proposal', { proposalId: proposal.id });
+  return <ProposalCard proposal={proposal} selected={selected} />;
+}
 
 /** What waits for a rider's answer: weeks that cannot be booked yet, and proposals. */
 export function AwaitingAnswer(): ReactElement {
@@ -14,7 +20,7 @@ export function AwaitingAnswer(): ReactElement {
         <Waiting key={series.id} series={series} />
       ))}
       {useOpenProposals().data?.map((proposal) => (
-        <ProposalCard key={proposal.id} proposal={proposal} />
+        <ListedProposal key={proposal.id} proposal={proposal} />
       ))}
     </>
   );
