@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import { accountsApi } from '@railside/domain/accounts';
 import { LANGUAGES } from '@railside/domain/core';
+import { proposalsApi, seriesApi } from '@railside/domain/series';
 import { and, eq, sql } from 'drizzle-orm';
 import { critiqueRequests } from '../../apps/server/src/critiques/tables.ts';
 import { DEMO_HORSE_IDS } from '../../apps/server/src/demo/journal.ts';
 import { lessons } from '../../apps/server/src/lessons/tables.ts';
 import { only } from '../../apps/server/src/platform/db/database.ts';
 import { records } from '../../apps/server/src/records/tables.ts';
+import { clientFor } from '../../apps/server/src/testing/client.ts';
 import { testLesson } from '../../apps/server/src/testing/lessons.ts';
 import { accessibilityFaults } from '../support/axe.ts';
 import { signInTab } from '../support/browser.ts';
@@ -43,6 +45,10 @@ async function tours(server: ServerProcess) {
   const open = only(
     critiques.filter(({ status }) => status === 'accepted' || status === 'in_review'),
   ).id;
+  const asRider = clientFor(server.url, rider.accessToken);
+  const series = (await asRider.call(seriesApi.list)).items[0]?.id;
+  const week = (await asRider.call(seriesApi.keptWeeks)).items[0]?.id;
+  const proposal = (await asRider.call(proposalsApi.list)).items[0]?.id;
 
   return {
     visitor: { session: null, paths: 'welcome sign-in sign-up reset-password terms' },
@@ -52,6 +58,8 @@ async function tours(server: ServerProcess) {
       session: rider,
       paths: `home horses find coaching wallet buy-credits notifications
         settings settings/password delete-account blocked report/lesson/${lesson}
+        standing/${series} weeks/${week}/move proposals/${proposal}
+        horses/${horse}/share shared/${coach.user.id} settings/calendar
         horses/${horse} horses/${horse}/care horse-form checklist sync-problems import
         rides/${ride} rides/${ride}/play rides/${ride}/compare ride-form ride-search record
         providers/${coach.user.id} request-critique?providerId=${coach.user.id} critiques/${critique}
@@ -60,6 +68,8 @@ async function tours(server: ServerProcess) {
     coach: {
       session: coach,
       paths: `queue lessons earnings you application pricing availability messages/${rider.user.id}
+        messages public-page students/${rider.user.id}/propose
+        students students/${rider.user.id} week
         critiques/${open} critiques/${open}/studio lessons/${room} lessons/${room}/room`,
     },
   };

@@ -1,15 +1,8 @@
 import { Children, use, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 import { PageWidthContext } from './pageWidth';
-import { usePane } from './panes';
-
-/** Whether this screen has room for two columns. */
-export function useTwoColumns(): boolean {
-  const { width, fontScale, wide } = usePane();
-  const { size } = useTheme();
-  return wide && width / fontScale >= size.twoColumns;
-}
+import { useTwoColumns } from './panes';
 
 /** Whether the screen around this has asked for two columns, and has room for them. */
 export function useWidePage(): boolean {

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { DimensionValue } from 'react-native';
 import { useTheme } from '../../theme';
+import { useTwoColumns } from './panes';
 
 /** `column` suits reading and forms, `wide` holds two `Columns`, and `full` has no limit. */
 export type PageWidth = 'column' | 'wide' | 'full';
@@ -10,5 +11,6 @@ export const PageWidthContext = createContext<PageWidth>('column');
 /** The widest that the content of the screen around this may grow. */
 export function usePageWidth(): DimensionValue {
   const { size } = useTheme();
-  return { column: size.column, wide: size.widePage, full: '100%' as const }[use(PageWidthContext)];
+  const wide = useTwoColumns() ? size.widePage : size.column;
+  return { column: size.column, wide, full: '100%' as const }[use(PageWidthContext)];
 }

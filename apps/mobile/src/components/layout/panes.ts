@@ -36,6 +36,13 @@ export function usePane(): Pane {
   return { ...window, width: use(PaneWidth) ?? window.width, wide: isWide(window, useTheme()) };
 }
 
+/** Whether this screen has room for two columns. */
+export function useTwoColumns(): boolean {
+  const { width, fontScale, wide } = usePane();
+  const { size } = useTheme();
+  return wide && width / fontScale >= size.twoColumns;
+}
+
 /** Whether a row's screen is the one open beside its list. */
 export function useIsSelected<Name extends keyof StackParams>(
   name: Name,
