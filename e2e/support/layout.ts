@@ -36,7 +36,9 @@ export function layoutFaults(page: Page): Promise<string[]> {
       const { left, right } = element.getBoundingClientRect();
       if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(element))
         faults.push(`off the screen: ${nameOf(element)}`);
-      if (splitsAWord(element)) faults.push(`split in mid-word: ${nameOf(element)}`);
+      // A web address has no spaces to break at.
+      if (splitsAWord(element) && !/^https?:\S+$/.test(element.innerText))
+        faults.push(`split in mid-word: ${nameOf(element)}`);
     }
     for (const control of shown(CONTROLS)) {
       // Seven days share a line, so on the narrowest phones only their height can be a thumb's.

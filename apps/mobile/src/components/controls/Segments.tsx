@@ -63,7 +63,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     borderRadius: radius.round,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
   },
   selected: { backgroundColor: colors.primary },
 }));

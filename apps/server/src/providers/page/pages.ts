@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { nameWords } from '@railside/domain/core';
+import { nameWords, type Language } from '@railside/domain/core';
+import type { ListedProvider } from '@railside/domain/providers';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables.ts';
 import type { Context } from '../../platform/context.ts';
@@ -9,6 +10,8 @@ import { listedColumns } from '../search.ts';
 import { listedIn, providerProfiles as profiles } from '../tables.ts';
 
 const LONGEST_NAME = 40;
+
+export type PageOwner = ListedProvider & { photoKey: string | null; language: Language };
 
 /** The random end keeps a later account of the same name from taking over her students' links. */
 function newSlug(displayName: string): string {
@@ -37,7 +40,7 @@ export async function turnPage(ctx: Context, userId: string, on: boolean): Promi
 }
 
 /** The provider whose page this is, for as long as it is on and riders can find them. */
-export async function pageOwner(ctx: Context, slug: string) {
+export async function pageOwner(ctx: Context, slug: string): Promise<PageOwner | undefined> {
   const [owner] = await ctx.db
     .select({ ...listedColumns, photoKey: profiles.photoKey, language: users.language })
     .from(profiles)
@@ -45,5 +48,3 @@ export async function pageOwner(ctx: Context, slug: string) {
     .where(and(eq(profiles.pageSlug, slug), eq(profiles.pageOn, true), listedIn()));
   return owner;
 }
-
-export type PageOwner = NonNullable<Awaited<ReturnType<typeof pageOwner>>>;

@@ -1,13 +1,7 @@
-import type { ReactElement } from 'react';
-import type { ViewStyle } from 'react-native';
-import { Column, Text, Touchable, type TouchableProps } from '../../../components';
-import {
-  calendarDate,
-  formatDate,
-  formatTime,
-  formatWith,
-  joinDetails,
-} from '../../../i18n/format';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { Column, Text, Touchable } from '../../../components';
+import { calendarDate, formatDate, formatWith } from '../../../i18n/format';
 import { makeStyles, tint } from '../../../theme';
 import type { WeekEntry } from './useWeek';
 
@@ -26,7 +20,7 @@ export function DayHeading({ date }: { date: string }): ReactElement {
   );
 }
 
-interface BlockProps extends Pick<TouchableProps, 'children'> {
+interface BlockProps extends PropsWithChildren {
   entry: WeekEntry;
   style: ViewStyle;
 }
@@ -34,14 +28,11 @@ interface BlockProps extends Pick<TouchableProps, 'children'> {
 /** A booked lesson is filled, a kept week is a dashed outline, and a lesson that is over is dim. */
 export function EntryBlock({ entry, style, children }: BlockProps): ReactElement {
   const styles = useStyles();
-  const { kind, startAt, riderName, detail, open } = entry;
+  const { kind, startAt, open } = entry;
   return (
-    <Touchable
-      testID="week-entry"
-      aria-label={joinDetails(formatDate(startAt), formatTime(startAt), riderName, detail)}
-      onPress={open}
-      style={[styles.block, styles[kind], style]}
-    >
+    <Touchable testID="week-entry" onPress={open} style={[styles.block, styles[kind], style]}>
+      {/* The eye reads the day from the block's place, and a screen reader from here. */}
+      <View role="img" aria-label={formatDate(startAt)} style={styles.day} />
       {children}
     </Touchable>
   );
@@ -49,6 +40,7 @@ export function EntryBlock({ entry, style, children }: BlockProps): ReactElement
 
 const useStyles = makeStyles(({ colors, radius, size }) => ({
   block: { borderRadius: radius.sm, borderWidth: size.hairline, overflow: 'hidden' },
+  day: { position: 'absolute' },
   booked: { backgroundColor: colors.track, borderColor: colors.frame },
   kept: { backgroundColor: tint(colors.lesson), borderColor: colors.lesson, borderStyle: 'dashed' },
   over: { backgroundColor: colors.card, borderColor: colors.hairline },
