@@ -405,6 +405,15 @@ describe("the coach's check", () => {
     expect(track('video')?.settings).toMatchObject({ facingMode: 'environment' });
   });
 
+  test('is skipped by a coach who comes back, who is still warned of an unpaid lesson', async () => {
+    await goLive('coach');
+    await screen.unmountAsync();
+    fakeServer.on(lessonsApi.get, { ...lesson, reason: 'provider_absent' });
+    await openCheck();
+    fireEvent.press(await screen.findByRole('button', { name: 'Join unpaid' }));
+    await screen.findByRole('button', { name: 'Mute' });
+  });
+
   test('lets a coach who refuses the camera teach by voice', async () => {
     hardware.denied.add('camera');
     await openCheck();

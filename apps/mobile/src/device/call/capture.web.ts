@@ -2,6 +2,7 @@ import { createListeners } from '@railside/client/state';
 import pLimit from 'p-limit';
 import {
   DEMO_CAMERA,
+  labelOf,
   NO_CHOICE,
   type DeviceChoices,
   type DeviceKind,
@@ -118,6 +119,7 @@ class BrowserCapture implements DeviceCapture {
     void this.oneAtATime(() => this.review()).catch(console.warn);
 
   private async review(): Promise<void> {
+    const before = this.slots;
     this.listed = await listDevices();
     if (this.life.signal.aborted) return;
     chooseSpeaker(this.chosen('speaker')?.deviceId ?? '');
@@ -125,7 +127,10 @@ class BrowserCapture implements DeviceCapture {
       const { track, trouble } = this.opened.get(input) ?? {};
       const lost = track?.readyState !== 'live' || (trouble && trouble !== 'denied');
       const chosen = this.chosen(input);
-      if (lost || (chosen && chosen !== this.current(input))) await this.open(input);
+      const [was, current] = [labelOf(before[input]), this.current(input)];
+      // The default microphone is renamed when the system picks another, and an open track stays behind.
+      const moved = was && current && was !== current.label;
+      if (lost || moved || (chosen && chosen !== current)) await this.open(input);
     }
     this.publish();
   }

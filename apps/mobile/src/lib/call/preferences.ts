@@ -7,8 +7,6 @@ const STORAGE_KEY = 'call/preferences';
 const schema = z.object({
   devices: z.partialRecord(z.enum(DEVICE_KINDS), z.string()).default({}),
   follow: z.boolean().default(false),
-  /** The last lesson whose room was entered. A coach goes back into it without the check. */
-  enteredLessonId: z.string().optional(),
 });
 export type Preferences = z.infer<typeof schema>;
 

@@ -1,11 +1,12 @@
 import type { Lesson, Seat } from '@railside/domain/lessons';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { CallView } from '../../lib/call/view';
 import { checkFor } from './check/checks';
 import { JoinButton } from './check/JoinButton';
 import { useAnnouncements } from './hooks/useAnnouncements';
 import { useCall, type WayIn } from './hooks/useCall';
 import type { Devices } from './hooks/useDevices';
+import { useNoteEntry } from './hooks/useReturning';
 import type { SeatMemory } from './hooks/useSeatMemory';
 import { Room } from './room/Room';
 
@@ -22,17 +23,11 @@ interface Props {
 
 /** The arena check and the room share one camera and one call, so Join has nothing left to start. */
 export function LessonCall(props: Props): ReactElement | null {
-  const { lesson, seat, devices, memory, onJoin } = props;
-  const { preferences } = devices;
-  const [returning] = useState(seat === 'coach' && preferences.value.enteredLessonId === lesson.id);
-  const wayIn = returning && props.wayIn === 'check' ? 'join' : props.wayIn;
+  const { lesson, seat, devices, memory, wayIn, onJoin } = props;
   const { roomName } = lesson;
   const { call, view } = useCall({ roomName, seat, ...devices, memory, wayIn });
   useAnnouncements(call, props);
-  const seated = view.secondsLeft !== null;
-  useEffect(() => {
-    if (seated) preferences.change({ enteredLessonId: lesson.id });
-  }, [seated, preferences, lesson.id]);
+  useNoteEntry(lesson.id, view.secondsLeft !== null);
   if (!call) return null;
   if (wayIn === 'check' && view.phase === 'lobby') {
     const join = (takeOver: boolean): void => {

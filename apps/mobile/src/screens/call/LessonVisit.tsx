@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { checkFor } from './check/checks';
 import type { WayIn } from './hooks/useCall';
 import { useEnding } from './hooks/useEnding';
+import { useReturning } from './hooks/useReturning';
 import { useSeatMemory } from './hooks/useSeatMemory';
 import { LessonCall } from './LessonCall';
 import { CallEnded } from './room/CallEnded';
@@ -28,6 +29,9 @@ function Stages({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactEle
   const { data: lesson, error, isFetching, refetch } = useLesson(lessonId);
   const memory = useSeatMemory(lessonId, seat);
   const [wayIn, setWayIn] = useState<WayIn>(checkFirst ? 'check' : 'join');
+  // A coach who is coming back has a rider waiting, and has tried their devices already.
+  const returning = useReturning(lessonId);
+  if (seat === 'coach' && returning && wayIn === 'check') setWayIn('join');
   const [ending, setEnding] = useEnding();
   const [endingCost, setEndingCost] = useState(false);
   // A provider goes in only once a fresh copy of the lesson says that it pays, or they know otherwise.
@@ -46,7 +50,7 @@ function Stages({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactEle
       {error && !lesson ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
     </Screen>
   );
-  if (!lesson || !memory || ending === 'left') return waiting;
+  if (!lesson || !memory || returning === null || ending === 'left') return waiting;
   if (ending) {
     const rejoin = (takeOver: boolean): void => {
       setWayIn(takeOver ? 'takeOver' : 'join');

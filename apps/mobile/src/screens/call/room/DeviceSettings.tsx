@@ -8,14 +8,12 @@ import { useSlots, type Devices } from '../hooks/useDevices';
 import { Badge, Fact } from './Badge';
 import { Labelled } from './Labelled';
 
-/** Says which devices have taken over, each time that one is plugged in or unplugged. */
+/** Says which devices have taken over, as when one is plugged in or unplugged. */
 function announceChanges(capture: Capture): () => void {
   let before = capture.slots;
   return capture.subscribe(() => {
     const { slots } = capture;
-    const changes = DEVICE_KINDS.filter(
-      (kind) => before[kind].options.length !== slots[kind].options.length,
-    ).flatMap((kind) => {
+    const changes = DEVICE_KINDS.flatMap((kind) => {
       const [was, name] = [labelOf(before[kind]), labelOf(slots[kind])];
       const news = name && name !== was && (was || before[kind].trouble);
       return news ? [`${i18n.t(`call.devices.kinds.${kind}`)}: ${name}`] : [];
@@ -31,8 +29,10 @@ export function DeviceSettings({ devices }: { devices: Devices }): ReactElement 
   const { capture } = devices;
   const slots = useSlots(capture);
   const [open, setOpen] = useState(false);
-  useEffect(() => announceChanges(capture), [capture]);
-  if (slots.microphone.options.length === 0) return null;
+  const listed = slots.microphone.options.length > 0;
+  const announcing = listed && !open;
+  useEffect(() => (announcing ? announceChanges(capture) : undefined), [announcing, capture]);
+  if (!listed) return null;
   const title = t('call.devices.title');
   return (
     <>
