@@ -1,5 +1,6 @@
 import { DAY } from '@railside/domain/core';
 import { lessonsApi } from '@railside/domain/lessons';
+import { seriesApi } from '@railside/domain/series';
 import { calendarFeedApi as api } from '@railside/domain/students';
 import ICAL from 'ical.js';
 import { expect, it, vi } from 'vitest';
@@ -54,6 +55,26 @@ it('follows a move and a cancellation for both people, under one id', async () =
   await coach.call(lessonsApi.cancel, { params: { id } });
   expect(await eventsAt(riders)).toMatchObject([
     { uid: booked.uid, sequence: 2, status: 'CANCELLED' },
+  ]);
+});
+
+it('has kept weeks as tentative, until each is booked under the same id or skipped', async () => {
+  const { rider, coach } = await newPair(server);
+  await openAllHours(coach);
+  const url = await feedUrl(coach);
+  const body = { providerId: coach.id, startAt: '2027-03-09T09:00:00Z', durationMin: 30 } as const;
+  const { weeks } = await rider.call(seriesApi.start, { body });
+  const [first, second, third] = weeks.map(({ id }) => ({ id, uid: `${id}@railside` }));
+  const kept = { status: 'TENTATIVE', summary: 'Riding lesson with Test rider' };
+  expect(await eventsAt(url)).toMatchObject(
+    weeks.map(({ startAt }) => ({ ...kept, start: startAt })),
+  );
+
+  await rider.call(seriesApi.skipWeek, { params: { id: second?.id ?? '' } });
+  await server.advance(2 * DAY);
+  expect((await eventsAt(url)).slice(0, 2)).toMatchObject([
+    { uid: first?.uid, status: 'CONFIRMED' },
+    { uid: third?.uid, status: 'TENTATIVE' },
   ]);
 });
 
