@@ -19,7 +19,21 @@ CREATE INDEX "media_root_key_index" ON "media" USING btree ("root_key");
 
 
 -- Zoom and clips
-ALTER TABLE "critiques" ADD COLUMN "zoom" jsonb DEFAULT '[]'::jsonb NOT NULL;
+ALTER TABLE "critiques" ADD COLUMN "zoom" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+CREATE TABLE "pending_clips" (
+	"ride_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"source_blob_key" uuid NOT NULL,
+	"video_stream" integer NOT NULL,
+	"audio_stream" integer,
+	"start_sec" double precision NOT NULL,
+	"end_sec" double precision NOT NULL,
+	"expected_bytes" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "pending_clips" ADD CONSTRAINT "pending_clips_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "pending_clips_owner_id_index" ON "pending_clips" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pending_clips_source_blob_key_index" ON "pending_clips" USING btree ("source_blob_key");
 
 --> statement-breakpoint
 

@@ -4,6 +4,7 @@ import { demo } from './demo/routes.ts';
 import { liveLessons } from './lessons/routes.ts';
 import { rideLogs } from './imports/routes.ts';
 import { rideCloseUps } from './media/closeups/routes.ts';
+import { rideClips } from './media/clips/routes.ts';
 import { mediaLibrary } from './media/routes.ts';
 import { rideUploads } from './media/uploads/routes.ts';
 import { notificationList } from './notifications/routes.ts';
@@ -39,6 +40,7 @@ export const SUBJECTS: readonly Subject[] = [
   critiqueFlow,
   messageThreads,
   students,
+  rideClips,
   rideUploads,
   rideCloseUps,
   journal,

@@ -12,8 +12,8 @@ export const videoFolder = (userId: string): string => `${userId}.videos`;
 export const photoFolder = (userId: string): string => `${userId}.photos`;
 
 /** A fresh link, on the address by which this device reaches the server: a proxy may hide that. */
-export async function mediaLink(key: string): Promise<MediaLink> {
-  const link = await request(mediaApi.link, { params: { key }, query: {} });
+export async function mediaLink(key: string, copy?: 'close'): Promise<MediaLink> {
+  const link = await request(mediaApi.link, { params: { key }, query: { copy } });
   return { ...link, url: serverUrl(link.url.slice(link.url.lastIndexOf('/media/'))) };
 }
 

@@ -52,7 +52,10 @@ export type StackParams = {
   SyncProblems: undefined;
   ImportRides: undefined;
 
-  RidePlayer: { rideId: string };
+  /** In a replay, `play` is the id of the note to start playing, or `highlights`. */
+  RidePlayer: { rideId: string; play?: string };
+  Replay: { lessonId: string; play?: string };
+  CutRide: { rideId: string; atSec?: number };
   CompareRides: { rideId: string };
   RecordRide: { rideId?: string } | undefined;
 
@@ -66,8 +69,12 @@ export type StackParams = {
   Report: { kind: ReportKind; id: string };
   BlockedPeople: undefined;
 
-  /** `insteadOf` is a critique that ended undelivered, whose ride and questions go to someone else. */
-  RequestCritique: { providerId?: string; rideId?: string; insteadOf?: string } | undefined;
+  /**
+   * `insteadOf` is a critique that ended undelivered, whose ride and questions go to someone else.
+   * `clipId` is a part of a replay that has just been cut for this request.
+   */
+  RequestCritique:
+    { providerId?: string; rideId?: string; insteadOf?: string; clipId?: string } | undefined;
   /** `atSec` is the moment of its narration to open at. */
   Critique: { critiqueId: string; atSec?: string };
   Studio: { critiqueId: string };

@@ -44,6 +44,8 @@ const screens = {
   ImportRides: 'import',
 
   RidePlayer: 'rides/:rideId/play',
+  Replay: 'lessons/:lessonId/replay',
+  CutRide: { path: 'rides/:rideId/cut', parse: { atSec: (text: string) => Number(text) || 0 } },
   CompareRides: 'rides/:rideId/compare',
   RecordRide: 'record',
 

@@ -1,5 +1,6 @@
 import { Refusal } from '@railside/domain/core';
 import { critiquesApi, type HeldSegment } from '@railside/domain/critiques';
+import { followApi } from '@railside/domain/media';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { ReactElement } from 'react';
@@ -35,6 +36,12 @@ const DELIVERED = testCritique({
 });
 
 withFreshPhone();
+
+/** The library's own helper sends no touch events, so a pinch calls these in a phone's order. */
+type Touches = Record<
+  'onTouchesDown' | 'onTouchesMove' | 'onBegin' | 'onFinalize',
+  (event: object) => void
+>;
 
 function CritiqueAndStudio(): ReactElement {
   return (
@@ -395,4 +402,55 @@ it.each([
   expect(fakeServer.calls(critiquesApi.deliver).map(({ body }) => body.homework)).toEqual([
     homework,
   ]);
+});
+
+it('records over the close-up and pinches without drawing, through a killed app', async () => {
+  const closeUp = { key: CRITIQUE_ID, width: 1280, height: 720, fps: 30, durationSec: 60 };
+  const ready = { state: 'ready', views: [], key: closeUp.key, reason: null, severalHorses: false };
+  fakeServer.on(followApi.closeUp, { ...ready, state: 'ready' });
+  fakeServer.on(critiquesApi.holdCloseUp, closeUp);
+  await openStudio();
+  await press('Make a close-up');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Close-up' }));
+  await pass(100);
+  await layOutPicture();
+  await press('Record voice');
+  expect(screen.queryByRole('radio', { name: 'Close-up' })).toBeNull();
+
+  await press('Play');
+  const pad = (getByGestureTestId('drawing') as unknown as { config: Touches }).config;
+  const fingers = (...xs: number[]) => ({ allTouches: xs.map((x) => ({ x, y: 45 })) });
+  act(() => {
+    pad.onTouchesDown(fingers(70));
+    pad.onBegin({ x: 70, y: 45 });
+    pad.onTouchesDown(fingers(70, 90));
+    pad.onTouchesMove(fingers(60, 100));
+    pad.onFinalize({});
+  });
+  await pass(2000);
+  expect(videoPlayers.at(-1)?.playing).toBe(true);
+  draw();
+  await pass(2000);
+  await killApp();
+
+  await openStudio();
+  expect(screen.getByText('2×')).toBeOnTheScreen();
+  expect(videoPlayers.at(-1)?.sources).toEqual([expect.stringContaining(closeUp.key)]);
+  fakeServer.on(critiquesApi.deliver, DELIVERED);
+  await press('Finish');
+  fireEvent.changeText(await screen.findByLabelText('Summary'), SUMMARY);
+  await press('Send critique');
+  await screen.findByText('Critique sent');
+  expect(fakeServer.calls(critiquesApi.deliver)[0]?.body).toMatchObject({
+    videoKey: closeUp.key,
+    zoom: [{ x: 0.375, y: 0.375, scale: 2 }],
+    annotations: [
+      {
+        points: [
+          [0.25, 0.25],
+          [0.375, 0.375],
+        ],
+      },
+    ],
+  });
 });

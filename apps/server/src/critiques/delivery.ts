@@ -15,6 +15,7 @@ import { transact } from '../platform/db/database.ts';
 import { findRecord, writeRecords } from '../records/index.ts';
 import { captureHold } from '../wallet/ledger.ts';
 import { joinVoice, type EncodedVoice } from './aac.ts';
+import { recordedOver } from './close-up.ts';
 import { lockOwnWork, move, shareWithProvider } from './moves.ts';
 import { tellOf } from './notices.ts';
 import { critiques, voiceSegments, type CritiqueRow } from './tables.ts';
@@ -66,6 +67,7 @@ export function deliverCritique(
     const row = await lockOwnWork(tx, providerId, id);
     if (await isRepeat(tx, row, delivery)) return;
     assertCanMove(row.status, 'deliver');
+    const pinnedVideo = await recordedOver(tx, row, delivery.videoKey);
     const voice = await voiceInOrder(tx, id, delivery);
     const durationSec = totalSec(voice);
     if (durationSec < MIN_NARRATION_SEC) {
@@ -89,7 +91,7 @@ export function deliverCritique(
       .insert(critiques)
       .values({ requestId: id, audioKey, durationSec, summary, homework, ...narration });
 
-    const delivered = await move(tx, row, 'deliver', { deliveredAt: tx.clock.now() });
+    const delivered = await move(tx, row, 'deliver', { pinnedVideo, deliveredAt: tx.clock.now() });
     await shareWithProvider(tx, delivered, audioKey);
     await setHomework(tx, row, homework);
     await captureHold(tx, id, providerId);

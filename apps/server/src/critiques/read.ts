@@ -39,6 +39,7 @@ function selectDescribed(ctx: Context) {
       riderName: riders.displayName,
       providerName: providers.displayName,
       posterKey: sql<string | null>`${records.fields} ->> 'thumbnailKey'`,
+      closeUp: sql<CritiqueDetail['closeUp']>`${records.fields} ->> 'closeUp'`,
     })
     .from(requests)
     .innerJoin(riders, eq(riders.id, requests.riderId))
@@ -87,6 +88,7 @@ export async function critiqueDetail(
   return {
     ...summarize(ctx, viewer, row),
     video: seesRide ? await videoOf(ctx, row) : null,
+    closeUp: seesRide ? row.closeUp : null,
     rideDeleted: row.videoKey === null,
     horse: coaching ? await horseCard(ctx, row.horseId, row.providerId) : null,
     summary: writeUp?.summary ?? null,

@@ -1,5 +1,6 @@
 import { Refusal } from '@railside/domain/core';
 import { assertCanMove, type CritiqueRequest } from '@railside/domain/critiques';
+import { mustBeCut } from '@railside/domain/media';
 import { assertPriceUnchanged } from '@railside/domain/wallet';
 import { and, eq } from 'drizzle-orm';
 import { playbackCopy } from '../media/index.ts';
@@ -38,13 +39,17 @@ export function requestCritique(
   return transact(ctx, async (tx) => {
     const { critiquePrice: priceCredits } = await bookableProvider(tx, providerId, riderId);
     assertPriceUnchanged(seenPrice, priceCredits);
-    const { videoKey, uploadState, uploadFault, rideDate, horseId } = await lockRide(
-      tx,
-      riderId,
-      rideId,
-    );
+    const ride = await lockRide(tx, riderId, rideId);
+    const { videoKey, uploadState, uploadFault, rideDate, horseId } = ride;
     if (!videoKey || uploadState !== 'uploaded') {
       throw new Refusal(409, 'ride_not_uploaded', "This ride's video has not been uploaded.");
+    }
+    if (mustBeCut(ride)) {
+      throw new Refusal(
+        409,
+        'cut_first',
+        'Cut up to 10 minutes of this replay, and send that ride.',
+      );
     }
     if (uploadFault) throw videoNotReady();
     const horse = horseId ? await findRecord(tx, riderId, 'horse', horseId) : undefined;

@@ -9,6 +9,7 @@ import { recordsEdited, rideUseAsked } from '../records/events.ts';
 import { deletedIds } from '../records/index.ts';
 import { personBlocked } from '../safety/events.ts';
 import { itemsAsked } from '../wallet/items.ts';
+import { holdCloseUp } from './close-up.ts';
 import { deliverCritique } from './delivery.ts';
 import { critiqueItems } from './items.ts';
 import { expiry } from './moves.ts';
@@ -66,6 +67,7 @@ export const critiqueFlow: Subject = {
       await openStudio(ctx, user.id, id);
       return critiqueDetail(ctx, user, id);
     }),
+    serve(api.holdCloseUp, (ctx, { user, params }) => holdCloseUp(ctx, user.id, params.id)),
     serve(api.voice, async (ctx, { user, params }) => ({
       items: await heldVoice(ctx, user.id, params.id),
       nextCursor: null,

@@ -44,7 +44,7 @@ export const critiqueRequests = pgTable(
     horseName: text(),
     /** Null once the ride is deleted. */
     videoKey: text(),
-    /** The playback copy that the studio opened on. */
+    /** The playback copy that the studio opened on, or once delivered, the one that was recorded over. */
     pinnedVideo: jsonb().$type<CritiqueVideo>(),
     questions: text().notNull(),
     priceCredits: integer().notNull(),

@@ -5,6 +5,7 @@ export {
   bestCopy,
   deleteMedia,
   ownsMedia,
+  pinnedCopy,
   playbackCopy,
   storeMedia,
   type PlaybackCopy,

@@ -1,24 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
-import { DAY, idSchema, later } from '@railside/domain/core';
+import { DAY, idSchema, later, MINUTE } from '@railside/domain/core';
 import type { VideoShape } from '@railside/domain/media';
 import { photoKeysOf } from '@railside/domain/records';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
-import { defineJob, enqueue, schedule, unschedule, type Queue } from '../platform/jobs/jobs.ts';
+import {
+  defineJob,
+  enqueue,
+  schedule,
+  unschedule,
+  type Job,
+  type Queue,
+} from '../platform/jobs/jobs.ts';
 import type { RecordEdit } from '../records/events.ts';
+import { pendingClips } from './clips/tables.ts';
 import { media, type MediaRow } from './tables.ts';
 
 export const BLOB_CLEANUP: Queue = { name: 'blob-cleanup', slots: 2, forWorkers: true };
 
-/** Blobs go only after the transaction that forgot them has committed. */
-export const deleteBlob = defineJob({
+/** Blobs go only after the transaction that forgot them has committed, and any clip of them is cut. */
+export const deleteBlob: Job<{ blobKey: string }> = defineJob({
   kind: 'delete-blob',
   queue: BLOB_CLEANUP,
   payload: z.object({ blobKey: z.string() }),
-  run: (ctx, { blobKey }) => ctx.blobs.delete(blobKey),
+  async run(ctx, { blobKey }) {
+    const clips = await ctx.db.$count(pendingClips, eq(pendingClips.sourceBlobKey, blobKey));
+    if (clips === 0) await ctx.blobs.delete(blobKey);
+    else await enqueue(ctx, deleteBlob, [{ blobKey }], { dueAt: later(ctx.clock.now(), MINUTE) });
+  },
 });
 
 export type NewMedia = Pick<MediaRow, 'ownerId' | 'contentType'> &
@@ -137,4 +149,14 @@ export async function playbackCopy(ctx: Context, videoKey: string): Promise<Play
   if (!copy?.shape) return null;
   await ctx.db.update(media).set({ pinned: true }).where(eq(media.key, copy.key));
   return { key: copy.key, ...copy.shape };
+}
+
+/** One of a video's copies that has been kept for a critique. */
+export async function pinnedCopy(
+  ctx: Context,
+  videoKey: string,
+  key: string,
+): Promise<PlaybackCopy | null> {
+  const copy = await findMedia(ctx, key);
+  return copy?.rootKey === videoKey && copy.pinned && copy.shape ? { key, ...copy.shape } : null;
 }

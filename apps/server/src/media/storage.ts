@@ -5,6 +5,7 @@ import { BlobStoreFull } from '../platform/blobs/store.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { wallets } from '../wallet/tables.ts';
+import { pendingClips } from './clips/tables.ts';
 import { media, uploads } from './tables.ts';
 
 /** An upload that is idle for longer holds no space, so that opening some can't block others for days. */
@@ -13,17 +14,23 @@ const SPACE_HELD_FOR = HOUR;
 const isOpen = sql`${uploads.state} = 'uploading'`;
 const total = (bytes: SQLWrapper): SQL<number> => sql`coalesce(sum(${bytes}), 0)`.mapWith(Number);
 
-/** An account's files, with each open upload at its full size. A passing quick copy is left out. */
+/** An account's files, with each open upload and uncut clip at its full size. A passing quick copy is left out. */
 export async function storageUse(ctx: Context, ownerId: string): Promise<StorageUse> {
   const { db, config } = ctx;
   const stored = db
     .select({ bytes: total(media.sizeBytes) })
     .from(media)
     .where(and(eq(media.ownerId, ownerId), or(ne(media.kind, 'quick'), eq(media.pinned, true))));
+  const uncut = db
+    .select({ bytes: total(pendingClips.expectedBytes) })
+    .from(pendingClips)
+    .where(eq(pendingClips.ownerId, ownerId));
   // One statement, so that an upload that finishes meanwhile is counted once.
   const { usedBytes } = only(
     await db
-      .select({ usedBytes: sql`${total(uploads.sizeBytes)} + ${stored}`.mapWith(Number) })
+      .select({
+        usedBytes: sql`${total(uploads.sizeBytes)} + ${stored} + ${uncut}`.mapWith(Number),
+      })
       .from(uploads)
       .where(and(eq(uploads.ownerId, ownerId), isOpen)),
   );

@@ -4,7 +4,7 @@ import type { Route, RouteInput } from '@railside/domain/core';
 import { critiquesApi as critiques } from '@railside/domain/critiques';
 import { importsApi } from '@railside/domain/imports';
 import { demoLessonsApi, lessonsApi as lessons } from '@railside/domain/lessons';
-import { followApi, mediaApi, uploadsApi as uploads } from '@railside/domain/media';
+import { clipsApi, followApi, mediaApi, uploadsApi as uploads } from '@railside/domain/media';
 import { notificationsApi as notifications } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
 import { providersApi as providers } from '@railside/domain/providers';
@@ -172,6 +172,12 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ params: { id: w.unfilmedRideId }, body: { sizeBytes: 1 } }),
     'owner',
   ),
+  entry(
+    clipsApi.cut,
+    riders(404),
+    (w) => ({ params: { id: w.rideId }, body: { id: randomUUID(), startSec: 0, endSec: 2 } }),
+    'owner',
+  ),
   entry(uploads.status, users(404), ofUpload, 'owner'),
   entry(
     uploads.putChunk,
@@ -217,6 +223,7 @@ export const ACCESS_TABLE: Entry[] = [
     'coach',
   ),
   entry(critiques.open, providersOnly(404), inReview, 'coach'),
+  entry(critiques.holdCloseUp, providersOnly(404), inReview),
   entry(critiques.voice, providersOnly(404), inReview, 'coach'),
   entry(critiques.deleteVoice, providersOnly(404), ofSegment, 'coach'),
   entry(

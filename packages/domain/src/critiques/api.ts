@@ -5,6 +5,7 @@ import {
   critiqueDetailSchema,
   critiqueRequestSchema,
   critiqueSchema,
+  critiqueVideoSchema,
   declineSchema,
   deliveredNarrationSchema,
   deliverySchema,
@@ -110,6 +111,15 @@ export const critiquesApi = {
     access: 'provider',
     params: idParams,
     response: critiqueDetailSchema,
+  }),
+  holdCloseUp: route({
+    method: 'POST',
+    path: '/critiques/:id/close-up',
+    summary:
+      "Keep the ride's close-up as it now is, to record over. The delivery then names its key",
+    access: 'provider',
+    params: idParams,
+    response: critiqueVideoSchema,
   }),
   voice: route({
     method: 'GET',

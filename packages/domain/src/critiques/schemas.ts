@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema } from '../core/index.ts';
+import { closeUpSchema } from '../media/follow.ts';
 import { horseCardSchema } from '../records/index.ts';
 import {
   MAX_NARRATION_SEC,
@@ -61,6 +62,8 @@ export type HeldSegment = z.infer<typeof heldSegmentSchema>;
 export const deliverySchema = z.object({
   ...writeUpSchema.shape,
   ...narrationSchema.shape,
+  /** The close-up that it was recorded over. Left out, it is the copy that the studio opened on. */
+  videoKey: idSchema.optional(),
   /** The voice in order, with each segment's length by the clock that timed the events. */
   segments: z
     .array(voiceSegmentSchema)
@@ -113,6 +116,8 @@ export type Critique = z.infer<typeof critiqueSchema>;
 export const critiqueDetailSchema = critiqueSchema.extend({
   /** Null while it is being prepared, once it is deleted, and when the caller's access has ended. */
   video: critiqueVideoSchema.nullable(),
+  /** How the ride's close-up stands. Null until someone asks for one. */
+  closeUp: closeUpSchema.shape.state.nullable(),
   rideDeleted: z.boolean(),
   /** For the provider, while their access lasts. */
   horse: horseCardSchema.nullable(),

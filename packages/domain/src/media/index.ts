@@ -1,5 +1,6 @@
 export * from './api.ts';
 export * from './chunks.ts';
+export * from './clips.ts';
 export * from './containers.ts';
 export * from './follow.ts';
 export * from './limits.ts';

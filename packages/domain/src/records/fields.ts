@@ -7,6 +7,7 @@ import {
   instantSchema,
 } from '../core/index.ts';
 import { CRITIQUE_STATUSES } from '../critiques/status.ts';
+import { clipOriginSchema } from '../media/clips.ts';
 import { EXERCISES } from './exercises.ts';
 import { resultSchema } from './results.ts';
 
@@ -181,6 +182,8 @@ export const rideServerFieldsSchema = z.object({
   uploadedBytes: z.number().nullish(),
   /** Why `uploadState` is `failed`, as a refusal's code, or why an uploaded video doesn't play yet. */
   uploadFault: z.string().nullish(),
+  /** Set on a ride that was cut from another, which already counts the riding. */
+  clip: clipOriginSchema.optional(),
   playable: z.boolean().optional(),
   thumbnailKey: z.string().nullish(),
   /** Absent until a close-up has been asked for. `none` is a video that has been looked at and has none. */

@@ -56,7 +56,8 @@ export function workload(
   to: string,
   today: string,
 ): Workload {
-  const inPeriod = ridesBetween(rides, from, to);
+  // A clip is a part of a ride that is already counted.
+  const inPeriod = ridesBetween(rides, from, to).filter((ride) => !ride.clip);
   const minutesByType = { schooling: 0, lesson: 0, trail: 0, groundwork: 0, show: 0 };
   for (const ride of inPeriod) minutesByType[typeOfRide(ride)] += ride.minutes ?? 0;
   const feels = inPeriod.flatMap((ride) => ride.feel ?? []);

@@ -1,27 +1,23 @@
-import { isVideoFault, NOT_CONVERTED } from '@railside/domain/media';
+import { isVideoFault, NOT_CONVERTED, NOT_CUT } from '@railside/domain/media';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { uploadOf, useKeptVideo, useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
-import { formatClock } from '../../i18n/format';
 import { failureText } from '../../i18n/uploadText';
 import type { RideEntry } from '../../lib/journal/types';
 import { canRetry } from '../../lib/uploads/errors';
 import type { LocalVideo, UploadView } from '../../lib/uploads/types';
 import { useAppNavigation } from '../../navigation/routes';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 import { Card, GradientFrame } from '../layout/Card';
-import { Icon } from '../display/Icon';
 import { Column } from '../layout/Layout';
 import { Notice } from '../feedback/Notice';
 import { ProgressBar } from '../feedback/ProgressBar';
 import { LostVideoNotice } from '../records/SyncNotice';
 import { Text } from '../display/Text';
-import { Touchable } from '../controls/Touchable';
-import { RideThumbnail } from './RideThumbnail';
 import { UploadControls } from './UploadControls';
 import { UploadStatus } from './UploadStatus';
 import { VideoChooser } from './VideoChooser';
+import { VideoPoster } from './VideoPoster';
 
 interface FramedProps {
   ride: RideEntry;
@@ -32,27 +28,18 @@ interface FramedProps {
 /** The ride's poster, which opens the player, over whatever there is to say about it. */
 function Framed({ ride, video, children }: FramedProps): ReactElement {
   const { t } = useTranslation();
-  const { size } = useTheme();
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const seconds = video?.shape?.durationSec ?? ride.durationSec ?? 0;
-  const length = formatClock(Math.round(seconds));
   return (
     <GradientFrame flush>
       {(ride.playable || !!video?.shape) && (
-        <Touchable
-          aria-label={`${t('media.video.play')}, ${length}`}
-          style={styles.poster}
+        <VideoPoster
+          label={t('media.video.play')}
+          durationSec={video?.shape?.durationSec ?? ride.durationSec ?? 0}
+          thumbnailKey={ride.thumbnailKey}
+          video={video}
           onPress={() => navigation.navigate('RidePlayer', { rideId: ride.id })}
-        >
-          <RideThumbnail thumbnailKey={ride.thumbnailKey} video={video} />
-          <View style={styles.play}>
-            <Icon name="play" color="ink" size={size.iconLarge} />
-          </View>
-          <View style={styles.length}>
-            <Text variant="caption">{length}</Text>
-          </View>
-        </Touchable>
+        />
       )}
       {!!children && <Column style={styles.below}>{children}</Column>}
     </GradientFrame>
@@ -91,7 +78,7 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
       </Framed>
     );
   }
-  if (ride.videoKey ?? video) {
+  if ((ride.videoKey ?? video) || (ride.clip && ride.uploadState === 'queued')) {
     return (
       <Framed ride={ride} video={video}>
         <Text variant="row">{t('media.video.processing')}</Text>
@@ -107,6 +94,9 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
       {isVideoFault(fault) && (
         <Notice tone="fault" icon="alert-circle-outline" message={failureText(fault)} />
       )}
+      {fault === NOT_CUT && (
+        <Notice tone="fault" icon="alert-circle-outline" message={t('player.cut.failed')} />
+      )}
       {ride.uploadState === 'uploading' && (
         <Notice icon="cloud-upload-outline" message={t('media.video.elsewhere')} />
       )}
@@ -115,29 +105,6 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  poster: { aspectRatio: 16 / 9, backgroundColor: colors.panel },
-  // In a corner, because the horse is in the middle.
-  play: {
-    position: 'absolute',
-    left: space.gap,
-    bottom: space.gap,
-    width: size.button,
-    height: size.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingLeft: space.xs,
-    borderRadius: radius.round,
-    backgroundColor: colors.primary,
-  },
-  length: {
-    position: 'absolute',
-    right: space.gap,
-    bottom: space.gap,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xxs,
-    borderRadius: radius.sm,
-    backgroundColor: colors.overlay,
-  },
+const useStyles = makeStyles(({ space }) => ({
   below: { padding: space.card },
 }));

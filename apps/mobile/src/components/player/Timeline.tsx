@@ -1,5 +1,6 @@
 import { type Playhead } from '@railside/client/player';
 import { clamp } from '@railside/domain/core';
+import type { Span } from '@railside/domain/media';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useTranslation } from '../../i18n';
@@ -20,6 +21,8 @@ export interface TimelineMark {
 interface Props<Mark> {
   source: Playhead;
   marks?: readonly Mark[];
+  /** A part that is being chosen, shown in place of what has been played. */
+  span?: Span;
   /** A tap on a mark seeks to it, unless this is given. */
   onMarkPress?: (mark: Mark) => void;
 }
@@ -41,6 +44,7 @@ const Marks = memo(function Marks({ marks, pointsPerSec }: MarksProps): ReactEle
 export function Timeline<Mark extends TimelineMark>({
   source,
   marks,
+  span,
   onMarkPress = ({ sec }) => source.seek(sec),
 }: Props<Mark>): ReactElement {
   const { t } = useTranslation();
@@ -105,7 +109,19 @@ export function Timeline<Mark extends TimelineMark>({
         onResponderTerminate={() => source.seek(source.state.get().positionSec)}
       >
         <View style={styles.track}>
-          <View style={[styles.played, { width: x }]} />
+          {span ? (
+            <View
+              style={[
+                styles.span,
+                {
+                  left: span.startSec * pointsPerSec,
+                  width: (span.endSec - span.startSec) * pointsPerSec,
+                },
+              ]}
+            />
+          ) : (
+            <View style={[styles.played, { width: x }]} />
+          )}
           {marks && <Marks marks={marks} pointsPerSec={pointsPerSec} />}
           <View style={[styles.thumb, { left: x }]} />
         </View>
@@ -128,6 +144,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     pointerEvents: 'none',
   },
   played: { height: size.bar, borderRadius: radius.round, backgroundColor: colors.accent },
+  span: {
+    position: 'absolute',
+    minWidth: size.bar,
+    height: size.icon,
+    borderRadius: space.xs,
+    backgroundColor: colors.primary,
+  },
   mark: {
     position: 'absolute',
     width: size.mark,

@@ -1,4 +1,5 @@
 import type { Playhead } from '@railside/client/player';
+import { MAX_VIDEO_SECONDS, VIDEO_SLACK_SECONDS } from '@railside/domain/media';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
@@ -6,13 +7,17 @@ import { formatNumber } from '../../i18n/format';
 import { PLAYBACK_RATES, type RidePlayer } from '../../lib/player/ridePlayer';
 import { makeStyles } from '../../theme';
 import { IconButton } from '../controls/Button';
+import type { IconName } from '../display/Icon';
 import { Row } from '../layout/Layout';
 import { Text } from '../display/Text';
 import { Touchable } from '../controls/Touchable';
 import { useEngineState } from './hooks';
 
+export const SKIP_SEC = 10;
+
 interface Step {
   label: string;
+  icon?: IconName;
   onPress: () => void;
 }
 
@@ -75,20 +80,52 @@ function SpeedButton({ player }: { player: Steppable }): ReactElement {
   );
 }
 
-/** Slow motion, frame step and play. Children go at the far end: the full-screen button. */
-export function Transport({
-  player,
-  children,
-}: {
-  player: Steppable;
-  children?: ReactNode;
-}): ReactElement {
+export type Steps = Pick<BarProps, 'back' | 'forward'>;
+
+export function skip(player: Playhead, seconds: number): void {
+  player.seek(Math.max(0, player.state.get().positionSec + seconds));
+}
+
+/** By frames. A long video's timeline is too coarse for a finger, so while it plays these skip seconds. */
+function useSteps(player: Steppable): Steps {
   const { t } = useTranslation();
+  const long = player.durationSec > MAX_VIDEO_SECONDS + VIDEO_SLACK_SECONDS;
+  const skips = useEngineState(player.state, ({ playing }) => long && playing);
+  if (!skips) {
+    return {
+      back: { label: t('player.previousFrame'), onPress: () => player.step(-1) },
+      forward: { label: t('player.nextFrame'), onPress: () => player.step(1) },
+    };
+  }
+  const seconds = SKIP_SEC;
+  return {
+    back: {
+      icon: 'play-back-outline',
+      label: t('player.skipBack', { seconds }),
+      onPress: () => skip(player, -seconds),
+    },
+    forward: {
+      icon: 'play-forward-outline',
+      label: t('player.skipOn', { seconds }),
+      onPress: () => skip(player, seconds),
+    },
+  };
+}
+
+interface TransportProps {
+  player: Steppable;
+  /** In place of the usual steps back and forward. */
+  steps?: Steps;
+  children?: ReactNode;
+}
+
+/** Slow motion, frame step and play. Children go at the far end: the full-screen button. */
+export function Transport({ player, steps, children }: TransportProps): ReactElement {
+  const usual = useSteps(player);
   return (
     <TransportBar
       source={player}
-      back={{ label: t('player.previousFrame'), onPress: () => player.step(-1) }}
-      forward={{ label: t('player.nextFrame'), onPress: () => player.step(1) }}
+      {...(steps ?? usual)}
       leading={<SpeedButton player={player} />}
       trailing={children}
     />

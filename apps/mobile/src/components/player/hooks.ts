@@ -2,7 +2,7 @@ import { systemTimers, type Footage, type MediaLink, type Playhead } from '@rail
 import type { Readable } from '@railside/client/state';
 import { SECOND } from '@railside/domain/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { mediaLink } from '../../api/media';
 import { createVideoDevice } from '../../device/media/media';
@@ -35,8 +35,8 @@ export function useKeptWaiting(playhead: Playhead): boolean {
   return waiting && long;
 }
 
-export function linkTo(key: string): MediaLink {
-  return async () => (await mediaLink(key)).url;
+export function linkTo(key: string, copy?: 'close'): MediaLink {
+  return async () => (await mediaLink(key, copy)).url;
 }
 
 /** Calls `leave` when another screen covers this one, or the app leaves the foreground. */
@@ -60,10 +60,13 @@ export function usePlayheadLife(playhead: Playhead & { release(): void }): void 
 /** A player that `VideoSurface` can show. */
 export type Pictured<Player> = Player & Pick<VideoDevice, 'Picture'>;
 
-/** `uri` plays a file on this device in place of the server's `key`. */
+/**
+ * `uri` plays a file on this device in place of the server's `key`. A change of `close` moves the
+ * same player between the video and its close-up.
+ */
 export function useRidePlayer(
   { key, uri, fps, durationSec }: Footage & { key: string; uri?: string },
-  { muted = false }: { muted?: boolean } = {},
+  { muted = false, close = false }: { muted?: boolean; close?: boolean } = {},
 ): Pictured<RidePlayer> {
   const player = useMemo(() => {
     const device = createVideoDevice({ muted, fps });
@@ -71,6 +74,12 @@ export function useRidePlayer(
     const engine = new RidePlayer(device, link, { fps, durationSec }, systemTimers);
     return Object.assign(engine, { Picture: device.Picture });
   }, [key, uri, fps, durationSec, muted]);
+  const playing = useRef({ player, close: false });
+  useEffect(() => {
+    const showsClose = playing.current.player === player && playing.current.close;
+    if (close !== showsClose) player.switchTo(linkTo(key, close ? 'close' : undefined));
+    playing.current = { player, close };
+  }, [player, key, close]);
   usePlayheadLife(player);
   return player;
 }

@@ -178,6 +178,8 @@ export const critiques = {
     critique_started: "The provider has started on it, so it can't be withdrawn.",
     already_requested: 'This provider already has this ride',
     critique_status: "This critique isn't open for that.",
+    cut_first: 'A critique takes a part of a replay, up to 10 minutes long. Cut that part first.',
+    no_close_up: "This ride's close-up isn't ready.",
     ride_not_uploaded: "This ride's video hasn't finished uploading.",
     video_not_ready: "The video isn't ready to play yet. It will appear here once it is.",
     voice_missing: "Some of the voice didn't arrive. Send it again.",

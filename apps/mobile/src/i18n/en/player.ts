@@ -10,5 +10,77 @@ export const player = {
   exitFullScreen: 'Exit full screen',
   loading: 'Loading the video',
   failed: "The video didn't load",
-  errors: {},
+  skipBack: 'Back {{seconds}} seconds',
+  skipOn: 'Forward {{seconds}} seconds',
+  closeUp: {
+    view: 'View',
+    wide: 'Wide',
+    close: 'Close-up',
+    make: 'Make a close-up',
+    making: 'Making a close-up',
+    pending:
+      'Looking for the horse, to make a close-up. It can take a while, and carries on if you leave.',
+    none: {
+      not_needed:
+        'No close-up: the horse is already large in the picture, or could not be followed.',
+      storage_full: "No close-up: the rider's storage is full.",
+      failed: "The close-up couldn't be made.",
+    },
+    noneShort: 'No close-up',
+    choose: 'Choose the horse to follow',
+    tap: 'Tap your horse',
+    tapHint:
+      'Find a moment when it is moving, away from the others. The close-up is then made again.',
+    follow: 'Follow this horse',
+  },
+  replay: {
+    title: 'Replay',
+    watch: 'Watch the replay',
+    highlights: 'Highlights · {{length}}',
+    highlight: 'Highlight {{number}} of {{total}}',
+    previous: 'Previous highlight',
+    next: 'Next highlight',
+    marks: 'Marked moments',
+    notRecorded: 'Not in the replay',
+    editNote: 'Edit the note at {{time}}',
+    until: 'You can watch this until {{date}}.',
+    states: {
+      none: 'This lesson has no replay',
+      recording: 'The replay will be here once the lesson is over',
+      preparing: 'Preparing the replay',
+      deleted: 'The replay has been deleted',
+      closed: 'Your access to the replay has ended',
+    },
+    delete: 'Delete the replay',
+    deleteTitle: 'Delete this replay?',
+    deleteMessage:
+      'The video goes for good, for your coach too. The ride, its notes and any parts that you have cut stay.',
+  },
+  span: {
+    startSec: {
+      name: 'Start',
+      here: 'Start here',
+      earlier: 'Start {{seconds}} seconds earlier',
+      later: 'Start {{seconds}} seconds later',
+    },
+    endSec: {
+      name: 'End',
+      here: 'End here',
+      earlier: 'End {{seconds}} seconds earlier',
+      later: 'End {{seconds}} seconds later',
+    },
+    here: 'Here',
+    length: '{{length}} long, of up to {{limit}}',
+    preview: 'Play this part',
+  },
+  cut: {
+    action: 'Cut a part',
+    forCritique: 'Cut a part for a critique',
+    save: 'Save as a ride',
+    cutting: 'Your part is being cut. It will appear here in a moment.',
+    failed: "This part couldn't be cut. Delete this ride, and cut it again.",
+  },
+  errors: {
+    clip_too_short: 'Choose at least {{limit}} seconds of the video.',
+  },
 };

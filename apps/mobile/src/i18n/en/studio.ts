@@ -12,6 +12,7 @@ export const studio = {
     pan: 'Move the picture',
     pad: 'The ride. Drag to move it.',
   },
+  copyHint: 'Choose before you record. The rider sees the critique in the same view.',
   record: 'Record voice',
   pauseVoice: 'Pause voice',
   resumeVoice: 'Resume voice',

@@ -180,6 +180,9 @@ export const critiques: typeof english = {
     critique_started: 'El profesional ya lo empezó, así que no se puede retirar.',
     already_requested: 'Este profesional ya tiene esta monta',
     critique_status: 'Este análisis no está abierto para eso.',
+    cut_first:
+      'Un análisis cubre una parte de la repetición, de hasta 10 minutos. Recórtala primero.',
+    no_close_up: 'El primer plano de esta monta no está listo.',
     ride_not_uploaded: 'El video de esta monta no ha terminado de subirse.',
     video_not_ready: 'El video aún no está listo. Aparecerá aquí cuando lo esté.',
     voice_missing: 'Parte de la voz no llegó. Envíalo de nuevo.',

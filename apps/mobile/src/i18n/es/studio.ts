@@ -14,6 +14,7 @@ export const studio: typeof english = {
     pan: 'Mover la imagen',
     pad: 'La monta. Arrastra para moverla.',
   },
+  copyHint: 'Elige antes de grabar. El jinete verá el análisis con la misma vista.',
   record: 'Grabar voz',
   pauseVoice: 'Pausar voz',
   resumeVoice: 'Reanudar voz',

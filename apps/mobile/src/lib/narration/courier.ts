@@ -89,7 +89,11 @@ export class Courier {
     await this.draft.saveSend({
       offered: { summary: writeUp.summary, version: draftVersion(state) },
     });
-    return this.line.deliver({ ...writeUp, ...finishTake(state.take) });
+    return this.line.deliver({
+      ...writeUp,
+      ...finishTake(state.take),
+      videoKey: state.closeUp?.key,
+    });
   }
 
   private async sendVoice(onConnected?: () => void): Promise<void> {

@@ -154,3 +154,21 @@ it('is saved only once every write has worked, and catches up after a failure', 
 it('cuts too seldom for an hour to reach the limit on segments', () => {
   expect(3600 / SEGMENT_SEC).toBeLessThan(MAX_VOICE_SEGMENTS / 2);
 });
+
+it('changes to the close-up only until there is voice, and stays on it after Start over', async () => {
+  const closeUp = { key: 'close', width: 1280, height: 720, fps: 30, durationSec: 120 };
+  const { draft, files, draw } = await openStudio();
+  draw();
+  await draft.chooseCopy(closeUp, 12.017);
+
+  const studio = await openStudio(files);
+  expect([studio.player.position(), studio.narrator.state.get().take.onScreen]).toEqual([
+    expect.closeTo(12.017),
+    [],
+  ]);
+  await studio.speak(2);
+  await studio.draft.chooseCopy(null, 0);
+  expect(recordedSec(await studio.onDisk())).toBe(2);
+  await studio.draft.discardTake();
+  expect((await Draft.open(files)).state.get().closeUp).toEqual(closeUp);
+});

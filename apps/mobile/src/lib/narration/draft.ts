@@ -1,6 +1,11 @@
 import { Store } from '@railside/client/state';
 import type { RefusalDetails } from '@railside/domain/core';
-import { MAX_HOMEWORK_LENGTH, writeUpSchema, type VoiceSegment } from '@railside/domain/critiques';
+import {
+  MAX_HOMEWORK_LENGTH,
+  writeUpSchema,
+  type CritiqueVideo,
+  type VoiceSegment,
+} from '@railside/domain/critiques';
 import pLimit from 'p-limit';
 import { writtenLines } from '../forms/writtenLines';
 import type { DraftFiles } from './ports';
@@ -42,6 +47,8 @@ export interface Send {
 }
 
 interface Contents {
+  /** The close-up that the take is recorded over, in place of the critique's own video. */
+  closeUp: CritiqueVideo | null;
   take: Take;
   /** The segment that the recorder is still writing, which the take does not list yet. */
   recording: VoiceSegment | null;
@@ -49,10 +56,14 @@ interface Contents {
   send: Send | null;
 }
 
-/** One file each, written in this order: `recording` moves on only once the take has its segment. */
-const PARTS = ['take', 'recording', 'notes', 'send'] as const;
+/**
+ * One file each, written in this order: no voice is saved before the copy that it is over, and
+ * `recording` moves on only once the take has its segment.
+ */
+const PARTS = ['closeUp', 'take', 'recording', 'notes', 'send'] as const;
 
 const EMPTY: Contents = {
+  closeUp: null,
   take: EMPTY_TAKE,
   recording: null,
   notes: { summary: '', homework: [] },
@@ -121,6 +132,19 @@ export class Draft {
   /** For a change that the narrator did not make. */
   replaceTake(take: Take): Promise<void> {
     return this.save({ take, loss: null, edition: this.state.get().edition + 1 });
+  }
+
+  /** Changes the copy to record over, until there is voice. Drawings would be off their spot, so they go. */
+  async chooseCopy(closeUp: CritiqueVideo | null, rideSec: number): Promise<void> {
+    const { take, recording, edition } = this.state.get();
+    if (recording || take.segments.length > 0) return;
+    const playback = [{ t: 0, rideSec, rate: 0 }];
+    await this.save({
+      closeUp,
+      take: { ...EMPTY_TAKE, playback },
+      loss: null,
+      edition: edition + 1,
+    });
   }
 
   saveNotes(notes: DraftNotes): Promise<void> {

@@ -10,6 +10,7 @@ import {
   type PlayheadState,
   type Timers,
 } from '@railside/client/player';
+import type { Span } from '@railside/domain/media';
 import { Store } from '@railside/client/state';
 
 export const PLAYBACK_RATES = [1, 0.5, 0.25] as const;
@@ -19,6 +20,8 @@ const SCRUB_INTERVAL = 120;
 
 export interface RidePlayerState extends PlayheadState {
   rate: number;
+  /** Which of the spans given to `playSpans` it is in. */
+  spanIndex?: number;
 }
 
 /** What is on the screen: a ride time, and how fast it is moving. */
@@ -42,6 +45,7 @@ export class RidePlayer implements Playhead {
   private readonly ticker: Ticker;
   /** Null while the picture runs. */
   private frozenAt: number | null = null;
+  private spans: readonly Span[] = [];
   private drag: { sec: number; followedAt: number } | null = null;
 
   constructor(device: MediaDevice, link: MediaLink, footage: Footage, timers: Timers) {
@@ -79,6 +83,22 @@ export class RidePlayer implements Playhead {
     this.drag = null;
     this.freeze(sec);
     if (this.state.get().playing) this.run();
+    this.publish({ spanIndex: undefined });
+  }
+
+  /** Plays each span in turn from the one at `index`, and stops after the last. A seek ends that. */
+  playSpans(spans: readonly Span[], index = 0): void {
+    const span = spans[index];
+    if (!span) return;
+    this.spans = spans;
+    this.seek(span.startSec);
+    this.run();
+    this.publish({ playing: true, spanIndex: index });
+  }
+
+  /** Carries on in another copy of the same ride, at the same place and speed. */
+  switchTo(link: MediaLink): void {
+    this.media.switchTo(link, this.position());
     this.publish();
   }
 
@@ -86,7 +106,7 @@ export class RidePlayer implements Playhead {
     if (!this.drag) this.media.setScrubbing(true);
     this.drag = { sec, followedAt: this.drag?.followedAt ?? -Infinity };
     this.followDrag();
-    this.publish();
+    this.publish({ spanIndex: undefined });
   }
 
   step(frames: number): void {
@@ -129,9 +149,19 @@ export class RidePlayer implements Playhead {
     this.freeze(this.drag.sec);
   }
 
+  private followSpans(): void {
+    const { playing, spanIndex: index } = this.state.get();
+    if (!playing || index === undefined) return;
+    if (!this.media.ended && this.position() < (this.spans[index]?.endSec ?? 0)) return;
+    if (index + 1 < this.spans.length) return this.playSpans(this.spans, index + 1);
+    this.pause();
+    this.publish({ spanIndex: undefined });
+  }
+
   private tick(): boolean {
     this.media.poll();
     this.followDrag();
+    this.followSpans();
     if (this.frozenAt === null && this.media.ended) {
       this.freeze(this.durationSec);
       this.publish({ playing: false });

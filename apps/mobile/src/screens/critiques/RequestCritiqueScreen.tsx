@@ -21,7 +21,15 @@ function Request({ start }: { start: RequestStart }): ReactElement {
 }
 
 /** Takes a critique's ride and questions to a provider who has not already turned them down. */
-function RequestInstead({ id, rideId }: { id: string; rideId: string }): ReactElement {
+function RequestInstead({
+  id,
+  rideId,
+  clipId,
+}: {
+  id: string;
+  rideId: string;
+  clipId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const ended = useCritique(id);
   const others = useCritiques({ rideId }).data ?? [];
@@ -37,11 +45,11 @@ function RequestInstead({ id, rideId }: { id: string; rideId: string }): ReactEl
     return ending === 'declined' || ending === 'handed_back';
   });
   const passedOver = [ended.data, ...refused].map(({ providerId }) => providerId);
-  return <Request start={{ rideId, questions: ended.data.questions, passedOver }} />;
+  return <Request start={{ rideId, clipId, questions: ended.data.questions, passedOver }} />;
 }
 
 export function RequestCritiqueScreen({ route }: ScreenProps<'RequestCritique'>): ReactElement {
-  const { providerId, rideId, insteadOf } = route.params ?? {};
-  if (insteadOf && rideId) return <RequestInstead id={insteadOf} rideId={rideId} />;
-  return <Request start={{ providerId, rideId, questions: '', passedOver: [] }} />;
+  const { providerId, rideId, insteadOf, clipId } = route.params ?? {};
+  if (insteadOf && rideId) return <RequestInstead id={insteadOf} rideId={rideId} clipId={clipId} />;
+  return <Request start={{ providerId, rideId, clipId, questions: '', passedOver: [] }} />;
 }

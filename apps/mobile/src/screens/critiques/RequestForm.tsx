@@ -3,7 +3,8 @@ import {
   critiquesApi,
   MAX_QUESTIONS_LENGTH,
 } from '@railside/domain/critiques';
-import { useMemo, type ReactElement } from 'react';
+import { mustBeCut } from '@railside/domain/media';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { hasCode } from '../../api/client';
@@ -33,7 +34,7 @@ import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { ProviderPicker, RidePicker } from './pickers';
 
-/** An empty `rideId` stands for the newest ride. */
+/** An empty `rideId` stands for the newest ride that can be sent whole. */
 const formSchema = critiqueRequestSchema.pick({ questions: true }).extend({ rideId: z.string() });
 
 function Cost({ price, available }: { price: number; available?: number }): ReactElement {
@@ -109,10 +110,27 @@ function OpenRequest({ critiqueId, questions, onLeave }: OpenRequestProps): Reac
   );
 }
 
+/** Stands in for Send while the chosen ride is a replay. */
+function CutFirst({ rideId }: { rideId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Notice icon="cut-outline" message={t('critiques.errors.cut_first')} />
+      <Button
+        label={t('player.cut.action')}
+        onPress={() => navigation.navigate('CutRide', { rideId })}
+      />
+    </>
+  );
+}
+
 /** What the form was opened with. */
 export interface RequestStart {
   providerId?: string;
   rideId?: string;
+  /** A part that has been cut since, which takes the place of the ride that was chosen. */
+  clipId?: string;
   questions: string;
   /** The ids of providers who are not offered. */
   passedOver: readonly string[];
@@ -137,7 +155,13 @@ export function RequestForm({ start, providerId, onProvider }: FormProps): React
   const form = useZodForm(formSchema, { rideId: start.rideId ?? '', questions: start.questions });
   const [rideId, typed] = useWatch({ control: form.control, name: ['rideId', 'questions'] });
   const chosen = allRides.find(({ id }) => id === rideId);
-  const ride = rideId ? rides.find(({ id }) => id === rideId) : rides[0];
+  const ride = rideId
+    ? rides.find(({ id }) => id === rideId)
+    : (rides.find((each) => !mustBeCut(each)) ?? rides[0]);
+  const { clipId } = start;
+  useEffect(() => {
+    if (clipId) form.setValue('rideId', clipId, { shouldDirty: true });
+  }, [form, clipId]);
   const draft = useFormDraft(`critique-request/${start.rideId ?? start.providerId ?? ''}`, form);
   const guard = useDiscardGuard(form.formState.isDirty, draft);
   function leaveFor(critiqueId: string): void {
@@ -185,6 +209,8 @@ export function RequestForm({ start, providerId, onProvider }: FormProps): React
   const alreadyOpen = send.isPending || send.isSuccess ? undefined : open;
   const footer = alreadyOpen ? (
     <OpenRequest critiqueId={alreadyOpen.id} questions={typed?.trim() ?? ''} onLeave={leaveFor} />
+  ) : ride && mustBeCut(ride) ? (
+    <CutFirst rideId={ride.id} />
   ) : (
     sending
   );
@@ -203,6 +229,8 @@ export function RequestForm({ start, providerId, onProvider }: FormProps): React
             value={ride}
             onChange={(id) => form.setValue('rideId', id, { shouldDirty: true })}
           />
+        ) : chosen?.clip && isOnItsWay(chosen) ? (
+          <Notice icon="cut-outline" message={t('player.cut.cutting')} />
         ) : (
           <NoRides uploading={allRides.some(isOnItsWay)} />
         )}

@@ -2,7 +2,15 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useHorse } from '../../api/journal';
 import { Column, GradientFrame, IconButton, Row, Text } from '../../components';
-import { Timeline, Transport, useRidePlayer, type Pictured } from '../../components/player';
+import {
+  Timeline,
+  Transport,
+  useRidePlayer,
+  useViewChoice,
+  ViewPill,
+  type Pictured,
+  type RideViewChoice,
+} from '../../components/player';
 import { usePlayheadLife } from '../../components/player/hooks';
 import { useTranslation } from '../../i18n';
 import { formatDay, joinDetails } from '../../i18n/format';
@@ -11,7 +19,7 @@ import { RidePair } from '../../lib/player/ridePair';
 import type { RidePlayer } from '../../lib/player/ridePlayer';
 import { makeStyles, useTheme } from '../../theme';
 import { useBookmarkMarks } from './Bookmarks';
-import type { RideFootage } from './WithFootage';
+import { closeUpOf, type RideFootage } from './WithFootage';
 import { ZoomableVideo } from './ZoomableVideo';
 
 export interface Shown {
@@ -22,6 +30,7 @@ export interface Shown {
 interface SideProps extends Shown {
   name: string;
   pair: RidePair;
+  view: RideViewChoice;
   player: Pictured<RidePlayer>;
 }
 
@@ -40,7 +49,7 @@ function useNames(first: RideEntry, second: RideEntry): [string, string] {
   return (first.createdAt ?? '') <= (second.createdAt ?? '') ? [earlier, later] : [later, earlier];
 }
 
-function Side({ ride, footage, name, pair, player }: SideProps): ReactElement {
+function Side({ ride, footage, name, pair, view, player }: SideProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const marks = useBookmarkMarks(ride.id);
@@ -48,7 +57,9 @@ function Side({ ride, footage, name, pair, player }: SideProps): ReactElement {
   return (
     <View role="group" aria-label={name} style={styles.side}>
       <View style={styles.picture}>
-        <ZoomableVideo player={player} video={footage} />
+        <ZoomableVideo player={player} video={footage}>
+          <ViewPill view={view} />
+        </ZoomableVideo>
         <View style={styles.name}>
           <Text variant="caption" numberOfLines={1}>
             {name}
@@ -82,8 +93,10 @@ export function SideBySide({ first, second }: { first: Shown; second: Shown }): 
   const { space } = useTheme();
   const { width, height } = useWindowDimensions();
   const styles = useStyles();
-  const one = useRidePlayer(first.footage, { muted: true });
-  const other = useRidePlayer(second.footage, { muted: true });
+  const view = useViewChoice(first.ride.id, closeUpOf(first.ride));
+  const otherView = useViewChoice(second.ride.id, closeUpOf(second.ride));
+  const one = useRidePlayer(first.footage, { muted: true, close: view.close });
+  const other = useRidePlayer(second.footage, { muted: true, close: otherView.close });
   const pair = useMemo(() => new RidePair([one, other]), [one, other]);
   usePlayheadLife(pair);
   const names = useNames(first.ride, second.ride);
@@ -92,8 +105,8 @@ export function SideBySide({ first, second }: { first: Shown; second: Shown }): 
     <Column grow gap="sm" style={{ padding: wide ? space.sm : space.gap }}>
       <GradientFrame flush style={styles.frame} contentStyle={styles.inside}>
         <View style={[styles.sides, wide && styles.abreast]}>
-          <Side {...first} name={names[0]} pair={pair} player={one} />
-          <Side {...second} name={names[1]} pair={pair} player={other} />
+          <Side {...first} name={names[0]} pair={pair} view={view} player={one} />
+          <Side {...second} name={names[1]} pair={pair} view={otherView} player={other} />
         </View>
         <View style={styles.transport}>
           <Transport player={pair}>

@@ -2,6 +2,7 @@ import type { VideoShape } from '@railside/domain/media';
 import type { ReactNode } from 'react';
 import { useLocalVideo, useVideoLink } from '../../api/media';
 import { EmptyState, LoadingState, QueryView } from '../../components';
+import type { KnownCloseUp } from '../../components/player';
 import { useKeptVideo } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import type { RideEntry } from '../../lib/journal/types';
@@ -10,6 +11,22 @@ import type { RideEntry } from '../../lib/journal/types';
 export interface RideFootage extends VideoShape {
   key: string;
   uri?: string;
+}
+
+export function closeUpOf({ playable, closeUp }: RideEntry): KnownCloseUp {
+  return playable ? (closeUp ?? 'unasked') : 'unavailable';
+}
+
+/** Finds the shape of a video on the server. */
+export function WithServerFootage({
+  videoKey: key,
+  children,
+}: Pick<Props, 'children'> & { videoKey: string }): ReactNode {
+  return (
+    <QueryView query={useVideoLink(key)}>
+      {({ video: shape }) => shape && children({ ...shape, key })}
+    </QueryView>
+  );
 }
 
 interface Props {
@@ -23,15 +40,8 @@ export function WithFootage({ ride, children }: Props): ReactNode {
   const video = useKeptVideo(ride.id);
   const key = ride.playable ? ride.videoKey : null;
   const local = useLocalVideo(key ? undefined : video);
-  const link = useVideoLink(key);
 
-  if (key) {
-    return (
-      <QueryView query={link}>
-        {({ video: shape }) => shape && children({ ...shape, key })}
-      </QueryView>
-    );
-  }
+  if (key) return <WithServerFootage videoKey={key}>{children}</WithServerFootage>;
   if (local.data) return children({ ...local.data.shape, key: ride.id, uri: local.data.uri });
   if (local.isLoading) return <LoadingState />;
   const state = video || ride.videoKey ? 'notYet' : 'none';

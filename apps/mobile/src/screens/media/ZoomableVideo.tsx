@@ -1,6 +1,6 @@
 import type { Playhead } from '@railside/client/player';
 import type { Size } from '@railside/domain/critiques';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { useEngineState, VideoSurface, type Pictured } from '../../components/player';
@@ -13,10 +13,12 @@ import { makeStyles, useTheme } from '../../theme';
 interface Props {
   player: Pictured<Playhead>;
   video: Size;
+  /** Drawn over the picture, and not magnified. */
+  children?: ReactNode;
 }
 
 /** A picture that magnifies by a pinch or a button, and then follows a finger. */
-export function ZoomableVideo({ player, video }: Props): ReactElement {
+export function ZoomableVideo({ player, video, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { size } = useTheme();
   const styles = useStyles();
@@ -77,6 +79,7 @@ export function ZoomableVideo({ player, video }: Props): ReactElement {
             {label}
           </Text>
         </Touchable>
+        {children}
       </VideoSurface>
     </View>
   );

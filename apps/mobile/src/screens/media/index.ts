@@ -1,7 +1,9 @@
 import type { Area } from '../../navigation/routes';
 import { withJournal } from '../records/gates';
 import { CompareRidesScreen } from './CompareRidesScreen';
+import { CutRideScreen } from './CutRideScreen';
 import { RecordRideScreen } from './RecordRideScreen';
+import { ReplayScreen } from './ReplayScreen';
 import { RidePlayerScreen } from './RidePlayerScreen';
 
 /** A drag along a timeline must not swipe the screen away. */
@@ -11,6 +13,8 @@ export const mediaArea: Area = {
   screens: {
     RidePlayer: { component: withJournal(RidePlayerScreen), only: 'rider', options },
     CompareRides: { component: withJournal(CompareRidesScreen), only: 'rider', options },
+    CutRide: { component: withJournal(CutRideScreen), only: 'rider', options },
+    Replay: { component: ReplayScreen, only: 'provider', options },
     RecordRide: { component: RecordRideScreen, only: 'rider', options: { gestureEnabled: false } },
   },
 };

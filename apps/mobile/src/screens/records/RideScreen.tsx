@@ -1,4 +1,5 @@
 import { isOpenCritique } from '@railside/domain/critiques';
+import { mustBeCut } from '@railside/domain/media';
 import { typeOfRide } from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { useHorse, useRide } from '../../api/journal';
@@ -26,6 +27,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { MissingRecord } from './gates';
 import { DeleteButton } from './RecordForm';
 import { RideFigures, RideWork } from './ride/RideFacts';
+import { DeleteReplay, RideMarks } from './ride/RideReplay';
 import { useDeletionWarning } from './useDeletionWarning';
 
 function Coaching({ ride }: { ride: RideEntry }): ReactElement {
@@ -72,6 +74,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
   const edit = (): void => navigation.navigate('RideForm', { rideId });
   const [title, type] = [rideTitle(ride), rideTypeName(typeOfRide(ride))];
   const underCritique = isUnderCritique(ride);
+  const inParts = mustBeCut(ride);
   return (
     <Screen
       title={horseLabel(ride.horseId, horse)}
@@ -82,8 +85,8 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
         !ride.uploadFault &&
         !underCritique && (
           <Button
-            label={t('records.ride.requestCritique')}
-            onPress={() => navigation.navigate('RequestCritique', { rideId })}
+            label={t(inParts ? 'player.cut.forCritique' : 'records.ride.requestCritique')}
+            onPress={() => navigation.navigate(inParts ? 'CutRide' : 'RequestCritique', { rideId })}
           />
         )
       }
@@ -98,6 +101,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
       </Column>
       <KeptTextNotice entry={ride} />
       <RideVideoPanel ride={ride} />
+      <RideMarks ride={ride} />
       <Coaching ride={ride} />
       <RideFigures ride={ride} />
       {ride.note ? (
@@ -114,6 +118,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
       )}
       <RideWork ride={ride} />
       <Column grow justify="flex-end">
+        <DeleteReplay ride={ride} />
         {underCritique ? (
           <Text variant="detail" color="secondary" center>
             {t('sync.errors.ride_in_use')}

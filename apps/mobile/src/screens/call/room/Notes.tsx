@@ -3,9 +3,9 @@ import { LESSON_LIMITS, NOTE_KINDS, noteTime, type NoteKind } from '@railside/do
 import { useEffect, useState, type ReactElement } from 'react';
 import { useLessonNotes } from '../../../api/lessonNotes';
 import { Icon, Row, Text, Touchable, type IconName } from '../../../components';
+import { NOTE_COLORS } from '../../../components/replays/marks';
 import { useTranslation } from '../../../i18n';
 import { makeStyles, useTheme } from '../../../theme';
-import { NOTE_COLORS } from '../../lessons/lesson/Notes';
 import { Labelled } from './Labelled';
 import { useEditNote } from './NoteEditor';
 

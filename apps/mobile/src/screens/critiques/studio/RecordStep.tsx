@@ -23,6 +23,7 @@ import { framingOf } from '../../../lib/narration/take';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { Passage } from '../parts';
+import { CopyChoice } from './CopyChoice';
 import { PenBar, type Pen } from './PenBar';
 import type { StudioWork } from './StudioGate';
 import { StudioPicture, zoomShortcuts } from './StudioPicture';
@@ -111,6 +112,7 @@ export function RecordStep({
   const status = <VoiceStatus critiqueId={critique.id} narrator={narrator} draft={draft} />;
   const brief = (
     <>
+      <CopyChoice {...{ critique, draft, narrator, player }} />
       <Passage title={t('critiques.riderAsks')} text={critique.questions} />
       {critique.horse && <HorseCard card={critique.horse} />}
       <StartOver narrator={narrator} draft={draft} />

@@ -8,6 +8,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useCritique, useCritiqueAction } from '../../../api/critiques';
 import { EmptyState, ErrorState, LoadingState, QueryView, Screen } from '../../../components';
+import { useEngineState } from '../../../components/player';
 import { useInk } from '../../../components/critiques/useInk';
 import type { Ink } from '../../../components/critiques/loadInk';
 import { useTranslation } from '../../../i18n';
@@ -17,6 +18,7 @@ import { useHeldDraft } from './useHeldDraft';
 
 export interface StudioWork extends HeldDraft {
   critique: CritiqueDetail;
+  /** The copy that the draft is recorded over. */
   video: CritiqueVideo;
   ink: Ink;
 }
@@ -24,6 +26,14 @@ export interface StudioWork extends HeldDraft {
 interface Props {
   critiqueId: string;
   children: (work: StudioWork) => ReactElement;
+}
+
+function OverDraftCopy({
+  work,
+  children,
+}: Pick<Props, 'children'> & { work: StudioWork }): ReactElement {
+  const closeUp = useEngineState(work.draft.state, (state) => state.closeUp);
+  return children({ ...work, video: closeUp ?? work.video });
 }
 
 /** Shows one of the studio's screens once it has all that it needs, and for as long as the work is open. */
@@ -51,7 +61,9 @@ export function StudioGate({ critiqueId, children }: Props): ReactElement {
   }, [leaves, navigation, critiqueId]);
 
   if (critique?.status === 'in_review' && video && holding.held && ink) {
-    return children({ critique, video, ink, ...holding.held });
+    return (
+      <OverDraftCopy work={{ critique, video, ink, ...holding.held }}>{children}</OverDraftCopy>
+    );
   }
 
   function waiting(): ReactElement {

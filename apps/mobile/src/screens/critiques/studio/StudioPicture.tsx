@@ -2,7 +2,7 @@ import type { Playhead } from '@railside/client/player';
 import { MAX_ZOOM, WHOLE_PICTURE, type CritiqueVideo } from '@railside/domain/critiques';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, Text } from '../../../components';
+import { Icon, IconButton, Row, Text } from '../../../components';
 import type { Ink } from '../../../components/critiques/loadInk';
 import {
   useEngineState,
@@ -112,9 +112,12 @@ export function StudioPicture(props: Props): ReactElement {
         )}
       </View>
       {zoomed && (
-        <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.scale}>
-          {`${formatNumber(framing.scale, { maximumFractionDigits: 1 })}×`}
-        </Text>
+        <Row gap="xs" style={styles.scale}>
+          <Icon name="search" color="ink" size={size.iconSmall} />
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {`${formatNumber(framing.scale, { maximumFractionDigits: 1 })}×`}
+          </Text>
+        </Row>
       )}
     </VideoSurface>
   );

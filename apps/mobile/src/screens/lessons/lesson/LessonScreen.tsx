@@ -24,6 +24,7 @@ import { Attendance } from './Attendance';
 import { Notes } from './Notes';
 import { Outcome, Unsettled } from './Outcome';
 import { AccessEnded, ProviderBrief, RiderPlan } from './Plan';
+import { WatchReplay } from './WatchReplay';
 import { WrapUpSection } from './WrapUp';
 
 function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
@@ -53,6 +54,7 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
         />
       )}
       <WrapUpSection lesson={lesson} now={now} />
+      <WatchReplay lesson={lesson} />
       <Notes lessonId={id} editable={coaching} />
       {isRider && <RiderPlan lesson={lesson} />}
       {coaching && (

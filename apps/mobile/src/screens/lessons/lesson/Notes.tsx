@@ -5,18 +5,20 @@ import {
   noteTime,
   type LessonNote,
   type NoteInput,
-  type NoteKind,
 } from '@railside/domain/lessons';
 import { useState, type ReactElement } from 'react';
 import { useLessonNotes } from '../../../api/lessonNotes';
 import { useLesson } from '../../../api/lessons';
+import { useReplay } from '../../../api/replays';
 import {
   Button,
   ChoiceField,
+  Column,
   DeleteInSheet,
   ErrorNotice,
-  ListRow,
+  IconButton,
   Pill,
+  Row,
   Section,
   Sheet,
   Text,
@@ -24,14 +26,9 @@ import {
   useFormDraft,
   useZodForm,
 } from '../../../components';
+import { useOpenReplay } from '../../../components/replays/marks';
+import { NoteRow } from '../../../components/replays/NoteRow';
 import { useTranslation } from '../../../i18n';
-import { makeStyles, type ColorName } from '../../../theme';
-
-export const NOTE_COLORS: Record<NoteKind, ColorName> = {
-  good: 'good',
-  fix: 'waiting',
-  note: 'accent',
-};
 
 interface EditorProps {
   note: LessonNote;
@@ -83,33 +80,44 @@ function NoteEditor({ note, onSave, onDelete, onClose }: EditorProps): ReactElem
   );
 }
 
-/** The provider's timestamped notes. An `editable` one opens, to put words to a bare mark. */
+/** The provider's timestamped notes. Each plays in the replay, and an `editable` one takes words. */
 export function Notes(props: { lessonId: string; editable: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { notes, error, refetch, unsent, refused, save, remove } = useLessonNotes(props.lessonId);
   // Before the two have met there is nothing to be missing.
   const missing = useLesson(props.lessonId).data?.metAt ? error : null;
-  const styles = useStyles();
+  const replay = useReplay(props.lessonId).data;
+  const play = useOpenReplay(props.lessonId, replay);
   const [editing, setEditing] = useState<LessonNote>();
   if (notes.length === 0 && !missing) return null;
   return (
     <Section title={t('lessons.notes.title')}>
       <ErrorNotice error={missing} onRetry={refetch} />
-      {notes.map((note) => (
-        <ListRow
-          key={note.id}
-          leading={
-            <Text variant="row" color={NOTE_COLORS[note.kind]} style={styles.time}>
-              {noteTime(note.atSec)}
-            </Text>
-          }
-          title={note.text || t(`lessons.notes.${note.kind}`)}
-          subtitle={note.text && note.kind !== 'note' ? t(`lessons.notes.${note.kind}`) : null}
-          onPress={props.editable ? () => setEditing(note) : undefined}
-        >
-          {refused.includes(note.id) && <Pill tone="waiting" label={t('lessons.notes.refused')} />}
-        </ListRow>
-      ))}
+      {notes.map((note) => {
+        const mark = replay?.marks.find(({ id }) => id === note.id);
+        const plays = !!mark?.video;
+        const edit = props.editable ? () => setEditing(note) : undefined;
+        return (
+          <Row key={note.id} gap="xs">
+            <Column grow>
+              <NoteRow note={note} plays={plays} onPress={plays ? () => play(note.id) : edit}>
+                {refused.includes(note.id) ? (
+                  <Pill tone="waiting" label={t('lessons.notes.refused')} />
+                ) : (
+                  mark && !plays && <Pill label={t('player.replay.notRecorded')} />
+                )}
+              </NoteRow>
+            </Column>
+            {plays && edit && (
+              <IconButton
+                icon="create-outline"
+                label={t('player.replay.editNote', { time: noteTime(note.atSec) })}
+                onPress={edit}
+              />
+            )}
+          </Row>
+        );
+      })}
       {unsent > 0 && (
         <Text variant="detail" color="secondary">
           {t('lessons.notes.unsent')}
@@ -126,5 +134,3 @@ export function Notes(props: { lessonId: string; editable: boolean }): ReactElem
     </Section>
   );
 }
-
-const useStyles = makeStyles(({ size }) => ({ time: { minWidth: size.field } }));

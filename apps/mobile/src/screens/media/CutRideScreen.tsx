@@ -1,0 +1,124 @@
+import { clipsApi, type Span } from '@railside/domain/media';
+import { RECORD_LIMITS } from '@railside/domain/records';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useAction } from '../../api/hooks';
+import { useRide } from '../../api/journal';
+import { Button, ErrorNotice, Screen } from '../../components';
+import {
+  PlayerFrame,
+  SpanPicker,
+  Timeline,
+  Transport,
+  useRidePlayer,
+} from '../../components/player';
+import { rideTitle } from '../../components/records/labels';
+import { useReplayMarks } from '../../components/replays/useReplayMarks';
+import { MarkWords } from '../../components/replays/MarkWords';
+import { useJournal } from '../../context/journal';
+import { newId } from '../../device/system/ids';
+import { useTranslation } from '../../i18n';
+import { formatClock, joinDetails } from '../../i18n/format';
+import type { RideEntry } from '../../lib/journal/types';
+import { firstSpan } from '../../lib/player/span';
+import type { ScreenProps } from '../../navigation/routes';
+import { MissingRecord } from '../records/gates';
+import { useMarkDots } from './RideViewer';
+import { WithFootage, type RideFootage } from './WithFootage';
+import { ZoomableVideo } from './ZoomableVideo';
+
+/** A span with the id of the ride that it would become, so that a second try cuts it only once. */
+type Chosen = Span & { id: string };
+
+interface ChoosingProps {
+  ride: RideEntry;
+  footage: RideFootage;
+  atSec: number;
+  span: Span | undefined;
+  onChange: (span: Span) => void;
+}
+
+function Choosing({ ride, footage, atSec, span, onChange }: ChoosingProps): ReactElement {
+  const player = useRidePlayer(footage);
+  const marks = useReplayMarks(ride);
+  const dots = useMarkDots(marks);
+  useEffect(() => {
+    if (span) return;
+    const first = firstSpan(atSec, player.durationSec);
+    player.seek(first.startSec);
+    onChange(first);
+  }, [span, atSec, player, onChange]);
+  return (
+    <>
+      <PlayerFrame
+        video={footage}
+        picture={
+          <ZoomableVideo player={player} video={footage}>
+            <MarkWords player={player} marks={marks} />
+          </ZoomableVideo>
+        }
+        timeline={
+          <Timeline
+            source={player}
+            span={span}
+            marks={dots}
+            onMarkPress={({ fromSec }) => player.seek(fromSec)}
+          />
+        }
+        transport={<Transport player={player} />}
+      />
+      {span && <SpanPicker player={player} span={span} onChange={onChange} />}
+    </>
+  );
+}
+
+/** "Lesson with Ana · 12:30–14:30" */
+function clipTitle(ride: RideEntry, { startSec, endSec }: Span): string {
+  const times = `${formatClock(startSec)}–${formatClock(endSec)}`;
+  const room = RECORD_LIMITS.label - joinDetails('.', times).length;
+  const name = [...rideTitle(ride)].reduce((kept, letter) =>
+    kept.length < room ? kept + letter : kept,
+  );
+  return joinDetails(name, times);
+}
+
+export function CutRideScreen({ route, navigation }: ScreenProps<'CutRide'>): ReactElement {
+  const { rideId, atSec = 0 } = route.params;
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const ride = useRide(rideId);
+  const [chosen, setChosen] = useState<Chosen>();
+  const cut = useAction(clipsApi.cut, {
+    async onSuccess({ rideId: clipId }) {
+      await journal.sync();
+      if (!navigation.isFocused()) return;
+      const fromRequest = navigation.getState().routes.at(-2)?.name === 'RequestCritique';
+      if (fromRequest) navigation.popTo('RequestCritique', { clipId }, { merge: true });
+      else navigation.replace('Ride', { rideId: clipId });
+    },
+  });
+  if (!ride) return <MissingRecord />;
+
+  const save = (): void => {
+    if (chosen)
+      cut.mutate({ params: { id: rideId }, body: { ...chosen, title: clipTitle(ride, chosen) } });
+  };
+  const footer = ride.playable && (
+    <>
+      <ErrorNotice error={cut.error} />
+      <Button label={t('player.cut.save')} disabled={!chosen} busy={cut.isPending} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={t('player.cut.action')} footer={footer}>
+      <WithFootage ride={ride}>
+        {(footage) => (
+          <Choosing
+            {...{ ride, footage, atSec }}
+            span={chosen}
+            onChange={(span) => setChosen({ ...span, id: newId() })}
+          />
+        )}
+      </WithFootage>
+    </Screen>
+  );
+}
