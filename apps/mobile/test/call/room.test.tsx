@@ -1,5 +1,6 @@
 import { MINUTE } from '@railside/domain/core';
 import { lessonsApi, type Lesson, type Seat } from '@railside/domain/lessons';
+import { replaysApi, type Replay } from '@railside/domain/replays';
 import { NEVER_MUTED, roomsApi, UNDECIDED, type SeatStatus } from '@railside/domain/rooms';
 import { accountsApi } from '@railside/domain/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -422,4 +423,29 @@ describe("the coach's check", () => {
     await waitFor(socket);
     expect([...webrtc.tracks.values()].map(({ kind }) => kind)).toEqual(['audio']);
   });
+});
+
+const AGREED: Replay = {
+  ...{ asked: true, outlook: 'expected', agreedSince: now - MINUTE },
+  ...{ state: 'none', video: null, marks: [] },
+};
+
+const expectStatus = (replay: object): Promise<void> =>
+  expectSent({ type: 'state', status: expect.objectContaining({ replay }) });
+
+test('a rider stops the recording with the server out of reach, and the coach is told', async () => {
+  fakeServer.on(replaysApi.get, AGREED);
+  await goLive('camera');
+  await expectSent({ type: 'join', replay: 'shows' });
+  await screen.findByText('Replay on');
+  press('Stop recording');
+  await screen.findByText('Not recording');
+  await expectStatus({ recorder: 'idle', stoppedAt: expect.closeTo(now, -6) });
+});
+
+test("a coach's phone says that it cannot record, to both of them", async () => {
+  fakeServer.on(replaysApi.get, AGREED);
+  await goLive('coach');
+  await screen.findByText('No replay: this device can’t record');
+  await expectStatus({ recorder: 'unable', stoppedAt: 0 });
 });

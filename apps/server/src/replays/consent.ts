@@ -57,8 +57,8 @@ export async function agree(ctx: Context, person: Person, id: string): Promise<v
 }
 
 /**
- * A stop counts from when it was pressed, however late it arrives. Once the room has closed the
- * replay is the rider's, and a coach can no longer take any of it back.
+ * A stop counts from when it was pressed, however late it arrives. But once the room has closed or
+ * the video is made, the replay is the rider's, and a coach can no longer take any of it back.
  */
 export async function stop(
   ctx: Context,
@@ -72,9 +72,11 @@ export async function stop(
     const lesson = await lockLesson(tx, id, person);
     const now = tx.clock.now().getTime();
     const isRider = sideOf(lesson, person) === 'rider';
-    if (!isRider && now >= lessonTimes(lesson).end + OVERRUN_MS) return;
+    const { opens, end } = lessonTimes(lesson);
+    const handedOver = now >= end + OVERRUN_MS || !!(await findReplay(tx, id))?.videoKey;
+    const earliest = !isRider && handedOver ? now : opens;
     const by = isRider ? 'rider' : (side ?? 'provider');
-    await choose(tx, lesson, by, false, Math.min(Math.max(at, lessonTimes(lesson).opens), now));
+    await choose(tx, lesson, by, false, Math.min(Math.max(at, earliest), now));
   });
 }
 

@@ -12,6 +12,8 @@ import { safetyApi } from '@railside/domain/safety';
 import { eq } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { removeAccount } from '../accounts/deletion.ts';
+import { createBackup } from '../backup/create.ts';
+import { MEDIA } from '../backup/folder.ts';
 import { refundLesson } from '../lessons/index.ts';
 import { runFfmpeg, runFfprobe } from '../media/index.ts';
 import { media } from '../media/tables.ts';
@@ -252,4 +254,16 @@ test("a replay and its pieces go with the rider's account, and outlast the coach
     expect([await filesOf(booked), await piecesOf(server.ctx, booked.lesson.id)]).toEqual([0, []]);
   }
   await expect(sendPieces(underWay, 60, brief)).rejects.toMatchObject({ code: 'piece_not_kept' });
+});
+
+test('a backup holds the pieces that wait', async () => {
+  const booked = await agreedLesson(server);
+  await sendPieces(booked, 0, brief);
+  const { ctx } = server;
+  const [file] = await ctx.db.select().from(media).where(eq(media.ownerId, booked.rider.id));
+  const saved = await ctx.blobs.withScratch(async (folder) => {
+    await createBackup({ databaseUrl: ctx.config.DATABASE_URL ?? '', blobs: ctx.blobs }, folder);
+    return readFile(join(folder, MEDIA, file?.blobKey ?? ''));
+  });
+  expect([new Uint8Array(saved)]).toEqual(brief);
 });

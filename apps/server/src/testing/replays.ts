@@ -33,9 +33,13 @@ export async function briefPieces(options?: ClipOptions): Promise<Uint8Array<Arr
 }
 
 /** A lesson that started some minutes ago, to whose recording both had agreed by then. */
-export async function agreedLesson(server: Server, startedMinAgo = 16): Promise<Booked> {
+export async function agreedLesson(
+  server: Server,
+  startedMinAgo = 16,
+  plan: Parameters<typeof bookedPair>[1] = {},
+): Promise<Booked> {
   const before = at(server.ctx, server.ctx.clock.now().getTime() - (startedMinAgo + 1) * MINUTE);
-  const booked = await bookedPair(server, { startsInMin: -startedMinAgo });
+  const booked = await bookedPair(server, { ...plan, startsInMin: -startedMinAgo });
   await setSettings(before, booked.provider.id, { allowed: true, canRecord: true });
   await agree(before, { id: booked.rider.id, role: 'rider' }, booked.lesson.id);
   return booked;
@@ -46,12 +50,13 @@ export async function sendPieces(
   { provider, lesson }: Booked,
   fromSec: number,
   pieces: Uint8Array<ArrayBuffer>[],
+  { last = true } = {},
 ): Promise<void> {
   for (const [index, file] of pieces.entries()) {
-    const from = +lesson.startAt + fromSec * SECOND + index * PIECE_MS;
+    const from = +lesson.startAt + Math.round(fromSec * SECOND) + index * PIECE_MS;
     await provider.call(replaysApi.putPiece, {
       params: { id: lesson.id, pieceId: randomUUID() },
-      query: { from, to: from + PIECE_MS, last: index === pieces.length - 1 ? 'true' : 'false' },
+      query: { from, to: from + PIECE_MS, last: `${last && index === pieces.length - 1}` },
       file,
     });
   }

@@ -9,6 +9,7 @@ import { lessons } from './lessons';
 import { media } from './media';
 import { player } from './player';
 import { providers } from './providers';
+import { recording } from './recording';
 import { records } from './records';
 import { reviews } from './reviews';
 import { safety } from './safety';
@@ -31,6 +32,7 @@ export const es = {
   media,
   player,
   providers,
+  recording,
   records,
   reviews,
   safety,

@@ -20,6 +20,7 @@ import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Contact, INPUTS } from '../account/parts';
+import { ReplaySettings } from '../recording';
 import { LanguageSettings } from './LanguageSettings';
 import { NotificationPermission } from './NotificationPermission';
 import { SignOutDialog } from './SignOutDialog';
@@ -71,6 +72,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('CalendarFeed')}
           />
           {user.role === 'rider' && <UploadSettings />}
+          {user.role === 'provider' && <ReplaySettings />}
         </Column>
         <Column>
           <Section title={t('account.settings.account')}>

@@ -1,5 +1,6 @@
 import { sessions } from '../../api/client';
 import { eraseUnsentMedia } from '../../api/media';
+import { pieceStore } from '../../device/replay/pieceStore';
 import { eraseCaches } from '../../device/storage/caches';
 import { draftedCritiques, draftFiles } from '../../device/storage/draftFiles';
 import { accountStorage } from '../../context/session';
@@ -10,6 +11,8 @@ export async function eraseAccount(userId: string): Promise<void> {
   const store = accountStorage(userId);
   await store.removeMany((await store.entries('')).map(([key]) => key));
   for (const id of await draftedCritiques(userId)) await draftFiles(userId, id).removeAll();
+  const pieces = pieceStore(userId);
+  for (const piece of await pieces.list()) await pieces.remove(piece);
   await eraseUnsentMedia(userId);
   await eraseCaches();
 }

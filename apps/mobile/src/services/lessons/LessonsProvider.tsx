@@ -14,6 +14,7 @@ import { ReportOutbox } from '../../lib/call/reportOutbox';
 import { LESSON_NOTES_KEY, NoteOutbox } from '../../lib/lessons/noteOutbox';
 import { planLessonReminders } from '../../lib/lessons/reminders';
 import { useAccountStorage, useUser } from '../../context/session';
+import { ReplaysProvider } from '../replays/ReplaysProvider';
 
 const RESEND_MS = 5 * SECOND;
 
@@ -77,7 +78,9 @@ export function LessonsProvider({ children }: PropsWithChildren): ReactElement {
   useLessonReminders();
   return (
     <NoteOutboxContext value={outbox}>
-      <ReportOutboxContext value={reports}>{children}</ReportOutboxContext>
+      <ReportOutboxContext value={reports}>
+        <ReplaysProvider>{children}</ReplaysProvider>
+      </ReportOutboxContext>
     </NoteOutboxContext>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '../../../i18n';
+import { RecordingChoice } from '../../recording';
 import type { Devices } from '../hooks/useDevices';
 import { BatteryRow } from './BatteryRow';
 import { CheckPage } from './CheckPage';
@@ -30,6 +31,7 @@ export function ArenaCheck({ devices, lessonId, footer }: Props): ReactElement {
       <EarbudsRow audio={audio} />
       <ConnectionRow stream={capture.stream} />
       <BatteryRow />
+      {lessonId && <RecordingChoice lessonId={lessonId} />}
       <PocketPhoneRow lessonId={lessonId} />
     </CheckPage>
   );

@@ -3,6 +3,7 @@ import { IconButton, Notice, PermissionNotice, toast } from '../../../components
 import { playTestSound } from '../../../device/call/testSound';
 import { useTranslation } from '../../../i18n';
 import { LOUDSPEAKER } from '../../../lib/call/devices';
+import { RecordingChoice } from '../../recording';
 import { useSlots, type Devices } from '../hooks/useDevices';
 import { canFollow } from '../stage/useViewfinder';
 import { CheckPage } from './CheckPage';
@@ -74,7 +75,7 @@ interface Props {
 }
 
 /** Where a coach chooses and tries their microphone, headset and camera. None of it holds up Join. */
-export function CoachCheck({ devices, footer }: Props): ReactElement {
+export function CoachCheck({ devices, lessonId, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const { capture } = devices;
   return (
@@ -89,6 +90,7 @@ export function CoachCheck({ devices, footer }: Props): ReactElement {
       <HeadsetRow devices={devices} />
       <CameraRow devices={devices} />
       {!canFollow && <Notice icon="scan-outline" message={t('call.follow.needsBrowser')} />}
+      {lessonId && <RecordingChoice lessonId={lessonId} />}
     </CheckPage>
   );
 }

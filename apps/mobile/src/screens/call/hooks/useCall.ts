@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { fetchRoomIce, roomServer } from '../../../api/rooms';
 import { useBattery } from '../../../device/call/battery';
 import type { CallAudio } from '../../../device/call/callAudio';
-import { canRecord } from '../../../device/replay/support';
+import { recordingSize } from '../../../device/replay/support';
 import { newId } from '../../../device/system/ids';
 import { network } from '../../../device/system/network';
 import { cameraStopsOutOfSight, rtc } from '../../../device/call/webrtc';
@@ -45,7 +45,7 @@ export function useCall({ roomName, seat, capture, audio, memory, wayIn }: Optio
       capture,
       ...memory,
       session: newId(),
-      replay: canRecord ? 'records' : 'shows',
+      replay: recordingSize() ? 'records' : 'shows',
       rtc,
       server: roomServer,
       timers: systemTimers,

@@ -6,6 +6,7 @@ import { holdForeground, releaseForeground } from '../../../device/background/fo
 import { keepSoundRunning } from '../../../device/call/webrtc';
 import { useTranslation } from '../../../i18n';
 import { openRooms } from '../../../lib/call/openRooms';
+import { useRecording } from '../hooks/useRecording';
 import { CoachRoom } from './CoachRoom';
 import { PocketRoom } from './PocketRoom';
 import { RiderRoom } from './RiderRoom';
@@ -14,7 +15,7 @@ import type { RoomProps } from './types';
 const ROOMS = { coach: CoachRoom, camera: RiderRoom, pocket: PocketRoom };
 
 /** What every seat needs while it is in a call. */
-export function Room(props: RoomProps): ReactElement {
+export function Room(props: Omit<RoomProps, 'recording'>): ReactElement {
   const { t } = useTranslation();
   const { lesson, seat, view } = props;
 
@@ -36,11 +37,12 @@ export function Room(props: RoomProps): ReactElement {
   const inCall = view.phase === 'live' || view.phase === 'reconnecting';
   usePreventRemove(inCall, () => toast.info(t('call.room.holdHint')));
 
+  const recording = useRecording(props);
   const SeatRoom = ROOMS[seat];
   return (
     <>
       <StatusBar hidden={seat !== 'pocket'} style="light" />
-      <SeatRoom {...props} />
+      <SeatRoom {...props} recording={recording} />
     </>
   );
 }

@@ -28,6 +28,7 @@ import {
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import { openTab, type ScreenProps } from '../../../navigation/routes';
+import { AskForReplayField } from '../../recording';
 import { useOpeningValues } from '../parts/useOpeningValues';
 import { StartSheet } from '../series/StartSheet';
 import { Confirm, refreshBooking } from './Confirm';
@@ -164,6 +165,7 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
               />
             )}
             <PlanFields control={control} />
+            <AskForReplayField control={control} providerId={providerId} />
           </>
         )}
       </QueryView>

@@ -13,6 +13,7 @@ import { QueryView, Screen } from '../../../components';
 import { MessageButton } from '../../../components/threads/MessageButton';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
+import { RecordingChoice, UnsentReplay } from '../../recording';
 import { ReviewForm } from '../../reviews';
 import { SinceLastLesson } from '../../students/SinceLastLesson';
 import { credits, useSide } from '../parts/labels';
@@ -53,9 +54,11 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
           name={isRider ? lesson.providerName : lesson.riderName}
         />
       )}
+      <UnsentReplay lessonId={id} />
       <WrapUpSection lesson={lesson} now={now} />
       <WatchReplay lesson={lesson} />
       <Notes lessonId={id} editable={coaching} />
+      {!reason && <RecordingChoice lessonId={id} />}
       {isRider && <RiderPlan lesson={lesson} />}
       {coaching && (
         <ProviderBrief lesson={lesson} roomOpen={now < lessonTimes(lesson).end + OVERRUN_MS} />

@@ -1,0 +1,34 @@
+import type { ReplayOutlook } from '@railside/domain/replays';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Card, Notice, SwitchRow } from '../../components';
+import { useTranslation } from '../../i18n';
+
+interface Props extends PropsWithChildren {
+  asked: boolean;
+  outlook: ReplayOutlook | undefined;
+  onChange: (asked: boolean) => void;
+}
+
+/** The rider's switch, with what it will really bring. */
+export function AskForReplay({ asked, outlook, onChange, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const unallowed = outlook === 'not_allowed' && !asked;
+  return (
+    <Card>
+      <SwitchRow
+        label={t('recording.ask.label')}
+        hint={t(unallowed ? 'recording.ask.unallowed' : 'recording.ask.hint')}
+        value={asked}
+        onChange={onChange}
+      />
+      {asked && outlook && (
+        <Notice
+          tone={outlook === 'expected' ? 'accent' : 'waiting'}
+          icon={outlook === 'expected' ? 'videocam-outline' : 'videocam-off-outline'}
+          message={t(`recording.outlook.${outlook}`)}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,4 @@
+export { AskForReplayField } from './AskForReplayField';
+export { RecordingChoice } from './RecordingChoice';
+export { ReplaySettings } from './ReplaySettings';
+export { UnsentReplay } from './UnsentReplay';
