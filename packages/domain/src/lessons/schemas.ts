@@ -38,6 +38,7 @@ export const BLANK_PLAN: LessonPlan = {
   goal: '',
   arenaAddress: '',
   emergencyContact: '',
+  replay: false,
 };
 
 export const bookingSchema = lessonPlanSchema.partial().extend({
