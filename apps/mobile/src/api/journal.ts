@@ -1,7 +1,8 @@
-import { careDue, type CareDue, type RecordKind } from '@railside/domain/records';
+import { careDue, type CareDue, type RecordKind, dayOfCourse } from '@railside/domain/records';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useJournal } from '../context/journal';
 import type { Journal } from '../lib/journal/journal';
+import { openPlans } from '../lib/journal/plans';
 import type {
   BookmarkEntry,
   CareEntry,
@@ -9,6 +10,7 @@ import type {
   Entry,
   HorseEntry,
   JournalStatus,
+  PlanEntry,
   RideEntry,
 } from '../lib/journal/types';
 
@@ -69,4 +71,28 @@ export function useCareDue(today: string, horseId?: string): CareDue<CareEntry>[
     const owned = new Set(horses.map((horse) => horse.id));
     return careDue(care, today).filter(({ entry }) => owned.has(entry.horseId));
   }, [care, horses, today]);
+}
+
+/** Medication whose course has not ended. */
+export function useCourses(today: string, horseId?: string): CareEntry[] {
+  const [care, horses] = [useCare(horseId), useHorses()];
+  return useMemo(() => {
+    const owned = new Set(horses.map((horse) => horse.id));
+    return care.filter(
+      (entry) =>
+        entry.course &&
+        owned.has(entry.horseId) &&
+        (entry.careDate > today || dayOfCourse(entry, today)),
+    );
+  }, [care, horses, today]);
+}
+
+/** The plans that are not yet ridden, oldest first. */
+export function usePlans(horseId?: string): PlanEntry[] {
+  const journal = useJournal();
+  // Read so that a change to any of the three redraws.
+  useList('plan');
+  useHorses();
+  useRides();
+  return openPlans(journal, horseId);
 }

@@ -45,7 +45,21 @@ export type StackParams = {
   Horse: { horseId: string; tab?: 'timeline' | 'calendar' | 'trends' | 'care' };
   HorseForm: { horseId?: string } | undefined;
   Ride: { rideId: string };
-  RideForm: { rideId?: string; horseId?: string; date?: string; withVideo?: boolean } | undefined;
+  /** `timed` takes the ride from the timer, and `afterId` makes it another run at that ride's outing. */
+  RideForm:
+    | {
+        rideId?: string;
+        horseId?: string;
+        date?: string;
+        withVideo?: boolean;
+        timed?: 'yes';
+        afterId?: string;
+      }
+    | undefined;
+  Calendar: undefined;
+  PlanForm: { planId?: string; horseId?: string; date?: string } | undefined;
+  RideTimer: undefined;
+  Stopwatch: { rideId: string };
   RideSearch: { horseId?: string } | undefined;
   Checklist: { horseId?: string } | undefined;
   CareForm: { horseId: string; careId?: string };

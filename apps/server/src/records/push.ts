@@ -50,7 +50,7 @@ async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Prom
   return { ...known, applied: new Set(applied.map(({ id }) => id)), inUse };
 }
 
-/** A horse takes its care and checklist with it, and a ride its bookmarks. Rides and open homework stay. */
+/** A horse takes its care, plans and checklist with it, and a ride its bookmarks. Rides and open homework stay. */
 async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[]): Promise<void> {
   const parentIds = gone.map((record) => record.recordId);
   const children = await tx.db
@@ -59,7 +59,7 @@ async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[
     .where(
       and(
         isAnyOf(records.parentId, parentIds),
-        inArray(records.kind, ['care', 'checklist', 'bookmark']),
+        inArray(records.kind, ['care', 'checklist', 'bookmark', 'plan']),
         eq(records.ownerId, ownerId),
       ),
     );

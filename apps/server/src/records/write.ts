@@ -11,7 +11,7 @@ import { transact } from '../platform/db/database.ts';
 import { announceRecords, loadRecords, lockJournal, saveRecords } from './store.ts';
 
 /** Bounds the size of a statement, and how long other requests wait for the event loop. */
-const WRITES_AT_ONCE = 200;
+export const WRITES_AT_ONCE = 200;
 
 export type RecordWrite = {
   [Kind in RecordKind]: { kind: Kind; recordId: string; fields: Partial<FieldsByKind[Kind]> };

@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { careDue, careStatus, isDueSoon, repeatsVisit, visitDone } from './care.ts';
+import {
+  careDue,
+  careStatus,
+  isDueSoon,
+  repeatsVisit,
+  visitDone,
+  costsByYear,
+  dayOfCourse,
+} from './care.ts';
 import type { CareFields } from './fields.ts';
 
 const TODAY = '2027-01-06';
@@ -106,4 +114,33 @@ test('a visit repeats another only if it adds nothing', () => {
     { repeat: null },
   ] as const;
   expect(others.filter((fields) => repeatsVisit(care(fields), first))).toEqual([]);
+});
+
+test("a year's cost adds up to the cent, and leaves out what is only booked", () => {
+  const entry = (careDate, type, cost, status = 'done') => ({ careDate, type, cost, status });
+  const entries = [
+    entry('2027-01-01', 'farrier', 0.1),
+    entry('2027-01-02', 'farrier', 0.2),
+    entry('2027-01-03', 'bodywork', 95),
+    entry('2027-02-01', 'vet', 300, 'booked'),
+    entry('2026-12-31', 'vet', 410.55),
+    entry('2025-06-01', 'vet', null),
+  ];
+  expect(costsByYear(entries)).toEqual([
+    {
+      year: '2027',
+      total: 95.3,
+      byType: [
+        ['bodywork', 95],
+        ['farrier', 0.3],
+      ],
+    },
+    { year: '2026', total: 410.55, byType: [['vet', 410.55]] },
+  ]);
+});
+
+test('a course of medication counts its days from its own', () => {
+  const bute = { careDate: '2026-12-31', course: { dose: '1 g', days: 2, times: [] } };
+  const dates = ['2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02'];
+  expect(dates.map((date) => dayOfCourse(bute, date))).toEqual([null, 1, 2, null]);
 });

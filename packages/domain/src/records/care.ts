@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { daysBetween, shiftDate } from './dates.ts';
 import type { CareFields, CareStatus, CareType, Repeat } from './fields.ts';
+import { isBlank, sameValue } from './stamps.ts';
 
 /** Common intervals, offered as a start. The rider's vet and farrier have the last word. */
 export const USUAL_REPEAT: Record<CareType, Repeat | null> = {
@@ -9,6 +10,11 @@ export const USUAL_REPEAT: Record<CareType, Repeat | null> = {
   vaccination: { count: 6, unit: 'month' },
   worming: { count: 3, unit: 'month' },
   dental: { count: 12, unit: 'month' },
+  medication: null,
+  injury: null,
+  bodywork: null,
+  saddle_fit: { count: 6, unit: 'month' },
+  other: null,
 };
 
 /** Care shows on Home at most this many days before it is due. */
@@ -34,9 +40,11 @@ export function nextCareDate(careDate: string, repeat: Repeat): string {
   return shiftDate(careDate, repeat.count, repeat.unit);
 }
 
-/** Each vaccine, and each reason for the vet, runs on a schedule of its own. */
+const NAMED_SCHEDULES: CareType[] = ['vaccination', 'vet', 'medication', 'bodywork', 'other'];
+
+/** Each vaccine, each drug and each reason for the vet runs on a schedule of its own. */
 export function hasNamedSchedules(type: CareType): boolean {
-  return type === 'vaccination' || type === 'vet';
+  return NAMED_SCHEDULES.includes(type);
 }
 
 export function scheduleOf({ horseId, type, title }: CareFields): string {
@@ -93,9 +101,9 @@ export function isDueSoon({ daysLeft, noticeDays }: CareDue<CareFields>): boolea
 
 /** The visit that Done records. An appointment whose day has passed is taken to have been kept. */
 export function visitDone(due: CareDue<CareFields>, today: string): CareFields {
-  const { horseId, type, repeat } = due.entry;
+  const { horseId, type, repeat, course } = due.entry;
   const careDate = due.booked && due.dueDate < today ? due.dueDate : today;
-  return { horseId, type, title: due.title, repeat, careDate, status: 'done' };
+  return { horseId, type, title: due.title, repeat, course, careDate, status: 'done' };
 }
 
 /** Whether `visit` says nothing that `other` does not, as when two phones each press Done. */
@@ -108,6 +116,41 @@ export function repeatsVisit(visit: CareFields, other: CareFields): boolean {
       care.repeat?.count,
       care.repeat?.unit,
     ].join();
-  const addsText = !!visit.note || (!!visit.title && visit.title !== other.title);
-  return visit.status === 'done' && !!visit.repeat && !addsText && facts(visit) === facts(other);
+  const adds = (['title', 'cost', 'course'] as const).some(
+    (field) => !isBlank(visit[field]) && !sameValue(visit[field], other[field]),
+  );
+  const isNews = adds || !!visit.note;
+  return visit.status === 'done' && !!visit.repeat && !isNews && facts(visit) === facts(other);
+}
+
+/** Which day of its course of medication `date` is, from 1. Null before it and after it. */
+export function dayOfCourse({ course, careDate }: CareFields, date: string): number | null {
+  if (!course) return null;
+  const day = daysBetween(careDate, date) + 1;
+  return day >= 1 && day <= course.days ? day : null;
+}
+
+export interface YearCost {
+  year: string;
+  total: number;
+  /** The dearest first. */
+  byType: [CareType, number][];
+}
+
+/** Added up in cents, so that no binary fraction shows in a total. */
+function totalCost(entries: CareFields[]): number {
+  return entries.reduce((cents, { cost }) => cents + Math.round((cost ?? 0) * 100), 0) / 100;
+}
+
+/** What the care that was done cost in each calendar year, the latest year first. */
+export function costsByYear(entries: readonly CareFields[]): YearCost[] {
+  const paid = entries.filter((entry) => entry.cost && careStatus(entry) === 'done');
+  const years = [...new Set(paid.map(({ careDate }) => careDate.slice(0, 4)))].sort().reverse();
+  return years.map((year) => {
+    const ofYear = paid.filter(({ careDate }) => careDate.startsWith(year));
+    const byType = [...new Set(ofYear.map(({ type }) => type))]
+      .map((type): [CareType, number] => [type, totalCost(ofYear.filter((e) => e.type === type))])
+      .sort(([, a], [, b]) => b - a);
+    return { year, total: totalCost(ofYear), byType };
+  });
 }

@@ -10,14 +10,27 @@ import { CRITIQUE_STATUSES } from '../critiques/status.ts';
 import { clipOriginSchema } from '../media/clips.ts';
 import { EXERCISES } from './exercises.ts';
 import { resultSchema } from './results.ts';
+import { timingSchema } from './stopwatch.ts';
+import { LABEL_LENGTH, storable } from './text.ts';
 
-export const RECORD_KINDS = ['horse', 'ride', 'care', 'checklist', 'bookmark'] as const;
+export const RECORD_KINDS = ['horse', 'ride', 'care', 'checklist', 'bookmark', 'plan'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export const HORSE_SEXES = ['mare', 'gelding', 'stallion'] as const;
 export const HEIGHT_UNITS = ['hands', 'cm'] as const;
 export const RIDE_TYPES = ['schooling', 'lesson', 'trail', 'groundwork', 'show'] as const;
-export const CARE_TYPES = ['farrier', 'vet', 'vaccination', 'worming', 'dental'] as const;
+export const CARE_TYPES = [
+  'farrier',
+  'vet',
+  'vaccination',
+  'worming',
+  'dental',
+  'medication',
+  'injury',
+  'bodywork',
+  'saddle_fit',
+  'other',
+] as const;
 export const CARE_STATUSES = ['booked', 'done'] as const;
 export const REPEAT_UNITS = ['week', 'month'] as const;
 export const UPLOAD_STATES = ['queued', 'uploading', 'uploaded', 'failed'] as const;
@@ -28,7 +41,7 @@ export type CareStatus = (typeof CARE_STATUSES)[number];
 
 export const RECORD_LIMITS = {
   horseName: 40,
-  label: 80,
+  label: LABEL_LENGTH,
   note: 10_000,
   cautions: 1000,
   itemText: 500,
@@ -41,14 +54,10 @@ export const RECORD_LIMITS = {
   repeatCount: 104,
   workedOn: 100,
   keptTexts: 20,
+  cost: 100_000_000,
+  courseDays: 366,
+  dosesADay: 4,
 } as const;
-
-/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
-
-export const storable = z
-  .string()
-  .refine((value) => !UNSTORABLE.test(value), 'Holds a character that is not text');
 
 const text = (max: number): z.ZodString => storable.max(max);
 const requiredText = (max: number): z.ZodString => storable.trim().min(1).max(max);
@@ -105,9 +114,29 @@ export const rideFieldsSchema = z.strictObject({
   note: text(RECORD_LIMITS.note).nullish(),
   exercises: z.array(z.enum(EXERCISES)).max(EXERCISES.length).nullish(),
   result: resultSchema.nullish(),
+  /** What the stopwatch marked in the ride's video. */
+  timing: timingSchema.nullish(),
   /** The checklist items practised on this ride. */
   workedOn: z.array(idSchema).max(RECORD_LIMITS.workedOn).nullish(),
 });
+
+/** A ride or show that is still to come. It is a kind of its own, so that no total can count it. */
+export const planFieldsSchema = rideFieldsSchema
+  .pick({ horseId: true, type: true, title: true, minutes: true, note: true })
+  .extend({
+    ...everyRecord,
+    planDate: journalDateSchema,
+    venue: text(RECORD_LIMITS.label).nullish(),
+  });
+
+/** A course of medication, which begins on its entry's day. */
+export const courseSchema = z.strictObject({
+  dose: text(RECORD_LIMITS.label),
+  days: z.int().min(1).max(RECORD_LIMITS.courseDays),
+  /** When to remind of a dose, as `HH:MM` on the phone's own clock. */
+  times: z.array(z.iso.time({ precision: -1 })).max(RECORD_LIMITS.dosesADay),
+});
+export type Course = z.infer<typeof courseSchema>;
 
 export const repeatSchema = z.strictObject({
   count: z.int().min(1).max(RECORD_LIMITS.repeatCount),
@@ -127,6 +156,9 @@ export const careFieldsSchema = z.strictObject({
   status: z.enum(CARE_STATUSES).optional(),
   /** Nothing falls due after this visit. Without this, a visit that does not repeat is a one-off. */
   endsSchedule: z.boolean().optional(),
+  /** In whatever currency the rider keeps their accounts. */
+  cost: z.number().min(0).max(RECORD_LIMITS.cost).nullish(),
+  course: courseSchema.nullish(),
 });
 
 export const checklistFieldsSchema = z.strictObject({
@@ -152,6 +184,7 @@ export const RIDER_FIELD_SCHEMAS = {
   care: careFieldsSchema,
   checklist: checklistFieldsSchema,
   bookmark: bookmarkFieldsSchema,
+  plan: planFieldsSchema,
 } satisfies Record<RecordKind, z.ZodObject>;
 
 /** The lesson or critique that a record belongs with. */
@@ -208,6 +241,7 @@ export type CareFields = RiderFields<'care'>;
 export type ChecklistFields = RiderFields<'checklist'> &
   z.infer<typeof checklistServerFieldsSchema>;
 export type BookmarkFields = RiderFields<'bookmark'>;
+export type PlanFields = RiderFields<'plan'>;
 
 /** Everything that a stored record of each kind holds: the rider's fields and the server's. */
 export interface FieldsByKind {
@@ -216,6 +250,7 @@ export interface FieldsByKind {
   care: CareFields;
   checklist: ChecklistFields;
   bookmark: BookmarkFields;
+  plan: PlanFields;
 }
 
 export type AnyFields = Record<string, unknown>;

@@ -1,5 +1,6 @@
 export * from './api.ts';
 export * from './batch.ts';
+export * from './bests.ts';
 export * from './care.ts';
 export * from './dates.ts';
 export * from './exercises.ts';
@@ -8,7 +9,10 @@ export * from './horses.ts';
 export * from './kept.ts';
 export * from './lists.ts';
 export * from './merge.ts';
+export * from './plans.ts';
 export * from './results.ts';
 export * from './restored.ts';
 export * from './stamps.ts';
+export * from './stopwatch.ts';
+export * from './text.ts';
 export * from './trends.ts';

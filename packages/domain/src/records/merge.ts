@@ -22,6 +22,7 @@ const EDIT_SCHEMAS = {
   care: RIDER_FIELD_SCHEMAS.care.partial(),
   checklist: RIDER_FIELD_SCHEMAS.checklist.partial(),
   bookmark: RIDER_FIELD_SCHEMAS.bookmark.partial(),
+  plan: RIDER_FIELD_SCHEMAS.plan.partial(),
 };
 
 /** Checks what a phone wrote: a whole new record, or the changed fields of one that exists. */

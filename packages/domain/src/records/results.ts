@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { disciplineSchema, type Discipline } from '../core/index.ts';
+import { LABEL_LENGTH, storable } from './text.ts';
 
 export interface ResultScale {
   unit: 'percent' | 'score' | 'seconds';
@@ -27,37 +28,93 @@ export function isTimed(discipline: Discipline): boolean {
   return RESULT_SCALES[discipline].unit === 'seconds';
 }
 
-export const resultSchema = z
-  .strictObject({
-    discipline: disciplineSchema,
-    value: z.number().min(0),
-    penaltySec: z.number().min(0).max(MAX_PENALTY_SEC).optional(),
-  })
-  .refine(({ discipline, value }) => value <= RESULT_SCALES[discipline].max, {
-    path: ['value'],
-    message: "Beyond the discipline's scale",
-  })
-  .refine(({ discipline, value }) => value > 0 || !isTimed(discipline), {
-    path: ['value'],
-    message: 'A time must be above zero',
-  })
-  .refine(({ discipline, penaltySec }) => !penaltySec || isTimed(discipline), {
-    path: ['penaltySec'],
-    message: 'Only a timed run has penalty seconds',
-  });
-export type RideResult = z.infer<typeof resultSchema>;
+/** How far behind the winner 2D, 3D, 4D and 5D begin, unless the race says otherwise. */
+export const USUAL_DIVISION_GAPS_SEC = [0.5, 1, 1.5, 2];
+export const MAX_DIVISION = USUAL_DIVISION_GAPS_SEC.length + 1;
+export const MAX_PLACING = 9999;
+
+const runSeconds = z.number().positive().max(RESULT_SCALES.barrel_racing.max);
+
+export const divisionGapsSchema = z
+  .array(runSeconds)
+  .min(1)
+  .max(MAX_DIVISION - 1)
+  .refine(
+    (gaps) => gaps.every((gap, index) => gap > (gaps[index - 1] ?? 0)),
+    'Each division begins later than the one before',
+  );
+
+/** What only a timed run has. */
+const timedFields = {
+  penaltySec: z.number().min(0).max(MAX_PENALTY_SEC).optional(),
+  /** The run was not given a time, as after a broken pattern. */
+  noTime: z.literal(true).optional(),
+  winningSec: runSeconds.optional(),
+  divisionGapsSec: divisionGapsSchema.optional(),
+  /** For a rider who knows their division but not the winning time. Read it with `divisionOf`. */
+  division: z.int().min(1).max(MAX_DIVISION).optional(),
+};
+const TIMED_FIELDS = Object.keys(timedFields) as (keyof typeof timedFields)[];
+
+const name = storable.trim().min(1).max(LABEL_LENGTH);
+
+const resultFields = z.strictObject({
+  discipline: disciplineSchema,
+  /** Null for a no-time, a class that is placed but not scored, or a result that is not yet known. */
+  value: z.number().min(0).nullable(),
+  venue: name.optional(),
+  /** The test or class. Read it with `testOf`, as a show keeps it in its title. */
+  test: name.optional(),
+  placing: z.int().min(1).max(MAX_PLACING).optional(),
+  ...timedFields,
+});
+export type RideResult = z.infer<typeof resultFields>;
+export type ScoredResult = RideResult & { value: number };
+
+export function isScored(result: RideResult | null | undefined): result is ScoredResult {
+  return typeof result?.value === 'number';
+}
 
 function rounded(value: number, discipline: Discipline): number {
   return Number(value.toFixed(RESULT_SCALES[discipline].decimals));
 }
 
 /** The figure that counts: the score, or the time with its penalties. */
-export function resultTotal({ discipline, value, penaltySec = 0 }: RideResult): number {
+export function resultTotal({ discipline, value, penaltySec = 0 }: ScoredResult): number {
   return rounded(value + penaltySec, discipline);
 }
 
 /** How far `result` beats `other`: negative when it is worse, whichever way the scale runs. */
-export function resultGain(result: RideResult, other: RideResult): number {
+export function resultGain(result: ScoredResult, other: ScoredResult): number {
   const [better, worse] = isTimed(result.discipline) ? [other, result] : [result, other];
   return rounded(resultTotal(better) - resultTotal(worse), result.discipline);
 }
+
+/** Seconds behind the winner. Unlike a time, it can be compared from one arena to another. */
+export function gapToWinner(result: RideResult | null | undefined): number | null {
+  if (!isScored(result) || result.winningSec === undefined) return null;
+  return rounded(resultTotal(result) - result.winningSec, result.discipline);
+}
+
+/** 1 for 1D, and so on. A run that is exactly on a split falls in the slower division. */
+export function divisionOf(result: RideResult): number | null {
+  const gap = gapToWinner(result);
+  if (gap === null) return result.division ?? null;
+  const splits = result.divisionGapsSec ?? USUAL_DIVISION_GAPS_SEC;
+  return 1 + splits.filter((split) => gap >= split).length;
+}
+
+export const resultSchema = resultFields.superRefine((result, context) => {
+  const { discipline, value } = result;
+  const refuse = (field: keyof RideResult, message: string): void =>
+    context.addIssue({ code: 'custom', path: [field], message });
+
+  if ((value ?? 0) > RESULT_SCALES[discipline].max)
+    refuse('value', "Beyond the discipline's scale");
+  if (!isTimed(discipline)) {
+    const stray = TIMED_FIELDS.find((field) => result[field]);
+    if (stray) refuse(stray, 'Only a timed run has this');
+  } else if (value === 0) refuse('value', 'A time must be above zero');
+  else if (result.noTime && value !== null) refuse('value', 'A no-time has no time');
+  else if ((gapToWinner(result) ?? 0) < 0) refuse('winningSec', "Slower than the run's own time");
+});

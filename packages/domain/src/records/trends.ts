@@ -1,7 +1,5 @@
-import type { Discipline } from '../core/index.ts';
 import { daysBetween, shiftDate, startOfWeek } from './dates.ts';
 import type { RideFields, RideType } from './fields.ts';
-import { resultGain, type RideResult } from './results.ts';
 
 // Every function here takes rides newest first, as the journal keeps them, so that a period costs
 // its own length and not the horse's whole history.
@@ -30,7 +28,7 @@ export function ridesBetween<R extends RideFields>(
 }
 
 /** A ride logged with no type counts as everyday work. */
-export function typeOfRide(ride: RideFields): RideType {
+export function typeOfRide(ride: Pick<RideFields, 'type'>): RideType {
   return ride.type ?? 'schooling';
 }
 
@@ -130,47 +128,4 @@ export function weeklyFigures(weeks: Workload[]): WeeklyFigures {
     restDays: figure('restDays'),
     feel: mean(weeks.flatMap((week) => week.feels)),
   };
-}
-
-export type WithResult<R extends RideFields> = R & { result: RideResult };
-
-export interface ResultTrend<R extends RideFields> {
-  discipline: Discipline;
-  /** Oldest first. */
-  rides: WithResult<R>[];
-  latest: WithResult<R>;
-  /** Of all time; the first ride to reach it. */
-  best: WithResult<R>;
-  /** How far the latest result beats the one before. */
-  gain: number | null;
-}
-
-/** One trend for each discipline that has a result, the most recently scored first. */
-export function resultTrends<R extends RideFields>(
-  rides: readonly R[],
-  from: string,
-): ResultTrend<R>[] {
-  const trends = new Map<Discipline, ResultTrend<R>>();
-  for (const ride of rides.filter((each): each is WithResult<R> => Boolean(each.result))) {
-    const { discipline } = ride.result;
-    const trend = trends.get(discipline) ?? {
-      discipline,
-      rides: [],
-      latest: ride,
-      best: ride,
-      gain: null,
-    };
-    trends.set(discipline, trend);
-    if (ride !== trend.latest) trend.gain ??= resultGain(trend.latest.result, ride.result);
-    if (resultGain(ride.result, trend.best.result) >= 0) trend.best = ride;
-    if (ride.rideDate >= from) trend.rides.push(ride);
-  }
-  return [...trends.values()].map((trend) => ({ ...trend, rides: trend.rides.reverse() }));
-}
-
-/** A first result beats nothing, so it is not yet a best. */
-export function isPersonalBest<R extends RideFields>(ride: R, rides: readonly R[]): boolean {
-  return resultTrends(rides, ride.rideDate).some(
-    ({ best, gain }) => best === ride && gain !== null,
-  );
 }

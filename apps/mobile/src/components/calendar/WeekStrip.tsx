@@ -1,10 +1,18 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { calendarDate, formatFullDate, formatWith } from '../../i18n/format';
-import { makeStyles } from '../../theme';
+import { calendarDate, formatFullDate, formatWith, joinDetails } from '../../i18n/format';
+import { makeStyles, useTheme, type ColorName } from '../../theme';
+import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from '../controls/Touchable';
+
+/** A small sign under a day. Its shape tells it apart as well as its colour. */
+export interface DayMark {
+  icon: IconName;
+  color: ColorName;
+  label: string;
+}
 
 /** Dates are `YYYY-MM-DD`. */
 export interface DayOptions {
@@ -12,6 +20,7 @@ export interface DayOptions {
   selected?: string | string[] | null;
   /** Days with something on them. */
   isMarked?: (date: string) => boolean;
+  marksOf?: (date: string) => DayMark[];
   isDisabled?: (date: string) => boolean;
   onSelect?: (date: string) => void;
 }
@@ -39,10 +48,13 @@ export function Day({
   text,
   selected,
   isMarked,
+  marksOf,
   isDisabled,
   onSelect,
 }: DayProps): ReactElement {
   const styles = useStyles();
+  const { size } = useTheme();
+  const marks = marksOf?.(date);
   const marked = isMarked?.(date) ?? false;
   const bright = onSelect ? [selected].flat().includes(date) : marked;
   const disc = (
@@ -56,7 +68,7 @@ export function Day({
     >
       <Text
         variant="row"
-        color={bright ? 'inkOnLight' : marked ? 'ink' : 'secondary'}
+        color={bright ? 'inkOnLight' : marked || marks?.length ? 'ink' : 'secondary'}
         maxFontSizeMultiplier={1.3}
       >
         {text}
@@ -67,13 +79,20 @@ export function Day({
   return (
     <Touchable
       role={Array.isArray(selected) ? 'checkbox' : 'radio'}
-      aria-label={formatFullDate(date)}
+      aria-label={joinDetails(formatFullDate(date), ...(marks ?? []).map(({ label }) => label))}
       aria-checked={bright}
       disabled={isDisabled?.(date)}
       onPress={() => onSelect(date)}
       style={styles.day}
     >
       {disc}
+      {marks && (
+        <View style={styles.marks}>
+          {marks.map(({ icon, color, label }) => (
+            <Icon key={label} name={icon} color={color} size={size.dot} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -143,6 +162,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
+  marks: { flexDirection: 'row', height: size.dot + space.xs, alignItems: 'center' },
   today: { borderWidth: size.hairline, borderColor: colors.accent },
   marked: { backgroundColor: colors.track },
   bright: { backgroundColor: colors.accent },

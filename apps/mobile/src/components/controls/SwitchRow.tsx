@@ -13,10 +13,12 @@ interface Props {
   onChange: (value: boolean) => void;
   /** A tick box before the label, in place of a switch after it. */
   checkbox?: boolean;
+  /** Readable from the saddle. */
+  large?: boolean;
 }
 
 /** The whole row is the control: a switch alone is too small for a gloved thumb. */
-export function SwitchRow({ label, hint, value, onChange, checkbox }: Props): ReactElement {
+export function SwitchRow({ label, hint, value, onChange, checkbox, large }: Props): ReactElement {
   const { size } = useTheme();
   const styles = useStyles();
   return (
@@ -30,7 +32,7 @@ export function SwitchRow({ label, hint, value, onChange, checkbox }: Props): Re
     >
       {checkbox && <Icon name={value ? 'checkbox' : 'square-outline'} size={size.iconLarge} />}
       <Column grow gap="xxs">
-        <Text>{label}</Text>
+        <Text variant={large ? 'button' : 'body'}>{label}</Text>
         {!!hint && (
           <Text variant="detail" color="secondary">
             {hint}

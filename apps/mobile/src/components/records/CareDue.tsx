@@ -5,11 +5,12 @@ import {
   visitDone,
   type CareDue,
   type CareType,
+  dayOfCourse,
 } from '@railside/domain/records';
 import type { ReactElement } from 'react';
-import { useCareDue, useHorse } from '../../api/journal';
+import { useCareDue, useHorse, useCourses } from '../../api/journal';
 import { useTranslation } from '../../i18n';
-import { formatDate, formatDay, joinDetails } from '../../i18n/format';
+import { formatDate, formatDay, joinDetails, formatTime } from '../../i18n/format';
 import type { Journal } from '../../lib/journal/journal';
 import type { CareEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
@@ -19,7 +20,7 @@ import { Pill, TONE_COLORS, type Tone } from '../display/Pill';
 import { Section } from '../layout/Section';
 import { toast } from '../../device/ui/toast';
 import { ActionRow } from './ActionRow';
-import { careName, dueText } from './labels';
+import { careName, dueText, courseDayText, doseText } from './labels';
 import { useToday } from './useToday';
 import { useWrite } from './useWrite';
 
@@ -29,6 +30,11 @@ export const CARE_ICONS: Record<CareType, IconName> = {
   vaccination: 'shield-checkmark-outline',
   worming: 'flask-outline',
   dental: 'happy-outline',
+  medication: 'water-outline',
+  injury: 'bandage-outline',
+  bodywork: 'hand-left-outline',
+  saddle_fit: 'resize-outline',
+  other: 'ellipsis-horizontal-circle-outline',
 };
 
 type Due = CareDue<CareEntry>;
@@ -121,13 +127,42 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
   );
 }
 
-/** Care that is near or overdue, across all horses. Draws nothing when there is none. */
+/** Today's medication. Draws nothing for a course that has yet to begin. */
+export function CourseRow({
+  care,
+  showHorse,
+}: {
+  care: CareEntry;
+  showHorse?: boolean;
+}): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { id: careId, horseId, course } = care;
+  const [day, horse] = [dayOfCourse(care, useToday()), useHorse(horseId)];
+  if (!day) return null;
+  const times = course?.times.map((time) => formatTime(`${care.careDate}T${time}`)) ?? [];
+  return (
+    <ActionRow
+      icon={CARE_ICONS.medication}
+      iconColor="waiting"
+      title={doseText(care)}
+      subtitle={joinDetails(showHorse && horse?.name, courseDayText(care, day), times.join(', '))}
+      onPress={() => navigation.navigate('CareForm', { horseId, careId })}
+    />
+  );
+}
+
+/** Care that is near, overdue or being given, across all horses. Draws nothing when there is none. */
 export function CareDueSection(): ReactElement | null {
   const { t } = useTranslation();
-  const dues = useCareDue(useToday()).filter(isDueSoon);
-  if (dues.length === 0) return null;
+  const today = useToday();
+  const dues = useCareDue(today).filter(isDueSoon);
+  const courses = useCourses(today).filter((care) => dayOfCourse(care, today));
+  if (dues.length + courses.length === 0) return null;
   return (
     <Section title={t('records.care.due')}>
+      {courses.map((care) => (
+        <CourseRow key={`course/${care.id}`} care={care} showHorse />
+      ))}
       {dues.map((due) => (
         <CareDueRow key={due.entry.id} due={due} showHorse />
       ))}

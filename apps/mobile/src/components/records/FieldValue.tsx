@@ -5,6 +5,9 @@ import {
   type RecordKind,
   type Repeat,
   type RideResult,
+  splitsOf,
+  type Course,
+  type Timing,
 } from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -24,14 +27,15 @@ import { Icon } from '../display/Icon';
 import { MediaImage } from '../media/MediaImage';
 import { Text } from '../display/Text';
 import {
-  disciplineName,
   exerciseName,
   feelName,
   fieldName,
   horseLabel,
   repeatText,
-  resultText,
+  costText,
+  courseText,
 } from './labels';
+import { resultInFull, secondsText } from './resultLabels';
 
 const { t } = i18n;
 
@@ -44,18 +48,13 @@ interface Props {
 /** A field's choices are named under these keys. */
 const CHOICES: Record<string, string | undefined> = {
   'ride.type': 'records.ride.types',
+  'plan.type': 'records.ride.types',
   'care.type': 'records.care.types',
   'care.status': 'records.care.statuses',
   'horse.sex': 'records.horse.sexes',
   'horse.heightUnit': 'records.horseForm.units',
   'horse.discipline': 'common.disciplines',
 };
-
-function resultInFull(result: RideResult): string {
-  const { discipline, penaltySec: seconds } = result;
-  const penalty = !!seconds && t('records.result.penalty', { seconds });
-  return joinDetails(resultText(result), disciplineName(discipline), penalty);
-}
 
 function heightInBothUnits(cm: number): string {
   return joinDetails(
@@ -72,6 +71,7 @@ function valueText({ kind, field, value }: Props, journal: Journal): string {
   switch (field) {
     case 'rideDate':
     case 'careDate':
+    case 'planDate':
       return formatFullDate(text);
     case 'minutes':
       return formatMinutes(Number(value));
@@ -86,6 +86,14 @@ function valueText({ kind, field, value }: Props, journal: Journal): string {
       return heightInBothUnits(Number(value));
     case 'result':
       return resultInFull(value as RideResult);
+    case 'timing':
+      return joinDetails(
+        ...splitsOf(value as Timing).map(({ totalSec }) => secondsText(totalSec, 2)),
+      );
+    case 'course':
+      return joinDetails(courseText(value as Course), ...(value as Course).times);
+    case 'cost':
+      return costText(Number(value));
     case 'repeat':
       return repeatText(value as Repeat);
     case 'horseId':

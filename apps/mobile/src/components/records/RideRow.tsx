@@ -14,8 +14,9 @@ import { RideThumbnail } from '../media/RideThumbnail';
 import { UploadPill } from '../media/UploadStatus';
 import { Pill } from '../display/Pill';
 import { Text } from '../display/Text';
-import { horseLabel, resultText, RIDE_LOOKS, rideTitle } from './labels';
+import { horseLabel, RIDE_LOOKS, rideTitle } from './labels';
 import { syncPills } from './SyncNotice';
+import { resultText } from './resultLabels';
 
 interface Props {
   ride: RideEntry;
@@ -34,9 +35,10 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
   const phase = useUploads((queue) => uploadOf(queue, ride.id)?.phase.name);
   const filmed = !!video || !!ride.videoKey;
   const sync = syncPills(ride);
-  const result = ride.result && (
+  const headline = ride.result && resultText(ride.result);
+  const result = !headline ? undefined : (
     <Text variant="section" role="none">
-      {resultText(ride.result)}
+      {headline}
     </Text>
   );
   const [ready, open] = [hasCritiqueReady(ride), isUnderCritique(ride)];
@@ -53,6 +55,7 @@ export const RideRow = memo(function RideRow({ ride, hideHorse, onPress }: Props
       subtitle={joinDetails(
         !hideHorse && horseLabel(ride.horseId, horse),
         formatDay(ride.rideDate),
+        ride.result?.venue,
         !!ride.minutes && formatMinutes(ride.minutes),
         hideHorse && !!ride.feel && !ride.result && t('records.ride.felt', { feel: ride.feel }),
       )}

@@ -1,8 +1,6 @@
 import { DISCIPLINES, type Discipline } from '@railside/domain/core';
 import {
   horseAge,
-  RESULT_SCALES,
-  resultTotal,
   RIDE_TYPES,
   typeOfRide,
   type CareDue,
@@ -11,12 +9,12 @@ import {
   type HorseFields,
   type Repeat,
   type RideFields,
-  type RideResult,
   type RideType,
   type Workload,
+  type Course,
 } from '@railside/domain/records';
 import { i18n } from '../../i18n';
-import { formatMinutes, formatNumber, joinDetails } from '../../i18n/format';
+import { formatMinutes, joinDetails, formatNumber } from '../../i18n/format';
 import { heightText } from '../../lib/journal/forms';
 import type { ColorName } from '../../theme';
 import type { Option } from '../controls/Chips';
@@ -55,7 +53,7 @@ export function disciplineOptions(): Option<Discipline>[] {
 }
 
 /** The most telling thing known about a ride, since most are saved without a title. */
-export function rideTitle(ride: RideFields): string {
+export function rideTitle(ride: Omit<RideFields, 'rideDate'>): string {
   const type = typeOfRide(ride);
   if (type === 'show') return joinDetails(rideTypeName(type), ride.title);
   if (ride.title) return ride.title;
@@ -81,18 +79,6 @@ export function horseDetails({ breed, sex, birthYear, heightCm, heightUnit }: Ho
   );
 }
 
-export function resultText(result: RideResult): string {
-  const { unit, decimals } = RESULT_SCALES[result.discipline];
-  const value = formatNumber(resultTotal(result), { maximumFractionDigits: decimals });
-  return t(`records.result.${unit}`, { value });
-}
-
-export function resultHeading(discipline: Discipline): string {
-  return t(`records.result.heading.${RESULT_SCALES[discipline].unit}`, {
-    discipline: disciplineName(discipline),
-  });
-}
-
 /** "3 rides · 2 h 10 min" */
 export function workloadText({ rides, minutes }: Pick<Workload, 'rides' | 'minutes'>): string {
   return joinDetails(t('records.rides', { count: rides }), minutes > 0 && formatMinutes(minutes));
@@ -113,6 +99,25 @@ export function dueText({
   if (daysLeft === 0) return t('records.care.dueToday', { care });
   const key = daysLeft > 0 ? 'records.care.dueIn' : 'records.care.overdue';
   return t(key, { care, count: Math.abs(daysLeft) });
+}
+
+/** "Bute · 1 g" */
+export function doseText(care: CareFields): string {
+  return joinDetails(care.title || careName(care), care.course?.dose);
+}
+
+export function courseDayText({ course }: CareFields, day: number): string {
+  return t('records.care.course.day', { day, days: course?.days });
+}
+
+/** "1 g · 5 days" */
+export function courseText({ dose, days }: Course): string {
+  return joinDetails(dose, t('records.care.course.length', { count: days }));
+}
+
+/** With no currency sign: the journal does not know the rider's. */
+export function costText(cost: number): string {
+  return formatNumber(cost, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 }
 
 /** The label of a record's field, given its name as the server spells it. */

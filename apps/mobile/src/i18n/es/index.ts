@@ -7,17 +7,21 @@ import { home } from './home';
 import { imports } from './imports';
 import { lessons } from './lessons';
 import { media } from './media';
+import { plans } from './plans';
 import { player } from './player';
 import { providers } from './providers';
 import { recording } from './recording';
 import { records } from './records';
+import { results } from './results';
 import { reviews } from './reviews';
 import { safety } from './safety';
 import { series } from './series';
+import { stopwatch } from './stopwatch';
 import { sync } from './sync';
 import { students } from './students';
 import { studio } from './studio';
 import { threads } from './threads';
+import { timer } from './timer';
 import { wallet } from './wallet';
 
 export const es = {
@@ -34,6 +38,10 @@ export const es = {
   providers,
   recording,
   records,
+  stopwatch,
+  results,
+  timer,
+  plans,
   reviews,
   safety,
   series,

@@ -35,6 +35,7 @@ const VALUES: Record<RecordKind, Record<string, (n: number) => unknown>> = {
   care: { careDate: day, repeat: (n) => (n % 5 ? { count: n, unit: 'week' } : null) },
   checklist: { text: (n) => `item ${n}`, done: (n) => n % 2 === 0 },
   bookmark: { note: (n) => `note ${n}`, atSec: (n) => n / 2 },
+  plan: { planDate: day, venue: (n) => `venue ${n}` },
 };
 
 const NEW: Record<RecordKind, AnyFields> = {
@@ -43,6 +44,7 @@ const NEW: Record<RecordKind, AnyFields> = {
   care: { horseId: HORSE, type: 'farrier', careDate: day(0) },
   checklist: { text: 'Halts' },
   bookmark: { rideId: RIDE, atSec: 0 },
+  plan: { planDate: day(0) },
 };
 
 const ACTIONS = [

@@ -76,6 +76,9 @@ test("a care form's hidden fields are neither checked nor saved", async () => {
     careDate: '2020-01-01',
     status: 'done',
     unit: 'week',
+    dose: '',
+    days: NaN,
+    times: [],
   };
   expect(careFormSchema.parse({ ...values, repeats: false, count: NaN }).repeat).toBeNull();
   expect(careFormSchema.safeParse({ ...values, repeats: true, count: NaN }).success).toBe(false);

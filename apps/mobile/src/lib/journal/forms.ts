@@ -1,4 +1,3 @@
-import { disciplineSchema } from '@railside/domain/core';
 import {
   birthYearFrom,
   CARE_STATUSES,
@@ -8,16 +7,18 @@ import {
   handsToCm,
   HEIGHT_UNITS,
   horseFieldsSchema,
-  isTimed,
   RECORD_LIMITS,
   REPEAT_UNITS,
   repeatSchema,
-  resultSchema,
   rideFieldsSchema,
   type HeightUnit,
+  courseSchema,
+  planFieldsSchema,
+  shiftDate,
 } from '@railside/domain/records';
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { resultFormSchema, resultOf, typedNumber } from './resultForm';
 
 // Each form's schema takes what its controls hold, and gives the record's fields. A custom message
 // is the key of a string. A field that another choice hides is neither checked nor saved.
@@ -25,7 +26,7 @@ import { z } from 'zod';
 const NOT_TYPED = { createdAt: true, keptText: true } as const;
 
 function refuse(context: z.RefinementCtx, field: string, message: string): never {
-  context.addIssue({ code: 'custom', path: [field], message });
+  context.addIssue({ code: 'custom', path: field.split('.'), message });
   return z.NEVER;
 }
 
@@ -58,50 +59,63 @@ export const checklistFormSchema = checklistFieldsSchema.pick({
 });
 
 export const rideFormSchema = rideFieldsSchema
-  .omit({ ...NOT_TYPED, result: true })
+  .omit({ ...NOT_TYPED, result: true, timing: true })
   .extend({
+    ...resultFormSchema.shape,
     title: z.string(),
     /** Stands in for the title while the ride is a show. */
     showClass: z.string(),
-    resultDiscipline: disciplineSchema.nullable(),
-    resultValue: z.number().nullable(),
-    penaltySec: z.number(),
     nextTime: z.string().trim().max(RECORD_LIMITS.itemText),
   })
   .transform((values, context) => {
-    const {
-      showClass,
-      resultDiscipline: discipline,
-      resultValue: value,
-      penaltySec,
-      ...rest
-    } = values;
-    const titleField = rest.type === 'show' ? 'showClass' : 'title';
+    const { rideDate, horseId, type, minutes, feel, note, exercises, workedOn, nextTime } = values;
+    const titleField = type === 'show' ? 'showClass' : 'title';
     const title = values[titleField];
     if (!rideFieldsSchema.shape.title.safeParse(title).success)
       return refuse(context, titleField, 'records.rideForm.titleInvalid');
-    if (value === null) return { ...rest, title, result: null };
-    if (!discipline) return refuse(context, 'resultDiscipline', 'common.form.required');
-    const penalty = isTimed(discipline) && penaltySec > 0 && { penaltySec };
-    const { data: result } = resultSchema.safeParse({ discipline, value, ...penalty });
-    return result
-      ? { ...rest, title, result }
-      : refuse(context, 'resultValue', 'records.rideForm.valueInvalid');
+    const result = resultOf(values, type === 'show');
+    if (result && 'field' in result) return refuse(context, result.field, result.message);
+    const fields = { rideDate, horseId, type, title, minutes, feel, note, exercises, workedOn };
+    return { ...fields, result, nextTime };
   });
+
+export const planFormSchema = planFieldsSchema
+  .omit(NOT_TYPED)
+  /** Further days on which a new plan is made too. */
+  .extend({ alsoOn: z.array(z.string()) })
+  .transform(({ venue, alsoOn, ...fields }) => ({
+    ...fields,
+    venue: fields.type === 'show' ? venue : null,
+    alsoOn: alsoOn.filter((date) => date !== fields.planDate && inWeekFrom(fields.planDate, date)),
+  }));
+
+function inWeekFrom(first: string, date: string): boolean {
+  return date >= first && date < shiftDate(first, 1, 'week');
+}
 
 /** A visit on a day still to come can only be an appointment. */
 export const isStillToCome = (careDate: string): boolean => dayjs().isBefore(careDate, 'day');
 
 export const careFormSchema = careFieldsSchema
-  .omit({ ...NOT_TYPED, repeat: true })
+  .omit({ ...NOT_TYPED, repeat: true, course: true })
   .extend({
     status: z.enum(CARE_STATUSES),
     repeats: z.boolean(),
-    count: z.number().or(z.nan()).nullable(),
+    count: typedNumber,
     unit: z.enum(REPEAT_UNITS),
+    dose: z.string(),
+    days: typedNumber,
+    times: z.array(z.string()),
   })
-  .transform(({ repeats, count, unit, ...typed }, context) => {
-    const fields = { ...typed, status: isStillToCome(typed.careDate) ? 'booked' : typed.status };
+  .transform(({ repeats, count, unit, dose, days, times, ...typed }, context) => {
+    const course =
+      typed.type === 'medication'
+        ? courseSchema.safeParse({ dose, days, times: [...times].sort() })
+        : null;
+    const slip = String(course?.error?.issues[0]?.path[0]);
+    if (course?.error) return refuse(context, slip, `records.care.course.${slip}Invalid`);
+    const status = isStillToCome(typed.careDate) ? 'booked' : typed.status;
+    const fields = { ...typed, status, course: course?.data ?? null };
     if (!repeats) return { ...fields, repeat: null };
     const { data: repeat } = repeatSchema.safeParse({ count, unit });
     return repeat
@@ -111,6 +125,7 @@ export const careFormSchema = careFieldsSchema
 
 export type CareFormValues = z.input<typeof careFormSchema>;
 export type CareFormResult = z.output<typeof careFormSchema>;
+export type PlanFormValues = z.input<typeof planFormSchema>;
 export type HorseFormValues = z.input<typeof horseFormSchema>;
 export type RideFormValues = z.input<typeof rideFormSchema>;
 export type RideFormResult = z.output<typeof rideFormSchema>;

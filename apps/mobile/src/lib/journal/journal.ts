@@ -82,9 +82,13 @@ export class Journal {
     return this.state.lists.get(kind, parentId);
   }
 
-  /** Returns the new record's id. */
-  async create<K extends RecordKind>(kind: K, fields: RiderFields<K>): Promise<string> {
-    const change = this.creation(kind, fields);
+  /** Returns the new record's id. Two phones that give the same `recordId` make one record. */
+  async create<K extends RecordKind>(
+    kind: K,
+    fields: RiderFields<K>,
+    recordId?: string,
+  ): Promise<string> {
+    const change = { ...this.creation(kind, fields), ...(recordId && { recordId }) };
     await this.enqueue(change, null);
     return change.recordId;
   }

@@ -9,6 +9,7 @@ function descending(a = '', b = ''): number {
 
 export function dateOfEntry(entry: Entry): string | undefined {
   if (entry.kind === 'ride') return entry.rideDate;
+  if (entry.kind === 'plan') return entry.planDate;
   return entry.kind === 'care' ? entry.careDate : undefined;
 }
 

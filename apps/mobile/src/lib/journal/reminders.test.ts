@@ -21,3 +21,14 @@ test('weekly care done at dawn rings on its next day, and not that same morning'
     new Date('2027-01-15T08:00'),
   ]);
 });
+
+test('a course rings at each dose that is left, and a long one only as far as the phone has room', () => {
+  const ringing = (days: number): Date[] => {
+    const course = { dose: '1 g', days, times: ['07:00', '18:00'] };
+    const bute = { id: 'bute', type: 'medication', careDate: '2027-01-07', course } as CareEntry;
+    return planCareReminders([], new Date('2027-01-08T12:00'), [bute]).map(({ at }) => at);
+  };
+  expect(ringing(3)).toEqual(['08T18', '09T07', '09T18'].map((at) => new Date(`2027-01-${at}:00`)));
+  expect(ringing(1)).toEqual([]);
+  expect(ringing(366)).toHaveLength(40);
+});

@@ -1,4 +1,5 @@
-import { CARE_REMINDER_DAYS, shiftDate, type CareDue } from '@railside/domain/records';
+import { CARE_REMINDER_DAYS, shiftDate, type CareDue, daysBetween } from '@railside/domain/records';
+import dayjs from 'dayjs';
 import type { CareEntry } from './types';
 
 /** iOS holds 64 scheduled notifications for an app; lesson reminders need the rest. */
@@ -7,24 +8,43 @@ const REMINDER_TIME = 'T08:00:00';
 
 export const CARE_REMINDER_PREFIX = 'care/';
 
-export interface CareReminder {
-  id: string;
-  at: Date;
-  daysAhead: number;
-  due: CareDue<CareEntry>;
+export type CareReminder = { id: string; at: Date } & (
+  { due: CareDue<CareEntry>; daysAhead: number } | { medication: CareEntry; day: number }
+);
+
+/** In the morning, by the phone's own clock. */
+function visitReminders(due: CareDue<CareEntry>): CareReminder[] {
+  return CARE_REMINDER_DAYS.filter((daysAhead) => daysAhead <= due.noticeDays).map((daysAhead) => ({
+    id: `${CARE_REMINDER_PREFIX}${due.entry.id}/${daysAhead}`,
+    at: new Date(shiftDate(due.dueDate, -daysAhead, 'day') + REMINDER_TIME),
+    daysAhead,
+    due,
+  }));
 }
 
-/** The reminders still to come, soonest first, each in the morning by the phone's own clock. */
-export function planCareReminders(dues: readonly CareDue<CareEntry>[], now: Date): CareReminder[] {
-  return dues
-    .flatMap((due) =>
-      CARE_REMINDER_DAYS.filter((daysAhead) => daysAhead <= due.noticeDays).map((daysAhead) => ({
-        id: `${CARE_REMINDER_PREFIX}${due.entry.id}/${daysAhead}`,
-        at: new Date(shiftDate(due.dueDate, -daysAhead, 'day') + REMINDER_TIME),
-        daysAhead,
-        due,
-      })),
-    )
+function doseReminders(medication: CareEntry, today: string): CareReminder[] {
+  const { id, careDate, course } = medication;
+  if (!course) return [];
+  const first = Math.max(0, daysBetween(careDate, today));
+  const length = Math.min(course.days - first, MOST_REMINDERS);
+  return Array.from({ length }, (_, index) => first + index).flatMap((offset) =>
+    course.times.map((time) => ({
+      id: `${CARE_REMINDER_PREFIX}${id}/dose/${offset}/${time}`,
+      at: new Date(`${shiftDate(careDate, offset, 'day')}T${time}:00`),
+      medication,
+      day: offset + 1,
+    })),
+  );
+}
+
+/** The reminders still to come, of visits and of doses, soonest first. */
+export function planCareReminders(
+  dues: readonly CareDue<CareEntry>[],
+  now: Date,
+  care: readonly CareEntry[] = [],
+): CareReminder[] {
+  const today = dayjs(now).format('YYYY-MM-DD');
+  return [...dues.flatMap(visitReminders), ...care.flatMap((entry) => doseReminders(entry, today))]
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at.getTime() - b.at.getTime())
     .slice(0, MOST_REMINDERS);

@@ -1,7 +1,9 @@
-import { journalDateSchema, type RideType } from '@railside/domain/records';
+import { journalDateSchema, type RideType, isTimed, testOf } from '@railside/domain/records';
 import type { RideFormValues } from './forms';
 import { likelyHorse, usualMinutes, usualType } from './habits';
 import type { Journal } from './journal';
+import { plansOn } from './plans';
+import { resultValues } from './resultForm';
 import type { RideEntry } from './types';
 
 function disciplineOf(
@@ -22,34 +24,57 @@ export function rideValues(
     minutes: ride.minutes ?? null,
     feel: ride.feel ?? null,
     title: ride.type === 'show' ? '' : (ride.title ?? ''),
-    showClass: ride.title ?? '',
+    showClass: testOf(ride) ?? ride.title ?? '',
     note: ride.note ?? '',
     exercises: ride.exercises ?? [],
     workedOn: ride.workedOn ?? [],
-    resultDiscipline: ride.result?.discipline ?? disciplineOf(journal, ride.horseId),
-    resultValue: ride.result?.value ?? null,
-    penaltySec: ride.result?.penaltySec ?? 0,
+    ...resultValues(ride.result, disciplineOf(journal, ride.horseId)),
     nextTime: '',
   };
 }
 
-function habitsOf(journal: Journal, horseId?: string | null, chosen?: RideType | null) {
+/** What is planned for the horse that day, or else what it usually does. */
+function habitsOf(
+  journal: Journal,
+  { horseId = null, rideDate, type: chosen }: Pick<RideFormValues, 'horseId' | 'rideDate' | 'type'>,
+): { type: RideType; minutes: number } {
   const rides = journal.list('ride', horseId ?? undefined);
-  const type = chosen ?? usualType(rides);
-  return { type, minutes: usualMinutes(rides, type) };
+  const plan = plansOn(journal, rideDate, horseId).find((each) => !chosen || each.type === chosen);
+  const type = chosen ?? plan?.type ?? usualType(rides);
+  return { type, minutes: plan?.minutes ?? usualMinutes(rides, type) };
+}
+
+/** The horse that has a plan for the day, or else the one that is likely to be next. */
+export function horseToRide(journal: Journal, date: string): string | null {
+  const planned = plansOn(journal, date).find(({ horseId }) => horseId)?.horseId;
+  const ridesOf = (id: string): readonly RideEntry[] => journal.list('ride', id);
+  return planned ?? likelyHorse(journal.list('horse'), ridesOf, date)?.id ?? null;
 }
 
 /** A new ride, filled in from the rider's habits so that it can usually be saved as it stands. */
 export function newRideValues(
   journal: Journal,
   today: string,
-  asked: { horseId?: string; date?: string },
+  asked: { horseId?: string | null; date?: string },
 ): RideFormValues {
-  const horse =
-    journal.get('horse', asked.horseId ?? '') ??
-    likelyHorse(journal.list('horse'), (id) => journal.list('ride', id), today);
   const rideDate = journalDateSchema.catch(today).parse(asked.date);
-  return rideValues(journal, { rideDate, horseId: horse?.id, ...habitsOf(journal, horse?.id) });
+  const horseId = journal.get('horse', asked.horseId ?? '')?.id ?? horseToRide(journal, rideDate);
+  const ride = { rideDate, horseId };
+  return rideValues(journal, { ...ride, ...habitsOf(journal, ride) });
+}
+
+/** Another run at the outing of `earlier`. Its minutes stay with the first run, so they count once. */
+export function nextRunValues(journal: Journal, earlier: RideEntry): RideFormValues {
+  const { rideDate, horseId, type, title } = earlier;
+  const result = earlier.result && {
+    discipline: earlier.result.discipline,
+    value: null,
+    venue: earlier.result.venue,
+    divisionGapsSec: earlier.result.divisionGapsSec,
+  };
+  const timed = !!result && isTimed(result.discipline);
+  // Barrel runs are often of one class, and tests never.
+  return rideValues(journal, { rideDate, horseId, type, title: timed ? title : null, result });
 }
 
 /** What follows from choosing another horse or type. Whatever the rider has set by hand stays. */
@@ -61,11 +86,12 @@ export function followChoice(
 ): RideFormValues {
   const next = { ...values, ...choice };
   if (next.horseId !== values.horseId) {
-    if (values.resultValue === null) next.resultDiscipline = disciplineOf(journal, next.horseId);
+    if (values.resultValue === null && !values.noTime)
+      next.resultDiscipline = disciplineOf(journal, next.horseId);
     next.workedOn = values.workedOn?.filter((id) => !journal.get('checklist', id)?.horseId);
   }
-  if (isNew && values.minutes === habitsOf(journal, values.horseId, values.type).minutes) {
-    next.minutes = habitsOf(journal, next.horseId, next.type).minutes;
+  if (isNew && values.minutes === habitsOf(journal, values).minutes) {
+    next.minutes = habitsOf(journal, next).minutes;
   }
   return next;
 }

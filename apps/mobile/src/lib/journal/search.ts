@@ -56,7 +56,10 @@ export class RideFinder {
   private textOf(ride: RideEntry): string {
     let text = this.folded.get(ride);
     if (text === undefined) {
-      text = fold([ride.title, ride.note, ride.coachName, this.labelsOf(ride)].join('\n'));
+      const { title, note, coachName, result } = ride;
+      text = fold(
+        [title, note, coachName, result?.venue, result?.test, this.labelsOf(ride)].join('\n'),
+      );
       this.folded.set(ride, text);
     }
     return text;

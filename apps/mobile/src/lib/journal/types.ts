@@ -31,6 +31,7 @@ export type RideEntry = Entry<'ride'>;
 export type CareEntry = Entry<'care'>;
 export type ChecklistEntry = Entry<'checklist'>;
 export type BookmarkEntry = Entry<'bookmark'>;
+export type PlanEntry = Entry<'plan'>;
 
 export type Rejection = NonNullable<ChangeOutcome['error']>;
 

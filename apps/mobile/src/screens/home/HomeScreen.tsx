@@ -20,6 +20,7 @@ import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { openTab, useAppNavigation } from '../../navigation/routes';
 import { NextLessonSection } from '../lessons';
+import { TodaySection } from './TodaySection';
 
 /** The latest ride, and the step after it. With these, Home is never bare. */
 function LatestRide(): ReactElement | null {
@@ -95,6 +96,7 @@ export function HomeScreen(): ReactElement {
               </EmptyJournal>
             )}
             <UploadsSection />
+            <TodaySection />
             <CritiquesSection />
           </Column>
         </Entrance>

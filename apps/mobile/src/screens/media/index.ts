@@ -1,5 +1,6 @@
 import type { Area } from '../../navigation/routes';
 import { withJournal } from '../records/gates';
+import { StopwatchScreen } from '../stopwatch/StopwatchScreen';
 import { CompareRidesScreen } from './CompareRidesScreen';
 import { CutRideScreen } from './CutRideScreen';
 import { RecordRideScreen } from './RecordRideScreen';
@@ -12,6 +13,7 @@ const options = { fullScreenGestureEnabled: false };
 export const mediaArea: Area = {
   screens: {
     RidePlayer: { component: withJournal(RidePlayerScreen), only: 'rider', options },
+    Stopwatch: { component: withJournal(StopwatchScreen), only: 'rider' },
     CompareRides: { component: withJournal(CompareRidesScreen), only: 'rider', options },
     CutRide: { component: withJournal(CutRideScreen), only: 'rider', options },
     Replay: { component: ReplayScreen, only: 'provider', options },

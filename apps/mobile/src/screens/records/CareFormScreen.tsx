@@ -11,7 +11,15 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCare, useEntry, useHorse } from '../../api/journal';
 import { askToNotify } from '../../api/notifications';
-import { ChipGroup, ChoiceField, DateField, Field, TextField, useZodForm } from '../../components';
+import {
+  ChipGroup,
+  ChoiceField,
+  DateField,
+  Field,
+  TextField,
+  useZodForm,
+  NumberField,
+} from '../../components';
 import { CARE_ICONS } from '../../components/records/CareDue';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { useTranslation } from '../../i18n';
@@ -19,6 +27,7 @@ import { calendarDate, joinDetails } from '../../i18n/format';
 import { careFormSchema, isStillToCome } from '../../lib/journal/forms';
 import type { CareEntry, HorseEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { CourseFields } from './care/CourseFields';
 import { RepeatFields } from './care/RepeatFields';
 import { MissingRecord, useEntryAsOpened } from './gates';
 import { RecordForm } from './RecordForm';
@@ -43,10 +52,14 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
     endsSchedule: care?.endsSchedule ?? false,
     title: care?.title ?? '',
     note: care?.note ?? '',
+    cost: care?.cost ?? null,
+    dose: care?.course?.dose ?? '',
+    days: care?.course?.days ?? 1,
+    times: care?.course?.times ?? [],
     ...repeatValues(care ? care.repeat : usualRepeat('farrier')),
   });
   const { control } = form;
-  const [type, careDate] = useWatch({ control, name: ['type', 'careDate'] });
+  const [type, careDate, repeats] = useWatch({ control, name: ['type', 'careDate', 'repeats'] });
 
   function chooseType(next: CareType): void {
     const repeat = !care && repeatValues(usualRepeat(next));
@@ -63,7 +76,8 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
       saveLabel={t('common.save')}
       onSave={async (journal, fields, seen) => {
         await (seen ? journal.update(seen, fields) : journal.create('care', fields));
-        if (fields.repeat || fields.status === 'booked') void askToNotify();
+        if (fields.repeat || fields.status === 'booked' || fields.course?.times.length)
+          void askToNotify();
       }}
       deletion={
         care && {
@@ -109,8 +123,16 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         optional
         control={control}
         name="title"
-        label={t('records.care.title')}
-        hint={hasNamedSchedules(type) ? t('records.care.titleHint') : undefined}
+        label={t(type === 'medication' ? 'records.care.course.name' : 'records.care.title')}
+        hint={hasNamedSchedules(type) && repeats ? t('records.care.titleHint') : undefined}
+      />
+      {type === 'medication' && <CourseFields control={control} />}
+      <NumberField
+        optional
+        decimal
+        control={control}
+        name="cost"
+        label={t('records.fields.cost')}
       />
       <RepeatFields control={control} others={history.filter(({ id }) => id !== care?.id)} />
       <TextField

@@ -1,9 +1,10 @@
 import { careStatus } from '@railside/domain/records';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { useHorse } from '../../api/journal';
 import { Column, ListRow, Row, Text, usePageStyle, useRefreshControl } from '../../components';
 import { CARE_ICONS } from '../../components/records/CareDue';
-import { careName, repeatText } from '../../components/records/labels';
+import { careName, repeatText, costText, courseText } from '../../components/records/labels';
 import { RideRow } from '../../components/records/RideRow';
 import { syncPills } from '../../components/records/SyncNotice';
 import { useJournal } from '../../context/journal';
@@ -15,9 +16,10 @@ import type { CareEntry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
 
-function CareRow({ care }: { care: CareEntry }): ReactElement {
+function CareRow({ care, hideHorse }: { care: CareEntry; hideHorse?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const horse = useHorse(care.horseId);
   const sync = syncPills(care);
   return (
     <ListRow
@@ -25,10 +27,13 @@ function CareRow({ care }: { care: CareEntry }): ReactElement {
       iconColor="secondary"
       title={joinDetails(careName(care), care.title)}
       subtitle={joinDetails(
+        !hideHorse && horse?.name,
         careStatus(care) === 'booked' && t('records.care.statuses.booked'),
         formatDay(care.careDate),
+        care.course && courseText(care.course),
         care.repeat && repeatText(care.repeat),
       )}
+      trailing={care.cost ? <Text variant="row">{costText(care.cost)}</Text> : undefined}
       onPress={() => navigation.navigate('CareForm', { horseId: care.horseId, careId: care.id })}
     >
       {sync && (
@@ -50,7 +55,7 @@ export function EntryRow({
   return entry.kind === 'ride' ? (
     <RideRow ride={entry} hideHorse={hideHorse} />
   ) : (
-    <CareRow care={entry} />
+    <CareRow care={entry} hideHorse={hideHorse} />
   );
 }
 

@@ -18,15 +18,15 @@ import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { workloadText } from '../../components/records/labels';
 import { useToday } from '../../components/records/useToday';
 import { useTranslation } from '../../i18n';
-import { joinDetails } from '../../i18n/format';
+import { joinDetails, calendarDate } from '../../i18n/format';
 import { openItems } from '../../lib/journal/coaching';
 import { TIMELINE_PAGE, timelineOf } from '../../lib/journal/timeline';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { LessonRow } from '../lessons/parts/LessonRow';
 import { SharingRow } from '../students/journal/SharingRow';
 import { EntryList } from './EntryList';
+import { JournalCalendar, PlanButton } from './calendar/JournalCalendar';
 import { MissingRecord } from './gates';
-import { CalendarTab } from './horse/CalendarTab';
 import { CareTab } from './horse/CareTab';
 import { HorseHero } from './horse/HorseHero';
 import { MissingPhoto } from './horse/MissingPhoto';
@@ -76,6 +76,7 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
   const { t } = useTranslation();
   const [horse, rides, care] = [useHorse(horseId), useRides(horseId), useCare(horseId)];
   const [shown, setShown] = useState(TIMELINE_PAGE);
+  const [date, setDate] = useState(calendarDate);
   const timeline = useMemo(() => timelineOf(rides, care, shown), [rides, care, shown]);
   if (!horse) return <MissingRecord />;
 
@@ -104,6 +105,7 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
       }
       footer={
         (tab === 'care' && <Button icon="add" label={t('records.care.add')} onPress={addCare} />) ||
+        (tab === 'calendar' && !horse.retired && <PlanButton horseId={horseId} date={date} />) ||
         (tab === 'timeline' && !horse.retired && (
           <Button icon="add" label={t('records.logRide')} onPress={logRide} />
         ))
@@ -133,7 +135,9 @@ export function HorseScreen({ route, navigation }: ScreenProps<'Horse'>): ReactE
                   onChange={(next) => navigation.setParams({ tab: next })}
                 />
                 {tab === 'timeline' && <TimelineHead horseId={horseId} />}
-                {tab === 'calendar' && <CalendarTab horseId={horseId} />}
+                {tab === 'calendar' && (
+                  <JournalCalendar horseId={horseId} date={date} onSelect={setDate} />
+                )}
                 {tab === 'trends' && <TrendsTab horseId={horseId} />}
                 {tab === 'care' && <CareTab horse={horse} />}
               </Column>

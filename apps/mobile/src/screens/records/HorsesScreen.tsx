@@ -117,6 +117,14 @@ export function HorsesScreen(): ReactElement {
         </EmptyJournal>
       )}
       {horses.map((horse) => !horse.retired && <HorseRow key={horse.id} horse={horse} />)}
+      {horses.length > 0 && (
+        <ListRow
+          icon="calendar-outline"
+          title={t('plans.calendar')}
+          subtitle={t('plans.calendarHint')}
+          onPress={() => navigation.navigate('Calendar')}
+        />
+      )}
       {orphans > 0 && (
         <ListRow
           icon="archive-outline"

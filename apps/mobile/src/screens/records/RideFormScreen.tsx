@@ -16,12 +16,20 @@ import { RideVideoField } from '../../components/media';
 import { HorsePicker } from '../../components/records';
 import { exerciseName, horseLabel, rideTypeOptions } from '../../components/records/labels';
 import { useJournal } from '../../context/journal';
+import { logRide } from '../../lib/journal/plans';
+import { timedMinutes, type RideTimer } from '../../lib/journal/timer';
+import { useRideTimer } from '../../services/journal/rideTimer';
 import { useHeldVideo, useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { calendarDate, formatDay, joinDetails } from '../../i18n/format';
 import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';
 import type { Journal } from '../../lib/journal/journal';
-import { followChoice, newRideValues, rideValues } from '../../lib/journal/rideDraft';
+import {
+  followChoice,
+  newRideValues,
+  rideValues,
+  nextRunValues,
+} from '../../lib/journal/rideDraft';
 import type { RideEntry } from '../../lib/journal/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissingRecord, useEntryAsOpened } from './gates';
@@ -31,12 +39,29 @@ import { PractisedField } from './ride/PractisedField';
 import { ResultFields } from './ride/ResultFields';
 import { savedText } from './ride/savedText';
 
-function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry }): ReactElement {
+interface Props extends ScreenProps<'RideForm'> {
+  ride?: RideEntry;
+  /** The stopped timer that a new ride comes from. */
+  timer?: RideTimer;
+}
+
+/** The form's first values, and the name of its draft. Each way in keeps a draft of its own. */
+function openingOf(journal: Journal, { ride, timer, route }: Props): [RideFormValues, string] {
+  if (ride) return [rideValues(journal, ride), ride.id];
+  const earlier = journal.get('ride', route.params?.afterId ?? '');
+  if (earlier) return [nextRunValues(journal, earlier), `after/${earlier.id}`];
+  if (!timer) return [newRideValues(journal, calendarDate(), route.params ?? {}), 'new'];
+  const usual = newRideValues(journal, calendarDate(timer.startedAt), timer);
+  const minutes = timedMinutes(timer, Date.now()) ?? usual.minutes;
+  return [{ ...usual, minutes, workedOn: timer.workedOn }, `timed/${timer.startedAt}`];
+}
+
+function RideForm(props: Props): ReactElement {
+  const { ride, timer, route } = props;
   const { t } = useTranslation();
   const journal = useJournal();
-  const [initial] = useState(() =>
-    ride ? rideValues(journal, ride) : newRideValues(journal, calendarDate(), route.params ?? {}),
-  );
+  const [[initial, draftName]] = useState(() => openingOf(journal, props));
+  const { setTimer } = useRideTimer();
   const form = useZodForm(rideFormSchema, initial);
   const { control } = form;
   const [horseId, type, ticked] = useWatch({ control, name: ['horseId', 'type', 'exercises'] });
@@ -49,7 +74,9 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
   const videoField = !ride && <RideVideoField />;
 
   function choose(choice: Pick<RideFormValues, 'horseId' | 'type'>): void {
-    form.reset(followChoice(journal, form.getValues(), choice, !ride), { keepDefaultValues: true });
+    form.reset(followChoice(journal, form.getValues(), choice, draftName === 'new'), {
+      keepDefaultValues: true,
+    });
   }
 
   /** A new ride has one draft, which may be of another horse or day than the one just asked for. */
@@ -64,8 +91,9 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
   ): Promise<void> {
     const existing = seen ?? journal.get('ride', loggedId ?? '');
     if (existing) await journal.update(existing, fields);
-    const rideId = existing?.id ?? (await journal.create('ride', fields));
+    const rideId = existing?.id ?? (await logRide(journal, fields));
     setLoggedId(rideId);
+    if (timer) await setTimer(null);
     const videoRefusal = !ride && (await uploads.attach(rideId));
     if (nextTime) await journal.create('checklist', { horseId: fields.horseId, text: nextTime });
     // One toast replaces another, and a missing video matters more than the week's total.
@@ -77,8 +105,8 @@ function RideForm({ ride, route }: ScreenProps<'RideForm'> & { ride?: RideEntry 
     <RecordForm
       form={form}
       entry={ride}
-      draftName={`ride/${ride?.id ?? 'new'}`}
-      movingDefaults={['horseId', 'rideDate', 'type', 'minutes', 'resultDiscipline']}
+      draftName={`ride/${draftName}`}
+      movingDefaults={timer ? [] : ['horseId', 'rideDate', 'type', 'minutes', 'resultDiscipline']}
       describeDraft={describeDraft}
       title={t(ride ? 'records.ride.edit' : 'records.logRide')}
       saveLabel={t('records.rideForm.save')}
@@ -126,11 +154,13 @@ export function RideFormScreen(props: ScreenProps<'RideForm'>): ReactElement {
   const rideId = props.route.params?.rideId;
   const ride = useEntryAsOpened('ride', rideId);
   const [horses, loaded] = [useHorses(), useJournalLoaded()];
+  const { timer } = useRideTimer();
+  const timed = !!props.route.params?.timed;
   if (rideId && !ride) return <MissingRecord />;
   // On a new phone the defaults have to wait for the horses.
-  const ready = loaded || horses.length > 0 || ride;
+  const ready = (loaded || horses.length > 0 || ride) && !(timed && timer === undefined);
   return ready ? (
-    <RideForm key={rideId} ride={ride} {...props} />
+    <RideForm key={rideId} ride={ride} timer={(timed && timer) || undefined} {...props} />
   ) : (
     <Screen>
       <LoadingState />

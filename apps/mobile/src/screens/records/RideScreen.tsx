@@ -24,8 +24,10 @@ import { formatFullDate } from '../../i18n/format';
 import { critiquesOf, isUnderCritique } from '../../lib/journal/coaching';
 import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { RideSplits } from '../stopwatch/Splits';
 import { MissingRecord } from './gates';
 import { DeleteButton } from './RecordForm';
+import { Outing } from './ride/Outing';
 import { RideFigures, RideWork } from './ride/RideFacts';
 import { DeleteReplay, RideMarks } from './ride/RideReplay';
 import { useDeletionWarning } from './useDeletionWarning';
@@ -104,6 +106,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
       <RideMarks ride={ride} />
       <Coaching ride={ride} />
       <RideFigures ride={ride} />
+      <RideSplits ride={ride} />
       {ride.note ? (
         <Section title={t('records.fields.note')}>
           <Text selectable>{ride.note}</Text>
@@ -117,6 +120,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
         />
       )}
       <RideWork ride={ride} />
+      <Outing ride={ride} />
       <Column grow justify="flex-end">
         <DeleteReplay ride={ride} />
         {underCritique ? (

@@ -40,7 +40,7 @@ function useRecordName(kind: RecordKind, fields: AnyFields): string {
   return useJournalValue((journal) => {
     const about: AnyFields = journal.get('ride', String(fields.rideId)) ?? fields;
     const name = about.name ?? journal.get('horse', String(about.horseId))?.name;
-    const date = about.rideDate ?? about.careDate;
+    const date = about.rideDate ?? about.careDate ?? about.planDate;
     return joinDetails(
       i18n.t(`records.kinds.${kind}`),
       typeof fields.atSec === 'number' && formatClock(fields.atSec),

@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { Icon, Row, Text, Touchable, Column } from '../../../components';
 import { LineChart } from '../../../components/charts/LineChart';
-import { resultHeading, resultText } from '../../../components/records/labels';
+import { resultHeading, resultText } from '../../../components/records/resultLabels';
 import { useTranslation } from '../../../i18n';
 import { formatDate, formatNumber, joinDetails } from '../../../i18n/format';
 import { scaleOver } from '../../../lib/chartScale';
@@ -17,10 +17,11 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { chartText, TrendCard } from './TrendCard';
 
 export function ResultCard({ trend }: { trend: ResultTrend<RideEntry> }): ReactElement {
-  const { discipline, rides, latest, best, gain } = trend;
+  const { discipline, name, rides, latest, best, gain } = trend;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const title = resultHeading(discipline);
+  const unnamed = t(isTimed(discipline) ? 'results.noVenue' : 'results.noTest');
+  const title = joinDetails(resultHeading(discipline), name ?? unnamed);
   const from = rides[0]?.rideDate ?? latest.rideDate;
   const days = daysBetween(from, latest.rideDate);
   // The sign follows the number, and the colour says whether that is good: a faster run is a minus.

@@ -6,10 +6,12 @@ import {
   weeklyFigures,
   weeklyWorkload,
   type Workload,
+  gapsToWinner,
+  ridesBetween,
 } from '@railside/domain/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useRides } from '../../../api/journal';
-import { EmptyState, Icon, Notice, Row, Segments, Text } from '../../../components';
+import { EmptyState, Icon, Notice, Row, Segments, Text, Button } from '../../../components';
 import { BarChart } from '../../../components/charts/BarChart';
 import type { ChartText } from '../../../components/charts/ChartFrame';
 import { LineChart } from '../../../components/charts/LineChart';
@@ -18,12 +20,15 @@ import { useToday } from '../../../components/records/useToday';
 import { useTranslation } from '../../../i18n';
 import { formatNumber } from '../../../i18n/format';
 import { useTheme } from '../../../theme';
+import { GapCard } from './GapCard';
 import { ResultCard } from './ResultCard';
 import { chartText, TrendCard } from './TrendCard';
 import { WeekCard } from './WeekCard';
 
 const DAYS_IN_WEEK = 7;
 const YEAR = 52;
+/** Each test and each venue has a card. */
+const RESULTS_A_PAGE = 4;
 const PERIODS = [4, 12, YEAR];
 
 const oneDecimal = (value: number): string => formatNumber(value, { maximumFractionDigits: 1 });
@@ -104,6 +109,7 @@ export function TrendsTab({ horseId }: { horseId: string }): ReactElement {
   const { t } = useTranslation();
   const [rides, today] = [useRides(horseId), useToday()];
   const [period, setPeriod] = useState(12);
+  const [shown, setShown] = useState(RESULTS_A_PAGE);
   const weeks = useMemo(() => weeklyWorkload(rides, today, period), [rides, today, period]);
   const results = useMemo(
     () => resultTrends(rides, periodStart(today, period)),
@@ -131,9 +137,17 @@ export function TrendsTab({ horseId }: { horseId: string }): ReactElement {
         value={period}
         onChange={setPeriod}
       />
-      {results.map((trend) => (
-        <ResultCard key={trend.discipline} trend={trend} />
+      <GapCard gaps={gapsToWinner(ridesBetween(rides, periodStart(today, period), today))} />
+      {results.slice(0, shown).map((trend) => (
+        <ResultCard key={trend.key} trend={trend} />
       ))}
+      {results.length > shown && (
+        <Button
+          variant="secondary"
+          label={t('results.moreResults')}
+          onPress={() => setShown(shown + RESULTS_A_PAGE)}
+        />
+      )}
       {weeks.some((week) => week.rides > 0) ? (
         <WorkloadCards weeks={weeks} />
       ) : (

@@ -1,22 +1,75 @@
-import { BARREL_PENALTY_SEC, isTimed, RESULT_SCALES } from '@railside/domain/records';
-import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Button, Card, ChoiceField, NumberField, TextField } from '../../../components';
+import {
+  isTimed,
+  recentNames,
+  RESULT_SCALES,
+  testOf,
+  type RideFields,
+} from '@railside/domain/records';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useHorse, useRides } from '../../../api/journal';
+import {
+  Button,
+  Card,
+  Chip,
+  ChoiceField,
+  Column,
+  NumberField,
+  Row,
+  TextField,
+} from '../../../components';
 import { disciplineOptions } from '../../../components/records/labels';
 import { useTranslation } from '../../../i18n';
+import { holdsResult, type ResultValues } from '../../../lib/journal/resultForm';
 import type { RideControl } from './controls';
+import { DivisionFields, RunFields } from './RunFields';
 
-const BARRELS = [0, 1, 2, 3];
+const NAMES_OFFERED = 4;
+
+const NAME_OF = {
+  venue: (ride: RideFields) => ride.result?.venue,
+  test: testOf,
+  showClass: testOf,
+};
+
+/** Offers the names used before, as one spelling keeps results together. */
+function NameField({
+  control,
+  name,
+  label,
+}: RideControl & { name: keyof typeof NAME_OF; label: string }): ReactElement {
+  const { field } = useController({ control, name });
+  const horseId = useWatch({ control, name: 'horseId' });
+  const rides = useRides((name !== 'venue' && horseId) || undefined);
+  const names = useMemo(() => recentNames(rides, NAME_OF[name], NAMES_OFFERED), [rides, name]);
+  return (
+    <Column gap="sm">
+      <TextField control={control} name={name} label={label} />
+      {!field.value && names.length > 0 && (
+        <Row wrap gap="sm">
+          {names.map((each) => (
+            <Chip key={each} label={each} onPress={() => field.onChange(each)} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
 
 /** Open for a show, and a tap away for any other ride. */
 export function ResultFields({ control }: RideControl): ReactElement {
   const { t } = useTranslation();
-  const [type, discipline, value] = useWatch({
-    control,
-    name: ['type', 'resultDiscipline', 'resultValue'],
-  });
-  const [wanted, setWanted] = useState(value !== null);
-  if (!wanted && type !== 'show' && value === null) {
+  const values = useWatch({ control }) as ResultValues & Pick<RideFields, 'type' | 'horseId'>;
+  const { resultDiscipline: discipline, noTime } = values;
+  const isShow = values.type === 'show';
+  const ofHorse = useHorse(values.horseId)?.discipline;
+  const { errors } = useFormState({ control, name: 'divisionGapsSec' });
+  const [wanted, setWanted] = useState(false);
+  const [more, setMore] = useState(false);
+  const filled = holdsResult(values, isShow);
+  // Once open it stays open, also while its only field is being retyped.
+  if (filled && !wanted) setWanted(true);
+  if (!wanted && !isShow) {
     return (
       <Button
         variant="secondary"
@@ -26,36 +79,43 @@ export function ResultFields({ control }: RideControl): ReactElement {
       />
     );
   }
+
+  const timed = !!discipline && isTimed(discipline);
   const unit = discipline ? RESULT_SCALES[discipline].unit : 'score';
+  const expanded = more || !!errors.divisionGapsSec;
+  const disciplines = (
+    <ChoiceField
+      control={control}
+      name="resultDiscipline"
+      label={t('records.rideForm.resultDiscipline')}
+      options={disciplineOptions()}
+    />
+  );
+  const ownDiscipline = !!ofHorse && (ofHorse === discipline || expanded);
   return (
     <Card>
-      {type === 'show' && (
-        <TextField control={control} name="showClass" label={t('records.rideForm.showTitle')} />
-      )}
-      <NumberField
-        decimal
-        control={control}
-        name="resultValue"
-        label={t(`records.rideForm.value.${unit}`)}
-        onFocus={() => setWanted(true)}
-      />
-      {discipline && isTimed(discipline) && (
-        <ChoiceField
+      {!ownDiscipline && disciplines}
+      {!(timed && noTime) && (
+        <NumberField
+          decimal
           control={control}
-          name="penaltySec"
-          label={t('records.rideForm.barrels')}
-          options={BARRELS.map((count) => ({
-            value: count * BARREL_PENALTY_SEC,
-            label: String(count),
-          }))}
+          name="resultValue"
+          label={t(`records.rideForm.value.${unit}`)}
         />
       )}
-      <ChoiceField
+      {timed && <RunFields control={control} values={values} />}
+      <NameField control={control} name="venue" label={t('records.fields.venue')} />
+      <NameField
         control={control}
-        name="resultDiscipline"
-        label={t('records.rideForm.resultDiscipline')}
-        options={disciplineOptions()}
+        name={isShow ? 'showClass' : 'test'}
+        label={t('records.rideForm.showTitle')}
       />
+      <NumberField control={control} name="placing" label={t('results.placing')} />
+      {expanded && timed && <DivisionFields control={control} values={values} />}
+      {expanded && ownDiscipline && disciplines}
+      {!expanded && (timed || ownDiscipline) && (
+        <Button small variant="plain" label={t('records.more')} onPress={() => setMore(true)} />
+      )}
     </Card>
   );
 }

@@ -2,12 +2,8 @@ import { isPersonalBest, type Exercise, type RideFields } from '@railside/domain
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useChecklist, useRides } from '../../../api/journal';
 import { Card, Column, GradientFrame, Icon, Pill, Row, Section, Text } from '../../../components';
-import {
-  exerciseName,
-  feelName,
-  resultHeading,
-  resultText,
-} from '../../../components/records/labels';
+import { exerciseName, feelName } from '../../../components/records/labels';
+import { resultDetails, resultHeading, resultText } from '../../../components/records/resultLabels';
 import { useTranslation } from '../../../i18n';
 import { formatMinutes } from '../../../i18n/format';
 import type { RideEntry } from '../../../lib/journal/types';
@@ -40,14 +36,14 @@ export function Figures({ ride, best }: { ride: RideFields; best?: boolean }): R
               </Text>
               {best && <Pill tone="waiting" label={t('records.result.best')} />}
             </Row>
-            <Text variant="figure" color="accent" maxFontSizeMultiplier={1.3}>
-              {resultText(result)}
-            </Text>
-            {!!result.penaltySec && (
-              <Text variant="detail" color="secondary">
-                {t('records.result.penalty', { seconds: result.penaltySec })}
+            {resultText(result) ? (
+              <Text variant="figure" color="accent" maxFontSizeMultiplier={1.3}>
+                {resultText(result)}
               </Text>
+            ) : (
+              <Text variant="row">{t('results.toCome')}</Text>
             )}
+            {!!resultDetails(result) && <Text color="secondary">{resultDetails(result)}</Text>}
           </Column>
         </GradientFrame>
       )}

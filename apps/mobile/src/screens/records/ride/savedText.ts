@@ -1,5 +1,6 @@
 import { isPersonalBest, startOfWeek, weekWorkload } from '@railside/domain/records';
-import { resultText, workloadText } from '../../../components/records/labels';
+import { workloadText } from '../../../components/records/labels';
+import { resultText } from '../../../components/records/resultLabels';
 import { i18n } from '../../../i18n';
 import { calendarDate, formatDay, joinDetails } from '../../../i18n/format';
 import type { Journal } from '../../../lib/journal/journal';

@@ -1,0 +1,16 @@
+export const plans = {
+  today: 'Today',
+  calendar: 'Calendar',
+  calendarHint: 'Plans, rides, lessons and care',
+  add: 'Plan a ride',
+  edit: 'Edit plan',
+  save: 'Save plan',
+  delete: 'Delete plan',
+  deleteTitle: 'Delete this plan?',
+  alsoOn: 'Also on these days',
+  focus: 'What to ride',
+  planned: 'Planned',
+  rode: 'Rode it',
+  nothingPlanned: 'Nothing planned for this day.',
+  marks: { plan: 'Plan', ride: 'Ride', lesson: 'Lesson', care: 'Care' },
+};

@@ -1,0 +1,18 @@
+export const stopwatch = {
+  title: 'Stopwatch',
+  splits: 'Splits',
+  start: 'Start',
+  finish: 'Finish',
+  barrel: 'Barrel {{number}}',
+  fence: 'Fence {{number}}',
+  point: 'Mark {{number}}',
+  markStart: 'Mark the start',
+  markNext: 'Mark this frame',
+  remove: 'Remove mark: {{mark}}',
+  hint: 'Step to the exact frame, then mark the start, each barrel or fence, and the finish.',
+  leg: 'leg {{time}}',
+  accuracy: 'At {{fps}} frames a second, each split is right to within {{error}}.',
+  to: 'To {{mark}}',
+  legCompared: '{{to}}: {{first}} against {{second}}',
+  unlike: 'The runs start together. Give both the same marks to see where time was lost.',
+};

@@ -1,0 +1,26 @@
+import type { results as english } from '../en/results';
+
+export const results: typeof english = {
+  placing: 'Puesto',
+  placed: 'Puesto\u00a0{{placing}}',
+  placingInvalid: 'Escribe un número entero, como 2.',
+  noTime: 'Sin tiempo',
+  toCome: 'Aún sin resultado',
+  noVenue: 'sin pista',
+  noTest: 'sin prueba',
+  winningTime: 'Tiempo ganador',
+  winningHint: 'La pasada más rápida de la carrera. Da tu división.',
+  winningInvalid: 'Escribe segundos, no más que los de tu pasada.',
+  division: 'División',
+  splits: 'Cortes de división',
+  splitsHint: 'Segundos tras el ganador. Borra el último para una 4D.',
+  splitOf: '{{division}}D desde',
+  splitsInvalid: 'Escribe al menos un corte, cada uno mayor que el anterior.',
+  behind: 'a {{gap}} del ganador',
+  fastest: 'La pasada más rápida',
+  gap: 'Diferencia con el ganador',
+  gapHint: 'En todas las pistas, pasada a pasada. Menos es mejor.',
+  moreResults: 'Más pruebas y pistas',
+  outing: 'En este concurso',
+  addRun: 'Añadir otra pasada',
+};

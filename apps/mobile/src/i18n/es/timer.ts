@@ -1,0 +1,23 @@
+import type { timer as english } from '../en/timer';
+
+export const timer: typeof english = {
+  title: 'Tiempo de monta',
+  open: 'Cronometrar una monta',
+  hint: 'Sigue contando con el teléfono bloqueado.',
+  start: 'Empezar',
+  pause: 'Pausa',
+  resume: 'Seguir',
+  stop: 'Terminar',
+  paused: 'En pausa',
+  started: 'Inicio: {{time}}',
+  running: 'Monta en curso',
+  notSaved: 'Monta cronometrada, sin guardar',
+  leftTitle: '¿Sigues montando?',
+  leftMessage: 'Si olvidaste pararlo, puedes escribir tú el tiempo.',
+  leftReminder: 'El tiempo de monta lleva tres horas corriendo.',
+  stillRiding: 'Sigo montando',
+  enterTime: 'Escribir el tiempo',
+  discard: 'Descartar',
+  discardTitle: '¿Descartar este tiempo?',
+  discardMessage: 'No se guardará ninguna monta.',
+};

@@ -1,0 +1,85 @@
+import { HOUR, MINUTE } from '@railside/domain/core';
+import { expect, test } from 'vitest';
+import { logRide, openPlans, rideAsPlanned } from './plans';
+import { newRideValues } from './rideDraft';
+import { Phone, World } from './testing/world';
+import { isLeftRunning, pauseTimer, resumeTimer, startTimer, timedMinutes } from './timer';
+
+const planDate = '2027-01-05';
+
+async function planned() {
+  const world = new World();
+  const [phone, other] = [await Phone.open(world), await Phone.open(world)];
+  await phone.journal.create('horse', { name: 'Biscuit' });
+  const horseId = await phone.journal.create('horse', {
+    name: 'Dash',
+    discipline: 'barrel_racing',
+  });
+  const fields = {
+    planDate,
+    horseId,
+    type: 'show',
+    venue: 'Expo',
+    note: 'Draw 14',
+    minutes: 20,
+  } as const;
+  await phone.journal.create('plan', fields);
+  await phone.sync();
+  await other.sync();
+  return { phone, other, horseId, planOf: ({ journal }: Phone) => openPlans(journal)[0]! };
+}
+
+test('a plan that is ticked off on two phones is one ride, with nothing to decide', async () => {
+  const { phone, other, planOf } = await planned();
+  expect(phone.journal.list('ride')).toEqual([]);
+  for (const each of [phone, other]) await rideAsPlanned(each.journal, planOf(each));
+  for (const each of [phone, other, phone]) await each.sync();
+  for (const { journal } of [phone, other]) {
+    expect(journal.list('ride')).toMatchObject([{ rideDate: planDate, result: { venue: 'Expo' } }]);
+    expect(journal.list('plan')).toEqual([]);
+    expect(journal.status).toMatchObject({ problems: [], clashes: [] });
+  }
+});
+
+test('undoing brings the plan back, and it can be ticked off again', async () => {
+  const { phone, planOf } = await planned();
+  const { undo } = await rideAsPlanned(phone.journal, planOf(phone));
+  await phone.sync();
+  await undo();
+  expect(phone.journal.list('ride')).toEqual([]);
+  await rideAsPlanned(phone.journal, planOf(phone));
+  await phone.sync();
+  expect(phone.journal.list('ride')).toMatchObject([{ note: 'Draw 14', unsynced: [] }]);
+});
+
+test("the form opens on the plan, and saving it takes the plan's place", async () => {
+  const { phone, horseId } = await planned();
+  const { journal } = phone;
+  const ride = { rideDate: planDate, horseId };
+  expect(newRideValues(journal, planDate, {})).toMatchObject({
+    ...ride,
+    type: 'show',
+    minutes: 20,
+  });
+  await logRide(journal, { ...ride, type: 'trail' });
+  expect(openPlans(journal)).toHaveLength(1);
+
+  const result = { discipline: 'barrel_racing', value: 16.2 } as const;
+  const id = await logRide(journal, { ...ride, type: 'show', note: 'Wide on two', result });
+  expect(journal.get('ride', id)).toMatchObject({
+    note: 'Draw 14\nWide on two',
+    result: { value: 16.2, venue: 'Expo' },
+  });
+  expect(openPlans(journal)).toEqual([]);
+});
+
+test('the timer leaves out pauses, and asks only after three hours untouched', () => {
+  const started = startTimer(null, HOUR);
+  const resumed = resumeTimer(pauseTimer(started, HOUR + 20 * MINUTE), 2 * HOUR);
+  expect(timedMinutes(resumed, 2 * HOUR + 25 * MINUTE)).toBe(45);
+  expect([5 * HOUR - 1, 5 * HOUR].map((now) => isLeftRunning(resumed, now))).toEqual([false, true]);
+  expect(isLeftRunning(resumeTimer(resumed, 5 * HOUR), 6 * HOUR)).toBe(false);
+  // A clock that is set back loses no time already ridden.
+  expect(timedMinutes(resumed, 0)).toBe(20);
+  expect(timedMinutes(started, 30 * HOUR)).toBeNull();
+});

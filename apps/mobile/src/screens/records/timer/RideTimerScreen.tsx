@@ -1,0 +1,225 @@
+import { SECOND } from '@railside/domain/core';
+import { useState, type ReactElement } from 'react';
+import { useChecklist, useHorse } from '../../../api/journal';
+import {
+  Button,
+  Card,
+  Column,
+  Dialog,
+  LoadingState,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  SwitchRow,
+  Text,
+} from '../../../components';
+import { HorsePicker } from '../../../components/records';
+import { useWrite } from '../../../components/records/useWrite';
+import { useJournal } from '../../../context/journal';
+import { useScreenAwake } from '../../../device/background/keepAwake';
+import { useTranslation } from '../../../i18n';
+import { calendarDate, formatDayTime, joinDetails } from '../../../i18n/format';
+import { openItems } from '../../../lib/journal/coaching';
+import { plansOn } from '../../../lib/journal/plans';
+import { horseToRide } from '../../../lib/journal/rideDraft';
+import {
+  elapsedMs,
+  isLeftRunning,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  type RideTimer,
+} from '../../../lib/journal/timer';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useRideTimer } from '../../../services/journal/rideTimer';
+import { makeStyles } from '../../../theme';
+import { useNow } from '../../lessons/parts/useNow';
+import { elapsedText } from './elapsedText';
+
+interface HomeworkProps {
+  horseId: string | null;
+  timer: RideTimer | null;
+  onChange: (timer: RideTimer) => void;
+}
+
+/** The day's plan and the horse's open items, which can be ticked once the timer runs. */
+function Homework({ horseId, timer, onChange }: HomeworkProps): ReactElement | null {
+  const { t } = useTranslation();
+  const items = openItems(useChecklist(), horseId);
+  const [plan] = plansOn(useJournal(), calendarDate(timer?.startedAt), horseId);
+  const planned = joinDetails(plan?.title, plan?.note);
+  if (items.length === 0 && !planned) return null;
+  return (
+    <Section title={t('records.checklist.title')}>
+      {!!planned && (
+        <Text variant="section" role="none">
+          {planned}
+        </Text>
+      )}
+      {items.map(({ id, text, coachName }) => (
+        <Card key={id}>
+          {timer ? (
+            <SwitchRow
+              checkbox
+              large
+              label={text}
+              hint={coachName ? t('records.checklist.from', { name: coachName }) : undefined}
+              value={timer.workedOn.includes(id)}
+              onChange={(on) => {
+                const others = timer.workedOn.filter((other) => other !== id);
+                onChange({ ...timer, workedOn: on ? [...others, id] : others });
+              }}
+            />
+          ) : (
+            <Text variant="section" role="none">
+              {text}
+            </Text>
+          )}
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const journal = useJournal();
+  const { setTimer } = useRideTimer();
+  const { write } = useWrite();
+  const now = useNow(SECOND / 4);
+  const [chosenId, setChosenId] = useState(() => horseToRide(journal, calendarDate()));
+  const [discarding, setDiscarding] = useState(false);
+  const horseId = timer ? timer.horseId : chosenId;
+  const horse = useHorse(horseId);
+  useScreenAwake();
+
+  const change = (next: RideTimer | null): Promise<void> => write(() => setTimer(next));
+  const finish = (stopped: RideTimer): Promise<void> =>
+    write(async () => {
+      await setTimer(pauseTimer(stopped, Date.now()));
+      navigation.replace('RideForm', { timed: 'yes' });
+    });
+  const large = { grow: true, style: styles.control };
+  const asking = !!timer && isLeftRunning(timer, now);
+
+  function controls(): ReactElement {
+    if (!timer) {
+      return (
+        <Button
+          {...large}
+          icon="play"
+          label={t('timer.start')}
+          onPress={() => change(startTimer(horseId, Date.now()))}
+        />
+      );
+    }
+    const resume = (): Promise<void> => change(resumeTimer(timer, Date.now()));
+    if (asking) {
+      return (
+        <>
+          <Button {...large} variant="secondary" label={t('timer.stillRiding')} onPress={resume} />
+          <Button
+            {...large}
+            label={t('timer.enterTime')}
+            onPress={() => finish({ ...timer, forgotten: true })}
+          />
+        </>
+      );
+    }
+    return (
+      <>
+        {timer.runningSince ? (
+          <Button
+            {...large}
+            variant="secondary"
+            icon="pause"
+            label={t('timer.pause')}
+            onPress={() => change(pauseTimer(timer, Date.now()))}
+          />
+        ) : (
+          <Button
+            {...large}
+            variant="secondary"
+            icon="play"
+            label={t('timer.resume')}
+            onPress={resume}
+          />
+        )}
+        <Button {...large} icon="stop" label={t('timer.stop')} onPress={() => finish(timer)} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={joinDetails(t('timer.title'), timer && horse?.name)}
+      footer={<Row align="stretch">{controls()}</Row>}
+    >
+      {!timer && <HorsePicker value={chosenId} onChange={setChosenId} />}
+      <Column gap="xxs" style={styles.clock}>
+        <Text
+          role="timer"
+          variant="giant"
+          center
+          color={timer?.runningSince ? 'ink' : 'secondary'}
+          maxFontSizeMultiplier={1.1}
+          style={styles.digits}
+        >
+          {elapsedText(timer ? elapsedMs(timer, now) : 0)}
+        </Text>
+        <Text color="secondary" center>
+          {timer
+            ? joinDetails(
+                !timer.runningSince && t('timer.paused'),
+                t('timer.started', { time: formatDayTime(timer.startedAt) }),
+              )
+            : t('timer.hint')}
+        </Text>
+      </Column>
+      {asking && (
+        <Notice
+          tone="waiting"
+          icon="alarm-outline"
+          title={t('timer.leftTitle')}
+          message={t('timer.leftMessage')}
+        />
+      )}
+      <Homework horseId={horseId} timer={timer} onChange={(next) => void change(next)} />
+      {timer && (!timer.runningSince || asking) && (
+        <Button
+          variant="plainDanger"
+          label={t('timer.discard')}
+          onPress={() => setDiscarding(true)}
+        />
+      )}
+      <Dialog
+        destructive
+        visible={discarding}
+        title={t('timer.discardTitle')}
+        message={t('timer.discardMessage')}
+        confirmLabel={t('timer.discard')}
+        onConfirm={() => change(null).then(() => setDiscarding(false))}
+        onClose={() => setDiscarding(false)}
+      />
+    </Screen>
+  );
+}
+
+export function RideTimerScreen(): ReactElement {
+  const { timer } = useRideTimer();
+  if (timer !== undefined) return <Timing timer={timer} />;
+  return (
+    <Screen>
+      <LoadingState />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  control: { minHeight: size.glove + space.card, flexBasis: 0 },
+  clock: { paddingVertical: space.card },
+  digits: { fontVariant: ['tabular-nums'] },
+}));
