@@ -416,6 +416,18 @@ CREATE UNIQUE INDEX "providers_by_page" ON "provider_profiles" USING btree ("pag
 
 
 -- Imports
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY,
+	"owner_id" uuid NOT NULL CONSTRAINT "imports_owner_id_users_id_fk" REFERENCES "public"."users"("id"),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"file_name" text,
+	"added_ids" uuid[] NOT NULL,
+	"horse_ids" uuid[] NOT NULL,
+	"replaced" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX "imports_owner_id_index" ON "imports" USING btree ("owner_id");
 
 --> statement-breakpoint
 

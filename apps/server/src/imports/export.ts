@@ -5,15 +5,14 @@ import {
   type ExportPart,
   type ExportRange,
 } from '@railside/domain/imports';
-import type { RideFields } from '@railside/domain/records';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { guardFormula } from '../platform/formulas.ts';
 import { recordsOf } from '../records/index.ts';
 import { records } from '../records/tables.ts';
-import { labelHorses } from './identity.ts';
-import { oldestFirst, rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
+import { labelHorses, REMOVED_HORSE } from './identity.ts';
+import { oldestFirst, rideDate, rideIds, ridePages, ridesOf, type JournalRide } from './rides.ts';
 
 const COLUMNS = [
   'Date',
@@ -27,6 +26,14 @@ const COLUMNS = [
   'Result',
   'Penalty',
   'Notes',
+  'Venue',
+  'Test',
+  'Placing',
+  'Winning time',
+  'Division',
+  'Division splits',
+  'Stopwatch',
+  'Railside ID',
 ];
 
 const FORMAT: Options = {
@@ -39,11 +46,11 @@ const FORMAT: Options = {
 /** The mark makes Excel read UTF-8. */
 const HEADER = stringify([COLUMNS], { ...FORMAT, bom: true });
 
-/** A ride's row is shorter than its stored JSON, apart from the horse's name. */
-const HORSE_NAME_BYTES = 100;
+/** A ride's row is shorter than its stored JSON, apart from its id and the horse's name. */
+const EXTRA_BYTES = 160;
 
-function rowOf(ride: RideFields, horseName: string | undefined): unknown[] {
-  const { type, title, minutes, feel, exercises, result, note } = ride;
+function rowOf(ride: JournalRide, horseName: string | null): unknown[] {
+  const { type, title, minutes, feel, exercises, result, timing, note } = ride;
   return [
     ride.rideDate,
     horseName,
@@ -53,9 +60,17 @@ function rowOf(ride: RideFields, horseName: string | undefined): unknown[] {
     feel,
     exercises?.join('; '),
     result?.discipline,
-    result?.value,
+    result?.noTime ? 'NT' : result?.value,
     result?.penaltySec,
     note,
+    result?.venue,
+    result?.test,
+    result?.placing,
+    result?.winningSec,
+    result?.division && `${result.division}D`,
+    result?.divisionGapsSec?.join('; '),
+    timing && `${timing.marksSec.join('; ')} @ ${timing.fps} fps`,
+    ride.id,
   ];
 }
 
@@ -86,7 +101,9 @@ export async function exportRides(
     yield HEADER;
     for await (const rides of ridePages(ctx, ids)) {
       yield stringify(
-        rides.map((ride) => rowOf(ride, horseNames.get(ride.horseId ?? ''))),
+        rides.map((ride) =>
+          rowOf(ride, ride.horseId ? (horseNames.get(ride.horseId) ?? REMOVED_HORSE) : null),
+        ),
         FORMAT,
       );
     }
@@ -110,7 +127,7 @@ function cutIntoFiles(rides: SizedRide[]): SizedRide[][] {
     let [end, dayStart, bytes] = [start, start, Buffer.byteLength(HEADER)];
     for (let ride = rides[end]; ride; ride = rides[++end]) {
       if (ride.date !== rides[dayStart]?.date) dayStart = end;
-      bytes += ride.bytes + HORSE_NAME_BYTES;
+      bytes += ride.bytes + EXTRA_BYTES;
       if (end > start && (bytes > MAX_IMPORT_BYTES || end - start >= MAX_IMPORT_ROWS)) break;
     }
     if (end < rides.length && dayStart > start) end = dayStart;

@@ -3,7 +3,7 @@ import { cleanName } from '@railside/domain/core';
 import { RECORD_LIMITS, type RideFields } from '@railside/domain/records';
 import type { Stored } from '../records/index.ts';
 
-const asTyped = (text: string | null | undefined): string =>
+export const asTyped = (text: string | null | undefined): string =>
   text?.replace(/\r\n?/g, '\n').trim().normalize() ?? '';
 
 /** One horse's name, whatever its case and spacing. */
@@ -62,12 +62,33 @@ export function fingerprint(ride: RideFields, horseName: string | null | undefin
 }
 
 /**
- * The id of a rider's `nth` imported ride with this fingerprint: a version 8 UUID. It lets a second
- * import know a ride that has been edited since.
+ * The id of a rider's `nth` imported record with this fingerprint: a version 8 UUID. It lets a second
+ * import know a record that has been edited since.
  */
-export function importedRideId(ownerId: string, print: string, nth: number): string {
+function importedId(ownerId: string, print: string, nth: number): string {
   return hash('sha1', `${ownerId}:${print}:${nth}`).replace(
     /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
     '$1-$2-8$3-8$4-$5',
   );
 }
+
+export const wasImported = (id: string): boolean => id[14] === '8';
+
+/** Gives each row its id. Repeats get one each, and an id whose record was deleted is passed over. */
+export function importedIds(ownerId: string, deleted: Set<string>): (print: string) => string {
+  const used = new Map<string, number>();
+  return (print) => {
+    let nth = used.get(print) ?? 0;
+    let id: string;
+    do id = importedId(ownerId, print, nth++);
+    while (deleted.has(id));
+    used.set(print, nth);
+    return id;
+  };
+}
+
+/** What the export calls a horse that has been deleted. */
+export const REMOVED_HORSE = 'Horse removed';
+
+/** An id that no horse has, which the app shows as "Horse removed". */
+export const removedHorseId = (ownerId: string): string => importedId(ownerId, REMOVED_HORSE, 0);

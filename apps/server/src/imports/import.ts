@@ -1,26 +1,37 @@
-import { randomUUID } from 'node:crypto';
-import { setImmediate as breathe } from 'node:timers/promises';
 import { Refusal } from '@railside/domain/core';
-import type { ImportReport, LoggedRide } from '@railside/domain/imports';
-import { and, eq, sql } from 'drizzle-orm';
+import type {
+  ImportOptions,
+  ImportReport,
+  LoggedRide,
+  SimilarChoice,
+  SimilarRide,
+} from '@railside/domain/imports';
+import { isBlank, sameValue, type RideFields } from '@railside/domain/records';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
-import { recordsOf, writeRecords, type RecordWrite, type Stored } from '../records/index.ts';
-import { isAnyOf, lockJournal } from '../records/store.ts';
+import { writeRecords, type RecordWrite, editRecords } from '../records/index.ts';
+import { lockJournal } from '../records/store.ts';
 import { records } from '../records/tables.ts';
-import { fingerprint, horseKey, importedRideId, labelHorses } from './identity.ts';
+import { planCare, planPlans } from './extras.ts';
+import { rememberImport } from './history.ts';
+import { importedIds } from './identity.ts';
+import { matchRides, type Row } from './matching.ts';
 import type { RideLog } from './reading/log.ts';
-import { rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
+import { ridePages, type JournalRide } from './rides.ts';
+import { Stable } from './stable.ts';
+import type { Replaced } from './tables.ts';
 
-/** How many rides are hashed before other requests get a turn. */
-const RIDES_AT_ONCE = 100;
+export interface ImportRequest extends ImportOptions {
+  fileName?: string;
+  limit?: number;
+}
 
-interface Planned {
-  ride: LoggedRide;
-  /** The fingerprint under the horse's own name, as a namesake's number may since have moved. */
-  likeness: string;
-  id: string;
-  duplicate: boolean;
+interface Outcome {
+  report: ImportReport;
+  additions: RecordWrite[];
+  updates: { write: RecordWrite; replaced: Replaced }[];
+  stable: Stable;
 }
 
 async function deletedIds(ctx: Context, ownerId: string): Promise<Set<string>> {
@@ -31,125 +42,145 @@ async function deletedIds(ctx: Context, ownerId: string): Promise<Set<string>> {
   return new Set(rows.map(({ id }) => id));
 }
 
-/**
- * Finds which of a file's rides the journal has: first those imported before, then those that match
- * a ride logged some other way. Each journal ride answers for one row, so true repeats all count.
- */
-async function planRides(
-  ctx: Context,
-  ownerId: string,
-  rides: LoggedRide[],
-  horses: Map<string, Stored<'horse'>>,
-): Promise<Planned[]> {
-  const horseNames = new Map([...horses.values()].map(({ id, name }) => [id, name]));
-  const deleted = await deletedIds(ctx, ownerId);
-  const idsUsed = new Map<string, number>();
-  const plan: Planned[] = [];
-  for (const ride of rides) {
-    const print = fingerprint(ride, ride.horseName);
-    let nth = idsUsed.get(print) ?? 0;
-    let id: string;
-    do id = importedRideId(ownerId, print, nth++);
-    while (deleted.has(id));
-    idsUsed.set(print, nth);
-    const horse = horses.get(horseKey(ride.horseName));
-    const likeness = horse ? fingerprint(ride, horse.name) : print;
-    if (plan.push({ ride, likeness, id, duplicate: false }) % RIDES_AT_ONCE === 0) await breathe();
-  }
+const keyOf = ({ sheet, row }: LoggedRide): string => (sheet ? `${sheet}:${row}` : String(row));
 
-  const plannedIds = plan.map(({ id }) => id);
-  const imported = new Set(await rideIds(ctx, ridesOf(ownerId, isAnyOf(records.id, plannedIds))));
-  for (const planned of plan) planned.duplicate = imported.has(planned.id);
+function fieldsOf(ride: LoggedRide, stable: Stable): RideFields {
+  const { rideDate, type, title, minutes, feel, note, exercises, result, timing } = ride;
+  const horseId = stable.findOrAdd(ride.horseName);
+  return { rideDate, horseId, type, title, minutes, feel, note, exercises, result, timing };
+}
 
-  // Only a ride of the same day can be alike, so the rest of the journal is never read.
-  const unmatched = plan.filter(({ duplicate }) => !duplicate).reverse();
-  const days = [...new Set(unmatched.map(({ ride }) => ride.rideDate))];
-  const onThoseDays = await rideIds(
-    ctx,
-    ridesOf(ownerId, sql`${rideDate} = any(${sql.param(days)}::text[])`),
+/** The file's values go over the journal's, but an empty cell clears nothing. */
+function updateOf(journal: JournalRide, fields: RideFields): Outcome['updates'] {
+  const changed = Object.entries(fields).filter(
+    ([name, value]) => !isBlank(value) && !sameValue(value, journal[name as keyof RideFields]),
   );
-  const waiting = Map.groupBy(unmatched, ({ likeness }) => likeness);
-  for await (const page of ridePages(
-    ctx,
-    onThoseDays.filter((id) => !imported.has(id)),
-  )) {
-    for (const ride of page) {
-      const alike = waiting.get(fingerprint(ride, horseNames.get(ride.horseId ?? '')))?.pop();
-      if (alike) alike.duplicate = true;
-    }
-  }
-  return plan;
+  if (changed.length === 0) return [];
+  const before = changed.map(
+    ([name]) => [name, journal[name as keyof RideFields] ?? null] as const,
+  );
+  return [
+    {
+      write: { kind: 'ride', recordId: journal.id, fields: Object.fromEntries(changed) },
+      replaced: {
+        id: journal.id,
+        version: journal.version + 1,
+        fields: Object.fromEntries(before),
+      },
+    },
+  ];
 }
 
 async function planImport(
   ctx: Context,
   ownerId: string,
   log: RideLog,
-): Promise<{ report: ImportReport; writes: RecordWrite[] }> {
-  const labelled = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
-  const horses = new Map([...labelled].map(([label, horse]) => [horseKey(label), horse]));
-  const plan = await planRides(ctx, ownerId, log.rides, horses);
-  const horseIds = new Map([...horses].map(([key, { id }]) => [key, id]));
-  const newHorses: string[] = [];
-  const writes: RecordWrite[] = [];
-
-  function horseIdOf(name: string): string {
-    const known = horseIds.get(horseKey(name));
-    if (known) return known;
-    const recordId = randomUUID();
-    horseIds.set(horseKey(name), recordId);
-    newHorses.push(name);
-    writes.push({ kind: 'horse', recordId, fields: { name } });
-    return recordId;
+  { similar: usualChoice = 'skip', choices = {}, limit = Infinity }: ImportRequest,
+): Promise<Outcome> {
+  const stable = await Stable.of(ctx, ownerId);
+  const helpers = { stable, nextId: importedIds(ownerId, await deletedIds(ctx, ownerId)) };
+  const rows = await matchRides(ctx, ownerId, log.rides, helpers);
+  const chosen = new Map(Object.entries(choices));
+  function choiceOf({ ride, match }: Row): SimilarChoice {
+    if (!match) return 'add';
+    return match.sure ? 'skip' : (chosen.get(keyOf(ride)) ?? usualChoice);
   }
 
-  const fresh = plan.filter(({ duplicate }) => !duplicate);
-  for (const { id, ride } of fresh) {
-    const { horseName, type, title, minutes, feel, note, exercises, result } = ride;
-    const horseId = horseName ? horseIdOf(horseName) : null;
-    writes.push({
-      kind: 'ride',
-      recordId: id,
-      fields: {
-        rideDate: ride.rideDate,
-        horseId,
-        type,
-        title,
-        minutes,
-        feel,
-        note,
-        exercises,
-        result,
-      },
-    });
+  const fresh = rows.filter((row) => choiceOf(row) === 'add');
+  const rideWrites = fresh.map(({ id, ride }): RecordWrite => ({
+    kind: 'ride',
+    recordId: id,
+    fields: fieldsOf(ride, stable),
+  }));
+
+  const unsure = rows.filter(({ match }) => match && !match.sure);
+  const needed = unsure.filter((row, index) => index < limit || choiceOf(row) === 'update');
+  const byMatch = new Map(needed.map((row) => [row.match?.id ?? '', row]));
+  const [similar, updates]: [SimilarRide[], Outcome['updates']] = [[], []];
+  for await (const page of ridePages(ctx, [...byMatch.keys()])) {
+    for (const ride of page) {
+      const row = byMatch.get(ride.id) as Row;
+      const choice = choiceOf(row);
+      if (choice === 'update') updates.push(...updateOf(ride, fieldsOf(row.ride, stable)));
+      const journal = { ...ride, horseName: stable.nameOf(ride.horseId) };
+      if (similar.length < limit)
+        similar.push({ key: keyOf(row.ride), file: row.ride, journal, choice });
+    }
   }
+
+  const { care, writes: careWrites } = await planCare(ctx, ownerId, log.care, helpers);
+  const { plans, writes: planWrites } = await planPlans(ctx, ownerId, log.plans, helpers);
+  // A list that has to be cut shows what is new.
+  const listed = (rows.length > limit && fresh.length > 0 ? fresh : rows).slice(0, limit);
   const report = {
     ...log,
-    rides: plan.map(({ ride, duplicate }) => ({ ...ride, duplicate })),
+    rides: listed.map((row) => ({ ...row.ride, duplicate: choiceOf(row) !== 'add' })),
+    care: care.slice(0, limit),
+    plans: plans.slice(0, limit),
+    similar,
+    skipped: log.skipped.slice(0, limit),
+    problems: log.problems.slice(0, limit),
     newRides: fresh.length,
-    duplicates: plan.length - fresh.length,
+    newCare: careWrites.length,
+    newPlans: planWrites.length,
+    duplicates: rows.length - fresh.length,
+    similarRows: unsure.length,
+    updatedRides: updates.length,
+    skippedRows: log.skipped.length,
     problemRows: log.problems.length,
-    newHorses,
+    newHorses: stable.added.map(({ name }) => name),
   };
-  return { report, writes };
+  return { report, additions: [...rideWrites, ...careWrites, ...planWrites], updates, stable };
 }
 
 export async function previewImport(
   ctx: Context,
   ownerId: string,
   log: RideLog,
+  request: ImportRequest,
 ): Promise<ImportReport> {
-  return (await planImport(ctx, ownerId, log)).report;
+  return (await planImport(ctx, ownerId, log, request)).report;
 }
 
-/** Adds a log's new rides, and the horses that they name, all together or not at all. */
-export function importRides(ctx: Context, ownerId: string, log: RideLog): Promise<ImportReport> {
+function refuseOpenQuestions(log: RideLog): void {
+  if (log.columnQuestion) {
+    const message = 'The headings were not understood. Say what each column holds, in `columns`.';
+    throw new Refusal(422, 'import_match_columns', message);
+  }
   const open = log.problems.find(({ code }) => code === 'ambiguous_date');
   if (open) throw new Refusal(422, 'import_ambiguous_dates', open.message, { value: open.value });
+}
+
+/** Saves what is new in a log, and the horses that it names, all together or not at all. */
+export function importRides(
+  ctx: Context,
+  ownerId: string,
+  log: RideLog,
+  request: ImportRequest,
+): Promise<ImportReport> {
+  refuseOpenQuestions(log);
   return transact(ctx, async (tx) => {
     await lockJournal(tx, ownerId);
-    const { report, writes } = await planImport(tx, ownerId, log);
-    await writeRecords(tx, ownerId, writes);
+    const { report, additions, updates, stable } = await planImport(tx, ownerId, log, request);
+    if (additions.length + updates.length === 0) return report;
+    const horses = stable.added.map(({ id, name }): RecordWrite => ({
+      kind: 'horse',
+      recordId: id,
+      fields: { name },
+    }));
+    await writeRecords(tx, ownerId, [...horses, ...additions]);
+    await editRecords(
+      tx,
+      ownerId,
+      updates.map(({ write }) => write),
+    );
+    await rememberImport(tx, {
+      ownerId,
+      fileName: request.fileName,
+      addedIds: additions.map(({ recordId }) => recordId),
+      horseIds: horses.map(({ recordId }) => recordId),
+      replaced: updates.map(({ replaced }) => replaced),
+    });
     return report;
   });
 }

@@ -7,6 +7,8 @@ import { records } from '../records/tables.ts';
 /** With the longest notes, about 1 MB. */
 const RIDES_A_PAGE = 100;
 
+export type JournalRide = RideFields & { id: string; version: number };
+
 export const rideDate = sql<string>`(${records.fields} ->> 'rideDate')`;
 export const oldestFirst = [asc(rideDate), asc(records.id)];
 
@@ -26,14 +28,16 @@ export async function rideIds(ctx: Context, where: SQL | undefined): Promise<str
 }
 
 /** The rides with these ids, in that order, a page at a time. No connection is held between pages. */
-export async function* ridePages(ctx: Context, ids: string[]): AsyncGenerator<RideFields[]> {
+export async function* ridePages(ctx: Context, ids: string[]): AsyncGenerator<JournalRide[]> {
   for (let start = 0; start < ids.length; start += RIDES_A_PAGE) {
     const page = ids.slice(start, start + RIDES_A_PAGE);
     const rows = await ctx.db
-      .select({ id: records.id, fields: records.fields })
+      .select({ id: records.id, version: records.version, fields: records.fields })
       .from(records)
       .where(and(isAnyOf(records.id, page), not(records.deleted)));
-    const byId = new Map(rows.map(({ id, fields }) => [id, fields as RideFields]));
+    const byId = new Map(
+      rows.map(({ fields, ...row }) => [row.id, { ...(fields as RideFields), ...row }]),
+    );
     yield page.flatMap((id) => byId.get(id) ?? []);
   }
 }

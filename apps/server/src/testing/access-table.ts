@@ -144,6 +144,8 @@ export const ACCESS_TABLE: Entry[] = [
   })),
   entry(records.ride, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
   entry(importsApi.importRides, riders(), () => ({ query: {}, file: rideLog })),
+  entry(importsApi.pastImports, riders()),
+  entry(importsApi.undoImport, riders(404), () => ({ params: { id: randomUUID() } })),
   entry(importsApi.exportRides, riders()),
   entry(importsApi.exportParts, riders()),
 

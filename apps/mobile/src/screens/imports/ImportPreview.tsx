@@ -1,52 +1,71 @@
-import type { ImportReport, Problem } from '@railside/domain/imports';
-import { typeOfRide } from '@railside/domain/records';
-import { useState, type ReactElement } from 'react';
-import { Button, Column, GradientFrame, ListRow, Notice, Section, Text } from '../../components';
-import { RIDE_LOOKS, rideTitle } from '../../components/records/labels';
+import type { ImportReport } from '@railside/domain/imports';
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  Column,
+  GradientFrame,
+  ListRow,
+  Notice,
+  Section,
+  Text,
+  type IconName,
+} from '../../components';
 import { useTranslation } from '../../i18n';
-import { formatFullDate, formatMinutes, formatNumber, joinDetails } from '../../i18n/format';
+import { formatNumber, joinDetails } from '../../i18n/format';
+import { FewAtATime } from './FewAtATime';
+import { careText, placeText, planText, rideText, type RowText } from './rowTexts';
 
-const FIRST_FEW = 5;
+interface RowsProps<Row> {
+  title: string;
+  icon: IconName;
+  rows: Row[];
+  count: number;
+  textOf: (row: Row) => RowText;
+}
 
-function BadRows({ problems, count }: { problems: Problem[]; count: number }): ReactElement {
-  const { t } = useTranslation();
-  const [all, setAll] = useState(false);
-  const shown = all ? problems : problems.slice(0, FIRST_FEW);
+function NewRows<Row extends { duplicate: boolean }>({
+  title,
+  icon,
+  rows,
+  count,
+  textOf,
+}: RowsProps<Row>): ReactElement | null {
+  if (count === 0) return null;
   return (
-    <Notice
-      tone="waiting"
-      icon="alert-circle-outline"
-      title={t('imports.badRows', { count })}
-      message={t('imports.badRowsHint')}
-    >
-      <Column gap="sm">
-        {shown.map(({ sheet, row, code, value }) => (
-          <Text key={`${sheet}:${row}`} variant="detail">
-            {joinDetails(
-              sheet,
-              t('imports.row', { row }),
-              t(`imports.problems.${code}`, { value }),
-            )}
-          </Text>
-        ))}
-        {shown.length < problems.length && (
-          <Button
-            small
-            variant="secondary"
-            label={t('common.showMore')}
-            onPress={() => setAll(true)}
-          />
+    <Section title={title}>
+      <FewAtATime items={rows.filter(({ duplicate }) => !duplicate).map(textOf)} count={count}>
+        {(text, index) => (
+          <ListRow key={index} icon={icon} title={text.title} subtitle={text.details}>
+            {!!text.note && <Text variant="detail">{text.note}</Text>}
+          </ListRow>
         )}
-      </Column>
-    </Notice>
+      </FewAtATime>
+    </Section>
   );
 }
 
-export function ImportPreview({ report }: { report: ImportReport }): ReactElement {
+function Lines({ lines, count }: { lines: string[]; count: number }): ReactElement {
+  return (
+    <Column gap="sm">
+      <FewAtATime items={lines} count={count}>
+        {(line) => (
+          <Text key={line} variant="detail">
+            {line}
+          </Text>
+        )}
+      </FewAtATime>
+    </Column>
+  );
+}
+
+function Summary({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
-  const { newRides, duplicates, newHorses, ignoredColumns, notedColumns } = report;
-  const sample = report.rides.filter((ride) => !ride.duplicate).slice(0, FIRST_FEW);
+  const { newRides, newCare, newPlans, updatedRides, newHorses, ignoredColumns, notedColumns } =
+    report;
+  const duplicates = report.duplicates - updatedRides;
   const facts = [
+    newCare > 0 && t('imports.newCare', { count: newCare }),
+    newPlans > 0 && t('imports.newPlans', { count: newPlans }),
+    updatedRides > 0 && t('imports.updated', { count: updatedRides }),
     newHorses.length > 0 &&
       t('imports.newHorses', { count: newHorses.length, names: newHorses.join(', ') }),
     duplicates > 0 && t('imports.duplicates', { count: duplicates }),
@@ -54,38 +73,79 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactElemen
     notedColumns.length > 0 && t('imports.noted', { names: notedColumns.join(', ') }),
   ].filter((fact) => fact !== false);
   return (
-    <>
-      <GradientFrame>
-        <Column gap="xs">
-          <Text variant="figure" color="accent">
-            {formatNumber(newRides)}
+    <GradientFrame>
+      <Column gap="xs">
+        <Text variant="figure" color="accent">
+          {formatNumber(newRides)}
+        </Text>
+        <Text variant="row">{t('imports.newRides', { count: newRides })}</Text>
+        {facts.map((fact) => (
+          <Text key={fact} variant="detail" color="secondary" numberOfLines={4}>
+            {fact}
           </Text>
-          <Text variant="row">{t('imports.newRides', { count: newRides })}</Text>
-          {facts.map((fact) => (
-            <Text key={fact} variant="detail" color="secondary" numberOfLines={4}>
-              {fact}
-            </Text>
-          ))}
-        </Column>
-      </GradientFrame>
-      {report.problemRows > 0 && <BadRows problems={report.problems} count={report.problemRows} />}
-      {sample.length > 0 && (
-        <Section title={t('imports.sample')}>
-          {sample.map((ride) => (
-            <ListRow
-              key={`${ride.sheet}:${ride.row}`}
-              icon={RIDE_LOOKS[typeOfRide(ride)].icon}
-              iconColor={RIDE_LOOKS[typeOfRide(ride)].color}
-              title={joinDetails(ride.horseName, rideTitle(ride))}
-              subtitle={joinDetails(
-                formatFullDate(ride.rideDate),
-                !!ride.minutes && formatMinutes(ride.minutes),
-                ride.note,
-              )}
-            />
-          ))}
-        </Section>
+        ))}
+      </Column>
+    </GradientFrame>
+  );
+}
+
+/** What becomes of each row. Children, the rider's choices, go under the summary. */
+export function ImportPreview({
+  report,
+  children,
+}: PropsWithChildren<{ report: ImportReport }>): ReactElement {
+  const { t } = useTranslation();
+  const { problems, problemRows, skipped, skippedRows } = report;
+  return (
+    <>
+      <Summary report={report} />
+      {children}
+      {problemRows > 0 && (
+        <Notice
+          tone="waiting"
+          icon="alert-circle-outline"
+          title={t('imports.badRows', { count: problemRows })}
+          message={t('imports.badRowsHint')}
+        >
+          <Lines
+            count={problemRows}
+            lines={problems.map(({ code, value, ...place }) =>
+              joinDetails(placeText(place), t(`imports.problems.${code}`, { value })),
+            )}
+          />
+        </Notice>
       )}
+      {skippedRows > 0 && (
+        <Notice tone="neutral" title={t('imports.skippedRows', { count: skippedRows })}>
+          <Lines
+            count={skippedRows}
+            lines={skipped.map(({ reason, value, ...place }) =>
+              joinDetails(placeText(place), value, t(`imports.skipped.${reason}`)),
+            )}
+          />
+        </Notice>
+      )}
+      <NewRows
+        title={t('imports.rides')}
+        icon="horse"
+        rows={report.rides}
+        count={report.newRides}
+        textOf={rideText}
+      />
+      <NewRows
+        title={t('imports.care')}
+        icon="medkit-outline"
+        rows={report.care}
+        count={report.newCare}
+        textOf={careText}
+      />
+      <NewRows
+        title={t('imports.plans')}
+        icon="calendar-outline"
+        rows={report.plans}
+        count={report.newPlans}
+        textOf={planText}
+      />
     </>
   );
 }

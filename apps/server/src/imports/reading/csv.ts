@@ -4,7 +4,7 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { unguardFormula } from '../../platform/formulas.ts';
-import { HEADER_SEARCH_ROWS, findHeader, knownColumns } from './columns.ts';
+import { HEADER_SEARCH_ROWS, findHeader, guessHeader } from './header.ts';
 import { tooManyRows, unreadable } from './refusals.ts';
 import { tidy, type Sheet, type SheetRow } from './sheet.ts';
 
@@ -39,13 +39,15 @@ function splitRows(content: string, delimiter: string, options: Options): string
 /** The separator under which the header names the most columns. Title rows say nothing of it. */
 function separatorOf(content: string): string {
   const opening = content.slice(0, 100_000);
-  const scores = SEPARATORS.map((separator) => {
-    const header = findHeader(
-      splitRows(opening, separator, { to: HEADER_SEARCH_ROWS, quote: false }),
-    );
-    return header ? knownColumns(header) : 0;
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+  const [best] = SEPARATORS.map((separator) => {
+    // The opening may end inside a quotation.
+    const options = { to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
+    const rows = splitRows(opening, separator, options).map((cells) => cells.map(tidy));
+    const header = findHeader(rows) ?? guessHeader(rows);
+    const width = header ? (rows[Math.max(0, header.index)]?.length ?? 0) : 0;
+    return { separator, known: header?.known ?? 0, width };
+  }).sort((a, b) => b.known - a.known || b.width - a.width);
+  return best?.separator ?? ',';
 }
 
 export function readCsv(bytes: Buffer): Sheet {

@@ -6,7 +6,8 @@ import { fold } from './words.ts';
 /** What a cell means if days come first, and if months do. A clear date has the same for both. */
 export type DateReadings = Partial<Record<DateOrder, string>>;
 
-const LOCALES = ['en', 'en-GB', 'es'];
+/** No name of a month in one of these is another month's in the next. */
+const LOCALES = ['en', 'en-GB', 'es', 'de', 'fr', 'it', 'nl', 'pt', 'sv', 'da', 'nb'];
 /** Day 0 of a spreadsheet's date serials. */
 export const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 /** 69 to 99 are last century's, as spreadsheets and POSIX have it. */
@@ -14,28 +15,33 @@ const CENTURY_PIVOT = 69;
 
 function namesOf(part: 'month' | 'weekday', dates: Date[]): [string, number][] {
   return LOCALES.flatMap((locale) =>
-    (['long', 'short'] as const).flatMap((length) =>
-      dates.map((date, n): [string, number] => [
-        fold(date.toLocaleString(locale, { [part]: length, timeZone: 'UTC' })),
-        n + 1,
-      ]),
-    ),
+    (['long', 'short'] as const).flatMap((length) => {
+      const { format } = new Intl.DateTimeFormat(locale, { [part]: length, timeZone: 'UTC' });
+      return dates.flatMap((date, n) =>
+        fold(format(date))
+          .split(' ')
+          .map((word): [string, number] => [word, n + 1]),
+      );
+    }),
   );
 }
 
-const MONTHS = new Map(
-  namesOf(
-    'month',
-    Array.from({ length: 12 }, (_, n) => new Date(Date.UTC(2001, n))),
-  ),
-);
-const FILLERS = new Set([
-  ...namesOf(
-    'weekday',
-    Array.from({ length: 7 }, (_, n) => new Date(n * DAY)),
-  ).map(([name]) => name),
-  ...['tues', 'weds', 'thur', 'thurs', 'st', 'nd', 'rd', 'th', 'of', 'the', 'at', 'de', 'del'],
-]);
+function learnWords(): { months: Map<string, number>; fillers: Set<string> } {
+  const months = Array.from({ length: 12 }, (_, n) => new Date(Date.UTC(2001, n)));
+  const days = Array.from({ length: 7 }, (_, n) => new Date(n * DAY));
+  return {
+    months: new Map(namesOf('month', months)),
+    fillers: new Set([
+      ...namesOf('weekday', days).map(([name]) => name),
+      ...'tues weds thur thurs st nd rd th of the at de del er den le'.split(' '),
+      ...fold('年 月 日 년 월 일').split(' '),
+    ]),
+  };
+}
+
+let learnt: ReturnType<typeof learnWords> | undefined;
+/** Learnt when a date first has a word in it, as that takes longer than reading a small file. */
+const dateWords = (): ReturnType<typeof learnWords> => (learnt ??= learnWords());
 
 /** A time of day and all that follows it. The date counts as written, whatever the zone. */
 const TIME_OF_DAY = /[T\s]\s*\d{1,2}(:\d\d|\s*[ap]\.?m\b).*$/i;
@@ -57,11 +63,12 @@ export function readDate(cell: string): DateReadings | 'no_year' {
     '$1 $2 $3',
   );
   const numbers = written.match(/\d+/g) ?? [];
+  if (numbers.length === 0) return {};
   const words = written.match(/\p{L}+/gu) ?? [];
-  if (!words.every((word) => MONTHS.has(word) || FILLERS.has(word))) return {};
+  const monthNamed = (word: string): number | undefined => dateWords().months.get(word);
+  if (!words.every((word) => monthNamed(word) ?? dateWords().fillers.has(word))) return {};
   // The last, since "mar" before a month's name is martes.
-  const month =
-    numbers.length < 3 ? MONTHS.get(words.findLast((word) => MONTHS.has(word)) ?? '') : undefined;
+  const month = numbers.length < 3 ? words.map(monthNamed).findLast(Boolean) : undefined;
   const [a = '', b = '', c = ''] = numbers;
 
   if (numbers.length === (month ? 1 : 2) && numbers.every((number) => number.length <= 2))
@@ -70,6 +77,14 @@ export function readDate(cell: string): DateReadings | 'no_year' {
   if (month) return clear(a.length === 4 ? dateOf(a, month, b) : dateOf(b, month, a));
   if (a.length === 4) return clear(dateOf(a, b, c));
   return { dmy: dateOf(c, b, a), mdy: dateOf(c, a, b) };
+}
+
+/** Whether a cell is surely a date. A bare number may be one under a Date heading, but not elsewhere. */
+export function isDate(cell: string): boolean {
+  if (cell.length > 60 || !/\d\d/.test(cell) || /^(\d{0,7}|\d+[.,]\d+|[\d:.]*:[\d:.]*)$/.test(cell))
+    return false;
+  const date = readDate(cell);
+  return date !== 'no_year' && (date.dmy ?? date.mdy) !== undefined;
 }
 
 /** The order that a file's dates prove, if some can only be read that way and none the other. */

@@ -1,18 +1,20 @@
 import { RECORD_LIMITS } from '@railside/domain/records';
-import { vocabulary } from './words.ts';
-
-export type DurationColumn = 'minutes' | 'hours' | 'duration';
+import { minutesOfSpan } from './clockTimes.ts';
+import { isEmptyCell, vocabulary } from './words.ts';
 
 const MINUTES_IN = { hours: 60, minutes: 1, seconds: 1 / 60 };
 export const UNIT_NAMES = {
-  hours: 'h,hr,hrs,hour,hora,horas',
-  minutes: 'm,mn,min,mins,minute,minuto,minutos',
+  hours: 'h,hr,hrs,hour,hora,horas,std,stunde,stunden,heure,heures',
+  minutes: 'm,mn,min,mins,minute,minuto,minutos,minuten',
   seconds: 's,sec,secs,second,seg,segundos',
 };
 const unitNamed = vocabulary(UNIT_NAMES);
+export type Unit = keyof typeof MINUTES_IN;
 
 /** Under a header with no unit, a smaller bare number may be hours, and a larger one seconds. */
 const SURELY_MINUTES = { from: 5, to: 480 };
+/** A column whose usual number is this or more counts seconds: nobody's usual ride is ten hours. */
+const SURELY_SECONDS = 600;
 /** In `a:bb`, an `a` below this is hours; from here on it is minutes, as a stopwatch shows them. */
 const STOPWATCH_MINUTES = 10;
 
@@ -24,12 +26,49 @@ export function readNumber(typed: string): number | undefined {
     : undefined;
 }
 
-function readClock(cell: string, column: DurationColumn): number | undefined {
-  const [, first, second, third] =
-    /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:\s*(?:h|hrs?|mins?))?$/i.exec(cell) ?? [];
+export function median(values: number[]): number {
+  return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
+}
+
+/** How a column writes its lengths. */
+export interface LengthStyle {
+  /** Of its bare numbers. */
+  unit?: Unit;
+  /** The heading or the rider stated the unit. Otherwise it is inferred, and a stray number is refused. */
+  stated?: boolean;
+  /** Every `a:bb` in it is minutes and seconds. */
+  stopwatch?: boolean;
+}
+
+const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:[.,]\d+)?(?:\s*(?:h|hrs?|mins?))?$/i;
+
+/** 1,200 and 1.200 are a thousand apart, depending on who wrote them. */
+const GROUPED = /^[1-9]\d?[.,\s']\d{3}$/;
+
+function unitOf(numbers: number[]): Unit | undefined {
+  const usual = median(numbers);
+  if (usual >= SURELY_SECONDS) return 'seconds';
+  if (usual >= SURELY_MINUTES.from && usual <= SURELY_MINUTES.to) return 'minutes';
+  const allSmall = numbers.every((number) => number < SURELY_MINUTES.from);
+  return allSmall && !numbers.every(Number.isInteger) ? 'hours' : undefined;
+}
+
+/** Judges a column whose heading states no unit by all of its cells. */
+export function lengthStyleOf(cells: string[]): LengthStyle {
+  const stopwatch = cells.some((cell) => {
+    const [, first, second, third] = CLOCK.exec(cell) ?? [];
+    return !third && Number(first) >= STOPWATCH_MINUTES && Number(second) > 0;
+  });
+  const clear = cells.flatMap((cell) => (GROUPED.test(cell) ? [] : readNumber(cell) || []));
+  return { unit: unitOf(clear), stopwatch };
+}
+
+function readClock(cell: string, { unit, stated, stopwatch }: LengthStyle): number | undefined {
+  const [, first, second, third] = CLOCK.exec(cell) ?? [];
   if (!first) return undefined;
-  const stopwatch = column !== 'hours' && Number(first) >= STOPWATCH_MINUTES && !Number(third ?? 0);
-  return stopwatch
+  const inHours = stated && unit === 'hours';
+  const long = Number(first) >= STOPWATCH_MINUTES && !Number(third ?? 0);
+  return !inHours && (long || (stopwatch && !third))
     ? Number(first) + Number(second) / 60
     : Number(first) * 60 + Number(second) + Number(third ?? 0) / 60;
 }
@@ -38,7 +77,7 @@ function readClock(cell: string, column: DurationColumn): number | undefined {
 function readAmounts(cell: string): number | undefined {
   const amount = /(\d+(?:[.,]\d+)?)\s*(\p{L}*)[.,\s]*(?:(?:and|y)\s+)?/guy;
   let total = 0;
-  let previous: keyof typeof MINUTES_IN | undefined;
+  let previous: Unit | undefined;
   let read = 0;
   for (const [whole, number = '', word = ''] of cell.matchAll(amount)) {
     const unit = word ? unitNamed(word) : previous === 'hours' ? 'minutes' : undefined;
@@ -50,22 +89,37 @@ function readAmounts(cell: string): number | undefined {
   return read === cell.length ? total : undefined;
 }
 
+function readWritten(cell: string, style: LengthStyle): number | undefined {
+  return readClock(cell, style) ?? readAmounts(cell) ?? minutesOfSpan(cell);
+}
+
+export function isLength(cell: string): boolean {
+  if (cell.length > 40) return false;
+  return GROUPED.test(cell) || (readNumber(cell) ?? readWritten(cell, {})) !== undefined;
+}
+
+/** Null for none. */
+export function wholeMinutes(minutes: number | undefined): number | null | 'bad_duration' {
+  if (minutes === undefined || minutes > RECORD_LIMITS.minutes) return 'bad_duration';
+  return minutes === 0 ? null : Math.max(1, Math.round(minutes));
+}
+
 /** Whole minutes. Null for a cell that says there were none. */
 export function readDuration(
   cell: string,
-  column: DurationColumn,
+  style: LengthStyle,
 ): number | null | 'bad_duration' | 'no_unit' {
-  if (/^([-–—?]|n\/?a|none|null|)$/i.test(cell)) return null;
-  // 1,200 and 1.200 are a thousand apart, depending on who wrote them.
-  if (column !== 'hours' && /^1[.,]\d{3}$/.test(cell) && !cell.endsWith('.000'))
-    return 'bad_duration';
+  if (isEmptyCell(cell)) return null;
+  const { unit, stated } = style;
+  if (GROUPED.test(cell)) {
+    // No ride lasts 1.2 seconds or 1,200 hours, but either number of minutes is possible.
+    if (unit === 'seconds') return wholeMinutes(Number(cell.replace(/\D/, '')) / 60);
+    if (!unit) return 'no_unit';
+    if (unit === 'minutes' && /^1(?!\.000)\D/.test(cell)) return 'bad_duration';
+  }
   const bare = readNumber(cell);
-  if (bare && column === 'duration' && (bare < SURELY_MINUTES.from || bare > SURELY_MINUTES.to))
-    return 'no_unit';
-  const minutes =
-    bare === undefined
-      ? (readClock(cell, column) ?? readAmounts(cell))
-      : bare * (column === 'hours' ? 60 : 1);
-  if (minutes === undefined || minutes > RECORD_LIMITS.minutes) return 'bad_duration';
-  return minutes === 0 ? null : Math.max(1, Math.round(minutes));
+  if (bare === undefined) return wholeMinutes(readWritten(cell, style));
+  if (bare === 0) return null;
+  const stray = unit === 'minutes' && (bare < SURELY_MINUTES.from || bare > SURELY_MINUTES.to);
+  return !unit || (stray && !stated) ? 'no_unit' : wholeMinutes(bare * MINUTES_IN[unit]);
 }

@@ -9,7 +9,8 @@ import {
 } from '../../testing/rideLogs.ts';
 import { readRideLog } from './log.ts';
 
-const read = async (text, order?) => readRideLog(Buffer.from(text), order);
+const read = async (text, order?) =>
+  readRideLog(Buffer.from(text), { dateOrder: order, today: '2027-01-06' });
 const column = async (label, cell) => {
   const { rides, problems } = await read(`Date;${label}\n2026-03-14;${cell}`);
   return problems[0]?.code ?? rides[0].minutes;
@@ -233,13 +234,17 @@ it.each([
   ['Duration', '1h30', 90],
   ['Duration', '1 hour and 5 mins', 65],
   ['Duration', '1,5 h', 90],
-  ['Duration', '1.5', 'no_unit'],
+  ['Duration', '1.5', 90],
+  ['Duration', '2', 'no_unit'],
   ['Duration', 'a while', 'bad_duration'],
   ['Duration (hours)', '1.5', 90],
   ['Ride time (in hrs)', '6', 360],
   ['Duration', '480', 480],
-  ['Elapsed time', '1200', 'no_unit'],
-  ['Duration (s)', '300', null],
+  ['Elapsed time', '1200', 20],
+  ['Elapsed time', '540', 'no_unit'],
+  ['Duration (s)', '300', 5],
+  ['duration_seconds', '2,712', 45],
+  ['Duration', '16:00-16:45', 45],
   ['Length (km)', '12', null],
   ['Time (min)', '3', 3],
   ['Time (h:mm)', '1:30', 90],
@@ -275,7 +280,7 @@ it('keeps what fits no field, and says which columns it left', async () => {
   const log = await read('Day,Date,Type,Feel,Weather\nSat,2026-03-14,Beach gallop,great,dry');
   expect(log.rides).toMatchObject([{ type: null, title: 'Beach gallop', note: 'Feel: great' }]);
   expect(log.notedColumns).toEqual(['Feel']);
-  expect(log.ignoredColumns).toEqual(['Weather', 'Day']);
+  expect(log.ignoredColumns).toEqual(['Day', 'Weather']);
 });
 
 it('names each bad row by its place in the file, and reads the others', async () => {
@@ -294,7 +299,7 @@ it('names each bad row by its place in the file, and reads the others', async ()
 
 it.each([
   ['an empty file', '', 'import_no_header'],
-  ['no header', '2026-03-14,Juniper', 'import_no_header'],
+  ['a table with no dates', 'Horse,Minutes\nJuniper,45', 'import_no_header'],
   ['a quote that never closes', 'Date,Notes\n2026-03-14,"open\n2026-03-15,', 'import_open_quote'],
   ['a picture', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'import_unreadable'],
   ['a cut-off workbook', 'PK\x03\x04 and no more', 'import_unreadable'],

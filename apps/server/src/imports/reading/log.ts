@@ -1,132 +1,141 @@
-import { Refusal } from '@railside/domain/core';
+import { Refusal, type Discipline } from '@railside/domain/core';
 import {
   MAX_IMPORT_ROWS,
+  type ColumnRole,
   type DateOrder,
   type DateQuestion,
-  type LoggedRide,
+  type FileColumn,
+  type ImportOptions,
   type Problem,
 } from '@railside/domain/imports';
-import { findHeader, type Header } from './columns.ts';
+import { horseKey } from '../identity.ts';
 import { readCsv } from './csv.ts';
 import { provenOrder, readDate } from './dates.ts';
+import { findHeader, guessHeader, type Header } from './header.ts';
+import { holdsRide, layoutProblem } from './layout.ts';
 import { problemAt } from './problems.ts';
 import { tooManyRows } from './refusals.ts';
-import { cellOf, readRide, type LogRow } from './ride.ts';
+import { cellOf, valueOf, type LogRow } from './row.ts';
 import type { Sheet } from './sheet.ts';
+import { sortRows, type DatedRow, type SortedRows } from './sorting.ts';
+import { readTable, type Table } from './table.ts';
 import { isWorkbook, readWorkbook } from './workbook.ts';
 
-export interface RideLog {
-  rides: LoggedRide[];
-  problems: Problem[];
+export interface RideLog extends SortedRows {
+  columns: FileColumn[];
+  columnQuestion: boolean;
   ignoredColumns: string[];
-  notedColumns: string[];
   dateQuestion: DateQuestion | null;
 }
 
-const TOTALS = /^(grand |sub ?)?total(s|es)?:?$/i;
-
-/** Totals and the header again, as at the top of each printed page, hold no ride. */
-function holdsRide(row: LogRow): boolean {
-  const date = cellOf(row, 'date');
-  const first = row.cells.find(Boolean);
-  if (!first || date === cellOf({ ...row, cells: row.header.labels }, 'date')) return false;
-  return !(TOTALS.test(first) && (!date || date === first));
+export interface ReadOptions extends Pick<ImportOptions, 'dateOrder' | 'columns' | 'types'> {
+  today: string;
+  /** Of the rider's horses, by `horseKey`. They say what a bare score means. */
+  disciplines?: Map<string, Discipline>;
 }
 
-function startsRide(row: LogRow, cells: string[]): boolean {
-  const date = readDate(cellOf({ ...row, cells }, 'date'));
-  return cells.length > 1 && date !== 'no_year' && (date.dmy ?? date.mdy) !== undefined;
+/** The sheets whose headings name a date column. Failing that, any that holds dates. */
+function headedSheets(sheets: Sheet[]): { sheet: Sheet; header: Header }[] {
+  for (const find of [findHeader, guessHeader]) {
+    const found = sheets.flatMap((sheet) => {
+      const header = find(sheet.rows.map(({ cells }) => cells));
+      return header ? [{ sheet, header }] : [];
+    });
+    if (found.length > 0) return found;
+  }
+  const message = 'No column holds dates. Each row needs one with its year, such as 2026-03-14.';
+  throw new Refusal(422, 'import_no_header', message);
 }
 
-/** Faults of hand-typed CSV. A separator inside the last column's note is mended instead. */
-function layoutProblem(row: LogRow, separator: string): Problem | undefined {
-  const width = row.header.labels.length;
-  const swallowing = row.cells.find(
-    (cell) =>
-      cell.startsWith('"') &&
-      cell
-        .split('\n')
-        .slice(1)
-        .some((line) => startsRide(row, line.split(separator))),
-  );
-  if (swallowing) return problemAt(row, 'open_quote', swallowing.split('\n', 1).join());
-  const extra = row.cells.slice(width).find(Boolean);
-  if (!extra) return undefined;
-  if (!row.header.places.note?.includes(width - 1)) return problemAt(row, 'extra_cells', extra);
-  row.cells[width - 1] = row.cells
-    .slice(width - 1)
-    .filter(Boolean)
-    .join(`${separator} `);
-  return undefined;
-}
-
-function rowsOf(sheet: Sheet, header: Header, oneOfSeveral: boolean): LogRow[] {
+function rowsOf(sheet: Sheet, header: Header, table: Table, oneOfSeveral: boolean): LogRow[] {
   const name = oneOfSeveral ? sheet.name : undefined;
   const namesHorse =
-    !header.places.horse && !/^(sheet|hoja)?\s*\d*$|\b(19|20)\d\d\b/i.test(name ?? '');
+    !table.places.horse && !/^(sheet|hoja|tabelle|feuil)?\s*\d*$|\b(19|20)\d\d\b/i.test(name ?? '');
+  const sheetHorse = namesHorse ? name : undefined;
   return sheet.rows
-    .map(({ row, cells }) => ({
-      header,
-      cells,
-      row,
-      sheet: name,
-      sheetHorse: namesHorse ? name : undefined,
-    }))
     .slice(header.index + 1)
+    .map(({ row, cells }) => ({ table, cells, row, sheet: name, sheetHorse }))
     .filter(holdsRide);
 }
 
-/** Reads a file's rides. `chosenOrder` decides the dates that could be read either way. */
-export function readRideLog(bytes: Buffer, chosenOrder?: DateOrder): RideLog {
-  const sheets = isWorkbook(bytes) ? readWorkbook(bytes) : [readCsv(bytes)];
-  const tables = sheets.flatMap((sheet) => {
-    const header = findHeader(sheet.rows.map(({ cells }) => cells));
-    return header ? [{ sheet, header }] : [];
-  });
-  if (tables.length === 0) {
-    throw new Refusal(
-      422,
-      'import_no_header',
-      'No column is headed Date. Add a header row such as: Date, Horse, Type, Minutes, Notes.',
-    );
-  }
-  const rows = tables.flatMap(({ sheet, header }) => rowsOf(sheet, header, tables.length > 1));
-  if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+/** A row with no date is another ride of the day above, if it says whose or what ride. A total does not. */
+const continuesDay = (row: LogRow): boolean =>
+  (['horse', 'type', 'title', 'test', 'start'] as const).some((role) => valueOf(row, role));
 
+function dateRows(
+  rows: LogRow[],
+  separator: string | undefined,
+  chosenOrder: DateOrder | undefined,
+): { dated: DatedRow[]; problems: Problem[]; dateQuestion: DateQuestion | null } {
   const dates = new Map(
     [...new Set(rows.map((row) => cellOf(row, 'date')))].map((cell) => [cell, readDate(cell)]),
   );
   const proven = provenOrder(dates.values());
-  const separator = tables[0]?.sheet.separator;
-  const noted = new Set<string>();
-  const log: Omit<RideLog, 'notedColumns'> = {
-    rides: [],
-    problems: [],
-    ignoredColumns: [...new Set(tables.flatMap(({ header }) => header.ignored))],
-    dateQuestion: null,
-  };
+  let dateQuestion: DateQuestion | null = null;
 
-  function read(row: LogRow): LoggedRide | Problem {
+  function dateOf(row: LogRow, value: string): string | Problem {
     const fault = separator && layoutProblem(row, separator);
     if (fault) return fault;
-    const value = cellOf(row, 'date');
     const date = dates.get(value) ?? {};
     if (date === 'no_year') return problemAt(row, date, value);
     const { dmy, mdy } = date;
-    const order = chosenOrder ?? proven ?? row.header.dateOrder;
+    const order = chosenOrder ?? proven ?? row.table.dateOrder;
     if (dmy && mdy && dmy !== mdy && !order) {
-      log.dateQuestion ??= { value, dmy, mdy };
+      dateQuestion ??= { value, dmy, mdy };
       return problemAt(row, 'ambiguous_date', value);
     }
-    const rideDate = (order && date[order]) ?? dmy ?? mdy;
-    return rideDate
-      ? readRide(row, rideDate, noted)
-      : problemAt(row, value ? 'bad_date' : 'no_date', value);
+    const chosen = (order && date[order]) ?? dmy ?? mdy;
+    return chosen ?? problemAt(row, value ? 'bad_date' : 'no_date', value);
   }
 
-  for (const outcome of rows.map(read)) {
-    if ('code' in outcome) log.problems.push(outcome);
-    else log.rides.push(outcome);
+  const [dated, problems]: [DatedRow[], Problem[]] = [[], []];
+  let above: { table: Table; value: string } | undefined;
+  for (const row of rows) {
+    const own = cellOf(row, 'date');
+    const isDitto = /^["”〃]*$/.test(own);
+    const carried = isDitto && above?.table === row.table && continuesDay(row) && above.value;
+    const date = dateOf(row, carried || own);
+    if (typeof date === 'string') dated.push({ ...row, date, dateCarried: !!carried });
+    else problems.push(date);
+    if (own && !carried)
+      above = typeof date === 'string' ? { table: row.table, value: own } : undefined;
   }
-  return { ...log, notedColumns: [...noted] };
+  return { dated, problems, dateQuestion };
+}
+
+/** Reads a file's rows, and says how it read them. */
+export function readRideLog(bytes: Buffer, options: ReadOptions): RideLog {
+  const sheets = isWorkbook(bytes) ? readWorkbook(bytes) : [readCsv(bytes)];
+  const chosen = new Map<string, ColumnRole>(Object.entries(options.columns ?? {}));
+  const headed = headedSheets(sheets).map(({ sheet, header }) => {
+    const table = readTable(header, sheet.rows.slice(header.index + 1), chosen);
+    return { sheet, header, table };
+  });
+  const rows = headed.flatMap(({ sheet, header, table }) =>
+    rowsOf(sheet, header, table, headed.length > 1),
+  );
+  if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+
+  const { dated, problems, dateQuestion } = dateRows(rows, sheets[0]?.separator, options.dateOrder);
+  const sorted = sortRows(dated, {
+    today: options.today,
+    chosenTypes: new Map(Object.entries(options.types ?? {})),
+    disciplineOf: (horseName) => options.disciplines?.get(horseKey(horseName)),
+  });
+  const everyColumn = headed.flatMap(({ table }) => table.columns);
+  const columns = [...Map.groupBy(everyColumn, ({ name }) => name).values()].flatMap(
+    (namesakes) => namesakes.find(({ role }) => role !== 'ignore') ?? namesakes[0] ?? [],
+  );
+  const ignored = columns.filter(({ role }) => role === 'ignore');
+  const guessed = headed.some(({ header }) => header.known === 0);
+  return {
+    ...sorted,
+    problems: [...problems, ...sorted.problems].sort(
+      (a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.row - b.row,
+    ),
+    columns,
+    columnQuestion: !options.columns && ignored.length > 0 && guessed,
+    ignoredColumns: ignored.map(({ name }) => name),
+    dateQuestion,
+  };
 }

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@railside/domain/core';
+import { DAY, HOUR, SECOND } from '@railside/domain/core';
 import { isDateFormat, isPercentFormat } from 'numfmt';
 import { SERIAL_EPOCH } from './dates.ts';
 import type { WorkbookParts } from './workbookParts.ts';
@@ -53,15 +53,19 @@ const digitsOf = (value: number): string => String(Number(value.toPrecision(SIGN
 
 export const asPercent = (fraction: number): number => Number(digitsOf(fraction * 100));
 
+/** "1:30", with seconds and their fraction only if there are any. */
+function lengthText(milliseconds: number): string {
+  const rest = new Date(milliseconds).toISOString().slice(13, 23);
+  return Math.floor(milliseconds / HOUR) + rest.replace(/(:00)?\.000$/, '');
+}
+
 /** A number as its owner sees it, in a form that the readers of dates and durations know. */
 export function numberText(value: number, kind: NumberKind, countsFrom1904: boolean): string {
   if (kind === 'percent') return `${asPercent(value)}%`;
   if (kind === 'plain' || value < 0) return digitsOf(value);
-  if (value <= LAST_DURATION) {
-    const minutes = Math.round((value * DAY) / MINUTE);
-    return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-  }
+  if (value <= LAST_DURATION) return lengthText(Math.round(value * DAY));
   const days = value + (countsFrom1904 ? DAYS_FROM_1900_TO_1904 : 0);
-  const date = new Date(SERIAL_EPOCH + Math.round(days * DAY));
-  return Number.isNaN(date.getTime()) ? digitsOf(value) : date.toISOString().slice(0, 10);
+  const date = new Date(SERIAL_EPOCH + Math.round((days * DAY) / SECOND) * SECOND);
+  if (Number.isNaN(date.getTime())) return digitsOf(value);
+  return date.toISOString().slice(0, 19).replace('T00:00:00', '').replace('T', ' ');
 }

@@ -2,13 +2,13 @@
 // So they cross as pages of bytes, which the server unpacks between other requests.
 import { setImmediate as breathe } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
-import type { LoggedRide, Problem } from '@railside/domain/imports';
 import type { RideLog } from './log.ts';
 
 const ROWS_A_PAGE = 500;
+const LONG_LISTS = ['rides', 'care', 'plans', 'skipped', 'problems'] as const;
+type LongList = (typeof LONG_LISTS)[number];
 
-export type PackedLog = Omit<RideLog, 'rides' | 'problems'> &
-  Record<'rides' | 'problems', Uint8Array[]>;
+export type PackedLog = Omit<RideLog, LongList> & Record<LongList, Uint8Array[]>;
 
 function pack(rows: unknown[]): Uint8Array[] {
   return Array.from({ length: Math.ceil(rows.length / ROWS_A_PAGE) }, (_, page) =>
@@ -16,23 +16,22 @@ function pack(rows: unknown[]): Uint8Array[] {
   );
 }
 
-async function unpack<Row>(pages: Uint8Array[]): Promise<Row[]> {
-  const rows: Row[] = [];
+async function unpack(pages: Uint8Array[]): Promise<unknown[]> {
+  const rows: unknown[] = [];
   for (const page of pages) {
-    rows.push(...(deserialize(page) as Row[]));
+    rows.push(...(deserialize(page) as unknown[]));
     await breathe();
   }
   return rows;
 }
 
 export function packLog(log: RideLog): PackedLog {
-  return { ...log, rides: pack(log.rides), problems: pack(log.problems) };
+  const lists = Object.fromEntries(LONG_LISTS.map((name) => [name, pack(log[name])]));
+  return { ...log, ...(lists as Record<LongList, Uint8Array[]>) };
 }
 
 export async function unpackLog(log: PackedLog): Promise<RideLog> {
-  return {
-    ...log,
-    rides: await unpack<LoggedRide>(log.rides),
-    problems: await unpack<Problem>(log.problems),
-  };
+  const lists: Partial<Record<LongList, unknown[]>> = {};
+  for (const name of LONG_LISTS) lists[name] = await unpack(log[name]);
+  return { ...log, ...(lists as Pick<RideLog, LongList>) };
 }

@@ -12,7 +12,7 @@ const CAUSES: Record<ProblemCode, (value: string) => string> = {
   bad_duration: (value) =>
     `"${value}" is not a duration of up to 24 hours. Write it like 45 or 1h 30m.`,
   no_unit: (value) =>
-    `the duration "${value}" needs a unit. Write it like 45 min, or name its column Hours or Minutes.`,
+    `the duration "${value}" needs a unit. Write it like 45 min, or say whether its column holds hours, minutes or seconds.`,
   long_horse_name: (value) =>
     `the horse's name "${value}" is over ${RECORD_LIMITS.horseName} characters.`,
   long_note: () => `the note is over ${RECORD_LIMITS.note} characters.`,

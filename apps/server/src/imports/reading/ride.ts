@@ -1,147 +1,144 @@
+// Reads the values on one row, as those of a ride. Care and plans take theirs from these.
 import { cleanName, type Discipline } from '@railside/domain/core';
-import type { LoggedRide, Problem } from '@railside/domain/imports';
+import type { ColumnRole, LoggedRide, Problem } from '@railside/domain/imports';
 import {
   EXERCISES,
   RECORD_LIMITS,
-  RESULT_SCALES,
-  resultSchema,
   rideFieldsSchema,
   type Exercise,
-  type RideType,
 } from '@railside/domain/records';
-import type { Column, Header } from './columns.ts';
-import { readDuration, readNumber } from './durations.ts';
-import { asPercent } from './numberCells.ts';
-import { problemAt, type Place } from './problems.ts';
+import { minutesBetween, readTimeOfDay } from './clockTimes.ts';
+import { readDuration, readNumber, wholeMinutes } from './durations.ts';
+import { problemAt } from './problems.ts';
+import { readResult, RESULT_ROLES } from './result.ts';
+import { readTiming } from './resultCells.ts';
+import { cellOf, labelOf, valueOf, type LogRow } from './row.ts';
+import type { RowKind } from './rowKinds.ts';
 import { vocabulary } from './words.ts';
 
-const typeNamed = vocabulary<RideType>({
-  schooling: 'school,schooled,training,practice,arena,entrenamiento',
-  lesson: 'lessons,clinic,clase,leccion',
-  trail: 'trails,trail ride,trail riding,hack,hacking,hack out,paseo,ruta,campo',
-  groundwork: 'lunge,lunging,lungeing,longe,longeing,in hand,pie a tierra,cuerda',
-  show: 'competition,comp,horse show,concurso,competicion',
-});
-const disciplineNamed = vocabulary<Discipline>({
-  dressage: 'doma clasica',
-  hunters: 'hunter',
-  reining: '',
-  cutting: '',
-  barrel_racing: 'barrels,barriles',
-  ranch: 'ranch work,ranch riding',
-});
 const exerciseNamed = vocabulary(
   Object.fromEntries(EXERCISES.map((name) => [name, ''])) as Record<Exercise, string>,
 );
 
-export interface LogRow extends Place {
-  header: Header;
-  cells: string[];
-  /** The sheet's name, in a workbook that keeps a sheet for each horse. */
-  sheetHorse: string | undefined;
-}
-
-export function cellOf({ header, cells }: LogRow, column: Column): string {
-  return (header.places[column] ?? [])
-    .map((place) => cells[place])
-    .filter(Boolean)
-    .join('\n');
-}
+/** A cell in one of these columns goes into the note unless a field takes it. */
+const KEPT_ROLES: ColumnRole[] = [
+  'type',
+  'title',
+  'start',
+  'end',
+  'feel',
+  'exercises',
+  ...RESULT_ROLES,
+  'stopwatch',
+  'cost',
+];
 
 function readExercises(cell: string): Exercise[] | undefined {
   const named = cell.split(/[,;|]/).map(exerciseNamed);
   return named.every((name) => name !== undefined) ? [...new Set(named)] : undefined;
 }
 
-function readResult(row: LogRow): LoggedRide['result'] {
-  if (!cellOf(row, 'result')) return undefined;
-  const figure = (column: Column): number =>
-    readNumber(cellOf(row, column).replace(/\s*(%|s|sec)$/, '')) ?? NaN;
-  const [discipline, value] = [disciplineNamed(cellOf(row, 'discipline')), figure('result')];
-  // A spreadsheet holds 68.5% as 0.685, which shows once the cell has lost its format.
-  const isFraction = discipline && RESULT_SCALES[discipline].unit === 'percent' && value <= 1;
-  return resultSchema.safeParse({
-    discipline,
-    value: isFraction ? asPercent(value) : value,
-    ...(cellOf(row, 'penalty') && { penaltySec: figure('penalty') }),
-  }).data;
+function readFeel(cell: string): number | undefined {
+  const feel = readNumber(cell.replace(/\s*(\/|of)\s*5$/, ''));
+  return rideFieldsSchema.shape.feel.safeParse(feel).data ?? undefined;
 }
 
-/**
- * The ride on a row whose date is known. A cell that fits no field is kept in the note, and its
- * column's label is added to `noted`.
- */
-export function readRide(row: LogRow, rideDate: string, noted: Set<string>): LoggedRide | Problem {
-  const cell = (column: Column): string => cellOf(row, column);
+export function horseNameOf(row: LogRow): string | null {
+  const written = cellOf(row, 'horse') || (row.sheetHorse ?? '');
+  return cleanName(written).normalize().replace(/\s+/g, ' ') || null;
+}
 
+function readLength(row: LogRow): number | null | Problem {
   let minutes: number | null = null;
-  for (const column of ['hours', 'minutes', 'duration'] as const) {
-    const read = readDuration(cell(column), column);
-    if (typeof read === 'string') return problemAt(row, read, cell(column));
+  for (const role of ['seconds', 'hours', 'minutes', 'duration'] as const) {
+    const cell = cellOf(row, role);
+    if (!cell) continue;
+    const style = role === 'duration' ? row.table.lengthStyle : { unit: role, stated: true };
+    const read = readDuration(cell, style);
+    if (typeof read === 'string') return problemAt(row, read, cell);
     // "1" and "30" under Hours and Minutes add up; "1.5" and "90" say the same thing twice.
-    if (read)
-      minutes =
-        column === 'minutes' && read < 60 && minutes && minutes % 60 === 0 ? minutes + read : read;
+    const adds: boolean = role === 'minutes' && (read ?? 0) < 60 && (minutes ?? 0) % 60 === 0;
+    if (read) minutes = read + (adds ? (minutes ?? 0) : 0);
   }
-  // Under "Time", 16:30 is when the ride began and 45 is how long it took.
-  const time =
-    minutes || /^[1-9]\d?[:.]\d\d|^0[4-9]:/.test(cell('time'))
-      ? null
-      : readDuration(cell('time'), 'duration');
-  if (typeof time === 'number') minutes = time;
-  if (minutes && minutes > RECORD_LIMITS.minutes)
-    return problemAt(row, 'bad_duration', cell('hours'));
+  const tooLong = (minutes ?? 0) > RECORD_LIMITS.minutes;
+  return tooLong ? problemAt(row, 'bad_duration', cellOf(row, 'hours')) : minutes;
+}
 
-  const horseName =
-    cleanName(cell('horse') || (row.sheetHorse ?? ''))
-      .normalize()
-      .replace(/\s+/g, ' ') || null;
+/** From the start and the end. A date that has its time stands in for the start. */
+function lengthByClock(row: LogRow): number | null | Problem {
+  const [start, end] = [valueOf(row, 'start') || cellOf(row, 'date'), valueOf(row, 'end')];
+  if (!readTimeOfDay(start) || !readTimeOfDay(end)) return null;
+  const minutes = wholeMinutes(minutesBetween(start, end));
+  return minutes === 'bad_duration' ? problemAt(row, minutes, `${start}–${end}`) : minutes;
+}
+
+export interface RowFacts {
+  rideDate: string;
+  kind: RowKind | undefined;
+  disciplineOf: (horseName: string | null) => Discipline | undefined;
+  /** Columns that the caller has read, and that the note need not keep. */
+  taken: ColumnRole[];
+  /** Gains the label of each column whose cell went into the note. */
+  noted: Set<string>;
+}
+
+export function readRide(row: LogRow, facts: RowFacts): LoggedRide | Problem {
+  const { rideDate, kind, noted } = facts;
+  const used = [...facts.taken];
+  /** Reads a column, and remembers if that worked. */
+  function take<T>(role: ColumnRole, read: (cell: string) => T | undefined): T | null {
+    const cell = used.includes(role) ? '' : valueOf(row, role);
+    const value = cell ? read(cell) : undefined;
+    if (value !== undefined) used.push(role);
+    return value ?? null;
+  }
+  const asLabel = (cell: string): string | undefined =>
+    cell.length <= RECORD_LIMITS.label ? cell : undefined;
+
+  const written = readLength(row);
+  const minutes = written ?? lengthByClock(row);
+  if (typeof minutes === 'object' && minutes) return minutes;
+  if (minutes && !written) used.push('start', 'end');
+
+  const horseName = horseNameOf(row);
   if (horseName && horseName.length > RECORD_LIMITS.horseName)
     return problemAt(row, 'long_horse_name', horseName);
 
-  const type = typeNamed(cell('type'));
-  const titleColumn = cell('title') || type ? 'title' : 'type';
-  const title = cell(titleColumn).length <= RECORD_LIMITS.label ? cell(titleColumn) : '';
-  const feel = cell('feel')
-    ? rideFieldsSchema.shape.feel.safeParse(readNumber(cell('feel').replace(/\s*(\/|of)\s*5$/, '')))
-        .data
-    : undefined;
-  const exercises = readExercises(cell('exercises'));
-  const result = readResult(row);
+  if (kind && 'plain' in kind && kind.plain) used.push('type');
+  const outcome = ['run_time', 'result'] as const;
+  const competed =
+    !!valueOf(row, 'placing') || (!!valueOf(row, 'test') && outcome.some((r) => valueOf(row, r)));
+  // Our own export has ids, and says exactly which rides are shows.
+  const inferred = competed && !valueOf(row, 'id') ? 'show' : null;
+  const type = (kind?.kind === 'ride' ? kind.type : null) ?? inferred;
+  const isShow = type === 'show';
+  // A show's title is its class.
+  const title =
+    (isShow && !valueOf(row, 'id') ? take('test', asLabel) : null) ??
+    (cellOf(row, 'title') ? asLabel(cellOf(row, 'title')) : take('type', asLabel)) ??
+    null;
+  if (title === cellOf(row, 'title')) used.push('title');
 
-  const understood = {
-    type: type ?? (titleColumn === 'type' && title),
-    title,
-    time: typeof time === 'number',
-    feel,
-    exercises,
-    discipline: result,
-    result,
-    penalty: result,
-  };
-  const kept = (Object.keys(understood) as (keyof typeof understood)[])
-    .filter((column) => !understood[column] && cell(column))
-    .map((column) => ({
-      label: row.header.labels[row.header.places[column]?.[0] ?? 0] ?? '',
-      text: cell(column),
-    }));
-  const note = [cell('note'), ...kept.map(({ label, text }) => `${label}: ${text}`)]
-    .filter(Boolean)
-    .join('\n');
+  const feel = take('feel', readFeel);
+  const exercises = take('exercises', readExercises);
+  const timing = take('stopwatch', readTiming);
+  const horse = facts.disciplineOf(horseName);
+  const { result, used: inResult } = readResult(row, { horse, isShow, without: used });
+  used.push(...inResult);
+
+  const kept = KEPT_ROLES.filter((role) => !used.includes(role) && valueOf(row, role));
+  const lines = kept.map((role) => `${labelOf(row, role)}: ${cellOf(row, role)}`);
+  const note = [cellOf(row, 'note'), ...lines].filter(Boolean).join('\n');
   if (note.length > RECORD_LIMITS.note) return problemAt(row, 'long_note', note);
-  for (const { label } of kept) noted.add(label);
+  for (const role of kept) noted.add(labelOf(row, role));
 
+  const values = { type, title, minutes, feel, note, exercises, result };
   return {
     sheet: row.sheet,
     row: row.row,
     rideDate,
     horseName,
-    type: type ?? null,
-    title: title || null,
-    minutes,
-    feel: feel ?? null,
-    note,
-    exercises: exercises ?? null,
-    result: result ?? null,
+    ...values,
+    ...(timing && { timing }),
   };
 }

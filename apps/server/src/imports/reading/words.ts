@@ -20,3 +20,22 @@ export function vocabulary<Key extends string>(
   );
   return (word) => keys.get(squeeze(word));
 }
+
+/** Longer than any heading, type or name. A longer cell is free text, and is not looked up. */
+export const LONGEST_NAME = 120;
+
+/** Finds the first key that has one of its words or phrases somewhere in a text. */
+export function keywords<Key extends string>(
+  phrases: Record<Key, string>,
+): (text: string) => Key | undefined {
+  const patterns = (Object.entries(phrases) as [Key, string][]).map(
+    ([key, list]) => [key, new RegExp(`(^| )(${list.replaceAll(',', '|')})( |$)`)] as const,
+  );
+  return (text) => {
+    const folded = fold(text);
+    return patterns.find(([, pattern]) => pattern.test(folded))?.[0];
+  };
+}
+
+/** Whether a cell says that it holds nothing. */
+export const isEmptyCell = (cell: string): boolean => /^([-–—?]*|n\/?a|none|null)$/i.test(cell);

@@ -1,20 +1,19 @@
 import { readFileSync } from 'node:fs';
 import { Refusal } from '@railside/domain/core';
-import type { DateOrder } from '@railside/domain/imports';
-import { readRideLog } from './log.ts';
+import { readRideLog, type ReadOptions } from './log.ts';
 import { packLog, type PackedLog } from './packing.ts';
 
 export interface Task {
   path: string;
-  dateOrder: DateOrder | undefined;
+  options: ReadOptions;
 }
 
 /** A refusal crosses threads as its arguments: a cloned error loses its class and fields. */
 export type Outcome = { log: PackedLog } | { refusal: ConstructorParameters<typeof Refusal> };
 
-export default function readTask({ path, dateOrder }: Task): Outcome {
+export default function readTask({ path, options }: Task): Outcome {
   try {
-    return { log: packLog(readRideLog(readFileSync(path), dateOrder)) };
+    return { log: packLog(readRideLog(readFileSync(path), options)) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { refusal: [error.status, error.code, error.message, error.details] };
