@@ -432,3 +432,28 @@ CREATE INDEX "imports_owner_id_index" ON "imports" USING btree ("owner_id");
 --> statement-breakpoint
 
 
+
+-- Trimmed uploads
+
+--> statement-breakpoint
+
+
+-- Attachments and downloads
+
+--> statement-breakpoint
+
+
+-- Mail
+
+--> statement-breakpoint
+
+
+-- Adults and young riders
+
+--> statement-breakpoint
+
+
+-- Orders, certificates, pay and terms
+
+--> statement-breakpoint
+
