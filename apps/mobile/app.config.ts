@@ -3,7 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const PAGE = '#030A17';
 const BLUE = '#0057FF';
 
-const cameraPermission = 'Railside uses the camera to record your rides and for live lessons.';
+const cameraPermission =
+  'Railside uses the camera to record your rides, for live lessons and to photograph papers.';
 const microphonePermission =
   'Railside uses the microphone for live lessons, ride videos and narrated critiques.';
 const photosPermission = 'Railside opens your library so that you can pick a ride video or photo.';
@@ -26,7 +27,7 @@ const config: ExpoConfig = {
     es: {
       ios: {
         NSCameraUsageDescription:
-          'Railside usa la cámara para grabar tus montas y para las clases en vivo.',
+          'Railside usa la cámara para grabar tus montas, para las clases en vivo y para fotografiar documentos.',
         NSMicrophoneUsageDescription:
           'Railside usa el micrófono para las clases en vivo, los videos y los análisis narrados.',
         NSPhotoLibraryUsageDescription:

@@ -1,5 +1,6 @@
 export { requestCloseUp } from './closeups/requests.ts';
 export { closeUpCopy, pinCloseUp } from './closeups/rows.ts';
+export { ownedDocuments, storeDocument } from './documents.ts';
 export { endGrants, grantMedia } from './grants.ts';
 export {
   bestCopy,

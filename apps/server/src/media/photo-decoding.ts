@@ -5,6 +5,8 @@ import sharp, { type Metadata } from 'sharp';
 import { serverBusy } from './video/ffmpeg.ts';
 
 const LONGEST_SIDE = 1200;
+/** A page at 300 dots to the inch. It is an area, so that a long receipt or screenshot keeps its width. */
+const PAGE_PIXELS = 9e6;
 const TIME_LIMIT_SECONDS = 60;
 /** The most that one photo may take to unpack. With the resizer's own rows, that is about 250 MB. */
 const MAX_DECODED_BYTES = 160 * MIB;
@@ -63,16 +65,22 @@ function checkedCost(photo: Metadata): number {
   return width * height * perPixel;
 }
 
+function longestSideOfPage({ width, height }: Metadata): number {
+  return Math.round(Math.max(width, height) * Math.min(1, Math.sqrt(PAGE_PIXELS / width / height)));
+}
+
 function decodingFault(error: Error): never {
   throw error.message.includes('timeout') ? serverBusy() : notAPhoto();
 }
 
-/** A photo as an upright JPEG of a size to show, without metadata. Its header is judged first. */
-export async function resizePhoto(path: string): Promise<Buffer> {
+/** A photo as an upright JPEG of a size for its use, without metadata. Its header is judged first. */
+export async function resizePhoto(path: string, use: 'toShow' | 'toRead'): Promise<Buffer> {
   const photo = sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
-  const cost = checkedCost(await light(() => photo.metadata()).catch(decodingFault));
+  const header = await light(() => photo.metadata()).catch(decodingFault);
+  const cost = checkedCost(header);
+  const side = use === 'toShow' ? LONGEST_SIDE : longestSideOfPage(header);
   photo
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
     .timeout({ seconds: TIME_LIMIT_SECONDS });

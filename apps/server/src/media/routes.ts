@@ -7,6 +7,7 @@ import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { throttle } from '../platform/http/throttle.ts';
 import { recordsEdited } from '../records/events.ts';
+import { storeDocument } from './documents.ts';
 import { dropGrantsTo } from './grants.ts';
 import { deleteBlob, deleteMediaWhere, deleteReplacedPhotos } from './library.ts';
 import { fileBehindLink, signLink } from './links.ts';
@@ -37,6 +38,10 @@ export const mediaLibrary: Subject = {
       await throttle(ctx, `photos:${user.id}`, PHOTO_ALLOWANCE);
       const bytes = ctx.blobs.disk.guard(file);
       return { key: await storePhoto(ctx, { ...query, ownerId: user.id, bytes }) };
+    }),
+    serve(mediaApi.addDocument, async (ctx, { user, query, file }) => {
+      await throttle(ctx, `photos:${user.id}`, PHOTO_ALLOWANCE);
+      return storeDocument(ctx, { ...query, ownerId: user.id, bytes: ctx.blobs.disk.guard(file) });
     }),
   ],
   jobs: [deleteBlob],

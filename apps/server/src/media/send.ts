@@ -1,5 +1,5 @@
 import { notFound, SECOND } from '@railside/domain/core';
-import { MEDIA_LINK_LIFE } from '@railside/domain/media';
+import { DOCUMENT_FILES, MEDIA_LINK_LIFE } from '@railside/domain/media';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { parse as parseRange } from 'range-parser';
 import { BlobMissing, type ByteRange } from '../platform/blobs/store.ts';
@@ -8,6 +8,12 @@ import type { MediaRow } from './tables.ts';
 
 /** The parser's flag for a range that starts past the end. */
 const UNSATISFIABLE = 2;
+
+/** A PDF can hold scripts, so it is a download, and has no origin if a browser shows it anyway. */
+const PDF_HEADERS = {
+  'content-disposition': 'attachment; filename="document.pdf"',
+  'content-security-policy': "sandbox allow-downloads; default-src 'none'; frame-ancestors 'none'",
+};
 
 /** A malformed or many-part Range may be ignored, and is. */
 function wantedRange(request: FastifyRequest, size: number): ByteRange | 'outside' | undefined {
@@ -34,6 +40,7 @@ export async function sendFile(
   if (range) {
     void reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
   }
+  if (file.contentType === DOCUMENT_FILES.pdf.contentType) void reply.headers(PDF_HEADERS);
   return reply
     .headers({
       'accept-ranges': 'bytes',

@@ -26,7 +26,7 @@ import type { VideoFacts } from './video/facts.ts';
 
 /** A ride's video is its `original`, and the `quick`, `lean` and `close` copies and `thumbnail` made of it. */
 export type MediaKind =
-  'original' | 'quick' | 'lean' | 'close' | 'thumbnail' | 'photo' | 'audio' | 'piece';
+  'original' | 'quick' | 'lean' | 'close' | 'thumbnail' | 'photo' | 'document' | 'audio' | 'piece';
 
 const byteCount = () => bigint({ mode: 'number' });
 

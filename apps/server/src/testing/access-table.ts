@@ -155,6 +155,7 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ query: { key: w.photoKey }, file: w.photo }),
     'owner',
   ),
+  entry(mediaApi.addDocument, users(), (w) => ({ query: {}, file: w.photo })),
   entry(mediaApi.storage, users()),
   entry(followApi.closeUp, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
   entry(

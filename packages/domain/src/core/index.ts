@@ -1,4 +1,5 @@
 export * from './clamp.ts';
+export * from './fileNames.ts';
 export * from './horsePath.ts';
 export * from './names.ts';
 export * from './refusal.ts';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idParams, idSchema, route } from '../core/index.ts';
 import { CHUNK_BYTES } from './chunks.ts';
+import { MAX_DOCUMENT_BYTES, storedDocumentSchema } from './documents.ts';
 import { MAX_PHOTO_BYTES } from './limits.ts';
 import {
   audienceSchema,
@@ -101,5 +102,14 @@ export const mediaApi = {
     query: z.object({ audience: audienceSchema.optional(), key: idSchema.optional() }),
     fileBytes: MAX_PHOTO_BYTES,
     response: z.object({ key: idSchema }),
+  }),
+  addDocument: route({
+    method: 'POST',
+    path: '/documents',
+    summary: 'Store a private PDF, or a photo of a document at a size to read, without metadata',
+    access: 'user',
+    query: z.object({ key: idSchema.optional() }),
+    fileBytes: MAX_DOCUMENT_BYTES,
+    response: storedDocumentSchema,
   }),
 };

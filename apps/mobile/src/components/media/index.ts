@@ -1,3 +1,4 @@
+export { DocumentPicker } from './DocumentPicker';
 export { MediaImage } from './MediaImage';
 export { PhotoField } from './PhotoField';
 export { RideVideoField } from './RideVideoField';

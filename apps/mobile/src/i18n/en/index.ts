@@ -3,6 +3,7 @@ import { booking } from './booking';
 import { call } from './call';
 import { common } from './common';
 import { critiques } from './critiques';
+import { files } from './files';
 import { home } from './home';
 import { imports } from './imports';
 import { lessons } from './lessons';
@@ -30,6 +31,7 @@ export const en = {
   call,
   common,
   critiques,
+  files,
   home,
   imports,
   lessons,
