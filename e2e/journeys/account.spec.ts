@@ -25,7 +25,7 @@ test('a rider signs up, buys credits, and is told what deleting the account lose
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText([
     'Use at least 8 characters.',
-    'Accept the terms to continue.',
+    'Confirm your age and accept the terms to continue.',
   ]);
   await fill(page, { Password: PASSWORD });
   await page.getByRole('checkbox', { name: 'I accept the terms of use' }).click();

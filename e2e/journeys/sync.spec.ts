@@ -162,7 +162,7 @@ test('signing out erases the copy in every tab, and unsent work goes on the next
   open,
 }) => {
   const [email, password] = [`${randomUUID()}@example.com`, 'a long enough password'];
-  const body = { email, password, displayName: 'Test rider' };
+  const body = { email, password, displayName: 'Test rider', adult: true as const };
   const signedUp = await server.anonymous.call(accountsApi.signUp, { body });
   const client = clientFor(server.url, signedUp.accessToken);
   const user = await client.call(accountsApi.chooseRole, { body: { role: 'rider' } });

@@ -10,6 +10,8 @@ export const PHONE = {
   timezoneId: 'UTC',
   colorScheme: 'dark',
   permissions: ['camera', 'microphone', 'notifications'],
+  // Or every page would download the whole app. A test of the worker passes 'allow' to `open`.
+  serviceWorkers: 'block',
 } satisfies BrowserContextOptions;
 
 export const SMALL_PHONE = { viewport: { width: 375, height: 667 } };

@@ -449,7 +449,8 @@ CREATE INDEX "imports_owner_id_index" ON "imports" USING btree ("owner_id");
 
 
 -- Adults and young riders
-
+ALTER TABLE "users" ADD COLUMN "adult_confirmed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "young_rider" text;
 --> statement-breakpoint
 
 

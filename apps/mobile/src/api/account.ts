@@ -60,6 +60,10 @@ export function useChooseRole(): Action<typeof accountsApi.chooseRole> {
   return useAction(accountsApi.chooseRole, { onSuccess: sessions.setUser });
 }
 
+export function useConfirm(): Action<typeof accountsApi.confirm> {
+  return useAction(accountsApi.confirm, { onSuccess: sessions.setUser, invalidates: ['me'] });
+}
+
 export function useChangeProfile(): Action<typeof accountsApi.changeProfile> {
   return useAction(accountsApi.changeProfile, { onSuccess: sessions.setUser });
 }

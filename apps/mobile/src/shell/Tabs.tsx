@@ -15,6 +15,7 @@ import {
 import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { DeskContext } from '../components/layout/panes';
 import { PROVIDER_TABS, RIDER_TABS, type TabName, type TabParams } from '../navigation/routes';
+import { ConfirmationGate } from '../screens/account/ConfirmationGate';
 import { ProviderGate } from '../screens/providers/ProviderGate';
 import { areas } from './areas';
 import { AnnounceTabs } from './DeskNavigator';
@@ -60,13 +61,19 @@ function Tabs({ names }: { names: readonly TabName[] }): ReactElement {
 }
 
 export function RiderTabs(): ReactElement {
-  return <Tabs names={RIDER_TABS} />;
+  return (
+    <ConfirmationGate>
+      <Tabs names={RIDER_TABS} />
+    </ConfirmationGate>
+  );
 }
 
 export function ProviderTabs(): ReactElement {
   return (
-    <ProviderGate>
-      <Tabs names={PROVIDER_TABS} />
-    </ProviderGate>
+    <ConfirmationGate>
+      <ProviderGate>
+        <Tabs names={PROVIDER_TABS} />
+      </ProviderGate>
+    </ConfirmationGate>
   );
 }

@@ -72,6 +72,33 @@ test('a start with no signal opens the app, with the balance last seen', async (
   expect(await screen.findByRole('button', { name: '140 credits' })).toBeOnTheScreen();
 });
 
+test('an account from before is asked once whether it is an adult’s, and never without signal', async () => {
+  let adult = false;
+  fakeServer.on(accountsApi.me, () => ({ ...rider.user, adult }));
+  await sessions.set(rider);
+  render(<App />);
+  await press('I am 18 or older', 'checkbox');
+  await press('Continue');
+  await screen.findByText("You're offline");
+  await press('Ask me later');
+  await screen.findByRole('tab', { name: 'Home' });
+  act(() => setNetwork('NONE'));
+  screen.unmount();
+  queryClient.clear();
+
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Home' });
+  fakeServer.on(accountsApi.confirm, ({ body }) => ({
+    ...rider.user,
+    adult: (adult = !!body.adult),
+  }));
+  act(() => setNetwork('WIFI'));
+  await press('I am 18 or older', 'checkbox');
+  await press('Continue');
+  await screen.findByRole('tab', { name: 'Home' });
+  expect(sessions.current()?.user.adult).toBe(true);
+});
+
 test('Home can be seen and tapped before its entrance has begun', async () => {
   jest
     .mocked(AccessibilityInfo.isReduceMotionEnabled)

@@ -41,6 +41,26 @@ describe('signing up and in', () => {
     ).toMatchObject([{ termsAcceptedAt: server.clock.now() }, { termsAcceptedAt: null }]);
   });
 
+  it('records once that the holder is an adult, at sign-up or afterwards', async () => {
+    const body = {
+      email: 'adult@example.com',
+      password,
+      displayName: 'Test',
+      adult: true as const,
+    };
+    expect((await call(accountsApi.signUp, { body })).user.adult).toBe(true);
+
+    const unasked = await signUp();
+    const confirm = (body) => as(unasked).call(accountsApi.confirm, { body });
+    expect(await confirm({})).toMatchObject({ adult: false });
+    await expect(confirm({ adult: false })).rejects.toMatchObject({ status: 400 });
+    const answeredAt = server.clock.now();
+    expect(await confirm({ adult: true })).toMatchObject({ adult: true });
+    await server.advance(1000);
+    await confirm({ adult: true });
+    expect((await userById(server.ctx, unasked.user.id)).adultConfirmedAt).toEqual(answeredAt);
+  });
+
   it('answers a wrong password and an unknown email alike', async () => {
     const { user } = await signUp();
     for (const email of [user.email, 'nobody@example.com']) {

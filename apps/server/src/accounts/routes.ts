@@ -5,6 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import { limitPerKey } from '../platform/limit-per-key.ts';
 import type { Subject } from '../platform/subject.ts';
+import { confirm } from './confirmations.ts';
 import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';
 import { erasureDue } from './events.ts';
 import { rememberAddress } from './guessing.ts';
@@ -55,6 +56,9 @@ export const accounts: Subject = {
     serve(accountsApi.me, async (ctx, { user }) => publicUser(await userById(ctx, user.id))),
     serve(accountsApi.changeProfile, async (ctx, { user, body }) =>
       publicUser(await changeProfile(ctx, user.id, body)),
+    ),
+    serve(accountsApi.confirm, async (ctx, { user, body }) =>
+      publicUser(await confirm(ctx, user.id, body)),
     ),
     serve(accountsApi.chooseRole, async (ctx, { user, body }) =>
       publicUser(await chooseRole(ctx, user.id, body.role)),

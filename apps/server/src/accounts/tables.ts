@@ -19,6 +19,9 @@ export const users = pgTable(
     timezone: text().notNull().default('UTC'),
     createdAt: instant().notNull(),
     termsAcceptedAt: instant(),
+    adultConfirmedAt: instant(),
+    /** The rider under 18 for whom a parent holds this account. */
+    youngRider: text(),
     deletedAt: instant(),
   },
   (t) => [

@@ -18,6 +18,7 @@ export function publicUser({
   language,
   timezone,
   createdAt,
+  adultConfirmedAt,
 }: UserRow): User {
   return {
     id,
@@ -28,6 +29,7 @@ export function publicUser({
     language,
     timezone,
     createdAt: createdAt.toISOString(),
+    adult: adultConfirmedAt !== null,
   };
 }
 
@@ -45,7 +47,7 @@ export async function userByEmail(ctx: Context, email: string): Promise<UserRow 
 
 export async function createUser(
   ctx: Context,
-  { password, acceptsTerms, ...details }: SignUp,
+  { password, acceptsTerms, adult, ...details }: SignUp,
   role?: Role,
 ): Promise<UserRow> {
   const passwordHash = await hashPassword(password);
@@ -60,6 +62,7 @@ export async function createUser(
       passwordHash,
       createdAt,
       termsAcceptedAt,
+      adultConfirmedAt: adult ? createdAt : null,
     })
     .onConflictDoNothing()
     .returning();

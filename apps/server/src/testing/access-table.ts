@@ -97,6 +97,7 @@ export const ACCESS_TABLE: Entry[] = [
   entry(accounts.demoSignIn, every(404), () => ({ body: { role: 'rider' as const } })),
   entry(accounts.me, users()),
   entry(accounts.changeProfile, users(), () => ({ body: { language: 'en' as const } })),
+  entry(accounts.confirm, users(), () => ({ body: { adult: true as const } })),
   entry(accounts.chooseRole, [401, 200, 409, 409, 409], () => ({
     body: { role: 'rider' as const },
   })),

@@ -27,10 +27,18 @@ export async function newUser(
   { credits, displayName = `Test ${role ?? 'user'}` }: UserOptions = {},
 ): Promise<TestUser> {
   const email = `${randomUUID()}@example.com`;
+  const now = ctx.clock.now();
   const user = only(
     await ctx.db
       .insert(users)
-      .values({ email, role, ...named(displayName), passwordHash: '', createdAt: ctx.clock.now() })
+      .values({
+        email,
+        role,
+        ...named(displayName),
+        passwordHash: '',
+        createdAt: now,
+        adultConfirmedAt: now,
+      })
       .returning(),
   );
   if (credits) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { route } from '../core/index.ts';
 import {
   accountDeletionSchema,
+  confirmationsSchema,
   passwordChangeSchema,
   passwordResetSchema,
   profileChangeSchema,
@@ -66,6 +67,14 @@ export const accountsApi = {
     summary: 'Change name, language or time zone',
     access: 'user',
     body: profileChangeSchema,
+    response: userSchema,
+  }),
+  confirm: route({
+    method: 'POST',
+    path: '/me/confirmations',
+    summary: 'Confirm what was not confirmed at sign-up',
+    access: 'user',
+    body: confirmationsSchema,
     response: userSchema,
   }),
   chooseRole: route({

@@ -24,6 +24,8 @@ export const userSchema = z.object({
   language: languageSchema,
   timezone: z.string(),
   createdAt: instantSchema,
+  /** Whether the holder has said that they are 18 or older. A session kept by 0.1.0 does not say. */
+  adult: z.boolean().optional(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -34,10 +36,14 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+/** What an account's holder is asked once: at sign-up, or else when the app next reaches the server. */
+export const confirmationsSchema = z.object({ adult: z.literal(true).optional() });
+export type Confirmations = z.infer<typeof confirmationsSchema>;
+
 /** From one address. */
 export const MAX_SIGN_UPS_AN_HOUR = 100;
 
-export const signUpSchema = z.object({
+export const signUpSchema = confirmationsSchema.extend({
   email: emailSchema,
   password: passwordSchema,
   displayName: displayNameSchema,

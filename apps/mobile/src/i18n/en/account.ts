@@ -30,9 +30,16 @@ export const account = {
   signUp: {
     title: 'Create your account',
     submit: 'Create account',
-    accept: 'I accept the terms of use',
+    accept: 'I am 18 or older, and I accept the terms of use',
     read: 'Read the terms',
-    mustAccept: 'Accept the terms to continue.',
+    mustAccept: 'Confirm your age and accept the terms to continue.',
+  },
+  confirm: {
+    title: 'Before you go on',
+    explain: 'We ask this only once.',
+    adult: 'I am 18 or older',
+    adultHint: 'A parent holds the account for a rider under 18, and names them in Settings.',
+    later: 'Ask me later',
   },
   reset: {
     title: 'Reset your password',

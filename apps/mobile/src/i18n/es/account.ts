@@ -32,9 +32,17 @@ export const account: typeof english = {
   signUp: {
     title: 'Crea tu cuenta',
     submit: 'Crear cuenta',
-    accept: 'Acepto las condiciones de uso',
+    accept: 'Tengo 18 años o más y acepto las condiciones de uso',
     read: 'Leer las condiciones',
-    mustAccept: 'Acepta las condiciones para continuar.',
+    mustAccept: 'Confirma tu edad y acepta las condiciones para continuar.',
+  },
+  confirm: {
+    title: 'Antes de seguir',
+    explain: 'Solo te lo preguntamos una vez.',
+    adult: 'Tengo 18 años o más',
+    adultHint:
+      'La cuenta de un jinete menor de 18 la lleva su madre, padre o tutor, que lo indica en Ajustes.',
+    later: 'Pregúntamelo más tarde',
   },
   reset: {
     title: 'Restablece tu contraseña',

@@ -26,7 +26,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   const submit = (): Promise<void> =>
     handleSubmit((details) =>
       signUp.mutate({
-        body: { ...details, language: currentLanguage(), timezone: deviceTimeZone() },
+        body: { ...details, adult: true, language: currentLanguage(), timezone: deviceTimeZone() },
       }),
     )();
   return (
@@ -50,6 +50,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         <SwitchRow
           checkbox
           label={t('account.signUp.accept')}
+          hint={t('account.confirm.adultHint')}
           value={terms.field.value}
           onChange={terms.field.onChange}
         />

@@ -1,0 +1,76 @@
+import { accountsApi, type Confirmations } from '@railside/domain/accounts';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useConfirm } from '../../api/account';
+import { useOnline, useRouteQuery } from '../../api/hooks';
+import { Button, ErrorNotice, SwitchRow } from '../../components';
+import { useUser } from '../../context/session';
+import { useTranslation } from '../../i18n';
+import { AccountPage } from './parts';
+
+interface Statement {
+  label: string;
+  hint?: string;
+  /** What ticking it tells the server. */
+  confirms: Confirmations;
+}
+
+function useUnconfirmed(): Statement[] {
+  const { t } = useTranslation();
+  const user = useUser();
+  const statements: Statement[] = [];
+  if (user.adult === false) {
+    const [label, hint] = [t('account.confirm.adult'), t('account.confirm.adultHint')];
+    statements.push({ label, hint, confirms: { adult: true } });
+  }
+  return statements;
+}
+
+interface Props {
+  statements: Statement[];
+  onPutOff: () => void;
+}
+
+function ConfirmationPage({ statements, onPutOff }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [ticked, setTicked] = useState<Record<string, boolean>>({});
+  const confirm = useConfirm();
+  const body = statements.reduce<Confirmations>((all, one) => ({ ...all, ...one.confirms }), {});
+  return (
+    <AccountPage title={t('account.confirm.title')} explanation={t('account.confirm.explain')}>
+      {statements.map(({ label, hint }) => (
+        <SwitchRow
+          key={label}
+          checkbox
+          label={label}
+          hint={hint}
+          value={!!ticked[label]}
+          onChange={(value) => setTicked({ ...ticked, [label]: value })}
+        />
+      ))}
+      <ErrorNotice error={confirm.error} />
+      <Button
+        label={t('common.continue')}
+        disabled={statements.some(({ label }) => !ticked[label])}
+        busy={confirm.isPending}
+        onPress={() => confirm.mutate({ body })}
+      />
+      {/* On one bar of signal, the answer may hang as well as fail. */}
+      {!confirm.isIdle && (
+        <Button small variant="plain" label={t('account.confirm.later')} onPress={onPutOff} />
+      )}
+    </AccountPage>
+  );
+}
+
+/**
+ * Stands in for the tabs of an account that has something to confirm. It asks only while the server
+ * answers, and covers no other screen, so it never keeps anyone from their journal or a lesson.
+ */
+export function ConfirmationGate({ children }: PropsWithChildren): ReactNode {
+  const statements = useUnconfirmed();
+  const online = useOnline();
+  const { isSuccess: answering } = useRouteQuery('me', accountsApi.me);
+  const [putOff, setPutOff] = useState(false);
+  if (statements.length === 0 || !online || !answering || putOff) return children;
+  return <ConfirmationPage statements={statements} onPutOff={() => setPutOff(true)} />;
+}
