@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { Refusal } from '@railside/domain/core';
+import { Refusal, SECOND } from '@railside/domain/core';
 import { Command } from 'commander';
 import { audit } from './commands/audit.ts';
 import { backup, restore } from './commands/backup.ts';
@@ -98,3 +98,5 @@ try {
   tell(explanation);
   process.exitCode = 1;
 }
+// An operator's adapter may keep a connection or a timer, which would keep the process alive.
+setTimeout(() => process.exit(), SECOND).unref();

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from './accounts/callers.ts';
+import { loadAdapters, type Adapters } from './platform/adapters.ts';
 import { openBlobStore } from './platform/blobs/open.ts';
 import { openBus } from './platform/realtime/bus.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
@@ -56,6 +57,7 @@ export async function openContext(
   config: Config,
   cleanup: AsyncDisposableStack,
   clock: Clock = systemClock,
+  adapters: Adapters = {},
 ): Promise<Context> {
   const log = createLog(config);
   const databaseUrl = await reachDatabase(config, cleanup);
@@ -75,7 +77,8 @@ export async function openContext(
     bus,
     log,
     secret,
-    pushSender: localPushSender(log),
+    adapters,
+    pushSender: adapters.pushSender ?? localPushSender(log),
     authenticate,
     subjects: SUBJECTS,
   };
@@ -91,7 +94,7 @@ export async function startServer(
   { clock, sweep = true, prepare }: ServerOptions = {},
 ): Promise<Server> {
   await using starting = new AsyncDisposableStack();
-  const ctx = await openContext(config, starting, clock);
+  const ctx = await openContext(config, starting, clock, await loadAdapters(config));
   await prepare?.(ctx);
   const stopped = starting.adopt(new AbortController(), (controller) => controller.abort());
   for (const subject of ctx.subjects) await subject.start?.(ctx, stopped.signal);

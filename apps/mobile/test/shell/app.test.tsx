@@ -37,7 +37,7 @@ async function launchSignedIn(): Promise<void> {
 test('a first launch asks for a server, then signs in and picks a role', async () => {
   await sessions.set(null);
   await serverAddress.set('');
-  fakeServer.on(statusApi.info, { demo: false, billing: false, contact: null });
+  fakeServer.on(statusApi.info, { demo: false, billing: false, mail: false, contact: null });
   fakeServer.on(accountsApi.signIn, { ...rider, user: { ...rider.user, role: null } });
   fakeServer.on(accountsApi.chooseRole, rider.user);
   render(<App />);

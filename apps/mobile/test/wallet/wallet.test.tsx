@@ -10,7 +10,7 @@ import { fakeServer, renderScreen } from '../render';
 const LESSON_ID = '00000000-0000-4000-8000-0000000000aa';
 
 function openShop({ billing = true } = {}): void {
-  fakeServer.on(statusApi.info, { demo: true, billing, contact: null });
+  fakeServer.on(statusApi.info, { demo: true, billing, mail: false, contact: null });
   fakeServer.on(walletApi.wallet, { balance: 50, held: 20, available: 30 });
   fakeServer.on(walletApi.packs, { items: [...CREDIT_PACKS], nextCursor: null });
   fakeServer.on(walletApi.history, { items: [], nextCursor: null });

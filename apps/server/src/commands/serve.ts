@@ -11,14 +11,15 @@ import { receiptVerifier } from '../wallet/billing.ts';
 import { assertInstalled, assertOwnData } from './data.ts';
 import { stopRequested } from './lifetime.ts';
 
-async function whatIsMissing({ db, config }: Context): Promise<string[]> {
+async function whatIsMissing(ctx: Context): Promise<string[]> {
+  const { db, config } = ctx;
   const operators = await db.$count(users, and(eq(users.role, 'admin'), isNull(users.deletedAt)));
   return [
     operators === 0 &&
       'There is no operator, so no provider can be approved. Run: railside operator add EMAIL',
     config.TURN_URLS.length === 0 &&
       'There is no TURN relay, so lessons will fail on many mobile networks. See docs/turn.md.',
-    !receiptVerifier(config) &&
+    !receiptVerifier(ctx) &&
       'No billing adapter is installed, so riders cannot buy credits. An operator can grant them.',
     !trustedProxies(config) &&
       'Railside speaks plain HTTP. Put a TLS proxy in front, and name it in RAILSIDE_TRUSTED_PROXIES.',

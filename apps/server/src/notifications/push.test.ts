@@ -59,6 +59,7 @@ it('sends a push only after its change has committed, and never if that rolls ba
       'Credits added',
       'Railside added 5 to your wallet.',
       { kind: 'wallet', notificationId: id },
+      [],
     ],
   ]);
 });

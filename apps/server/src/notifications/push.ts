@@ -1,15 +1,15 @@
-import { DAY, HOUR, SECOND, idSchema, later } from '@railside/domain/core';
+import { DAY, HOUR, idSchema, later } from '@railside/domain/core';
 import { and, eq, getTableColumns, gt, isNull, not } from 'drizzle-orm';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { users } from '../accounts/tables.ts';
+import { ADAPTER_LIMIT } from '../platform/adapters.ts';
 import type { Context } from '../platform/context.ts';
 import { defineJob, dropDeadJobs, enqueue } from '../platform/jobs/jobs.ts';
 import { on } from '../platform/events.ts';
 import { notificationAdded, pushDataOf } from './notify.ts';
-import { notifications } from './tables.ts';
+import { deviceTokens, notifications } from './tables.ts';
 
-const SEND_LIMIT = 30 * SECOND;
 /** A later push would mislead, so the notification list alone has it. */
 const STALE_AFTER = HOUR;
 
@@ -33,8 +33,12 @@ export const sendPush = defineJob({
         ),
       );
     if (!row) return;
-    const sending = ctx.pushSender.send(row.userId, row.title, row.body, pushDataOf(row));
-    await pTimeout(sending, { milliseconds: SEND_LIMIT, signal });
+    const devices = await ctx.db
+      .select({ token: deviceTokens.token, platform: deviceTokens.platform })
+      .from(deviceTokens)
+      .where(eq(deviceTokens.userId, row.userId));
+    const sending = ctx.pushSender.send(row.userId, row.title, row.body, pushDataOf(row), devices);
+    await pTimeout(Promise.resolve(sending), { milliseconds: ADAPTER_LIMIT, signal });
   },
 });
 

@@ -20,6 +20,7 @@ const proxyAddress = z.union(
   'Expected addresses, ranges such as 10.0.0.0/8, "loopback" or "none"',
 );
 const webAddress = z.url({ protocol: /^https?$/ });
+const MAIL_SENDER = /^([^\s<>@,]+@[^\s<>@,]+|[^<>\r\n]*<[^\s<>@,]+@[^\s<>@,]+>)$/;
 
 /** docs/deployment.md describes each of these. */
 const environmentSchema = z.object({
@@ -40,6 +41,18 @@ const environmentSchema = z.object({
     .default('USD'),
   RAILSIDE_CONTACT: z.string().optional(),
   RAILSIDE_PUBLIC_URL: webAddress.transform((url) => new URL(url).origin).optional(),
+  RAILSIDE_SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'Expected smtp://user:password@host:587' })
+    .refine((url) => !/[?#]|%(?![\da-f]{2})/i.test(url), 'Percent-encode any ?, # or % in it')
+    .optional(),
+  RAILSIDE_MAIL_FROM: z
+    .string()
+    .regex(MAIL_SENDER, 'Expected hello@example.com or Railside <hello@example.com>')
+    .optional(),
+  RAILSIDE_ADAPTERS: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
   ...iceEnvironment,
   RAILSIDE_TRUSTED_PROXIES: commaList(proxyAddress).optional(),
   RAILSIDE_ALLOWED_ORIGINS: commaList(
@@ -70,7 +83,13 @@ const NEEDS: [keyof Settings, keyof Settings][] = [
   ['RAILSIDE_S3_ACCESS_KEY_ID', 'RAILSIDE_S3_BUCKET'],
   ['RAILSIDE_S3_BUCKET', 'RAILSIDE_S3_ACCESS_KEY_ID'],
   ['RAILSIDE_S3_BUCKET', 'RAILSIDE_S3_SECRET_ACCESS_KEY'],
+  ['RAILSIDE_SMTP_URL', 'RAILSIDE_MAIL_FROM'],
+  ['RAILSIDE_SMTP_URL', 'RAILSIDE_PUBLIC_URL'],
+  ['RAILSIDE_MAIL_FROM', 'RAILSIDE_SMTP_URL'],
 ];
+
+/** The demo always has mail, which it shows on a page and never sends. */
+export const hasMail = (config: Config): boolean => config.demo || !!config.RAILSIDE_SMTP_URL;
 
 function usualDataFolder(environment: NodeJS.ProcessEnv, demo: boolean): string {
   const home = environment.XDG_DATA_HOME || join(homedir(), '.local/share');

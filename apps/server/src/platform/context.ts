@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Adapters } from './adapters.ts';
 import type { BlobStore } from './blobs/store.ts';
 import type { Bus } from './realtime/bus.ts';
 import type { Clock } from './clock.ts';
@@ -19,6 +20,9 @@ export interface Context {
   log: Logger;
   /** Signs tokens and links. Made at first start. */
   secret: string;
+  /** What the operator has supplied. */
+  adapters: Adapters;
+  /** The operator's, or else the local one. */
   pushSender: PushSender;
   /** The caller behind an access token. It refuses any other token. */
   authenticate(ctx: Context, token: string): Promise<Caller>;

@@ -1,6 +1,7 @@
 import { statusApi } from '@railside/domain/status';
 import { receiptVerifier } from '../wallet/billing.ts';
 import { sql } from 'drizzle-orm';
+import { hasMail } from '../platform/config.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 
@@ -11,10 +12,11 @@ export const status: Subject = {
       await db.execute(sql`select 1`);
       return { status: 'ok' as const };
     }),
-    serve(statusApi.info, ({ config }) => ({
-      demo: config.demo,
-      billing: receiptVerifier(config) !== null,
-      contact: config.RAILSIDE_CONTACT ?? null,
+    serve(statusApi.info, (ctx) => ({
+      demo: ctx.config.demo,
+      billing: receiptVerifier(ctx) !== null,
+      mail: hasMail(ctx.config),
+      contact: ctx.config.RAILSIDE_CONTACT ?? null,
     })),
   ],
 };

@@ -1,33 +1,40 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@railside/domain/core';
 import { CREDIT_PACKS } from '@railside/domain/wallet';
-import type { Config } from '../platform/config.ts';
+import pTimeout from 'p-timeout';
+import { z } from 'zod';
+import { ADAPTER_LIMIT, type Purchase, type ReceiptVerifier } from '../platform/adapters.ts';
 import type { Context } from '../platform/context.ts';
 import { appendEntry, findEntry } from './ledger.ts';
 
-export interface Purchase {
-  /** The store's own id for the purchase: the same for every receipt that proves it. */
-  id: string;
-  packId: string;
-}
-
-/** Asks an app store what a receipt proves. Null if it proves nothing. */
-export type ReceiptVerifier = (receipt: string) => Promise<Purchase | null>;
-
-/** Approves any receipt that reads `<packId>:<anything>`. */
-const standIn: ReceiptVerifier = async (receipt) => ({
-  id: receipt,
-  packId: receipt.split(':', 1).join(),
+const purchaseSchema = z.object({
+  id: z.string().min(1),
+  packId: z.enum(CREDIT_PACKS.map(({ id }) => id)),
 });
 
-/** Null where buying is not set up. A store's adapter plugs in here. */
-export function receiptVerifier(config: Config): ReceiptVerifier | null {
-  return config.demo ? standIn : null;
+/** Approves any receipt that reads `<packId>:<anything>`. */
+const standIn: ReceiptVerifier = async (receipt) =>
+  purchaseSchema.safeParse({ id: receipt, packId: receipt.split(':', 1).join() }).data ?? null;
+
+/** Null where buying from a store is not set up. */
+export function receiptVerifier({ config, adapters }: Context): ReceiptVerifier | null {
+  return config.demo ? standIn : (adapters.verifyReceipt ?? null);
+}
+
+/** A phone discards a refused receipt, so a verifier that fails or talks nonsense refuses nothing. */
+async function purchaseOf(ctx: Context, ask: () => Promise<unknown>): Promise<Purchase | null> {
+  try {
+    const answer = await pTimeout(Promise.resolve(ask()), { milliseconds: ADAPTER_LIMIT });
+    return purchaseSchema.nullable().parse(answer);
+  } catch (error) {
+    ctx.log.error({ err: error }, 'a receipt could not be checked');
+    throw new Refusal(503, 'unavailable', 'The store could not be asked. Try again shortly.');
+  }
 }
 
 /** Credits a receipt's pack, once. Its buyer may send it again; anyone else is refused. */
 export async function redeemReceipt(ctx: Context, userId: string, receipt: string): Promise<void> {
-  const verify = receiptVerifier(ctx.config);
+  const verify = receiptVerifier(ctx);
   if (!verify) {
     throw new Refusal(
       409,
@@ -35,7 +42,7 @@ export async function redeemReceipt(ctx: Context, userId: string, receipt: strin
       'Buying credits is not set up. The operator can grant them.',
     );
   }
-  const purchase = await verify(receipt);
+  const purchase = await purchaseOf(ctx, () => verify(receipt, userId));
   const pack = CREDIT_PACKS.find(({ id }) => id === purchase?.packId);
   if (!purchase || !pack)
     throw new Refusal(422, 'bad_receipt', 'That receipt is not for a credit pack.');

@@ -21,7 +21,12 @@ export const statusApi = {
     path: '/info',
     summary: 'What this installation offers',
     access: 'public',
-    response: z.object({ demo: z.boolean(), billing: z.boolean(), contact: z.string().nullable() }),
+    response: z.object({
+      demo: z.boolean(),
+      billing: z.boolean(),
+      mail: z.boolean(),
+      contact: z.string().nullable(),
+    }),
   }),
 };
 
