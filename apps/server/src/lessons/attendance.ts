@@ -74,18 +74,22 @@ function milestonesOf({ metAt, endedBy, talkedSec, togetherSec, reason }: Lesson
   return [metAt, endedBy, talkedSec > 0, reason && halfMinutes];
 }
 
-/**
- * Adds events to a lesson's log. Answers the lesson as it then stands: live once both
- * people have been in the room together, and settled if these events decide it.
- */
+export interface Recorded {
+  /** As it now stands: live once both have been in the room together, and settled if decided. */
+  lesson: LessonRow;
+  /** So that the caller need not read it again. A lesson that was called off has none. */
+  evidence?: Evidence;
+}
+
+/** Adds events to a lesson's log. */
 export function recordEvents(
   ctx: Context,
   lessonId: string,
   events: readonly TimedEvent[],
-): Promise<LessonRow> {
+): Promise<Recorded> {
   return transact(ctx, async (tx) => {
     let lesson = await lockLesson(tx, lessonId);
-    if (isCalledOff(lesson)) return lesson;
+    if (isCalledOff(lesson)) return { lesson };
 
     const stored = await readLog(tx, lessonId);
     let log: AttendanceLog = stored;
@@ -106,9 +110,9 @@ export function recordEvents(
       const before = lesson;
       lesson = await changeLesson(tx, before, summary);
       if (lesson.rideId) await writeRide(tx, lesson, before);
-      if (lesson.reason !== null) return followTeaching(tx, lesson);
+      if (lesson.reason !== null) return { lesson: await followTeaching(tx, lesson), evidence };
     }
-    return settleIfDecided(tx, lesson, evidence);
+    return { lesson: await settleIfDecided(tx, lesson, evidence), evidence };
   });
 }
 
@@ -117,7 +121,7 @@ export function recordAttendance(
   ctx: Context,
   lessonId: string,
   event: AttendanceEvent,
-): Promise<LessonRow> {
+): Promise<Recorded> {
   return recordEvents(ctx, lessonId, [{ ...event, at: ctx.clock.now().getTime() }]);
 }
 

@@ -1,4 +1,4 @@
-export { recordAttendance } from './attendance.ts';
+export { recordAttendance, type Recorded } from './attendance.ts';
 export { logCallProgress } from './call-progress.ts';
 export { refundLesson } from './refunds.ts';
 export { admitToRoom, closingTime, type Admission } from './room.ts';

@@ -29,7 +29,7 @@ import {
   evidenceOf,
   logCallProgress,
   recordAttendance,
-  type Admission,
+  type Recorded,
 } from '../lessons/index.ts';
 import type { Context } from '../platform/context.ts';
 import { emit } from '../platform/events.ts';
@@ -53,17 +53,17 @@ function clockOf(ctx: Context, { times, closesAt }: Member): RoomClock {
   return { now: ctx.clock.now().getTime(), startAt: times.start, endAt: times.end, closesAt };
 }
 
-/** Only someone who hears nobody after the first 10 minutes needs the evidence read for them. */
+/** Only someone who hears nobody after the first 10 minutes needs the evidence weighed for them. */
 async function standingOf(
   ctx: Context,
-  lesson: Admission['lesson'],
+  { lesson, evidence }: Recorded,
   inCall: boolean,
 ): Promise<RoomStanding> {
   const { reason } = lesson;
   const now = ctx.clock.now().getTime();
   if (inCall || reason !== null || now < lessonTimes(lesson).noShow)
     return { ...UNDECIDED, reason };
-  return roomStanding(lesson, await evidenceOf(ctx, lesson), now);
+  return roomStanding(lesson, evidence ?? (await evidenceOf(ctx, lesson)), now);
 }
 
 /** The credential lasts as long as the call could, and no longer. */
@@ -142,7 +142,7 @@ export async function join(
   if (!claim) return tell(connection, { type: 'closed', reason: 'replaced' });
   // A reconnect is in a hurry, and its next heartbeat will say that it is here.
   const current = asked.resume
-    ? lesson
+    ? { lesson }
     : await recordAttendance(ctx, lesson.id, { kind: 'join', seat });
 
   if (!asked.resume) await emit(ctx, seatTaken, { lesson, side, replay: asked.replay });
@@ -157,6 +157,7 @@ export async function join(
     loggedAt: asked.resume ? 0 : ctx.clock.now().getTime(),
     unlogged: [],
     voiceLogged: false,
+    talked: current.lesson.talkedSec > 0,
     traffic: { since: 0, count: 0 },
   };
   switchboard.connect(ctx, member, {
@@ -183,9 +184,10 @@ export async function leave(ctx: Context, connection: Connection, ended: boolean
 /** Logs a heartbeat that may change the lesson, and brings the seat up to date with it. */
 async function logHeartbeat(ctx: Context, member: Member, voice: HeardSpan[]): Promise<void> {
   const { lessonId, seat } = member;
-  const lesson = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
-  member.closesAt = (await closingTime(ctx, lesson)).getTime();
-  const standing = await standingOf(ctx, lesson, voice.length > 0);
+  const recorded = await recordAttendance(ctx, lessonId, { kind: 'heartbeat', seat, voice });
+  member.talked = recorded.lesson.talkedSec > 0;
+  member.closesAt = (await closingTime(ctx, recorded.lesson)).getTime();
+  const standing = await standingOf(ctx, recorded, voice.length > 0);
   // An outcome may have been announced since the lesson was read.
   if (standing.reason !== null || member.standing.reason === null) member.standing = standing;
 }
@@ -208,7 +210,8 @@ export async function heartbeat(
   member.unlogged = voice;
   if (nearTheEnd || firstVoice || now - member.loggedAt >= LOG_EVERY_MS) {
     const { lessonId, seat } = member;
-    const routine = !nearTheEnd && (await logCallProgress(ctx, lessonId, seat, voice));
+    const routine =
+      member.talked && !nearTheEnd && (await logCallProgress(ctx, lessonId, seat, voice));
     if (!routine) await logHeartbeat(ctx, member, voice);
     member.loggedAt = now;
     member.unlogged = [];

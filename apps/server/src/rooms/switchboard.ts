@@ -23,6 +23,8 @@ export interface Member extends Claim {
   unlogged: HeardSpan[];
   /** Some unmuted voice that this socket reported is in the log. */
   voiceLogged: boolean;
+  /** Until the two have talked, no heartbeat is routine, so the short way is not tried. */
+  talked: boolean;
   /** How many messages it has sent since `since`. */
   traffic: { since: number; count: number };
 }
