@@ -13,7 +13,7 @@ const tick = (page: Page, name: string | RegExp) => page.getByRole('checkbox', {
 
 /** Marks the start, and then a moment after each number of frames. */
 async function markFrames(page: Page, steps: number[]): Promise<void> {
-  await press(page, 'Play the ride');
+  await press(page, /^Play the ride/);
   await press(page, 'Stopwatch');
   await press(page, 'Mark the start');
   for (const [index, frames] of steps.entries()) {

@@ -63,7 +63,7 @@ async function tours(server: ServerProcess) {
         horses/${horse} horses/${horse}/care horse-form checklist sync-problems import
         rides/${ride} rides/${ride}/play rides/${ride}/compare ride-form ride-search record
         providers/${coach.user.id} request-critique?providerId=${coach.user.id} critiques/${critique}
-        horses/${horse}/share shared/${coach.user.id} settings/calendar
+        calendar plan-form ride-timer rides/${ride}/stopwatch
         providers/${coach.user.id}/book lessons/${lesson} messages messages/${coach.user.id} arena-check lessons/${room}/room`,
     },
     coach: {

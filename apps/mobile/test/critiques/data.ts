@@ -31,6 +31,7 @@ export function testCritique(change: Partial<CritiqueDetail> = {}): CritiqueDeta
     expiresAt: new Date(Date.now() + 30.5 * 3_600_000).toISOString(),
     video: { key: 'ride', width: 1920, height: 1080, fps: 30, durationSec: 60 },
     closeUp: null,
+    result: null,
     rideDeleted: false,
     horse: null,
     summary: null,

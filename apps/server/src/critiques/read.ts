@@ -9,6 +9,7 @@ import {
   type CritiqueVideo,
   type DeliveredNarration,
 } from '@railside/domain/critiques';
+import { testOf, type RideResult } from '@railside/domain/records';
 import { and, eq, getTableColumns, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.ts';
@@ -17,7 +18,7 @@ import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Caller } from '../platform/subject.ts';
-import { horseCard } from '../records/index.ts';
+import { findRecord, horseCard } from '../records/index.ts';
 import { records } from '../records/tables.ts';
 import { critiqueRequests as requests, critiques, type CritiqueRow } from './tables.ts';
 
@@ -73,6 +74,11 @@ async function videoOf(ctx: Context, row: CritiqueRow): Promise<CritiqueVideo | 
   return shape ? { key: row.videoKey, ...shape } : null;
 }
 
+async function resultOf(ctx: Context, row: CritiqueRow): Promise<RideResult | null> {
+  const ride = await findRecord(ctx, row.riderId, 'ride', row.rideId);
+  return ride?.result ? { ...ride.result, test: testOf(ride) ?? undefined } : null;
+}
+
 export async function critiqueDetail(
   ctx: Context,
   viewer: Viewer,
@@ -91,6 +97,7 @@ export async function critiqueDetail(
     closeUp: seesRide ? row.closeUp : null,
     rideDeleted: row.videoKey === null,
     horse: coaching ? await horseCard(ctx, row.horseId, row.providerId) : null,
+    result: coaching ? await resultOf(ctx, row) : null,
     summary: writeUp?.summary ?? null,
     homework: writeUp?.homework ?? [],
   };

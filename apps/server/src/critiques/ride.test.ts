@@ -66,6 +66,17 @@ describe('a ride', () => {
 });
 
 describe('correcting a ride', () => {
+  it("shows the provider the ride's result with its class, until their access ends", async () => {
+    const { rider, provider, params, rideId } = await critiqueAt('requested');
+    const result = { discipline: 'dressage', value: 68.5, venue: 'Fairgrounds', placing: 2 };
+    await editRecord(rider, 'ride', rideId, { type: 'show', title: 'First Level 2', result });
+    const seen = async () => (await provider.call(api.get, { params })).result;
+    expect(await seen()).toEqual({ ...result, test: 'First Level 2' });
+
+    await provider.call(api.decline, { params, body: { reason: 'Away this week' } });
+    expect(await seen()).toBeNull();
+  });
+
   it('moves the card and the homework to the new horse, before delivery and after', async () => {
     const { rider, provider, id, params, rideId, horseId } = await critiqueAt(
       'in_review',

@@ -114,7 +114,8 @@ it("twenty chunks during one's own 50,000-row import leave the pool to others", 
 
 it("a one-row preview reads only that day's rides", async () => {
   const ridesRead = countRides();
-  expect(await send(prolific, ONE_ROW, { preview: true })).toMatchObject({ similarRows: 1 });
+  const otherHorse = ONE_ROW.replace('Juniper', 'Atlas');
+  expect(await send(prolific, otherHorse, { preview: true })).toMatchObject({ newRides: 1 });
   expect(await ridesRead()).toBe(3);
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema } from '../core/index.ts';
 import { closeUpSchema } from '../media/follow.ts';
-import { horseCardSchema } from '../records/index.ts';
+import { horseCardSchema, resultSchema } from '../records/index.ts';
 import {
   MAX_NARRATION_SEC,
   MAX_VOICE_SEGMENTS,
@@ -121,6 +121,8 @@ export const critiqueDetailSchema = critiqueSchema.extend({
   rideDeleted: z.boolean(),
   /** For the provider, while their access lasts. */
   horse: horseCardSchema.nullable(),
+  /** The ride's score or time, on the same terms. */
+  result: resultSchema.nullable(),
   summary: z.string().nullable(),
   homework: z.array(z.string()),
 });

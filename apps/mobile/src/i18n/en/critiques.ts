@@ -99,6 +99,7 @@ export const critiques = {
   askAgain: 'Ask someone else',
   youAsked: 'You asked',
   riderAsks: 'The rider asks',
+  rideResult: 'The ride’s result',
   summary: 'Summary',
   homework: 'Work on next',
   rideDeleted: 'The ride was deleted, so only the summary is left.',

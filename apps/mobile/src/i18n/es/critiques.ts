@@ -101,6 +101,7 @@ export const critiques: typeof english = {
   askAgain: 'Pedirlo a otra persona',
   youAsked: 'Preguntaste',
   riderAsks: 'El jinete pregunta',
+  rideResult: 'Resultado de la monta',
   summary: 'Resumen',
   homework: 'Qué trabajar ahora',
   rideDeleted: 'La monta se borró, así que solo queda el resumen.',

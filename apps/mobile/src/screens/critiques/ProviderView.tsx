@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useCritiqueAction } from '../../api/critiques';
 import { Button, ErrorNotice, Notice, Row } from '../../components';
 import { HorseCard } from '../../components/records';
+import { resultInFull } from '../../components/records/resultLabels';
 import { BlockButton } from '../../components/safety/BlockButton';
 import { MessageButton } from '../../components/threads/MessageButton';
 import { useTranslation } from '../../i18n';
@@ -82,7 +83,7 @@ function HandBack({ critique }: CritiqueProps): ReactElement {
 
 export function ProviderView({ critique }: CritiqueProps): ReactElement {
   const { t } = useTranslation();
-  const { status, expiresAt, horse, riderId, riderName } = critique;
+  const { status, expiresAt, horse, result, riderId, riderName } = critique;
   const ending = critiqueEnding(critique);
   const earning = expiresAt ? 'toEarn' : status === 'delivered' ? 'earned' : 'unearned';
   return (
@@ -110,6 +111,7 @@ export function ProviderView({ critique }: CritiqueProps): ReactElement {
         />
       )}
       <Passage title={t('critiques.riderAsks')} text={critique.questions} />
+      {result && <Passage title={t('critiques.rideResult')} text={resultInFull(result)} />}
       <WriteUp critique={critique} />
       <MessageButton userId={riderId} name={riderName} />
       {!!critique.deliveredAt && <ReviewForm itemId={critique.id} />}

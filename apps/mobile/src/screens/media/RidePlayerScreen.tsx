@@ -139,7 +139,7 @@ function Watching({
           label={t('media.compare.action')}
           onPress={() => navigation.navigate('CompareRides', { rideId })}
         />
-        {mustBeCut(ride) && (
+        {mustBeCut(ride) ? (
           <Button
             grow
             variant="secondary"
@@ -148,6 +148,14 @@ function Watching({
             onPress={() =>
               navigation.navigate('CutRide', { rideId, atSec: Math.floor(player.position()) })
             }
+          />
+        ) : (
+          <Button
+            grow
+            variant="secondary"
+            icon="stopwatch-outline"
+            label={t('stopwatch.title')}
+            onPress={() => navigation.navigate('Stopwatch', { rideId })}
           />
         )}
       </Row>

@@ -18,6 +18,7 @@ import type { RideEntry } from '../../lib/journal/types';
 import { RidePair } from '../../lib/player/ridePair';
 import type { RidePlayer } from '../../lib/player/ridePlayer';
 import { makeStyles, useTheme } from '../../theme';
+import { RunComparison } from '../stopwatch/RunComparison';
 import { useBookmarkMarks } from './Bookmarks';
 import { closeUpOf, type RideFootage } from './WithFootage';
 import { ZoomableVideo } from './ZoomableVideo';
@@ -101,6 +102,13 @@ export function SideBySide({ first, second }: { first: Shown; second: Shown }): 
   usePlayheadLife(pair);
   const names = useNames(first.ride, second.ride);
   const wide = width > height;
+  const [timing, otherTiming] = [first.ride.timing, second.ride.timing];
+
+  function lineUp(sec: number, otherSec: number): void {
+    pair.side(one).seek(sec);
+    pair.side(other).seek(otherSec);
+  }
+
   return (
     <Column grow gap="sm" style={{ padding: wide ? space.sm : space.gap }}>
       <GradientFrame flush style={styles.frame} contentStyle={styles.inside}>
@@ -118,7 +126,10 @@ export function SideBySide({ first, second }: { first: Shown; second: Shown }): 
           </Transport>
         </View>
       </GradientFrame>
-      {!wide && (
+      {timing && otherTiming && (
+        <RunComparison ride={first.ride} timings={[timing, otherTiming]} onLineUp={lineUp} />
+      )}
+      {!wide && !(timing && otherTiming) && (
         <Text variant="detail" color="secondary" center>
           {t('media.compare.hint')}
         </Text>

@@ -53,9 +53,14 @@ function Homework({ horseId, timer, onChange }: HomeworkProps): ReactElement | n
   return (
     <Section title={t('records.checklist.title')}>
       {!!planned && (
-        <Text variant="section" role="none">
-          {planned}
-        </Text>
+        <Card>
+          <Text variant="detail" color="secondary">
+            {t('timer.planned')}
+          </Text>
+          <Text variant="section" role="none">
+            {planned}
+          </Text>
+        </Card>
       )}
       {items.map(({ id, text, coachName }) => (
         <Card key={id}>
