@@ -1,3 +1,6 @@
+-- An earlier migration in this transaction may have left triggers waiting, which would block ALTER TABLE.
+SET CONSTRAINTS ALL IMMEDIATE;--> statement-breakpoint
+
 -- Close-ups
 CREATE TABLE "close_ups" (
 	"video_key" uuid PRIMARY KEY NOT NULL,
