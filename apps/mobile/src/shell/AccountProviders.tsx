@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWaitingReceipts } from '../api/purchases';
 import { CareReminders } from '../components/records/CareReminders';
 import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
-import { JournalProvider } from '../services/journal/JournalProvider';
 import { LessonsProvider } from '../services/lessons/LessonsProvider';
 import { PrivateNotesProvider } from '../services/students/PrivateNotesProvider';
 import { UploadUpkeep } from '../services/uploads/hooks';
@@ -20,11 +19,11 @@ export function AccountProviders({ children }: PropsWithChildren): ReactElement 
 export function RiderProviders({ children }: PropsWithChildren): ReactElement {
   useWaitingReceipts();
   return (
-    <JournalProvider>
+    <>
       <CareReminders />
       <UploadUpkeep />
       {children}
-    </JournalProvider>
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import {
+  Fragment,
   Suspense,
   useCallback,
   useEffect,
@@ -13,6 +14,7 @@ import { useSignOuts } from '../services/account/signOut';
 import { Crashed } from '../components/feedback/ErrorBoundary';
 import { LoadingState } from '../components/feedback/States';
 import { restoreLanguage } from '../services/account/language';
+import { JournalProvider } from '../services/journal/JournalProvider';
 import { UserContext } from '../context/session';
 import { fontFiles } from '../theme/fonts';
 import { restoreDestination, watchForLinks } from './destination';
@@ -45,12 +47,16 @@ export function Gate(): ReactElement | null {
   if (session === undefined) return <Crashed onRetry={restore} />;
   if (session === null) return <SignedOut />;
   const { user } = session;
+  // Above `Suspense`, so that a long journal is read while the rest of the app loads.
+  const WithJournal = user.role === 'rider' ? JournalProvider : Fragment;
   return (
     <UserContext value={user}>
       {user.role === 'rider' || user.role === 'provider' ? (
-        <Suspense fallback={<LoadingState />}>
-          <SignedIn key={user.id} />
-        </Suspense>
+        <WithJournal key={user.id}>
+          <Suspense fallback={<LoadingState />}>
+            <SignedIn />
+          </Suspense>
+        </WithJournal>
       ) : (
         <RoleChoice />
       )}

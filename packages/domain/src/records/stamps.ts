@@ -64,19 +64,23 @@ export function stampOfKept({ version, editId, madeAt }: KeptText): Stamp {
 function isNotable({ kind, fields }: StampedRecord, field: string): boolean {
   // A video or critique that the server has taken off a ride leaves nothing there to miss.
   if (NOTABLE_SERVER_FIELDS.includes(field)) return !isBlank(fields[field]);
-  return field === CREATION || (isRiderField(kind, field) && field !== 'keptText');
+  return isRiderField(kind, field) && field !== 'keptText';
 }
 
 /** The stamps of all that a rider can see of a record, and would mind losing. */
 export function notableStamps(record: StampedRecord): Stamp[] {
-  const stamps = Object.entries(record.stamps).flatMap(([key, stamp]) =>
-    isNotable(record, fieldOf(key)) ? [stamp] : [],
-  );
-  return [...stamps, ...keptOf(record).map(stampOfKept)];
+  // Plain loops, because a phone runs this for every record as it starts.
+  const stamps: Stamp[] = [];
+  for (const key in record.stamps) {
+    if (key === CREATION || isNotable(record, fieldOf(key))) stamps.push(stampOf(record, key));
+  }
+  for (const kept of keptOf(record)) stamps.push(stampOfKept(kept));
+  return stamps;
 }
 
 /** Without repeats, and without the oldest if there are too many. Forgetting one loses no value. */
 export function recentEdits(ids: string[]): string[] {
+  if (ids.length < 2) return ids;
   return [...new Set(ids.reverse())].slice(0, MAX_EDITS_KNOWN).reverse();
 }
 
@@ -99,6 +103,7 @@ export function wasSeen(stamp: Stamp, { baseVersion, seen, after = [] }: Change)
 
 /** Release 0.1.0 neither sent nor stored a record's stamps and history. */
 export function stamped<R extends SyncedRecord>(record: R): R & StampedRecord {
+  if (record.stamps && record.history) return record as R & StampedRecord;
   return { stamps: {}, history: [], ...record };
 }
 

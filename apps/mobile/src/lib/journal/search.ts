@@ -1,6 +1,6 @@
 import { fold } from '@railside/domain/core';
 import { ridesBetween, typeOfRide, type RideType } from '@railside/domain/records';
-import type { RideEntry } from './types';
+import type { JournalDevices, RideEntry } from './types';
 
 /** Stands for every horse that has been deleted, where a horse's id is expected. */
 export const REMOVED_HORSES = 'removed';
@@ -24,6 +24,9 @@ const HAS_MARK: Record<RideMark, (ride: RideEntry) => unknown> = {
   coached: (ride) => ride.lessonId ?? ride.critiqueId,
 };
 
+/** Few enough to read between two frames on a slow phone. */
+const RIDES_A_STEP = 500;
+
 /** Finds rides by the words that the rider reads on them, in the app's language. */
 export class RideFinder {
   private readonly folded = new WeakMap<RideEntry, string>();
@@ -36,16 +39,26 @@ export class RideFinder {
   }
 
   /** A ride must hold every word and every mark, and be of any chosen horse and type. */
-  find(rides: readonly RideEntry[], query: RideQuery): RideEntry[] {
+  find(rides: readonly RideEntry[], query: RideQuery): readonly RideEntry[] {
     const { horseIds, types, marks, from } = query;
     const words = fold(query.text).split(/\s+/).filter(Boolean);
-    return (from ? ridesBetween(rides, from, '9999') : rides).filter(
-      (ride) =>
-        (horseIds.length === 0 || horseIds.includes(this.horseOf(ride))) &&
-        (types.length === 0 || types.includes(typeOfRide(ride))) &&
-        marks.every((mark) => HAS_MARK[mark](ride)) &&
-        words.every((word) => this.textOf(ride).includes(word)),
-    );
+    let found = from ? ridesBetween(rides, from, '9999') : rides;
+    if (horseIds.length > 0) found = found.filter((ride) => horseIds.includes(this.horseOf(ride)));
+    if (types.length > 0) found = found.filter((ride) => types.includes(typeOfRide(ride)));
+    for (const mark of marks) found = found.filter(HAS_MARK[mark]);
+    for (const word of words) found = found.filter((ride) => this.textOf(ride).includes(word));
+    return found;
+  }
+
+  /** Reads the rides' words a few at a time, before the rider types. Returns the way to stop. */
+  readAhead(rides: readonly RideEntry[], setTimer: JournalDevices['setTimer']): () => void {
+    const readFrom = (start: number) => (): void => {
+      const end = start + RIDES_A_STEP;
+      for (const ride of rides.slice(start, end)) this.textOf(ride);
+      if (end < rides.length) cancel = setTimer(readFrom(end), 0);
+    };
+    let cancel = setTimer(readFrom(0), 0);
+    return () => cancel();
   }
 
   private horseOf({ horseId }: RideEntry): string {

@@ -44,14 +44,8 @@ function confirmedEntry(record: StampedRecord | undefined): Entry | undefined {
   if (!record || record.deleted) return undefined;
   const { fields, recordId: id, kind, version } = record;
   const seen = currentEdits(record);
-  return {
-    id,
-    kind,
-    version,
-    ...(seen.length > 0 && { seen }),
-    unsynced: SYNCED,
-    ...fields,
-  } as Entry;
+  const own = { id, kind, version, seen: seen.length > 0 ? seen : undefined, unsynced: SYNCED };
+  return Object.assign(own, fields) as Entry;
 }
 
 /** The edits that the rider had seen at every one of these changes. */
@@ -119,14 +113,11 @@ export class JournalState {
     return [...this.confirmed.values()].filter(({ epoch }) => epoch !== this.progress.epoch);
   }
 
-  /** Takes `whole`, all that storage holds, in place of what is in memory. */
+  /** Takes all that storage holds in place of what is in memory. */
   replace({ records = new Map(), outbox = new Map(), progress = NOTHING_PULLED }: Update): void {
-    const without = (ids: Iterable<string>) => [...ids].map((id) => [id, null] as const);
-    this.apply({
-      records: new Map([...without(this.confirmed.keys()), ...records]),
-      outbox: new Map([...without(this.outbox.keys()), ...outbox]),
-      progress,
-    });
+    for (const id of this.confirmed.keys()) if (!records.has(id)) records.set(id, null);
+    for (const id of this.outbox.keys()) if (!outbox.has(id)) outbox.set(id, null);
+    this.apply({ records, outbox, progress });
   }
 
   nextOrder(): number {
@@ -135,10 +126,10 @@ export class JournalState {
 
   apply({ records, outbox, progress }: Update): void {
     const touched = new Set(records?.keys());
-    for (const [id, record] of records ?? []) {
+    records?.forEach((record, id) => {
       if (record) this.confirmed.set(id, record);
       else this.confirmed.delete(id);
-    }
+    });
     for (const [id, item] of outbox ?? []) {
       const recordId = (item ?? this.outbox.get(id))?.change.recordId;
       if (recordId) touched.add(recordId);

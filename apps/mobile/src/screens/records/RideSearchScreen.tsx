@@ -1,5 +1,5 @@
 import { typeOfRide } from '@railside/domain/records';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useHorses, useRemovedHorseRideCount, useRides } from '../../api/journal';
 import {
   Button,
@@ -32,6 +32,7 @@ import {
   RideFinder,
   type RideQuery,
 } from '../../lib/journal/search';
+import { startTimer } from '../../lib/journal/syncLoop';
 import type { RideEntry } from '../../lib/journal/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { EntryList } from './EntryList';
@@ -46,7 +47,7 @@ function remembered<Key>(translate: (key: Key) => string): (key: Key) => string 
   };
 }
 
-function useFoundRides(query: RideQuery): RideEntry[] {
+function useFoundRides(query: RideQuery): readonly RideEntry[] {
   const [horses, rides] = [useHorses(), useRides()];
   const finder = useMemo(() => {
     const byId = new Map(horses.map((horse) => [horse.id, horse]));
@@ -58,6 +59,7 @@ function useFoundRides(query: RideQuery): RideEntry[] {
       ),
     );
   }, [horses]);
+  useEffect(() => finder.readAhead(rides, startTimer), [finder, rides]);
   return useMemo(() => finder.find(rides, query), [finder, rides, query]);
 }
 
