@@ -37,7 +37,13 @@ const RELATED: Partial<Record<TabName, ScreenName[]>> = {
 };
 
 /** These take all the room beside the rail, from wherever they are opened. */
-const PAGES: readonly ScreenName[] = ['Settings', 'Notifications', 'Availability', 'Week'];
+const PAGES: readonly ScreenName[] = [
+  'Settings',
+  'Notifications',
+  'Availability',
+  'Week',
+  'Calendar',
+];
 
 /** These take the rail's room too. */
 const FULL_WINDOW: readonly ScreenName[] = [

@@ -66,7 +66,7 @@ export function MonthCalendar({ month, onMonthChange, min, max, ...options }: Pr
       <View>
         <WeekdayNames dates={days.slice(0, 7)} />
         {weeks.map((week) => (
-          <View key={week[0]} style={styles.week}>
+          <View key={week[0]} style={[styles.week, options.marksOf && styles.ruled]}>
             {week.map((date) =>
               date < first || date > last ? (
                 <View key={date} style={styles.fill} />
@@ -90,5 +90,6 @@ export function MonthCalendar({ month, onMonthChange, min, max, ...options }: Pr
 const useStyles = makeStyles(({ colors, radius, size }) => ({
   banner: { minHeight: size.field, borderRadius: radius.button, backgroundColor: colors.card },
   week: { flexDirection: 'row' },
+  ruled: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
   fill: { flex: 1 },
 }));

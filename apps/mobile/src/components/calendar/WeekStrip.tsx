@@ -61,6 +61,7 @@ export function Day({
     <View
       style={[
         styles.disc,
+        marks && styles.aboveMarks,
         date === calendarDate() && styles.today,
         marked && styles.marked,
         bright && styles.bright,
@@ -162,7 +163,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  marks: { flexDirection: 'row', height: size.dot + space.xs, alignItems: 'center' },
+  aboveMarks: { maxWidth: size.touch - size.dot - space.xs },
+  marks: { flexDirection: 'row', height: size.dot, alignItems: 'center' },
   today: { borderWidth: size.hairline, borderColor: colors.accent },
   marked: { backgroundColor: colors.track },
   bright: { backgroundColor: colors.accent },

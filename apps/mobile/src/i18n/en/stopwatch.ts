@@ -12,6 +12,7 @@ export const stopwatch = {
   hint: 'Step to the exact frame, then mark the start, each barrel or fence, and the finish.',
   leg: 'leg {{time}}',
   accuracy: 'At {{fps}} frames a second, each split is right to within {{error}}.',
+  firstRun: 'First video',
   to: 'To {{mark}}',
   legCompared: '{{to}}: {{first}} against {{second}}',
   unlike: 'The runs start together. Give both the same marks to see where time was lost.',

@@ -14,6 +14,7 @@ export const stopwatch: typeof english = {
   hint: 'Avanza hasta el fotograma exacto y marca la salida, cada barril o salto, y la meta.',
   leg: 'tramo {{time}}',
   accuracy: 'A {{fps}} fotogramas por segundo, cada parcial tiene un margen de {{error}}.',
+  firstRun: 'Primer video',
   to: 'A {{mark}}',
   legCompared: '{{to}}: {{first}} frente a {{second}}',
   unlike:

@@ -12,6 +12,7 @@ import {
   type RideViewChoice,
 } from '../../components/player';
 import { usePlayheadLife } from '../../components/player/hooks';
+import { resultText } from '../../components/records/resultLabels';
 import { useTranslation } from '../../i18n';
 import { formatDay, joinDetails } from '../../i18n/format';
 import type { RideEntry } from '../../lib/journal/types';
@@ -35,9 +36,9 @@ interface SideProps extends Shown {
   player: Pictured<RidePlayer>;
 }
 
-function useRideName({ title, horseId, rideDate }: RideEntry): string {
+function useRideName({ title, horseId, rideDate, result }: RideEntry): string {
   const horse = useHorse(horseId);
-  return joinDetails(title ?? horse?.name, formatDay(rideDate));
+  return joinDetails(result && resultText(result), title ?? horse?.name, formatDay(rideDate));
 }
 
 /** Two rides of one horse and day are told apart by which was logged first. */

@@ -35,6 +35,9 @@ export function RunComparison({ ride, timings: [first, second], onLineUp }: Prop
   }
   return (
     <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.legs}>
+      <Text variant="caption" color="secondary" style={styles.whose}>
+        {t('stopwatch.firstRun')}
+      </Text>
       {legs.map(({ legSec, otherSec, lostSec }, index) => {
         const to = t('stopwatch.to', { mark: nameOf(index + 1) });
         const times = { first: secondsText(legSec, 2), second: secondsText(otherSec, 2) };
@@ -62,9 +65,10 @@ export function RunComparison({ ride, timings: [first, second], onLineUp }: Prop
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   strip: { flexGrow: 0 },
   legs: { flexGrow: 1, gap: space.xs },
+  whose: { alignSelf: 'center', maxWidth: size.field },
   leg: {
     flexGrow: 1,
     paddingHorizontal: space.sm,

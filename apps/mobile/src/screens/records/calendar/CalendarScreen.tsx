@@ -12,6 +12,7 @@ export function CalendarScreen(): ReactElement {
   const [date, setDate] = useState(calendarDate);
   return (
     <Screen
+      width="wide"
       title={t('plans.calendar')}
       onRefresh={() => journal.sync()}
       footer={<PlanButton date={date} />}

@@ -4,7 +4,16 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useCare, useCareDue, usePlans, useRides } from '../../../api/journal';
 import { useLessons, useLessonsBetween } from '../../../api/lessons';
-import { Button, Icon, MonthCalendar, Row, Section, Text } from '../../../components';
+import {
+  Button,
+  Column,
+  Columns,
+  Icon,
+  MonthCalendar,
+  Row,
+  Section,
+  Text,
+} from '../../../components';
 import { CareDueRow } from '../../../components/records/CareDue';
 import { workloadText } from '../../../components/records/labels';
 import { PlanRow } from '../../../components/records/PlanRow';
@@ -86,23 +95,25 @@ export function JournalCalendar({ horseId, date, onSelect }: Props): ReactElemen
 
   const day = itemsOn(date);
   return (
-    <>
-      <MonthCalendar
-        month={date}
-        onMonthChange={onSelect}
-        selected={date}
-        onSelect={onSelect}
-        marksOf={(each) => kindsOn(each).map(markOf)}
-      />
-      <Legend />
-      <Text variant="label" color="secondary" center>
-        {joinDetails(
-          workloadText(month),
-          !!horseId &&
-            month.restDays > 0 &&
-            t('records.trends.restDays', { count: month.restDays }),
-        )}
-      </Text>
+    <Columns>
+      <Column gap="sm">
+        <MonthCalendar
+          month={date}
+          onMonthChange={onSelect}
+          selected={date}
+          onSelect={onSelect}
+          marksOf={(each) => kindsOn(each).map(markOf)}
+        />
+        <Legend />
+        <Text variant="label" color="secondary" center>
+          {joinDetails(
+            workloadText(month),
+            !!horseId &&
+              month.restDays > 0 &&
+              t('records.trends.restDays', { count: month.restDays }),
+          )}
+        </Text>
+      </Column>
       <Section title={formatDay(date)}>
         {day.lessons.map((lesson) => (
           <LessonRow key={lesson.id} lesson={lesson} />
@@ -130,7 +141,7 @@ export function JournalCalendar({ horseId, date, onSelect }: Props): ReactElemen
           />
         )}
       </Section>
-    </>
+    </Columns>
   );
 }
 
