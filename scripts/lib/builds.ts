@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { ifSourcesChanged } from './outputs.ts';
 import { ROOT } from './root.ts';
+import { assertStoreOnly } from './store-only.ts';
 
 interface Build {
   title: string;
@@ -14,6 +15,7 @@ interface Build {
   command: (output: string) => [string, ...string[]];
   /** The server serves its files. */
   served?: true;
+  check?: (output: string) => Promise<void>;
 }
 
 const BUILDS = {
@@ -35,6 +37,7 @@ const BUILDS = {
     title: 'the iOS and Android bundles',
     folder: 'apps/mobile',
     output: 'dist/phone',
+    check: assertStoreOnly,
     command: (output) => [
       'expo',
       ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output],
@@ -67,6 +70,7 @@ async function runBuild(build: Build, output: string): Promise<void> {
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => log.push(data));
   const [code] = await once(child, 'close');
   if (code !== 0) throw new Error(`Building ${build.title} failed.\n${Buffer.concat(log)}`);
+  await build.check?.(output);
   if (build.served) await compressFiles(output);
 }
 

@@ -3,11 +3,14 @@ import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
 import { signOut, useSession } from './api/auth.ts';
 import { ActionLog } from './pages/ActionLog.tsx';
 import { ItemPage } from './pages/ItemPage.tsx';
+import { OrderPage } from './pages/OrderPage.tsx';
+import { Orders } from './pages/Orders.tsx';
 import { PayoutBatchPage } from './pages/PayoutBatchPage.tsx';
 import { PayoutBatches } from './pages/PayoutBatches.tsx';
 import { Providers } from './pages/Providers.tsx';
 import { ReportPage } from './pages/ReportPage.tsx';
 import { Reports } from './pages/Reports.tsx';
+import { Settings } from './pages/settings/Settings.tsx';
 import { SignIn } from './pages/SignIn.tsx';
 import { UserPage } from './pages/UserPage.tsx';
 import { Users } from './pages/Users.tsx';
@@ -15,8 +18,10 @@ import { Users } from './pages/Users.tsx';
 const SECTIONS = [
   { path: '/providers', label: 'Providers' },
   { path: '/reports', label: 'Reports' },
+  { path: '/orders', label: 'Orders' },
   { path: '/payouts', label: 'Payouts' },
   { path: '/users', label: 'Users' },
+  { path: '/settings', label: 'Settings' },
   { path: '/log', label: 'Log' },
 ];
 
@@ -49,6 +54,8 @@ export function App(): ReactElement | null {
           <Route path="/providers" component={Providers} />
           <Route path="/reports" component={Reports} />
           <Route path="/reports/:id">{({ id }) => <ReportPage key={id} id={id} />}</Route>
+          <Route path="/orders" component={Orders} />
+          <Route path="/orders/:id">{({ id }) => <OrderPage key={id} id={id} />}</Route>
           <Route path="/payouts" component={PayoutBatches} />
           <Route path="/payouts/:week">
             {({ week }) => <PayoutBatchPage key={week} week={week} />}
@@ -61,6 +68,7 @@ export function App(): ReactElement | null {
           <Route path="/lessons/:id">
             {({ id }) => <ItemPage key={id} kind="lesson" id={id} />}
           </Route>
+          <Route path="/settings/:part?" component={Settings} />
           <Route path="/log" component={ActionLog} />
           <Redirect to="/providers" replace />
         </Switch>

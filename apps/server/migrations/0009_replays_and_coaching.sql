@@ -458,6 +458,33 @@ ALTER TABLE "users" ADD COLUMN "young_rider" text;
 
 
 -- Orders, certificates, pay and terms
-
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"pack_id" text NOT NULL,
+	"credits" integer NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_reference_unique" UNIQUE("reference")
+);
 --> statement-breakpoint
-
+CREATE TABLE "price_lists" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"prices" jsonb NOT NULL,
+	"instructions" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_currency_price_lists_currency_fk" FOREIGN KEY ("currency") REFERENCES "public"."price_lists"("currency") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "orders_rider_id_index" ON "orders" USING btree ("rider_id");
+--> statement-breakpoint
+CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");
+--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_one_waiting_for_a_pack" ON "orders" USING btree ("rider_id","pack_id") WHERE "orders"."status" = 'waiting';

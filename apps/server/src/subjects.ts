@@ -9,6 +9,7 @@ import { mediaLibrary } from './media/routes.ts';
 import { rideUploads } from './media/uploads/routes.ts';
 import { notificationList } from './notifications/routes.ts';
 import { safety } from './safety/routes.ts';
+import { creditOrders } from './wallet/orders/routes.ts';
 import { finalPayouts } from './wallet/payouts/payees.ts';
 import { operator } from './operator/routes.ts';
 import { housekeeping } from './platform/jobs/housekeeping.ts';
@@ -47,6 +48,7 @@ export const SUBJECTS: readonly Subject[] = [
   rideLogs,
   mediaLibrary,
   wallet,
+  creditOrders,
   safety,
   operator,
   finalPayouts,

@@ -23,6 +23,7 @@ const ENTRY_NAMES: Record<LedgerType, string> = {
 
 const PURPOSES: Record<LedgerRefKind, string> = {
   receipt: 'Purchase',
+  order: 'Order',
   grant: 'Grant',
   critique: 'Critique requested',
   lesson: 'Lesson of',
@@ -30,6 +31,7 @@ const PURPOSES: Record<LedgerRefKind, string> = {
 };
 
 function purpose({ refKind, refId, item }: AccountEntry): ReactNode {
+  if (refKind === 'order') return <Link href={`/orders/${refId}`}>{PURPOSES.order}</Link>;
   if (!item) return PURPOSES[refKind];
   return (
     <Link href={`/${refKind}s/${refId}`}>

@@ -4,10 +4,12 @@ import { humanize } from '../format.ts';
 const TONES: Record<string, 'good' | 'waiting' | 'fault'> = {
   approved: 'good',
   sent: 'good',
+  paid: 'good',
   completed: 'good',
   delivered: 'good',
   pending: 'waiting',
   open: 'waiting',
+  waiting: 'waiting',
   rejected: 'fault',
   rejected_before: 'fault',
   suspended: 'fault',

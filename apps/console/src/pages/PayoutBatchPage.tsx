@@ -1,6 +1,6 @@
 import { calendarDateSchema } from '@railside/domain/core';
 import { operatorApi } from '@railside/domain/operator';
-import { majorUnits, type PayeePayout } from '@railside/domain/payouts';
+import { moneyText, type PayeePayout } from '@railside/domain/payouts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { download, request } from '../api/client.ts';
@@ -19,10 +19,6 @@ const OUTCOMES = [
   { status: 'failed', effect: "The credits go back into the provider's earnings. This is final." },
 ] as const;
 
-function amount({ amountMinor, currency }: PayeePayout): string {
-  return `${majorUnits(amountMinor, currency)} ${currency}`;
-}
-
 function Outcome({ payout }: { payout: PayeePayout }): ReactElement {
   if (payout.status !== 'pending') return <Status status={payout.status} />;
   return (
@@ -31,7 +27,7 @@ function Outcome({ payout }: { payout: PayeePayout }): ReactElement {
         <Action
           key={status}
           label={`Mark ${status}`}
-          title={`Mark ${amount(payout)} to ${payout.displayName} as ${status}?`}
+          title={`Mark ${moneyText(payout)} to ${payout.displayName} as ${status}?`}
           effect={effect}
           perform={({ send }) =>
             send(operatorApi.settlePayout, { params: { id: payout.id }, body: { status } })
@@ -73,7 +69,7 @@ export function PayoutBatchPage({ week }: { week: string }): ReactElement {
               ),
               Email: ({ email }) => email,
               Credits: ({ credits }) => credits,
-              Amount: amount,
+              Amount: moneyText,
               Status: (payout) => <Outcome payout={payout} />,
             }}
           />

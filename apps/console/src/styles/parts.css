@@ -38,10 +38,30 @@
   gap: var(--gap);
 }
 
+.tiles,
+.pair {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--least), 100%), 1fr));
+  align-items: start;
+  gap: var(--gap);
+}
+
+.tiles {
+  --least: 135px;
+}
+
+.pair {
+  --least: 360px;
+}
+
 .card {
   padding: 20px;
   border-radius: var(--radius);
   background: var(--card);
+}
+
+.card.stack > h2:not(:first-child) {
+  margin-top: var(--gap);
 }
 
 .quiet,

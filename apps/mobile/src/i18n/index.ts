@@ -3,11 +3,12 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { en } from './en';
+import type { orders } from './en/orders';
 import { firstTexts } from './firstTexts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & { orders: typeof orders } };
   }
 }
 

@@ -11,6 +11,7 @@ import { chargeFor } from './charges.ts';
 import { findUsers } from './find-users.ts';
 import { caseOf, decideReport, listCases, refund, reportedMessages } from './disputes.ts';
 import { eraseNotes, listActions, logged } from './log.ts';
+import { orderRoutes } from './orders.ts';
 import { markPayout, runPayouts } from './payouts.ts';
 import { accountOf, grantCredits, ledgerOf, resetCodeFor } from './people.ts';
 
@@ -37,6 +38,8 @@ export const operator: Subject = {
     serve(api.refund, async (ctx, { user, body }) => {
       await logged(ctx, user.id, (tx) => refund(tx, body));
     }),
+
+    ...orderRoutes,
 
     serve(api.batches, (ctx, { query }) => listBatches(ctx, query)),
     serve(api.runBatch, async (ctx, { user }) => {

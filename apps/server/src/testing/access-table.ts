@@ -7,6 +7,7 @@ import { demoLessonsApi, lessonsApi as lessons } from '@railside/domain/lessons'
 import { clipsApi, followApi, mediaApi, uploadsApi as uploads } from '@railside/domain/media';
 import { notificationsApi as notifications } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
+import { ordersApi as orders } from '@railside/domain/orders';
 import { providersApi as providers } from '@railside/domain/providers';
 import { recordsApi as records } from '@railside/domain/records';
 import { replaysApi as replays } from '@railside/domain/replays';
@@ -116,6 +117,11 @@ export const ACCESS_TABLE: Entry[] = [
   entry(wallet.topUp, riders(), () => ({ body: { receipt: `credits_100:${randomUUID()}` } })),
   entry(wallet.history, users()),
   entry(wallet.earnings, providersOnly()),
+  entry(orders.shop, riders()),
+  entry(orders.place, riders(409), () => ({
+    body: { packId: 'credits_50', amountMinor: 1, currency: 'USD' },
+  })),
+  entry(orders.cancel, riders(404), () => ({ params: { id: randomUUID() } })),
 
   entry(providers.search, users()),
   entry(providers.get, users(), ofCoach),

@@ -69,6 +69,14 @@ const RULES: Record<string, string> = {
         when release is not null then 'released'
         else 'held' end = any(allowed)`,
 
+  'An order differs from its entry': `
+    select coalesce(ref_id, id::text) from orders full join (
+      select ref_id, user_id, type, credits as added from ledger_entries where ref_kind = 'order'
+    ) books on ref_id = id::text
+    where case when status = 'paid'
+      then (type, user_id, added) is distinct from ('topup', rider_id, credits)
+      else ref_id is not null end`,
+
   'A payout differs from its entries': `
     select coalesce(ref_id, id::text) from payouts full join (
       select ref_id, ${credits('payout')}, ${credits('payout_returned')},

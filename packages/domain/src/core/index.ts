@@ -7,4 +7,5 @@ export * from './route.ts';
 export * from './schemas.ts';
 export * from './search.ts';
 export * from './socket.ts';
+export * from './translations.ts';
 export * from './units.ts';

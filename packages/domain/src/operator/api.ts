@@ -7,6 +7,7 @@ import {
   pageQuery,
   route,
 } from '../core/index.ts';
+import { ORDER_STATUSES, orderCaseSchema, priceListSchema } from '../orders/index.ts';
 import { payeePayoutSchema, payoutBatchSchema } from '../payouts/index.ts';
 import { PROVIDER_STATUSES } from '../providers/index.ts';
 import { quotedMessageSchema } from '../threads/index.ts';
@@ -94,6 +95,58 @@ export const operatorApi = {
     summary: 'Refund a charged critique or lesson, reported or not',
     access: 'admin',
     body: refundSchema,
+    idempotent: true,
+  }),
+  priceList: route({
+    method: 'GET',
+    path: '/operator/price-list',
+    summary: 'Pack prices and payment instructions, and what a payout pays for a credit',
+    access: 'admin',
+    response: priceListSchema.extend({ creditValueMinor: z.int() }),
+  }),
+  setPriceList: route({
+    method: 'PUT',
+    path: '/operator/price-list',
+    summary: 'Set pack prices and payment instructions. Orders already placed keep their price',
+    access: 'admin',
+    body: priceListSchema,
+    idempotent: true,
+  }),
+  orders: route({
+    method: 'GET',
+    path: '/operator/orders',
+    summary: 'Orders of one status, newest first. A whole reference in `q` finds one of any status',
+    access: 'admin',
+    query: pageQuery.extend({
+      status: z.enum(ORDER_STATUSES).default('waiting'),
+      q: z.string().trim().max(MAX_USER_QUERY).default(''),
+    }),
+    response: pageOf(orderCaseSchema),
+  }),
+  order: route({
+    method: 'GET',
+    path: '/operator/orders/:id',
+    summary: 'One order',
+    access: 'admin',
+    params: idParams,
+    response: orderCaseSchema,
+  }),
+  confirmOrder: route({
+    method: 'POST',
+    path: '/operator/orders/:id/confirm',
+    summary: 'Confirm that an order was paid, which adds its credits once',
+    access: 'admin',
+    params: idParams,
+    body: z.object({ thoughCancelled: z.boolean().default(false) }),
+    idempotent: true,
+  }),
+  cancelOrder: route({
+    method: 'POST',
+    path: '/operator/orders/:id/cancel',
+    summary: 'Cancel an unpaid order, with a reason that the rider reads',
+    access: 'admin',
+    params: idParams,
+    body: z.object({ note: noteSchema }),
     idempotent: true,
   }),
   batches: route({

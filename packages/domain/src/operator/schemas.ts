@@ -19,6 +19,9 @@ export const OPERATOR_ACTIONS = [
   'payout_failed',
   'grant_credits',
   'issue_reset_code',
+  'set_prices',
+  'confirm_order',
+  'cancel_order',
 ] as const;
 export type OperatorActionKind = (typeof OPERATOR_ACTIONS)[number];
 

@@ -32,11 +32,26 @@ export function payoutWeek(now: Date): string {
     .slice(0, 10);
 }
 
+/** How many decimal places a currency has. */
+export function minorDigits(currency: string): number {
+  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return format.resolvedOptions().maximumFractionDigits ?? 0;
+}
+
 /** An amount in a currency's smallest unit as a plain decimal: 1250 is "12.50" USD or "1250" JPY. */
 export function majorUnits(amountMinor: number, currency: string): string {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  const digits = format.resolvedOptions().maximumFractionDigits ?? 0;
+  const digits = minorDigits(currency);
   return (amountMinor / 10 ** digits).toFixed(digits);
+}
+
+export interface Money {
+  amountMinor: number;
+  currency: string;
+}
+
+/** As operators read it: "12.50 USD". */
+export function moneyText({ amountMinor, currency }: Money): string {
+  return `${majorUnits(amountMinor, currency)} ${currency}`;
 }
 
 export const payoutSchema = z.object({

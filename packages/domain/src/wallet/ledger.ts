@@ -22,7 +22,7 @@ export function isItemKind(kind: string): kind is ItemKind {
 }
 
 /** What a ledger entry's `refId` names. */
-export const LEDGER_REF_KINDS = ['receipt', 'grant', ...ITEM_KINDS, 'payout'] as const;
+export const LEDGER_REF_KINDS = ['receipt', 'order', 'grant', ...ITEM_KINDS, 'payout'] as const;
 export type LedgerRefKind = (typeof LEDGER_REF_KINDS)[number];
 
 /** A rider spends `available`, and has `held` set aside for open work. A provider is owed `pending`. */

@@ -18,6 +18,7 @@ import { eraseAccount } from '../../services/account/eraseAccount';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { INPUTS } from '../account/parts';
+import { PaymentsAtStake } from '../wallet/buying';
 
 /** Shown only once the credits at stake are known. */
 function DeletionForm({ stake }: { stake: string | false }): ReactElement {
@@ -68,7 +69,10 @@ function RiderDeletion(): ReactElement {
   return (
     <QueryView query={useWallet()}>
       {({ balance: count }) => (
-        <DeletionForm stake={count > 0 && t('account.deletion.creditsLost', { count })} />
+        <>
+          <PaymentsAtStake />
+          <DeletionForm stake={count > 0 && t('account.deletion.creditsLost', { count })} />
+        </>
       )}
     </QueryView>
   );

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useServerInfo } from '../../api/account';
 import { useBuyPack, usePacks, useWaitingReceipts } from '../../api/purchases';
-import { Card, ErrorNotice, Notice, QueryView, Row, Text, toast } from '../../components';
+import { ErrorNotice, Notice, QueryView, Row, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
-import { makeStyles } from '../../theme';
+import { PackCard } from './PackCard';
 
 /** The packs on sale, or why none can be bought. */
 export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const info = useServerInfo().data;
   const packs = usePacks();
   const buy = useBuyPack();
@@ -30,11 +28,12 @@ export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
         {(items) => (
           <Row gap="sm" align="stretch">
             {items.map(({ id, credits: count, price }) => (
-              <Card
+              <PackCard
                 key={id}
-                aria-label={t('wallet.buyPack', { count })}
+                credits={count}
+                caption={price ?? t('wallet.unit', { count })}
+                label={t('wallet.buyPack', { count })}
                 disabled={buy.isPending}
-                style={styles.pack}
                 onPress={() =>
                   buy.mutate(id, {
                     onSuccess(outcome) {
@@ -44,14 +43,7 @@ export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
                     },
                   })
                 }
-              >
-                <Text variant="headline" maxFontSizeMultiplier={1.3}>
-                  {formatNumber(count)}
-                </Text>
-                <Text variant="caption" color="accent" center>
-                  {price ?? t('wallet.unit', { count })}
-                </Text>
-              </Card>
+              />
             ))}
           </Row>
         )}
@@ -63,13 +55,3 @@ export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
     </>
   );
 }
-
-const useStyles = makeStyles(({ colors, space }) => ({
-  pack: {
-    flex: 1,
-    alignItems: 'center',
-    gap: space.xxs,
-    paddingHorizontal: space.xxs,
-    backgroundColor: colors.field,
-  },
-}));

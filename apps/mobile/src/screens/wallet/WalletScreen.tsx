@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWallet } from '../../api/wallet';
-import { QueryView, Screen, Section } from '../../components';
+import { QueryView, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
+import { TopUp } from './buying';
 import { LedgerPage } from './LedgerPage';
-import { Packs } from './Packs';
 import { Totals } from './parts';
 
 function Credits({ onBought }: { onBought?: () => void }): ReactElement {
@@ -22,9 +22,7 @@ function Credits({ onBought }: { onBought?: () => void }): ReactElement {
               { label: t('wallet.balance'), value: formatNumber(balance) },
             ]}
           />
-          <Section title={t('wallet.packs')}>
-            <Packs onBought={onBought} />
-          </Section>
+          <TopUp onBought={onBought} />
         </>
       )}
     </QueryView>

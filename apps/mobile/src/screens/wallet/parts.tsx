@@ -47,6 +47,7 @@ export function Totals({ label, credits, worth, lines, children }: TotalsProps):
 
 const ICONS: Record<LedgerLine['refKind'], IconName> = {
   receipt: 'add-circle-outline',
+  order: 'add-circle-outline',
   grant: 'gift-outline',
   critique: 'videocam-outline',
   lesson: 'headset-outline',

@@ -4,6 +4,11 @@ export const money = {
     title: 'Credits added',
     body: 'Railside added {{credits}} to your wallet.',
   },
+  // Phones show this too, so it says nothing of how the credits were paid for.
+  bought: {
+    title: 'Your credits have arrived',
+    body: '{{credits}} credits were added to your wallet.',
+  },
   payout: {
     pending: {
       title: 'Your payout is on its way',

@@ -5,6 +5,10 @@ export const money: typeof english = {
     title: 'Créditos añadidos',
     body: 'Railside añadió {{credits}} a tu cartera.',
   },
+  bought: {
+    title: 'Ya tienes tus créditos',
+    body: 'Se añadieron {{credits}} créditos a tu cartera.',
+  },
   payout: {
     pending: {
       title: 'Tu pago está en camino',
