@@ -29,6 +29,7 @@ const SERVER_LAYERS = [
   'reviews',
   'threads',
   'students',
+  'mail',
   'operator',
   'status',
   'backup',

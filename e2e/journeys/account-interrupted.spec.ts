@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@railside/domain/accounts';
-import { issueResetCode } from '../../apps/server/src/accounts/passwords.ts';
+import { issueResetCode } from '../../apps/server/src/accounts/reset-codes.ts';
 import { button, fill } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { loseNextAnswer } from '../support/lostAnswer.ts';

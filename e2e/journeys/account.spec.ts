@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { accountsApi, type Session } from '@railside/domain/accounts';
 import { walletApi } from '@railside/domain/wallet';
-import { issueResetCode } from '../../apps/server/src/accounts/passwords.ts';
+import { issueResetCode } from '../../apps/server/src/accounts/reset-codes.ts';
 import { endSessionsOf } from '../../apps/server/src/accounts/sessions.ts';
 import { notify } from '../../apps/server/src/notifications/notify.ts';
 import { worded } from '../../apps/server/src/notifications/notify.ts';

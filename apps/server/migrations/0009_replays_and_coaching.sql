@@ -447,6 +447,33 @@ CREATE INDEX "imports_owner_id_index" ON "imports" USING btree ("owner_id");
 
 
 -- Mail
+CREATE TABLE "mail_confirmations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mail_confirmations_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	"topics_off" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "reset_codes" DROP CONSTRAINT "reset_codes_pkey";
+--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD PRIMARY KEY ("code_hash");
+--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "mailed_at" timestamp (3) with time zone;
+--> statement-breakpoint
+ALTER TABLE "mail_confirmations" ADD CONSTRAINT "mail_confirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "mail_settings" ADD CONSTRAINT "mail_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "reset_codes_user_id_index" ON "reset_codes" USING btree ("user_id");
 
 --> statement-breakpoint
 

@@ -5,6 +5,7 @@ import { liveLessons } from './lessons/routes.ts';
 import { rideLogs } from './imports/routes.ts';
 import { rideCloseUps } from './media/closeups/routes.ts';
 import { rideClips } from './media/clips/routes.ts';
+import { mail } from './mail/routes.ts';
 import { mediaLibrary } from './media/routes.ts';
 import { rideUploads } from './media/uploads/routes.ts';
 import { notificationList } from './notifications/routes.ts';
@@ -53,6 +54,7 @@ export const SUBJECTS: readonly Subject[] = [
   operator,
   finalPayouts,
   notificationList,
+  mail,
   housekeeping,
   demo,
 ];

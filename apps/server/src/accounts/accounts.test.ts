@@ -8,7 +8,7 @@ import { startFromFormat } from '../testing/earlier-format.ts';
 import { startTestServer } from '../testing/server.ts';
 import { openSocket } from '../testing/socket.ts';
 import { limitGuesses, rememberAddress } from './guessing.ts';
-import { issueResetCode } from './passwords.ts';
+import { issueResetCode } from './reset-codes.ts';
 import { users } from './tables.ts';
 import { userByEmail, userById } from './users.ts';
 

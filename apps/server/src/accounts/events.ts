@@ -12,3 +12,9 @@ export const erasureDue = defineEvent<Account>('accounts.erasure-due');
 
 /** Each subject replies with a query for the account's items there, and the other person in each. */
 export const dealingsAsked = defineEvent<Account, SQL>('accounts.dealings-asked');
+
+/** Someone has made an account of their own. Carries its id. */
+export const signedUp = defineEvent<string>('accounts.signed-up');
+
+/** Carries the account's id. Whatever was begun with the old password should end. */
+export const passwordChanged = defineEvent<string>('accounts.password-changed');

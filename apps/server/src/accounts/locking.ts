@@ -1,7 +1,11 @@
 import { Refusal } from '@railside/domain/core';
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
+import { only } from '../platform/db/database.ts';
 import { users } from './tables.ts';
+
+const accountDeleted = (): Refusal =>
+  new Refusal(401, 'account_deleted', 'This account has been deleted.');
 
 /**
  * Call it before saving anything that a deletion or a block would have to undo. Either of those
@@ -19,6 +23,13 @@ export async function lockAccounts(
     .where(inArray(users.id, callerId ? [callerId, ...otherIds] : otherIds))
     .for('share');
   if (rows.some(({ id, deletedAt }) => id === callerId && deletedAt)) {
-    throw new Refusal(401, 'account_deleted', 'This account has been deleted.');
+    throw accountDeleted();
   }
+}
+
+/** For a change to the account's own row, so that such changes take turns. */
+export async function lockOwnAccount(tx: Context, id: string): Promise<typeof users.$inferSelect> {
+  const user = only(await tx.db.select().from(users).where(eq(users.id, id)).for('no key update'));
+  if (user.deletedAt) throw accountDeleted();
+  return user;
 }

@@ -1,24 +1,18 @@
-import { randomInt } from 'node:crypto';
 import type { PasswordChange, PasswordReset, SignIn } from '@railside/domain/accounts';
-import { DAY, Refusal, later } from '@railside/domain/core';
-import { and, eq, gt } from 'drizzle-orm';
+import { Refusal } from '@railside/domain/core';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
-import { keyedHash } from '../platform/signing.ts';
+import { emit } from '../platform/events.ts';
 import type { Caller } from '../platform/subject.ts';
+import { passwordChanged } from './events.ts';
 import { liftSignInLock, limitGuesses } from './guessing.ts';
 import { hashPassword, isPassword } from './hashing.ts';
+import { lockOwnAccount } from './locking.ts';
+import { isLiveResetCode, voidResetCodes } from './reset-codes.ts';
 import { endSessionsOf } from './sessions.ts';
 import { resetCodes, users } from './tables.ts';
 import { userByEmail, userById, type UserRow } from './users.ts';
-
-const RESET_CODE_LIFE = DAY;
-/** No 0, O, 1 or I: the code is read out or typed from a message. */
-const RESET_CODE_LETTERS = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-
-function hashOfCode(ctx: Context, code: string): string {
-  return keyedHash(ctx, 'reset-code', code.toUpperCase().replace(/[\s-]/g, ''));
-}
 
 export function checkSignIn(
   ctx: Context,
@@ -46,7 +40,7 @@ export async function confirmPassword(
   });
 }
 
-/** Also ends what the old password left behind: other sessions, a reset code and a sign-in lock. */
+/** Also ends what the old password left behind: other sessions, reset codes and a sign-in lock. */
 export async function setPassword(
   ctx: Context,
   userId: string,
@@ -58,7 +52,8 @@ export async function setPassword(
     const { email } = only(
       await tx.db.update(users).set({ passwordHash }).where(eq(users.id, userId)).returning(),
     );
-    await tx.db.delete(resetCodes).where(eq(resetCodes.userId, userId));
+    await voidResetCodes(tx, userId);
+    await emit(tx, passwordChanged, userId);
     await liftSignInLock(tx, email);
     await endSessionsOf(tx, userId, keepSessionId);
   });
@@ -75,27 +70,6 @@ export async function changePassword(
   await setPassword(ctx, user.id, change.newPassword, user.sessionId);
 }
 
-/** A single-use code for the operator to pass on. It replaces any earlier one. */
-export async function issueResetCode(
-  ctx: Context,
-  userId: string,
-): Promise<{ code: string; expiresAt: Date }> {
-  const group = (): string =>
-    Array.from({ length: 5 }, () =>
-      RESET_CODE_LETTERS.charAt(randomInt(RESET_CODE_LETTERS.length)),
-    ).join('');
-  const code = `${group()}-${group()}`;
-  const fresh = {
-    codeHash: hashOfCode(ctx, code),
-    expiresAt: later(ctx.clock.now(), RESET_CODE_LIFE),
-  };
-  await ctx.db
-    .insert(resetCodes)
-    .values({ userId, ...fresh })
-    .onConflictDoUpdate({ target: resetCodes.userId, set: fresh });
-  return { code, expiresAt: fresh.expiresAt };
-}
-
 export function resetPassword(
   ctx: Context,
   { email, code, newPassword }: PasswordReset,
@@ -106,15 +80,10 @@ export function resetPassword(
     transact(ctx, async (tx) => {
       const user = await userByEmail(tx, email);
       if (!user) throw wrongCode;
+      await lockOwnAccount(tx, user.id);
       const used = await tx.db
         .delete(resetCodes)
-        .where(
-          and(
-            eq(resetCodes.userId, user.id),
-            eq(resetCodes.codeHash, hashOfCode(tx, code)),
-            gt(resetCodes.expiresAt, tx.clock.now()),
-          ),
-        );
+        .where(and(eq(resetCodes.userId, user.id), isLiveResetCode(tx, code)));
       if (used.rowCount !== 1) throw wrongCode;
       await setPassword(tx, user.id, newPassword);
       return user;

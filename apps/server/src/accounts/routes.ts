@@ -1,5 +1,5 @@
 import { accountsApi, type Session } from '@railside/domain/accounts';
-import { on } from '../platform/events.ts';
+import { emit, on } from '../platform/events.ts';
 import { networkOf } from '../platform/http/addresses.ts';
 import type { Context } from '../platform/context.ts';
 import { serve } from '../platform/http/endpoint.ts';
@@ -7,7 +7,7 @@ import { limitPerKey } from '../platform/limit-per-key.ts';
 import type { Subject } from '../platform/subject.ts';
 import { confirm } from './confirmations.ts';
 import { deleteAccount, eraseAccount, secondErasure } from './deletion.ts';
-import { erasureDue } from './events.ts';
+import { erasureDue, signedUp } from './events.ts';
 import { rememberAddress } from './guessing.ts';
 import { foldOldNames } from './names.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
@@ -38,7 +38,9 @@ export const accounts: Subject = {
     serve(accountsApi.signUp, (ctx, { body, request }) =>
       welcome(ctx, request.ip, async () => {
         await countSignUp(ctx, request.ip);
-        return createUser(ctx, body);
+        const user = await createUser(ctx, body);
+        await emit(ctx, signedUp, user.id);
+        return user;
       }),
     ),
     serve(accountsApi.signIn, (ctx, { body, request }) =>

@@ -63,8 +63,9 @@ export const knownAddresses = pgTable(
   (t) => [primaryKey({ columns: [t.userId, t.addressHash] })],
 );
 
-export const resetCodes = pgTable('reset_codes', {
-  userId: userId().primaryKey(),
-  codeHash: text().notNull(),
-  expiresAt: instant().notNull(),
-});
+/** An account may have several, so that a stranger who asks for one voids no other. */
+export const resetCodes = pgTable(
+  'reset_codes',
+  { userId: userId(), codeHash: text().primaryKey(), expiresAt: instant().notNull() },
+  (t) => [index().on(t.userId)],
+);

@@ -64,7 +64,7 @@ export function calendarText(calendar: ICalCalendarData): string {
 }
 
 /** A file for one lesson also names the horse and the goal, and sets a reminder. */
-function calendarFile(lesson: LessonView, side: Side, t: Translate, now: Date): string {
+export function calendarFile(lesson: LessonView, side: Side, t: Translate, now: Date): string {
   const howToJoin = t('lessons.calendar.howToJoin');
   const event = {
     ...lessonEvent(lesson, side, t, now),

@@ -1,4 +1,10 @@
-import { reminderId, sideSchema, type OutcomeReason, type Side } from '@railside/domain/lessons';
+import {
+  isCalledOff,
+  reminderId,
+  sideSchema,
+  type OutcomeReason,
+  type Side,
+} from '@railside/domain/lessons';
 import { userById } from '../accounts/users.ts';
 import { notify, worded, type Notice } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
@@ -15,34 +21,55 @@ export async function tell(
   lesson: Pick<LessonRow, 'id' | 'riderId' | 'providerId' | 'startAt'>,
   side: Side,
   text: (about: Values) => Notice['text'],
-  data?: Partial<Notice['data']>,
+  { mail, ...data }: Partial<Notice['data']> & Pick<Notice, 'mail'> = {},
 ): Promise<void> {
   const other = await userById(ctx, side === 'rider' ? lesson.providerId : lesson.riderId);
   await notify(ctx, lesson[`${side}Id`], {
     data: { kind: 'lesson', id: lesson.id, ...data },
     text: text({ side, name: other.displayName, start: lesson.startAt }),
+    mail,
   });
 }
 
+/** For news of a booking, move or cancellation, whose mail carries the calendar file. */
+export function withCalendar({ revision }: LessonRow): Pick<Notice, 'mail'> {
+  return { mail: { revision } };
+}
+
 export function tellBooked(ctx: Context, lesson: LessonRow): Promise<void> {
-  return tell(ctx, lesson, 'provider', (about) => worded('lessons.booked', about));
+  return tell(
+    ctx,
+    lesson,
+    'provider',
+    (about) => worded('lessons.booked', about),
+    withCalendar(lesson),
+  );
 }
 
 export function tellMoved(ctx: Context, lesson: LessonRow, from: Date): Promise<void> {
-  return tell(ctx, lesson, 'provider', (about) => worded('lessons.moved', { ...about, from }));
+  return tell(
+    ctx,
+    lesson,
+    'provider',
+    (about) => worded('lessons.moved', { ...about, from }),
+    withCalendar(lesson),
+  );
 }
 
 export async function tellReminder(ctx: Context, lesson: LessonRow): Promise<void> {
   for (const side of sideSchema.options) {
     await tell(ctx, lesson, side, (about) => worded('lessons.reminder', about), {
       once: reminderId(lesson),
+      mail: { topic: 'reminders', revision: lesson.revision },
     });
   }
 }
 
 /** Tells `side` that the other person has entered the room. */
 export function tellEntered(ctx: Context, lesson: LessonRow, side: Side): Promise<void> {
-  return tell(ctx, lesson, side, (about) => worded(`lessons.entered.${side}`, about));
+  return tell(ctx, lesson, side, (about) => worded(`lessons.entered.${side}`, about), {
+    mail: { topic: null },
+  });
 }
 
 export async function tellOutcome(
@@ -50,8 +77,9 @@ export async function tellOutcome(
   lesson: LessonRow,
   reason: OutcomeReason,
 ): Promise<void> {
+  const extras = isCalledOff(lesson) ? withCalendar(lesson) : {};
   for (const side of sideSchema.options) {
-    await tell(ctx, lesson, side, (about) => outcomeWords(lesson, reason, about));
+    await tell(ctx, lesson, side, (about) => outcomeWords(lesson, reason, about), extras);
   }
 }
 

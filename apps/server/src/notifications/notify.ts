@@ -1,3 +1,4 @@
+import type { MailTopic } from '@railside/domain/mail';
 import type { NotificationTarget } from '@railside/domain/notifications';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { userById } from '../accounts/users.ts';
@@ -9,10 +10,20 @@ import type { PushData } from '../platform/push-sender.ts';
 import { translatorFor, type NoticeKey, type Translate, type Values } from '../texts/translate.ts';
 import { notifications } from './tables.ts';
 
-type NotificationRow = typeof notifications.$inferSelect;
+export type NotificationRow = typeof notifications.$inferSelect;
+
+/** What a notice's mail needs, beyond what follows from its target. */
+export interface MailHint {
+  /** In place of its target's usual topic. Null for news that is not worth a mail. */
+  topic?: MailTopic | null;
+  /** The revision of the lesson whose time it tells. A later change overtakes the mail. */
+  revision?: number;
+}
 
 /** Each way of reaching a closed app listens for this, and schedules its own delivery. */
-export const notificationAdded = defineEvent<NotificationRow>('notifications.added');
+export const notificationAdded = defineEvent<NotificationRow & { mail?: MailHint }>(
+  'notifications.added',
+);
 
 export function pushDataOf({ id, target, onceKey }: NotificationRow): PushData {
   return { ...target, once: onceKey ?? undefined, notificationId: id };
@@ -23,6 +34,7 @@ export interface Notice {
   data: NotificationTarget & { once?: string };
   /** It takes the place of an earlier notice with the same `once`, and is announced afresh. */
   replaces?: true;
+  mail?: MailHint;
   text: (t: Translate) => [title: string, body: string];
 }
 
@@ -37,22 +49,26 @@ function noticeOf(userId: string, once: string): SQL | undefined {
 
 /** Adds to a user's notification list. It commits with `ctx`, and nothing is sent before that. */
 export async function notify(ctx: Context, userId: string, notice: Notice): Promise<void> {
-  const { data, text, replaces } = notice;
+  const { data, text, replaces, mail } = notice;
   const reader = await userById(ctx, userId);
   if (reader.deletedAt) return;
   const [title, body] = text(translatorFor(reader));
   const { once: onceKey, ...target } = data;
   await transact(ctx, async (tx) => {
-    if (replaces && onceKey) await tx.db.delete(notifications).where(noticeOf(userId, onceKey));
+    const [earlier] =
+      replaces && onceKey
+        ? await tx.db.delete(notifications).where(noticeOf(userId, onceKey)).returning()
+        : [];
+    const times = { createdAt: tx.clock.now(), mailedAt: earlier?.mailedAt };
     const [added] = await tx.db
       .insert(notifications)
-      .values({ userId, title, body, target, onceKey, createdAt: tx.clock.now() })
+      .values({ userId, title, body, target, onceKey, ...times })
       .onConflictDoNothing()
       .returning();
     if (!added) return;
     await sendToUser(tx, userId, { type: 'push', title, body, data: pushDataOf(added) });
     await announce(tx, [userId], 'notifications');
-    await emit(tx, notificationAdded, added);
+    await emit(tx, notificationAdded, { ...added, mail });
   });
 }
 

@@ -24,7 +24,11 @@ export const notifications = pgTable(
     target: jsonb().$type<NotificationTarget>().notNull(),
     onceKey: text(),
     read: boolean().notNull().default(false),
+    /** Its item has been on the reader's screen since, so it needs no mail. */
+    seen: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    /** When it, or one that it replaced, was last mailed. */
+    mailedAt: instant(),
   },
   (t) => [
     index().on(t.userId, t.sequence),

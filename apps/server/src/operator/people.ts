@@ -3,7 +3,7 @@ import { Refusal, notFound, type Page, type PageQuery } from '@railside/domain/c
 import type { Account, AccountEntry, Grant } from '@railside/domain/operator';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { issueResetCode } from '../accounts/passwords.ts';
+import { issueResetCode } from '../accounts/reset-codes.ts';
 import { users } from '../accounts/tables.ts';
 import { notify, worded } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';

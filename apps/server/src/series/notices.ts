@@ -1,6 +1,6 @@
 import { sideSchema, type Side } from '@railside/domain/lessons';
 import { weekTimes, type SeriesEnding, type WAITING_STATES } from '@railside/domain/series';
-import { tell } from '../lessons/notices.ts';
+import { tell, withCalendar } from '../lessons/notices.ts';
 import type { LessonRow } from '../lessons/tables.ts';
 import { worded, type Notice } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
@@ -37,7 +37,13 @@ export function tellStarted(tx: Context, series: SeriesRow, first: WeekRow): Pro
 
 export function tellWeekBooked(tx: Context, lesson: LessonRow): Promise<void> {
   const price = lesson.priceCredits;
-  return tell(tx, lesson, 'rider', (about) => worded('series.booked', { ...about, price }));
+  return tell(
+    tx,
+    lesson,
+    'rider',
+    (about) => worded('series.booked', { ...about, price }),
+    withCalendar(lesson),
+  );
 }
 
 export function tellWaiting(

@@ -5,6 +5,7 @@ import { critiquesApi as critiques } from '@railside/domain/critiques';
 import { importsApi } from '@railside/domain/imports';
 import { demoLessonsApi, lessonsApi as lessons } from '@railside/domain/lessons';
 import { clipsApi, followApi, mediaApi, uploadsApi as uploads } from '@railside/domain/media';
+import { mailApi as mail } from '@railside/domain/mail';
 import { notificationsApi as notifications } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
 import { ordersApi as orders } from '@railside/domain/orders';
@@ -111,6 +112,22 @@ export const ACCESS_TABLE: Entry[] = [
   entry(notifications.unread, users()),
   entry(notifications.markRead, users(), () => ({ body: {} })),
   entry(notifications.registerDevice, users(), () => ({ body: { token: 't', platform: 'ios' } })),
+
+  entry(mail.forgotPassword, every(200), () => ({
+    body: { email: `${randomUUID()}@example.com` },
+  })),
+  entry(mail.settings, users()),
+  entry(mail.choose, users(), () => ({ body: { topics: [], on: false } })),
+  entry(mail.confirm, users(403), () => ({ body: { code: 'guess!' } })),
+  entry(mail.sendCode, users()),
+  entry(mail.changeAddress, users(403), () => ({ body: { email, password } })),
+  entry(mail.keepAddress, users()),
+  entry(mail.seen, users(), (w) => ({ body: { itemId: w.lesson.id } })),
+  ...[mail.confirmPage, mail.confirmByLink, mail.unsubscribePage, mail.unsubscribe].map((route) =>
+    entry(route, every(404), (w) => ({ query: { token: `${w.owner.id}.guess` } })),
+  ),
+  entry(mail.openPage, every(200), () => ({ query: { kind: 'wallet' as const } })),
+  entry(mail.demoPage, every(200)),
 
   entry(wallet.wallet, riders()),
   entry(wallet.packs, riders()),

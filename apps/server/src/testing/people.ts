@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Role, Session } from '@railside/domain/accounts';
+import { MAIL_TOPICS } from '@railside/domain/mail';
 import { named } from '../accounts/names.ts';
 import { openSession } from '../accounts/sessions.ts';
 import { users } from '../accounts/tables.ts';
+import { mailSettings } from '../mail/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { appendEntry } from '../wallet/ledger.ts';
@@ -41,6 +43,8 @@ export async function newUser(
       })
       .returning(),
   );
+  // Someone who wants no mail is not asked to confirm their address.
+  await ctx.db.insert(mailSettings).values({ userId: user.id, topicsOff: [...MAIL_TOPICS] });
   if (credits) {
     const refId = randomUUID();
     await appendEntry(ctx, { userId: user.id, type: 'topup', credits, refKind: 'grant', refId });

@@ -6,20 +6,14 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { S3 } from '@aws-sdk/client-s3';
 import { MIB } from '@railside/domain/core';
-import getPort, { portNumbers } from 'get-port';
 import { temporaryFolder } from './cluster.ts';
+import { freePort } from './ports.ts';
 
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `-${part}.port`,
   `-${part}.port.grpc`,
 ]);
 const RETRY_MS = 200;
-
-/** Below the range from which the system picks, so that no other test's socket takes one first. */
-function freePort(): Promise<number> {
-  const first = 20_000 + Math.floor(Math.random() * 10_000);
-  return getPort({ host: '127.0.0.1', port: portNumbers(first, first + 100) });
-}
 
 /** Starts SeaweedFS on loopback, and returns the settings that put a server's blobs in it. */
 export async function startS3(cleanup: AsyncDisposableStack): Promise<Record<string, string>> {

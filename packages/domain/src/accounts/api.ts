@@ -49,7 +49,7 @@ export const accountsApi = {
   resetPassword: route({
     method: 'POST',
     path: '/auth/reset',
-    summary: "Set a new password with the operator's reset code",
+    summary: 'Set a new password with a reset code',
     access: 'public',
     body: passwordResetSchema,
     response: sessionSchema,

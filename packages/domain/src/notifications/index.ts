@@ -23,6 +23,27 @@ export const notificationTargetSchema = z.object({
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
+/** The address of that screen, from the app's root. */
+export function targetPath({ kind, id = '' }: NotificationTarget): string {
+  const paths: Record<NotificationTarget['kind'], string> = {
+    ride: `rides/${id}`,
+    horse: `horses/${id}`,
+    critique: `critiques/${id}`,
+    lesson: `lessons/${id}`,
+    series: `standing/${id}`,
+    proposal: `proposals/${id}`,
+    provider_status: 'you',
+    wallet: 'wallet',
+    earnings: 'earnings',
+    reviews: 'you',
+    reported_review: `report/review/${id}`,
+    reported_profile: `report/profile/${id}`,
+    reported_message: `report/message/${id}`,
+    thread: `messages/${id}`,
+  };
+  return paths[kind];
+}
+
 export const notificationSchema = z.object({
   id: idSchema,
   title: z.string(),

@@ -6,7 +6,7 @@ export const PAGE_POLICY =
   "default-src 'none'; img-src 'self'; font-src 'self'; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 
 /** The values are LOOK.md's. */
-const STYLE = `
+export const STYLE = `
 @font-face { font-family: Inter; src: url(/fonts/Inter_400Regular.ttf); font-display: swap }
 @font-face { font-family: Inter; font-weight: 600; src: url(/fonts/Inter_600SemiBold.ttf); font-display: swap }
 * { box-sizing: border-box; margin: 0 }

@@ -1,5 +1,6 @@
 import { critiques } from './critiques.ts';
 import { lessons } from './lessons.ts';
+import { mail } from './mail.ts';
 import { money } from './money.ts';
 import { outcomes } from './outcomes.ts';
 import { page } from './page.ts';
@@ -8,4 +9,15 @@ import { series } from './series.ts';
 import { threads } from './threads.ts';
 import { video } from './video.ts';
 
-export const en = { critiques, lessons, money, outcomes, page, people, series, threads, video };
+export const en = {
+  critiques,
+  lessons,
+  mail,
+  money,
+  outcomes,
+  page,
+  people,
+  series,
+  threads,
+  video,
+};

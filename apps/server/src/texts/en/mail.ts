@@ -1,0 +1,46 @@
+export const mail = {
+  open: 'Open Railside',
+  openInApp: 'Open in the phone app',
+  openInBrowser: 'Continue in this browser',
+  needsApp: 'Use the app if it is on this device.',
+  unread: 'Unread from {{from}}',
+  reset: {
+    subject: 'Reset your Railside password',
+    text: 'Enter this code in the app, or use the link. It works once, for an hour.',
+    button: 'Choose a new password',
+    footnote: "If you didn't ask for this, ignore it. Your password stays as it is.",
+  },
+  confirm: {
+    subject: 'Confirm your email for Railside',
+    text: 'Enter this code in the app, or use the link. It works for a day.',
+    button: 'Confirm my email',
+    footnote: "If you didn't give this address to Railside, ignore this email.",
+    heading: 'Confirm your email',
+    done: 'Your email is confirmed',
+  },
+  changed: {
+    subject: 'Your Railside email has changed',
+    text: "Your account now uses {{email}}. If you didn't change it, tell the people who run this service at once.",
+    contact: 'Contact: {{contact}}',
+  },
+  unsubscribe: {
+    link: 'Unsubscribe',
+    text: 'You will still see everything in the app, and can still reset your password by email.',
+    only: {
+      lessons: 'Stop emails about lessons',
+      reminders: 'Stop lesson reminders',
+      critiques: 'Stop emails about critiques',
+      messages: 'Stop emails about messages',
+      credits: 'Stop emails about credits',
+      account: 'Stop emails about decisions',
+    },
+    all: 'Stop all emails',
+    done: 'You are unsubscribed',
+    undo: 'To change what you get, open Email in Settings.',
+  },
+  deadLink: {
+    heading: 'This link no longer works',
+    text: 'Open Email in Settings to get a new code, or to choose what you get.',
+    taken: 'That email now has another account. Open Email in Settings to give a different one.',
+  },
+};
