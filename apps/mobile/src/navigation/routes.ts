@@ -30,7 +30,10 @@ export type StackParams = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
-  ResetPassword: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  /** `token` is the reset code, under the name that proxies are told not to log. */
+  ResetLink: { email?: string; token?: string } | undefined;
+  ResetPassword: { email?: string; token?: string; sent?: 'yes' } | undefined;
   ServerAddress: undefined;
   Terms: undefined;
   ChooseRole: undefined;
@@ -38,6 +41,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   ChangePassword: undefined;
+  Email: undefined;
+  ConfirmEmail: undefined;
+  ChangeEmail: undefined;
   DeleteAccount: undefined;
   Notifications: undefined;
   BuyCredits: undefined;

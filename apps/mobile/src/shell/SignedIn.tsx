@@ -9,6 +9,7 @@ import { DeskNavigator } from './DeskNavigator';
 import { forgetDestination, screensAtDestination } from './destination';
 import { Navigation, Stack } from './Navigation';
 import type { StackParams } from '../navigation/routes';
+import { SeenItems } from './SeenItems';
 import { ProviderTabs, RiderTabs } from './Tabs';
 import { useNotificationTaps } from './useNotificationTaps';
 
@@ -44,6 +45,7 @@ export function SignedIn(): ReactElement {
                   />
                 ))}
             </Navigation>
+            {ready && <SeenItems />}
           </MessagesProvider>
         </RoleProviders>
       </AccountProviders>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { serverAddress } from '../device/system/serverAddress';
 import { ChooseRoleScreen } from '../screens/account/ChooseRoleScreen';
-import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
+import { ResetLinkRedirect, ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
@@ -15,6 +16,8 @@ export function SignedOut(): ReactElement {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetLink" component={ResetLinkRedirect} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       {serverAddress.editable && (

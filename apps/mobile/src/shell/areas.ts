@@ -3,6 +3,7 @@ import { critiquesArea } from '../screens/critiques';
 import { homeArea } from '../screens/home';
 import { importsArea } from '../screens/imports';
 import { lessonsArea } from '../screens/lessons';
+import { mailArea } from '../screens/mail';
 import { mediaArea } from '../screens/media';
 import { providersArea } from '../screens/providers';
 import { recordsArea } from '../screens/records';
@@ -23,6 +24,7 @@ export const areas: Area[] = [
   critiquesArea,
   mediaArea,
   settingsArea,
+  mailArea,
   walletArea,
   providersArea,
   threadsArea,

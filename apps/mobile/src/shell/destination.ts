@@ -13,6 +13,8 @@ const WAY_IN: readonly string[] = [
   'Welcome',
   'SignIn',
   'SignUp',
+  'ForgotPassword',
+  'ResetLink',
   'ResetPassword',
   'ServerAddress',
   'Terms',

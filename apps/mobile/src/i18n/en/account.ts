@@ -41,7 +41,15 @@ export const account = {
     adultHint: 'A parent holds the account for a rider under 18, and names them in Settings.',
     later: 'Ask me later',
   },
+  forgot: {
+    explain: "We'll email you a code to set a new one.",
+    submit: 'Email me a code',
+    haveCode: 'I already have a code',
+  },
   reset: {
+    sent: 'If that email has an account, a code is on its way. It works for an hour.',
+    worksOnce: 'Your code works once.',
+    another: 'Get a new code',
     title: 'Reset your password',
     explain: 'Ask the people who run this service for a reset code. It works once.',
     code: 'Reset code',

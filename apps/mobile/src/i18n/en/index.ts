@@ -7,6 +7,7 @@ import { files } from './files';
 import { home } from './home';
 import { imports } from './imports';
 import { lessons } from './lessons';
+import { mail } from './mail';
 import { media } from './media';
 import { plans } from './plans';
 import { player } from './player';
@@ -35,6 +36,7 @@ export const en = {
   home,
   imports,
   lessons,
+  mail,
   media,
   player,
   providers,

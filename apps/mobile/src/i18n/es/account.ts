@@ -44,7 +44,15 @@ export const account: typeof english = {
       'La cuenta de un jinete menor de 18 la lleva su madre, padre o tutor, que lo indica en Ajustes.',
     later: 'Pregúntamelo más tarde',
   },
+  forgot: {
+    explain: 'Te enviaremos un código por correo para elegir otra.',
+    submit: 'Enviarme un código',
+    haveCode: 'Ya tengo un código',
+  },
   reset: {
+    sent: 'Si ese correo tiene una cuenta, el código va en camino. Sirve durante una hora.',
+    worksOnce: 'Tu código sirve una sola vez.',
+    another: 'Pedir otro código',
     title: 'Restablece tu contraseña',
     explain: 'Pide un código a quienes gestionan este servicio. Sirve una sola vez.',
     code: 'Código',

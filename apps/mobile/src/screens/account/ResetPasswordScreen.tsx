@@ -1,41 +1,37 @@
-import { accountsApi, passwordResetSchema } from '@railside/domain/accounts';
-import type { ReactElement } from 'react';
-import { useSetPasswordBy } from '../../api/account';
-import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
+import { useEffect, type ReactElement } from 'react';
+import { useServerInfo } from '../../api/account';
+import { Button } from '../../components';
 import { useTranslation } from '../../i18n';
-import { AccountPage, Contact, EmailField, INPUTS } from './parts';
+import type { ScreenProps } from '../../navigation/routes';
+import { AccountPage, Contact } from './parts';
+import { ResetForm } from './ResetForm';
 
-export function ResetPasswordScreen(): ReactElement {
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ResetPassword'>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(passwordResetSchema, {
-    email: '',
-    code: '',
-    newPassword: '',
-  });
-  const reset = useSetPasswordBy(accountsApi.resetPassword);
-  const submit = (): Promise<void> => handleSubmit((body) => reset.mutate({ body }))();
+  const { email, token, sent } = route.params ?? {};
+  const mail = useServerInfo().data?.mail ?? !!token;
+  const explanation = t(`account.reset.${sent ? 'sent' : mail ? 'worksOnce' : 'explain'}`);
   return (
-    <AccountPage title={t('account.reset.title')} explanation={t('account.reset.explain')}>
-      <Contact />
-      <EmailField control={control} name="email" />
-      <TextField
-        control={control}
-        name="code"
-        label={t('account.reset.code')}
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <TextField
-        control={control}
-        name="newPassword"
-        label={t('account.newPassword')}
-        hint={t('account.passwordHint')}
-        {...INPUTS.newPassword}
-        onSubmitEditing={submit}
-      />
-      <ErrorNotice error={reset.error} onRetry={submit} />
-      <Button label={t('account.reset.submit')} busy={reset.isPending} onPress={submit} />
+    <AccountPage title={t('account.reset.title')} explanation={explanation}>
+      {!token && <Contact />}
+      <ResetForm email={email} code={token} />
+      {mail && (
+        <Button
+          small
+          variant="plain"
+          label={t('account.reset.another')}
+          onPress={() => navigation.popTo('ForgotPassword', { email })}
+        />
+      )}
     </AccountPage>
   );
+}
+
+/** Leaves the link's address, which the signed-in app would open again after the reset. */
+export function ResetLinkRedirect({ navigation, route }: ScreenProps<'ResetLink'>): null {
+  useEffect(() => navigation.replace('ResetPassword', route.params), [navigation, route.params]);
+  return null;
 }

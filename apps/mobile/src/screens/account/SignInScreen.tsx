@@ -1,6 +1,6 @@
 import { accountsApi, signInSchema } from '@railside/domain/accounts';
 import type { ReactElement } from 'react';
-import { useSignInBy } from '../../api/account';
+import { useServerInfo, useSignInBy } from '../../api/account';
 import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -8,7 +8,11 @@ import { AccountPage, EmailField, INPUTS } from './parts';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useZodForm(signInSchema, { email: '', password: '' });
+  const { control, handleSubmit, setFocus, getValues } = useZodForm(signInSchema, {
+    email: '',
+    password: '',
+  });
+  const mail = useServerInfo().data?.mail;
   const signIn = useSignInBy(accountsApi.signIn);
   const submit = (): Promise<void> => handleSubmit((body) => signIn.mutate({ body }))();
   return (
@@ -27,7 +31,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         small
         variant="plain"
         label={t('account.signIn.forgot')}
-        onPress={() => navigation.navigate('ResetPassword')}
+        onPress={() =>
+          mail
+            ? navigation.navigate('ForgotPassword', { email: getValues('email') || undefined })
+            : navigation.navigate('ResetPassword')
+        }
       />
     </AccountPage>
   );

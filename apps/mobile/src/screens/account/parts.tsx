@@ -23,7 +23,7 @@ export const INPUTS = {
 } as const;
 
 export function EmailField<In extends FieldValues, Out>(
-  props: Omit<ComponentProps<typeof TextField<In, Out>>, 'label'>,
+  props: Omit<ComponentProps<typeof TextField<In, Out>>, 'label'> & { label?: string },
 ): ReactElement {
   const { t } = useTranslation();
   return (

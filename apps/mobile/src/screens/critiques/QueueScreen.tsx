@@ -6,6 +6,7 @@ import { EmptyState, PagedList, PageTitle, Screen, Segments } from '../../compon
 import { CritiqueRow } from '../../components/critiques';
 import { useTranslation } from '../../i18n';
 import { useNow } from '../lessons/parts/useNow';
+import { ConfirmEmailRow } from '../mail/rows';
 import { Standing } from '../providers/Standing';
 import { LeftOverDrafts } from './studio/DraftNotices';
 
@@ -26,6 +27,7 @@ export function QueueScreen(): ReactElement {
         header={
           <>
             <PageTitle title={t('common.tabs.Queue')} />
+            <ConfirmEmailRow />
             <LeftOverDrafts />
             <Segments
               label={t('common.tabs.Queue')}

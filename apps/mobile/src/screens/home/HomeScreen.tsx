@@ -20,6 +20,7 @@ import { useJournal } from '../../context/journal';
 import { useTranslation } from '../../i18n';
 import { openTab, useAppNavigation } from '../../navigation/routes';
 import { NextLessonSection } from '../lessons';
+import { ConfirmEmailRow } from '../mail/rows';
 import { TodaySection } from './TodaySection';
 
 /** The latest ride, and the step after it. With these, Home is never bare. */
@@ -95,6 +96,7 @@ export function HomeScreen(): ReactElement {
                 />
               </EmptyJournal>
             )}
+            <ConfirmEmailRow />
             <UploadsSection />
             <TodaySection />
             <CritiquesSection />

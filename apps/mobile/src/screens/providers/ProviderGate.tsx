@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useOwnProfile } from '../../api/providers';
 import { Button, QueryView, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
+import { ConfirmEmailRow } from '../mail/rows';
 import { ApplicationSteps } from './ApplicationSteps';
 import { PricingScreen } from './PricingScreen';
 import { Standing } from './Standing';
@@ -43,6 +44,7 @@ export function ProviderGate({ children }: PropsWithChildren): ReactNode {
           />
         )}
       </Standing>
+      <ConfirmEmailRow />
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Contact, INPUTS } from '../account/parts';
+import { EmailSettingsRow } from '../mail/rows';
 import { ReplaySettings } from '../recording';
 import { LanguageSettings } from './LanguageSettings';
 import { NotificationPermission } from './NotificationPermission';
@@ -77,6 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Column>
           <Section title={t('account.settings.account')}>
             <Column gap="xxs">
+              <EmailSettingsRow />
               <ListRow
                 variant="ruled"
                 icon="key-outline"
