@@ -97,7 +97,7 @@ test("the horse's page shows trends, and care that is done moves its reminders",
 
   fireEvent.press(screen.getByText('Calendar'));
   await screen.findByText('Log a ride on this day');
-  fireEvent.press(screen.getByText('Care'));
+  fireEvent.press(screen.getByRole('radio', { name: 'Care' }));
   await press('Mark done: Farrier for Juniper');
   await waitFor(() => expect(reminderDays()).toEqual([daysAgo(-35), daysAgo(-42)]));
   await screen.findByText('Farrier done for Juniper');

@@ -42,15 +42,44 @@ function LatestRide(): ReactElement | null {
   );
 }
 
-export function HomeScreen(): ReactElement {
+function MainActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasHorses = useHorses().length > 0;
+  const loaded = useJournalLoaded();
+  return hasHorses || !loaded ? (
+    <Row gap="sm" align="stretch">
+      <Button
+        grow
+        icon="cloud-upload-outline"
+        label={t('home.uploadRide')}
+        onPress={() => navigation.navigate('RideForm', { withVideo: true })}
+      />
+      <Button
+        grow
+        variant="secondary"
+        label={t('home.logRide')}
+        onPress={() => navigation.navigate('RideForm')}
+      />
+    </Row>
+  ) : (
+    <EmptyJournal icon="horse" title={t('home.firstHorse')} message={t('home.firstHorseHint')}>
+      <Button label={t('home.addHorse')} onPress={() => navigation.navigate('HorseForm')} />
+      <Button
+        variant="secondary"
+        label={t('home.importRides')}
+        onPress={() => navigation.navigate('ImportRides')}
+      />
+    </EmptyJournal>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
   const { wide } = usePane();
   const journal = useJournal();
-  const hasHorses = useHorses().length > 0;
   // Until there is a ride, a second column would be empty.
   const hasRides = useRides().length > 0;
-  const loaded = useJournalLoaded();
   const refresh = (): Promise<unknown> =>
     Promise.all([journal.sync(), invalidate('wallet', 'lessons', 'critiques')]);
   return (
@@ -63,42 +92,12 @@ export function HomeScreen(): ReactElement {
         <Entrance lit>
           <Column>
             <SyncNotice />
-            <NextLessonSection />
-            {hasHorses || !loaded ? (
-              <Row gap="sm" align="stretch">
-                <Button
-                  grow
-                  icon="cloud-upload-outline"
-                  label={t('home.uploadRide')}
-                  onPress={() => navigation.navigate('RideForm', { withVideo: true })}
-                />
-                <Button
-                  grow
-                  variant="secondary"
-                  label={t('home.logRide')}
-                  onPress={() => navigation.navigate('RideForm')}
-                />
-              </Row>
-            ) : (
-              <EmptyJournal
-                icon="horse"
-                title={t('home.firstHorse')}
-                message={t('home.firstHorseHint')}
-              >
-                <Button
-                  label={t('home.addHorse')}
-                  onPress={() => navigation.navigate('HorseForm')}
-                />
-                <Button
-                  variant="secondary"
-                  label={t('home.importRides')}
-                  onPress={() => navigation.navigate('ImportRides')}
-                />
-              </EmptyJournal>
-            )}
+            <NextLessonSection>
+              <MainActions />
+              <UploadsSection />
+              <TodaySection />
+            </NextLessonSection>
             <ConfirmEmailRow />
-            <UploadsSection />
-            <TodaySection />
             <CritiquesSection />
           </Column>
         </Entrance>

@@ -1,5 +1,5 @@
 import { isFinishedFor, lessonTimes } from '@railside/domain/lessons';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useLessons } from '../../api/lessons';
 import { DemoLessonButton } from './parts/DemoLessonButton';
 import { useSide } from './parts/labels';
@@ -7,8 +7,8 @@ import { LessonRow } from './parts/LessonRow';
 import { useNow } from './parts/useNow';
 import { AwaitingAnswer } from './series/sections';
 
-/** The next lesson with its way in, and the one after. With none booked it takes no room. */
-export function NextLessonSection(): ReactElement {
+/** The next lesson with its way in, then `children`, then lessons that are further off. */
+export function NextLessonSection({ children }: PropsWithChildren): ReactElement {
   const now = useNow();
   const side = useSide();
   // A list remembered from a run with signal may start with lessons that are over.
@@ -19,11 +19,12 @@ export function NextLessonSection(): ReactElement {
   return (
     <>
       {lesson && <LessonRow next lesson={lesson} />}
+      {!roomOpen && <DemoLessonButton />}
+      {children}
       {side === 'rider' && <AwaitingAnswer />}
       {later.slice(0, 1).map((one) => (
         <LessonRow key={one.id} lesson={one} />
       ))}
-      {!roomOpen && <DemoLessonButton />}
     </>
   );
 }

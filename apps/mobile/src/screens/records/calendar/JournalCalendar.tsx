@@ -1,9 +1,11 @@
 import type { Lesson } from '@railside/domain/lessons';
 import { careStatus, dayOfCourse, ridesBetween, workload } from '@railside/domain/records';
+import type { Week } from '@railside/domain/series';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useCare, useCareDue, usePlans, useRides } from '../../../api/journal';
 import { useLessons, useLessonsBetween } from '../../../api/lessons';
+import { useKeptWeeksBetween } from '../../../api/series';
 import {
   Button,
   Column,
@@ -23,6 +25,7 @@ import { calendarDate, formatDay, joinDetails } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { LessonRow } from '../../lessons/parts/LessonRow';
+import { KeptWeekRow } from '../../lessons/series/rows';
 import { EntryRow } from '../EntryList';
 import { isLesson, MARK_KINDS, markOf, type MarkKind } from './marks';
 
@@ -34,13 +37,16 @@ interface Props {
 }
 
 /** The month's lessons that are still to be ridden. With no signal, those that Home last showed. */
-function useBookedLessons(date: string, horseId: string | undefined): Lesson[] {
+function useComingLessons(date: string, horseId: string | undefined): (Lesson | Week)[] {
   const month = dayjs(date).startOf('month');
-  const inMonth = useLessonsBetween(month.toDate(), month.add(1, 'month').toDate()).data;
-  const upcoming = useLessons().data;
-  return (inMonth ?? upcoming ?? []).filter(
-    (lesson) => lesson.reason === null && (!horseId || lesson.horseId === horseId),
-  );
+  const span = [month.toDate(), month.add(1, 'month').toDate()] as const;
+  const [inMonth, upcoming] = [useLessonsBetween(...span).data, useLessons().data];
+  const keptWeeks = useKeptWeeksBetween(...span).data ?? [];
+  const booked = (inMonth ?? upcoming ?? []).filter((lesson) => lesson.reason === null);
+  // A standing lesson's week has no horse until it is booked.
+  return horseId
+    ? booked.filter((lesson) => lesson.horseId === horseId)
+    : [...booked, ...keptWeeks];
 }
 
 function Legend(): ReactElement {
@@ -65,7 +71,7 @@ export function JournalCalendar({ horseId, date, onSelect }: Props): ReactElemen
   const navigation = useAppNavigation();
   const today = useToday();
   const [rides, care, plans] = [useRides(horseId), useCare(horseId), usePlans(horseId)];
-  const [dues, lessons] = [useCareDue(today, horseId), useBookedLessons(date, horseId)];
+  const [dues, lessons] = [useCareDue(today, horseId), useComingLessons(date, horseId)];
 
   const first = calendarDate(dayjs(date).startOf('month').toDate());
   const last = calendarDate(dayjs(date).endOf('month').toDate());
@@ -115,9 +121,13 @@ export function JournalCalendar({ horseId, date, onSelect }: Props): ReactElemen
         </Text>
       </Column>
       <Section title={formatDay(date)}>
-        {day.lessons.map((lesson) => (
-          <LessonRow key={lesson.id} lesson={lesson} />
-        ))}
+        {day.lessons.map((lesson) =>
+          'state' in lesson ? (
+            <KeptWeekRow key={`week/${lesson.id}`} week={lesson} />
+          ) : (
+            <LessonRow key={lesson.id} lesson={lesson} />
+          ),
+        )}
         {day.plans.map((plan) => (
           <PlanRow key={plan.id} plan={plan} hideHorse={!!horseId} />
         ))}

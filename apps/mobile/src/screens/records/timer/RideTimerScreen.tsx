@@ -1,5 +1,6 @@
 import { SECOND } from '@railside/domain/core';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useChecklist, useHorse } from '../../../api/journal';
 import {
   Button,
@@ -99,6 +100,8 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
   const [discarding, setDiscarding] = useState(false);
   const horseId = timer ? timer.horseId : chosenId;
   const horse = useHorse(horseId);
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
   useScreenAwake();
 
   const change = (next: RideTimer | null): Promise<void> => write(() => setTimer(next));
@@ -164,26 +167,6 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
       footer={<Row align="stretch">{controls()}</Row>}
     >
       {!timer && <HorsePicker value={chosenId} onChange={setChosenId} />}
-      <Column gap="xxs" style={styles.clock}>
-        <Text
-          role="timer"
-          variant="giant"
-          center
-          color={timer?.runningSince ? 'ink' : 'secondary'}
-          maxFontSizeMultiplier={1.1}
-          style={styles.digits}
-        >
-          {elapsedText(timer ? elapsedMs(timer, now) : 0)}
-        </Text>
-        <Text color="secondary" center>
-          {timer
-            ? joinDetails(
-                !timer.runningSince && t('timer.paused'),
-                t('timer.started', { time: formatDayTime(timer.startedAt) }),
-              )
-            : t('timer.hint')}
-        </Text>
-      </Column>
       {asking && (
         <Notice
           tone="waiting"
@@ -192,7 +175,31 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
           message={t('timer.leftMessage')}
         />
       )}
-      <Homework horseId={horseId} timer={timer} onChange={(next) => void change(next)} />
+      <View style={[styles.parts, sideways && styles.abreast]}>
+        <Column grow={sideways} gap="xxs" style={styles.clock}>
+          <Text
+            role="timer"
+            variant="giant"
+            center
+            color={timer?.runningSince ? 'ink' : 'secondary'}
+            maxFontSizeMultiplier={1.1}
+            style={styles.digits}
+          >
+            {elapsedText(timer ? elapsedMs(timer, now) : 0)}
+          </Text>
+          <Text color="secondary" center>
+            {timer
+              ? joinDetails(
+                  !timer.runningSince && t('timer.paused'),
+                  t('timer.started', { time: formatDayTime(timer.startedAt) }),
+                )
+              : t('timer.hint')}
+          </Text>
+        </Column>
+        <Column grow={sideways}>
+          <Homework horseId={horseId} timer={timer} onChange={(next) => void change(next)} />
+        </Column>
+      </View>
       {timer && (!timer.runningSince || asking) && (
         <Button
           variant="plainDanger"
@@ -225,6 +232,8 @@ export function RideTimerScreen(): ReactElement {
 
 const useStyles = makeStyles(({ size, space }) => ({
   control: { minHeight: size.glove + space.card, flexBasis: 0 },
+  parts: { gap: space.gap },
+  abreast: { flexDirection: 'row' },
   clock: { paddingVertical: space.card },
   digits: { fontVariant: ['tabular-nums'] },
 }));
