@@ -37,7 +37,7 @@ test("the coach's devices are chosen, remembered, and replaced when unplugged", 
 
   await test.step('the check, with no camera', async () => {
     await unplugOnly(coach, /fake_device/);
-    await button(coach, /^Join/).click();
+    await button(coach, /^Join/).last().click();
     await expect(coach.getByText('No camera')).toBeVisible();
     await button(coach, /^Microphone:/).click();
     await coach.getByRole('radio', { name: HEADSET[0] }).click();
@@ -78,7 +78,7 @@ test("the coach's devices are chosen, remembered, and replaced when unplugged", 
   await test.step('a coach who comes back goes straight in, with the same devices', async () => {
     await coach.setViewportSize(SMALL_PHONE.viewport);
     await coach.goto(lessonPath);
-    await button(coach, /^Join/).click();
+    await button(coach, /^Join/).last().click();
     await expect.poll(() => inUse(coach)).toEqual(HEADSET);
     await button(coach, 'Sound and camera').click();
     await expect(button(coach, `Headset: ${HEADSET[1]}`)).toBeVisible();

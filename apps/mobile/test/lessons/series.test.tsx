@@ -1,6 +1,7 @@
 import { DAY, HOUR, type Page } from '@railside/domain/core';
 import { lessonsApi } from '@railside/domain/lessons';
 import { providersApi, type ListedProvider } from '@railside/domain/providers';
+import { replaysApi } from '@railside/domain/replays';
 import {
   proposalsApi,
   seriesApi,
@@ -10,6 +11,7 @@ import {
 } from '@railside/domain/series';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { ProposalScreen } from '../../src/screens/lessons/proposals/ProposalScreen';
 import { SeriesScreen } from '../../src/screens/lessons/series/SeriesScreen';
 import { fakeServer, renderScreen } from '../render';
 import { LESSON_ID, lessonIn, providerId, showLesson } from './lesson';
@@ -81,6 +83,23 @@ test('a proposed new time is on its lesson’s page, and one tap accepts it', as
   await press('Accept');
   await screen.findByText('Lesson moved');
   expect(fakeServer.calls(proposalsApi.accept)).toMatchObject([{ params: { id: 'proposal' } }]);
+});
+
+test('a rider asks for a replay as they accept a proposed lesson', async () => {
+  const lesson = lessonIn(4 * DAY);
+  const proposal: Proposal = {
+    ...{ ...lesson, status: 'open', lessonId: null, fromAt: null },
+    ...{ message: '', createdAt: lesson.startAt },
+  };
+  for (const route of [proposalsApi.get, proposalsApi.accept]) fakeServer.on(route, proposal);
+  fakeServer.on(replaysApi.outlook, { outlook: 'no_recorder' });
+  await renderScreen(ProposalScreen, { name: 'Proposal', params: { proposalId: proposal.id } });
+  await fireEvent.press(await screen.findByRole('switch', { name: 'Record a replay' }));
+  await screen.findByText(/^Don’t count on a replay/);
+  await press('Accept');
+  await waitFor(() =>
+    expect(fakeServer.calls(proposalsApi.accept)).toMatchObject([{ body: { replay: true } }]),
+  );
 });
 
 test('a coach waives a late fee, knowing what she gives up', async () => {

@@ -21,7 +21,8 @@ async function acquainted(credits?: number) {
     coach.call(proposalsApi.propose, {
       body: { riderId: rider.id, durationMin: 30, startAt: SUNDAY, ...body },
     });
-  const accept = ({ id }: { id: string }) => rider.call(proposalsApi.accept, { params: { id } });
+  const accept = ({ id }: { id: string }) =>
+    rider.call(proposalsApi.accept, { params: { id }, body: {} });
   const open = async () => (await rider.call(proposalsApi.list, { query: {} })).items;
   return { ...pair, lesson, propose, accept, open };
 }

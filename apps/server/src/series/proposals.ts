@@ -185,10 +185,15 @@ export function turnDown(
 }
 
 /** Books the lesson as the rider's last one was planned, or moves the lesson or week. Answers its id. */
-async function carryOut(tx: Context, rider: Person, proposal: ProposalView): Promise<string> {
+async function carryOut(
+  tx: Context,
+  rider: Person,
+  proposal: ProposalView,
+  replay: boolean,
+): Promise<string> {
   const { riderId, providerId, startAt, durationMin, lessonId, priceCredits } = proposal;
   if (priceCredits !== null) {
-    const wanted = { riderId, providerId, startAt, durationMin, priceCredits };
+    const wanted = { riderId, providerId, startAt, durationMin, priceCredits, replay };
     const lesson = await openLesson(tx, { ...(await lastPlan(tx, riderId)), ...wanted });
     await tellBooked(tx, lesson);
     return lesson.id;
@@ -199,7 +204,12 @@ async function carryOut(tx: Context, rider: Person, proposal: ProposalView): Pro
   return lessonId;
 }
 
-export function accept(ctx: Context, rider: Person, id: string): Promise<ProposalView> {
+export function accept(
+  ctx: Context,
+  rider: Person,
+  id: string,
+  replay = false,
+): Promise<ProposalView> {
   return transact(ctx, async (tx) => {
     const { providerId, lessonId, status } = await proposalOf(tx, rider, id);
     // With these locks, neither the lesson nor the time can change between the check and the deed.
@@ -214,8 +224,8 @@ export function accept(ctx: Context, rider: Person, id: string): Promise<Proposa
     if (proposal) {
       const obstacle = await obstacleTo(tx, proposal, { riderToo: true });
       if (obstacle) throw obstacle === 'rider_busy' ? riderBusy() : slotUnavailable();
-      const change = { status: 'accepted', lessonId: await carryOut(tx, rider, proposal) } as const;
-      await closeProposals(tx, eq(proposals.id, id), change);
+      const bookedId = await carryOut(tx, rider, proposal, replay);
+      await closeProposals(tx, eq(proposals.id, id), { status: 'accepted', lessonId: bookedId });
     }
     return proposalOf(tx, rider, id);
   });

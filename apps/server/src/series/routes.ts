@@ -65,7 +65,9 @@ export const standingLessons: Subject = {
     serve(proposalsApi.propose, (ctx, { user, body }) => propose(ctx, user, body)),
     serve(proposalsApi.list, (ctx, { user, query }) => openProposals(ctx, user, query)),
     serve(proposalsApi.get, (ctx, { user, params }) => proposalOf(ctx, user, params.id)),
-    serve(proposalsApi.accept, (ctx, { user, params }) => accept(ctx, user, params.id)),
+    serve(proposalsApi.accept, (ctx, { user, params, body }) =>
+      accept(ctx, user, params.id, body?.replay),
+    ),
     serve(proposalsApi.decline, (ctx, { user, params }) =>
       turnDown(ctx, user, params.id, 'declined'),
     ),

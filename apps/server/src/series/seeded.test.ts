@@ -125,7 +125,7 @@ const STEPS: (() => Promise<unknown>)[] = [
       : { riderId, durationMin: 30 as const };
     const body = { ...about, startAt: someTime(20) };
     const { id } = await person(providerId).call(proposalsApi.propose, { body });
-    await person(riderId).call(proposalsApi.accept, { params: { id } });
+    await person(riderId).call(proposalsApi.accept, { params: { id }, body: {} });
   }),
   onSeries((series) =>
     person(series.providerId).call(lessonsApi.waive, { params: { id: someWeek(series).id } }),

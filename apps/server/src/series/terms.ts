@@ -2,17 +2,18 @@ import { BOOKED_BEFORE_MS, KEEPING_STATES } from '@railside/domain/series';
 import { later } from '@railside/domain/core';
 import { BLANK_PLAN, type LessonPlan } from '@railside/domain/lessons';
 import { assertPriceUnchanged } from '@railside/domain/wallet';
-import { and, between, eq, inArray } from 'drizzle-orm';
+import { and, between, eq, gt, inArray } from 'drizzle-orm';
 import { chosenHorse, findHorse } from '../lessons/horse.ts';
 import type { Person } from '../lessons/reading.ts';
+import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { catchUp, retryLater } from './falling-due.ts';
 import { assertOn, lockSeries, readSeries } from './locking.ts';
 import { isOn, seriesOf, type SeriesView } from './reading.ts';
-import { changeSeries } from './store.ts';
-import { lessonSeries, seriesWeeks } from './tables.ts';
+import { announceToPair, changeSeries } from './store.ts';
+import { lessonSeries, seriesWeeks, type SeriesRow } from './tables.ts';
 
 export function acceptPrice(
   ctx: Context,
@@ -60,6 +61,16 @@ export async function planOf(ctx: Context, rider: Person, id: string): Promise<L
   return { ...BLANK_PLAN, ...plan, horseId };
 }
 
+/** A rider who turns replays off does not expect one more, just because its week is booked already. */
+async function askForReplays(tx: Context, series: SeriesRow, replayAsked: boolean): Promise<void> {
+  const ofSeries = and(eq(lessons.riderId, series.riderId), eq(lessons.seriesId, series.id));
+  await tx.db
+    .update(lessons)
+    .set({ replayAsked })
+    .where(and(ofSeries, gt(lessons.startAt, tx.clock.now())));
+  await announceToPair(tx, series);
+}
+
 export function changePlan(
   ctx: Context,
   rider: Person,
@@ -71,6 +82,7 @@ export function changePlan(
     assertOn(series);
     await chosenHorse(tx, rider.id, change.horseId);
     await changeSeries(tx, series, { plan: { ...series.plan, ...change } });
+    if (change.replay !== undefined) await askForReplays(tx, series, change.replay);
     return planOf(tx, rider, id);
   });
 }

@@ -394,7 +394,7 @@ export const ACCESS_TABLE: Entry[] = [
     'coach',
   ),
   entry(proposals.get, users(404), ofProposal(0), 'owner'),
-  entry(proposals.accept, riders(404), ofProposal(0), 'owner'),
+  entry(proposals.accept, riders(404), (w) => ({ ...ofProposal(0)(w), body: {} }), 'owner'),
   entry(proposals.decline, riders(404), ofProposal(1), 'owner'),
   entry(proposals.withdraw, providersOnly(404), ofProposal(2), 'coach'),
 

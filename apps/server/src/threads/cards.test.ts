@@ -174,7 +174,7 @@ describe('the history', () => {
     const offer = { riderId: rider.id, startAt: dayAhead(2), durationMin: 30 } as const;
     const proposal = await coach.call(proposalsApi.propose, { body: offer });
     expect(await lastCard({ rider, coach })).toEqual({ kind: 'proposal', ...proposal });
-    await rider.call(proposalsApi.accept, { params: { id: proposal.id } });
+    await rider.call(proposalsApi.accept, { params: { id: proposal.id }, body: {} });
 
     const { id, weeks } = await rider.call(seriesApi.start, {
       body: { providerId: coach.id, startAt: dayAhead(3), durationMin: 30 },

@@ -74,7 +74,7 @@ export const seriesApi = {
   changePlan: route({
     method: 'PATCH',
     path: '/lesson-series/:id/plan',
-    summary: 'Change what the weeks that are not yet booked will be booked with',
+    summary: 'Change what weeks will be booked with. `replay` also goes for booked ones to come',
     access: 'rider',
     params: idParams,
     body: lessonPlanSchema.partial(),
@@ -172,6 +172,7 @@ export const proposalsApi = {
     summary: 'Book the proposed lesson and hold its price, or take the new time',
     access: 'rider',
     idempotent: true,
+    body: lessonPlanSchema.pick({ replay: true }).nullish(),
   }),
   decline: route({
     ...answering,

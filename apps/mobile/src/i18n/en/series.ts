@@ -11,7 +11,7 @@ export const series = {
     provider: 'Each is booked 7 days ahead. Tap one to skip it or propose a new time.',
   },
   moved: 'Moved',
-  planHint: 'The horse, goal and emergency details for weeks not yet booked',
+  planHint: 'Replays, and the horse, goal and emergency details for weeks not yet booked',
   shiftTitle: 'It stays on {{name}}’s clock, so it shifts for you',
   shift: 'From {{date}}, it is at {{time}}.',
   availabilityHint:

@@ -13,7 +13,8 @@ export const series: typeof english = {
     provider: 'Cada una se reserva 7 días antes. Toca una para saltarla o proponer otra hora.',
   },
   moved: 'Cambiada',
-  planHint: 'El caballo, el objetivo y los datos de emergencia de las semanas sin reservar',
+  planHint:
+    'Las repeticiones, y el caballo, el objetivo y los datos de emergencia de las semanas sin reservar',
   shiftTitle: 'Sigue el reloj de {{name}}, así que para ti cambia de hora',
   shift: 'Desde el {{date}}: {{time}}.',
   availabilityHint:

@@ -1,20 +1,20 @@
 import type { ReplayOutlook } from '@railside/domain/replays';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Card, Notice, SwitchRow } from '../../components';
+import type { ReactElement } from 'react';
+import { Notice, SwitchRow } from '../../components';
 import { useTranslation } from '../../i18n';
 
-interface Props extends PropsWithChildren {
+interface Props {
   asked: boolean;
   outlook: ReplayOutlook | undefined;
   onChange: (asked: boolean) => void;
 }
 
 /** The rider's switch, with what it will really bring. */
-export function AskForReplay({ asked, outlook, onChange, children }: Props): ReactElement {
+export function AskForReplay({ asked, outlook, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const unallowed = outlook === 'not_allowed' && !asked;
   return (
-    <Card>
+    <>
       <SwitchRow
         label={t('recording.ask.label')}
         hint={t(unallowed ? 'recording.ask.unallowed' : 'recording.ask.hint')}
@@ -28,7 +28,6 @@ export function AskForReplay({ asked, outlook, onChange, children }: Props): Rea
           message={t(`recording.outlook.${outlook}`)}
         />
       )}
-      {children}
-    </Card>
+    </>
   );
 }

@@ -18,9 +18,10 @@ interface Props {
 function RiderChoice({ lessonId, replay: { asked, outlook } }: Props): ReactElement {
   const agreement = useAgreement(lessonId);
   return (
-    <AskForReplay asked={asked} outlook={outlook} onChange={agreement.mutate}>
+    <Card>
+      <AskForReplay asked={asked} outlook={outlook} onChange={agreement.mutate} />
       <ErrorNotice error={agreement.error} />
-    </AskForReplay>
+    </Card>
   );
 }
 

@@ -1,3 +1,4 @@
+export { AskForReplay } from './AskForReplay';
 export { AskForReplayField } from './AskForReplayField';
 export { RecordingChoice } from './RecordingChoice';
 export { ReplaySettings } from './ReplaySettings';

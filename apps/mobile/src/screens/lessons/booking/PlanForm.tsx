@@ -5,6 +5,7 @@ import type { Action } from '../../../api/hooks';
 import { Button, ErrorNotice, Sheet, useFormDraft, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { changedFields } from '../../../lib/forms/formDrafts';
+import { AskForReplayField } from '../../recording';
 import { PlanFields, useHorseSync } from './PlanFields';
 
 interface Props {
@@ -12,10 +13,12 @@ interface Props {
   id: string;
   plan: LessonPlan;
   change: Action<typeof lessonsApi.changePlan> | Action<typeof seriesApi.changePlan>;
+  /** The coach of a standing lesson. A single lesson's replay is asked for on its page. */
+  replaysWith?: string;
   onClose: () => void;
 }
 
-export function PlanForm({ id, plan, change, onClose }: Props): ReactElement {
+export function PlanForm({ id, plan, change, replaysWith, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(lessonPlanSchema, plan);
   const draft = useFormDraft(`plan/${id}`, form);
@@ -33,6 +36,7 @@ export function PlanForm({ id, plan, change, onClose }: Props): ReactElement {
   return (
     <Sheet visible title={t('lessons.page.plan')} onClose={onClose} onDiscard={draft.clear}>
       <PlanFields control={form.control} />
+      {!!replaysWith && <AskForReplayField control={form.control} providerId={replaysWith} />}
       <ErrorNotice error={change.error} onRetry={submit} />
       <Button label={t('common.save')} busy={change.isPending} onPress={submit} />
     </Sheet>

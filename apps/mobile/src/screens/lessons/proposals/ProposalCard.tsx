@@ -1,7 +1,8 @@
 import { hasCode } from '@railside/client/api';
 import { proposalsApi, type Proposal, type ProposalStatus } from '@railside/domain/series';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAction } from '../../../api/hooks';
+import { useReplayOutlook } from '../../../api/replays';
 import {
   Button,
   Card,
@@ -16,16 +17,31 @@ import {
 import { useTranslation } from '../../../i18n';
 import { formatDayTime, formatMinutes, joinDetails } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
+import { AskForReplay } from '../../recording';
 import { CancelTerms } from '../booking/CostCard';
 import { credits, useSide } from '../parts/labels';
 import { otherName } from '../series/labels';
 
 const TONES: Partial<Record<ProposalStatus, Tone>> = { open: 'waiting', accepted: 'good' };
 
+interface OfferProps {
+  providerId: string;
+  asked: boolean;
+  onChange: (asked: boolean) => void;
+}
+
+/** A card has no room to explain a replay that its coach does not allow. */
+function ReplayOffer({ providerId, ...choice }: OfferProps): ReactElement | null {
+  const outlook = useReplayOutlook(providerId).data?.outlook ?? 'not_allowed';
+  if (outlook === 'not_allowed' && !choice.asked) return null;
+  return <AskForReplay {...choice} outlook={outlook} />;
+}
+
 function RiderAnswer({ proposal }: { proposal: Proposal }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, priceCredits } = proposal;
+  const { id, providerId, priceCredits } = proposal;
+  const [replay, setReplay] = useState(false);
   const accept = useAction(proposalsApi.accept, {
     invalidates: ['lessons', 'wallet'],
     onSuccess: () => toast.success(t(priceCredits ? 'booking.book.booked' : 'booking.book.moved')),
@@ -34,6 +50,9 @@ function RiderAnswer({ proposal }: { proposal: Proposal }): ReactElement {
   const error = decline.submittedAt > accept.submittedAt ? decline.error : accept.error;
   return (
     <>
+      {priceCredits !== null && (
+        <ReplayOffer providerId={providerId} asked={replay} onChange={setReplay} />
+      )}
       <CancelTerms {...proposal} />
       <ErrorNotice error={error} />
       {hasCode(error, 'not_enough_credits') && (
@@ -58,7 +77,7 @@ function RiderAnswer({ proposal }: { proposal: Proposal }): ReactElement {
           small
           label={t('series.proposal.accept')}
           busy={accept.isPending}
-          onPress={() => accept.mutate({ params: { id } })}
+          onPress={() => accept.mutate({ params: { id }, body: { replay } })}
         />
       </Row>
     </>

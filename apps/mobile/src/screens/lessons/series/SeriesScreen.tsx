@@ -92,14 +92,15 @@ function Weeks({ series }: { series: Series }): ReactElement | null {
   );
 }
 
-function PlanSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
+function PlanSheet({ series, onClose }: { series: Series; onClose: () => void }): ReactElement {
+  const { id, providerId } = series;
   const params = { id };
   // Emergency details are not kept once they leave the screen.
   const query = useRouteQuery('lessons', seriesApi.plan, { params }, { gcTime: 0 });
   const change = useAction(seriesApi.changePlan, { invalidates: ['lessons'] });
   return (
     <QueryView compact query={query}>
-      {(plan) => <PlanForm {...{ id, plan, change, onClose }} />}
+      {(plan) => <PlanForm {...{ id, plan, change, onClose }} replaysWith={providerId} />}
     </QueryView>
   );
 }
@@ -147,7 +148,7 @@ function SeriesPage({ series }: { series: Series }): ReactElement {
         label={t('series.end.action')}
         onPress={() => show('end')}
       />
-      {showing === 'plan' && <PlanSheet id={series.id} onClose={close} />}
+      {showing === 'plan' && <PlanSheet series={series} onClose={close} />}
       {showing === 'end' && <EndDialog series={series} onClose={close} />}
     </>
   );
