@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { hash } from '@node-rs/argon2';
 import { DAY, HOUR } from '@railside/domain/core';
 import type { Delivery } from '@railside/domain/critiques';
-import { mediaApi, uploadsApi } from '@railside/domain/media';
+import { MIN_CLIP_SECONDS, mediaApi, uploadsApi } from '@railside/domain/media';
 import type { Application } from '@railside/domain/providers';
 import { reviewsApi } from '@railside/domain/reviews';
 import { safetyApi } from '@railside/domain/safety';
@@ -69,7 +69,8 @@ export async function buildWorld(server: TestServer): Promise<World> {
     name: 'Test horse',
     cautions: PRIVATE_TEXT,
   });
-  const filmedRide = () => playableRide(server, owner, { horseId, title: PRIVATE_TEXT });
+  const filmedRide = (path?: string) =>
+    playableRide(server, owner, { path, horseId, title: PRIVATE_TEXT });
   const newRide = () => createRecord(owner, 'ride', { rideDate: '2026-05-04' });
   const clip = new Uint8Array(await readFile(await testClip({ seconds: 1 })));
   const openUpload = async () => {
@@ -78,7 +79,7 @@ export async function buildWorld(server: TestServer): Promise<World> {
   };
 
   // The suspended provider was once sent this ride, and the other provider never was.
-  const ride = await filmedRide();
+  const ride = await filmedRide(await testClip({ seconds: MIN_CLIP_SECONDS }));
   const suspended = await testProvider(server);
   await testCritique({ rider: owner, provider: suspended, rideId: ride.id }, 'in_review');
   await decideOn(await server.user('admin'), suspended, 'suspend');
