@@ -40,7 +40,7 @@ export function useLessonsBetween(from: Date, to: Date): PagedQuery<Lesson> {
 }
 
 /** An upcoming lesson opens at once, from the list's copy, even with no signal. */
-export function useLesson(id: string): UseQueryResult<Lesson> {
+export function useLesson(id: string, { afresh = false } = {}): UseQueryResult<Lesson> {
   return useRouteQuery(
     'lessons',
     lessonsApi.get,
@@ -52,6 +52,7 @@ export function useLesson(id: string): UseQueryResult<Lesson> {
           ?.pages.flatMap((page) => page.items)
           .find((lesson) => lesson.id === id),
       initialDataUpdatedAt: 0,
+      ...(afresh && { refetchOnMount: 'always' }),
     },
   );
 }

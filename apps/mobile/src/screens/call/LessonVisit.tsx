@@ -26,7 +26,12 @@ interface Props {
 function Stages({ lessonId, seat, checkFirst = false, onJoin }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: lesson, error, isFetching, refetch } = useLesson(lessonId);
+  const {
+    data: lesson,
+    error,
+    isFetching,
+    refetch,
+  } = useLesson(lessonId, { afresh: seat === 'coach' });
   const memory = useSeatMemory(lessonId, seat);
   const [wayIn, setWayIn] = useState<WayIn>(checkFirst ? 'check' : 'join');
   // A coach who is coming back has a rider waiting, and has tried their devices already.
