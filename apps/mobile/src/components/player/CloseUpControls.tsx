@@ -5,11 +5,10 @@ import { errorMessage } from '../../i18n/errors';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../controls/Button';
 import { Segments } from '../controls/Segments';
-import { Touchable } from '../controls/Touchable';
-import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { ErrorNotice } from '../feedback/Notice';
 import { Row } from '../layout/Layout';
+import { PictureButton } from './PictureButton';
 import type { RideViewChoice } from './useCloseUp';
 
 interface Props {
@@ -74,13 +73,12 @@ export function ViewSwitch({
 /** The same over the picture, where a page has no room under it. */
 export function ViewPill({ view }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { size } = useTheme();
   const styles = useStyles();
   const { state, close, reason, error } = view;
   if (state === 'pending' || state === 'none') {
     if (state === 'none' && !reason) return null;
     return (
-      <View role="status" style={[styles.pill, styles.note]}>
+      <View role="status" style={styles.note}>
         <Text variant="caption">
           {t(state === 'pending' ? 'player.closeUp.making' : 'player.closeUp.noneShort')}
         </Text>
@@ -88,38 +86,32 @@ export function ViewPill({ view }: Props): ReactElement | null {
     );
   }
   const ready = state === 'ready';
-  const ink = close ? 'inkOnLight' : 'ink';
   const label = t(ready ? 'player.closeUp.close' : 'player.closeUp.make');
   return (
-    <Touchable
+    <PictureButton
       {...(ready && { role: 'switch', 'aria-checked': close })}
+      icon="scan-outline"
+      corner="bottom"
+      text={error ? errorMessage(error) : label}
       aria-label={label}
+      lit={close}
       disabled={view.asking}
-      style={[styles.pill, close && styles.on]}
       onPress={() => (ready ? view.setClose(!close) : view.ask())}
-    >
-      <Icon name="scan-outline" color={ink} size={size.iconSmall} />
-      <Text variant="label" color={ink} maxFontSizeMultiplier={1.2}>
-        {error ? errorMessage(error) : label}
-      </Text>
-    </Touchable>
+    />
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   fill: { flex: 1 },
   status: { minHeight: size.field },
-  pill: {
+  note: {
     position: 'absolute',
     right: space.sm,
     bottom: space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
     paddingHorizontal: space.gap,
+    paddingVertical: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.overlay,
+    pointerEvents: 'none',
   },
-  note: { paddingVertical: space.xs, pointerEvents: 'none' },
-  on: { backgroundColor: colors.ink },
 }));

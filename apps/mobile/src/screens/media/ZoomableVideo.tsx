@@ -2,13 +2,13 @@ import type { Playhead } from '@railside/client/player';
 import type { Size } from '@railside/domain/critiques';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Icon, Text, Touchable } from '../../components';
 import { useEngineState, VideoSurface, type Pictured } from '../../components/player';
+import { PictureButton } from '../../components/player/PictureButton';
 import { useTranslation } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 import { followFingers, nextZoom } from '../../lib/player/zoom';
 import { keptInView, NO_ZOOM, type Point } from '../../lib/zoom';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 
 interface Props {
   player: Pictured<Playhead>;
@@ -20,7 +20,6 @@ interface Props {
 /** A picture that magnifies by a pinch or a button, and then follows a finger. */
 export function ZoomableVideo({ player, video, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { size } = useTheme();
   const styles = useStyles();
   const [box, setBox] = useState<Size>(video);
   const [wanted, setZoom] = useState(NO_ZOOM);
@@ -69,34 +68,20 @@ export function ZoomableVideo({ player, video, children }: Props): ReactElement 
           onResponderGrant={grab}
           onResponderMove={move}
         />
-        <Touchable
+        <PictureButton
+          icon="search"
+          corner="top"
+          text={label}
           aria-label={t('media.player.zoom', { zoom: label })}
-          style={styles.button}
           onPress={() => setZoom(nextZoom(zoom))}
-        >
-          <Icon name="search" color="ink" size={size.iconSmall} />
-          <Text variant="label" maxFontSizeMultiplier={1.2}>
-            {label}
-          </Text>
-        </Touchable>
+        />
         {children}
       </VideoSurface>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(() => ({
   clip: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   gestures: { ...StyleSheet.absoluteFill, userSelect: 'none' },
-  button: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.gap,
-    borderRadius: radius.round,
-    backgroundColor: colors.overlay,
-  },
 }));

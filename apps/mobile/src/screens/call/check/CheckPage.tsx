@@ -18,7 +18,7 @@ export function CheckPage({ title, picture, footer, children }: Props): ReactEle
   // On a wide screen a picture of the page's width would push the checks out of sight.
   const sideways = width > height;
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={footer} width="wide">
       <Column style={sideways && styles.beside}>
         <Column grow={sideways}>{picture}</Column>
         <Column grow={sideways}>{children}</Column>

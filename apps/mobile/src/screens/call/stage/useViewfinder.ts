@@ -1,5 +1,6 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { toast } from '../../../components';
+import { useEngineState } from '../../../components/player';
 import { startFollower, type RunningFollower } from '../../../device/call/follow/follower';
 import { useShortcuts } from '../../../device/ui/shortcuts';
 import { i18n } from '../../../i18n';
@@ -16,7 +17,7 @@ export function useFinderState<Value>(
   { state }: Viewfinder,
   select: (state: ViewfinderState) => Value,
 ): Value {
-  return useSyncExternalStore(state.subscribe, () => select(state.get()));
+  return useEngineState(state, select);
 }
 
 /** Looks for the horse in `stream`, and moves the view, for as long as Follow is on. */
