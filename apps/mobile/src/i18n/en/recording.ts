@@ -25,10 +25,8 @@ export const recording = {
     asked: '{{name}} has asked for a replay.',
     notAllowed: '{{name}} has asked for a replay, and you don’t allow replays.',
     cannot: 'This device can’t record. Join from an up-to-date browser on a computer.',
-    sending_one:
-      'Sending the last {{count}} second of the replay. If you close this tab, it goes when you next open Railside here.',
-    sending_other:
-      'Sending the last {{count}} seconds of the replay. If you close this tab, they go when you next open Railside here.',
+    sending:
+      'Still sending {{length}} of the replay. If you close this tab, it waits until you next open Railside here.',
   },
   room: {
     recording: 'Recording',

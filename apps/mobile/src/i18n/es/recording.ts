@@ -29,10 +29,8 @@ export const recording: typeof english = {
     notAllowed: '{{name}} pidió una repetición, y tú no las permites.',
     cannot:
       'Este dispositivo no puede grabar. Entra desde un navegador actualizado en una computadora.',
-    sending_one:
-      'Enviando el último segundo ({{count}}) de la repetición. Si cierras esta pestaña, se enviará cuando vuelvas a abrir Railside aquí.',
-    sending_other:
-      'Enviando los últimos {{count}} segundos de la repetición. Si cierras esta pestaña, se enviarán cuando vuelvas a abrir Railside aquí.',
+    sending:
+      'Falta enviar {{length}} de la repetición. Si cierras esta pestaña, esperará hasta que vuelvas a abrir Railside aquí.',
   },
   room: {
     recording: 'Grabando',

@@ -34,6 +34,7 @@ function browser() {
     got: [] as string[],
     tries: 0,
     stopsSent: true,
+    takesMs: 0,
     refuse: (_: KeptPiece): unknown => null,
   };
   const exclusive = pLimit(1);
@@ -45,6 +46,7 @@ function browser() {
         limits.push(timeoutMs);
         server.tries += 1;
         if (server.refuse(one)) throw server.refuse(one);
+        if (server.takesMs) await new Promise((resolve) => setTimeout(resolve, server.takesMs));
         server.got.push(one.last ? `${one.id} last` : one.id);
       },
     });
@@ -109,6 +111,32 @@ test('in a call a slow uplink is left alone, by every tab, until the call ends',
   release();
   await vi.advanceTimersByTimeAsync(500);
   expect([server.got, limits.at(-1)]).toEqual([['a'], 120_000]);
+});
+
+test('a backlog leaves the uplink to the call for at least half of the time', async () => {
+  const { kept, server, tab } = browser();
+  server.takesMs = 2000;
+  for (let id = 0; id < 30; id += 1) kept.set(`${id}`, piece(`${id}`));
+  const release = tab().yieldTo(() => 'live');
+  await vi.advanceTimersByTimeAsync(40_000);
+  expect(server.got).toHaveLength(10);
+  release();
+  await vi.advanceTimersByTimeAsync(41_000);
+  expect(server.got).toHaveLength(30);
+});
+
+test("a tab that is sending the last lesson's pieces gives way to another tab's call", async () => {
+  const { kept, server, tab } = browser();
+  server.takesMs = 2000;
+  for (const id of 'abcde') kept.set(id, piece(id));
+  void tab().flush();
+  await vi.advanceTimersByTimeAsync(1000);
+  const release = tab().yieldTo(() => 'connecting');
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(server.got).toEqual(['a']);
+  release();
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(server.got).toEqual([...'abcde']);
 });
 
 test('a stop made with no signal outlasts a reload, and is sent with its time', async () => {

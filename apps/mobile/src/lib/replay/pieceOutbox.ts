@@ -14,6 +14,8 @@ const WITHIN_MS = 2 * MINUTE;
 const HOLD_MS = { first: 10 * SECOND, longest: 2 * MINUTE };
 const FULL_STORAGE_HOLD_MS = 10 * MINUTE;
 const LOOK_EVERY_MS = SECOND / 2;
+/** A tab with much to send lets go this often, in case another has entered a call. */
+const TURN_MS = SECOND;
 
 interface Ports {
   store: PieceStore;
@@ -58,17 +60,23 @@ export class PieceOutbox {
   /** Sends what it can, the oldest first. What fails is left for the next flush. */
   flush(): Promise<void> {
     this.again = true;
-    return (this.running ??= this.ports
-      .exclusive(async () => {
-        while (this.again || this.call) {
-          const due = this.again || this.state.get().unsent.length > 0;
-          this.again = false;
-          if (due) await this.sendAll();
-          if (this.call) await pause(this.ports.timers, LOOK_EVERY_MS);
-        }
-      })
+    return (this.running ??= this.takeTurns()
       .catch(() => undefined)
       .finally(() => (this.running = null)));
+  }
+
+  private async takeTurns(): Promise<void> {
+    while (this.again) await this.ports.exclusive(() => this.takeTurn());
+  }
+
+  /** In a call the turn lasts as long as the call, which keeps every other tab from sending. */
+  private async takeTurn(): Promise<void> {
+    do {
+      const due = this.again || this.state.get().unsent.length > 0;
+      this.again = false;
+      if (due) await this.sendSome();
+      if (this.call) await pause(this.ports.timers, LOOK_EVERY_MS);
+    } while (this.call);
   }
 
   /** How long a piece may take now, or null if none may go. */
@@ -79,12 +87,14 @@ export class PieceOutbox {
     return this.ports.timers.now() < this.call.heldUntil ? null : IN_CALL_WITHIN_MS;
   }
 
-  private async sendAll(): Promise<void> {
+  private async sendSome(): Promise<void> {
     const { store, timers, sendStops } = this.ports;
     let unsent = await store.list();
     this.show(unsent);
+    const until = timers.now() + TURN_MS;
     for (const piece of unsent) {
       if (timers.now() < (this.full.get(piece.lessonId) ?? 0)) continue;
+      if (timers.now() >= until) return void (this.again = true);
       // A stop goes first, so that the server never holds what was recorded after it.
       if (!(await sendStops())) return;
       const timeoutMs = this.allowance();
@@ -106,8 +116,11 @@ export class PieceOutbox {
     const { call } = this;
     try {
       const bytes = await store.read(kept);
+      const began = timers.now();
       if (bytes) await this.ports.send(sent, bytes, timeoutMs);
-      if (call) call.holdMs = HOLD_MS.first;
+      // Back to back, pieces that have waited would keep the uplink's queue full, and the voice in it.
+      const heldUntil = timers.now() + (timers.now() - began);
+      if (call) Object.assign(call, { heldUntil, holdMs: HOLD_MS.first });
     } catch (error) {
       if (hasCode(error, 'storage_full')) {
         this.full.set(kept.lessonId, timers.now() + FULL_STORAGE_HOLD_MS);

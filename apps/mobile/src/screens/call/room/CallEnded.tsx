@@ -15,6 +15,7 @@ import { useTranslation } from '../../../i18n';
 import { formatTime } from '../../../i18n/format';
 import { isNearTheEnd, type Ending } from '../../../lib/call/view';
 import { makeStyles } from '../../../theme';
+import { UnsentReplay } from '../../recording';
 import { SeatChoice } from '../SeatChoice';
 
 interface Props {
@@ -92,6 +93,7 @@ export function CallEnded(props: Props): ReactElement {
           </Text>
         )}
       </Column>
+      {seat === 'coach' && <UnsentReplay lessonId={lesson.id} />}
       {way === 'choose' && (
         <SeatChoice lessonId={lesson.id} seat={seat} onTakeOver={() => onRejoin(true)} />
       )}
