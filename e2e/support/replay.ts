@@ -11,6 +11,7 @@ import { download } from '../../apps/server/src/testing/media.ts';
 import type { Booked } from '../../apps/server/src/testing/rooms.ts';
 import { roomPath } from './call.ts';
 import { installCallProbe } from './callProbe.ts';
+import { button } from './controls.ts';
 import type { Open, ServerProcess } from './fixtures.ts';
 import type { Arena } from './network/arena.ts';
 
@@ -20,8 +21,12 @@ const TONES = { rider: 300, coach: 2000 };
 interface Stage {
   /** The rider's camera. Changing its size changes the picture's. */
   canvas: HTMLCanvasElement;
+  /** The number on the largest picture. */
+  seen(): number;
   /** Makes the coach say something, and answers the number on the rider's picture at that moment. */
   callOut(): number;
+  /** Waits for a video to play, and answers the number on the frame that it started from. */
+  firstPlayed(): Promise<number>;
 }
 
 declare global {
@@ -70,23 +75,41 @@ function installStage(given: { isCoach: boolean; hertz: number; bits: number; fp
     return stream;
   };
 
+  const numberOn = (video: HTMLVideoElement | undefined): number => {
+    if (!video) throw new Error('No picture is showing.');
+    pen.drawImage(video, 0, 0, canvas.width, canvas.height);
+    let number = 0;
+    for (let bit = 0; bit < bits; bit += 1) {
+      const x = ((bit + 0.5) * canvas.width) / bits;
+      const [red = 0] = pen.getImageData(x, canvas.height / 20, 1, 1).data;
+      if (red > 127) number += 2 ** bit;
+    }
+    return number;
+  };
+  const next = (target: EventTarget, type: string): Promise<Event> =>
+    new Promise((resolve) => target.addEventListener(type, resolve, { capture: true, once: true }));
+
   globalThis.stage = {
     canvas,
+    seen: () =>
+      numberOn(
+        [...document.querySelectorAll('video')].sort((a, b) => b.clientWidth - a.clientWidth)[0],
+      ),
     callOut() {
-      const [largest] = [...document.querySelectorAll('video')].sort(
-        (a, b) => b.clientWidth - a.clientWidth,
-      );
-      if (!largest) throw new Error('No picture is showing.');
-      pen.drawImage(largest, 0, 0, canvas.width, canvas.height);
+      const number = stage.seen();
       loudness.gain.value = 0.5;
       loudness.gain.setValueAtTime(0, sound.currentTime + 0.2);
-      let number = 0;
-      for (let bit = 0; bit < bits; bit += 1) {
-        const x = ((bit + 0.5) * canvas.width) / bits;
-        const [red = 0] = pen.getImageData(x, canvas.height / 20, 1, 1).data;
-        if (red > 127) number += 2 ** bit;
-      }
       return number;
+    },
+    async firstPlayed() {
+      const video = (await next(document, 'playing')).target as HTMLVideoElement;
+      while (video.played.length === 0) await next(video, 'timeupdate');
+      if (video.muted) throw new Error('The video plays without its sound.');
+      // A busy page hears of a frame too late to read it, so the player is taken back to it.
+      video.pause();
+      video.currentTime = video.played.start(0);
+      await next(video, 'seeked');
+      return numberOn(video);
     },
   };
 }
@@ -133,6 +156,14 @@ export function callOut(coach: Page): Promise<number[]> {
     }
     await new Promise((resolve) => setTimeout(resolve, 300));
     return seen;
+  });
+}
+
+/** The coach presses Good, and gets the number of the frame that they saw as they did. */
+export function mark(coach: Page): Promise<number> {
+  return button(coach, 'Mark this moment: Good').evaluate((good: HTMLElement) => {
+    good.click();
+    return stage.seen();
   });
 }
 

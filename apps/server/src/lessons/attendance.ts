@@ -20,7 +20,9 @@ import {
 import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
+import { emit } from '../platform/events.ts';
 import { readLog, saveLog } from './attendance-log.ts';
+import { attendanceChanged } from './events.ts';
 import { tellEntered } from './notices.ts';
 import { changeLesson, lockLesson, readLesson, sideOf, type Person } from './reading.ts';
 import { writeRide } from './ride.ts';
@@ -110,6 +112,7 @@ export function recordEvents(
       const before = lesson;
       lesson = await changeLesson(tx, before, summary);
       if (lesson.rideId) await writeRide(tx, lesson, before);
+      await emit(tx, attendanceChanged, lesson);
       if (lesson.reason !== null) return { lesson: await followTeaching(tx, lesson), evidence };
     }
     return { lesson: await settleIfDecided(tx, lesson, evidence), evidence };

@@ -12,5 +12,8 @@ export interface LessonChange {
 
 export const lessonChanged = defineEvent<LessonChange>('lessons.changed');
 
+/** What a lesson's row says of its attendance has changed, such as who has ended it. */
+export const attendanceChanged = defineEvent<LessonRow>('lessons.attendance-changed');
+
 /** Carries the provider's id. Their row stays locked until the change commits. */
 export const availabilityChanged = defineEvent<string>('lessons.availability-changed');

@@ -51,9 +51,10 @@ export async function briefOf(ctx: Context, person: Person, id: string): Promise
   };
 }
 
+/** A rider gets the notes once the lesson has settled, or a wrap-up or a replay has made its ride. */
 export async function notesOf(ctx: Context, person: Person, id: string): Promise<LessonNote[]> {
-  const { notes, riderId, reason, wrapUp } = await readLesson(ctx, person, id);
-  return person.id === riderId && reason === null && wrapUp === null ? [] : notes;
+  const { notes, riderId, reason, rideId } = await readLesson(ctx, person, id);
+  return person.id === riderId && reason === null && rideId === null ? [] : notes;
 }
 
 /** Replaces the note with this id, or removes it if there is no `note`. */

@@ -20,6 +20,7 @@ import { media } from '../media/tables.ts';
 import { findRecord } from '../records/index.ts';
 import { frameNumber, testClip } from '../testing/clips.ts';
 import { attend } from '../testing/lessons.ts';
+import { decideOn } from '../testing/market.ts';
 import { download, uploadVideo } from '../testing/media.ts';
 import { createRecord } from '../testing/records.ts';
 import {
@@ -191,6 +192,36 @@ test('a short lesson gets a ride for its replay, and one without talk keeps noth
   expect([await filesOf(silent), await rideIdOf(silent)]).toEqual([0, '']);
 });
 
+test('a lesson that is ended early has its replay at once, and a longer one if they call again', async () => {
+  const booked = await agreedLesson(server, 8);
+  const { rider, lesson } = booked;
+  const talk = (from: number, to: number) =>
+    attend(server, lesson, { seats: ['camera', 'coach'], from, to, voice: true, exit: 'end' });
+  const notes = async () => (await rider.call(lessonsApi.notes, of(booked))).items;
+  await sendPieces(booked, 0, brief);
+  await booked.provider.call(lessonsApi.saveNote, {
+    params: { id: lesson.id, noteId: randomUUID() },
+    body: { atSec: 0, kind: 'good', text: '' },
+  });
+  await server.advance(0);
+  expect(await notes()).toEqual([]);
+  await talk(0, 3);
+  await server.advance(14 * SECOND);
+  expect([await stateFor(booked), await rideIdOf(booked)]).toEqual(['preparing', '']);
+  await server.advance(SECOND);
+  const { video: first } = await replayReady(server, booked);
+  expect(await rider.call(lessonsApi.get, of(booked))).toMatchObject({ reason: null });
+  expect(await notes()).toHaveLength(1);
+
+  await sendPieces(booked, 300, brief);
+  await talk(4, 8);
+  await server.advance(30 * MINUTE);
+  const { video } = await replayReady(server, booked, first.videoKey);
+  expect(video).toMatchObject({ rideId: await rideIdOf(booked), durationSec: 1.024 });
+  const ride = await rider.call(recordsApi.ride, { params: { id: first.rideId } });
+  expect(ride).toMatchObject({ videoKey: video.videoKey, minutes: 7 });
+});
+
 test('the rider can delete the replay and keep the ride, and late pieces do not bring it back', async () => {
   const booked = await readyReplay(server);
   const { rideId } = booked.replay.video;
@@ -230,6 +261,7 @@ test('the coach can watch for 14 days, and strangers never', async () => {
 
 test.each<[string, (booked: Booked) => Promise<unknown>]>([
   ['block', ({ rider, provider }) => rider.call(safetyApi.block, { params: { id: provider.id } })],
+  ['suspension', async ({ provider }) => decideOn(await server.user('admin'), provider, 'suspend')],
   ['refund', ({ lesson }) => refundLesson(server.ctx, lesson.id)],
 ])("a %s ends the coach's access, and the rider keeps the replay", async (_, happen) => {
   const booked = await readyReplay(server);

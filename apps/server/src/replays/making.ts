@@ -30,19 +30,27 @@ import { replayPieces, replays, type ReplayRow } from './tables.ts';
 
 /** How often to look at a no-show whose people are talking after all. */
 const LOOK_AGAIN_MS = 30 * SECOND;
+/** Someone who hangs up early may only be calling again. If that takes longer, the video is remade. */
+const CALL_AGAIN_MS = 15 * SECOND;
 
-/** A no-show settles after 10 minutes, but its room stays open. */
+/** This is not settling: a no-show settles with its room open, and a short lesson long after its End. */
 export function isOver(lesson: LessonRow, now: Date): boolean {
-  if (lesson.reason === null) return false;
-  return isCalledOff(lesson) || lesson.endedBy.length > 0 || now >= lesson.endAt;
+  if (lesson.endedBy.length > 0) return true;
+  return lesson.reason !== null && (isCalledOff(lesson) || now >= lesson.endAt);
 }
 
-export function scheduleMaking(
+function scheduleMaking(
   tx: Context,
   { lessonId, ownerId, quietAt }: ReplayRow,
   dueAt = quietAt,
 ): Promise<void> {
   return schedule(tx, makeReplay, { lessonId }, { dueAt, accountId: ownerId });
+}
+
+/** Call it when a lesson may have become over, or turned out to have had talk in it. */
+export async function reconsider(tx: Context, lesson: LessonRow): Promise<void> {
+  const replay = await findReplay(tx, lesson.id);
+  if (replay && replay.madeRevision !== replay.revision) await scheduleMaking(tx, replay);
 }
 
 /** Call it under the lesson's lock, after adding or deleting a piece. */
@@ -59,13 +67,15 @@ interface Plan {
   pieces: Piece[];
 }
 
-/** What to join, if it is time to. A lesson that has not settled schedules this again when it does. */
+/** What to join, if it is time to. */
 async function planOf(tx: Context, lessonId: string): Promise<Plan | undefined> {
   const lesson = await lockLesson(tx, lessonId);
   const replay = await findReplay(tx, lessonId);
-  if (!replay || replay.madeRevision === replay.revision || lesson.reason === null) return;
+  if (!replay || replay.madeRevision === replay.revision) return;
   const now = tx.clock.now();
-  if (now < replay.quietAt) return void (await scheduleMaking(tx, replay));
+  if (lesson.reason === null && !isOver(lesson, now)) return;
+  const dueAt = later(replay.quietAt, lesson.reason === null ? CALL_AGAIN_MS : 0);
+  if (now < dueAt) return void (await scheduleMaking(tx, replay, dueAt));
   if (!isOver(lesson, now)) {
     return void (await scheduleMaking(tx, replay, later(now, LOOK_AGAIN_MS)));
   }

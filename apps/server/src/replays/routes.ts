@@ -1,6 +1,6 @@
 import { replaysApi } from '@railside/domain/replays';
 import { erasureDue } from '../accounts/events.ts';
-import { lessonChanged } from '../lessons/events.ts';
+import { attendanceChanged, lessonChanged } from '../lessons/events.ts';
 import { mediaAccessAsked, videoPlayable } from '../media/events.ts';
 import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
@@ -10,10 +10,9 @@ import { recordsEdited } from '../records/events.ts';
 import { seatTaken } from '../rooms/events.ts';
 import { agree, followSeat, setSettings, settingsOf, stop } from './consent.ts';
 import { addPiece } from './intake.ts';
-import { makeReplay, scheduleMaking } from './making.ts';
+import { makeReplay, reconsider } from './making.ts';
 import { isCoachsToWatch, outlookWith, replayOf, tellIfReplay } from './reading.ts';
 import { eraseFromReplays, removeReplay, removeWithRides } from './removal.ts';
-import { findReplay } from './rows.ts';
 
 export const lessonReplays: Subject = {
   routes: [
@@ -44,9 +43,9 @@ export const lessonReplays: Subject = {
   jobs: [makeReplay],
   listeners: [
     on(lessonChanged, async (tx, { lesson, what }) => {
-      const replay = what === 'settled' && (await findReplay(tx, lesson.id));
-      if (replay) await scheduleMaking(tx, replay);
+      if (what === 'settled') await reconsider(tx, lesson);
     }),
+    on(attendanceChanged, reconsider),
     on(seatTaken, followSeat),
     on(videoPlayable, tellIfReplay),
     on(mediaAccessAsked, isCoachsToWatch),

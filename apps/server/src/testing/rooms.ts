@@ -27,10 +27,14 @@ export async function bookedPair(
   return { rider, provider, lesson: await testLesson(server, rider, provider, plan) };
 }
 
-/** The same lesson, with the rider signed in afresh as on a second phone. */
-export async function onSecondPhone({ ctx }: { ctx: Context }, booked: Booked): Promise<Booked> {
-  const user = only(await ctx.db.select().from(users).where(eq(users.id, booked.rider.id)));
-  return { ...booked, rider: { ...booked.rider, session: await openSession(ctx, user) } };
+/** The same lesson, with one of them signed in afresh as on a second phone. */
+export async function onSecondPhone(
+  { ctx }: { ctx: Context },
+  booked: Booked,
+  who: 'rider' | 'provider' = 'rider',
+): Promise<Booked> {
+  const user = only(await ctx.db.select().from(users).where(eq(users.id, booked[who].id)));
+  return { ...booked, [who]: { ...booked[who], session: await openSession(ctx, user) } };
 }
 
 /** Opens a socket and asks for a seat. The answer is left in its inbox. */

@@ -213,7 +213,8 @@ export const lessonsApi = {
   notes: route({
     method: 'GET',
     path: '/lessons/:id/notes',
-    summary: "The provider's notes, which the rider sees once the lesson has settled",
+    summary:
+      "The provider's notes, which the rider sees once the lesson has settled or has its ride",
     access: 'user',
     params: idParams,
     response: pageOf(lessonNoteSchema),
