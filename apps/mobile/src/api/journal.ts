@@ -4,6 +4,7 @@ import { useJournal } from '../context/journal';
 import type { Journal } from '../lib/journal/journal';
 import { openPlans } from '../lib/journal/plans';
 import type {
+  AttachmentEntry,
   BookmarkEntry,
   CareEntry,
   ChecklistEntry,
@@ -53,6 +54,11 @@ export function useChecklist(horseId?: string): readonly ChecklistEntry[] {
 
 export function useBookmarks(rideId: string): readonly BookmarkEntry[] {
   return useList('bookmark', rideId);
+}
+
+/** Newest first. `parentId` is a care entry's or a ride's, or a horse's for those of neither. */
+export function useAttachments(parentId?: string): readonly AttachmentEntry[] {
+  return useList('attachment', parentId);
 }
 
 /** How many rides belong to horses that have been deleted. */

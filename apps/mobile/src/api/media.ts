@@ -5,6 +5,7 @@ import { cachedImage } from '../device/media/imageCache';
 import { localFiles } from '../device/storage/localFiles';
 import { probeVideo } from '../device/media/videoProbe';
 import type { ProbedVideo } from '../device/media/videoProbe.types';
+import { seenFolder, unsentFolder } from '../lib/uploads/attachedFiles';
 import type { LocalVideo } from '../lib/uploads/types';
 import { request, serverUrl } from './client';
 
@@ -61,9 +62,14 @@ export function useLocalVideo(video: LocalVideo | undefined): UseQueryResult<Pla
   });
 }
 
+async function eraseFolder(folder: string): Promise<void> {
+  for (const name of await localFiles.list(folder)) await localFiles.remove(name);
+}
+
+export const eraseSeenFiles = (userId: string): Promise<void> => eraseFolder(seenFolder(userId));
+
 /** Deletes what a deleted account had not yet sent. */
 export async function eraseUnsentMedia(userId: string): Promise<void> {
-  for (const folder of [videoFolder(userId), photoFolder(userId)]) {
-    for (const name of await localFiles.list(folder)) await localFiles.remove(name);
-  }
+  for (const folderOf of [videoFolder, photoFolder, unsentFolder])
+    await eraseFolder(folderOf(userId));
 }

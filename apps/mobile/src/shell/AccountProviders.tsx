@@ -4,6 +4,7 @@ import { CareReminders } from '../components/records/CareReminders';
 import { CritiqueDraftsProvider } from '../services/critiques/CritiqueDrafts';
 import { LessonsProvider } from '../services/lessons/LessonsProvider';
 import { PrivateNotesProvider } from '../services/students/PrivateNotesProvider';
+import { AttachmentUpkeep } from '../services/uploads/attachments';
 import { UploadUpkeep } from '../services/uploads/hooks';
 import { useAccountUpkeep } from '../services/account/useAccountUpkeep';
 import { useLiveUpdates } from '../services/account/useLiveUpdates';
@@ -22,6 +23,7 @@ export function RiderProviders({ children }: PropsWithChildren): ReactElement {
     <>
       <CareReminders />
       <UploadUpkeep />
+      <AttachmentUpkeep />
       {children}
     </>
   );

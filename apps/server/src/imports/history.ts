@@ -5,7 +5,7 @@ import { and, desc, eq, inArray, not, sql } from 'drizzle-orm';
 import type { Account } from '../accounts/events.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
-import { deleteRecords, editRecords } from '../records/index.ts';
+import { deleteRecords, editRecords, withAttachments } from '../records/index.ts';
 import { isAnyOf, lockJournal } from '../records/store.ts';
 import { records } from '../records/tables.ts';
 import { imports } from './tables.ts';
@@ -108,7 +108,8 @@ export function undoImport(ctx: Context, ownerId: string, id: string): Promise<U
       ownerId,
       entry.replaced.map((ride) => ride.id),
     );
-    const leaving = untouched(added);
+    const documented = await withAttachments(tx, ownerId, entry.addedIds);
+    const leaving = untouched(added).filter((recordId) => !documented.has(recordId));
     const returning = entry.replaced.filter((ride) => updated.get(ride.id) === ride.version);
     await deleteRecords(tx, ownerId, leaving);
     await editRecords(

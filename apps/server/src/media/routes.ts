@@ -7,6 +7,8 @@ import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
 import { throttle } from '../platform/http/throttle.ts';
 import { recordsEdited } from '../records/events.ts';
+import { deletedIds } from '../records/index.ts';
+import { deleteAttachedFiles, storeAttachedFile } from './attachments.ts';
 import { storeDocument } from './documents.ts';
 import { dropGrantsTo } from './grants.ts';
 import { deleteBlob, deleteMediaWhere, deleteReplacedPhotos } from './library.ts';
@@ -29,8 +31,9 @@ export const mediaLibrary: Subject = {
     ),
     serve(mediaApi.file, async (ctx, { params, query, request, reply }) => {
       const file = await fileBehindLink(ctx, params.key, query.token);
-      // An original may say where it was filmed, so a browser must not show it again after sign-out.
-      if (file.kind === 'original') void reply.header('cache-control', 'no-store');
+      // These may say where someone lives, so a browser must not show them again after sign-out.
+      if (file.kind === 'original' || file.kind === 'document')
+        void reply.header('cache-control', 'no-store');
       return sendFile(ctx, file, request, reply);
     }),
     serve(mediaApi.storage, (ctx, { user }) => storageUse(ctx, user.id)),
@@ -41,12 +44,16 @@ export const mediaLibrary: Subject = {
     }),
     serve(mediaApi.addDocument, async (ctx, { user, query, file }) => {
       await throttle(ctx, `photos:${user.id}`, PHOTO_ALLOWANCE);
-      return storeDocument(ctx, { ...query, ownerId: user.id, bytes: ctx.blobs.disk.guard(file) });
+      const store = user.role === 'rider' ? storeAttachedFile : storeDocument;
+      return store(ctx, { ...query, ownerId: user.id, bytes: ctx.blobs.disk.guard(file) });
     }),
   ],
   jobs: [deleteBlob],
   listeners: [
     on(recordsEdited, (tx, { ownerId, edits }) => deleteReplacedPhotos(tx, ownerId, edits)),
+    on(recordsEdited, (tx, { ownerId, edits }) =>
+      deleteAttachedFiles(tx, ownerId, deletedIds(edits, 'attachment')),
+    ),
     on(erasureDue, async (tx, { id }) => {
       await dropGrantsTo(tx, id);
       await deleteMediaWhere(tx, eq(media.ownerId, id));

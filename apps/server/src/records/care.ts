@@ -6,6 +6,7 @@ import {
 } from '@railside/domain/records';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
+import { withAttachments } from './children.ts';
 import { isAnyOf, saveRecords } from './store.ts';
 import { records } from './tables.ts';
 
@@ -33,7 +34,9 @@ export async function dropRepeatedVisits(
     stored.filter(({ id }) => !arrivedIds.has(id)).map(({ fields }) => fields as CareFields),
     ({ careDate }) => careDate,
   );
-  const repeated = arrived.filter(({ fields }) => {
+  const documented = await withAttachments(tx, ownerId, [...arrivedIds]);
+  const repeated = arrived.filter(({ recordId, fields }) => {
+    if (documented.has(recordId)) return false;
     const visit = fields as CareFields;
     return older.get(visit.careDate)?.some((other) => repeatsVisit(visit, other));
   });

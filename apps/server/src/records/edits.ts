@@ -1,7 +1,8 @@
+import type { RecordKind } from '@railside/domain/records';
 import type { RecordEdit } from './events.ts';
 
-/** The ids of the rides or horses that these edits deleted. */
-export function deletedIds(edits: readonly RecordEdit[], kind: 'ride' | 'horse'): string[] {
+/** The ids of the records of one kind that these edits deleted. */
+export function deletedIds(edits: readonly RecordEdit[], kind: RecordKind): string[] {
   return edits.filter((edit) => edit.kind === kind && !edit.after).map((edit) => edit.recordId);
 }
 

@@ -1,3 +1,4 @@
+export { withAttachments } from './children.ts';
 export { deletedIds, ridesWithNewHorse } from './edits.ts';
 export { moveHomework } from './homework.ts';
 export { moveRide } from './move-ride.ts';

@@ -1,31 +1,23 @@
 import {
   applyChanges,
-  outlivesHorse,
   parentOf,
-  tombstone,
   type Change,
   type JournalFacts,
   type Push,
   type PushAnswer,
   type StampedRecord,
 } from '@railside/domain/records';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { emit } from '../platform/events.ts';
 import { dropRepeatedVisits } from './care.ts';
+import { deleteChildren, settleLateAttachments } from './children.ts';
 import { recordsEdited, rideUseAsked } from './events.ts';
 import { currentMark } from './marks.ts';
-import {
-  announceRecords,
-  isAnyOf,
-  loadRecords,
-  lockJournal,
-  saveRecords,
-  syncedColumns,
-} from './store.ts';
-import { appliedChanges, records } from './tables.ts';
+import { announceRecords, isAnyOf, loadRecords, lockJournal, saveRecords } from './store.ts';
+import { appliedChanges } from './tables.ts';
 
 const uuid = z.uuid();
 
@@ -48,26 +40,6 @@ async function factsAbout(tx: Context, ownerId: string, changes: Change[]): Prom
     if (asked && (await isInUse(tx, recordId))) inUse.add(recordId);
   }
   return { ...known, applied: new Set(applied.map(({ id }) => id)), inUse };
-}
-
-/** A horse takes its care, plans and checklist with it, and a ride its bookmarks. Rides and open homework stay. */
-async function deleteChildren(tx: Context, ownerId: string, gone: StampedRecord[]): Promise<void> {
-  const parentIds = gone.map((record) => record.recordId);
-  const children = await tx.db
-    .select(syncedColumns)
-    .from(records)
-    .where(
-      and(
-        isAnyOf(records.parentId, parentIds),
-        inArray(records.kind, ['care', 'checklist', 'bookmark', 'plan']),
-        eq(records.ownerId, ownerId),
-      ),
-    );
-  await saveRecords(
-    tx,
-    ownerId,
-    children.filter(({ fields }) => !outlivesHorse(fields)).map(tombstone),
-  );
 }
 
 /** Lets other subjects follow what changed in records that already existed. */
@@ -100,7 +72,8 @@ export function pushChanges(ctx: Context, ownerId: string, push: Push): Promise<
       .insert(appliedChanges)
       .select(sql`select ${ownerId}::uuid, unnest(${sql.param([...newlyApplied])}::uuid[])`);
     const gone = [...written.values()].filter((record) => record.deleted);
-    if (gone.length > 0) await deleteChildren(tx, ownerId, gone);
+    await deleteChildren(tx, ownerId, gone);
+    await settleLateAttachments(tx, ownerId, [...written.values()]);
     await announceEdits(tx, ownerId, [...written.values()], facts.records);
     if (written.size > 0) await announceRecords(tx, ownerId);
 

@@ -5,7 +5,7 @@ import { GIB, Refusal } from '../core/index.ts';
 export const STORAGE_GB = { basic: 20, withCredits: 500 };
 
 export const storageUseSchema = z.object({
-  /** Videos, playback copies, photos and narrations, with open uploads at their full size. */
+  /** Videos, playback copies, photos, documents and narrations, with open uploads at their full size. */
   usedBytes: z.int(),
   limitBytes: z.int(),
   /** What the limit is, or becomes, once the account has had credits. */

@@ -145,7 +145,8 @@ export const recordsApi = {
   push: route({
     method: 'POST',
     path: '/records/changes',
-    summary: 'Apply changes to horses, rides, plans, care, checklist items and bookmarks',
+    summary:
+      'Apply changes to horses, rides, plans, care, checklist items, bookmarks and attachments',
     access: 'rider',
     body: pushSchema,
     response: pushAnswerSchema,

@@ -8,12 +8,21 @@ import {
 } from '../core/index.ts';
 import { CRITIQUE_STATUSES } from '../critiques/status.ts';
 import { clipOriginSchema } from '../media/clips.ts';
+import { DOCUMENT_FORMATS } from '../media/documents.ts';
 import { EXERCISES } from './exercises.ts';
 import { resultSchema } from './results.ts';
 import { timingSchema } from './stopwatch.ts';
 import { LABEL_LENGTH, storable } from './text.ts';
 
-export const RECORD_KINDS = ['horse', 'ride', 'care', 'checklist', 'bookmark', 'plan'] as const;
+export const RECORD_KINDS = [
+  'horse',
+  'ride',
+  'care',
+  'checklist',
+  'bookmark',
+  'plan',
+  'attachment',
+] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export const HORSE_SEXES = ['mare', 'gelding', 'stallion'] as const;
@@ -177,6 +186,16 @@ export const bookmarkFieldsSchema = z.strictObject({
   note: text(RECORD_LIMITS.itemText).nullish(),
 });
 
+/** A photo or PDF of a care entry or a ride, or failing those of a horse. Its id is its file's key. */
+export const attachmentFieldsSchema = z.strictObject({
+  ...everyRecord,
+  format: z.enum(DOCUMENT_FORMATS),
+  name: text(RECORD_LIMITS.label).trim().nullish(),
+  careId: idSchema.nullish(),
+  rideId: idSchema.nullish(),
+  horseId: idSchema.nullish(),
+});
+
 /** The fields that a phone may write, by kind. */
 export const RIDER_FIELD_SCHEMAS = {
   horse: horseFieldsSchema,
@@ -185,6 +204,7 @@ export const RIDER_FIELD_SCHEMAS = {
   checklist: checklistFieldsSchema,
   bookmark: bookmarkFieldsSchema,
   plan: planFieldsSchema,
+  attachment: attachmentFieldsSchema,
 } satisfies Record<RecordKind, z.ZodObject>;
 
 /** The lesson or critique that a record belongs with. */
@@ -242,6 +262,7 @@ export type ChecklistFields = RiderFields<'checklist'> &
   z.infer<typeof checklistServerFieldsSchema>;
 export type BookmarkFields = RiderFields<'bookmark'>;
 export type PlanFields = RiderFields<'plan'>;
+export type AttachmentFields = RiderFields<'attachment'>;
 
 /** Everything that a stored record of each kind holds: the rider's fields and the server's. */
 export interface FieldsByKind {
@@ -251,12 +272,13 @@ export interface FieldsByKind {
   checklist: ChecklistFields;
   bookmark: BookmarkFields;
   plan: PlanFields;
+  attachment: AttachmentFields;
 }
 
 export type AnyFields = Record<string, unknown>;
 
-/** The horse or ride that a record hangs from. */
+/** The care entry, ride or horse that a record hangs from. */
 export function parentOf(fields: AnyFields): string | null {
-  const parent = fields.horseId ?? fields.rideId;
+  const parent = fields.careId ?? fields.rideId ?? fields.horseId;
   return typeof parent === 'string' ? parent : null;
 }

@@ -23,6 +23,7 @@ const EDIT_SCHEMAS = {
   checklist: RIDER_FIELD_SCHEMAS.checklist.partial(),
   bookmark: RIDER_FIELD_SCHEMAS.bookmark.partial(),
   plan: RIDER_FIELD_SCHEMAS.plan.partial(),
+  attachment: RIDER_FIELD_SCHEMAS.attachment.partial(),
 };
 
 /** Checks what a phone wrote: a whole new record, or the changed fields of one that exists. */

@@ -13,7 +13,11 @@ interface DiscardGuard {
 }
 
 /** Asks before a screen with unsaved changes is left. Saving or discarding them clears `draft`. */
-export function useDiscardGuard(dirty: boolean, draft?: FormDraft): DiscardGuard {
+export function useDiscardGuard(
+  dirty: boolean,
+  draft?: FormDraft,
+  onDiscard?: () => void,
+): DiscardGuard {
   const question = useDiscardQuestion();
   const navigation = useAppNavigation();
   const released = useRef(false);
@@ -37,6 +41,7 @@ export function useDiscardGuard(dirty: boolean, draft?: FormDraft): DiscardGuard
         onConfirm={() => {
           setLeaving(undefined);
           draft?.clear();
+          onDiscard?.();
           if (leaving) navigation.dispatch(leaving);
         }}
       />

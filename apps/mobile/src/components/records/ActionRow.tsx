@@ -11,6 +11,8 @@ interface Props {
   subtitle: string;
   icon?: IconName;
   iconColor?: ColorName;
+  /** In place of an icon. */
+  leading?: ReactNode;
   /** Draws the title as something already dealt with. */
   quiet?: boolean;
   before?: ReactNode;
@@ -20,13 +22,13 @@ interface Props {
 
 /** A row with a control of its own beside the part that opens it. A screen reader can't reach one nested inside. */
 export function ActionRow(props: Props): ReactElement {
-  const { title, subtitle, icon, iconColor, quiet, before, after, onPress } = props;
+  const { title, subtitle, icon, iconColor, leading, quiet, before, after, onPress } = props;
   const styles = useStyles();
   return (
     <Card flush style={styles.row}>
       {before}
       <Touchable onPress={onPress} style={styles.body}>
-        {icon && <Icon name={icon} color={iconColor} />}
+        {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
         <Column grow gap="xxs">
           <Text variant="row" color={quiet ? 'secondary' : 'ink'}>
             {title}

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { newId } from '../system/ids';
 import type { LocalFiles } from './localFiles.types';
 
 const ROOT = 'outgoing';
@@ -37,6 +38,13 @@ export const localFiles: LocalFiles = {
     return file.exists ? file.uri : null;
   },
   bytes: (name) => localFile(name).arrayBuffer(),
+  async write(name, bytes) {
+    const [draft, kept] = [new File(Paths.cache, newId()), localFile(name)];
+    draft.create();
+    await draft.write(new Uint8Array(bytes));
+    kept.parentDirectory.create({ intermediates: true, idempotent: true });
+    await draft.move(kept, { overwrite: true });
+  },
   async list(folder) {
     const directory = new Directory(Paths.document, ROOT, folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];

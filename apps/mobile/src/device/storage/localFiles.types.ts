@@ -6,6 +6,8 @@ export interface LocalFiles extends Pick<IntakeDevices, 'inspect' | 'keep'> {
   uri(name: string): Promise<string | null>;
   /** All of a small file. */
   bytes(name: string): Promise<ArrayBuffer>;
+  /** Stores a small file whole or not at all, in place of any of that name. */
+  write(name: string, bytes: ArrayBuffer): Promise<void>;
   list(folder: string): Promise<string[]>;
   remove(name: string): Promise<void>;
   /** Deletes a picker's copy of a file that was turned down. */

@@ -33,6 +33,11 @@ export const localFiles: LocalFiles = {
   },
   uri: async (name) => (await open(name))?.uri ?? null,
   bytes: async (name) => new Response(await localBlob(name)).arrayBuffer(),
+  async write(name, bytes) {
+    // A blob with no type would be sniffed, and could then be shown as a page.
+    await set(name, new Blob([bytes], { type: 'application/octet-stream' }), store);
+    opened.delete(name);
+  },
   async list(folder) {
     const names = new Set([...opened.keys(), ...(await keys<string>(store))]);
     return [...names].filter((name) => name.startsWith(`${folder}/`));

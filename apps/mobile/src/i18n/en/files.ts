@@ -1,4 +1,21 @@
 export const files = {
+  attachments: 'Attachments',
+  papers: 'Papers',
+  careHint: 'A Coggins, an invoice or a photo of a cut. Coaches never see these.',
+  rideHint: 'A score sheet, or a photo of the results. Coaches never see these.',
+  formats: { photo: 'Photo', pdf: 'PDF' },
+  nameExample: 'Coggins',
+  renameOrDelete: 'Rename or delete {{name}}',
+  deleteQuestion: 'Delete this attachment from all your devices?',
+  goToo_one: 'Its attachment goes too.',
+  goToo_other: 'Its {{count}} attachments go too.',
+  state: {
+    kept: 'Opens with no signal',
+    fetching: 'Downloading…',
+    needsSignal: 'Not on this device yet. It will download when you have signal.',
+    notArrived: 'Not on the server yet. Open Railside on the device that added it.',
+    refused: 'Only on this device. {{reason}}',
+  },
   pick: {
     camera: 'Camera',
     library: 'Photos',
@@ -7,6 +24,7 @@ export const files = {
     deniedReason: 'Without it, you can still attach a photo or PDF from Files.',
   },
   errors: {
+    no_viewer: 'No app on this phone opens this file. Install a PDF or photo viewer.',
     not_a_document: "This file isn't a PDF or a photo. Use a PDF, JPEG, PNG or WebP.",
     pdf_damaged: 'This PDF is damaged or incomplete. Download or scan it again.',
   },

@@ -76,7 +76,7 @@ export const media = {
     title: 'Storage',
     used: '{{used}} of {{limit}} used',
     withCredits: 'Your first credits raise the limit to {{limit}}, for good.',
-    hint: 'Videos, photos and critiques count. Deleting a ride frees the space of its video.',
+    hint: 'Videos, photos, attachments and critiques count. Deleting a ride frees the space of its video.',
   },
   photo: {
     add: 'Add a photo',

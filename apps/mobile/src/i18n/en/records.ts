@@ -18,6 +18,7 @@ export const records = {
     checklist: 'Work on next',
     bookmark: 'Bookmark',
     plan: 'Plan',
+    attachment: 'Attachment',
   },
   fields: {
     name: 'Name',
@@ -97,7 +98,7 @@ export const records = {
     delete: 'Delete horse',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
-      "Care entries, plans and the checklist go too, apart from a coach's open homework. To keep them, retire the horse instead.",
+      "Care entries and their attachments, plans and the checklist go too, apart from a coach's open homework. To keep them, retire the horse instead.",
     deleteKeeps_one: 'The ride stays in your journal, labelled "Horse removed".',
     deleteKeeps_other: 'The {{count}} rides stay in your journal, labelled "Horse removed".',
   },

@@ -78,7 +78,7 @@ export const media: typeof english = {
     title: 'Almacenamiento',
     used: '{{used}} de {{limit}} en uso',
     withCredits: 'Tus primeros créditos suben el límite a {{limit}}, para siempre.',
-    hint: 'Cuentan los videos, las fotos y los análisis. Al eliminar una monta se libera el espacio de su video.',
+    hint: 'Cuentan los videos, las fotos, los adjuntos y los análisis. Al eliminar una monta se libera el espacio de su video.',
   },
   photo: {
     add: 'Añadir una foto',

@@ -20,6 +20,7 @@ export const records: typeof english = {
     checklist: 'Para trabajar',
     bookmark: 'Marcador',
     plan: 'Plan',
+    attachment: 'Adjunto',
   },
   fields: {
     name: 'Nombre',
@@ -99,7 +100,7 @@ export const records: typeof english = {
     delete: 'Eliminar caballo',
     deleteTitle: '¿Eliminar a {{name}}?',
     deleteMessage:
-      'También se eliminan sus cuidados, sus planes y su lista, salvo las tareas pendientes de un entrenador. Para conservarlos, márcalo como retirado.',
+      'También se eliminan sus cuidados con sus adjuntos, sus planes y su lista, salvo las tareas pendientes de un entrenador. Para conservarlos, márcalo como retirado.',
     deleteKeeps_one: 'La monta sigue en tu diario, como "Caballo eliminado".',
     deleteKeeps_other: 'Las {{count}} montas siguen en tu diario, como "Caballo eliminado".',
   },

@@ -36,6 +36,7 @@ const VALUES: Record<RecordKind, Record<string, (n: number) => unknown>> = {
   checklist: { text: (n) => `item ${n}`, done: (n) => n % 2 === 0 },
   bookmark: { note: (n) => `note ${n}`, atSec: (n) => n / 2 },
   plan: { planDate: day, venue: (n) => `venue ${n}` },
+  attachment: { name: (n) => `Coggins ${n}` },
 };
 
 const NEW: Record<RecordKind, AnyFields> = {
@@ -45,6 +46,7 @@ const NEW: Record<RecordKind, AnyFields> = {
   checklist: { text: 'Halts' },
   bookmark: { rideId: RIDE, atSec: 0 },
   plan: { planDate: day(0) },
+  attachment: { rideId: RIDE, format: 'pdf' },
 };
 
 const ACTIONS = [

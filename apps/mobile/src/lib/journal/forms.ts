@@ -106,6 +106,8 @@ export const careFormSchema = careFieldsSchema
     dose: z.string(),
     days: typedNumber,
     times: z.array(z.string()),
+    /** The ids of the attachments that a new entry will take. */
+    attached: z.array(z.string()).optional(),
   })
   .transform(({ repeats, count, unit, dose, days, times, ...typed }, context) => {
     const course =

@@ -114,6 +114,11 @@ export class Journal {
     return this.state.waiting.some(({ change }) => change.deleted && change.recordId === id);
   }
 
+  /** Whether the server has confirmed that the record is deleted. */
+  isDeleted(id: string): boolean {
+    return this.state.record(id)?.deleted ?? false;
+  }
+
   /** Sends a rejected change again: a deletion as of now, and an orphaned edit as a whole record. */
   async retry(problem: Problem): Promise<void> {
     const { change, before, rejection } = problem;

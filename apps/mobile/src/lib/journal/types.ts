@@ -32,6 +32,7 @@ export type CareEntry = Entry<'care'>;
 export type ChecklistEntry = Entry<'checklist'>;
 export type BookmarkEntry = Entry<'bookmark'>;
 export type PlanEntry = Entry<'plan'>;
+export type AttachmentEntry = Entry<'attachment'>;
 
 export type Rejection = NonNullable<ChangeOutcome['error']>;
 

@@ -9,7 +9,7 @@ import {
 } from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCare, useEntry, useHorse } from '../../api/journal';
+import { useAttachments, useCare, useEntry, useHorse } from '../../api/journal';
 import { askToNotify } from '../../api/notifications';
 import {
   ChipGroup,
@@ -22,11 +22,14 @@ import {
 } from '../../components';
 import { CARE_ICONS } from '../../components/records/CareDue';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
+import { newId } from '../../device/system/ids';
 import { useTranslation } from '../../i18n';
 import { calendarDate, joinDetails } from '../../i18n/format';
+import { createCare, discardAttachments } from '../../lib/journal/careAttachments';
 import { careFormSchema, isStillToCome } from '../../lib/journal/forms';
 import type { CareEntry, HorseEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { Attachments } from './attachments/Attachments';
 import { CourseFields } from './care/CourseFields';
 import { RepeatFields } from './care/RepeatFields';
 import { MissingRecord, useEntryAsOpened } from './gates';
@@ -56,10 +59,13 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
     dose: care?.course?.dose ?? '',
     days: care?.course?.days ?? 1,
     times: care?.course?.times ?? [],
+    attached: [],
     ...repeatValues(care ? care.repeat : usualRepeat('farrier')),
   });
   const { control } = form;
   const [type, careDate, repeats] = useWatch({ control, name: ['type', 'careDate', 'repeats'] });
+  const attached = useWatch({ control, name: 'attached' }) ?? [];
+  const attachments = useAttachments(care?.id).filter(({ id }) => care ?? attached.includes(id));
 
   function chooseType(next: CareType): void {
     const repeat = !care && repeatValues(usualRepeat(next));
@@ -74,20 +80,15 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
       movingDefaults={['careDate']}
       title={joinDetails(t(care ? 'records.care.edit' : 'records.care.add'), horse.name)}
       saveLabel={t('common.save')}
-      onSave={async (journal, fields, seen) => {
-        await (seen ? journal.update(seen, fields) : journal.create('care', fields));
+      onSave={async (journal, { attached: _ids, ...fields }, seen) => {
+        await (seen
+          ? journal.update(seen, fields)
+          : createCare(journal, newId(), fields, attached));
         if (fields.repeat || fields.status === 'booked' || fields.course?.times.length)
           void askToNotify();
       }}
-      deletion={
-        care && {
-          entry: care,
-          label: t('records.care.delete'),
-          title: t('records.care.deleteTitle'),
-          message: t('records.care.deleteMessage'),
-          onDeleted: navigation.goBack,
-        }
-      }
+      onDiscard={(journal) => discardAttachments(journal, attached)}
+      onDeleted={navigation.goBack}
     >
       {live && <KeptTextNotice entry={live} onChanged={navigation.goBack} />}
       <Field label={t('records.fields.type')}>
@@ -134,6 +135,16 @@ function CareForm({ horse, care }: { horse: HorseEntry; care?: CareEntry }): Rea
         name="cost"
         label={t('records.fields.cost')}
       />
+      <Field optional label={t('files.attachments')}>
+        <Attachments
+          attachments={attachments}
+          to={{ careId: care?.id, horseId: horse.id }}
+          hint={t('files.careHint')}
+          onAdded={(id) => {
+            if (!care) form.setValue('attached', [...attached, id], { shouldDirty: true });
+          }}
+        />
+      </Field>
       <RepeatFields control={control} others={history.filter(({ id }) => id !== care?.id)} />
       <TextField
         optional

@@ -1,7 +1,6 @@
 import { HEIGHT_UNITS, HORSE_SEXES, type HeightUnit } from '@railside/domain/records';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useRides } from '../../api/journal';
 import {
   ChoiceField,
   Row,
@@ -48,7 +47,6 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const rideCount = useRides(horse?.id).length;
   const form = useZodForm(horseFormSchema, valuesOf(horse));
   const { control } = form;
   const [unit, photoKey] = useWatch({ control, name: ['heightUnit', 'photoKey'] });
@@ -69,18 +67,7 @@ function HorseForm({ horse }: { horse?: HorseEntry }): ReactElement {
       onSave={(journal, fields, seen) =>
         seen ? journal.update(seen, fields) : journal.create('horse', fields)
       }
-      deletion={
-        horse && {
-          entry: horse,
-          label: t('records.horseForm.delete'),
-          title: t('records.horseForm.deleteTitle', { name: horse.name }),
-          message: [
-            ...(rideCount > 0 ? [t('records.horseForm.deleteKeeps', { count: rideCount })] : []),
-            t('records.horseForm.deleteMessage'),
-          ].join(' '),
-          onDeleted: () => openTab(navigation, 'Horses'),
-        }
-      }
+      onDeleted={() => openTab(navigation, 'Horses')}
     >
       <TextField
         control={control}

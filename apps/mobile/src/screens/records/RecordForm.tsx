@@ -1,62 +1,15 @@
 import type { AnyFields } from '@railside/domain/records';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import {
-  Button,
-  Column,
-  Dialog,
-  Screen,
-  Text,
-  useDiscardGuard,
-  useFormDraft,
-} from '../../components';
+import { Button, Column, Screen, Text, useDiscardGuard, useFormDraft } from '../../components';
 import { useWrite } from '../../components/records/useWrite';
 import { useTranslation } from '../../i18n';
 import { editBasis } from '../../lib/journal/editBasis';
 import type { Journal } from '../../lib/journal/journal';
-import type { Entry } from '../../lib/journal/types';
 import { useAppNavigation } from '../../navigation/routes';
+import { DeleteButton, type Deletable } from './DeleteButton';
 
-export interface Deletion {
-  entry: Entry;
-  label: string;
-  title: string;
-  message: string;
-  onDeleted: () => void;
-}
-
-export function DeleteButton({ entry, label, title, message, onDeleted }: Deletion): ReactElement {
-  const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const { busy, write } = useWrite();
-  async function remove(journal: Journal): Promise<void> {
-    await journal.remove(entry);
-    setAsking(false);
-    onDeleted();
-  }
-  return (
-    <>
-      <Button
-        variant="plainDanger"
-        icon="trash-outline"
-        label={label}
-        onPress={() => setAsking(true)}
-      />
-      <Dialog
-        destructive
-        visible={asking}
-        title={title}
-        message={message}
-        confirmLabel={t('common.delete')}
-        busy={busy}
-        onConfirm={() => write(remove)}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
-
-interface Props<In extends FieldValues, Out, E extends Entry> extends PropsWithChildren {
+interface Props<In extends FieldValues, Out, E extends Deletable> extends PropsWithChildren {
   draftName: string;
   /** The record being edited, as it was when the form opened. */
   entry: E | undefined;
@@ -70,14 +23,26 @@ interface Props<In extends FieldValues, Out, E extends Entry> extends PropsWithC
   dirty?: boolean;
   /** `seen` is what to save an edit against. A new record has none. */
   onSave: (journal: Journal, values: Out, seen: E | undefined) => Promise<unknown>;
-  deletion?: Deletion;
+  onDiscard?: (journal: Journal) => Promise<unknown>;
+  /** Offers to delete `entry`. */
+  onDeleted?: () => void;
 }
 
 /** A form's frame: Save under the thumb, a draft, a question before it is discarded, and Delete. */
-export function RecordForm<In extends FieldValues, Out extends AnyFields, E extends Entry>(
+export function RecordForm<In extends FieldValues, Out extends AnyFields, E extends Deletable>(
   props: Props<In, Out, E>,
 ): ReactElement {
-  const { title, saveLabel, form, entry, dirty = false, onSave, deletion, children } = props;
+  const {
+    title,
+    saveLabel,
+    form,
+    entry,
+    dirty = false,
+    onSave,
+    onDiscard,
+    onDeleted,
+    children,
+  } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isDirty, errors } = form.formState;
@@ -86,8 +51,12 @@ export function RecordForm<In extends FieldValues, Out extends AnyFields, E exte
     alsoKeep: entry ? [] : props.movingDefaults,
     describe: props.describeDraft,
   });
-  const guard = useDiscardGuard(isDirty || dirty, draft);
   const { busy, write } = useWrite();
+  const guard = useDiscardGuard(
+    isDirty || dirty,
+    draft,
+    onDiscard && (() => void write(onDiscard)),
+  );
   const [saved, setSaved] = useState(false);
 
   const save = form.handleSubmit((values) =>
@@ -116,12 +85,12 @@ export function RecordForm<In extends FieldValues, Out extends AnyFields, E exte
     >
       <Column gap="gutter">
         {children}
-        {deletion && (
+        {entry && onDeleted && (
           <DeleteButton
-            {...deletion}
+            entry={entry}
             onDeleted={() => {
               guard.release();
-              deletion.onDeleted();
+              onDeleted();
             }}
           />
         )}

@@ -25,12 +25,12 @@ import { critiquesOf, isUnderCritique } from '../../lib/journal/coaching';
 import type { RideEntry } from '../../lib/journal/types';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { RideSplits } from '../stopwatch/Splits';
+import { RideAttachments } from './attachments/Attachments';
 import { MissingRecord } from './gates';
-import { DeleteButton } from './RecordForm';
+import { DeleteButton } from './DeleteButton';
 import { Outing } from './ride/Outing';
 import { RideFigures, RideWork } from './ride/RideFacts';
 import { DeleteReplay, RideMarks } from './ride/RideReplay';
-import { useDeletionWarning } from './useDeletionWarning';
 
 function Coaching({ ride }: { ride: RideEntry }): ReactElement {
   const { t } = useTranslation();
@@ -70,7 +70,6 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
   const journal = useJournal();
   const ride = useRide(rideId);
   const horse = useHorse(ride?.horseId);
-  const deletionWarning = useDeletionWarning(ride);
   if (!ride) return <MissingRecord />;
 
   const edit = (): void => navigation.navigate('RideForm', { rideId });
@@ -120,6 +119,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
         />
       )}
       <RideWork ride={ride} />
+      <RideAttachments ride={ride} />
       <Outing ride={ride} />
       <Column grow justify="flex-end">
         <DeleteReplay ride={ride} />
@@ -128,13 +128,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
             {t('sync.errors.ride_in_use')}
           </Text>
         ) : (
-          <DeleteButton
-            entry={ride}
-            label={t('records.ride.delete')}
-            title={t('records.ride.deleteTitle')}
-            message={deletionWarning}
-            onDeleted={navigation.goBack}
-          />
+          <DeleteButton entry={ride} onDeleted={navigation.goBack} />
         )}
       </Column>
     </Screen>

@@ -1,5 +1,5 @@
 import { sessions } from '../../api/client';
-import { eraseUnsentMedia } from '../../api/media';
+import { eraseSeenFiles, eraseUnsentMedia } from '../../api/media';
 import { pieceStore } from '../../device/replay/pieceStore';
 import { eraseCaches } from '../../device/storage/caches';
 import { draftedCritiques, draftFiles } from '../../device/storage/draftFiles';
@@ -14,5 +14,6 @@ export async function eraseAccount(userId: string): Promise<void> {
   const pieces = pieceStore(userId);
   for (const piece of await pieces.list()) await pieces.remove(piece);
   await eraseUnsentMedia(userId);
+  await eraseSeenFiles(userId);
   await eraseCaches();
 }

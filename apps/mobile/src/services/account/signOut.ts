@@ -13,6 +13,7 @@ import { storeOfAccount } from '../../lib/keyValueStore';
 import { forgetSeen } from '../../lib/threads/kept';
 import { createSignOuts } from '../../lib/account/signOuts';
 import { http, sessions } from '../../api/client';
+import { eraseSeenFiles } from '../../api/media';
 import { journalPeers } from '../journal/journalPeers';
 import { REMEMBERED_QUERIES } from './RememberedQueries';
 
@@ -32,6 +33,7 @@ async function eraseCopy(userId: string): Promise<void> {
   await store.remove(REMEMBERED_QUERIES);
   await forgetSeen(store);
   await journalPeers(userId).exclusive(() => eraseSynced(store, newId()));
+  await eraseSeenFiles(userId);
   await eraseCaches();
   await storage.remove(ERASING + userId);
 }

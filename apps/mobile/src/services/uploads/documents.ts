@@ -11,7 +11,8 @@ import { request } from '../../api/client';
 import { localFiles } from '../../device/storage/localFiles';
 import type { LooseFile } from '../../lib/uploads/intake';
 
-const SEND_TIMEOUT = 10 * MINUTE;
+/** A request that hangs in a dead spot must end by itself. */
+export const DOCUMENT_TIMEOUT = 10 * MINUTE;
 
 /** Refuses a picked file by the server's own rules, with no need of signal. */
 export async function readDocument(
@@ -29,5 +30,5 @@ export async function readDocument(
 export async function sendDocument(picked: LooseFile): Promise<StoredDocument> {
   const file = (await readDocument(picked)).bytes.slice().buffer;
   localFiles.drop(picked.uri);
-  return request(mediaApi.addDocument, { query: {} }, { file, timeout: SEND_TIMEOUT });
+  return request(mediaApi.addDocument, { query: {} }, { file, timeout: DOCUMENT_TIMEOUT });
 }

@@ -76,15 +76,7 @@ function PlanForm({
           savedDays.current.add(day);
         }
       }}
-      deletion={
-        plan && {
-          entry: live ?? plan,
-          label: t('plans.delete'),
-          title: t('plans.deleteTitle'),
-          message: t('records.ride.deleteMessage'),
-          onDeleted: navigation.goBack,
-        }
-      }
+      onDeleted={navigation.goBack}
     >
       {live && <KeptTextNotice entry={live} onChanged={navigation.goBack} />}
       <HorsePicker value={horse.value} onChange={horse.onChange} />

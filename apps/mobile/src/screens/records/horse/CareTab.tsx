@@ -7,6 +7,7 @@ import { useToday } from '../../../components/records/useToday';
 import { useTranslation } from '../../../i18n';
 import type { HorseEntry } from '../../../lib/journal/types';
 import { NotificationPermission } from '../../settings/NotificationPermission';
+import { HorsePapers } from '../attachments/Attachments';
 import { CostCard } from '../care/CostCard';
 
 /** What stands above the horse's care history. */
@@ -28,6 +29,7 @@ export function CareTab({ horse }: { horse: HorseEntry }): ReactElement {
           <NotificationPermission />
         </Section>
       )}
+      <HorsePapers horseId={horse.id} />
       {!!horse.cautions && (
         <Notice
           tone="waiting"
