@@ -32,6 +32,8 @@ const config: ExpoConfig = {
           'Railside usa el micrófono para las clases en vivo, los videos y los análisis narrados.',
         NSPhotoLibraryUsageDescription:
           'Railside abre tu fototeca para que elijas un video o una foto.',
+        NSPhotoLibraryAddUsageDescription:
+          'Railside guarda el video de una monta en tu fototeca cuando lo pides.',
         NSLocalNetworkUsageDescription:
           'Railside se conecta directamente a teléfonos y servidores de tu propia red.',
       },
@@ -44,6 +46,9 @@ const config: ExpoConfig = {
       // Plain HTTP reaches only a demo on the same network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: localNetworkPermission,
+      // The share sheet's Save Video needs it.
+      NSPhotoLibraryAddUsageDescription:
+        'Railside saves a ride video to your library when you ask.',
     },
   },
   android: {

@@ -26,6 +26,8 @@ const project = (platform, testMatch) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch,
+  // Its one CommonJS file, which Babel need not transform.
+  moduleNameMapper: { '^mediabunny$': require.resolve('mediabunny') },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED.join('|')}))`,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { press } from './controls.ts';
 
-type Chosen = string | { name: string; mimeType: string; buffer: Buffer };
+type Chosen = string | string[] | { name: string; mimeType: string; buffer: Buffer };
 
 /** Presses a button that opens the system's picker, and picks a file. */
 export async function chooseFile(page: Page, button: string, file: Chosen): Promise<void> {

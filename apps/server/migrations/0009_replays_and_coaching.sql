@@ -437,6 +437,7 @@ CREATE INDEX "imports_owner_id_index" ON "imports" USING btree ("owner_id");
 
 
 -- Trimmed uploads
+ALTER TABLE "uploads" ADD COLUMN "span" jsonb;
 
 --> statement-breakpoint
 

@@ -13,7 +13,10 @@ export const videoFolder = (userId: string): string => `${userId}.videos`;
 export const photoFolder = (userId: string): string => `${userId}.photos`;
 
 /** A fresh link, on the address by which this device reaches the server: a proxy may hide that. */
-export async function mediaLink(key: string, copy?: 'close'): Promise<MediaLink> {
+export async function mediaLink(
+  key: string,
+  copy?: 'playback' | 'close' | 'original',
+): Promise<MediaLink> {
   const link = await request(mediaApi.link, { params: { key }, query: { copy } });
   return { ...link, url: serverUrl(link.url.slice(link.url.lastIndexOf('/media/'))) };
 }
@@ -53,7 +56,7 @@ export function useLocalVideo(video: LocalVideo | undefined): UseQueryResult<Pla
     async queryFn() {
       const uri = video?.shape && (await localFiles.uri(video.fileName));
       const probed = uri && (await probeVideo(uri));
-      return uri && probed ? { ...probed, uri } : null;
+      return uri && probed ? { ...probed, shape: video.shape ?? probed.shape, uri } : null;
     },
     enabled: !!video,
     networkMode: 'always',

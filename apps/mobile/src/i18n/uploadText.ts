@@ -1,4 +1,5 @@
 import { GIB, MIB } from '@railside/domain/core';
+import { lengthOf } from '../lib/uploads/lengths';
 import type { FailureCause, LocalVideo, UploadView } from '../lib/uploads/types';
 import { formatClock, formatMinutes, formatNumber, joinDetails } from './format';
 import { i18n } from './index';
@@ -42,6 +43,7 @@ export function uploadText({ phase, sentBytes, video: { sizeBytes } }: UploadVie
       );
     case 'waiting':
       return joinDetails(t(`media.upload.waiting.${phase.on}`), share);
+    case 'untrimmed':
     case 'preparing':
     case 'finishing':
       return t(`media.upload.${phase.name}`);
@@ -50,7 +52,13 @@ export function uploadText({ phase, sentBytes, video: { sizeBytes } }: UploadVie
   }
 }
 
+/** The length that its ride will have, if this device can tell. */
+export function videoLength(video: LocalVideo): string | undefined {
+  const seconds = video.span ? video.span.endSec - video.span.startSec : lengthOf(video);
+  return seconds ? formatClock(Math.round(seconds)) : undefined;
+}
+
 /** "2:05 · 240 MB" */
-export function videoText({ shape, sizeBytes }: LocalVideo): string {
-  return joinDetails(shape && formatClock(Math.round(shape.durationSec)), formatSize(sizeBytes));
+export function videoText(video: LocalVideo): string {
+  return joinDetails(videoLength(video), formatSize(video.sizeBytes));
 }

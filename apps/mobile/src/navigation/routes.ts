@@ -75,6 +75,7 @@ export type StackParams = {
   /** In a replay, `play` is the id of the note to start playing, or `highlights`. */
   RidePlayer: { rideId: string; play?: string };
   Replay: { lessonId: string; play?: string };
+  TrimVideo: { fileId: string };
   CutRide: { rideId: string; atSec?: number };
   CompareRides: { rideId: string };
   RecordRide: { rideId?: string } | undefined;

@@ -54,6 +54,7 @@ const screens = {
 
   RidePlayer: 'rides/:rideId/play',
   Replay: 'lessons/:lessonId/replay',
+  TrimVideo: 'videos/:fileId/trim',
   CutRide: { path: 'rides/:rideId/cut', parse: { atSec: (text: string) => Number(text) || 0 } },
   CompareRides: 'rides/:rideId/compare',
   RecordRide: 'record',

@@ -1,4 +1,4 @@
-import type { UploadOptions } from 'expo-file-system';
+import type { FileHandle, UploadOptions } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { phoneRuns } from './nativeSource';
 import { nativeCall, phoneSystem, type HttpAnswer } from './phoneSystem';
@@ -85,7 +85,7 @@ export class Directory extends Entry {
   }
 }
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
 
 export class File extends Entry {
   get exists(): boolean {
@@ -119,6 +119,10 @@ export class File extends Entry {
     return nativeCall(() => new Uint8Array(this.content).buffer);
   }
 
+  copy(destination: File): Promise<void> {
+    return nativeCall(() => destination.store(this.content));
+  }
+
   move(destination: File, { overwrite = false } = {}): Promise<void> {
     return nativeCall(() => {
       if (destination.exists && !overwrite) throw new Error(`${destination.uri} already exists`);
@@ -132,12 +136,25 @@ export class File extends Entry {
     if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }
 
-  open(): { offset: number; readBytes(length: number): Promise<Uint8Array>; close(): void } {
-    const { content } = this;
+  open(mode: string): Pick<FileHandle, 'readBytes' | 'writeBytes' | 'close'> & { offset: number } {
+    let { content } = this;
+    const store = (bytes: Uint8Array): void => this.store((content = bytes));
     return {
       offset: 0,
       readBytes(length) {
-        return nativeCall(() => content.subarray(this.offset, (this.offset += length)));
+        return nativeCall(
+          () => new Uint8Array(content.subarray(this.offset, (this.offset += length))),
+        );
+      },
+      writeBytes(bytes: Uint8Array): Promise<void> {
+        return nativeCall(() => {
+          if (mode === FileMode.ReadOnly) throw new Error('The file is open only for reading');
+          const grown = new Uint8Array(Math.max(content.length, this.offset + bytes.length));
+          grown.set(content);
+          grown.set(bytes, this.offset);
+          this.offset += bytes.length;
+          store(grown);
+        });
       },
       close() {},
     };

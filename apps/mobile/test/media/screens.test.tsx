@@ -3,10 +3,12 @@ import { mediaApi } from '@railside/domain/media';
 import { recordsApi, type RideFields } from '@railside/domain/records';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { sessions } from '../../src/api/client';
 import { RideVideoField, UploadsSection } from '../../src/components/media';
+import type { LocalVideo } from '../../src/lib/uploads/types';
 import { JournalProvider } from '../../src/services/journal/JournalProvider';
 import { uploadsOf } from '../../src/services/uploads/riderUploads';
 import { UploadUpkeep } from '../../src/services/uploads/hooks';
@@ -19,6 +21,9 @@ import { disk } from '../fakes/fileSystem';
 import { videoFiles, videoPlayers } from '../fakes/video';
 import { setNetwork } from '../fakes/network';
 import { fakeServer, renderScreen, SERVER_URL } from '../render';
+import { longVideo } from './longVideo';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const rideId = '00000000-0000-4000-8000-0000000000a1';
 const params = { rideId };
@@ -44,7 +49,7 @@ function videoInCache(megabytes = 1, name = 'ride.mov'): string {
   return disk.addToCache(name, bytes);
 }
 
-async function press(name: string): Promise<void> {
+async function press(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));
 }
@@ -82,12 +87,34 @@ describe("a ride's page", () => {
     expect(disk.files.size).toBe(0);
   });
 
-  test('names a video that is too long before sending any, and deletes its copy', async () => {
-    capture.next = videoInCache();
-    videoFiles.durationSec = 603;
+  test('holds a video that is too long until it is trimmed, and keeps only the part', async () => {
+    capture.next = disk.addToCache('long.mov', await longVideo(1500));
+    const wholeBytes = disk.files.get(capture.next)?.length ?? 0;
+    videoFiles.durationSec = 1500;
     await choose();
-    await screen.findByText(/too long/);
-    expect(disk.files.size).toBe(0);
+    await screen.findByRole('button', { name: 'Trim video' });
+
+    const { queue, trimmer } = uploadsOf(sessions.current()?.user.id ?? '');
+    const queued = () => queue.get().uploads[0]?.video as LocalVideo;
+    const watched = { signal: new AbortController().signal, onProgress() {} };
+    videoFiles.durationSec = 150;
+    await act(() => trimmer.trim(queued(), { startSec: 700, endSec: 850 }, watched));
+    await screen.findByText(/^Waiting for signal/);
+    expect([...disk.files.keys()]).toEqual([expect.stringMatching(/^file:...documents.*\.mp4$/)]);
+    const { sizeBytes, shape } = queued();
+    expect(sizeBytes / wholeBytes).toBeCloseTo(0.1, 1);
+    expect(shape?.fps).toBe(1);
+
+    // Android's other app reads a shared file later, so the last one stays.
+    for (const copy of [/^Original/, /^Video/]) {
+      await press('Save or share video');
+      await press(copy);
+      await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
+      expect(disk.files.size).toBe(Platform.OS === 'ios' ? 1 : 2);
+    }
+    expect(jest.mocked(shareAsync).mock.calls).toEqual(
+      Array(2).fill([expect.stringMatching(/2026-05-04 .*\.mp4$/), { mimeType: 'video/mp4' }]),
+    );
   });
 
   test('says how much space is lacking: a second copy on iOS, five chunks on Android', async () => {
@@ -114,7 +141,7 @@ test('a ride that is saved while its video is still being copied gets the video'
   const uploads = uploadsOf(user.id);
   const added = jest.spyOn(uploads.queue, 'add');
   await act(async () => {
-    const saving = uploads.attach(rideId);
+    const saving = uploads.attach(async () => rideId);
     finishCopying();
     await saving;
   });
@@ -125,13 +152,12 @@ test('a ride that is saved before its video is turned down says why it has none'
   serveRide();
   await renderScreen(RideFormScreen, { name: 'RideForm', params: {}, wrapper });
   let finishCopying = (): void => undefined;
-  capture.next = videoInCache();
+  capture.next = disk.addToCache('notes.mov', Buffer.from('Hay'));
   capture.copying = new Promise((resolve) => (finishCopying = resolve));
-  videoFiles.durationSec = 603;
   await press('Choose video');
   await press('Save ride');
   await act(async () => finishCopying());
-  expect(await screen.findAllByText(/too long/)).toHaveLength(2);
+  expect(await screen.findAllByText(/isn't a video/)).toHaveLength(2);
   expect(screen.queryByText('Ride saved')).toBeNull();
 });
 
@@ -199,7 +225,7 @@ describe('recording', () => {
     videoInCache(2, 'Camera/cut-short.mp4');
     await act(async () => capture.failRecording());
     await waitFor(() => expect(navigated).toEqual([['GO_BACK', undefined]]));
-    expect(uploadsOf(user.id).tray.state.get().held).toMatchObject({ sizeBytes: 2 * MIB });
+    expect(uploadsOf(user.id).tray.state.get().offered[0]).toMatchObject({ sizeBytes: 2 * MIB });
   });
 });
 

@@ -3,6 +3,7 @@ import type {
   CloseUp,
   FollowView,
   HorseChoice,
+  Span,
   UploadOutcome,
   VideoFault,
   VideoShape,
@@ -112,6 +113,8 @@ export const uploads = pgTable(
     storedBytes: byteCount().notNull().default(0),
     state: text().$type<UploadOutcome['state']>().notNull().default('uploading'),
     fault: text().$type<VideoFault>(),
+    /** The part to keep, of a video that its device could not cut. */
+    span: jsonb().$type<Span>(),
     facts: jsonb().$type<VideoFacts>(),
     activeAt: instant().notNull(),
     /** When its transcode first ran out of tries. */

@@ -3,7 +3,13 @@ import { openAsBlob } from 'node:fs';
 import { request, type ClientRequest, type OutgoingHttpHeaders } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 import { routePath } from '@railside/domain/core';
-import { mediaApi, missingChunks, uploadsApi, type UploadTicket } from '@railside/domain/media';
+import {
+  mediaApi,
+  missingChunks,
+  uploadsApi,
+  type Span,
+  type UploadTicket,
+} from '@railside/domain/media';
 import { recordsApi, type Ride } from '@railside/domain/records';
 import type { Client } from './client.ts';
 import { testClip } from './clips.ts';
@@ -14,9 +20,10 @@ export async function uploadVideo(
   rider: Client,
   rideId: string,
   path: string,
+  more: { fileId?: string; span?: Span } = {},
 ): Promise<UploadTicket> {
   const file = await openAsBlob(path);
-  const body = { sizeBytes: file.size };
+  const body = { ...more, sizeBytes: file.size };
   const ticket = await rider.call(uploadsApi.open, { params: { id: rideId }, body });
   for (const { index, offset, length } of missingChunks({ ...ticket, ...body }, [])) {
     await rider.call(uploadsApi.putChunk, {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idParams, idSchema, route } from '../core/index.ts';
 import { CHUNK_BYTES } from './chunks.ts';
 import { MAX_DOCUMENT_BYTES, storedDocumentSchema } from './documents.ts';
+import { spanSchema } from './clips.ts';
 import { MAX_PHOTO_BYTES } from './limits.ts';
 import {
   audienceSchema,
@@ -25,6 +26,8 @@ export const uploadsApi = {
     body: z.object({
       sizeBytes: z.int().min(1),
       durationSec: z.number().min(0).optional(),
+      /** Keeps only this part, of up to 10 minutes. The file may then be of any length. */
+      span: spanSchema.optional(),
       /** The caller's name for the file. Repeating it returns the same upload. */
       fileId: idSchema.optional(),
       /** Refuses to take another upload's place, so that two phones never take turns at it. */

@@ -22,3 +22,32 @@ export function containerOf(head: Uint8Array): VideoContainer | null {
   if (packetsRepeat(0, 188) || packetsRepeat(4, 192)) return 'mpegts';
   return null;
 }
+
+const FILE_TYPES = {
+  mp4: 'video/mp4',
+  mov: 'video/quicktime',
+  webm: 'video/webm',
+  mkv: 'video/x-matroska',
+  avi: 'video/x-msvideo',
+  mts: 'video/mp2t',
+};
+
+function extensionOf(head: Uint8Array): keyof typeof FILE_TYPES {
+  const text = String.fromCharCode(...head.subarray(0, 64));
+  switch (containerOf(head)) {
+    case 'matroska':
+      return text.includes('webm') ? 'webm' : 'mkv';
+    case 'avi':
+      return 'avi';
+    case 'mpegts':
+      return 'mts';
+    default:
+      return text.startsWith('ftyp', 4) && !text.startsWith('qt', 8) ? 'mp4' : 'mov';
+  }
+}
+
+/** What to call a video that starts with these bytes, so that other apps will open it. */
+export function fileTypeOf(head: Uint8Array): { extension: string; mimeType: string } {
+  const extension = extensionOf(head);
+  return { extension, mimeType: FILE_TYPES[extension] };
+}

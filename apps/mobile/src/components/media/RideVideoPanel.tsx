@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import { failureText } from '../../i18n/uploadText';
 import type { RideEntry } from '../../lib/journal/types';
 import { canRetry } from '../../lib/uploads/errors';
+import { playsAsTheRide } from '../../lib/uploads/lengths';
 import type { LocalVideo, UploadView } from '../../lib/uploads/types';
 import { useAppNavigation } from '../../navigation/routes';
 import { makeStyles } from '../../theme';
@@ -32,7 +33,7 @@ function Framed({ ride, video, children }: FramedProps): ReactElement {
   const styles = useStyles();
   return (
     <GradientFrame flush>
-      {(ride.playable || !!video?.shape) && (
+      {(ride.playable || playsAsTheRide(video)) && (
         <VideoPoster
           label={t('media.video.play')}
           durationSec={video?.shape?.durationSec ?? ride.durationSec ?? 0}
@@ -73,7 +74,9 @@ export function RideVideoPanel({ ride }: { ride: RideEntry }): ReactElement {
         <Notice
           tone="waiting"
           icon="hourglass-outline"
-          message={t(video?.shape ? 'media.video.playsOnlyHere' : 'media.video.notConverted')}
+          message={t(
+            playsAsTheRide(video) ? 'media.video.playsOnlyHere' : 'media.video.notConverted',
+          )}
         />
       </Framed>
     );

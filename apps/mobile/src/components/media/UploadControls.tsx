@@ -3,6 +3,7 @@ import { useRiderUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { canRetry } from '../../lib/uploads/errors';
 import type { UploadView } from '../../lib/uploads/types';
+import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
 import { Row } from '../layout/Layout';
@@ -10,6 +11,7 @@ import { toast } from '../../device/ui/toast';
 
 export function UploadControls({ upload }: { upload: UploadView }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { queue } = useRiderUploads();
   const [asking, setAsking] = useState(false);
   const { rideId, phase } = upload;
@@ -30,7 +32,16 @@ export function UploadControls({ upload }: { upload: UploadView }): ReactElement
           onPress={() => queue.setWifiOnly(false).catch(toast.error)}
         />
       )}
-      {!stopped && (
+      {phase.name === 'untrimmed' && (
+        <Button
+          small
+          grow
+          icon="cut-outline"
+          label={t('clips.trim.action')}
+          onPress={() => navigation.navigate('TrimVideo', { fileId: upload.video.fileId })}
+        />
+      )}
+      {!stopped && phase.name !== 'untrimmed' && (
         <Button
           small
           grow

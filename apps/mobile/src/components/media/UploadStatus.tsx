@@ -18,6 +18,13 @@ const BAR_COLORS: Partial<Record<UploadPhase['name'], ColorName>> = {
 export function UploadStatus({ upload }: { upload: UploadView }): ReactElement {
   const { t } = useTranslation();
   const { name } = upload.phase;
+  if (name === 'untrimmed') {
+    return (
+      <Text variant="detail" color="waiting">
+        {uploadText(upload)}
+      </Text>
+    );
+  }
   if (name === 'failed') {
     return (
       <>
@@ -47,6 +54,7 @@ export function UploadStatus({ upload }: { upload: UploadView }): ReactElement {
 export function UploadPill({ phase }: { phase: UploadPhase['name'] }): ReactElement {
   const { t } = useTranslation();
   if (phase === 'failed') return <Pill tone="fault" label={t('media.upload.failed')} />;
+  if (phase === 'untrimmed') return <Pill tone="waiting" label={t('clips.trim.needed')} />;
   if (phase === 'paused') return <Pill tone="neutral" label={t('media.upload.paused')} />;
   if (phase === 'queued' || phase === 'waiting') {
     return <Pill tone="waiting" label={t('media.upload.queued')} />;

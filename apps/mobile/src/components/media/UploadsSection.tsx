@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useHorse, useRide } from '../../api/journal';
-import { useHeldVideo, useUploads } from '../../services/uploads/hooks';
+import { useOfferedVideos, useUploads } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { videoText } from '../../i18n/uploadText';
@@ -34,14 +34,18 @@ export function UploadsSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const uploads = useUploads((snapshot) => snapshot.uploads);
-  const held = useHeldVideo();
+  const [held, ...more] = useOfferedVideos();
   return (
     <>
       {held && (
         <ListRow
           thumbnail={<RideThumbnail video={held} />}
-          title={t('media.video.unsaved')}
-          subtitle={joinDetails(videoText(held), t('media.video.unsavedHint'))}
+          title={
+            more.length > 0
+              ? t('clips.outing.unsaved', { videos: more.length + 1 })
+              : t('media.video.unsaved')
+          }
+          subtitle={joinDetails(more.length === 0 && videoText(held), t('media.video.unsavedHint'))}
           onPress={() => navigation.navigate('RideForm', { withVideo: true })}
         />
       )}

@@ -1,7 +1,8 @@
 export { DocumentPicker } from './DocumentPicker';
 export { MediaImage } from './MediaImage';
 export { PhotoField } from './PhotoField';
-export { RideVideoField } from './RideVideoField';
+export { RideVideoField, useDroppingPicks } from './RideVideoField';
 export { RideVideoPanel } from './RideVideoPanel';
+export { ShareVideoButton } from './ShareVideoButton';
 export { UploadSettings } from './UploadSettings';
 export { UploadsSection } from './UploadsSection';

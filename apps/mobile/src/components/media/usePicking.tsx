@@ -17,7 +17,8 @@ interface Picking {
 
 export function usePicking(
   kind: 'video' | 'photo',
-  take: (file: LooseFile) => Promise<void>,
+  take: (...files: [LooseFile, ...LooseFile[]]) => Promise<void>,
+  most = 1,
 ): Picking {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
@@ -27,8 +28,8 @@ export function usePicking(
     setError(undefined);
     setBusy(true);
     try {
-      const file = await pickFromLibrary(kind);
-      if (file) await take(file);
+      const [file, ...more] = await pickFromLibrary(kind, most);
+      if (file) await take(file, ...more);
       return undefined;
     } catch (failure) {
       setError(failure);

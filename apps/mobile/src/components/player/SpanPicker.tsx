@@ -10,22 +10,33 @@ import { Text } from '../display/Text';
 import { Column, Row } from '../layout/Layout';
 
 const NUDGE_SEC = 5;
+/** With no picture to find a moment in, the buttons have to go all the way. */
+const BLIND_NUDGE_SEC = 30;
 
 interface Props {
-  player: RidePlayer;
+  /** Absent if this device cannot show the video. */
+  player?: RidePlayer;
+  durationSec: number;
   span: Span;
   onChange: (span: Span) => void;
 }
 
-function EdgeRow({ player, span, onChange, edge }: Props & { edge: Edge }): ReactElement {
+function EdgeRow({
+  player,
+  durationSec,
+  span,
+  onChange,
+  edge,
+}: Props & { edge: Edge }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const moved = (sec: number): Span => moveEdge(span, edge, sec, player.durationSec);
+  const moved = (sec: number): Span => moveEdge(span, edge, sec, durationSec);
+  const seconds = player ? NUDGE_SEC : BLIND_NUDGE_SEC;
   function nudge(by: number): void {
     const next = moved(span[edge] + by);
     onChange(next);
-    player.pause();
-    player.seek(next[edge]);
+    player?.pause();
+    player?.seek(next[edge]);
   }
   const look = { repeatable: true, large: true, fill: 'field' } as const;
   return (
@@ -41,22 +52,24 @@ function EdgeRow({ player, span, onChange, edge }: Props & { edge: Edge }): Reac
       <IconButton
         {...look}
         icon="remove"
-        label={t(`player.span.${edge}.earlier`, { seconds: NUDGE_SEC })}
-        onPress={() => nudge(-NUDGE_SEC)}
+        label={t(`player.span.${edge}.earlier`, { seconds })}
+        onPress={() => nudge(-seconds)}
       />
       <IconButton
         {...look}
         icon="add"
-        label={t(`player.span.${edge}.later`, { seconds: NUDGE_SEC })}
-        onPress={() => nudge(NUDGE_SEC)}
+        label={t(`player.span.${edge}.later`, { seconds })}
+        onPress={() => nudge(seconds)}
       />
-      <Button
-        variant="secondary"
-        label={t('player.span.here')}
-        aria-label={t(`player.span.${edge}.here`)}
-        style={styles.here}
-        onPress={() => onChange(moved(player.position()))}
-      />
+      {player && (
+        <Button
+          variant="secondary"
+          label={t('player.span.here')}
+          aria-label={t(`player.span.${edge}.here`)}
+          style={styles.here}
+          onPress={() => onChange(moved(player.position()))}
+        />
+      )}
     </Row>
   );
 }
@@ -78,13 +91,15 @@ export function SpanPicker(props: Props): ReactElement {
             })}
           </Text>
         </Column>
-        <Button
-          small
-          variant="plain"
-          icon="play-outline"
-          label={t('player.span.preview')}
-          onPress={() => player.playSpans([span])}
-        />
+        {player && (
+          <Button
+            small
+            variant="plain"
+            icon="play-outline"
+            label={t('player.span.preview')}
+            onPress={() => player.playSpans([span])}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -19,6 +19,6 @@ async function pickFile(): Promise<NamedFile | null> {
 
 export const documentPickers: DocumentPickers = [
   { source: 'camera', pick: takePhoto },
-  { source: 'library', pick: () => pickFromLibrary('photo') },
+  { source: 'library', pick: async () => (await pickFromLibrary('photo'))[0] ?? null },
   { source: 'files', pick: pickFile },
 ];

@@ -16,13 +16,10 @@ const OPTIONS: Record<'video' | 'photo', Picker.ImagePickerOptions> = {
   photo: { mediaTypes: 'images', preferredAssetRepresentationMode: Compatible, quality: 0.7 },
 };
 
-/**
- * Opens the system's picker, which needs no permission first. Null if the rider backs out.
- * iOS may still ask part-way, for a video kept in iCloud.
- */
-export async function pickFromLibrary(kind: 'video' | 'photo'): Promise<LooseFile | null> {
+/** Opens the system's picker, which needs no permission first. iOS may still ask part-way, for iCloud. */
+async function pick(options: Picker.ImagePickerOptions): Promise<LooseFile[]> {
   try {
-    return (await Picker.launchImageLibraryAsync(OPTIONS[kind])).assets?.[0] ?? null;
+    return (await Picker.launchImageLibraryAsync(options)).assets ?? [];
   } catch {
     const { status } = await Picker.getMediaLibraryPermissionsAsync();
     throw status === Picker.PermissionStatus.DENIED
@@ -31,9 +28,15 @@ export async function pickFromLibrary(kind: 'video' | 'photo'): Promise<LooseFil
   }
 }
 
-/** Android may destroy the app while the picker is open. This is the video chosen meanwhile. */
-export async function videoPickedWhileAway(): Promise<LooseFile | null> {
+/** Up to `most` files, or none if the rider backs out. */
+export function pickFromLibrary(kind: 'video' | 'photo', most = 1): Promise<LooseFile[]> {
+  const several = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: most };
+  return pick({ ...OPTIONS[kind], ...(most > 1 && several) });
+}
+
+/** Android may destroy the app while the picker is open. These are the videos chosen meanwhile. */
+export async function videosPickedWhileAway(): Promise<LooseFile[]> {
   const result = await Picker.getPendingResultAsync();
   const assets = result && 'assets' in result ? result.assets : null;
-  return assets?.find(({ type }) => type === 'video') ?? null;
+  return assets?.filter(({ type }) => type === 'video') ?? [];
 }

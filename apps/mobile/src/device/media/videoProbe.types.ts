@@ -4,7 +4,7 @@ import type { ImageProps } from 'expo-image';
 
 export const PROBE_TIMEOUT = 10 * SECOND;
 export const POSTER_WIDTH = 640;
-/** Where the device does not say. Only frame steps before the upload ends depend on it. */
+/** For a file whose index can't be read, if the player does not say either. */
 export const USUAL_FPS = 30;
 
 export interface ProbedVideo {

@@ -28,6 +28,14 @@ export const localFiles: LocalFiles = {
     const file = new File(uri);
     return { sizeBytes: file.size, head: await readPart(file, 0, Math.min(headBytes, file.size)) };
   },
+  async source({ uri }) {
+    const file = new File(uri);
+    return { sizeBytes: file.size, read: (start, end) => readPart(file, start, end - start) };
+  },
+  async find(name) {
+    const { exists, uri } = localFile(name);
+    return exists ? { uri } : null;
+  },
   async keep({ uri }, name) {
     const kept = localFile(name);
     kept.parentDirectory.create({ intermediates: true, idempotent: true });

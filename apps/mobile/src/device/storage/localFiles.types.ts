@@ -1,7 +1,10 @@
-import type { IntakeDevices } from '../../lib/uploads/intake';
+import type { IntakeDevices, LooseFile } from '../../lib/uploads/intake';
 
 /** Videos and photos on their way to the server. A name is `<folder>/<file>`. */
-export interface LocalFiles extends Pick<IntakeDevices, 'inspect' | 'keep'> {
+export interface LocalFiles extends Pick<IntakeDevices, 'source' | 'keep'> {
+  inspect(file: LooseFile, headBytes: number): Promise<{ sizeBytes: number; head: Uint8Array }>;
+  /** Null if the file is gone. */
+  find(name: string): Promise<LooseFile | null>;
   /** An address that a player or an image can show. Null if the file is gone. */
   uri(name: string): Promise<string | null>;
   /** All of a small file. */

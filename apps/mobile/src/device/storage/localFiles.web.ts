@@ -25,6 +25,14 @@ export const localFiles: LocalFiles = {
     const head = new Uint8Array(await blob.slice(0, headBytes).arrayBuffer());
     return { sizeBytes: blob.size, head };
   },
+  async source(file) {
+    const blob = await blobOf(file);
+    return {
+      sizeBytes: blob.size,
+      read: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+    };
+  },
+  find: async (name) => (await open(name)) ?? null,
   async keep(file, name) {
     const blob = await blobOf(file);
     opened.set(name, { blob, uri: file.uri });

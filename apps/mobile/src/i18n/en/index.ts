@@ -2,6 +2,7 @@ import { account } from './account';
 import { booking } from './booking';
 import { call } from './call';
 import { common } from './common';
+import { clips } from './clips';
 import { critiques } from './critiques';
 import { files } from './files';
 import { home } from './home';
@@ -31,6 +32,7 @@ export const en = {
   booking,
   call,
   common,
+  clips,
   critiques,
   files,
   home,

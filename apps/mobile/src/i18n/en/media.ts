@@ -1,6 +1,8 @@
 const faults = {
-  video_too_long: 'This video is too long. The limit is 10 minutes, so trim it first.',
-  video_too_large: 'This video is too large. The limit is 4 GB, so trim it or film at 1080p.',
+  video_too_long:
+    "This video is over 10 minutes, and this device couldn't open it to trim it. Convert it to MP4, or choose a shorter one.",
+  video_too_large:
+    'This video is too large. The limit is 4 GB, so choose a shorter one or film at 1080p.',
   not_a_video: "This file isn't a video. Choose one from your camera.",
   video_damaged: 'This video is damaged or incomplete. Try copying it from the camera again.',
 };
@@ -11,7 +13,7 @@ export const media = {
   video: {
     label: 'Video',
     add: 'Add a video',
-    limits: 'Up to 10 minutes and 4 GB. It uploads whenever you have signal.',
+    limits: 'A video over 10 minutes can be trimmed. It uploads whenever you have signal.',
     choose: 'Choose video',
     record: 'Record',
     fetching: 'Getting the video ready. A long one takes a moment.',
@@ -38,6 +40,7 @@ export const media = {
     almostDone: 'under a minute left',
     underWay: 'Uploading',
     queued: 'Queued',
+    untrimmed: 'This video is over 10 minutes or 4 GB. It uploads once you have trimmed it.',
     preparing: 'Preparing, keep the app open',
     finishing: 'Finishing up',
     retrying: 'Trying again',

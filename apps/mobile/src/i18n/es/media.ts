@@ -1,8 +1,10 @@
 import type { media as english } from '../en/media';
 
 const faults = {
-  video_too_long: 'Este video es demasiado largo. El límite es de 10 minutos: recórtalo primero.',
-  video_too_large: 'Este video ocupa demasiado. El límite es de 4 GB: recórtalo o graba a 1080p.',
+  video_too_long:
+    'Este video dura más de 10 minutos y este dispositivo no pudo abrirlo para recortarlo. Conviértelo a MP4 o elige uno más corto.',
+  video_too_large:
+    'Este video es demasiado grande. El límite es de 4 GB: elige uno más corto o graba en 1080p.',
   not_a_video: 'Este archivo no es un video. Elige uno de tu cámara.',
   video_damaged: 'Este video está dañado o incompleto. Vuelve a copiarlo desde la cámara.',
 };
@@ -13,7 +15,7 @@ export const media: typeof english = {
   video: {
     label: 'Video',
     add: 'Añade un video',
-    limits: 'Hasta 10 minutos y 4 GB. Se sube en cuanto tengas señal.',
+    limits: 'Un video de más de 10 minutos se puede recortar. Se sube cuando tengas señal.',
     choose: 'Elegir video',
     record: 'Grabar',
     fetching: 'Preparando el video. Si es largo, tarda un momento.',
@@ -40,6 +42,7 @@ export const media: typeof english = {
     almostDone: 'queda menos de un minuto',
     underWay: 'Subiendo',
     queued: 'En cola',
+    untrimmed: 'Este video pasa de 10 minutos o de 4 GB. Se subirá cuando lo recortes.',
     preparing: 'Preparando, deja la app abierta',
     finishing: 'Terminando',
     retrying: 'Reintentando',

@@ -18,7 +18,8 @@ import {
 } from '@railside/domain/records';
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { resultFormSchema, resultOf, typedNumber } from './resultForm';
+import { asOneRun, fieldOfRun, runFormSchema, type Run } from './outing';
+import { resultFormSchema, resultOf, typedNumber, type Fault } from './resultForm';
 
 // Each form's schema takes what its controls hold, and gives the record's fields. A custom message
 // is the key of a string. A field that another choice hides is neither checked nor saved.
@@ -58,7 +59,7 @@ export const checklistFormSchema = checklistFieldsSchema.pick({
   horseId: true,
 });
 
-export const rideFormSchema = rideFieldsSchema
+const rideValuesSchema = rideFieldsSchema
   .omit({ ...NOT_TYPED, result: true, timing: true })
   .extend({
     ...resultFormSchema.shape,
@@ -66,18 +67,32 @@ export const rideFormSchema = rideFieldsSchema
     /** Stands in for the title while the ride is a show. */
     showClass: z.string(),
     nextTime: z.string().trim().max(RECORD_LIMITS.itemText),
-  })
-  .transform((values, context) => {
-    const { rideDate, horseId, type, minutes, feel, note, exercises, workedOn, nextTime } = values;
-    const titleField = type === 'show' ? 'showClass' : 'title';
-    const title = values[titleField];
-    if (!rideFieldsSchema.shape.title.safeParse(title).success)
-      return refuse(context, titleField, 'records.rideForm.titleInvalid');
-    const result = resultOf(values, type === 'show');
-    if (result && 'field' in result) return refuse(context, result.field, result.message);
-    const fields = { rideDate, horseId, type, title, minutes, feel, note, exercises, workedOn };
-    return { ...fields, result, nextTime };
+    /** Empty unless several clips were picked. Each then has its own result, in place of the one. */
+    runs: z.array(runFormSchema),
   });
+
+function outcomeOf(values: z.output<typeof rideValuesSchema>): Omit<Run, 'clipId'> | Fault {
+  const field = values.type === 'show' ? 'showClass' : 'title';
+  const title = values[field];
+  if (!rideFieldsSchema.shape.title.safeParse(title).success)
+    return { field, message: 'records.rideForm.titleInvalid' };
+  const result = resultOf(values, values.type === 'show');
+  return result && 'field' in result ? result : { title, result };
+}
+
+export const rideFormSchema = rideValuesSchema.transform((values, context) => {
+  const runs: Run[] = [];
+  for (const [index, run] of values.runs.entries()) {
+    const own = outcomeOf(asOneRun(values, run));
+    if ('field' in own) return refuse(context, fieldOfRun(own.field, index), own.message);
+    runs.push({ ...own, clipId: run.clipId });
+  }
+  const first = runs[0] ?? outcomeOf(values);
+  if ('field' in first) return refuse(context, first.field, first.message);
+  const { rideDate, horseId, type, minutes, feel, note, exercises, workedOn, nextTime } = values;
+  const fields = { rideDate, horseId, type, minutes, feel, note, exercises, workedOn };
+  return { ...fields, title: first.title, result: first.result, nextTime, runs };
+});
 
 export const planFormSchema = planFieldsSchema
   .omit(NOT_TYPED)

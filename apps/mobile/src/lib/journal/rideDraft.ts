@@ -30,6 +30,7 @@ export function rideValues(
     workedOn: ride.workedOn ?? [],
     ...resultValues(ride.result, disciplineOf(journal, ride.horseId)),
     nextTime: '',
+    runs: [],
   };
 }
 

@@ -9,7 +9,7 @@ export const LONGEST_RUN = 5.5 * HOUR;
 
 /** The uploads that should end with no help from the rider. */
 export function underWay(uploads: readonly UploadView[]): UploadView[] {
-  return uploads.filter(({ phase }) => phase.name !== 'paused' && phase.name !== 'failed');
+  return uploads.filter(({ phase }) => !['paused', 'failed', 'untrimmed'].includes(phase.name));
 }
 
 /** The upload that would stall if JavaScript stopped now. */

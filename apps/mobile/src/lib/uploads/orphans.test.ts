@@ -39,7 +39,7 @@ test.each([
   await world.pass(MINUTE);
 
   expect((await world.launch()).get().uploads).toEqual([]);
-  expect(tray.state.get().held).toEqual(kept ? video : null);
+  expect(tray.state.get().offered).toEqual(kept ? [video] : []);
   expect(world.removed).toEqual(kept ? [] : ['first']);
   expect(world.arrived).toEqual([]);
 });
@@ -63,13 +63,27 @@ test('a second video in the tray waits behind the first, over a restart too', as
   await tray.put(videoOf('second'));
 
   const reopened = await openTray(storage);
-  expect(reopened.state.get().held).toEqual(recording('first'));
-  await reopened.discard();
-  expect(reopened.state.get().held).toEqual(videoOf('second'));
+  expect(reopened.state.get().offered).toEqual([recording('first')]);
+  await reopened.discard([recording('first')]);
+  expect(reopened.state.get().offered).toEqual([videoOf('second')]);
 });
 
 test('a video that reached the queue just before a kill is not offered again', async () => {
   const storage = new MemoryStorage();
   await (await openTray(storage)).put(recording('first'));
-  expect((await openTray(storage, [recording('first')])).state.get().held).toBeNull();
+  expect((await openTray(storage, [recording('first')])).state.get().offered).toEqual([]);
+});
+
+test.each([
+  ['in the order filmed', [30, 10, 20], ['b', 'c', 'a']],
+  ['as picked, if one has no date', [30, undefined, 20], ['a', 'b', 'c']],
+])('videos that were picked together are offered together, %s', async (_, times, order) => {
+  const tray = await openTray(new MemoryStorage());
+  const picked = ['a', 'b', 'c'].map((id, at) => ({
+    ...videoOf(id),
+    pickId: 'p',
+    filmedAt: times[at],
+  }));
+  await tray.put(...picked, recording('other'));
+  expect(tray.state.get().offered.map(({ fileId }) => fileId)).toEqual(order);
 });

@@ -3,6 +3,7 @@ import { SECOND } from '@railside/domain/core';
 import { Attempt, UNREACHABLE } from './attempt';
 import { codeOf, NO_ANSWER } from './errors';
 import { isOnlyCopy } from './kept';
+import { mustBeTrimmed } from './lengths';
 import { afterError, type Setback } from './setbacks';
 import { UploadShelf } from './shelf';
 import type {
@@ -196,7 +197,9 @@ export class UploadQueue {
       (this.setbacks.get(rideId)?.notBefore ?? 0) - this.devices.timers.now();
     if (this.working.size === 0) this.crowdedOut.clear();
     const due = [...this.uploads.values()]
-      .filter(({ standing }) => standing === 'active' || standing === 'cancelled')
+      .filter(({ standing, video }) =>
+        standing === 'active' ? !mustBeTrimmed(video) : standing === 'cancelled',
+      )
       .filter(({ rideId }) => !this.working.has(rideId) && !this.crowdedOut.has(rideId));
     const next = due.find((upload) => wait(upload) <= 0);
     if (next) void this.work(next);
@@ -297,7 +300,8 @@ export class UploadQueue {
     }
   }
 
-  private phaseOf({ rideId, standing }: StoredUpload): UploadPhase {
+  private phaseOf({ rideId, standing, video }: StoredUpload): UploadPhase {
+    if (mustBeTrimmed(video)) return { name: 'untrimmed' };
     if (typeof standing === 'object') return { name: 'failed', cause: standing.failed };
     if (standing === 'paused') return { name: 'paused' };
     const setback = this.setbacks.get(rideId);

@@ -47,8 +47,9 @@ export function uploadServer(request: ApiClient['request']): UploadServer {
   const about = (ticket: UploadTicket, options: RequestOptions = {}) =>
     [{ params: { id: ticket.id } }, { ...options, headers: bearer(ticket) }] as const;
   return {
-    open({ rideId, ticket, video: { fileId, sizeBytes, shape } }, signal) {
-      const body = { fileId, sizeBytes, durationSec: shape?.durationSec, unlessReplaced: !!ticket };
+    open({ rideId, ticket, video: { fileId, sizeBytes, shape, span } }, signal) {
+      const durationSec = shape?.durationSec;
+      const body = { fileId, sizeBytes, durationSec, span, unlessReplaced: !!ticket };
       return request(uploadsApi.open, { params: { id: rideId }, body }, { signal }).catch(
         asUploadError,
       );

@@ -4,12 +4,31 @@ import type { LocalVideo } from './types';
 
 const KEY = 'uploads/tray';
 
+/** More runs than one horse makes in a day. */
+export const MAX_CLIPS_TOGETHER = 12;
+
+interface TrayState {
+  /** The oldest video, and any that were picked with it, in the order filmed. */
+  offered: readonly LocalVideo[];
+  opened: boolean;
+}
+
+function offerOf(videos: readonly LocalVideo[]): LocalVideo[] {
+  const pickId = videos[0]?.pickId;
+  if (!pickId) return videos.slice(0, 1);
+  const together = videos.filter((video) => video.pickId === pickId);
+  // A messaging app strips the date. The order of picking is then the best guide.
+  return together.every(({ filmedAt }) => filmedAt)
+    ? together.sort((a, b) => Number(a.filmedAt) - Number(b.filmedAt))
+    : together;
+}
+
 /**
- * The videos that have no ride yet, offered one at a time, oldest first. They are in storage, so
- * closing the app loses no recording.
+ * The videos that have no ride yet, offered one pick at a time, oldest first. They are in storage,
+ * so closing the app loses no recording.
  */
 export class VideoTray {
-  readonly state = new Store<{ held: LocalVideo | null }>({ held: null });
+  readonly state = new Store<TrayState>({ offered: [], opened: false });
   private videos: LocalVideo[] = [];
   private readonly storage: KeyValueStore;
   private readonly removeVideo: (video: LocalVideo) => Promise<void>;
@@ -25,25 +44,36 @@ export class VideoTray {
     await this.hold(saved.filter(({ fileId }) => !queued.some((each) => each.fileId === fileId)));
   }
 
-  put(video: LocalVideo): Promise<void> {
-    return this.hold([...this.videos, video]);
+  put(...videos: LocalVideo[]): Promise<void> {
+    return this.hold([...this.videos, ...videos]);
   }
 
-  /** Lets go of the video on offer once `take` has made it its own. */
-  async give(take: (video: LocalVideo) => Promise<void>): Promise<void> {
-    const [held] = this.videos;
-    if (!held) return;
-    await take(held);
-    await this.hold(this.videos.filter((video) => video !== held));
+  all(): readonly LocalVideo[] {
+    return this.videos;
   }
 
-  discard(): Promise<void> {
-    return this.give(this.removeVideo);
+  replace(fileId: string, next: LocalVideo): Promise<void> {
+    return this.hold(this.videos.map((video) => (video.fileId === fileId ? next : video)));
+  }
+
+  /** Lets go of these videos once `take` has made each its own. */
+  async give(
+    videos: readonly LocalVideo[],
+    take: (video: LocalVideo) => Promise<void>,
+  ): Promise<void> {
+    if (videos.length === 0) return;
+    for (const video of videos) await take(video);
+    const given = new Set(videos.map(({ fileId }) => fileId));
+    await this.hold(this.videos.filter(({ fileId }) => !given.has(fileId)));
+  }
+
+  discard(videos: readonly LocalVideo[]): Promise<void> {
+    return this.give(videos, this.removeVideo);
   }
 
   private hold(videos: LocalVideo[]): Promise<void> {
     this.videos = videos;
-    this.state.patch({ held: videos[0] ?? null });
+    this.state.patch({ offered: offerOf(videos), opened: true });
     return videos.length > 0
       ? this.storage.set(KEY, JSON.stringify(videos))
       : this.storage.remove(KEY);

@@ -2,6 +2,7 @@ import type { Timers } from '@railside/client/player';
 import type {
   OpenedUpload,
   Slice,
+  Span,
   UploadOutcome,
   UploadStatus,
   UploadTicket,
@@ -21,6 +22,17 @@ export interface LocalVideo {
   shape: VideoShape | null;
   /** It was filmed in the app, so this is its only copy. */
   recorded: boolean;
+  /** Its length by its index, where it has no `shape`. */
+  statedSec?: number;
+  /** This device can cut it without encoding again. */
+  cuttable?: boolean;
+  /** The part that the server is to keep, of a file that this device cannot cut. */
+  span?: Span;
+  filmedAt?: number;
+  /** Shared by the videos that were picked together. */
+  pickId?: string;
+  /** The `fileId` that it was picked under, which a trim does not change. */
+  clipId?: string;
 }
 
 export type FailureCause =
@@ -49,7 +61,7 @@ export interface StoredUpload {
 }
 
 export type UploadPhase =
-  | { name: 'queued' | 'preparing' | 'retrying' | 'paused' | 'finishing' }
+  | { name: 'queued' | 'preparing' | 'retrying' | 'paused' | 'finishing' | 'untrimmed' }
   | { name: 'uploading'; secondsLeft: number | null }
   | { name: 'waiting'; on: 'signal' | 'wifi' }
   | { name: 'failed'; cause: FailureCause };

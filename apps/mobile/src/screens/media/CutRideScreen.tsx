@@ -4,16 +4,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useAction } from '../../api/hooks';
 import { useRide } from '../../api/journal';
 import { Button, ErrorNotice, Screen } from '../../components';
-import {
-  PlayerFrame,
-  SpanPicker,
-  Timeline,
-  Transport,
-  useRidePlayer,
-} from '../../components/player';
 import { rideTitle } from '../../components/records/labels';
 import { useReplayMarks } from '../../components/replays/useReplayMarks';
-import { MarkWords } from '../../components/replays/MarkWords';
 import { useJournal } from '../../context/journal';
 import { newId } from '../../device/system/ids';
 import { useTranslation } from '../../i18n';
@@ -22,9 +14,8 @@ import type { RideEntry } from '../../lib/journal/types';
 import { firstSpan } from '../../lib/player/span';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissingRecord } from '../records/gates';
-import { useMarkDots } from './RideViewer';
+import { SpanChooser } from './SpanChooser';
 import { WithFootage, type RideFootage } from './WithFootage';
-import { ZoomableVideo } from './ZoomableVideo';
 
 /** A span with the id of the ride that it would become, so that a second try cuts it only once. */
 type Chosen = Span & { id: string };
@@ -37,38 +28,13 @@ interface ChoosingProps {
   onChange: (span: Span) => void;
 }
 
-function Choosing({ ride, footage, atSec, span, onChange }: ChoosingProps): ReactElement {
-  const player = useRidePlayer(footage);
+function Choosing({ ride, footage, atSec, span, onChange }: ChoosingProps): ReactElement | null {
   const marks = useReplayMarks(ride);
-  const dots = useMarkDots(marks);
+  const { durationSec } = footage;
   useEffect(() => {
-    if (span) return;
-    const first = firstSpan(atSec, player.durationSec);
-    player.seek(first.startSec);
-    onChange(first);
-  }, [span, atSec, player, onChange]);
-  return (
-    <>
-      <PlayerFrame
-        video={footage}
-        picture={
-          <ZoomableVideo player={player} video={footage}>
-            <MarkWords player={player} marks={marks} />
-          </ZoomableVideo>
-        }
-        timeline={
-          <Timeline
-            source={player}
-            span={span}
-            marks={dots}
-            onMarkPress={({ fromSec }) => player.seek(fromSec)}
-          />
-        }
-        transport={<Transport player={player} />}
-      />
-      {span && <SpanPicker player={player} span={span} onChange={onChange} />}
-    </>
-  );
+    if (!span) onChange(firstSpan(atSec, durationSec));
+  }, [span, atSec, durationSec, onChange]);
+  return span ? <SpanChooser {...{ footage, marks, span, onChange }} /> : null;
 }
 
 /** "Lesson with Ana · 12:30–14:30" */

@@ -6,6 +6,7 @@ import type { KnownCloseUp } from '../../components/player';
 import { useKeptVideo } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import type { RideEntry } from '../../lib/journal/types';
+import { playsAsTheRide } from '../../lib/uploads/lengths';
 
 /** What `useRidePlayer` plays: a video on the server, or with `uri`, one on this device. */
 export interface RideFootage extends VideoShape {
@@ -39,7 +40,7 @@ export function WithFootage({ ride, children }: Props): ReactNode {
   const { t } = useTranslation();
   const video = useKeptVideo(ride.id);
   const key = ride.playable ? ride.videoKey : null;
-  const local = useLocalVideo(key ? undefined : video);
+  const local = useLocalVideo(!key && playsAsTheRide(video) ? video : undefined);
 
   if (key) return <WithServerFootage videoKey={key}>{children}</WithServerFootage>;
   if (local.data) return children({ ...local.data.shape, key: ride.id, uri: local.data.uri });

@@ -6,6 +6,7 @@ import { CutRideScreen } from './CutRideScreen';
 import { RecordRideScreen } from './RecordRideScreen';
 import { ReplayScreen } from './ReplayScreen';
 import { RidePlayerScreen } from './RidePlayerScreen';
+import { TrimVideoScreen } from './TrimVideoScreen';
 
 /** A drag along a timeline must not swipe the screen away. */
 const options = { fullScreenGestureEnabled: false };
@@ -16,6 +17,7 @@ export const mediaArea: Area = {
     Stopwatch: { component: withJournal(StopwatchScreen), only: 'rider' },
     CompareRides: { component: withJournal(CompareRidesScreen), only: 'rider', options },
     CutRide: { component: withJournal(CutRideScreen), only: 'rider', options },
+    TrimVideo: { component: TrimVideoScreen, only: 'rider', options },
     Replay: { component: ReplayScreen, only: 'provider', options },
     RecordRide: { component: RecordRideScreen, only: 'rider', options: { gestureEnabled: false } },
   },

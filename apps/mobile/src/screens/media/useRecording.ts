@@ -23,7 +23,7 @@ export interface Recording {
   stop: () => void;
 }
 
-export function useRecording(save: (file: LooseFile) => Promise<void>): Recording {
+export function useRecording(save: (file: LooseFile) => Promise<unknown>): Recording {
   const camera = useRef<RideRecorder>(null);
   const [stage, setStage] = useState<Stage>('idle');
   const [clock, setClock] = useState({ zero: 0, now: 0 });

@@ -1,5 +1,5 @@
 import { exercisesFor } from '@railside/domain/records';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHorse, useHorses, useJournalLoaded } from '../../api/journal';
 import {
@@ -12,14 +12,15 @@ import {
   toast,
   useZodForm,
 } from '../../components';
-import { RideVideoField } from '../../components/media';
+import { RideVideoField, useDroppingPicks } from '../../components/media';
 import { HorsePicker } from '../../components/records';
 import { exerciseName, horseLabel, rideTypeOptions } from '../../components/records/labels';
 import { useJournal } from '../../context/journal';
+import { followClips, laterRun } from '../../lib/journal/outing';
 import { logRide } from '../../lib/journal/plans';
 import { timedMinutes, type RideTimer } from '../../lib/journal/timer';
 import { useRideTimer } from '../../services/journal/rideTimer';
-import { useHeldVideo, useRiderUploads } from '../../services/uploads/hooks';
+import { useOfferedVideos, useRiderUploads, useUploadsOpened } from '../../services/uploads/hooks';
 import { useTranslation } from '../../i18n';
 import { calendarDate, formatDay, joinDetails } from '../../i18n/format';
 import { rideFormSchema, type RideFormResult, type RideFormValues } from '../../lib/journal/forms';
@@ -35,6 +36,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { MissingRecord, useEntryAsOpened } from './gates';
 import { RecordForm } from './RecordForm';
 import { FeelField, MinutesField, WhenField } from './ride/controls';
+import { OutingFields } from './ride/OutingFields';
 import { PractisedField } from './ride/PractisedField';
 import { ResultFields } from './ride/ResultFields';
 import { savedText } from './ride/savedText';
@@ -60,7 +62,13 @@ function RideForm(props: Props): ReactElement {
   const { ride, timer, route } = props;
   const { t } = useTranslation();
   const journal = useJournal();
-  const [[initial, draftName]] = useState(() => openingOf(journal, props));
+  const videos = useOfferedVideos();
+  const clipIds = videos.map(({ clipId, fileId }) => clipId ?? fileId);
+  const [[opening, draftName]] = useState(() => openingOf(journal, props));
+  // Runs that were added only after the form had opened would count as newer than its draft.
+  const [initial] = useState<RideFormValues>(() =>
+    ride || clipIds.length < 2 ? opening : followClips({ ...opening, type: 'show' }, clipIds),
+  );
   const { setTimer } = useRideTimer();
   const form = useZodForm(rideFormSchema, initial);
   const { control } = form;
@@ -69,15 +77,28 @@ function RideForm(props: Props): ReactElement {
   // If a later step of saving fails, trying again must not log the ride twice.
   const [loggedId, setLoggedId] = useState<string>();
   const uploads = useRiderUploads();
-  const held = useHeldVideo();
-  const [videoFirst] = useState(!!route.params?.withVideo || !!held);
-  const videoField = !ride && <RideVideoField />;
+  const runs = useWatch({ control, name: 'runs' });
+  const outing = runs.length > 0;
+  const [videoFirst] = useState(!!route.params?.withVideo || videos.length > 0);
+  const videoField = !ride && !outing && <RideVideoField />;
+  const [typeChosen, setTypeChosen] = useState(false);
+  useDroppingPicks(!ride);
 
   function choose(choice: Pick<RideFormValues, 'horseId' | 'type'>): void {
     form.reset(followChoice(journal, form.getValues(), choice, draftName === 'new'), {
       keepDefaultValues: true,
     });
   }
+
+  const matchRunsToClips = useEffectEvent((): void => {
+    const values = form.getValues();
+    const next = followClips(values, clipIds);
+    // Saving empties the tray, which must not undo the runs of a form that is on its way out.
+    if (ride || loggedId || next === values) return;
+    form.reset(next, { keepDefaultValues: true });
+    if (values.runs.length === 0 && !typeChosen) choose({ type: 'show' });
+  });
+  useEffect(() => matchRunsToClips(), [videos, runs]);
 
   /** A new ride has one draft, which may be of another horse or day than the one just asked for. */
   function describeDraft({ horseId: id, rideDate }: RideFormValues): string {
@@ -86,7 +107,7 @@ function RideForm(props: Props): ReactElement {
 
   async function save(
     _: Journal,
-    { nextTime, ...fields }: RideFormResult,
+    { nextTime, runs: results, ...fields }: RideFormResult,
     seen?: RideEntry,
   ): Promise<void> {
     const existing = seen ?? journal.get('ride', loggedId ?? '');
@@ -94,10 +115,19 @@ function RideForm(props: Props): ReactElement {
     const rideId = existing?.id ?? (await logRide(journal, fields));
     setLoggedId(rideId);
     if (timer) await setTimer(null);
-    const videoRefusal = !ride && (await uploads.attach(rideId));
+    const videoRefusal =
+      !ride &&
+      (await uploads.attach(async ({ fileId, clipId = fileId }, index) => {
+        if (index === 0) return rideId;
+        const run = results.find((each) => each.clipId === clipId);
+        const later = laterRun(journal.get('ride', rideId) ?? fields, run, index);
+        // A run takes its clip's id, so that a second try does not log it twice.
+        return journal.get('ride', clipId)?.id ?? journal.create('ride', later, clipId);
+      }));
     if (nextTime) await journal.create('checklist', { horseId: fields.horseId, text: nextTime });
     // One toast replaces another, and a missing video matters more than the week's total.
     if (videoRefusal) toast.error(videoRefusal);
+    else if (outing) toast.success(t('clips.outing.saved', { runs: runs.length }));
     else if (!ride) toast.success(t('records.rideForm.saved'), savedText(journal, rideId));
   }
 
@@ -109,8 +139,10 @@ function RideForm(props: Props): ReactElement {
       movingDefaults={timer ? [] : ['horseId', 'rideDate', 'type', 'minutes', 'resultDiscipline']}
       describeDraft={describeDraft}
       title={t(ride ? 'records.ride.edit' : 'records.logRide')}
-      saveLabel={t('records.rideForm.save')}
-      dirty={!ride && held?.recorded === false}
+      saveLabel={
+        outing ? t('clips.outing.save', { runs: runs.length }) : t('records.rideForm.save')
+      }
+      dirty={!ride && videos.some(({ recorded }) => !recorded)}
       onSave={save}
     >
       {videoFirst && videoField}
@@ -121,12 +153,16 @@ function RideForm(props: Props): ReactElement {
           label={t('records.fields.type')}
           options={rideTypeOptions()}
           selected={type}
-          onPress={(value) => choose({ type: value })}
+          onPress={(value) => {
+            setTypeChosen(true);
+            choose({ type: value });
+          }}
         />
       </Field>
+      {outing && <OutingFields control={control} videos={videos} />}
       <MinutesField control={control} />
       <FeelField control={control} />
-      {type === 'show' && <ResultFields control={control} />}
+      {!outing && type === 'show' && <ResultFields control={control} />}
       <TextField multiline control={control} name="note" label={t('records.fields.note')} />
       {!videoFirst && videoField}
       <PractisedField control={control} />
@@ -136,7 +172,7 @@ function RideForm(props: Props): ReactElement {
         label={t('records.fields.exercises')}
         options={[...exercises].map((value) => ({ value, label: exerciseName(value) }))}
       />
-      {type !== 'show' && <ResultFields control={control} />}
+      {!outing && type !== 'show' && <ResultFields control={control} />}
       {ride && type !== 'show' && (
         <TextField optional control={control} name="title" label={t('records.fields.title')} />
       )}
@@ -155,11 +191,12 @@ export function RideFormScreen(props: ScreenProps<'RideForm'>): ReactElement {
   const ride = useEntryAsOpened('ride', rideId);
   const [horses, loaded] = [useHorses(), useJournalLoaded()];
   const { timer } = useRideTimer();
+  const trayRead = useUploadsOpened();
   const timed = !!props.route.params?.timed;
   if (rideId && !ride) return <MissingRecord />;
   // On a new phone the defaults have to wait for the horses.
   const ready = (loaded || horses.length > 0 || ride) && !(timed && timer === undefined);
-  return ready ? (
+  return ready && trayRead ? (
     <RideForm key={rideId} ride={ride} timer={(timed && timer) || undefined} {...props} />
   ) : (
     <Screen>

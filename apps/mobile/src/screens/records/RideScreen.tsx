@@ -14,7 +14,7 @@ import {
   Section,
   Text,
 } from '../../components';
-import { RideVideoPanel } from '../../components/media';
+import { RideVideoPanel, ShareVideoButton } from '../../components/media';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { horseLabel, rideTitle, rideTypeName } from '../../components/records/labels';
 import { syncPills } from '../../components/records/SyncNotice';
@@ -79,7 +79,12 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
   return (
     <Screen
       title={horseLabel(ride.horseId, horse)}
-      actions={<IconButton icon="create-outline" label={t('records.ride.edit')} onPress={edit} />}
+      actions={
+        <>
+          <ShareVideoButton ride={ride} />
+          <IconButton icon="create-outline" label={t('records.ride.edit')} onPress={edit} />
+        </>
+      }
       onRefresh={() => journal.sync()}
       footer={
         ride.uploadState === 'uploaded' &&

@@ -4,7 +4,9 @@ import { AppState } from 'react-native';
 import { sendPhotosSoon } from './photos';
 import { appSocket } from '../../api/socket';
 import { toast } from '../../device/ui/toast';
-import { videoPickedWhileAway } from '../../device/media/library';
+import { videosPickedWhileAway } from '../../device/media/library';
+import { loadVideoTools } from '../../device/media/videoTools';
+import { eraseTemporaryFiles } from '../../device/storage/caches';
 import { network } from '../../device/system/network';
 import { keptVideoOf } from '../../lib/uploads/kept';
 import { endOrphanedUploads } from '../../lib/uploads/orphans';
@@ -33,15 +35,28 @@ export function useKeptVideo(rideId: string): LocalVideo | undefined {
   return useUploads((snapshot) => keptVideoOf(snapshot, rideId));
 }
 
-export function useHeldVideo(): LocalVideo | null {
+/** The videos that the next ride to be logged will take. */
+export function useOfferedVideos(): readonly LocalVideo[] {
   const { state } = useRiderUploads().tray;
-  return useSyncExternalStore(state.subscribe, () => state.get().held);
+  return useSyncExternalStore(state.subscribe, () => state.get().offered);
+}
+
+/** False until the tray and the queue have been read from storage. */
+export function useUploadsOpened(): boolean {
+  const { state } = useRiderUploads().tray;
+  return useSyncExternalStore(state.subscribe, () => state.get().opened);
 }
 
 /** Ties the rider's uploads to the journal, the socket and the app's comings and goings. */
 export function UploadUpkeep(): null {
   const uploads = useRiderUploads();
   const journal = useJournal();
+
+  useEffect(() => {
+    eraseTemporaryFiles();
+    // A browser fetches these while it has signal, as it may have none when a video is picked.
+    loadVideoTools().catch(console.warn);
+  }, []);
 
   useEffect(() => {
     const { queue, userId } = uploads;
@@ -56,8 +71,8 @@ export function UploadUpkeep(): null {
     };
     uploads.shareJournal(journal);
     followJournal();
-    videoPickedWhileAway()
-      .then((file) => file && uploads.take(file, { recorded: false }))
+    videosPickedWhileAway()
+      .then((files) => uploads.takeTogether(files))
       .catch(toast.error);
 
     const appState = AppState.addEventListener('change', wake);

@@ -1,16 +1,15 @@
 import { systemTimers, type Timers } from '@railside/client/player';
-import { MINUTE } from '@railside/domain/core';
+import { MINUTE, Refusal } from '@railside/domain/core';
 import { arrivalKey } from '@railside/domain/media';
 import { request, sessions } from '../../api/client';
-import { videoFolder } from '../../api/media';
 import { holdForeground, releaseForeground } from '../../device/background/foregroundService';
 import { newId } from '../../device/system/ids';
 import { localFiles } from '../../device/storage/localFiles';
 import { network } from '../../device/system/network';
 import { notifications } from '../../device/system/notifications';
 import { wantRecovery } from '../../device/background/recoveryTask';
-import { removeSlices, roomAfter, transport } from '../../device/background/uploadTransport';
-import { probeVideo } from '../../device/media/videoProbe';
+import { removeSlices, transport } from '../../device/background/uploadTransport';
+import { freeBytes } from '../../device/storage/scratchFiles';
 import { i18n } from '../../i18n';
 import { failureText, uploadText } from '../../i18n/uploadText';
 import type { Journal } from '../../lib/journal/journal';
@@ -24,9 +23,11 @@ import {
 import { keptVideos } from '../../lib/uploads/kept';
 import { UploadQueue } from '../../lib/uploads/queue';
 import { uploadServer } from '../../lib/uploads/server';
-import { VideoTray } from '../../lib/uploads/tray';
+import { MAX_CLIPS_TOGETHER, VideoTray } from '../../lib/uploads/tray';
+import { Trimmer } from '../../lib/uploads/trimming';
 import type { Connection, LocalVideo } from '../../lib/uploads/types';
 import { keepFinishNotice } from './finishNotice';
+import { cutLocalVideo, intakeDevices, newVideoName } from './localVideos';
 import { journalOf } from '../journal/JournalProvider';
 import { accountStorage } from '../../context/session';
 
@@ -64,7 +65,10 @@ export class RiderUploads {
   readonly userId: string;
   readonly queue: UploadQueue;
   readonly tray: VideoTray;
+  readonly trimmer: Trimmer;
   readonly opened: Promise<unknown>;
+  /** A saved form is waiting for the pick that is under way. */
+  attaching = false;
   /** The screens' journal, while there are screens. */
   private journal: Journal | undefined;
   private picking: Promise<unknown> | undefined;
@@ -95,9 +99,20 @@ export class RiderUploads {
     connect();
     this.stops = [network.subscribe(connect), this.stayAlive()];
     if (transport.handsOver) this.stops.push(keepFinishNotice(this.queue));
+    const queued = (): LocalVideo[] => keptVideos(this.queue.get()).map(({ video }) => video);
+    this.trimmer = new Trimmer({
+      storage,
+      freeBytes,
+      cut: cutLocalVideo,
+      videos: () => [...queued(), ...this.tray.all()],
+      replace: (fileId, next) => this.replace(fileId, next),
+      newName: () => newVideoName(userId),
+      removeFile: (name) => localFiles.remove(name),
+    });
     this.opened = this.queue
       .open()
-      .then(() => this.tray.open(keptVideos(this.queue.get()).map(({ video }) => video)));
+      .then(() => this.tray.open(queued()))
+      .then(() => this.trimmer.open().catch(console.warn));
   }
 
   close(): void {
@@ -110,20 +125,32 @@ export class RiderUploads {
   }
 
   /** Checks a video and keeps it: in the queue if its ride is known, else in the tray. */
-  async take(file: LooseFile, from: { recorded: boolean; rideId?: string }): Promise<void> {
-    const { recorded, rideId } = from;
-    const fileId = newId();
-    // AVFoundation goes by a file's extension.
-    const extension = /\.\w{2,4}$/.exec(file.uri)?.[0] ?? '.mp4';
-    const name = { fileId, fileName: `${videoFolder(this.userId)}/${fileId}${extension}` };
-    const measure = async (uri: string) => (await probeVideo(uri))?.shape ?? null;
-    const devices = { ...localFiles, roomAfter, measure };
-    const video = await takeInVideo(file, name, devices, { recorded }).catch((error: unknown) => {
-      localFiles.drop(file.uri);
-      throw error;
-    });
-    await this.opened;
+  async take(
+    file: LooseFile,
+    { rideId, recorded }: { recorded: boolean; rideId?: string },
+  ): Promise<LocalVideo> {
+    const video = await this.takeIn(file, { recorded });
     await (rideId ? this.send(rideId, video) : this.tray.put(video));
+    return video;
+  }
+
+  /** Puts videos that were picked together in the tray. One that is turned down costs no other. */
+  async takeTogether(files: readonly LooseFile[]): Promise<void> {
+    if (files.length > MAX_CLIPS_TOGETHER) {
+      for (const { uri } of files) localFiles.drop(uri);
+      throw new Refusal(400, 'too_many_clips', 'Too many videos.', { limit: MAX_CLIPS_TOGETHER });
+    }
+    const pickId = newId();
+    const videos: LocalVideo[] = [];
+    const refusals: unknown[] = [];
+    for (const file of files) {
+      await this.takeIn(file, { recorded: false, pickId }).then(
+        (video) => videos.push(video),
+        (error: unknown) => refusals.push(error),
+      );
+    }
+    if (videos.length > 0) await this.tray.put(...videos);
+    if (refusals.length > 0) throw refusals[0];
   }
 
   /** Notes a pick that is under way. It resolves with why its file was turned down, if it was. */
@@ -132,13 +159,35 @@ export class RiderUploads {
   }
 
   /**
-   * Starts sending the tray's video as this ride's, waiting for one that is still being picked.
-   * Resolves with why that one was turned down, if it was.
+   * Starts sending each video that the tray offers, as that of the ride which `rideFor` gives it.
+   * It waits for those that are still being picked, and resolves with why one was turned down.
    */
-  async attach(rideId: string): Promise<unknown> {
+  async attach(rideFor: (video: LocalVideo, index: number) => Promise<string>): Promise<unknown> {
+    this.attaching = true;
     const refusal = await this.picking;
-    await this.tray.give((video) => this.send(rideId, video));
+    this.attaching = false;
+    const { offered } = this.tray.state.get();
+    await this.tray.give(offered, async (video) =>
+      this.send(await rideFor(video, offered.indexOf(video)), video),
+    );
     return refusal;
+  }
+
+  private async takeIn(
+    file: LooseFile,
+    origin: Pick<LocalVideo, 'recorded' | 'pickId'>,
+  ): Promise<LocalVideo> {
+    await this.opened;
+    const name = newVideoName(this.userId, file.uri);
+    return takeInVideo(file, name, intakeDevices, origin).catch((error: unknown) => {
+      localFiles.drop(file.uri);
+      throw error;
+    });
+  }
+
+  private async replace(fileId: string, next: LocalVideo): Promise<void> {
+    const queued = keptVideos(this.queue.get()).find(({ video }) => video.fileId === fileId);
+    await (queued ? this.send(queued.rideId, next) : this.tray.replace(fileId, next));
   }
 
   private async send(rideId: string, video: LocalVideo): Promise<void> {

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { idSchema, MINUTE } from '@railside/domain/core';
+import { idSchema } from '@railside/domain/core';
 import { NOT_CUT } from '@railside/domain/media';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -11,30 +11,13 @@ import { lockJournal } from '../../records/store.ts';
 import { uploads } from '../tables.ts';
 import { attachVideo } from '../uploads/attach.ts';
 import { writeRide } from '../uploads/rows.ts';
-import { MediaTimeout, runFfmpeg, UnreadableMedia } from '../video/ffmpeg.ts';
+import { cutVideo, isUnreadable } from '../video/cut.ts';
+import { UnreadableMedia } from '../video/ffmpeg.ts';
 import { inspectVideo } from '../video/inspect.ts';
 import { pendingClips, type PendingClip } from './tables.ts';
 
-const CUT_TIMEOUT = 15 * MINUTE;
 /** With the waits between them, these last about two hours. Then the rider is told. */
 const TRIES = 12;
-
-/**
- * Copies the frames, so it takes seconds and loses nothing. They start at the keyframe before the
- * span, and the file's edit list hides those that come early. The sound is cut exactly.
- */
-function cutArgs(
-  { videoStream, audioStream, startSec, endSec }: PendingClip,
-  output: string,
-): string[] {
-  const sound = ['-map', `0:${audioStream}`, '-af', 'atrim=start=0', '-c:a', 'aac', '-b:a', '128k'];
-  return [
-    ...['-map', `0:${videoStream}`, '-c:v', 'copy'],
-    ...(audioStream === null ? [] : sound),
-    ...['-t', (endSec - startSec).toFixed(3), '-map_metadata', '-1', '-map_chapters', '-1'],
-    ...['-write_tmcd', '0', '-f', 'mp4', output],
-  ];
-}
 
 /** Ends the wait for a clip. True if its ride is still there, and has been given no other video. */
 async function claim(tx: Context, { rideId, ownerId }: PendingClip): Promise<boolean> {
@@ -53,14 +36,8 @@ function giveUp(ctx: Context, clip: PendingClip): Promise<void> {
 function cut(ctx: Context, clip: PendingClip, signal: AbortSignal): Promise<void> {
   return ctx.blobs.withScratch(async (folder) => {
     const path = join(folder, 'clip.mp4');
-    const run = {
-      nearSec: clip.startSec,
-      args: cutArgs(clip, path),
-      timeoutMs: CUT_TIMEOUT,
-      signal,
-    };
     await ctx.blobs.withLocalFile(clip.sourceBlobKey, (source) =>
-      ctx.blobs.disk.hold(clip.expectedBytes, () => runFfmpeg({ ...run, inputs: [source] })),
+      ctx.blobs.disk.hold(clip.expectedBytes, () => cutVideo(source, clip, path, signal)),
     );
     const found = await inspectVideo(path);
     if ('fault' in found) throw new UnreadableMedia(found.fault);
@@ -72,13 +49,6 @@ function cut(ctx: Context, clip: PendingClip, signal: AbortSignal): Promise<void
       },
     );
   });
-}
-
-function isHopeless(error: unknown): boolean {
-  return (
-    error instanceof BlobMissing ||
-    (error instanceof UnreadableMedia && !(error instanceof MediaTimeout))
-  );
 }
 
 export const cutClip = defineJob({
@@ -93,7 +63,7 @@ export const cutClip = defineJob({
     try {
       await cut(ctx, clip, signal);
     } catch (error) {
-      if (!isHopeless(error)) throw error;
+      if (!(error instanceof BlobMissing || isUnreadable(error))) throw error;
       ctx.log.warn({ err: error, rideId }, 'a clip could not be cut');
       await giveUp(ctx, clip);
     }

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { later, Refusal, SECOND } from '@railside/domain/core';
-import { chunkCount, videoRefusal } from '@railside/domain/media';
+import { chunkCount, videoRefusal, type Span } from '@railside/domain/media';
 import { BlobMissing } from '../../platform/blobs/store.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, unschedule } from '../../platform/jobs/jobs.ts';
+import { storeFile } from '../library.ts';
 import { media, type UploadRow } from '../tables.ts';
 import { startCopying } from '../video/copies.ts';
 import type { VideoFacts } from '../video/facts.ts';
@@ -12,13 +15,17 @@ import { freeParts } from './discard.ts';
 import { notifyArrival, refuseVideo, uploadedFields } from './outcomes.ts';
 import { ofUpload, scheduleFor } from './jobs.ts';
 import { changeUpload, existing, findUpload, storedChunks, withUpload, writeRide } from './rows.ts';
+import { trimUpload } from './trimming.ts';
 
 const RECOVERY_DELAY = 15 * SECOND;
 
 /** Callers in one process share one reading of the file. Across processes, the first to commit wins. */
 const finishing = new Map<string, Promise<UploadRow>>();
 
-async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promise<UploadRow> {
+/** Lists an accepted upload's original, and returns the upload with that file's key. */
+type KeepOriginal = (tx: Context, upload: UploadRow) => Promise<UploadRow>;
+
+const keepWhole: KeepOriginal = async (tx, upload) => {
   const { videoKey, ownerId, sizeBytes } = upload;
   await tx.db.insert(media).values({
     key: videoKey,
@@ -30,6 +37,10 @@ async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promis
     sizeBytes,
     createdAt: tx.clock.now(),
   });
+  return upload;
+};
+
+async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promise<UploadRow> {
   const durationSec = Math.max(1, Math.round(facts.durationSec));
   await writeRide(tx, upload, { ...uploadedFields(upload), durationSec });
   await notifyArrival(tx, upload);
@@ -37,12 +48,41 @@ async function accept(tx: Context, upload: UploadRow, facts: VideoFacts): Promis
   return changeUpload(tx, upload, { state: 'uploaded', facts });
 }
 
-async function conclude(tx: Context, upload: UploadRow, found: Inspection): Promise<UploadRow> {
+async function conclude(
+  tx: Context,
+  upload: UploadRow,
+  found: Inspection,
+  keep: KeepOriginal,
+): Promise<UploadRow> {
   if (upload.state !== 'uploading') return upload;
   await unschedule(tx, finishAfterCrash, { uploadId: upload.id });
-  if ('facts' in found) return accept(tx, upload, found.facts);
+  if ('facts' in found) return accept(tx, await keep(tx, upload), found.facts);
   await freeParts(tx, upload);
   return refuseVideo(tx, upload, found.fault);
+}
+
+async function judgeWhole(ctx: Context, upload: UploadRow): Promise<UploadRow | undefined> {
+  const found = await ctx.blobs.withLocalFile(upload.videoKey, inspectVideo);
+  return withUpload(ctx, upload, (tx, current) => conclude(tx, current, found, keepWhole));
+}
+
+/** The part becomes the original, and the file that was sent is deleted. */
+function judgePart(ctx: Context, upload: UploadRow, span: Span): Promise<UploadRow | undefined> {
+  return ctx.blobs.withScratch(async (folder) => {
+    const [path, key] = [join(folder, 'part'), randomUUID()];
+    const found = await trimUpload(ctx, upload, span, path);
+    const decide = (outer: Context, keep: KeepOriginal): Promise<UploadRow | undefined> =>
+      withUpload(outer, upload, (tx, current) => conclude(tx, current, found, keep));
+    if ('fault' in found) return decide(ctx, keepWhole);
+    const file = { ownerId: upload.ownerId, path, key, contentType: 'application/octet-stream' };
+    return storeFile(ctx, { ...file, kind: 'original' }, (outer, list) =>
+      decide(outer, async (tx, current) => {
+        await list();
+        await freeParts(tx, current);
+        return changeUpload(tx, current, { videoKey: key });
+      }),
+    );
+  });
 }
 
 async function assemble(ctx: Context, upload: UploadRow): Promise<UploadRow> {
@@ -53,8 +93,8 @@ async function assemble(ctx: Context, upload: UploadRow): Promise<UploadRow> {
   }
   try {
     await ctx.blobs.finishParts({ key: upload.videoKey, handle: upload.handle }, receipts);
-    const found = await ctx.blobs.withLocalFile(upload.videoKey, inspectVideo);
-    return existing(await withUpload(ctx, upload, (tx, current) => conclude(tx, current, found)));
+    const { span } = upload;
+    return existing(await (span ? judgePart(ctx, upload, span) : judgeWhole(ctx, upload)));
   } catch (error) {
     // The file stays, and `finishAfterCrash` reads it again until the server has the time.
     if (error instanceof MediaTimeout) throw serverBusy();

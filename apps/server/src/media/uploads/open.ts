@@ -4,6 +4,7 @@ import {
   brokenVideoLimit,
   CHUNK_BYTES,
   MAX_OPEN_UPLOADS,
+  spanToCut,
   videoRefusal,
   type OpenedUpload,
   type uploadsApi,
@@ -58,7 +59,8 @@ export function openUpload(
   const { sizeBytes, fileId, unlessReplaced } = video;
   return transact(ctx, async (tx) => {
     const ride = await lockRide(tx, ownerId, rideId);
-    const fault = brokenVideoLimit(video);
+    const span = video.span && spanToCut(video.span, video.durationSec ?? Infinity);
+    const fault = brokenVideoLimit(span ? { sizeBytes } : video);
     if (fault) throw videoRefusal(fault);
 
     const [earlier] = await tx.db.select().from(uploads).where(eq(uploads.rideId, rideId));
@@ -76,7 +78,7 @@ export function openUpload(
     const upload = only(
       await tx.db
         .insert(uploads)
-        .values({ ...row, activeAt: tx.clock.now() })
+        .values({ ...row, span, activeAt: tx.clock.now() })
         .returning(),
     );
     await writeRide(tx, upload, {

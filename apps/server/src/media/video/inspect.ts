@@ -6,6 +6,7 @@ import {
   CONTAINER_HEAD_BYTES,
   containerOf,
   MAX_VIDEO_SECONDS,
+  type VideoContainer,
   type VideoFault,
 } from '@railside/domain/media';
 import {
@@ -53,11 +54,13 @@ function isCutShort(found: Probe, picture: Stream, foundSec: number): boolean {
   return statedSec - foundSec > Math.max(CUT_SHORT.seconds, statedSec * CUT_SHORT.share);
 }
 
+export async function containerOfFile(path: string): Promise<VideoContainer | null> {
+  return containerOf(await buffer(createReadStream(path, { end: CONTAINER_HEAD_BYTES })));
+}
+
 /** Decides whether a file can be a ride's video, and how it must be converted. */
 export async function inspectVideo(path: string): Promise<Inspection> {
-  const container = containerOf(
-    await buffer(createReadStream(path, { end: CONTAINER_HEAD_BYTES })),
-  );
+  const container = await containerOfFile(path);
   if (!container) return { fault: 'not_a_video' };
 
   const found = await probe(path);

@@ -62,7 +62,7 @@ export async function protectData(app: FastifyInstance, config: Config): Promise
     await app.register(cors, {
       origin: config.RAILSIDE_ALLOWED_ORIGINS,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['content-disposition', 'date'],
+      exposedHeaders: ['content-disposition', 'content-range', 'date'],
     });
   }
 }

@@ -33,7 +33,7 @@ const NAME_OF = {
 };
 
 /** Offers the names used before, as one spelling keeps results together. */
-function NameField({
+export function NameField({
   control,
   name,
   label,

@@ -15,6 +15,17 @@ interface Props extends RideControl {
   values: ResultValues;
 }
 
+export function BarrelsField(
+  props: RideControl & { name: 'penaltySec' | `runs.${number}.penaltySec` },
+): ReactElement {
+  const { t } = useTranslation();
+  const options = BARRELS.map((count) => ({
+    value: count * BARREL_PENALTY_SEC,
+    label: String(count),
+  }));
+  return <ChoiceField {...props} label={t('records.rideForm.barrels')} options={options} />;
+}
+
 export function RunFields({ control, values }: Props): ReactElement {
   const { t } = useTranslation();
   const noTime = useController({ control, name: 'noTime' }).field;
@@ -28,17 +39,7 @@ export function RunFields({ control, values }: Props): ReactElement {
         value={noTime.value}
         onChange={noTime.onChange}
       />
-      {!noTime.value && (
-        <ChoiceField
-          control={control}
-          name="penaltySec"
-          label={t('records.rideForm.barrels')}
-          options={BARRELS.map((count) => ({
-            value: count * BARREL_PENALTY_SEC,
-            label: String(count),
-          }))}
-        />
-      )}
+      {!noTime.value && <BarrelsField control={control} name="penaltySec" />}
       <NumberField
         decimal
         control={control}

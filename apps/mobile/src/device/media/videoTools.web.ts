@@ -1,0 +1,4 @@
+import type { VideoTools } from './videoTools';
+
+/** A script of its own, which only riders fetch. */
+export const loadVideoTools = (): Promise<VideoTools> => import('../../lib/videoFiles');

@@ -1,0 +1,45 @@
+export const clips = {
+  trim: {
+    action: 'Trim video',
+    needed: 'Needs trimming',
+    keep: 'Keep this part',
+    sendsPart: 'About {{size}} to upload. Your copy stays whole.',
+    sendsAll:
+      "This device can't cut this file. All {{size}} is uploaded, and only this part is kept.",
+    tooLarge: 'That is {{size}} to upload, and the limit is 4 GB. Choose a shorter part.',
+    cutting: 'Trimming, keep the app open',
+    noPicture: "This device can't show this video, so choose the part by its times.",
+    gone: 'Nothing to trim',
+    goneHint: 'This video has been trimmed or removed. Go back to see its ride.',
+  },
+  outing: {
+    hint: 'Choose several clips to log a run for each. A video over 10 minutes can be trimmed.',
+    unsaved: '{{videos}} videos need a ride',
+    run: 'Run {{number}}',
+    countedOnce:
+      'Each run becomes a ride of its own. What follows is saved with the first, so it counts once.',
+    save: 'Save {{runs}} runs',
+    saved: '{{runs}} runs saved',
+  },
+  share: {
+    action: 'Save or share video',
+    playback: 'Video',
+    playbackHint: 'Plays anywhere. No location.',
+    close: 'Close-up',
+    closeHint: 'Follows your horse. No location.',
+    untagged: 'Video',
+    untaggedHint: 'From this device, without its location tags.',
+    original: 'Original',
+    originalHint: 'Full quality, to keep. It may say where it was filmed.',
+    downloading: 'Downloading',
+    preparing: 'Getting it ready',
+    ready: 'Save or share',
+  },
+  errors: {
+    too_many_clips: 'Choose up to {{limit}} videos at a time.',
+    file_missing: 'The video is no longer on this device. Choose it again.',
+    not_trimmed: "The video couldn't be cut on this device. It may be short of space.",
+    video_changed: 'A better copy of the video has just been made. Try again.',
+    download_failed: 'The download kept breaking off. Try again with a better signal.',
+  },
+};
