@@ -65,7 +65,7 @@ test("a coach's link leads a new student through sign-up to her profile, reloads
   await expect(page.locator('script')).toHaveCount(0);
   expect(await accessibilityFaults(page)).toEqual([]);
   await page.getByRole('link', { name: 'Create account' }).click();
-  await press(page, 'Read the terms');
+  await press(page, 'Read the terms and privacy text');
   await page.reload();
   await press(page, 'Back');
   await press(page, 'Create account');

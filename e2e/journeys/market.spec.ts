@@ -6,6 +6,9 @@ import { lessonsApi } from '@railside/domain/lessons';
 import { operatorApi } from '@railside/domain/operator';
 import { safetyApi } from '@railside/domain/safety';
 import { walletApi } from '@railside/domain/wallet';
+import { hashPassword } from '../../apps/server/src/accounts/hashing.ts';
+import { users } from '../../apps/server/src/accounts/tables.ts';
+import { demoPdf } from '../../apps/server/src/demo/papers.ts';
 import { playableRide } from '../../apps/server/src/testing/media.ts';
 import {
   readyDelivery,
@@ -63,6 +66,14 @@ test('a provider goes from application to first payout', async ({ server, open }
   await inspect(app, 'application-2');
   await press(app, 'Continue');
   await app.getByLabel('Credentials').fill('Licence 0000, for a test.');
+  const papers = app.waitForEvent('filechooser');
+  await press(app, 'Attach a photo or PDF');
+  const licence = Buffer.from(demoPdf(['A test licence']));
+  await (
+    await papers
+  ).setFiles({ name: 'Licence.pdf', mimeType: 'application/pdf', buffer: licence });
+  await expect(app.getByRole('button', { name: 'Remove Licence.pdf' })).toBeVisible();
+  await screenshot(app, 'application-3');
   await press(app, 'Send application');
   await expect(app.getByText('Your application is pending')).toBeVisible();
   await screenshot(app, 'application-pending');
@@ -71,6 +82,9 @@ test('a provider goes from application to first payout', async ({ server, open }
   const application = desk.getByRole('article', { name: AWKWARD_TEXT });
   await expect(application).toContainText('Licence 0000');
   await expect(application.getByRole('img')).toHaveJSProperty('naturalWidth', 96);
+  const certificate = application.getByRole('link', { name: 'Licence.pdf' });
+  const sent = await desk.request.get(String(await certificate.getAttribute('href')));
+  expect(await sent.body()).toEqual(licence);
   await inspect(desk, 'console-providers');
   await act(application, 'Approve', 'Licence, photo and a call');
 
@@ -82,6 +96,16 @@ test('a provider goes from application to first payout', async ({ server, open }
   await expect(app.getByRole('heading', { name: AWKWARD_TEXT })).toBeVisible();
   await screenshot(app, 'you');
 
+  const passwordHash = await hashPassword('correct horse');
+  await server.ctx.db.update(users).set({ passwordHash });
+  await app.getByRole('tab', { name: 'Earnings' }).click();
+  await press(app, /^How you are paid/);
+  await app.getByLabel('Details').fill('Account 00123');
+  await app.getByLabel('Your Railside password', { exact: true }).fill('correct horse');
+  await screenshot(app, 'payout-method');
+  await press(app, 'Save');
+  await expect(app.getByRole('button', { name: /How you are paid.*Bank transfer/ })).toBeVisible();
+
   const rider = await server.user('rider', { credits: 70 });
   await critiqueAt('delivered', server, rider, provider);
 
@@ -91,7 +115,9 @@ test('a provider goes from application to first payout', async ({ server, open }
   await inspect(desk, 'console-batch');
   const download = desk.waitForEvent('download');
   await press(desk, 'Export CSV');
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(`"'=1+1, ""Zoë""`);
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toContain(`"'=1+1, ""Zoë""`);
+  expect(csv).toContain('"Bank transfer: Account 00123"');
   await act(desk, 'Mark sent');
   await expect(desk.getByRole('cell', { name: 'Sent', exact: true })).toBeVisible();
   await desk.getByRole('link', { name: 'Log' }).press('Enter');

@@ -52,7 +52,7 @@ async function tours(server: ServerProcess) {
 
   return {
     visitor: { session: null, paths: 'welcome sign-in sign-up reset-password terms' },
-    newcomer: { session: (await server.user(null)).session, paths: 'role' },
+    newcomer: { session: (await server.user(null)).session, paths: 'role delete-account' },
     applicant: { session: (await server.user('provider')).session, paths: '' },
     rider: {
       session: rider,
@@ -69,7 +69,7 @@ async function tours(server: ServerProcess) {
     coach: {
       session: coach,
       paths: `queue lessons earnings you application pricing availability messages/${rider.user.id}
-        messages public-page students/${rider.user.id}/propose
+        messages public-page payout-method students/${rider.user.id}/propose
         students students/${rider.user.id} week
         critiques/${open} critiques/${open}/studio lessons/${room} lessons/${room}/room`,
     },

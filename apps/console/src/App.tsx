@@ -12,6 +12,7 @@ import { ReportPage } from './pages/ReportPage.tsx';
 import { Reports } from './pages/Reports.tsx';
 import { Settings } from './pages/settings/Settings.tsx';
 import { SignIn } from './pages/SignIn.tsx';
+import { TermsPage } from './pages/TermsPage.tsx';
 import { UserPage } from './pages/UserPage.tsx';
 import { Users } from './pages/Users.tsx';
 
@@ -69,6 +70,9 @@ export function App(): ReactElement | null {
             {({ id }) => <ItemPage key={id} kind="lesson" id={id} />}
           </Route>
           <Route path="/settings/:part?" component={Settings} />
+          <Route path="/terms/:version">
+            {({ version }) => <TermsPage key={version} version={Number(version)} />}
+          </Route>
           <Route path="/log" component={ActionLog} />
           <Redirect to="/providers" replace />
         </Switch>

@@ -486,6 +486,13 @@ ALTER TABLE "users" ADD COLUMN "young_rider" text;
 
 
 -- Orders, certificates, pay and terms
+CREATE TABLE "terms_versions" (
+	"version" integer PRIMARY KEY NOT NULL,
+	"terms" jsonb NOT NULL,
+	"privacy" jsonb NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"rider_id" uuid NOT NULL,
@@ -507,9 +514,22 @@ CREATE TABLE "price_lists" (
 	"instructions" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payout_methods" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"details" text NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "accepted_terms" jsonb DEFAULT '[]'::jsonb NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "provider_profiles" ADD COLUMN "certificates" jsonb DEFAULT '[]'::jsonb NOT NULL;
+--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_currency_price_lists_currency_fk" FOREIGN KEY ("currency") REFERENCES "public"."price_lists"("currency") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "payout_methods" ADD CONSTRAINT "payout_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
 CREATE INDEX "orders_rider_id_index" ON "orders" USING btree ("rider_id");
 --> statement-breakpoint

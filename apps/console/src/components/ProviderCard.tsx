@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useRoute } from '../api/queries.ts';
 import { formatInstant, humanize } from '../format.ts';
 import { Action } from './Action.tsx';
+import { Certificates } from './Certificates.tsx';
 import { Facts } from './Facts.tsx';
 import { Loaded } from './Loaded.tsx';
 import { PersonLink } from './PersonLink.tsx';
@@ -86,6 +87,7 @@ export function ProviderCard({ provider }: { provider: Applicant }): ReactElemen
           facts={{
             Background: provider.background,
             Credentials: provider.credentials,
+            Certificates: <Certificates certificates={provider.certificates} />,
             Checked: checks,
             Reason: statusReason,
             'Earlier decisions': earlier.length > 0 ? <Decisions decisions={earlier} /> : null,

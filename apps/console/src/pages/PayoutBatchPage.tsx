@@ -12,12 +12,25 @@ import { PersonLink } from '../components/PersonLink.tsx';
 import { Problem } from '../components/Problem.tsx';
 import { Status } from '../components/Status.tsx';
 import { Table } from '../components/Table.tsx';
-import { formatWeek } from '../format.ts';
+import { formatInstant, formatWeek } from '../format.ts';
 
 const OUTCOMES = [
   { status: 'sent', effect: 'Confirm that the money has left your account. This is final.' },
   { status: 'failed', effect: "The credits go back into the provider's earnings. This is final." },
 ] as const;
+
+function PayTo({
+  payout: { status, payTo, payToChangedAt },
+}: {
+  payout: PayeePayout;
+}): ReactElement {
+  return (
+    <>
+      <p>{payTo ?? (status === 'pending' && 'They have not said')}</p>
+      {payToChangedAt && <small className="quiet">Set {formatInstant(payToChangedAt)}</small>}
+    </>
+  );
+}
 
 function Outcome({ payout }: { payout: PayeePayout }): ReactElement {
   if (payout.status !== 'pending') return <Status status={payout.status} />;
@@ -64,10 +77,13 @@ export function PayoutBatchPage({ week }: { week: string }): ReactElement {
             rows={payouts}
             rowKey={({ id }) => id}
             columns={{
-              Provider: ({ providerId, displayName }) => (
-                <PersonLink person={{ id: providerId, displayName }} />
+              Provider: ({ providerId, displayName, email }) => (
+                <>
+                  <PersonLink person={{ id: providerId, displayName }} />
+                  <p className="quiet">{email}</p>
+                </>
               ),
-              Email: ({ email }) => email,
+              'Pay to': (payout) => <PayTo payout={payout} />,
               Credits: ({ credits }) => credits,
               Amount: moneyText,
               Status: (payout) => <Outcome payout={payout} />,

@@ -1,5 +1,6 @@
 import { MAX_GRANT, operatorApi, type Account } from '@railside/domain/operator';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Link } from 'wouter';
 import { useRoute } from '../api/queries.ts';
 import { Action } from '../components/Action.tsx';
 import { Facts } from '../components/Facts.tsx';
@@ -30,6 +31,17 @@ function GrantCredits({ user }: { user: Account }): ReactElement {
   );
 }
 
+function acceptances({ acceptedTerms, termsAcceptedAt }: Account): ReactNode {
+  if (acceptedTerms.length === 0) {
+    return termsAcceptedAt && `The app's own, ${formatInstant(termsAcceptedAt)}`;
+  }
+  return acceptedTerms.map(({ version, acceptedAt }) => (
+    <p key={version}>
+      <Link href={`/terms/${version}`}>Version {version}</Link>, {formatInstant(acceptedAt)}
+    </p>
+  ));
+}
+
 function AccountCard({ user }: { user: Account }): ReactElement {
   const [reset, setReset] = useState<{ code: string; expiresAt: string }>();
   const rider = user.role === 'rider';
@@ -41,7 +53,7 @@ function AccountCard({ user }: { user: Account }): ReactElement {
             Email: user.deleted ? null : user.email,
             Role: roleName(user.role),
             Joined: formatInstant(user.createdAt),
-            'Accepted the terms': user.termsAcceptedAt && formatInstant(user.termsAcceptedAt),
+            'Accepted the terms': acceptances(user),
             Available: rider ? user.available : null,
             Held: rider ? user.held : null,
             Owed: user.role === 'provider' ? user.pending : null,

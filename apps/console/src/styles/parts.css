@@ -151,6 +151,7 @@
   font-size: 0.8125rem;
 }
 
+.written,
 .facts dd {
   white-space: pre-wrap;
 }

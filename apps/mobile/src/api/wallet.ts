@@ -1,3 +1,4 @@
+import { payoutMethodApi, type PayoutMethod } from '@railside/domain/payouts';
 import {
   walletApi,
   type Charge,
@@ -23,4 +24,8 @@ export function useLedger(): PagedQuery<LedgerLine> {
 /** What the rider paid for a critique or lesson, and its refund. */
 export function useCharge(itemId: string): UseQueryResult<{ charge: Charge | null }> {
   return useRouteQuery('wallet', walletApi.charge, { params: { id: itemId } });
+}
+
+export function usePayoutMethod(): UseQueryResult<{ method: PayoutMethod | null }> {
+  return useRouteQuery('wallet', payoutMethodApi.get);
 }

@@ -35,7 +35,7 @@ export type StackParams = {
   ResetLink: { email?: string; token?: string } | undefined;
   ResetPassword: { email?: string; token?: string; sent?: 'yes' } | undefined;
   ServerAddress: undefined;
-  Terms: undefined;
+  Terms: { part?: 'terms' | 'privacy' } | undefined;
   ChooseRole: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -47,6 +47,7 @@ export type StackParams = {
   DeleteAccount: undefined;
   Notifications: undefined;
   BuyCredits: undefined;
+  PayoutMethod: undefined;
 
   Horse: { horseId: string; tab?: 'timeline' | 'calendar' | 'trends' | 'care' };
   HorseForm: { horseId?: string } | undefined;

@@ -13,6 +13,8 @@ import { SeenItems } from './SeenItems';
 import { ProviderTabs, RiderTabs } from './Tabs';
 import { useNotificationTaps } from './useNotificationTaps';
 
+export { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+
 const screens = areas.flatMap((area) => Object.entries(area.screens ?? {}));
 
 export function SignedIn(): ReactElement {

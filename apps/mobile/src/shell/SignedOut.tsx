@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
+import { LoadingState } from '../components/feedback/States';
 import { serverAddress } from '../device/system/serverAddress';
 import { ChooseRoleScreen } from '../screens/account/ChooseRoleScreen';
 import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
@@ -9,6 +10,7 @@ import { SignUpScreen } from '../screens/account/SignUpScreen';
 import { TermsScreen } from '../screens/account/TermsScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { Navigation, Stack } from './Navigation';
+import { DeleteAccountScreen } from './accountDeletion';
 
 export function SignedOut(): ReactElement {
   return (
@@ -31,6 +33,13 @@ export function RoleChoice(): ReactElement {
   return (
     <Navigation first="ChooseRole">
       <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
+      <Stack.Screen name="DeleteAccount">
+        {() => (
+          <Suspense fallback={<LoadingState />}>
+            <DeleteAccountScreen />
+          </Suspense>
+        )}
+      </Stack.Screen>
     </Navigation>
   );
 }

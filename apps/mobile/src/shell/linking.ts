@@ -11,7 +11,7 @@ const screens = {
   ResetLink: 'reset',
   ResetPassword: 'reset-password',
   ServerAddress: 'server',
-  Terms: 'terms',
+  Terms: 'terms/:part?',
   ChooseRole: 'role',
 
   Tabs: {
@@ -37,6 +37,7 @@ const screens = {
   DeleteAccount: 'delete-account',
   Notifications: 'notifications',
   BuyCredits: 'buy-credits',
+  PayoutMethod: 'payout-method',
 
   Horse: 'horses/:horseId',
   HorseForm: 'horse-form',

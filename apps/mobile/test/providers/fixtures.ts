@@ -21,6 +21,7 @@ export const listed: ListedProvider = {
 export const profile: ProviderProfile = {
   ...listed,
   credentials: 'Credentials written for a test.',
+  certificates: [],
   photoKey: '00000000-0000-4000-8000-0000000000aa',
   statusReason: null,
   appliedAt: '2027-01-01T00:00:00.000Z',

@@ -1,4 +1,5 @@
 import { accountsApi, type Session } from '@railside/domain/accounts';
+import { termsApi } from '@railside/domain/terms';
 import { emit, on } from '../platform/events.ts';
 import { networkOf } from '../platform/http/addresses.ts';
 import type { Context } from '../platform/context.ts';
@@ -13,6 +14,7 @@ import { foldOldNames } from './names.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
 import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
 import { countSignUp } from './sign-ups.ts';
+import { publishedTerms } from './terms.ts';
 import {
   changeProfile,
   chooseRole,
@@ -59,6 +61,9 @@ export const accounts: Subject = {
     serve(accountsApi.changeProfile, async (ctx, { user, body }) =>
       publicUser(await changeProfile(ctx, user.id, body)),
     ),
+    serve(termsApi.get, async (ctx, { query }) => ({
+      published: await publishedTerms(ctx, query.version),
+    })),
     serve(accountsApi.confirm, async (ctx, { user, body }) =>
       publicUser(await confirm(ctx, user.id, body)),
     ),

@@ -1,7 +1,8 @@
 import type { Role } from '@railside/domain/accounts';
-import type { Language } from '@railside/domain/core';
+import type { Language, Translations } from '@railside/domain/core';
+import type { Acceptance } from '@railside/domain/terms';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, type IdColumn } from '../platform/db/columns.ts';
 
 /** A deleted account keeps its row, without personal details, for the ledger to refer to. */
@@ -19,6 +20,8 @@ export const users = pgTable(
     timezone: text().notNull().default('UTC'),
     createdAt: instant().notNull(),
     termsAcceptedAt: instant(),
+    /** Each version of the operator's own terms that was accepted. */
+    acceptedTerms: jsonb().$type<Acceptance[]>().notNull().default([]),
     adultConfirmedAt: instant(),
     /** The rider under 18 for whom a parent holds this account. */
     youngRider: text(),
@@ -42,6 +45,14 @@ export const userId = (): IdColumn =>
   uuid()
     .notNull()
     .references(() => users.id);
+
+/** Rows are only added, so what someone accepted can always be read. */
+export const termsVersions = pgTable('terms_versions', {
+  version: integer().primaryKey(),
+  terms: jsonb().$type<Translations>().notNull(),
+  privacy: jsonb().$type<Translations>().notNull(),
+  publishedAt: instant().notNull(),
+});
 
 /** One signed-in device. */
 export const sessions = pgTable(

@@ -7,6 +7,7 @@ import { announce } from '../platform/realtime/announce.ts';
 import { hashPassword } from './hashing.ts';
 import { named } from './names.ts';
 import { users } from './tables.ts';
+import { acceptanceOf } from './terms.ts';
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -19,6 +20,7 @@ export function publicUser({
   timezone,
   createdAt,
   adultConfirmedAt,
+  acceptedTerms,
 }: UserRow): User {
   return {
     id,
@@ -30,6 +32,7 @@ export function publicUser({
     timezone,
     createdAt: createdAt.toISOString(),
     adult: adultConfirmedAt !== null,
+    termsVersion: Math.max(0, ...acceptedTerms.map(({ version }) => version)),
   };
 }
 
@@ -47,7 +50,7 @@ export async function userByEmail(ctx: Context, email: string): Promise<UserRow 
 
 export async function createUser(
   ctx: Context,
-  { password, acceptsTerms, adult, ...details }: SignUp,
+  { password, acceptsTerms, adult, termsVersion, ...details }: SignUp,
   role?: Role,
 ): Promise<UserRow> {
   const passwordHash = await hashPassword(password);
@@ -62,6 +65,7 @@ export async function createUser(
       passwordHash,
       createdAt,
       termsAcceptedAt,
+      acceptedTerms: termsVersion ? [await acceptanceOf(ctx, termsVersion)] : [],
       adultConfirmedAt: adult ? createdAt : null,
     })
     .onConflictDoNothing()

@@ -1,6 +1,7 @@
 import { operatorApi as api } from '@railside/domain/operator';
 import { walletApi } from '@railside/domain/wallet';
 import { deletionStarted } from '../accounts/events.ts';
+import { publishTerms } from '../accounts/terms.ts';
 import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
 import type { Subject } from '../platform/subject.ts';
@@ -76,6 +77,13 @@ export const operator: Subject = {
         ...(await resetCodeFor(tx, params.id)),
       })),
     ),
+
+    serve(api.publishTerms, async (ctx, { user, body }) => {
+      await logged(ctx, user.id, async (tx) => ({
+        action: 'publish_terms',
+        note: `Version ${await publishTerms(tx, body)}`,
+      }));
+    }),
 
     serve(api.actions, (ctx, { query }) => listActions(ctx, query)),
   ],

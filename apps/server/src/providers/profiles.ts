@@ -16,6 +16,7 @@ import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { emit } from '../platform/events.ts';
 import { announce } from '../platform/realtime/announce.ts';
+import { keepCertificates } from './certificates.ts';
 import { pricesChanged, providerSuspended } from './events.ts';
 import { decisionNotice } from './notices.ts';
 import { providerProfiles } from './tables.ts';
@@ -69,6 +70,7 @@ export async function assertActiveProvider(ctx: Context, userId: string): Promis
 export async function apply(ctx: Context, userId: string, form: Application): Promise<Profile> {
   const application = {
     ...form,
+    certificates: form.certificates && (await keepCertificates(ctx, userId, form.certificates)),
     status: 'pending' as const,
     statusReason: null,
     appliedAt: ctx.clock.now(),

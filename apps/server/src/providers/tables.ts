@@ -1,7 +1,16 @@
 import { DISCIPLINES, type Discipline } from '@railside/domain/core';
-import type { ProviderKind, ProviderStatus } from '@railside/domain/providers';
+import type { Certificate, ProviderKind, ProviderStatus } from '@railside/domain/providers';
 import { sql, type SQL } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.ts';
 import { instant } from '../platform/db/columns.ts';
 
@@ -22,6 +31,7 @@ export const providerProfiles = pgTable(
     disciplines: text().array().$type<Discipline[]>().notNull(),
     background: text().notNull(),
     credentials: text().notNull(),
+    certificates: jsonb().$type<Certificate[]>().notNull().default([]),
     photoKey: uuid(),
     status: text().$type<ProviderStatus>().notNull(),
     statusReason: text(),

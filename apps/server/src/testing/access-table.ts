@@ -9,6 +9,7 @@ import { mailApi as mail } from '@railside/domain/mail';
 import { notificationsApi as notifications } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
 import { ordersApi as orders } from '@railside/domain/orders';
+import { payoutMethodApi } from '@railside/domain/payouts';
 import { providersApi as providers } from '@railside/domain/providers';
 import { recordsApi as records } from '@railside/domain/records';
 import { replaysApi as replays } from '@railside/domain/replays';
@@ -22,6 +23,7 @@ import {
   journalSharesApi as shares,
   studentsApi as students,
 } from '@railside/domain/students';
+import { termsApi } from '@railside/domain/terms';
 import { threadsApi as threads } from '@railside/domain/threads';
 import { walletApi as wallet } from '@railside/domain/wallet';
 import type { World } from './access-world.ts';
@@ -99,6 +101,7 @@ export const ACCESS_TABLE: Entry[] = [
   entry(accounts.demoSignIn, every(404), () => ({ body: { role: 'rider' as const } })),
   entry(accounts.me, users()),
   entry(accounts.changeProfile, users(), () => ({ body: { language: 'en' as const } })),
+  entry(termsApi.get, every(200)),
   entry(accounts.confirm, users(), () => ({ body: { adult: true as const } })),
   entry(accounts.chooseRole, [401, 200, 409, 409, 409], () => ({
     body: { role: 'rider' as const },
@@ -134,6 +137,10 @@ export const ACCESS_TABLE: Entry[] = [
   entry(wallet.topUp, riders(), () => ({ body: { receipt: `credits_100:${randomUUID()}` } })),
   entry(wallet.history, users()),
   entry(wallet.earnings, providersOnly()),
+  entry(payoutMethodApi.get, providersOnly()),
+  entry(payoutMethodApi.set, users(403), () => ({
+    body: { kind: 'bank' as const, details: REASON, password },
+  })),
   entry(orders.shop, riders()),
   entry(orders.place, riders(409), () => ({
     body: { packId: 'credits_50', amountMinor: 1, currency: 'USD' },

@@ -6,6 +6,7 @@ import {
   timeZoneSchema,
   visibleName,
 } from '../core/index.ts';
+import { termsVersionSchema } from '../terms/index.ts';
 
 export const ROLES = ['rider', 'provider', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -26,6 +27,8 @@ export const userSchema = z.object({
   createdAt: instantSchema,
   /** Whether the holder has said that they are 18 or older. A session kept by 0.1.0 does not say. */
   adult: z.boolean().optional(),
+  /** The latest version of the operator's terms that the holder has accepted, or 0. */
+  termsVersion: z.int().optional(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -37,7 +40,11 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 /** What an account's holder is asked once: at sign-up, or else when the app next reaches the server. */
-export const confirmationsSchema = z.object({ adult: z.literal(true).optional() });
+export const confirmationsSchema = z.object({
+  adult: z.literal(true).optional(),
+  /** The version of the operator's terms that was shown and accepted. */
+  termsVersion: termsVersionSchema.optional(),
+});
 export type Confirmations = z.infer<typeof confirmationsSchema>;
 
 /** From one address. */

@@ -10,6 +10,7 @@ import {
 import { ORDER_STATUSES, orderCaseSchema, priceListSchema } from '../orders/index.ts';
 import { payeePayoutSchema, payoutBatchSchema } from '../payouts/index.ts';
 import { PROVIDER_STATUSES } from '../providers/index.ts';
+import { termsTextsSchema } from '../terms/index.ts';
 import { quotedMessageSchema } from '../threads/index.ts';
 import {
   DECISIONS,
@@ -232,6 +233,14 @@ export const operatorApi = {
     params: idParams,
     body: z.object({ note: noteSchema }),
     response: z.object({ code: z.string(), expiresAt: instantSchema }),
+  }),
+  publishTerms: route({
+    method: 'POST',
+    path: '/operator/terms',
+    summary: 'Publish a version of the terms and privacy text, which everyone is asked to accept',
+    access: 'admin',
+    body: termsTextsSchema,
+    idempotent: true,
   }),
   actions: route({
     method: 'GET',

@@ -3,6 +3,7 @@ import { personSchema, userSchema } from '../accounts/index.ts';
 import { idSchema, instantSchema } from '../core/index.ts';
 import { providerProfileSchema } from '../providers/index.ts';
 import { reportSchema, type ReportKind, type ReportStatus } from '../safety/index.ts';
+import { acceptanceSchema } from '../terms/index.ts';
 import { ITEM_KINDS, LEDGER_REF_KINDS, LEDGER_TYPES } from '../wallet/index.ts';
 
 export const DECISIONS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
@@ -22,6 +23,7 @@ export const OPERATOR_ACTIONS = [
   'set_prices',
   'confirm_order',
   'cancel_order',
+  'publish_terms',
 ] as const;
 export type OperatorActionKind = (typeof OPERATOR_ACTIONS)[number];
 
@@ -83,6 +85,7 @@ export const accountDetailSchema = accountSchema.extend({
   held: z.int(),
   pending: z.int(),
   termsAcceptedAt: instantSchema.nullable(),
+  acceptedTerms: z.array(acceptanceSchema),
   applied: z.boolean(),
   deleted: z.boolean(),
 });

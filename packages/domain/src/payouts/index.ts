@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { DAY, calendarDateSchema, idSchema, instantSchema, later } from '../core/index.ts';
+import { signInSchema } from '../accounts/index.ts';
+import { DAY, calendarDateSchema, idSchema, instantSchema, later, route } from '../core/index.ts';
 
 export const PAYOUT_STATUSES = ['pending', 'sent', 'failed'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
@@ -54,6 +55,38 @@ export function moneyText({ amountMinor, currency }: Money): string {
   return `${majorUnits(amountMinor, currency)} ${currency}`;
 }
 
+export const PAYOUT_METHOD_KINDS = ['bank', 'service', 'other'] as const;
+export type PayoutMethodKind = (typeof PAYOUT_METHOD_KINDS)[number];
+export const MAX_PAYOUT_DETAILS = 500;
+
+/** How a provider wants to be paid. The operator reads `details`, so they have no fixed form. */
+export const payoutMethodSchema = z.object({
+  kind: z.enum(PAYOUT_METHOD_KINDS),
+  details: z.string().trim().min(1).max(MAX_PAYOUT_DETAILS),
+});
+export type PayoutMethod = z.infer<typeof payoutMethodSchema>;
+
+export const payoutMethodChangeSchema = payoutMethodSchema.extend({
+  password: signInSchema.shape.password,
+});
+
+export const payoutMethodApi = {
+  get: route({
+    method: 'GET',
+    path: '/me/payout-method',
+    summary: 'How the provider wants to be paid, if they have said',
+    access: 'provider',
+    response: z.object({ method: payoutMethodSchema.nullable() }),
+  }),
+  set: route({
+    method: 'PUT',
+    path: '/me/payout-method',
+    summary: 'Say how to be paid. It takes the password',
+    access: 'provider',
+    body: payoutMethodChangeSchema,
+  }),
+};
+
 export const payoutSchema = z.object({
   id: idSchema,
   providerId: idSchema,
@@ -68,6 +101,9 @@ export const payoutSchema = z.object({
 export const payeePayoutSchema = payoutSchema.extend({
   displayName: z.string(),
   email: z.string(),
+  /** How the provider now wants to be paid, while the payout is still to be sent. */
+  payTo: z.string().nullable(),
+  payToChangedAt: instantSchema.nullable(),
 });
 export type PayeePayout = z.infer<typeof payeePayoutSchema>;
 

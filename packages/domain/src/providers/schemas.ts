@@ -6,6 +6,7 @@ import {
   instantSchema,
   pageQuery,
 } from '../core/index.ts';
+import { storedDocumentSchema } from '../media/index.ts';
 
 export const PROVIDER_KINDS = ['trainer', 'judge'] as const;
 export type ProviderKind = (typeof PROVIDER_KINDS)[number];
@@ -25,6 +26,15 @@ export type Pricing = z.infer<typeof pricingSchema>;
 
 const profileTextSchema = z.string().trim().min(MIN_PROFILE_TEXT).max(MAX_PROFILE_TEXT);
 
+export const MAX_CERTIFICATES = 5;
+export const MAX_CERTIFICATE_NAME = 200;
+
+/** A document from `POST /documents`, with the name of its file if it had one. */
+export const certificateSchema = storedDocumentSchema.extend({
+  name: z.string().trim().max(MAX_CERTIFICATE_NAME),
+});
+export type Certificate = z.infer<typeof certificateSchema>;
+
 export const applicationSchema = z.object({
   kind: z.enum(PROVIDER_KINDS),
   disciplines: z
@@ -35,6 +45,8 @@ export const applicationSchema = z.object({
   background: profileTextSchema,
   credentials: profileTextSchema,
   photoKey: idSchema,
+  /** Left out, those of an earlier application stay. */
+  certificates: z.array(certificateSchema).max(MAX_CERTIFICATES).optional(),
 });
 export type Application = z.infer<typeof applicationSchema>;
 
@@ -73,6 +85,7 @@ export const providerProfileSchema = profileSchema.extend({
   critiquePrice: z.int().nullable(),
   livePricePer30: z.int().nullable(),
   credentials: z.string(),
+  certificates: z.array(certificateSchema),
   photoKey: z.string().nullable(),
   /** Why the provider was rejected or suspended. */
   statusReason: z.string().nullable(),

@@ -26,6 +26,8 @@ export const statusApi = {
       billing: z.boolean(),
       mail: z.boolean(),
       contact: z.string().nullable(),
+      /** The latest version of the operator's own terms, if there are any. */
+      termsVersion: z.int().optional(),
     }),
   }),
 };

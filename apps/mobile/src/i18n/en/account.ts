@@ -31,7 +31,7 @@ export const account = {
     title: 'Create your account',
     submit: 'Create account',
     accept: 'I am 18 or older, and I accept the terms of use',
-    read: 'Read the terms',
+    read: 'Read the terms and privacy text',
     mustAccept: 'Confirm your age and accept the terms to continue.',
   },
   confirm: {
@@ -39,6 +39,8 @@ export const account = {
     explain: 'We ask this only once.',
     adult: 'I am 18 or older',
     adultHint: 'A parent holds the account for a rider under 18, and names them in Settings.',
+    terms: 'I accept the terms of use',
+    termsHint: 'This is version {{version}} of our terms and privacy text.',
     later: 'Ask me later',
   },
   forgot: {
@@ -70,7 +72,9 @@ export const account = {
     operator: 'Operators work in the web console, at {{address}}.',
   },
   terms: {
-    title: 'Terms of use',
+    title: 'Terms and privacy',
+    parts: { terms: 'Terms of use', privacy: 'Privacy' },
+    version: 'Version {{version}}, {{date}}',
     safety: {
       title: 'Ride safely',
       text: 'A coach on a screen cannot step in. You decide what is safe for you and your horse. Wear a helmet, and never hold the phone while you ride.',
@@ -85,7 +89,7 @@ export const account = {
     },
     privacy: {
       title: 'Your videos',
-      text: 'A ride video is seen only by you, the provider you send it to and the operators of this service. Live lessons are not recorded.',
+      text: 'A ride video is seen only by you, the provider you send it to and the operators of this service. A live lesson is recorded only if you and your coach both agree.',
     },
     leaving: {
       title: 'Leaving',
@@ -132,7 +136,8 @@ export const account = {
     rider:
       'Your horses, rides, videos, critiques and messages are removed for good. Open critiques are withdrawn and booked lessons cancelled. A lesson less than 24 hours away is still charged.',
     provider:
-      'Your profile and messages are removed for good. Open critiques and booked lessons are cancelled, and riders get their credits back. They keep the critiques that you delivered. If you are owed a payout, your name and email are kept until it is sent.',
+      'Your profile and messages are removed for good. Open critiques and booked lessons are cancelled, and riders get their credits back. They keep the critiques that you delivered. If you are owed a payout, your name, email and payout details are kept until it is sent.',
+    noRole: 'Your name, email and password are removed for good.',
     ledger: 'The ledger of credits is kept, without your personal details.',
     creditsLost_one: 'You will lose {{count}} credit',
     creditsLost_other: 'You will lose {{count}} credits',

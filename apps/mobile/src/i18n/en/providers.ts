@@ -66,6 +66,12 @@ export const providers = {
     },
     toCorrect: 'Why it was not approved',
   },
+  certificates: {
+    label: 'Certificates',
+    hint: 'Up to {{limit}} photos or PDFs: licences, insurance, a background check.',
+    unnamed: 'Certificate {{number}}',
+    remove: 'Remove {{name}}',
+  },
   standing: {
     pending: {
       title: 'Your application is pending',
@@ -131,6 +137,7 @@ export const providers = {
     provider_not_active: "Your profile isn't active, so you can't take work.",
     not_approved: "Your profile isn't approved, so it can't be changed.",
     already_applied: 'We already have your application.',
+    certificate_missing: "A certificate hasn't reached us. Remove them and attach them again.",
     photo_missing: "Your photo hasn't reached us. Choose it again.",
   },
 };

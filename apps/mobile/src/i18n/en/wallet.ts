@@ -48,6 +48,20 @@ export const wallet = {
     empty: 'Nothing earned yet',
     emptyHint: 'Each critique you deliver and lesson you give is listed here.',
   },
+  method: {
+    title: 'How you are paid',
+    missing: 'Not set yet',
+    explain: 'We send your payouts this way. Riders never see it.',
+    kind: 'Pay me by',
+    kinds: { bank: 'Bank transfer', service: 'Payment app', other: 'Other' },
+    details: 'Details',
+    hints: {
+      bank: "The account holder's name, and the IBAN or the account and routing numbers.",
+      service: 'Which app, and your address or name there.',
+      other: 'Say how, with all that we need to pay you.',
+    },
+    password: 'Your Railside password',
+  },
   errors: {
     billing_off:
       "Buying credits isn't set up here. Ask the people who run this service to add some.",

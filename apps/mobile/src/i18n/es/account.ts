@@ -33,7 +33,7 @@ export const account: typeof english = {
     title: 'Crea tu cuenta',
     submit: 'Crear cuenta',
     accept: 'Tengo 18 años o más y acepto las condiciones de uso',
-    read: 'Leer las condiciones',
+    read: 'Leer condiciones y privacidad',
     mustAccept: 'Confirma tu edad y acepta las condiciones para continuar.',
   },
   confirm: {
@@ -42,6 +42,8 @@ export const account: typeof english = {
     adult: 'Tengo 18 años o más',
     adultHint:
       'La cuenta de un jinete menor de 18 la lleva su madre, padre o tutor, que lo indica en Ajustes.',
+    terms: 'Acepto las condiciones de uso',
+    termsHint: 'Es la versión {{version}} de nuestras condiciones y del aviso de privacidad.',
     later: 'Pregúntamelo más tarde',
   },
   forgot: {
@@ -73,7 +75,9 @@ export const account: typeof english = {
     operator: 'Los operadores trabajan en la consola web, en {{address}}.',
   },
   terms: {
-    title: 'Condiciones de uso',
+    title: 'Condiciones y privacidad',
+    parts: { terms: 'Condiciones', privacy: 'Privacidad' },
+    version: 'Versión {{version}}, {{date}}',
     safety: {
       title: 'Monta con seguridad',
       text: 'Un entrenador en pantalla no puede intervenir. Tú decides qué es seguro para ti y tu caballo. Usa casco y nunca sostengas el teléfono mientras montas.',
@@ -88,7 +92,7 @@ export const account: typeof english = {
     },
     privacy: {
       title: 'Tus videos',
-      text: 'El video de una monta solo lo ves tú, el profesional al que lo envías y los operadores de este servicio. Las clases en vivo no se graban.',
+      text: 'El video de una monta solo lo ves tú, el profesional al que lo envías y los operadores de este servicio. Una clase en vivo solo se graba si tú y tu entrenador están de acuerdo.',
     },
     leaving: {
       title: 'Darte de baja',
@@ -135,7 +139,8 @@ export const account: typeof english = {
     rider:
       'Tus caballos, montas, videos, análisis y mensajes se borran para siempre. Los análisis abiertos se retiran y las clases reservadas se cancelan. Una clase a menos de 24 horas se cobra igualmente.',
     provider:
-      'Tu perfil y tus mensajes se borran para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste. Si se te debe un pago, tu nombre y tu correo se conservan hasta enviarlo.',
+      'Tu perfil y tus mensajes se borran para siempre. Los análisis abiertos y las clases reservadas se cancelan, y los jinetes recuperan sus créditos. Conservan los análisis que entregaste. Si se te debe un pago, tu nombre, tu correo y tus datos de cobro se conservan hasta enviarlo.',
+    noRole: 'Tu nombre, tu correo y tu contraseña se borran para siempre.',
     ledger: 'El libro de créditos se conserva, sin tus datos personales.',
     creditsLost_one: 'Perderás {{count}} crédito',
     creditsLost_other: 'Perderás {{count}} créditos',

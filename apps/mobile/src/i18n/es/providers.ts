@@ -69,6 +69,12 @@ export const providers: typeof english = {
     },
     toCorrect: 'Por qué no se aprobó',
   },
+  certificates: {
+    label: 'Certificados',
+    hint: 'Hasta {{limit}} fotos o PDF: licencias, seguro, certificado de antecedentes.',
+    unnamed: 'Certificado {{number}}',
+    remove: 'Quitar {{name}}',
+  },
   standing: {
     pending: {
       title: 'Tu solicitud está pendiente',
@@ -136,6 +142,7 @@ export const providers: typeof english = {
     provider_not_active: 'Tu perfil no está activo, así que no puedes aceptar trabajo.',
     not_approved: 'Tu perfil no está aprobado, así que no se puede cambiar.',
     already_applied: 'Ya tenemos tu solicitud.',
+    certificate_missing: 'Un certificado no nos llegó. Quítalos y adjúntalos de nuevo.',
     photo_missing: 'Tu foto no nos llegó. Elígela de nuevo.',
   },
 };

@@ -51,6 +51,20 @@ export const wallet: typeof english = {
     empty: 'Aún no hay ingresos',
     emptyHint: 'Aquí aparece cada análisis que entregas y cada clase que das.',
   },
+  method: {
+    title: 'Cómo cobras',
+    missing: 'Sin indicar',
+    explain: 'Así te enviamos tus pagos. Los jinetes nunca lo ven.',
+    kind: 'Quiero cobrar por',
+    kinds: { bank: 'Transferencia', service: 'App de pagos', other: 'Otro medio' },
+    details: 'Datos',
+    hints: {
+      bank: 'El nombre del titular, y el IBAN, la CLABE o los números de cuenta y de ruta.',
+      service: 'Qué app usas, y tu dirección o usuario en ella.',
+      other: 'Indica cómo, con todo lo necesario para pagarte.',
+    },
+    password: 'Tu contraseña de Railside',
+  },
   errors: {
     billing_off:
       'La compra de créditos no está configurada. Pide créditos a quienes gestionan este servicio.',

@@ -5,6 +5,7 @@ import { serverUrl } from '../../api/client';
 import { Button, Card, Column, ErrorNotice, Icon, Row, Text } from '../../components';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
 import { makeStyles, useTheme } from '../../theme';
 import { AccountPage } from './parts';
 
@@ -13,7 +14,7 @@ const ROLE_ICONS = [
   ['provider', 'headset-outline'],
 ] as const;
 
-export function ChooseRoleScreen(): ReactElement {
+export function ChooseRoleScreen({ navigation }: ScreenProps<'ChooseRole'>): ReactElement {
   const { t } = useTranslation();
   const { size } = useTheme();
   const styles = useStyles();
@@ -66,6 +67,12 @@ export function ChooseRoleScreen(): ReactElement {
         onPress={submit}
       />
       {leave}
+      <Button
+        small
+        variant="plainDanger"
+        label={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </AccountPage>
   );
 }

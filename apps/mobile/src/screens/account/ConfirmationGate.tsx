@@ -1,10 +1,11 @@
 import { accountsApi, type Confirmations } from '@railside/domain/accounts';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useConfirm } from '../../api/account';
+import { useConfirm, useServerInfo } from '../../api/account';
 import { useOnline, useRouteQuery } from '../../api/hooks';
 import { Button, ErrorNotice, SwitchRow } from '../../components';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
 import { AccountPage } from './parts';
 
 interface Statement {
@@ -17,10 +18,15 @@ interface Statement {
 function useUnconfirmed(): Statement[] {
   const { t } = useTranslation();
   const user = useUser();
+  const termsVersion = useServerInfo().data?.termsVersion ?? 0;
   const statements: Statement[] = [];
   if (user.adult === false) {
     const [label, hint] = [t('account.confirm.adult'), t('account.confirm.adultHint')];
     statements.push({ label, hint, confirms: { adult: true } });
+  }
+  if (user.termsVersion !== undefined && user.termsVersion < termsVersion) {
+    const hint = t('account.confirm.termsHint', { version: termsVersion });
+    statements.push({ label: t('account.confirm.terms'), hint, confirms: { termsVersion } });
   }
   return statements;
 }
@@ -33,6 +39,7 @@ interface Props {
 function ConfirmationPage({ statements, onPutOff }: Props): ReactElement {
   const { t } = useTranslation();
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const body = statements.reduce<Confirmations>((all, one) => ({ ...all, ...one.confirms }), {});
   return (
@@ -54,6 +61,14 @@ function ConfirmationPage({ statements, onPutOff }: Props): ReactElement {
         busy={confirm.isPending}
         onPress={() => confirm.mutate({ body })}
       />
+      {!!body.termsVersion && (
+        <Button
+          small
+          variant="plain"
+          label={t('account.signUp.read')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+      )}
       {/* On one bar of signal, the answer may hang as well as fail. */}
       {!confirm.isIdle && (
         <Button small variant="plain" label={t('account.confirm.later')} onPress={onPutOff} />
@@ -72,5 +87,7 @@ export function ConfirmationGate({ children }: PropsWithChildren): ReactNode {
   const { isSuccess: answering } = useRouteQuery('me', accountsApi.me);
   const [putOff, setPutOff] = useState(false);
   if (statements.length === 0 || !online || !answering || putOff) return children;
-  return <ConfirmationPage statements={statements} onPutOff={() => setPutOff(true)} />;
+  // A tick for one version of the terms is not a tick for the next.
+  const asked = JSON.stringify(statements.map(({ confirms }) => confirms));
+  return <ConfirmationPage key={asked} statements={statements} onPutOff={() => setPutOff(true)} />;
 }

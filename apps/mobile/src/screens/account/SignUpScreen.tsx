@@ -2,7 +2,7 @@ import { accountsApi, signUpSchema } from '@railside/domain/accounts';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { useSetPasswordBy } from '../../api/account';
+import { useServerInfo, useSetPasswordBy } from '../../api/account';
 import { Button, ErrorNotice, Field, SwitchRow, TextField, useZodForm } from '../../components';
 import { currentLanguage, useTranslation } from '../../i18n';
 import { deviceTimeZone } from '../../i18n/format';
@@ -15,13 +15,19 @@ const formSchema = signUpSchema.extend({
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useZodForm(formSchema, {
+  const { control, handleSubmit, setFocus, setValue } = useZodForm(formSchema, {
     displayName: '',
     email: '',
     password: '',
     acceptsTerms: false,
   });
   const terms = useController({ control, name: 'acceptsTerms' });
+  const latestTerms = useServerInfo().data?.termsVersion;
+  function tick(accepted: boolean): void {
+    terms.field.onChange(accepted);
+    // The version as it was at the tick. The signed-in app asks about any later one.
+    setValue('termsVersion', latestTerms);
+  }
   const signUp = useSetPasswordBy(accountsApi.signUp);
   const submit = (): Promise<void> =>
     handleSubmit((details) =>
@@ -52,7 +58,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           label={t('account.signUp.accept')}
           hint={t('account.confirm.adultHint')}
           value={terms.field.value}
-          onChange={terms.field.onChange}
+          onChange={tick}
         />
       </Field>
       <ErrorNotice error={signUp.error} onRetry={submit} />

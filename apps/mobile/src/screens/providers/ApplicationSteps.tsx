@@ -21,6 +21,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useTranslation } from '../../i18n';
+import { CertificatesField, useAttaching } from './CertificatesField';
 import { DisciplinesField, PortraitField, ProfileTextField } from './ProfileFields';
 
 const STEPS = [
@@ -46,6 +47,7 @@ export function ApplicationSteps({ earlier }: { earlier?: ProviderProfile }): Re
     // The decision, and then each request for work, comes as a notification.
     void askToNotify();
   });
+  const attaching = useAttaching(form);
   const step = STEPS[index] ?? STEPS[0];
   const last = index === STEPS.length - 1;
 
@@ -69,6 +71,7 @@ export function ApplicationSteps({ earlier }: { earlier?: ProviderProfile }): Re
             grow
             label={t(last ? 'providers.application.send' : 'common.continue')}
             busy={apply.isPending}
+            disabled={last && attaching.isPending}
             onPress={next}
           />
         </Row>
@@ -107,7 +110,12 @@ export function ApplicationSteps({ earlier }: { earlier?: ProviderProfile }): Re
             <ProfileTextField control={control} name="background" />
           </>
         )}
-        {step.name === 'proof' && <ProfileTextField control={control} name="credentials" />}
+        {step.name === 'proof' && (
+          <>
+            <ProfileTextField control={control} name="credentials" />
+            <CertificatesField form={form} attaching={attaching} />
+          </>
+        )}
         <ErrorNotice error={apply.error} />
       </Column>
     </Screen>

@@ -36,8 +36,10 @@ function DeletionForm({ stake }: { stake: string | false }): ReactElement {
   return (
     <>
       {stake && <Notice tone="waiting" icon="wallet-outline" title={stake} />}
-      <Text>{t(role === 'rider' ? 'account.deletion.rider' : 'account.deletion.provider')}</Text>
-      <Text color="secondary">{t('account.deletion.ledger')}</Text>
+      <Text>
+        {t(`account.deletion.${role === 'rider' || role === 'provider' ? role : 'noRole'}`)}
+      </Text>
+      {role && <Text color="secondary">{t('account.deletion.ledger')}</Text>}
       <TextField
         control={control}
         name="password"
@@ -94,7 +96,9 @@ export function DeleteAccountScreen(): ReactElement {
   const { role } = useUser();
   return (
     <Screen title={t('account.deletion.title')}>
-      {role === 'rider' ? <RiderDeletion /> : <ProviderDeletion />}
+      {role === 'rider' && <RiderDeletion />}
+      {role === 'provider' && <ProviderDeletion />}
+      {role === null && <DeletionForm stake={false} />}
     </Screen>
   );
 }

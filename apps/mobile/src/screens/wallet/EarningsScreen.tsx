@@ -7,6 +7,7 @@ import { useTranslation } from '../../i18n';
 import { LedgerPage } from './LedgerPage';
 import { inMoney } from './money';
 import { Totals } from './parts';
+import { PayoutMethodRow } from './PayoutMethodRow';
 
 function EarningTotals({ earnings }: { earnings: Earnings }): ReactElement {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export function EarningsScreen(): ReactElement {
       <QueryView compact query={useEarnings()}>
         {(earnings) => <EarningTotals earnings={earnings} />}
       </QueryView>
+      <PayoutMethodRow />
     </LedgerPage>
   );
 }

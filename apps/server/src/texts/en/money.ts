@@ -9,6 +9,10 @@ export const money = {
     title: 'Your credits have arrived',
     body: '{{credits}} credits were added to your wallet.',
   },
+  methodChanged: {
+    title: 'Your payout details were changed',
+    body: "If this wasn't you, change your password and correct them under Earnings.",
+  },
   payout: {
     pending: {
       title: 'Your payout is on its way',

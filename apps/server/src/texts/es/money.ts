@@ -9,6 +9,10 @@ export const money: typeof english = {
     title: 'Ya tienes tus créditos',
     body: 'Se añadieron {{credits}} créditos a tu cartera.',
   },
+  methodChanged: {
+    title: 'Se cambiaron tus datos de cobro',
+    body: 'Si no fuiste tú, cambia tu contraseña y corrígelos en Ganancias.',
+  },
   payout: {
     pending: {
       title: 'Tu pago está en camino',

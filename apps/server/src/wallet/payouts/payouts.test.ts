@@ -1,15 +1,20 @@
 import { DAY } from '@railside/domain/core';
 import { notificationsApi } from '@railside/domain/notifications';
 import { operatorApi } from '@railside/domain/operator';
+import { payoutMethodApi } from '@railside/domain/payouts';
 import { safetyApi } from '@railside/domain/safety';
 import { walletApi } from '@railside/domain/wallet';
+import { parse } from 'csv-parse/sync';
 import { afterEach, expect, it } from 'vitest';
 import { removeAccount } from '../../accounts/deletion.ts';
+import { hashPassword } from '../../accounts/hashing.ts';
+import { users } from '../../accounts/tables.ts';
 import { AWKWARD_TEXT, REASON, chargedLesson } from '../../testing/market.ts';
 import { testProvider } from '../../testing/providers.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { auditBooks } from '../audit.ts';
 import { balancesOf } from '../ledger.ts';
+import { payoutMethodOf, setPayoutMethod } from './methods.ts';
 import { departedPayees } from './tables.ts';
 
 const server = await startTestServer({
@@ -137,8 +142,60 @@ it('exports a CSV in which a name stays text', async () => {
   const { week, to } = await nextBatch();
   const csv = await (await operator.send(operatorApi.exportBatch, { params: { week } })).text();
   expect(csv.split('\n')).toEqual([
-    '"payout_id","week","provider_id","name","email","credits","amount","currency","status"',
-    `"${to(provider)?.id}","${week}","${provider.id}","'=1+1, ""Zoë"" <img src=x onerror=alert(1)> 🐴","${provider.email}",64,"57.60","EUR","pending"`,
+    '"payout_id","week","provider_id","name","email","credits","amount","currency","status","pay_to","pay_to_changed_at"',
+    `"${to(provider)?.id}","${week}","${provider.id}","'=1+1, ""Zoë"" <img src=x onerror=alert(1)> 🐴","${provider.email}",64,"57.60","EUR","pending","",""`,
     '',
   ]);
+});
+
+it('changes how a provider is paid only with their password, and tells them once', async () => {
+  const provider = await earner(0);
+  const password = 'correct horse';
+  await server.ctx.db.update(users).set({ passwordHash: await hashPassword(password) });
+  const method = { kind: 'bank', details: AWKWARD_TEXT };
+  const set = (password) => provider.call(payoutMethodApi.set, { body: { ...method, password } });
+
+  await expect(set('a guess')).rejects.toMatchObject({ code: 'wrong_password' });
+  expect(await provider.call(payoutMethodApi.get)).toEqual({ method: null });
+  await set(password);
+  await set(password);
+  expect(await provider.call(payoutMethodApi.get)).toEqual({ method });
+  expect((await provider.call(notificationsApi.list)).items).toMatchObject([
+    { title: 'Your payout details were changed' },
+  ]);
+});
+
+it("exports today's method as one line of text, until the payout is sent", async () => {
+  const provider = await earner(2);
+  const { week, to } = await nextBatch();
+  async function exported() {
+    const file = await operator.send(operatorApi.exportBatch, { params: { week } });
+    return parse(await file.text(), { columns: true })[0];
+  }
+  for (const [details, cell] of [
+    ['00012345678901234567', 'Bank transfer: 00012345678901234567'],
+    ['=1+1\r\n@SUM(A1);"x"', 'Bank transfer: =1+1, @SUM(A1);"x"'],
+  ]) {
+    await setPayoutMethod(server.ctx, provider.id, { kind: 'bank', details });
+    expect(await exported()).toMatchObject({
+      pay_to: cell,
+      pay_to_changed_at: server.clock.now().toISOString(),
+    });
+  }
+  await mark(to(provider), 'sent');
+  expect(await exported()).toMatchObject({ pay_to: '', status: 'sent' });
+});
+
+it("keeps a deleted account's method only while it is owed", async () => {
+  const [owed, even, staying] = [await earner(1), await earner(0), await earner(0)];
+  const method = { kind: 'service', details: 'pay@example.com' };
+  const kept = () =>
+    Promise.all([owed, even, staying].map(({ id }) => payoutMethodOf(server.ctx, id)));
+  for (const { id } of [owed, even, staying]) await setPayoutMethod(server.ctx, id, method);
+  for (const { id } of [owed, even]) await removeAccount(server.ctx, { id, role: 'provider' });
+  expect(await kept()).toEqual([method, null, method]);
+  const payout = (await nextBatch()).to(owed);
+  expect(payout.payTo).toBe('Payment app: pay@example.com');
+  await mark(payout, 'sent');
+  expect(await kept()).toEqual([null, null, method]);
 });

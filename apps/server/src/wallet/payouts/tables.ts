@@ -1,4 +1,4 @@
-import type { PayoutStatus } from '@railside/domain/payouts';
+import type { PayoutMethodKind, PayoutStatus } from '@railside/domain/payouts';
 import { sql } from 'drizzle-orm';
 import { bigint, date, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { userId } from '../../accounts/tables.ts';
@@ -39,4 +39,12 @@ export const departedPayees = pgTable('departed_payees', {
   userId: userId().primaryKey(),
   displayName: text().notNull(),
   email: text().notNull(),
+});
+
+/** It outlasts the provider's account for as long as their row of `departedPayees` does. */
+export const payoutMethods = pgTable('payout_methods', {
+  userId: userId().primaryKey(),
+  kind: text().$type<PayoutMethodKind>().notNull(),
+  details: text().notNull(),
+  changedAt: instant().notNull(),
 });
