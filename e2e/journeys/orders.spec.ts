@@ -1,4 +1,3 @@
-import { operatorApi } from '@railside/domain/operator';
 import { AWKWARD_TEXT } from '../../apps/server/src/testing/market.ts';
 import { button } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
@@ -13,8 +12,8 @@ test('an operator sets prices, and a rider orders at the price seen and is credi
   open,
 }) => {
   const operator = await server.user('admin');
-  const desk = await openConsole(open, operator, '/orders');
-  await desk.getByRole('link', { name: 'set pack prices' }).click();
+  const desk = await openConsole(open, operator, '/');
+  await desk.getByRole('link', { name: 'Set prices' }).click();
   const price = desk.getByLabel(/^50 credits/);
   await price.fill('1,000');
   await expect(desk.getByText('Write it like 50.00')).toBeVisible();
@@ -58,5 +57,9 @@ test('an operator sets prices, and a rider orders at the price seen and is credi
   await screenshot(desk, 'console-order');
   await expectAccessible(desk);
   await expect(page.getByTestId('headline-credits')).toHaveText('50');
-  expect((await operator.call(operatorApi.orders, { query: {} })).items).toEqual([]);
+
+  await desk.getByRole('link', { name: 'Overview' }).press('Enter');
+  await expect(desk.getByRole('row', { name: 'Paid for orders 59.50 USD 0' })).toBeVisible();
+  await expect(desk.getByRole('link', { name: '0 Unpaid orders' })).toBeVisible();
+  await expectAccessible(desk);
 });

@@ -5,6 +5,7 @@ import { ActionLog } from './pages/ActionLog.tsx';
 import { ItemPage } from './pages/ItemPage.tsx';
 import { OrderPage } from './pages/OrderPage.tsx';
 import { Orders } from './pages/Orders.tsx';
+import { OverviewPage } from './pages/overview/OverviewPage.tsx';
 import { PayoutBatchPage } from './pages/PayoutBatchPage.tsx';
 import { PayoutBatches } from './pages/PayoutBatches.tsx';
 import { Providers } from './pages/Providers.tsx';
@@ -17,6 +18,7 @@ import { UserPage } from './pages/UserPage.tsx';
 import { Users } from './pages/Users.tsx';
 
 const SECTIONS = [
+  { path: '/overview', label: 'Overview' },
   { path: '/providers', label: 'Providers' },
   { path: '/reports', label: 'Reports' },
   { path: '/orders', label: 'Orders' },
@@ -52,6 +54,7 @@ export function App(): ReactElement | null {
       </header>
       <main>
         <Switch>
+          <Route path="/overview" component={OverviewPage} />
           <Route path="/providers" component={Providers} />
           <Route path="/reports" component={Reports} />
           <Route path="/reports/:id">{({ id }) => <ReportPage key={id} id={id} />}</Route>
@@ -74,7 +77,7 @@ export function App(): ReactElement | null {
             {({ version }) => <TermsPage key={version} version={Number(version)} />}
           </Route>
           <Route path="/log" component={ActionLog} />
-          <Redirect to="/providers" replace />
+          <Redirect to="/overview" replace />
         </Switch>
       </main>
     </>

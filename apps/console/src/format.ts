@@ -31,3 +31,7 @@ export function formatClock(seconds: number): string {
   const sign = seconds <= -1 ? '−' : '';
   return `${sign}${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}

@@ -533,6 +533,12 @@ ALTER TABLE "payout_methods" ADD CONSTRAINT "payout_methods_user_id_users_id_fk"
 --> statement-breakpoint
 CREATE INDEX "orders_rider_id_index" ON "orders" USING btree ("rider_id");
 --> statement-breakpoint
+CREATE INDEX "orders_closed_at_index" ON "orders" USING btree ("closed_at");
+--> statement-breakpoint
 CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");
 --> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_waiting_for_a_pack" ON "orders" USING btree ("rider_id","pack_id") WHERE "orders"."status" = 'waiting';
+--> statement-breakpoint
+CREATE INDEX "lessons_settled_at_index" ON "lessons" USING btree ("settled_at");
+--> statement-breakpoint
+CREATE INDEX "ledger_top_ups_by_time" ON "ledger_entries" USING btree ("created_at") WHERE "ledger_entries"."type" = 'topup';

@@ -39,7 +39,8 @@ test('a real deployment says what it lacks, outlasts a kill, and stops clean', a
   const postgresPid = async (): Promise<number> => parseInt(await readFile(lockFile, 'utf8'));
 
   const first = await serve({ RAILSIDE_DATA });
-  for (const gap of [/no operator/, /no TURN relay/, /No billing/]) await first.printed(gap);
+  for (const gap of [/no operator/, /no TURN relay/, /No billing/, /no contact/])
+    await first.printed(gap);
   const stranger = clientFor(first.url);
   expect(await stranger.call(statusApi.info)).toMatchObject({ demo: false, billing: false });
   expect((await stranger.send(accountsApi.demoSignIn, { body: { role: 'rider' } })).status).toBe(

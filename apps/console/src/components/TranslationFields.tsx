@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language, type Translations } from '@railside/domain/core';
 import type { ReactElement } from 'react';
+import { formatCount } from '../format.ts';
 
 const NAMES: Record<Language, string> = { en: 'English', es: 'Spanish' };
 
@@ -29,7 +30,7 @@ export function TranslationFields(props: Props): ReactElement {
           />
           {value[language].length > maxLength && (
             <span role="alert" className="problem">
-              This is over the limit of {maxLength.toLocaleString('en')} characters.
+              This is over the limit of {formatCount(maxLength)} characters.
             </span>
           )}
         </label>

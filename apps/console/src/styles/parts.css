@@ -13,6 +13,10 @@
   background: linear-gradient(var(--header), var(--page));
 }
 
+nav.segments > :where(a) {
+  padding: 0 13px;
+}
+
 .brand {
   font-size: 1.375rem;
   font-weight: 700;
@@ -192,8 +196,11 @@
 
 table {
   width: 100%;
-  min-width: 680px;
   border-collapse: collapse;
+}
+
+.table table {
+  min-width: 680px;
 }
 
 th,
@@ -277,11 +284,71 @@ input[type='range'] {
   font-variant-numeric: tabular-nums;
 }
 
-/* On a phone the sections fit one line, and each row of a table is a list of its cells. */
+.tile {
+  display: grid;
+  align-self: stretch;
+  align-content: start;
+  padding: 16px;
+  color: var(--quiet);
+  text-decoration: none;
+}
+
+a.tile {
+  color: var(--accent);
+}
+
+a.tile:hover {
+  background: var(--field);
+}
+
+.tile strong {
+  color: var(--ink);
+  font-size: 1.75rem;
+}
+
+.waiting [data-any='true'] strong,
+.gaps ::marker {
+  color: var(--waiting);
+}
+
+.gaps {
+  margin: 0;
+  padding-inline-start: 36px;
+}
+
+.compared {
+  border-radius: var(--radius);
+  background: var(--card);
+  overflow-wrap: normal;
+}
+
+.compared h2,
+.compared tbody th {
+  color: var(--ink);
+}
+
+.compared tbody th {
+  border-top: 1px solid var(--field);
+  font: inherit;
+}
+
+.compared tr > :not(:first-child) {
+  min-width: 0;
+  padding-inline-start: 0;
+  font-variant-numeric: tabular-nums;
+  text-align: end;
+}
+
+/* On a phone the sections take two lines, and each row of a table is a list of its cells. */
 @media (width < 600px) {
   .masthead > nav {
     flex-basis: 100%;
     order: 1;
+  }
+
+  .masthead > nav > * {
+    flex-basis: 25%;
+    padding: 0;
   }
 
   .masthead .quiet {
@@ -294,44 +361,46 @@ input[type='range'] {
     font-size: 0.8125rem;
   }
 
-  table,
-  tbody,
-  tr {
-    display: block;
-    min-width: 0;
-  }
+  .table {
+    table,
+    tbody,
+    tr {
+      display: block;
+      min-width: 0;
+    }
 
-  thead,
-  td:empty {
-    display: none;
-  }
+    thead,
+    td:empty {
+      display: none;
+    }
 
-  tr {
-    padding: 12px 16px;
-  }
+    tr {
+      padding: 12px 16px;
+    }
 
-  tr + tr {
-    border-top: 1px solid var(--field);
-  }
+    tr + tr {
+      border-top: 1px solid var(--field);
+    }
 
-  td {
-    display: flow-root;
-    padding: 4px 0 4px 96px;
-    border: 0;
-  }
+    td {
+      display: flow-root;
+      padding: 4px 0 4px 96px;
+      border: 0;
+    }
 
-  td::before {
-    content: attr(data-heading);
-    float: left;
-    width: 88px;
-    margin-left: -96px;
-    color: var(--quiet);
-    font-size: 0.8125rem;
-    line-height: 1.375rem;
-  }
+    td::before {
+      content: attr(data-heading);
+      float: left;
+      width: 88px;
+      margin-left: -96px;
+      color: var(--quiet);
+      font-size: 0.8125rem;
+      line-height: 1.375rem;
+    }
 
-  td > .row {
-    flex-wrap: wrap;
+    td > .row {
+      flex-wrap: wrap;
+    }
   }
 }
 

@@ -1,6 +1,6 @@
-import { and, count, eq, max } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Config } from '../platform/config.ts';
-import { isDead, retryDeadJobs } from '../platform/jobs/jobs.ts';
+import { countDeadJobs, isDead, retryDeadJobs } from '../platform/jobs/jobs.ts';
 import { dueWork } from '../platform/tables.ts';
 import { openContext } from '../server.ts';
 import { assertInstalled } from './data.ts';
@@ -8,13 +8,7 @@ import { assertInstalled } from './data.ts';
 export async function listDeadJobs(config: Config): Promise<void> {
   assertInstalled(config);
   await using cleanup = new AsyncDisposableStack();
-  const { db } = await openContext(config, cleanup);
-  const kinds = await db
-    .select({ kind: dueWork.kind, jobs: count(), error: max(dueWork.lastError) })
-    .from(dueWork)
-    .where(isDead)
-    .groupBy(dueWork.kind)
-    .orderBy(dueWork.kind);
+  const kinds = await countDeadJobs(await openContext(config, cleanup));
   for (const { kind, jobs, error } of kinds) console.log(`${kind}: ${jobs} dead. ${error}`);
   if (kinds.length === 0) console.log('No job is dead.');
 }

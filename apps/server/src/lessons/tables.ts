@@ -85,6 +85,7 @@ export const lessons = pgTable(
     index().on(t.providerId, t.startAt, t.id),
     index().on(t.riderId, t.createdAt),
     index().on(t.riderId, t.providerId, t.startAt),
+    index().on(t.settledAt),
   ],
 );
 export type LessonRow = typeof lessons.$inferSelect;

@@ -4,6 +4,7 @@ import { deletionStarted } from '../accounts/events.ts';
 import { publishTerms } from '../accounts/terms.ts';
 import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
+import { retryDeadJobs } from '../platform/jobs/jobs.ts';
 import type { Subject } from '../platform/subject.ts';
 import { decide } from '../providers/profiles.ts';
 import { batchCsv, batchOf, listBatches, listPayouts } from '../wallet/payouts/lists.ts';
@@ -13,11 +14,20 @@ import { findUsers } from './find-users.ts';
 import { caseOf, decideReport, listCases, refund, reportedMessages } from './disputes.ts';
 import { eraseNotes, listActions, logged } from './log.ts';
 import { orderRoutes } from './orders.ts';
+import { overview } from './overview.ts';
 import { markPayout, runPayouts } from './payouts.ts';
 import { accountOf, grantCredits, ledgerOf, resetCodeFor } from './people.ts';
 
 export const operator: Subject = {
   routes: [
+    serve(api.overview, overview),
+    serve(api.retryJobs, async (ctx, { user, body: { kind } }) => {
+      await logged(ctx, user.id, async (tx) => ({
+        action: 'retry_jobs',
+        note: `${kind}: ${await retryDeadJobs(tx, kind)}`,
+      }));
+    }),
+
     serve(api.providers, (ctx, { query }) => listApplicants(ctx, query)),
     serve(api.provider, (ctx, { params }) => applicantOf(ctx, params.id)),
     serve(api.decideProvider, async (ctx, { user, params, body: { decision, note } }) => {

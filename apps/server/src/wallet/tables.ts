@@ -19,6 +19,9 @@ export const ledgerEntries = pgTable(
   (t) => [
     check('ledger_credits_not_negative', sql`${t.credits} >= 0`),
     index().on(t.userId, t.id),
+    index('ledger_top_ups_by_time')
+      .on(t.createdAt)
+      .where(sql`${t.type} = 'topup'`),
     uniqueIndex('ledger_once_for_each_ref').on(t.refId, t.type),
     uniqueIndex('ledger_hold_resolves_once')
       .on(t.refId)

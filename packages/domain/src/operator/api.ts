@@ -12,6 +12,7 @@ import { payeePayoutSchema, payoutBatchSchema } from '../payouts/index.ts';
 import { PROVIDER_STATUSES } from '../providers/index.ts';
 import { termsTextsSchema } from '../terms/index.ts';
 import { quotedMessageSchema } from '../threads/index.ts';
+import { overviewSchema } from './overview.ts';
 import {
   DECISIONS,
   MAX_USER_QUERY,
@@ -30,6 +31,21 @@ import {
 const weekParams = z.object({ week: calendarDateSchema });
 
 export const operatorApi = {
+  overview: route({
+    method: 'GET',
+    path: '/operator/overview',
+    summary: "What waits, two weeks' sales and lessons, unspent credits, and what is not set up",
+    access: 'admin',
+    response: overviewSchema,
+  }),
+  retryJobs: route({
+    method: 'POST',
+    path: '/operator/jobs/retry',
+    summary: 'Run the failed jobs of one kind again',
+    access: 'admin',
+    body: z.object({ kind: z.string().min(1).max(100) }),
+    idempotent: true,
+  }),
   providers: route({
     method: 'GET',
     path: '/operator/providers',

@@ -1,2 +1,3 @@
 export * from './api.ts';
+export * from './overview.ts';
 export * from './schemas.ts';

@@ -24,6 +24,7 @@ export const OPERATOR_ACTIONS = [
   'confirm_order',
   'cancel_order',
   'publish_terms',
+  'retry_jobs',
 ] as const;
 export type OperatorActionKind = (typeof OPERATOR_ACTIONS)[number];
 

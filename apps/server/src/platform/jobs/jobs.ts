@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import type { DeadJobs } from '@railside/domain/operator';
+import { and, count, eq, inArray, isNotNull, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { publish } from '../realtime/bus.ts';
 import type { Context } from '../context.ts';
@@ -106,6 +107,15 @@ export async function unschedule<Payload>(
 }
 
 export const isDead: SQL = isNotNull(dueWork.deadAt);
+
+export function countDeadJobs({ db }: Context): Promise<DeadJobs[]> {
+  return db
+    .select({ kind: dueWork.kind, jobs: count(), error: max(dueWork.lastError) })
+    .from(dueWork)
+    .where(isDead)
+    .groupBy(dueWork.kind)
+    .orderBy(dueWork.kind);
+}
 
 /** Gives dead jobs, of one kind or of all, their tries again. Returns how many there were. */
 export async function retryDeadJobs(ctx: Context, kind?: string): Promise<number> {

@@ -31,6 +31,7 @@ export const orders = pgTable(
   },
   (t) => [
     index().on(t.riderId),
+    index().on(t.closedAt),
     index().on(t.status, t.createdAt, t.id),
     uniqueIndex('orders_one_waiting_for_a_pack')
       .on(t.riderId, t.packId)
