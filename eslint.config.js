@@ -30,6 +30,7 @@ const SERVER_LAYERS = [
   'threads',
   'students',
   'mail',
+  'archive',
   'operator',
   'status',
   'backup',

@@ -1,4 +1,5 @@
 import { accounts } from './accounts/routes.ts';
+import { dataArchive } from './archive/routes.ts';
 import { critiqueFlow } from './critiques/routes.ts';
 import { demo } from './demo/routes.ts';
 import { liveLessons } from './lessons/routes.ts';
@@ -51,6 +52,7 @@ export const SUBJECTS: readonly Subject[] = [
   wallet,
   creditOrders,
   safety,
+  dataArchive,
   operator,
   finalPayouts,
   notificationList,

@@ -71,8 +71,18 @@ async function eraseFolder(folder: string): Promise<void> {
 
 export const eraseSeenFiles = (userId: string): Promise<void> => eraseFolder(seenFolder(userId));
 
+const unsentFolders = (userId: string): string[] => [
+  videoFolder(userId),
+  photoFolder(userId),
+  unsentFolder(userId),
+];
+
+export async function countUnsentMedia(userId: string): Promise<number> {
+  return (await Promise.all(unsentFolders(userId).map((folder) => localFiles.list(folder)))).flat()
+    .length;
+}
+
 /** Deletes what a deleted account had not yet sent. */
 export async function eraseUnsentMedia(userId: string): Promise<void> {
-  for (const folderOf of [videoFolder, photoFolder, unsentFolder])
-    await eraseFolder(folderOf(userId));
+  for (const folder of unsentFolders(userId)) await eraseFolder(folder);
 }

@@ -44,6 +44,7 @@ export type StackParams = {
   Email: undefined;
   ConfirmEmail: undefined;
   ChangeEmail: undefined;
+  DownloadData: undefined;
   DeleteAccount: undefined;
   Notifications: undefined;
   BuyCredits: undefined;

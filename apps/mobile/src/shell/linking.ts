@@ -34,6 +34,7 @@ const screens = {
   Email: 'settings/email',
   ConfirmEmail: 'settings/email/confirm',
   ChangeEmail: 'settings/email/change',
+  DownloadData: 'settings/data',
   DeleteAccount: 'delete-account',
   Notifications: 'notifications',
   BuyCredits: 'buy-credits',

@@ -28,6 +28,8 @@ const permission = (name: keyof typeof capture.allowed) => async () => ({
 const picked = (uri: string | null) => ({ assets: uri && [{ uri, type: 'video' }] });
 
 export const expoImagePicker = {
+  requestCameraPermissionsAsync: permission('camera'),
+  launchCameraAsync: async (): Promise<object> => picked(capture.next),
   VideoExportPreset: { Passthrough: 0 },
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible', Current: 'current' },
   PermissionStatus: { DENIED: 'denied' },

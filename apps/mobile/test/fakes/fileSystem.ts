@@ -23,6 +23,8 @@ export const disk = {
   capacity: PLENTY,
   /** The part of it that holds other apps' caches and iCloud's copies, which iOS clears on demand. */
   purgeable: 0,
+  /** The name and size of each file that the system's viewer was given. */
+  previewed: [] as [string, number][],
   /** Puts a file where a picker or the camera would, and returns its URI. */
   addToCache(name: string, bytes: Uint8Array): string {
     const { uri } = new File(Paths.cache, name);
@@ -34,6 +36,7 @@ export const disk = {
     folders.clear();
     this.capacity = PLENTY;
     this.purgeable = 0;
+    this.previewed = [];
   },
 };
 
@@ -102,8 +105,13 @@ export class File extends Entry {
     return bytes;
   }
 
-  create(): void {
+  create({ intermediates = false } = {}): void {
+    if (intermediates) this.parentDirectory.create({ intermediates, idempotent: true });
     this.store(new Uint8Array());
+  }
+
+  preview(): Promise<unknown> {
+    return nativeCall(() => disk.previewed.push([this.name, this.content.length]));
   }
 
   write(content: string | Uint8Array | ArrayBuffer): Promise<void> {

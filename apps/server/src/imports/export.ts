@@ -36,7 +36,7 @@ const COLUMNS = [
   'Railside ID',
 ];
 
-const FORMAT: Options = {
+export const CSV_FORMAT: Options = {
   record_delimiter: 'windows',
   // Quotes keep a note whole where the local separator is another.
   quoted_match: /[;\t\r\n]/,
@@ -44,7 +44,7 @@ const FORMAT: Options = {
 };
 
 /** The mark makes Excel read UTF-8. */
-const HEADER = stringify([COLUMNS], { ...FORMAT, bom: true });
+const HEADER = stringify([COLUMNS], { ...CSV_FORMAT, bom: true });
 
 /** A ride's row is shorter than its stored JSON, apart from its id and the horse's name. */
 const EXTRA_BYTES = 160;
@@ -104,7 +104,7 @@ export async function exportRides(
         rides.map((ride) =>
           rowOf(ride, ride.horseId ? (horseNames.get(ride.horseId) ?? REMOVED_HORSE) : null),
         ),
-        FORMAT,
+        CSV_FORMAT,
       );
     }
   }

@@ -52,9 +52,15 @@ export async function briefOf(ctx: Context, person: Person, id: string): Promise
 }
 
 /** A rider gets the notes once the lesson has settled, or a wrap-up or a replay has made its ride. */
-export async function notesOf(ctx: Context, person: Person, id: string): Promise<LessonNote[]> {
-  const { notes, riderId, reason, rideId } = await readLesson(ctx, person, id);
+export function notesShownTo(
+  person: Person,
+  { notes, riderId, reason, rideId }: LessonRow,
+): LessonNote[] {
   return person.id === riderId && reason === null && rideId === null ? [] : notes;
+}
+
+export async function notesOf(ctx: Context, person: Person, id: string): Promise<LessonNote[]> {
+  return notesShownTo(person, await readLesson(ctx, person, id));
 }
 
 /** Replaces the note with this id, or removes it if there is no `note`. */

@@ -17,6 +17,30 @@ function linkToken(ctx: Context, key: string, sessionId: string, expiry: string)
   return `${claims}.${keyedHash(ctx, 'media-link', `${key}.${claims}`)}`;
 }
 
+/** A token that opens the thing named by `key` for a short while, on behalf of this sign-in. */
+export function signToken(
+  ctx: Context,
+  key: string,
+  viewer: Caller,
+): { token: string; expiresAt: Date } {
+  const expiresAt = later(ctx.clock.now(), MEDIA_LINK_LIFE);
+  return { token: linkToken(ctx, key, viewer.sessionId, String(expiresAt.getTime())), expiresAt };
+}
+
+/** Undefined once the sign-in has ended. A false or expired token is refused. */
+export function viewerOfToken(
+  ctx: Context,
+  key: string,
+  token: string,
+): Promise<Caller | undefined> {
+  const [sessionId = '', expiry = ''] = token.split('.');
+  const signed = sameToken(token, linkToken(ctx, key, sessionId, expiry));
+  if (!signed || Number(expiry) <= ctx.clock.now().getTime()) {
+    throw new Refusal(403, 'link_expired', 'This link is not valid, or has expired.');
+  }
+  return callerOfSession(ctx, sessionId);
+}
+
 async function fileToLink(
   ctx: Context,
   viewer: Caller,
@@ -45,8 +69,7 @@ export async function signLink(
   { key, copy, origin }: { key: string; copy: Copy; origin: string },
 ): Promise<MediaLink> {
   const file = await fileToLink(ctx, viewer, key, copy);
-  const expiresAt = later(ctx.clock.now(), MEDIA_LINK_LIFE);
-  const token = linkToken(ctx, file.key, viewer.sessionId, String(expiresAt.getTime()));
+  const { token, expiresAt } = signToken(ctx, file.key, viewer);
   return {
     url: `${origin}${routePath(mediaApi.file, { key: file.key })}?token=${token}`,
     expiresAt: expiresAt.toISOString(),
@@ -56,12 +79,7 @@ export async function signLink(
 
 /** Checks the viewer again, so that a link dies with the sign-in and the grant behind it. */
 export async function fileBehindLink(ctx: Context, key: string, token: string): Promise<MediaRow> {
-  const [sessionId = '', expiry = ''] = token.split('.');
-  const signed = sameToken(token, linkToken(ctx, key, sessionId, expiry));
-  if (!signed || Number(expiry) <= ctx.clock.now().getTime()) {
-    throw new Refusal(403, 'link_expired', 'This link is not valid, or has expired.');
-  }
-  const [file, viewer] = await Promise.all([findMedia(ctx, key), callerOfSession(ctx, sessionId)]);
+  const [viewer, file] = await Promise.all([viewerOfToken(ctx, key, token), findMedia(ctx, key)]);
   if (!file || !viewer || !(await maySee(ctx, viewer, file))) throw notFound('file');
   return file;
 }

@@ -12,7 +12,8 @@ import { media, uploads } from './tables.ts';
 const SPACE_HELD_FOR = HOUR;
 
 const isOpen = sql`${uploads.state} = 'uploading'`;
-const total = (bytes: SQLWrapper): SQL<number> => sql`coalesce(sum(${bytes}), 0)`.mapWith(Number);
+export const total = (bytes: SQLWrapper): SQL<number> =>
+  sql`coalesce(sum(${bytes}), 0)`.mapWith(Number);
 
 /** An account's files, with each open upload and uncut clip at its full size. A passing quick copy is left out. */
 export async function storageUse(ctx: Context, ownerId: string): Promise<StorageUse> {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountsApi as accounts } from '@railside/domain/accounts';
+import { archiveApi } from '@railside/domain/archive';
 import type { Route, RouteInput } from '@railside/domain/core';
 import { critiquesApi as critiques } from '@railside/domain/critiques';
 import { importsApi } from '@railside/domain/imports';
@@ -186,7 +187,15 @@ export const ACCESS_TABLE: Entry[] = [
     (w) => ({ query: { key: w.photoKey }, file: w.photo }),
     'owner',
   ),
-  entry(mediaApi.addDocument, users(), (w) => ({ query: {}, file: w.photo })),
+  entry(
+    mediaApi.addDocument,
+    users(409),
+    (w) => ({ query: { key: w.attachmentId }, file: w.photo }),
+    'owner',
+  ),
+  entry(archiveApi.size, users()),
+  entry(archiveApi.link, users()),
+  entry(archiveApi.download, every(403), () => ({ query: { videos: 'all', token: 'guess' } })),
   entry(mediaApi.storage, users()),
   entry(followApi.closeUp, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
   entry(

@@ -39,6 +39,7 @@ export interface World {
   uploadId: string;
   abandonedUploadId: string;
   photoKey: string;
+  attachmentId: string;
   critiques: Record<
     'requested' | 'unwanted' | 'regretted' | 'tooMuch' | 'inReview' | 'delivered',
     string
@@ -122,8 +123,11 @@ export async function buildWorld(server: TestServer): Promise<World> {
 
   const partId = randomUUID();
   const photo = new Uint8Array(await portraitBytes());
+  const attached = { rideId: ride.id, format: 'photo', name: PRIVATE_TEXT } as const;
+  const attachmentId = await createRecord(owner, 'attachment', attached);
+  await owner.call(mediaApi.addDocument, { query: { key: attachmentId }, file: photo });
   return {
-    ...{ owner, coach, horseId, critiques, partId, photo, clip },
+    ...{ owner, coach, horseId, attachmentId, critiques, partId, photo, clip },
     voice: await testVoice(),
     delivery: await readyDelivery(coach, critiques.inReview),
     strangers,

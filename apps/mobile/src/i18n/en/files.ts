@@ -23,7 +23,38 @@ export const files = {
     any: 'Attach a photo or PDF',
     deniedReason: 'Without it, you can still attach a photo or PDF from Files.',
   },
+  archive: {
+    title: 'Download my data',
+    beforeDeleting: 'Keep a copy first, and wait until it has finished downloading.',
+    rider:
+      'One ZIP file with your journal, videos, replays, photos and attachments, your critiques and lesson notes, your messages and your credit history. Records open in any spreadsheet.',
+    provider:
+      'One ZIP file with your profile, your critique summaries and lesson wrap-ups, your notes on students, your messages and your earnings. Records open in any spreadsheet.',
+    videos: 'Videos to include',
+    all: 'All',
+    none: 'None',
+    download: 'Download (about {{size}})',
+    again: 'Download again',
+    noRoom:
+      "This phone has only {{free}} free. Include fewer videos, or sign in on a computer's browser.",
+    mobileData: "You're on mobile data. A download that is cut starts over, so Wi-Fi is safer.",
+    started: "Look in your browser's downloads",
+    startedHint: 'Signing out or deleting your account stops it, so let it finish first.',
+  },
+  unsent: {
+    title: 'Only on this device: {{waiting}}',
+    message: "What hasn't been sent won't be in the download.",
+    changes_one: '{{count}} change',
+    changes_other: '{{count}} changes',
+    files_one: '{{count}} video or file',
+    files_other: '{{count}} videos or files',
+    messages_one: '{{count}} message',
+    messages_other: '{{count}} messages',
+    critiques_one: '{{count}} critique draft',
+    critiques_other: '{{count}} critique drafts',
+  },
   errors: {
+    archive_busy: 'Two downloads of your data are running. Wait for one, or cancel it.',
     no_viewer: 'No app on this phone opens this file. Install a PDF or photo viewer.',
     not_a_document: "This file isn't a PDF or a photo. Use a PDF, JPEG, PNG or WebP.",
     pdf_damaged: 'This PDF is damaged or incomplete. Download or scan it again.',

@@ -33,7 +33,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useDeletionWarning } from './useDeletionWarning';
 
 /** No rider types these. */
-const UNLISTED = ['createdAt', 'keptText', 'rideId'];
+const UNLISTED = ['createdAt', 'keptText', 'rideId', 'careId', 'format'];
 
 /** "Ride · Juniper · Tue, Jan 5". A bookmark is named by its time and its ride. */
 function useRecordName(kind: RecordKind, fields: AnyFields): string {
@@ -82,6 +82,7 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
   const warning = useDeletionWarning(current);
   const retry = (): Promise<void> => write((journal) => journal.retry(problem));
   const discard = (): Promise<void> => write((journal) => journal.discard(problem));
+  const fileIsGone = change.kind === 'attachment' && rejection.code === 'record_deleted';
   const ask = (): void => setAsking(true);
 
   // One of each card's two choices destroys something, and that one asks first.
@@ -129,12 +130,14 @@ function ProblemCard({ problem }: { problem: Problem }): ReactElement {
         </Row>
       ) : (
         <Row wrap gap="sm">
-          <Button
-            small
-            grow
-            label={t(current ? 'common.retry' : 'sync.saveAsNew')}
-            onPress={retry}
-          />
+          {!fileIsGone && (
+            <Button
+              small
+              grow
+              label={t(current ? 'common.retry' : 'sync.saveAsNew')}
+              onPress={retry}
+            />
+          )}
           <Button small grow variant="secondary" label={t('sync.discard')} onPress={ask} />
         </Row>
       )}

@@ -6,6 +6,7 @@ import {
   Button,
   Dialog,
   ErrorNotice,
+  ListRow,
   Notice,
   QueryView,
   Screen,
@@ -17,6 +18,7 @@ import {
 import { eraseAccount } from '../../services/account/eraseAccount';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
 import { INPUTS } from '../account/parts';
 import { PaymentsAtStake } from '../wallet/buying';
 
@@ -24,6 +26,7 @@ import { PaymentsAtStake } from '../wallet/buying';
 function DeletionForm({ stake }: { stake: string | false }): ReactElement {
   const { t } = useTranslation();
   const { id, role } = useUser();
+  const navigation = useAppNavigation();
   const { control, handleSubmit, getValues } = useZodForm(accountDeletionSchema, { password: '' });
   const [asking, setAsking] = useState(false);
   const deletion = useAction(accountsApi.deleteAccount, {
@@ -40,6 +43,14 @@ function DeletionForm({ stake }: { stake: string | false }): ReactElement {
         {t(`account.deletion.${role === 'rider' || role === 'provider' ? role : 'noRole'}`)}
       </Text>
       {role && <Text color="secondary">{t('account.deletion.ledger')}</Text>}
+      {role && (
+        <ListRow
+          icon="download-outline"
+          title={t('files.archive.title')}
+          subtitle={t('files.archive.beforeDeleting')}
+          onPress={() => navigation.navigate('DownloadData')}
+        />
+      )}
       <TextField
         control={control}
         name="password"

@@ -99,6 +99,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               />
               <ListRow
                 variant="ruled"
+                icon="download-outline"
+                title={t('files.archive.title')}
+                onPress={() => navigation.navigate('DownloadData')}
+              />
+              <ListRow
+                variant="ruled"
                 icon="trash-outline"
                 iconColor="faultInk"
                 title={t('account.deletion.title')}

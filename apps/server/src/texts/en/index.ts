@@ -1,3 +1,4 @@
+import { archive } from './archive.ts';
 import { critiques } from './critiques.ts';
 import { lessons } from './lessons.ts';
 import { mail } from './mail.ts';
@@ -10,6 +11,7 @@ import { threads } from './threads.ts';
 import { video } from './video.ts';
 
 export const en = {
+  archive,
   critiques,
   lessons,
   mail,
