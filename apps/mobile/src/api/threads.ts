@@ -4,24 +4,17 @@ import { threadsApi, type Message, type SharedRide, type Thread } from '@railsid
 import { useInfiniteQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use, useEffect, useSyncExternalStore } from 'react';
 import { accountStorage, useAccountStorage } from '../context/session';
-import { keepSeen, recallSeen } from '../lib/threads/kept';
+import { forgetSeen, keepSeen, recallSeen } from '../lib/threads/kept';
 import type { MessageOutbox } from '../lib/threads/outbox';
 import { request, sessions } from './client';
-import {
-  pagedQueryOptions,
-  useAction,
-  usePagedQuery,
-  useRouteQuery,
-  type Action,
-  type PagedQuery,
-} from './hooks';
+import { pagedQueryOptions, useAction, useRouteQuery, type Action, type PagedQuery } from './hooks';
 import { queryClient } from './queryClient';
 
 const PAGE = 40;
 
 type Pages<Item> = InfiniteData<Page<Item>>;
 
-const listQuery = pagedQueryOptions('threads', threadsApi.list, { query: {} });
+const listQuery = pagedQueryOptions('threads', threadsApi.list, { query: { limit: 50 } });
 
 function messagesQuery(userId: string) {
   const input = { params: { userId }, query: { limit: PAGE } };
@@ -36,7 +29,12 @@ function messagesQuery(userId: string) {
 }
 
 export function useThreads(): PagedQuery<Thread> {
-  return usePagedQuery('threads', threadsApi.list, { query: {} });
+  return useInfiniteQuery(listQuery);
+}
+
+/** The list decides which copies this device keeps, so it is fetched while out of sight too. */
+export function refreshThreads(): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({ ...listQuery, staleTime: 0 });
 }
 
 export function useUnreadMessages(): number {
@@ -77,11 +75,24 @@ export function useMessages(userId: string): PagedQuery<Message> {
   return useInfiniteQuery(messagesQuery(userId));
 }
 
+/** A thread's own answer quotes its last message, and is kept on the device too. */
+function forgetPreviews(except: string[]): void {
+  queryClient.removeQueries({
+    queryKey: ['threads', threadsApi.get.path],
+    type: 'inactive',
+    predicate({ state }) {
+      const thread = state.data as Thread | undefined;
+      return !!thread?.last && !except.includes(thread.userId);
+    },
+  });
+}
+
 /** Keeps this device's copy of each thread as it changes. Returns how to stop. */
 export function keepThreadsSeen(ownerId: string): () => void {
   const store = accountStorage(ownerId);
   const keep = (userId: string, page: Page<Message> | null): void =>
     void keepSeen(store, userId, page).catch(console.warn);
+  let lastGoingOn: string | undefined;
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || sessions.current()?.user.id !== ownerId) return;
     const [, path, input] = event.query.queryKey as [
@@ -95,10 +106,17 @@ export function keepThreadsSeen(ownerId: string): () => void {
       if (action.type === 'success') keep(userId, (action.data as Pages<Message>).pages[0] ?? null);
       if (action.type === 'error' && hasCode(action.error, 'not_found')) keep(userId, null);
     }
-    // The copy of a thread that has ended may hold the words of an account that is now deleted.
+    // The copy of a thread that has ended, or left the list, may hold a deleted account's words.
     if (path === threadsApi.list.path && action.type === 'success') {
       const listed = (action.data as Pages<Thread>).pages.flatMap((page) => page.items);
-      for (const { userId, standing } of listed) if (standing === 'ended') keep(userId, null);
+      const goingOn = listed
+        .flatMap(({ userId, standing }) => (standing === 'ended' ? [] : userId))
+        .sort();
+      if (goingOn.join() !== lastGoingOn) {
+        forgetSeen(store, goingOn).catch(console.warn);
+        forgetPreviews(goingOn);
+      }
+      lastGoingOn = goingOn.join();
     }
   });
 }

@@ -57,6 +57,7 @@ function closeApp(): void {
 }
 
 beforeEach(() => {
+  fakeServer.on(threadsApi.list, { items: [thread], nextCursor: null });
   fakeServer.on(threadsApi.get, thread);
   fakeServer.on(threadsApi.messages, { items: [message(1, 'Welcome')], nextCursor: null });
   fakeServer.on(threadsApi.markRead, undefined);
@@ -142,6 +143,17 @@ test("a thread, its draft and its waiting message are one account's, and need no
   const left = JSON.stringify(await accountStorage(user.id).entries(''));
   expect(left).not.toContain('Welcome');
   expect(left).toContain('Waiting');
+});
+
+test("a deleted account's enquiry leaves the device, though the list is not on show", async () => {
+  const { user } = await openThread('provider');
+  const stored = async () => JSON.stringify(await accountStorage(user.id).entries(''));
+  await connect();
+  await waitFor(async () => expect(await stored()).toContain('Welcome'));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  fakeServer.on(threadsApi.list, { items: [], nextCursor: null });
+  await deliver({ type: 'changed', topics: ['threads'] });
+  await waitFor(async () => expect(await stored()).not.toContain('Welcome'));
 });
 
 test('a text that is too long is not sent, and a refused one can be edited', async () => {

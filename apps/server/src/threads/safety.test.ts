@@ -5,9 +5,11 @@ import { threadsApi } from '@railside/domain/threads';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { removeAccount } from '../accounts/deletion.ts';
-import { testLesson } from '../testing/lessons.ts';
+import { openAllHours, testLesson } from '../testing/lessons.ts';
 import { decideOn, REASON } from '../testing/market.ts';
+import { testProvider } from '../testing/providers.ts';
 import { createRecord } from '../testing/records.ts';
+import { standingWork } from '../testing/series.ts';
 import { startTestServer, type TestUser } from '../testing/server.ts';
 import { readThread, write } from '../testing/threads.ts';
 import { threads } from './tables.ts';
@@ -45,6 +47,19 @@ it('ends a thread at a block, for both, and leaves it readable', async () => {
   }
   await coach.call(safetyApi.unblock, { params: { id: rider.id } });
   await write(rider, coach, 'Sorry');
+});
+
+it('refuses a message with the id of anything else that can be reported', async () => {
+  const rider = await server.user('rider', { credits: 200 });
+  const coach = await testProvider(server);
+  await openAllHours(coach);
+  const { lateId, weekId } = await standingWork(server, rider, coach, '');
+  for (const id of [lateId, weekId, coach.id]) {
+    const input = { params: { userId: rider.id }, body: { id, text: 'Report this instead' } };
+    await expect(coach.call(threadsApi.send, input)).rejects.toMatchObject({
+      code: 'message_id_taken',
+    });
+  }
 });
 
 it('takes no enquiry across a block', async () => {

@@ -14,7 +14,7 @@ import { lockAccounts } from '../accounts/locking.ts';
 import { critiqueRequests } from '../critiques/tables.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
-import { databaseError, only, transact } from '../platform/db/database.ts';
+import { only, transact } from '../platform/db/database.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { throttle, type Allowance } from '../platform/http/throttle.ts';
 import { userTopic } from '../platform/realtime/announce.ts';
@@ -22,6 +22,7 @@ import { publish } from '../platform/realtime/bus.ts';
 import { providerProfiles } from '../providers/tables.ts';
 import { withCards } from './cards.ts';
 import { append } from './entries.ts';
+import { assertFreshId, refuseTakenId } from './ids.ts';
 import { tellOfMessage } from './notices.ts';
 import { messagesWith, threadWith } from './reading.ts';
 import { shareRide } from './rides.ts';
@@ -71,11 +72,6 @@ async function attach(
   if ((await tx.db.$count(work, and(eq(work.id, id), theirs))) === 0) throw notFound(kind);
 }
 
-function refuseTakenId(error: unknown): never {
-  if (databaseError(error)?.constraint !== 'messages_pkey') throw error;
-  throw new Refusal(409, 'message_id_taken', 'Another message has this id.');
-}
-
 async function deliver(tx: Context, pair: Pair, message: Answer<Message>): Promise<void> {
   for (const side of ['rider', 'provider'] as const) {
     const userId = pair[`${OTHER_SIDE[side]}Id`];
@@ -111,6 +107,7 @@ export function sendMessage(
     if (standing === 'enquiry') await throttle(tx, `enquiries:${senderId}`, ENQUIRIES);
     await throttle(tx, `messages-a-day:${senderId}`, A_DAY);
     await throttle(tx, `messages:${senderId}`, A_MINUTE);
+    await assertFreshId(tx, id);
     if (attachment) await attach(tx, sender, pair, attachment);
 
     const { thread, row } = await append(tx, pair, {

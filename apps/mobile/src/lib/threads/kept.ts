@@ -23,8 +23,10 @@ export async function recallSeen(
   return JSON.parse((await store.get(SEEN + userId)) ?? 'null') as Page<Message> | null;
 }
 
-export async function forgetSeen(store: KeyValueStore): Promise<void> {
-  await store.removeMany((await store.entries(SEEN)).map(([key]) => key));
+/** Forgets every thread but those with these people. */
+export async function forgetSeen(store: KeyValueStore, except: string[] = []): Promise<void> {
+  const keys = (await store.entries(SEEN)).map(([key]) => key);
+  await store.removeMany(keys.filter((key) => !except.includes(key.slice(SEEN.length))));
 }
 
 export function isBlank({ text, attached }: Composed): boolean {

@@ -1,3 +1,4 @@
+import { hasCode } from '@railside/client/api';
 import type { Message } from '@railside/domain/threads';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -24,7 +25,8 @@ export function Conversation({ userId, name, messages, unsent, onEdit }: Props):
   const page = usePageStyle();
   const styles = useStyles();
   const list = useRef<FlatList<Message | UnsentMessage>>(null);
-  const sent = messages.data ?? [];
+  // A thread that is gone leaves its last answer in memory.
+  const sent = hasCode(messages.error, 'not_found') ? [] : (messages.data ?? []);
   const rows = [...[...unsent].reverse(), ...sent];
   const lastWritten = unsent.at(-1)?.id;
   useEffect(() => {

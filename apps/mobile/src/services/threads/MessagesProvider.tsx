@@ -5,7 +5,12 @@ import { AppState } from 'react-native';
 import { callAs, request, sessions } from '../../api/client';
 import { invalidate } from '../../api/queryClient';
 import { appSocket } from '../../api/socket';
-import { keepThreadsSeen, MessageOutboxContext, showMessage } from '../../api/threads';
+import {
+  keepThreadsSeen,
+  refreshThreads,
+  MessageOutboxContext,
+  showMessage,
+} from '../../api/threads';
 import { JournalContext } from '../../context/journal';
 import { accountStorage, useUser } from '../../context/session';
 import { newId } from '../../device/system/ids';
@@ -72,8 +77,10 @@ export function MessagesProvider({ children }: PropsWithChildren): ReactElement 
         if (
           event.type === 'ready' ||
           (event.type === 'changed' && event.topics.includes('threads'))
-        )
+        ) {
+          void refreshThreads();
           dismissReadNotices().catch(console.warn);
+        }
       }),
     ];
     void outbox.open();
