@@ -9,7 +9,7 @@ import {
   type LessonDuration,
 } from '@railside/domain/lessons';
 import { proposalsApi, seriesApi } from '@railside/domain/series';
-import { studentsApi } from '@railside/domain/students';
+import { threadsApi } from '@railside/domain/threads';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useAction, useRouteQuery } from '../../../api/hooks';
@@ -144,9 +144,10 @@ export function ProposeScreen({ route }: ScreenProps<'Propose'>): ReactElement {
   const { t } = useTranslation();
   const { riderId, lessonId = '' } = route.params;
   const [input, enabled] = [{ params: { id: lessonId } }, !!lessonId];
-  const student = useRouteQuery(
-    'lessons',
-    studentsApi.get,
+  // A rider who has only enquired has a thread, and is not a student yet.
+  const thread = useRouteQuery(
+    'threads',
+    threadsApi.get,
     { params: { userId: riderId } },
     { enabled: !enabled },
   );
@@ -155,13 +156,11 @@ export function ProposeScreen({ route }: ScreenProps<'Propose'>): ReactElement {
   const isWeek = hasCode(lesson.error, 'not_found');
   const week = useRouteQuery('lessons', seriesApi.week, input, { enabled: isWeek });
   const moving = lesson.data ?? week.data;
-  const name = enabled ? moving?.riderName : student.data?.displayName;
+  const name = enabled ? moving?.riderName : thread.data?.displayName;
   if (name !== undefined) return <ProposeForm riderId={riderId} name={name} moving={moving} />;
   return (
     <Screen title={t(enabled ? 'series.propose.newTime' : 'series.propose.lesson')}>
-      <QueryView<unknown> query={isWeek ? week : enabled ? lesson : student}>
-        {() => null}
-      </QueryView>
+      <QueryView<unknown> query={isWeek ? week : enabled ? lesson : thread}>{() => null}</QueryView>
     </Screen>
   );
 }
