@@ -60,6 +60,11 @@ test("a coach's link leads a new student through sign-up to her profile, reloads
   await hers.getByRole('switch', { name: 'Show my public page' }).click();
   const link = await hers.getByTestId('page-link').innerText();
 
+  const inSpanish = await open(null, link);
+  await inSpanish.getByRole('link', { name: 'Español' }).click();
+  await inSpanish.getByRole('link', { name: 'Crear cuenta' }).click();
+  await expect(button(inSpanish, 'Crear cuenta')).toBeVisible();
+
   const page = await open(null, link);
   await expect(page.getByRole('heading', { name: `Inés ${surname}` })).toBeVisible();
   await expect(page.locator('script')).toHaveCount(0);

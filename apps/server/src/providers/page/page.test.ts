@@ -51,7 +51,7 @@ it('has a link preview at the public address, whatever host the request names', 
   expect(html).toContain('<meta property="og:title" content="Ride with Ana">');
   expect(html).toContain(`<meta property="og:url" content="${SITE}${path}">`);
   expect(html).toContain(`<meta property="og:image" content="${SITE}${path}/picture.jpg">`);
-  expect(html).toContain(`href="/app/sign-up?next=providers/${coach.id}"`);
+  expect(html).toContain(`href="/app/sign-up?next=providers/${coach.id}&amp;lang=en"`);
   expect(html).toContain('4.5 from 2 reviews');
   expect(html).not.toContain('other.example');
   expect((await get('/fonts/Inter_400Regular.ttf')).status).toBe(200);

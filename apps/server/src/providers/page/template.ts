@@ -81,8 +81,8 @@ export const PAGE = `<!doctype html>
   </section>
   <div class="offers">
     {{#offers}}<p class="offer"><span><b>{{offer}}</b><small>{{detail}}</small></span><b class="price">{{price}}</b></p>{{/offers}}
-    <a class="button primary" href="/app/sign-up?next=providers/{{id}}">{{signUp}}</a>
-    <a class="button" href="/app/sign-in?next=providers/{{id}}">{{signIn}}</a>
+    <a class="button primary" href="/app/sign-up?next=providers/{{id}}&amp;lang={{language}}">{{signUp}}</a>
+    <a class="button" href="/app/sign-in?next=providers/{{id}}&amp;lang={{language}}">{{signIn}}</a>
     <small>{{how}}</small>
     <a href="railside://providers/{{id}}">{{inApp}}</a>
   </div>
