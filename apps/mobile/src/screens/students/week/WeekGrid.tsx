@@ -4,24 +4,27 @@ import { View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { formatTime, formatWith, joinDetails } from '../../../i18n/format';
-import { hoursAround, spanInDay } from '../../../lib/lessons/week';
+import { hourRows, placeAmong, type HourRow } from '../../../lib/lessons/week';
 import { makeStyles, tint, useTheme } from '../../../theme';
 import { DayHeading, EntryBlock } from './parts';
 import type { WeekDay } from './useWeek';
 
-function DayColumn({ day, hours }: { day: WeekDay; hours: number[] }): ReactElement {
+/** The shortest lesson is half an hour, and has to be tall enough to press. */
+function useHourHeight(): number {
+  return 2 * useTheme().size.touch;
+}
+
+function DayColumn({ day, hours }: { day: WeekDay; hours: HourRow[] }): ReactElement {
   const styles = useStyles();
-  const minuteHeight = useTheme().size.touch / 30;
-  const [firstHour = 0] = hours;
+  const scale = useHourHeight();
   return (
     <View testID={`day-${day.date}`} style={[styles.column, day.off && styles.off]}>
-      {hours.map((hour) => (
-        <View key={hour} style={[styles.hour, styles.rule]} />
+      {hours.map(({ hour, height }) => (
+        <View key={hour} style={[styles.rule, { height: height * scale }]} />
       ))}
       {day.entries.map((entry) => {
-        const { from, to } = spanInDay(entry);
-        const top = (from - firstHour * 60) * minuteHeight;
-        const place = { ...styles.entry, top, height: (to - from) * minuteHeight };
+        const { top, height } = placeAmong(hours, entry);
+        const place = { ...styles.entry, top: top * scale, height: height * scale };
         return (
           <EntryBlock key={entry.id} entry={entry} style={place}>
             <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -61,12 +64,13 @@ export function WeekGridHead({ days }: { days: WeekDay[] }): ReactElement {
 /** The week across a laptop's screen, with the hours down its side. */
 export function WeekGrid({ days }: { days: WeekDay[] }): ReactElement {
   const styles = useStyles();
-  const hours = hoursAround(days.flatMap((day) => day.entries));
+  const scale = useHourHeight();
+  const hours = hourRows(days.flatMap((day) => day.entries));
   return (
     <Row align="stretch" style={styles.grid}>
       <View aria-hidden style={styles.times}>
-        {hours.map((hour) => (
-          <Text key={hour} variant="caption" color="secondary" style={styles.hour}>
+        {hours.map(({ hour, height }) => (
+          <Text key={hour} variant="caption" color="secondary" style={{ height: height * scale }}>
             {formatWith(hour * HOUR, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })}
           </Text>
         ))}
@@ -84,8 +88,6 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   times: { width: size.glove },
   column: { flex: 1, borderLeftWidth: size.hairline, borderLeftColor: colors.hairline },
   off: { backgroundColor: tint(colors.waiting) },
-  // The shortest lesson is half an hour, and has to be tall enough to press.
-  hour: { height: 2 * size.touch },
   rule: { borderTopWidth: size.hairline, borderTopColor: colors.hairline },
   entry: {
     position: 'absolute',
