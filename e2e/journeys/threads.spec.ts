@@ -2,6 +2,7 @@ import { DAY } from '@railside/domain/core';
 import { operatorApi } from '@railside/domain/operator';
 import { safetyApi } from '@railside/domain/safety';
 import { proposalsApi } from '@railside/domain/series';
+import { testLesson } from '../../apps/server/src/testing/lessons.ts';
 import { REASON } from '../../apps/server/src/testing/market.ts';
 import { testProvider } from '../../apps/server/src/testing/providers.ts';
 import { createRecord } from '../../apps/server/src/testing/records.ts';
@@ -135,4 +136,27 @@ test('a proposal is accepted in the thread, and a reported message reaches the o
   await screenshot(desk, 'console-message');
   await act(desk, 'Hide message', 'We hid it.');
   await expect(bubbles(phone).first()).toContainText('This message was hidden after a report.');
+});
+
+test('a coach can propose to an enquirer, and later bookings do not bury unread words', async ({
+  server,
+  open,
+}) => {
+  const rider = await server.user('rider', { credits: 400, displayName: 'Ana' });
+  const coach = await testProvider(server);
+  await write(rider, coach, 'Do you take beginners?');
+  const hers = await open(coach, `/app/messages/${rider.id}`, SMALL_PHONE);
+  await press(hers, 'More');
+  await press(hers, 'Propose a lesson');
+  await expect(shown(hers, /^Until Ana accepts/)).toBeVisible();
+
+  await write(coach, rider, 'Yes.');
+  await write(rider, coach, 'She is a little lame.');
+  for (const days of [2, 3, 4, 5, 6, 7]) {
+    await testLesson(server, rider, coach, { startsInMin: days * 24 * 60 });
+  }
+  await hers.goto('/app/messages');
+  await hers.getByTestId('thread-row').filter({ hasText: 'a little lame' }).click();
+  await expect(bubbles(hers).filter({ hasText: 'a little lame' })).toBeInViewport({ ratio: 1 });
+  await screenshot(hers, 'thread-unread');
 });

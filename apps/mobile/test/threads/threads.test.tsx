@@ -21,7 +21,7 @@ import { fakeServer, renderScreen, testSession } from '../render';
 const userId = '00000000-0000-4000-8000-0000000000aa';
 const thread: Thread = {
   ...{ userId, displayName: 'Test Trainer', photoUrl: null },
-  ...{ standing: 'open', unread: 0, last: null },
+  ...{ standing: 'open', unread: 0, readPosition: 0, last: null },
 };
 
 const message = (position: number, text: string): Message => ({

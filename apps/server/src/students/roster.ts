@@ -9,7 +9,7 @@ import type { Answer } from '../platform/http/endpoint.ts';
 import { derivedColumns } from '../providers/profiles.ts';
 import { listedIn, providerProfiles } from '../providers/tables.ts';
 import { blockedWith, notBlocked } from '../safety/blocks.ts';
-import { unreadFromRider } from '../threads/index.ts';
+import { unreadFromRider } from '../threads/unread.ts';
 import { lessonDates } from './history.ts';
 import { openHomeworkCounts } from './homework.ts';
 import { coachings, type Pair } from './tables.ts';

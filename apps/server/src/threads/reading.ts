@@ -1,6 +1,6 @@
 import { notFound, type Page, type PageQuery } from '@railside/domain/core';
 import { threadStanding, type Message, type Thread } from '@railside/domain/threads';
-import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
@@ -17,10 +17,11 @@ import { messages, threads, type Pair } from './tables.ts';
 function selectPeople(ctx: Context, person: Person) {
   const side = sideOf(person);
   const { kind, senderId, text, removed, cardKind, createdAt } = messages;
+  const received = and(eq(kind, 'message'), eq(senderId, users.id));
   const last = ctx.db
     .select({ kind, senderId, text, removed, cardKind, createdAt })
     .from(messages)
-    .where(eq(messages.threadId, threads.id))
+    .where(and(eq(messages.threadId, threads.id), or(eq(threads[`${side}Unread`], 0), received)))
     .orderBy(desc(messages.position))
     .limit(1)
     .as('last');
@@ -61,6 +62,7 @@ function describe(person: Person, { thread, last, ...other }: Found): Answer<Thr
     standing,
     photoUrl: other.providerActive && !other.ended ? other.photoUrl : null,
     unread: thread?.[`${side}Unread`] ?? 0,
+    readPosition: thread?.[`${side}ReadPosition`] ?? 0,
     last: last && { ...last, text: previewOf(last.text) },
   };
 }

@@ -16,7 +16,6 @@ import { startTestServer, type TestUser } from '../testing/server.ts';
 import { openSocket } from '../testing/socket.ts';
 import { readThread, write } from '../testing/threads.ts';
 import { acquainted, strangers } from './testing.ts';
-import { unreadByPerson } from './unread.ts';
 
 const server = await startTestServer();
 
@@ -189,8 +188,10 @@ describe('what is unread', () => {
     expect(await socket.next('changed')).toMatchObject({ topics: ['threads'] });
     socket.raw.close();
     await markRead(coach, rider, 1);
-    const person = { id: coach.id, role: 'provider' } as const;
-    expect(await unreadByPerson(server.ctx, person, [rider.id])).toEqual(new Map([[rider.id, 1]]));
+    expect(await threadWith(coach, rider)).toMatchObject({
+      unread: 1,
+      readPosition: second.position,
+    });
 
     await markRead(coach, rider, 1000);
     await write(rider, coach, 'Later');

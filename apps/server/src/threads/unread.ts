@@ -1,5 +1,5 @@
 import type { Side } from '@railside/domain/lessons';
-import { and, eq, gt, inArray, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
 import { announce } from '../platform/realtime/announce.ts';
@@ -11,21 +11,6 @@ import { messages, threads, type Pair } from './tables.ts';
 export function unreadFromRider(providerId: string | SQLWrapper, riderId: SQLWrapper): SQL<number> {
   return sql<number>`coalesce((select unread.provider_unread from threads unread
     where unread.provider_id = ${providerId} and unread.rider_id = ${riderId}), 0)`;
-}
-
-/** How many unread messages a person has from each of these people. Those with none are left out. */
-export async function unreadByPerson(
-  ctx: Context,
-  person: Person,
-  otherIds: string[],
-): Promise<Map<string, number>> {
-  const side = sideOf(person);
-  const [otherId, unread] = [threads[`${OTHER_SIDE[side]}Id`], threads[`${side}Unread`]];
-  const rows = await ctx.db
-    .select({ otherId, unread })
-    .from(threads)
-    .where(and(threadsOf(person), inArray(otherId, otherIds), gt(unread, 0)));
-  return new Map(rows.map((row) => [row.otherId, row.unread]));
 }
 
 export async function unreadCount(ctx: Context, person: Person): Promise<number> {

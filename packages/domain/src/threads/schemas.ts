@@ -147,7 +147,9 @@ export const threadSchema = z.object({
   standing: z.enum(THREAD_STANDINGS),
   /** How many of the other person's messages are unread. */
   unread: z.int(),
-  /** The newest entry, with only the start of its text. Null before the first. */
+  /** The position of the last entry that the caller has read. */
+  readPosition: z.int(),
+  /** The newest unread message, or else the newest entry, with only the start of its text. */
   last: messageSchema
     .pick({ kind: true, senderId: true, text: true, removed: true, createdAt: true })
     .extend({ cardKind: z.string().nullable() })

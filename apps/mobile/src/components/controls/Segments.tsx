@@ -58,7 +58,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.round,
     paddingHorizontal: space.xs,
   },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: size.field, paddingVertical: space.xs },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.field,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
   pill: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -90,7 +90,6 @@ export const students = {
     lessons_other: '{{count}} lessons',
     notBooked_one: '{{count}} not booked yet',
     notBooked_other: '{{count}} not booked yet',
-    kept: 'Kept',
     dayOff: 'Day off',
     free: 'No lessons',
   },

@@ -8,6 +8,7 @@ export const threads = {
   you: 'You: {{text}}',
   byYou: 'You',
   someone: 'New conversation',
+  new: 'New',
   unread_one: '{{count}} unread',
   unread_other: '{{count}} unread',
   sending: 'Sending',

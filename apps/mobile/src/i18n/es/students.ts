@@ -93,7 +93,6 @@ export const students: typeof english = {
     lessons_other: '{{count}} clases',
     notBooked_one: '{{count}} aún sin reservar',
     notBooked_other: '{{count}} aún sin reservar',
-    kept: 'Guardada',
     dayOff: 'Día libre',
     free: 'Sin clases',
   },

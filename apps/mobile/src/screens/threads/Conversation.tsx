@@ -10,17 +10,26 @@ import { Entry, UnsentEntry } from './Entry';
 
 /** Each new message moves every row that is drawn, so few are kept beyond the screen. */
 const SCREENS_DRAWN = 7;
+const FIRST_ROWS = 10;
 
 interface Props {
   userId: string;
   name: string;
   messages: PagedQuery<Message>;
   unsent: readonly UnsentMessage[];
+  firstUnread?: Message;
   onEdit?: (message: UnsentMessage) => void;
 }
 
 /** The thread, newest at the bottom. The list is inverted, so its end is the oldest entry. */
-export function Conversation({ userId, name, messages, unsent, onEdit }: Props): ReactElement {
+export function Conversation({
+  userId,
+  name,
+  messages,
+  unsent,
+  firstUnread,
+  onEdit,
+}: Props): ReactElement {
   const { size } = useTheme();
   const page = usePageStyle();
   const styles = useStyles();
@@ -32,6 +41,18 @@ export function Conversation({ userId, name, messages, unsent, onEdit }: Props):
   useEffect(() => {
     if (lastWritten) list.current?.scrollToOffset({ offset: 0 });
   }, [lastWritten]);
+
+  // Bookings and wrap-ups that came after an unread message would push it out of sight.
+  const unreadIndex = firstUnread ? rows.indexOf(firstUnread) : -1;
+  const revealed = useRef(false);
+  function reveal(item: Message): void {
+    if (revealed.current) return;
+    revealed.current = true;
+    // The list measures a row just after its contents.
+    requestAnimationFrame(() =>
+      list.current?.scrollToItem({ item, viewPosition: 1, animated: false }),
+    );
+  }
 
   const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = messages;
   // The end may be reached during a refetch, and is not reported again afterwards.
@@ -48,12 +69,17 @@ export function Conversation({ userId, name, messages, unsent, onEdit }: Props):
       inverted
       ref={list}
       data={rows}
+      initialNumToRender={Math.max(FIRST_ROWS, unreadIndex + 1)}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+      }
       windowSize={SCREENS_DRAWN}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => {
         if (!('position' in item)) return <UnsentEntry message={item} onEdit={onEdit} />;
-        const before = sent[index - unsent.length + 1];
-        return <Entry message={item} before={before?.createdAt} userId={userId} name={name} />;
+        const before = sent[index - unsent.length + 1]?.createdAt;
+        const onUnreadDrawn = index === unreadIndex ? () => reveal(item) : undefined;
+        return <Entry message={item} {...{ before, userId, name, onUnreadDrawn }} />;
       }}
       contentContainerStyle={[page, styles.content]}
       keyboardShouldPersistTaps="handled"

@@ -5,7 +5,7 @@ import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 
 import { View } from 'react-native';
 import { useOnline } from '../../api/hooks';
 import { useMessageOutbox, useUnsent } from '../../api/threads';
-import { Button, Column, ListRow, Row, Text, toast } from '../../components';
+import { Button, Column, ListRow, Pill, Row, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { errorMessage } from '../../i18n/errors';
 import { formatDay, formatDayTime, formatTime, joinDetails } from '../../i18n/format';
@@ -97,12 +97,20 @@ function Happening({
   );
 }
 
-/** `before` is when the entry above it was made. A day's first entry is headed by its date. */
+interface Headings {
+  /** When the entry above it was made. A day's first entry is headed by its date. */
+  before?: string;
+  /** Marks this as the first unread message, and is called once it has its place. */
+  onUnreadDrawn?: () => void;
+}
+
 export const Entry = memo(function Entry({
   message,
   before,
+  onUnreadDrawn,
   ...other
-}: EntryProps & { before?: string }): ReactElement {
+}: EntryProps & Headings): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { kind, createdAt } = message;
   return (
@@ -111,6 +119,11 @@ export const Entry = memo(function Entry({
         <Text variant="label" color="idleTab" center style={styles.day}>
           {formatDay(createdAt)}
         </Text>
+      )}
+      {onUnreadDrawn && (
+        <View style={styles.unread} onLayout={onUnreadDrawn}>
+          <Pill label={t('threads.new')} />
+        </View>
       )}
       {kind === 'message' ? (
         <Written message={message} {...other} />
@@ -199,6 +212,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderBottomLeftRadius: space.xs,
   },
   words: { gap: space.xxs, paddingHorizontal: space.sm + space.xxs, paddingVertical: space.xs },
+  unread: { alignSelf: 'center' },
   day: { marginTop: space.gap },
   end: { alignItems: 'flex-end' },
   happening: {

@@ -82,7 +82,12 @@ function UnsentThread({
 }: Pick<RowProps, 'unsent'> & { userId: string }): ReactElement {
   const { t } = useTranslation();
   const unknown = { userId, displayName: t('threads.someone'), photoUrl: null, last: null };
-  const thread = useThread(userId).data ?? { ...unknown, standing: 'enquiry', unread: 0 };
+  const thread = useThread(userId).data ?? {
+    ...unknown,
+    standing: 'enquiry',
+    unread: 0,
+    readPosition: 0,
+  };
   return <ThreadRow thread={thread} unsent={unsent} />;
 }
 

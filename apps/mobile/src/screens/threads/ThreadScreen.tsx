@@ -41,7 +41,7 @@ function ThreadPage({ userId }: { userId: string }): ReactElement {
   const messages = useMessages(userId);
   const draft = useDraft(userId);
   const [sheet, setSheet] = useState<'attach' | 'more'>();
-  useReading(userId, messages);
+  const firstUnread = useReading(userId, messages);
 
   const gone = hasCode(error, 'not_found');
   const name = thread?.displayName ?? '';
@@ -87,7 +87,7 @@ function ThreadPage({ userId }: { userId: string }): ReactElement {
           </ScrollView>
         ) : (
           <Conversation
-            {...{ userId, name, messages, unsent }}
+            {...{ userId, name, messages, unsent, firstUnread }}
             onEdit={
               canWrite(standing) ? (message) => void edit(message).catch(toast.error) : undefined
             }

@@ -1,18 +1,35 @@
 import type { Message } from '@railside/domain/threads';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import type { PagedQuery } from '../../api/hooks';
-import { markThreadRead } from '../../api/threads';
+import { markThreadRead, useThread } from '../../api/threads';
 import { openThreads } from '../../lib/threads/openThreads';
 
 const watchApp = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 
-/** While a thread is in front of its reader, what arrives in it is marked as read and raises no banner. */
-export function useReading(userId: string, { data, dataUpdatedAt }: PagedQuery<Message>): void {
+/** How far the reader had got when they opened the thread. It is asked before anything is marked as read. */
+function useLeftOffAt(userId: string): number | undefined {
+  const { data: thread, isFetchedAfterMount } = useThread(userId);
+  const [position, setPosition] = useState<number>();
+  if (position === undefined && isFetchedAfterMount) {
+    setPosition(thread?.unread ? thread.readPosition : Infinity);
+  }
+  return position;
+}
+
+/**
+ * While a thread is in front of its reader, what arrives in it is marked as read and raises no
+ * banner. Answers the first message that was unread when they opened it.
+ */
+export function useReading(
+  userId: string,
+  { data, dataUpdatedAt }: PagedQuery<Message>,
+): Message | undefined {
+  const leftOffAt = useLeftOffAt(userId);
   const inFront = useSyncExternalStore(watchApp, () => focusManager.isFocused());
   const reading = useIsFocused() && inFront;
-  const position = data?.[0]?.position ?? 0;
+  const position = leftOffAt === undefined ? 0 : (data?.[0]?.position ?? 0);
   const reported = useRef(0);
 
   useEffect(() => {
@@ -29,4 +46,9 @@ export function useReading(userId: string, { data, dataUpdatedAt }: PagedQuery<M
       () => undefined,
     );
   }, [reading, userId, position, dataUpdatedAt]);
+
+  return data?.findLast(
+    (one) =>
+      one.kind === 'message' && one.senderId === userId && one.position > (leftOffAt ?? Infinity),
+  );
 }

@@ -18,7 +18,7 @@ a:focus-visible { outline: 2px solid #FFF; outline-offset: 2px }
 .brand { color: #FFF; font-size: 21px }
 main, section, .offers { display: grid; gap: 12px; align-content: start }
 main { gap: 20px }
-img { width: 100%; height: auto; border-radius: 18px }
+img { width: 100%; height: auto; max-height: 45vh; object-fit: cover; border-radius: 18px }
 h1 { font-size: 28px; line-height: 34px; font-weight: 600 }
 h2 { font-size: 18px; line-height: 24px; font-weight: 600 }
 .quiet { color: #86A7D2; white-space: pre-line }

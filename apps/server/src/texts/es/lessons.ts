@@ -34,7 +34,7 @@ export const lessons: typeof english = {
   calendar: {
     feed: 'Clases de Railside',
     title: 'Clase de equitación con {{name}}',
-    kept: 'Esta hora está guardada para tu clase fija. Aún no está reservada.',
+    kept: 'Esta hora está apartada para tu clase fija. Aún no está reservada.',
     howToJoin: 'Entra desde la app de Railside. La sala abre 5 minutos antes del inicio.',
   },
 };

@@ -4,9 +4,9 @@ import { useLessonsBetween } from '../../../api/lessons';
 import { useKeptWeeksBetween } from '../../../api/series';
 import { useAvailability } from '../../../api/slots';
 import { daysFrom } from '../../../components';
-import { useTranslation } from '../../../i18n';
 import { calendarDate } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
+import { weekStanding } from '../../lessons/series/labels';
 
 /** A lesson, or a kept week of a standing lesson. */
 export interface WeekEntry {
@@ -34,7 +34,6 @@ interface Week {
 }
 
 export function useWeek(monday: string): Week {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [from, to] = [dayjs(monday).toDate(), dayjs(monday).add(1, 'week').toDate()];
   const lessons = useLessonsBetween(from, to);
@@ -55,7 +54,7 @@ export function useWeek(monday: string): Week {
     .map((week): WeekEntry => ({
       ...week,
       kind: 'kept',
-      detail: t('students.week.kept'),
+      detail: weekStanding(week, 'provider').label,
       open: () => navigation.navigate('Series', { seriesId: week.seriesId }),
     }));
   const entries = [...booked, ...kept].sort((a, b) => a.startAt.localeCompare(b.startAt));

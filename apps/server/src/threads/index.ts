@@ -1,1 +1,0 @@
-export { unreadByPerson, unreadFromRider } from './unread.ts';
