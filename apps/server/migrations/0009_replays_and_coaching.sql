@@ -192,6 +192,8 @@ CREATE INDEX "threads_rider_id_last_at_id_index" ON "threads" USING btree ("ride
 --> statement-breakpoint
 CREATE INDEX "threads_provider_id_last_at_id_index" ON "threads" USING btree ("provider_id","last_at","id");
 --> statement-breakpoint
+CREATE INDEX "threads_rider_unread" ON "threads" USING btree ("rider_id") WHERE "threads"."rider_unread" > 0;
+--> statement-breakpoint
 CREATE INDEX "threads_provider_unread" ON "threads" USING btree ("provider_id") WHERE "threads"."provider_unread" > 0;
 --> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_position_index" ON "messages" USING btree ("thread_id","position");

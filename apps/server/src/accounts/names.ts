@@ -13,11 +13,16 @@ export function named(displayName: string): { displayName: string; searchName: s
 }
 
 /** The condition that each typed word is part of a user's name. It is undefined for no words. */
+export function nameHas(typed: string): SQL | undefined {
+  return and(...nameWords(typed).map((word) => sql`strpos(${users.searchName}, ${word}) > 0`));
+}
+
+/** `nameHas`, for a search among all users. */
 export function nameMatches(typed: string): SQL | undefined {
   const words = nameWords(typed);
   if (words.length === 0) return undefined;
   return and(
-    ...words.map((word) => sql`strpos(${users.searchName}, ${word}) > 0`),
+    nameHas(typed),
     // This follows from the above, and lets the index find the few names worth reading.
     sql`name_pieces(${users.searchName}) @> name_pieces(${words.join(' ')})`,
   );

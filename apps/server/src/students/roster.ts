@@ -1,7 +1,7 @@
 import { notFound, type Page, type PageQuery } from '@railside/domain/core';
 import type { Coach, Student, StudentsQuery } from '@railside/domain/students';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { nameMatches } from '../accounts/names.ts';
+import { nameHas } from '../accounts/names.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
@@ -46,7 +46,7 @@ export async function listStudents(
   { q, ...page }: StudentsQuery,
 ): Promise<Page<Answer<Student>>> {
   const pager = pageBy(page, 'desc', coachings.latestAt, coachings.riderId);
-  const named = nameMatches(q ?? '');
+  const named = nameHas(q ?? '');
   const shown = and(notBlocked(providerId, coachings.riderId), named, pager.after);
   const rows = await selectStudents(ctx, providerId, shown)
     .orderBy(...pager.orderBy)

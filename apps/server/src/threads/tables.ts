@@ -34,6 +34,9 @@ export const threads = pgTable(
     uniqueIndex().on(t.providerId, t.riderId),
     index().on(t.riderId, t.lastAt, t.id),
     index().on(t.providerId, t.lastAt, t.id),
+    index('threads_rider_unread')
+      .on(t.riderId)
+      .where(sql`${t.riderUnread} > 0`),
     index('threads_provider_unread')
       .on(t.providerId)
       .where(sql`${t.providerUnread} > 0`),
