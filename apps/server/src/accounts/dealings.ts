@@ -3,6 +3,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context.ts';
 import { emit, on, type Listener } from '../platform/events.ts';
 import { dealingsAsked, type Account } from './events.ts';
+import { otherColumn, ownedBy } from './pairs.ts';
 
 export interface Dealings {
   /** The ids, as text, of the user's critiques and lessons, and of what they were reported for. */
@@ -25,9 +26,8 @@ export async function dealingsOf(ctx: Context, user: Account): Promise<Dealings>
 export function dealingsIn(
   table: PgTable & Record<'id' | 'riderId' | 'providerId', PgColumn>,
 ): Listener {
-  return on(dealingsAsked, (_ctx, { id, role }) => {
-    const { riderId, providerId } = table;
-    const [own, other] = role === 'provider' ? [providerId, riderId] : [riderId, providerId];
-    return sql`select ${table.id}, ${other} from ${table} where ${own} = ${id}`;
+  return on(dealingsAsked, (_ctx, user) => {
+    const other = otherColumn(table, user);
+    return sql`select ${table.id}, ${other} from ${table} where ${ownedBy(table, user)}`;
   });
 }

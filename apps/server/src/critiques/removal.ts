@@ -5,12 +5,13 @@ import {
   isOpenCritique,
   type ExpiryCause,
 } from '@railside/domain/critiques';
-import { and, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { ofPeople } from '../accounts/pairs.ts';
 import { deleteMedia, endGrants } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
-import { announce } from '../platform/realtime/announce.ts';
 import { defineJob, runForEach, UPKEEP } from '../platform/jobs/jobs.ts';
+import { announce } from '../platform/realtime/announce.ts';
 import { hasOpenReport } from '../safety/index.ts';
 import { expire, lockCritique, ofCritique } from './moves.ts';
 import { involving, isOpen, type Viewer } from './read.ts';
@@ -109,9 +110,7 @@ export function endSuspendedWork(tx: Context, providerId: string): Promise<void>
 
 /** Whichever of the two blocks the other, the rider pays for nothing that they have not received. */
 export function endWorkBetween(tx: Context, oneId: string, otherId: string): Promise<void> {
-  const pair = [oneId, otherId];
-  const between = sql`${inArray(requests.riderId, pair)} and ${inArray(requests.providerId, pair)}`;
-  return endWork(tx, between, 'blocked');
+  return endWork(tx, ofPeople(requests, [oneId, otherId]), 'blocked');
 }
 
 export const relinkRide = defineJob({

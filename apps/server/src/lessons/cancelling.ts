@@ -9,8 +9,9 @@ import {
   type OutcomeReason,
   type Side,
 } from '@railside/domain/lessons';
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { z } from 'zod';
+import { ofPeople } from '../accounts/pairs.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { defineJob, runForEach, UPKEEP } from '../platform/jobs/jobs.ts';
@@ -113,8 +114,7 @@ export async function closePastLessons(
   tx: Context,
   { blockerId, blockedId }: { blockerId: string; blockedId: string },
 ): Promise<void> {
-  const pair = [blockerId, blockedId];
-  const between = and(inArray(lessons.riderId, pair), inArray(lessons.providerId, pair));
+  const between = ofPeople(lessons, [blockerId, blockedId]);
   await tx.db
     .update(lessons)
     .set({ accessEnded: true })

@@ -10,13 +10,12 @@ import {
   type Occurrence,
 } from '@railside/domain/slots';
 import { eq, max } from 'drizzle-orm';
+import type { Pair } from '../accounts/pairs.ts';
 import { busyTimes, overlapIn } from '../lessons/slots.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { announceToPair } from './store.ts';
 import { seriesWeeks, type SeriesRow, type WeekRow } from './tables.ts';
-
-type Pair = Pick<SeriesRow, 'riderId' | 'providerId'>;
 
 /** The lessons and kept weeks of both people around these starts. */
 export async function busyAround(

@@ -2,12 +2,12 @@ import { notFound, Refusal } from '@railside/domain/core';
 import { lessonPrice, type Availability } from '@railside/domain/lessons';
 import { and, eq } from 'drizzle-orm';
 import { lockAccounts } from '../accounts/locking.ts';
+import { ownedBy } from '../accounts/pairs.ts';
 import { availabilityOf } from '../lessons/availability.ts';
 import type { Person } from '../lessons/reading.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { providerProfiles } from '../providers/tables.ts';
-import { ownedBy } from './reading.ts';
 import { lessonSeries, seriesWeeks, type SeriesRow, type WeekRow } from './tables.ts';
 
 /** A series and what its weeks hang on. None of it changes until the transaction ends. */

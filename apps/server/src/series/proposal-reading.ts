@@ -2,12 +2,13 @@ import { later, notFound, type Page } from '@railside/domain/core';
 import { ROOM_OPENS_BEFORE_MS } from '@railside/domain/lessons';
 import type { PairQuery, Proposal, ProposalStatus } from '@railside/domain/series';
 import { and, eq, getTableColumns, gt, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { ownedBy } from '../accounts/pairs.ts';
 import type { Person } from '../lessons/reading.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
-import { names, ownedBy, providers, riders } from './reading.ts';
+import { names, providers, riders } from './reading.ts';
 import { lessonProposals as proposals, seriesWeeks, type ProposalRow } from './tables.ts';
 
 export type ProposalView = Answer<Proposal> & ProposalRow;

@@ -4,6 +4,7 @@ import { canProposeMove, type NewProposal, type ProposalStatus } from '@railside
 import { bookableRange, clash, daysOffTouched, spanOf } from '@railside/domain/slots';
 import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import { lockAccounts } from '../accounts/locking.ts';
+import { ofPair, ownedBy, type Pair } from '../accounts/pairs.ts';
 import { userById } from '../accounts/users.ts';
 import { availabilityOf } from '../lessons/availability.ts';
 import { lastPlan, moveLesson, openLesson } from '../lessons/booking.ts';
@@ -23,7 +24,6 @@ import { busyAround } from './keeping.ts';
 import { findWeek, lockWeek } from './locking.ts';
 import { tellOfProposal } from './notices.ts';
 import { proposalOf, type ProposalView } from './proposal-reading.ts';
-import { ownedBy } from './reading.ts';
 import { announceToPair } from './store.ts';
 import { lessonProposals as proposals, lessonSeries, type ProposalRow } from './tables.ts';
 import { putWeek } from './weeks.ts';
@@ -32,12 +32,9 @@ const ALLOWANCE = { tries: 200, windowMs: DAY };
 
 type Offer = Pick<ProposalRow, 'riderId' | 'durationMin' | 'lessonId' | 'fromAt'>;
 
-export async function hasBooked(
-  ctx: Context,
-  { riderId, providerId }: { riderId: string; providerId: string },
-): Promise<boolean> {
+export async function hasBooked(ctx: Context, pair: Pair): Promise<boolean> {
   for (const table of [lessonSeries, lessons]) {
-    const shared = ownedBy(table, { id: providerId, role: 'provider' }, riderId);
+    const shared = ofPair(table, pair);
     const found = await ctx.db.select({ id: table.id }).from(table).where(shared).limit(1);
     if (found.length > 0) return true;
   }

@@ -10,7 +10,8 @@ import {
 import { occurrencesAfter } from '@railside/domain/slots';
 import { and, eq, getTableColumns, gt, gte, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import { alias, type PgColumn } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
+import { ownedBy } from '../accounts/pairs.ts';
 import { users } from '../accounts/tables.ts';
 import type { Person } from '../lessons/reading.ts';
 import { lessons } from '../lessons/tables.ts';
@@ -23,18 +24,9 @@ import { lessonSeries, seriesWeeks, type SeriesRow } from './tables.ts';
 export type SeriesView = Answer<Series>;
 export type WeekView = Answer<Week> & { startAt: Date };
 
-type Shared = Record<'riderId' | 'providerId', PgColumn>;
-
 export const riders = alias(users, 'riders');
 export const providers = alias(users, 'providers');
 export const names = { riderName: riders.displayName, providerName: providers.displayName };
-
-/** The rows that are this person's, and with `withUserId`, only those shared with that other person. */
-export function ownedBy(table: Shared, person: Person, withUserId?: string): SQL | undefined {
-  const { riderId, providerId } = table;
-  const [own, other] = person.role === 'provider' ? [providerId, riderId] : [riderId, providerId];
-  return and(eq(own, person.id), withUserId ? eq(other, withUserId) : undefined);
-}
 
 /** Once a week is booked, its lesson has the true time. */
 const weekStart = sql`coalesce(${lessons.startAt}, ${seriesWeeks.startAt})`.mapWith(

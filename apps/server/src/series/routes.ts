@@ -1,7 +1,8 @@
 import { proposalsApi, seriesApi } from '@railside/domain/series';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import { dealingsIn } from '../accounts/dealings.ts';
 import { erasureDue } from '../accounts/events.ts';
+import { ofPeople, ownedBy } from '../accounts/pairs.ts';
 import { availabilityChanged } from '../lessons/events.ts';
 import type { Context } from '../platform/context.ts';
 import { on } from '../platform/events.ts';
@@ -23,7 +24,7 @@ import {
   propose,
   turnDown,
 } from './proposals.ts';
-import { keptWeeks, listSeries, ownedBy, seriesOf, weekOf } from './reading.ts';
+import { keptWeeks, listSeries, seriesOf, weekOf } from './reading.ts';
 import { previewSeries, startSeries } from './starting.ts';
 import { lessonProposals, lessonSeries } from './tables.ts';
 import { acceptPrice, changePlan, followCredits, followPrices, planOf } from './terms.ts';
@@ -85,12 +86,9 @@ export const standingLessons: Subject = {
     on(pricesChanged, followPrices),
     on(pricesChanged, lowerProposals),
     on(providerSuspended, (tx, id) => part(tx, ({ providerId }) => eq(providerId, id))),
-    on(personBlocked, (tx, { blockerId, blockedId }) => {
-      const pair = [blockerId, blockedId];
-      return part(tx, (table) =>
-        and(inArray(table.riderId, pair), inArray(table.providerId, pair)),
-      );
-    }),
+    on(personBlocked, (tx, { blockerId, blockedId }) =>
+      part(tx, (table) => ofPeople(table, [blockerId, blockedId])),
+    ),
     on(erasureDue, async (tx, account) => {
       await part(tx, (table) => ownedBy(table, account));
       await tx.db

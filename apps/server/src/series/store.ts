@@ -1,14 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { announceToPairs, type Pair } from '../accounts/pairs.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
-import { announce } from '../platform/realtime/announce.ts';
 import { lessonSeries, seriesWeeks, type SeriesRow, type WeekRow } from './tables.ts';
 
-export function announceToPair(
-  tx: Context,
-  { riderId, providerId }: Pick<SeriesRow, 'riderId' | 'providerId'>,
-): Promise<void> {
-  return announce(tx, [riderId, providerId], 'lessons');
+export function announceToPair(tx: Context, pair: Pair): Promise<void> {
+  return announceToPairs(tx, [pair], 'lessons');
 }
 
 export async function changeSeries(

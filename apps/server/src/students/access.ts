@@ -2,14 +2,14 @@ import { later, MINUTE } from '@railside/domain/core';
 import { ACCESS_AFTER_DELIVERY, providerAccessUntil } from '@railside/domain/critiques';
 import { ACCESS_AFTER_MS, LESSON_DURATIONS, providerHasAccess } from '@railside/domain/lessons';
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { PairColumns } from '../accounts/pairs.ts';
 import { isOpen } from '../critiques/read.ts';
 import { critiqueRequests as requests } from '../critiques/tables.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { isAnyOf } from '../records/store.ts';
 import { notBlocked } from '../safety/blocks.ts';
-import { journalShares, type Pair } from './tables.ts';
+import { journalShares } from './tables.ts';
 
 const LESSON_COUNTS_FOR_MS = ACCESS_AFTER_MS + Math.max(...LESSON_DURATIONS) * MINUTE;
 
@@ -23,7 +23,7 @@ export async function ridersInView(
   riderIds: string[],
 ): Promise<Set<string>> {
   const now = ctx.clock.now();
-  const theirs = (table: Record<keyof Pair, PgColumn>): SQL | undefined =>
+  const theirs = (table: PairColumns): SQL | undefined =>
     and(
       eq(table.providerId, providerId),
       isAnyOf(table.riderId, riderIds),

@@ -5,6 +5,7 @@ import { calendarFeedApi, FEED_PAST_DAYS, type CalendarFeed } from '@railside/do
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { lockAccounts } from '../accounts/locking.ts';
+import { otherColumn, ownedBy } from '../accounts/pairs.ts';
 import { users } from '../accounts/tables.ts';
 import { userById, type UserRow } from '../accounts/users.ts';
 import { calendarText, lessonEvent, timeEvent } from '../lessons/calendar.ts';
@@ -46,14 +47,13 @@ export async function revokeFeed(ctx: Context, userId: string): Promise<void> {
 
 /** A kept week has the id of the lesson that it will become, so its event carries on as that. */
 async function keptWeekEvents(ctx: Context, user: UserRow, t: Translate): Promise<ICalEventData[]> {
-  const { id, riderId, providerId, startAt, durationMin, state, revision } = seriesWeeks;
-  const [own, other] = user.role === 'provider' ? [providerId, riderId] : [riderId, providerId];
+  const { id, startAt, durationMin, state, revision } = seriesWeeks;
   const now = ctx.clock.now();
   const weeks = await ctx.db
     .select({ id, startAt, durationMin, revision, name: users.displayName })
     .from(seriesWeeks)
-    .innerJoin(users, eq(users.id, other))
-    .where(and(eq(own, user.id), gt(startAt, now), inArray(state, KEEPING_STATES)))
+    .innerJoin(users, eq(users.id, otherColumn(seriesWeeks, user)))
+    .where(and(ownedBy(seriesWeeks, user), gt(startAt, now), inArray(state, KEEPING_STATES)))
     .orderBy(startAt);
   return weeks.map((week) => ({
     ...timeEvent(week, week.name, t, now),

@@ -2,12 +2,12 @@ import { later, MINUTE } from '@railside/domain/core';
 import { LESSON_DURATIONS, TAUGHT_AFTER_SEC } from '@railside/domain/lessons';
 import type { PastWrapUp } from '@railside/domain/students';
 import { and, desc, eq, gt, gte, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { ofPair, type Pair } from '../accounts/pairs.ts';
 import { readLesson, sideOf, type Person } from '../lessons/reading.ts';
 import { lessons, takenTimes, type LessonRow } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
-import { ofPair } from './pairs.ts';
-import { coachings, type Pair } from './tables.ts';
+import { coachings } from './tables.ts';
 
 /** `wasTaught`, for the database. A wrap-up can also come before its lesson has settled. */
 const taught = or(

@@ -1,13 +1,13 @@
 import { Refusal, type Page, type PageQuery } from '@railside/domain/core';
 import type { Homework } from '@railside/domain/students';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import type { Pair } from '../accounts/pairs.ts';
 import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import { isAnyOf } from '../records/store.ts';
 import { records } from '../records/tables.ts';
 import { ridersInView } from './access.ts';
-import { assertCoaching } from './pairs.ts';
-import type { Pair } from './tables.ts';
+import { assertCoaching } from './coachings.ts';
 
 const { fields } = records;
 const text = sql<string>`${fields} ->> 'text'`;

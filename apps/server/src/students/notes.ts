@@ -2,14 +2,15 @@ import { HOUR, Refusal, type Page, type PageQuery } from '@railside/domain/core'
 import { STUDENT_LIMITS, type PrivateNote } from '@railside/domain/students';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { lockAccounts } from '../accounts/locking.ts';
+import { ofPair, type Pair } from '../accounts/pairs.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { throttle } from '../platform/http/throttle.ts';
 import { announce } from '../platform/realtime/announce.ts';
-import { assertCoaching, ofPair } from './pairs.ts';
-import { privateNotes as notes, type Pair } from './tables.ts';
+import { assertCoaching } from './coachings.ts';
+import { privateNotes as notes } from './tables.ts';
 
 const NOTE_ALLOWANCE = { tries: 600, windowMs: HOUR };
 

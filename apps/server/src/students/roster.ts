@@ -2,6 +2,7 @@ import { notFound, type Page, type PageQuery } from '@railside/domain/core';
 import type { Coach, Student, StudentsQuery } from '@railside/domain/students';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { nameHas } from '../accounts/names.ts';
+import type { Pair } from '../accounts/pairs.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
@@ -12,7 +13,7 @@ import { blockedWith, notBlocked } from '../safety/blocks.ts';
 import { unreadFromRider } from '../threads/unread.ts';
 import { lessonDates } from './history.ts';
 import { openHomeworkCounts } from './homework.ts';
-import { coachings, type Pair } from './tables.ts';
+import { coachings } from './tables.ts';
 
 function selectStudents(ctx: Context, providerId: string, which: SQL | undefined) {
   return ctx.db

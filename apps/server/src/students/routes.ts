@@ -1,5 +1,6 @@
 import { calendarFeedApi, journalSharesApi, studentsApi } from '@railside/domain/students';
 import { erasureDue } from '../accounts/events.ts';
+import { pairOf } from '../accounts/pairs.ts';
 import { mediaAccessAsked } from '../media/events.ts';
 import { on } from '../platform/events.ts';
 import { serve } from '../platform/http/endpoint.ts';
@@ -7,11 +8,11 @@ import type { Subject } from '../platform/subject.ts';
 import { providerSuspended } from '../providers/events.ts';
 import { journalChanged, recordsEdited } from '../records/events.ts';
 import { personBlocked } from '../safety/events.ts';
+import { eraseCoachings } from './coachings.ts';
 import { feedBehindLink, feedOf, revokeFeed, turnOnFeed } from './feed.ts';
 import { lastWrapUp } from './history.ts';
 import { listHomework } from './homework.ts';
 import { addNote, deleteNote, listNotes } from './notes.ts';
-import { eraseCoachings, pairOf } from './pairs.ts';
 import { listCoaches, listStudents, studentOf } from './roster.ts';
 import { isSharedVideo, listSharedRides, sharedJournal, sharedRide } from './shared-rides.ts';
 import {

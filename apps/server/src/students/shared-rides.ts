@@ -6,6 +6,7 @@ import {
   type SharedJournal,
 } from '@railside/domain/students';
 import { and, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
+import { ofPair, type Pair } from '../accounts/pairs.ts';
 import { userById } from '../accounts/users.ts';
 import { dateIn } from '../lessons/ride.ts';
 import type { MediaRow } from '../media/tables.ts';
@@ -13,10 +14,10 @@ import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import { isAnyOf } from '../records/store.ts';
 import { records } from '../records/tables.ts';
+import { assertCoaching } from './coachings.ts';
 import { lastLesson } from './history.ts';
 import { homeworkTexts } from './homework.ts';
-import { assertCoaching, ofPair } from './pairs.ts';
-import { journalShares, type Pair } from './tables.ts';
+import { journalShares } from './tables.ts';
 
 const rideDate = sql<string>`(${records.fields} ->> 'rideDate')`;
 

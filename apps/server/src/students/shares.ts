@@ -1,6 +1,7 @@
 import { notFound } from '@railside/domain/core';
 import type { JournalShare } from '@railside/domain/students';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { announceToPairs, ofPair, ofPeople, type Pair } from '../accounts/pairs.ts';
 import { users } from '../accounts/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
@@ -9,8 +10,8 @@ import { bookableProvider } from '../providers/index.ts';
 import type { RecordEdit } from '../records/events.ts';
 import { deletedIds, findRecord } from '../records/index.ts';
 import { isAnyOf, lockJournal } from '../records/store.ts';
-import { announceToPairs, assertCoaching, ofPair } from './pairs.ts';
-import { journalShares as shares, type Pair } from './tables.ts';
+import { assertCoaching } from './coachings.ts';
+import { journalShares as shares } from './tables.ts';
 
 type Share = Pair & { horseId: string };
 
@@ -36,13 +37,13 @@ export function shareJournal(ctx: Context, share: Share): Promise<void> {
       .insert(shares)
       .values({ ...share, sharedAt: tx.clock.now() })
       .onConflictDoNothing();
-    await announceToPairs(tx, [share]);
+    await announceToPairs(tx, [share], 'students');
   });
 }
 
 /** An ended share stays ended: lifting a block or a suspension does not bring it back. */
 async function endShares(tx: Context, which: SQL | undefined): Promise<void> {
-  await announceToPairs(tx, await tx.db.delete(shares).where(which).returning());
+  await announceToPairs(tx, await tx.db.delete(shares).where(which).returning(), 'students');
 }
 
 export function takeBack(ctx: Context, share: Share): Promise<void> {
@@ -55,7 +56,7 @@ export function endSharesWith(tx: Context, providerId: string): Promise<void> {
 }
 
 export function endSharesBetween(tx: Context, people: string[]): Promise<void> {
-  return endShares(tx, and(inArray(shares.riderId, people), inArray(shares.providerId, people)));
+  return endShares(tx, ofPeople(shares, people));
 }
 
 export async function endSharesOfDeletedHorses(
@@ -70,5 +71,9 @@ export async function endSharesOfDeletedHorses(
 
 /** Keeps the open screens of a rider's coaches true to a journal that they share. */
 export async function announceToSharers(tx: Context, riderId: string): Promise<void> {
-  await announceToPairs(tx, await tx.db.select().from(shares).where(eq(shares.riderId, riderId)));
+  await announceToPairs(
+    tx,
+    await tx.db.select().from(shares).where(eq(shares.riderId, riderId)),
+    'students',
+  );
 }

@@ -6,8 +6,8 @@ import {
   text,
   uuid,
   type ForeignKeyBuilder,
-  type PgColumn,
 } from 'drizzle-orm/pg-core';
+import type { PairColumns } from '../accounts/pairs.ts';
 import { userId } from '../accounts/tables.ts';
 import { instant } from '../platform/db/columns.ts';
 
@@ -30,10 +30,9 @@ export const coachings = pgTable(
     index().on(t.riderId, t.latestAt, t.providerId),
   ],
 );
-export type Pair = Pick<typeof coachings.$inferSelect, 'providerId' | 'riderId'>;
 
 /** Deleting either account deletes the pair's row, and with it these. */
-function goesWithPair(name: string, t: Record<keyof Pair, PgColumn>): ForeignKeyBuilder {
+function goesWithPair(name: string, t: PairColumns): ForeignKeyBuilder {
   return foreignKey({
     name,
     columns: [t.providerId, t.riderId],

@@ -1,5 +1,6 @@
 import type { CardKind, Message, MessageCard } from '@railside/domain/threads';
 import { inArray, isNull } from 'drizzle-orm';
+import type { Pair } from '../accounts/pairs.ts';
 import { critiqueRequests } from '../critiques/tables.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
@@ -8,7 +9,7 @@ import { proposalViews } from '../series/proposal-reading.ts';
 import { nextUsualStart } from '../series/reading.ts';
 import { lessonSeries } from '../series/tables.ts';
 import { rideCards } from './rides.ts';
-import type { MessageRow, Pair } from './tables.ts';
+import type { MessageRow } from './tables.ts';
 
 /** A card holds its schema's fields and no others, since an answer's writer tells the kinds apart by that. */
 type Card = Answer<MessageCard>;

@@ -1,9 +1,10 @@
 import { and, eq, exists, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { ofPair, ofPeople, otherColumn, ownedBy, ownSide } from '../accounts/pairs.ts';
 import { users } from '../accounts/tables.ts';
+import type { Person } from '../lessons/reading.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/realtime/announce.ts';
-import { endShares, sharesOfPair } from './rides.ts';
-import { OTHER_SIDE, sideOf, threadsOf, type Person } from './sides.ts';
+import { endShares } from './rides.ts';
 import { messages, rideShares, threads } from './tables.ts';
 import { readUpTo } from './unread.ts';
 
@@ -12,14 +13,13 @@ export async function endThread(
   tx: Context,
   { blockerId, blockedId }: { blockerId: string; blockedId: string },
 ): Promise<void> {
-  const people = [blockerId, blockedId];
   const { riderId, providerId } = threads;
   const [pair] = await tx.db
     .select({ riderId, providerId })
     .from(threads)
-    .where(and(inArray(riderId, people), inArray(providerId, people)));
+    .where(ofPeople(threads, [blockerId, blockedId]));
   if (!pair) return;
-  await endShares(tx, sharesOfPair(pair));
+  await endShares(tx, ofPair(rideShares, pair));
   await readUpTo(tx, pair, 'rider');
   await readUpTo(tx, pair, 'provider');
 }
@@ -30,9 +30,8 @@ export function endSharesWith(tx: Context, providerId: string): Promise<void> {
 
 /** A thread's notification names the sender as its item, so that it goes with their account. */
 export function correspondentsOf(_ctx: Context, person: Person): SQL {
-  const side = sideOf(person);
-  const [own, other] = [threads[`${side}Id`], threads[`${OTHER_SIDE[side]}Id`]];
-  return sql`select ${own}, ${other} from ${threads} where ${threadsOf(person)}`;
+  const [own, other] = [threads[`${ownSide(person)}Id`], otherColumn(threads, person)];
+  return sql`select ${own}, ${other} from ${threads} where ${ownedBy(threads, person)}`;
 }
 
 /**
@@ -40,9 +39,9 @@ export function correspondentsOf(_ctx: Context, person: Person): SQL {
  * unless they have left too.
  */
 export async function eraseMessages(tx: Context, person: Person): Promise<void> {
-  const side = sideOf(person);
-  const otherId = threads[`${OTHER_SIDE[side]}Id`];
-  const own = threadsOf(person);
+  const side = ownSide(person);
+  const otherId = otherColumn(threads, person);
+  const own = ownedBy(threads, person);
   const others = await tx.db
     .update(threads)
     .set({ riderUnread: 0, providerUnread: 0 })

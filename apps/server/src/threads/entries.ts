@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
+import type { Pair } from '../accounts/pairs.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
-import { messages, threads, type MessageRow, type Pair, type ThreadRow } from './tables.ts';
+import { messages, threads, type MessageRow, type ThreadRow } from './tables.ts';
 
 export type NewEntry = Omit<typeof messages.$inferInsert, 'threadId' | 'position' | 'createdAt'>;
 

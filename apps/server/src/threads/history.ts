@@ -1,6 +1,7 @@
 import { critiqueEnding, type CritiqueEnding } from '@railside/domain/critiques';
 import { isCalledOff, type OutcomeReason, type Side } from '@railside/domain/lessons';
 import type { CardKind } from '@railside/domain/threads';
+import type { Pair } from '../accounts/pairs.ts';
 import type { CritiqueRow } from '../critiques/tables.ts';
 import type { LessonChange } from '../lessons/events.ts';
 import type { Context } from '../platform/context.ts';
@@ -8,7 +9,6 @@ import { announce } from '../platform/realtime/announce.ts';
 import type { WeekChange } from '../series/events.ts';
 import type { ProposalRow, SeriesRow } from '../series/tables.ts';
 import { append, type NewEntry } from './entries.ts';
-import type { Pair } from './tables.ts';
 
 type Happening = Omit<NewEntry, 'senderId'> & { by: Side | undefined };
 

@@ -1,7 +1,9 @@
 import { notFound, type Page, type PageQuery } from '@railside/domain/core';
 import { threadStanding, type Message, type Thread } from '@railside/domain/threads';
 import { and, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { ofPair, otherColumn, ownedBy, ownSide, pairOf, type Pair } from '../accounts/pairs.ts';
 import { users } from '../accounts/tables.ts';
+import type { Person } from '../lessons/reading.ts';
 import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
@@ -10,12 +12,11 @@ import { listedIn, providerProfiles } from '../providers/tables.ts';
 import { blockedWith } from '../safety/blocks.ts';
 import { withCards } from './cards.ts';
 import { previewOf } from './notices.ts';
-import { OTHER_SIDE, pairOf, sideOf, threadOfPair, threadsOf, type Person } from './sides.ts';
-import { messages, threads, type Pair } from './tables.ts';
+import { messages, threads } from './tables.ts';
 
 /** Other people, each with the thread that this person has with them, if any. */
 function selectPeople(ctx: Context, person: Person) {
-  const side = sideOf(person);
+  const side = ownSide(person);
   const { kind, senderId, text, removed, cardKind, createdAt } = messages;
   const received = and(eq(kind, 'message'), eq(senderId, users.id));
   const last = ctx.db
@@ -43,7 +44,7 @@ function selectPeople(ctx: Context, person: Person) {
       },
     })
     .from(users)
-    .leftJoin(threads, and(threadsOf(person), eq(threads[`${OTHER_SIDE[side]}Id`], users.id)))
+    .leftJoin(threads, and(ownedBy(threads, person), eq(otherColumn(threads, person), users.id)))
     .leftJoin(
       providerProfiles,
       eq(providerProfiles.userId, side === 'rider' ? users.id : person.id),
@@ -53,7 +54,7 @@ function selectPeople(ctx: Context, person: Person) {
 type Found = Awaited<ReturnType<typeof selectPeople>>[number];
 
 function describe(person: Person, { thread, last, ...other }: Found): Answer<Thread> {
-  const side = sideOf(person);
+  const side = ownSide(person);
   const established = thread?.established ?? false;
   const standing = threadStanding({ ...other, side, established, begun: thread !== null });
   if (!standing) throw notFound('thread');
@@ -73,7 +74,7 @@ export async function threadWith(
   person: Person,
   otherId: string,
 ): Promise<Answer<Thread>> {
-  if (person.role !== sideOf(person)) throw notFound('thread');
+  if (person.role !== ownSide(person)) throw notFound('thread');
   const [found] = await selectPeople(ctx, person).where(eq(users.id, otherId));
   if (!found) throw notFound('thread');
   return describe(person, found);
@@ -86,7 +87,7 @@ export async function listThreads(
 ): Promise<Page<Answer<Thread>>> {
   const pager = pageBy(query, 'desc', threads.lastAt, threads.id);
   const rows = await selectPeople(ctx, person)
-    .where(and(isNotNull(threads.id), threadsOf(person), pager.after))
+    .where(and(isNotNull(threads.id), ownedBy(threads, person), pager.after))
     .orderBy(...pager.orderBy)
     .limit(pager.limit);
   const page = pager.page(rows, ({ thread }) => (thread ? [thread.lastAt, thread.id] : []));
@@ -94,14 +95,14 @@ export async function listThreads(
 }
 
 export async function hasThread(ctx: Context, pair: Pair): Promise<boolean> {
-  return (await ctx.db.$count(threads, threadOfPair(pair))) > 0;
+  return (await ctx.db.$count(threads, ofPair(threads, pair))) > 0;
 }
 
 export function messagesWith(ctx: Context, person: Person, otherId: string): SQL {
   const thread = ctx.db
     .select({ id: threads.id })
     .from(threads)
-    .where(threadOfPair(pairOf(person, otherId)));
+    .where(ofPair(threads, pairOf(person, otherId)));
   return eq(messages.threadId, thread);
 }
 

@@ -9,29 +9,20 @@ import {
 } from '@railside/domain/threads';
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { announceToPairs, ofPair, type Pair } from '../accounts/pairs.ts';
 import type { MediaRow } from '../media/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
-import { announce } from '../platform/realtime/announce.ts';
 import { lockRide } from '../records/index.ts';
 import { isAnyOf } from '../records/store.ts';
 import { records } from '../records/tables.ts';
-import { rideShares, type Pair } from './tables.ts';
+import { rideShares } from './tables.ts';
 
 const horses = alias(records, 'horses');
 
-export function sharesOfPair({ riderId, providerId }: Pair): SQL | undefined {
-  return and(eq(rideShares.riderId, riderId), eq(rideShares.providerId, providerId));
-}
-
 function inForce(ctx: Context): SQL | undefined {
   return and(eq(rideShares.state, 'shared'), gt(rideShares.expiresAt, ctx.clock.now()));
-}
-
-async function announceShares(tx: Context, shares: Pair[]): Promise<void> {
-  const people = shares.flatMap(({ riderId, providerId }) => [riderId, providerId]);
-  await announce(tx, [...new Set(people)], 'messages');
 }
 
 /** Lets the provider see one of the rider's rides for 14 days from now. */
@@ -43,7 +34,7 @@ export async function shareRide(tx: Context, pair: Pair, rideId: string): Promis
     .values({ ...pair, rideId, ...renewed })
     .onConflictDoUpdate({ target: [rideShares.rideId, rideShares.providerId], set: renewed });
   // An earlier card of the same ride has changed too.
-  await announceShares(tx, [pair]);
+  await announceToPairs(tx, [pair], 'messages');
 }
 
 /** Whether a file belongs to the video of a ride that the viewer has been sent. It may have come later. */
@@ -57,7 +48,7 @@ export async function isSharedVideo(
     .innerJoin(records, eq(records.id, rideShares.rideId))
     .where(
       and(
-        sharesOfPair({ riderId: file.ownerId, providerId: viewerId }),
+        ofPair(rideShares, { riderId: file.ownerId, providerId: viewerId }),
         inForce(ctx),
         eq(sql`${records.fields} ->> 'videoKey'`, file.rootKey),
       ),
@@ -70,7 +61,11 @@ async function closeShares(
   which: SQL | undefined,
   state: RideShareState,
 ): Promise<void> {
-  await announceShares(tx, await tx.db.update(rideShares).set({ state }).where(which).returning());
+  await announceToPairs(
+    tx,
+    await tx.db.update(rideShares).set({ state }).where(which).returning(),
+    'messages',
+  );
 }
 
 /** Ends these shares for good: lifting the block or suspension does not bring them back. */
@@ -79,7 +74,7 @@ export function endShares(tx: Context, which: SQL | undefined): Promise<void> {
 }
 
 export function takeBackRide(ctx: Context, pair: Pair, rideId: string): Promise<void> {
-  const share = and(sharesOfPair(pair), eq(rideShares.rideId, rideId));
+  const share = and(ofPair(rideShares, pair), eq(rideShares.rideId, rideId));
   return transact(ctx, async (tx) => {
     if ((await tx.db.$count(rideShares, share)) === 0) throw notFound('shared ride');
     await closeShares(tx, and(share, inForce(tx)), 'taken_back');
@@ -93,7 +88,7 @@ export async function forgetDeletedRides(tx: Context, rideIds: string[]): Promis
 /** A shared ride's card may have changed with the journal: by an edit, or as its video came in. */
 export async function followJournal(tx: Context, riderId: string): Promise<void> {
   const shared = and(eq(rideShares.riderId, riderId), inForce(tx));
-  await announceShares(tx, await tx.db.select().from(rideShares).where(shared));
+  await announceToPairs(tx, await tx.db.select().from(rideShares).where(shared), 'messages');
 }
 
 async function readShares(ctx: Context, pair: Pair, rideIds: string[]) {
@@ -107,7 +102,7 @@ async function readShares(ctx: Context, pair: Pair, rideIds: string[]) {
     .from(rideShares)
     .leftJoin(records, eq(records.id, id))
     .leftJoin(horses, and(eq(horses.id, records.parentId), eq(horses.ownerId, pair.riderId)))
-    .where(and(sharesOfPair(pair), inArray(id, rideIds)));
+    .where(and(ofPair(rideShares, pair), inArray(id, rideIds)));
   return rows.map((row) => ({ ...row, state: rideShareState(row, +ctx.clock.now()) }));
 }
 

@@ -1,5 +1,6 @@
 import { threadsApi as api } from '@railside/domain/threads';
 import { dealingsAsked, erasureDue } from '../accounts/events.ts';
+import { pairOf } from '../accounts/pairs.ts';
 import { critiqueMoved } from '../critiques/events.ts';
 import { lessonChanged } from '../lessons/events.ts';
 import { mediaAccessAsked } from '../media/events.ts';
@@ -34,7 +35,6 @@ import {
   takeBackRide,
 } from './rides.ts';
 import { sendMessage } from './sending.ts';
-import { pairOf } from './sides.ts';
 import { markRead, unreadCount } from './unread.ts';
 
 export const messageThreads: Subject = {

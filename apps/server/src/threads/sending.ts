@@ -1,4 +1,5 @@
 import { DAY, MINUTE, notFound, Refusal } from '@railside/domain/core';
+import { otherSide } from '@railside/domain/lessons';
 import {
   assertCanWrite,
   ENQUIRIES_A_DAY,
@@ -11,7 +12,9 @@ import {
 } from '@railside/domain/threads';
 import { and, eq, sql } from 'drizzle-orm';
 import { lockAccounts } from '../accounts/locking.ts';
+import { ofPair, ownSide, pairOf, type Pair } from '../accounts/pairs.ts';
 import { critiqueRequests } from '../critiques/tables.ts';
+import type { Person } from '../lessons/reading.ts';
 import { lessons } from '../lessons/tables.ts';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
@@ -26,8 +29,7 @@ import { assertFreshId, refuseTakenId } from './ids.ts';
 import { tellOfMessage } from './notices.ts';
 import { messagesWith, threadWith } from './reading.ts';
 import { shareRide } from './rides.ts';
-import { OTHER_SIDE, pairOf, sideOf, type Person } from './sides.ts';
-import { messages, type Pair } from './tables.ts';
+import { messages } from './tables.ts';
 
 function allowance(code: string, tries: number, windowMs: number, what: string): Allowance {
   const refusal = (minutes: number): Refusal =>
@@ -68,13 +70,13 @@ async function attach(
     return shareRide(tx, pair, id);
   }
   const work = kind === 'lesson' ? lessons : critiqueRequests;
-  const theirs = and(eq(work.riderId, pair.riderId), eq(work.providerId, pair.providerId));
+  const theirs = ofPair(work, pair);
   if ((await tx.db.$count(work, and(eq(work.id, id), theirs))) === 0) throw notFound(kind);
 }
 
 async function deliver(tx: Context, pair: Pair, message: Answer<Message>): Promise<void> {
   for (const side of ['rider', 'provider'] as const) {
-    const userId = pair[`${OTHER_SIDE[side]}Id`];
+    const userId = pair[`${otherSide(side)}Id`];
     const event: Answer<MessageArrived> = { type: 'message', userId, message };
     await publish(tx, userTopic(pair[`${side}Id`]), event);
   }
@@ -118,7 +120,7 @@ export function sendMessage(
     }).catch(refuseTakenId);
     const message = only(await withCards(tx, pair, [row]));
     await deliver(tx, pair, message);
-    const unread = thread[`${OTHER_SIDE[sideOf(sender)]}Unread`];
+    const unread = thread[`${otherSide(ownSide(sender))}Unread`];
     await tellOfMessage(tx, { readerId: otherId, senderId, unread }, row);
     return message;
   });

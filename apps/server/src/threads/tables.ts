@@ -43,7 +43,6 @@ export const threads = pgTable(
   ],
 );
 export type ThreadRow = typeof threads.$inferSelect;
-export type Pair = Pick<ThreadRow, 'riderId' | 'providerId'>;
 
 /** A thread's entries: what people wrote, and what happened between them. */
 export const messages = pgTable(

@@ -1,11 +1,12 @@
-import type { Side } from '@railside/domain/lessons';
+import { otherSide, type Side } from '@railside/domain/lessons';
 import { and, eq, gt, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { ofPair, ownedBy, ownSide, pairOf, type Pair } from '../accounts/pairs.ts';
+import type { Person } from '../lessons/reading.ts';
 import type { Context } from '../platform/context.ts';
 import { only, transact } from '../platform/db/database.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { clearNotice } from './notices.ts';
-import { OTHER_SIDE, pairOf, sideOf, threadOfPair, threadsOf, type Person } from './sides.ts';
-import { messages, threads, type Pair } from './tables.ts';
+import { messages, threads } from './tables.ts';
 
 /** For a provider's list of riders: how many of this rider's messages they have not read. */
 export function unreadFromRider(providerId: string | SQLWrapper, riderId: SQLWrapper): SQL<number> {
@@ -14,11 +15,11 @@ export function unreadFromRider(providerId: string | SQLWrapper, riderId: SQLWra
 }
 
 export async function unreadCount(ctx: Context, person: Person): Promise<number> {
-  const unread = threads[`${sideOf(person)}Unread`];
+  const unread = threads[`${ownSide(person)}Unread`];
   const rows = await ctx.db
     .select({ count: sum(unread) })
     .from(threads)
-    .where(and(threadsOf(person), sql`${unread} > 0`));
+    .where(and(ownedBy(threads, person), sql`${unread} > 0`));
   return Number(only(rows).count);
 }
 
@@ -32,12 +33,12 @@ export async function readUpTo(
   const [thread] = await tx.db
     .select()
     .from(threads)
-    .where(threadOfPair(pair))
+    .where(ofPair(threads, pair))
     .for('no key update');
   if (!thread) return;
   const read = Math.min(position, thread.lastPosition);
   if (read <= thread[`${side}ReadPosition`]) return;
-  const [readerId, senderId] = [pair[`${side}Id`], pair[`${OTHER_SIDE[side]}Id`]];
+  const [readerId, senderId] = [pair[`${side}Id`], pair[`${otherSide(side)}Id`]];
   const unread = await tx.db.$count(
     messages,
     and(
@@ -62,5 +63,5 @@ export function markRead(
   otherId: string,
   position: number,
 ): Promise<void> {
-  return transact(ctx, (tx) => readUpTo(tx, pairOf(person, otherId), sideOf(person), position));
+  return transact(ctx, (tx) => readUpTo(tx, pairOf(person, otherId), ownSide(person), position));
 }
