@@ -45,12 +45,12 @@ export function Conversation({
   // Bookings and wrap-ups that came after an unread message would push it out of sight.
   const unreadIndex = firstUnread ? rows.indexOf(firstUnread) : -1;
   const revealed = useRef(false);
-  function reveal(item: Message): void {
+  function revealUnread(): void {
     if (revealed.current) return;
     revealed.current = true;
     // The list measures a row just after its contents.
-    requestAnimationFrame(() =>
-      list.current?.scrollToItem({ item, viewPosition: 1, animated: false }),
+    setTimeout(() =>
+      list.current?.scrollToIndex({ index: unreadIndex, viewPosition: 1, animated: false }),
     );
   }
 
@@ -78,7 +78,7 @@ export function Conversation({
       renderItem={({ item, index }) => {
         if (!('position' in item)) return <UnsentEntry message={item} onEdit={onEdit} />;
         const before = sent[index - unsent.length + 1]?.createdAt;
-        const onUnreadDrawn = index === unreadIndex ? () => reveal(item) : undefined;
+        const onUnreadDrawn = index === unreadIndex ? revealUnread : undefined;
         return <Entry message={item} {...{ before, userId, name, onUnreadDrawn }} />;
       }}
       contentContainerStyle={[page, styles.content]}

@@ -9,10 +9,10 @@ import { openThreads } from '../../lib/threads/openThreads';
 const watchApp = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 
 /** How far the reader had got when they opened the thread. It is asked before anything is marked as read. */
-function useLeftOffAt(userId: string): number | undefined {
+function useLeftOffAt(userId: string, loading: boolean): number | undefined {
   const { data: thread, isFetchedAfterMount } = useThread(userId);
   const [position, setPosition] = useState<number>();
-  if (position === undefined && isFetchedAfterMount) {
+  if (position === undefined && isFetchedAfterMount && !loading) {
     setPosition(thread?.unread ? thread.readPosition : Infinity);
   }
   return position;
@@ -24,9 +24,9 @@ function useLeftOffAt(userId: string): number | undefined {
  */
 export function useReading(
   userId: string,
-  { data, dataUpdatedAt }: PagedQuery<Message>,
+  { data, dataUpdatedAt, isFetching }: PagedQuery<Message>,
 ): Message | undefined {
-  const leftOffAt = useLeftOffAt(userId);
+  const leftOffAt = useLeftOffAt(userId, isFetching);
   const inFront = useSyncExternalStore(watchApp, () => focusManager.isFocused());
   const reading = useIsFocused() && inFront;
   const position = leftOffAt === undefined ? 0 : (data?.[0]?.position ?? 0);
