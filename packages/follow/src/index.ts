@@ -1,4 +1,4 @@
-export { LiveCamera, LiveFollower, type LiveStatus } from './camera/live.ts';
+export { LiveCamera, type LiveStatus } from './camera/live.ts';
 export { zoomLimit } from './camera/operator.ts';
 export { RideFollower, type CloseUpOptions, type CloseUpPlan } from './camera/recording.ts';
 export { analysisSize, LOOKS_PER_SECOND, type Frame } from './frames.ts';

@@ -1,6 +1,5 @@
-import type { Frame } from '../frames.ts';
 import { centreOf, clamp, type Box, type Point, type View } from '../geometry.ts';
-import { Watcher, type Mover, type Sighting } from '../seeing/watcher.ts';
+import type { Mover, Sighting } from '../seeing/watcher.ts';
 import { Operator, viewAround, WIDE_SHOT, zoomLimit, type Shot } from './operator.ts';
 import { isFramedByHand, leadingHorses, STAND_SECONDS, tapDistance, together } from './subject.ts';
 
@@ -160,14 +159,5 @@ export class LiveCamera {
     }
     if (this.chosen !== undefined) return [this.chosen];
     return leadingHorses(new Map([...claims].map(([horse, { claim }]) => [horse, claim])));
-  }
-}
-
-/** A watcher and a live camera on one thread. */
-export class LiveFollower extends LiveCamera {
-  private readonly watcher = new Watcher();
-
-  see(frame: Frame, t: number): void {
-    this.aim(this.watcher.see(frame, t));
   }
 }

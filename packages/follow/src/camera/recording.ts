@@ -1,6 +1,6 @@
 import { LOOKS_PER_SECOND, type Frame } from '../frames.ts';
 import { median, union, type Point, type TimedView, type View } from '../geometry.ts';
-import { Watcher } from '../seeing/watcher.ts';
+import { Watcher, type Sighting } from '../seeing/watcher.ts';
 import { glide } from './glide.ts';
 import { Operator } from './operator.ts';
 import { isFramedByHand, leadingHorses, STAND_SECONDS, tapDistance, together } from './subject.ts';
@@ -65,9 +65,10 @@ export class RideFollower {
   private readonly horseTrails = new Map<Trail, number>();
 
   /** Takes the next frame. The first is at 0 seconds, and there are `LOOKS_PER_SECOND` a second. */
-  see(frame: Frame): void {
+  see(frame: Frame): Sighting {
     const look = this.shakes.length;
-    const { sceneStart, shake, crowded, movers } = this.watcher.see(frame, look / LOOKS_PER_SECOND);
+    const sighting = this.watcher.see(frame, look / LOOKS_PER_SECOND);
+    const { sceneStart, shake, crowded, movers } = sighting;
     const sceneFirst = Math.round(sceneStart * LOOKS_PER_SECOND);
     this.shakes.push(shake);
     if (crowded) this.crowdedLooks.add(look);
@@ -89,6 +90,7 @@ export class RideFollower {
       if (boxes.length > 1) this.stirs.push({ look, box: boxes.reduce(union) });
     }
     this.open = open;
+    return sighting;
   }
 
   plan({ maxZoom, choice }: CloseUpOptions): CloseUpPlan {

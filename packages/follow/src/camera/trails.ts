@@ -1,6 +1,15 @@
 // Keeps what was seen of each horse in a recording, and fills in what only hindsight shows.
 import { LOOKS_PER_SECOND } from '../frames.ts';
-import { area, gapBetween, median, mixBoxes, union, type Box } from '../geometry.ts';
+import {
+  area,
+  gapBetween,
+  grown,
+  intersection,
+  median,
+  mixBoxes,
+  union,
+  type Box,
+} from '../geometry.ts';
 import type { Mover } from '../seeing/watcher.ts';
 import type { Subject } from './subject.ts';
 
@@ -25,6 +34,8 @@ export type Path = (Subject | undefined)[];
 const LONGEST_GAP = 3 * LOOKS_PER_SECOND;
 /** Trees stir everywhere until the background has learnt them. */
 const SETTLING_LOOKS = 3 * LOOKS_PER_SECOND;
+/** As a multiple of the area of a horse's box, both just before and just after. */
+const SWOLLEN = 2;
 const SIZE_REACH = 1.5 * LOOKS_PER_SECOND;
 
 function isAtTheEdge({ x, y, w, h }: Box): boolean {
@@ -38,29 +49,45 @@ function withItsStart(
   path: Path,
 ): void {
   const stoodAt = movers.at(-1)?.stoodAt;
-  const known = movers.find(({ horse }) => horse !== null);
-  if (!stoodAt || !known || area(stoodAt) < 0.25 * known.size.width * known.size.height) return;
+  const knownAt = movers.findIndex(({ horse }) => horse !== null);
+  const size = movers[knownAt]?.size;
+  if (!stoodAt || !size) return;
+  const room = size.width * size.height;
+  const isHorseSized = (box: Box): boolean => area(box) > room / 4 && area(box) < 5 * room;
+  if (!isHorseSized(stoodAt)) return;
   const clear = movers.findIndex(({ box }) => gapBetween(box, stoodAt) > 0);
-  const { size } = movers[clear] ?? known;
-  const stood = union(stoodAt, movers[0]!.box);
-  for (const [at, { box }] of movers.slice(0, clear < 0 ? undefined : clear).entries()) {
+  // Its first box may hold a passer-by, so only as much counts as a horse could fill.
+  const spare = (length: number, filled: number): number => Math.max(0, 1.2 * length - filled);
+  const reach = grown(stoodAt, spare(size.width, stoodAt.w), spare(size.height, stoodAt.h));
+  const stood = intersection(reach, union(stoodAt, movers[0]!.box));
+  for (const [at, mover] of movers.slice(0, clear < 0 ? undefined : clear).entries()) {
     // It covers a length behind its leading edge, and no more than the place that it left.
+    const { box } = mover;
+    const itsSize = at > knownAt ? mover.size : size;
     const both = union(box, stood);
-    const w = Math.min(both.w, Math.max(box.w, 1.2 * size.width));
+    const w = Math.min(both.w, Math.max(box.w, 1.2 * itsSize.width));
     const forwards = box.x + box.w / 2 > stood.x + stood.w / 2;
     const x = forwards ? both.x + both.w - w : both.x;
-    path[first + at] = { box: { ...both, x, w }, size };
+    path[first + at] = { box: { ...both, x, w }, size: itsSize };
   }
   // It may have shuffled about unrecognised before it set off.
-  const room = size.width * size.height;
   const waited = stirs
     .filter(({ look }) => look > sceneFirst + SETTLING_LOOKS && look <= first)
     .map(({ box }) => box)
-    .filter(
-      (box) => gapBetween(box, stood) < size.width && area(box) > room / 4 && area(box) < 5 * room,
-    )
+    .filter((box) => gapBetween(box, stood) < size.width && isHorseSized(box))
     .reduce(union, stood);
   for (let at = first - 1; at >= sceneFirst && !path[at]; at -= 1) path[at] = { box: waited, size };
+}
+
+/** For a moment, a horse may be joined to a fence or a hedge. Its place is then as good as unseen. */
+function dropSwellings(path: Path): void {
+  const areas = path.map((subject) => subject && area(subject.box));
+  const usual = (from: number, to: number): number =>
+    median(areas.slice(Math.max(0, from), to).filter((each) => each !== undefined)) || Infinity;
+  for (const [at, itsArea = 0] of areas.entries()) {
+    const around = Math.max(usual(at - LONGEST_GAP, at), usual(at + 1, at + 1 + LONGEST_GAP));
+    if (itsArea > SWOLLEN * around) path[at] = undefined;
+  }
 }
 
 function bridgeGaps(path: Path): void {
@@ -100,6 +127,7 @@ export function pathOf(trails: readonly Trail[], stirs: readonly Stir[], looks: 
     if (!lastSeen || gapBetween(lastSeen.box, trail.movers[0]!.box) === 0)
       withItsStart(trail, stirs, path);
   }
+  dropSwellings(path);
   bridgeGaps(path);
   return withSteadySizes(path);
 }

@@ -189,6 +189,8 @@ export class Background {
         const tile = Math.floor(y / TILE) * (width / TILE) + Math.floor(x / TILE);
         const gain = this.light?.gains[tile * 3 + 1] ?? 1;
         this.moveTowards(seen.data, (y * width + x) * 4, 1 / Math.max(0.5, gain), 0);
+        // Boxes overlap, and a pixel that was moved twice would be as wrong the other way.
+        this.picture.pixels[y * width + x] = seen.pixels[y * width + x]!;
       }
     }
   }

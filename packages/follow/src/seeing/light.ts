@@ -40,7 +40,12 @@ function layout({ width, height }: Picture): { corners: number[]; spots: number[
 }
 
 /** What glare or a tone curve has added to every level, from tiles with both dark and light in them. */
-function offsetOf(seen: Uint8Array, levels: Float32Array, corners: number[], spots: number[]) {
+function offsetWithinTiles(
+  seen: Uint8Array,
+  levels: Float32Array,
+  corners: number[],
+  spots: number[],
+) {
   const offsets: number[] = [];
   for (const corner of corners) {
     let dark = corner + spots[0]! + 1;
@@ -57,6 +62,30 @@ function offsetOf(seen: Uint8Array, levels: Float32Array, corners: number[], spo
     offsets.push(seen[dark]! + LIFT - gain * (levels[dark]! + LIFT));
   }
   return offsets.length < 20 ? 0 : clamp(median(offsets), -MOST.offset, MOST.offset);
+}
+
+/** The same, from how the darkest tiles have changed against the lightest. */
+function offsetBetweenTiles(
+  seen: Uint8Array,
+  levels: Float32Array,
+  corners: number[],
+  spots: number[],
+) {
+  const mean = (of: Uint8Array | Float32Array, corner: number): number =>
+    spots.reduce((sum, spot) => sum + of[corner + spot + 1]!, 0) / SAMPLES;
+  const tiles = corners
+    .filter((_, tile) => tile % 5 === 0)
+    .map((corner) => ({ was: mean(levels, corner), now: mean(seen, corner) }))
+    .filter(({ was, now }) => Math.max(was, now) < CLIPPED)
+    .sort((a, b) => a.was - b.was);
+  const usual = (some: typeof tiles) => ({
+    was: median(some.map(({ was }) => was)),
+    change: median(some.map(({ was, now }) => now - was)),
+  });
+  const few = Math.ceil(tiles.length / 6);
+  const [dark, light] = [usual(tiles.slice(0, few)), usual(tiles.slice(-few))];
+  const slope = (light.change - dark.change) / Math.max(1, light.was - dark.was);
+  return dark.change - slope * (dark.was + LIFT);
 }
 
 /** Writes a tile's three gains, and returns whether it has kept its pattern. */
@@ -138,7 +167,12 @@ function fillIn(gains: Float32Array, known: boolean[], columns: number): void {
 export function measureLight(seen: Picture, levels: Float32Array): Light | null {
   const { corners, spots } = layout(seen);
   const [columns, tiles] = [seen.width / TILE, corners.length];
-  const offset = offsetOf(seen.data, levels, corners, spots);
+  // Wind or blur misleads the first measure, and a cloud the second, so only what both show counts.
+  const offset = median([
+    0,
+    offsetWithinTiles(seen.data, levels, corners, spots),
+    offsetBetweenTiles(seen.data, levels, corners, spots),
+  ]);
   const gains = new Float32Array(tiles * 3);
   const measured = new Float32Array(3);
   const kept = corners.map((corner, tile) => {

@@ -20,8 +20,10 @@ import type { Colour } from './picture.ts';
 const HORSE_BREADTH = { least: 0.68, most: 2.1 };
 /** In pixels of a frame. Anything smaller could as well be a bird. */
 const SMALLEST_HORSE = 8;
+/** As a share of the picture. A wider horse needs no following, and a fence may pass for one. */
+const WIDEST_HORSE = 0.7;
 /** A horse that comes straight at the camera is as narrow as a person, so a share will do. */
-const HORSE_EVIDENCE = { seconds: 0.9, share: 0.3, shareToStay: 0.12 };
+const HORSE_EVIDENCE = { seconds: 0.9, share: 0.3, shareToStay: 0.12, unbroken: 2 };
 /** How long something may be out of sight, in seconds, before it is given up. */
 const PATIENCE = {
   unproven: 0.4,
@@ -33,6 +35,8 @@ const PATIENCE = {
 };
 /** A horse's blob that is suddenly this many times its size has something else in it. */
 const SWOLLEN = 1.6;
+/** One that is suddenly under this share of it is only a part, such as a grey's head over pale sand. */
+const PARTLY_SEEN = 0.6;
 
 /** How unlike two coats are, from 0 for the same to about 1 for a bay and a grey. */
 export function coatDistance(a: Colour, b: Colour): number {
@@ -71,7 +75,7 @@ export class Track {
   /** Tracks that it has been well apart from, which are therefore no part of it. */
   private readonly strangers = new WeakSet<Track>();
   private pixels: number;
-  private seconds = { solid: 0, unsolid: 0, horseShaped: 0 };
+  private seconds = { solid: 0, unsolid: 0, horseShaped: 0, unbroken: 0 };
 
   constructor(id: number, blob: Blob, t: number, picture: Size) {
     this.id = id;
@@ -162,9 +166,14 @@ export class Track {
     if (isSolid(blob)) this.solidAt = t;
     this.weigh(blob, steady && this.solidAt === t, Math.min(elapsed, 0.5));
     if (this.isHorse && this.atTheEdge && blob.sums.pixels < this.pixels) return;
-    // A horse that stands can't change its size: it is being hidden, or joined by someone.
-    const share = settling(elapsed, this.standing ? 20 : this.isHorse ? 0.8 : 0.25);
     const { width, height } = this.size;
+    const inPart =
+      this.isHorse &&
+      blob.box.h < PARTLY_SEEN * height &&
+      blob.sums.pixels < PARTLY_SEEN * this.pixels;
+    if (inPart) this.bounds = grown(blob.box, 0, height - blob.box.h);
+    // A horse that stands can't change its size: it is being hidden, or joined by someone.
+    const share = settling(elapsed, this.standing ? 20 : inPart ? 4 : this.isHorse ? 0.8 : 0.25);
     this.size = { width: mix(width, blob.box.w, share), height: mix(height, blob.box.h, share) };
     this.pixels = mix(this.pixels, blob.sums.pixels, share);
     const [red, green, blue] = colourOf(blob);
@@ -185,7 +194,8 @@ export class Track {
       y: clamp(y, crowd.y, crowd.y + crowd.h - h),
     };
     this.moveTo({ ...box, w, h }, t, true);
-    const doubt = 0.1 + 0.3 * (t - this.aloneAt);
+    const hidden = t - this.aloneAt;
+    const doubt = 0.1 + 0.3 * hidden * Math.max(1, hidden);
     this.bounds = intersection(crowd, grown(this.box, w * doubt, (h * doubt) / 4));
     this.seenAt = t;
   }
@@ -237,7 +247,10 @@ export class Track {
     seconds.solid += elapsed;
     const breadth = breadthOf(blob);
     const shaped = breadth > HORSE_BREADTH.least && breadth < HORSE_BREADTH.most;
-    if (shaped && box.h >= SMALLEST_HORSE && !this.atTheEdge) seconds.horseShaped += elapsed;
+    const sized = box.h >= SMALLEST_HORSE && box.w < WIDEST_HORSE * this.picture.width;
+    const likeAHorse = shaped && sized && !this.atTheEdge;
+    if (likeAHorse) seconds.horseShaped += elapsed;
+    seconds.unbroken = likeAHorse ? seconds.unbroken + elapsed : 0;
 
     // Both sides must have moved the same way, since a blob that only grows has gone nowhere.
     const moved = (near: number, far: number): number =>
@@ -251,6 +264,8 @@ export class Track {
     if (this.travelled) this.firstLength ??= this.length;
     const share = this.isHorse ? HORSE_EVIDENCE.shareToStay : HORSE_EVIDENCE.share;
     const enough = Math.max(HORSE_EVIDENCE.seconds, share * seconds.solid);
-    this.isHorse = this.travelled && seconds.horseShaped > enough;
+    this.isHorse =
+      this.travelled &&
+      (seconds.horseShaped > enough || seconds.unbroken > HORSE_EVIDENCE.unbroken);
   }
 }

@@ -1,5 +1,5 @@
 // Paints small frames of an arena in which everything's place is known.
-import { analysisSize, type Frame } from '../frames.ts';
+import type { Frame } from '../frames.ts';
 import { clamp, mix, type Box, type Point, type Size } from '../geometry.ts';
 import type { Colour } from '../seeing/picture.ts';
 
@@ -17,8 +17,8 @@ export interface Figure {
 
 export interface Arena {
   figures: Figure[];
-  /** The picture's shape. It is 16:9 unless told. */
-  shape?: Size;
+  /** Frames are smaller than `analysisSize` unless told, which makes tests quick. */
+  size?: Size;
   /** The camera's turn, as shares of the picture. */
   camera?(t: number): Point;
   /** How bright a point is, with 1 for the usual light. */
@@ -27,6 +27,8 @@ export interface Arena {
   wind?: number;
   /** The most that noise adds to or takes from a level. */
   noise?: number;
+  /** Whether the picture is blurred, as it is while a call has a poor link. */
+  blurred?(t: number): boolean;
   /** Things that stand in front of the figures, such as a jump. */
   obstacles?: Box[];
 }
@@ -56,12 +58,13 @@ export function circling(seconds: number, far: number, near = far, phase = 0): F
   };
 }
 
+const SMALL: Size = { width: 320, height: 180 };
 const WIDTHS = { horse: 1.15, person: 0.34 };
 
 export function boxOf(arena: Arena, figure: Figure, t: number): Box | null {
   const place = figure.at(t);
   if (!place) return null;
-  const { width, height } = arena.shape ?? { width: 16, height: 9 };
+  const { width, height } = arena.size ?? SMALL;
   const w = (place.h * WIDTHS[figure.kind] * height) / width;
   const turn = arena.camera?.(t) ?? { x: 0, y: 0 };
   return { x: place.x - w / 2 - turn.x, y: place.y - place.h - turn.y, w, h: place.h };
@@ -186,17 +189,40 @@ function paintGround({ width, height, data }: Frame, arena: Arena, t: number, bo
   }
 }
 
+function blur({ width, data }: Frame): void {
+  for (const step of [4, width * 4]) {
+    const sharp = data.slice();
+    for (let at = step; at < data.length - step; at += 1) {
+      data[at] = (sharp[at - step]! + sharp[at]! + sharp[at + step]!) / 3;
+    }
+  }
+}
+
+const stillArenas = new WeakMap<Size, Uint8ClampedArray>();
+
+function emptyArena(arena: Arena, t: number): Uint8ClampedArray {
+  const size = arena.size ?? SMALL;
+  const still = !arena.camera && !arena.wind;
+  const painted = still && stillArenas.get(size);
+  if (painted) return painted.slice();
+  const data = new Uint8ClampedArray(size.width * size.height * 4).fill(255);
+  paintGround({ ...size, data }, arena, t, { x: 0, y: 0, w: 1, h: 1 });
+  if (still) stillArenas.set(size, data.slice());
+  return data;
+}
+
 /** The frame that the engine would be given at `t` seconds. */
 export function paint(arena: Arena, t: number): Frame {
-  const { width, height } = analysisSize(arena.shape ?? { width: 16, height: 9 });
-  const data = new Uint8ClampedArray(width * height * 4).fill(255);
+  const { width, height } = arena.size ?? SMALL;
+  const data = emptyArena(arena, t);
   const frame = { width, height, data };
-  paintGround(frame, arena, t, { x: 0, y: 0, w: 1, h: 1 });
   const nearness = (figure: Figure): number => figure.at(t)?.y ?? 0;
   for (const figure of [...arena.figures].sort((a, b) => nearness(a) - nearness(b))) {
     paintFigure(frame, arena, figure, t);
   }
   for (const box of arena.obstacles ?? []) paintGround(frame, arena, t, box);
+
+  if (arena.blurred?.(t)) blur(frame);
 
   const { light, noise = 0 } = arena;
   const seed = Math.round(t * 1000);

@@ -1,7 +1,11 @@
 import { median, shows, type Box, type View } from '../geometry.ts';
 
 export interface Score {
-  /** The share of the frames with the horse in the picture in which the view cuts part of it off. */
+  /** How many frames have the horse in the picture. */
+  frames: number;
+  /** Its median height in them, as a share of the whole picture's. */
+  height: number;
+  /** The share of them in which the view cuts part of it off. */
   miss: number;
   /** The horse's median height on screen, as a multiple of its height in the whole picture. */
   size: number;
@@ -24,10 +28,11 @@ export function score(
     const horse = horseAt(t);
     return horse && horse.x < 1 && horse.x + horse.w > 0 ? [{ horse, view: viewAt(t) }] : [];
   });
+  const height = median(frames.map(({ horse }) => horse.h));
   return {
+    frames: frames.length,
+    height,
     miss: frames.filter(({ horse, view }) => !shows(view, horse)).length / frames.length,
-    size:
-      median(frames.map(({ horse, view }) => horse.h / view.h)) /
-      median(frames.map(({ horse }) => horse.h)),
+    size: median(frames.map(({ horse, view }) => horse.h / view.h)) / height,
   };
 }
