@@ -18,7 +18,7 @@ function playwrightCount(report: string): Count {
   return { passed: stats.expected + stats.flaky, failed: stats.unexpected };
 }
 
-const PROGRAMS = ['apps/server', 'apps/console', 'apps/mobile'];
+const PROGRAMS = ['apps/server', 'apps/console', 'apps/mobile', 'apps/mobile/worker'];
 const PROJECTS = ['packages/domain', 'packages/client', 'packages/follow', ...PROGRAMS, '.'];
 
 /** The Vitest files whose paths hold one of `filters`, or all of them. */

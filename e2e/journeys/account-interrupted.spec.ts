@@ -13,7 +13,7 @@ test('signing up and changing the password both survive a lost answer', async ({
   const email = `${randomUUID()}@example.com`;
   const page = await open(null, '/app/sign-up');
   await fill(page, { 'Your name': 'Test \u202erider', Email: email, Password: 'first password' });
-  await page.getByRole('checkbox').click();
+  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).click();
   await button(page, 'Create account').click();
   await expect(page.getByRole('alert')).toHaveText(/a character that can't be seen/);
   await fill(page, { 'Your name': 'Test rider' });

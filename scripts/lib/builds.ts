@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { ifSourcesChanged } from './outputs.ts';
 import { ROOT } from './root.ts';
+import { addServiceWorker } from './serviceWorker.ts';
 import { assertStoreOnly } from './store-only.ts';
 
 interface Build {
@@ -13,6 +14,8 @@ interface Build {
   folder: string;
   output: string;
   command: (output: string) => [string, ...string[]];
+  /** Adds to what the command has made. */
+  finish?: (output: string) => Promise<void>;
   /** The server serves its files. */
   served?: true;
   check?: (output: string) => Promise<void>;
@@ -25,6 +28,7 @@ const BUILDS = {
     output: 'dist/web',
     served: true,
     command: (output) => ['expo', 'export', '--platform', 'web', '--output-dir', output],
+    finish: addServiceWorker,
   },
   console: {
     title: "the operator's console",
@@ -70,6 +74,7 @@ async function runBuild(build: Build, output: string): Promise<void> {
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => log.push(data));
   const [code] = await once(child, 'close');
   if (code !== 0) throw new Error(`Building ${build.title} failed.\n${Buffer.concat(log)}`);
+  await build.finish?.(output);
   await build.check?.(output);
   if (build.served) await compressFiles(output);
 }
@@ -78,7 +83,12 @@ export function buildIfChanged(name: BuildName): Promise<void> {
   const build: Build = BUILDS[name];
   const { folder, output } = build;
   const sources = {
-    patterns: [`${folder}/**`, `${folder}/.env*`, 'packages/*/**', 'scripts/lib/builds.ts'],
+    patterns: [
+      `${folder}/**`,
+      `${folder}/.env*`,
+      'packages/*/**',
+      'scripts/lib/{builds,serviceWorker}.ts',
+    ],
     settings: Object.entries(process.env)
       .filter(([key]) => /^(EXPO_PUBLIC_|VITE_|NODE_ENV$)/.test(key))
       .sort(),

@@ -1,4 +1,4 @@
-// Draws the app's icons and splash mark into this folder: node apps/mobile/assets/draw.mjs
+// Draws the app's icons and splash mark, here and in public/icons: node apps/mobile/assets/draw.mjs
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { HORSE_PATH } from '../../../packages/domain/src/core/horsePath.ts';
@@ -22,6 +22,10 @@ const PICTURES = [
   // Android crops its icons to a circle two thirds as wide.
   ['adaptive-icon', 1024, mark(44, colors.ink)],
   ['notification-icon', 96, mark(92, colors.ink)],
+  ['../public/icons/192', 192, icon],
+  ['../public/icons/512', 512, icon],
+  // A launcher may crop this one to a circle four fifths as wide.
+  ['../public/icons/maskable', 512, ground + mark(54, colors.ink)],
   ['splash', 512, mark(66, colors.accent)],
 ];
 

@@ -483,7 +483,8 @@ CREATE INDEX "reset_codes_user_id_index" ON "reset_codes" USING btree ("user_id"
 
 -- Adults and young riders
 ALTER TABLE "users" ADD COLUMN "adult_confirmed_at" timestamp (3) with time zone;--> statement-breakpoint
-ALTER TABLE "users" ADD COLUMN "young_rider" text;
+ALTER TABLE "users" ADD COLUMN "young_rider" text;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "shared_computer" boolean DEFAULT false NOT NULL;
 --> statement-breakpoint
 
 

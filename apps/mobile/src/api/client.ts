@@ -2,17 +2,17 @@ import { createApiClient, createSessionStore, type ApiClient } from '@railside/c
 import { create } from 'axios';
 import { newId } from '../device/system/ids';
 import { serverAddress } from '../device/system/serverAddress';
-import { vault } from '../device/storage/vault';
+import { sessionVault } from '../device/storage/sessionVault';
 
 export const http = create();
 
 export const sessions = createSessionStore({
-  ...vault,
+  ...sessionVault,
   // A background task has no screen to do this for it, and tokens are no use without their server.
   // An iPhone's keychain outlives a reinstall, but a typed address does not.
   async read() {
     await serverAddress.restore();
-    return serverAddress.get() === '' ? null : vault.read();
+    return serverAddress.get() === '' ? null : sessionVault.read();
   },
 });
 

@@ -3,6 +3,7 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 import { AccountProviders, CoachProviders, RiderProviders } from './AccountProviders';
 import { MessagesProvider } from '../services/threads/MessagesProvider';
 import { RememberedQueries } from '../services/account/RememberedQueries';
+import { useDownloadsSignedIn } from '../services/offline/downloads';
 import { useUser } from '../context/session';
 import { areas } from './areas';
 import { DeskNavigator } from './DeskNavigator';
@@ -23,6 +24,7 @@ export function SignedIn(): ReactElement {
   const [opening] = useState(screensAtDestination);
   useEffect(forgetDestination, []);
   useNotificationTaps(ready);
+  useDownloadsSignedIn();
   const RoleProviders = role === 'rider' ? RiderProviders : CoachProviders;
   return (
     <RememberedQueries>

@@ -9,10 +9,12 @@ import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
 import { TermsScreen } from '../screens/account/TermsScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { useDownloadsSignedOut } from '../services/offline/downloads';
 import { Navigation, Stack } from './Navigation';
 import { DeleteAccountScreen } from './accountDeletion';
 
 export function SignedOut(): ReactElement {
+  useDownloadsSignedOut();
   return (
     <Navigation first="Welcome">
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

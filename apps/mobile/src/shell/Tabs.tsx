@@ -20,6 +20,7 @@ import { ProviderGate } from '../screens/providers/ProviderGate';
 import { areas } from './areas';
 import { AnnounceTabs } from './DeskNavigator';
 import { TabBar } from './TabBar';
+import { UpdateBar } from './UpdateBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -39,7 +40,12 @@ function TabNavigator({ children }: { children: ReactNode }): ReactElement {
       state={beside < 0 ? state : { ...state, index: beside }}
       navigation={navigation}
       descriptors={descriptors}
-      tabBar={(props) => !rail && <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <UpdateBar />
+          {!rail && <TabBar {...props} />}
+        </>
+      )}
     />,
   );
 }

@@ -10,7 +10,7 @@ import { sessions } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
 import { accountStorage } from '../../src/context/session';
 import { serverAddress } from '../../src/device/system/serverAddress';
-import { vault } from '../../src/device/storage/vault';
+import { sessionVault } from '../../src/device/storage/sessionVault';
 import { navigationRef } from '../../src/shell/Navigation';
 import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
@@ -55,7 +55,7 @@ test('a first launch asks for a server, then signs in and picks a role', async (
   await screen.findByRole('tab', { name: 'Home' });
 
   keychain.locked = true;
-  expect(JSON.parse(String(await vault.read()))).toEqual(rider);
+  expect(JSON.parse(String(await sessionVault.read()))).toEqual(rider);
   keychain.locked = false;
 });
 

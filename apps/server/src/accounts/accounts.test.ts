@@ -1,6 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import { accountsApi } from '@railside/domain/accounts';
-import { DAY, MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
+import { DAY, HOUR, MINUTE, SOCKET_UNAUTHORIZED } from '@railside/domain/core';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { clientFor } from '../testing/client.ts';
@@ -125,6 +125,17 @@ describe('sessions', () => {
     expect(repeated.refreshToken).toBe(second.refreshToken);
     await refresh(second.refreshToken);
     await expect(refresh(first.refreshToken)).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('ends a shared computer’s session after 3 hours unused, and no other', async () => {
+    const home = await signUp();
+    let shared = await signIn(home.user.email, password);
+    await as(shared).call(accountsApi.shortenSession);
+    await server.advance(3 * HOUR - 1);
+    shared = await refresh(shared.refreshToken);
+    await server.advance(3 * HOUR);
+    await expect(refresh(shared.refreshToken)).rejects.toMatchObject({ status: 401 });
+    expect((await refresh(home.refreshToken)).user.id).toBe(home.user.id);
   });
 
   it('tells of a deletion only to a device that was signed in to the account', async () => {

@@ -12,7 +12,13 @@ import { erasureDue, signedUp } from './events.ts';
 import { rememberAddress } from './guessing.ts';
 import { foldOldNames } from './names.ts';
 import { changePassword, checkSignIn, resetPassword } from './passwords.ts';
-import { endIdleSessions, endSession, openSession, refreshSession } from './sessions.ts';
+import {
+  endIdleSessions,
+  endSession,
+  openSession,
+  refreshSession,
+  shortenSession,
+} from './sessions.ts';
 import { countSignUp } from './sign-ups.ts';
 import { publishedTerms } from './terms.ts';
 import {
@@ -57,6 +63,7 @@ export const accounts: Subject = {
       reply.header('clear-site-data', '"cache"');
       return endSession(ctx, body.refreshToken);
     }),
+    serve(accountsApi.shortenSession, (ctx, { user }) => shortenSession(ctx, user.sessionId)),
     serve(accountsApi.me, async (ctx, { user }) => publicUser(await userById(ctx, user.id))),
     serve(accountsApi.changeProfile, async (ctx, { user, body }) =>
       publicUser(await changeProfile(ctx, user.id, body)),

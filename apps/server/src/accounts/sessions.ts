@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@railside/domain/accounts';
-import { DAY, Refusal, later } from '@railside/domain/core';
-import { and, eq, gt, isNotNull, lt, ne, or, type SQL } from 'drizzle-orm';
+import { DAY, HOUR, Refusal, later } from '@railside/domain/core';
+import { and, eq, gt, isNotNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { keyedHash } from '../platform/signing.ts';
@@ -10,6 +10,8 @@ import { sessions, users } from './tables.ts';
 import { publicUser, userById, type UserRow } from './users.ts';
 
 const IDLE_SESSION_LIFE = 180 * DAY;
+/** Outlasts an access token and a lesson that begins in its last minute. */
+const IDLE_LIFE_IF_SHARED = 3 * HOUR;
 
 const hashOf = (token: string): string => hash('sha256', token);
 
@@ -66,13 +68,23 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
     .set({
       previousTokenHash: hashOf(refreshToken),
       tokenHash: hashOf(successor),
-      expiresAt: later(now, IDLE_SESSION_LIFE),
+      expiresAt: sql`case when ${sessions.sharedComputer}
+        then ${later(now, IDLE_LIFE_IF_SHARED)}::timestamptz
+        else ${later(now, IDLE_SESSION_LIFE)} end`,
     })
     .where(and(holds(refreshToken), gt(sessions.expiresAt, now)))
     .returning();
   if (!session) throw await refusalOf(ctx, refreshToken);
   const user = publicUser(await userById(ctx, session.userId));
   return { accessToken: accessTokenFor(ctx, session.id), refreshToken: successor, user };
+}
+
+/** A shared computer's tab is often closed with no sign-out, and may leave its token on the disk. */
+export async function shortenSession(ctx: Context, sessionId: string): Promise<void> {
+  await ctx.db
+    .update(sessions)
+    .set({ sharedComputer: true, expiresAt: later(ctx.clock.now(), IDLE_LIFE_IF_SHARED) })
+    .where(eq(sessions.id, sessionId));
 }
 
 async function endSessions(ctx: Context, which: SQL | undefined): Promise<void> {

@@ -2,7 +2,16 @@ import type { Role } from '@railside/domain/accounts';
 import type { Language, Translations } from '@railside/domain/core';
 import type { Acceptance } from '@railside/domain/terms';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, primaryId, type IdColumn } from '../platform/db/columns.ts';
 
 /** A deleted account keeps its row, without personal details, for the ledger to refer to. */
@@ -62,6 +71,7 @@ export const sessions = pgTable(
     userId: userId(),
     tokenHash: text().notNull().unique(),
     previousTokenHash: text().unique(),
+    sharedComputer: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
   (t) => [index().on(t.userId), index().on(t.expiresAt)],

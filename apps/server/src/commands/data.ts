@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Config } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
 import { installationValue } from '../platform/db/installation.ts';
+import { keepRelease } from '../platform/http/web-releases.ts';
 import { StartupError } from '../platform/startup-error.ts';
 
 /** A mistyped folder must not become a new, empty installation that then passes every check. */
@@ -30,5 +31,15 @@ export async function assertOwnData(ctx: Context): Promise<void> {
     `${placeOfData(ctx.config)} holds ${demo ? 'the demo' : 'real data'}, so ` +
       `\`railside ${demo ? 'serve' : 'demo'}\` will not use it. Name another place in ` +
       `${ctx.config.DATABASE_URL ? 'DATABASE_URL' : 'RAILSIDE_DATA'}.`,
+  );
+}
+
+/** A server whose disk has no room for the copy still serves. */
+export async function keepWebRelease({ config, clock, log }: Context): Promise<void> {
+  await keepRelease(config.RAILSIDE_DATA, clock.now()).catch((err: unknown) =>
+    log.warn(
+      { err },
+      'The web app was not copied, so open tabs must reload after the next upgrade',
+    ),
   );
 }

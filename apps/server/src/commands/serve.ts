@@ -5,7 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { serveMetrics } from '../platform/http/metrics.ts';
 import { allJobs, startSweeping } from '../platform/jobs/sweep.ts';
 import { openContext, startServer } from '../server.ts';
-import { assertInstalled, assertOwnData } from './data.ts';
+import { assertInstalled, assertOwnData, keepWebRelease } from './data.ts';
 import { stopRequested } from './lifetime.ts';
 
 async function prepare(ctx: Context): Promise<void> {
@@ -18,6 +18,7 @@ export async function serve(): Promise<void> {
   const config = readConfig(process.env, { demo: false });
   await using server = await startServer(config, { prepare });
   const { ctx, url, metricsUrl } = server;
+  await keepWebRelease(ctx);
   for (const { text } of await whatIsMissing(ctx)) ctx.log.warn(text);
   if (!config.RAILSIDE_VIDEO_WORK) ctx.log.warn('Videos wait for a `railside worker` process.');
   ctx.log.info({ url, metricsUrl, data: config.RAILSIDE_DATA }, `Railside is serving at ${url}`);

@@ -100,6 +100,7 @@ export const ACCESS_TABLE: Entry[] = [
     body: { email: w.owner.email, code: 'GUESS', newPassword: password },
   })),
   entry(accounts.demoSignIn, every(404), () => ({ body: { role: 'rider' as const } })),
+  entry(accounts.shortenSession, users()),
   entry(accounts.me, users()),
   entry(accounts.changeProfile, users(), () => ({ body: { language: 'en' as const } })),
   entry(termsApi.get, every(200)),

@@ -7,14 +7,29 @@ import { walletApi } from '@railside/domain/wallet';
 import axios from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from './apiClient.ts';
-import { createSessionStore } from './sessionStore.ts';
+import { createSessionStore, type Vault } from './sessionStore.ts';
 
 type Reply = [status: number, body: unknown] | 'drop';
 
 const UNAUTHORIZED: Reply = [401, { error: { code: 'unauthorized', message: 'Sign in.' } }];
 
-function session(accessToken: string, id = 'rider'): Session {
-  return { accessToken, refreshToken: `${accessToken}-refresh`, user: { id } as Session['user'] };
+const RIDER = crypto.randomUUID();
+
+function session(accessToken: string, id: string = RIDER): Session {
+  const details = { displayName: '', email: '', timezone: 'UTC', createdAt: new Date(0).toJSON() };
+  const user = { id, authId: id, role: 'rider', language: 'en', ...details } as const;
+  return { accessToken, refreshToken: `${accessToken}-refresh`, user };
+}
+
+/** A browser's storage, as a sleeping tab has it: no word of another tab's writes arrives. */
+function sharedVault(): Vault {
+  let stored: string | null = null;
+  return {
+    read: async () => stored,
+    write: async (value) => void (stored = value),
+    clear: async () => void (stored = null),
+    watch: () => undefined,
+  };
 }
 
 /** A client, signed in with the token "old", over a loopback server that answers as told. */
@@ -29,8 +44,8 @@ async function setUp(answer: (request: IncomingMessage) => Reply | Promise<Reply
   await once(server, 'listening');
   onTestFinished(() => void server.close());
 
-  const nothing = async (): Promise<void> => undefined;
-  const sessions = createSessionStore({ read: async () => null, write: nothing, clear: nothing });
+  const vault = sharedVault();
+  const sessions = createSessionStore(vault);
   await sessions.set(session('old'));
   const { request } = createApiClient({
     http: axios.create({ proxy: false }),
@@ -38,7 +53,12 @@ async function setUp(answer: (request: IncomingMessage) => Reply | Promise<Reply
     serverUrl: () => `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     newKey: () => crypto.randomUUID(),
   });
-  return { request, sessions, to: (path: string) => requests.filter(({ url }) => url === path) };
+  return {
+    request,
+    sessions,
+    vault,
+    to: (path: string) => requests.filter(({ url }) => url === path),
+  };
 }
 
 function acceptingOnlyNew(refresh: () => Reply | Promise<Reply>) {
@@ -98,6 +118,40 @@ test('a request is never repeated as the next person to sign in', async () => {
   });
   await expect(request(walletApi.wallet)).rejects.toMatchObject({ status: 401 });
   expect(to('/wallet')).toHaveLength(1);
+});
+
+test('a tab uses the tokens that another has renewed, and never writes its old ones back', async () => {
+  const { request, sessions, vault, to } = await setUp(acceptingOnlyNew(() => UNAUTHORIZED));
+  await vault.write(JSON.stringify(session('newer')));
+  await sessions.setUser(session('old').user);
+  expect(await vault.read()).toContain('newer-refresh');
+
+  await vault.write(JSON.stringify(session('new')));
+  expect(await request(walletApi.wallet)).toBe('ok');
+  expect(to('/auth/refresh')).toEqual([]);
+});
+
+test.each<[Reply]>([[[200, session('overtaken')]], [UNAUTHORIZED], ['drop']])(
+  'a refresh that another tab overtakes spoils nothing (%#)',
+  async (lateReply) => {
+    const { request, vault } = await setUp(
+      acceptingOnlyNew(async (): Promise<Reply> => {
+        await vault.write(JSON.stringify(session('new')));
+        return lateReply;
+      }),
+    );
+    expect(await request(walletApi.wallet)).toBe('ok');
+    expect(await vault.read()).toContain('new-refresh');
+  },
+);
+
+test('a tab that slept through a change of person follows it, and repeats nothing as them', async () => {
+  const { request, sessions, vault, to } = await setUp(acceptingOnlyNew(() => UNAUTHORIZED));
+  const next = session('new', crypto.randomUUID());
+  await vault.write(JSON.stringify(next));
+  await expect(request(walletApi.wallet)).rejects.toMatchObject({ status: 401 });
+  expect(to('/wallet')).toHaveLength(1);
+  expect(sessions.current()).toEqual(next);
 });
 
 test('wrong credentials are reported, not refreshed', async () => {

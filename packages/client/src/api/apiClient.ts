@@ -108,25 +108,29 @@ export function createApiClient({ http, sessions, serverUrl, newKey }: Dependenc
     }
   }
 
+  /** Its outcome counts only if nothing else, such as another tab, has changed the session meanwhile. */
   async function refresh({ refreshToken, user }: Session): Promise<Session> {
-    const stillSignedIn = (): boolean => sessions.current()?.refreshToken === refreshToken;
+    const unchanged = (): boolean => sessions.current()?.refreshToken === refreshToken;
     try {
-      const renewed = await send(accountsApi.refresh, { body: { refreshToken } }, {});
-      if (!stillSignedIn()) throw signedOut();
-      await sessions.set(renewed);
-      return renewed;
+      const asking = send(accountsApi.refresh, { body: { refreshToken } }, {});
+      const renewed = await asking.finally(sessions.catchUp);
+      if (unchanged()) await sessions.set(renewed);
     } catch (error) {
-      if (isUnauthorized(error) && stillSignedIn()) {
-        await sessions.set(null);
+      if (unchanged()) {
+        if (isUnauthorized(error)) await sessions.set(null);
         if (hasCode(error, 'account_deleted')) deletions.emit(user.id);
+        throw error;
       }
-      throw error;
     } finally {
       refreshes.delete(refreshToken);
     }
+    const session = sessions.current();
+    if (session?.user.id !== user.id) throw signedOut();
+    return session;
   }
 
   async function renew(refusedToken: string): Promise<Session> {
+    await sessions.catchUp();
     const session = sessions.current();
     if (!session) throw signedOut();
     if (session.accessToken !== refusedToken) return session;

@@ -54,6 +54,12 @@ export const accountsApi = {
     body: passwordResetSchema,
     response: sessionSchema,
   }),
+  shortenSession: route({
+    method: 'POST',
+    path: '/me/shared-computer',
+    summary: 'Have this session end after 3 hours unused',
+    access: 'user',
+  }),
   me: route({
     method: 'GET',
     path: '/me',

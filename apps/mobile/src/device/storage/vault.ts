@@ -11,5 +11,3 @@ export function vaultFor(key: string): Vault {
     clear: () => SecureStore.deleteItemAsync(key, options),
   };
 }
-
-export const vault = vaultFor('session');

@@ -1,6 +1,6 @@
 import type { Vault } from '@railside/client/api';
 
-/** Session storage is per tab, so two tabs can be two people. */
+/** Each tab has its own, which lasts until the tab is closed. */
 export function vaultFor(name: string): Vault {
   const key = `railside.${name}`;
   return {
@@ -9,5 +9,3 @@ export function vaultFor(name: string): Vault {
     clear: async () => sessionStorage.removeItem(key),
   };
 }
-
-export const vault = vaultFor('session');

@@ -27,6 +27,11 @@ export const account = {
     demoTrainer: 'Demo trainer',
   },
   signIn: { title: 'Welcome back', submit: 'Sign in', forgot: 'Forgot your password?' },
+  shared: {
+    label: 'This is a shared computer',
+    off: 'Otherwise you stay signed in on this browser.',
+    on: 'Closing this tab signs you out. Only work that is not yet sent stays on the computer.',
+  },
   signUp: {
     title: 'Create your account',
     submit: 'Create account',

@@ -29,6 +29,11 @@ export const account: typeof english = {
     demoTrainer: 'Entrenador demo',
   },
   signIn: { title: 'Hola de nuevo', submit: 'Iniciar sesión', forgot: '¿Olvidaste tu contraseña?' },
+  shared: {
+    label: 'Este equipo es compartido',
+    off: 'Si no, tu sesión sigue abierta en este navegador.',
+    on: 'Al cerrar esta pestaña se cierra tu sesión. En el equipo solo queda lo que aún no se haya enviado.',
+  },
   signUp: {
     title: 'Crea tu cuenta',
     submit: 'Crear cuenta',

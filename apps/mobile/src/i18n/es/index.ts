@@ -26,6 +26,7 @@ import { studio } from './studio';
 import { threads } from './threads';
 import { timer } from './timer';
 import { wallet } from './wallet';
+import { webApp } from './webApp';
 
 export const es = {
   account,
@@ -56,4 +57,5 @@ export const es = {
   studio,
   threads,
   wallet,
+  webApp,
 };

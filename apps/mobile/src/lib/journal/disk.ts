@@ -12,6 +12,9 @@ const PROGRESS = `${JOURNAL}progress`;
 const RECORD = `${JOURNAL}record/`;
 const CHANGE = `${JOURNAL}change/`;
 
+/** The keys of what the server has too. The rest of a journal is unsent work. */
+export const PULLED_KEYS = [RECORD, PROGRESS];
+
 export class NewerFormatError extends Error {}
 
 /** Format 1 had no epochs, and its cursor cannot show a restore, so everything is pulled again. */

@@ -5,7 +5,7 @@ import type { KeyValueStore } from '../keyValueStore';
 import type { Composed } from './outbox';
 
 /** Each thread has its own key, so that a new message rewrites one small value. */
-const SEEN = 'threads/seen/';
+export const SEEN = 'threads/seen/';
 
 /** Keeps a thread's newest page, to read with no signal. Null forgets it. */
 export function keepSeen(

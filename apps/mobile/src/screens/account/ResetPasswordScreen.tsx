@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountPage, Contact } from './parts';
 import { ResetForm } from './ResetForm';
+import { SharedComputerField } from './SharedComputerField';
 
 export function ResetPasswordScreen({
   navigation,
@@ -17,7 +18,9 @@ export function ResetPasswordScreen({
   return (
     <AccountPage title={t('account.reset.title')} explanation={explanation}>
       {!token && <Contact />}
-      <ResetForm email={email} code={token} />
+      <ResetForm email={email} code={token}>
+        <SharedComputerField />
+      </ResetForm>
       {mail && (
         <Button
           small

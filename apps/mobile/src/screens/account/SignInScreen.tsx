@@ -5,6 +5,7 @@ import { Button, ErrorNotice, TextField, useZodForm } from '../../components';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountPage, EmailField, INPUTS } from './parts';
+import { SharedComputerField } from './SharedComputerField';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         {...INPUTS.password}
         onSubmitEditing={submit}
       />
+      <SharedComputerField />
       <ErrorNotice error={signIn.error} onRetry={submit} />
       <Button label={t('account.signIn.submit')} busy={signIn.isPending} onPress={submit} />
       <Button

@@ -8,6 +8,7 @@ import { currentLanguage, useTranslation } from '../../i18n';
 import { deviceTimeZone } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountPage, EmailField, INPUTS } from './parts';
+import { SharedComputerField } from './SharedComputerField';
 
 const formSchema = signUpSchema.extend({
   acceptsTerms: z.boolean().refine(Boolean, 'account.signUp.mustAccept'),
@@ -61,6 +62,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           onChange={tick}
         />
       </Field>
+      <SharedComputerField />
       <ErrorNotice error={signUp.error} onRetry={submit} />
       <Button label={t('account.signUp.submit')} busy={signUp.isPending} onPress={submit} />
       <Button

@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { useNoDownloads } from '../../services/offline/downloads';
 import { checkFor } from './check/checks';
 import { LessonVisit } from './LessonVisit';
 import { WithDevices } from './WithDevices';
 
 export function ArenaCheckScreen({ route, navigation }: ScreenProps<'ArenaCheck'>): ReactElement {
+  useNoDownloads();
   const { t } = useTranslation();
   const seat: Seat = useUser().role === 'provider' ? 'coach' : 'camera';
   const lessonId = route.params?.lessonId;

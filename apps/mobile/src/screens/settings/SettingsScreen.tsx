@@ -22,8 +22,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Contact, INPUTS } from '../account/parts';
 import { EmailSettingsRow } from '../mail/rows';
 import { ReplaySettings } from '../recording';
+import { InstallRow } from './InstallRow';
 import { LanguageSettings } from './LanguageSettings';
 import { NotificationPermission } from './NotificationPermission';
+import { SecondPersonButton } from './SecondPersonButton';
 import { SignOutDialog } from './SignOutDialog';
 
 const nameSchema = z.object({ displayName: displayNameSchema });
@@ -66,6 +68,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
           <LanguageSettings />
           <NotificationPermission />
+          <InstallRow />
           <ListRow
             icon="calendar-outline"
             title={t('students.feed.title')}
@@ -118,6 +121,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             label={t('account.signOut')}
             onPress={() => setOpen('signOut')}
           />
+          <SecondPersonButton />
           <Contact />
         </Column>
       </Columns>

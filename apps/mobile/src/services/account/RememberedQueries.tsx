@@ -10,9 +10,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { sessions } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
 import { accountStorage, useUser } from '../../context/session';
-
-/** The key in an account's storage. It never changes, so no release leaves its answers behind. */
-export const REMEMBERED_QUERIES = 'queries/1';
+import { REMEMBERED_QUERIES } from '../../lib/account/copies';
 
 /** Raise this when a remembered answer changes shape. Answers of another shape are discarded. */
 const SHAPE = '2';

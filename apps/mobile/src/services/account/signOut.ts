@@ -5,17 +5,19 @@ import { eraseCaches } from '../../device/storage/caches';
 import { newId } from '../../device/system/ids';
 import { network } from '../../device/system/network';
 import { serverAddress } from '../../device/system/serverAddress';
+import { signInScope } from '../../device/storage/sessionVault';
 import { storage } from '../../device/storage/storage';
 import { otherTabs } from '../../device/system/tabs';
 import { vaultFor } from '../../device/storage/vault';
 import { eraseSynced } from '../../lib/journal/disk';
 import { storeOfAccount } from '../../lib/keyValueStore';
 import { forgetSeen } from '../../lib/threads/kept';
+import { REMEMBERED_QUERIES } from '../../lib/account/copies';
 import { createSignOuts } from '../../lib/account/signOuts';
 import { http, sessions } from '../../api/client';
 import { eraseSeenFiles } from '../../api/media';
+import { copiesInMemory } from '../../context/session';
 import { journalPeers } from '../journal/journalPeers';
-import { REMEMBERED_QUERIES } from './RememberedQueries';
 
 /** Holds a key for each account whose copy is being erased, in case the app is closed meanwhile. */
 const ERASING = 'erasing/';
@@ -29,6 +31,7 @@ const signOuts = createSignOuts(vaultFor('signOuts'), ({ origin, refreshToken })
 /** Erases this device's copy of what the server has. All else in its storage is unsent work. */
 async function eraseCopy(userId: string): Promise<void> {
   const store = storeOfAccount(storage, userId);
+  copiesInMemory.delete(userId);
   await storage.set(ERASING + userId, userId);
   await store.remove(REMEMBERED_QUERIES);
   await forgetSeen(store);
@@ -53,6 +56,17 @@ export async function signOut(): Promise<void> {
   await signOutOfThisTab();
 }
 
+/** The session may have gone from this tab already, but what it stored since must still be erased. */
+function followSignOut(userId: string): Promise<void> {
+  return sessions.current()?.user.id === userId ? signOutOfThisTab() : eraseCopy(userId);
+}
+
+/** Returns this tab to Welcome, and leaves the browser's other tabs signed in. */
+export function leaveInThisTab(): Promise<void> {
+  signInScope.standApart();
+  return sessions.set(null);
+}
+
 async function finishErasing(): Promise<void> {
   for (const [, userId] of await storage.entries(ERASING)) await eraseCopy(userId);
 }
@@ -66,7 +80,7 @@ export function useSignOuts(): void {
     const stops = [
       network.subscribe(deliver),
       tabs.listen(([userId]) => {
-        if (sessions.current()?.user.id === userId) signOutOfThisTab().catch(console.warn);
+        if (userId) followSignOut(userId).catch(console.warn);
       }),
     ];
     return () => stops.forEach((stop) => stop());

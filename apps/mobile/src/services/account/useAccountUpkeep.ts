@@ -4,6 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { request, sessions } from '../../api/client';
 import { useRouteQuery } from '../../api/hooks';
+import { useUser } from '../../context/session';
+import { signInScope } from '../../device/storage/sessionVault';
 import { notifications } from '../../device/system/notifications';
 import { useNotificationLocale } from './useNotificationLocale';
 
@@ -15,6 +17,7 @@ async function registerDevice(): Promise<boolean> {
 
 /** Keeps the device and the server in step about the account. */
 export function useAccountUpkeep(): void {
+  const { id } = useUser();
   const { data: user } = useRouteQuery('me', accountsApi.me);
   useEffect(() => {
     if (user) void sessions.setUser(user);
@@ -29,11 +32,17 @@ export function useAccountUpkeep(): void {
     staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
 
+  useQuery({
+    queryKey: ['me', 'shared computer'],
+    queryFn: () => request(accountsApi.shortenSession).then(() => true),
+    enabled: signInScope.isVisit(),
+  });
+
   // The next person to sign in must not get this account's reminders.
   useEffect(
     () => () => {
-      if (sessions.current() === null) void notifications.clear();
+      if (sessions.current()?.user.id !== id) void notifications.clear();
     },
-    [],
+    [id],
   );
 }

@@ -109,6 +109,6 @@ export async function buildHttp(ctx: Context): Promise<FastifyInstance> {
     done();
   });
   await mountSockets(app, ctx);
-  await mountWebApps(app);
+  await mountWebApps(app, ctx.config);
   return app;
 }
