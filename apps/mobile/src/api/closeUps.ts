@@ -19,7 +19,8 @@ export function useCloseUpQuery(
 ): UseQueryResult<CloseUp> {
   return useQuery({
     queryKey: ['close-up', rideId, known],
-    queryFn: ({ signal }) => request(followApi.closeUp, { params: { id: rideId } }, { signal }),
+    queryFn: ({ signal }) =>
+      request(followApi.closeUp, { params: { id: rideId }, query: { views: 'false' } }, { signal }),
     enabled: wanted,
     gcTime: 0,
     refetchInterval: ({ state }) => (state.data?.state === 'pending' ? PENDING_POLL : false),

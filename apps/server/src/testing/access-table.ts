@@ -198,7 +198,7 @@ export const ACCESS_TABLE: Entry[] = [
   entry(archiveApi.link, users()),
   entry(archiveApi.download, every(403), () => ({ query: { videos: 'all', token: 'guess' } })),
   entry(mediaApi.storage, users()),
-  entry(followApi.closeUp, users(404), (w) => ({ params: { id: w.rideId } }), 'owner'),
+  entry(followApi.closeUp, users(404), (w) => ({ params: { id: w.rideId }, query: {} }), 'owner'),
   entry(
     followApi.choose,
     riders(404),

@@ -31,6 +31,8 @@ export const followApi = {
     summary: 'Whether a ride has a close-up, and where it looks. Asking starts the work',
     access: 'user',
     params: idParams,
+    /** An hour's views come to a megabyte, and a player needs none of them. */
+    query: z.object({ views: z.stringbool().default(true) }),
     response: closeUpSchema,
   }),
   choose: route({

@@ -76,6 +76,11 @@ describe('a ride with a small horse', async () => {
     const { miss, size } = await scored(0);
     expect(miss).toBe(0);
     expect(size).toBeGreaterThan(2.5);
+    const briefly = { params: { id: ride.id }, query: { views: 'false' } };
+    expect(await rider.call(followApi.closeUp, briefly)).toMatchObject({
+      state: 'ready',
+      views: [],
+    });
     const wide = await rider.call(mediaApi.link, { params: { key: ride.videoKey }, query: {} });
     expect((await linkTo(rider, ride)).video).toEqual(wide.video);
   });

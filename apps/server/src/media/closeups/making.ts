@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import { constants, getPriority } from 'node:os';
 import { join } from 'node:path';
 import type { CloseUpPlan } from '@railside/follow';
@@ -16,7 +15,7 @@ import { runFfmpeg } from '../video/ffmpeg.ts';
 import { transcodedBytes, transcodedShape, transcodeTime } from '../video/recipes.ts';
 import { takeThumbnail } from '../video/thumbnail.ts';
 import type { Analysis } from './analysis.ts';
-import { cameraMoves, closeUpArgs } from './recipes.ts';
+import { closeUpArgs, writeMoves } from './recipes.ts';
 import { findCloseUp, hasRoomForCloseUp, saveCloseUp } from './rows.ts';
 
 /** One account never takes both, so an hour's replay holds up nobody else's close-up. */
@@ -72,8 +71,8 @@ function endWithout(work: Work, reason: CloseUpRow['reason'], plan?: CloseUpPlan
 async function cut(work: Work, original: string, plan: CloseUpPlan, folder: string): Promise<void> {
   const { ctx, upload, facts, attempt, signal } = work;
   const { views, severalHorses, bestSec } = plan;
-  const [moves, path] = [join(folder, 'moves.txt'), join(folder, 'close.mp4')];
-  await writeFile(moves, cameraMoves(facts, views));
+  const path = join(folder, 'close.mp4');
+  const moves = await writeMoves(folder, facts, views);
   await ctx.blobs.disk.hold(transcodedBytes(facts, 'lean'), () =>
     runFfmpeg({
       inputs: [original],

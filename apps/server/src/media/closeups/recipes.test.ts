@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE } from '@railside/domain/core';
@@ -8,7 +8,7 @@ import { HEVC, testClip } from '../../testing/clips.ts';
 import { runFfmpeg, streamFfmpeg } from '../video/ffmpeg.ts';
 import { inspectVideo } from '../video/inspect.ts';
 import { runsOf } from './analysis.ts';
-import { cameraMoves, closeUpArgs } from './recipes.ts';
+import { closeUpArgs, FRAMES_PER_FILE, writeMoves } from './recipes.ts';
 
 const timeoutMs = MINUTE;
 const DOT = ['drawbox=c=black:t=fill', 'drawbox=x=160:y=90:w=4:h=4:c=white:t=fill'];
@@ -46,14 +46,14 @@ test.each([
   // Quotes and colons in the data folder's name must not end the filter's option.
   const folder = await mkdtemp(join(tmpdir(), "Ann's yard, [1]: "));
   onTestFinished(() => rm(folder, { recursive: true }));
-  const [original, moves, close] = ['in.mp4', 'moves', 'out.mp4'].map((name) => join(folder, name));
+  const [original, close] = ['in.mp4', 'out.mp4'].map((name) => join(folder, name));
   const encode = [...(codec ?? ['-c:v', 'libx264', '-qp', '10']), '-fps_mode', 'vfr'];
   const clip = await testClip({ seconds: 1.5, filters: [...DOT, ...filters], encode });
   const turned = ['-display_rotation', turn, '-i', clip, '-c', 'copy', original];
   await runFfmpeg({ inputs: [], args: turned, timeoutMs });
   const { facts } = await inspectVideo(original);
 
-  await writeFile(moves, cameraMoves(facts, VIEWS));
+  const moves = await writeMoves(folder, facts, VIEWS);
   await runFfmpeg({ inputs: [original], args: closeUpArgs(facts, moves, close), timeoutMs });
 
   expect((await inspectVideo(close)).facts).toMatchObject({
@@ -64,5 +64,34 @@ test.each([
     const { x, y, w, h } = viewAt(VIEWS, frame / 30);
     return [dot.x - (162 - x * 320) / w, dot.y - (92 - y * 180) / h].map(Math.abs);
   });
+  expect(Math.max(...errors)).toBeLessThan(1);
+});
+
+test('a long video moves on through each of its files of moves', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'moves-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const seam = FRAMES_PER_FILE / 60;
+  const filters = [DOT[0], 'drawbox=x=38:y=18:w=4:h=4:c=white:t=fill'];
+  const clip = await testClip({
+    seconds: seam + 1,
+    width: 80,
+    height: 40,
+    fps: 60,
+    silent: true,
+    filters,
+  });
+  const { facts } = await inspectVideo(clip);
+  const views = [
+    { t: seam - 0.2, x: 0.1, y: 0.25, w: 0.5, h: 0.5 },
+    { t: seam + 0.2, x: 0.4, y: 0.25, w: 0.5, h: 0.5 },
+  ];
+
+  const [moves, close] = [await writeMoves(folder, facts, views), join(folder, 'out.mp4')];
+  await runFfmpeg({ inputs: [clip], args: closeUpArgs(facts, moves, close), timeoutMs });
+
+  expect(moves).toHaveLength(2);
+  const errors = (await dotsIn(close, 80, 40)).map((dot, frame) =>
+    Math.abs(dot.x - (0.5 - viewAt(views, frame / 60).x) * 160),
+  );
   expect(Math.max(...errors)).toBeLessThan(1);
 });

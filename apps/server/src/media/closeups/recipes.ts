@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { analysisSize, LOOKS_PER_SECOND, viewAt, type TimedView } from '@railside/follow';
 import type { VideoFacts } from '../video/facts.ts';
 import { transcodeArgs, transcodedShape } from '../video/recipes.ts';
@@ -39,11 +41,18 @@ function cutSide(start: number, span: number, original: number, output: number):
   return { from, length, enlarged, trim };
 }
 
-/** The lines of a `sendcmd` file that moves the filters of `closeUpArgs` through the views. */
-export function* cameraMoves(facts: VideoFacts, views: readonly TimedView[]): Generator<string> {
-  const { width, height, fps, durationSec } = transcodedShape(facts);
+/** The time that ffmpeg takes to read a `sendcmd` file grows with the square of its length. */
+export const FRAMES_PER_FILE = 2000;
+
+/** The lines of the `sendcmd` file that starts at frame `first`. */
+function* cameraMoves(
+  facts: VideoFacts,
+  views: readonly TimedView[],
+  first: number,
+): Generator<string> {
+  const { width, height, fps } = transcodedShape(facts);
   let last: string[] = [];
-  for (let frame = 0; frame <= durationSec * fps; frame += 1) {
+  for (let frame = first; frame < first + FRAMES_PER_FILE; frame += 1) {
     const { x, y, w, h } = viewAt(views, frame / fps);
     const across = cutSide(x, w, facts.width, width);
     const down = cutSide(y, h, facts.height, height);
@@ -65,15 +74,32 @@ export function* cameraMoves(facts: VideoFacts, views: readonly TimedView[]): Ge
   }
 }
 
-/** A lean copy that shows the views. `moves` is the path of a file of `cameraMoves`. */
-export function closeUpArgs(facts: VideoFacts, moves: string, output: string): string[] {
+/** Writes the files that move the filters of `closeUpArgs` through the views, and returns their paths. */
+export async function writeMoves(
+  folder: string,
+  facts: VideoFacts,
+  views: readonly TimedView[],
+): Promise<string[]> {
+  const { fps, durationSec } = transcodedShape(facts);
+  const paths: string[] = [];
+  for (let first = 0; first <= durationSec * fps; first += FRAMES_PER_FILE) {
+    const path = join(folder, `moves-${first}.txt`);
+    await writeFile(path, [...cameraMoves(facts, views, first)].join(''));
+    paths.push(path);
+  }
+  return paths;
+}
+
+/** A lean copy that shows the views. `moves` are the paths from `writeMoves`. */
+export function closeUpArgs(facts: VideoFacts, moves: string[], output: string): string[] {
   const { width, height } = transcodedShape(facts);
   // Once for the option's value, and once for the list of filters.
-  const escaped = moves.replace(/[\\':]/g, '\\$&').replace(/[\\'[\],;]/g, '\\$&');
+  const escaped = (path: string): string =>
+    path.replace(/[\\':]/g, '\\$&').replace(/[\\'[\],;]/g, '\\$&');
   return transcodeArgs(facts, 'lean', output, [
     // This does nothing unless the original's pixels are not square.
     `scale=${facts.width}:${facts.height}`,
-    `sendcmd=f=${escaped}`,
+    ...moves.map((path) => `sendcmd=f=${escaped(path)}`),
     'crop@window',
     `scale@zoom=${width}:${height}:flags=bicubic`,
     `crop@trim=${width}:${height}:exact=1`,

@@ -6,7 +6,10 @@ import { askForCloseUp, chooseHorse } from './requests.ts';
 
 export const rideCloseUps: Subject = {
   routes: [
-    serve(followApi.closeUp, (ctx, { user, params }) => askForCloseUp(ctx, user, params.id)),
+    serve(followApi.closeUp, async (ctx, { user, params, query }) => {
+      const closeUp = await askForCloseUp(ctx, user, params.id);
+      return query.views ? closeUp : { ...closeUp, views: [] };
+    }),
     serve(followApi.choose, (ctx, { user, params, body }) =>
       chooseHorse(ctx, user, params.id, body),
     ),
