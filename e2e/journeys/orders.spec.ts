@@ -24,17 +24,18 @@ test('an operator sets prices, and a rider orders at the price seen and is credi
   await act(desk, 'Save prices');
 
   const page = await open(await server.user('rider'), '/app/wallet');
-  await button(page, 'Order 50 credits for $55.00').click();
+  await button(page, '50 credits $55.00').click();
   await price.fill('59,5');
   await act(desk, 'Save prices');
   await button(page, 'Place order').click();
   await expect(page.getByRole('alert')).toContainText('The price has changed');
-  await button(page, 'Order 50 credits for $59.50').click();
+  await button(page, '50 credits $59.50').click();
   await loseNextAnswer(page, '/wallet/orders');
   await button(page, 'Place order').click();
-  const order = page.getByTestId('order');
+  const order = page.getByRole('dialog').filter({ hasText: 'Pay for 50 credits' });
   await expect(order).toContainText(AWKWARD_TEXT);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await button(page, /Waiting for payment/).click();
   await screenshot(page, 'wallet-order');
   expect(await layoutFaults(page)).toEqual([]);
   const reference = await order.getByText(/^RF/).innerText();
@@ -47,8 +48,9 @@ test('an operator sets prices, and a rider orders at the price seen and is credi
   await button(desk, 'Confirm payment').press('Enter');
 
   await button(page, 'Cancel order').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
-  await expect(order).toBeHidden();
+  const question = page.getByRole('dialog').filter({ hasText: 'Cancel this order?' });
+  await question.getByRole('button', { name: 'Cancel order' }).press('Enter');
+  await expect(button(page, '50 credits $59.50')).toBeVisible();
   const confirm = desk.getByRole('dialog').getByRole('button', { name: 'Confirm payment' });
   await confirm.press('Enter');
   await expect(desk.getByRole('alert')).toContainText('has just been cancelled');

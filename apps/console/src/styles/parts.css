@@ -13,8 +13,14 @@
   background: linear-gradient(var(--header), var(--page));
 }
 
-nav.segments > :where(a) {
-  padding: 0 13px;
+.masthead > nav {
+  flex-basis: 100%;
+  order: 1;
+}
+
+.masthead > nav > * {
+  flex: auto;
+  padding: 0;
 }
 
 .brand {
@@ -341,14 +347,8 @@ a.tile:hover {
 
 /* On a phone the sections take two lines, and each row of a table is a list of its cells. */
 @media (width < 600px) {
-  .masthead > nav {
-    flex-basis: 100%;
-    order: 1;
-  }
-
   .masthead > nav > * {
     flex-basis: 25%;
-    padding: 0;
   }
 
   .masthead .quiet {

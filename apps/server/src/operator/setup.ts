@@ -15,9 +15,9 @@ const WITHOUT: Record<SetupStep, string> = {
   relay: 'There is no TURN relay, so lessons will fail on many mobile networks. See docs/turn.md.',
   contact: 'There is no contact, so riders and providers cannot reach you. Set RAILSIDE_CONTACT.',
   mail: 'There is no mail server, so a forgotten password needs an operator. See docs/mail.md.',
-  prices:
-    'There are no pack prices, so riders cannot order credits on the web. Set them in the console.',
-  terms: 'There are no terms or privacy text of your own. Publish them in the console.',
+  prices: 'No pack prices are set in the console, so riders cannot order credits on the web.',
+  terms:
+    'No terms or privacy text are published in the console, so the app shows only its own few clauses.',
   receipts:
     'No billing adapter is installed, so riders cannot buy credits on a phone. See docs/adapters.md.',
   push: 'No push adapter is installed, so a closed phone app gets no alerts. See docs/adapters.md.',

@@ -1,7 +1,6 @@
 export const orders = {
   title: 'Order credits',
-  order: 'Order {{count}} credits for {{price}}',
-  explain: 'Pick a pack to see how to pay. Credits never expire.',
+  payFor: 'Pay for {{count}} credits',
   confirm: {
     title: 'Order {{count}} credits for {{price}}?',
     message:

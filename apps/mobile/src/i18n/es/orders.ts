@@ -2,8 +2,7 @@ import type { orders as english } from '../en/orders';
 
 export const orders: typeof english = {
   title: 'Pedir créditos',
-  order: 'Pedir {{count}} créditos por {{price}}',
-  explain: 'Elige un paquete para ver cómo pagar. Los créditos no caducan.',
+  payFor: 'Pagar {{count}} créditos',
   confirm: {
     title: '¿Pedir {{count}} créditos por {{price}}?',
     message:

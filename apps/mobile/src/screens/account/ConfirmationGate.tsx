@@ -43,7 +43,10 @@ function ConfirmationPage({ statements, onPutOff }: Props): ReactElement {
   const confirm = useConfirm();
   const body = statements.reduce<Confirmations>((all, one) => ({ ...all, ...one.confirms }), {});
   return (
-    <AccountPage title={t('account.confirm.title')} explanation={t('account.confirm.explain')}>
+    <AccountPage
+      title={t('account.confirm.title')}
+      explanation={body.termsVersion ? undefined : t('account.confirm.explain')}
+    >
       {statements.map(({ label, hint }) => (
         <SwitchRow
           key={label}

@@ -11,7 +11,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useRouteQuery } from '../../api/hooks';
 import { QueryView, Screen, Section, Segments, Text } from '../../components';
 import { currentLanguage, useTranslation } from '../../i18n';
-import { formatFullDate } from '../../i18n/format';
+import { formatWith } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { Contact } from './parts';
 
@@ -40,6 +40,7 @@ interface PublishedProps {
 function Published({ published, part, onChoose }: PublishedProps): ReactElement {
   const { t } = useTranslation();
   const { version, publishedAt } = published;
+  const date = formatWith(publishedAt, { day: 'numeric', month: 'long', year: 'numeric' });
   return (
     <>
       <Segments
@@ -49,7 +50,7 @@ function Published({ published, part, onChoose }: PublishedProps): ReactElement 
         onChange={onChoose}
       />
       <Text variant="detail" color="secondary">
-        {t('account.terms.version', { version, date: formatFullDate(publishedAt) })}
+        {t('account.terms.version', { version, date })}
       </Text>
       <Clauses clauses={clausesOf(inLanguage(published[part], currentLanguage()))} />
     </>

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useServerInfo } from '../../api/account';
 import { useBuyPack, usePacks, useWaitingReceipts } from '../../api/purchases';
-import { ErrorNotice, Notice, QueryView, Row, Text, toast } from '../../components';
+import { Card, ErrorNotice, Notice, QueryView, Row, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
-import { PackCard } from './PackCard';
+import { formatNumber } from '../../i18n/format';
+import { makeStyles } from '../../theme';
 
 /** The packs on sale, or why none can be bought. */
 export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const info = useServerInfo().data;
   const packs = usePacks();
   const buy = useBuyPack();
@@ -28,12 +30,11 @@ export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
         {(items) => (
           <Row gap="sm" align="stretch">
             {items.map(({ id, credits: count, price }) => (
-              <PackCard
+              <Card
                 key={id}
-                credits={count}
-                caption={price ?? t('wallet.unit', { count })}
-                label={t('wallet.buyPack', { count })}
+                aria-label={t('wallet.buyPack', { count })}
                 disabled={buy.isPending}
+                style={styles.pack}
                 onPress={() =>
                   buy.mutate(id, {
                     onSuccess(outcome) {
@@ -43,7 +44,14 @@ export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
                     },
                   })
                 }
-              />
+              >
+                <Text variant="headline" maxFontSizeMultiplier={1.3}>
+                  {formatNumber(count)}
+                </Text>
+                <Text variant="caption" color="accent" center>
+                  {price ?? t('wallet.unit', { count })}
+                </Text>
+              </Card>
             ))}
           </Row>
         )}
@@ -55,3 +63,13 @@ export function Packs({ onBought }: { onBought?: () => void }): ReactElement {
     </>
   );
 }
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  pack: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xxs,
+    backgroundColor: colors.field,
+  },
+}));

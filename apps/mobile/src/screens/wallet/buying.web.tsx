@@ -4,8 +4,7 @@ import { useServerInfo } from '../../api/account';
 import { useShop } from '../../api/orders';
 import { Notice, QueryView, Section } from '../../components';
 import { useTranslation } from '../../i18n';
-import { OrderCard } from './orders/OrderCard';
-import { OrderPacks } from './orders/OrderPacks';
+import { Orders } from './orders/Orders';
 import { Packs } from './Packs';
 
 /** A browser has no store, so only the demo shows the store's packs. */
@@ -21,19 +20,17 @@ export function TopUp({ onBought }: { onBought?: () => void }): ReactElement {
         </Section>
       )}
       <QueryView compact query={shop}>
-        {({ packs, orders }) => (
-          <>
-            {orders.map((order) => (
-              <OrderCard key={order.id} order={order} />
-            ))}
-            {packs.length > 0 && <OrderPacks packs={packs} orders={orders} />}
-            {packs.length === 0 && info?.demo === false && (
+        {({ packs, orders }) =>
+          packs.length + orders.length > 0 ? (
+            <Orders packs={packs} orders={orders} />
+          ) : (
+            info?.demo === false && (
               <Notice
                 message={t(info.billing ? 'orders.inPhoneApp' : 'wallet.errors.billing_off')}
               />
-            )}
-          </>
-        )}
+            )
+          )
+        }
       </QueryView>
     </>
   );

@@ -3,18 +3,7 @@ import { ordersApi, printedReference, type Shop } from '@railside/domain/orders'
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useAction } from '../../../api/hooks';
-import {
-  Button,
-  Card,
-  Column,
-  Dialog,
-  IconButton,
-  Notice,
-  Pill,
-  Row,
-  Text,
-  toast,
-} from '../../../components';
+import { Button, Column, Dialog, IconButton, Row, Sheet, Text, toast } from '../../../components';
 import { currentLanguage, useTranslation } from '../../../i18n';
 import { formatMoney } from '../money';
 
@@ -53,49 +42,44 @@ function CancelOrder({ id }: { id: string }): ReactElement {
   );
 }
 
-/** What to pay and how, or why the operator cancelled the order. */
-export function OrderCard({ order }: { order: Shop['orders'][number] }): ReactElement {
+interface Props {
+  order: Shop['orders'][number];
+  onClose: () => void;
+}
+
+/** What to pay, and how. */
+export function OrderSheet({ order, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const reference = printedReference(order.reference);
   const instructions = inLanguage(order.instructions, currentLanguage());
-  if (order.reason !== null) {
-    return <Notice title={t('orders.cancelled', { reference })} message={order.reason} />;
-  }
 
   async function copy(): Promise<void> {
     if (await setStringAsync(order.reference)) toast.success(t('orders.copied'));
   }
 
   return (
-    <Card testID="order">
-      <Column>
-        <Row wrap justify="space-between">
-          <Text variant="section">{t('common.credits', { count: order.credits })}</Text>
-          <Pill tone="waiting" label={t('orders.waiting')} />
-        </Row>
-        <Labelled label={t('orders.amount')}>
-          <Text selectable variant="headline">
-            {formatMoney(order)}
+    <Sheet visible title={t('orders.payFor', { count: order.credits })} onClose={onClose}>
+      <Labelled label={t('orders.amount')}>
+        <Text selectable variant="headline">
+          {formatMoney(order)}
+        </Text>
+      </Labelled>
+      <Row justify="space-between">
+        <Labelled label={t('orders.reference')}>
+          <Text selectable variant="headline" color="accent">
+            {printedReference(order.reference)}
           </Text>
         </Labelled>
-        <Row justify="space-between">
-          <Labelled label={t('orders.reference')}>
-            <Text selectable variant="headline" color="accent">
-              {reference}
-            </Text>
-          </Labelled>
-          <IconButton icon="copy-outline" label={t('orders.copy')} onPress={copy} />
-        </Row>
-        {!!instructions && (
-          <Labelled label={t('orders.howToPay')}>
-            <Text selectable>{instructions}</Text>
-          </Labelled>
-        )}
-        <Text variant="detail" color="secondary">
-          {t('orders.quote')}
-        </Text>
-        <CancelOrder id={order.id} />
-      </Column>
-    </Card>
+        <IconButton icon="copy-outline" label={t('orders.copy')} onPress={copy} />
+      </Row>
+      {!!instructions && (
+        <Labelled label={t('orders.howToPay')}>
+          <Text selectable>{instructions}</Text>
+        </Labelled>
+      )}
+      <Text variant="detail" color="secondary">
+        {t('orders.quote')}
+      </Text>
+      <CancelOrder id={order.id} />
+    </Sheet>
   );
 }
