@@ -11,7 +11,7 @@ import { TermsScreen } from '../screens/account/TermsScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { useDownloadsSignedOut } from '../services/offline/downloads';
 import { Navigation, Stack } from './Navigation';
-import { DeleteAccountScreen } from './accountDeletion';
+import { DeleteAccountScreen } from './signedInApp';
 
 export function SignedOut(): ReactElement {
   useDownloadsSignedOut();

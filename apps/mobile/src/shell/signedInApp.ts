@@ -1,1 +1,1 @@
-export { SignedIn } from './SignedIn';
+export { DeleteAccountScreen, SignedIn } from './SignedIn';

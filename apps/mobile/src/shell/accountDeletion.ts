@@ -1,1 +1,0 @@
-export { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
