@@ -123,6 +123,8 @@ test(`a replay comes through every break, and ${MINUTES} minutes more`, async ({
   let stopped = { from: 0, to: 0 };
   await after('a stop with the server down, and a new start', async () => {
     await server.kill();
+    // A piece that ends within a second of a stop is not kept, and the last mark is in one.
+    await sleep(2 * SECOND);
     await button(rider, 'Stop recording').click();
     stopped = await stretch(async () => {
       await expect(shown(coach, 'The rider stopped the recording')).toBeVisible();

@@ -98,9 +98,9 @@ test("the pieces become the video of the lesson's ride, with each mark on its fr
   expect(await stateFor(booked)).toBe('preparing');
   const { video, marks } = await replayReady(server, booked);
   expect(marks.map((mark) => mark.video)).toEqual([
-    { fromSec: 0, atSec: 2 },
+    { fromSec: 0, atSec: 2, toSec: 3.2 },
     null,
-    { fromSec: expect.closeTo(3.2), atSec: expect.closeTo(4.2) },
+    { fromSec: 3.2, atSec: 4.2, toSec: 6.4 },
   ]);
   expect(await watch(booked, video.videoKey)).toEqual({
     frames: numbered(0, 192),

@@ -38,7 +38,7 @@ export type ReplayState = (typeof REPLAY_STATES)[number];
 /** A note of the coach's. Its own `atSec` counts from the lesson's start, and `video` is in the replay. */
 export const replayMarkSchema = lessonNoteSchema.extend({
   /** Null if that part of the lesson was not recorded. */
-  video: z.object({ fromSec: z.number(), atSec: z.number() }).nullable(),
+  video: z.object({ fromSec: z.number(), atSec: z.number(), toSec: z.number() }).nullable(),
 });
 export type ReplayMark = z.infer<typeof replayMarkSchema>;
 

@@ -68,15 +68,21 @@ test('time that was not recorded takes none in the video', () => {
 });
 
 test.each([
-  [72, { fromSec: 2, atSec: 12 }],
-  [63, { fromSec: 0, atSec: 3 }],
-  [80, { fromSec: 10, atSec: 16 }],
-  [122, { fromSec: 16, atSec: 18 }],
+  [72, { fromSec: 2, atSec: 12, toSec: 16 }],
+  [63, { fromSec: 0, atSec: 3, toSec: 8 }],
+  [80, { fromSec: 10, atSec: 16, toSec: 16 }],
+  [122, { fromSec: 16, atSec: 18, toSec: 22.4 }],
 ])('a mark at second %i plays from 10 seconds of the lesson before it', (sec, place) => {
-  expect(placeMark(timeline, second(sec))).toEqual({
-    fromSec: expect.closeTo(place.fromSec),
-    atSec: expect.closeTo(place.atSec),
-  });
+  expect(placeMark(timeline, second(sec))).toEqual(place);
+});
+
+test('a mark whose lead begins in a break starts on the first frame after it', () => {
+  // The first piece lasts 12.8 frames, so the second begins with frame 13.
+  const broken = placePieces([
+    { from: second(0), to: second(0.43), packets: 20 },
+    { from: second(60), to: second(63.2), packets: 150 },
+  ]);
+  expect(placeMark(broken, second(62))?.fromSec).toBe(13 / 30);
 });
 
 test('a mark with nothing recorded before it has no place', () => {

@@ -1,9 +1,11 @@
 import { SECOND } from '../core/index.ts';
 import type { Stretch } from './consent.ts';
-import { PACKET_SEC } from './pieces.ts';
+import { PACKET_SEC, REPLAY_FORMAT } from './pieces.ts';
 
 /** A mark plays from this long before the moment at which the coach made it. */
 export const MARK_LEAD_SEC = 10;
+/** As a highlight it runs on this long, for the end of what the coach was saying. */
+const MARK_TAIL_SEC = 5;
 
 /** When a piece was recorded, and how many packets of sound it holds. */
 export interface TimedPiece extends Stretch {
@@ -46,6 +48,8 @@ export interface MarkPlace {
   /** Where playing starts: 10 seconds of the lesson before the mark. */
   fromSec: number;
   atSec: number;
+  /** Where its highlight ends: 5 seconds of the lesson after the mark. */
+  toSec: number;
 }
 
 /** Where a mark that was made at this moment is in the video. Null if nothing of its lead was recorded. */
@@ -53,5 +57,9 @@ export function placeMark(timeline: readonly Placed[], moment: number): MarkPlac
   const lead = moment - MARK_LEAD_SEC * SECOND;
   // A mark's time is in whole seconds, so the coach made it at some point in the second that follows.
   if (!timeline.some(({ from, to }) => from < moment + SECOND && to > lead)) return null;
-  return { fromSec: videoSecAt(timeline, lead), atSec: videoSecAt(timeline, moment) };
+  // A cut in the picture is at the nearest frame, and the one before it may be minutes older.
+  const { fps } = REPLAY_FORMAT;
+  const onFrame = (at: number): number => Math.round(videoSecAt(timeline, at) * fps) / fps;
+  const tail = moment + MARK_TAIL_SEC * SECOND;
+  return { fromSec: onFrame(lead), atSec: onFrame(moment), toSec: onFrame(tail) };
 }

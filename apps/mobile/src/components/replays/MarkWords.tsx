@@ -8,6 +8,9 @@ import { Text } from '../display/Text';
 import { useEngineState } from '../player';
 import { NOTE_COLORS, type PlayableMark } from './marks';
 
+/** Two lines of this stay above the rider's head in a close-up on a small phone. */
+const SMALL = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
+
 interface Props {
   player: RidePlayer;
   marks: PlayableMark[];
@@ -16,7 +19,7 @@ interface Props {
 }
 
 /** Over the picture: what the coach noted about the moment that is showing. */
-export function MarkWords({ player, marks, highlights }: Props): ReactElement | null {
+export function MarkWords({ player, marks, highlights = 0 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const index = useEngineState(player.state, ({ spanIndex }) => spanIndex);
@@ -27,21 +30,16 @@ export function MarkWords({ player, marks, highlights }: Props): ReactElement | 
   );
   const shown = marks.filter(({ note }) => ids.includes(note.id));
   if (shown.length === 0) return null;
+  const count =
+    index !== undefined &&
+    highlights > 1 &&
+    t('player.replay.highlight', { number: index + 1, total: highlights });
   return (
     <View testID="mark-words" style={styles.words}>
-      {index !== undefined && !!highlights && (
-        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
-          {t('player.replay.highlight', { number: index + 1, total: highlights })}
-        </Text>
-      )}
-      {shown.map(({ note }) => (
-        <Text
-          key={note.id}
-          variant="label"
-          numberOfLines={shown.length > 1 ? 1 : 2}
-          maxFontSizeMultiplier={1.2}
-        >
-          <Text variant="label" color={NOTE_COLORS[note.kind]} maxFontSizeMultiplier={1.2}>
+      {shown.map(({ note }, line) => (
+        <Text key={note.id} {...SMALL} numberOfLines={shown.length > 1 ? 1 : 2}>
+          {line === 0 && count && <Text {...SMALL} color="secondary">{`${count}  `}</Text>}
+          <Text {...SMALL} color={NOTE_COLORS[note.kind]}>
             {t(`lessons.notes.${note.kind}`)}
           </Text>
           {!!note.text && `  ${note.text}`}

@@ -37,7 +37,7 @@ export const player = {
     title: 'Replay',
     watch: 'Watch the replay',
     highlights: 'Highlights · {{length}}',
-    highlight: 'Highlight {{number}} of {{total}}',
+    highlight: '{{number}} of {{total}}',
     previous: 'Previous highlight',
     next: 'Next highlight',
     marks: 'Marked moments',

@@ -37,7 +37,7 @@ export const player: typeof english = {
     title: 'Repetición',
     watch: 'Ver la repetición',
     highlights: 'Momentos clave · {{length}}',
-    highlight: 'Momento {{number}} de {{total}}',
+    highlight: '{{number}} de {{total}}',
     previous: 'Momento anterior',
     next: 'Momento siguiente',
     marks: 'Momentos marcados',

@@ -6,7 +6,7 @@ import { RidePlayer } from './ridePlayer';
 
 const FOOTAGE = { fps: 30, durationSec: 3600 };
 const closeUp = async () => 'close';
-const mark = (atSec: number) => ({ fromSec: Math.max(0, atSec - 10), atSec });
+const mark = (atSec: number) => ({ fromSec: Math.max(0, atSec - 10), atSec, toSec: atSec + 5 });
 
 async function openPlayer(timers = new FakeTimers()) {
   const video = new FakeMedia(timers, { ...FOOTAGE, seekMs: 300, startMs: 40 });
@@ -53,10 +53,10 @@ test('two rides stay in step when one of them changes copy', async () => {
 });
 
 test('highlights that overlap are one', () => {
-  expect(highlightsOf([300, 4, 105, 120, 136].map(mark))).toEqual([
+  expect(highlightsOf([300, 4, 105, 119, 134].map(mark))).toEqual([
     { startSec: 0, endSec: 9 },
-    { startSec: 95, endSec: 125 },
-    { startSec: 126, endSec: 141 },
+    { startSec: 95, endSec: 124 },
+    { startSec: 124, endSec: 139 },
     { startSec: 290, endSec: 305 },
   ]);
 });
@@ -64,7 +64,7 @@ test('highlights that overlap are one', () => {
 test('a mark’s words show from its lead to its tail, with at most one other', () => {
   const marks = [100, 103, 106].map(mark);
   const shownAt = (sec: number) => marksAt(marks, sec).map(({ atSec }) => atSec);
-  expect([89, 89.99, 97, 105, 110, 112].map(shownAt)).toEqual([
+  expect([89, 90, 97, 104.6, 110, 111].map(shownAt)).toEqual([
     [],
     [100],
     [100, 103],
