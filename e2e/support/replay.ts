@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { MINUTE, SECOND } from '@railside/domain/core';
 import type { Seat } from '@railside/domain/lessons';
 import { replaysApi, type Replay } from '@railside/domain/replays';
-import { runFfmpeg } from '../../apps/server/src/media/index.ts';
+import { runFfmpeg, runFfprobe } from '../../apps/server/src/media/index.ts';
 import { piecesOf } from '../../apps/server/src/replays/rows.ts';
 import { FRAME_BITS, frameNumber } from '../../apps/server/src/testing/clips.ts';
 import { download } from '../../apps/server/src/testing/media.ts';
@@ -173,6 +173,25 @@ export async function replayWhenReady({ rider, lesson }: Booked): Promise<Replay
   return read();
 }
 
+/** What both AVPlayer and ExoPlayer take, with its index first so that it starts before it has arrived. */
+async function expectPhoneFormat(path: string): Promise<void> {
+  const entries = 'format=format_name:stream=codec_name,profile,pix_fmt';
+  const args = ['-show_entries', entries, '-of', 'json'];
+  expect(JSON.parse(await runFfprobe({ inputs: [path], args, timeoutMs: MINUTE }))).toMatchObject({
+    format: { format_name: expect.stringContaining('mp4') },
+    streams: [
+      {
+        codec_name: 'h264',
+        profile: expect.stringMatching(/Baseline$|^High$/),
+        pix_fmt: expect.stringMatching(/^yuvj?420p$/),
+      },
+      { codec_name: 'aac', profile: 'LC' },
+    ],
+  });
+  const bytes = await readFile(path);
+  expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+}
+
 /** A replay, decoded. Each list has 30 entries a second. */
 export interface Watched {
   frames: number[];
@@ -184,6 +203,7 @@ export function watch({ ctx }: ServerProcess, { rider }: Booked, key: string): P
   return ctx.blobs.withScratch(async (folder) => {
     const [path, raw] = [join(folder, 'replay.mp4'), join(folder, 'raw')];
     await writeFile(path, await download(rider, key));
+    await expectPhoneFormat(path);
     async function decoded(...args: string[]): Promise<Buffer> {
       await runFfmpeg({ inputs: [path], args: [...args, raw], timeoutMs: 10 * MINUTE });
       return readFile(raw);
