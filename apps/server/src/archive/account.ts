@@ -7,7 +7,7 @@ import type { Context } from '../platform/context.ts';
 import { providerProfiles } from '../providers/tables.ts';
 import { blocks, reports } from '../safety/tables.ts';
 import { orders } from '../wallet/orders/tables.ts';
-import { payouts } from '../wallet/payouts/tables.ts';
+import { payoutMethods, payouts } from '../wallet/payouts/tables.ts';
 import { ledgerEntries } from '../wallet/tables.ts';
 import { rowsOf } from './rows.ts';
 import { sheet, type Entries, type Holder } from './sheets.ts';
@@ -20,6 +20,11 @@ export async function* profileFiles(ctx: Context, holder: Holder): Entries {
     .select()
     .from(providerProfiles)
     .where(eq(providerProfiles.userId, holder.id));
+  // Not its details: an archive gets left in download folders.
+  const [paidBy] = await db
+    .select({ kind: payoutMethods.kind })
+    .from(payoutMethods)
+    .where(eq(payoutMethods.userId, holder.id));
   yield* sheet(holder, 'Profile', [holder], (user) => ({
     Name: user.displayName,
     Email: user.email,
@@ -35,6 +40,7 @@ export async function* profileFiles(ctx: Context, holder: Holder): Entries {
       Credentials: profile.credentials,
       'Critique price': profile.critiquePrice,
       'Price for 30 minutes': profile.livePricePer30,
+      'Paid by': paidBy?.kind,
     }),
   }));
   const [hours] = await db
@@ -46,6 +52,10 @@ export async function* profileFiles(ctx: Context, holder: Holder): Entries {
     From: slot.startTime,
     To: slot.endTime,
     'Time zone': hours?.timezone,
+  }));
+  yield* sheet(holder, 'Terms accepted', holder.acceptedTerms, ({ version, acceptedAt }) => ({
+    Version: version,
+    Accepted: new Date(acceptedAt),
   }));
   const made = rowsOf(ctx, reports, {
     where: eq(reports.reporterId, holder.id),
@@ -98,6 +108,7 @@ export async function* moneyFiles(ctx: Context, holder: Holder): Entries {
         Amount: majorUnits(payment.amountMinor, payment.currency),
         Currency: payment.currency,
         Status: payment.status,
+        ...('reference' in payment && { Reference: payment.reference }),
       }),
     );
   }

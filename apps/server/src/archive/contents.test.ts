@@ -8,6 +8,7 @@ import { journalSharesApi, studentsApi } from '@railside/domain/students';
 import { threadsApi } from '@railside/domain/threads';
 import { expect, test } from 'vitest';
 import { demoPdf } from '../demo/papers.ts';
+import { providerProfiles } from '../providers/tables.ts';
 import { archiveUrl, openArchive } from '../testing/archive.ts';
 import type { Client } from '../testing/client.ts';
 import { TEST_SUMMARY, testCritique } from '../testing/critiques.ts';
@@ -56,6 +57,10 @@ for (const [name, to] of [
   attachmentIds.push(key);
 }
 
+const certificate = await coach.call(mediaApi.addDocument, { query: {}, file: pdf });
+await server.ctx.db
+  .update(providerProfiles)
+  .set({ certificates: [{ ...certificate, name: 'NRHA.pdf' }], checks: 'Phoned a referee' });
 await testCritique({ rider, provider: coach, rideId: ride.id }, 'delivered');
 const lesson = await testLesson(server, rider, coach, { horseId, arenaAddress: '12 Secret Lane' });
 await coach.call(lessonsApi.saveNote, {
@@ -119,8 +124,16 @@ test("neither side gets what is the other's, or any secret", () => {
   for (const theirs of ['Secret Lane', 'Coggins', 'leaning forward', rider.session.user.email]) {
     expect([own.allText.includes(theirs), coachs.allText.includes(theirs)]).toEqual([true, false]);
   }
-  expect(coachs.sheet('Files')).toMatchObject([{ File: 'Other files/photo.jpg' }]);
-  for (const secret of ['argon2', lesson.roomName, rider.session.refreshToken]) {
+  expect(coachs.sheet('Files')).toMatchObject([
+    { File: 'Certificates/NRHA.pdf' },
+    { File: 'Other files/photo.jpg' },
+  ]);
+  for (const secret of [
+    'argon2',
+    'Phoned a referee',
+    lesson.roomName,
+    rider.session.refreshToken,
+  ]) {
     expect(own.allText + coachs.allText).not.toContain(secret);
   }
 });

@@ -11,6 +11,7 @@ import { media, type MediaKind, type MediaRow } from '../media/tables.ts';
 import { BlobMissing } from '../platform/blobs/store.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
+import { providerProfiles } from '../providers/tables.ts';
 import { findRecord } from '../records/index.ts';
 import { records } from '../records/tables.ts';
 import { critiquesOf } from './coaching.ts';
@@ -64,7 +65,20 @@ async function* wantedFiles(ctx: Context, holder: Holder, videos: string): Async
     const path = ['Critique voices', `${critique.rideDate} ${critique.otherName}`];
     if (key && status === 'delivered') yield { key, kind: 'audio', path, recordId: rideId };
   }
-  // Those that no record names: a provider's portrait and certificates.
+  const [profile] = await ctx.db
+    .select()
+    .from(providerProfiles)
+    .where(eq(providerProfiles.userId, ownerId));
+  if (profile?.photoKey)
+    yield { key: profile.photoKey, kind: 'photo', path: ['Photos', holder.displayName] };
+  for (const { key, name, format } of profile?.certificates ?? []) {
+    yield {
+      key,
+      kind: 'document',
+      path: ['Certificates', name.replace(/\.(pdf|jpe?g|png|webp)$/i, '') || format],
+    };
+  }
+  // Those that were sent, and then never saved with anything.
   const where = and(eq(media.ownerId, ownerId), inArray(media.kind, ['photo', 'document']));
   const loose = await ctx.db
     .select({ key: media.key, kind: media.kind })

@@ -40,7 +40,12 @@ export const localFiles: LocalFiles = {
     await set(name, blob, store).catch(console.warn);
   },
   uri: async (name) => (await open(name))?.uri ?? null,
-  bytes: async (name) => new Response(await localBlob(name)).arrayBuffer(),
+  async bytes(name) {
+    const blob = await localBlob(name);
+    // Another tab may have sent it and removed it.
+    if (!blob) throw new Error(`${name} is gone`);
+    return blob.arrayBuffer();
+  },
   async write(name, bytes) {
     // A blob with no type would be sniffed, and could then be shown as a page.
     await set(name, new Blob([bytes], { type: 'application/octet-stream' }), store);

@@ -114,6 +114,11 @@ export class Journal {
     return this.state.waiting.some(({ change }) => change.deleted && change.recordId === id);
   }
 
+  /** Changes when the journal is pulled afresh, as it is after a restore. */
+  get epoch(): string {
+    return this.state.progress.epoch;
+  }
+
   /** Whether the server has confirmed that the record is deleted. */
   isDeleted(id: string): boolean {
     return this.state.record(id)?.deleted ?? false;

@@ -1,10 +1,11 @@
 import { ApiError } from '@railside/client/api';
 import { expect, test, vi } from 'vitest';
+import { MemoryStorage } from '../journal/testing/memory';
 import { AttachedFiles } from './attachedFiles';
 
 const bytesOf = (text: string) => new TextEncoder().encode(text).buffer;
 const textOf = (bytes: ArrayBuffer) => new TextDecoder().decode(bytes);
-const none = () => false;
+const journal = { epoch: 'first', isDeleted: () => false };
 
 /** A picked file's `uri` stands for its content. The server takes "+gps" off a photo. */
 function phone(stored = new Map<string, string>()) {
@@ -22,6 +23,7 @@ function phone(stored = new Map<string, string>()) {
   };
   const files = new AttachedFiles('ana', {
     server,
+    storage: new MemoryStorage(),
     signedIn: () => state.signedIn,
     onChange() {},
     files: {
@@ -41,7 +43,7 @@ test("a sent file stays on the phone, a photo as the server's copy", async () =>
   await files.add('a', { uri: 'pdf' });
   await files.add('b', { uri: 'photo+gps' });
   expect(await files.get('b')).toMatchObject({ uri: 'photo+gps', unsent: true });
-  await files.sync(none);
+  await files.sync(journal);
   expect(onDisk()).toEqual({ 'ana.seen/a': 'pdf', 'ana.seen/b': 'photo' });
   expect(server.fetch.mock.calls).toEqual([['b']]);
 });
@@ -53,9 +55,9 @@ test('a file whose answer was lost is kept, and not sent twice', async () => {
     stored.set('a', 'pdf');
     throw new ApiError(0, 'offline', '');
   });
-  await expect(files.sync(none)).rejects.toMatchObject({ code: 'offline' });
+  await expect(files.sync(journal)).rejects.toMatchObject({ code: 'offline' });
   expect(onDisk()).toEqual({ 'ana.attachments/a': 'pdf' });
-  await files.sync(none);
+  await files.sync(journal);
   expect([server.send.mock.calls.length, onDisk()]).toEqual([1, { 'ana.seen/a': 'pdf' }]);
 });
 
@@ -64,12 +66,12 @@ test('a file with no room says why, blocks no other, and goes once there is room
   state.room = 5;
   await files.add('large', { uri: 'pdf+many pages' });
   await files.add('small', { uri: 'pdf' });
-  await files.sync(none);
-  await files.sync(none);
+  await files.sync(journal);
+  await files.sync(journal);
   expect(await files.get('large')).toMatchObject({ refusal: { code: 'storage_full' } });
   expect([server.send.mock.calls.length, ...stored.keys()]).toEqual([2, 'small']);
   state.room = 100;
-  await files.sync(none);
+  await files.sync(journal);
   expect(await files.get('large')).toMatchObject({ unsent: false, refusal: undefined });
 });
 
@@ -77,15 +79,18 @@ test('the files of deleted attachments go, sent or not', async () => {
   const { files, server, onDisk } = phone(new Map([['seen', 'pdf']]));
   await files.get('seen');
   await files.add('new', { uri: 'pdf' });
-  await files.sync(() => true);
+  await files.sync({ ...journal, isDeleted: () => true });
   expect([server.send.mock.calls, onDisk()]).toEqual([[], {}]);
 });
 
 test('after a restore, a phone gives back only what the server lost', async () => {
   const { files, server, stored } = phone(new Map(Object.entries({ old: 'pdf', lost: 'pdf+2' })));
+  await files.sync(journal);
   await Promise.all([files.get('old'), files.get('lost')]);
   stored.delete('lost');
-  await Promise.all([files.offerAgain(), files.sync(none)]);
+  await files.sync(journal);
+  expect(server.send).not.toHaveBeenCalled();
+  await files.sync({ ...journal, epoch: 'restored' });
   expect([server.send.mock.calls.length, stored.get('lost')]).toEqual([1, 'pdf+2']);
 });
 

@@ -1,5 +1,7 @@
 import { hasCode, isRefusedForGood } from '@railside/client/api';
 import pLimit from 'p-limit';
+import type { Journal } from '../journal/journal';
+import type { KeyValueStore } from '../keyValueStore';
 import type { LooseFile } from './intake';
 
 /** Files that the server may lack. They outlast a sign-out. */
@@ -7,7 +9,10 @@ export const unsentFolder = (userId: string): string => `${userId}.attachments`;
 /** Copies of what the server has, to open with no signal. */
 export const seenFolder = (userId: string): string => `${userId}.seen`;
 
+const OFFERED_IN = 'attachments/epoch';
+
 export interface AttachedFileDevices {
+  storage: Pick<KeyValueStore, 'get' | 'set'>;
   files: {
     keep(file: LooseFile, name: string): Promise<void>;
     write(name: string, bytes: ArrayBuffer): Promise<void>;
@@ -61,11 +66,12 @@ export class AttachedFiles {
   }
 
   /** Drops the files of deleted attachments, and sends those that wait. A refused one stays, and blocks none. */
-  sync(isDeleted: (id: string) => boolean): Promise<void> {
+  sync(journal: Pick<Journal, 'isDeleted' | 'epoch'>): Promise<void> {
     const { files } = this.devices;
     return this.inTurn(async () => {
+      await this.offerAgain(journal.epoch);
       for (const name of [...(await files.list(this.seen)), ...(await files.list(this.unsent))]) {
-        if (isDeleted(idOf(name))) await files.remove(name);
+        if (journal.isDeleted(idOf(name))) await files.remove(name);
       }
       for (const id of (await files.list(this.unsent)).map(idOf)) {
         const refusal = this.refusals.get(id);
@@ -79,16 +85,15 @@ export class AttachedFiles {
     });
   }
 
-  /** After a restore, this device's copy may be the only one. */
-  offerAgain(): Promise<void> {
-    const { files } = this.devices;
-    return this.inTurn(async () => {
-      for (const name of await files.list(this.seen)) {
-        await files.write(`${this.unsent}/${idOf(name)}`, await files.bytes(name));
-        await files.remove(name);
-      }
-      this.devices.onChange();
-    });
+  /** A new epoch follows a restore, after which this device's copy may be the only one. */
+  private async offerAgain(epoch: string): Promise<void> {
+    const { files, storage } = this.devices;
+    if ((await storage.get(OFFERED_IN)) === epoch || !this.devices.signedIn()) return;
+    for (const name of await files.list(this.seen)) {
+      await files.write(`${this.unsent}/${idOf(name)}`, await files.bytes(name));
+      await files.remove(name);
+    }
+    if (this.devices.signedIn()) await storage.set(OFFERED_IN, epoch);
   }
 
   private async find(id: string): Promise<AttachedFile | undefined> {

@@ -7,7 +7,7 @@ import { hasCode, isOffline, request, sessions } from '../../api/client';
 import { mediaLink } from '../../api/media';
 import { refetchFrom } from '../../api/queryClient';
 import { useJournal } from '../../context/journal';
-import { useUser } from '../../context/session';
+import { accountStorage, useUser } from '../../context/session';
 import type { NamedFile } from '../../device/media/documentPicker.types';
 import { showDocument } from '../../device/media/documentViewer';
 import { localFiles } from '../../device/storage/localFiles';
@@ -49,6 +49,7 @@ function attachedFilesOf(userId: string): AttachedFiles {
   const files =
     byUser.get(userId) ??
     new AttachedFiles(userId, {
+      storage: accountStorage(userId),
       files: localFiles,
       server,
       signedIn: () => sessions.current()?.user.id === userId,
@@ -105,22 +106,19 @@ export function AttachmentUpkeep(): null {
   const journal = useJournal();
   useEffect(() => {
     const files = attachedFilesOf(id);
-    let before = { syncing: journal.status.syncing, restoring: false };
+    let wasSyncing = journal.status.syncing;
     let retry: ReturnType<typeof setTimeout> | undefined;
     const sync = (): void => {
-      files
-        .sync((recordId) => journal.isDeleted(recordId))
-        .catch((error: unknown) => {
-          if (!isOffline(error)) console.warn(error);
-          clearTimeout(retry);
-          retry = setTimeout(() => void journal.sync(), RETRY_AFTER);
-        });
+      files.sync(journal).catch((error: unknown) => {
+        if (!isOffline(error)) console.warn(error);
+        clearTimeout(retry);
+        retry = setTimeout(() => void journal.sync(), RETRY_AFTER);
+      });
     };
     const stop = journal.subscribe(() => {
-      const { syncing, restoring, stalled } = journal.status;
-      if (restoring && !before.restoring) files.offerAgain().catch(console.warn);
-      if (before.syncing && !syncing && !stalled) sync();
-      before = { syncing, restoring };
+      const { syncing, stalled } = journal.status;
+      if (wasSyncing && !syncing && !stalled) sync();
+      wasSyncing = syncing;
     });
     return () => {
       stop();

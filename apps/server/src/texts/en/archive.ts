@@ -32,7 +32,7 @@ Profile, Weekly hours: what riders see of you.
 Critiques, Lessons: your summaries, wrap-ups and homework.
 Notes on students, Messages, Reviews: your work with riders.
 Credits, Payouts: what you earned and were paid.
-Other files: your photo and certificates.
+Photos, Certificates: what you applied with.
 
 Videos, replays and narrations belong to your riders, so they are not here.
 ${SHEETS}`,

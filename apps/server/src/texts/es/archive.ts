@@ -34,7 +34,7 @@ Profile, Weekly hours: tu perfil y tu horario semanal.
 Critiques, Lessons: los resúmenes y las tareas de tus análisis y clases.
 Notes on students, Messages, Reviews: notas sobre alumnos, mensajes y reseñas.
 Credits, Payouts: lo que has ganado y cobrado.
-Other files: tu foto y tus certificados.
+Photos, Certificates: tu foto y tus certificados.
 
 Los videos, las clases grabadas y las narraciones son de tus jinetes, así que no están aquí.
 ${SHEETS}`,
