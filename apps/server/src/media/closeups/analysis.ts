@@ -11,6 +11,7 @@ export interface Analysis {
   path: string;
   facts: VideoFacts;
   choice: HorseChoice | null;
+  idle: boolean;
 }
 
 /** Cuts a stream into runs of one length. Each is overwritten by the next. */
@@ -28,12 +29,17 @@ export async function* runsOf(stream: Readable, length: number): AsyncGenerator<
 }
 
 /** Plans a video's close-up. It holds one small frame at a time, however long the video is. */
-export default async function analyse({ path, facts, choice }: Analysis): Promise<CloseUpPlan> {
+export default async function analyse({
+  path,
+  facts,
+  choice,
+  idle,
+}: Analysis): Promise<CloseUpPlan> {
   const size = analysisSize(facts);
   const follower = new RideFollower();
   const timeoutMs = transcodeTime(facts);
   await streamFfmpeg(
-    { inputs: [path], args: analysisArgs(facts), timeoutMs, idle: true },
+    { inputs: [path], args: analysisArgs(facts), timeoutMs, idle },
     async (output) => {
       for await (const data of runsOf(output, size.width * size.height * 4)) {
         follower.see({ ...size, data });

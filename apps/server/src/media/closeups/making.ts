@@ -14,7 +14,7 @@ import type { VideoFacts } from '../video/facts.ts';
 import { runFfmpeg } from '../video/ffmpeg.ts';
 import { transcodedBytes, transcodedShape, transcodeTime } from '../video/recipes.ts';
 import { takeThumbnail } from '../video/thumbnail.ts';
-import type { Analysis } from './analysis.ts';
+import analyse, { type Analysis } from './analysis.ts';
 import { closeUpArgs, writeMoves } from './recipes.ts';
 import { findCloseUp, hasRoomForCloseUp, saveCloseUp } from './rows.ts';
 
@@ -39,6 +39,8 @@ interface Work extends JobRun {
   upload: UploadRow;
   facts: VideoFacts;
   request: CloseUpRow;
+  /** Nobody is waiting on it, so it gets only the processor time that is left over. */
+  idle: boolean;
 }
 
 /** Runs `change` under the upload's lock, unless the ride has gone or another horse was chosen. */
@@ -69,7 +71,7 @@ function endWithout(work: Work, reason: CloseUpRow['reason'], plan?: CloseUpPlan
 }
 
 async function cut(work: Work, original: string, plan: CloseUpPlan, folder: string): Promise<void> {
-  const { ctx, upload, facts, attempt, signal } = work;
+  const { ctx, upload, facts, attempt, idle, signal } = work;
   const { views, severalHorses, bestSec } = plan;
   const path = join(folder, 'close.mp4');
   const moves = await writeMoves(folder, facts, views);
@@ -78,7 +80,7 @@ async function cut(work: Work, original: string, plan: CloseUpPlan, folder: stri
       inputs: [original],
       args: closeUpArgs(facts, moves, path),
       timeoutMs: transcodeTime(facts) * attempt,
-      idle: true,
+      idle,
       signal,
     }),
   );
@@ -109,24 +111,37 @@ async function cut(work: Work, original: string, plan: CloseUpPlan, folder: stri
 }
 
 async function make(work: Work, original: string): Promise<void> {
-  const { ctx, upload, facts, request, signal } = work;
-  const plan = await watchers.run({ path: original, facts, choice: request.choice }, { signal });
+  const { ctx, upload, facts, request, idle, signal } = work;
+  const analysis = { path: original, facts, choice: request.choice, idle };
+  const plan = await (idle ? watchers.run(analysis, { signal }) : analyse(analysis));
   if (plan.views.length === 0) return endWithout(work, 'not_needed', plan);
   if (!(await hasRoomForCloseUp(ctx, upload))) return endWithout(work, 'storage_full', plan);
   await ctx.blobs.withScratch((folder) => cut(work, original, plan, folder));
+}
+
+async function workOnCloseUp(
+  ctx: Context,
+  uploadId: string,
+  run: JobRun & Pick<Work, 'idle'>,
+): Promise<void> {
+  const upload = await findUpload(ctx, uploadId);
+  const request = upload && (await findCloseUp(ctx, upload.videoKey));
+  if (!upload?.facts || request?.state !== 'pending') return;
+  const work = { ctx, upload, facts: upload.facts, request, ...run };
+  // Decided before the work, because some failures, such as a killed process, run no handler.
+  if (run.attempt > TRIES) return endWithout(work, 'failed');
+  await ctx.blobs.withLocalFile(upload.videoKey, (original) => make(work, original));
 }
 
 export const makeCloseUp: UploadJob = defineJob({
   kind: 'close-up',
   queue: { name: 'close-up', slots: SLOTS, forWorkers: true },
   payload: ofUpload,
-  async run(ctx, { uploadId }, run) {
-    const upload = await findUpload(ctx, uploadId);
-    const request = upload && (await findCloseUp(ctx, upload.videoKey));
-    if (!upload?.facts || request?.state !== 'pending') return;
-    const work = { ctx, upload, facts: upload.facts, request, ...run };
-    // Decided before the work, because some failures, such as a killed process, run no handler.
-    if (run.attempt > TRIES) return endWithout(work, 'failed');
-    await ctx.blobs.withLocalFile(upload.videoKey, (original) => make(work, original));
-  },
+  run: (ctx, { uploadId }, run) => workOnCloseUp(ctx, uploadId, { ...run, idle: true }),
 });
+
+/** The same job, on this thread and at the usual priority, for a server that is not yet listening. */
+export const makeCloseUpAtOnce: UploadJob = {
+  ...makeCloseUp,
+  run: (ctx, { uploadId }, run) => workOnCloseUp(ctx, uploadId, { ...run, idle: false }),
+};
