@@ -51,13 +51,16 @@ async function tours(server: ServerProcess) {
   const proposal = (await asRider.call(proposalsApi.list)).items[0]?.id;
 
   return {
-    visitor: { session: null, paths: 'welcome sign-in sign-up reset-password terms' },
+    visitor: {
+      session: null,
+      paths: 'welcome sign-in sign-up forgot-password reset-password terms',
+    },
     newcomer: { session: (await server.user(null)).session, paths: 'role delete-account' },
     applicant: { session: (await server.user('provider')).session, paths: '' },
     rider: {
       session: rider,
       paths: `home horses find coaching wallet buy-credits notifications
-        settings settings/password delete-account blocked report/lesson/${lesson}
+        settings settings/password settings/email settings/email/change delete-account blocked report/lesson/${lesson}
         standing/${series} weeks/${week}/move proposals/${proposal}
         horses/${horse} horses/${horse}/care horse-form checklist sync-problems import
         rides/${ride} rides/${ride}/play rides/${ride}/compare ride-form ride-search record

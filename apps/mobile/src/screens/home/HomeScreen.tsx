@@ -93,11 +93,11 @@ export function HomeScreen(): ReactElement {
           <Column>
             <SyncNotice />
             <NextLessonSection>
+              <ConfirmEmailRow />
               <MainActions />
               <UploadsSection />
               <TodaySection />
             </NextLessonSection>
-            <ConfirmEmailRow />
             <CritiquesSection />
           </Column>
         </Entrance>

@@ -24,6 +24,7 @@ function CodeForm(): ReactElement {
 
   function onChange(typed: string): void {
     setCode(typed);
+    if (confirm.isError) confirm.reset();
     if (typed !== code && typed.length === CONFIRMATION_CODE_LENGTH) submit(typed);
   }
 
