@@ -1,6 +1,7 @@
 import { KIB, MINUTE, SECOND } from '@railside/domain/core';
 import { lessonsApi, type Lesson } from '@railside/domain/lessons';
-import { describe, expect, test } from 'vitest';
+import pg from 'pg';
+import { describe, expect, test, vi } from 'vitest';
 import { attend, testLesson } from '../testing/lessons.ts';
 import { testProvider } from '../testing/providers.ts';
 import { bookedPair, description, drained, knock, sitDown, type Booked } from '../testing/rooms.ts';
@@ -200,6 +201,19 @@ describe('attendance', () => {
     socket.send({ type: 'heartbeat', voice });
     await drained(socket);
   }
+
+  test('reads the lesson and its log once for a heartbeat of someone who is waiting', async () => {
+    const coach = await sitDown(url, await bookedPair(server, { startsInMin: 0 }), 'coach');
+    await server.advance(11 * MINUTE);
+    using query = vi.spyOn(pg.Client.prototype, 'query');
+    await beat(coach);
+    const statements = query.mock.calls.map(([statement]) => JSON.stringify(statement));
+    const reads = [
+      /from \W*lessons\W* where \W*lessons\W*id\W/,
+      /from \W*(lesson_)?attendance/,
+    ].map((pattern) => statements.filter((text) => pattern.test(text)).length);
+    expect(reads).toEqual([1, 1]);
+  });
 
   test('takes the voice that a phone heard while its socket was down', async () => {
     const call = await inCall();
