@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Locator, Page } from '@playwright/test';
 import { accountsApi } from '@railside/domain/accounts';
 import { mailApi } from '@railside/domain/mail';
 import { clientFor } from '../../apps/server/src/testing/client.ts';
@@ -8,7 +9,7 @@ import { expect, test } from '../support/fixtures.ts';
 const PASSWORD = 'correct horse';
 
 /** Waits for an address's nth mail on the demo's page. */
-async function mailTo(inbox, email, nth) {
+async function mailTo(inbox: Page, email: string, nth: number): Promise<Locator> {
   const mail = inbox.getByRole('article').filter({ hasText: email });
   await expect.poll(() => inbox.goto('/demo/mail').then(() => mail.count())).toBe(nth);
   return mail.first();
@@ -30,7 +31,12 @@ test('a new rider mends a mistyped address, confirms it and chooses their mail',
   });
   const rider = clientFor(server.url, session.accessToken);
   const user = await rider.call(accountsApi.chooseRole, { body: { role: 'rider' } });
-  const page = await open({ session: { ...session, user } });
+  const page = await open({
+    ...rider,
+    ...user,
+    token: session.accessToken,
+    session: { ...session, user },
+  });
 
   await press(page, /^Confirm your email/);
   await press(page, 'Use a different email');
@@ -56,7 +62,7 @@ test('a forgotten password is reset by its link, signed out or signed in', async
 }) => {
   const { email } = await server.user('rider');
   const page = await open(null, '/app/sign-in');
-  async function resetByLink(nth) {
+  async function resetByLink(nth: number): Promise<void> {
     await (await mailTo(page, email, nth)).getByRole('link').click();
     await fill(page, { 'New password': `${PASSWORD} ${nth}` });
     await press(page, 'Set password and sign in');
