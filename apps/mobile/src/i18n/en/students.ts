@@ -101,9 +101,6 @@ export const students = {
     turnOn: 'Make my private link',
     link: 'Your private link',
     subscribe: 'Open in my calendar app',
-    copy: 'Copy link',
-    copied: 'Link copied',
-    notCopied: 'Select the link to copy it.',
     howTo:
       'For Google Calendar, paste the link under "Other calendars", "From URL" on its website. A calendar can take hours to show a change, so Railside always has the last word.',
     private:

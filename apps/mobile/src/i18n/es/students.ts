@@ -104,9 +104,6 @@ export const students: typeof english = {
     turnOn: 'Crear mi enlace privado',
     link: 'Tu enlace privado',
     subscribe: 'Abrir en mi calendario',
-    copy: 'Copiar enlace',
-    copied: 'Enlace copiado',
-    notCopied: 'Selecciona el enlace para copiarlo.',
     howTo:
       'En Google Calendar, pega el enlace en «Otros calendarios», «Desde URL», en su sitio web. Un calendario puede tardar horas en mostrar un cambio, así que Railside tiene siempre la última palabra.',
     private:

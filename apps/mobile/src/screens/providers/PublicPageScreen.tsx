@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useOwnPage, useTurnPage } from '../../api/providers';
 import {
@@ -13,15 +12,12 @@ import {
   Text,
   toast,
 } from '../../components';
+import { CopyLinkButton } from '../../components/controls/CopyLinkButton';
 import { openPage, shareLink } from '../../device/system/webPages';
 import { useTranslation } from '../../i18n';
 
 function Link({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
-  async function copy(): Promise<void> {
-    if (await setStringAsync(url)) toast.success(t('providers.page.copied'));
-    else toast.error(t('providers.page.notCopied'));
-  }
   return (
     <GradientFrame>
       <Text variant="label" color="secondary">
@@ -38,13 +34,7 @@ function Link({ url }: { url: string }): ReactElement {
         />
       )}
       <Row wrap gap="sm">
-        <Button
-          grow
-          variant={shareLink ? 'secondary' : 'primary'}
-          icon="copy-outline"
-          label={t('providers.page.copy')}
-          onPress={() => copy().catch(toast.error)}
-        />
+        <CopyLinkButton grow variant={shareLink ? 'secondary' : 'primary'} url={url} />
         <Button
           grow
           variant="secondary"

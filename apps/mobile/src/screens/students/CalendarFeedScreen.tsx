@@ -1,5 +1,4 @@
 import { calendarFeedApi } from '@railside/domain/students';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { serverUrl } from '../../api/client';
 import { useAction } from '../../api/hooks';
@@ -16,6 +15,7 @@ import {
   Text,
   toast,
 } from '../../components';
+import { CopyLinkButton } from '../../components/controls/CopyLinkButton';
 import { canSubscribe, subscribeTo } from '../../device/system/calendars';
 import { useTranslation } from '../../i18n';
 
@@ -45,10 +45,6 @@ function On({ url }: { url: string }): ReactElement {
     invalidates: ['me'],
     onSuccess: () => setAsking(false),
   });
-  async function copy(): Promise<void> {
-    if (await setStringAsync(url)) toast.success(t('students.feed.copied'));
-    else toast.error(t('students.feed.notCopied'));
-  }
   return (
     <>
       <Card>
@@ -66,12 +62,7 @@ function On({ url }: { url: string }): ReactElement {
           onPress={() => subscribeTo(url).catch(toast.error)}
         />
       )}
-      <Button
-        variant={canSubscribe ? 'secondary' : 'primary'}
-        icon="copy-outline"
-        label={t('students.feed.copy')}
-        onPress={() => copy().catch(toast.error)}
-      />
+      <CopyLinkButton variant={canSubscribe ? 'secondary' : 'primary'} url={url} />
       <Text variant="detail" color="secondary">
         {t('students.feed.howTo')}
       </Text>
