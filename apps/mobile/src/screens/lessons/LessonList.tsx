@@ -19,7 +19,7 @@ import { DemoLessonButton } from './parts/DemoLessonButton';
 import { useSide } from './parts/labels';
 import { LessonRow } from './parts/LessonRow';
 import { SeriesRow } from './series/rows';
-import { AwaitingAnswer } from './series/sections';
+import { OpenProposals, WaitingWeeks } from './series/sections';
 
 const VIEWS = ['upcoming', 'standing', 'past', 'calendar'] as const;
 type ListView = (typeof VIEWS)[number];
@@ -66,7 +66,8 @@ export function LessonList({ header }: { header?: ReactNode }): ReactElement {
         />
       </ScrollView>
       {view === 'upcoming' && <DemoLessonButton />}
-      {view === 'upcoming' && isRider && <AwaitingAnswer />}
+      {view === 'upcoming' && isRider && <WaitingWeeks />}
+      {view === 'upcoming' && isRider && <OpenProposals />}
     </>
   );
 

@@ -5,7 +5,7 @@ import { DemoLessonButton } from './parts/DemoLessonButton';
 import { useSide } from './parts/labels';
 import { LessonRow } from './parts/LessonRow';
 import { useNow } from './parts/useNow';
-import { AwaitingAnswer } from './series/sections';
+import { OpenProposals, WaitingWeeks } from './series/sections';
 
 /** The next lesson with its way in, then `children`, then lessons that are further off. */
 export function NextLessonSection({ children }: PropsWithChildren): ReactElement {
@@ -19,9 +19,10 @@ export function NextLessonSection({ children }: PropsWithChildren): ReactElement
   return (
     <>
       {lesson && <LessonRow next lesson={lesson} />}
+      {side === 'rider' && <WaitingWeeks />}
       {!roomOpen && <DemoLessonButton />}
       {children}
-      {side === 'rider' && <AwaitingAnswer />}
+      {side === 'rider' && <OpenProposals />}
       {later.slice(0, 1).map((one) => (
         <LessonRow key={one.id} lesson={one} />
       ))}

@@ -120,7 +120,9 @@ function SeriesPage({ series }: { series: Series }): ReactElement {
         <Notice tone="neutral" title={t(`series.ended.${who}`, { name })}>
           {!!endMessage && <Text>“{endMessage}”</Text>}
         </Notice>
-        <Weeks series={series} />
+        <Weeks
+          series={{ ...series, weeks: series.weeks.filter(({ state }) => state === 'booked') }}
+        />
       </>
     );
   }

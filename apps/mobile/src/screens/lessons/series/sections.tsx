@@ -11,14 +11,21 @@ function ListedProposal({ proposal }: { proposal: Proposal }): ReactElement {
   return <ProposalCard proposal={proposal} selected={selected} />;
 }
 
-/** What waits for a rider's answer: weeks that cannot be booked yet, and proposals. */
-export function AwaitingAnswer(): ReactElement {
+/** Weeks that are let go unless the rider adds credits or accepts a price. */
+export function WaitingWeeks(): ReactElement {
   const waiting = useSeriesList().data?.filter(({ weeks }) => weeks.some(isWaiting));
   return (
     <>
       {waiting?.map((series) => (
         <Waiting key={series.id} series={series} />
       ))}
+    </>
+  );
+}
+
+export function OpenProposals(): ReactElement {
+  return (
+    <>
       {useOpenProposals().data?.map((proposal) => (
         <ListedProposal key={proposal.id} proposal={proposal} />
       ))}
