@@ -261,3 +261,32 @@ describe('deleting a ride', () => {
     expect(send({ baseVersion: 1, fields: { note: 'late' } })).toBe('record_deleted');
   });
 });
+
+describe('the 0.1.0 app, whose form sends back only the score of a result', () => {
+  const discipline = 'barrel_racing';
+  const run = { discipline, value: 17.4, venue: 'Expo', placing: 2, winningSec: 17.1 };
+  const noTime = { discipline, value: null, noTime: true, venue: 'Expo' };
+  const faster = { discipline, value: 16 };
+
+  test.each([
+    ['edits the note', run, { discipline, value: 17.4 }, run, []],
+    ['corrects the time', run, { discipline, value: 17.3 }, { ...run, value: 17.3 }, []],
+    ['clears the time', run, null, { ...run, value: null }, []],
+    ["edits a no-time's note", noTime, null, noTime, []],
+    ['times a no-time', noTime, faster, { ...faster, venue: 'Expo' }, []],
+    ['beats the winner', run, faster, faster, [['result', run]]],
+  ])('loses nothing when it %s', (_name, stored, sent, result, keptValues) => {
+    const { send, ride, kept } = journalWithRide();
+    send({ baseVersion: 1, fields: { result: stored } });
+    expect(send({ baseVersion: 2, fields: { result: sent, note: 'second' } })).toBe('applied');
+    expect([ride().fields.result, kept()]).toEqual([result, keptValues]);
+  });
+
+  test('differs from the new app, which can clear a venue', () => {
+    const { send, ride, kept } = journalWithRide();
+    const id = randomUUID();
+    send({ id, baseVersion: 1, fields: { result: run } });
+    send({ baseVersion: 2, seen: [id], fields: { result: faster } });
+    expect([ride().fields.result, kept()]).toEqual([faster, []]);
+  });
+});

@@ -3,6 +3,7 @@ import type { Change, StampedRecord } from './api.ts';
 import { RIDER_FIELD_SCHEMAS, type AnyFields, type KeptText, type RecordKind } from './fields.ts';
 import { assertRoomForKept, keptKey, keptValues, ownValue, setKept, writeLatest } from './kept.ts';
 import { isListField, writeItems } from './lists.ts';
+import { hasDetails, withScore, type RideResult } from './results.ts';
 import {
   editOf,
   keptOf,
@@ -80,6 +81,25 @@ function writeValue(
   ]);
 }
 
+/**
+ * A sender that does not say what it has `seen`, as the 0.1.0 app does not, may never have shown a
+ * result's venue or placing. Its bare score leaves them be, or else the whole result is kept.
+ */
+function writeResult(
+  draft: StampedRecord,
+  field: string,
+  value: unknown,
+  change: Change,
+  edit: Edit,
+): void {
+  const [stored, score] = [draft.fields[field] as RideResult | null, value as RideResult | null];
+  if (change.seen || !hasDetails(stored) || hasDetails(score))
+    return writeValue(draft, field, value, change, edit);
+  const merged = withScore(stored, score);
+  if (merged === stored) return;
+  writeValue(draft, field, merged ?? value, merged ? change : { ...change, seen: [] }, edit);
+}
+
 /** On one field the edit that was made later wins, and a value that its sender never saw is kept. */
 export function mergeEdit(record: StampedRecord, change: Change, now: Date): StampedRecord {
   const isNew = record.version === 0;
@@ -95,7 +115,8 @@ export function mergeEdit(record: StampedRecord, change: Change, now: Date): Sta
   );
   for (const [field, value] of Object.entries(fields)) {
     if (value === undefined) continue;
-    (isListField(field) ? writeItems : writeValue)(draft, field, value, change, edit);
+    const write = isListField(field) ? writeItems : field === 'result' ? writeResult : writeValue;
+    write(draft, field, value, change, edit);
   }
   assertWithinLimits(draft);
   return draft;

@@ -118,3 +118,17 @@ export const resultSchema = resultFields.superRefine((result, context) => {
   else if (result.noTime && value !== null) refuse('value', 'A no-time has no time');
   else if ((gapToWinner(result) ?? 0) < 0) refuse('winningSec', "Slower than the run's own time");
 });
+
+const SCORE_FIELDS = ['discipline', 'value', 'penaltySec'];
+
+/** Whether a result says more than its score, which is all that release 0.1.0 knows of one. */
+export function hasDetails(result: RideResult | null | undefined): result is RideResult {
+  return Object.keys(result ?? {}).some((field) => !SCORE_FIELDS.includes(field));
+}
+
+/** `result` with another score, or with none. Undefined if its details don't fit that score. */
+export function withScore(result: RideResult, score: RideResult | null): RideResult | undefined {
+  if (!score && result.value === null) return result;
+  const { penaltySec: _penalty, noTime: _noTime, ...details } = result;
+  return resultSchema.safeParse({ ...details, value: null, ...score }).data;
+}
