@@ -1,10 +1,8 @@
 import { Readable } from 'node:stream';
 import { careStatus, type FieldsByKind, type RecordKind } from '@railside/domain/records';
 import { and, eq, not, sql } from 'drizzle-orm';
-import { exportParts, exportRides } from '../imports/export.ts';
-import { labelHorses, REMOVED_HORSE } from '../imports/identity.ts';
+import { exportParts, exportRides, horseNamer } from '../imports/export.ts';
 import type { Context } from '../platform/context.ts';
-import { recordsOf } from '../records/index.ts';
 import { records } from '../records/tables.ts';
 import { rowsOf } from './rows.ts';
 import { sheet, type Entries, type Holder } from './sheets.ts';
@@ -20,16 +18,6 @@ export async function* recordsBy<K extends RecordKind>(
   for await (const { id, fields } of rowsOf(ctx, records, { where, by })) {
     yield { ...(fields as FieldsByKind[K]), id };
   }
-}
-
-/** Names a horse as the ride log does, which tells namesakes apart. */
-export async function horseNamer(
-  ctx: Context,
-  ownerId: string,
-): Promise<(id?: string | null) => string> {
-  const labelled = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
-  const names = new Map([...labelled].map(([label, { id }]) => [id, label]));
-  return (id) => (id ? (names.get(id) ?? REMOVED_HORSE) : '');
 }
 
 async function* wholeJournal(ctx: Context, ownerId: string): AsyncGenerator<string> {
@@ -82,6 +70,8 @@ export async function* journalFiles(ctx: Context, holder: Holder): Entries {
     Horse: horseName(plan.horseId),
     Type: plan.type,
     Title: plan.title,
+    // Or an import would take a plan whose day has passed for a ride.
+    Status: 'planned',
     Minutes: plan.minutes,
     Venue: plan.venue,
     Notes: plan.note,

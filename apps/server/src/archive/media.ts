@@ -9,13 +9,14 @@ import { ownedKeys } from '../media/library.ts';
 import { total } from '../media/storage.ts';
 import { media, type MediaKind, type MediaRow } from '../media/tables.ts';
 import { BlobMissing } from '../platform/blobs/store.ts';
+import { horseNamer } from '../imports/export.ts';
 import type { Context } from '../platform/context.ts';
 import { only } from '../platform/db/database.ts';
 import { providerProfiles } from '../providers/tables.ts';
 import { findRecord } from '../records/index.ts';
 import { records } from '../records/tables.ts';
 import { critiquesOf } from './coaching.ts';
-import { horseNamer, recordsBy } from './journal.ts';
+import { recordsBy } from './journal.ts';
 import { sheet, type Entries, type Holder, type Line } from './sheets.ts';
 import type { ArchiveEntry } from './zip.ts';
 

@@ -49,7 +49,7 @@ const HEADER = stringify([COLUMNS], { ...CSV_FORMAT, bom: true });
 /** A ride's row is shorter than its stored JSON, apart from its id and the horse's name. */
 const EXTRA_BYTES = 160;
 
-function rowOf(ride: JournalRide, horseName: string | null): unknown[] {
+function rowOf(ride: JournalRide, horseName: string): unknown[] {
   const { type, title, minutes, feel, exercises, result, timing, note } = ride;
   return [
     ride.rideDate,
@@ -80,14 +80,23 @@ function placeAt(cursor: string) {
   return sql`(${date}::text, ${id}::uuid)`;
 }
 
+/** Names a horse as the ride log does, which tells namesakes apart. */
+export async function horseNamer(
+  ctx: Context,
+  ownerId: string,
+): Promise<(id?: string | null) => string> {
+  const labelled = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
+  const names = new Map([...labelled].map(([label, { id }]) => [id, label]));
+  return (id) => (id ? (names.get(id) ?? REMOVED_HORSE) : '');
+}
+
 /** A rider's rides, oldest first, in the columns that the import reads. */
 export async function exportRides(
   ctx: Context,
   ownerId: string,
   { from, before }: ExportRange,
 ): Promise<Readable> {
-  const horses = labelHorses(await recordsOf(ctx, ownerId, 'horse'));
-  const horseNames = new Map([...horses].map(([label, { id }]) => [id, label]));
+  const horseName = await horseNamer(ctx, ownerId);
   const place = sql`(${rideDate}, ${records.id})`;
   const ids = await rideIds(
     ctx,
@@ -101,9 +110,7 @@ export async function exportRides(
     yield HEADER;
     for await (const rides of ridePages(ctx, ids)) {
       yield stringify(
-        rides.map((ride) =>
-          rowOf(ride, ride.horseId ? (horseNames.get(ride.horseId) ?? REMOVED_HORSE) : null),
-        ),
+        rides.map((ride) => rowOf(ride, horseName(ride.horseId))),
         CSV_FORMAT,
       );
     }

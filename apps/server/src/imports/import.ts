@@ -6,7 +6,13 @@ import type {
   SimilarChoice,
   SimilarRide,
 } from '@railside/domain/imports';
-import { isBlank, sameValue, type RideFields } from '@railside/domain/records';
+import {
+  isBlank,
+  isScored,
+  resultSchema,
+  sameValue,
+  type RideFields,
+} from '@railside/domain/records';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
@@ -50,8 +56,16 @@ function fieldsOf(ride: LoggedRide, stable: Stable): RideFields {
   return { rideDate, horseId, type, title, minutes, feel, note, exercises, result, timing };
 }
 
+function resultOver(own: RideFields['result'], ofFile: RideFields['result']): RideFields['result'] {
+  if (!own || own.discipline !== ofFile?.discipline) return ofFile;
+  const { value, noTime, ...details } = own;
+  const score = isScored(ofFile) || ofFile.noTime ? {} : { value, ...(noTime && { noTime }) };
+  return resultSchema.safeParse({ ...details, ...ofFile, ...score }).data ?? ofFile;
+}
+
 /** The file's values go over the journal's, but an empty cell clears nothing. */
-function updateOf(journal: JournalRide, fields: RideFields): Outcome['updates'] {
+function updateOf(journal: JournalRide, ofFile: RideFields): Outcome['updates'] {
+  const fields = { ...ofFile, result: resultOver(journal.result, ofFile.result) };
   const changed = Object.entries(fields).filter(
     ([name, value]) => !isBlank(value) && !sameValue(value, journal[name as keyof RideFields]),
   );

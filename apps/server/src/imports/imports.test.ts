@@ -203,6 +203,22 @@ it.each([
   expect(await send(rider, file)).toMatchObject({ newRides: 0, similarRows: 0 });
 });
 
+it('offers a corrected venue, and keeps what the rider added to a result that it updates', async () => {
+  const rider = await server.user('rider');
+  const log = (run) => `Date,Horse,Venue,Run time\n2026-03-01,Dash,${run}`;
+  await send(rider, log('Exop,17.482'));
+  expect(await send(rider, log('Exop,17.482'))).toMatchObject({ similarRows: 0 });
+  const update = { similar: 'update' };
+  expect(await send(rider, log('Expo,17.482'), update)).toMatchObject({ updatedRides: 1 });
+  const [{ id: recordId, result }] = await ridesOf(rider);
+  const fields = { result: { ...result, placing: 2 } };
+  await change(rider, { kind: 'ride', recordId, baseVersion: 2, fields });
+  await send(rider, log('Expo,17.428'), update);
+  expect(await ridesOf(rider)).toMatchObject([
+    { result: { value: 17.428, venue: 'Expo', placing: 2 } },
+  ]);
+});
+
 it("does not take a second horse's log, or the next month's, for the first", async () => {
   const rider = await server.user('rider');
   const log = (horse, ...days) =>

@@ -14,9 +14,12 @@ export type Traits = Record<Trait, string> & {
 
 const digest = (text: string): string => text && hash('sha1', text, 'base64');
 
-export function traitsOf(ride: RideFields, horseName: string | null): Traits {
-  const { feel, exercises, result, timing } = ride;
+export function detailsOf({ feel, exercises, result, timing }: RideFields): string {
   const resultParts = Object.entries(result ?? {}).filter(([, value]) => value);
+  return [feel, exercises, resultParts.sort(), timing?.marksSec].join('|');
+}
+
+export function traitsOf(ride: RideFields, horseName: string | null): Traits {
   return {
     date: ride.rideDate,
     horse: horseKey(horseName),
@@ -24,8 +27,8 @@ export function traitsOf(ride: RideFields, horseName: string | null): Traits {
     title: asTyped(ride.title),
     minutes: String(ride.minutes ?? ''),
     note: digest(asTyped(ride.note)),
-    result: String(result?.value ?? ''),
-    details: [feel, exercises, resultParts.sort(), timing?.marksSec].join('|'),
+    result: String(ride.result?.value ?? ''),
+    details: detailsOf(ride),
   };
 }
 

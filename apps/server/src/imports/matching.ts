@@ -7,7 +7,7 @@ import { isAnyOf } from '../records/store.ts';
 import { records } from '../records/tables.ts';
 import { ridesOfSameFile } from './history.ts';
 import { fingerprint, horseKey, REMOVED_HORSE, wasImported } from './identity.ts';
-import { keyOf, traitsOf, type Trait, type Traits } from './likeness.ts';
+import { detailsOf, keyOf, traitsOf, type Trait, type Traits } from './likeness.ts';
 import type { FileRide } from './reading/sorting.ts';
 import { rideDate, rideIds, ridePages, ridesOf } from './rides.ts';
 import type { Stable } from './stable.ts';
@@ -102,6 +102,23 @@ async function candidatesFor(
   ];
 }
 
+/**
+ * A row's id leaves out its venue, placing and feel. If those differ from a ride that nobody has
+ * edited since its import, it is the file that was corrected.
+ */
+async function doubtCorrected(ctx: Context, rows: Row[]): Promise<void> {
+  const detailed = rows.filter(
+    ({ match, ride }) => match && (ride.result ?? ride.feel ?? ride.exercises),
+  );
+  const byId = new Map(detailed.map((row) => [row.id, row]));
+  for await (const page of ridePages(ctx, [...byId.keys()])) {
+    for (const ride of page.filter(({ version }) => version === 1)) {
+      const row = byId.get(ride.id) as Row;
+      row.match = { id: ride.id, sure: detailsOf(ride) === detailsOf(row.ride) };
+    }
+  }
+}
+
 export async function matchRides(
   ctx: Context,
   ownerId: string,
@@ -115,6 +132,7 @@ export async function matchRides(
   const plannedIds = rows.map(({ id }) => id);
   const imported = new Set(await rideIds(ctx, ridesOf(ownerId, isAnyOf(records.id, plannedIds))));
   for (const row of rows) if (imported.has(row.id)) row.match = { id: row.id, sure: true };
+  await doubtCorrected(ctx, rows);
 
   const open = rows.filter(({ match }) => !match);
   if (open.length === 0) return rows;

@@ -8,7 +8,7 @@ import { horseKey, labelHorses, REMOVED_HORSE, removedHorseId } from './identity
 export class Stable {
   /** In the order in which the file first names them. */
   readonly added: { id: string; name: string }[] = [];
-  readonly disciplines = new Map<string, Discipline>();
+  readonly disciplines = new Map<string, Discipline | undefined>();
   private readonly ids = new Map<string, string>();
   private readonly names = new Map<string, string>();
 
@@ -17,7 +17,7 @@ export class Stable {
     for (const [label, { id, name, discipline }] of labelHorses(horses)) {
       this.ids.set(horseKey(label), id);
       this.names.set(id, name);
-      if (discipline) this.disciplines.set(horseKey(label), discipline);
+      this.disciplines.set(horseKey(label), discipline ?? undefined);
     }
   }
 

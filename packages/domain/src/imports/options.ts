@@ -11,6 +11,7 @@ export const COLUMN_ROLES = [
   'date',
   'horse',
   'type',
+  'status',
   'title',
   'note',
   'duration',

@@ -46,7 +46,14 @@ export const loggedPlanSchema = z.object({
 });
 export type LoggedPlan = z.infer<typeof loggedPlanSchema>;
 
-export const SKIP_REASONS = ['rest', 'other_sport', 'empty_day', 'no_horse', 'chosen'] as const;
+export const SKIP_REASONS = [
+  'rest',
+  'not_ridden',
+  'other_sport',
+  'empty_day',
+  'no_horse',
+  'chosen',
+] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** A sound row that is not a ride, and that the journal has no other place for. */

@@ -36,6 +36,7 @@ export const imports = {
   skippedRows_other: '{{count}} rows are not rides, and are left out',
   skipped: {
     rest: 'A rest day',
+    not_ridden: 'Cancelled or not ridden',
     other_sport: 'Another sport',
     empty_day: 'A day with nothing on it',
     no_horse: 'Care that names no horse',
@@ -59,6 +60,7 @@ export const imports = {
     date: 'Date',
     horse: 'Horse',
     type: 'Type',
+    status: 'Ridden or cancelled',
     title: 'Title',
     note: 'Note',
     duration: 'Duration, like 1:30',

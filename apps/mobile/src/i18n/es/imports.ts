@@ -41,6 +41,7 @@ export const imports: typeof english = {
   skippedRows_other: '{{count}} filas no son montas y quedan fuera',
   skipped: {
     rest: 'Un día de descanso',
+    not_ridden: 'Cancelada o sin montar',
     other_sport: 'Otro deporte',
     empty_day: 'Un día sin nada',
     no_horse: 'Un cuidado sin caballo',
@@ -64,6 +65,7 @@ export const imports: typeof english = {
     date: 'Fecha',
     horse: 'Caballo',
     type: 'Tipo',
+    status: 'Montada o cancelada',
     title: 'Título',
     note: 'Nota',
     duration: 'Duración, como 1:30',

@@ -6,14 +6,14 @@ import { isDate } from './dates.ts';
 import { isLength, median } from './durations.ts';
 import { statesSeconds, type HeadingRole } from './headings.ts';
 import { isNoTime, readPlacing, readRunTime, readFigure } from './resultCells.ts';
-import { kindNamed } from './rowKinds.ts';
+import { isStatus, kindNamed, readKind } from './rowKinds.ts';
 
 /** A barrel pattern takes from about 12 to 30 seconds, and a slow pole run a little more. */
 const USUAL_RUN_SEC = { from: 8, to: 40 };
 /** Under "Time", `a:bb` is a length if `a` is always below this, as nobody rides in the small hours. */
 const SMALL_HOURS = 3;
 
-function mostly(cells: string[], test: (cell: string) => unknown): boolean {
+export function mostly(cells: string[], test: (cell: string) => unknown): boolean {
   return cells.filter(test).length * 2 >= cells.length;
 }
 
@@ -25,6 +25,7 @@ const CELL_TESTS: Partial<Record<HeadingRole, (cell: string) => unknown>> = {
   date: (cell) => isDate(cell) || /^\d{5}([.,]\d+)?$/.test(cell),
   horse: (cell) => isWords(cell) && cell.length <= RECORD_LIMITS.horseName,
   type: isWords,
+  status: isStatus,
   title: isWords,
   venue: isWords,
   duration: isLength,
@@ -59,13 +60,17 @@ function areLengths(cells: string[]): boolean {
   if (!mostly(cells, isLength)) return false;
   const firsts = cells.flatMap((cell) => /^(\d+):\d\d(:\d\d)?(\.\d+)?$/.exec(cell)?.[1] ?? []);
   // "0900" and "16.30" are times of day, though they read as numbers.
-  if (firsts.length === 0)
+  if (firsts.length === 0) {
+    // So are "930" and "1600", but 1500 and 1800 are whole minutes in seconds.
+    const military = cells.every((cell) => /^([5-9]|1\d|2[0-3])[0-5][05]$/.test(cell));
+    if (military && cells.some((cell) => Number(cell) % 60 > 0)) return false;
     return !mostly(cells, (cell) => /^(0\d{3}|\d\d?\.[0-5][05])$/.test(cell));
+  }
   const hours = firsts.map(Number);
   return hours.some((hour) => hour === 0 || hour > 24) || hours.every((hour) => hour < SMALL_HOURS);
 }
 
-const LENGTH_ROLES = ['duration', 'minutes', 'hours', 'seconds'] as const;
+export const LENGTH_ROLES = ['duration', 'minutes', 'hours', 'seconds'] as const;
 
 type Taken = (role: ColumnRole) => boolean;
 
@@ -82,6 +87,25 @@ function roleOfTime(label: string, cells: string[], taken: Taken): ColumnRole | 
   return hasLength ? undefined : 'duration';
 }
 
+/** At a show, "Ride time" is when the test begins, and "Total time" a run's with its penalties. */
+function roleOfLength(label: string, cells: string[], taken: Taken): ColumnRole {
+  if (!/time|tiempo/i.test(label)) return 'duration';
+  if (
+    areRunTimes(cells, false) &&
+    cells.some((cell) => /^\d\d[.,]\d{3}$/.test(cell)) &&
+    !mostly(cells, (cell) => /[.,]\d{4}/.test(cell))
+  )
+    return 'run_time';
+  const scheduled = taken('test') && mostly(cells, isTimeOfDay) && !areLengths(cells);
+  return scheduled || mostly(cells, (cell) => /[ap]\.?m\.?$/i.test(cell)) ? 'start' : 'duration';
+}
+
+const NOT_A_PLACE = /^(grand |res(erve)?\b|champ|elim|scratch|withdr|retired)/i;
+
+/** Whether a column holds words such as Hack, Day off and Farrier, whatever its heading. */
+export const holdsTypes = (cells: string[]): boolean =>
+  cells.length > 0 && mostly(cells, (cell) => cell.split(' ').length <= 3 && readKind(cell));
+
 /** Settles a heading that can mean several things. `taken` says which roles other columns have. */
 export function roleByCells(
   { role, label, cells }: { role: HeadingRole; label: string; cells: string[] },
@@ -90,14 +114,24 @@ export function roleByCells(
   if (role === 'time') return roleOfTime(label, cells, taken);
   if (cells.length === 0) return role;
   switch (role) {
+    case 'duration':
+      return roleOfLength(label, cells, taken);
+    case 'status':
+      return fitsRole(role, cells) ? role : undefined;
     case 'placing':
-      return mostly(cells, (cell) => /^\p{L}.{3}/u.test(cell) && !readPlacing(cell))
+      return mostly(
+        cells,
+        (cell) => /^\p{L}.{3}/u.test(cell) && !readPlacing(cell) && !NOT_A_PLACE.test(cell),
+      )
         ? 'venue'
         : role;
     case 'test':
+    case 'exercises':
       return !taken('type') && mostly(cells, kindNamed) ? 'type' : role;
     case 'result':
-      return mostly(cells, (cell) => !readFigure(cell) && readPlacing(cell)) ? 'placing' : role;
+      return mostly(cells, (cell) => (cell.includes('/') || !readFigure(cell)) && readPlacing(cell))
+        ? 'placing'
+        : role;
     case 'feel':
       // "How did it go?" is answered in words.
       return mostly(cells, (cell) => cell.split(' ').length > 2 && !/\d/.test(cell))

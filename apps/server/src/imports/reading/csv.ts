@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal } from '@railside/domain/core';
 import { MAX_IMPORT_ROWS } from '@railside/domain/imports';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
@@ -15,10 +16,18 @@ const MAX_LINES = 1_048_576;
 /** jschardet names the forms with a byte-order mark apart from those without. */
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 
+/** What spreadsheets save other scripts as. No Western word has five accented letters in a row. */
+const OTHER_SCRIPTS = ['windows-1251', 'windows-1253', 'cp932', 'gb18030', 'cp949'];
+const OTHER_SCRIPT = /[\x80-\xff]{5}/;
+
 function decode(bytes: Buffer): string {
+  const foreign =
+    !isUtf8(bytes) &&
+    !bytes.includes(0) &&
+    OTHER_SCRIPT.test(bytes.toString('latin1', 0, 2000).replace(/(.)\1+/g, '$1'));
   // The short form, `detect` with `detectEncodings`, stops at 200 KB and so misses a late accent.
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
+    includeEncodings: foreign ? [...ENCODINGS, ...OTHER_SCRIPTS] : ENCODINGS,
     maxBytes: bytes.length + 1,
   });
   if (!encoding) throw unreadable();

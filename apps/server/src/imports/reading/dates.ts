@@ -79,6 +79,29 @@ export function readDate(cell: string): DateReadings | 'no_year' {
   return { dmy: dateOf(c, b, a), mdy: dateOf(c, a, b) };
 }
 
+const THREE_PAIRS = /^(\d\d)[-/.]\d\d[-/.](\d\d)$/;
+const DECADE = 10;
+
+/** As in 26-09-13: the first numbers are a few recent years, and the last run like days of a month. */
+function yearsComeFirst(cells: string[], today: string): boolean {
+  const pairs = cells.filter(Boolean).map((cell) => THREE_PAIRS.exec(cell));
+  const [firsts = [], lasts = []] = [1, 2].map((part) => [
+    ...new Set(pairs.map((pair) => Number(pair?.[part]))),
+  ]);
+  const year = Number(today.slice(2, 4));
+  return (
+    firsts.every((first) => first <= year + 1 && first > year - DECADE) &&
+    lasts.length > 2 * firsts.length &&
+    Math.max(...lasts) - Math.min(...lasts) >= DECADE
+  );
+}
+
+/** A column's different cells, each with its readings. */
+export function readDates(cells: string[], today: string): Map<string, DateReadings | 'no_year'> {
+  const century = yearsComeFirst(cells, today) ? today.slice(0, 2) : '';
+  return new Map(cells.map((cell) => [cell, readDate(cell && century + cell)]));
+}
+
 /** Whether a cell is surely a date. A bare number may be one under a Date heading, but not elsewhere. */
 export function isDate(cell: string): boolean {
   if (cell.length > 60 || !/\d\d/.test(cell) || /^(\d{0,7}|\d+[.,]\d+|[\d:.]*:[\d:.]*)$/.test(cell))

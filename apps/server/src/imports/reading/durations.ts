@@ -38,6 +38,8 @@ export interface LengthStyle {
   stated?: boolean;
   /** Every `a:bb` in it is minutes and seconds. */
   stopwatch?: boolean;
+  /** Its hours are written as on a clock, so that 1.30 is an hour and a half. */
+  dotted?: boolean;
 }
 
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:[.,]\d+)?(?:\s*(?:h|hrs?|mins?))?$/i;
@@ -61,6 +63,27 @@ export function lengthStyleOf(cells: string[]): LengthStyle {
   });
   const clear = cells.flatMap((cell) => (GROUPED.test(cell) ? [] : readNumber(cell) || []));
   return { unit: unitOf(clear), stopwatch };
+}
+
+/** Nobody means 27 minutes by 0.45, in a column that has only quarters of a clock's hour. */
+export function areDottedHours(cells: string[]): boolean {
+  return (
+    cells.length > 1 &&
+    cells.every((cell) => /^\d?([.,](00?|15|30?|45))?$/.test(cell)) &&
+    cells.some((cell) => /[.,](15|30|45)$/.test(cell))
+  );
+}
+
+const FRACTIONS: Record<string, string> = { '1/4': '.25', '1/2': '.5', '3/4': '.75' };
+
+/** "1 1/2" and "1½" as "1.5". */
+export function withDecimals(cell: string): string {
+  return cell
+    .replace(/[¼½¾]/, (sign) => ` ${sign.normalize('NFKD').replace(/\D/, '/')}`)
+    .replace(
+      /^(?:(\d*) +)?(1\/[24]|3\/4)(?!\d)/,
+      (_, whole: string | undefined, part: string) => (whole || 0) + String(FRACTIONS[part]),
+    );
 }
 
 function readClock(cell: string, { unit, stated, stopwatch }: LengthStyle): number | undefined {
@@ -90,7 +113,10 @@ function readAmounts(cell: string): number | undefined {
 }
 
 function readWritten(cell: string, style: LengthStyle): number | undefined {
-  return readClock(cell, style) ?? readAmounts(cell) ?? minutesOfSpan(cell);
+  const amounts = withDecimals(cell)
+    .replace(/^(~ ?|PT)/, '')
+    .replace(/['’′]$/, 'min');
+  return readClock(cell, style) ?? readAmounts(amounts) ?? minutesOfSpan(cell);
 }
 
 export function isLength(cell: string): boolean {
@@ -120,6 +146,8 @@ export function readDuration(
   const bare = readNumber(cell);
   if (bare === undefined) return wholeMinutes(readWritten(cell, style));
   if (bare === 0) return null;
+  if (unit === 'hours' && style.dotted)
+    return wholeMinutes(Math.floor(bare) * 60 + (bare % 1) * 100);
   const stray = unit === 'minutes' && (bare < SURELY_MINUTES.from || bare > SURELY_MINUTES.to);
   return !unit || (stray && !stated) ? 'no_unit' : wholeMinutes(bare * MINUTES_IN[unit]);
 }

@@ -11,6 +11,7 @@ const wholeHeading = vocabulary<HeadingRole>({
   horse:
     'horse name,horses name,name of horse,pony,mount,caballo,pferd,cheval,cavallo,paard,cavalo,hast,hest',
   type: 'ride type,type of ride,activity,activity type,session,session type,kind,sport,tipo,actividad,art,typ,activite',
+  status: 'rode,ridden,did you ride,done,completed,attended,estado,montado',
   title: 'name,ride,ride name,titulo,titel,titre,titolo',
   note: 'notes,comment,comments,remarks,description,details,nota,notas,comentarios,observaciones,notiz,notizen,bemerkung,bemerkungen,kommentar,commentaire,commentaires,remarques,notities,opmerkingen,anteckningar',
   minutes: 'min,mins,minutes ridden,minutos,minuten,minuti,minuter',
@@ -24,12 +25,12 @@ const wholeHeading = vocabulary<HeadingRole>({
   feel: 'felt,feeling,how it felt,rating,sensacion',
   exercises: 'exercise,ejercicios',
   discipline: 'disciplina,disziplin',
-  result: 'score,percent,percentage,resultado,puntuacion,ergebnis,resultat',
-  run_time: 'my time,official time',
+  result: 'score,percent,percentage,porcentaje,resultado,puntuacion,prozent,ergebnis,resultat',
+  run_time: 'my time,our time,official time',
   penalty: 'penalties,penalty seconds,penalizacion',
   venue: 'location,arena,where,lugar,sede,ort,lieu',
-  test: 'class,event,prueba,prufung,epreuve',
-  placing: 'place,placed,rank,position,puesto,platz,classement',
+  test: 'class,event,level,show,race,competition,prueba,nivel,concurso,prufung,epreuve',
+  placing: 'place,placed,rank,position,puesto,clasificacion,platz,classement',
   winning_time: 'winners time,fastest time,tiempo ganador',
   division: 'div',
   division_gaps: 'division splits',
@@ -38,12 +39,15 @@ const wholeHeading = vocabulary<HeadingRole>({
   id: 'railside id',
 });
 
+const KNOCKS = 'knocked,knocks,knockdowns?,tipped,barrels? (hit|down),hit barrels?,derribos';
+
 /** In order: "Start date" is a date, and "Notes on the horse" a note. */
 const wordInHeading = keywords({
+  remark: 'notes?,comments?,remarks?,feedback,notas?,comentarios?',
   other:
     'id,lap,laps,avg,average,max,best,pace,speed,zone,hr,heart,temp,temperature,elevation,distance,weather,due,next,birth,born,age,breed,owner,rider,trainer,coach,judge,file,filename,email,zona',
-  winning_time: 'winning,winner,winners,ganador',
-  note: 'notes?,comments?,remarks?,description,details,remember,anything,thoughts,summary,notas?,comentarios?',
+  winning_time: 'winning,winner,winners,ganador,1 ?d time,(top|fast|fastest) time',
+  note: 'description,details,remember,anything,thoughts,summary',
   date: 'date,datetime,fecha,datum',
   end: 'end,ended,finish,finished,stop,stopped,fin',
   start: 'start,started,began,begin,inicio',
@@ -52,7 +56,7 @@ const wordInHeading = keywords({
   feel: 'feel,felt,feeling,rating,how (was|did),sensacion(es)?',
   exercises: 'exercises,ejercicios',
   discipline: 'discipline,disciplina',
-  penalty: 'penalty,penalties',
+  penalty: `penalty,penalties,${KNOCKS}`,
   placing: 'placing,placed,placement',
   result: 'score,result,percent,percentage,puntuacion,resultado',
   venue: 'venue,location,where,lugar',
@@ -92,7 +96,7 @@ function plainHeading(label: string): Heading | undefined {
   // The brackets may be what explains a question: "When was it? (date)".
   const role = wordInHeading(name) ?? wordInHeading(label);
   if (role === 'other') return undefined;
-  if (role) return { role, certainty: 1 };
+  if (role) return { role: role === 'remark' ? 'note' : role, certainty: 1 };
   return weakDate(name) && { role: 'date', certainty: 0 };
 }
 
@@ -107,6 +111,31 @@ export function readHeading(written: string): Heading | undefined {
   // "Time (s)" may be a ride's length or a run's time.
   if (unit === 'seconds' && heading.role === 'time') return heading;
   return { ...heading, role: unit ?? heading.role };
+}
+
+const knocks = keywords({ knocks: KNOCKS });
+/** Such a column counts barrels, where a penalty counts seconds. */
+export const countsBarrels = (label: string): boolean => !!knocks(label);
+
+export const includesPenalty = (label: string): boolean => /total|final|official/i.test(label);
+
+const partWord = keywords({
+  phase:
+    'walk,trot,canter,lope,jog,gallop,halt,warm ?up,work,cool ?down,left,right,paso,trote,galope,schritt,trab,galopp',
+  /** Part of a round, which says nothing of the ride's length. */
+  leg: '(1st|2nd|3rd|first|second|third) barrel,barrel [123],splits?,xc,cross country,sj,stadium,jump ?off',
+});
+export const partNamed = (label: string): 'phase' | 'leg' | undefined => partWord(label);
+
+const preferredWord = keywords({
+  3: 'percent,percentage,porcentaje,prozent,test,prueba',
+  // Only between equally sure headings: beside "Hours", "Total hours" is a running total.
+  0.5: 'total,final,official,class',
+});
+
+/** Of columns that could hold one thing, the higher has it: "%" over "Score", "Test" over "Class". */
+export function preferenceFor(label: string): number {
+  return label.includes('%') ? 3 : Number(preferredWord(label) ?? 0);
 }
 
 export const statesSeconds = (label: string): boolean => statedUnit(label) === 'seconds';

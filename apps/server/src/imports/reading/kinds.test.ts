@@ -1,4 +1,5 @@
 // Logs in the shapes that trackers, watches, forms and diaries give them. The rows are made up.
+import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { readRideLog } from './log.ts';
@@ -120,6 +121,19 @@ it.each([
   ['startTime;endTime', ['2026-03-10T23:50:00Z;2026-03-11T00:20:00Z'], [30]],
   ['Start;End', ['17:00;16:00'], ['bad_duration']],
   ['Start;End;Minutes', ['16:00;17:00;40'], [40]],
+  ['Time', ['1600', '930'], [null, null]],
+  ['Time', ['1500', '1800'], [25, 30]],
+  ['Hours', ['0.45', '1.30', '1'], [45, 90, 60]],
+  ['Hours', ['0.75', '1.3'], [45, 78]],
+  ['Duration', ['1/2 hr', '1 1/2 hours', '1½ h', "45'", 'PT1H5M'], [30, 90, 90, 45, 65]],
+  ['Walk (min);Trot (min);Total (min)', ['20;15;45'], [45]],
+  ['Trot (min);Elapsed time (s)', ['15;2700'], [45]],
+  ['Start;End;Canter (min)', ['16:00;17:00;10'], [60]],
+  ['Warm-up minutes;Work minutes;Cool-down minutes', ['10;30;10'], [50]],
+  ['Hours;Total hours', ['1;1', '1;2'], [60, 60]],
+  ['Test;Ride time', ['First 1;9:42', 'First 2;14:16'], [null, null]],
+  ['Ride time', ['9:42 AM'], [null]],
+  ['1st barrel time;Final time', ['4.12;17.482'], [null]],
 ])('reads the whole of %s %j as %j', (heading, cells, minutes) => {
   const { rides, problems } = column(heading, cells);
   expect([...rides.map((ride) => ride.minutes), ...problems.map(({ code }) => code)]).toEqual(
@@ -147,6 +161,45 @@ it('carries a date down to the next horse, but not to a total', () => {
   expect(log.problems).toMatchObject([{ row: 4, code: 'no_date' }]);
 });
 
+it('makes no horse of a total, a dash or a ditto mark, and carries one down merged cells', () => {
+  const log = read([
+    'Date,Horse,Class,Minutes',
+    '2026-09-13,Moss,Open,45',
+    ',,Youth,5',
+    '2026-09-14,"""",same,30',
+    ',September total,,80',
+    '2026-10-01,-,,30',
+  ]);
+  expect(log.rides.map(({ horseName }) => horseName)).toEqual(['Moss', 'Moss', 'Moss', null]);
+  expect(log.problems).toMatchObject([{ row: 5, code: 'no_date' }]);
+});
+
+it("finds the rider's horses under any heading", () => {
+  const disciplines = new Map([['moss', undefined]]);
+  for (const heading of ['Name', 'Gear']) {
+    const { rides } = read([`Date,${heading}`, '2026-09-13,Moss'], { disciplines });
+    expect(rides).toMatchObject([{ horseName: 'Moss', title: null }]);
+  }
+});
+
+it('does not take 4 out of 10 for 4 out of 5', () => {
+  const rides = [...column('Rating', ['4', '8']).rides, ...column('Rating (1-10)', ['4']).rides];
+  expect(rides.map(({ feel }) => feel)).toEqual([null, null, null]);
+});
+
+it.each([
+  [['26-09-13', '26-09-14', '26-09-28'], '2026-09-13'],
+  [['26-09-24', '26-09-25', '26-09-26'], '2024-09-26'],
+])('finds the year in %j', (dates, first) => {
+  expect(read(['Date', ...dates]).rides[0].rideDate).toBe(first);
+});
+
+it('reads Cyrillic as Windows saves it, and asks about a table of which it knows only the date', () => {
+  const russian = read(iconv.encode('Дата;Лошадь\n2026-09-13;Звезда', 'windows-1251'));
+  expect(russian.columns[1]).toMatchObject({ name: 'Лошадь', samples: ['Звезда'] });
+  expect(read(['Data;Koń;Czas', '2026-09-13;Łatka;45']).columnQuestion).toBe(true);
+});
+
 describe('results', () => {
   const discipline = 'barrel_racing';
 
@@ -169,6 +222,33 @@ describe('results', () => {
   });
 
   it.each([
+    ['1D Time;Our Time', '15.102;16.204', { value: 16.204, winningSec: 15.102 }],
+    ['Time;Knocked', '16.204;2', { value: 16.204, penaltySec: 10 }],
+    ['Time;Penalty', '16.204;yes', { value: 16.204, penaltySec: 5 }],
+    ['Total time;Penalty', '21.204;5', { value: 16.204, penaltySec: 5 }],
+    ['Run time', '916.004', { value: null, noTime: true }],
+    ['Time;Result', '16.204;3D 2nd', { value: 16.204, placing: 2, division: 3 }],
+  ])('reads a run under %s', (heading, cell, result) => {
+    expect(column(heading, [cell]).rides[0].result).toEqual({ discipline, ...result });
+  });
+
+  it.each([
+    ['Show name;Level;Test;Points;Percentage', 'Classic;First;3;245.5;68.194', 'First 3', 68.194],
+    ['Show;Class;Test;Score;%', 'Classic;12;Intro A;98;61.25', 'Intro A', 61.25],
+    ['Concurso;Prueba;Porcentaje', 'Classic;San Jorge;68,5', 'San Jorge', 68.5],
+  ])('finds the test and its percentage under %s', (heading, cell, title, value) => {
+    const { rides } = column(heading, [cell], { disciplines: new Map([['moss', 'dressage']]) });
+    expect(rides).toMatchObject([
+      { title, result: { value }, note: expect.stringContaining('Classic') },
+    ]);
+  });
+
+  it.each([
+    [discipline, 'Event;Time;Place', 'Keyhole;8.504;1', null],
+    [discipline, 'Event;Time;Place', 'Poles;22.504;1', null],
+    ['hunters', 'Class;Time;Place', '1.00m Jump-off;31.2;1', null],
+    ['dressage', 'XC Time;Final Score', '0.4;36.9', null],
+    ['reining', 'Score', '70 1/2', { discipline: 'reining', value: 70.5 }],
     ['dressage', 'Score', '68.5', { discipline: 'dressage', value: 68.5 }],
     ['reining', 'Score', '71.5', { discipline: 'reining', value: 71.5 }],
     ['hunters', 'Result', '2nd', { discipline: 'hunters', value: null, placing: 2 }],
@@ -230,6 +310,56 @@ describe('rows that are not rides', () => {
     });
     const { rides } = read(WATCH, { types: { Walk: true, 'Horseback Riding': false } });
     expect(rides.map(({ title }) => title)).toEqual(['In hand']);
+  });
+
+  it.each([
+    ['Type,Energy (kcal)', ['Equestrian Sports', 'Core Training', 'Squash', 'Other']],
+    ['Tipo de actividad,Calorías', ['Hípica', 'Carrera', 'Remo']],
+    [
+      'workoutActivityType',
+      ['HKWorkoutActivityTypeEquestrianSports', 'HKWorkoutActivityTypeSquash'],
+    ],
+  ])('takes only the riding from a watch that has a word for it: %s', (heading, types) => {
+    const log = read([`Date,${heading}`, ...types.map((type) => `2026-09-13,${type}`)]);
+    expect(log.rides).toMatchObject([{ row: 2, title: null }]);
+    expect(log.skipped).toHaveLength(types.length - 1);
+  });
+
+  it.each([
+    ['Type', ['No ride - rain', 'Rest (sore)', "Didn't ride", 'Groomed only'], 'rest'],
+    ['Work', ['Day off'], 'rest'],
+    ['Exercise', ['Day off'], 'rest'],
+    ['Type', ['Lesson cancelled', 'Rained out'], 'not_ridden'],
+    ['Minutes;Status', ['45;Cancelled'], 'not_ridden'],
+    ['Rode?', ['No'], 'not_ridden'],
+  ])('makes no ride of %s %j', (heading, cells, reason) => {
+    expect(column(heading, cells).skipped).toMatchObject(cells.map(() => ({ reason })));
+  });
+
+  it('keeps the plan, the care and the groundwork that say "No" under "Ridden?"', () => {
+    const rows = ['2026-09-13,Farrier', '2026-09-14,Lunge', '2027-02-01,Show'];
+    const log = read(['Date,Type,Horse,Ridden?', ...rows.map((row) => `${row},Moss,No`)]);
+    expect(log).toMatchObject({ care: [{}], rides: [{}], plans: [{}] });
+  });
+
+  it("makes no rides of the archive's sheets of care and plans", () => {
+    const id = '5f0c6c1e-52f5-4f0e-9d0c-0d5a3f1b7a11';
+    const care = ['saddle_fit', 'other'].map((type) => `2026-09-13,Moss,${type},done,80,${id}`);
+    expect(read(['Date,Horse,Type,Status,Cost,Railside ID', ...care])).toMatchObject({
+      rides: [],
+      care: [{ type: 'saddle_fit', cost: 80 }, { type: 'other' }],
+    });
+    const plans = ['2026-09-13', '2027-09-13'].map((date) => `${date},show,planned`);
+    expect(read(['Date,Type,Status', ...plans])).toMatchObject({ rides: [], plans: [{}] });
+  });
+
+  it('reads a list of bills as care', () => {
+    expect(
+      column('Service;Cost', ['Spring shots;210', 'Reset fronts;120', 'Board;800']),
+    ).toMatchObject({
+      rides: [],
+      care: [{ type: 'vaccination' }, { type: 'farrier' }, { type: 'other', cost: 800 }],
+    });
   });
 
   it('takes a run or a swim beside a horse for the horse', () => {

@@ -15,6 +15,29 @@ export function holdsRide(row: LogRow): boolean {
   return !(TOTALS.test(first) && (!date || date === first));
 }
 
+/** Whether a row with no date begins like "September total" or "Average". */
+export function sumsUp({ cells }: LogRow): boolean {
+  return /\b((sub)?total(s|es)?|sum|average|avg|promedio|summe)\b/i.test(cells.find(Boolean) ?? '');
+}
+
+const DITTO = /^(["”〃]|''|same|ditto|[ií]dem)$/i;
+
+/** A ditto mark repeats the cell above. So does an empty horse beside an empty date, as under merged cells. */
+export function fillDittos(rows: LogRow[]): void {
+  for (const [index, row] of rows.entries()) {
+    for (const role of ['horse', 'type', 'title', 'venue', 'test'] as const) {
+      for (const place of row.table.places[role] ?? []) {
+        const cell = row.cells[place] ?? '';
+        const merged = !cell && ['horse', 'venue'].includes(role) && isAnotherClass(row);
+        if (merged || DITTO.test(cell)) row.cells[place] = rows[index - 1]?.cells[place] ?? '';
+      }
+    }
+  }
+}
+
+const isAnotherClass = (row: LogRow): boolean =>
+  !cellOf(row, 'date') && !!(cellOf(row, 'test') || cellOf(row, 'type')) && !sumsUp(row);
+
 function startsRide(row: LogRow, cells: string[]): boolean {
   return cells.length > 1 && isDate(cellOf({ ...row, cells }, 'date'));
 }

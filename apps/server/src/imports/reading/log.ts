@@ -2,7 +2,6 @@ import { Refusal, type Discipline } from '@railside/domain/core';
 import {
   MAX_IMPORT_ROWS,
   type ColumnRole,
-  type DateOrder,
   type DateQuestion,
   type FileColumn,
   type ImportOptions,
@@ -10,9 +9,9 @@ import {
 } from '@railside/domain/imports';
 import { horseKey } from '../identity.ts';
 import { readCsv } from './csv.ts';
-import { provenOrder, readDate } from './dates.ts';
+import { provenOrder, readDates } from './dates.ts';
 import { findHeader, guessHeader, type Header } from './header.ts';
-import { holdsRide, layoutProblem } from './layout.ts';
+import { fillDittos, holdsRide, layoutProblem, sumsUp } from './layout.ts';
 import { problemAt } from './problems.ts';
 import { tooManyRows } from './refusals.ts';
 import { cellOf, valueOf, type LogRow } from './row.ts';
@@ -30,8 +29,8 @@ export interface RideLog extends SortedRows {
 
 export interface ReadOptions extends Pick<ImportOptions, 'dateOrder' | 'columns' | 'types'> {
   today: string;
-  /** Of the rider's horses, by `horseKey`. They say what a bare score means. */
-  disciplines?: Map<string, Discipline>;
+  /** Of all the rider's horses, by `horseKey`. They say what a bare score means. */
+  disciplines?: Map<string, Discipline | undefined>;
 }
 
 /** The sheets whose headings name a date column. Failing that, any that holds dates. */
@@ -52,24 +51,26 @@ function rowsOf(sheet: Sheet, header: Header, table: Table, oneOfSeveral: boolea
   const namesHorse =
     !table.places.horse && !/^(sheet|hoja|tabelle|feuil)?\s*\d*$|\b(19|20)\d\d\b/i.test(name ?? '');
   const sheetHorse = namesHorse ? name : undefined;
-  return sheet.rows
+  const rows = sheet.rows
     .slice(header.index + 1)
     .map(({ row, cells }) => ({ table, cells, row, sheet: name, sheetHorse }))
     .filter(holdsRide);
+  // Our own export means each cell as it stands.
+  if (!table.places.id) fillDittos(rows);
+  return rows;
 }
 
 /** A row with no date is another ride of the day above, if it says whose or what ride. A total does not. */
 const continuesDay = (row: LogRow): boolean =>
+  !sumsUp(row) &&
   (['horse', 'type', 'title', 'test', 'start'] as const).some((role) => valueOf(row, role));
 
 function dateRows(
   rows: LogRow[],
   separator: string | undefined,
-  chosenOrder: DateOrder | undefined,
+  { dateOrder: chosenOrder, today }: ReadOptions,
 ): { dated: DatedRow[]; problems: Problem[]; dateQuestion: DateQuestion | null } {
-  const dates = new Map(
-    [...new Set(rows.map((row) => cellOf(row, 'date')))].map((cell) => [cell, readDate(cell)]),
-  );
+  const dates = readDates([...new Set(rows.map((row) => cellOf(row, 'date')))], today);
   const proven = provenOrder(dates.values());
   let dateQuestion: DateQuestion | null = null;
 
@@ -107,8 +108,9 @@ function dateRows(
 export function readRideLog(bytes: Buffer, options: ReadOptions): RideLog {
   const sheets = isWorkbook(bytes) ? readWorkbook(bytes) : [readCsv(bytes)];
   const chosen = new Map<string, ColumnRole>(Object.entries(options.columns ?? {}));
+  const isOwnHorse = (name: string): boolean => !!options.disciplines?.has(horseKey(name));
   const headed = headedSheets(sheets).map(({ sheet, header }) => {
-    const table = readTable(header, sheet.rows.slice(header.index + 1), chosen);
+    const table = readTable(header, sheet.rows.slice(header.index + 1), chosen, isOwnHorse);
     return { sheet, header, table };
   });
   const rows = headed.flatMap(({ sheet, header, table }) =>
@@ -116,7 +118,7 @@ export function readRideLog(bytes: Buffer, options: ReadOptions): RideLog {
   );
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
 
-  const { dated, problems, dateQuestion } = dateRows(rows, sheets[0]?.separator, options.dateOrder);
+  const { dated, problems, dateQuestion } = dateRows(rows, sheets[0]?.separator, options);
   const sorted = sortRows(dated, {
     today: options.today,
     chosenTypes: new Map(Object.entries(options.types ?? {})),
@@ -127,7 +129,10 @@ export function readRideLog(bytes: Buffer, options: ReadOptions): RideLog {
     (namesakes) => namesakes.find(({ role }) => role !== 'ignore') ?? namesakes[0] ?? [],
   );
   const ignored = columns.filter(({ role }) => role === 'ignore');
-  const guessed = headed.some(({ header }) => header.known === 0);
+  // Knowing only "Date" among several columns is not understanding the table.
+  const bare =
+    ignored.length > 1 && columns.every(({ role }) => ['date', 'note', 'ignore'].includes(role));
+  const guessed = bare || headed.some(({ header }) => header.known === 0);
   return {
     ...sorted,
     problems: [...problems, ...sorted.problems].sort(

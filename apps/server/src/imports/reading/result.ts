@@ -1,7 +1,14 @@
 // Puts a row's result together, in the terms of its discipline.
 import type { Discipline } from '@railside/domain/core';
 import type { ColumnRole } from '@railside/domain/imports';
-import { RESULT_SCALES, resultSchema, type RideResult } from '@railside/domain/records';
+import {
+  BARREL_PENALTY_SEC,
+  isTimed,
+  RESULT_SCALES,
+  resultSchema,
+  type RideResult,
+} from '@railside/domain/records';
+import { countsBarrels, includesPenalty } from './headings.ts';
 import { asPercent } from './numberCells.ts';
 import {
   isNoTime,
@@ -11,8 +18,8 @@ import {
   readPlacing,
   readRunTime,
 } from './resultCells.ts';
-import { valueOf, type LogRow } from './row.ts';
-import { keywords, LONGEST_NAME } from './words.ts';
+import { labelOf, valueOf, type LogRow } from './row.ts';
+import { keywords, LONGEST_NAME, readAnswer } from './words.ts';
 
 const disciplineIn = keywords<Discipline>({
   dressage: 'dressage,doma clasica,dressur',
@@ -21,6 +28,12 @@ const disciplineIn = keywords<Discipline>({
   cutting: 'cutting',
   barrel_racing: 'barrels?,barriles,barrelracing',
   ranch: 'ranch',
+});
+
+/** Timed or scored, but on no scale that Railside has. A run of poles is no barrel time. */
+const otherEvent = keywords({
+  other:
+    'poles?,pole ?bending,keyhole,goats?,flags?,stakes? race,figure (8|eight),roping,breakaway,jumpers?,show ?jumping,jump ?off,eventing,horse trials?,combined test',
 });
 
 /** With no Discipline column, a score up to this is the rider's own mark out of ten. */
@@ -48,8 +61,12 @@ function disciplineOf(row: LogRow, ofHorse: Discipline | undefined): Discipline 
   // A discipline that Railside lacks, such as show jumping, must not be scored as the horse's own.
   if (valueOf(row, 'discipline')) return named('discipline');
   const score = valueOf(row, 'result');
-  if (valueOf(row, 'run_time') || isNoTime(score)) return 'barrel_racing';
+  const event = (valueOf(row, 'test') || valueOf(row, 'type')).slice(0, LONGEST_NAME);
+  if (!disciplineIn(event) && (otherEvent(event) || row.table.overFences)) return undefined;
   const byWords = named('test') ?? named('type') ?? named('title');
+  const isRun = !!valueOf(row, 'run_time') || isNoTime(score);
+  // A hunter's time is that of a round over fences.
+  if (isRun && (byWords ?? ofHorse) !== 'hunters') return 'barrel_racing';
   return byWords ?? (score.endsWith('%') ? 'dressage' : ofHorse);
 }
 
@@ -69,18 +86,29 @@ function readScore(row: LogRow, cell: string, discipline: Discipline): Part | un
   return sure || value > OWN_MARK ? { value } : undefined;
 }
 
+function readPenalty(row: LogRow, cell: string): Part {
+  const answer = readAnswer(cell);
+  const figure = readFigure(cell) ?? (answer === undefined ? NaN : Number(answer));
+  if (figure === 0) return {};
+  const inBarrels = answer ?? countsBarrels(labelOf(row, 'penalty'));
+  const penaltySec = inBarrels ? figure * BARREL_PENALTY_SEC : figure;
+  const total = includesPenalty(labelOf(row, 'run_time')) && readFigure(valueOf(row, 'run_time'));
+  const timed = total && !isNoTime(valueOf(row, 'run_time'));
+  return { penaltySec, ...(timed && { value: Number((total - penaltySec).toFixed(3)) }) };
+}
+
 function readPart(row: LogRow, role: ResultRole, discipline: Discipline): Part | undefined {
   const cell = valueOf(row, role);
   switch (role) {
     case 'discipline':
       return {};
     case 'result':
-    case 'run_time':
-      return role === 'result' && valueOf(row, 'run_time')
-        ? undefined
-        : readScore(row, cell, discipline);
+    case 'run_time': {
+      const counts = isTimed(discipline) && valueOf(row, 'run_time') ? 'run_time' : 'result';
+      return role === counts ? readScore(row, cell, discipline) : undefined;
+    }
     case 'penalty':
-      return readFigure(cell) === 0 ? {} : { penaltySec: readFigure(cell) ?? NaN };
+      return readPenalty(row, cell);
     case 'placing':
       return readPlacing(cell);
     case 'winning_time':

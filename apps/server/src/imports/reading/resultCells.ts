@@ -1,14 +1,15 @@
 // The cells that make up a result, one at a time.
 import { MAX_PLACING, timingSchema, type Timing } from '@railside/domain/records';
-import { readNumber } from './durations.ts';
+import { readNumber, withDecimals } from './durations.ts';
 import { fold } from './words.ts';
 
+/** Timers mark a knocked barrel with a 9 in front of the time, as in 916.004. */
 export const isNoTime = (cell: string): boolean =>
-  /^(n ?t|no ?time|dq|sin tiempo|999 99+|99 99+)$/.test(fold(cell.slice(0, 20)));
+  /^(n ?t|no ?time|dq|sin tiempo|9\d\d \d\d+|99 99+)$/.test(fold(cell.slice(0, 20)));
 
 /** A number with the unit that a score or time may have. */
 export function readFigure(cell: string): number | undefined {
-  return readNumber(cell.replace(/\s*(%|s|secs?|pts|points)$/i, ''));
+  return readNumber(withDecimals(cell).replace(/\s*(%|s|secs?|pts|points)$/i, ''));
 }
 
 /** "17.482", "17.482+5", or "0:17.482" as a spreadsheet or stopwatch shows it. */
@@ -26,10 +27,15 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seven
 const PLACING =
   /^(?:(\d+)(?:st|nd|rd|th|o|a)?|([a-z]+))(?: place)?(?: (?:in )?(?:the )?([1-5])d| (?:of |de )?\d+)?$/;
 
-/** "2", "2nd", "2º", "second", or "2nd 3D". Of "2nd of 14" only the placing is kept. */
+/** "2", "2nd", "2º", "second", "T2" for a tie, or "2nd 3D". Of "2nd of 14" only the placing is kept. */
 export function readPlacing(cell: string): { placing: number; division?: number } | undefined {
   if (cell.length > 30 || /%|\d[.,]\d*[1-9]/.test(cell)) return undefined;
-  const [, number, word = '', division] = PLACING.exec(fold(cell)) ?? [];
+  const [, number, word = '', division] =
+    PLACING.exec(
+      fold(cell)
+        .replace(/^t ?(?=\d)/, '')
+        .replace(/^([1-5]d) (.+)/, '$2 $1'),
+    ) ?? [];
   const placing = number ? Number(number) : ORDINALS.indexOf(word) + 1;
   if (placing < 1 || placing > MAX_PLACING) return undefined;
   return { placing, ...(division && { division: Number(division) }) };

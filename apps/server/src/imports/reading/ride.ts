@@ -12,7 +12,7 @@ import { readDuration, readNumber, wholeMinutes } from './durations.ts';
 import { problemAt } from './problems.ts';
 import { readResult, RESULT_ROLES } from './result.ts';
 import { readTiming } from './resultCells.ts';
-import { cellOf, labelOf, valueOf, type LogRow } from './row.ts';
+import { cellOf, cellsOf, labelOf, valueOf, type LogRow } from './row.ts';
 import type { RowKind } from './rowKinds.ts';
 import { vocabulary } from './words.ts';
 
@@ -44,20 +44,25 @@ function readFeel(cell: string): number | undefined {
 }
 
 export function horseNameOf(row: LogRow): string | null {
-  const written = cellOf(row, 'horse') || (row.sheetHorse ?? '');
+  // In our own export, even "None" is a name.
+  const written = (row.table.places.id ? cellOf : valueOf)(row, 'horse') || (row.sheetHorse ?? '');
   return cleanName(written).normalize().replace(/\s+/g, ' ') || null;
 }
 
 function readLength(row: LogRow): number | null | Problem {
   let minutes: number | null = null;
   for (const role of ['seconds', 'hours', 'minutes', 'duration'] as const) {
-    const cell = cellOf(row, role);
-    if (!cell) continue;
-    const style = role === 'duration' ? row.table.lengthStyle : { unit: role, stated: true };
-    const read = readDuration(cell, style);
-    if (typeof read === 'string') return problemAt(row, read, cell);
+    const { lengthStyle } = row.table;
+    const style =
+      role === 'duration' ? lengthStyle : { unit: role, stated: true, dotted: lengthStyle.dotted };
+    let read = 0;
+    for (const cell of cellsOf(row, role)) {
+      const part = readDuration(cell, style);
+      if (typeof part === 'string') return problemAt(row, part, cell);
+      read += part ?? 0;
+    }
     // "1" and "30" under Hours and Minutes add up; "1.5" and "90" say the same thing twice.
-    const adds: boolean = role === 'minutes' && (read ?? 0) < 60 && (minutes ?? 0) % 60 === 0;
+    const adds: boolean = role === 'minutes' && read < 60 && (minutes ?? 0) % 60 === 0;
     if (read) minutes = read + (adds ? (minutes ?? 0) : 0);
   }
   const tooLong = (minutes ?? 0) > RECORD_LIMITS.minutes;
@@ -119,7 +124,7 @@ export function readRide(row: LogRow, facts: RowFacts): LoggedRide | Problem {
     null;
   if (title === cellOf(row, 'title')) used.push('title');
 
-  const feel = take('feel', readFeel);
+  const feel = row.table.otherFeelScale ? null : take('feel', readFeel);
   const exercises = take('exercises', readExercises);
   const timing = take('stopwatch', readTiming);
   const horse = facts.disciplineOf(horseName);

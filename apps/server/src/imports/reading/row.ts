@@ -10,12 +10,13 @@ export interface LogRow extends Place {
   sheetHorse: string | undefined;
 }
 
-/** The row's text in one role. Several notes are joined. */
-export function cellOf({ table, cells }: LogRow, role: ColumnRole): string {
-  return (table.places[role] ?? [])
-    .map((place) => cells[place])
-    .filter(Boolean)
-    .join('\n');
+export function cellsOf({ table, cells }: LogRow, role: ColumnRole): string[] {
+  return (table.places[role] ?? []).map((place) => cells[place] ?? '').filter(Boolean);
+}
+
+/** The row's text in one role. Several notes are joined, and so are a level and its test. */
+export function cellOf(row: LogRow, role: ColumnRole): string {
+  return cellsOf(row, role).join(role === 'test' ? ' ' : '\n');
 }
 
 /** The same, without the dashes that people and watches write for "nothing". */

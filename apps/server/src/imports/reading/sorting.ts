@@ -13,7 +13,14 @@ import { careFieldsSchema, daysBetween, RECORD_LIMITS } from '@railside/domain/r
 import { readNumber } from './durations.ts';
 import { horseNameOf, readRide } from './ride.ts';
 import { cellOf, valueOf, type LogRow } from './row.ts';
-import { isEquestrian, kindNamed, readKind, type RowKind } from './rowKinds.ts';
+import {
+  isCalledOff,
+  isEquestrian,
+  isUndone,
+  kindNamed,
+  readKind,
+  type RowKind,
+} from './rowKinds.ts';
 import { fold, LONGEST_NAME } from './words.ts';
 
 const MOST_TYPES_LISTED = 40;
@@ -78,12 +85,18 @@ function kindsOf(rows: DatedRow[]): (row: LogRow) => RowKind | undefined {
   const names = [...new Set(rows.map(typeOf))];
   const kinds = new Map(names.map((name) => [name, readKind(name)]));
   const namesRiding = names.some(isEquestrian);
+  const measuresRider = !!rows[0]?.table.labels.some((label) =>
+    /^activity (id|gear)|calori[ea]s|kcal|kalorien|\b(avg|max) hr\b/.test(fold(label)),
+  );
   const isTracker =
     namesRiding ||
-    [...kinds.values()].some((kind) => kind?.kind === 'sport' && !kind.unsure) ||
-    !!rows[0]?.table.labels.some((label) =>
-      /^activity (id|gear)|calories|\bhr\b/.test(fold(label)),
-    );
+    measuresRider ||
+    [...kinds.values()].some((kind) => kind?.kind === 'sport' && !kind.unsure);
+  // A watch that has a word for riding means something else by every other word.
+  if (namesRiding && (measuresRider || names.some((name) => name.startsWith('HK')))) {
+    for (const name of names.filter((each) => each && !isEquestrian(each)))
+      kinds.set(name, { kind: 'sport', unsure: false });
+  }
 
   return (row) => {
     const name = typeOf(row);
@@ -94,8 +107,11 @@ function kindsOf(rows: DatedRow[]): (row: LogRow) => RowKind | undefined {
         : kindNamed(cellOf(row, 'title') || cellOf(row, 'note'));
       return word?.kind === 'rest' || word?.kind === 'care' ? word : undefined;
     }
+    if (row.table.places.cost && /^(other|otro)$/i.test(name) && !hasLength(row))
+      return { kind: 'care', type: 'other', plain: true };
     const kind = kinds.get(name);
-    if (kind?.kind === 'care' && !kindNamed(name) && hasLength(row)) return undefined;
+    const unridden = kind?.kind === 'care' || kind?.kind === 'rest';
+    if (unridden && !kindNamed(name) && hasLength(row)) return undefined;
     if (kind?.kind !== 'sport') return kind;
     // A tracker's "Ride" is on a bicycle, but riders pick it where it has nothing for horses.
     if (fold(name) === 'ride' && !namesRiding) return { kind: 'ride', type: null, plain: true };
@@ -112,13 +128,22 @@ export function sortRows(rows: DatedRow[], facts: SortingFacts): SortedRows {
   >;
   const [noted, types] = [new Set<string>(), new Map<string, RowType>()];
   const kindOf = kindsOf(rows);
+  const calledOff = new Set([...new Set(rows.map(typeOf))].filter(isCalledOff));
   const diary = isDiary(rows) && !rows.every(isBlankDay);
 
   function reasonToSkip(row: DatedRow, kind: RowKind | undefined): SkipReason | undefined {
     const wanted = chosenTypes.get(typeOf(row));
     if (wanted === false) return 'chosen';
     if (kind?.kind === 'care' && !horseNameOf(row)) return 'no_horse';
+    const status = cellOf(row, 'status');
+    // A plan, a farrier's visit and groundwork are all rightly marked "No" under "Ridden?".
+    const isRiding =
+      row.date <= today &&
+      kind?.kind !== 'care' &&
+      !(kind?.kind === 'ride' && kind.type === 'groundwork');
+    if (status && (isCalledOff(status) || (isRiding && isUndone(status)))) return 'not_ridden';
     if (wanted) return undefined;
+    if (calledOff.has(typeOf(row))) return 'not_ridden';
     if (kind?.kind === 'rest') return 'rest';
     if (kind?.kind === 'sport') return 'other_sport';
     return diary && isBlankDay(row) ? 'empty_day' : undefined;
@@ -150,10 +175,10 @@ export function sortRows(rows: DatedRow[], facts: SortingFacts): SortedRows {
   }
 
   for (const row of rows) {
-    // Whatever our own export holds is a ride.
-    const exportedId =
-      row.table.places.id && idSchema.safeParse(cellOf(row, 'id')).data?.toLowerCase();
     const found = kindOf(row);
+    // Whatever our own export holds is a ride, unless it is the archive's sheet of care.
+    const idPlaces = found?.kind === 'care' && typeOf(row) ? undefined : row.table.places.id;
+    const exportedId = idPlaces && idSchema.safeParse(cellOf(row, 'id')).data?.toLowerCase();
     const kind = exportedId && found?.kind !== 'ride' ? undefined : found;
     const reason =
       exportedId && !chosenTypes.has(typeOf(row)) ? undefined : reasonToSkip(row, kind);

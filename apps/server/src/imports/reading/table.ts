@@ -1,12 +1,12 @@
-// Gives each column of a table its role: by the rider's choice, or by its heading and its cells.
+// A table's columns, and how each of them is to be read.
 import type { ColumnRole, DateOrder, FileColumn } from '@railside/domain/imports';
-import { fitsRole, roleByCells } from './columnCells.ts';
-import { isDate } from './dates.ts';
-import { lengthStyleOf, type LengthStyle } from './durations.ts';
+import { RECORD_LIMITS } from '@railside/domain/records';
+import { areDottedHours, lengthStyleOf, readNumber, type LengthStyle } from './durations.ts';
 import type { Header } from './header.ts';
-import { readHeading, statedOrder, type Heading } from './headings.ts';
+import { readHeading, statedOrder } from './headings.ts';
+import { assignRoles, type Candidate } from './roles.ts';
 import type { SheetRow } from './sheet.ts';
-import { isEmptyCell, LONGEST_NAME } from './words.ts';
+import { fold, isEmptyCell, LONGEST_NAME } from './words.ts';
 
 /** A column is judged by this many of its rows, spread over the whole table. */
 const ROWS_SAMPLED = 300;
@@ -17,23 +17,18 @@ const MAX_COLUMNS = 256;
 export interface Table {
   labels: string[];
   columns: FileColumn[];
-  /** Where each role's column stands. Only notes may have several. */
+  /** Where each role's column stands. Notes, a test and a length may have several. */
   places: Partial<Record<ColumnRole, number[]>>;
   /** A Type column beside no Horse column, or beside one that the rider picked, may list any sport. */
   headedHorse: boolean;
   /** The rider said which column holds the result, so its numbers are not second-guessed. */
   chosenResult: boolean;
   lengthStyle: LengthStyle;
+  /** Its Feel is not out of five, so a 4 there is not Railside's 4. */
+  otherFeelScale: boolean;
+  /** It has the columns of eventing or show jumping, whose scores Railside has no scale for. */
+  overFences: boolean;
   dateOrder: DateOrder | undefined;
-}
-
-interface Candidate {
-  place: number;
-  label: string;
-  name: string;
-  cells: string[];
-  heading: Heading | undefined;
-  chosen: ColumnRole | undefined;
 }
 
 function letterOf(place: number): string {
@@ -61,48 +56,24 @@ function candidatesOf(
   });
 }
 
-/** Each role goes to the column with the surest heading, of those whose cells fit it. */
-function assignRoles(candidates: Candidate[]): Map<number, ColumnRole> {
-  const roles = new Map<number, ColumnRole>();
-  const taken = (role: ColumnRole): boolean => [...roles.values()].includes(role);
-  const give = (place: number, role: ColumnRole | undefined): void => {
-    if (role && (role === 'note' || role === 'ignore' || !taken(role))) roles.set(place, role);
-  };
-  for (const { place, chosen } of candidates) give(place, chosen);
-
-  const headed = candidates.flatMap(({ heading, chosen, ...column }) => {
-    if (!heading || chosen) return [];
-    const fits = fitsRole(heading.role, column.cells);
-    const rank = heading.certainty + (fits ? 3 : 0);
-    return fits || heading.certainty === 2 ? { ...column, role: heading.role, rank } : [];
-  });
-  // "Time" is read last, as the other columns say much about what it means.
-  const isTime = ({ role }: { role: string }): number => Number(role === 'time');
-  headed.sort((a, b) => isTime(a) - isTime(b) || b.rank - a.rank);
-  for (const column of headed) give(column.place, roleByCells(column, taken));
-
-  if (!taken('date')) {
-    const unchosen = candidates.filter(({ chosen }) => !chosen);
-    const dates = ({ cells }: Candidate): number => cells.filter(isDate).length;
-    const [best] = unchosen.toSorted((a, b) => dates(b) - dates(a));
-    if (best && dates(best) > 0) roles.set(best.place, 'date');
-  }
-  return roles;
-}
-
 export function readTable(
   header: Header,
   rows: SheetRow[],
   chosen: Map<string, ColumnRole>,
+  isOwnHorse: (name: string) => boolean,
 ): Table {
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   const labels = header.labels.length > 0 ? header.labels : Array<string>(width).fill('');
   const candidates = candidatesOf(labels, rows, chosen);
-  const roles = assignRoles(candidates);
+  const roles = assignRoles(candidates, isOwnHorse);
   const places: Table['places'] = {};
   for (const { place } of candidates) (places[roles.get(place) ?? 'ignore'] ??= []).push(place);
   const columnOf = (role: ColumnRole): Candidate | undefined => candidates[places[role]?.[0] ?? -1];
-  const lengthStyle = lengthStyleOf(columnOf('duration')?.cells ?? []);
+  const lengthStyle = {
+    ...lengthStyleOf(columnOf('duration')?.cells ?? []),
+    dotted: areDottedHours((columnOf('hours') ?? columnOf('duration'))?.cells ?? []),
+  };
+  const { label: feelLabel = '', cells: feels = [] } = columnOf('feel') ?? {};
 
   const columns = candidates
     .filter(({ label, cells }) => label || cells.length > 0)
@@ -122,6 +93,10 @@ export function readTable(
     headedHorse: columnOf('horse')?.heading?.role === 'horse',
     chosenResult: !!columnOf('result')?.chosen,
     lengthStyle,
+    otherFeelScale:
+      /\b10\b/.test(feelLabel) ||
+      feels.some((cell) => Number(readNumber(cell)) > RECORD_LIMITS.feel),
+    overFences: labels.some((label) => /\b(xc|cross country|sj|stadium)\b/.test(fold(label))),
     dateOrder: statedOrder(columnOf('date')?.label ?? ''),
   };
 }

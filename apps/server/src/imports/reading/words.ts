@@ -39,3 +39,9 @@ export function keywords<Key extends string>(
 
 /** Whether a cell says that it holds nothing. */
 export const isEmptyCell = (cell: string): boolean => /^([-–—?]*|n\/?a|none|null)$/i.test(cell);
+
+/** A yes or a no. */
+export function readAnswer(cell: string): boolean | undefined {
+  if (/^(y|yes|true|x|✓|✔|s[ií]|ja|oui)$/i.test(cell)) return true;
+  return /^(n|no|false|nein|non)$/i.test(cell) ? false : undefined;
+}
