@@ -127,17 +127,20 @@ export function CareDueRow({ due, showHorse }: { due: Due; showHorse?: boolean }
   );
 }
 
-/** Today's medication. Draws nothing for a course that has yet to begin. */
+/** One day of a medication, today unless `date` says. Draws nothing for a course that has yet to begin. */
 export function CourseRow({
   care,
+  date,
   showHorse,
 }: {
   care: CareEntry;
+  date?: string;
   showHorse?: boolean;
 }): ReactElement | null {
   const navigation = useAppNavigation();
   const { id: careId, horseId, course } = care;
-  const [day, horse] = [dayOfCourse(care, useToday()), useHorse(horseId)];
+  const today = useToday();
+  const [day, horse] = [dayOfCourse(care, date ?? today), useHorse(horseId)];
   if (!day) return null;
   const times = course?.times.map((time) => formatTime(`${care.careDate}T${time}`)) ?? [];
   return (

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useCareDue, useHorses, useJournalValue, useCourses } from '../../api/journal';
 import { useNotificationPermission } from '../../api/notifications';
 import { notifications, type LocalNotification } from '../../device/system/notifications';
-import { useTranslation } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/format';
 import {
   CARE_REMINDER_PREFIX,
@@ -25,13 +25,17 @@ function notificationOf(reminder: CareReminder, horses: readonly HorseEntry[]): 
   return {
     ...about,
     title: doseText(entry),
-    body: joinDetails(horse, courseDayText(entry, reminder.day)),
+    body: joinDetails(
+      horse,
+      courseDayText(entry, reminder.day),
+      reminder.runningOut && i18n.t('records.care.course.runningOut'),
+    ),
   };
 }
 
 /** Keeps the phone's scheduled reminders in step with the journal, so they ring with no signal. */
 export function CareReminders(): null {
-  const { i18n } = useTranslation();
+  const { language } = useTranslation().i18n;
   const ready = useJournalValue((journal) => journal.status.phase === 'ready');
   const allowed = useNotificationPermission() === 'granted';
   const today = useToday();
@@ -56,7 +60,7 @@ export function CareReminders(): null {
     return () => {
       current = false;
     };
-  }, [ready, allowed, dues, courses, horses, i18n.language]);
+  }, [ready, allowed, dues, courses, horses, language]);
 
   return null;
 }

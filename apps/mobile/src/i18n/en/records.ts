@@ -225,6 +225,7 @@ export const records = {
       times: 'Remind me at',
       timesHint: 'Up to {{most}} times a day.',
       day: 'Day {{day}} of {{days}}',
+      runningOut: 'Open Railside to keep these reminders coming.',
       length_one: '{{count}} day',
       length_other: '{{count}} days',
       doseInvalid: 'Use at most 80 characters.',

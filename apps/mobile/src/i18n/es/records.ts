@@ -227,6 +227,7 @@ export const records: typeof english = {
       times: 'Avisarme a las',
       timesHint: 'Hasta {{most}} veces al día.',
       day: 'Día {{day}} de {{days}}',
+      runningOut: 'Abre Railside para seguir recibiendo estos avisos.',
       length_one: '{{count}} día',
       length_other: '{{count}} días',
       doseInvalid: 'Usa 80 caracteres como máximo.',

@@ -52,7 +52,7 @@ test('minutes follow the horse and type until the rider sets them', async () => 
 test('saving an untouched form sends nothing', async () => {
   const { journal, atlas } = await barn();
   const ride = journal.list('ride', atlas)[0] as RideEntry;
-  const { nextTime, ...fields } = rideFormSchema.parse(rideValues(journal, ride));
+  const { nextTime, runs: _runs, ...fields } = rideFormSchema.parse(rideValues(journal, ride));
   await journal.update(ride, fields);
   expect(journal.status.waiting).toBe(0);
 });

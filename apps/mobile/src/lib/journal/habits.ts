@@ -29,6 +29,9 @@ export function usualMinutes(rides: readonly RideEntry[], type: RideType): numbe
   return commonest(recent.flatMap((ride) => ride.minutes ?? [])) ?? FIRST_RIDE.minutes;
 }
 
+/** A weekend's runs are each a ride, but they don't make Monday's ride a show. */
 export function usualType(rides: readonly RideEntry[]): RideType {
-  return commonest(rides.slice(0, RECENT_RIDES).map(typeOfRide)) ?? FIRST_RIDE.type;
+  const types = rides.slice(0, RECENT_RIDES * 3).map(typeOfRide);
+  const atHome = types.filter((type) => type !== 'show').slice(0, RECENT_RIDES);
+  return commonest(atHome) ?? types[0] ?? FIRST_RIDE.type;
 }

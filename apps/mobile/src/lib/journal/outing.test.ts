@@ -53,3 +53,12 @@ test('a later run counts no minutes again, and sorts after the first', () => {
     createdAt: '2026-05-04T10:00:00.002Z',
   });
 });
+
+test('a later run is at the venue that the first took from its plan', () => {
+  const result = { discipline: 'barrel_racing', value: 16.9 } as const;
+  const first = { ...form, result: { ...result, value: 17.2, placing: 1, venue: 'Expo' } };
+  expect(laterRun(first, { clipId: 'b', title: '', result }, 1).result).toEqual({
+    ...result,
+    venue: 'Expo',
+  });
+});

@@ -80,15 +80,19 @@ export function followClips<Values extends OutingValues>(
 
 /**
  * A run after the first. Minutes, feel, the note and homework stay with the first, so that they
- * count once. Its `createdAt` keeps the day's runs in the order filmed.
+ * count once. Its `createdAt` keeps the day's runs in the order filmed. It has the venue of the
+ * first, which may have come from a plan and not from the form.
  */
 export function laterRun(
-  { rideDate, horseId, type, createdAt }: RiderFields<'ride'>,
+  { rideDate, horseId, type, createdAt, result: first }: RiderFields<'ride'>,
   run: Run | undefined,
   index: number,
 ): RiderFields<'ride'> {
+  const result = first?.venue
+    ? { discipline: first.discipline, value: null, ...run?.result, venue: first.venue }
+    : run?.result;
   return {
-    ...{ rideDate, horseId, type, title: run?.title, result: run?.result },
+    ...{ rideDate, horseId, type, title: run?.title, result },
     ...(createdAt && { createdAt: new Date(Date.parse(createdAt) + index).toISOString() }),
   };
 }

@@ -2,8 +2,16 @@ import { HOUR, MINUTE } from '@railside/domain/core';
 import { expect, test } from 'vitest';
 import { logRide, openPlans, rideAsPlanned } from './plans';
 import { newRideValues } from './rideDraft';
+import { MemoryStorage } from './testing/memory';
 import { Phone, World } from './testing/world';
-import { isLeftRunning, pauseTimer, resumeTimer, startTimer, timedMinutes } from './timer';
+import {
+  changeStoredTimer,
+  isLeftRunning,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  timedMinutes,
+} from './timer';
 
 const planDate = '2027-01-05';
 
@@ -82,4 +90,30 @@ test('the timer leaves out pauses, and asks only after three hours untouched', (
   // A clock that is set back loses no time already ridden.
   expect(timedMinutes(resumed, 0)).toBe(20);
   expect(timedMinutes(started, 30 * HOUR)).toBeNull();
+});
+
+test('of two tests planned for one show, logging the second leaves the first', async () => {
+  const { phone, horseId } = await planned();
+  const { journal } = phone;
+  await journal.create('plan', { planDate, horseId, type: 'show', title: 'Youth' });
+  await journal.create('plan', { planDate, horseId, type: 'show', title: 'Open 4D' });
+  await logRide(journal, { rideDate: planDate, horseId, type: 'show', title: 'youth' });
+  expect(new Set(openPlans(journal).map(({ title }) => title))).toEqual(
+    new Set([undefined, 'Open 4D']),
+  );
+});
+
+test("a second tab neither restarts the first's timer nor stops one that has been saved", async () => {
+  const [store, started] = [new MemoryStorage(), startTimer(null, HOUR)];
+  await changeStoredTimer(store, null, () => started);
+  expect(await changeStoredTimer(store, null, () => startTimer(null, 2 * HOUR))).toEqual(started);
+  await changeStoredTimer(store, started, () => null);
+  expect(await changeStoredTimer(store, started, (each) => pauseTimer(each, 2 * HOUR))).toBeNull();
+});
+
+test('after a weekend of runs, the form does not open on a show', async () => {
+  const { phone, horseId } = await planned();
+  for (const type of ['trail', 'show', 'show', 'show'] as const)
+    await logRide(phone.journal, { rideDate: '2027-01-02', horseId, type });
+  expect(newRideValues(phone.journal, '2027-01-04', { horseId }).type).toBe('trail');
 });

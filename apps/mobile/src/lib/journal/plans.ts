@@ -1,4 +1,5 @@
 import {
+  nameKey,
   rideIdOfPlan,
   riderFieldsOf,
   rideOfPlan,
@@ -29,6 +30,10 @@ function plannedRide(journal: Journal, plan: PlanEntry): RiderFields<'ride'> {
   return rideOfPlan(plan, journal.get('horse', plan.horseId ?? '')?.discipline);
 }
 
+/** Of two tests planned for one show, this tells which was ridden. */
+const sameTitle = (plan: PlanEntry, ride: RiderFields<'ride'>): boolean =>
+  nameKey(plan.title) === nameKey(ride.title);
+
 async function replacePlan(
   journal: Journal,
   plan: PlanEntry,
@@ -58,11 +63,16 @@ export async function rideAsPlanned(
   return { rideId, undo };
 }
 
-/** Logs a ride. One that was planned, for that horse, day and type, takes its plan's words and place. */
+/** The plan that a new ride takes the place of: one for its horse, day and type. */
+export function planFor(journal: Journal, ride: RiderFields<'ride'>): PlanEntry | undefined {
+  return plansOn(journal, ride.rideDate, ride.horseId ?? null)
+    .filter((each) => typeOfRide(plannedRide(journal, each)) === typeOfRide(ride))
+    .sort((a, b) => Number(sameTitle(b, ride)) - Number(sameTitle(a, ride)))[0];
+}
+
+/** Logs a ride. One that was planned takes its plan's words and place. */
 export function logRide(journal: Journal, ride: RiderFields<'ride'>): Promise<string> {
-  const plan = plansOn(journal, ride.rideDate, ride.horseId ?? null).find(
-    (each) => typeOfRide(plannedRide(journal, each)) === typeOfRide(ride),
-  );
+  const plan = planFor(journal, ride);
   if (!plan) return journal.create('ride', ride);
   const planned = plannedRide(journal, plan);
   const venue = ride.result?.venue ?? planned.result?.venue;

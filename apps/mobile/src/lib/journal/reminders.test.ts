@@ -32,3 +32,16 @@ test('a course rings at each dose that is left, and a long one only as far as th
   expect(ringing(1)).toEqual([]);
   expect(ringing(366)).toHaveLength(40);
 });
+
+test('a long course leaves room for the farrier, and its last day of reminders says to open the app', () => {
+  const course = { dose: '', days: 60, times: ['06:00', '12:00', '18:00', '22:00'] };
+  const drops = { id: 'drops', type: 'medication', careDate: '2027-01-08', course } as CareEntry;
+  const shoes = { id: 'shoes', type: 'farrier', careDate: '2027-02-10', status: 'booked' };
+  const dues = careDue([shoes as CareEntry], '2027-01-08');
+  const plan = planCareReminders(dues, new Date('2027-01-08T05:00'), [drops]);
+  expect(plan).toHaveLength(40);
+  expect(plan.slice(-7).map((each) => ('due' in each ? each.daysAhead : each.runningOut))).toEqual([
+    ...[false, true, true, true, true],
+    ...[7, 0],
+  ]);
+});

@@ -50,6 +50,11 @@ export function resumeTimer(timer: RideTimer, now: number): RideTimer {
   return { ...pauseTimer(timer, now), runningSince: now, forgotten: false };
 }
 
+export function withItem(timer: RideTimer, itemId: string, ticked: boolean): RideTimer {
+  const others = timer.workedOn.filter((id) => id !== itemId);
+  return { ...timer, workedOn: ticked ? [...others, itemId] : others };
+}
+
 export const isLeftRunning = (timer: RideTimer, now: number): boolean =>
   sinceTouched(timer, now) >= LEFT_RUNNING_MS;
 
@@ -60,9 +65,23 @@ export function timedMinutes(timer: RideTimer, now: number): number | null {
 }
 
 export async function readTimer(store: KeyValueStore): Promise<RideTimer | null> {
-  return rideTimerSchema.nullable().parse(JSON.parse((await store.get(KEY)) ?? 'null'));
+  return rideTimerSchema.safeParse(JSON.parse((await store.get(KEY)) ?? 'null')).data ?? null;
 }
 
-export function writeTimer(store: KeyValueStore, timer: RideTimer | null): Promise<void> {
-  return timer ? store.set(KEY, JSON.stringify(timer)) : store.remove(KEY);
+export type TimerChange<Seen> = (stored: Seen) => RideTimer | null;
+
+/**
+ * Changes the stored timer, and resolves with it. Nothing changes if that is no longer the one that
+ * the rider has `seen`, as when another tab has saved its ride or started a timer.
+ */
+export async function changeStoredTimer<Seen extends RideTimer | null>(
+  store: KeyValueStore,
+  seen: Seen,
+  change: TimerChange<Seen>,
+): Promise<RideTimer | null> {
+  const stored = await readTimer(store);
+  if (stored?.startedAt !== seen?.startedAt) return stored;
+  const timer = change(stored as Seen);
+  await (timer ? store.set(KEY, JSON.stringify(timer)) : store.remove(KEY));
+  return timer;
 }

@@ -87,3 +87,14 @@ test.each([
   await tray.put(...picked, recording('other'));
   expect(tray.state.get().offered.map(({ fileId }) => fileId)).toEqual(order);
 });
+
+test('clips that were copied before a kill in mid-pick are offered at the next launch', async () => {
+  const storage = new MemoryStorage();
+  const clips = ['a', 'b'].map((name) => ({ ...videoOf(name), pickId: 'pick' }));
+  const tray = await openTray(storage);
+  for (const clip of clips) await tray.reserve(clip);
+  expect(tray.state.get().offered).toEqual([]);
+  expect((await openTray(storage)).state.get().offered).toEqual(clips);
+  await tray.put(...clips);
+  expect((await openTray(storage)).all()).toEqual(clips);
+});

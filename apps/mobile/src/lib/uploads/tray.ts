@@ -30,6 +30,7 @@ function offerOf(videos: readonly LocalVideo[]): LocalVideo[] {
 export class VideoTray {
   readonly state = new Store<TrayState>({ offered: [], opened: false });
   private videos: LocalVideo[] = [];
+  private arriving: LocalVideo[] = [];
   private readonly storage: KeyValueStore;
   private readonly removeVideo: (video: LocalVideo) => Promise<void>;
 
@@ -44,7 +45,14 @@ export class VideoTray {
     await this.hold(saved.filter(({ fileId }) => !queued.some((each) => each.fileId === fileId)));
   }
 
+  /** Stores a video whose pick is still being copied. It is offered once `put`, or after a kill. */
+  reserve(video: LocalVideo): Promise<void> {
+    this.arriving.push(video);
+    return this.save();
+  }
+
   put(...videos: LocalVideo[]): Promise<void> {
+    this.arriving = this.arriving.filter((video) => !videos.includes(video));
     return this.hold([...this.videos, ...videos]);
   }
 
@@ -74,6 +82,11 @@ export class VideoTray {
   private hold(videos: LocalVideo[]): Promise<void> {
     this.videos = videos;
     this.state.patch({ offered: offerOf(videos), opened: true });
+    return this.save();
+  }
+
+  private save(): Promise<void> {
+    const videos = [...this.videos, ...this.arriving];
     return videos.length > 0
       ? this.storage.set(KEY, JSON.stringify(videos))
       : this.storage.remove(KEY);

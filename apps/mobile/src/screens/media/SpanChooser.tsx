@@ -1,32 +1,15 @@
 import type { Span } from '@railside/domain/media';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { usePane } from '../../components';
-import {
-  PlayerFrame,
-  SpanPicker,
-  Timeline,
-  Transport,
-  useRidePlayer,
-} from '../../components/player';
+import { SpanPicker, Timeline, Transport, useRidePlayer } from '../../components/player';
 import { MarkWords } from '../../components/replays/MarkWords';
 import type { useReplayMarks } from '../../components/replays/useReplayMarks';
-import { makeStyles } from '../../theme';
+import { PlayerAndTools } from './PlayerAndTools';
 import { useMarkDots } from './RideViewer';
 import type { RideFootage } from './WithFootage';
 import { ZoomableVideo } from './ZoomableVideo';
 
 type Marks = ReturnType<typeof useReplayMarks>;
 const NO_MARKS: Marks = [];
-
-/** What the header leaves of a sideways phone's height. */
-const SIDEWAYS_SHARE = 0.72;
-
-/** A phone held sideways has room for the controls only beside the player. */
-export function useSideways(): boolean {
-  const { width, height } = useWindowDimensions();
-  return !usePane().wide && width > height;
-}
 
 interface Props extends PropsWithChildren {
   footage: RideFootage;
@@ -47,12 +30,8 @@ export function SpanChooser({
   const dots = useMarkDots(marks);
   const [opensAtSec] = useState(span.startSec);
   useEffect(() => player.seek(opensAtSec), [player, opensAtSec]);
-  const sideways = useSideways();
-  const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const frame = (
-    <PlayerFrame
-      maxHeight={sideways ? height * SIDEWAYS_SHARE : undefined}
+  return (
+    <PlayerAndTools
       video={footage}
       picture={
         <ZoomableVideo player={player} video={footage}>
@@ -68,25 +47,14 @@ export function SpanChooser({
         />
       }
       transport={<Transport player={player} />}
-    />
-  );
-  const controls = (
-    <SpanPicker player={player} durationSec={player.durationSec} span={span} onChange={onChange} />
-  );
-  // One tree for both ways up, so that turning the phone keeps the picture.
-  return (
-    <View style={[styles.parts, sideways && styles.sideBySide]}>
-      <View style={sideways && styles.half}>{frame}</View>
-      <View style={[styles.parts, sideways && styles.half]}>
-        {controls}
-        {children}
-      </View>
-    </View>
+    >
+      <SpanPicker
+        player={player}
+        durationSec={player.durationSec}
+        span={span}
+        onChange={onChange}
+      />
+      {children}
+    </PlayerAndTools>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  parts: { gap: space.gap },
-  sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
-}));

@@ -25,7 +25,8 @@ import {
   useUploads,
   useUploadsOpened,
 } from '../../services/uploads/hooks';
-import { SpanChooser, useSideways } from './SpanChooser';
+import { useSideways } from './PlayerAndTools';
+import { SpanChooser } from './SpanChooser';
 
 interface Props {
   video: LocalVideo;

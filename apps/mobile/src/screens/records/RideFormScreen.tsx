@@ -17,7 +17,7 @@ import { HorsePicker } from '../../components/records';
 import { exerciseName, horseLabel, rideTypeOptions } from '../../components/records/labels';
 import { useJournal } from '../../context/journal';
 import { followClips, laterRun } from '../../lib/journal/outing';
-import { logRide } from '../../lib/journal/plans';
+import { logRide, planFor } from '../../lib/journal/plans';
 import { timedMinutes, type RideTimer } from '../../lib/journal/timer';
 import { useRideTimer } from '../../services/journal/rideTimer';
 import { useOfferedVideos, useRiderUploads, useUploadsOpened } from '../../services/uploads/hooks';
@@ -38,7 +38,7 @@ import { RecordForm } from './RecordForm';
 import { FeelField, MinutesField, WhenField } from './ride/controls';
 import { OutingFields } from './ride/OutingFields';
 import { PractisedField } from './ride/PractisedField';
-import { ResultFields } from './ride/ResultFields';
+import { PlanOfRide, ResultFields } from './ride/ResultFields';
 import { savedText } from './ride/savedText';
 
 interface Props extends ScreenProps<'RideForm'> {
@@ -55,7 +55,9 @@ function openingOf(journal: Journal, { ride, timer, route }: Props): [RideFormVa
   if (!timer) return [newRideValues(journal, calendarDate(), route.params ?? {}), 'new'];
   const usual = newRideValues(journal, calendarDate(timer.startedAt), timer);
   const minutes = timedMinutes(timer, Date.now()) ?? usual.minutes;
-  return [{ ...usual, minutes, workedOn: timer.workedOn }, `timed/${timer.startedAt}`];
+  // If its horse has been deleted meanwhile, the ride must not go to another.
+  const horseId = timer.horseId ?? usual.horseId;
+  return [{ ...usual, horseId, minutes, workedOn: timer.workedOn }, `timed/${timer.startedAt}`];
 }
 
 function RideForm(props: Props): ReactElement {
@@ -69,7 +71,7 @@ function RideForm(props: Props): ReactElement {
   const [initial] = useState<RideFormValues>(() =>
     ride || clipIds.length < 2 ? opening : followClips({ ...opening, type: 'show' }, clipIds),
   );
-  const { setTimer } = useRideTimer();
+  const { changeTimer } = useRideTimer();
   const form = useZodForm(rideFormSchema, initial);
   const { control } = form;
   const [horseId, type, ticked] = useWatch({ control, name: ['horseId', 'type', 'exercises'] });
@@ -77,7 +79,8 @@ function RideForm(props: Props): ReactElement {
   // If a later step of saving fails, trying again must not log the ride twice.
   const [loggedId, setLoggedId] = useState<string>();
   const uploads = useRiderUploads();
-  const runs = useWatch({ control, name: 'runs' });
+  const [runs, rideDate] = useWatch({ control, name: ['runs', 'rideDate'] });
+  const plan = ride ? undefined : planFor(journal, { rideDate, horseId, type });
   const outing = runs.length > 0;
   const [videoFirst] = useState(!!route.params?.withVideo || videos.length > 0);
   const videoField = !ride && !outing && <RideVideoField />;
@@ -101,25 +104,25 @@ function RideForm(props: Props): ReactElement {
   useEffect(() => matchRunsToClips(), [videos, runs]);
 
   /** A new ride has one draft, which may be of another horse or day than the one just asked for. */
-  function describeDraft({ horseId: id, rideDate }: RideFormValues): string {
-    return joinDetails(horseLabel(id, journal.get('horse', id ?? '')), formatDay(rideDate));
+  function describeDraft({ horseId: id, rideDate: date }: RideFormValues): string {
+    return joinDetails(horseLabel(id, journal.get('horse', id ?? '')), formatDay(date));
   }
 
   async function save(
     _: Journal,
-    { nextTime, runs: results, ...fields }: RideFormResult,
+    { nextTime, runs: logged, ...fields }: RideFormResult,
     seen?: RideEntry,
   ): Promise<void> {
     const existing = seen ?? journal.get('ride', loggedId ?? '');
     if (existing) await journal.update(existing, fields);
     const rideId = existing?.id ?? (await logRide(journal, fields));
     setLoggedId(rideId);
-    if (timer) await setTimer(null);
+    if (timer) await changeTimer(timer, () => null);
     const videoRefusal =
       !ride &&
       (await uploads.attach(async ({ fileId, clipId = fileId }, index) => {
         if (index === 0) return rideId;
-        const run = results.find((each) => each.clipId === clipId);
+        const run = logged.find((each) => each.clipId === clipId);
         const later = laterRun(journal.get('ride', rideId) ?? fields, run, index);
         // A run takes its clip's id, so that a second try does not log it twice.
         return journal.get('ride', clipId)?.id ?? journal.create('ride', later, clipId);
@@ -131,6 +134,15 @@ function RideForm(props: Props): ReactElement {
     else if (!ride) toast.success(t('records.rideForm.saved'), savedText(journal, rideId));
   }
 
+  const results = (
+    <PlanOfRide value={plan}>
+      {outing ? (
+        <OutingFields control={control} videos={videos} />
+      ) : (
+        <ResultFields control={control} />
+      )}
+    </PlanOfRide>
+  );
   return (
     <RecordForm
       form={form}
@@ -159,10 +171,10 @@ function RideForm(props: Props): ReactElement {
           }}
         />
       </Field>
-      {outing && <OutingFields control={control} videos={videos} />}
+      {outing && results}
       <MinutesField control={control} />
       <FeelField control={control} />
-      {!outing && type === 'show' && <ResultFields control={control} />}
+      {!outing && type === 'show' && results}
       <TextField multiline control={control} name="note" label={t('records.fields.note')} />
       {!videoFirst && videoField}
       <PractisedField control={control} />
@@ -172,7 +184,7 @@ function RideForm(props: Props): ReactElement {
         label={t('records.fields.exercises')}
         options={[...exercises].map((value) => ({ value, label: exerciseName(value) }))}
       />
-      {!outing && type !== 'show' && <ResultFields control={control} />}
+      {!outing && type !== 'show' && results}
       {ride && type !== 'show' && (
         <TextField optional control={control} name="title" label={t('records.fields.title')} />
       )}

@@ -109,7 +109,7 @@ export function RideScreen({ route, navigation }: ScreenProps<'Ride'>): ReactEle
       <RideVideoPanel ride={ride} />
       <RideMarks ride={ride} />
       <Coaching ride={ride} />
-      <RideFigures ride={ride} />
+      <RideFigures ride={ride} onEdit={edit} />
       <RideSplits ride={ride} />
       {ride.note ? (
         <Section title={t('records.fields.note')}>

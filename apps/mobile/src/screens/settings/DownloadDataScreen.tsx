@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../components';
 import { useUser } from '../../context/session';
-import { freeSpace } from '../../device/storage/freeSpace';
+import { freeBytes } from '../../device/storage/scratchFiles';
 import { network } from '../../device/system/network';
 import { openInSystem } from '../../device/system/openInSystem';
 import { useTranslation } from '../../i18n';
@@ -32,7 +32,7 @@ function Download({ size }: { size: ArchiveSize }): ReactElement {
   const link = useAction(archiveApi.link, {
     onSuccess: ({ path }) => openInSystem(serverUrl(path)),
   });
-  const [bytes, free] = [archiveBytes(size, videos), freeSpace()];
+  const [bytes, free] = [archiveBytes(size, videos), freeBytes()];
   const fits = bytes + SPARE_BYTES <= free;
   const years = size.videoYears.map(({ year }) => ({ value: year, label: year }));
   return (

@@ -3,7 +3,7 @@ import { MAX_STOPWATCH_MARKS, splitsOf, withMark, type Timing } from '@railside/
 import type { ReactElement } from 'react';
 import { useRide } from '../../api/journal';
 import { Button, IconButton, Screen, Text } from '../../components';
-import { PlayerFrame, Timeline, Transport, useRidePlayer } from '../../components/player';
+import { Timeline, Transport, useRidePlayer } from '../../components/player';
 import { ActionRow } from '../../components/records/ActionRow';
 import { KeptTextNotice } from '../../components/records/KeptTextNotice';
 import { secondsText } from '../../components/records/resultLabels';
@@ -13,6 +13,7 @@ import { joinDetails } from '../../i18n/format';
 import type { RideEntry } from '../../lib/journal/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme';
+import { PlayerAndTools } from '../media/PlayerAndTools';
 import { WithFootage, type RideFootage } from '../media/WithFootage';
 import { ZoomableVideo } from '../media/ZoomableVideo';
 import { MissingRecord } from '../records/gates';
@@ -40,18 +41,17 @@ function Marking({ ride, footage }: { ride: RideEntry; footage: RideFootage }): 
   }
 
   return (
-    <>
-      <PlayerFrame
-        video={footage}
-        picture={<ZoomableVideo player={player} video={footage} />}
-        timeline={
-          <Timeline
-            source={player}
-            marks={marksSec.map((sec) => ({ sec, color: colors.highlight }))}
-          />
-        }
-        transport={<Transport player={player} />}
-      />
+    <PlayerAndTools
+      video={footage}
+      picture={<ZoomableVideo player={player} video={footage} />}
+      timeline={
+        <Timeline
+          source={player}
+          marks={marksSec.map((sec) => ({ sec, color: colors.highlight }))}
+        />
+      }
+      transport={<Transport player={player} />}
+    >
       <Button
         icon="stopwatch-outline"
         label={t(marksSec.length === 0 ? 'stopwatch.markStart' : 'stopwatch.markNext')}
@@ -86,7 +86,7 @@ function Marking({ ride, footage }: { ride: RideEntry; footage: RideFootage }): 
         );
       })}
       <Accuracy fps={fps} />
-    </>
+    </PlayerAndTools>
   );
 }
 

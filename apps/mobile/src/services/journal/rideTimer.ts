@@ -1,13 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { askToNotify } from '../../api/notifications';
 import { queryClient } from '../../api/queryClient';
 import { useAccountStorage } from '../../context/session';
 import { notifications } from '../../device/system/notifications';
 import { i18n } from '../../i18n';
-import { LEFT_RUNNING_MS, readTimer, writeTimer, type RideTimer } from '../../lib/journal/timer';
+import {
+  changeStoredTimer,
+  LEFT_RUNNING_MS,
+  readTimer,
+  type RideTimer,
+  type TimerChange,
+} from '../../lib/journal/timer';
 
 const queryKey = ['ride timer'];
 const REMINDER_ID = 'ride-timer';
+const inTurn = pLimit(1);
 
 /** Rings only if the timer is still running by then. */
 async function remindIfLeft(timer: RideTimer | null): Promise<void> {
@@ -21,8 +29,11 @@ async function remindIfLeft(timer: RideTimer | null): Promise<void> {
 interface TimerControl {
   /** Undefined until it has been read from the device, and null if none is under way. */
   timer: RideTimer | null | undefined;
-  /** Resolves once the timer is stored. */
-  setTimer: (timer: RideTimer | null) => Promise<void>;
+  /** Resolves with the timer as it is then stored. */
+  changeTimer: <Seen extends RideTimer | null>(
+    seen: Seen,
+    change: TimerChange<Seen>,
+  ) => Promise<RideTimer | null>;
 }
 
 /** This device's one ride timer. */
@@ -31,11 +42,12 @@ export function useRideTimer(): TimerControl {
   const { data, isError } = useQuery({ queryKey, queryFn: () => readTimer(store), staleTime: 0 });
   return {
     timer: data ?? (isError ? null : data),
-    async setTimer(timer) {
-      await writeTimer(store, timer);
+    async changeTimer(seen, change) {
+      const timer = await inTurn(() => changeStoredTimer(store, seen, change));
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, timer);
       remindIfLeft(timer).catch(console.warn);
+      return timer;
     },
   };
 }

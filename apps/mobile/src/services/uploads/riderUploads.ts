@@ -145,7 +145,10 @@ export class RiderUploads {
     const refusals: unknown[] = [];
     for (const file of files) {
       await this.takeIn(file, { recorded: false, pickId }).then(
-        (video) => videos.push(video),
+        (video) => {
+          videos.push(video);
+          return this.tray.reserve(video);
+        },
         (error: unknown) => refusals.push(error),
       );
     }

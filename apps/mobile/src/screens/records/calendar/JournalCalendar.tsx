@@ -16,7 +16,7 @@ import {
   Section,
   Text,
 } from '../../../components';
-import { CareDueRow } from '../../../components/records/CareDue';
+import { CareDueRow, CourseRow } from '../../../components/records/CareDue';
 import { workloadText } from '../../../components/records/labels';
 import { PlanRow } from '../../../components/records/PlanRow';
 import { useToday } from '../../../components/records/useToday';
@@ -131,9 +131,13 @@ export function JournalCalendar({ horseId, date, onSelect }: Props): ReactElemen
         {day.plans.map((plan) => (
           <PlanRow key={plan.id} plan={plan} hideHorse={!!horseId} />
         ))}
-        {[...day.rides, ...day.care].map((entry) => (
-          <EntryRow key={entry.id} entry={entry} hideHorse={!!horseId} />
-        ))}
+        {[...day.rides, ...day.care].map((entry) =>
+          entry.kind === 'care' && entry.careDate < date ? (
+            <CourseRow key={entry.id} care={entry} date={date} showHorse={!horseId} />
+          ) : (
+            <EntryRow key={entry.id} entry={entry} hideHorse={!!horseId} />
+          ),
+        )}
         {day.dues.map((due) => (
           <CareDueRow key={`due/${due.entry.id}`} due={due} showHorse={!horseId} />
         ))}

@@ -5,7 +5,7 @@ import {
   testOf,
   type RideFields,
 } from '@railside/domain/records';
-import { useMemo, useState, type ReactElement } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useHorse, useRides } from '../../../api/journal';
 import {
@@ -21,6 +21,7 @@ import {
 import { disciplineOptions } from '../../../components/records/labels';
 import { useTranslation } from '../../../i18n';
 import { holdsResult, type ResultValues } from '../../../lib/journal/resultForm';
+import type { PlanEntry } from '../../../lib/journal/types';
 import type { RideControl } from './controls';
 import { DivisionFields, RunFields } from './RunFields';
 
@@ -32,6 +33,9 @@ const NAME_OF = {
   showClass: testOf,
 };
 
+/** The plan whose venue and class are saved if their fields are left empty. */
+export const PlanOfRide = createContext<PlanEntry | undefined>(undefined);
+
 /** Offers the names used before, as one spelling keeps results together. */
 export function NameField({
   control,
@@ -40,12 +44,14 @@ export function NameField({
 }: RideControl & { name: keyof typeof NAME_OF; label: string }): ReactElement {
   const { field } = useController({ control, name });
   const horseId = useWatch({ control, name: 'horseId' });
+  const plan = useContext(PlanOfRide);
+  const planned = { venue: plan?.venue, showClass: plan?.title, test: null }[name];
   const rides = useRides((name !== 'venue' && horseId) || undefined);
   const names = useMemo(() => recentNames(rides, NAME_OF[name], NAMES_OFFERED), [rides, name]);
   return (
     <Column gap="sm">
-      <TextField control={control} name={name} label={label} />
-      {!field.value && names.length > 0 && (
+      <TextField control={control} name={name} label={label} placeholder={planned ?? undefined} />
+      {!field.value && !planned && names.length > 0 && (
         <Row wrap gap="sm">
           {names.map((each) => (
             <Chip key={each} label={each} onPress={() => field.onChange(each)} />

@@ -1,7 +1,17 @@
 import { isPersonalBest, type Exercise, type RideFields } from '@railside/domain/records';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useChecklist, useRides } from '../../../api/journal';
-import { Card, Column, GradientFrame, Icon, Pill, Row, Section, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  GradientFrame,
+  Icon,
+  Pill,
+  Row,
+  Section,
+  Text,
+} from '../../../components';
 import { exerciseName, feelName } from '../../../components/records/labels';
 import { resultDetails, resultHeading, resultText } from '../../../components/records/resultLabels';
 import { useTranslation } from '../../../i18n';
@@ -64,9 +74,29 @@ export function Figures({ ride, best }: { ride: RideFields; best?: boolean }): R
   );
 }
 
-export function RideFigures({ ride }: { ride: RideEntry }): ReactElement {
+export function RideFigures({
+  ride,
+  onEdit,
+}: {
+  ride: RideEntry;
+  onEdit: () => void;
+}): ReactElement {
   const rides = useRides(ride.horseId ?? undefined);
-  return <Figures ride={ride} best={isPersonalBest(ride, rides)} />;
+  const { t } = useTranslation();
+  const awaited = ride.type === 'show' && !(ride.result && resultText(ride.result));
+  return (
+    <>
+      <Figures ride={ride} best={isPersonalBest(ride, rides)} />
+      {awaited && (
+        <Button
+          variant="secondary"
+          icon="trophy-outline"
+          label={t('records.rideForm.addResult')}
+          onPress={onEdit}
+        />
+      )}
+    </>
+  );
 }
 
 /** The exercises ridden, and the checklist items practised. */

@@ -30,7 +30,9 @@ import {
   pauseTimer,
   resumeTimer,
   startTimer,
+  withItem,
   type RideTimer,
+  type TimerChange,
 } from '../../../lib/journal/timer';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRideTimer } from '../../../services/journal/rideTimer';
@@ -41,11 +43,11 @@ import { elapsedText } from './elapsedText';
 interface HomeworkProps {
   horseId: string | null;
   timer: RideTimer | null;
-  onChange: (timer: RideTimer) => void;
+  onTick: (itemId: string, on: boolean) => void;
 }
 
 /** The day's plan and the horse's open items, which can be ticked once the timer runs. */
-function Homework({ horseId, timer, onChange }: HomeworkProps): ReactElement | null {
+function Homework({ horseId, timer, onTick }: HomeworkProps): ReactElement | null {
   const { t } = useTranslation();
   const items = openItems(useChecklist(), horseId);
   const [plan] = plansOn(useJournal(), calendarDate(timer?.startedAt), horseId);
@@ -72,10 +74,7 @@ function Homework({ horseId, timer, onChange }: HomeworkProps): ReactElement | n
               label={text}
               hint={coachName ? t('records.checklist.from', { name: coachName }) : undefined}
               value={timer.workedOn.includes(id)}
-              onChange={(on) => {
-                const others = timer.workedOn.filter((other) => other !== id);
-                onChange({ ...timer, workedOn: on ? [...others, id] : others });
-              }}
+              onChange={(on) => onTick(id, on)}
             />
           ) : (
             <Text variant="section" role="none">
@@ -93,7 +92,7 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const journal = useJournal();
-  const { setTimer } = useRideTimer();
+  const { changeTimer } = useRideTimer();
   const { write } = useWrite();
   const now = useNow(SECOND / 4);
   const [chosenId, setChosenId] = useState(() => horseToRide(journal, calendarDate()));
@@ -104,36 +103,30 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
   const sideways = width > height;
   useScreenAwake();
 
-  const change = (next: RideTimer | null): Promise<void> => write(() => setTimer(next));
-  const finish = (stopped: RideTimer): Promise<void> =>
+  const start = (): Promise<void> =>
+    write(() => changeTimer(null, () => startTimer(horseId, Date.now())));
+  const change = (how: TimerChange<RideTimer>): Promise<void> =>
+    write(async () => timer && changeTimer(timer, how));
+  const finish = (seen: RideTimer, forgotten = seen.forgotten): Promise<void> =>
     write(async () => {
-      await setTimer(pauseTimer(stopped, Date.now()));
-      navigation.replace('RideForm', { timed: 'yes' });
+      const stopped = await changeTimer(seen, (each) =>
+        pauseTimer({ ...each, forgotten }, Date.now()),
+      );
+      if (stopped?.startedAt === seen.startedAt) navigation.replace('RideForm', { timed: 'yes' });
     });
   const large = { grow: true, style: styles.control };
   const asking = !!timer && isLeftRunning(timer, now);
 
   function controls(): ReactElement {
     if (!timer) {
-      return (
-        <Button
-          {...large}
-          icon="play"
-          label={t('timer.start')}
-          onPress={() => change(startTimer(horseId, Date.now()))}
-        />
-      );
+      return <Button {...large} icon="play" label={t('timer.start')} onPress={start} />;
     }
-    const resume = (): Promise<void> => change(resumeTimer(timer, Date.now()));
+    const resume = (): Promise<void> => change((each) => resumeTimer(each, Date.now()));
     if (asking) {
       return (
         <>
           <Button {...large} variant="secondary" label={t('timer.stillRiding')} onPress={resume} />
-          <Button
-            {...large}
-            label={t('timer.enterTime')}
-            onPress={() => finish({ ...timer, forgotten: true })}
-          />
+          <Button {...large} label={t('timer.enterTime')} onPress={() => finish(timer, true)} />
         </>
       );
     }
@@ -145,7 +138,7 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
             variant="secondary"
             icon="pause"
             label={t('timer.pause')}
-            onPress={() => change(pauseTimer(timer, Date.now()))}
+            onPress={() => change((each) => pauseTimer(each, Date.now()))}
           />
         ) : (
           <Button
@@ -197,7 +190,11 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
           </Text>
         </Column>
         <Column grow={sideways}>
-          <Homework horseId={horseId} timer={timer} onChange={(next) => void change(next)} />
+          <Homework
+            horseId={horseId}
+            timer={timer}
+            onTick={(id, on) => void change((each) => withItem(each, id, on))}
+          />
         </Column>
       </View>
       {timer && (!timer.runningSince || asking) && (
@@ -213,7 +210,7 @@ function Timing({ timer }: { timer: RideTimer | null }): ReactElement {
         title={t('timer.discardTitle')}
         message={t('timer.discardMessage')}
         confirmLabel={t('timer.discard')}
-        onConfirm={() => change(null).then(() => setDiscarding(false))}
+        onConfirm={() => change(() => null).then(() => setDiscarding(false))}
         onClose={() => setDiscarding(false)}
       />
     </Screen>

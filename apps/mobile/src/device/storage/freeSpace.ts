@@ -1,3 +1,0 @@
-import { Paths } from 'expo-file-system';
-
-export const freeSpace = (): number => Paths.availableDiskSpace;
