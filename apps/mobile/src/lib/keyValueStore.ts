@@ -10,7 +10,10 @@ export interface KeyValueStore {
 
 /** One account's share of a store, so that two people on one phone never see each other's data. */
 export function storeOfAccount(store: KeyValueStore, userId: string): KeyValueStore {
-  const scope = `account/${userId}/`;
+  return storeUnder(store, `account/${userId}/`);
+}
+
+export function storeUnder(store: KeyValueStore, scope: string): KeyValueStore {
   return {
     get: (key) => store.get(scope + key),
     set: (key, value) => store.set(scope + key, value),

@@ -1,6 +1,8 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { isSeenFile } from '../../lib/uploads/attachedFiles';
 import type { LooseFile } from '../../lib/uploads/intake';
 import type { LocalFiles } from './localFiles.types';
+import { signInScope } from './sessionVault';
 
 const store = createStore('railside-outgoing', 'files');
 const opened = new Map<string, { blob: Blob; uri: string }>();
@@ -48,8 +50,13 @@ export const localFiles: LocalFiles = {
   },
   async write(name, bytes) {
     // A blob with no type would be sniffed, and could then be shown as a page.
-    await set(name, new Blob([bytes], { type: 'application/octet-stream' }), store);
-    opened.delete(name);
+    const blob = new Blob([bytes], { type: 'application/octet-stream' });
+    if (signInScope.isVisit() && isSeenFile(name)) {
+      opened.set(name, { blob, uri: URL.createObjectURL(blob) });
+    } else {
+      await set(name, blob, store);
+      opened.delete(name);
+    }
   },
   async list(folder) {
     const names = new Set([...opened.keys(), ...(await keys<string>(store))]);

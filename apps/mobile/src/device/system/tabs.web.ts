@@ -16,3 +16,14 @@ export function otherTabs(name: string): JournalPeers {
     },
   };
 }
+
+export function claimAmongTabs(name: string): Promise<(() => void) | null> {
+  if (!isSecureContext) return Promise.resolve(() => undefined);
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(name, { ifAvailable: true }, (lock) =>
+        lock ? new Promise<void>((release) => resolve(release)) : resolve(null),
+      )
+      .catch(reject);
+  });
+}

@@ -8,6 +8,7 @@ import type { LooseFile } from './intake';
 export const unsentFolder = (userId: string): string => `${userId}.attachments`;
 /** Copies of what the server has, to open with no signal. */
 export const seenFolder = (userId: string): string => `${userId}.seen`;
+export const isSeenFile = (name: string): boolean => name.includes(`${seenFolder('')}/`);
 
 const OFFERED_IN = 'attachments/epoch';
 

@@ -2,7 +2,7 @@ import { Store } from '@railside/client/state';
 import type { KeyValueStore } from '../keyValueStore';
 import type { LocalVideo } from './types';
 
-const KEY = 'uploads/tray';
+export const TRAY = 'uploads/tray';
 
 /** More runs than one horse makes in a day. */
 export const MAX_CLIPS_TOGETHER = 12;
@@ -41,7 +41,7 @@ export class VideoTray {
 
   /** A kill can leave a video both here and in the queue. It is then the queue's. */
   async open(queued: readonly LocalVideo[]): Promise<void> {
-    const saved = JSON.parse((await this.storage.get(KEY)) ?? '[]') as LocalVideo[];
+    const saved = JSON.parse((await this.storage.get(TRAY)) ?? '[]') as LocalVideo[];
     await this.hold(saved.filter(({ fileId }) => !queued.some((each) => each.fileId === fileId)));
   }
 
@@ -88,7 +88,7 @@ export class VideoTray {
   private save(): Promise<void> {
     const videos = [...this.videos, ...this.arriving];
     return videos.length > 0
-      ? this.storage.set(KEY, JSON.stringify(videos))
-      : this.storage.remove(KEY);
+      ? this.storage.set(TRAY, JSON.stringify(videos))
+      : this.storage.remove(TRAY);
   }
 }

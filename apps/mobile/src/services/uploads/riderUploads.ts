@@ -7,6 +7,7 @@ import { newId } from '../../device/system/ids';
 import { localFiles } from '../../device/storage/localFiles';
 import { network } from '../../device/system/network';
 import { notifications } from '../../device/system/notifications';
+import { claimAmongTabs } from '../../device/system/tabs';
 import { wantRecovery } from '../../device/background/recoveryTask';
 import { removeSlices, transport } from '../../device/background/uploadTransport';
 import { freeBytes } from '../../device/storage/scratchFiles';
@@ -23,6 +24,7 @@ import {
 import { keptVideos } from '../../lib/uploads/kept';
 import { UploadQueue } from '../../lib/uploads/queue';
 import { uploadServer } from '../../lib/uploads/server';
+import { tabShare } from '../../lib/uploads/tabShare';
 import { MAX_CLIPS_TOGETHER, VideoTray } from '../../lib/uploads/tray';
 import { Trimmer } from '../../lib/uploads/trimming';
 import type { Connection, LocalVideo } from '../../lib/uploads/types';
@@ -75,7 +77,9 @@ export class RiderUploads {
   private readonly stops: (() => void)[];
 
   constructor(userId: string) {
-    const storage = accountStorage(userId);
+    const storage = tabShare(accountStorage(userId), (share) =>
+      claimAmongTabs(`uploads/${userId}/${share}`),
+    );
     const { t } = i18n;
     this.userId = userId;
     this.tray = new VideoTray(storage, removeVideo);
@@ -97,7 +101,7 @@ export class RiderUploads {
     });
     const connect = (): void => this.queue.setConnection(connection());
     connect();
-    this.stops = [network.subscribe(connect), this.stayAlive()];
+    this.stops = [network.subscribe(connect), this.stayAlive(), storage.release];
     if (transport.handsOver) this.stops.push(keepFinishNotice(this.queue));
     const queued = (): LocalVideo[] => keptVideos(this.queue.get()).map(({ video }) => video);
     this.trimmer = new Trimmer({
