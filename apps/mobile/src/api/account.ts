@@ -71,6 +71,13 @@ export function useConfirm(): Action<typeof accountsApi.confirm> {
   return useAction(accountsApi.confirm, { onSuccess: sessions.setUser, invalidates: ['me'] });
 }
 
+export function useSetYoungRider(): Action<typeof accountsApi.setYoungRider> {
+  return useAction(accountsApi.setYoungRider, {
+    onSuccess: sessions.setUser,
+    invalidates: ['me', 'lessons'],
+  });
+}
+
 export function useChangeProfile(): Action<typeof accountsApi.changeProfile> {
   return useAction(accountsApi.changeProfile, { onSuccess: sessions.setUser });
 }

@@ -84,6 +84,7 @@ export async function eraseAccount(tx: Context, user: Account): Promise<void> {
     .set({
       email: `deleted:${id}`,
       ...named(DELETED_NAME),
+      youngRider: null,
       passwordHash: '',
       language: 'en',
       timezone: 'UTC',

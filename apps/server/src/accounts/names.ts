@@ -7,9 +7,13 @@ import { users } from './tables.ts';
 
 const BATCH = 2000;
 
-/** The columns to write for a new or changed name. */
-export function named(displayName: string): { displayName: string; searchName: string } {
-  return { displayName, searchName: nameWords(displayName).join(' ') };
+/** The columns to write for a new or changed name. A parent is found by their child's name too. */
+export function named(
+  displayName: string,
+  youngRider?: string | null,
+): { displayName: string; searchName: string } {
+  const words = [...nameWords(displayName), ...nameWords(youngRider ?? '')];
+  return { displayName, searchName: words.join(' ') };
 }
 
 /** The condition that each typed word is part of a user's name. It is undefined for no words. */

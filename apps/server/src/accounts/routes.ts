@@ -29,6 +29,7 @@ import {
   userById,
   type UserRow,
 } from './users.ts';
+import { setYoungRider } from './young-riders.ts';
 
 /** Hashing a password is slow on purpose, so a burst from one address waits only for itself. */
 const inTurn = limitPerKey(2);
@@ -73,6 +74,9 @@ export const accounts: Subject = {
     })),
     serve(accountsApi.confirm, async (ctx, { user, body }) =>
       publicUser(await confirm(ctx, user.id, body)),
+    ),
+    serve(accountsApi.setYoungRider, async (ctx, { user, body }) =>
+      publicUser(await setYoungRider(ctx, user, body.name)),
     ),
     serve(accountsApi.chooseRole, async (ctx, { user, body }) =>
       publicUser(await chooseRole(ctx, user.id, body.role)),

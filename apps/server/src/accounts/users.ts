@@ -20,6 +20,7 @@ export function publicUser({
   timezone,
   createdAt,
   adultConfirmedAt,
+  youngRider,
   acceptedTerms,
 }: UserRow): User {
   return {
@@ -32,6 +33,7 @@ export function publicUser({
     timezone,
     createdAt: createdAt.toISOString(),
     adult: adultConfirmedAt !== null,
+    youngRider,
     termsVersion: Math.max(0, ...acceptedTerms.map(({ version }) => version)),
   };
 }
@@ -95,7 +97,8 @@ export async function changeProfile(
   change: ProfileChange,
 ): Promise<UserRow> {
   if (Object.keys(change).length > 0) {
-    const name = change.displayName === undefined ? {} : named(change.displayName);
+    const { youngRider } = await userById(ctx, id);
+    const name = change.displayName === undefined ? {} : named(change.displayName, youngRider);
     await ctx.db
       .update(users)
       .set({ ...change, ...name })

@@ -20,6 +20,7 @@ import { pageBy } from '../platform/db/paging.ts';
 import type { Caller } from '../platform/subject.ts';
 import { findRecord, horseCard } from '../records/index.ts';
 import { records } from '../records/tables.ts';
+import { youngRiderOf } from '../safety/blocks.ts';
 import { critiqueRequests as requests, critiques, type CritiqueRow } from './tables.ts';
 
 export type Viewer = Pick<Caller, 'id' | 'role'>;
@@ -38,6 +39,7 @@ function selectDescribed(ctx: Context) {
     .select({
       ...getTableColumns(requests),
       riderName: riders.displayName,
+      youngRider: youngRiderOf(riders, providers.id),
       providerName: providers.displayName,
       posterKey: sql<string | null>`${records.fields} ->> 'thumbnailKey'`,
       closeUp: sql<CritiqueDetail['closeUp']>`${records.fields} ->> 'closeUp'`,

@@ -14,7 +14,7 @@ import type { Answer } from '../platform/http/endpoint.ts';
 import { announce } from '../platform/realtime/announce.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Caller } from '../platform/subject.ts';
-import { blockedWith } from '../safety/blocks.ts';
+import { blockedWith, youngRiderOf } from '../safety/blocks.ts';
 import { availabilities, lessons, type LessonRow } from './tables.ts';
 
 export type Person = Pick<Caller, 'id' | 'role'>;
@@ -34,6 +34,7 @@ function selectViews(ctx: Context) {
       ...shownToBoth,
       accessEnded,
       riderName: riders.displayName,
+      youngRider: youngRiderOf(riders, providers.id),
       riderTimezone: riders.timezone,
       providerName: providers.displayName,
       providerTimezone: sql<string>`coalesce(${availabilities.timezone}, ${providers.timezone})`,

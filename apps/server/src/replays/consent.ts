@@ -1,4 +1,4 @@
-import { HOUR } from '@railside/domain/core';
+import { HOUR, later } from '@railside/domain/core';
 import { lessonTimes, OVERRUN_MS, type Side } from '@railside/domain/lessons';
 import { mayKeep, type ReplaySettings, type ReplayStop } from '@railside/domain/replays';
 import { and, eq, gt, lt } from 'drizzle-orm';
@@ -78,6 +78,19 @@ export async function stop(
     const by = isRider ? 'rider' : (side ?? 'provider');
     await choose(tx, lesson, by, false, Math.min(Math.max(at, earliest), now));
   });
+}
+
+/** A yes from before a child was named was no parent's consent, so each lesson needs a new one. */
+export async function askParentAfresh(tx: Context, riderId: string): Promise<void> {
+  const notOver = gt(lessons.endAt, later(tx.clock.now(), -OVERRUN_MS));
+  const open = await tx.db
+    .select()
+    .from(lessons)
+    .where(and(eq(lessons.riderId, riderId), notOver))
+    .for('no key update');
+  for (const lesson of open) {
+    if ((await consentFor(tx, lesson)).standing.rider) await choose(tx, lesson, 'rider', false);
+  }
 }
 
 async function noteRecorder(tx: Context, providerId: string, canRecord: boolean): Promise<void> {

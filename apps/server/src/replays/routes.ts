@@ -1,5 +1,5 @@
 import { replaysApi } from '@railside/domain/replays';
-import { erasureDue } from '../accounts/events.ts';
+import { erasureDue, youngRiderNamed } from '../accounts/events.ts';
 import { attendanceChanged, lessonChanged } from '../lessons/events.ts';
 import { mediaAccessAsked, videoPlayable } from '../media/events.ts';
 import { on } from '../platform/events.ts';
@@ -8,7 +8,7 @@ import type { Subject } from '../platform/subject.ts';
 import { listedProvider } from '../providers/index.ts';
 import { recordsEdited } from '../records/events.ts';
 import { seatTaken } from '../rooms/events.ts';
-import { agree, followSeat, setSettings, settingsOf, stop } from './consent.ts';
+import { agree, askParentAfresh, followSeat, setSettings, settingsOf, stop } from './consent.ts';
 import { addPiece } from './intake.ts';
 import { makeReplay, reconsider } from './making.ts';
 import { isCoachsToWatch, outlookWith, replayOf, tellIfReplay } from './reading.ts';
@@ -46,6 +46,7 @@ export const lessonReplays: Subject = {
       if (what === 'settled') await reconsider(tx, lesson);
     }),
     on(attendanceChanged, reconsider),
+    on(youngRiderNamed, (tx, { id }) => askParentAfresh(tx, id)),
     on(seatTaken, followSeat),
     on(videoPlayable, tellIfReplay),
     on(mediaAccessAsked, isCoachsToWatch),

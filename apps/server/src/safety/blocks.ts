@@ -23,6 +23,15 @@ export function notBlocked(viewerId: string | Placeholder, column: PgColumn): SQ
   return sql`${column} not in ${blockedWith(viewerId)}`;
 }
 
+/** The name of a rider under 18, which a block hides from the provider. */
+export function youngRiderOf(
+  rider: Record<'id' | 'youngRider', PgColumn>,
+  providerId: string | PgColumn,
+): SQL<string | null> {
+  return sql`case when ${rider.youngRider} is null or ${providerId} in ${blockedWith(rider.id)}
+    then null else ${rider.youngRider} end`;
+}
+
 export async function eitherHasBlocked(
   ctx: Context,
   oneId: string,

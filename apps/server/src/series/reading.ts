@@ -19,6 +19,7 @@ import type { Context } from '../platform/context.ts';
 import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { providerProfiles } from '../providers/tables.ts';
+import { youngRiderOf } from '../safety/blocks.ts';
 import { lessonSeries, seriesWeeks, type SeriesRow } from './tables.ts';
 
 export type SeriesView = Answer<Series>;
@@ -26,7 +27,11 @@ export type WeekView = Answer<Week> & { startAt: Date };
 
 export const riders = alias(users, 'riders');
 export const providers = alias(users, 'providers');
-export const names = { riderName: riders.displayName, providerName: providers.displayName };
+export const names = {
+  riderName: riders.displayName,
+  youngRider: youngRiderOf(riders, providers.id),
+  providerName: providers.displayName,
+};
 
 /** Once a week is booked, its lesson has the true time. */
 const weekStart = sql`coalesce(${lessons.startAt}, ${seriesWeeks.startAt})`.mapWith(

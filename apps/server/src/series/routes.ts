@@ -1,7 +1,7 @@
 import { proposalsApi, seriesApi } from '@railside/domain/series';
 import { eq, type SQL } from 'drizzle-orm';
 import { dealingsIn } from '../accounts/dealings.ts';
-import { erasureDue } from '../accounts/events.ts';
+import { erasureDue, youngRiderNamed } from '../accounts/events.ts';
 import { ofPeople, ownedBy } from '../accounts/pairs.ts';
 import { availabilityChanged } from '../lessons/events.ts';
 import type { Context } from '../platform/context.ts';
@@ -25,6 +25,7 @@ import {
   turnDown,
 } from './proposals.ts';
 import { keptWeeks, listSeries, seriesOf, weekOf } from './reading.ts';
+import { stopAskingForReplays } from './replays.ts';
 import { previewSeries, startSeries } from './starting.ts';
 import { lessonProposals, lessonSeries } from './tables.ts';
 import { acceptPrice, changePlan, followCredits, followPrices, planOf } from './terms.ts';
@@ -82,6 +83,7 @@ export const standingLessons: Subject = {
     dealingsIn(lessonProposals),
     on(acquaintanceAsked, hasBooked),
     on(availabilityChanged, followAvailability),
+    on(youngRiderNamed, stopAskingForReplays),
     on(creditsFreed, followCredits),
     on(pricesChanged, followPrices),
     on(pricesChanged, lowerProposals),

@@ -29,6 +29,7 @@ import { seriesChanged } from './events.ts';
 import { judge, keepAhead } from './keeping.ts';
 import { tellStarted } from './notices.ts';
 import { isOn, seriesOf, type SeriesView } from './reading.ts';
+import { allowedPlan } from './replays.ts';
 import { lessonSeries, type SeriesRow } from './tables.ts';
 import { catchUpAfterChoice } from './weeks.ts';
 
@@ -101,7 +102,7 @@ export function startSeries(
     const wanted = wantedFrom(rider.id, booking, availability);
     await assertRoomFor(tx, wanted, availability.gapMin);
 
-    const plan = lessonPlanSchema.partial().parse(booking);
+    const plan = await allowedPlan(tx, rider.id, lessonPlanSchema.partial().parse(booking));
     const series = only(
       await tx.db
         .insert(lessonSeries)

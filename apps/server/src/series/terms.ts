@@ -12,6 +12,7 @@ import { announce } from '../platform/realtime/announce.ts';
 import { catchUp, retryLater } from './falling-due.ts';
 import { assertOn, lockSeries, readSeries } from './locking.ts';
 import { isOn, seriesOf, type SeriesView } from './reading.ts';
+import { allowedPlan } from './replays.ts';
 import { announceToPair, changeSeries } from './store.ts';
 import { lessonSeries, seriesWeeks, type SeriesRow } from './tables.ts';
 
@@ -75,11 +76,12 @@ export function changePlan(
   ctx: Context,
   rider: Person,
   id: string,
-  change: Partial<LessonPlan>,
+  wanted: Partial<LessonPlan>,
 ): Promise<LessonPlan> {
   return transact(ctx, async (tx) => {
     const { series } = await lockSeries(tx, id, rider);
     assertOn(series);
+    const change = await allowedPlan(tx, rider.id, wanted);
     await chosenHorse(tx, rider.id, change.horseId);
     await changeSeries(tx, series, { plan: { ...series.plan, ...change } });
     if (change.replay !== undefined) await askForReplays(tx, series, change.replay);

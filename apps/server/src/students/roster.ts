@@ -9,7 +9,7 @@ import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { derivedColumns } from '../providers/profiles.ts';
 import { listedIn, providerProfiles } from '../providers/tables.ts';
-import { blockedWith, notBlocked } from '../safety/blocks.ts';
+import { blockedWith, notBlocked, youngRiderOf } from '../safety/blocks.ts';
 import { unreadFromRider } from '../threads/unread.ts';
 import { lessonDates } from './history.ts';
 import { openHomeworkCounts } from './homework.ts';
@@ -20,6 +20,7 @@ function selectStudents(ctx: Context, providerId: string, which: SQL | undefined
     .select({
       userId: coachings.riderId,
       displayName: users.displayName,
+      youngRider: youngRiderOf(users, providerId),
       firstAt: coachings.firstAt,
       latestAt: coachings.latestAt,
       ...lessonDates(ctx),

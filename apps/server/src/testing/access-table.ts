@@ -105,6 +105,7 @@ export const ACCESS_TABLE: Entry[] = [
   entry(accounts.changeProfile, users(), () => ({ body: { language: 'en' as const } })),
   entry(termsApi.get, every(200)),
   entry(accounts.confirm, users(), () => ({ body: { adult: true as const } })),
+  entry(accounts.setYoungRider, riders(), () => ({ body: { name: null } })),
   entry(accounts.chooseRole, [401, 200, 409, 409, 409], () => ({
     body: { role: 'rider' as const },
   })),

@@ -9,7 +9,7 @@ import { pageBy } from '../platform/db/paging.ts';
 import type { Answer } from '../platform/http/endpoint.ts';
 import { derivedColumns } from '../providers/profiles.ts';
 import { listedIn, providerProfiles } from '../providers/tables.ts';
-import { blockedWith } from '../safety/blocks.ts';
+import { blockedWith, youngRiderOf } from '../safety/blocks.ts';
 import { withCards } from './cards.ts';
 import { previewOf } from './notices.ts';
 import { messages, threads } from './tables.ts';
@@ -30,6 +30,7 @@ function selectPeople(ctx: Context, person: Person) {
     .select({
       userId: users.id,
       displayName: users.displayName,
+      youngRider: youngRiderOf(users, person.id),
       photoUrl: side === 'rider' ? derivedColumns.photoUrl : sql<null>`null`,
       thread: threads,
       providerActive: sql<boolean>`coalesce(${listedIn()}, false)`,

@@ -10,6 +10,7 @@ import {
   signInSchema,
   signUpSchema,
   userSchema,
+  youngRiderChangeSchema,
 } from './schemas.ts';
 
 const refreshTokenBody = z.object({ refreshToken: z.string().max(200) });
@@ -81,6 +82,14 @@ export const accountsApi = {
     summary: 'Confirm what was not confirmed at sign-up',
     access: 'user',
     body: confirmationsSchema,
+    response: userSchema,
+  }),
+  setYoungRider: route({
+    method: 'PUT',
+    path: '/me/young-rider',
+    summary: 'Name the rider under 18 for whom you hold this account, or null for none',
+    access: 'rider',
+    body: youngRiderChangeSchema,
     response: userSchema,
   }),
   chooseRole: route({

@@ -15,6 +15,10 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 export const passwordSchema = z.string().min(8).max(200);
 export const displayNameSchema = visibleName(60);
 
+/** The name of the rider under 18 for whom a parent holds an account, if they do. */
+export const youngRiderSchema = z.string().nullish();
+export const youngRiderChangeSchema = z.object({ name: displayNameSchema.nullable() });
+
 export const userSchema = z.object({
   id: idSchema,
   /** The id of the sign-in behind this user. Railside is its own identity service: same as `id`. */
@@ -27,6 +31,7 @@ export const userSchema = z.object({
   createdAt: instantSchema,
   /** Whether the holder has said that they are 18 or older. A session kept by 0.1.0 does not say. */
   adult: z.boolean().optional(),
+  youngRider: youngRiderSchema,
   /** The latest version of the operator's terms that the holder has accepted, or 0. */
   termsVersion: z.int().optional(),
 });

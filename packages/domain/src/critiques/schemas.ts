@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { youngRiderSchema } from '../accounts/index.ts';
 import { calendarDateSchema, idSchema, instantSchema } from '../core/index.ts';
 import { closeUpSchema } from '../media/follow.ts';
 import { horseCardSchema, resultSchema } from '../records/index.ts';
@@ -90,6 +91,7 @@ export const critiqueSchema = z.object({
   id: idSchema,
   riderId: idSchema,
   riderName: z.string(),
+  youngRider: youngRiderSchema,
   providerId: idSchema,
   providerName: z.string(),
   rideId: idSchema,

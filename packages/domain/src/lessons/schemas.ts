@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { youngRiderSchema } from '../accounts/index.ts';
 import { idSchema, instantSchema } from '../core/index.ts';
 import { sideSchema } from './attendance.ts';
 import { wallTime } from './availability.ts';
@@ -93,6 +94,7 @@ export const lessonSchema = z.object({
   id: idSchema,
   riderId: idSchema,
   riderName: z.string(),
+  youngRider: youngRiderSchema,
   riderTimezone: z.string(),
   providerId: idSchema,
   providerName: z.string(),

@@ -14,6 +14,7 @@ export const intervalSchema = z.literal(INTERVALS);
 const people = lessonSchema.pick({
   riderId: true,
   riderName: true,
+  youngRider: true,
   providerId: true,
   providerName: true,
 });

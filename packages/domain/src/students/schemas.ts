@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { youngRiderSchema } from '../accounts/index.ts';
 import { calendarDateSchema, idSchema, instantSchema, pageQuery } from '../core/index.ts';
 import { wrapUpSchema } from '../lessons/index.ts';
 import { listedProviderSchema } from '../providers/index.ts';
@@ -22,6 +23,7 @@ const lessonDates = {
 export const studentSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
+  youngRider: youngRiderSchema,
   /** When they first booked a lesson or asked for a critique. */
   firstAt: instantSchema,
   ...lessonDates,

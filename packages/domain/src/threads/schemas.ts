@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { youngRiderSchema } from '../accounts/index.ts';
 import { idSchema, instantSchema } from '../core/index.ts';
 import { critiqueSchema, MAX_NARRATION_SEC, NARRATION_SLACK_SEC } from '../critiques/index.ts';
 import { lessonSchema } from '../lessons/index.ts';
@@ -143,6 +144,7 @@ export const threadSchema = z.object({
   /** The other person. */
   userId: idSchema,
   displayName: z.string(),
+  youngRider: youngRiderSchema,
   photoUrl: z.string().nullable(),
   standing: z.enum(THREAD_STANDINGS),
   /** How many of the other person's messages are unread. */

@@ -10,6 +10,7 @@ import { useIsSelected } from '../layout/panes';
 import { RideThumbnail } from '../media/RideThumbnail';
 import { Pill } from '../display/Pill';
 import { Text } from '../display/Text';
+import { YoungRiderPill } from '../safety/YoungRider';
 import { DraftPill } from './DraftPill';
 import { critiqueTitle, statusPill, timeLeftPill } from './labels';
 
@@ -42,6 +43,7 @@ export function CritiqueRow({ critique, now }: Props): ReactElement {
         <Pill {...statusPill(critique)} />
         <DraftPill critique={critique} />
         {!!now && !!expiresAt && <Pill {...timeLeftPill(expiresAt, now)} />}
+        <YoungRiderPill name={critique.youngRider} />
       </Row>
       {!coaching && !!expiresAt && (
         <Text variant="caption" color="secondary">

@@ -27,6 +27,7 @@ import { threads } from './threads';
 import { timer } from './timer';
 import { wallet } from './wallet';
 import { webApp } from './webApp';
+import { youngRider } from './youngRider';
 
 export const en = {
   account,
@@ -58,4 +59,5 @@ export const en = {
   threads,
   wallet,
   webApp,
+  youngRider,
 };

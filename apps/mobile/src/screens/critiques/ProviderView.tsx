@@ -3,6 +3,7 @@ import { providerEarning } from '@railside/domain/wallet';
 import { useState, type ReactElement } from 'react';
 import { useCritiqueAction } from '../../api/critiques';
 import { Button, ErrorNotice, Notice, Row } from '../../components';
+import { YoungRiderNotice } from '../../components/safety/YoungRider';
 import { HorseCard } from '../../components/records';
 import { resultInFull } from '../../components/records/resultLabels';
 import { BlockButton } from '../../components/safety/BlockButton';
@@ -95,6 +96,7 @@ export function ProviderView({ critique }: CritiqueProps): ReactElement {
         name={riderName}
         note={t(`critiques.credits.${earning}`, { count: providerEarning(critique.priceCredits) })}
       />
+      <YoungRiderNotice name={critique.youngRider} parent={riderName} />
       {!!expiresAt && (
         <Notice
           icon="time-outline"

@@ -1,6 +1,7 @@
 import type { ReplayOutlook } from '@railside/domain/replays';
 import type { ReactElement } from 'react';
 import { Notice, SwitchRow } from '../../components';
+import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 
 interface Props {
@@ -12,12 +13,14 @@ interface Props {
 /** The rider's switch, with what it will really bring. */
 export function AskForReplay({ asked, outlook, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const { youngRider: name } = useUser();
+  const wording = name ? 'youngRider.replay' : 'recording.ask';
   const unallowed = outlook === 'not_allowed' && !asked;
   return (
     <>
       <SwitchRow
-        label={t('recording.ask.label')}
-        hint={t(unallowed ? 'recording.ask.unallowed' : 'recording.ask.hint')}
+        label={t(`${wording}.label`, { name })}
+        hint={t(unallowed ? 'recording.ask.unallowed' : `${wording}.hint`)}
         value={asked}
         onChange={onChange}
       />

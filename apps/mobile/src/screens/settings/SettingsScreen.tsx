@@ -27,6 +27,7 @@ import { LanguageSettings } from './LanguageSettings';
 import { NotificationPermission } from './NotificationPermission';
 import { SecondPersonButton } from './SecondPersonButton';
 import { SignOutDialog } from './SignOutDialog';
+import { YoungRiderRow } from './YoungRiderRow';
 
 const nameSchema = z.object({ displayName: displayNameSchema });
 
@@ -66,6 +67,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             subtitle={user.email}
             onPress={() => setOpen('name')}
           />
+          {user.role === 'rider' && <YoungRiderRow />}
           <LanguageSettings />
           <NotificationPermission />
           <InstallRow />

@@ -14,6 +14,7 @@ import {
   Screen,
   useIsSelected,
 } from '../../components';
+import { YoungRiderPill } from '../../components/safety/YoungRider';
 import { useTranslation } from '../../i18n';
 import { formatDay, formatDayTime } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/routes';
@@ -35,8 +36,9 @@ function StudentRow({ student }: { student: Student }): ReactElement {
       selected={useIsSelected('Student', { userId })}
       onPress={() => navigation.navigate('Student', { userId })}
     >
-      {(unread > 0 || !!openHomework) && (
+      {(unread > 0 || !!openHomework || !!student.youngRider) && (
         <Row wrap gap="xs">
+          <YoungRiderPill name={student.youngRider} />
           {unread > 0 && <Pill tone="waiting" label={t('students.unread', { count: unread })} />}
           {!!openHomework && <Pill label={t('students.openHomework', { count: openHomework })} />}
         </Row>

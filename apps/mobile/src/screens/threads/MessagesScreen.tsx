@@ -16,6 +16,7 @@ import {
   Text,
   useIsSelected,
 } from '../../components';
+import { YoungRiderPill } from '../../components/safety/YoungRider';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import type { UnsentMessage } from '../../lib/threads/outbox';
@@ -60,6 +61,7 @@ function ThreadRow({ thread, unsent: all }: RowProps): ReactElement {
         <Text variant="detail" color={unread > 0 ? 'ink' : 'secondary'} numberOfLines={2}>
           {mine ? t('threads.you', { text: line }) : line}
         </Text>
+        <YoungRiderPill name={thread.youngRider} />
         {(unread > 0 || !!waiting) && (
           <Row wrap gap="xs">
             {unread > 0 && <Pill label={t('threads.unread', { count: unread })} />}

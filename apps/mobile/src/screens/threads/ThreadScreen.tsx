@@ -9,6 +9,7 @@ import {
   IconButton,
   Notice,
   Screen,
+  Text,
   toast,
   usePageStyle,
   usePane,
@@ -18,7 +19,7 @@ import { useTranslation } from '../../i18n';
 import { joined } from '../../lib/threads/kept';
 import type { UnsentMessage } from '../../lib/threads/outbox';
 import type { ScreenProps } from '../../navigation/routes';
-import { makeStyles } from '../../theme';
+import { makeStyles, tint } from '../../theme';
 import { AttachSheet } from './AttachSheet';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
@@ -77,6 +78,11 @@ function ThreadPage({ userId }: { userId: string }): ReactElement {
     // The keyboard covers the home bar, so the room that the screen leaves for that is given back.
     <AboveKeyboard style={styles.fill} keyboardVerticalOffset={-bottom}>
       <Screen title={name} actions={more} header={!cramped} scroll={false} footer={footer}>
+        {!!thread?.youngRider && !cramped && (
+          <Text variant="detail" color="waiting" center style={styles.youngRider}>
+            {t('youngRider.thread', { name: thread.youngRider })}
+          </Text>
+        )}
         {empty ? (
           <ScrollView contentContainerStyle={page} keyboardShouldPersistTaps="handled" tabIndex={0}>
             <EmptyState
@@ -116,4 +122,11 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   return <ThreadPage key={userId} userId={userId} />;
 }
 
-const useStyles = makeStyles(({ colors }) => ({ fill: { flex: 1, backgroundColor: colors.page } }));
+const useStyles = makeStyles(({ colors, space }) => ({
+  fill: { flex: 1, backgroundColor: colors.page },
+  youngRider: {
+    paddingHorizontal: space.gap,
+    paddingVertical: space.sm,
+    backgroundColor: tint(colors.waiting),
+  },
+}));

@@ -3,6 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useLessonBrief } from '../../../api/lessons';
 import { Column, ErrorNotice, IconButton, Pill, Row, Sheet, Text } from '../../../components';
+import { YoungRiderPill } from '../../../components/safety/YoungRider';
 import { HorseCard } from '../../../components/records';
 import { useTranslation } from '../../../i18n';
 import { makeStyles } from '../../../theme';
@@ -68,6 +69,7 @@ function OpenPanel({ lesson, secondsIn }: Props): ReactElement {
               {lesson.riderName}
             </Text>
           )}
+          <YoungRiderPill name={lesson.youngRider} />
         </Column>
         {horse && (
           <IconButton

@@ -165,7 +165,11 @@ function NewLesson({ route, navigation }: ScreenProps<'BookLesson'>): ReactEleme
               />
             )}
             <PlanFields control={control} />
-            <AskForReplayField control={control} providerId={providerId} />
+            <AskForReplayField
+              control={control}
+              providerId={providerId}
+              standing={everyWeeks !== 0}
+            />
           </>
         )}
       </QueryView>

@@ -36,7 +36,9 @@ export function PlanForm({ id, plan, change, replaysWith, onClose }: Props): Rea
   return (
     <Sheet visible title={t('lessons.page.plan')} onClose={onClose} onDiscard={draft.clear}>
       <PlanFields control={form.control} />
-      {!!replaysWith && <AskForReplayField control={form.control} providerId={replaysWith} />}
+      {!!replaysWith && (
+        <AskForReplayField control={form.control} providerId={replaysWith} standing />
+      )}
       <ErrorNotice error={change.error} onRetry={submit} />
       <Button label={t('common.save')} busy={change.isPending} onPress={submit} />
     </Sheet>

@@ -11,6 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { YoungRiderPill } from '../../../components/safety/YoungRider';
 import { useTranslation } from '../../../i18n';
 import { formatClock, formatDayTime, formatTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -92,6 +93,7 @@ export function LessonHero({ lesson, heading, selected, onOpen }: Props): ReactE
             {t('lessons.theirTime', { time: theirTime, name })}
           </Text>
         )}
+        <YoungRiderPill name={lesson.youngRider} />
       </Column>
       {onOpen && <Icon name="chevron-forward" color="secondary" />}
     </Row>

@@ -1,6 +1,7 @@
 import { canJoin, isFinishedFor, type Lesson } from '@railside/domain/lessons';
 import type { ReactElement } from 'react';
-import { ListRow, Pill, useIsSelected } from '../../../components';
+import { ListRow, Pill, Row, useIsSelected } from '../../../components';
+import { YoungRiderPill } from '../../../components/safety/YoungRider';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -31,7 +32,10 @@ export function LessonRow({ lesson, next }: { lesson: Lesson; next?: boolean }):
       selected={selected}
       onPress={open}
     >
-      <Pill {...standing(lesson, side, now)} />
+      <Row wrap gap="xs">
+        <Pill {...standing(lesson, side, now)} />
+        <YoungRiderPill name={lesson.youngRider} />
+      </Row>
     </ListRow>
   );
 }

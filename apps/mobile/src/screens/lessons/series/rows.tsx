@@ -1,6 +1,7 @@
 import { isWaiting, type Series, type Week } from '@railside/domain/series';
 import type { ReactElement } from 'react';
-import { ListRow, Pill, useIsSelected } from '../../../components';
+import { ListRow, Pill, Row, useIsSelected } from '../../../components';
+import { YoungRiderPill } from '../../../components/safety/YoungRider';
 import { useTranslation } from '../../../i18n';
 import { formatDayTime, formatMinutes, joinDetails } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -37,7 +38,10 @@ export function KeptWeekRow({ week }: { week: Week }): ReactElement {
       subtitle={joinDetails(otherName(week, side), t('series.title'))}
       onPress={() => navigation.navigate('Series', { seriesId: week.seriesId })}
     >
-      <Pill {...weekStanding(week, side)} />
+      <Row wrap gap="xs">
+        <Pill {...weekStanding(week, side)} />
+        <YoungRiderPill name={week.youngRider} />
+      </Row>
     </ListRow>
   );
 }

@@ -1,6 +1,7 @@
 import type { Student } from '@railside/domain/students';
 import type { ReactElement } from 'react';
 import { Avatar, Button, Column, GradientFrame, Notice, Row, Text } from '../../../components';
+import { YoungRiderNotice } from '../../../components/safety/YoungRider';
 import { useTranslation } from '../../../i18n';
 import { formatDay, formatDayTime, formatWith } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -67,6 +68,7 @@ export function StudentHero({ student }: { student: Student }): ReactElement {
           />
         </Row>
       </GradientFrame>
+      <YoungRiderNotice name={student.youngRider} parent={displayName} />
       {blocked ? (
         <Notice tone="waiting" icon="lock-closed-outline" message={t('students.page.blocked')} />
       ) : (
