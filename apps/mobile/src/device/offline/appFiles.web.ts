@@ -33,7 +33,8 @@ export const appFiles: AppFileKeeper = {
     await keep();
     const registration = await workers.ready;
     await registration.update();
-    if (!registration.installing) askForTheRest(registration.active);
+    // A message would wake a worker that is being replaced, and keep the new one waiting.
+    if (!registration.installing && !registration.waiting) askForTheRest(registration.active);
   },
   holdNetwork() {
     if (!workers) return () => undefined;
