@@ -4,7 +4,7 @@ import { importsApi } from '@railside/domain/imports';
 import { careDue, shiftDate, type RecordKind } from '@railside/domain/records';
 import { asc, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { importedRideId } from '../imports/identity.ts';
+import { importedIds } from '../imports/identity.ts';
 import { clientFor } from '../testing/client.ts';
 import { FIXTURE_PASSWORD, startFromFormat } from '../testing/earlier-format.ts';
 import { recordsOf } from './read.ts';
@@ -33,7 +33,7 @@ const score = (rideDate: string, value: number, discipline = 'dressage') => ({
   rideDate,
   result: { discipline, value },
 });
-const imported = () => importedRideId('', randomUUID(), 0);
+const imported = () => importedIds('', new Set())(randomUUID());
 
 const server = await startFromFormat(
   5,

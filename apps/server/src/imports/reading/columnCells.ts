@@ -3,7 +3,7 @@ import type { ColumnRole } from '@railside/domain/imports';
 import { RECORD_LIMITS } from '@railside/domain/records';
 import { readTimeOfDay } from './clockTimes.ts';
 import { isDate } from './dates.ts';
-import { isLength, median } from './durations.ts';
+import { isLength, median, readNumber } from './durations.ts';
 import { statesSeconds, type HeadingRole } from './headings.ts';
 import { isNoTime, readPlacing, readRunTime, readFigure } from './resultCells.ts';
 import { isStatus, kindNamed, readKind } from './rowKinds.ts';
@@ -102,9 +102,22 @@ function roleOfLength(label: string, cells: string[], taken: Taken): ColumnRole 
 
 const NOT_A_PLACE = /^(grand |res(erve)?\b|champ|elim|scratch|withdr|retired)/i;
 
-/** Whether a column holds words such as Hack, Day off and Farrier, whatever its heading. */
-export const holdsTypes = (cells: string[]): boolean =>
-  cells.length > 0 && mostly(cells, (cell) => cell.split(' ').length <= 3 && readKind(cell));
+/**
+ * Whether a column holds words such as Hack, Day off and Farrier, whatever its heading. Only the
+ * `untimed` rows can be days off or care, so a column of each day's feed does not.
+ */
+export function holdsTypes(cells: string[], untimed: number): boolean {
+  const kinds = cells.map((cell) => cell.split(' ').length <= 3 && readKind(cell)?.kind);
+  const unridden = kinds.filter((kind) => kind === 'rest' || kind === 'care');
+  return kinds.filter(Boolean).length * 2 >= cells.length && unridden.length <= untimed;
+}
+
+/** Whether a column is a total that grows with each row. */
+export function isRunningTotal({ label, cells }: { label: string; cells: string[] }): boolean {
+  const numbers = cells.map((cell) => readNumber(cell.replace(/:(\d\d)(:\d\d)?$/, '.$1')) ?? NaN);
+  const grows = numbers.every((number, index) => number > (numbers[index - 1] ?? 0));
+  return /total|cumul|to date|ytd/i.test(label) && numbers.length > 1 && grows;
+}
 
 /** Settles a heading that can mean several things. `taken` says which roles other columns have. */
 export function roleByCells(

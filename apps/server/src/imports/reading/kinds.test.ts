@@ -130,6 +130,10 @@ it.each([
   ['Trot (min);Elapsed time (s)', ['15;2700'], [45]],
   ['Start;End;Canter (min)', ['16:00;17:00;10'], [60]],
   ['Warm-up minutes;Work minutes;Cool-down minutes', ['10;30;10'], [50]],
+  ['Time;Total time', ['45;45', '30;75'], [45, 30]],
+  ['Lesson time (min);Total minutes', ['45;45', '30;75'], [45, 30]],
+  ['Time;Total minutes', ['16:00;30', '17:00;45'], [30, 45]],
+  ['Minutes;Feed;Tomorrow', ['45;Hay;Day off', '30;Grain;Hack'], [45, 30]],
   ['Hours;Total hours', ['1;1', '1;2'], [60, 60]],
   ['Test;Ride time', ['First 1;9:42', 'First 2;14:16'], [null, null]],
   ['Ride time', ['9:42 AM'], [null]],
@@ -180,6 +184,10 @@ it("finds the rider's horses under any heading", () => {
     const { rides } = read([`Date,${heading}`, '2026-09-13,Moss'], { disciplines });
     expect(rides).toMatchObject([{ horseName: 'Moss', title: null }]);
   }
+});
+
+it("makes no show of a horse's level and the rider's own mark", () => {
+  expect(column('Level;Score', ['First;7']).rides).toMatchObject([{ type: null, title: null }]);
 });
 
 it('does not take 4 out of 10 for 4 out of 5', () => {

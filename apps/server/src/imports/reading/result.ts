@@ -33,11 +33,11 @@ const disciplineIn = keywords<Discipline>({
 /** Timed or scored, but on no scale that Railside has. A run of poles is no barrel time. */
 const otherEvent = keywords({
   other:
-    'poles?,pole ?bending,keyhole,goats?,flags?,stakes? race,figure (8|eight),roping,breakaway,jumpers?,show ?jumping,jump ?off,eventing,horse trials?,combined test',
+    'poles?,pole ?bending,keyhole,goats?,flags,(flag|stakes?) race,figure (8|eight),roping,breakaway,jumpers?,show ?jumping,jump ?off,eventing,horse trials?,combined test',
 });
 
 /** With no Discipline column, a score up to this is the rider's own mark out of ten. */
-const OWN_MARK = 10;
+export const OWN_MARK = 10;
 
 export const RESULT_ROLES = [
   'discipline',
@@ -66,7 +66,8 @@ function disciplineOf(row: LogRow, ofHorse: Discipline | undefined): Discipline 
   const byWords = named('test') ?? named('type') ?? named('title');
   const isRun = !!valueOf(row, 'run_time') || isNoTime(score);
   // A hunter's time is that of a round over fences.
-  if (isRun && (byWords ?? ofHorse) !== 'hunters') return 'barrel_racing';
+  if (isRun && (byWords === 'barrel_racing' || (ofHorse ?? byWords) !== 'hunters'))
+    return 'barrel_racing';
   return byWords ?? (score.endsWith('%') ? 'dressage' : ofHorse);
 }
 

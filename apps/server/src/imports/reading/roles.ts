@@ -1,8 +1,16 @@
 // Gives each column its role: by the rider's choice, or by its heading and its cells.
 import type { ColumnRole } from '@railside/domain/imports';
-import { fitsRole, holdsTypes, LENGTH_ROLES, mostly, roleByCells } from './columnCells.ts';
+import {
+  fitsRole,
+  holdsTypes,
+  isRunningTotal,
+  LENGTH_ROLES,
+  mostly,
+  roleByCells,
+} from './columnCells.ts';
 import { isDate } from './dates.ts';
 import { partNamed, preferenceFor, type Heading, type HeadingRole } from './headings.ts';
+import { OWN_MARK } from './result.ts';
 
 export interface Candidate {
   place: number;
@@ -43,6 +51,8 @@ export function assignRoles(
 ): Map<number, ColumnRole> {
   const roles = new Map<number, ColumnRole>();
   const taken = (role: ColumnRole): boolean => [...roles.values()].includes(role);
+  const cellsIn = (role: ColumnRole): string[] =>
+    candidates.find(({ place }) => roles.get(place) === role)?.cells ?? [];
   const give = (place: number, role: ColumnRole | undefined): void => {
     if (role && (role === 'note' || role === 'ignore' || !taken(role))) roles.set(place, role);
   };
@@ -58,7 +68,13 @@ export function assignRoles(
   } = Object.groupBy(ranked(candidates), (column) =>
     isLevel(column) ? 'level' : (isTime(column) && partNamed(column.label)) || 'whole',
   );
-  for (const column of whole) give(column.place, roleByCells(column, taken));
+  const times = whole.filter(isTime);
+  const totals = times.length > 1 ? times.filter(isRunningTotal) : [];
+  for (const column of whole.filter((each) => !totals.includes(each)))
+    give(column.place, roleByCells(column, taken));
+  for (const column of totals) {
+    if (!LENGTH_ROLES.some(taken)) give(column.place, roleByCells(column, taken));
+  }
   // With no total, the times at each gait add up to the ride's.
   for (const column of LENGTH_ROLES.some(taken) || taken('end') ? [] : phase) {
     const role = roleByCells(column, (other) => other === 'date');
@@ -68,8 +84,11 @@ export function assignRoles(
   for (const { place, role, cells } of whole) {
     if (role === 'test' && !roles.has(place) && fitsRole('title', cells)) give(place, 'title');
   }
-  // "First" and "3" are one test. A level with no result is only the horse's.
-  if (taken('result')) for (const { place } of level) roles.set(place, 'test');
+  // "First" and "3" are one test. A level with no score is only the horse's.
+  const scores = cellsIn('result').filter(
+    (cell) => parseFloat(cell) < 1 || parseFloat(cell) > OWN_MARK,
+  );
+  if (scores.length > 0) for (const { place } of level) roles.set(place, 'test');
 
   function byCellsAlone(
     role: ColumnRole,
@@ -84,7 +103,11 @@ export function assignRoles(
     if (found) roles.set(found.place, role);
   }
   byCellsAlone('horse', (cells) => mostly(cells, isOwnHorse), 'title');
-  byCellsAlone('type', holdsTypes);
+  const rows = Math.max(...candidates.map(({ cells }) => cells.length));
+  const timed = LENGTH_ROLES.map(
+    (role) => cellsIn(role).filter((cell) => /[1-9]/.test(cell)).length,
+  );
+  byCellsAlone('type', (cells) => holdsTypes(cells, rows - Math.max(...timed)));
 
   if (!taken('date')) {
     const unchosen = candidates.filter(({ chosen }) => !chosen);
