@@ -82,13 +82,21 @@ export class Journal {
     return this.state.lists.get(kind, parentId);
   }
 
-  /** Returns the new record's id. Two phones that give the same `recordId` make one record. */
+  /**
+   * Returns the new record's id. Two phones that give the same `recordId` make one record, and where
+   * they differ the later `madeAt` wins.
+   */
   async create<K extends RecordKind>(
     kind: K,
     fields: RiderFields<K>,
     recordId?: string,
+    madeAt?: string,
   ): Promise<string> {
-    const change = { ...this.creation(kind, fields), ...(recordId && { recordId }) };
+    const change = {
+      ...this.creation(kind, fields),
+      ...(recordId && { recordId }),
+      ...(madeAt && { madeAt }),
+    };
     await this.enqueue(change, null);
     return change.recordId;
   }

@@ -34,7 +34,7 @@ async function planned() {
   await phone.journal.create('plan', fields);
   await phone.sync();
   await other.sync();
-  return { phone, other, horseId, planOf: ({ journal }: Phone) => openPlans(journal)[0]! };
+  return { world, phone, other, horseId, planOf: ({ journal }: Phone) => openPlans(journal)[0]! };
 }
 
 test('a plan that is ticked off on two phones is one ride, with nothing to decide', async () => {
@@ -47,6 +47,17 @@ test('a plan that is ticked off on two phones is one ride, with nothing to decid
     expect(journal.list('plan')).toEqual([]);
     expect(journal.status).toMatchObject({ problems: [], clashes: [] });
   }
+});
+
+test('"Rode it" on a second phone does not replace the time that the first logged', async () => {
+  const { world, phone, other, horseId, planOf } = await planned();
+  const result = { discipline: 'barrel_racing', value: 16.2 } as const;
+  world.tick();
+  await logRide(phone.journal, { rideDate: planDate, horseId, type: 'show', minutes: 5, result });
+  world.tick();
+  await rideAsPlanned(other.journal, planOf(other));
+  for (const each of [phone, other]) await each.sync();
+  expect(other.journal.list('ride')).toMatchObject([{ minutes: 5, result }]);
 });
 
 test('undoing brings the plan back, and it can be ticked off again', async () => {

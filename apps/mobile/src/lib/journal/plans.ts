@@ -38,8 +38,9 @@ async function replacePlan(
   journal: Journal,
   plan: PlanEntry,
   ride: RiderFields<'ride'>,
+  madeAt?: string,
 ): Promise<string> {
-  const rideId = await journal.create('ride', ride, rideIdOfPlan(plan.id));
+  const rideId = await journal.create('ride', ride, rideIdOfPlan(plan.id), madeAt);
   await journal.remove(plan);
   return rideId;
 }
@@ -52,7 +53,8 @@ export async function rideAsPlanned(
   const ride = plannedRide(journal, plan);
   const minutes =
     ride.minutes ?? usualMinutes(journal.list('ride', plan.horseId ?? undefined), typeOfRide(ride));
-  const rideId = await replacePlan(journal, plan, { ...ride, minutes });
+  // These values are as old as the plan, so they give way to a result typed on another phone.
+  const rideId = await replacePlan(journal, plan, { ...ride, minutes }, plan.createdAt);
   async function undo(): Promise<void> {
     const logged = journal.get('ride', rideId);
     if (!logged) return;
