@@ -12,6 +12,7 @@ import { countsBarrels, includesPenalty } from './headings.ts';
 import { asPercent } from './numberCells.ts';
 import {
   isNoTime,
+  OWN_MARK,
   readDivision,
   readFigure,
   readNumbers,
@@ -35,9 +36,6 @@ const otherEvent = keywords({
   other:
     'poles?,pole ?bending,keyhole,goats?,flags,(flag|stakes?) race,figure (8|eight),roping,breakaway,jumpers?,show ?jumping,jump ?off,eventing,horse trials?,combined test',
 });
-
-/** With no Discipline column, a score up to this is the rider's own mark out of ten. */
-export const OWN_MARK = 10;
 
 export const RESULT_ROLES = [
   'discipline',

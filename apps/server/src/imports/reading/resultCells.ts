@@ -3,6 +3,9 @@ import { MAX_PLACING, timingSchema, type Timing } from '@railside/domain/records
 import { readNumber, withDecimals } from './durations.ts';
 import { fold } from './words.ts';
 
+/** With no Discipline column, a score up to this is the rider's own mark out of ten. */
+export const OWN_MARK = 10;
+
 /** Timers mark a knocked barrel with a 9 in front of the time, as in 916.004. */
 export const isNoTime = (cell: string): boolean =>
   /^(n ?t|no ?time|dq|sin tiempo|9\d\d \d\d+|99 99+)$/.test(fold(cell.slice(0, 20)));

@@ -10,7 +10,7 @@ import {
 } from './columnCells.ts';
 import { isDate } from './dates.ts';
 import { partNamed, preferenceFor, type Heading, type HeadingRole } from './headings.ts';
-import { OWN_MARK } from './result.ts';
+import { OWN_MARK } from './resultCells.ts';
 
 export interface Candidate {
   place: number;
