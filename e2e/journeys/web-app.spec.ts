@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { temporaryFolder } from '../../apps/server/src/testing/cluster.ts';
 import { SMALL_PHONE } from '../support/browser.ts';
-import { button, press, shown, write } from '../support/controls.ts';
+import { button, press, shown } from '../support/controls.ts';
 import { expect, screenshot, test } from '../support/fixtures.ts';
 import { stored } from '../support/records.ts';
-import { EARLIER, siteOfEarlierRelease } from '../support/releases.ts';
 import { riderWithHorse, signIn, startBrowser, workerTakesOver } from '../support/webApp.ts';
 
 test.use({ ownServer: { demo: false } });
@@ -30,6 +29,12 @@ test('a sign-in lasts across tabs and restarts, and the journal opens with no se
   await first.getByRole('tab', { name: 'Horses' }).click();
   await expect(shown(first, 'Juniper')).toBeVisible();
   await workerTakesOver(first);
+  const devTools = await first.context().newCDPSession(first);
+  const { url, errors, data = '' } = await devTools.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  for (const { src } of JSON.parse(data).icons) {
+    await expect(await first.request.get(new URL(src, url).href)).toBeOK();
+  }
   await first.context().close();
 
   await server.kill();
@@ -85,32 +90,4 @@ test('a shared computer keeps nothing that the server has, and leaving the page 
   await page.goBack();
   await press(page, 'Sign in');
   await expect(box).toBeChecked();
-});
-
-test('an upgrade leaves an open form alone, and is taken up at a tap', async ({ server, open }) => {
-  await using site = await siteOfEarlierRelease(server);
-  const page = await open(null, '/app/sign-in?next=horse-form', {
-    ...SMALL_PHONE,
-    baseURL: site.url,
-    serviceWorkers: 'allow',
-  });
-  const script = page.locator('script[src*="/index-"]');
-  await signIn(page, await riderWithHorse(server, 'Juniper'));
-  await write(page, 'Name', 'Half typed');
-  await workerTakesOver(page);
-
-  await site.upgrade();
-  const other = await newTab(page, '/app/');
-  await expect(shown(other, 'A new version is ready.')).toBeVisible();
-  await screenshot(other, 'web-app-update');
-  await press(other, 'Update');
-  await expect(other.locator(`script[src$="${EARLIER}"]`)).toHaveCount(0);
-  await expect(other.getByRole('tab', { name: 'Home' })).toBeVisible();
-  await expect(button(other, 'Update')).toBeHidden();
-
-  await expect(script).toHaveAttribute('src', new RegExp(EARLIER));
-  await expect(button(page, 'Update')).toBeHidden();
-  await page.reload();
-  await expect(script).not.toHaveAttribute('src', new RegExp(EARLIER));
-  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Half typed');
 });

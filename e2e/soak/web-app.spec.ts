@@ -1,14 +1,43 @@
 import { createDemoUser } from '../../apps/server/src/demo/people.ts';
 import { bookedPair } from '../../apps/server/src/testing/rooms.ts';
-import { signInTab } from '../support/browser.ts';
+import { signInTab, SMALL_PHONE } from '../support/browser.ts';
 import { expectCoaching, openSeat, roomPath } from '../support/call.ts';
 import { installCallProbe } from '../support/callProbe.ts';
-import { button, press, shown } from '../support/controls.ts';
-import { expect, test } from '../support/fixtures.ts';
+import { button, press, shown, write } from '../support/controls.ts';
+import { expect, screenshot, test } from '../support/fixtures.ts';
 import { EARLIER, siteOfEarlierRelease } from '../support/releases.ts';
 import { keptFiles, riderWithHorse, signIn, workerTakesOver } from '../support/webApp.ts';
 
 test.use({ ownServer: {} });
+
+test('an upgrade leaves an open form alone, and is taken up at a tap', async ({ server, open }) => {
+  await using site = await siteOfEarlierRelease(server);
+  const page = await open(null, '/app/sign-in?next=horse-form', {
+    ...SMALL_PHONE,
+    baseURL: site.url,
+    serviceWorkers: 'allow',
+  });
+  const script = page.locator('script[src*="/index-"]');
+  await signIn(page, await riderWithHorse(server, 'Juniper'));
+  await write(page, 'Name', 'Half typed');
+  await workerTakesOver(page);
+
+  await site.upgrade();
+  const other = await page.context().newPage();
+  await other.goto('/app/');
+  await expect(shown(other, 'A new version is ready.')).toBeVisible();
+  await screenshot(other, 'web-app-update');
+  await press(other, 'Update');
+  await expect(other.locator(`script[src$="${EARLIER}"]`)).toHaveCount(0);
+  await expect(other.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect(button(other, 'Update')).toBeHidden();
+
+  await expect(script).toHaveAttribute('src', new RegExp(EARLIER));
+  await expect(button(page, 'Update')).toBeHidden();
+  await page.reload();
+  await expect(script).not.toHaveAttribute('src', new RegExp(EARLIER));
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Half typed');
+});
 
 test('an upgrade in mid-lesson downloads nothing until the lesson is left', async ({
   server,
