@@ -36,8 +36,8 @@ export interface LengthStyle {
   unit?: Unit;
   /** The heading or the rider stated the unit. Otherwise it is inferred, and a stray number is refused. */
   stated?: boolean;
-  /** Every `a:bb` in it is minutes and seconds. */
-  stopwatch?: boolean;
+  /** What the `a` of every `a:bb` in it counts. Left out, each cell is judged by itself. */
+  clock?: 'hours' | 'minutes';
   /** Its hours are written as on a clock, so that 1.30 is an hour and a half. */
   dotted?: boolean;
 }
@@ -55,14 +55,22 @@ function unitOf(numbers: number[]): Unit | undefined {
   return allSmall && !numbers.every(Number.isInteger) ? 'hours' : undefined;
 }
 
+/** Only a time such as 18:32 says. Among rides of a few hours it is a long one, as in endurance. */
+function clockOf(cells: string[]): LengthStyle['clock'] {
+  const times = cells.flatMap((cell) => {
+    const [, first, second, third] = CLOCK.exec(cell) ?? [];
+    return first && !third ? { first: Number(first), round: !Number(second) } : [];
+  });
+  if (times.every(({ first, round }) => round || first < STOPWATCH_MINUTES)) return undefined;
+  const firsts = times.map(({ first }) => first);
+  const inHours = median(firsts) < STOPWATCH_MINUTES && firsts.every((first) => first < 24);
+  return inHours ? 'hours' : 'minutes';
+}
+
 /** Judges a column whose heading states no unit by all of its cells. */
 export function lengthStyleOf(cells: string[]): LengthStyle {
-  const stopwatch = cells.some((cell) => {
-    const [, first, second, third] = CLOCK.exec(cell) ?? [];
-    return !third && Number(first) >= STOPWATCH_MINUTES && Number(second) > 0;
-  });
   const clear = cells.flatMap((cell) => (GROUPED.test(cell) ? [] : readNumber(cell) || []));
-  return { unit: unitOf(clear), stopwatch };
+  return { unit: unitOf(clear), clock: clockOf(cells) };
 }
 
 /** Nobody means 27 minutes by 0.45, in a column that has only quarters of a clock's hour. */
@@ -86,12 +94,12 @@ export function withDecimals(cell: string): string {
     );
 }
 
-function readClock(cell: string, { unit, stated, stopwatch }: LengthStyle): number | undefined {
+function readClock(cell: string, { unit, stated, clock }: LengthStyle): number | undefined {
   const [, first, second, third] = CLOCK.exec(cell) ?? [];
   if (!first) return undefined;
-  const inHours = stated && unit === 'hours';
+  const inHours = clock === 'hours' || (stated && unit === 'hours');
   const long = Number(first) >= STOPWATCH_MINUTES && !Number(third ?? 0);
-  return !inHours && (long || (stopwatch && !third))
+  return !inHours && (long || (clock === 'minutes' && !third))
     ? Number(first) + Number(second) / 60
     : Number(first) * 60 + Number(second) + Number(third ?? 0) / 60;
 }
