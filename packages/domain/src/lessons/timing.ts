@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '../core/index.ts';
+import { HOUR, MINUTE, SECOND } from '../core/index.ts';
 
 export const LESSON_DURATIONS = [30, 45] as const;
 export type LessonDuration = (typeof LESSON_DURATIONS)[number];
@@ -52,9 +52,12 @@ export function roomPhase(lesson: Scheduled, now: number): 'early' | 'open' | 'o
 
 export const LESSON_REMINDER_PREFIX = 'lesson-reminder/';
 
-/** The server's reminder and the phone's own share this id, so that one replaces the other. */
+/**
+ * The server's reminder and the phone's own share this id, so that one replaces the other.
+ * The time is in seconds, because APNs takes 64 bytes at most.
+ */
 export function reminderId(lesson: Scheduled & { id: string }): string {
-  return `${LESSON_REMINDER_PREFIX}${lesson.id}/${lessonTimes(lesson).start}`;
+  return `${LESSON_REMINDER_PREFIX}${lesson.id}/${Math.floor(lessonTimes(lesson).start / SECOND)}`;
 }
 
 export function lessonPrice(livePricePer30: number, durationMin: LessonDuration): number {
