@@ -68,6 +68,7 @@ describe('Info.plist', () => {
     expect(Object.fromEntries(reasons)).toEqual({
       NSCameraUsageDescription: ours,
       NSMicrophoneUsageDescription: ours,
+      NSPhotoLibraryAddUsageDescription: ours,
       NSPhotoLibraryUsageDescription: ours,
       NSLocalNetworkUsageDescription: ours,
     });
