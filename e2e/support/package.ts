@@ -25,6 +25,15 @@ export async function npm(cwd: string, ...args: string[]): Promise<string> {
   return (await promisify(execFile)('npm', args, { cwd })).stdout;
 }
 
+/** Packs this checkout and installs it in a folder of its own. Returns the `railside` command. */
+export async function installPacked(cleanup: AsyncDisposableStack): Promise<string> {
+  const folder = await temporaryFolder(cleanup);
+  const tarball = (await npm(ROOT, 'pack', '--silent', '--pack-destination', folder)).trim();
+  const flags = ['--prefix', folder, '--prefer-offline', '--no-audit'];
+  await npm(folder, 'install', ...flags, `./${tarball}`);
+  return join(folder, 'node_modules/.bin/railside');
+}
+
 async function signIn(url: string, email: string, password: string): Promise<TestUser> {
   const session = await clientFor(url).call(accountsApi.signIn, { body: { email, password } });
   const token = session.accessToken;

@@ -17,8 +17,9 @@ const PASSWORD = 'a long enough password';
 export function startBrowser(
   profile: string,
   options: BrowserContextOptions,
+  flags: string[] = [],
 ): Promise<BrowserContext> {
-  const all = { ...chromiumOptions(), ...PHONE, serviceWorkers: 'allow', ...options } as const;
+  const all = { ...chromiumOptions(flags), ...PHONE, serviceWorkers: 'allow', ...options } as const;
   return chromium.launchPersistentContext(profile, all);
 }
 

@@ -2,11 +2,12 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { temporaryFolder } from '../../../apps/server/src/testing/cluster.ts';
+import { freePort } from '../../../apps/server/src/testing/ports.ts';
 import { ROOT } from '../../../scripts/lib/root.ts';
 import { LOOPBACK } from './proxies.ts';
 
@@ -57,12 +58,6 @@ const CONFIGURE: Record<ProxyName, (place: Place, upstream: string) => Promise<s
     return ['-p', folder, '-c', 'nginx.conf'];
   },
 };
-
-async function freePort(): Promise<number> {
-  await using server = createServer().listen(0, LOOPBACK);
-  await once(server, 'listening');
-  return (server.address() as AddressInfo).port;
-}
 
 async function listens(port: number): Promise<boolean> {
   const socket = connect(port, LOOPBACK);
