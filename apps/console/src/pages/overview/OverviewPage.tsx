@@ -13,6 +13,8 @@ const SET_HERE: Partial<Record<SetupStep, string>> = {
   terms: 'Write terms',
 };
 
+const WAYS_TO_SELL: SetupStep[] = ['prices', 'receipts'];
+
 interface TileProps {
   label: string;
   count: number;
@@ -35,10 +37,29 @@ function Tile({ label, count, href }: TileProps): ReactElement {
   );
 }
 
+function Gaps({ missing }: Pick<Overview, 'missing'>): ReactElement | null {
+  if (missing.length === 0) return null;
+  return (
+    <section className="stack">
+      <h2>Not set up yet</h2>
+      <ul className="card stack gaps">
+        {missing.map(({ step, text }) => (
+          <li key={step}>
+            {text} {SET_HERE[step] && <Link href={`/settings/${step}`}>{SET_HERE[step]}</Link>}
+          </li>
+        ))}
+      </ul>
+    </section>
+  );
+}
+
+/** Until something is on sale, what to set up comes first. */
 function Figures({ overview }: { overview: Overview }): ReactElement {
   const { waiting, deadJobs, credits, missing } = overview;
+  const selling = WAYS_TO_SELL.some((way) => !missing.some(({ step }) => step === way));
   return (
     <>
+      {!selling && <Gaps missing={missing} />}
       <section className="stack">
         <h2>Waiting for you</h2>
         <div className="tiles waiting">
@@ -59,18 +80,7 @@ function Figures({ overview }: { overview: Overview }): ReactElement {
           <Tile label="Earned, not yet in a payout" count={credits.owed} />
         </div>
       </section>
-      {missing.length > 0 && (
-        <section className="stack">
-          <h2>Not set up yet</h2>
-          <ul className="card stack gaps">
-            {missing.map(({ step, text }) => (
-              <li key={step}>
-                {text} {SET_HERE[step] && <Link href={`/settings/${step}`}>{SET_HERE[step]}</Link>}
-              </li>
-            ))}
-          </ul>
-        </section>
-      )}
+      {selling && <Gaps missing={missing} />}
     </>
   );
 }
