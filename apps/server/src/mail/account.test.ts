@@ -129,6 +129,16 @@ describe('an address', () => {
     await expect(confirm(user, code)).rejects.toMatchObject({ status: 429 });
   });
 
+  it('is not flooded by accounts that are made and deleted in turn', async () => {
+    const stranger = someone();
+    for (let made = 0; made < 6; made += 1) {
+      const user = await signUp(stranger);
+      await server.advance();
+      await user.call(accountsApi.deleteAccount, { body: { password: PASSWORD } });
+    }
+    expect(await mailTo(stranger)).toHaveLength(5);
+  });
+
   it('changes only once the new one is confirmed, and the old one is then told and powerless', async () => {
     const [user, next] = [await signUp(), someone()];
     await subscribe(user);

@@ -101,13 +101,24 @@ export async function countCode(ctx: Context, userId: string, email: string): Pr
 }
 
 /** Mails a code to whichever address is waiting for one. */
-export async function sendCode(ctx: Context, userId: string): Promise<void> {
-  if (!hasMail(ctx.config)) return;
+async function sendCode(ctx: Context, userId: string): Promise<void> {
   await transact(ctx, async (tx) => {
     await lockOwnAccount(tx, userId);
     const { email, confirmed, codeSentTo } = await settingsOf(tx, userId);
     if (codeSentTo || !confirmed) await askToConfirm(tx, userId, codeSentTo ?? email);
   });
+}
+
+/** Limited too, or signing up and deleting in turn would flood a stranger. It never stops a sign-up. */
+export async function sendFirstCode(ctx: Context, userId: string): Promise<void> {
+  if (!hasMail(ctx.config)) return;
+  const { email } = await userById(ctx, userId);
+  try {
+    await throttle(ctx, `first-confirmation:${keyedHash(ctx, 'email', email)}`, SENDS);
+    await sendCode(ctx, userId);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
 }
 
 export async function sendCodeAgain(ctx: Context, userId: string): Promise<void> {

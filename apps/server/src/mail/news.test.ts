@@ -15,6 +15,7 @@ import { testLesson } from '../testing/lessons.ts';
 import { write } from '../testing/threads.ts';
 import { acquainted, strangers } from '../threads/testing.ts';
 import { markRead } from '../threads/unread.ts';
+import { setPayoutMethod } from '../wallet/payouts/methods.ts';
 import { saveSettings } from './settings.ts';
 import { mailBench, PUBLIC_URL } from './testing.ts';
 
@@ -160,4 +161,20 @@ it('tells a rider whose standing lesson is short of credits', async () => {
   const { subject, links } = (await mailAfter(MINUTE, pair.rider)).at(-1);
   expect(subject).toBe('Add credits to keep your lesson');
   expect(links[0]).toBe(`${PUBLIC_URL}/app/standing/${series.id}`);
+});
+
+it('warns a confirmed address of new payout details, whatever is done in the app to hide it', async () => {
+  const { coach } = await strangers(server);
+  await setPayoutMethod(ctx, coach.id, { kind: 'bank', details: 'Account 00123' });
+  expect(await mailAfter(MINUTE, coach)).toEqual([]);
+
+  await subscribe(coach);
+  await coach.call(mailApi.choose, { body: { topics: ['credits', 'account'], on: false } });
+  await setPayoutMethod(ctx, coach.id, { kind: 'bank', details: 'Account 00456' });
+  await coach.call(notificationsApi.markRead, { body: {} });
+  const mails = await mailAfter(MINUTE, coach);
+  expect(mails).toMatchObject([
+    { subject: 'Your payout details were changed', links: [`${PUBLIC_URL}/app/earnings`] },
+  ]);
+  expect(mails[0].text).not.toContain('00456');
 });

@@ -8,13 +8,14 @@ import { calendarFile } from '../lessons/calendar.ts';
 import { sideOf, viewOf } from '../lessons/reading.ts';
 import { notificationAdded, type NotificationRow } from '../notifications/notify.ts';
 import { notifications } from '../notifications/tables.ts';
+import { hasMail } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
 import { on } from '../platform/events.ts';
 import { defineJob, enqueue, type Job } from '../platform/jobs/jobs.ts';
 import { translatorFor } from '../texts/translate.ts';
 import { linkTo, type Letter } from './letter.ts';
 import { NEWS, send } from './sending.ts';
-import { wantsMail } from './settings.ts';
+import { settingsOf, wantsMail } from './settings.ts';
 import { unsubscribeToken } from './unsubscribing.ts';
 
 const TOPICS: Record<NotificationTarget['kind'], MailTopic | null> = {
@@ -48,17 +49,28 @@ const newsSchema = z.object({
   revision: z.int().optional(),
 });
 
+async function notificationById(ctx: Context, id: string): Promise<NotificationRow | undefined> {
+  return (await ctx.db.select().from(notifications).where(eq(notifications.id, id)))[0];
+}
+
+function plainLetterOf(ctx: Context, reader: UserRow, news: NotificationRow): Letter {
+  const url = linkTo(ctx, `/app/${targetPath(news.target)}`);
+  return {
+    ...{ to: reader.email, language: reader.language, subject: news.title, body: news.body },
+    button: { label: translatorFor(reader)('mail.open'), url },
+  };
+}
+
 function letterOf(ctx: Context, reader: UserRow, news: NotificationRow, topic: MailTopic): Letter {
-  const { title, body, target } = news;
-  const { email: to, language } = reader;
+  const { title, target } = news;
+  const { language } = reader;
   const t = translatorFor(reader);
   const token = unsubscribeToken(ctx, reader);
   const { openPage, unsubscribe, unsubscribePage } = mailApi;
   return {
-    ...{ to, language, body },
+    ...plainLetterOf(ctx, reader, news),
     // A thread's title is its sender's name, which must not pass for a subject of Railside's own.
     subject: topic === 'messages' ? t('mail.unread', { from: title }) : title,
-    button: { label: t('mail.open'), url: linkTo(ctx, `/app/${targetPath(target)}`) },
     links: [
       {
         label: t('mail.openInApp'),
@@ -89,10 +101,7 @@ export const mailNews: Job<z.infer<typeof newsSchema>> = defineJob({
   async run(ctx, payload, { signal }) {
     const { notificationId, topic, revision } = payload;
     const now = ctx.clock.now();
-    const [news] = await ctx.db
-      .select()
-      .from(notifications)
-      .where(eq(notifications.id, notificationId));
+    const news = await notificationById(ctx, notificationId);
     if (!news || news.read || news.seen || later(news.createdAt, STALE_AFTER) < now) return;
     if (!(await wantsMail(ctx, news.userId, topic))) return;
     const dueAt = news.mailedAt && later(news.mailedAt, REPEAT_AFTER);
@@ -113,7 +122,21 @@ export const mailNews: Job<z.infer<typeof newsSchema>> = defineJob({
   },
 });
 
-export const mailAfterWait = on(notificationAdded, async (tx, { id, userId, target, mail }) => {
+export const mailWarning = defineJob({
+  kind: 'mail.warning',
+  queue: NEWS,
+  payload: z.object({ notificationId: idSchema }),
+  async run(ctx, { notificationId }, { signal }) {
+    const warning = await notificationById(ctx, notificationId);
+    if (!warning || !(await settingsOf(ctx, warning.userId)).confirmed) return;
+    await send(ctx, plainLetterOf(ctx, await userById(ctx, warning.userId), warning), signal);
+  },
+});
+
+export const scheduleMail = on(notificationAdded, async (tx, { id, userId, target, mail }) => {
+  if (mail?.warning && hasMail(tx.config)) {
+    return enqueue(tx, mailWarning, [{ notificationId: id }], { accountId: userId });
+  }
   const { topic = TOPICS[target.kind], revision } = mail ?? {};
   if (!topic || !(await wantsMail(tx, userId, topic))) return;
   const dueAt = later(tx.clock.now(), topic === 'messages' ? MESSAGE_WAIT : USUAL_WAIT);

@@ -16,16 +16,16 @@ import {
   confirmationByCode,
   dropExpiredConfirmations,
   mailConfirmationCode,
-  sendCode,
   sendCodeAgain,
+  sendFirstCode,
 } from './confirmation.ts';
 import { sendDemoPage } from './demo-page.ts';
 import { linkPages } from './link-pages.ts';
-import { mailAfterWait, mailNews, markSeen } from './news.ts';
+import { mailNews, mailWarning, markSeen, scheduleMail } from './news.ts';
 import { askForReset, mailResetCode } from './reset.ts';
 import { eraseMailSettings, settingsOf, turnTopics } from './settings.ts';
 
-const jobs = [mailResetCode, mailConfirmationCode, mailFormerAddress, mailNews];
+const jobs = [mailResetCode, mailConfirmationCode, mailFormerAddress, mailWarning, mailNews];
 
 export const mail: Subject = {
   routes: [
@@ -59,8 +59,8 @@ export const mail: Subject = {
   demoRoutes: [serve(mailApi.demoPage, (ctx, { reply }) => sendDemoPage(ctx, reply))],
   jobs,
   listeners: [
-    mailAfterWait,
-    on(signedUp, sendCode),
+    scheduleMail,
+    on(signedUp, sendFirstCode),
     on(passwordChanged, dropAddressChange),
     on(erasureDue, eraseMailSettings),
   ],

@@ -18,6 +18,8 @@ export interface MailHint {
   topic?: MailTopic | null;
   /** The revision of the lesson whose time it tells. A later change overtakes the mail. */
   revision?: number;
+  /** Mailed at once, even if read or turned off: whoever has the password can do both. */
+  warning?: true;
 }
 
 /** Each way of reaching a closed app listens for this, and schedules its own delivery. */

@@ -41,7 +41,11 @@ export function setPayoutMethod(
       .insert(payoutMethods)
       .values({ userId, ...method })
       .onConflictDoUpdate({ target: payoutMethods.userId, set: method });
-    await notify(tx, userId, { data: { kind: 'earnings' }, text: worded('money.methodChanged') });
+    await notify(tx, userId, {
+      data: { kind: 'earnings' },
+      mail: { warning: true },
+      text: worded('money.methodChanged'),
+    });
     await announce(tx, [userId], 'wallet');
   });
 }
