@@ -1,5 +1,6 @@
 import { accountsApi } from '@railside/domain/accounts';
-import { Refusal } from '@railside/domain/core';
+import { MINUTE, Refusal } from '@railside/domain/core';
+import { lessonsApi } from '@railside/domain/lessons';
 import { notificationsApi } from '@railside/domain/notifications';
 import { statusApi } from '@railside/domain/status';
 import { walletApi } from '@railside/domain/wallet';
@@ -16,6 +17,7 @@ import { setNetwork } from '../fakes/network';
 import { notificationCentre } from '../fakes/notifications';
 import { keychain } from '../fakes/secureStore';
 import { FakeWebSocket } from '../fakes/webSocket';
+import { lessonIn } from '../lessons/lesson';
 import { fakeServer, testSession } from '../render';
 
 const rider = testSession('rider');
@@ -97,6 +99,22 @@ test('an account from before is asked once whether it is an adult’s, and never
   await press('Continue');
   await screen.findByRole('tab', { name: 'Home' });
   expect(sessions.current()?.user.adult).toBe(true);
+});
+
+test('the question waits for a lesson that is near, and leaves a way out', async () => {
+  let items = [lessonIn(50 * MINUTE)];
+  fakeServer.on(lessonsApi.list, () => ({ items, nextCursor: null }));
+  fakeServer.on(accountsApi.me, { ...rider.user, adult: false });
+  await launchSignedIn();
+  await waitFor(() => expect(sessions.current()?.user.adult).toBe(false));
+  await screen.findAllByText(/Test provider/);
+  expect(screen.queryByText('Before you go on')).toBeNull();
+
+  items = [lessonIn(70 * MINUTE)];
+  await act(() => queryClient.invalidateQueries({ queryKey: ['lessons', lessonsApi.list.path] }));
+  await screen.findByText('Before you go on');
+  await press('Settings');
+  await screen.findByRole('button', { name: 'Delete account' });
 });
 
 test('Home can be seen and tapped before its entrance has begun', async () => {

@@ -1,11 +1,14 @@
 import { accountsApi, type Confirmations } from '@railside/domain/accounts';
+import { HOUR } from '@railside/domain/core';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useConfirm, useServerInfo } from '../../api/account';
 import { useOnline, useRouteQuery } from '../../api/hooks';
+import { useLessons } from '../../api/lessons';
 import { Button, ErrorNotice, SwitchRow } from '../../components';
 import { useUser } from '../../context/session';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useNow } from '../lessons/parts/useNow';
 import { AccountPage } from './parts';
 
 interface Statement {
@@ -29,6 +32,13 @@ function useUnconfirmed(): Statement[] {
     statements.push({ label: t('account.confirm.terms'), hint, confirms: { termsVersion } });
   }
   return statements;
+}
+
+/** True until it is known, so that no question flashes up and goes. */
+function useLessonIsNear(): boolean {
+  const { data: [next] = [], isLoading } = useLessons();
+  const now = useNow();
+  return isLoading || (!!next && Date.parse(next.startAt) < now + HOUR);
 }
 
 interface Props {
@@ -82,14 +92,15 @@ function ConfirmationPage({ statements, onPutOff }: Props): ReactElement {
 
 /**
  * Stands in for the tabs of an account that has something to confirm. It asks only while the server
- * answers, and covers no other screen, so it never keeps anyone from their journal or a lesson.
+ * answers and no lesson is near, and covers no other screen.
  */
 export function ConfirmationGate({ children }: PropsWithChildren): ReactNode {
   const statements = useUnconfirmed();
   const online = useOnline();
   const { isSuccess: answering } = useRouteQuery('me', accountsApi.me);
   const [putOff, setPutOff] = useState(false);
-  if (statements.length === 0 || !online || !answering || putOff) return children;
+  const lessonIsNear = useLessonIsNear();
+  if (statements.length === 0 || !online || !answering || lessonIsNear || putOff) return children;
   // A tick for one version of the terms is not a tick for the next.
   const asked = JSON.stringify(statements.map(({ confirms }) => confirms));
   return <ConfirmationPage key={asked} statements={statements} onPutOff={() => setPutOff(true)} />;
