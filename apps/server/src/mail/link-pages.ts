@@ -43,11 +43,14 @@ function show(
   return sendPage(reply, MAIN, { ...content, language, actions });
 }
 
-/** Mail programs drop a `railside:` link, so the way to the phone app is through a page. */
+/**
+ * Mail programs drop a `railside:` link, so the way to the phone app is through a page. It comes
+ * second, as it does nothing where the app is not installed.
+ */
 function waysTo(t: Translate, path: string): Link[] {
   return [
-    { label: t('mail.openInApp'), url: `railside://${path}` },
     { label: t('mail.openInBrowser'), url: `/app/${path}` },
+    { label: t('mail.openInApp'), url: `railside://${path}` },
   ];
 }
 
@@ -89,7 +92,7 @@ export const linkPages: Endpoint[] = [
     return show(reply, (await userById(ctx, asked.userId)).language, (t) => ({
       title: t('mail.confirm.done'),
       text: asked.email,
-      actions: waysTo(t, SETTINGS),
+      actions: waysTo(t, ''),
     }));
   }),
 
@@ -124,7 +127,7 @@ export const linkPages: Endpoint[] = [
     show(reply, lang, (t) => ({
       title: t('mail.open'),
       text: t('mail.needsApp'),
-      actions: waysTo(t, targetPath(target)),
+      actions: waysTo(t, targetPath(target)).toReversed(),
     })),
   ),
 ];

@@ -37,7 +37,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       }),
     )();
   return (
-    <AccountPage title={t('account.signUp.title')}>
+    <AccountPage long title={t('account.signUp.title')}>
       <TextField
         control={control}
         name="displayName"

@@ -1,5 +1,6 @@
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { useServerInfo } from '../../api/account';
 import { Column, Entrance, HorseMark, Screen, Text, TextField } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -38,21 +39,26 @@ export function EmailField<In extends FieldValues, Out>(
   );
 }
 
+const LONG_FORM_HEIGHT = 740;
+
 interface Props extends PropsWithChildren {
   title: string;
   explanation?: string;
   header?: boolean;
+  /** A long form needs the mark's room on a short screen, to keep its button in sight. */
+  long?: boolean;
 }
 
 /** The mark and a heading, centred over stacked fields. */
-export function AccountPage({ title, explanation, header, children }: Props): ReactElement {
+export function AccountPage({ title, explanation, header, long, children }: Props): ReactElement {
+  const cramped = useWindowDimensions().height < LONG_FORM_HEIGHT && long;
   const { size } = useTheme();
   const styles = useStyles();
   return (
     <Screen header={header}>
       <Entrance style={styles.column}>
         <Column align="center" gap="sm" style={styles.heading}>
-          <HorseMark size={size.glove} />
+          {!cramped && <HorseMark size={size.glove} />}
           <Text variant="title" center>
             {title}
           </Text>
