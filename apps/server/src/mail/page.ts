@@ -1,19 +1,12 @@
-import { HORSE_PATH, type Language } from '@railside/domain/core';
+import type { Language } from '@railside/domain/core';
 import type { FastifyReply } from 'fastify';
-import { PAGE_POLICY, STYLE } from '../providers/page/template.ts';
+import { BRAND, HEAD, PAGE_POLICY, STYLE } from '../providers/page/template.ts';
 import { renderHtml } from './letter.ts';
 
 const POLICY = PAGE_POLICY.replace("form-action 'none'", "form-action 'self'");
 
-const framed = (main: string): string => `<!doctype html>
-<html lang="{{language}}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="dark">
+const framed = (main: string): string => `${HEAD}
 <meta name="robots" content="noindex">
-<link rel="icon" href="/app/favicon.ico">
-<title>{{title}} · Railside</title>
 <style>${STYLE}
 button { width: 100%; border: 0; color: #00BBFF; font: inherit; font-weight: 600; cursor: pointer }
 button:hover { filter: brightness(1.2) }
@@ -22,7 +15,7 @@ button:hover { filter: brightness(1.2) }
 </head>
 <body>
 <header>
-  <a class="brand" href="/app/"><svg width="28" height="28" viewBox="0 0 64 64" aria-hidden="true"><path d="${HORSE_PATH}" fill="#00BBFF" fill-rule="evenodd"/></svg>Railside</a>
+  ${BRAND}
 </header>
 ${main}
 </body>

@@ -40,8 +40,8 @@ small { display: block; color: #86A7D2; font-size: 13px; line-height: 18px }
   .offers { grid-area: 1 / 2 / 3; align-self: start; gap: 16px; padding: 20px }
 }`;
 
-/** A Mustache template, so that every value is escaped. Without `coach`, it says the page is gone. */
-export const PAGE = `<!doctype html>
+/** How each of the server's own pages begins. */
+export const HEAD = `<!doctype html>
 <html lang="{{language}}">
 <head>
 <meta charset="utf-8">
@@ -49,7 +49,12 @@ export const PAGE = `<!doctype html>
 <meta name="color-scheme" content="dark">
 <meta name="theme-color" content="#030A17">
 <link rel="icon" href="/app/favicon.ico">
-<title>{{title}} · Railside</title>
+<title>{{title}} · Railside</title>`;
+
+export const BRAND = `<a class="brand" href="/app/"><svg width="28" height="28" viewBox="0 0 64 64" aria-hidden="true"><path d="${HORSE_PATH}" fill="#00BBFF" fill-rule="evenodd"/></svg>Railside</a>`;
+
+/** A Mustache template, so that every value is escaped. Without `coach`, it says the page is gone. */
+export const PAGE = `${HEAD}
 {{#coach}}
 <link rel="canonical" href="{{url}}">
 <meta name="description" content="{{description}}">
@@ -68,7 +73,7 @@ export const PAGE = `<!doctype html>
 </head>
 <body>
 <header>
-  <a class="brand" href="/app/"><svg width="28" height="28" viewBox="0 0 64 64" aria-hidden="true"><path d="${HORSE_PATH}" fill="#00BBFF" fill-rule="evenodd"/></svg>Railside</a>
+  ${BRAND}
   <a href="?lang={{other.language}}" lang="{{other.language}}">{{other.name}}</a>
 </header>
 {{#coach}}

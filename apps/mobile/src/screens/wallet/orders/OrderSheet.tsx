@@ -1,22 +1,12 @@
 import { inLanguage } from '@railside/domain/core';
 import { ordersApi, printedReference, type Shop } from '@railside/domain/orders';
 import { setStringAsync } from 'expo-clipboard';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAction } from '../../../api/hooks';
-import { Button, Column, Dialog, IconButton, Row, Sheet, Text, toast } from '../../../components';
+import { Button, Dialog, IconButton, Row, Sheet, Text, toast } from '../../../components';
 import { currentLanguage, useTranslation } from '../../../i18n';
+import { Labelled } from '../../call/room/Labelled';
 import { formatMoney } from '../money';
-
-function Labelled({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
-  return (
-    <Column gap="xxs">
-      <Text variant="detail" color="secondary">
-        {label}
-      </Text>
-      {children}
-    </Column>
-  );
-}
 
 function CancelOrder({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
