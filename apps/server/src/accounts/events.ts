@@ -19,5 +19,5 @@ export const signedUp = defineEvent<string>('accounts.signed-up');
 /** Carries the account's id. Whatever was begun with the old password should end. */
 export const passwordChanged = defineEvent<string>('accounts.password-changed');
 
-/** A parent has named a rider under 18 on an account that had none. */
+/** A parent has named a rider under 18, or another in their place. */
 export const youngRiderNamed = defineEvent<Account>('accounts.young-rider-named');

@@ -67,6 +67,10 @@ test('a child’s standing lesson asks for no replay, and a parent agrees to one
   await nameChild(pair, 'Mía');
   await pair.goTo(daysAfter(FRIDAY, 1));
   expect([await isAsked(pair, first), await isAsked(pair, second)]).toEqual([true, false]);
+
+  await pair.rider.call(replaysApi.agree, { params: { id: second ?? '' } });
+  await nameChild(pair, 'Leo');
+  expect(await isAsked(pair, second)).toBe(false);
 });
 
 test('naming a child takes back every earlier yes, and a later booking can give its own', async () => {

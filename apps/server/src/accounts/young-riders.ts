@@ -19,11 +19,14 @@ export function setYoungRider(
   return transact(ctx, async (tx) => {
     const before = await lockOwnAccount(tx, parent.id);
     if (before.youngRider === youngRider) return before;
+    const names = named(before.displayName, youngRider);
     await tx.db
       .update(users)
-      .set({ youngRider, ...named(before.displayName, youngRider) })
+      .set({ youngRider, ...names })
       .where(eq(users.id, parent.id));
-    if (before.youngRider === null) await emit(tx, youngRiderNamed, parent);
+    // Beyond its case and accents, a new name may be a brother's or a sister's.
+    const sameChild = before.youngRider !== null && before.searchName === names.searchName;
+    if (youngRider !== null && !sameChild) await emit(tx, youngRiderNamed, parent);
 
     const { people } = await dealingsOf(tx, parent);
     const coaches = await tx.db
