@@ -24,8 +24,8 @@ function useUnconfirmed(): Statement[] {
   const termsVersion = useServerInfo().data?.termsVersion ?? 0;
   const statements: Statement[] = [];
   if (user.adult === false) {
-    const [label, hint] = [t('account.confirm.adult'), t('account.confirm.adultHint')];
-    statements.push({ label, hint, confirms: { adult: true } });
+    const hint = user.role === 'rider' ? t('account.confirm.adultHint') : undefined;
+    statements.push({ label: t('account.confirm.adult'), hint, confirms: { adult: true } });
   }
   if (user.termsVersion !== undefined && user.termsVersion < termsVersion) {
     const hint = t('account.confirm.termsHint', { version: termsVersion });

@@ -16,7 +16,7 @@ export function ResetPasswordScreen({
   const mail = useServerInfo().data?.mail ?? !!token;
   const explanation = t(`account.reset.${sent ? 'sent' : mail ? 'worksOnce' : 'explain'}`);
   return (
-    <AccountPage title={t('account.reset.title')} explanation={explanation}>
+    <AccountPage long title={t('account.reset.title')} explanation={explanation}>
       {!token && <Contact />}
       <ResetForm email={email} code={token}>
         <SharedComputerField />
