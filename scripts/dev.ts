@@ -4,12 +4,15 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { lanAddresses } from '../apps/server/src/platform/http/lan.ts';
+import { bundleServer } from './lib/bundle.ts';
 import { ROOT } from './lib/root.ts';
 
 const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 const { PORT = '8080', METRO_PORT = '8081' } = process.env;
 const host = (lan ? lanAddresses()[0] : undefined) ?? '127.0.0.1';
 
+// The server's threads start from this.
+await bundleServer('shipped');
 const server = spawn(
   'node',
   [

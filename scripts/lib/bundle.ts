@@ -3,7 +3,6 @@
 import { readFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { build } from 'esbuild';
-import { FOLLOW_WORKER, IMPORT_WORKER } from '../../apps/server/src/platform/paths.ts';
 import { ifSourcesChanged } from './outputs.ts';
 import { ROOT } from './root.ts';
 
@@ -27,8 +26,8 @@ async function writeBundle(entry: string, outdir: string): Promise<void> {
     absWorkingDir: ROOT,
     entryPoints: {
       [parse(entry).name]: join(SERVER, entry),
-      'import-worker': IMPORT_WORKER,
-      'follow-worker': FOLLOW_WORKER,
+      'import-worker': join(SERVER, 'src/imports/reading/worker.ts'),
+      'follow-worker': join(SERVER, 'src/media/closeups/analysis.ts'),
     },
     outdir,
     bundle: true,

@@ -9,10 +9,11 @@ export const WEB_APP = join(ROOT, 'apps/mobile/dist/web');
 export const FONTS = join(ROOT, 'apps/mobile/assets/fonts');
 export const CONSOLE_APP = join(ROOT, 'apps/console/dist');
 
-/** A thread starts from a file of its own, which is another entry of the bundle. */
-function threadEntry(source: string, bundled: string): string {
-  return join(import.meta.dirname, import.meta.filename.endsWith('.ts') ? source : bundled);
-}
+// Threads start from a bundle even when the server runs from source. Node.js 24 strips types with
+// WebAssembly, and doing so on a thread now and then crashes the whole process.
+const BUNDLE = import.meta.filename.endsWith('.ts')
+  ? join(ROOT, 'apps/server/dist/bundle')
+  : import.meta.dirname;
 
-export const IMPORT_WORKER = threadEntry('../imports/reading/worker.ts', 'import-worker.js');
-export const FOLLOW_WORKER = threadEntry('../media/closeups/analysis.ts', 'follow-worker.js');
+export const IMPORT_WORKER = join(BUNDLE, 'import-worker.js');
+export const FOLLOW_WORKER = join(BUNDLE, 'follow-worker.js');
