@@ -9,6 +9,7 @@ export { Dialog } from './overlays/Dialog';
 export { Entrance } from './layout/Entrance';
 export { Crashed, ErrorBoundary } from './feedback/ErrorBoundary';
 export { Field, Input } from './forms/Field';
+export { SearchInput } from './forms/SearchInput';
 export { ChoiceField, DateField, NumberField, TextField, useZodForm } from './forms/Form';
 export { HorseMark } from './display/HorseMark';
 export { Icon, type IconName } from './display/Icon';

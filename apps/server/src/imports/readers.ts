@@ -1,8 +1,8 @@
-import { constants, getPriority } from 'node:os';
+import { constants } from 'node:os';
 import { MINUTE, Refusal } from '@railside/domain/core';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import { IMPORT_WORKER } from '../platform/paths.ts';
+import { threadPool } from '../platform/threads.ts';
 import type { RideLog } from './reading/log.ts';
 import { unpackLog } from './reading/packing.ts';
 import type { Outcome, Task } from './reading/worker.ts';
@@ -12,13 +12,9 @@ const TIME_LIMIT = MINUTE;
 const READERS = 2;
 
 /** Files are read on other threads, with bounded memory, so that no file can stall a lesson's signals. */
-const readers = new Piscina<Task, Outcome>({
+const readers = threadPool<Task, Outcome>(constants.priority.PRIORITY_BELOW_NORMAL, {
   filename: IMPORT_WORKER,
-  minThreads: 0,
   maxThreads: READERS,
-  // An idle thread collects no garbage, and would keep the 200 MB that a large file took.
-  idleTimeout: 0,
-  niceIncrement: Math.max(0, constants.priority.PRIORITY_BELOW_NORMAL - getPriority()),
   resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 },
 });
 

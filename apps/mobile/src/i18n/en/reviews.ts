@@ -19,7 +19,6 @@ export const reviews = {
   report: 'Report the review by {{name}}',
   none: 'No reviews yet',
   noneHint: 'Only riders who have had a critique or a lesson can leave one.',
-  more: 'More reviews',
   errors: {
     already_reviewed: 'You have already reviewed this.',
     not_reviewable: 'Only a delivered critique or a completed lesson can be reviewed.',

@@ -21,7 +21,6 @@ export const reviews: typeof english = {
   report: 'Reportar la reseña de {{name}}',
   none: 'Aún no hay reseñas',
   noneHint: 'Solo pueden dejarla los jinetes que han recibido un análisis o una clase.',
-  more: 'Más reseñas',
   errors: {
     already_reviewed: 'Ya dejaste una reseña.',
     not_reviewable: 'Solo se puede reseñar un análisis entregado o una clase completada.',

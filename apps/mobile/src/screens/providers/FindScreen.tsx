@@ -2,7 +2,7 @@ import { MAX_NAME_SEARCH, type ProviderFilters } from '@railside/domain/provider
 import { useState, type ReactElement } from 'react';
 import { useProviders } from '../../api/providers';
 import { useNextFreeTimes } from '../../api/slots';
-import { Button, EmptyState, Input, PagedList, PageTitle, Screen } from '../../components';
+import { Button, EmptyState, SearchInput, PagedList, PageTitle, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { MyCoaches } from '../students/MyCoaches';
 import { Filters } from './Filters';
@@ -34,14 +34,8 @@ export function FindScreen(): ReactElement {
         header={
           <>
             <PageTitle title={t('providers.find.title')} />
-            <Input
-              hideLabel
-              icon="search-outline"
+            <SearchInput
               label={t('providers.find.byName')}
-              placeholder={t('providers.find.byName')}
-              returnKeyType="search"
-              autoCorrect={false}
-              autoComplete="off"
               maxLength={MAX_NAME_SEARCH}
               value={typed}
               onChangeText={setTyped}

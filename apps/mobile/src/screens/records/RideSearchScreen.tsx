@@ -8,7 +8,7 @@ import {
   DateInput,
   EmptyState,
   Field,
-  Input,
+  SearchInput,
   Pill,
   Row,
   Screen,
@@ -112,13 +112,9 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactEle
         entries={found}
         header={
           <>
-            <Input
-              hideLabel
-              icon="search-outline"
+            <SearchInput
               label={t('records.search.title')}
               placeholder={t('records.search.placeholder')}
-              returnKeyType="search"
-              autoCorrect={false}
               value={query.text}
               onChangeText={(text) => change({ text })}
             />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useProviderReviews } from '../../api/reviews';
-import { Button, Column, EmptyState, ErrorNotice, QueryView } from '../../components';
+import { Column, EmptyState, PagedItems } from '../../components';
 import { useTranslation } from '../../i18n';
 import { ReviewCard } from './ReviewCard';
 
@@ -9,32 +9,19 @@ export function ReviewList({ providerId }: { providerId: string }): ReactElement
   const { t } = useTranslation();
   const query = useProviderReviews(providerId);
   return (
-    <QueryView compact query={query}>
-      {(reviews) => (
-        <Column>
-          {reviews.length === 0 && (
-            <EmptyState
-              compact
-              icon="star-outline"
-              title={t('reviews.none')}
-              message={t('reviews.noneHint')}
-            />
-          )}
-          {reviews.map((review) => (
-            <ReviewCard key={review.id} review={review} />
-          ))}
-          <ErrorNotice error={query.isFetchNextPageError && query.error} />
-          {query.hasNextPage && (
-            <Button
-              small
-              variant="secondary"
-              label={t('reviews.more')}
-              busy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
-        </Column>
-      )}
-    </QueryView>
+    <Column>
+      <PagedItems
+        query={query}
+        renderItem={(review) => <ReviewCard key={review.id} review={review} />}
+        empty={
+          <EmptyState
+            compact
+            icon="star-outline"
+            title={t('reviews.none')}
+            message={t('reviews.noneHint')}
+          />
+        }
+      />
+    </Column>
   );
 }

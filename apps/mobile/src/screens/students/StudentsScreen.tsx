@@ -5,7 +5,7 @@ import {
   Avatar,
   Button,
   EmptyState,
-  Input,
+  SearchInput,
   ListRow,
   PagedList,
   PageTitle,
@@ -66,13 +66,8 @@ export function StudentsScreen(): ReactElement {
           />
         }
       />
-      <Input
-        hideLabel
-        icon="search-outline"
+      <SearchInput
         label={t('students.search')}
-        placeholder={t('students.search')}
-        inputMode="search"
-        autoCorrect={false}
         maxLength={STUDENT_LIMITS.search}
         value={typed}
         onChangeText={setTyped}

@@ -1,11 +1,11 @@
-import { constants, getPriority } from 'node:os';
+import { constants } from 'node:os';
 import { join } from 'node:path';
 import type { CloseUpPlan } from '@railside/follow';
 import { and, eq, not } from 'drizzle-orm';
-import { Piscina } from 'piscina';
 import type { Context } from '../../platform/context.ts';
 import { defineJob, type JobRun } from '../../platform/jobs/jobs.ts';
 import { FOLLOW_WORKER } from '../../platform/paths.ts';
+import { threadPool } from '../../platform/threads.ts';
 import { deleteMediaWhere, storeFile } from '../library.ts';
 import { media, type CloseUpRow, type UploadRow } from '../tables.ts';
 import { ofUpload, type UploadJob } from '../uploads/jobs.ts';
@@ -23,12 +23,9 @@ const SLOTS = 2;
 const TRIES = 4;
 
 /** Videos are watched on other threads, with the processor time that is left over. */
-const watchers = new Piscina<Analysis, CloseUpPlan>({
+const watchers = threadPool<Analysis, CloseUpPlan>(constants.priority.PRIORITY_LOW, {
   filename: FOLLOW_WORKER,
-  minThreads: 0,
   maxThreads: SLOTS,
-  idleTimeout: 0,
-  niceIncrement: Math.max(0, constants.priority.PRIORITY_LOW - getPriority()),
   // A thread that waits on `Atomics` between tasks would not reap its ffmpeg.
   atomics: 'disabled',
 });
