@@ -26,8 +26,8 @@ export interface Step {
 const LOGS = join(ROOT, '.cache/test');
 const STEP_LIMIT_MS = 30 * 60 * 1000;
 const LOWEST_PRIORITY = 19;
-/** Just above the server's own ffmpeg, which would otherwise starve beside the other tests. */
-const TEST_PRIORITY = 9;
+/** Just above the server's idle video work, which would otherwise starve beside the other tests. */
+const TEST_PRIORITY = 16;
 
 /** A step that fails without a failed test (lint, a crashed runner) counts as one failure. */
 async function runStep(step: Step): Promise<Count> {

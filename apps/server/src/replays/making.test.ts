@@ -15,6 +15,7 @@ import { removeAccount } from '../accounts/deletion.ts';
 import { createBackup } from '../backup/create.ts';
 import { MEDIA } from '../backup/folder.ts';
 import { refundLesson } from '../lessons/index.ts';
+import { makeCloseUp } from '../media/closeups/making.ts';
 import { runFfmpeg, runFfprobe } from '../media/index.ts';
 import { media } from '../media/tables.ts';
 import { findRecord } from '../records/index.ts';
@@ -40,7 +41,7 @@ let server: TestServer;
 let pieces: Uint8Array<ArrayBuffer>[];
 let brief: Uint8Array<ArrayBuffer>[];
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ skipping: [makeCloseUp] });
   pieces = await testPieces(2);
   brief = await briefPieces();
 });

@@ -3,7 +3,8 @@ import { later } from '@railside/domain/core';
 import { inject } from 'vitest';
 import type { Clock } from '../platform/clock.ts';
 import { readConfig } from '../platform/config.ts';
-import { sweepNow } from '../platform/jobs/sweep.ts';
+import type { Job } from '../platform/jobs/jobs.ts';
+import { allJobs, sweepNow } from '../platform/jobs/sweep.ts';
 import { startServer, type Server } from '../server.ts';
 import { clientFor, type Client } from './client.ts';
 import { newDatabase, temporaryFolder } from './cluster.ts';
@@ -32,6 +33,13 @@ export interface TestServer extends Server {
   another(): Promise<TestServer>;
 }
 
+interface Options {
+  demo: boolean;
+  environment: NodeJS.ProcessEnv;
+  /** Slow jobs that the test is not about, which `advance` leaves waiting. */
+  skipping: Job[];
+}
+
 let cleanup = new AsyncDisposableStack();
 
 export async function stopTestServers(): Promise<void> {
@@ -44,11 +52,8 @@ function stoppedClock(): TestClock {
   return { now: () => now, set: (instant) => (now = new Date(instant)) };
 }
 
-async function start(
-  environment: NodeJS.ProcessEnv,
-  demo: boolean,
-  clock: TestClock,
-): Promise<TestServer> {
+async function start(options: Options, clock: TestClock): Promise<TestServer> {
+  const { demo, environment, skipping } = options;
   const server = await startServer(readConfig(environment, { demo }), { clock, sweep: false });
   cleanup.defer(() => server.stop());
   const { ctx, url } = server;
@@ -59,9 +64,12 @@ async function start(
     user: (role, options) => newUser(server, role, options),
     async advance(milliseconds = 0) {
       clock.set(later(clock.now(), milliseconds));
-      await sweepNow(ctx);
+      await sweepNow(
+        ctx,
+        allJobs(ctx).filter((job) => !skipping.includes(job)),
+      );
     },
-    another: () => start(environment, demo, clock),
+    another: () => start(options, clock),
   };
 }
 
@@ -69,12 +77,13 @@ async function start(
 export async function startTestServer({
   demo = true,
   environment = {},
-}: { demo?: boolean; environment?: NodeJS.ProcessEnv } = {}): Promise<TestServer> {
+  skipping = [],
+}: Partial<Options> = {}): Promise<TestServer> {
   const settings = {
     PORT: '0',
     LOG_LEVEL: 'error',
     RAILSIDE_DATA: await temporaryFolder(cleanup),
     DATABASE_URL: await newDatabase(inject('postgresUrl')),
   };
-  return start({ ...settings, ...environment }, demo, stoppedClock());
+  return start({ demo, environment: { ...settings, ...environment }, skipping }, stoppedClock());
 }

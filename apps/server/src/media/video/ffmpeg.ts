@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import type { Readable } from 'node:stream';
 import { MIB, Refusal, SECOND } from '@railside/domain/core';
 import { VIDEO_CONTAINERS } from '@railside/domain/media';
@@ -71,10 +71,11 @@ async function run<T>(
   });
   const timer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
   const { PRIORITY_LOW, PRIORITY_BELOW_NORMAL } = constants.priority;
+  const priority = Math.max(getPriority(), idle ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL);
   try {
-    if (child.pid) setPriority(child.pid, idle ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL);
+    if (child.pid) setPriority(child.pid, priority);
   } catch {
-    // The server itself already runs at a lower priority, which the child inherits.
+    // It has ended already.
   }
   try {
     const [output, complaints] = await Promise.all([
