@@ -125,7 +125,7 @@ test('check 7: from sign-up to earning, the rider sees the arrow at 0:12 with th
   await expect(shown(studio, '+16')).toBeVisible();
 });
 
-test('check 7: a portrait ride drawn on at a laptop keeps its arrow on a small phone', async ({
+test('check 7: a portrait ride drawn on at a laptop keeps its arrow on a small phone @long', async ({
   server,
   open,
 }) => {

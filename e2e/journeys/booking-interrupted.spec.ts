@@ -201,7 +201,7 @@ test('words put to a note outlast a reload, and a block that refuses them', asyn
   ]);
 });
 
-test('an application outlasts a reload and a double tap, and each decision shows its reason', async ({
+test('an application outlasts a reload and a double tap, and each decision shows its reason @long', async ({
   server,
   open,
 }) => {

@@ -18,7 +18,7 @@ function inUse(page: Page): Promise<(string | undefined)[]> {
 
 const HEADSET = ['Fake Audio Input 2', 'Fake Audio Output 2'];
 
-test("the coach's devices are chosen, remembered, and replaced when unplugged", async ({
+test("the coach's devices are chosen, remembered, and replaced when unplugged @long", async ({
   server,
   open,
 }) => {

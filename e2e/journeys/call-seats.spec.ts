@@ -11,7 +11,7 @@ import { expect, screenshot, test } from '../support/fixtures.ts';
 import { layoutFaults } from '../support/layout.ts';
 import { doubleTap } from '../support/taps.ts';
 
-test('mute follows the rider over two phones and a reload, and no phone is put out silently', async ({
+test('mute follows the rider over two phones and a reload, and no phone is put out silently @long', async ({
   server,
   open,
 }) => {

@@ -65,7 +65,7 @@ test('a coach who waits alone hears that the lesson is paid', async ({ server, o
   await screenshot(coach, 'call-coach-no-show');
 });
 
-test('a sound check settles nothing, nor does hanging up to call again', async ({
+test('a sound check settles nothing, nor does hanging up to call again @long', async ({
   server,
   open,
 }) => {
@@ -119,7 +119,7 @@ test('a sound check settles nothing, nor does hanging up to call again', async (
   });
 });
 
-test('talk that a closed page never reported is sent when the app next opens', async ({
+test('talk that a closed page never reported is sent when the app next opens @long', async ({
   server,
   open,
 }) => {

@@ -43,7 +43,7 @@ test('a coach brings a student in, and they carry on from one week to the next',
 
   /** For what the journey is not about. It borrows the phone's session as that now stands. */
   async function rider(): Promise<Client> {
-    const stored = await phone.evaluate(() => sessionStorage.getItem('railside.session'));
+    const stored = await phone.evaluate(() => localStorage.getItem('railside.session'));
     return clientFor(server.url, (JSON.parse(stored ?? '') as Session).accessToken);
   }
   async function travelTo(instant: number, path: string): Promise<void> {

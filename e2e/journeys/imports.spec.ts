@@ -104,7 +104,7 @@ test('a log in unknown words is matched by hand, sorted, imported and undone', a
   await expect(shown(page, 'Add your first horse')).toBeVisible();
 });
 
-test('too much text is refused by name, and a large journal is exported in parts', async ({
+test('too much text is refused by name, and a large journal is exported in parts @long', async ({
   server,
   open,
 }) => {

@@ -136,7 +136,7 @@ test('a provider goes from application to first payout', async ({ server, open }
   );
 });
 
-test('a critique is reported and refunded after its payout', async ({ server, open }) => {
+test('a critique is reported and refunded after its payout @long', async ({ server, open }) => {
   const operator = await server.user('admin');
   const rider = await server.user('rider', { credits: 70 });
   const provider = await testProvider(server, { critiquePrice: 70 });
@@ -184,7 +184,7 @@ test('a critique is reported and refunded after its payout', async ({ server, op
   expect(await provider.call(walletApi.earnings)).toMatchObject({ pending: -56 });
 });
 
-test('a provider is suspended with open work', async ({ server, open }) => {
+test('a provider is suspended with open work @long', async ({ server, open }) => {
   const rider = await server.user('rider', { credits: 100 });
   const provider = await testProvider(server, { displayName: 'Test Trainer' });
   const missed = await testLesson(server, rider, provider);

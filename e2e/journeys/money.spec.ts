@@ -84,7 +84,7 @@ test('a review stays with its critique through a tapped notification and a reloa
   expect(await reviewOf(second)).toMatchObject([{ stars: 5, text: '' }]);
 });
 
-test('a refund gives the rider its reason, ends reporting and leaves the review theirs', async ({
+test('a refund gives the rider its reason, ends reporting and leaves the review theirs @long', async ({
   server,
   open,
 }) => {

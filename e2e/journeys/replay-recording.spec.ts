@@ -1,10 +1,12 @@
+import type { Page } from '@playwright/test';
 import { MINUTE, SECOND } from '@railside/domain/core';
 import { MARK_LEAD_SEC } from '@railside/domain/replays';
 import { bookedPair } from '../../apps/server/src/testing/rooms.ts';
 import { LAPTOP, SMALL_PHONE, SMALL_SIDEWAYS } from '../support/browser.ts';
 import { expectSpoken, holdToEnd } from '../support/call.ts';
 import { button } from '../support/controls.ts';
-import { expect, screenshot } from '../support/fixtures.ts';
+import { expect, screenshot, type Open, type ServerProcess } from '../support/fixtures.ts';
+import type { Arena } from '../support/network/arena.ts';
 import { test } from '../support/relayed.ts';
 import {
   callOut,
@@ -17,11 +19,11 @@ import {
   watch,
 } from '../support/replay.ts';
 
-test('after a dropped link and a reload, a mark plays its moment with the voice in time', async ({
-  server,
-  open,
-  arena,
-}) => {
+/** The number that is read from a stretch in which only the voice came through. */
+const NO_PICTURE = 0;
+
+/** The rider asks in the arena check, the coach allows it, and they join. */
+async function recordedLesson(server: ServerProcess, open: Open, arena?: Arena) {
   const booked = await bookedPair(server, { startsInMin: 0 });
   const { lesson } = booked;
   const path = `/app/arena-check?lessonId=${lesson.id}`;
@@ -29,23 +31,51 @@ test('after a dropped link and a reload, a mark plays its moment with the voice 
     openOnStage(open, booked, 'camera', { path, arena, ...SMALL_SIDEWAYS }),
     openOnStage(open, booked, 'coach', { path, ...LAPTOP }),
   ]);
+  await rider.getByRole('switch', { name: 'Record a replay' }).click();
+  await expect(rider.getByText('Don’t expect a replay')).toBeVisible();
+  await coach.getByRole('switch', { name: 'Allow replays' }).click();
+  await expect(rider.getByText('Expect a replay, as long as')).toBeVisible();
+  await screenshot(rider, 'replay-arena-check');
+  await screenshot(coach, 'replay-coach-check');
+  for (const page of [rider, coach]) await button(page, 'Join lesson').click();
+  await expectSpoken(rider, 'This lesson is being recorded for your replay.');
+  for (const page of [rider, coach]) {
+    await expect(page.getByText('Recording', { exact: true })).toBeVisible();
+  }
+  await expectRecorded(server, booked);
+  await screenshot(rider, 'replay-rider-room');
+  await screenshot(coach, 'replay-coach-room');
+  return { booked, rider, coach };
+}
 
-  await test.step('the rider asks in the arena check, and the coach allows it', async () => {
-    await rider.getByRole('switch', { name: 'Record a replay' }).click();
-    await expect(rider.getByText('Don’t expect a replay')).toBeVisible();
-    await coach.getByRole('switch', { name: 'Allow replays' }).click();
-    await expect(rider.getByText('Expect a replay, as long as')).toBeVisible();
-    await screenshot(rider, 'replay-arena-check');
-    await screenshot(coach, 'replay-coach-check');
-    for (const page of [rider, coach]) await button(page, 'Join lesson').click();
-    await expectSpoken(rider, 'This lesson is being recorded for your replay.');
-    for (const page of [rider, coach]) {
-      await expect(page.getByText('Recording', { exact: true })).toBeVisible();
-    }
-    await expectRecorded(server, booked);
-    await screenshot(rider, 'replay-rider-room');
-    await screenshot(coach, 'replay-coach-room');
-  });
+async function stopAndHangUp(server: ServerProcess, rider: Page, coach: Page): Promise<void> {
+  // A piece that ends within a second of a stop is not kept.
+  await coach.waitForTimeout(SECOND);
+  await button(rider, 'Stop recording').click();
+  await expectSpoken(rider, 'Recording has stopped.');
+  await expect(coach.getByText('The rider stopped the recording')).toBeVisible();
+  await screenshot(rider, 'replay-stopped');
+  await Promise.all([rider, coach].map(holdToEnd));
+  await screenshot(rider, 'replay-ended');
+  await server.advance(MINUTE);
+}
+
+test('a lesson is recorded with both their consent, in a file that phones play', async ({
+  server,
+  open,
+}) => {
+  const { booked, rider, coach } = await recordedLesson(server, open);
+  await stopAndHangUp(server, rider, coach);
+  const { video } = await replayWhenReady(booked);
+  expect((await watch(server, booked, video?.videoKey ?? '')).riderHeard).toContain(true);
+});
+
+test('after a dropped link and a reload, a mark plays its moment with the voice in time @long', async ({
+  server,
+  open,
+  arena,
+}) => {
+  const { booked, rider, coach } = await recordedLesson(server, open, arena);
 
   await test.step('the link drops, and the coach reloads', async () => {
     const cutAt = Date.now();
@@ -63,18 +93,7 @@ test('after a dropped link and a reload, a mark plays its moment with the voice 
   const pressed = await mark(coach);
   await expectRecorded(server, booked);
 
-  // A piece that ends within a second of a stop is not kept.
-  await coach.waitForTimeout(SECOND);
-
-  await test.step('the rider stops it, and they hang up', async () => {
-    await button(rider, 'Stop recording').click();
-    await expectSpoken(rider, 'Recording has stopped.');
-    await expect(coach.getByText('The rider stopped the recording')).toBeVisible();
-    await screenshot(rider, 'replay-stopped');
-    await Promise.all([rider, coach].map(holdToEnd));
-    await screenshot(rider, 'replay-ended');
-    await server.advance(MINUTE);
-  });
+  await stopAndHangUp(server, rider, coach);
 
   const { video, marks } = await replayWhenReady(booked);
   const watched = await watch(server, booked, video?.videoKey ?? '');
@@ -85,7 +104,7 @@ test('after a dropped link and a reload, a mark plays its moment with the voice 
 
   await test.step('a tap on the mark plays what was filmed 10 seconds before it', async () => {
     await rider.setViewportSize(SMALL_PHONE.viewport);
-    await rider.goto(`/app/lessons/${lesson.id}`);
+    await rider.goto(`/app/lessons/${booked.lesson.id}`);
     const row = button(rider, /^\d\d:\d\d.*Good/);
     await expect(row).toBeVisible();
     const [shown] = await Promise.all([rider.evaluate(() => stage.firstPlayed()), row.click()]);
@@ -93,7 +112,9 @@ test('after a dropped link and a reload, a mark plays its moment with the voice 
 
     // A mark's time is rounded down to a second, and its lead may begin in one of the breaks.
     const [earliest, latest] = [-MARK_LEAD_SEC - 2, -MARK_LEAD_SEC + 1].map((sec) =>
-      watched.frames.find((frame) => msBetween(pressed, frame) >= sec * SECOND),
+      watched.frames.find(
+        (frame) => frame !== NO_PICTURE && msBetween(pressed, frame) >= sec * SECOND,
+      ),
     );
     expect(msBetween(earliest ?? NaN, shown)).toBeGreaterThanOrEqual(0);
     expect(msBetween(shown, latest ?? NaN)).toBeGreaterThanOrEqual(0);

@@ -17,7 +17,7 @@ function openLesson(server: ServerProcess, open: Open, { lesson }: Booked, user:
   });
 }
 
-test('a rider who ends a real call early is told why the price stands', async ({
+test('a rider who ends a real call early is told why the price stands @long', async ({
   server,
   open,
 }) => {

@@ -1,0 +1,6 @@
+// The browser journeys that `npm test` has no time for.
+import { execFileSync } from 'node:child_process';
+import { buildIfChanged, PAGES } from '../../scripts/lib/builds.ts';
+
+await Promise.all(PAGES.map(buildIfChanged));
+execFileSync('playwright', ['test', '--config', 'e2e', '--grep', '@long'], { stdio: 'inherit' });
