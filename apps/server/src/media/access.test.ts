@@ -49,6 +49,15 @@ describe('a signed link', () => {
     expect(await statusOf(url)).toBe(403);
   });
 
+  test("leaves nothing in a shared computer's cache", async () => {
+    const guest = await server.user('rider');
+    const { url } = await link(guest, (await playableRide(server, guest)).videoKey ?? '');
+    const caching = async () => (await fetch(url, { method: 'HEAD' })).headers.get('cache-control');
+    expect(await caching()).toBe('private, max-age=600');
+    await guest.call(accountsApi.shortenSession);
+    expect(await caching()).toBe('no-store');
+  });
+
   test('ends with the sign-in that asked for it, and an original is never cached', async () => {
     const leaving = await server.user('rider');
     const key = (await playableRide(server, leaving)).videoKey ?? '';
