@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import {
   Fragment,
-  Suspense,
   useCallback,
   useEffect,
   useState,
@@ -12,7 +11,6 @@ import {
 import { sessions } from '../api/client';
 import { useSignOuts } from '../services/account/signOut';
 import { Crashed } from '../components/feedback/ErrorBoundary';
-import { LoadingState } from '../components/feedback/States';
 import { restoreLanguage } from '../services/account/language';
 import { JournalProvider } from '../services/journal/JournalProvider';
 import { UserContext } from '../context/session';
@@ -47,15 +45,13 @@ export function Gate(): ReactElement | null {
   if (session === undefined) return <Crashed onRetry={restore} />;
   if (session === null) return <SignedOut />;
   const { user } = session;
-  // Above `Suspense`, so that a long journal is read while the rest of the app loads.
+  // Outside `SignedIn`, so that a long journal is read while the rest of the app loads.
   const WithJournal = user.role === 'rider' ? JournalProvider : Fragment;
   return (
     <UserContext value={user}>
       {user.role === 'rider' || user.role === 'provider' ? (
         <WithJournal key={user.id}>
-          <Suspense fallback={<LoadingState />}>
-            <SignedIn />
-          </Suspense>
+          <SignedIn />
         </WithJournal>
       ) : (
         <RoleChoice />

@@ -1,5 +1,4 @@
-import { Suspense, type ReactElement } from 'react';
-import { LoadingState } from '../components/feedback/States';
+import type { ReactElement } from 'react';
 import { serverAddress } from '../device/system/serverAddress';
 import { ChooseRoleScreen } from '../screens/account/ChooseRoleScreen';
 import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
@@ -35,13 +34,7 @@ export function RoleChoice(): ReactElement {
   return (
     <Navigation first="ChooseRole">
       <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
-      <Stack.Screen name="DeleteAccount">
-        {() => (
-          <Suspense fallback={<LoadingState />}>
-            <DeleteAccountScreen />
-          </Suspense>
-        )}
-      </Stack.Screen>
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Navigation>
   );
 }

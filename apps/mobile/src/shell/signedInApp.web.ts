@@ -1,19 +1,27 @@
-import { createElement, lazy, type ComponentType } from 'react';
+import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Crashed } from '../components/feedback/ErrorBoundary';
+import { LoadingState } from '../components/feedback/States';
 import { appFiles } from '../device/offline/appFiles';
 
-/** A separate script, so that Welcome does not wait for the rest of the app. */
+/**
+ * A separate script, so that Welcome does not wait for the rest of the app. `lazy` would do, but
+ * React then holds its fallback for 300 ms, even when the script is in the cache.
+ */
 function lazyPart(name: 'SignedIn' | 'DeleteAccountScreen'): ComponentType {
-  return lazy<ComponentType>(() =>
-    import('./SignedIn').then(
-      (app) => ({ default: app[name] }),
-      // React keeps a failed download for good, so only a new page can try again.
-      (error: unknown) => {
-        console.error(error);
-        return { default: () => createElement(Crashed, { onRetry: appFiles.restart }) };
-      },
-    ),
-  );
+  return function Part() {
+    const [shown, setShown] = useState<ReactElement>(createElement(LoadingState));
+    useEffect(() => {
+      import('./SignedIn').then(
+        (app) => setShown(createElement(app[name])),
+        // A failed download may be of an older release's script, so a new page tries again.
+        (error: unknown) => {
+          console.error(error);
+          setShown(createElement(Crashed, { onRetry: appFiles.restart }));
+        },
+      );
+    }, []);
+    return shown;
+  };
 }
 
 export const SignedIn = lazyPart('SignedIn');

@@ -1,5 +1,5 @@
 import { careStatus } from '@railside/domain/records';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useHorse } from '../../api/journal';
 import { Column, ListRow, Row, Text, usePageStyle, useRefreshControl } from '../../components';
@@ -59,6 +59,9 @@ export function EntryRow({
   );
 }
 
+/** Typing in the header redraws the list, which must not redraw each of its rows. */
+const ListedRow = memo(EntryRow);
+
 const monthOf = (entry?: TimelineEntry): string | undefined =>
   entry && dateOfEntry(entry)?.slice(0, 7);
 
@@ -80,6 +83,8 @@ export function EntryList({ entries, header, hideHorse, onEndReached }: Props): 
       data={entries}
       keyExtractor={(entry) => entry.id}
       contentContainerStyle={page}
+      // The default of 21 screens keeps a slow phone busy for seconds.
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
@@ -92,7 +97,7 @@ export function EntryList({ entries, header, hideHorse, onEndReached }: Props): 
               {formatMonth(`${monthOf(item)}-01`)}
             </Text>
           )}
-          <EntryRow entry={item} hideHorse={hideHorse} />
+          <ListedRow entry={item} hideHorse={hideHorse} />
         </Column>
       )}
     />
