@@ -30,7 +30,7 @@ async function sample(language: string, upstream: string): Promise<string> {
   const page = await readFile(join(ROOT, 'docs/deployment.md'), 'utf8');
   const found = new RegExp(`\`\`\`${language}\\n([^\`]+)\`\`\``).exec(page)?.[1];
   if (!found) throw new Error(`docs/deployment.md has no ${language} sample.`);
-  return found.replace('127.0.0.1:8080', upstream);
+  return found.replaceAll('127.0.0.1:8080', upstream);
 }
 
 /** Each writes its configuration, and gives the arguments that run it. */
