@@ -51,27 +51,15 @@ function forget({ recent }: Tokens, sessionIds: string[]): void {
 
 const callerBySession = prepared((db) =>
   db
-    .select({
-      id: users.id,
-      role: users.role,
-      sessionId: sessions.id,
-      sharedComputer: sessions.sharedComputer,
-    })
+    .select({ id: users.id, role: users.role, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sql.placeholder('sid')))
     .prepare('caller_by_session'),
 );
 
-export interface SessionCaller extends Caller {
-  sharedComputer: boolean;
-}
-
 /** Undefined once the session has ended. */
-export async function callerOfSession(
-  ctx: Context,
-  sid: string,
-): Promise<SessionCaller | undefined> {
+export async function callerOfSession(ctx: Context, sid: string): Promise<Caller | undefined> {
   const [caller] = await callerBySession(ctx).execute({ sid });
   return caller;
 }

@@ -1,6 +1,6 @@
 import { later, notFound, Refusal, routePath } from '@railside/domain/core';
 import { MEDIA_LINK_LIFE, mediaApi, type MediaLink } from '@railside/domain/media';
-import { callerOfSession, type SessionCaller } from '../accounts/callers.ts';
+import { callerOfSession } from '../accounts/callers.ts';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/signing.ts';
 import type { Caller } from '../platform/subject.ts';
@@ -32,7 +32,7 @@ export function viewerOfToken(
   ctx: Context,
   key: string,
   token: string,
-): Promise<SessionCaller | undefined> {
+): Promise<Caller | undefined> {
   const [sessionId = '', expiry = ''] = token.split('.');
   const signed = sameToken(token, linkToken(ctx, key, sessionId, expiry));
   if (!signed || Number(expiry) <= ctx.clock.now().getTime()) {
@@ -78,12 +78,8 @@ export async function signLink(
 }
 
 /** Checks the viewer again, so that a link dies with the sign-in and the grant behind it. */
-export async function fileBehindLink(
-  ctx: Context,
-  key: string,
-  token: string,
-): Promise<{ file: MediaRow; viewer: SessionCaller }> {
+export async function fileBehindLink(ctx: Context, key: string, token: string): Promise<MediaRow> {
   const [viewer, file] = await Promise.all([viewerOfToken(ctx, key, token), findMedia(ctx, key)]);
   if (!file || !viewer || !(await maySee(ctx, viewer, file))) throw notFound('file');
-  return { file, viewer };
+  return file;
 }

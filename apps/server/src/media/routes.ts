@@ -30,10 +30,7 @@ export const mediaLibrary: Subject = {
       }),
     ),
     serve(mediaApi.file, async (ctx, { params, query, request, reply }) => {
-      const { file, viewer } = await fileBehindLink(ctx, params.key, query.token);
-      // These may say where someone lives, so a browser must not show them again after sign-out.
-      const revealing = file.kind === 'original' || file.kind === 'document';
-      if (revealing || viewer.sharedComputer) void reply.header('cache-control', 'no-store');
+      const file = await fileBehindLink(ctx, params.key, query.token);
       return sendFile(ctx, file, request, reply);
     }),
     serve(mediaApi.storage, (ctx, { user }) => storageUse(ctx, user.id)),

@@ -1,5 +1,5 @@
-import { notFound, SECOND } from '@railside/domain/core';
-import { DOCUMENT_FILES, MEDIA_LINK_LIFE } from '@railside/domain/media';
+import { notFound } from '@railside/domain/core';
+import { DOCUMENT_FILES } from '@railside/domain/media';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { parse as parseRange } from 'range-parser';
 import { BlobMissing, type ByteRange } from '../platform/blobs/store.ts';
@@ -44,8 +44,6 @@ export async function sendFile(
   return reply
     .headers({
       'accept-ranges': 'bytes',
-      'cache-control':
-        reply.getHeader('cache-control') ?? `private, max-age=${MEDIA_LINK_LIFE / SECOND}`,
       'content-length': range ? range.end - range.start + 1 : sizeBytes,
       'content-type': file.contentType,
       'x-content-type-options': 'nosniff',
