@@ -1,4 +1,11 @@
-import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  createElement,
+  startTransition,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { Crashed } from '../components/feedback/ErrorBoundary';
 import { LoadingState } from '../components/feedback/States';
 import { appFiles } from '../device/offline/appFiles';
@@ -12,7 +19,8 @@ function lazyPart(name: 'SignedIn' | 'DeleteAccountScreen'): ComponentType {
     const [shown, setShown] = useState<ReactElement>(createElement(LoadingState));
     useEffect(() => {
       import('./SignedIn').then(
-        (app) => setShown(createElement(app[name])),
+        // As a transition, the first drawing gives way to the journal's arrival.
+        (app) => startTransition(() => setShown(createElement(app[name]))),
         // A failed download may be of an older release's script, so a new page tries again.
         (error: unknown) => {
           console.error(error);
