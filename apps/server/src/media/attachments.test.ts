@@ -27,9 +27,11 @@ async function stable() {
       await send(id);
       return id;
     },
-    async remove(recordId: string) {
+    async remove(recordId: string, attachmentIds?: string[]) {
       const { kind = 'ride', version: baseVersion } = (await record(recordId)) ?? {};
-      const changes = [{ id: randomUUID(), kind, recordId, baseVersion, deleted: true }];
+      const changes = [
+        { id: randomUUID(), kind, recordId, baseVersion, deleted: true, attachmentIds },
+      ];
       await rider.call(recordsApi.push, { body: { changes } });
     },
     storedFiles: async () => (await rider.call(mediaApi.storage)).usedBytes / file.length,
@@ -47,10 +49,33 @@ test.each([
     coggins: await barn.attach({ careId: barn.careId }),
     score: await barn.attach({ rideId: barn.rideId }),
   };
-  await barn.remove({ ...barn, ...attached }[target]);
+  await barn.remove({ ...barn, ...attached }[target], Object.values(attached));
   const live = (await barn.all()).filter(({ kind, deleted }) => kind === 'attachment' && !deleted);
   expect(live.map(({ recordId }) => recordId)).toEqual(left.map((name) => attached[name]));
   expect(await barn.storedFiles()).toBe(1);
+});
+
+test.each(['careId', 'rideId'] as const)(
+  "deleting by %s keeps another phone's attachment for the horse",
+  async (parent) => {
+    const barn = await stable();
+    const to = { [parent]: barn[parent] };
+    const [seen, unseen] = [await barn.attach(to), await barn.attach(to)];
+    await barn.remove(barn[parent], [seen]);
+    expect(await barn.record(seen)).toMatchObject({ deleted: true });
+    expect((await barn.record(unseen))?.fields).toMatchObject({
+      horseId: barn.horseId,
+      [parent]: null,
+    });
+    expect(await barn.storedFiles()).toBe(1);
+  },
+);
+
+test("a deleted horse takes all its care's attachments", async () => {
+  const { horseId, careId, attach, remove, storedFiles } = await stable();
+  await attach({ careId });
+  await remove(horseId);
+  expect(await storedFiles()).toBe(0);
 });
 
 test('a file that arrives after its attachment was deleted is not kept', async () => {

@@ -20,6 +20,7 @@ export async function deleteChildren(
   tx: Context,
   ownerId: string,
   gone: StampedRecord[],
+  seenAttachments: ReadonlySet<string>,
 ): Promise<void> {
   if (gone.length === 0) return;
   const children = await tx.db
@@ -32,21 +33,30 @@ export async function deleteChildren(
         eq(records.ownerId, ownerId),
       ),
     );
-  const { attachments, others = [] } = Object.groupBy(
+  const {
+    seen,
+    unseen = [],
+    others = [],
+  } = Object.groupBy(
     children.filter(({ fields }) => !outlivesHorse(fields)),
-    ({ kind }) => (kind === 'attachment' ? 'attachments' : 'others'),
+    ({ kind, recordId }) => {
+      if (kind !== 'attachment') return 'others';
+      return seenAttachments.has(recordId) ? 'seen' : 'unseen';
+    },
   );
   await saveRecords(tx, ownerId, others.map(tombstone));
-  await deleteRecords(tx, ownerId, idsOf(attachments));
+  await deleteRecords(tx, ownerId, idsOf(seen));
+  await settleUnseenAttachments(tx, ownerId, unseen);
   await deleteChildren(
     tx,
     ownerId,
     others.filter(({ kind }) => kind === 'care'),
+    seenAttachments,
   );
 }
 
-/** An attachment that arrives after another phone deleted its entry is kept for the horse, if that is still there. */
-export async function settleLateAttachments(
+/** An attachment whose entry was deleted by a phone that never saw it is kept for the horse, if that is still there. */
+export async function settleUnseenAttachments(
   tx: Context,
   ownerId: string,
   written: StampedRecord[],

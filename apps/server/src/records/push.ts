@@ -13,7 +13,7 @@ import type { Context } from '../platform/context.ts';
 import { transact } from '../platform/db/database.ts';
 import { emit } from '../platform/events.ts';
 import { dropRepeatedVisits } from './care.ts';
-import { deleteChildren, settleLateAttachments } from './children.ts';
+import { deleteChildren, settleUnseenAttachments } from './children.ts';
 import { recordsEdited, rideUseAsked } from './events.ts';
 import { currentMark } from './marks.ts';
 import { announceRecords, isAnyOf, loadRecords, lockJournal, saveRecords } from './store.ts';
@@ -72,8 +72,9 @@ export function pushChanges(ctx: Context, ownerId: string, push: Push): Promise<
       .insert(appliedChanges)
       .select(sql`select ${ownerId}::uuid, unnest(${sql.param([...newlyApplied])}::uuid[])`);
     const gone = [...written.values()].filter((record) => record.deleted);
-    await deleteChildren(tx, ownerId, gone);
-    await settleLateAttachments(tx, ownerId, [...written.values()]);
+    const seenAttachments = new Set(push.changes.flatMap((change) => change.attachmentIds ?? []));
+    await deleteChildren(tx, ownerId, gone, seenAttachments);
+    await settleUnseenAttachments(tx, ownerId, [...written.values()]);
     await announceEdits(tx, ownerId, [...written.values()], facts.records);
     if (written.size > 0) await announceRecords(tx, ownerId);
 

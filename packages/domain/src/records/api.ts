@@ -56,6 +56,8 @@ export const changeSchema = z.object({
   /** The kept values to let go, by `keptKey`. */
   dismissed: z.array(z.string()).max(RECORD_LIMITS.keptTexts).optional(),
   deleted: z.boolean().optional(),
+  /** With a deletion, the attachments that its sender saw. Any other is kept for the horse. */
+  attachmentIds: z.array(idSchema).optional(),
   /** Makes this a phone's whole copy of a record, sent because a restored server lost part of it. */
   copy: lineageSchema.extend({ hadVideo: z.boolean().optional() }).optional(),
 });

@@ -42,6 +42,19 @@ test('a ride logged with no signal survives a cold start and goes when signal re
   expect(journal.get('ride', id)).toMatchObject({ version: 1, unsynced: [] });
 });
 
+test('a deletion names only the attachments that its phone has seen', async () => {
+  const { server, first, second, rideId } = await twoPhonesWithOneRide();
+  server.online = false;
+  const own = await first.create('attachment', { format: 'pdf', rideId });
+  await second.create('attachment', { format: 'pdf', rideId });
+  await first.remove(onlyRide(first));
+  server.online = true;
+  const push = vi.spyOn(server, 'push');
+  await first.sync();
+  const sent = push.mock.calls.flatMap(([{ changes }]) => changes);
+  expect(sent.find(({ deleted }) => deleted)?.attachmentIds).toEqual([own]);
+});
+
 test('a save that storage refuses fails, and shows nothing', async () => {
   const storage = new MemoryStorage();
   const journal = await openJournal({ server: new MemoryServer(), storage });

@@ -114,7 +114,9 @@ export class Journal {
   }
 
   async remove(seen: Entry): Promise<void> {
-    await this.enqueue({ ...changeTo(seen, this.devices), deleted: true }, fieldsBefore(seen));
+    const attachmentIds = this.list('attachment', seen.id).map(({ id }) => id);
+    const change = { ...changeTo(seen, this.devices), deleted: true, attachmentIds };
+    await this.enqueue(change, fieldsBefore(seen));
   }
 
   /** Whether this phone has deleted the record, and the server has yet to hear of it. */
